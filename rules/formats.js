@@ -1,0 +1,81 @@
+export const SIDES = ['home', 'away'];
+export const otherSide = side => (side === 'home' ? 'away' : 'home');
+
+export const COMPETITION_KINDS = ['league', 'cup', 'individual'];
+export const USUAL_CATEGORIES = [
+  'Senior',
+  'Under-22',
+  'Under-18',
+  'Under-16',
+  'Under-14',
+  'Under-12',
+  'Under-10',
+  'Veteran',
+];
+
+const SINGLES = { step: 1, playersPerSide: 1, positions: ['front'] };
+const PAIRS = { step: 1, playersPerSide: 2, positions: ['front', 'back'] };
+const TRIOS = { step: 5, playersPerSide: 3, positions: ['rest', 'mitger', 'punter'] };
+
+const preset = (name, discipline, [setsToWin, pointsPerSet, decidingSetPoints], sides) => ({
+  name,
+  format: { discipline, setsToWin, pointsPerSet, decidingSetPoints, winBy: 1, ...sides },
+});
+
+export const PRESETS = [
+  preset('Mano, traditional, pairs', 'Mano', [1, 22, 22], PAIRS),
+  preset('Mano, traditional, singles', 'Mano', [1, 22, 22], SINGLES),
+  preset('Mano, sets, pairs', 'Mano', [2, 10, 5], PAIRS),
+  preset('Mano, sets, singles', 'Mano', [2, 10, 5], SINGLES),
+  preset('Paleta', 'Paleta', [2, 15, 10], PAIRS),
+  preset('Frontenis', 'Frontenis', [2, 15, 10], PAIRS),
+  preset('Raspall', 'Raspall', [1, 25, 25], TRIOS),
+  preset('Escala i corda', 'Escala i corda', [1, 60, 60], TRIOS),
+];
+
+export const presetFormat = name => PRESETS.find(each => each.name === name).format;
+
+export const maxSets = format => 2 * format.setsToWin - 1;
+
+/** `index` counts sets from 0. */
+export const setTarget = (format, index) =>
+  index === maxSets(format) - 1 ? format.decidingSetPoints : format.pointsPerSet;
+
+/** The score at which a side takes the set from one that has `loserPoints`. */
+export const winningScore = (format, index, loserPoints) =>
+  Math.max(setTarget(format, index), loserPoints + format.winBy * format.step);
+
+/** 'open', 'finished', or 'overrun' when play went on past the end of the set. */
+export function setState(format, index, { home, away }) {
+  const past = Math.max(home, away) - winningScore(format, index, Math.min(home, away));
+  if (past === 0) return 'finished';
+  return past < 0 ? 'open' : 'overrun';
+}
+
+/** The side that took a finished set, else null. */
+export function setWinner(format, index, set) {
+  if (setState(format, index, set) !== 'finished') return null;
+  return set.home > set.away ? 'home' : 'away';
+}
+
+export function setsWon(format, sets) {
+  const won = { home: 0, away: 0 };
+  sets.forEach((set, index) => {
+    const side = setWinner(format, index, set);
+    if (side) won[side]++;
+  });
+  return won;
+}
+
+/** The side whose finished sets win the match, else null. */
+export function winnerOnSets(format, sets) {
+  const won = setsWon(format, sets);
+  return SIDES.find(side => won[side] >= format.setsToWin) ?? null;
+}
+
+export function formatErrors(format) {
+  const offStep = ['pointsPerSet', 'decidingSetPoints'].filter(key => format[key] % format.step);
+  return Object.fromEntries(
+    offStep.map(key => [`format.${key}`, `The target must be a multiple of ${format.step}.`]),
+  );
+}

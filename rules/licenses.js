@@ -1,0 +1,27 @@
+export const LICENSE_TYPES = ['player', 'referee', 'delegate', 'athlete'];
+export const LICENSE_STATUSES = ['requested', 'active', 'pending_renewal', 'expired', 'rejected'];
+export const RENEWAL_DAYS = 30;
+
+const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / 864e5;
+
+/** `decision` is what staff said: 'requested' until they do, then 'approved' or 'rejected'. */
+export function licenseStatus({ decision, expiresAt }, today) {
+  if (decision !== 'approved') return decision;
+  if (expiresAt < today) return 'expired';
+  return daysBetween(today, expiresAt) > RENEWAL_DAYS ? 'active' : 'pending_renewal';
+}
+
+export const isRenewable = ({ status }) => status === 'pending_renewal' || status === 'expired';
+
+function yearsLater(day, years) {
+  const year = Number(day.slice(0, 4)) + years;
+  const isLeap = new Date(year, 1, 29).getMonth() === 1;
+  return `${year}${isLeap ? day.slice(4) : day.slice(4).replace('-02-29', '-02-28')}`;
+}
+
+/** The season and expiry after a renewal is paid: whole years on, until the license is active. */
+export function renewed({ season, expiresAt }, today) {
+  let years = 1;
+  while (daysBetween(today, yearsLater(expiresAt, years)) <= RENEWAL_DAYS) years++;
+  return { season: season + years, expiresAt: yearsLater(expiresAt, years) };
+}

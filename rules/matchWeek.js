@@ -1,0 +1,36 @@
+import { plural } from './text.js';
+
+export const REASON = { least: 3, most: 200 };
+export const LINEUP_SLOTS = ['starter', 'substitute'];
+export const NOTIFICATION_KINDS = ['call_up', 'date_change', 'federation'];
+
+export function surveyErrors({ available, reason }) {
+  const { length } = [...(reason ?? '').trim()];
+  const given = length >= REASON.least && length <= REASON.most;
+  return available || given
+    ? {}
+    : { reason: `Give a reason of ${REASON.least} to ${REASON.most} characters.` };
+}
+
+export function lineupErrors(entries, { playersPerSide }) {
+  const twice = entries.findIndex(
+    (entry, index) => entries.findIndex(other => other.userId === entry.userId) < index,
+  );
+  if (twice >= 0) return { [`entries.${twice}`]: 'This player is in the lineup twice.' };
+  const starters = entries.filter(entry => entry.slot === 'starter');
+  return starters.length > playersPerSide
+    ? { entries: `A side has at most ${plural(playersPerSide, 'starter')}.` }
+    : {};
+}
+
+export const proposalErrors = (proposedAt, now) =>
+  proposedAt > now ? {} : { proposedAt: 'Choose a date and time in the future.' };
+
+/**
+ * Whether it is too late for surveys, lineups and date changes. A postponed match has not begun,
+ * and nor has one that was stopped and is to be resumed later.
+ */
+export function hasBegun({ status, adjourned, scheduledAt }, now) {
+  if (status === 'postponed') return false;
+  return status === 'reported' || (status === 'in_progress' && !adjourned) || scheduledAt <= now;
+}

@@ -1,0 +1,148 @@
+// Each check gives `{path: message}`, empty when all is well. `match` needs the two team ids.
+import { SIDES, maxSets, setState, setTarget, winnerOnSets, winningScore } from './formats.js';
+import { LIMITS } from './limits.js';
+import { teamIdsOf } from './matches.js';
+import { plural } from './text.js';
+
+const isCount = (value, most) => Number.isInteger(value) && value >= 0 && value <= most;
+const countMessage = (what, most) => `${what} must be a whole number from 0 to ${most}.`;
+const OTHER_TEAM = 'This team is not in the match.';
+
+/** Keeps the first message for each path. */
+function collect(...checks) {
+  const errors = {};
+  for (const check of checks) for (const [path, message] of check) errors[path] ??= message;
+  return errors;
+}
+
+function* scoreFaults({ sets }, format) {
+  if (sets.length > maxSets(format))
+    yield ['sets', `This format has at most ${plural(maxSets(format), 'set')}.`];
+  for (const [index, set] of sets.entries()) {
+    const path = `sets.${index}`;
+    if (!SIDES.every(side => isCount(set[side], LIMITS.score)))
+      yield [path, countMessage('A score', LIMITS.score)];
+    if (SIDES.some(side => set[side] % format.step))
+      yield [path, `Scores go up in steps of ${format.step}.`];
+    if (set.games?.length > LIMITS.games)
+      yield [path, `Games can have at most ${LIMITS.games} characters.`];
+  }
+}
+
+function* ballFaults({ ballsUsed, ballsBroken }) {
+  if (!isCount(ballsUsed, LIMITS.balls))
+    yield ['ballsUsed', countMessage('Balls used', LIMITS.balls)];
+  if (!isCount(ballsBroken, LIMITS.balls))
+    yield ['ballsBroken', countMessage('Balls broken', LIMITS.balls)];
+  if (ballsBroken > ballsUsed)
+    yield ['ballsBroken', 'Balls broken cannot be more than balls used.'];
+}
+
+function* entryFaults(content, format, match) {
+  for (const list of ['substitutions', 'timeouts', 'incidents']) {
+    if (content[list].length > LIMITS.reportEntries)
+      yield [list, `A report holds at most ${LIMITS.reportEntries} ${list}.`];
+  }
+  for (const list of ['substitutions', 'timeouts']) {
+    for (const [index, { teamId, set }] of content[list].entries()) {
+      if (!teamIdsOf(match).includes(teamId)) yield [`${list}.${index}`, OTHER_TEAM];
+      if (!isCount(set - 1, maxSets(format) - 1))
+        yield [`${list}.${index}`, `The set must be from 1 to ${maxSets(format)}.`];
+    }
+  }
+  for (const [index, { minute, text }] of content.incidents.entries()) {
+    const path = `incidents.${index}`;
+    if (!isCount(minute, LIMITS.minute)) yield [path, countMessage('The minute', LIMITS.minute)];
+    if (text.length > LIMITS.incidentText)
+      yield [path, `An incident can have at most ${LIMITS.incidentText} characters.`];
+  }
+}
+
+function* playerFaults({ starters, substitutions }, format, match) {
+  const teamOf = new Map();
+  for (const [index, { teamId, userId }] of starters.entries()) {
+    if (!teamIdsOf(match).includes(teamId)) yield [`starters.${index}`, OTHER_TEAM];
+    if (teamOf.has(userId)) yield [`starters.${index}`, 'A player starts once, for one side only.'];
+    teamOf.set(userId, teamId);
+  }
+  for (const teamId of teamIdsOf(match)) {
+    if (starters.filter(each => each.teamId === teamId).length > format.playersPerSide) {
+      yield ['starters', `A side has at most ${plural(format.playersPerSide, 'starter')}.`];
+    }
+  }
+
+  const onCourt = new Set(teamOf.keys());
+  const inPlayOrder = [...substitutions.entries()].sort(([i, a], [j, b]) => a.set - b.set || i - j);
+  for (const [index, { teamId, outId, inId }] of inPlayOrder) {
+    const path = `substitutions.${index}`;
+    if (!onCourt.has(outId) || teamOf.get(outId) !== teamId)
+      yield [path, 'The player going off is not on court for this side.'];
+    if ((teamOf.get(inId) ?? teamId) !== teamId) yield [path, 'Nobody can play for both sides.'];
+    if (onCourt.has(inId)) yield [path, 'The player coming on is already on court.'];
+    onCourt.delete(outId);
+    onCourt.add(inId);
+    teamOf.set(inId, teamId);
+  }
+}
+
+function* setGaps({ sets, ending }, format) {
+  for (const [index, set] of sets.entries()) {
+    const [path, name] = [`sets.${index}`, `Set ${index + 1}`];
+    const state = setState(format, index, set);
+    if (winnerOnSets(format, sets.slice(0, index)))
+      yield [path, `${name} comes after the match was won.`];
+    if (state === 'overrun')
+      yield [path, `${name} ends at ${winningScore(format, index, Math.min(set.home, set.away))}.`];
+    if (state === 'open' && !(ending === 'retired' && index === sets.length - 1)) {
+      const lead = format.winBy > 1 ? `, with a lead of ${format.winBy * format.step}` : '';
+      yield [path, `${name} is not finished: it is played to ${setTarget(format, index)}${lead}.`];
+    }
+  }
+}
+
+function* endingGaps({ ending, winner, sets, starters }, format, match) {
+  if (ending === 'walkover') {
+    if (sets.length) yield ['sets', 'A walkover has no sets.'];
+    return;
+  }
+  const won = winnerOnSets(format, sets);
+  if (ending === 'played' && !won)
+    yield ['sets', `One side must win ${plural(format.setsToWin, 'set')}.`];
+  if (ending === 'retired' && won)
+    yield ['ending', 'The match was won on court, so it is not a retirement.'];
+  if (ending === 'retired' && !winner) yield ['winner', 'Say which side wins by retirement.'];
+  if (teamIdsOf(match).some(teamId => !starters.some(each => each.teamId === teamId))) {
+    yield ['starters', 'Each side needs at least one starter.'];
+  }
+}
+
+function* entryGaps(content, format) {
+  const { ending, sets } = content;
+  // A side may retire between sets, after a timeout booked to the set that never began.
+  const betweenSets =
+    ending === 'retired' && sets.every((set, index) => setState(format, index, set) === 'finished');
+  for (const list of ['substitutions', 'timeouts']) {
+    for (const [index, { set }] of content[list].entries()) {
+      if (set > sets.length + Number(betweenSets))
+        yield [`${list}.${index}`, `Set ${set} was not played, so it has no ${list}.`];
+    }
+  }
+  for (const [index, { text }] of content.incidents.entries()) {
+    if (!text.trim()) yield [`incidents.${index}`, 'Describe the incident, or remove it.'];
+  }
+}
+
+/** What makes a draft impossible. An incomplete draft has no errors. */
+export const draftErrors = (content, format, match) =>
+  collect(
+    ...[scoreFaults, ballFaults, entryFaults, playerFaults].map(check =>
+      check(content, format, match),
+    ),
+  );
+
+/** What stands between a report and its signature. */
+export const signingErrors = (content, format, match) =>
+  collect(
+    Object.entries(draftErrors(content, format, match)),
+    ...[setGaps, endingGaps, entryGaps].map(check => check(content, format, match)),
+  );

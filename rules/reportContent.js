@@ -1,0 +1,47 @@
+export const ENDINGS = ['played', 'retired', 'walkover'];
+
+export const emptyContent = () => ({
+  ending: 'played',
+  winner: null,
+  starters: [],
+  sets: [],
+  substitutions: [],
+  timeouts: [],
+  ballsUsed: 0,
+  ballsBroken: 0,
+  incidents: [],
+});
+
+/** What officials write in a report, in one spelling and without its bookkeeping. */
+export const contentOf = report => ({
+  ending: report.ending,
+  winner: report.ending === 'played' ? null : (report.winner ?? null),
+  starters: report.starters.map(({ teamId, userId }) => ({ teamId, userId })),
+  sets: report.sets.map(({ home, away, games }) => ({ home, away, games: (games ?? '').trim() })),
+  substitutions: report.substitutions.map(({ teamId, outId, inId, set }) => ({
+    teamId,
+    outId,
+    inId,
+    set,
+  })),
+  timeouts: report.timeouts.map(({ teamId, set }) => ({ teamId, set })),
+  ballsUsed: report.ballsUsed,
+  ballsBroken: report.ballsBroken,
+  incidents: report.incidents.map(({ minute, text }) => ({ minute, text: text.trim() })),
+});
+
+export const sameContent = (a, b) =>
+  a === b || JSON.stringify(contentOf(a)) === JSON.stringify(contentOf(b));
+
+export const hasPoint = content => content.sets.some(set => set.home > 0 || set.away > 0);
+
+/** Everyone who started or came on, once each, as `{teamId, userId, started}`. */
+export function playersIn({ starters, substitutions }) {
+  const players = new Map(
+    starters.map(({ teamId, userId }) => [userId, { teamId, userId, started: true }]),
+  );
+  for (const { teamId, inId } of substitutions) {
+    if (!players.has(inId)) players.set(inId, { teamId, userId: inId, started: false });
+  }
+  return [...players.values()];
+}
