@@ -1,0 +1,62 @@
+import compress from '@fastify/compress';
+import swagger from '@fastify/swagger';
+import Fastify from 'fastify';
+import { raiseRevision } from './db/revision.js';
+import { startLinkPost } from './features/accounts/linkPost.js';
+import { requireDeclaredAccess } from './http/access.js';
+import { handleErrors } from './http/errorHandler.js';
+import { BODY_LIMIT, readInput } from './http/input.js';
+import { protect } from './http/protections.js';
+import { publicMemory } from './http/publicCache.js';
+import { addRoutes } from './http/router.js';
+import { serveWebBuilds } from './http/webBuilds.js';
+import { importDefaults } from './modules.js';
+import { createMailer } from './services/mailer.js';
+import { version } from './version.js';
+
+/** Every route of the product: those of each `routes.js` or `…Routes.js` under features/. */
+export const ROUTES = (
+  await importDefaults(new URL('features/', import.meta.url), /routes\.js$/i)
+).flat();
+
+/** The server over an open database, which it closes when it is closed itself. */
+export async function buildApp({
+  settings,
+  db,
+  clock = () => new Date(),
+  sendMail = createMailer(settings),
+  extraRoutes = [],
+}) {
+  const app = Fastify({
+    bodyLimit: BODY_LIMIT,
+    trustProxy: settings.trustProxy,
+    requestTimeout: 60000,
+    logger: { level: 'warn', stream: process.stderr },
+  });
+  // A new version may spell a reply differently, and a restored backup may hold other data.
+  await raiseRevision(db);
+
+  const linkPost = startLinkPost({ db, settings, clock, sendMail, log: app.log });
+  app.addHook('onClose', async () => {
+    await linkPost.stop();
+    await db.destroy();
+  });
+  const services = { db, settings, clock, linkPost, remember: publicMemory(db) };
+  app.decorate('services', services);
+
+  requireDeclaredAccess(app);
+  handleErrors(app);
+  readInput(app);
+  await protect(app, settings);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Pelota federation API', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  addRoutes(app, [...ROUTES, ...extraRoutes], services);
+  await serveWebBuilds(app);
+  return app;
+}

@@ -1,0 +1,32 @@
+import { MEMBER_ROLES, holdsRole } from '@pelota/rules/accounts';
+import { userOfToken } from '../features/accounts/signIns.js';
+import { noAccess, signInNeeded } from './errors.js';
+
+// A route's `access` is one of these, or any other list of roles. Roles need a validated account.
+export const ANYONE = 'anyone';
+export const SIGNED_IN = 'signed in';
+export const MEMBERS = MEMBER_ROLES;
+export const STAFF = ['staff'];
+
+export const bearerToken = request => request.headers.authorization?.match(/^Bearer +(\S+)$/i)?.[1];
+
+export function requireDeclaredAccess(app) {
+  app.decorateRequest('user', null);
+  app.addHook('onRoute', ({ method, url, config }) => {
+    if (!config?.access) throw new Error(`${method} ${url} does not declare who may call it.`);
+  });
+}
+
+/** The hooks that turn the wrong caller away, before the body is read. */
+export function accessHooks(access, { db, clock }) {
+  if (access === ANYONE) return [];
+  return [
+    async (request, reply) => {
+      reply.header('cache-control', 'no-store');
+      const token = bearerToken(request);
+      request.user = token && (await userOfToken(db, token, clock()));
+      if (!request.user) throw signInNeeded();
+      if (access !== SIGNED_IN && !holdsRole(request.user, access)) throw noAccess();
+    },
+  ];
+}

@@ -1,0 +1,83 @@
+import { ANYONE, accessHooks } from './access.js';
+import { reading, writing } from './call.js';
+import { tidyRequest } from './input.js';
+import { publicCache } from './publicCache.js';
+import * as s from './schema.js';
+
+function schemaOf({
+  route,
+  summary,
+  access,
+  params: special,
+  query,
+  body,
+  reply,
+  status = 200,
+  produces,
+  consumes,
+}) {
+  if (!reply && !produces) throw new Error(`${route} does not describe its reply.`);
+  const params = [...route.matchAll(/:(\w+)/g)].map(([, name]) => [name, special?.[name] ?? s.id]);
+  return {
+    summary,
+    description: `Access: ${[access].flat().join(', ')}.`,
+    ...(access !== ANYONE && { security: [{ bearer: [] }] }),
+    ...(params.length && { params: s.object(Object.fromEntries(params)) }),
+    ...(query && { querystring: query }),
+    ...(body && { body }),
+    ...(consumes && { consumes }),
+    response: {
+      [status]: produces ? { content: { [produces]: { schema: s.string } } } : reply,
+      '4xx': s.error,
+    },
+  };
+}
+
+/**
+ * Adds routes, each described by:
+ *
+ * - `route` ("GET /matches/:id"), `summary`, `access` and `handler(call)`
+ * - `query` and `body`: schemas of what it takes; or `consumes`, the media types that it takes as
+ *   a Buffer, with a `bodyLimit`
+ * - `params`: the schemas, by name, of any parts of the path that are not ids
+ * - `reply`: the schema of its answer, with `status` if not 200; or `produces`, a media type
+ * - `cached`: true for a public read (see publicCache.js)
+ */
+export function addRoutes(app, routes, services) {
+  const cache = publicCache(services.db);
+  for (const definition of routes) {
+    const { route, access, cached, produces, consumes, bodyLimit, status = 200 } = definition;
+    const [method, url] = route.split(' ');
+    if (cached && access !== ANYONE)
+      throw new Error(`${route} is not public, so it cannot be cached.`);
+
+    const run = (method === 'GET' ? reading : writing)(definition.handler, services);
+    const handler = (request, reply) => {
+      if (produces) reply.type(produces);
+      return run(request, reply.code(status));
+    };
+    const options = {
+      method,
+      url,
+      bodyLimit,
+      config: { access },
+      schema: schemaOf(definition),
+      onRequest: accessHooks(access, services),
+      preValidation: tidyRequest,
+      handler: cached ? cache(handler) : handler,
+    };
+
+    if (consumes) {
+      app.register(async scope => {
+        scope.removeAllContentTypeParsers();
+        scope.addContentTypeParser(consumes, { parseAs: 'buffer' }, async (_, bytes) => bytes);
+        scope.addHook('preValidation', async request => {
+          request.body ??= Buffer.alloc(0);
+        });
+        scope.route(options);
+      });
+    } else {
+      app.route(options);
+    }
+  }
+}

@@ -1,0 +1,124 @@
+import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { storedSignature } from '@pelota/rules/signature';
+
+const font = weight =>
+  path.join(import.meta.dirname, `../../mobile/src/assets/fonts/Outfit-${weight}.ttf`);
+const [REGULAR, BOLD] = [font('Regular'), font('Bold')];
+const [INK, GREY, RULE, YELLOW] = ['#000000', '#555555', '#DDDDDD', '#FFCC00'];
+
+const MARGIN = 48;
+const WIDTH = 499;
+const LABEL_WIDTH = 96;
+const CELL_WIDTH = 36;
+const SIGNATURE_BOX = { width: 220, height: 80 };
+const FOOT_HEIGHT = SIGNATURE_BOX.height + 48;
+const TEXT_SIZES = [11, 10, 9, 8, 7, 6];
+
+function rule(doc) {
+  doc
+    .moveTo(MARGIN, doc.y)
+    .lineTo(MARGIN + WIDTH, doc.y)
+    .lineWidth(0.5)
+    .stroke(RULE);
+}
+
+function drawHead(doc, federation, { kind, title, subtitle }) {
+  doc.rect(0, 0, doc.page.width, 14).fill(YELLOW);
+  doc.font(BOLD, 10).fillColor(GREY).text(`${federation} · ${kind}`).moveDown(0.6);
+  doc.font(BOLD, 20).fillColor(INK).text(title);
+  doc.font(REGULAR, 11).fillColor(GREY).text(subtitle).moveDown();
+}
+
+function drawGrid(doc, rows) {
+  rows.forEach(([name, ...cells], index) => {
+    const top = doc.y + 5;
+    const nameWidth = WIDTH - cells.length * CELL_WIDTH;
+    doc.font(index ? BOLD : REGULAR, index ? 13 : 9).fillColor(index ? INK : GREY);
+    cells.forEach((cell, column) =>
+      doc.text(cell, MARGIN + nameWidth + column * CELL_WIDTH, top, {
+        width: CELL_WIDTH,
+        align: 'center',
+      }),
+    );
+    if (name) doc.text(name, MARGIN, top, { width: nameWidth });
+    doc.y += 5;
+    rule(doc);
+  });
+  doc.moveDown();
+}
+
+/** Sets the facts as large as one page allows. What no size fits runs on, and is never cut. */
+function drawFacts(doc, facts) {
+  const width = WIDTH - LABEL_WIDTH;
+  const room = doc.page.maxY() - doc.y - FOOT_HEIGHT;
+  const settings = ['\n', '  ·  ']
+    .flatMap(joint => TEXT_SIZES.map(size => ({ joint, size })))
+    .sort((a, b) => b.size - a.size);
+  const heightOf = setting =>
+    Object.values(facts).reduce(
+      (sum, lines) =>
+        sum +
+        doc.font(REGULAR, setting.size).heightOfString(lines.join(setting.joint), { width }) +
+        setting.size,
+      0,
+    );
+  const { joint, size } = settings.find(setting => heightOf(setting) <= room) ?? settings.at(-1);
+
+  doc.font(REGULAR, size);
+  for (const [label, lines] of Object.entries(facts).filter(([, each]) => each.some(Boolean))) {
+    if (doc.y + 2 * size > doc.page.maxY()) doc.addPage();
+    const top = doc.y + size / 2;
+    doc.fillColor(GREY).text(label, MARGIN, top);
+    doc.fillColor(INK).text(lines.join(joint), MARGIN + LABEL_WIDTH, top, { width });
+    doc.y += size / 2;
+    rule(doc);
+  }
+}
+
+function drawSignature(doc, image) {
+  if (doc.y + FOOT_HEIGHT > doc.page.maxY() + 1) doc.addPage();
+  const { viewBox, paths } = storedSignature(image);
+  const [left, top, width, height] = viewBox;
+  const scale = Math.min(SIGNATURE_BOX.width / width, SIGNATURE_BOX.height / height);
+  doc
+    .save()
+    .translate(MARGIN, doc.y + 8)
+    .scale(scale)
+    .translate(-left, -top)
+    .rect(...viewBox)
+    .clip();
+  doc
+    .lineWidth(1.3 / scale)
+    .lineCap('round')
+    .lineJoin('round');
+  for (const d of paths) doc.path(d).stroke(INK);
+  doc.restore();
+  doc.y += SIGNATURE_BOX.height;
+}
+
+/**
+ * Answers with an A4 document: its `kind`, `title` and `subtitle`, any `grid` of rows, `facts` as
+ * `{label: lines}`, any `signatureImage`, and a `closing` line.
+ */
+export async function sendPdf({ reply, settings }, fileName, content) {
+  // Loaded on first use: it is the largest library here, and most calls never need it.
+  const { default: PDFDocument } = await import('pdfkit');
+  const doc = new PDFDocument({
+    size: 'A4',
+    margin: MARGIN,
+    font: REGULAR,
+    info: { Title: `${content.kind}: ${content.title}` },
+  });
+  drawHead(doc, settings.federationName, content);
+  if (content.grid) drawGrid(doc, content.grid);
+  drawFacts(doc, content.facts);
+  if (content.signatureImage) drawSignature(doc, content.signatureImage);
+  doc
+    .font(REGULAR, 9)
+    .fillColor(GREY)
+    .text(content.closing, MARGIN, doc.y + 14);
+  doc.end();
+  reply.header('content-disposition', `attachment; filename="${fileName}"`);
+  return buffer(doc);
+}
