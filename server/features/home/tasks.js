@@ -1,0 +1,87 @@
+import { matchTitle, teamIdsOf } from '@pelota/rules/matches';
+import { showEuros } from '@pelota/rules/money';
+import { addDays } from 'date-fns/addDays';
+import { among } from '../../db/rows.js';
+import { answersRequest, hasLapsed } from '../dateChanges/threads.js';
+import { inState } from '../matches/matches.js';
+import { listMyMatches } from '../matchWeek/myMatches.js';
+import { selectMemberships } from '../matchWeek/teamSide.js';
+import { selectAssignments } from '../officials/officials.js';
+import { listReceipts } from '../receipts/receipts.js';
+
+/** Surveys further off than this, but for the very next, wait in My Matches. */
+const SURVEY_DAYS = 14;
+
+const about = (kind, match) => ({
+  kind,
+  subjectId: match.id,
+  subject: matchTitle(match),
+  at: match.scheduledAt,
+});
+
+async function dateChangesToAnswer({ db, user, now }, matches) {
+  if (!user.roles.includes('delegate')) return [];
+  const delegated = (
+    await selectMemberships(db, user).where('role', '=', 'delegate').execute()
+  ).map(place => place.teamId);
+  const open = await db
+    .selectFrom('dateChanges')
+    .selectAll()
+    .where('status', '=', 'open')
+    .where(
+      among(
+        'matchId',
+        matches.map(match => match.id),
+      ),
+    )
+    .execute();
+  return matches.filter(match => {
+    const request = open.find(each => each.matchId === match.id);
+    return (
+      request &&
+      !hasLapsed(request, match, now) &&
+      answersRequest(
+        request,
+        user,
+        teamIdsOf(match).filter(id => delegated.includes(id)),
+      )
+    );
+  });
+}
+
+async function teamTasks(call) {
+  const matches = (await listMyMatches(call)).items.filter(match => !match.begun);
+  const dated = matches.filter(match => match.status !== 'postponed');
+  const horizon = addDays(call.now, SURVEY_DAYS).toISOString();
+  return [
+    ...(await dateChangesToAnswer(call, matches)).map(match => about('date_change', match)),
+    ...dated
+      .filter(match => match.callUp?.status === 'called')
+      .map(match => about('call_up', match)),
+    ...dated
+      .filter((match, index) => !match.survey && (index === 0 || match.scheduledAt <= horizon))
+      .map(match => about('survey', match)),
+  ];
+}
+
+async function receiptTasks({ db, user }) {
+  const { items } = await listReceipts(db, { refereeId: user.id, status: 'issued' });
+  return items.map(receipt => ({
+    kind: 'receipt',
+    subjectId: receipt.id,
+    subject: [showEuros(receipt.amountCents), receipt.matchTitle].filter(Boolean).join(' · '),
+    at: null,
+  }));
+}
+
+/** What waits for the caller, each as `{kind, subjectId, subject, at}`. */
+export async function pendingTasks(call) {
+  const begun = selectAssignments(call.db, call.user)
+    .where('reports.status', '=', 'draft')
+    .where('reports.authorId', 'is not', null);
+  const drafts = (await inState(begun).execute()).map(match => about('report', match));
+  return [
+    ...drafts,
+    ...(await (call.user.roles.includes('referee') ? receiptTasks : teamTasks)(call)),
+  ];
+}

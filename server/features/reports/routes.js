@@ -1,0 +1,76 @@
+import { wholeList } from '../../db/rows.js';
+import * as s from '../../http/schema.js';
+import { signatureField } from '../../services/signatureReader.js';
+import { saveDraft } from './drafts.js';
+import { reportPdf } from './record.js';
+import { openReport } from './reports.js';
+import {
+  draftSchema,
+  reportSchema,
+  revisionField,
+  sheetPlayerSchema,
+  sheetSchema,
+} from './schemas.js';
+import { findStandIns, listSheets, sheetOf } from './sheets.js';
+import { signReport } from './signing.js';
+
+// The role lets a caller in. Opening the report then checks that they are this match's official.
+const OFFICIALS = ['referee', 'delegate'];
+const READERS = [...OFFICIALS, 'staff'];
+
+export default [
+  {
+    route: 'GET /reports/:id',
+    summary: "A match's report, or a prefilled draft at revision 0",
+    access: READERS,
+    reply: reportSchema,
+    handler: async call => (await openReport(call, call.params.id)).report,
+  },
+  {
+    route: 'GET /reports/:id/sheet',
+    summary: 'The report with its match, format and players',
+    access: READERS,
+    reply: sheetSchema,
+    handler: call => sheetOf(call, call.params.id),
+  },
+  {
+    route: 'GET /me/sheets',
+    summary: "The same for each of the caller's unsigned matches, soonest first",
+    access: OFFICIALS,
+    query: s.paged(),
+    reply: s.list(sheetSchema),
+    handler: call => listSheets(call, call.query.cursor),
+  },
+  {
+    route: 'GET /reports/:id/players',
+    summary: 'Find a stand-in among all validated players',
+    access: OFFICIALS,
+    query: s.object({ search: s.search }),
+    reply: s.list(sheetPlayerSchema),
+    handler: async call => wholeList(await findStandIns(call, call.params.id, call.query.search)),
+  },
+  {
+    route: 'GET /reports/:id/pdf',
+    summary: 'The signed report that stands, or an earlier signed revision, as a PDF',
+    access: READERS,
+    query: s.object({}, { revision: revisionField }),
+    produces: 'application/pdf',
+    handler: call => reportPdf(call, call.params.id, call.query.revision),
+  },
+  {
+    route: 'PUT /reports/:id',
+    summary: 'Save a draft',
+    access: OFFICIALS,
+    body: draftSchema,
+    reply: reportSchema,
+    handler: call => saveDraft(call, call.params.id, call.body),
+  },
+  {
+    route: 'POST /reports/:id/sign',
+    summary: 'Sign the stored draft, which makes it count',
+    access: OFFICIALS,
+    body: s.object({ revision: revisionField, signatureImage: signatureField }),
+    reply: reportSchema,
+    handler: call => signReport(call, call.params.id, call.body),
+  },
+];

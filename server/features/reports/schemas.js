@@ -1,0 +1,62 @@
+import { SIDES } from '@pelota/rules/formats';
+import { LIMITS } from '@pelota/rules/limits';
+import { ENDINGS } from '@pelota/rules/reportContent';
+import * as s from '../../http/schema.js';
+import { formatSchema } from '../competitions/schemas.js';
+import { matchSchema } from '../matches/schemas.js';
+import { officialSchema } from '../officials/schemas.js';
+
+// Only the shape is checked here. The rules check the values, in the words that the app uses too.
+const number = { type: 'number' };
+const entries = item => s.withDefault(s.array(item, LIMITS.reportEntries), []);
+
+export const revisionField = s.whole(0, 1e9);
+
+export const draftSchema = s.object({
+  revision: revisionField,
+  ending: s.withDefault(s.choice(ENDINGS), 'played'),
+  winner: s.withDefault(s.nullable(s.choice(SIDES)), null),
+  starters: entries(s.object({ teamId: s.id, userId: s.id })),
+  sets: s.array(
+    s.object({ home: number, away: number }, { games: s.maybeString }),
+    LIMITS.reportEntries,
+  ),
+  substitutions: entries(s.object({ teamId: s.id, outId: s.id, inId: s.id, set: number })),
+  timeouts: entries(s.object({ teamId: s.id, set: number })),
+  ballsUsed: s.withDefault(number, 0),
+  ballsBroken: s.withDefault(number, 0),
+  incidents: entries(s.object({ minute: number, text: s.string })),
+});
+
+export const reportSchema = s.extend(draftSchema, {
+  id: s.string,
+  matchId: s.string,
+  homeTeamId: s.string,
+  awayTeamId: s.string,
+  reopenReason: s.maybeString,
+  status: s.choice(['draft', 'signed']),
+  authorId: s.maybeString,
+  updatedAt: s.maybeString,
+  marks: s.array(s.object({ teamId: s.string, userId: s.string, reasons: s.array(s.string) })),
+  signerId: s.maybeString,
+  signerName: s.maybeString,
+  signatureImage: s.maybeString,
+  signedAt: s.maybeString,
+});
+
+export const sheetPlayerSchema = s.object({
+  userId: s.string,
+  fullName: s.string,
+  clubId: s.maybeString,
+  teamIds: s.array(s.string),
+  licensed: s.boolean,
+});
+
+export const sheetSchema = s.object({
+  match: matchSchema,
+  format: formatSchema,
+  clubIds: s.object({ home: s.string, away: s.string }),
+  officials: s.array(officialSchema),
+  players: s.array(sheetPlayerSchema),
+  report: reportSchema,
+});

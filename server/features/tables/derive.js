@@ -1,0 +1,79 @@
+import { roundsInOrder } from '@pelota/rules/rounds';
+import { buildTable, withMovement } from '@pelota/rules/table';
+import { among } from '../../db/rows.js';
+
+/** The competitions' matches with any counted result, oldest first. */
+export const loadMatches = (db, competitionIds) =>
+  db
+    .selectFrom('matches')
+    .leftJoin('results', 'results.matchId', 'matches.id')
+    .select([
+      'id',
+      'round',
+      'scheduledAt',
+      'homeTeamId',
+      'awayTeamId',
+      'ending',
+      'winner',
+      'homeSets',
+      'awaySets',
+      'homePoints',
+      'awayPoints',
+    ])
+    .where(among('competitionId', competitionIds))
+    .orderBy('scheduledAt')
+    .orderBy(eb => eb.fn.coalesce('bracketSlot', eb.lit(0)), 'desc')
+    .orderBy('id')
+    .execute();
+
+export const loadAppearances = (db, competitionIds) =>
+  db
+    .selectFrom('matches')
+    .innerJoin('appearances', 'appearances.matchId', 'matches.id')
+    .innerJoin('users', 'users.id', 'appearances.userId')
+    .select(['matchId', 'teamId', 'userId', 'fullName'])
+    .where(among('competitionId', competitionIds))
+    .execute();
+
+const teamTable = (teams, results, reached) =>
+  buildTable(
+    teams.map(team => ({ ...team, reached: reached?.get(team.id) })),
+    results.map(result => ({ ...result, home: [result.homeTeamId], away: [result.awayTeamId] })),
+  );
+
+/** The table of the players who appear in `results`. */
+export function playerTable(appearances, results, reached) {
+  const credited = new Map(results.map(result => [result.id, { ...result, home: [], away: [] }]));
+  const players = new Map();
+  for (const { matchId, teamId, userId, fullName } of appearances) {
+    const result = credited.get(matchId);
+    if (!result) continue;
+    result[teamId === result.homeTeamId ? 'home' : 'away'].push(userId);
+    const furthest = Math.max(players.get(userId)?.reached ?? 0, reached?.get(teamId) ?? 0);
+    players.set(userId, { id: userId, name: fullName, reached: furthest });
+  }
+  return buildTable([...players.values()], credited.values());
+}
+
+/** A competition's `{standings, rankings}`. For a cup, `reached` maps a team to how far it went. */
+export async function deriveTables(db, competitionId, reached) {
+  const teams = await db
+    .selectFrom('teams')
+    .select(['id', 'name'])
+    .where('competitionId', '=', competitionId)
+    .execute();
+  const matches = await loadMatches(db, [competitionId]);
+  const appearances = await loadAppearances(db, [competitionId]);
+  const results = matches.filter(match => match.ending);
+  const standings = teamTable(teams, results, reached);
+  const rankings = playerTable(appearances, results, reached);
+  if (reached) return { standings, rankings };
+
+  const begun = new Set(results.map(result => result.round));
+  const latest = roundsInOrder(matches).findLast(round => begun.has(round));
+  const earlier = results.filter(result => result.round !== latest);
+  return {
+    standings: withMovement(standings, teamTable(teams, earlier)),
+    rankings: withMovement(rankings, playerTable(appearances, earlier)),
+  };
+}
