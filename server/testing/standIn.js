@@ -1,0 +1,60 @@
+import { buildApp } from '../app.js';
+import { openDatabase } from '../db/open.js';
+import { Driver } from '../demo/driver.js';
+import { inProcess } from '../demo/inProcess.js';
+import { readSettings } from '../settings.js';
+import { scratchDatabase } from './database.js';
+import { addFailureSwitch } from './failures.js';
+import { FIXED_TIME } from './fixedTime.js';
+
+/**
+ * The real server on an empty database, with a fixed clock, kept mail and the failure switch. `env`
+ * holds any settings. With a `port` it also listens on loopback.
+ */
+export async function startStandIn({ port, env, extraRoutes } = {}) {
+  let time = new Date(FIXED_TIME);
+  const sent = [];
+  const database = await scratchDatabase();
+  const settings = readSettings({ PORT: port && String(port), RATE_LIMIT: '1000000', ...env });
+  const app = await buildApp({
+    settings,
+    db: await openDatabase(database),
+    clock: () => time,
+    sendMail: async mail => sent.push(mail),
+    extraRoutes,
+  });
+
+  const controls = {
+    ...addFailureSwitch(app),
+    setClock(instant) {
+      time = new Date(instant);
+    },
+    /** The links mailed to an address, oldest first. */
+    async linksTo(address) {
+      await app.services.linkPost.deliver();
+      return sent
+        .filter(mail => mail.to.address === address)
+        .map(mail => mail.text.match(/http\S+/)[0]);
+    },
+  };
+  if (port) await app.listen({ host: '127.0.0.1', port });
+
+  async function close() {
+    const closing = app.close();
+    app.server.closeAllConnections();
+    await closing;
+    await database.drop();
+  }
+  return { app, url: settings.publicUrl, transport: inProcess(app), controls, close };
+}
+
+/** A Driver on a new stand-in, with its controls, `app`, `db` and `url`. It ends with the test `t`. */
+export async function openFederation(t, options) {
+  const { app, url, transport, controls, close } = await startStandIn(options);
+  t.after(close);
+  return Object.assign(await new Driver(transport).found(), controls, {
+    app,
+    url,
+    db: app.services.db,
+  });
+}
