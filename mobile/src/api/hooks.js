@@ -1,0 +1,70 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useMemo } from 'react';
+import { useSelector } from 'react-redux';
+import { selectOnline } from '../store/deviceSlice';
+import { selectSavedRead } from '../store/savedReadsSlice';
+import { isOffline } from './http';
+
+const RETRY_MS = 15000;
+
+/** Reads again when its screen comes back into view, and now and then while the server is silent. */
+function useRefetching({ refetch, isUninitialized }, unanswered) {
+  const navigation = useContext(NavigationContext);
+  useEffect(
+    () => (isUninitialized ? undefined : navigation?.addListener('focus', () => refetch())),
+    [navigation, refetch, isUninitialized],
+  );
+  useEffect(() => {
+    const timer = unanswered ? setInterval(() => refetch(), RETRY_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [unanswered, refetch]);
+}
+
+/**
+ * An endpoint's `data`: the server's, or until it answers the copy saved on the device. `copyFrom`
+ * is the time of that copy when the server cannot be reached. `error` is set when there is no data.
+ */
+export function useRead(endpoint, arg, { skip = false } = {}) {
+  const useEndpoint = endpoint.useInfiniteQuery ?? endpoint.useQuery;
+  const query = useEndpoint(arg, { skip });
+  const saved = useSelector(state =>
+    skip ? undefined : selectSavedRead(state, endpoint.name, arg),
+  );
+  const online = useSelector(selectOnline);
+
+  const { error } = query;
+  const unanswered = isOffline(error) || error?.status >= 500 || error?.status === 429;
+  useRefetching(query, unanswered);
+
+  const data = error && !unanswered ? undefined : (query.currentData ?? saved?.data);
+  return {
+    data,
+    error: data ? undefined : error,
+    copyFrom: data && (unanswered || !online) ? (query.fulfilledTimeStamp ?? saved?.at) : undefined,
+    refetch: query.refetch,
+    loadMore: query.hasNextPage && !query.isFetching ? query.fetchNextPage : undefined,
+  };
+}
+
+/** A paged list, whose `data` is the items so far. With `whole`, it fetches every page. */
+export function useList(endpoint, arg, { whole = false, ...options } = {}) {
+  const read = useRead(endpoint, arg, options);
+  const { data, loadMore, copyFrom } = read;
+  useEffect(() => {
+    if (whole && !copyFrom) loadMore?.();
+  }, [whole, loadMore, copyFrom]);
+  const items = useMemo(() => data?.pages.flatMap(page => page.items), [data]);
+  return { ...read, data: items, firstPage: data?.pages[0] };
+}
+
+/** `send(arg)` gives the server's answer, or undefined with the reason in `error`. */
+export function useWrite(endpoint) {
+  const [trigger, { isLoading, error, isSuccess, reset }] = endpoint.useMutation();
+  return {
+    send: async arg => (await trigger(arg)).data,
+    busy: isLoading,
+    done: isSuccess,
+    error,
+    reset,
+  };
+}

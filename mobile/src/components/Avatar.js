@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { circle, palette, tint } from '../theme';
+import { Text } from './Text';
+
+const initialsOf = name =>
+  name
+    .split(/[\s/.-]+/)
+    .filter(Boolean)
+    .slice(0, 2)
+    .map(([first]) => first.toUpperCase())
+    .join('');
+
+/** A person's or a team's initials. `ring` is the tone of a ring around them. */
+export function Avatar({ name, size = 46, ring }) {
+  return (
+    <View
+      aria-hidden
+      style={[circle(size), styles.ground, ring && [styles.ringed, { borderColor: palette[ring] }]]}
+    >
+      <Text size={Math.round(size * 0.36)} tone="yellow">
+        {initialsOf(name)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ground: { backgroundColor: tint('yellow', 0.1) },
+  ringed: { borderWidth: 3 },
+});

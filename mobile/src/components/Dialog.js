@@ -1,0 +1,45 @@
+import { Modal, StyleSheet, View } from 'react-native';
+import { corner, gap, layout, palette } from '../theme';
+import { Button } from './Button';
+import { Page } from './Screen';
+import { Text } from './Text';
+
+/** Tells something or, with the props of a `confirm` button, asks before a step that cannot be taken back. */
+export function Dialog({ title, line, confirm, onClose }) {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <View style={styles.scrim}>
+        <View style={styles.dialog}>
+          <Page contentContainerStyle={styles.inside}>
+            <Text kind="heading" role="heading" aria-level={2} centred>
+              {title}
+            </Text>
+            <Text tone="muted" centred>
+              {line}
+            </Text>
+            {confirm && <Button small {...confirm} />}
+            <Button small kind="quiet" title={confirm ? 'Cancel' : 'OK'} onPress={onClose} />
+          </Page>
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, ...layout.centre, padding: gap.usual, backgroundColor: palette.scrim },
+  dialog: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 340,
+    borderRadius: corner.control,
+    backgroundColor: palette.sheet,
+  },
+  inside: { padding: gap.wide, gap: gap.snug },
+});

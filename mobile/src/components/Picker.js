@@ -1,0 +1,103 @@
+import { fold } from '@pelota/rules/text';
+import { useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { gap, layout, palette } from '../theme';
+import { FieldFrame, SearchField } from './Field';
+import { Icon } from './Icon';
+import { Sheet } from './Sheet';
+import { Note, Text } from './Text';
+import { Touch } from './Touch';
+
+const SEARCH_FROM = 9;
+
+/** Options `{value, title, detail?}`, a row each. */
+export function OptionList({ options, value, onChange, none = 'Nothing matches.' }) {
+  return (
+    <FlatList
+      data={options}
+      keyExtractor={option => String(option.value)}
+      keyboardShouldPersistTaps="handled"
+      initialNumToRender={16}
+      contentContainerStyle={styles.list}
+      ListEmptyComponent={<Note centred>{none}</Note>}
+      renderItem={({ item }) => (
+        <Touch
+          role="radio"
+          aria-checked={item.value === value}
+          style={styles.option}
+          onPress={() => onChange(item.value)}
+        >
+          <View style={layout.fill}>
+            <Text kind="name" tone={item.value === value ? 'yellow' : 'white'}>
+              {item.title}
+            </Text>
+            {Boolean(item.detail) && <Note>{item.detail}</Note>}
+          </View>
+          {item.value === value && <Icon name="check" tone="yellow" />}
+        </Touch>
+      )}
+    />
+  );
+}
+
+export const OptionSearch = props => (
+  <View style={styles.search}>
+    <SearchField label="Search" {...props} />
+  </View>
+);
+
+/** A sheet for choosing among many options. */
+export function Picker({ title, options, value, onChange, onClose }) {
+  const [search, setSearch] = useState('');
+  return (
+    <Sheet title={title} onClose={onClose}>
+      {options.length >= SEARCH_FROM && <OptionSearch value={search} onChange={setSearch} />}
+      <OptionList
+        options={options.filter(option => fold(option.title).includes(fold(search)))}
+        value={value}
+        onChange={chosen => {
+          onClose();
+          onChange(chosen);
+        }}
+      />
+    </Sheet>
+  );
+}
+
+/** A field that shows what is chosen, its `title`, and opens the way to choose. */
+export function ChosenField({ label, icon, error, title, onPress }) {
+  return (
+    <FieldFrame label={label} icon={icon} error={error}>
+      <Touch label={`${label}: ${title ?? 'choose'}`} style={styles.chosen} onPress={onPress}>
+        <Text tone={title ? 'white' : 'faint'} style={layout.fill}>
+          {title ?? 'Choose'}
+        </Text>
+        <Icon name="chevron-down" />
+      </Touch>
+    </FieldFrame>
+  );
+}
+
+export function PickerField({ label, icon, error, ...choice }) {
+  const [open, setOpen] = useState(false);
+  const title = choice.options.find(option => option.value === choice.value)?.title;
+  return (
+    <>
+      <ChosenField {...{ label, icon, error, title }} onPress={() => setOpen(true)} />
+      {open && <Picker title={label} onClose={() => setOpen(false)} {...choice} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: gap.usual, paddingTop: gap.snug },
+  list: { padding: gap.usual },
+  option: {
+    ...layout.row,
+    minHeight: 52,
+    paddingVertical: gap.tight,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
+  chosen: { ...layout.row, flex: 1, minHeight: 58 },
+});

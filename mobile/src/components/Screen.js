@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { gap, layout, palette } from '../theme';
+import { IconButton } from './Button';
+import { Note, Text } from './Text';
+
+function BackButton() {
+  const navigation = useNavigation();
+  return <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />;
+}
+
+/** A screen's frame. A `tab` has a large title; any other has a way back. */
+export function Screen({ title, subtitle, tab, actions, children }) {
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[styles.screen, { paddingTop: insets.top }, !tab && { paddingBottom: insets.bottom }]}
+    >
+      <View style={styles.header}>
+        {!tab && <BackButton />}
+        <View style={layout.fill}>
+          <Text kind={tab ? 'title' : 'heading'} role="heading" aria-level={1} numberOfLines={2}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && <Note numberOfLines={1}>{subtitle}</Note>}
+        </View>
+        {actions}
+      </View>
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        {children}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** A screen's scrolling content. */
+export const Page = props => (
+  <ScrollView
+    tabIndex={0}
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={layout.page}
+    {...props}
+  />
+);
+
+/** Keeps a screen's main action under the thumb. */
+export const Footer = props => <View style={styles.footer} {...props} />;
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: palette.page },
+  header: {
+    ...layout.row,
+    gap: gap.snug,
+    minHeight: 64,
+    paddingHorizontal: gap.usual,
+    paddingVertical: gap.tight,
+  },
+  footer: {
+    paddingHorizontal: gap.usual,
+    paddingVertical: gap.snug,
+    gap: gap.tight,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
+});

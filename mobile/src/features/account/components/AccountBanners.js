@@ -1,0 +1,47 @@
+import { isRenewable } from '@pelota/rules/licenses';
+import { useNavigation } from '@react-navigation/native';
+import { useList } from '../../../api/hooks';
+import { Callout } from '../../../components/RowCard';
+import { showDay } from '../../../utils/dates';
+import { listLicenses } from '../../licenses/endpoints';
+
+/** What the user should know about their registration and their licenses. */
+export function AccountBanners({ user }) {
+  const navigation = useNavigation();
+  const licenses = useList(listLicenses).data ?? [];
+  const openLicense = () => navigation.navigate('License');
+
+  if (user.validationStatus === 'pending') {
+    return (
+      <Callout
+        tone="amber"
+        icon="account-clock"
+        title="Pending validation"
+        detail="The federation is checking your registration. Meanwhile you can apply for a license."
+        onPress={openLicense}
+      />
+    );
+  }
+  if (user.validationStatus === 'rejected') {
+    return (
+      <Callout
+        tone="red"
+        icon="account-cancel"
+        title="Registration not accepted"
+        detail="Ask the federation or your club what is missing."
+      />
+    );
+  }
+  return licenses
+    .filter(isRenewable)
+    .map(({ id, type, status, expiresAt }) => (
+      <Callout
+        key={id}
+        tone="amber"
+        icon="card-account-details"
+        title="License renewal due"
+        detail={`Your ${type} license ${status === 'expired' ? 'expired' : 'expires'} on ${showDay(expiresAt)}.`}
+        onPress={openLicense}
+      />
+    ));
+}

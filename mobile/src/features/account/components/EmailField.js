@@ -1,0 +1,24 @@
+import { EMAIL_PATTERN } from '@pelota/rules/accounts';
+import { LIMITS } from '@pelota/rules/limits';
+import { string } from 'yup';
+import { FormField } from '../../../components/FormField';
+
+export const emailRule = string()
+  .trim()
+  .matches(EMAIL_PATTERN, 'Enter an e-mail address, such as name@example.org.');
+
+export function EmailField(props) {
+  return (
+    <FormField
+      name="email"
+      label="E-mail address"
+      icon="email-outline"
+      inputMode="email"
+      autoCapitalize="none"
+      autoComplete="email"
+      autoCorrect={false}
+      maxLength={LIMITS.email}
+      {...props}
+    />
+  );
+}

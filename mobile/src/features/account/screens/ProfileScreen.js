@@ -1,0 +1,97 @@
+import { StyleSheet, View } from 'react-native';
+import { useRead } from '../../../api/hooks';
+import { Avatar } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { EmptyState } from '../../../components/EmptyState';
+import { Facts } from '../../../components/Facts';
+import { ReadPage } from '../../../components/ReadPage';
+import { RowCard } from '../../../components/RowCard';
+import { Page, Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Note, Text } from '../../../components/Text';
+import { gap, layout } from '../../../theme';
+import { showDay } from '../../../utils/dates';
+import { NotificationSettings } from '../../notifications/components/NotificationSettings';
+import { AccountBanners } from '../components/AccountBanners';
+import { SignOut } from '../components/SignOut';
+import { readAccount } from '../endpoints';
+import { useIsMember, useUser } from '../useUser';
+
+function Account({ user, navigation }) {
+  const member = useIsMember();
+  return (
+    <ReadPage read={{ ...useRead(readAccount), data: user }}>
+      {() => (
+        <>
+          <View style={styles.identity}>
+            <Avatar name={user.fullName} size={80} ring="yellow" />
+            <Text kind="figure" centred>
+              {user.fullName}
+            </Text>
+            <View style={layout.wrap}>
+              {user.roles.map(role => (
+                <Badge key={role} title={role} />
+              ))}
+            </View>
+          </View>
+          <AccountBanners user={user} />
+          {!user.roles.includes('staff') && (
+            <RowCard
+              icon="card-account-details"
+              title="License"
+              onPress={() => navigation.navigate('License')}
+            />
+          )}
+          {member && (
+            <RowCard
+              icon="credit-card"
+              title="My Payments"
+              onPress={() => navigation.navigate('Payments')}
+            />
+          )}
+          <Section title="Personal data">
+            <Card>
+              <Facts
+                of={{
+                  'E-mail': user.email,
+                  'Date of birth': user.birthDate && showDay(user.birthDate),
+                  Club: user.clubName,
+                }}
+              />
+              <Note tone="faint">To change these, ask the federation.</Note>
+            </Card>
+          </Section>
+          <NotificationSettings userId={user.id} />
+          <SignOut />
+        </>
+      )}
+    </ReadPage>
+  );
+}
+
+export function ProfileScreen({ navigation }) {
+  const user = useUser();
+  return (
+    <Screen tab title="Profile">
+      {user ? (
+        <Account user={user} navigation={navigation} />
+      ) : (
+        <Page>
+          <EmptyState
+            icon="account-outline"
+            title="You are browsing as a guest"
+            line="Sign in for your license, your matches and your reports."
+          />
+          <Button title="Sign in" onPress={() => navigation.navigate('SignIn')} />
+          <Button kind="quiet" title="Sign up" onPress={() => navigation.navigate('SignUp')} />
+        </Page>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', gap: gap.tight, paddingBottom: gap.tight },
+});

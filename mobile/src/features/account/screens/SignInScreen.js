@@ -1,0 +1,92 @@
+import { useEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { isOffline } from '../../../api/http';
+import { useRead, useWrite } from '../../../api/hooks';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Callout } from '../../../components/RowCard';
+import { Page, Screen } from '../../../components/Screen';
+import { Fault } from '../../../components/Text';
+import { corner, gap } from '../../../theme';
+import { useCheckedForm } from '../../../utils/useCheckedForm';
+import { DemoAccounts } from '../components/DemoAccounts';
+import { EmailField, emailRule } from '../components/EmailField';
+import { LinkSent, PastedLink } from '../components/LinkSent';
+import { Wordmark } from '../components/Wordmark';
+import { askForLink, readFederation, verifyLink } from '../endpoints';
+import { useEntry } from '../useEntry';
+
+/** Signs in with the link that opened the app. */
+function OpenedLink({ token }) {
+  const { enter, error } = useEntry(verifyLink);
+  const tried = useRef(null);
+  useEffect(() => {
+    if (tried.current === token) return;
+    tried.current = token;
+    enter({ token });
+  });
+  if (!error) return <Callout icon="login" title="Signing you in…" />;
+  return (
+    <Callout
+      tone="red"
+      icon="link-variant-off"
+      title="You are not signed in"
+      detail={error.message}
+    >
+      {isOffline(error) && (
+        <Button small kind="quiet" title="Try again" onPress={() => enter({ token })} />
+      )}
+    </Callout>
+  );
+}
+
+export function SignInScreen({ navigation, route }) {
+  const federation = useRead(readFederation).data;
+  const link = useWrite(askForLink);
+  const [pasting, setPasting] = useState(false);
+  const form = useCheckedForm({ email: emailRule }, { email: '' });
+  const submit = form.handleSubmit(body => link.send({ body }));
+  const token = route.params?.token;
+
+  return (
+    <Screen title="Sign in">
+      <Page>
+        {Boolean(token) && <OpenedLink token={token} />}
+        {link.done ? (
+          <LinkSent
+            line={`If ${form.getValues('email').trim()} is registered, a link is on its way. It works once, for 15 minutes.`}
+            onBack={link.reset}
+          />
+        ) : (
+          <>
+            <Wordmark federation={federation?.name} />
+            {federation?.demo && <DemoAccounts />}
+            <Card style={styles.card}>
+              <EmailField form={form} onSubmitEditing={submit} />
+              <Fault>{link.error?.message}</Fault>
+              <Button title="Send me a link" icon="send" busy={link.busy} onPress={submit} />
+              {pasting ? (
+                <PastedLink />
+              ) : (
+                <Button
+                  kind="link"
+                  title="I already have a link"
+                  onPress={() => setPasting(true)}
+                />
+              )}
+            </Card>
+            <Button
+              kind="quiet"
+              title="New here? Sign up"
+              onPress={() => navigation.navigate('SignUp')}
+            />
+          </>
+        )}
+      </Page>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderRadius: corner.sheet, padding: gap.roomy, gap: gap.snug },
+});

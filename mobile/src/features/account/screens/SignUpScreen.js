@@ -1,0 +1,108 @@
+import { MEMBER_ROLES, birthDateErrors } from '@pelota/rules/accounts';
+import { LIMITS } from '@pelota/rules/limits';
+import { subYears } from 'date-fns/subYears';
+import { string } from 'yup';
+import { useList, useWrite } from '../../../api/hooks';
+import { Button } from '../../../components/Button';
+import { ChoiceField } from '../../../components/Choices';
+import { DayField } from '../../../components/DateFields';
+import { FormField } from '../../../components/FormField';
+import { LeaveGuard } from '../../../components/LeaveGuard';
+import { PickerField } from '../../../components/Picker';
+import { ReadPage } from '../../../components/ReadPage';
+import { Page, Screen } from '../../../components/Screen';
+import { Fault, Note } from '../../../components/Text';
+import { toDay } from '../../../utils/dates';
+import { optionsOf } from '../../../utils/options';
+import { byRule, useCheckedForm } from '../../../utils/useCheckedForm';
+import { EmailField, emailRule } from '../components/EmailField';
+import { LinkSent } from '../components/LinkSent';
+import { listClubs, signUp } from '../endpoints';
+
+const RULES = {
+  fullName: string().trim().required('Enter your name.'),
+  email: emailRule,
+  birthDate: string()
+    .required('Choose your date of birth.')
+    .test(byRule(({ birthDate }) => birthDateErrors(birthDate, toDay(new Date())))),
+  clubId: string().required('Choose your club.'),
+};
+
+export function SignUpScreen() {
+  const read = useList(listClubs, undefined, { whole: true });
+  const { send, busy, done, error, reset } = useWrite(signUp);
+  const form = useCheckedForm(RULES, {
+    fullName: '',
+    email: '',
+    birthDate: '',
+    clubId: '',
+    role: 'player',
+  });
+  const { isDirty } = form.formState;
+
+  if (done) {
+    return (
+      <Screen title="Sign up">
+        <Page>
+          <LinkSent
+            line={`Open the link that we have sent to ${form.getValues('email').trim()} to finish signing up.`}
+            onBack={reset}
+          />
+        </Page>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title="Sign up">
+      <LeaveGuard when={isDirty} />
+      <ReadPage read={read}>
+        {clubs => (
+          <>
+            <FormField
+              form={form}
+              name="fullName"
+              label="Full name"
+              icon="account-outline"
+              autoComplete="name"
+              autoCapitalize="words"
+              maxLength={LIMITS.name}
+            />
+            <EmailField form={form} />
+            <FormField
+              form={form}
+              name="birthDate"
+              as={DayField}
+              label="Date of birth"
+              startAt={subYears(new Date(), 20)}
+              maximumDate={new Date()}
+            />
+            <FormField
+              form={form}
+              name="clubId"
+              as={PickerField}
+              label="Club"
+              icon="shield-outline"
+              options={clubs.map(({ id, name }) => ({ value: id, title: name }))}
+            />
+            <FormField
+              form={form}
+              name="role"
+              as={ChoiceField}
+              label="I am a"
+              options={optionsOf(MEMBER_ROLES)}
+            />
+            <Fault>{error?.message}</Fault>
+            <Button
+              title="Sign up"
+              busy={busy}
+              onPress={form.handleSubmit(body => send({ body }))}
+            />
+            <Note centred>
+              The federation checks each registration before it opens the members' sections.
+            </Note>
+          </>
+        )}
+      </ReadPage>
+    </Screen>
+  );
+}

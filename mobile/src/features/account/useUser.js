@@ -1,0 +1,22 @@
+import { MEMBER_ROLES, holdsRole } from '@pelota/rules/accounts';
+import { useEffect } from 'react';
+import { useDispatch, useSelector } from 'react-redux';
+import { readAccount } from './endpoints';
+import { accountRead, selectUser } from './signInSlice';
+
+/** Whoever is signed in, or null for a guest. */
+export const useUser = () => useSelector(selectUser);
+
+/** Whether the user is a member whom the federation has validated. */
+export const useIsMember = () => holdsRole(useUser(), MEMBER_ROLES);
+
+/** The user, kept in step with the server so that a validation shows without signing in again. */
+export function useFreshUser() {
+  const dispatch = useDispatch();
+  const user = useUser();
+  const { currentData } = readAccount.useQuery(undefined, { skip: !user });
+  useEffect(() => {
+    if (currentData) dispatch(accountRead(currentData));
+  }, [currentData, dispatch]);
+  return user;
+}

@@ -1,0 +1,55 @@
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { Touch } from '../components/Touch';
+import { corner, gap, palette } from '../theme';
+
+function TabKey({ title, icon, active, onPress }) {
+  const lift = useAnimatedStyle(() => ({
+    transform: [{ translateY: withSpring(active ? -2 : 0) }],
+  }));
+  const tone = active ? 'yellow' : 'faint';
+  return (
+    <Touch role="tab" label={title} aria-selected={active} style={styles.key} onPress={onPress}>
+      <Animated.View style={lift}>
+        <Icon name={active ? icon : `${icon}-outline`} tone={tone} />
+      </Animated.View>
+      <Text size={11} weight={active ? 'Bold' : 'Medium'} tone={tone}>
+        {title}
+      </Text>
+      <View style={[styles.dash, active && styles.lit]} />
+    </Touch>
+  );
+}
+
+export function BottomBar({ state, descriptors, navigation, insets }) {
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const { title, icon } = descriptors[key].options;
+        return (
+          <TabKey
+            key={key}
+            title={title}
+            icon={icon}
+            active={index === state.index}
+            onPress={() => navigation.navigate(name)}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: palette.card,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
+  key: { flex: 1, alignItems: 'center', gap: 2, paddingTop: gap.snug, paddingBottom: gap.hair },
+  dash: { width: 18, height: 3, borderRadius: corner.round },
+  lit: { backgroundColor: palette.yellow },
+});

@@ -1,0 +1,30 @@
+import { holdsRole } from '@pelota/rules/accounts';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useEffect } from 'react';
+import { useFreshUser } from '../features/account/useUser';
+import { usePushDelivery } from '../features/notifications/usePushDelivery';
+import { watchTaps } from '../services/notifier';
+import { BottomBar } from './BottomBar';
+import { TABS } from './screens';
+import { useOpenPath } from './useOpenPath';
+
+const Tab = createBottomTabNavigator();
+
+const renderBar = props => <BottomBar {...props} />;
+
+/** The tabs that the user's roles grant. */
+export function RoleTabs() {
+  const user = useFreshUser();
+  const openPath = useOpenPath();
+  usePushDelivery();
+  useEffect(() => watchTaps(openPath), [openPath]);
+  return (
+    <Tab.Navigator tabBar={renderBar} screenOptions={{ headerShown: false }}>
+      {TABS.filter(({ roles }) => !roles || holdsRole(user, roles)).map(
+        ({ name, component, title, icon }) => (
+          <Tab.Screen key={name} name={name} component={component} options={{ title, icon }} />
+        ),
+      )}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,9 @@
+import { useLinkTo } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { LINK_ROOT } from '../services/addresses';
+
+/** Gives a function that opens the screen at a path, such as a notification's "/receipts/12". */
+export function useOpenPath() {
+  const linkTo = useLinkTo();
+  return useCallback(path => linkTo(LINK_ROOT ? `/${LINK_ROOT}${path}` : path), [linkTo]);
+}

@@ -1,0 +1,67 @@
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useState } from 'react';
+import { Platform, View } from 'react-native';
+import { Button } from '../components/Button';
+import { ChosenField } from '../components/Picker';
+import { Sheet } from '../components/Sheet';
+import { layout } from '../theme';
+
+/** Android's picker has no mode for both, so it asks for the day and then the time. */
+function askOnAndroid({ withTime, value, onPick, ...bounds }) {
+  const askTime = day =>
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      is24Hour: true,
+      value: day,
+      onValueChange: (_, time) => onPick(time),
+    });
+  DateTimePickerAndroid.open({
+    mode: 'date',
+    value,
+    ...bounds,
+    onValueChange: (_, day) => (withTime ? askTime : onPick)(day),
+  });
+}
+
+/** A field that opens the device's own picker. It shows `title`, and gives `onPick` a Date. */
+export function DatePicker({
+  date,
+  startAt,
+  withTime,
+  minimumDate,
+  maximumDate,
+  onPick,
+  ...field
+}) {
+  const [turning, setTurning] = useState(null);
+  const value = date ?? startAt;
+  const open = () =>
+    Platform.OS === 'android'
+      ? askOnAndroid({ withTime, value, minimumDate, maximumDate, onPick })
+      : setTurning(value);
+  function finish() {
+    onPick(turning);
+    setTurning(null);
+  }
+  return (
+    <>
+      <ChosenField {...field} onPress={open} />
+      {turning && (
+        <Sheet title={field.label} onClose={() => setTurning(null)}>
+          <View style={layout.page}>
+            <DateTimePicker
+              mode={withTime ? 'datetime' : 'date'}
+              display="spinner"
+              themeVariant="dark"
+              value={turning}
+              minimumDate={minimumDate}
+              maximumDate={maximumDate}
+              onValueChange={(_, next) => setTurning(next)}
+            />
+            <Button title="Done" onPress={finish} />
+          </View>
+        </Sheet>
+      )}
+    </>
+  );
+}

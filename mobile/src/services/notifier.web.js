@@ -1,0 +1,22 @@
+export const mayNotify = async () => window.Notification?.permission === 'granted';
+
+export const askToNotify = async () =>
+  (await window.Notification?.requestPermission()) === 'granted';
+
+/** A page cannot open the browser's settings. */
+export const openNotificationSettings = null;
+
+export async function showNotification(title, body, route) {
+  await (await navigator.serviceWorker.ready).showNotification(title, { body, data: { route } });
+}
+
+// The service worker passes a tap on: see web/public/notificationTaps.js.
+export function watchTaps(listener) {
+  const watch = new AbortController();
+  navigator.serviceWorker?.addEventListener(
+    'message',
+    ({ data }) => data.route && listener(data.route),
+    { signal: watch.signal },
+  );
+  return () => watch.abort();
+}

@@ -1,0 +1,53 @@
+import { Platform, StyleSheet } from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import Pdf from 'react-native-pdf';
+import { palette } from '../theme';
+
+/** Downloads a PDF. Gives `{status, file}`, or `{status, data}` when the server refuses. */
+export async function fetchPdf({ url, headers, timeout, name }) {
+  const reply = await BlobUtil.config({
+    path: `${BlobUtil.fs.dirs.CacheDir}/${name}`,
+    timeout,
+  }).fetch('GET', url, headers);
+  const { status } = reply.info();
+  if (status === 200) return { status, file: reply.path() };
+  const data = await reply.json();
+  await reply.flush();
+  return { status, data };
+}
+
+export const discardPdf = file => BlobUtil.fs.unlink(file);
+
+/** Gives what to tell the user, unless the phone shows its own sheet. */
+export async function savePdf(file, name) {
+  if (Platform.OS === 'ios') {
+    await BlobUtil.ios.presentOptionsMenu(file);
+    return null;
+  }
+  // Before Android 10, Downloads needs a permission for all storage. A viewer can save it instead.
+  if (Platform.Version < 29) {
+    await BlobUtil.android.actionViewIntent(file, 'application/pdf');
+    return null;
+  }
+  await BlobUtil.MediaCollection.copyToMediaStore(
+    { name, parentFolder: '', mimeType: 'application/pdf' },
+    'Download',
+    file,
+  );
+  return 'Saved to Downloads.';
+}
+
+export function PdfPages({ file, onError }) {
+  return (
+    <Pdf
+      source={{ uri: `file://${file}` }}
+      trustAllCerts={false}
+      onError={onError}
+      style={styles.pages}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pages: { flex: 1, backgroundColor: palette.card },
+});

@@ -1,0 +1,2 @@
+/** A browser does not tell whether a screen reader is on. */
+export const useScreenReader = () => false;

@@ -1,0 +1,45 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
+import { persistReducer, persistStore } from 'redux-persist';
+import { api, readAllAgain } from '../api';
+import { signInSlice } from '../features/account/signInSlice';
+import { noticesSlice } from '../features/notifications/noticesSlice';
+import { draftsSlice } from '../features/reports/drafts/draftsSlice';
+import { deviceSlice, selectAwake } from './deviceSlice';
+import { savedReadsSlice, soundOrNothing } from './savedReadsSlice';
+
+// Each slice has a key of its own, so that losing one touches no other. Without `timeout: 0`, a
+// slow read would be taken for an empty one and overwritten.
+const persisted = ({ name, reducer }, options) =>
+  persistReducer({ key: name, version: 1, storage: AsyncStorage, timeout: 0, ...options }, reducer);
+
+function keepReadsCurrent() {
+  const { middleware, startListening } = createListenerMiddleware();
+  startListening({
+    predicate: (_, state, before) => state.signIn.token !== before.signIn.token,
+    effect: (_, { dispatch }) => dispatch(api.util.resetApiState()),
+  });
+  startListening({
+    predicate: (_, state, before) => selectAwake(state) && !selectAwake(before),
+    effect: (_, { dispatch }) => dispatch(readAllAgain()),
+  });
+  return middleware;
+}
+
+export function createStore() {
+  const store = configureStore({
+    reducer: {
+      api: api.reducer,
+      device: deviceSlice.reducer,
+      drafts: draftsSlice.reducer,
+      signIn: persisted(signInSlice),
+      notices: persisted(noticesSlice),
+      savedReads: persisted(savedReadsSlice, { throttle: 250, migrate: soundOrNothing }),
+    },
+    middleware: defaults =>
+      defaults({ serializableCheck: false, immutableCheck: false })
+        .prepend(keepReadsCurrent())
+        .concat(api.middleware),
+  });
+  return { store, persistor: persistStore(store) };
+}

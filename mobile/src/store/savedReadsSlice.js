@@ -1,0 +1,44 @@
+import { createSlice, original } from '@reduxjs/toolkit';
+import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
+import { signedOut } from '../features/account/signInSlice';
+
+/** In characters of JSON. Stored with its escapes, this stays under 1 MB. */
+export const CACHE_SIZE = 600000;
+
+const keyOf = (endpointName, queryArgs) => defaultSerializeQueryArgs({ endpointName, queryArgs });
+
+/** The latest reads, for showing offline: a list of `{key, data, at, size}`, newest first. */
+export const savedReadsSlice = createSlice({
+  name: 'savedReads',
+  initialState: { entries: [] },
+  reducers: {},
+  extraReducers: builder =>
+    builder
+      .addCase(signedOut, () => ({ entries: [] }))
+      .addCase('api/executeQuery/fulfilled', (state, { payload: data, meta }) => {
+        const { endpointName, originalArgs } = meta.arg;
+        if (originalArgs?.search) return state;
+        const key = keyOf(endpointName, originalArgs);
+        const entry = { key, data, at: meta.fulfilledTimeStamp };
+        const size = JSON.stringify(entry).length;
+        const older = original(state).entries.filter(each => each.key !== key);
+        const all = size > CACHE_SIZE / 2 ? older : [{ ...entry, size }, ...older];
+        let room = CACHE_SIZE;
+        return { entries: all.filter(each => (room -= each.size) >= 0) };
+      }),
+  selectors: {
+    selectSavedRead(state, endpointName, arg) {
+      const key = keyOf(endpointName, arg);
+      return state.entries.find(entry => entry.key === key);
+    },
+  },
+});
+
+export const { selectSavedRead } = savedReadsSlice.selectors;
+
+/** A damaged cache is dropped, since all of it can be fetched again. */
+export const soundOrNothing = async stored =>
+  Array.isArray(stored?.entries) &&
+  stored.entries.every(entry => entry?.key && entry.data && entry.size)
+    ? stored
+    : undefined;

@@ -1,0 +1,95 @@
+import { drawnTextScale } from '../services/textSize';
+
+export const palette = {
+  page: '#000000',
+  card: '#111111',
+  raised: '#161616',
+  sheet: '#1A1A1A',
+  line: 'rgba(255, 255, 255, 0.15)',
+  hairline: 'rgba(255, 255, 255, 0.05)',
+  scrim: 'rgba(0, 0, 0, 0.6)',
+  wire: '#4A4F57',
+  yellow: '#FFCC00',
+  gold: '#E6B800',
+  ink: '#000000',
+  white: '#FFFFFF',
+  muted: '#A0AAB5',
+  faint: '#8A95A5',
+  green: '#2ED573',
+  amber: '#FF8F00',
+  red: '#FF5252',
+  blue: '#2196F3',
+};
+
+/** A tone of the palette, such as 'yellow', at a share of its strength. */
+export const tint = (tone, share) =>
+  palette[tone] +
+  Math.round(share * 255)
+    .toString(16)
+    .padStart(2, '0');
+
+export const gap = { hair: 4, tight: 8, snug: 12, usual: 16, roomy: 20, wide: 24, vast: 32 };
+
+export const corner = {
+  chip: 6,
+  badge: 8,
+  key: 10,
+  match: 12,
+  card: 14,
+  row: 18,
+  control: 20,
+  sheet: 28,
+  round: 999,
+};
+
+/** The least size of anything that can be tapped. */
+export const THUMB = 44;
+
+export const PHONE_WIDTH = 430;
+
+const face = (weight, size, more) => ({
+  fontFamily: `Outfit-${weight}`,
+  fontSize: size * drawnTextScale,
+  ...more,
+});
+
+export const lettering = {
+  hero: face('ExtraBold', 32),
+  title: face('Bold', 24),
+  figure: face('ExtraBold', 22),
+  section: face('Bold', 19),
+  heading: face('Bold', 18),
+  strong: face('Bold', 16),
+  name: face('SemiBold', 15),
+  body: face('Regular', 16),
+  prose: face('Regular', 16, { lineHeight: 25 * drawnTextScale }),
+  label: face('Bold', 14),
+  cell: face('Medium', 14),
+  note: face('Regular', 13),
+  tag: face('Bold', 11, { textTransform: 'uppercase', letterSpacing: 0.6 }),
+};
+
+/** Lettering that is part of a drawing, and keeps its size: pass it as a Text's `size`. */
+export const fixedLettering = (fontSize, weight = 'Bold') => ({
+  fontFamily: `Outfit-${weight}`,
+  fontSize,
+});
+
+export const layout = {
+  fill: { flex: 1, minWidth: 0 },
+  grow: { flexGrow: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: gap.tight },
+  wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: gap.tight },
+  stack: { gap: gap.snug },
+  centre: { alignItems: 'center', justifyContent: 'center' },
+  page: { padding: gap.usual, paddingBottom: gap.vast, gap: gap.snug },
+  cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
+};
+
+export const circle = size => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+  ...layout.centre,
+});

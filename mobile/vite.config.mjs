@@ -1,0 +1,63 @@
+import path from 'node:path';
+import { transformAsync } from '@babel/core';
+import { defineConfig, transformWithOxc } from 'vite';
+import { VitePWA } from 'vite-plugin-pwa';
+
+const here = import.meta.dirname;
+const extensions = ['.web.js', '.web.mjs', '.js', '.mjs', '.json'];
+
+/** React Native code keeps JSX in .js files, and marks animation code for the worklets plugin. */
+const reactNativeSource = {
+  name: 'react-native-source',
+  enforce: 'pre',
+  async transform(source, id) {
+    const native =
+      !id.includes('node_modules') || /node_modules\/(@react-native|react-native-(?!web))/.test(id);
+    if (!id.endsWith('.js') || id.startsWith('\0') || !native) return null;
+    const { code } = await transformWithOxc(source, id, {
+      lang: 'jsx',
+      jsx: { runtime: 'automatic' },
+    });
+    if (!/worklet|react-native-reanimated/.test(code)) return { code, map: null };
+    const compiled = await transformAsync(code, {
+      filename: id,
+      configFile: false,
+      plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+    });
+    return { code: compiled.code, map: null };
+  },
+};
+
+export default defineConfig({
+  root: path.join(here, 'web'),
+  base: '/app/',
+  define: { __DEV__: 'false', global: 'globalThis' },
+  resolve: { extensions, alias: [{ find: /^react-native$/, replacement: 'react-native-web' }] },
+  build: {
+    outDir: path.join(here, 'dist'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 2500,
+    rolldownOptions: { checks: { moduleLevelDirective: false, bundlerTimings: false } },
+  },
+  plugins: [
+    reactNativeSource,
+    VitePWA({
+      registerType: 'autoUpdate',
+      injectRegister: 'script-defer',
+      workbox: {
+        globPatterns: ['**/*.{js,css,html,ttf,svg}'],
+        maximumFileSizeToCacheInBytes: 4e6,
+        importScripts: ['notificationTaps.js'],
+        clientsClaim: true,
+        skipWaiting: true,
+      },
+      manifest: {
+        name: 'Pelota',
+        short_name: 'Pelota',
+        theme_color: '#000000',
+        background_color: '#000000',
+        icons: [{ src: 'icon.svg', sizes: 'any', type: 'image/svg+xml' }],
+      },
+    }),
+  ],
+});

@@ -1,0 +1,41 @@
+@font-face {
+  font-family: Outfit-Regular;
+  src: url('../src/assets/fonts/Outfit-Regular.ttf');
+}
+@font-face {
+  font-family: Outfit-Medium;
+  src: url('../src/assets/fonts/Outfit-Medium.ttf');
+}
+@font-face {
+  font-family: Outfit-SemiBold;
+  src: url('../src/assets/fonts/Outfit-SemiBold.ttf');
+}
+@font-face {
+  font-family: Outfit-Bold;
+  src: url('../src/assets/fonts/Outfit-Bold.ttf');
+}
+@font-face {
+  font-family: Outfit-ExtraBold;
+  src: url('../src/assets/fonts/Outfit-ExtraBold.ttf');
+}
+@font-face {
+  font-family: MaterialDesignIcons;
+  src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
+}
+
+html,
+body {
+  height: 100%;
+  margin: 0;
+  background: #000;
+  color-scheme: dark;
+  overscroll-behavior: none;
+}
+#app {
+  display: flex;
+  height: 100%;
+  max-width: 430px;
+  margin: auto;
+  overflow: hidden;
+  outline: 1px solid #222;
+}
