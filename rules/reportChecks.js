@@ -2,6 +2,7 @@
 import { SIDES, maxSets, setState, setTarget, winnerOnSets, winningScore } from './formats.js';
 import { LIMITS } from './limits.js';
 import { teamIdsOf } from './matches.js';
+import { inPlayOrder } from './reportContent.js';
 import { plural } from './text.js';
 
 const isCount = (value, most) => Number.isInteger(value) && value >= 0 && value <= most;
@@ -72,8 +73,8 @@ function* playerFaults({ starters, substitutions }, format, match) {
   }
 
   const onCourt = new Set(teamOf.keys());
-  const inPlayOrder = [...substitutions.entries()].sort(([i, a], [j, b]) => a.set - b.set || i - j);
-  for (const [index, { teamId, outId, inId }] of inPlayOrder) {
+
+  for (const [index, { teamId, outId, inId }] of inPlayOrder(substitutions)) {
     const path = `substitutions.${index}`;
     if (!onCourt.has(outId) || teamOf.get(outId) !== teamId)
       yield [path, 'The player going off is not on court for this side.'];

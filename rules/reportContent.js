@@ -35,6 +35,17 @@ export const sameContent = (a, b) =>
 
 export const hasPoint = content => content.sets.some(set => set.home > 0 || set.away > 0);
 
+/** Substitutions as `[index, substitution]`, by set and then as they were entered. */
+export const inPlayOrder = substitutions =>
+  [...substitutions.entries()].sort(([i, a], [j, b]) => a.set - b.set || i - j);
+
+/** The ids of a team's players who are on court after the substitutions. */
+export const onCourt = ({ starters, substitutions }, teamId) =>
+  inPlayOrder(substitutions).reduce(
+    (playing, [, { outId, inId }]) => playing.map(userId => (userId === outId ? inId : userId)),
+    starters.filter(starter => starter.teamId === teamId).map(starter => starter.userId),
+  );
+
 /** Everyone who started or came on, once each, as `{teamId, userId, started}`. */
 export function playersIn({ starters, substitutions }) {
   const players = new Map(

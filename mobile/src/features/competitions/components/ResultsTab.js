@@ -1,0 +1,39 @@
+import { roundLabel } from '@pelota/rules/rounds';
+import { useState } from 'react';
+import { useList } from '../../../api/hooks';
+import { PillStrip } from '../../../components/Choices';
+import { ReadList } from '../../../components/ReadPage';
+import { MatchCard } from '../../matches/components/MatchCard';
+import { listMatches } from '../../matches/endpoints';
+import { listRounds } from '../endpoints';
+
+const EMPTY = {
+  icon: 'calendar-blank-outline',
+  title: 'No matches yet',
+  line: 'They appear here once the calendar is made.',
+};
+
+export function ResultsTab({ competition }) {
+  const rounds = useList(listRounds, competition.id);
+  const [chosen, setChosen] = useState();
+  const round = chosen ?? rounds.data?.find(each => each.current)?.round;
+  const matches = useList(listMatches, { competitionId: competition.id, round }, { skip: !round });
+
+  if (!round) return <ReadList read={rounds} empty={EMPTY} />;
+  return (
+    <>
+      <PillStrip
+        label="Round"
+        options={(rounds.data ?? []).map(each => ({
+          value: each.round,
+          title: roundLabel(each.round),
+        }))}
+        value={round}
+        onChange={setChosen}
+      />
+      <ReadList key={round} read={matches} empty={EMPTY}>
+        {match => <MatchCard match={match} inCompetition />}
+      </ReadList>
+    </>
+  );
+}

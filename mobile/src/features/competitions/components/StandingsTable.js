@@ -1,0 +1,157 @@
+import { pointDifference, setDifference } from '@pelota/rules/table';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Facts } from '../../../components/Facts';
+import { Note, Text } from '../../../components/Text';
+import { Touch } from '../../../components/Touch';
+import { FormCircles, Movement, describeMovement } from '../../../components/Trend';
+import { textScale } from '../../../services/textSize';
+import { corner, gap, layout, palette } from '../../../theme';
+import { useNarrow } from '../../../utils/useNarrow';
+import { ProfileLink } from '../../profiles/components/ProfileLink';
+
+const signed = number => (number > 0 ? `+${number}` : number);
+
+const COLUMNS = [
+  { head: 'P', word: 'played', width: 22, tone: 'white', of: row => row.played },
+  { head: 'W', word: 'won', width: 22, tone: 'green', of: row => row.won },
+  { head: 'L', word: 'lost', width: 22, tone: 'red', of: row => row.lost },
+  {
+    head: 'SD',
+    word: 'set difference',
+    width: 28,
+    tone: 'muted',
+    of: row => signed(setDifference(row)),
+  },
+  {
+    head: 'PD',
+    word: 'points difference',
+    width: 35,
+    tone: 'muted',
+    of: row => signed(pointDifference(row)),
+  },
+  { head: 'Pts', word: 'points', width: 29, tone: 'yellow', kind: 'strong', of: row => row.points },
+];
+
+const TIEBREAKS = {
+  sets: 'On set difference',
+  points: 'On points difference',
+  level: 'Level on all counts',
+};
+
+const cellStyle = ({ width }, narrow) =>
+  narrow ? { flexGrow: width } : { width: width * textScale };
+
+function Row({ row, striped, narrow }) {
+  const [open, setOpen] = useState(false);
+  return (
+    <View style={[styles.row, striped && styles.striped]}>
+      <View style={!narrow && styles.line}>
+        <View style={[styles.line, !narrow && layout.fill]}>
+          <Text kind="label" tone="muted" centred style={styles.place}>
+            {row.place}
+          </Text>
+          <ProfileLink teamId={row.teamId} playerId={row.playerId} style={layout.fill}>
+            <Text kind="label">{row.name}</Text>
+          </ProfileLink>
+        </View>
+        <Touch
+          label={`${row.name}: place ${row.place}, ${COLUMNS.map(column => `${column.word} ${column.of(row)}`).join(', ')}`}
+          aria-expanded={open}
+          style={styles.line}
+          onPress={() => setOpen(!open)}
+        >
+          {COLUMNS.map(column => (
+            <Text
+              key={column.head}
+              kind={column.kind ?? 'cell'}
+              tone={column.tone}
+              centred
+              style={cellStyle(column, narrow)}
+            >
+              {column.of(row)}
+            </Text>
+          ))}
+        </Touch>
+      </View>
+      {row.played > 0 && (
+        <View style={styles.trend}>
+          <View style={styles.place}>
+            <Movement places={row.movement} />
+          </View>
+          <FormCircles form={row.form} />
+          {row.tiebreak && (
+            <Note tone="faint" style={styles.tiebreak}>
+              {TIEBREAKS[row.tiebreak]}
+            </Note>
+          )}
+        </View>
+      )}
+      {open && (
+        <View style={styles.more}>
+          <Facts
+            of={{
+              'Sets won': row.setsWon,
+              'Sets lost': row.setsLost,
+              'Points for': row.pointsFor,
+              'Points against': row.pointsAgainst,
+              'Since the last round': row.movement ? describeMovement(row.movement) : null,
+            }}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function StandingsTable({ rows }) {
+  const narrow = useNarrow();
+  return (
+    <View style={styles.table}>
+      <View style={styles.head} aria-hidden>
+        {!narrow && (
+          <>
+            <Text kind="tag" tone="ink" centred style={styles.place}>
+              #
+            </Text>
+            <Text kind="tag" tone="ink" style={layout.fill}>
+              {rows[0]?.playerId ? 'Player' : 'Team'}
+            </Text>
+          </>
+        )}
+        {COLUMNS.map(column => (
+          <Text key={column.head} kind="tag" tone="ink" centred style={cellStyle(column, narrow)}>
+            {column.head}
+          </Text>
+        ))}
+      </View>
+      {rows.map((row, index) => (
+        <Row key={row.teamId} row={row} striped={index % 2 === 1} narrow={narrow} />
+      ))}
+    </View>
+  );
+}
+
+const PLACE_WIDTH = 26 * textScale;
+
+const styles = StyleSheet.create({
+  table: {
+    marginHorizontal: -gap.hair,
+    borderRadius: corner.card,
+    backgroundColor: palette.card,
+    overflow: 'hidden',
+  },
+  head: {
+    flexDirection: 'row',
+    paddingVertical: gap.snug,
+    paddingHorizontal: gap.hair,
+    backgroundColor: palette.gold,
+  },
+  row: { paddingHorizontal: gap.hair },
+  striped: { backgroundColor: palette.raised },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  place: { width: PLACE_WIDTH, marginRight: 2, alignItems: 'center' },
+  trend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: 10 },
+  tiebreak: { marginLeft: 'auto', paddingRight: gap.hair },
+  more: { paddingHorizontal: gap.wide, paddingBottom: gap.snug },
+});

@@ -1,0 +1,92 @@
+import { SIDES } from '@pelota/rules/formats';
+import { ENDING_MARKS, sideOf } from '@pelota/rules/matches';
+import { roundLabel } from '@pelota/rules/rounds';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Note, Text } from '../../../components/Text';
+import { Touch } from '../../../components/Touch';
+import { THUMB, gap, layout } from '../../../theme';
+import { showTime } from '../../../utils/dates';
+import { ProfileLink } from '../../profiles/components/ProfileLink';
+import { describeMatch } from '../describeMatch';
+import { SetScores } from './SetScores';
+
+const EDGES = { in_progress: 'red', reported: 'yellow' };
+
+export function MatchBadge({ match }) {
+  if (match.status === 'in_progress')
+    return <Badge title={match.adjourned ? 'Unfinished' : 'In progress'} tone="red" />;
+  if (match.status === 'postponed') return <Badge title="Postponed" tone="amber" />;
+  return ENDING_MARKS[match.ending] ? (
+    <Badge title={ENDING_MARKS[match.ending]} tone="amber" />
+  ) : null;
+}
+
+function SideLine({ match, side }) {
+  const { teamId, playerId, name } = sideOf(match, side);
+  const won = match.winner === side;
+  return (
+    <View style={styles.side}>
+      {teamId ? (
+        <ProfileLink teamId={teamId} playerId={playerId} style={styles.name}>
+          <Text kind={won ? 'strong' : 'body'} tone={won ? 'yellow' : 'white'}>
+            {name}
+          </Text>
+        </ProfileLink>
+      ) : (
+        <Text tone="faint" style={styles.inert}>
+          {name}
+        </Text>
+      )}
+      <SetScores sets={match.sets} side={side} won={won} />
+    </View>
+  );
+}
+
+/**
+ * A match in a list. A name opens its profile, and the rest of the card opens the match, or does
+ * `onPress`. `children` go at its foot.
+ */
+export function MatchCard({ match, inCompetition, onPress, children }) {
+  const navigation = useNavigation();
+  const open = onPress ?? (() => navigation.push('Match', { id: match.id }));
+  return (
+    <Card edge={EDGES[match.status] ?? 'wire'} style={styles.card}>
+      <Touch label={describeMatch(match)} style={layout.cover} onPress={open} />
+      <View style={styles.head}>
+        <Text kind="tag" tone="yellow">
+          {roundLabel(match.round)}
+        </Text>
+        <Note>{showTime(match.scheduledAt)}</Note>
+      </View>
+      {SIDES.map(side => (
+        <SideLine key={side} match={match} side={side} />
+      ))}
+      <View style={[layout.row, styles.inert]}>
+        <Note tone="faint" style={layout.fill}>
+          {[!inCompetition && match.competitionName, match.venue].filter(Boolean).join(' · ')}
+        </Note>
+        <MatchBadge match={match} />
+        <Icon name="chevron-right" size={18} tone="faint" />
+      </View>
+      {children && <View style={styles.foot}>{children}</View>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 0 },
+  inert: { pointerEvents: 'none' },
+  head: { ...layout.wrap, justifyContent: 'space-between', pointerEvents: 'none' },
+  side: {
+    ...layout.row,
+    justifyContent: 'space-between',
+    minHeight: THUMB,
+    pointerEvents: 'box-none',
+  },
+  name: { flexShrink: 1 },
+  foot: { paddingTop: gap.snug, gap: gap.tight, pointerEvents: 'box-none' },
+});

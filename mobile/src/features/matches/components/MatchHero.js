@@ -1,0 +1,84 @@
+import { SIDES } from '@pelota/rules/formats';
+import { scoreLine, sideOf } from '@pelota/rules/matches';
+import { roundLabel } from '@pelota/rules/rounds';
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Card } from '../../../components/Card';
+import { Note, Text } from '../../../components/Text';
+import { corner, gap } from '../../../theme';
+import { showTime } from '../../../utils/dates';
+import { useNarrow } from '../../../utils/useNarrow';
+import { ProfileLink } from '../../profiles/components/ProfileLink';
+import { MatchBadge } from './MatchCard';
+
+/** A match of one set is told in points, and any other in sets. */
+function headline({ ending, sets, homeSets, awaySets }) {
+  if (!ending) return 'v';
+  return homeSets + awaySets === 1 && sets.length === 1
+    ? `${sets[0].home}–${sets[0].away}`
+    : `${homeSets}–${awaySets}`;
+}
+
+/** The top of a match's screens: both sides, and the result or the date. */
+export function MatchHero({ match }) {
+  const narrow = useNarrow();
+  const [home, away] = SIDES.map(side => {
+    const { name, ...ids } = sideOf(match, side);
+    const won = match.winner === side;
+    return (
+      <ProfileLink
+        key={side}
+        {...ids}
+        disabled={!ids.teamId}
+        style={[styles.side, !narrow && styles.half]}
+      >
+        <Avatar name={ids.teamId ? name : '?'} size={56} ring={won && 'yellow'} />
+        <Text kind="name" tone={won ? 'yellow' : 'white'} centred>
+          {name}
+        </Text>
+        {won && (
+          <Text kind="tag" tone="muted">
+            Winner
+          </Text>
+        )}
+      </ProfileLink>
+    );
+  });
+  return (
+    <Card style={styles.hero}>
+      <Text kind="tag" tone="yellow" centred>
+        {match.competitionName} · {roundLabel(match.round)}
+      </Text>
+      <View style={[styles.sides, !narrow && styles.abreast]}>
+        {home}
+        <Text
+          size={30}
+          weight="ExtraBold"
+          tone={match.ending ? 'white' : 'faint'}
+          centred
+          style={!narrow && styles.between}
+        >
+          {headline(match)}
+        </Text>
+        {away}
+      </View>
+      {match.ending ? (
+        <Text kind="heading" centred>
+          {match.winner ? scoreLine(match) : 'Neither side came (w/o)'}
+        </Text>
+      ) : (
+        <MatchBadge match={match} />
+      )}
+      <Note centred>{[showTime(match.scheduledAt), match.venue].filter(Boolean).join(' · ')}</Note>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', borderRadius: corner.control, paddingVertical: gap.roomy },
+  sides: { alignSelf: 'stretch', gap: gap.roomy, marginVertical: gap.tight },
+  abreast: { flexDirection: 'row' },
+  side: { alignItems: 'center', justifyContent: 'flex-start', gap: gap.hair },
+  half: { flex: 1 },
+  between: { position: 'absolute', top: gap.tight, left: 0, right: 0, pointerEvents: 'none' },
+});

@@ -1,0 +1,55 @@
+import { SIDES } from '@pelota/rules/formats';
+import { sideOf } from '@pelota/rules/matches';
+import { useRead } from '../../../api/hooks';
+import { ReadPage } from '../../../components/ReadPage';
+import { RowCard } from '../../../components/RowCard';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Note } from '../../../components/Text';
+import { PlayerRow } from '../../profiles/components/PlayerRow';
+import { MatchHero } from '../components/MatchHero';
+import { readMatch } from '../endpoints';
+
+function WhoPlayed({ match, side }) {
+  const { teamId, name } = sideOf(match, side);
+  const players = match.players.filter(player => player.teamId === teamId);
+  if (!players.length) return null;
+  return (
+    <Section title={name}>
+      {players.map(player => (
+        <PlayerRow
+          key={player.userId}
+          player={player}
+          detail={player.started ? 'Started' : 'Came on'}
+        />
+      ))}
+    </Section>
+  );
+}
+
+export function MatchScreen({ navigation, route }) {
+  const read = useRead(readMatch, route.params.id);
+  return (
+    <Screen title="Match">
+      <ReadPage read={read}>
+        {match => (
+          <>
+            <MatchHero match={match} />
+            {!match.ending && (
+              <Note centred>The sets and players appear once the report is signed.</Note>
+            )}
+            <RowCard
+              icon="trophy"
+              title={match.competitionName}
+              detail="Standings and results"
+              onPress={() => navigation.push('Competition', { id: match.competitionId })}
+            />
+            {SIDES.map(side => (
+              <WhoPlayed key={side} match={match} side={side} />
+            ))}
+          </>
+        )}
+      </ReadPage>
+    </Screen>
+  );
+}

@@ -1,0 +1,129 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useList, useWrite } from '../../../api/hooks';
+import { IconButton } from '../../../components/Button';
+import { ReadPage } from '../../../components/ReadPage';
+import { Fault, Note, Text } from '../../../components/Text';
+import { Touch } from '../../../components/Touch';
+import { circle, corner, gap, layout, palette, tint } from '../../../theme';
+import { toDay } from '../../../utils/dates';
+import { listAssignments } from '../../reports/endpoints';
+import { listAvailability, markDay } from '../endpoints';
+
+const daysOf = week => Array.from({ length: 7 }, (_, index) => addDays(week, index));
+
+function Day({ date, available, assigned, onToggle }) {
+  const past = toDay(date) < toDay(new Date());
+  return (
+    <Touch
+      role="switch"
+      aria-checked={available}
+      label={`Available on ${format(date, 'd MMMM')}${assigned ? ', a match day' : ''}`}
+      disabled={past}
+      style={[styles.day, !past && (available ? styles.free : styles.away)]}
+      onPress={onToggle}
+    >
+      <Text size={16} tone={available ? 'white' : 'red'} style={!available && styles.struck}>
+        {date.getDate()}
+      </Text>
+      <View style={[circle(5), assigned && styles.dot]} />
+    </Touch>
+  );
+}
+
+export function AvailabilityCalendar() {
+  const read = useList(listAvailability);
+  const matchDays = (useList(listAssignments, {}).data ?? []).map(match =>
+    toDay(new Date(match.scheduledAt)),
+  );
+  const mark = useWrite(markDay);
+  const [month, setMonth] = useState(() => startOfMonth(new Date()));
+  const weeks = eachWeekOfInterval(
+    { start: month, end: endOfMonth(month) },
+    { weekStartsOn: 1 },
+  ).map(daysOf);
+
+  function renderDay(day, marks) {
+    const date = toDay(day);
+    if (!isSameMonth(day, month)) return <View key={date} style={styles.day} />;
+    const available = marks.find(each => each.date === date)?.available ?? true;
+    return (
+      <Day
+        key={date}
+        date={day}
+        available={available}
+        assigned={matchDays.includes(date)}
+        onToggle={() => mark.send({ date, body: { available: !available } })}
+      />
+    );
+  }
+  return (
+    <ReadPage read={read}>
+      {marks => (
+        <>
+          <View style={layout.row}>
+            <IconButton
+              icon="chevron-left"
+              label="Previous month"
+              disabled={isSameMonth(month, new Date())}
+              onPress={() => setMonth(addMonths(month, -1))}
+            />
+            <Text kind="heading" centred style={layout.fill}>
+              {format(month, 'MMMM yyyy')}
+            </Text>
+            <IconButton
+              icon="chevron-right"
+              label="Next month"
+              onPress={() => setMonth(addMonths(month, 1))}
+            />
+          </View>
+          <View style={styles.grid}>
+            <View aria-hidden style={styles.week}>
+              {weeks[0].map(day => (
+                <Text key={day} size={12} tone="muted" centred style={styles.weekday}>
+                  {format(day, 'EEE')}
+                </Text>
+              ))}
+            </View>
+            {weeks.map(week => (
+              <View key={week[0]} style={styles.week}>
+                {week.map(day => renderDay(day, marks))}
+              </View>
+            ))}
+          </View>
+          <Fault>{mark.error?.message}</Fault>
+          <Note>
+            Tap a day to cross it out as unavailable, and again to undo that. A yellow dot marks a
+            match of yours.
+          </Note>
+        </>
+      )}
+    </ReadPage>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { marginHorizontal: -10 },
+  week: { flexDirection: 'row' },
+  weekday: { flex: 1, paddingBottom: gap.tight },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    height: 54,
+    paddingTop: gap.hair,
+    borderWidth: 2,
+    borderColor: palette.page,
+    borderRadius: corner.match,
+  },
+  free: { backgroundColor: palette.raised },
+  away: { backgroundColor: tint('red', 0.15) },
+  struck: { textDecorationLine: 'line-through' },
+  dot: { backgroundColor: palette.yellow },
+});

@@ -1,0 +1,59 @@
+import { useList } from '../../../api/hooks';
+import { TabStrip } from '../../../components/Choices';
+import { ReadList } from '../../../components/ReadPage';
+import { Screen } from '../../../components/Screen';
+import { optionsOf } from '../../../utils/options';
+import { ReceiptList } from '../../receipts/components/ReceiptList';
+import { AssignmentCard, useAssignments } from '../../reports/components/Assignments';
+import { listAssignments } from '../../reports/endpoints';
+import { AvailabilityCalendar } from '../components/AvailabilityCalendar';
+
+const card = match => <AssignmentCard match={match} />;
+
+const Assigned = () => (
+  <ReadList
+    read={useAssignments()}
+    empty={{
+      icon: 'whistle-outline',
+      title: 'No assigned matches',
+      line: 'They appear here when the federation names you.',
+    }}
+  >
+    {card}
+  </ReadList>
+);
+
+const Signed = () => (
+  <ReadList
+    read={useList(listAssignments, { signed: true })}
+    empty={{
+      icon: 'draw-pen',
+      title: 'No signed reports',
+      line: 'Each report is listed here once it is signed.',
+    }}
+  >
+    {card}
+  </ReadList>
+);
+
+const PARTS = {
+  assigned: Assigned,
+  signed: Signed,
+  availability: AvailabilityCalendar,
+  receipts: ReceiptList,
+};
+
+export function RefereeScreen({ navigation, route }) {
+  const part = Object.keys(PARTS).includes(route.params?.part) ? route.params.part : 'assigned';
+  const Part = PARTS[part];
+  return (
+    <Screen tab title="Referee">
+      <TabStrip
+        options={optionsOf(Object.keys(PARTS))}
+        value={part}
+        onChange={value => navigation.setParams({ part: value })}
+      />
+      <Part />
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { OFFICIAL_TITLES, teamIdsOf } from '@pelota/rules/matches';
+import { compareText } from '@pelota/rules/text';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { useList } from '../../../api/hooks';
+import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Note } from '../../../components/Text';
+import { layout } from '../../../theme';
+import { MatchCard } from '../../matches/components/MatchCard';
+import { useDesk } from '../drafts/ReportDeskProvider';
+import { isOnlyHere, useDeviceDrafts } from '../drafts/useDeviceDrafts';
+import { listAssignments } from '../endpoints';
+
+/**
+ * The user's unsigned matches as a list read, each with the `held` summary of this phone's copy. A
+ * draft that only this phone has is always listed, and with no signal so is every stored match.
+ */
+export function useAssignments(options) {
+  const read = useList(listAssignments, {}, options);
+  const held = useDeviceDrafts();
+  const { desk } = useDesk();
+  const listed = (read.data ?? []).map(match => ({
+    ...match,
+    held: held.find(each => each.match.id === match.id),
+  }));
+
+  const lacking = listed
+    .filter(match => !match.held && teamIdsOf(match).every(Boolean))
+    .map(match => match.id)
+    .join();
+  useEffect(() => {
+    if (lacking) desk?.fetchAll();
+  }, [lacking, desk]);
+
+  const unreachable = Boolean(read.error || read.copyFrom);
+  const others = held.filter(
+    each => (unreachable || isOnlyHere(each)) && !listed.some(match => match.id === each.match.id),
+  );
+  const data = [...listed, ...others.map(each => ({ ...each.match, held: each }))]
+    .filter(match => !(unreachable && match.held?.name === 'signed'))
+    .sort((a, b) => compareText(a.scheduledAt, b.scheduledAt));
+  return read.data || data.length ? { ...read, data, error: undefined } : read;
+}
+
+export function AssignmentCard({ match }) {
+  const navigation = useNavigation();
+  const open = () => navigation.navigate('Report', { id: match.id });
+  if (match.reportStatus === 'signed') return <MatchCard match={match} onPress={open} />;
+  const begun = match.held ? match.held.name !== 'ready' : match.reportStatus === 'draft';
+  return (
+    <MatchCard match={match} onPress={open}>
+      <View style={layout.wrap}>
+        <Note style={layout.grow}>{OFFICIAL_TITLES[match.officialRole]}</Note>
+        {match.status === 'reported' && match.reportStatus === 'draft' && (
+          <Badge title="Reopened" tone="amber" />
+        )}
+        {match.held && <Badge title={match.held.title} tone={match.held.tone} />}
+      </View>
+      <Button
+        small
+        title={begun ? 'Continue report' : 'Start report'}
+        icon="scoreboard-outline"
+        onPress={open}
+      />
+    </MatchCard>
+  );
+}

@@ -1,0 +1,28 @@
+import { namesFrom, reportInWords } from '@pelota/rules/reportText';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { gap } from '../../../theme';
+import { playersOf } from '../players';
+
+export const wordsOf = (report, entry) =>
+  reportInWords(report, entry.sheet.match, namesFrom(playersOf(entry)));
+
+/** A report to read, from `{heading: lines}`. */
+export function ReportWords({ words }) {
+  return Object.entries(words).map(([heading, lines]) => (
+    <View key={heading} style={styles.part}>
+      <Text kind="tag" tone="muted">
+        {heading}
+      </Text>
+      {lines.map((line, index) => (
+        <Text key={index} kind="cell">
+          {line}
+        </Text>
+      ))}
+    </View>
+  ));
+}
+
+const styles = StyleSheet.create({
+  part: { gap: 2, paddingVertical: gap.hair },
+});

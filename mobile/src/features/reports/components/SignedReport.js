@@ -1,0 +1,71 @@
+import { teamIdsOf } from '@pelota/rules/matches';
+import { countedResult } from '@pelota/rules/results';
+import { useNavigation } from '@react-navigation/native';
+import { useList } from '../../../api/hooks';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Callout } from '../../../components/RowCard';
+import { Page } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { SignatureImage } from '../../../components/signature/SignatureImage';
+import { Note } from '../../../components/Text';
+import { showTime } from '../../../utils/dates';
+import { StandingsTable } from '../../competitions/components/StandingsTable';
+import { listStandings } from '../../competitions/endpoints';
+import { MatchHero } from '../../matches/components/MatchHero';
+import { ReportWords, wordsOf } from './ReportWords';
+
+function WhereTheyStand({ match }) {
+  const navigation = useNavigation();
+  const { data, copyFrom, error } = useList(listStandings, match.competitionId);
+  const title = match.competitionKind === 'cup' ? 'Bracket' : 'Full table';
+  return (
+    <Section
+      title="Where they stand"
+      link={{ title, onPress: () => navigation.push('Competition', { id: match.competitionId }) }}
+    >
+      {data && !copyFrom && (
+        <StandingsTable rows={data.filter(row => teamIdsOf(match).includes(row.teamId))} />
+      )}
+      {Boolean(copyFrom || error) && <Note>The table shows when there is a connection.</Note>}
+    </Section>
+  );
+}
+
+export function SignedReport({ entry, sheet, draft: { report } }) {
+  const navigation = useNavigation();
+  const match = {
+    ...sheet.match,
+    ...countedResult(report, sheet.format),
+    status: 'reported',
+    ending: report.ending,
+    sets: report.sets,
+  };
+  return (
+    <Page>
+      <Callout
+        tone="green"
+        icon="check-decagram"
+        title="Signed and recorded"
+        detail={`${report.signerName} · ${showTime(report.signedAt)}`}
+      />
+      <MatchHero match={match} />
+      <WhereTheyStand match={match} />
+      <Section title="The record">
+        <Card>
+          <ReportWords words={wordsOf(report, entry)} />
+          <SignatureImage svg={report.signatureImage} />
+        </Card>
+      </Section>
+      <Button
+        kind="quiet"
+        title="Download PDF"
+        icon="file-download-outline"
+        onPress={() => navigation.navigate('ReportPdf', { id: match.id })}
+      />
+      <Note centred>
+        A signed report cannot be changed. To correct it, ask the federation to reopen it.
+      </Note>
+    </Page>
+  );
+}

@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { Icon } from '../../../components/Icon';
+import { Note } from '../../../components/Text';
+import { selectOnline } from '../../../store/deviceSlice';
+import { gap, layout } from '../../../theme';
+import { selectUnstored } from '../drafts/draftsSlice';
+import { isOnlyHere, summaryOf } from '../drafts/useDeviceDrafts';
+
+const UNSTORED = {
+  tone: 'red',
+  icon: 'alert-circle',
+  title: 'Needs attention: this phone could not save. Keep the app open.',
+};
+
+/** Says where the report is: on this phone, sent, or in need of attention. */
+export function SyncLine({ entry }) {
+  const online = useSelector(selectOnline);
+  const summary = summaryOf(entry);
+  const { title, tone, icon } =
+    useSelector(selectUnstored) && isOnlyHere(summary) ? UNSTORED : summary;
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} size={16} tone={tone} />
+      <Note tone={tone} style={layout.shrink}>
+        {title}
+      </Note>
+      {!online && <Note>· No signal</Note>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    ...layout.row,
+    gap: gap.hair,
+    justifyContent: 'center',
+    paddingHorizontal: gap.usual,
+    paddingVertical: 6,
+  },
+});

@@ -1,0 +1,104 @@
+import { sameContent } from '@pelota/rules/reportContent';
+import { OFFLINE } from '../../../api/http';
+import { claimDrafts } from '../../../services/draftLock';
+import { selectOnline } from '../../../store/deviceSlice';
+import { selectUser } from '../../account/signInSlice';
+import { createCourier } from './courier';
+import { draftFrom, isUnsent, reconcile } from './draft';
+import { deskChanged, entryChanged, selectEntries, selectUnstored } from './draftsSlice';
+import { createSheetFetcher } from './sheets';
+import { openShelf } from './shelf';
+
+const NOT_AS_SHOWN = {
+  message: 'The report has changed, or was not accepted. Go back and check it before you sign.',
+};
+
+/**
+ * Where one user's reports are worked on. It keeps the store's drafts, the device and the server in
+ * step, and does nothing more once it is closed or its user has signed out.
+ */
+export function createDesk({ store, storage, callServer }) {
+  const { dispatch, getState } = store;
+  const userId = selectUser(getState()).id;
+  let closed = false;
+  const lock = claimDrafts(() => dispatch(deskChanged({ phase: 'elsewhere' })));
+  const isOpen = () => !closed && lock.isHeld() && selectUser(getState())?.id === userId;
+  const shelf = openShelf(storage, userId, lock.isHeld);
+
+  const entries = () => (isOpen() ? selectEntries(getState()) : {});
+  const entryOf = matchId => entries()[matchId];
+  const request = async options => (isOpen() ? callServer(store, options) : { error: OFFLINE });
+
+  async function put(matchId, entry) {
+    const before = entryOf(matchId);
+    if (!isOpen() || (before?.sheet === entry?.sheet && before?.draft === entry?.draft)) return;
+    dispatch(entryChanged({ matchId, entry }));
+    const unstored = !(await shelf.write(matchId, before, entry));
+    if (isOpen() && unstored !== selectUnstored(getState())) dispatch(deskChanged({ unstored }));
+  }
+
+  const courier = createCourier({
+    entryOf,
+    put,
+    request,
+    isOnline: () => selectOnline(getState()),
+  });
+
+  /** Applies `edit(draft, sheet)`. Resolves once the result is on the device. */
+  async function change(matchId, edit) {
+    const entry = entryOf(matchId);
+    if (!entry) return;
+    await put(matchId, { ...entry, draft: edit(entry.draft, entry.sheet) });
+    courier.sendSoon(matchId);
+  }
+
+  /** Signs only if the server holds exactly the content that was `shown`. Gives the error, if any. */
+  async function sign(matchId, shown, signatureImage) {
+    if (!selectOnline(getState())) return OFFLINE;
+    const saved = await courier.sendNow(matchId);
+    const draft = entryOf(matchId)?.draft;
+    if (!draft || isUnsent(draft) || !sameContent(draft.report, shown))
+      return saved.error ?? NOT_AS_SHOWN;
+
+    const { data, error } = await request({
+      method: 'POST',
+      url: `/reports/${matchId}/sign`,
+      data: { revision: draft.report.revision, signatureImage },
+    });
+    const report = data ?? error.current;
+    if (report) await change(matchId, latest => reconcile(latest, report));
+    return error;
+  }
+
+  async function load() {
+    const stored = await shelf.read().catch(() => null);
+    if (!isOpen()) return;
+    const whole = Object.entries(stored ?? {}).filter(([, entry]) => entry.draft);
+    dispatch(
+      deskChanged({ phase: stored ? 'ready' : 'unreadable', entries: Object.fromEntries(whole) }),
+    );
+  }
+
+  const sheets = createSheetFetcher({ entries, entryOf, put, request, courier });
+  return {
+    ...sheets,
+    load,
+    change,
+    sign,
+    sendNow: courier.sendNow,
+    async sync() {
+      await Promise.all(Object.keys(entries()).map(courier.sendNow));
+      await sheets.fetchAll();
+    },
+    /** Gives up this phone's copy of a draft that cannot be sent. */
+    async discard(matchId) {
+      await change(matchId, draft => draftFrom(draft.report));
+      await sheets.fetchOne(matchId);
+    },
+    close() {
+      closed = true;
+      courier.stop();
+      lock.release();
+    },
+  };
+}

@@ -1,0 +1,68 @@
+import { draftFrom, isShutOut, isUnsent, reconcile, sameTeams, shutOut } from './draft';
+
+const unlessEqual = (kept, fresh) =>
+  JSON.stringify(kept) === JSON.stringify(fresh) ? kept : fresh;
+
+/** Fetches what each assignment needs, and brings the drafts in step with it. */
+export function createSheetFetcher({ entries, entryOf, put, request, courier }) {
+  const watched = [];
+
+  function receive({ report, ...fresh }, askedWith) {
+    const entry = entryOf(report.id);
+    // A save was answered while this was on its way, so this may be the older news.
+    if (entry?.draft.report !== askedWith[report.id]?.draft.report && entry?.sheet) return;
+    const draft = entry ? reconcile(entry.draft, report) : draftFrom(report);
+    const sheet = sameTeams(draft.report, report) ? fresh : (entry.sheet ?? fresh);
+    put(report.id, {
+      sheet: unlessEqual(entry?.sheet, sheet),
+      draft: unlessEqual(entry?.draft, draft),
+    });
+    courier.sendSoon(report.id);
+  }
+
+  /** Gives the error, if there is one. */
+  async function fetchOne(matchId) {
+    const askedWith = entries();
+    const { data, error } = await request({ url: `/reports/${matchId}/sheet` });
+    const entry = entryOf(matchId);
+    if (data) receive(data, askedWith);
+    else if (entry && isShutOut(error))
+      put(
+        matchId,
+        isUnsent(entry.draft) ? { ...entry, draft: shutOut(entry.draft, error) } : undefined,
+      );
+    return error;
+  }
+
+  async function fetchAll() {
+    const unlisted = new Set(Object.keys(entries()));
+    for (let cursor; cursor !== null;) {
+      const askedWith = entries();
+      const { data } = await request({ url: '/me/sheets', params: { cursor } });
+      if (!data) return;
+      for (const sheet of data.items) {
+        unlisted.delete(sheet.match.id);
+        receive(sheet, askedWith);
+      }
+      cursor = data.next;
+    }
+    for (const matchId of unlisted) {
+      if (watched.includes(matchId) || (entryOf(matchId) && isUnsent(entryOf(matchId).draft)))
+        await fetchOne(matchId);
+      else put(matchId, undefined);
+    }
+  }
+
+  let fetching = null;
+  return {
+    fetchOne,
+    fetchAll: () => (fetching ??= fetchAll().finally(() => (fetching = null))),
+    /** Keeps a report that is on screen, even once it is signed. Gives the function that lets it go. */
+    watch(matchId) {
+      watched.push(matchId);
+      return () => {
+        watched.splice(watched.indexOf(matchId), 1);
+      };
+    },
+  };
+}

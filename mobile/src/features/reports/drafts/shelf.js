@@ -1,0 +1,57 @@
+const VERSION = 1;
+const PARTS = ['sheet', 'draft'];
+
+function parse(text) {
+  try {
+    return JSON.parse(text).value;
+  } catch {
+    // One damaged value must not hide the others.
+    return undefined;
+  }
+}
+
+/**
+ * One user's reports on the device. A match's sheet and its draft have a key each, so that a point
+ * writes little. `mayWrite()` is asked at the moment of writing.
+ */
+export function openShelf(storage, userId, mayWrite) {
+  const prefix = `report/${userId}/`;
+  const waiting = new Map();
+  let queue = Promise.resolve();
+
+  async function writeWaiting() {
+    let failed = false;
+    for (const key of [...waiting.keys()]) {
+      const value = waiting.get(key);
+      try {
+        if (mayWrite())
+          await (value
+            ? storage.setItem(key, JSON.stringify({ version: VERSION, value }))
+            : storage.removeItem(key));
+        if (waiting.get(key) === value) waiting.delete(key);
+      } catch {
+        failed = true;
+      }
+    }
+    return !failed;
+  }
+
+  return {
+    async read() {
+      const entries = {};
+      for (const key of (await storage.getAllKeys()).filter(each => each.startsWith(prefix))) {
+        const [matchId, part] = key.slice(prefix.length).split('/');
+        entries[matchId] = { ...entries[matchId], [part]: parse(await storage.getItem(key)) };
+      }
+      return entries;
+    },
+
+    /** Writes what changed, in order. Gives false if anything is still unwritten, to be tried next time. */
+    write(matchId, before, entry) {
+      for (const part of PARTS)
+        if (before?.[part] !== entry?.[part])
+          waiting.set(`${prefix}${matchId}/${part}`, entry?.[part]);
+      return (queue = queue.then(writeWaiting));
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { useSelector } from 'react-redux';
+import { errorsOf, isUnsent } from './draft';
+import { selectEntries } from './draftsSlice';
+
+const STATES = {
+  attention: { title: 'Needs attention', tone: 'red', icon: 'alert-circle' },
+  unsent: { title: 'On this phone', tone: 'amber', icon: 'cellphone' },
+  sent: { title: 'Sent', tone: 'green', icon: 'cloud-check' },
+  ready: { title: 'Ready offline', tone: 'muted', icon: 'cloud-download' },
+  signed: { title: 'Signed', tone: 'green', icon: 'check-decagram' },
+};
+
+function stateName(entry) {
+  const { draft } = entry;
+  if (isUnsent(draft))
+    return draft.problem || Object.keys(errorsOf(entry)).length ? 'attention' : 'unsent';
+  if (draft.report.status === 'signed') return 'signed';
+  return draft.report.authorId ? 'sent' : 'ready';
+}
+
+const summaries = new WeakMap();
+
+/** Where a report stands: its `match`, and its state's `name`, `title`, `tone` and `icon`. */
+export function summaryOf(entry) {
+  if (!summaries.has(entry)) {
+    const name = stateName(entry);
+    summaries.set(entry, { match: entry.sheet.match, name, ...STATES[name] });
+  }
+  return summaries.get(entry);
+}
+
+export const isOnlyHere = ({ name }) => name === 'unsent' || name === 'attention';
+
+const selectSummaries = state =>
+  Object.values(selectEntries(state))
+    .filter(entry => entry.sheet)
+    .map(summaryOf);
+const sameSummaries = (a, b) =>
+  a.length === b.length &&
+  a.every(({ match, name }, index) => match === b[index].match && name === b[index].name);
+
+/** The summary of each report on this phone. Scoring a point does not render its user again. */
+export const useDeviceDrafts = () => useSelector(selectSummaries, sameSummaries);

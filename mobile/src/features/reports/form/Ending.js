@@ -1,0 +1,34 @@
+import { SIDES } from '@pelota/rules/formats';
+import { sideOf } from '@pelota/rules/matches';
+import { ENDING_TITLES } from '@pelota/rules/reportText';
+import { ChoiceField } from '../../../components/Choices';
+import { Section } from '../../../components/Section';
+import { type } from '../drafts/edits';
+
+const ENDINGS = Object.entries(ENDING_TITLES).map(([value, title]) => ({ value, title }));
+
+export function Ending({ report: { sheet, draft, edit }, errors }) {
+  const { ending, winner } = draft.content;
+  const winners = SIDES.map(side => ({ value: side, title: sideOf(sheet.match, side).name }));
+  if (ending === 'walkover') winners.push({ value: null, title: 'Neither side came' });
+  return (
+    <Section title="Ending">
+      <ChoiceField
+        label="How the match ended"
+        options={ENDINGS}
+        value={ending}
+        error={errors.ending}
+        onChange={value => edit(type({ ending: value }))}
+      />
+      {ending !== 'played' && (
+        <ChoiceField
+          label="Winner"
+          options={winners}
+          value={winner}
+          error={errors.winner}
+          onChange={value => edit(type({ winner: value }))}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,93 @@
+// The parts that substitutions and timeouts share.
+import { maxSets } from '@pelota/rules/formats';
+import { teamIdsOf, teamName } from '@pelota/rules/matches';
+import { entryWriters, namesFrom } from '@pelota/rules/reportText';
+import { scoreboard } from '@pelota/rules/scoring';
+import { capitalise } from '@pelota/rules/text';
+import { useState } from 'react';
+import { Button } from '../../../components/Button';
+import { ChoiceField } from '../../../components/Choices';
+import { RowCard } from '../../../components/RowCard';
+import { Section } from '../../../components/Section';
+import { Fault, Note } from '../../../components/Text';
+import { playersOf } from '../players';
+import { listOf } from './lists';
+
+/** A list whose entries are added and changed in an `Editor` sheet. */
+export function EntryList({ report, errors, name, noun, Editor, detailOf }) {
+  const { items } = listOf(report, name);
+  const [editing, setEditing] = useState(null);
+  const write = entryWriters(report.sheet.match, namesFrom(playersOf(report)))[name];
+  return (
+    <Section
+      title={capitalise(name)}
+      link={{
+        title: 'Add',
+        label: `Add ${noun}`,
+        icon: 'plus',
+        onPress: () => setEditing(items.length),
+      }}
+    >
+      {!items.length && <Note>None.</Note>}
+      {items.map((item, index) => (
+        <RowCard
+          key={index}
+          title={write(item)}
+          detail={detailOf?.(item)}
+          onPress={() => setEditing(index)}
+        >
+          <Fault>{errors[`${name}.${index}`]}</Fault>
+        </RowCard>
+      ))}
+      <Fault>{errors[name]}</Fault>
+      {editing !== null && (
+        <Editor report={report} index={editing} onClose={() => setEditing(null)} />
+      )}
+    </Section>
+  );
+}
+
+/** The entry at `index` of a list, or a new one in the set in play, as it is being changed. */
+export function useEntryForm({ report, index, onClose }, name) {
+  const { items, put, remove } = listOf(report, name);
+  const { match, format } = report.sheet;
+  const [entry, setEntry] = useState(
+    items[index] ?? {
+      teamId: match.homeTeamId,
+      set: scoreboard(format, report.draft.content.sets).index + 1,
+    },
+  );
+  const closing = step => () => {
+    step();
+    onClose();
+  };
+  return {
+    entry,
+    change: changes => setEntry({ ...entry, ...changes }),
+    save: closing(() => put(index, entry)),
+    remove: index < items.length ? closing(() => remove(index)) : null,
+  };
+}
+
+export const TeamChoice = ({ match, ...props }) => (
+  <ChoiceField
+    label="Side"
+    options={teamIdsOf(match).map(value => ({ value, title: teamName(match, value) }))}
+    {...props}
+  />
+);
+
+export function SetChoice({ format, ...props }) {
+  const options = Array.from({ length: maxSets(format) }, (_, index) => ({
+    value: index + 1,
+    title: `Set ${index + 1}`,
+  }));
+  return options.length > 1 ? <ChoiceField label="Set" options={options} {...props} /> : null;
+}
+
+export const EntryButtons = ({ form, complete = true }) => (
+  <>
+    <Button title="Save" disabled={!complete} onPress={form.save} />
+    {form.remove && <Button small kind="danger" title="Remove" onPress={form.remove} />}
+  </>
+);

@@ -1,0 +1,92 @@
+import { signingErrors } from '@pelota/rules/reportChecks';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Footer, Page } from '../../../components/Screen';
+import { Fault, Note } from '../../../components/Text';
+import { layout } from '../../../theme';
+import { ProblemNotice } from '../components/ProblemNotice';
+import { errorsOf, tryAgain } from '../drafts/draft';
+import { Balls } from './Balls';
+import { Ending } from './Ending';
+import { Incidents } from './Incidents';
+import { Sets } from './Sets';
+import { Starters } from './Starters';
+import { Substitutions } from './Substitutions';
+import { Timeouts } from './Timeouts';
+
+const PARTS = [
+  [Sets, 'sets'],
+  [Starters, 'starters'],
+  [Substitutions, 'substitutions'],
+  [Timeouts, 'timeouts'],
+  [Balls, 'ballsUsed', 'ballsBroken'],
+  [Incidents, 'incidents'],
+  [Ending, 'ending', 'winner'],
+];
+
+const partOf = path => PARTS.findIndex(fields => fields.includes(path?.split('.')[0]));
+
+/** The whole report. It scrolls to `field`, and with `checking` also shows what signing still needs. */
+export function ReportForm({ report, field, checking, onReached, onSign }) {
+  const { sheet, draft, desk, edit } = report;
+  const page = useRef(null);
+  const [tops, setTops] = useState({});
+  const [saved, setSaved] = useState(null);
+  const faults = errorsOf(report);
+  const errors = {
+    ...faults,
+    ...(checking && signingErrors(draft.content, sheet.format, sheet.match)),
+  };
+
+  const wanted = tops[partOf(field)];
+  useEffect(() => {
+    if (wanted === undefined) return;
+    page.current.scrollTo({ y: wanted, animated: false });
+    onReached();
+  }, [wanted, onReached]);
+
+  const [firstFault] = Object.keys(faults);
+  function save() {
+    setSaved(draft.content);
+    if (firstFault) page.current.scrollTo({ y: tops[partOf(firstFault)] ?? 0 });
+    edit(tryAgain);
+    desk.sendNow(sheet.match.id);
+  }
+
+  return (
+    <>
+      <Page ref={page}>
+        {draft.problem && <ProblemNotice {...report} />}
+        {Boolean(draft.report.reopenReason) && (
+          <Note tone="amber">Reopened by the federation: {draft.report.reopenReason}</Note>
+        )}
+        {PARTS.map(([Part], index) => (
+          <View
+            key={index}
+            onLayout={({ nativeEvent }) =>
+              nativeEvent.layout.height &&
+              setTops(known => ({ ...known, [index]: nativeEvent.layout.y }))
+            }
+          >
+            <Part report={report} errors={errors} />
+          </View>
+        ))}
+      </Page>
+      <Footer>
+        {saved === draft.content &&
+          (firstFault ? (
+            <Fault>Correct the marked field, and the draft will be sent.</Fault>
+          ) : (
+            <Note role="status" centred>
+              Draft saved.
+            </Note>
+          ))}
+        <View style={layout.row}>
+          <Button small kind="quiet" title="Save draft" style={layout.grow} onPress={save} />
+          <Button small title="Sign" icon="draw-pen" style={layout.grow} onPress={onSign} />
+        </View>
+      </Footer>
+    </>
+  );
+}

@@ -1,0 +1,74 @@
+import { SIDES, maxSets } from '@pelota/rules/formats';
+import { LIMITS } from '@pelota/rules/limits';
+import { sideOf } from '@pelota/rules/matches';
+import { NEW_SET } from '@pelota/rules/scoring';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { CountBox } from '../../../components/Count';
+import { Field } from '../../../components/Field';
+import { Section } from '../../../components/Section';
+import { Fault, Note, Text } from '../../../components/Text';
+import { layout } from '../../../theme';
+import { listOf } from './lists';
+
+export function Sets({ report, errors }) {
+  const { match, format } = report.sheet;
+  const { items, put, remove } = listOf(report, 'sets');
+  return (
+    <Section
+      title="Sets and games"
+      link={
+        items.length < maxSets(format) && {
+          title: 'Add set',
+          icon: 'plus',
+          onPress: () => put(items.length, NEW_SET),
+        }
+      }
+    >
+      {!items.length && <Note>Score on the scoreboard, or add each set and type its score.</Note>}
+      {items.map((set, index) => {
+        const name = `Set ${index + 1}`;
+        const error = errors[`sets.${index}`];
+        return (
+          <Card key={index}>
+            <View style={layout.row}>
+              <Text kind="tag" tone="yellow" style={layout.fill}>
+                {name}
+              </Text>
+              <Button
+                kind="link"
+                title="Remove"
+                label={`Remove set ${index + 1}`}
+                onPress={() => remove(index)}
+              />
+            </View>
+            {SIDES.map(side => (
+              <View key={side} style={layout.row}>
+                <Text kind="name" style={layout.fill}>
+                  {sideOf(match, side).name}
+                </Text>
+                <CountBox
+                  label={`${name}, ${sideOf(match, side).name}`}
+                  value={set[side]}
+                  wrong={error}
+                  onChange={score => put(index, { [side]: score })}
+                />
+              </View>
+            ))}
+            <Field
+              slim
+              multiline
+              label={`${name} games (optional)`}
+              maxLength={LIMITS.games}
+              value={set.games}
+              onChange={games => put(index, { games })}
+            />
+            <Fault>{error}</Fault>
+          </Card>
+        );
+      })}
+      <Fault>{errors.sets}</Fault>
+    </Section>
+  );
+}

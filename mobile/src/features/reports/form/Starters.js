@@ -1,0 +1,84 @@
+import { teamIdsOf, teamName } from '@pelota/rules/matches';
+import { namesFrom } from '@pelota/rules/reportText';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Button, IconButton } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Section } from '../../../components/Section';
+import { Sheet } from '../../../components/Sheet';
+import { Fault, Note, Text } from '../../../components/Text';
+import { layout } from '../../../theme';
+import { marksLine, playersOf } from '../players';
+import { listOf } from './lists';
+import { PlayerChoice } from './PlayerChoice';
+
+function Starter({ players, starter: { userId, teamId }, error, onRemove }) {
+  const name = namesFrom(players)(userId);
+  const marks = marksLine(
+    players.find(player => player.userId === userId),
+    teamId,
+  );
+  return (
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <Text kind="name">{name}</Text>
+        {Boolean(marks) && <Note tone="amber">{marks}</Note>}
+        <Fault>{error}</Fault>
+      </View>
+      <IconButton icon="close" label={`Remove ${name}`} onPress={onRemove} />
+    </View>
+  );
+}
+
+export function Starters({ report, errors }) {
+  const { match, format } = report.sheet;
+  const { items, put, remove } = listOf(report, 'starters');
+  const [addingTo, setAddingTo] = useState(null);
+  return (
+    <Section title="Starters">
+      {teamIdsOf(match).map(teamId => (
+        <Card key={teamId}>
+          <Text kind="tag" tone="yellow">
+            {teamName(match, teamId)}
+          </Text>
+          {items.map(
+            (starter, index) =>
+              starter.teamId === teamId && (
+                <Starter
+                  key={index}
+                  players={playersOf(report)}
+                  starter={starter}
+                  error={errors[`starters.${index}`]}
+                  onRemove={() => remove(index)}
+                />
+              ),
+          )}
+          {items.filter(starter => starter.teamId === teamId).length < format.playersPerSide && (
+            <Button
+              small
+              kind="quiet"
+              icon="plus"
+              title="Add starter"
+              label={`Add starter for ${teamName(match, teamId)}`}
+              onPress={() => setAddingTo(teamId)}
+            />
+          )}
+        </Card>
+      ))}
+      <Fault>{errors.starters}</Fault>
+      {addingTo && (
+        <Sheet title={`Starter for ${teamName(match, addingTo)}`} onClose={() => setAddingTo(null)}>
+          <PlayerChoice
+            report={report}
+            teamId={addingTo}
+            taken={items.map(starter => starter.userId)}
+            onChoose={userId => {
+              put(items.length, { teamId: addingTo, userId });
+              setAddingTo(null);
+            }}
+          />
+        </Sheet>
+      )}
+    </Section>
+  );
+}

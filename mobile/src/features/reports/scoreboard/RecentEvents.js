@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { corner, gap, palette } from '../../../theme';
+import { SIDE_TONES } from './Keys';
+
+const SHOWN = 7;
+const WORDS = { timeout: 'Timeout', ball: 'Ball', typed: 'Typed' };
+
+/** The latest steps, newest on the right, each in the colour of its side's key. */
+export function RecentEvents({ steps }) {
+  const from = Math.max(0, steps.length - SHOWN);
+  return (
+    <View aria-hidden style={styles.strip}>
+      {steps.slice(from).map((step, index) => (
+        <View key={from + index} style={styles.event}>
+          <Text size={13} tone={SIDE_TONES[step.side] ?? 'muted'}>
+            {step.score ?? WORDS[step.kind]}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: gap.hair,
+    height: 28,
+    overflow: 'hidden',
+  },
+  event: {
+    justifyContent: 'center',
+    paddingHorizontal: gap.tight,
+    borderRadius: corner.round,
+    backgroundColor: palette.raised,
+  },
+});

@@ -1,0 +1,119 @@
+import { SIDES } from '@pelota/rules/formats';
+import { sideOf } from '@pelota/rules/matches';
+import { ENDING_TITLES } from '@pelota/rules/reportText';
+import { scoreboard } from '@pelota/rules/scoring';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { Page } from '../../../components/Screen';
+import { Sheet } from '../../../components/Sheet';
+import { Note } from '../../../components/Text';
+import { gap, layout } from '../../../theme';
+import { ProblemNotice } from '../components/ProblemNotice';
+import { addIncident, breakBall, callTimeout, undo } from '../drafts/edits';
+import { SubstitutionSheet } from '../form/Substitutions';
+import { PointKeys, QuickKey, SignKey, UndoKey } from './Keys';
+import { RecentEvents } from './RecentEvents';
+import { ScorePanel } from './ScorePanel';
+
+const QuickKeys = memo(
+  ({ timeouts, ballsBroken, substitutions, incidents, edit, onAsk, onField }) => (
+    <View style={styles.quick}>
+      <QuickKey
+        icon="timer-pause-outline"
+        title="Timeout"
+        count={timeouts.length}
+        onPress={() => onAsk('timeout')}
+      />
+      <QuickKey
+        icon="baseball"
+        title="Broken ball"
+        count={ballsBroken}
+        onPress={() => edit(breakBall)}
+      />
+      <QuickKey
+        icon="swap-horizontal"
+        title="Substitute"
+        count={substitutions.length}
+        onPress={() => onAsk('substitution')}
+      />
+      <QuickKey
+        icon="flag-outline"
+        title="Incident"
+        count={incidents.length}
+        onPress={() => {
+          edit(addIncident(Date.now()));
+          onField('incidents');
+        }}
+      />
+    </View>
+  ),
+);
+
+function TimeoutChoice({ sheet: { match }, edit, onClose }) {
+  return (
+    <Sheet title="Timeout for" onClose={onClose}>
+      <Page>
+        {SIDES.map(side => (
+          <Button
+            key={side}
+            kind={side === 'home' ? 'main' : 'quiet'}
+            title={sideOf(match, side).name}
+            onPress={() => {
+              edit(callTimeout(side));
+              onClose();
+            }}
+          />
+        ))}
+      </Page>
+    </Sheet>
+  );
+}
+
+export function Scoreboard({ report, onSign, onField }) {
+  const { sheet, draft, edit } = report;
+  const { sets, ending, timeouts, ballsBroken, substitutions, incidents } = draft.content;
+  const [asking, setAsking] = useState(null);
+  const board = scoreboard(sheet.format, sets);
+  return (
+    <>
+      <Page contentContainerStyle={styles.top}>
+        <ProblemNotice {...report} />
+        <ScorePanel sheet={sheet} sets={sets} board={board} />
+        {ending === 'played' ? (
+          <RecentEvents steps={draft.steps} />
+        ) : (
+          <Note centred>
+            {ENDING_TITLES[ending]}. To score again, change the ending in the full report.
+          </Note>
+        )}
+        <QuickKeys
+          {...{ timeouts, ballsBroken, substitutions, incidents, edit, onField }}
+          onAsk={setAsking}
+        />
+      </Page>
+      <View style={styles.keys}>
+        <UndoKey step={draft.steps[draft.steps.length - 1]} onPress={() => edit(undo)} />
+        {board.over || ending !== 'played' ? (
+          <SignKey onPress={onSign} />
+        ) : (
+          <PointKeys sheet={sheet} edit={edit} />
+        )}
+      </View>
+      {asking === 'timeout' && <TimeoutChoice {...report} onClose={() => setAsking(null)} />}
+      {asking === 'substitution' && (
+        <SubstitutionSheet
+          report={report}
+          index={substitutions.length}
+          onClose={() => setAsking(null)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { flexGrow: 1, paddingHorizontal: gap.snug, gap: gap.tight },
+  quick: { ...layout.row, gap: 6 },
+  keys: { padding: gap.snug, paddingTop: gap.tight, gap: gap.tight },
+});

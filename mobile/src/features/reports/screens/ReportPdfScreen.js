@@ -1,0 +1,8 @@
+import { DocumentScreen } from '../../documents/screens/DocumentScreen';
+
+export function ReportPdfScreen({ route }) {
+  const id = encodeURIComponent(route.params.id);
+  return (
+    <DocumentScreen title="Match report" path={`/reports/${id}/pdf`} name={`report-${id}.pdf`} />
+  );
+}

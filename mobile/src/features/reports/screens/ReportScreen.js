@@ -1,0 +1,67 @@
+import { matchTitle } from '@pelota/rules/matches';
+import { useCallback } from 'react';
+import { TabStrip } from '../../../components/Choices';
+import { Screen } from '../../../components/Screen';
+import { StrandedCopy } from '../components/ProblemNotice';
+import { ReportGate, useReport } from '../components/ReportGate';
+import { SignedReport } from '../components/SignedReport';
+import { SyncLine } from '../components/SyncLine';
+import { isStranded } from '../drafts/draft';
+import { ReportForm } from '../form/ReportForm';
+import { Scoreboard } from '../scoreboard/Scoreboard';
+
+const VIEWS = [
+  { value: 'score', title: 'Scoreboard' },
+  { value: 'form', title: 'Full report' },
+];
+
+function OpenReport({ navigation, route, tabs }) {
+  const { id, view, field, checking } = route.params;
+  const report = useReport(id);
+  const goToField = useCallback(
+    name => navigation.setParams({ view: 'form', field: name }),
+    [navigation],
+  );
+  const onSign = () => navigation.navigate('ReportSigning', { id });
+
+  if (isStranded(report.draft)) return <StrandedCopy {...report} />;
+  if (report.draft.report.status === 'signed' && !report.draft.problem)
+    return <SignedReport {...report} />;
+  return (
+    <>
+      {tabs}
+      <SyncLine entry={report.entry} />
+      {view === 'form' ? (
+        <ReportForm
+          report={report}
+          field={field}
+          checking={checking}
+          onReached={goToField}
+          onSign={onSign}
+        />
+      ) : (
+        <Scoreboard report={report} onField={goToField} onSign={onSign} />
+      )}
+    </>
+  );
+}
+
+export function ReportScreen({ navigation, route }) {
+  // Made here, so that a point does not draw the tabs again.
+  const tabs = (
+    <TabStrip
+      options={VIEWS}
+      value={route.params.view ?? 'score'}
+      onChange={view => navigation.setParams({ view })}
+    />
+  );
+  return (
+    <ReportGate matchId={route.params.id}>
+      {({ match }) => (
+        <Screen title={matchTitle(match)}>
+          <OpenReport navigation={navigation} route={route} tabs={tabs} />
+        </Screen>
+      )}
+    </ReportGate>
+  );
+}

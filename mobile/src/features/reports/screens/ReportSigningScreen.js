@@ -1,0 +1,148 @@
+import { matchTitle, outcomeLine, scoreLine, sideOf } from '@pelota/rules/matches';
+import { signingErrors } from '@pelota/rules/reportChecks';
+import { eligibilityMarks } from '@pelota/rules/eligibility';
+import { countedResult } from '@pelota/rules/results';
+import { isToday } from 'date-fns/isToday';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
+import { readAllAgain } from '../../../api';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Callout } from '../../../components/RowCard';
+import { Footer, Page, Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { SigningSheet } from '../../../components/signature/SigningSheet';
+import { Fault, Text } from '../../../components/Text';
+import { selectOnline } from '../../../store/deviceSlice';
+import { corner, gap } from '../../../theme';
+import { showTime } from '../../../utils/dates';
+import { ProblemNotice } from '../components/ProblemNotice';
+import { ReportGate, useReport } from '../components/ReportGate';
+import { ReportWords, wordsOf } from '../components/ReportWords';
+import { isStranded } from '../drafts/draft';
+import { playersOf } from '../players';
+
+function Winner({ match }) {
+  return (
+    <Card style={styles.winner}>
+      <Text kind="tag" tone="muted">
+        {match.winner ? 'Winner' : 'No winner'}
+      </Text>
+      <Text size={32} weight="ExtraBold" tone="yellow" centred>
+        {match.winner ? sideOf(match, match.winner).name : 'Neither side came'}
+      </Text>
+      <Text kind="heading" centred>
+        {scoreLine(match)}
+      </Text>
+    </Card>
+  );
+}
+
+function Summary({ navigation, id }) {
+  const dispatch = useDispatch();
+  const online = useSelector(selectOnline);
+  const report = useReport(id);
+  const { sheet, draft, desk } = report;
+  const { content } = draft;
+  // What was on screen when the pad opened is what gets signed, whatever arrives meanwhile.
+  const [signing, setSigning] = useState(null);
+
+  const settled = isStranded(draft) || (draft.report.status === 'signed' && !draft.problem);
+  useEffect(() => {
+    if (!settled) return;
+    dispatch(readAllAgain());
+    navigation.popTo('Report', { id });
+  }, [settled, dispatch, navigation, id]);
+
+  async function sign(image) {
+    setSigning({ ...signing, busy: true, error: undefined });
+    const error = await desk.sign(id, signing.content, image);
+    setSigning(open => open && { ...open, busy: false, error });
+  }
+
+  const missing = Object.entries(signingErrors(content, sheet.format, sheet.match));
+  const result = !missing.length && {
+    ...sheet.match,
+    ...content,
+    winner: countedResult(content, sheet.format).winner,
+  };
+  const begin = () =>
+    setSigning({
+      content,
+      statement: `${matchTitle(result)}: ${outcomeLine(result)}, ${scoreLine(result)}. Once signed, it counts and cannot be changed.`,
+    });
+  return (
+    <>
+      <Page>
+        {draft.problem && <ProblemNotice {...report} />}
+        {result ? (
+          <Winner match={result} />
+        ) : (
+          <Section title="Before you can sign">
+            {missing.map(([field, message]) => (
+              <Callout
+                key={field}
+                tone="red"
+                title={message}
+                onPress={() =>
+                  navigation.popTo('Report', { id, view: 'form', field, checking: true })
+                }
+              />
+            ))}
+          </Section>
+        )}
+        {!isToday(sheet.match.scheduledAt) && (
+          <Callout
+            tone="amber"
+            icon="calendar-alert"
+            title="This is not today's match"
+            detail={`It is set for ${showTime(sheet.match.scheduledAt)}. Check that it is the right one.`}
+          />
+        )}
+        <Card>
+          <ReportWords
+            words={wordsOf(
+              { ...content, marks: eligibilityMarks(content, playersOf(report)) },
+              report,
+            )}
+          />
+        </Card>
+      </Page>
+      <Footer>
+        <Fault>{!online && 'Connection needed to sign. The report is kept on this phone.'}</Fault>
+        <Button
+          title="Add my signature"
+          icon="draw-pen"
+          disabled={!result || !online || Boolean(draft.problem)}
+          onPress={begin}
+        />
+      </Footer>
+      {signing && (
+        <SigningSheet
+          statement={signing.statement}
+          busy={signing.busy}
+          error={signing.error}
+          onSign={sign}
+          onClose={() => setSigning(null)}
+        />
+      )}
+    </>
+  );
+}
+
+export function ReportSigningScreen({ navigation, route }) {
+  return (
+    <ReportGate matchId={route.params.id}>
+      {({ match }) => (
+        <Screen title="Check and sign" subtitle={matchTitle(match)}>
+          <Summary navigation={navigation} id={match.id} />
+        </Screen>
+      )}
+    </ReportGate>
+  );
+}
+
+const styles = StyleSheet.create({
+  winner: { alignItems: 'center', paddingVertical: gap.wide, borderRadius: corner.control },
+});
