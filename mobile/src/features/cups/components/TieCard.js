@@ -1,0 +1,150 @@
+import { SIDES } from '@pelota/rules/formats';
+import { ENDING_MARKS } from '@pelota/rules/matches';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touch } from '../../../components/Touch';
+import { corner, gap, layout, palette, tint } from '../../../theme';
+import { showTime } from '../../../utils/dates';
+import { SetScores } from '../../matches/components/SetScores';
+import { describeMatch } from '../../matches/describeMatch';
+import { CARD } from '../geometry';
+
+const sourceOf = feeder => `Winner of ${feeder.title}`;
+
+/** A bracket's tie in the shape of any other match. An undecided side is named for where it comes from. */
+export function asMatch(tie) {
+  const sides = SIDES.flatMap((side, index) => [
+    [`${side}TeamId`, tie[side]?.teamId],
+    [`${side}PlayerId`, tie[side]?.playerId],
+    [`${side}Name`, tie[side]?.name ?? sourceOf(tie.feeders[index])],
+  ]);
+  const winner = SIDES.find(side => tie[side] && tie[side].teamId === tie.winnerId);
+  return { ...tie, ...Object.fromEntries(sides), id: tie.matchId, round: tie.title, winner };
+}
+
+function stateOf({ status, ending, scheduledAt }) {
+  if (status === 'in_progress') return ['In progress', 'red'];
+  if (status === 'postponed') return ['Postponed', 'amber'];
+  return ending ? [ENDING_MARKS[ending], 'amber'] : [showTime(scheduledAt), 'muted'];
+}
+
+function Side({ match, side, lit }) {
+  const team = match[side];
+  const won = match.winner === side;
+  const undimmed = team && !match.ending ? 'white' : 'muted';
+  return (
+    <View style={[styles.side, lit && styles.litSide]}>
+      <Text size={11} tone="muted" style={styles.seed}>
+        {team?.seeded && team.seed}
+      </Text>
+      <Text
+        size={14}
+        weight={won ? 'Bold' : 'Regular'}
+        tone={won ? 'yellow' : undimmed}
+        numberOfLines={2}
+        style={styles.name}
+      >
+        {match[`${side}Name`]}
+      </Text>
+      {won && !match.sets.length && <Icon name="check" size={16} tone="yellow" />}
+      <SetScores sets={match.sets} side={side} won={won} size={match.sets.length > 3 ? 11 : 14} />
+    </View>
+  );
+}
+
+/** `litId` is the followed team's id, if it plays in this tie. */
+export const TieCard = memo(({ card: { match: tie, x, y }, litId, onOpen }) => {
+  const match = asMatch(tie);
+  const [state, tone] = stateOf(tie);
+  return (
+    <Touch
+      label={`${tie.title}, ${describeMatch(match)}`}
+      style={[styles.card, Boolean(litId) && styles.lit, { left: x, top: y }]}
+      onPress={() => onOpen('Match', tie.matchId)}
+    >
+      <View style={styles.head}>
+        <Text size={11} tone="faint" numberOfLines={1} style={layout.fill}>
+          {tie.title}
+        </Text>
+        <Text size={11} weight="Medium" tone={tone}>
+          {state}
+        </Text>
+      </View>
+      {SIDES.map(side => (
+        <Side
+          key={side}
+          match={match}
+          side={side}
+          lit={Boolean(litId) && tie[side]?.teamId === litId}
+        />
+      ))}
+    </Touch>
+  );
+});
+
+export function ChampionCard({ place: { x, y }, team, decided, onOpen }) {
+  const unknown = decided ? 'Nobody' : 'To be decided';
+  return (
+    <Touch
+      role={team ? 'link' : 'none'}
+      focusable={Boolean(team)}
+      style={[styles.card, styles.champion, team && styles.crowned, { left: x, top: y }]}
+      onPress={() =>
+        team && onOpen(team.playerId ? 'Player' : 'Team', team.playerId ?? team.teamId)
+      }
+    >
+      <Icon name="trophy" size={44} tone={team ? 'ink' : 'faint'} />
+      <View style={layout.fill}>
+        <Text size={11} tone={team ? 'ink' : 'faint'}>
+          CHAMPION
+        </Text>
+        <Text size={18} weight="ExtraBold" tone={team ? 'ink' : 'muted'} numberOfLines={3}>
+          {team?.name ?? unknown}
+        </Text>
+      </View>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    position: 'absolute',
+    width: CARD.width,
+    height: CARD.height,
+    justifyContent: 'flex-start',
+    borderRadius: corner.match,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.raised,
+    overflow: 'hidden',
+  },
+  lit: { borderColor: palette.yellow },
+  head: {
+    ...layout.row,
+    gap: gap.hair,
+    height: CARD.head,
+    paddingHorizontal: gap.tight,
+    backgroundColor: palette.card,
+  },
+  side: {
+    ...layout.row,
+    gap: gap.hair,
+    height: CARD.row,
+    paddingHorizontal: 6,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
+  litSide: { backgroundColor: tint('yellow', 0.15) },
+  seed: { minWidth: 12, textAlign: 'center' },
+  name: { ...layout.fill, lineHeight: 16 },
+  champion: {
+    ...layout.row,
+    gap: gap.snug,
+    paddingHorizontal: gap.usual,
+    borderStyle: 'dashed',
+    backgroundColor: palette.page,
+  },
+  crowned: { borderStyle: 'solid', borderColor: palette.yellow, backgroundColor: palette.yellow },
+});
