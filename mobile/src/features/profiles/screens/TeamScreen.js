@@ -1,0 +1,112 @@
+import { ordinal, plural } from '@pelota/rules/text';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useList, useRead } from '../../../api/hooks';
+import { Avatar } from '../../../components/Avatar';
+import { TabStrip } from '../../../components/Choices';
+import { Meter } from '../../../components/Meter';
+import { ReadList, ReadPage } from '../../../components/ReadPage';
+import { RowCard } from '../../../components/RowCard';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Note, Text } from '../../../components/Text';
+import { FormCircles } from '../../../components/Trend';
+import { gap, layout } from '../../../theme';
+import { useNarrow } from '../../../utils/useNarrow';
+import { MatchCard } from '../../matches/components/MatchCard';
+import { listMatches } from '../../matches/endpoints';
+import { FavoriteStar } from '../components/FavoriteStar';
+import { Figures } from '../components/Figures';
+import { PlayerRow } from '../components/PlayerRow';
+import { readTeam } from '../endpoints';
+
+const STATES = [
+  { value: 'open', title: 'Next matches' },
+  { value: 'reported', title: 'Results' },
+];
+const EMPTY = {
+  open: {
+    icon: 'calendar-blank-outline',
+    title: 'No matches to play',
+    line: 'Any new match appears here.',
+  },
+  reported: {
+    icon: 'scoreboard-outline',
+    title: 'No results yet',
+    line: 'A match appears here once its report is signed.',
+  },
+};
+
+function Overview({ team, navigation }) {
+  const narrow = useNarrow();
+  const [players, delegates] = ['player', 'delegate'].map(role =>
+    team.members.filter(member => member.role === role),
+  );
+  return (
+    <>
+      <View style={styles.identity}>
+        {!narrow && <Avatar name={team.name} size={80} ring="gold" />}
+        <View style={styles.words}>
+          <Text kind="section">{team.name}</Text>
+          <Note>{[team.clubName, team.venue].filter(Boolean).join(' · ')}</Note>
+          <FormCircles form={team.form} size={26} />
+        </View>
+      </View>
+      {team.played > 0 && (
+        <View style={styles.winBar}>
+          <Note>{Math.round((100 * team.won) / team.played)}% of matches won</Note>
+          <Meter share={team.won / team.played} />
+        </View>
+      )}
+      <Figures totals={team} />
+      <RowCard
+        icon="trophy"
+        title={team.competitionName}
+        detail={`${ordinal(team.place)}, with ${plural(team.points, 'point')}`}
+        onPress={() => navigation.push('Competition', { id: team.competitionId })}
+      />
+      <Section title="Roster">
+        {players.map(player => (
+          <PlayerRow key={player.userId} player={player} />
+        ))}
+        {!players.length && <Note>No players are listed yet.</Note>}
+        {delegates.length > 0 && (
+          <Note>Delegate: {delegates.map(delegate => delegate.fullName).join(', ')}</Note>
+        )}
+      </Section>
+    </>
+  );
+}
+
+export function TeamScreen({ navigation, route }) {
+  const { id } = route.params;
+  const read = useRead(readTeam, id);
+  const [state, setState] = useState('open');
+  const matches = useList(listMatches, { teamId: id, state });
+  if (!read.data)
+    return (
+      <Screen title="Team">
+        <ReadPage read={read} />
+      </Screen>
+    );
+
+  const header = (
+    <>
+      <Overview team={read.data} navigation={navigation} />
+      <TabStrip options={STATES} value={state} onChange={setState} />
+    </>
+  );
+  return (
+    <Screen title="Team" actions={<FavoriteStar teamId={id} />}>
+      <ReadList read={matches} headerRead={read} header={header} empty={EMPTY[state]}>
+        {match => <MatchCard match={match} inCompetition />}
+      </ReadList>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { ...layout.row, gap: gap.usual },
+  words: { ...layout.fill, gap: gap.hair },
+  winBar: { gap: gap.hair },
+});

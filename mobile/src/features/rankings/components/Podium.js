@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Text } from '../../../components/Text';
+import { corner, gap, layout, palette, tint } from '../../../theme';
+import { ProfileLink } from '../../profiles/components/ProfileLink';
+
+const STEPS = [
+  { place: 2, plinth: 66, avatar: 64 },
+  { place: 1, plinth: 90, avatar: 80 },
+  { place: 3, plinth: 50, avatar: 64 },
+];
+const MOST_NAMED = 3;
+
+function Step({ place, plinth, avatar, players, more }) {
+  const first = place === 1;
+  const alone = players.length === 1;
+  return (
+    <View style={styles.step}>
+      <View style={styles.faces}>
+        {players.slice(0, MOST_NAMED).map(({ userId, name }) => (
+          <Avatar
+            key={userId}
+            name={name}
+            size={alone ? avatar : 92 / Math.min(players.length, MOST_NAMED)}
+            ring={first ? 'yellow' : 'wire'}
+          />
+        ))}
+      </View>
+      {players.length > MOST_NAMED ? (
+        <Text size={13} centred style={styles.crowd}>
+          {players.length}
+          {more && '+'} players level
+        </Text>
+      ) : (
+        players.map(({ userId, name }) => (
+          <ProfileLink key={userId} playerId={userId}>
+            <Text size={13} centred numberOfLines={2}>
+              {name}
+            </Text>
+          </ProfileLink>
+        ))
+      )}
+      <View
+        role="img"
+        accessible
+        aria-label={`Place ${place}, with ${players[0].points} points`}
+        style={[styles.plinth, first && styles.top, { height: plinth }]}
+      >
+        <Text size={first ? 32 : 20} weight="ExtraBold" tone={first ? 'ink' : 'white'}>
+          {place}
+        </Text>
+        <Text size={11} tone={first ? 'ink' : 'yellow'}>
+          {players[0].points} pts
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+/** The first three places. Those who share a place share its step, and a place that nobody holds has none. */
+export function Podium({ rows, total }) {
+  const steps = STEPS.map(step => ({
+    ...step,
+    players: rows.filter(row => row.place === step.place),
+  })).filter(step => step.players.length);
+  return (
+    <View testID="podium" style={styles.podium}>
+      {steps.map(step => (
+        <Step
+          key={step.place}
+          {...step}
+          more={total > rows.length && rows[rows.length - 1].place === step.place}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  podium: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: gap.hair },
+  step: { ...layout.fill, maxWidth: 140 },
+  faces: { flexDirection: 'row', justifyContent: 'center' },
+  crowd: { paddingVertical: gap.snug },
+  plinth: {
+    ...layout.centre,
+    borderTopLeftRadius: corner.card,
+    borderTopRightRadius: corner.card,
+    backgroundColor: tint('yellow', 0.1),
+  },
+  top: { backgroundColor: palette.yellow },
+});

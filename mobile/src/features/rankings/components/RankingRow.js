@@ -1,0 +1,62 @@
+import { memo } from 'react';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Avatar } from '../../../components/Avatar';
+import { Note, Text } from '../../../components/Text';
+import { FormCircles, Movement } from '../../../components/Trend';
+import { corner, layout, palette } from '../../../theme';
+import { useNarrow } from '../../../utils/useNarrow';
+import { ProfileLink } from '../../profiles/components/ProfileLink';
+
+const AVATAR_FROM_WIDTH = 360;
+
+export const RankingRow = memo(({ row, own }) => {
+  const narrow = useNarrow();
+  const roomy = useWindowDimensions().width >= AVATAR_FROM_WIDTH && !narrow;
+  return (
+    <ProfileLink playerId={row.userId} style={[styles.row, own && styles.own]}>
+      <View style={styles.end}>
+        <Text size={16} tone="muted">
+          {row.place}
+        </Text>
+        <Movement places={row.movement} />
+      </View>
+      {roomy && <Avatar name={row.name} />}
+      <View style={styles.words}>
+        <Text kind="name">
+          {row.name}
+          {own && ' (you)'}
+        </Text>
+        {Boolean(row.clubName) && <Note numberOfLines={1}>{row.clubName}</Note>}
+        <View style={styles.record}>
+          <Note tone="white">
+            {row.won} won, {row.lost} lost
+          </Note>
+          <FormCircles form={row.form} size={17} />
+        </View>
+      </View>
+      <View style={styles.end}>
+        <Text size={22} weight="ExtraBold" tone="yellow">
+          {row.points}
+        </Text>
+        <Text size={11} weight="Medium" tone="faint">
+          pts
+        </Text>
+      </View>
+    </ProfileLink>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: {
+    ...layout.row,
+    padding: 10,
+    borderRadius: corner.row,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  own: { borderColor: palette.yellow },
+  end: { alignItems: 'center', minWidth: 28 },
+  words: { ...layout.fill, gap: 2 },
+  record: { ...layout.wrap, rowGap: 2 },
+});
