@@ -1,0 +1,56 @@
+import { string } from 'yup';
+import { useList, useWrite } from '../../../api/hooks';
+import { Button } from '../../../components/Button';
+import { ChoiceField } from '../../../components/Choices';
+import { FormField } from '../../../components/FormField';
+import { ReadPage } from '../../../components/ReadPage';
+import { Sheet } from '../../../components/Sheet';
+import { Fault } from '../../../components/Text';
+import { optionsOf } from '../../../utils/options';
+import { useCheckedForm } from '../../../utils/useCheckedForm';
+import { useUser } from '../../account/useUser';
+import { applyForLicense, listCategories } from '../endpoints';
+
+const RULES = {
+  type: string().required('Choose a type.'),
+  category: string().required('Choose a category.'),
+};
+
+export function ApplicationSheet({ types, onClose }) {
+  const roles = useUser()?.roles ?? [];
+  const form = useCheckedForm(RULES, {
+    type: types.find(type => roles.includes(type)) ?? '',
+    category: '',
+  });
+  const { send, busy, error } = useWrite(applyForLicense);
+  return (
+    <Sheet title="Apply for a license" onClose={onClose}>
+      <ReadPage read={useList(listCategories)}>
+        {categories => (
+          <>
+            <FormField
+              form={form}
+              name="type"
+              as={ChoiceField}
+              label="Type"
+              options={optionsOf(types)}
+            />
+            <FormField
+              form={form}
+              name="category"
+              as={ChoiceField}
+              label="Category"
+              options={optionsOf(categories)}
+            />
+            <Fault>{error?.message}</Fault>
+            <Button
+              title="Send application"
+              busy={busy}
+              onPress={form.handleSubmit(async body => (await send({ body })) && onClose())}
+            />
+          </>
+        )}
+      </ReadPage>
+    </Sheet>
+  );
+}

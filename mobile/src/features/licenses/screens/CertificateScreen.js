@@ -1,0 +1,12 @@
+import { DocumentScreen } from '../../documents/screens/DocumentScreen';
+
+export function CertificateScreen({ route }) {
+  const id = encodeURIComponent(route.params.id);
+  return (
+    <DocumentScreen
+      title="Certificate"
+      path={`/licenses/${id}/certificate`}
+      name={`certificate-${id}.pdf`}
+    />
+  );
+}

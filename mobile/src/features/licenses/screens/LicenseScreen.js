@@ -1,0 +1,81 @@
+import { LICENSE_TYPES, isRenewable } from '@pelota/rules/licenses';
+import { capitalise } from '@pelota/rules/text';
+import { useState } from 'react';
+import { useList, useWrite } from '../../../api/hooks';
+import { StatusBadge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Facts } from '../../../components/Facts';
+import { ReadList } from '../../../components/ReadPage';
+import { RowCard } from '../../../components/RowCard';
+import { Footer, Screen } from '../../../components/Screen';
+import { Fault, Note } from '../../../components/Text';
+import { showDay } from '../../../utils/dates';
+import { useIsMember } from '../../account/useUser';
+import { ApplicationSheet } from '../components/ApplicationSheet';
+import { listLicenses, renewLicense } from '../endpoints';
+
+function LicenseCard({ license, navigation }) {
+  const { id, type, status, number, category, season, expiresAt } = license;
+  const member = useIsMember();
+  const renewal = useWrite(renewLicense);
+  const renew = async () =>
+    (await renewal.send({ id }))?.status === 'pending' && navigation.navigate('Payments');
+  return (
+    <RowCard title={`${capitalise(type)} license`} trail={<StatusBadge status={status} />}>
+      <Facts
+        of={{
+          Number: number,
+          Category: category,
+          Season: season,
+          Expiry: expiresAt && showDay(expiresAt),
+        }}
+      />
+      {status === 'requested' && <Note>The federation will review your application.</Note>}
+      <Fault>{renewal.error?.message}</Fault>
+      {member && isRenewable(license) && (
+        <Button small title="Renew" icon="autorenew" busy={renewal.busy} onPress={renew} />
+      )}
+      {member && status === 'active' && (
+        <Button
+          small
+          title="Download certificate"
+          icon="file-download-outline"
+          onPress={() => navigation.navigate('Certificate', { id })}
+        />
+      )}
+    </RowCard>
+  );
+}
+
+export function LicenseScreen({ navigation }) {
+  const read = useList(listLicenses);
+  const [applying, setApplying] = useState(false);
+  const types = LICENSE_TYPES.filter(type =>
+    read.data?.every(license => license.type !== type || license.status === 'rejected'),
+  );
+  return (
+    <Screen title="License">
+      <ReadList
+        read={read}
+        empty={{
+          icon: 'card-account-details-outline',
+          title: 'No license yet',
+          line: 'Apply for one, and the federation will review it.',
+        }}
+      >
+        {license => <LicenseCard license={license} navigation={navigation} />}
+      </ReadList>
+      {types.length > 0 && (
+        <Footer>
+          <Button
+            kind={read.data.length ? 'quiet' : 'main'}
+            title={read.data.length ? 'Apply for another' : 'Apply'}
+            icon="plus"
+            onPress={() => setApplying(true)}
+          />
+        </Footer>
+      )}
+      {applying && <ApplicationSheet types={types} onClose={() => setApplying(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { showEuros } from '@pelota/rules/money';
+import { capitalise } from '@pelota/rules/text';
+import { useList } from '../../../api/hooks';
+import { EmptyState } from '../../../components/EmptyState';
+import { ReadPage } from '../../../components/ReadPage';
+import { RowCard } from '../../../components/RowCard';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Note, Text } from '../../../components/Text';
+import { showDay } from '../../../utils/dates';
+import { PayButton } from '../components/PayButton';
+import { listInvoices } from '../endpoints';
+
+const NONE = { pending: 'Nothing to pay.', paid: 'Nothing has been paid yet.' };
+
+function Invoices({ status, invoices, refetch }) {
+  return (
+    <Section title={capitalise(status)} testID={`${status}-invoices`}>
+      {!invoices.length && <Note>{NONE[status]}</Note>}
+      {invoices.map(invoice => (
+        <RowCard
+          key={invoice.id}
+          edge={invoice.paidAt ? 'green' : 'amber'}
+          title={invoice.concept}
+          detail={
+            invoice.paidAt
+              ? `Paid on ${showDay(invoice.paidAt)}`
+              : `Issued on ${showDay(invoice.issuedAt)}`
+          }
+          trail={<Text kind="heading">{showEuros(invoice.amountCents)}</Text>}
+        >
+          {status === 'pending' && <PayButton invoice={invoice} refetch={refetch} />}
+        </RowCard>
+      ))}
+    </Section>
+  );
+}
+
+export function PaymentsScreen() {
+  const read = useList(listInvoices, undefined, { whole: true });
+  return (
+    <Screen title="My Payments">
+      <ReadPage read={read}>
+        {all =>
+          all.some(invoice => invoice.status in NONE) ? (
+            Object.keys(NONE).map(status => (
+              <Invoices
+                key={status}
+                status={status}
+                invoices={all.filter(invoice => invoice.status === status)}
+                refetch={read.refetch}
+              />
+            ))
+          ) : (
+            <EmptyState
+              icon="credit-card-outline"
+              title="No invoices"
+              line="License renewals and other charges appear here."
+            />
+          )
+        }
+      </ReadPage>
+    </Screen>
+  );
+}

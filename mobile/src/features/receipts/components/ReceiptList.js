@@ -1,0 +1,32 @@
+import { showEuros } from '@pelota/rules/money';
+import { useNavigation } from '@react-navigation/native';
+import { useList } from '../../../api/hooks';
+import { StatusBadge } from '../../../components/Badge';
+import { ReadList } from '../../../components/ReadPage';
+import { RowCard } from '../../../components/RowCard';
+import { showDay } from '../../../utils/dates';
+import { listReceipts } from '../endpoints';
+
+export function ReceiptList() {
+  const navigation = useNavigation();
+  return (
+    <ReadList
+      read={useList(listReceipts)}
+      empty={{
+        icon: 'receipt-text-outline',
+        title: 'No receipts',
+        line: 'Receipts from the federation or a club appear here for you to sign.',
+      }}
+    >
+      {({ id, amountCents, matchTitle, issuedAt, status }) => (
+        <RowCard
+          icon="receipt-text"
+          title={showEuros(amountCents)}
+          detail={matchTitle ?? showDay(issuedAt)}
+          trail={<StatusBadge status={status} />}
+          onPress={() => navigation.navigate('Receipt', { id })}
+        />
+      )}
+    </ReadList>
+  );
+}

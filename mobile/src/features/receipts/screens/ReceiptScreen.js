@@ -1,0 +1,66 @@
+import { showEuros } from '@pelota/rules/money';
+import { capitalise } from '@pelota/rules/text';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useRead, useWrite } from '../../../api/hooks';
+import { StatusBadge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { Facts } from '../../../components/Facts';
+import { ReadPage } from '../../../components/ReadPage';
+import { Footer, Screen } from '../../../components/Screen';
+import { SignatureImage } from '../../../components/signature/SignatureImage';
+import { SigningSheet } from '../../../components/signature/SigningSheet';
+import { Text } from '../../../components/Text';
+import { layout } from '../../../theme';
+import { showDay, showTime } from '../../../utils/dates';
+import { readReceipt, signReceipt } from '../endpoints';
+
+function Signing({ receipt: { id, amountCents, issuer } }) {
+  const [open, setOpen] = useState(false);
+  const { send, busy, error } = useWrite(signReceipt);
+  return (
+    <Footer>
+      <Button title="Sign" icon="draw-pen" onPress={() => setOpen(true)} />
+      {open && (
+        <SigningSheet
+          statement={`You are signing for ${showEuros(amountCents)} from the ${issuer}. A receipt is signed once.`}
+          busy={busy}
+          error={error}
+          onSign={signatureImage => send({ id, body: { signatureImage } })}
+          onClose={() => setOpen(false)}
+        />
+      )}
+    </Footer>
+  );
+}
+
+export function ReceiptScreen({ route }) {
+  const read = useRead(readReceipt, route.params.id);
+  return (
+    <Screen title="Receipt">
+      <ReadPage read={read}>
+        {receipt => (
+          <Card>
+            <View style={layout.wrap}>
+              <Text kind="hero" style={layout.grow}>
+                {showEuros(receipt.amountCents)}
+              </Text>
+              <StatusBadge status={receipt.status} />
+            </View>
+            <Facts
+              of={{
+                'Issued by': capitalise(receipt.issuer),
+                'Issued on': showDay(receipt.issuedAt),
+                Match: receipt.matchTitle,
+                'Signed on': receipt.signedAt && showTime(receipt.signedAt),
+              }}
+            />
+            {receipt.signatureImage && <SignatureImage svg={receipt.signatureImage} />}
+          </Card>
+        )}
+      </ReadPage>
+      {read.data?.status === 'issued' && <Signing receipt={read.data} />}
+    </Screen>
+  );
+}
