@@ -1,0 +1,62 @@
+import { matchTitle } from '@pelota/rules/matches';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { RowCard } from '../../../components/RowCard';
+import { Section } from '../../../components/Section';
+import { Note } from '../../../components/Text';
+import { showTime } from '../../../utils/dates';
+import { useDeviceDrafts } from '../../reports/drafts/useDeviceDrafts';
+
+const KINDS = {
+  report: { title: 'Finish the report', icon: 'scoreboard', screen: 'Report' },
+  date_change: { title: 'Answer a date change', icon: 'calendar-sync', screen: 'DateChange' },
+  call_up: { title: 'Confirm your call-up', icon: 'bullhorn', screen: 'MyMatch' },
+  survey: { title: 'Answer the survey', icon: 'calendar-question', screen: 'MyMatch' },
+  receipt: { title: 'Sign a receipt', icon: 'receipt-text', screen: 'Receipt' },
+};
+const SHOWN_AT_FIRST = 4;
+
+/** The server's tasks, if they are known, with the reports as this phone knows them. */
+export function Tasks({ tasks }) {
+  const navigation = useNavigation();
+  const [expanded, setExpanded] = useState(false);
+  const held = useDeviceDrafts().filter(({ name }) => name !== 'ready');
+  const all = [
+    ...held
+      .filter(({ name }) => name !== 'signed')
+      .map(({ match }) => ({
+        kind: 'report',
+        subjectId: match.id,
+        subject: matchTitle(match),
+        at: match.scheduledAt,
+      })),
+    ...(tasks ?? []).filter(
+      task => task.kind !== 'report' || !held.some(({ match }) => match.id === task.subjectId),
+    ),
+  ];
+  if (!tasks && !all.length) return null;
+
+  const link = all.length > SHOWN_AT_FIRST && {
+    title: expanded ? 'Show fewer' : `Show all ${all.length}`,
+    onPress: () => setExpanded(!expanded),
+  };
+  return (
+    <Section title="Pending tasks" link={link}>
+      {!all.length && <Note>Nothing is waiting for you.</Note>}
+      {all
+        .slice(0, expanded ? undefined : SHOWN_AT_FIRST)
+        .map(({ kind, subjectId, subject, at }) => {
+          const { title, icon, screen } = KINDS[kind];
+          return (
+            <RowCard
+              key={kind + subjectId}
+              icon={icon}
+              title={title}
+              detail={at ? `${subject} · ${showTime(at)}` : subject}
+              onPress={() => navigation.navigate(screen, { id: subjectId })}
+            />
+          );
+        })}
+    </Section>
+  );
+}

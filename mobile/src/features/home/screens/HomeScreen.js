@@ -1,0 +1,151 @@
+import { isToday } from 'date-fns/isToday';
+import { useSelector } from 'react-redux';
+import { useList, useRead } from '../../../api/hooks';
+import { Avatar } from '../../../components/Avatar';
+import { Button, IconButton } from '../../../components/Button';
+import { ReadPage, readTogether } from '../../../components/ReadPage';
+import { Awaiting } from '../../../components/ReadStates';
+import { Callout, RowCard } from '../../../components/RowCard';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Note } from '../../../components/Text';
+import { Touch } from '../../../components/Touch';
+import { THUMB } from '../../../theme';
+import { useNarrow } from '../../../utils/useNarrow';
+import { AccountBanners } from '../../account/components/AccountBanners';
+import { readAccount, readFederation } from '../../account/endpoints';
+import { useIsMember, useUser } from '../../account/useUser';
+import { MatchCard } from '../../matches/components/MatchCard';
+import { NewsCard } from '../../news/components/NewsCard';
+import { listNews } from '../../news/endpoints';
+import { selectNotices } from '../../notifications/noticesSlice';
+import { AssignmentCard, useAssignments } from '../../reports/components/Assignments';
+import { mayOfficiate } from '../../reports/drafts/ReportDeskProvider';
+import { Tasks } from '../components/Tasks';
+import { readHome } from '../endpoints';
+
+const LATEST_NEWS = 3;
+
+function HeaderKeys({ user, navigation }) {
+  const { unread } = useSelector(state => selectNotices(state, user?.id));
+  const narrow = useNarrow();
+  if (!user) return null;
+  return (
+    <>
+      <IconButton
+        icon={unread ? 'bell-badge' : 'bell-outline'}
+        tone={unread ? 'yellow' : 'white'}
+        label={unread ? 'Notifications, some new' : 'Notifications'}
+        onPress={() => navigation.navigate('Notifications')}
+      />
+      {!narrow && (
+        <Touch label="Your profile" onPress={() => navigation.navigate('Profile')}>
+          <Avatar name={user.fullName} size={THUMB} />
+        </Touch>
+      )}
+    </>
+  );
+}
+
+function Welcome({ navigation }) {
+  return (
+    <>
+      <Callout
+        icon="account-key"
+        title="Members"
+        detail="Your license, your matches and your reports are here."
+      >
+        <Button small title="Sign in" onPress={() => navigation.navigate('SignIn')} />
+      </Callout>
+      <RowCard
+        icon="trophy"
+        title="Standings and results"
+        detail="Leagues, cups and player rankings"
+        onPress={() => navigation.navigate('Competitions')}
+      />
+    </>
+  );
+}
+
+function TodaysAssignments() {
+  const matches = (useAssignments().data ?? []).filter(match => isToday(match.scheduledAt));
+  return (
+    matches.length > 0 && (
+      <Section title="Yours to report today">
+        {matches.map(match => (
+          <AssignmentCard key={match.id} match={match} />
+        ))}
+      </Section>
+    )
+  );
+}
+
+function FavoriteMatches({ home: { hasFavorites, nextMatches }, navigation }) {
+  return (
+    <Section title="Favorite teams">
+      {nextMatches.map(match => (
+        <MatchCard key={match.id} match={match} />
+      ))}
+      {hasFavorites && !nextMatches.length && (
+        <Note>Your favorite teams have no upcoming matches.</Note>
+      )}
+      {!hasFavorites && (
+        <RowCard
+          icon="star-outline"
+          title="No favorite teams yet"
+          detail="Tap the star on a team to see its next matches here."
+          onPress={() => navigation.navigate('Competitions')}
+        />
+      )}
+    </Section>
+  );
+}
+
+export function HomeScreen({ navigation }) {
+  const user = useUser();
+  const member = useIsMember();
+  const federation = useRead(readFederation).data;
+  const account = useRead(readAccount, undefined, { skip: !user });
+  const home = useRead(readHome, undefined, { skip: !member });
+  const news = useList(listNews);
+
+  return (
+    <Screen
+      tab
+      title={user ? `Hello, ${user.fullName.split(' ')[0]}` : 'Welcome'}
+      subtitle={federation?.name}
+      actions={<HeaderKeys user={user} navigation={navigation} />}
+    >
+      <ReadPage read={{ ...readTogether(news, user && account, member && home), data: true }}>
+        {() => (
+          <>
+            {user ? <AccountBanners user={user} /> : <Welcome navigation={navigation} />}
+            {mayOfficiate(user) && <TodaysAssignments />}
+            {member && <Tasks tasks={home.data?.tasks} />}
+            {member &&
+              (home.data ? (
+                <FavoriteMatches home={home.data} navigation={navigation} />
+              ) : (
+                <Awaiting read={home} />
+              ))}
+            <Section
+              title="News"
+              link={{ title: 'All news', onPress: () => navigation.navigate('News') }}
+            >
+              {news.data
+                ?.slice(0, LATEST_NEWS)
+                .map(item => <NewsCard key={item.id} item={item} />) ??
+                (!home.error && <Awaiting read={news} />)}
+              {news.data?.length === 0 && <Note>The federation has published nothing yet.</Note>}
+            </Section>
+            {federation?.demo && (
+              <Note tone="faint" centred>
+                This is a demo. Every club and person in it is made up.
+              </Note>
+            )}
+          </>
+        )}
+      </ReadPage>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { useWrite } from '../../../api/hooks';
+import { Button } from '../../../components/Button';
+import { Fault } from '../../../components/Text';
+import { confirmCallUp } from '../endpoints';
+
+/** Confirms a call-up with one tap, while there is one to confirm. */
+export function ConfirmButton({ match: { id, callUp, begun } }) {
+  const { send, busy, error } = useWrite(confirmCallUp);
+  return (
+    <>
+      <Fault>{error?.message}</Fault>
+      {callUp?.status === 'called' && !begun && (
+        <Button small title="Confirm" icon="check" busy={busy} onPress={() => send({ id })} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,40 @@
+import { capitalise } from '@pelota/rules/text';
+import { useNavigation } from '@react-navigation/native';
+import { Section } from '../../../components/Section';
+import { Note } from '../../../components/Text';
+import { PlayerRow } from '../../profiles/components/PlayerRow';
+import { AnswerBadges } from './AnswerBadges';
+
+/** A team's lineup and, for its delegate, each player's answers. */
+export function OwnTeam({ match, team: { teamId, name, delegated, lineup, players } }) {
+  const navigation = useNavigation();
+  const titled = title => (match.teams.length > 1 ? `${title}: ${name}` : title);
+  const edit = {
+    title: 'Edit lineup',
+    icon: 'pencil',
+    onPress: () => navigation.navigate('Lineup', { id: match.id, teamId }),
+  };
+  return (
+    <>
+      <Section title={titled('Lineup')} link={delegated && !match.begun && edit}>
+        {!lineup.length && <Note>The delegate has not set it yet.</Note>}
+        {lineup.map(entry => (
+          <PlayerRow
+            key={entry.userId}
+            player={entry}
+            detail={[capitalise(entry.slot), entry.position].filter(Boolean).join(' · ')}
+          />
+        ))}
+      </Section>
+      {delegated && (
+        <Section title={titled('Answers')}>
+          {players.map(player => (
+            <PlayerRow key={player.userId} player={player} detail={player.survey?.reason}>
+              <AnswerBadges {...player} />
+            </PlayerRow>
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { REASON, surveyErrors } from '@pelota/rules/matchWeek';
+import { boolean, string } from 'yup';
+import { Button } from '../../../components/Button';
+import { ChoiceField } from '../../../components/Choices';
+import { FormField } from '../../../components/FormField';
+import { LeaveGuard } from '../../../components/LeaveGuard';
+import { byRule, useCheckedForm } from '../../../utils/useCheckedForm';
+
+const RULES = {
+  available: boolean().required('Choose yes or no.'),
+  reason: string().test(byRule(surveyErrors)),
+};
+const ANSWERS = [
+  { value: true, title: 'Yes' },
+  { value: false, title: 'No' },
+];
+
+export function SurveyForm({ survey, busy, onAnswer }) {
+  const form = useCheckedForm(RULES, {
+    available: survey?.available ?? null,
+    reason: survey?.reason ?? '',
+  });
+  const { isDirty } = form.formState;
+  return (
+    <>
+      <LeaveGuard when={isDirty} />
+      <FormField
+        form={form}
+        name="available"
+        as={ChoiceField}
+        label="Can you come to this match?"
+        options={ANSWERS}
+      />
+      {form.watch('available') === false && (
+        <FormField
+          form={form}
+          name="reason"
+          multiline
+          label="Reason (your delegate sees it)"
+          maxLength={REASON.most}
+        />
+      )}
+      {isDirty && (
+        <Button
+          small
+          title="Send answer"
+          busy={busy}
+          onPress={form.handleSubmit(
+            async answer => (await onAnswer(answer)) && form.reset(answer),
+          )}
+        />
+      )}
+    </>
+  );
+}

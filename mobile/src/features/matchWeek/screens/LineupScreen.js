@@ -1,0 +1,117 @@
+import { LINEUP_SLOTS, lineupErrors } from '@pelota/rules/matchWeek';
+import { useEffect, useState } from 'react';
+import { useRead, useWrite } from '../../../api/hooks';
+import { Button } from '../../../components/Button';
+import { ChoiceField } from '../../../components/Choices';
+import { EmptyState } from '../../../components/EmptyState';
+import { LeaveGuard } from '../../../components/LeaveGuard';
+import { ReadPage } from '../../../components/ReadPage';
+import { RowCard } from '../../../components/RowCard';
+import { Footer, Screen } from '../../../components/Screen';
+import { Fault, Note } from '../../../components/Text';
+import { optionsOf } from '../../../utils/options';
+import { AnswerBadges } from '../components/AnswerBadges';
+import { readMyMatch, saveLineup } from '../endpoints';
+
+const SLOTS = [...optionsOf(LINEUP_SLOTS), { value: undefined, title: 'Out' }];
+
+function PlayerPlace({ player, place = {}, positions, onChange }) {
+  const labelled = options =>
+    options.map(option => ({ ...option, label: `${player.fullName}: ${option.title}` }));
+  return (
+    <RowCard
+      title={player.fullName}
+      detail={player.survey?.reason}
+      edge={place.slot === 'starter' ? 'yellow' : 'wire'}
+    >
+      <AnswerBadges {...player} />
+      <ChoiceField
+        label="Plays as"
+        options={labelled(SLOTS)}
+        value={place.slot}
+        onChange={slot => onChange({ ...place, slot })}
+      />
+      {place.slot && positions.length > 0 && (
+        <ChoiceField
+          label="Position"
+          options={labelled(optionsOf(positions))}
+          value={place.position}
+          onChange={position =>
+            onChange({ ...place, position: position === place.position ? '' : position })
+          }
+        />
+      )}
+    </RowCard>
+  );
+}
+
+function Editor({ read, team, navigation }) {
+  const { id, format } = read.data;
+  const [changes, setChanges] = useState({});
+  const { send, busy, done, error } = useWrite(saveLineup);
+  useEffect(() => {
+    if (done) navigation.goBack();
+  }, [done, navigation]);
+
+  const placeOf = userId => changes[userId] ?? team.lineup.find(entry => entry.userId === userId);
+  const entries = team.players
+    .map(({ userId }) => ({ ...placeOf(userId), userId }))
+    .filter(entry => entry.slot);
+  const fault = lineupErrors(entries, format).entries;
+  return (
+    <>
+      <LeaveGuard when={!done && Object.keys(changes).length > 0} />
+      <ReadPage read={read}>
+        {() => (
+          <>
+            <Note>
+              {team.players.length
+                ? 'Saving calls up the starters and substitutes.'
+                : 'The roster is empty. Ask the federation to add your players.'}
+            </Note>
+            {team.players.map(player => (
+              <PlayerPlace
+                key={player.userId}
+                player={player}
+                place={placeOf(player.userId)}
+                positions={format.positions}
+                onChange={place => setChanges({ ...changes, [player.userId]: place })}
+              />
+            ))}
+          </>
+        )}
+      </ReadPage>
+      <Footer>
+        <Fault>{fault ?? error?.message}</Fault>
+        <Button
+          title="Save lineup"
+          busy={busy}
+          disabled={Boolean(fault)}
+          onPress={() => send({ id, teamId: team.teamId, body: { entries } })}
+        />
+      </Footer>
+    </>
+  );
+}
+
+export function LineupScreen({ navigation, route }) {
+  const read = useRead(readMyMatch, route.params.id);
+  const team = read.data?.teams.find(each => each.teamId === route.params.teamId && each.delegated);
+  return (
+    <Screen title="Lineup" subtitle={team?.name}>
+      {team ? (
+        <Editor read={read} team={team} navigation={navigation} />
+      ) : (
+        <ReadPage read={read}>
+          {() => (
+            <EmptyState
+              icon="lock-outline"
+              title="For delegates"
+              line="You have no access to this team's lineup."
+            />
+          )}
+        </ReadPage>
+      )}
+    </Screen>
+  );
+}

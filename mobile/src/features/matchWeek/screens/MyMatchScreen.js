@@ -1,0 +1,57 @@
+import { useRead, useWrite } from '../../../api/hooks';
+import { Card } from '../../../components/Card';
+import { ReadPage } from '../../../components/ReadPage';
+import { RowCard } from '../../../components/RowCard';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { Fault, Note } from '../../../components/Text';
+import { MatchHero } from '../../matches/components/MatchHero';
+import { AnswerBadges } from '../components/AnswerBadges';
+import { ConfirmButton } from '../components/ConfirmButton';
+import { OwnTeam } from '../components/OwnTeam';
+import { SurveyForm } from '../components/SurveyForm';
+import { answerSurvey, readMyMatch } from '../endpoints';
+
+export function MyMatchScreen({ navigation, route }) {
+  const { id } = route.params;
+  const { send, busy, error } = useWrite(answerSurvey);
+  return (
+    <Screen title="My match">
+      <ReadPage read={useRead(readMyMatch, id)}>
+        {match => (
+          <>
+            <MatchHero match={match} />
+            <Section title="You">
+              <Card>
+                <AnswerBadges survey={match.survey} callUp={match.callUp?.status} />
+                <ConfirmButton match={match} />
+                {match.begun ? (
+                  <Note>The survey closed when the match started.</Note>
+                ) : (
+                  <SurveyForm
+                    key={JSON.stringify(match.survey)}
+                    survey={match.survey}
+                    busy={busy}
+                    onAnswer={body => send({ id, body })}
+                  />
+                )}
+                <Fault>{error?.message}</Fault>
+              </Card>
+            </Section>
+            {match.teams.map(team => (
+              <OwnTeam key={team.teamId} match={match} team={team} />
+            ))}
+            {match.teams.some(team => team.delegated) && (
+              <RowCard
+                icon="calendar-sync"
+                title="Date change"
+                detail="Agree on another date with the other side"
+                onPress={() => navigation.navigate('DateChange', { id })}
+              />
+            )}
+          </>
+        )}
+      </ReadPage>
+    </Screen>
+  );
+}

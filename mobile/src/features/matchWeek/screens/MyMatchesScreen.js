@@ -1,0 +1,71 @@
+import { useList } from '../../../api/hooks';
+import { TabStrip } from '../../../components/Choices';
+import { ReadList } from '../../../components/ReadPage';
+import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
+import { useUser } from '../../account/useUser';
+import { MatchCard } from '../../matches/components/MatchCard';
+import { AssignmentCard, useAssignments } from '../../reports/components/Assignments';
+import { mayOfficiate } from '../../reports/drafts/ReportDeskProvider';
+import { listAssignments } from '../../reports/endpoints';
+import { AnswerBadges } from '../components/AnswerBadges';
+import { ConfirmButton } from '../components/ConfirmButton';
+import { listMyMatches } from '../endpoints';
+
+const PARTS = [
+  { value: 'upcoming', title: 'Upcoming' },
+  { value: 'signed', title: 'Signed reports' },
+];
+const EMPTY = {
+  icon: 'calendar-blank-outline',
+  title: 'No assigned matches',
+  line: 'The matches of your teams appear here once the calendar is made.',
+};
+
+export function MyMatchesScreen({ navigation, route }) {
+  const read = useList(listMyMatches);
+  const options = { skip: !mayOfficiate(useUser()) };
+  const delegated = useAssignments(options);
+  const signed = useList(listAssignments, { signed: true }, options);
+  const hasSigned = signed.data?.length > 0;
+  const part = hasSigned && route.params?.part === 'signed' ? 'signed' : 'upcoming';
+
+  const header = delegated.data?.length > 0 && (
+    <>
+      <Section title="As match delegate">
+        {delegated.data.map(match => (
+          <AssignmentCard key={match.id} match={match} />
+        ))}
+      </Section>
+      <Section title="Your teams" />
+    </>
+  );
+  return (
+    <Screen tab title="My Matches">
+      {hasSigned && (
+        <TabStrip
+          options={PARTS}
+          value={part}
+          onChange={value => navigation.setParams({ part: value })}
+        />
+      )}
+      {part === 'signed' ? (
+        <ReadList key={part} read={signed}>
+          {match => <AssignmentCard match={match} />}
+        </ReadList>
+      ) : (
+        <ReadList read={read} header={header} headerRead={!options.skip && delegated} empty={EMPTY}>
+          {match => (
+            <MatchCard
+              match={match}
+              onPress={() => navigation.navigate('MyMatch', { id: match.id })}
+            >
+              <AnswerBadges survey={match.survey} callUp={match.callUp?.status} />
+              <ConfirmButton match={match} />
+            </MatchCard>
+          )}
+        </ReadList>
+      )}
+    </Screen>
+  );
+}
