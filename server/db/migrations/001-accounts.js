@@ -53,6 +53,7 @@ export const up = db =>
     id text primary key,
     "userId" text not null references users,
     at text not null,
+    summary text not null,
     action text not null,
     "subjectId" text
   );

@@ -45,12 +45,10 @@ export default [
     produces: 'image/*',
     async handler({ db, params, reply }) {
       const { type, bytes } = await readImage(db, params.id);
-      reply
-        .type(type)
-        .headers({
-          'cache-control': 'public, max-age=31536000, immutable',
-          'cross-origin-resource-policy': 'cross-origin',
-        });
+      reply.type(type).headers({
+        'cache-control': 'public, max-age=31536000, immutable',
+        'cross-origin-resource-policy': 'cross-origin',
+      });
       return bytes;
     },
   },

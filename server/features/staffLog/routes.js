@@ -13,6 +13,7 @@ export default [
         id: s.string,
         fullName: s.string,
         at: s.string,
+        summary: s.string,
         action: s.string,
         subjectId: s.maybeString,
       }),

@@ -7,6 +7,7 @@ export const logStaffAction = ({ db, user, now, request }, result) =>
       id: newId(),
       userId: user.id,
       at: now,
+      summary: request.routeOptions.schema.summary,
       action: `${request.method} ${request.url}`,
       subjectId: result?.id ?? null,
     })

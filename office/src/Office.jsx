@@ -1,0 +1,115 @@
+import { useDispatch, useSelector } from 'react-redux';
+import { NavLink, Route, Routes, useMatch } from 'react-router';
+import { useRead, useSend } from './api.js';
+import { Clubs } from './pages/Clubs.jsx';
+import { Competition } from './pages/competition/Competition.jsx';
+import { Competitions } from './pages/Competitions.jsx';
+import { Import } from './pages/Import.jsx';
+import { Invoices } from './pages/Invoices.jsx';
+import { Licenses } from './pages/Licenses.jsx';
+import { Log } from './pages/Log.jsx';
+import { Members } from './pages/Members.jsx';
+import { News } from './pages/News.jsx';
+import { Receipts } from './pages/Receipts.jsx';
+import { Report } from './pages/Report.jsx';
+import { SignIn } from './pages/SignIn.jsx';
+import { ToDo } from './pages/ToDo.jsx';
+import { Loaded } from './parts/Loaded.jsx';
+import { TimeZone } from './time.js';
+import { tokenChanged } from './tokenSlice.js';
+
+const MENU = [
+  ['/', 'To do', ToDo],
+  ['/competitions', 'Competitions', Competitions],
+  ['/clubs', 'Clubs', Clubs],
+  ['/members', 'Members', Members],
+  ['/import', 'Import members', Import],
+  ['/licenses', 'Licenses and fees', Licenses],
+  ['/invoices', 'Invoices', Invoices],
+  ['/receipts', 'Receipts', Receipts],
+  ['/news', 'News', News],
+  ['/log', 'Staff log', Log],
+];
+
+function SignOut() {
+  const dispatch = useDispatch();
+  const send = useSend();
+  const forget = () => dispatch(tokenChanged(''));
+  return (
+    <button
+      className="outline secondary"
+      onClick={() => send('POST /auth/sign-out').then(forget, forget)}
+    >
+      Sign out
+    </button>
+  );
+}
+
+function Pages({ federation, user }) {
+  if (!user.roles.includes('staff')) {
+    return (
+      <main className="gate">
+        <h1>For staff</h1>
+        <p>
+          You have no access to the back office. Members use <a href="/app/">the app</a>.
+        </p>
+        <SignOut />
+      </main>
+    );
+  }
+  return (
+    <div className="office">
+      <aside>
+        <p>
+          <strong>{federation.name}</strong>
+        </p>
+        <nav>
+          <ul>
+            {MENU.map(([path, title]) => (
+              <li key={path}>
+                <NavLink to={path} end={path === '/'}>
+                  {title}
+                </NavLink>
+              </li>
+            ))}
+          </ul>
+        </nav>
+        <hr />
+        <p className="quiet">
+          {user.fullName}
+          {federation.demo && ' (made up, like all in this demo)'}
+        </p>
+        <SignOut />
+      </aside>
+      <main>
+        <TimeZone value={federation.timeZone}>
+          <Routes>
+            {MENU.map(([path, , Page]) => (
+              <Route key={path} path={path} element={<Page />} />
+            ))}
+            <Route path="/competitions/:id" element={<Competition />} />
+            <Route path="/reports/:id" element={<Report />} />
+            <Route path="*" element={<h1>There is no such page</h1>} />
+          </Routes>
+        </TimeZone>
+      </main>
+    </div>
+  );
+}
+
+export function Office() {
+  const signedIn = useSelector(state => Boolean(state.token));
+  const followingLink = useMatch('/sign-in');
+  const me = useRead('/me', { skip: !signedIn });
+  return (
+    <Loaded read={useRead('/federation')}>
+      {federation =>
+        signedIn && !followingLink ? (
+          <Loaded read={me}>{user => <Pages federation={federation} user={user} />}</Loaded>
+        ) : (
+          <SignIn federation={federation} />
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,80 @@
+import { createApi } from '@reduxjs/toolkit/query/react';
+import axios from 'axios';
+import { useEffect } from 'react';
+import { tokenChanged } from './tokenSlice.js';
+
+const EVERYTHING = ['Server'];
+const UNREACHABLE = {
+  message: 'The server cannot be reached. Check the connection and try again.',
+};
+
+const http = axios.create({ timeout: 60000 });
+
+async function baseQuery(request, { getState, dispatch }) {
+  const { token } = getState();
+  try {
+    return {
+      data: (
+        await http.request({
+          ...request,
+          headers: { ...request.headers, Authorization: token && `Bearer ${token}` },
+        })
+      ).data,
+    };
+  } catch ({ response }) {
+    const refusal =
+      response?.data?.type === 'application/json'
+        ? JSON.parse(await response.data.text())
+        : response?.data;
+    if (refusal?.code === 'sign_in_needed' && token) dispatch(tokenChanged(''));
+    return { error: refusal?.code ? refusal : UNREACHABLE };
+  }
+}
+
+export const api = createApi({
+  baseQuery,
+  tagTypes: EVERYTHING,
+  refetchOnMountOrArgChange: true,
+  refetchOnFocus: true,
+  refetchOnReconnect: true,
+  endpoints: build => ({
+    read: build.query({ query: url => ({ url }), providesTags: EVERYTHING }),
+    list: build.infiniteQuery({
+      infiniteQueryOptions: { initialPageParam: null, getNextPageParam: page => page.next },
+      query: ({ queryArg: { url, params }, pageParam }) => ({
+        url,
+        params: { ...params, cursor: pageParam },
+      }),
+      providesTags: EVERYTHING,
+    }),
+    send: build.mutation({
+      query: request => request,
+      invalidatesTags: (_, error) => (error ? [] : EVERYTHING),
+    }),
+  }),
+});
+
+export function useRead(url, options) {
+  const { currentData, error, refetch } = api.useReadQuery(url, options);
+  return { data: currentData, error, refetch };
+}
+
+/** A list's items so far, and `more()` while there are others. With `whole`, it fetches them all. */
+export function useList(url, params, { whole = false, ...options } = {}) {
+  const { currentData, error, refetch, hasNextPage, isFetching, fetchNextPage } =
+    api.useListInfiniteQuery({ url, params }, options);
+  useEffect(() => {
+    if (whole && hasNextPage && !isFetching && !error) fetchNextPage();
+  }, [whole, hasNextPage, isFetching, error, fetchNextPage]);
+  const data = whole && hasNextPage ? undefined : currentData?.pages.flatMap(page => page.items);
+  return { data, error, refetch, more: hasNextPage ? fetchNextPage : null };
+}
+
+/** Gives `send("POST /path", body, more)`, which throws the server's refusal. */
+export function useSend() {
+  const [trigger] = api.useSendMutation();
+  return (route, data = {}, more = {}) => {
+    const [method, url] = route.split(' ');
+    return trigger({ method, url, data, ...more }).unwrap();
+  };
+}

@@ -1,0 +1,36 @@
+import { Input } from '../parts/fields.jsx';
+import { Action, Delete } from '../parts/Form.jsx';
+import { Part } from '../parts/Part.jsx';
+import { Table } from '../parts/Table.jsx';
+
+const NAME = <Input name="name" label="Name" />;
+
+const actions = club => (
+  <>
+    <Action name="Rename" route={`PATCH /staff/clubs/${club.id}`} initial={club}>
+      {NAME}
+    </Action>
+    <Delete what={club.name} path={`/staff/clubs/${club.id}`} />
+  </>
+);
+
+export function Clubs() {
+  return (
+    <Part
+      page
+      title="Clubs"
+      actions={
+        <Action main name="Add club" route="POST /staff/clubs">
+          {NAME}
+        </Action>
+      }
+    >
+      <Table
+        url="/clubs"
+        columns={{ Name: 'name' }}
+        actions={actions}
+        empty="No clubs yet. Add them before their members."
+      />
+    </Part>
+  );
+}

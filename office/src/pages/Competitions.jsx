@@ -1,0 +1,46 @@
+import { COMPETITION_KINDS, PRESETS } from '@pelota/rules/formats';
+import { Link, useNavigate } from 'react-router';
+import { Select } from '../parts/fields.jsx';
+import { Action } from '../parts/Form.jsx';
+import { inWords, wordOptions } from '../parts/options.js';
+import { Part } from '../parts/Part.jsx';
+import { Table } from '../parts/Table.jsx';
+import { CompetitionFields, competitionBody } from './competition/CompetitionFields.jsx';
+
+const COLUMNS = {
+  Name: ({ id, name }) => <Link to={`/competitions/${id}`}>{name}</Link>,
+  Kind: row => inWords(row.kind),
+  Season: 'season',
+  Category: 'category',
+  Discipline: row => row.format.discipline,
+  Entrants: 'teamCount',
+  Played: row => `${row.reportedCount} of ${row.matchCount}`,
+};
+
+export function Competitions() {
+  const navigate = useNavigate();
+  const initial = {
+    kind: 'league',
+    season: new Date().getFullYear(),
+    category: 'Senior',
+    format: PRESETS[0].format,
+  };
+  const create = (
+    <Action
+      main
+      name="Create competition"
+      route="POST /staff/competitions"
+      initial={initial}
+      toBody={competitionBody}
+      onDone={({ id }) => navigate(`/competitions/${id}`)}
+    >
+      <Select name="kind" label="Kind" options={wordOptions(COMPETITION_KINDS)} />
+      <CompetitionFields />
+    </Action>
+  );
+  return (
+    <Part page title="Competitions" actions={create}>
+      <Table url="/competitions" columns={COLUMNS} empty="No competitions yet." />
+    </Part>
+  );
+}

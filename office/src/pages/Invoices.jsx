@@ -1,0 +1,62 @@
+import { showEuros } from '@pelota/rules/money';
+import { Euros, Input } from '../parts/fields.jsx';
+import { Action } from '../parts/Form.jsx';
+import { inWords, wordOptions } from '../parts/options.js';
+import { Part } from '../parts/Part.jsx';
+import { People } from '../parts/People.jsx';
+import { Table } from '../parts/Table.jsx';
+import { showDay } from '../time.js';
+
+const COLUMNS = {
+  Issued: row => showDay(row.issuedAt),
+  Member: 'fullName',
+  Concept: 'concept',
+  Amount: row => showEuros(row.amountCents),
+  Status: row => inWords(row.status),
+  Reference: 'paymentRef',
+};
+
+const actions = ({ id, status, concept, fullName }) =>
+  status === 'pending' && (
+    <>
+      <Action name="Mark paid" route={`POST /staff/invoices/${id}/mark-paid`}>
+        <p>
+          {fullName}: {concept}. This cannot be undone.
+        </p>
+        <Input name="paymentRef" label="Reference of the transfer" />
+      </Action>
+      <Action name="Cancel invoice" route={`POST /staff/invoices/${id}/cancel`}>
+        <p>
+          {fullName}: {concept}. This cannot be undone.
+        </p>
+      </Action>
+    </>
+  );
+
+const ISSUE = (
+  <Action
+    main
+    name="Issue invoice"
+    route="POST /staff/invoices"
+    toBody={({ people: [{ userId }], ...invoice }) => ({ ...invoice, userId })}
+  >
+    <People one name="people" label="Member" />
+    <Input name="concept" label="Concept" />
+    <Euros />
+  </Action>
+);
+
+export function Invoices() {
+  return (
+    <Part page title="Invoices" actions={ISSUE}>
+      <Table
+        url="/staff/invoices"
+        search="Member's name"
+        filters={{ status: ['Status', wordOptions(['pending', 'paid', 'cancelled'])] }}
+        columns={COLUMNS}
+        actions={actions}
+        empty="No invoices"
+      />
+    </Part>
+  );
+}

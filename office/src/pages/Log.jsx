@@ -1,0 +1,18 @@
+import { Part } from '../parts/Part.jsx';
+import { Table } from '../parts/Table.jsx';
+import { When } from '../parts/When.jsx';
+
+const COLUMNS = {
+  When: row => <When at={row.at} />,
+  Who: 'fullName',
+  What: 'summary',
+  Call: 'action',
+};
+
+export function Log() {
+  return (
+    <Part page title="Staff log">
+      <Table url="/staff/log" columns={COLUMNS} empty="Staff have changed nothing yet." />
+    </Part>
+  );
+}

@@ -1,0 +1,63 @@
+import { showEuros } from '@pelota/rules/money';
+import { Euros, Select, SelectFrom } from '../parts/fields.jsx';
+import { Action, Delete } from '../parts/Form.jsx';
+import { inWords, wordOptions } from '../parts/options.js';
+import { Part } from '../parts/Part.jsx';
+import { Signature } from '../parts/Signature.jsx';
+import { Table } from '../parts/Table.jsx';
+
+const COLUMNS = {
+  Referee: 'fullName',
+  Match: 'matchTitle',
+  Issuer: row => inWords(row.issuer),
+  Amount: row => showEuros(row.amountCents),
+  Status: row => inWords(row.status),
+  Signature: row => <Signature svg={row.signatureImage} height={36} />,
+};
+
+const actions = ({ id, status, fullName, amountCents }) => (
+  <>
+    {status === 'signed' && (
+      <Action name="Mark paid" route={`POST /staff/receipts/${id}/mark-paid`}>
+        <p>
+          Has {fullName} been paid {showEuros(amountCents)}? This cannot be undone.
+        </p>
+      </Action>
+    )}
+    {status === 'issued' && <Delete what="this receipt" path={`/staff/receipts/${id}`} />}
+  </>
+);
+
+/** `initial` may name the `matchId` and the `refereeId`. */
+export const IssueReceipt = ({ main, initial }) => (
+  <Action
+    main={main}
+    name="Issue receipt"
+    route="POST /staff/receipts"
+    initial={{ issuer: 'federation', ...initial }}
+  >
+    <SelectFrom
+      name="refereeId"
+      label="Referee"
+      url="/staff/users"
+      params={{ role: 'referee', validationStatus: 'validated' }}
+      toOptions={referees => referees.map(({ id, fullName }) => [id, fullName])}
+    />
+    <Select name="issuer" label="Issuer" options={wordOptions(['federation', 'club'])} />
+    <Euros />
+  </Action>
+);
+
+export function Receipts() {
+  return (
+    <Part page title="Receipts" actions={<IssueReceipt main />}>
+      <Table
+        url="/staff/receipts"
+        filters={{ status: ['Status', wordOptions(['issued', 'signed', 'paid'])] }}
+        columns={COLUMNS}
+        actions={actions}
+        empty="No receipts. To tie one to a match, issue it from that match's report."
+      />
+    </Part>
+  );
+}

@@ -1,0 +1,128 @@
+import { LIMITS } from '@pelota/rules/limits';
+import { OFFICIAL_TITLES, matchTitle, scoreLine } from '@pelota/rules/matches';
+import { namesFrom, reportInWords } from '@pelota/rules/reportText';
+import { roundLabel } from '@pelota/rules/rounds';
+import { Link, useParams } from 'react-router';
+import { useRead } from '../api.js';
+import { Download } from '../parts/Download.jsx';
+import { Input } from '../parts/fields.jsx';
+import { Action } from '../parts/Form.jsx';
+import { Loaded } from '../parts/Loaded.jsx';
+import { Part } from '../parts/Part.jsx';
+import { Signature } from '../parts/Signature.jsx';
+import { Table } from '../parts/Table.jsx';
+import { When } from '../parts/When.jsx';
+import { IssueReceipt } from './Receipts.jsx';
+
+const REASON = <Input name="reason" as="textarea" label="Reason" maxLength={LIMITS.comment} />;
+
+function versionState({ status, stands }) {
+  if (status === 'archived') return 'Archived draft';
+  return stands ? 'Stands' : 'No longer stands';
+}
+
+const VERSIONS = {
+  Revision: 'revision',
+  Match: 'title',
+  Score: scoreLine,
+  'Signed by': 'signerName',
+  When: row => <When at={row.signedAt ?? row.archivedAt} />,
+  State: versionState,
+  'Reopened because': 'reopenReason',
+};
+
+function stateOf({ match, report }) {
+  if (report.status === 'signed') return `Signed by ${report.signerName}`;
+  if (match.ending) return 'Reopened. The old result stands until this draft is signed.';
+  return report.authorId ? 'Draft' : 'Not begun';
+}
+
+function Actions({ sheet: { match, report, officials } }) {
+  const route = `POST /staff/reports/${match.id}/reopen`;
+  return (
+    <>
+      <IssueReceipt
+        initial={{
+          matchId: match.id,
+          refereeId: officials.find(official => official.role === 'main')?.userId,
+        }}
+      />
+      {match.ending && (
+        <Download url={`/reports/${match.id}/pdf`} fileName={`report-${match.id}.pdf`}>
+          Download PDF
+        </Download>
+      )}
+      {report.status === 'signed' && (
+        <Action name="Reopen" route={route}>
+          <p>Its officials can correct it and sign again. Until they do, this result stands.</p>
+          {REASON}
+        </Action>
+      )}
+      {match.ending && (
+        <Action name="Withdraw result" route={route} initial={{ withdrawResult: true }}>
+          <p>
+            For a report signed on the wrong match. The result leaves the tables at once, and this
+            cannot be undone.
+          </p>
+          {REASON}
+        </Action>
+      )}
+    </>
+  );
+}
+
+function Sheet({ sheet }) {
+  const { match, report, officials, players } = sheet;
+  const words = {
+    State: [stateOf(sheet)],
+    Officials: officials.map(({ fullName, role }) => `${OFFICIAL_TITLES[role]}: ${fullName}`),
+    ...reportInWords(report, match, namesFrom(players)),
+  };
+  return (
+    <Part page title={matchTitle(match)} actions={<Actions sheet={sheet} />}>
+      <p className="quiet">
+        <Link to={`/competitions/${match.competitionId}`}>{match.competitionName}</Link> ·{' '}
+        {roundLabel(match.round)} · <When at={match.scheduledAt} />
+      </p>
+      <table>
+        <tbody>
+          {Object.entries(words).map(([heading, lines]) => (
+            <tr key={heading}>
+              <th scope="row" className="quiet">
+                {heading}
+              </th>
+              <td className="lines">{lines.join('\n')}</td>
+            </tr>
+          ))}
+        </tbody>
+      </table>
+      <Signature svg={report.signatureImage} height={100} />
+    </Part>
+  );
+}
+
+export function Report() {
+  const id = encodeURIComponent(useParams().id);
+  const download = ({ status, revision }) =>
+    status === 'signed' && (
+      <Download
+        url={`/reports/${id}/pdf?revision=${revision}`}
+        fileName={`report-${id}-${revision}.pdf`}
+      >
+        PDF
+      </Download>
+    );
+  return (
+    <>
+      <Loaded read={useRead(`/reports/${id}/sheet`)}>{sheet => <Sheet sheet={sheet} />}</Loaded>
+      <Part title="Versions">
+        <Table
+          url={`/staff/reports/${id}/versions`}
+          columns={VERSIONS}
+          actions={download}
+          empty="Nothing has been signed yet."
+        />
+      </Part>
+    </>
+  );
+}

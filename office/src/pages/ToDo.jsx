@@ -1,0 +1,62 @@
+import { showEuros } from '@pelota/rules/money';
+import { useList } from '../api.js';
+import { Action } from '../parts/Form.jsx';
+import { Part } from '../parts/Part.jsx';
+import { Rows } from '../parts/Table.jsx';
+import { MatchTable } from './competition/MatchTable.jsx';
+import { LicenseTable } from './Licenses.jsx';
+import { MemberTable } from './Members.jsx';
+
+const refundAction = ({ id, fullName }) => (
+  <Action name="Mark refunded" route={`POST /staff/refunds/${id}/done`}>
+    <p>Has {fullName} been given the money back?</p>
+  </Action>
+);
+
+function Refunds() {
+  const { data } = useList('/staff/refunds');
+  if (!data?.length) return null;
+  return (
+    <Part title="Payments to refund">
+      <p className="quiet">
+        These were taken by card for an invoice that was already paid or cancelled.
+      </p>
+      <Rows
+        rows={data}
+        columns={{
+          Member: 'fullName',
+          Invoice: 'concept',
+          Amount: row => showEuros(row.amountCents),
+          Reference: 'id',
+        }}
+        actions={refundAction}
+      />
+    </Part>
+  );
+}
+
+export function ToDo() {
+  return (
+    <Part page title="To do">
+      <Refunds />
+      <Part title="Sign-ups waiting">
+        <MemberTable params={{ validationStatus: 'pending' }} empty="Nobody is waiting." />
+      </Part>
+      <Part title="License requests">
+        <LicenseTable params={{ decision: 'requested' }} empty="No request is waiting." />
+      </Part>
+      <Part title="Reports overdue">
+        <MatchTable params={{ needs: 'report' }} empty="No report is overdue." />
+      </Part>
+      <Part title="Matches with no referee">
+        <MatchTable
+          params={{ needs: 'referee' }}
+          empty="Every match of the next three weeks has a referee."
+        />
+      </Part>
+      <Part title="Reports with an eligibility mark">
+        <MatchTable params={{ needs: 'eligibility' }} empty="No signed report has a mark." />
+      </Part>
+    </Part>
+  );
+}

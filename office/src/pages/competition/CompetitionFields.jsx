@@ -1,0 +1,88 @@
+import { PRESETS, presetFormat } from '@pelota/rules/formats';
+import { useFormContext } from 'react-hook-form';
+import { useList } from '../../api.js';
+import { Input, Select, Whole } from '../../parts/fields.jsx';
+
+const splitNames = typed =>
+  typed
+    .split(/[,;]/)
+    .map(name => name.trim())
+    .filter(Boolean);
+
+/** A match of one set has one target, which the form asks for once. */
+export const competitionBody = ({ format, ...competition }) => ({
+  ...competition,
+  format: format.setsToWin === 1 ? { ...format, pointsPerSet: format.decidingSetPoints } : format,
+});
+
+export function CompetitionFields() {
+  const form = useFormContext();
+  const format = form.watch('format');
+  const inSets = format.setsToWin !== 1;
+  const preset = PRESETS.find(each =>
+    Object.entries(each.format).every(([key, value]) => String(format[key]) === String(value)),
+  );
+  const applyPreset = ({ target }) =>
+    Object.entries(presetFormat(target.value)).forEach(([key, value]) =>
+      form.setValue(`format.${key}`, value),
+    );
+  return (
+    <>
+      <Input name="name" label="Name" />
+      <div className="grid">
+        <Whole name="season" label="Season" />
+        <Input name="category" label="Category" list="categories" />
+      </div>
+      <datalist id="categories">
+        {useList('/categories').data?.map(name => (
+          <option key={name} value={name} />
+        ))}
+      </datalist>
+      <label htmlFor="preset">Format preset</label>
+      <select id="preset" value={preset?.name ?? ''} onChange={applyPreset}>
+        <option value="" disabled>
+          Our own
+        </option>
+        {PRESETS.map(({ name }) => (
+          <option key={name}>{name}</option>
+        ))}
+      </select>
+      <div className="grid">
+        <Input name="format.discipline" label="Discipline" />
+        <Whole name="format.playersPerSide" label="Players a side" />
+        <Select
+          name="format.step"
+          label="Counted in"
+          options={[
+            [1, 'Ones'],
+            [5, 'Fives'],
+          ]}
+        />
+      </div>
+      <div className="grid">
+        <Whole name="format.setsToWin" label="Sets to win" />
+        {inSets && <Whole name="format.pointsPerSet" label="A set is to" />}
+        <Whole
+          name="format.decidingSetPoints"
+          label={inSets ? 'The last set is to' : 'The match is to'}
+        />
+        <Select
+          name="format.winBy"
+          label="Lead needed"
+          options={[
+            [1, 'One'],
+            [2, 'Two'],
+          ]}
+        />
+      </div>
+      <Input
+        name="format.positions"
+        label="Positions, parted by commas"
+        optional
+        empty={[]}
+        show={names => names.join(', ')}
+        read={splitNames}
+      />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import { matchTitle, scoreLine, teamIdsOf } from '@pelota/rules/matches';
+import { roundLabel } from '@pelota/rules/rounds';
+import { Link } from 'react-router';
+import { Input, SelectFrom, Time } from '../../parts/fields.jsx';
+import { Action, Delete } from '../../parts/Form.jsx';
+import { inWords } from '../../parts/options.js';
+import { Table } from '../../parts/Table.jsx';
+import { When } from '../../parts/When.jsx';
+import { Officials } from './Officials.jsx';
+
+/** A cup's rounds and teams come from its draw, so without a `competitionId` they are not offered. */
+export const MatchFields = ({ competitionId }) => (
+  <>
+    {competitionId && (
+      <div className="grid">
+        <Input name="round" label="Round" />
+        <SelectFrom name="homeTeamId" label="Home" url={`/competitions/${competitionId}/teams`} />
+        <SelectFrom name="awayTeamId" label="Away" url={`/competitions/${competitionId}/teams`} />
+      </div>
+    )}
+    <Time name="scheduledAt" label="Date and time" />
+    <Input name="venue" label="Venue" optional />
+  </>
+);
+
+const twoLines = (first, second) => (
+  <>
+    {first}
+    <br />
+    <small className="quiet">{second}</small>
+  </>
+);
+
+const COLUMNS = {
+  Match: match =>
+    twoLines(
+      teamIdsOf(match).every(Boolean) ? (
+        <Link to={`/reports/${match.id}`}>{matchTitle(match)}</Link>
+      ) : (
+        matchTitle(match)
+      ),
+      `${match.competitionName}, ${roundLabel(match.round)}`,
+    ),
+  When: match => twoLines(<When at={match.scheduledAt} />, match.venue),
+  State: match =>
+    match.ending
+      ? `${scoreLine(match)}${match.reportStatus === 'draft' ? ' (reopened)' : ''}`
+      : inWords(match.status),
+  Officials: match => match.officials.map(official => official.fullName).join(', '),
+};
+
+function actions(match) {
+  const route = `PATCH /staff/matches/${match.id}`;
+  const inCup = match.competitionKind === 'cup';
+  const postponed = match.status === 'postponed';
+  return (
+    <>
+      <Officials match={match} />
+      <Action
+        name="Change"
+        title={matchTitle(match)}
+        button="Save"
+        route={route}
+        initial={match}
+        toBody={values =>
+          inCup ? { scheduledAt: values.scheduledAt, venue: values.venue } : values
+        }
+      >
+        <MatchFields competitionId={!inCup && match.competitionId} />
+        {!match.ending && (
+          <p className="quiet">
+            With a new date, both teams are told and are asked the survey again.
+          </p>
+        )}
+      </Action>
+      {!match.ending && (
+        <Action
+          name={postponed ? 'Reinstate' : 'Postpone'}
+          route={route}
+          initial={{ postponed: !postponed }}
+        >
+          <p>
+            {matchTitle(match)}{' '}
+            {postponed
+              ? 'will be played on its old date.'
+              : 'will wait for a new date. Its teams and officials will be told.'}
+          </p>
+        </Action>
+      )}
+      {!match.ending && !inCup && (
+        <Delete what={matchTitle(match)} path={`/staff/matches/${match.id}`}>
+          Any draft of its report goes with it.
+        </Delete>
+      )}
+    </>
+  );
+}
+
+export const MatchTable = props => (
+  <Table url="/staff/matches" columns={COLUMNS} actions={actions} {...props} />
+);

@@ -1,0 +1,72 @@
+import { matchTitle } from '@pelota/rules/matches';
+import { useList } from '../../api.js';
+import { Select } from '../../parts/fields.jsx';
+import { Action } from '../../parts/Form.jsx';
+import { Loaded } from '../../parts/Loaded.jsx';
+import { People } from '../../parts/People.jsx';
+import { useClock } from '../../time.js';
+
+function RefereeChoices({ matchId, assistants }) {
+  const clock = useClock();
+  function option({ id, fullName, unavailable, sameDay }) {
+    const clashes = sameDay.map(
+      ({ scheduledAt, venue }) =>
+        `also at ${[clock.show(scheduledAt, 'HH:mm'), venue].filter(Boolean).join(', ')}`,
+    );
+    const notes = [...(unavailable ? ['unavailable that day'] : []), ...clashes];
+    return [id, notes.length ? `${fullName} (${notes.join('; ')})` : fullName];
+  }
+  const labels = [
+    'Referee',
+    ...Array.from({ length: assistants }, (_, index) => `Assistant ${index + 1}`),
+  ];
+  return (
+    <Loaded read={useList(`/staff/matches/${matchId}/referees`)}>
+      {referees =>
+        labels.map((label, index) => (
+          <Select
+            key={label}
+            name={`refereeIds.${index}`}
+            label={label}
+            optional
+            options={referees.map(option)}
+          />
+        ))
+      }
+    </Loaded>
+  );
+}
+
+const toBody = ({ refereeIds, delegates }) => ({
+  referees: refereeIds
+    .map((refereeId, index) => ({ refereeId, role: index ? 'assistant' : 'main' }))
+    .filter(referee => referee.refereeId),
+  delegateId: delegates[0]?.userId ?? null,
+});
+
+export function Officials({ match }) {
+  const named = role => match.officials.filter(official => official.role === role);
+  const [main, ...others] = named('main');
+  const refereeIds = [main, ...others, ...named('assistant')].map(
+    official => official?.userId ?? null,
+  );
+  return (
+    <Action
+      name="Officials"
+      title={`Officials of ${matchTitle(match)}`}
+      button="Save"
+      route={`PUT /staff/matches/${match.id}/officials`}
+      toBody={toBody}
+      initial={{ refereeIds, delegates: named('delegate') }}
+    >
+      <RefereeChoices matchId={match.id} assistants={refereeIds.length} />
+      <People
+        one
+        optional
+        name="delegates"
+        label="Match delegate, who may also fill in the report (optional)"
+        memberRole="delegate"
+      />
+    </Action>
+  );
+}

@@ -1,0 +1,101 @@
+import { useEffect, useRef, useState } from 'react';
+import { createPortal } from 'react-dom';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useSend } from '../api.js';
+
+/** A form of the fields in fields.jsx. It runs `submit(values, send, form)`, and shows what the server refuses. */
+export function Form({ initial, submit, button, onCancel, children }) {
+  const form = useForm({ defaultValues: initial });
+  const send = useSend();
+  const { errors, isSubmitting } = form.formState;
+
+  async function run(values) {
+    try {
+      await submit(values, send, form);
+    } catch ({ message, fields = {} }) {
+      const shown = Object.keys(fields).filter(name =>
+        ['string', 'number'].includes(typeof form.getValues(name)),
+      );
+      for (const name of shown) form.setError(name, { message: fields[name] });
+      form.setError('root', { message });
+    }
+  }
+  function onSubmit(event) {
+    form.clearErrors();
+    return form.handleSubmit(run)(event);
+  }
+  return (
+    <FormProvider {...form}>
+      <form onSubmit={onSubmit}>
+        {children}
+        {errors.root && <p role="alert">{errors.root.message}</p>}
+        <div className="actions">
+          {onCancel && (
+            <button type="button" className="outline secondary" onClick={onCancel}>
+              Cancel
+            </button>
+          )}
+          <button type="submit" aria-busy={isSubmitting} disabled={isSubmitting}>
+            {button}
+          </button>
+        </div>
+      </form>
+    </FormProvider>
+  );
+}
+
+function Dialog({ title, onClose, children }) {
+  const dialog = useRef(null);
+  useEffect(() => dialog.current.showModal(), []);
+  return createPortal(
+    <dialog ref={dialog} aria-label={title} onClose={onClose}>
+      <article>
+        <h2>{title}</h2>
+        {children}
+      </article>
+    </dialog>,
+    document.body,
+  );
+}
+
+/**
+ * A button that opens a form, or with no fields a question. The form's values go to `route`, such
+ * as "POST /staff/clubs", through `toBody`; or else to a Form's `submit`.
+ */
+export function Action({
+  name,
+  title = name,
+  button = name,
+  main,
+  route,
+  toBody = values => values,
+  submit,
+  onDone,
+  ...form
+}) {
+  const [open, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  async function finish(values, send, ...rest) {
+    const answer = await (submit ? submit(values, send, ...rest) : send(route, toBody(values)));
+    close();
+    onDone?.(answer);
+  }
+  return (
+    <>
+      <button className={main ? undefined : 'outline'} onClick={() => setOpen(true)}>
+        {name}
+      </button>
+      {open && (
+        <Dialog title={title} onClose={close}>
+          <Form button={button} submit={finish} onCancel={close} {...form} />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
+export const Delete = ({ what, path, children, ...props }) => (
+  <Action name="Delete" title={`Delete ${what}?`} route={`DELETE ${path}`} {...props}>
+    <p>{children} This cannot be undone.</p>
+  </Action>
+);

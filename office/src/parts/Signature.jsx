@@ -1,0 +1,17 @@
+import { storedSignature } from '@pelota/rules/signature';
+
+export function Signature({ svg, height }) {
+  if (!svg) return null;
+  const { viewBox, paths } = storedSignature(svg);
+  return (
+    <svg role="img" aria-label="Signature" height={height} viewBox={viewBox.join(' ')}>
+      <path
+        d={paths.join(' ')}
+        fill="none"
+        stroke="currentColor"
+        strokeWidth={1.5}
+        vectorEffect="non-scaling-stroke"
+      />
+    </svg>
+  );
+}

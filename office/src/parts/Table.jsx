@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { useList } from '../api.js';
+import { Loaded } from './Loaded.jsx';
+
+/** `columns` maps a heading to a field's name or a function of the row. `actions(row)` gives its buttons. */
+export function Rows({ rows, columns, actions, empty }) {
+  if (!rows.length) return <p className="quiet">{empty}</p>;
+  return (
+    <table>
+      <thead>
+        <tr>
+          {Object.keys(columns).map(heading => (
+            <th key={heading} scope="col">
+              {heading}
+            </th>
+          ))}
+          {actions && <td />}
+        </tr>
+      </thead>
+      <tbody>
+        {rows.map((row, index) => (
+          <tr key={row.id ?? index}>
+            {Object.entries(columns).map(([heading, cell]) => (
+              <td key={heading}>{typeof cell === 'string' ? row[cell] : cell(row)}</td>
+            ))}
+            {actions && (
+              <td>
+                <div className="actions">{actions(row)}</div>
+              </td>
+            )}
+          </tr>
+        ))}
+      </tbody>
+    </table>
+  );
+}
+
+/** The rows of a list route. `search` labels a search box, and `filters` maps a parameter to `[label, options]`. */
+export function Table({ url, params, search, filters = {}, ...table }) {
+  const [chosen, setChosen] = useState({});
+  const [settled] = useDebounce(chosen, 200);
+  const read = useList(url, { ...params, ...settled });
+  const control = name => ({
+    value: chosen[name] ?? '',
+    onChange: event => setChosen({ ...chosen, [name]: event.target.value }),
+  });
+  return (
+    <>
+      <div className="bar">
+        {search && (
+          <input
+            type="search"
+            aria-label={search}
+            placeholder={search}
+            maxLength={100}
+            {...control('search')}
+          />
+        )}
+        {Object.entries(filters).map(([name, [label, options]]) => (
+          <select key={name} aria-label={label} {...control(name)}>
+            <option value="">{label}: all</option>
+            {options.map(([value, title]) => (
+              <option key={value} value={value}>
+                {title}
+              </option>
+            ))}
+          </select>
+        ))}
+      </div>
+      <Loaded read={read}>{rows => <Rows rows={rows} {...table} />}</Loaded>
+      {read.more && (
+        <button className="outline" onClick={() => read.more()}>
+          Show more
+        </button>
+      )}
+    </>
+  );
+}

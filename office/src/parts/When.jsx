@@ -1,0 +1,3 @@
+import { useClock } from '../time.js';
+
+export const When = ({ at }) => useClock().show(at);

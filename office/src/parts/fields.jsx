@@ -1,0 +1,164 @@
+import { parseEuros } from '@pelota/rules/money';
+import { useId, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useList } from '../api.js';
+import { useClock } from '../time.js';
+import { Loaded } from './Loaded.jsx';
+import { namedOptions } from './options.js';
+
+function Labelled({ label, optional, error, children }) {
+  const id = useId();
+  return (
+    <div>
+      <label htmlFor={id}>
+        {label}
+        {optional && ' (optional)'}
+      </label>
+      {children({ id, required: !optional, 'aria-invalid': error ? true : undefined })}
+      {error && <small>{error.message}</small>}
+    </div>
+  );
+}
+
+/** A typed field. `show` spells the form's value, and `read` turns what is typed back into one. */
+export function Input({
+  name,
+  label,
+  optional,
+  as: Box = 'input',
+  show = value => value,
+  read = typed => typed,
+  empty = '',
+  ...props
+}) {
+  const { field, fieldState } = useController({ name, defaultValue: empty });
+  const [typed, setTyped] = useState(null);
+  const spelt = field.value === null || field.value === '' ? '' : show(field.value);
+  function change({ target: { value: text } }) {
+    const value = text ? read(text) : empty;
+    setTyped({ text, meaning: String(value) });
+    field.onChange(value);
+  }
+  return (
+    <Labelled label={label} optional={optional} error={fieldState.error}>
+      {frame => (
+        <Box
+          value={typed?.meaning === String(field.value) ? typed.text : spelt}
+          onChange={change}
+          {...frame}
+          {...props}
+        />
+      )}
+    </Labelled>
+  );
+}
+
+export const Whole = props => (
+  <Input type="number" step={1} read={Number} empty={null} {...props} />
+);
+
+export const Day = props => <Input type="date" max="2199-12-31" {...props} />;
+
+export function Time(props) {
+  const clock = useClock();
+  return (
+    <Input
+      type="datetime-local"
+      max="2199-12-31T23:59"
+      show={instant => clock.show(instant, "yyyy-MM-dd'T'HH:mm")}
+      read={clock.read}
+      {...props}
+    />
+  );
+}
+
+export const Euros = () => (
+  <Input
+    name="amountCents"
+    label="Amount in euros"
+    inputMode="decimal"
+    empty={null}
+    show={cents => (cents / 100).toFixed(2)}
+    read={parseEuros}
+    onInput={({ target }) =>
+      target.setCustomValidity(
+        parseEuros(target.value) === null
+          ? 'Write an amount such as 45 or 1250,50, with no thousands separator.'
+          : '',
+      )
+    }
+  />
+);
+
+export function Select({ name, label, optional, options, none = optional ? 'None' : 'Choose' }) {
+  const { field, fieldState } = useController({ name, defaultValue: null });
+  return (
+    <Labelled label={label} optional={optional} error={fieldState.error}>
+      {frame => (
+        <select
+          value={field.value ?? ''}
+          onChange={({ target }) => field.onChange(options[target.selectedIndex - 1]?.[0] ?? null)}
+          {...frame}
+        >
+          <option value="">{none}</option>
+          {options.map(([value, title]) => (
+            <option key={value} value={value}>
+              {title}
+            </option>
+          ))}
+        </select>
+      )}
+    </Labelled>
+  );
+}
+
+/** A choice among all that a list route gives. */
+export function SelectFrom({ url, params, toOptions = namedOptions, ...props }) {
+  return (
+    <Loaded read={useList(url, params, { whole: true })}>
+      {rows => <Select options={toOptions(rows)} {...props} />}
+    </Loaded>
+  );
+}
+
+export function Checks({ name, label, options }) {
+  const { field } = useController({ name, defaultValue: [] });
+  const toggle = value =>
+    field.onChange(
+      field.value.includes(value)
+        ? field.value.filter(each => each !== value)
+        : [...field.value, value],
+    );
+  return (
+    <fieldset>
+      <legend>{label}</legend>
+      {options.map(([value, title]) => (
+        <label key={value}>
+          <input
+            type="checkbox"
+            checked={field.value.includes(value)}
+            onChange={() => toggle(value)}
+          />
+          {title}
+        </label>
+      ))}
+    </fieldset>
+  );
+}
+
+/** A file of at most `mostBytes`. */
+export function FileChoice({ name, label, optional, mostBytes, onChoose, ...props }) {
+  const { field } = useController({ name });
+  function choose({ target }) {
+    target.setCustomValidity(
+      target.files[0]?.size > mostBytes ? `The file is larger than ${mostBytes / 2 ** 20} MB.` : '',
+    );
+    field.onChange(target.files[0]);
+    onChoose?.();
+  }
+  return (
+    <Labelled label={label} optional={optional}>
+      {frame => <input type="file" onChange={choose} {...frame} {...props} />}
+    </Labelled>
+  );
+}

@@ -1,0 +1,7 @@
+export default {
+  base: '/office/',
+  build: {
+    chunkSizeWarningLimit: 800,
+    rolldownOptions: { checks: { moduleLevelDirective: false, bundlerTimings: false } },
+  },
+};
