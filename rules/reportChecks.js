@@ -87,6 +87,7 @@ function* playerFaults({ starters, substitutions }, format, match) {
 }
 
 function* setGaps({ sets, ending }, format) {
+  if (ending === 'walkover') return;
   for (const [index, set] of sets.entries()) {
     const [path, name] = [`sets.${index}`, `Set ${index + 1}`];
     const state = setState(format, index, set);
@@ -103,7 +104,7 @@ function* setGaps({ sets, ending }, format) {
 
 function* endingGaps({ ending, winner, sets, starters }, format, match) {
   if (ending === 'walkover') {
-    if (sets.length) yield ['sets', 'A walkover has no sets.'];
+    if (sets.length) yield ['sets', 'A walkover has no sets. Remove them.'];
     return;
   }
   const won = winnerOnSets(format, sets);

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import proxyAddr from '@fastify/proxy-addr';
 import { number, object, string } from 'yup';
 import { StartError } from './startError.js';
 
@@ -27,7 +28,11 @@ function isTimeZone(timeZone) {
 const ENVIRONMENT = object({
   HOST: string().default('127.0.0.1'),
   PORT: whole(1, 65535).default(3000),
-  PUBLIC_URL: url('https:', 'http:'),
+  PUBLIC_URL: url('https:', 'http:').test(
+    'origin',
+    'PUBLIC_URL must have no path: give the server a host name of its own',
+    value => !URL.canParse(value) || new URL(value).pathname === '/',
+  ),
   DATA_DIR: string().default('./data'),
   DATABASE_URL: url('postgres:', 'postgresql:'),
   SMTP_URL: url('smtp:', 'smtps:'),
@@ -48,7 +53,12 @@ const ENVIRONMENT = object({
 function trustedProxies(value) {
   if (['off', 'false', 'no', '0'].includes(value)) return false;
   const hops = ['on', 'true', 'yes'].includes(value) ? 1 : Number(value);
-  return Number.isInteger(hops) ? (_, hop) => hop < hops : value;
+  if (Number.isInteger(hops)) return (_, hop) => hop < hops;
+  try {
+    return proxyAddr.compile(value.split(/\s*,\s*/));
+  } catch {
+    throw new StartError('TRUST_PROXY must be on, off, a number of proxies, or their addresses.');
+  }
 }
 
 /** The settings in `environment`, where an empty value counts as unset. */

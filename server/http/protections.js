@@ -27,9 +27,12 @@ export async function protect(app, settings) {
     },
   });
   await app.register(rateLimit, {
+    // As a hook of the whole server it runs before the access check, and for unknown routes too.
+    global: false,
     max: settings.rateLimit,
     timeWindow: 60000,
     errorResponseBuilder: (_, { after }) =>
       new Refusal(429, 'too_many_requests', `Too many requests. Try again in ${after}.`),
   });
+  app.addHook('onRequest', app.rateLimit());
 }

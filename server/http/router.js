@@ -1,3 +1,4 @@
+import buildSerializer from 'fast-json-stringify';
 import { ANYONE, accessHooks } from './access.js';
 import { reading, writing } from './call.js';
 import { tidyRequest } from './input.js';
@@ -33,6 +34,11 @@ function schemaOf({
   };
 }
 
+function serializerOnFirstUse({ schema }) {
+  let serialize;
+  return data => (serialize ??= buildSerializer(schema))(data);
+}
+
 /**
  * Adds routes, each described by:
  *
@@ -44,6 +50,7 @@ function schemaOf({
  * - `cached`: true for a public read (see publicCache.js)
  */
 export function addRoutes(app, routes, services) {
+  app.setSerializerCompiler(serializerOnFirstUse);
   const cache = publicCache(services.db);
   for (const definition of routes) {
     const { route, access, cached, produces, consumes, bodyLimit, status = 200 } = definition;

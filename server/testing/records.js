@@ -21,7 +21,7 @@ export async function addFixedRecords(federation) {
     players: await pair('Ander Goñi', 'Beñat Iriarte'),
   });
 
-  const played = await federation.match(league, third, away, {
+  const played = await federation.schedule(league, third, away, {
     scheduledAt: federation.inDays(-7),
   });
   await federation.sign(played, [
@@ -29,7 +29,7 @@ export async function addFixedRecords(federation) {
     [13, 15],
     [10, 8],
   ]);
-  const match = await federation.match(league, home, away, {
+  const match = await federation.schedule(league, home, away, {
     round: '2',
     scheduledAt: federation.inDays(0.25),
   });

@@ -9,9 +9,9 @@ import { FIXED_TIME } from './fixedTime.js';
 
 /**
  * The real server on an empty database, with a fixed clock, kept mail and the failure switch. `env`
- * holds any settings. With a `port` it also listens on loopback.
+ * holds any settings. With a `port` it also listens on loopback, and with `realMail` it sends.
  */
-export async function startStandIn({ port, env, extraRoutes } = {}) {
+export async function startStandIn({ port, env, realMail } = {}) {
   let time = new Date(FIXED_TIME);
   const sent = [];
   const database = await scratchDatabase();
@@ -20,8 +20,7 @@ export async function startStandIn({ port, env, extraRoutes } = {}) {
     settings,
     db: await openDatabase(database),
     clock: () => time,
-    sendMail: async mail => sent.push(mail),
-    extraRoutes,
+    sendMail: realMail ? undefined : async mail => sent.push(mail),
   });
 
   const controls = {

@@ -7,8 +7,9 @@ export async function listRounds(db, competitionId) {
   const matches = await db
     .selectFrom('matches')
     .leftJoin('results', 'results.matchId', 'matches.id')
-    .select(['round', 'scheduledAt', 'ending'])
+    .select(['round', 'scheduledAt', 'bracketSlot', 'ending'])
     .where('competitionId', '=', competitionId)
+    .where('calledOff', '=', 0)
     .execute();
   const begun = new Set(matches.filter(match => match.ending).map(match => match.round));
   const rounds = roundsInOrder(matches);

@@ -1,12 +1,13 @@
 import { EMAIL_PATTERN, MEMBER_ROLES, birthDateErrors, roleErrors } from '@pelota/rules/accounts';
 import { LIMITS } from '@pelota/rules/limits';
 import { fold } from '@pelota/rules/text';
+import { labelKey } from '../competitions/labels.js';
 import { readDay } from './days.js';
 
 const MOST = { Name: LIMITS.name, Email: LIMITS.email, Club: LIMITS.name };
 
-/** The person in a row's cells. Each fault goes to `complain(column, message)`. `clubs` is by folded name. */
-export function readPerson(cells, { clubs, today }, complain) {
+/** The person in a row's cells. Each fault goes to `complain(column, message)`. */
+export function readPerson(cells, { clubs, categories, today }, complain) {
   const check = (column, message) => message && complain(column, message);
   const tooLong = Object.keys(cells).find(
     column => cells[column].length > (MOST[column] ?? LIMITS.label),
@@ -61,7 +62,7 @@ export function readPerson(cells, { clubs, today }, complain) {
   const license = expiresAt && {
     type: roles[0],
     number: cells['License number'] || null,
-    category: cells.Category,
+    category: categories.get(labelKey(cells.Category)) ?? cells.Category,
     expiresAt,
   };
   return {

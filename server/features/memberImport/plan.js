@@ -2,6 +2,7 @@ import { fold } from '@pelota/rules/text';
 import { newId } from '../../db/rows.js';
 import { Refusal } from '../../http/errors.js';
 import { unconfirmedSignUp } from '../accounts/users.js';
+import { labelKey, listLabels } from '../competitions/labels.js';
 import { readPerson } from './person.js';
 
 const MOST_PROBLEMS = 100;
@@ -46,6 +47,7 @@ async function loadKnown({ db, today }) {
     today,
     register,
     clubs: new Map(clubs.map(club => [club.nameKey, club])),
+    categories: new Map((await listLabels(db, 'category')).map(name => [labelKey(name), name])),
     licensed: new Set(licenses.map(({ userId, type }) => `${userId} ${type}`)),
     numbers: new Set(licenses.map(license => license.number)),
   };

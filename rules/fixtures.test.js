@@ -1,0 +1,23 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { roundRobin } from './fixtures.js';
+
+test('for 2 to 30 teams, everyone hosts everyone once in two legs and plays at most once a round', () => {
+  for (let count = 2; count <= 30; count++) {
+    const teams = Array.from({ length: count }, (_, index) => `t${index}`);
+    const rounds = roundRobin(teams, 2);
+    assert.equal(rounds.flat().length, count * (count - 1));
+    assert.equal(new Set(rounds.flat().map(String)).size, count * (count - 1));
+    for (const round of rounds) assert.equal(new Set(round.flat()).size, count - (count % 2));
+    const homes = teams.map(
+      team =>
+        roundRobin(teams, 1)
+          .flat()
+          .filter(([home]) => home === team).length,
+    );
+    assert.ok(
+      Math.max(...homes) - Math.min(...homes) <= 1,
+      `home matches of ${count} teams: ${homes}`,
+    );
+  }
+});
