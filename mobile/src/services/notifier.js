@@ -38,17 +38,16 @@ async function onEvent({ type, detail }) {
   else unopened = route;
 }
 
-// Notifee wants this set as the app loads. It also hears the tap that starts the app.
+// Set as the app loads, to hear the tap that starts it: Android tells the first, and iOS the second.
 notifee.onBackgroundEvent(onEvent);
+notifee.onForegroundEvent(onEvent);
 
 /** Calls `listener(route)` for each tap on a notification, and for one that came before. Gives the function that stops it. */
 export function watchTaps(listener) {
   openRoute = listener;
   if (unopened) listener(unopened);
   unopened = null;
-  const stop = notifee.onForegroundEvent(onEvent);
   return () => {
     openRoute = null;
-    stop();
   };
 }

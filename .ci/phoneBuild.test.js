@@ -1,0 +1,144 @@
+// All of a phone build that can be checked without Apple's or Google's tools.
+import assert from 'node:assert/strict';
+import { execFile } from 'node:child_process';
+import fs from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import { promisify } from 'node:util';
+import { XMLValidator } from 'fast-xml-parser';
+import { scratchFolder } from '../server/testing/served.js';
+
+const MOBILE = path.join(import.meta.dirname, '../mobile');
+const MODULES = path.join(MOBILE, '../node_modules');
+const SERVER = 'https://pelota.example.org';
+
+const read = file => fs.readFileSync(path.resolve(MOBILE, file), 'utf8');
+const filesIn = (folder, pattern) =>
+  fs
+    .readdirSync(path.join(MOBILE, folder), { recursive: true })
+    .filter(file => pattern.test(file))
+    .map(file => path.join(folder, file));
+const matchesIn = (file, pattern) => [...read(file).matchAll(pattern)].map(([, found]) => found);
+const run = (command, words, env) =>
+  promisify(execFile)(command, words, {
+    cwd: MOBILE,
+    env: { ...process.env, ...env },
+    maxBuffer: 1e8,
+  });
+const reactNative = (words, env) =>
+  run(process.execPath, [path.join(MODULES, 'react-native/cli.js'), ...words], env);
+const bundle = (platform, file, PELOTA_SERVER_URL) =>
+  reactNative(
+    [
+      'bundle',
+      '--platform',
+      platform,
+      '--dev',
+      'false',
+      '--minify',
+      'false',
+      '--entry-file',
+      'index.js',
+      '--bundle-output',
+      file,
+    ],
+    { PELOTA_SERVER_URL },
+  );
+
+for (const platform of ['android', 'ios']) {
+  test(`the ${platform} release bundle holds the server's address, and Hermes compiles it`, async t => {
+    const file = path.join(scratchFolder(t), 'index.bundle');
+    await bundle(platform, file, SERVER);
+    assert.ok(read(file).includes(SERVER));
+    // The Linux compiler is built for x86 only.
+    const [hermesc, ...words] = [
+      ...(process.arch === 'x64' ? [] : ['qemu-x86_64']),
+      path.join(MODULES, 'hermes-compiler/hermesc/linux64-bin/hermesc'),
+    ];
+    await run(hermesc, [...words, '-w', '-emit-binary', '-out', `${file}.hbc`, file]);
+    assert.ok(fs.statSync(`${file}.hbc`).size > 1e6);
+  });
+}
+
+test('a release bundle is refused without an HTTPS address', async t => {
+  await assert.rejects(
+    bundle('ios', path.join(scratchFolder(t), 'index.bundle'), 'http://pelota.example.org'),
+    /starting with https/,
+  );
+});
+
+test('every native library is autolinked on both platforms, and has its code generated', async t => {
+  const { dependencies } = JSON.parse((await reactNative(['config'])).stdout);
+  const native = Object.keys(JSON.parse(read('package.json')).dependencies).filter(name =>
+    fs.existsSync(path.join(MODULES, name, 'android')),
+  );
+  assert.deepEqual(Object.keys(dependencies).sort(), native.sort());
+  for (const { name, platforms } of Object.values(dependencies))
+    assert.ok(
+      fs.existsSync(platforms.android.sourceDir) && fs.existsSync(platforms.ios.podspecPath),
+      name,
+    );
+
+  const output = scratchFolder(t);
+  await reactNative(['codegen', '--platform', 'all', '--outputPath', output]);
+  const generated = fs.readdirSync(output, { recursive: true });
+  for (const { name } of native.flatMap(
+    each => JSON.parse(read(`../node_modules/${each}/package.json`)).codegenConfig ?? [],
+  )) {
+    assert.ok(
+      generated.some(file => file.includes(name)),
+      name,
+    );
+  }
+});
+
+test('every path that the two projects name exists', () => {
+  const inGradle = filesIn('android', /\.gradle$/).flatMap(file =>
+    matchesIn(file, /["'](\.\.\/[^"']+)["']/g).map(named => path.join(path.dirname(file), named)),
+  );
+  const inXcode = matchesIn(
+    'ios/Pelota.xcodeproj/project.pbxproj',
+    /path = ((?:Pelota|\.\.)\/[^;]+);/g,
+  ).map(named => path.join('ios', named));
+  assert.ok(inGradle.length >= 8 && inXcode.length >= 6);
+  assert.deepEqual(
+    [...inGradle, ...inXcode].filter(named => !fs.existsSync(path.join(MOBILE, named))),
+    [],
+  );
+});
+
+test('both projects are well formed, and register the fonts, the link scheme and notifications', () => {
+  for (const file of [...filesIn('android', /\.xml$/), ...filesIn('ios', /\.(plist|storyboard)$/)])
+    assert.equal(XMLValidator.validate(read(file)), true, file);
+  const fonts = filesIn('src/assets', /\.ttf$/).map(file => path.relative('src/assets', file));
+  assert.deepEqual(
+    matchesIn('ios/Pelota/Info.plist', />(\S+\.ttf)</g).sort(),
+    [...fonts, 'MaterialDesignIcons.ttf'].sort(),
+  );
+  assert.match(
+    read('ios/Pelota/Info.plist'),
+    /CFBundleURLSchemes<\/key>\s*<array>\s*<string>pelota</,
+  );
+  assert.match(
+    read('android/app/src/main/AndroidManifest.xml'),
+    /POST_NOTIFICATIONS[^]*android:scheme="pelota"/,
+  );
+  const [smallIcon] = matchesIn('src/services/notifier.js', /smallIcon: '(\w+)'/g);
+  assert.match(read(`android/app/src/main/res/drawable/${smallIcon}.xml`), /^<vector/);
+});
+
+test('every icon that a screen names is in the icon font', () => {
+  const glyphs = JSON.parse(
+    read(
+      '../node_modules/@react-native-vector-icons/material-design-icons/glyphmaps/MaterialDesignIcons.json',
+    ),
+  );
+  const named = filesIn('src', /\.js$/).flatMap(file =>
+    matchesIn(file, /(?:\bicon: |\bicon=|<Icon name=)['"]([\w-]+)/g),
+  );
+  assert.ok(named.length > 50);
+  assert.deepEqual(
+    named.filter(name => !glyphs[name]),
+    [],
+  );
+});
