@@ -42,6 +42,7 @@ module.exports = {
       excludedFiles: TESTS,
       rules: forbid(parts('server', 'mobile', 'office'), notOnHermes),
     },
+    { files: ['mobile/testing/**'], env: { jest: true } },
     { files: ['server/**'], rules: forbid(parts('mobile', 'office')) },
     {
       files: ['mobile/src/**', 'mobile/App.js'],

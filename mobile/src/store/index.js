@@ -34,7 +34,7 @@ export function createStore() {
       drafts: draftsSlice.reducer,
       signIn: persisted(signInSlice),
       notices: persisted(noticesSlice),
-      savedReads: persisted(savedReadsSlice, { throttle: 250, migrate: soundOrNothing }),
+      savedReads: persisted(savedReadsSlice, { throttle: 100, migrate: soundOrNothing }),
     },
     middleware: defaults =>
       defaults({ serializableCheck: false, immutableCheck: false })

@@ -2,8 +2,11 @@ import { createSlice, original } from '@reduxjs/toolkit';
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
 import { signedOut } from '../features/account/signInSlice';
 
-/** In characters of JSON. Stored with its escapes, this stays under 1 MB. */
-export const CACHE_SIZE = 600000;
+/** In bytes. Android fails to load a stored value of about 2 MB. */
+const CACHE_SIZE = 800000;
+
+/** The most bytes that a value takes once stored, which is as JSON within JSON. */
+const storedSize = value => JSON.stringify(JSON.stringify(value)).replace(/[^ -~]/g, '...').length;
 
 const keyOf = (endpointName, queryArgs) => defaultSerializeQueryArgs({ endpointName, queryArgs });
 
@@ -17,10 +20,10 @@ export const savedReadsSlice = createSlice({
       .addCase(signedOut, () => ({ entries: [] }))
       .addCase('api/executeQuery/fulfilled', (state, { payload: data, meta }) => {
         const { endpointName, originalArgs } = meta.arg;
-        if (originalArgs?.search) return state;
+        if (typeof originalArgs?.search === 'string') return state;
         const key = keyOf(endpointName, originalArgs);
         const entry = { key, data, at: meta.fulfilledTimeStamp };
-        const size = JSON.stringify(entry).length;
+        const size = storedSize(entry);
         const older = original(state).entries.filter(each => each.key !== key);
         const all = size > CACHE_SIZE / 2 ? older : [{ ...entry, size }, ...older];
         let room = CACHE_SIZE;

@@ -1,0 +1,99 @@
+// Stands in for the device's own modules. Tests reach it as `device`, from phone.js.
+
+global.fakeDevice = {
+  reset() {
+    Object.assign(this, {
+      disk: new Map(),
+      unreadable: null,
+      diskFull: false,
+      online: true,
+      mayNotify: true,
+      shown: [],
+      saved: [],
+    });
+  },
+};
+
+const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
+require('react-native').Dimensions.set({ window: SCREEN, screen: SCREEN });
+
+jest.mock('@react-native-async-storage/async-storage', () => {
+  const device = global.fakeDevice;
+  return {
+    getAllKeys: async () => [...device.disk.keys()],
+    removeItem: async key => device.disk.delete(key),
+    async getItem(key) {
+      if (device.unreadable?.test(key)) throw new Error('The value could not be read');
+      return device.disk.get(key) ?? null;
+    },
+    async setItem(key, value) {
+      if (device.diskFull) throw new Error('The disk is full');
+      device.disk.set(key, value);
+    },
+  };
+});
+
+jest.mock('@react-native-community/netinfo', () => ({
+  configure() {},
+  addEventListener(listener) {
+    global.fakeDevice.tellConnection = () => listener({ isConnected: global.fakeDevice.online });
+    global.fakeDevice.tellConnection();
+    return () => {};
+  },
+}));
+
+jest.mock('@notifee/react-native', () => {
+  const device = global.fakeDevice;
+  const settings = async () => ({ authorizationStatus: Number(device.mayNotify) });
+  return {
+    __esModule: true,
+    ...jest.requireActual('@notifee/react-native/dist/types/Notification'),
+    ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
+    default: {
+      requestPermission: settings,
+      getNotificationSettings: settings,
+      createChannel: async ({ id }) => id,
+      displayNotification: async notification => device.shown.push(notification),
+      onBackgroundEvent() {},
+      onForegroundEvent(listener) {
+        device.tapNotification = notification => listener({ type: 1, detail: { notification } });
+        return () => {};
+      },
+    },
+  };
+});
+
+jest.mock('react-native-blob-util', () => ({
+  fs: { dirs: { CacheDir: '/cache' }, unlink: async path => global.fakeDevice.disk.delete(path) },
+  ios: {
+    presentOptionsMenu: async path =>
+      global.fakeDevice.saved.push(global.fakeDevice.disk.get(path)),
+  },
+  config: ({ path }) => ({
+    async fetch(method, url, headers) {
+      const { status, data } = await require('axios').request({
+        method,
+        url,
+        headers,
+        validateStatus: null,
+      });
+      global.fakeDevice.disk.set(path, data);
+      return { info: () => ({ status }), path: () => path, json: () => data, flush() {} };
+    },
+  }),
+}));
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('react-native-pdf', () => 'Pdf');
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+// A closed app's timers end with its process. Here, its long ones must not keep the tests running.
+const startTimer = global.setTimeout;
+global.setTimeout = (task, delay, ...rest) => {
+  const timer = startTimer(task, delay, ...rest);
+  return delay >= 30000 ? timer.unref() : timer;
+};

@@ -1,0 +1,38 @@
+import { fork } from 'node:child_process';
+import { Driver } from '../../server/demo/driver';
+import { freePort } from '../../server/testing/freePort';
+import { addFixedRecords } from '../../server/testing/records';
+import { http } from '../src/api/http';
+
+export const PAYMENT_SECRET = 'shared secret';
+
+const child = fork(require.resolve('../../server/testing/standInProcess.js'));
+afterAll(() => child.disconnect());
+
+const asked = [];
+child.on('message', ({ id, value, error }) =>
+  error ? asked[id].reject(new Error(error)) : asked[id].resolve(value),
+);
+const ask =
+  name =>
+  (...args) =>
+    new Promise((resolve, reject) =>
+      child.send({ id: asked.push({ resolve, reject }) - 1, name, args }),
+    );
+const remote = (...names) => Object.fromEntries(names.map(name => [name, ask(name)]));
+
+/** Points the app at a new stand-in. Gives its Driver, with the fixed records and the stand-in's controls. */
+export async function openLeague() {
+  const port = await freePort();
+  await ask('restart')({
+    port,
+    env: { PAYMENT_PAGE_URL: 'https://pay.example.org', PAYMENT_SECRET },
+  });
+  Object.assign(http.defaults, { baseURL: `http://127.0.0.1:${port}`, proxy: false });
+  const driver = await new Driver(remote('send', 'signIn', 'addAccount', 'now')).found();
+  return Object.assign(
+    driver,
+    await addFixedRecords(driver),
+    remote('fail', 'recover', 'calls', 'setClock', 'linksTo'),
+  );
+}
