@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { circle, palette, tint } from '../theme';
 import { Text } from './Text';
 
-const initialsOf = name =>
+export const initialsOf = name =>
   name
     .split(/[\s/.-]+/)
     .filter(Boolean)

@@ -1,5 +1,5 @@
-import { Pressable, StyleSheet } from 'react-native';
-import { THUMB } from '../theme';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { THUMB, layout, palette } from '../theme';
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
 export function Touch({ role = 'button', label, disabled, style, ...props }) {
@@ -19,7 +19,30 @@ export function Touch({ role = 'button', label, disabled, style, ...props }) {
   );
 }
 
+/** Figures or a drawing that can be tapped. A screen reader hears the `label`, a sentence, in their place. */
+export function TouchPicture({ style, pictureStyle, children, ...props }) {
+  return (
+    <View style={style}>
+      <View aria-hidden style={pictureStyle}>
+        {children}
+      </View>
+      <Cover {...props} />
+    </View>
+  );
+}
+
+/** Makes all of its parent a button, lit while pressed. */
+export const Cover = ({ label, ...props }) => (
+  <Pressable
+    role="button"
+    aria-label={label}
+    style={({ pressed }) => [layout.cover, pressed && styles.lit]}
+    {...props}
+  />
+);
+
 const styles = StyleSheet.create({
+  lit: { backgroundColor: palette.hairline },
   touch: { minHeight: THUMB, minWidth: THUMB, justifyContent: 'center', userSelect: 'none' },
   pressed: { opacity: 0.7 },
   disabled: { opacity: 0.4 },

@@ -6,7 +6,7 @@ import { useClock } from '../time.js';
 import { Loaded } from './Loaded.jsx';
 import { namedOptions } from './options.js';
 
-function Labelled({ label, optional, error, children }) {
+function Labelled({ label, optional, required = !optional, error, children }) {
   const id = useId();
   return (
     <div>
@@ -14,7 +14,7 @@ function Labelled({ label, optional, error, children }) {
         {label}
         {optional && ' (optional)'}
       </label>
-      {children({ id, required: !optional, 'aria-invalid': error ? true : undefined })}
+      {children({ id, required, 'aria-invalid': error ? true : undefined })}
       {error && <small>{error.message}</small>}
     </div>
   );
@@ -90,17 +90,23 @@ export const Euros = () => (
   />
 );
 
-export function Select({ name, label, optional, options, none = optional ? 'None' : 'Choose' }) {
+/** `none` names the choice of nothing, where that means something. */
+export function Select({ name, label, optional, options, none }) {
   const { field, fieldState } = useController({ name, defaultValue: null });
   return (
-    <Labelled label={label} optional={optional} error={fieldState.error}>
+    <Labelled
+      label={label}
+      optional={optional}
+      required={!optional && !none}
+      error={fieldState.error}
+    >
       {frame => (
         <select
           value={field.value ?? ''}
           onChange={({ target }) => field.onChange(options[target.selectedIndex - 1]?.[0] ?? null)}
           {...frame}
         >
-          <option value="">{none}</option>
+          <option value="">{none ?? (optional ? 'None' : 'Choose')}</option>
           {options.map(([value, title]) => (
             <option key={value} value={value}>
               {title}

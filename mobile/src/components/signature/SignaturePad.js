@@ -1,6 +1,7 @@
 import { strokePath } from '@pelota/rules/signature';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ownTouches } from '../../services/ownTouches';
 import { corner, gap, layout, palette } from '../../theme';
 import { Ink } from './SignatureImage';
 
@@ -41,6 +42,7 @@ export function SignaturePad({ paths, onChange }) {
 
   return (
     <View
+      ref={ownTouches}
       role="img"
       aria-label="Signature pad"
       accessible

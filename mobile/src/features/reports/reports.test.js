@@ -85,7 +85,7 @@ test('the summary links to what is missing, and offline it says "connection need
   const f = await openReport();
   setOnline(false);
   await tap(
-    'Point for Aldapa',
+    '+1 Aldapa',
     'Full report',
     'Retirement',
     'Sign',
@@ -131,7 +131,7 @@ test('the match delegate reaches the same editor from My Matches', async () => {
   await tap(
     'My Matches',
     'Start report',
-    'Point for Ribalta',
+    '+1 Ribalta',
     'Timeout',
     'Aldapa',
     'Broken ball',

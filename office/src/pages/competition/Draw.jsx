@@ -51,7 +51,6 @@ export function DrawFields({ teams }) {
                   key={slot}
                   name={`slots.${slot}`}
                   label={`Slot ${slot + 1}`}
-                  optional
                   none="Bye"
                   options={options}
                 />

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Facts } from '../../../components/Facts';
 import { Note, Text } from '../../../components/Text';
-import { Touch } from '../../../components/Touch';
+import { TouchPicture } from '../../../components/Touch';
 import { FormCircles, Movement, describeMovement } from '../../../components/Trend';
 import { textScale } from '../../../services/textSize';
-import { corner, gap, layout, palette } from '../../../theme';
+import { THUMB, corner, gap, layout, palette } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
 import { ProfileLink } from '../../profiles/components/ProfileLink';
 
@@ -55,10 +55,10 @@ function Row({ row, striped, narrow }) {
             <Text kind="label">{row.name}</Text>
           </ProfileLink>
         </View>
-        <Touch
+        <TouchPicture
           label={`${row.name}: place ${row.place}, ${COLUMNS.map(column => `${column.word} ${column.of(row)}`).join(', ')}`}
           aria-expanded={open}
-          style={styles.line}
+          pictureStyle={[styles.line, styles.figures]}
           onPress={() => setOpen(!open)}
         >
           {COLUMNS.map(column => (
@@ -72,7 +72,7 @@ function Row({ row, striped, narrow }) {
               {column.of(row)}
             </Text>
           ))}
-        </Touch>
+        </TouchPicture>
       </View>
       {row.played > 0 && (
         <View style={styles.trend}>
@@ -148,6 +148,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.gold,
   },
   row: { paddingHorizontal: gap.hair },
+  figures: { minHeight: THUMB },
   striped: { backgroundColor: palette.raised },
   line: { flexDirection: 'row', alignItems: 'center' },
   place: { width: PLACE_WIDTH, marginRight: 2, alignItems: 'center' },

@@ -6,8 +6,10 @@ import { PillStrip } from '../../../components/Choices';
 import { Picker } from '../../../components/Picker';
 import { ReadList } from '../../../components/ReadPage';
 import { Callout } from '../../../components/RowCard';
+import { ownTouches } from '../../../services/ownTouches';
 import { useScreenReader } from '../../../services/screenReader';
 import { gap, layout, palette } from '../../../theme';
+import { useNarrow } from '../../../utils/useNarrow';
 import { MatchCard } from '../../matches/components/MatchCard';
 import { matchesOf } from '../geometry';
 import { useBracketView } from '../useBracketView';
@@ -15,26 +17,31 @@ import { BracketCanvas } from './BracketCanvas';
 import { asMatch } from './TieCard';
 
 const ZOOM = 1.5;
+const WIDTH_FOR_WORDS = 370;
 
 function TeamFollower({ teams, ownId, followedId, onFollow }) {
   const [choosing, setChoosing] = useState(false);
-  const followed = teams.find(team => team.teamId === followedId);
+  const narrow = useNarrow(WIDTH_FOR_WORDS);
   const options = () =>
     teams
       .map(({ teamId, name }) => ({ value: teamId, title: name }))
       .sort((a, b) => compareText(fold(a.title), fold(b.title)));
   return (
-    <View style={[layout.row, styles.follower]}>
-      <Button
-        small
-        kind={followed ? 'main' : 'quiet'}
-        title={followed?.name ?? 'Follow a team'}
-        style={[layout.grow, layout.shrink]}
-        onPress={() => setChoosing(true)}
-      />
+    <>
+      {narrow ? (
+        <IconButton icon="magnify" label="Follow a team" onPress={() => setChoosing(true)} />
+      ) : (
+        <Button
+          small
+          kind="quiet"
+          title="Follow a team"
+          style={layout.fill}
+          onPress={() => setChoosing(true)}
+        />
+      )}
       {ownId && (
         <IconButton
-          icon="account-star"
+          icon="shield-account"
           tone="yellow"
           label="My team"
           onPress={() => onFollow(ownId)}
@@ -49,7 +56,7 @@ function TeamFollower({ teams, ownId, followedId, onFollow }) {
           onClose={() => setChoosing(false)}
         />
       )}
-    </View>
+    </>
   );
 }
 
@@ -97,7 +104,7 @@ export function Bracket({ read, myTeamIds }) {
           {match => <MatchCard match={match} inCompetition />}
         </ReadList>
       ) : (
-        <View testID="bracket-frame" style={styles.frame} onLayout={measure}>
+        <View ref={ownTouches} testID="bracket-frame" style={styles.frame} onLayout={measure}>
           {frame && (
             <BracketCanvas
               ref={view.canvas}
@@ -129,20 +136,19 @@ export function Bracket({ read, myTeamIds }) {
               followedId={followedId}
               onFollow={follow}
             />
-            <View style={styles.keys}>
-              <IconButton icon="minus" label="Zoom out" onPress={() => view.zoom(1 / ZOOM)} />
-              <IconButton icon="plus" label="Zoom in" onPress={() => view.zoom(ZOOM)} />
-              <IconButton
-                icon="fit-to-screen-outline"
-                label="Fit the whole bracket"
-                onPress={view.showWhole}
-              />
-              <IconButton
-                icon="format-list-bulleted"
-                label="Show as a list, round by round"
-                onPress={() => setListChosen(true)}
-              />
-            </View>
+
+            <IconButton icon="minus" label="Zoom out" onPress={() => view.zoom(1 / ZOOM)} />
+            <IconButton icon="plus" label="Zoom in" onPress={() => view.zoom(ZOOM)} />
+            <IconButton
+              icon="fit-to-screen-outline"
+              label="Fit the whole bracket"
+              onPress={view.showWhole}
+            />
+            <IconButton
+              icon="format-list-bulleted"
+              label="Show as a list, round by round"
+              onPress={() => setListChosen(true)}
+            />
           </>
         )}
       </View>
@@ -153,14 +159,12 @@ export function Bracket({ read, myTeamIds }) {
 const styles = StyleSheet.create({
   frame: { flex: 1, marginTop: gap.hair, overflow: 'hidden' },
   tools: {
-    ...layout.wrap,
-    justifyContent: 'center',
+    ...layout.row,
+    justifyContent: 'space-around',
     gap: gap.hair,
     padding: gap.tight,
     borderTopWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
-  follower: { flexGrow: 1, flexShrink: 1, flexBasis: 170, gap: gap.hair },
-  keys: { ...layout.row, gap: gap.hair },
 });

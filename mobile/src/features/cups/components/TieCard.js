@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
-import { Touch } from '../../../components/Touch';
+import { Touch, TouchPicture } from '../../../components/Touch';
 import { corner, gap, layout, palette, tint } from '../../../theme';
 import { showTime } from '../../../utils/dates';
 import { SetScores } from '../../matches/components/SetScores';
@@ -59,7 +59,7 @@ export const TieCard = memo(({ card: { match: tie, x, y }, litId, onOpen }) => {
   const match = asMatch(tie);
   const [state, tone] = stateOf(tie);
   return (
-    <Touch
+    <TouchPicture
       label={`${tie.title}, ${describeMatch(match)}`}
       style={[styles.card, Boolean(litId) && styles.lit, { left: x, top: y }]}
       onPress={() => onOpen('Match', tie.matchId)}
@@ -80,7 +80,7 @@ export const TieCard = memo(({ card: { match: tie, x, y }, litId, onOpen }) => {
           lit={Boolean(litId) && tie[side]?.teamId === litId}
         />
       ))}
-    </Touch>
+    </TouchPicture>
   );
 });
 

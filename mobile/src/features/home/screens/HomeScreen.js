@@ -1,7 +1,7 @@
 import { isToday } from 'date-fns/isToday';
 import { useSelector } from 'react-redux';
 import { useList, useRead } from '../../../api/hooks';
-import { Avatar } from '../../../components/Avatar';
+import { Avatar, initialsOf } from '../../../components/Avatar';
 import { Button, IconButton } from '../../../components/Button';
 import { ReadPage, readTogether } from '../../../components/ReadPage';
 import { Awaiting } from '../../../components/ReadStates';
@@ -39,7 +39,10 @@ function HeaderKeys({ user, navigation }) {
         onPress={() => navigation.navigate('Notifications')}
       />
       {!narrow && (
-        <Touch label="Your profile" onPress={() => navigation.navigate('Profile')}>
+        <Touch
+          label={`${initialsOf(user.fullName)}, your profile`}
+          onPress={() => navigation.navigate('Profile')}
+        >
           <Avatar name={user.fullName} size={THUMB} />
         </Touch>
       )}

@@ -7,7 +7,7 @@ import { Badge } from '../../../components/Badge';
 import { Card } from '../../../components/Card';
 import { Icon } from '../../../components/Icon';
 import { Note, Text } from '../../../components/Text';
-import { Touch } from '../../../components/Touch';
+import { Cover } from '../../../components/Touch';
 import { THUMB, gap, layout } from '../../../theme';
 import { showTime } from '../../../utils/dates';
 import { ProfileLink } from '../../profiles/components/ProfileLink';
@@ -55,7 +55,7 @@ export function MatchCard({ match, inCompetition, onPress, children }) {
   const open = onPress ?? (() => navigation.push('Match', { id: match.id }));
   return (
     <Card edge={EDGES[match.status] ?? 'wire'} style={styles.card}>
-      <Touch label={describeMatch(match)} style={layout.cover} onPress={open} />
+      <Cover label={describeMatch(match)} onPress={open} />
       <View style={styles.head}>
         <Text kind="tag" tone="yellow">
           {roundLabel(match.round)}

@@ -8,7 +8,6 @@ import { ReadList } from '../../../components/ReadPage';
 import { Footer } from '../../../components/Screen';
 import { Note } from '../../../components/Text';
 import { gap, layout } from '../../../theme';
-import { useNarrow } from '../../../utils/useNarrow';
 import { useUser } from '../../account/useUser';
 import { orderNote } from '../../competitions/orderNote';
 import { listRanking } from '../endpoints';
@@ -29,13 +28,11 @@ const NOBODY_FOUND = {
 /** The ranking of `scope`: `{competitionId}` or `{season, category, discipline}`. */
 export function Ranking({ scope, kind }) {
   const userId = useUser()?.id;
-  const narrow = useNarrow();
   const [typed, setTyped] = useState('');
   const [explaining, setExplaining] = useState(false);
   const [search] = useDebounce(typed.trim() || undefined, 200);
   const read = useList(listRanking, { ...scope, search });
   const ownRow = useList(listRanking, { ...scope, userId }, { skip: !userId }).data?.[0];
-  const own = ownRow && !typed && <RankingRow own row={ownRow} />;
 
   const header = (
     <>
@@ -46,7 +43,6 @@ export function Ranking({ scope, kind }) {
         </Note>
       )}
       {!search && read.data?.length > 0 && <Podium rows={read.data} total={read.firstPage.total} />}
-      {narrow && own}
     </>
   );
   return (
@@ -72,7 +68,11 @@ export function Ranking({ scope, kind }) {
       >
         {row => <RankingRow row={row} own={row.userId === userId} />}
       </ReadList>
-      {own && !narrow && <Footer testID="own-row">{own}</Footer>}
+      {ownRow && !typed && (
+        <Footer testID="own-row">
+          <RankingRow own pinned row={ownRow} />
+        </Footer>
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Note, Text } from '../../../components/Text';
 import { FormCircles, Movement } from '../../../components/Trend';
@@ -9,13 +9,13 @@ import { ProfileLink } from '../../profiles/components/ProfileLink';
 
 const AVATAR_FROM_WIDTH = 360;
 
-export const RankingRow = memo(({ row, own }) => {
-  const narrow = useNarrow();
-  const roomy = useWindowDimensions().width >= AVATAR_FROM_WIDTH && !narrow;
+export const RankingRow = memo(({ row, own, pinned }) => {
+  const roomy = !useNarrow(AVATAR_FROM_WIDTH);
+  const brief = pinned && !roomy;
   return (
     <ProfileLink playerId={row.userId} style={[styles.row, own && styles.own]}>
       <View style={styles.end}>
-        <Text size={16} tone="muted">
+        <Text kind="strong" tone="muted">
           {row.place}
         </Text>
         <Movement places={row.movement} />
@@ -26,16 +26,18 @@ export const RankingRow = memo(({ row, own }) => {
           {row.name}
           {own && ' (you)'}
         </Text>
-        {Boolean(row.clubName) && <Note numberOfLines={1}>{row.clubName}</Note>}
-        <View style={styles.record}>
-          <Note tone="white">
-            {row.won} won, {row.lost} lost
-          </Note>
-          <FormCircles form={row.form} size={17} />
-        </View>
+        {Boolean(row.clubName) && !pinned && <Note numberOfLines={1}>{row.clubName}</Note>}
+        {!brief && (
+          <View style={styles.record}>
+            <Note tone="white">
+              {row.won} won, {row.lost} lost
+            </Note>
+            <FormCircles form={row.form} size={17} />
+          </View>
+        )}
       </View>
       <View style={styles.end}>
-        <Text size={22} weight="ExtraBold" tone="yellow">
+        <Text kind="figure" tone="yellow">
           {row.points}
         </Text>
         <Text size={11} weight="Medium" tone="faint">

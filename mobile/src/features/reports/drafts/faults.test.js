@@ -29,7 +29,7 @@ async function openReport() {
 
 async function scoreOffline() {
   setOnline(false);
-  await tap('Point for Aldapa', 'Point for Aldapa');
+  await tap('+1 Aldapa', '+1 Aldapa');
   await sees('On this phone');
 }
 
@@ -166,10 +166,10 @@ test.each([409, 422])(
     const f = await openReport();
     const other = await f.schedule(f.league, f.third, f.home, { scheduledAt: f.inDays(1) });
     await f.fail(`PUT /reports/${f.match.id}`, status);
-    await tap('Point for Aldapa');
+    await tap('+1 Aldapa');
     await sees('Needs attention', /The stand-in was told/);
     await restart(`pelota://reports/${other.id}`);
-    await tap('Point for Haizpe');
+    await tap('+1 Haizpe');
     await sees('Sent');
 
     await f.recover();
@@ -182,7 +182,7 @@ test.each([409, 422])(
 
 test('a burst of taps is one request', async () => {
   const f = await openReport();
-  const [key] = controls('Point for Aldapa');
+  const [key] = controls('+1 Aldapa');
   for (let count = 0; count < 12; count++) fireEvent.press(key);
   await sees('Sent');
   expect([await f.scores(), await f.saves()]).toEqual([['12-0'], 1]);
@@ -192,10 +192,10 @@ test('a full disk is said, and drafts that cannot be read are not written over',
   const f = await openReport();
   await scoreOffline();
   device.diskFull = true;
-  await tap('Point for Ribalta');
+  await tap('+1 Ribalta');
   await sees(/this phone could not save/);
   device.diskFull = false;
-  await tap('Point for Ribalta');
+  await tap('+1 Ribalta');
   await sees('On this phone');
 
   device.unreadable = /^report/;

@@ -20,7 +20,7 @@ export const PointKeys = memo(({ sheet: { match, format }, edit }) => {
       {SIDES.map(side => (
         <Touch
           key={side}
-          label={`${format.step > 1 ? 'Game' : 'Point'} for ${sideOf(match, side).name}`}
+          label={`+${format.step} ${sideOf(match, side).name}`}
           style={[styles.point, { height, backgroundColor: palette[SIDE_TONES[side]] }]}
           onPress={() => edit(scorePoint(side, Date.now()))}
         >

@@ -11,26 +11,30 @@ export function RecentEvents({ steps }) {
   const from = Math.max(0, steps.length - SHOWN);
   return (
     <View aria-hidden style={styles.strip}>
-      {steps.slice(from).map((step, index) => (
-        <View key={from + index} style={styles.event}>
-          <Text size={13} tone={SIDE_TONES[step.side] ?? 'muted'}>
-            {step.score ?? WORDS[step.kind]}
-          </Text>
-        </View>
-      ))}
+      {steps
+        .slice(from)
+        .map((step, index) => (
+          <View key={from + index} style={styles.event}>
+            <Text size={13} tone={SIDE_TONES[step.side] ?? 'muted'}>
+              {step.score ?? WORDS[step.kind]}
+            </Text>
+          </View>
+        ))
+        .reverse()}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   strip: {
-    flexDirection: 'row',
-    justifyContent: 'flex-end',
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
     gap: gap.hair,
     height: 28,
     overflow: 'hidden',
   },
   event: {
+    height: 28,
     justifyContent: 'center',
     paddingHorizontal: gap.tight,
     borderRadius: corner.round,

@@ -1,0 +1,126 @@
+import assert from 'node:assert/strict';
+import { buffer } from 'node:stream/consumers';
+import { test } from 'node:test';
+import { HOME_WIN, readPdf } from '../server/testing/checks.js';
+import { openScene, signReport, typeSets } from './testing/scene.js';
+
+async function score(phone, side, points) {
+  for (let point = 0; point < points; point++) await phone.tap(`+1 ${side}`);
+}
+
+test('a referee enters two sets, reloads and signs; a guest sees the result, the table and the ranking behind it', async t => {
+  const { phoneOf, f } = await openScene(t);
+  const referee = await phoneOf(f.referee);
+  await referee.tap('Referee', 'Start report');
+  await typeSets(referee, ['Aldapa', 'Ribalta'], HOME_WIN);
+  await referee.page.reload();
+  await referee.field('Set 2, Ribalta').waitFor();
+  assert.deepEqual(
+    await referee.field(/^Set \d, /).evaluateAll(boxes => boxes.map(box => Number(box.value))),
+    HOME_WIN.flat(),
+  );
+  await signReport(referee);
+
+  const guest = await phoneOf(null, { width: 320, height: 568 });
+  await guest.tap(
+    'Competitions',
+    /^First Division/,
+    /^Aldapa: place 1, played 1, won 1/,
+    'Results',
+  );
+  await guest.control('Aldapa v Ribalta: won by Aldapa, 15-9, 15-7').waitFor();
+  await guest.tap('Back', /^Player rankings/, /^1 Iñaki Peña/);
+  await guest.field('Points for: 30').waitFor();
+  await guest.control(/^Aldapa v Ribalta: won by/).tap({ position: { x: 140, y: 12 } });
+  await guest.sees('15-9, 15-7', 'Diego Sáenz', 'Started');
+});
+
+test('three sets scored tap by tap with no signal, across a restart, are all in the record', async t => {
+  const { phoneOf, f } = await openScene(t);
+  let phone = await phoneOf(f.referee);
+  await phone.sees('Ready offline');
+  await phone.page.waitForFunction(() => navigator.serviceWorker.controller);
+  await f.fail('', 'lost request');
+  await phone.context.setOffline(true);
+
+  await phone.tap('Start report');
+  await score(phone, 'Ribalta', 3);
+  await score(phone, 'Aldapa', 15);
+  await score(phone, 'Ribalta', 1);
+  await phone.tap('Undo 0-1');
+
+  await phone.page.close();
+  phone = await phone.openTab();
+  await phone.go();
+  await phone.sees(/Offline copy/);
+  await phone.tap('Continue report', 'Undo 15-3');
+  await phone.sees('Set point: Aldapa', 'On this phone');
+  await phone.tap('+1 Ribalta', '+1 Aldapa', 'Timeout', 'Ribalta');
+  await phone.tap('Substitute', 'Unai Sarasola', /^Coming on/, /^Ander Goñi/, 'Save');
+  await score(phone, 'Ribalta', 15);
+  await phone.tap('Broken ball', 'Incident');
+  await phone.field('Incident 1, minute').fill('41');
+  await phone.field('Incident 1: what happened').pressSequentially('The lights failed');
+  await phone.tap('Scoreboard');
+  await score(phone, 'Aldapa', 9);
+  await phone.sees('Match point: Aldapa');
+  await phone.tap('+1 Aldapa', 'Sign');
+  await phone.sees(/Connection needed/);
+
+  f.recover();
+  await phone.context.setOffline(false);
+  await phone.tap('Back');
+  await signReport(phone);
+  const [download] = await Promise.all([
+    phone.page.waitForEvent('download'),
+    phone.tap('Download PDF', 'Save PDF'),
+  ]);
+  const { text } = await readPdf(await buffer(await download.createReadStream()));
+  for (const words of [
+    '15-4, 0-15, 10-0',
+    'Set 1: 0-3, 14-3, 14-4, 15-4',
+    'Set 2, Aldapa: Ander Goñi for Unai Sarasola',
+    'Timeouts Set 2, Ribalta',
+    '1 used, 1 broken',
+    'Minute 41: The lights failed',
+  ]) {
+    assert.ok(text.includes(words), `${words} in ${text}`);
+  }
+});
+
+test('a second tab takes the draft over, and the first cannot write over it', async t => {
+  const { phoneOf, f } = await openScene(t);
+  const first = await phoneOf(f.referee);
+  f.fail('PUT', 'lost request');
+  await first.tap('Start report', '+1 Aldapa');
+  const second = await first.openTab();
+  await second.go(`/reports/${f.match.id}`);
+  await second.tap('+1 Ribalta');
+
+  await first.sees('Open in another tab');
+  assert.equal(await first.control('+1 Aldapa').count(), 0);
+  await first.tap('Continue here');
+  await first.field('Score: 1-1').waitFor();
+});
+
+test('a fast vertical stroke is recorded whole, and scrolls nothing', async t => {
+  const { phoneOf, f } = await openScene(t);
+  await f.save(f.match, HOME_WIN);
+  const phone = await phoneOf(f.referee, { width: 320, height: 568 });
+  await phone.tap('Continue report', 'Sign', 'Add my signature');
+  await phone.page.evaluate(() =>
+    window.addEventListener('scroll', () => (window.scrolled = true), true),
+  );
+  await phone.draw([
+    [150, 190],
+    [150, 100],
+    [150, 10],
+  ]);
+  assert.equal(await phone.page.evaluate(() => window.scrolled), undefined);
+  await phone.tap('Continue', 'Confirm and sign');
+  await phone.sees('Signed and recorded');
+  assert.match(
+    (await f.referee.get(`/reports/${f.match.id}`)).signatureImage,
+    /d="M 150 190 .* L 150 10"/,
+  );
+});

@@ -1,0 +1,72 @@
+import assert from 'node:assert/strict';
+import { openLeague } from '../../server/testing/checks.js';
+import { freePort } from '../../server/testing/freePort.js';
+import { FIXED_TIME } from '../../server/testing/fixedTime.js';
+import { launchBrowser } from './browser.js';
+import { Phone } from './phone.js';
+
+/** Gives a function that opens phones on `url`. The test `t` fails if any of their pages throws. */
+export async function phoneShop(t, url, browserOptions) {
+  const browser = await launchBrowser(browserOptions);
+  const phones = [];
+  t.after(() => browser.close());
+  t.after(() =>
+    assert.deepEqual(
+      phones.flatMap(phone => phone.errors),
+      [],
+    ),
+  );
+  return async options => phones[phones.push(await Phone.open(browser, url, options)) - 1];
+}
+
+/** Sets a page's Date to run on from `time`, and leaves its timers alone. */
+function shiftDate(time) {
+  const RealDate = Date;
+  const shift = RealDate.parse(time) - RealDate.now();
+  const now = () => RealDate.now() + shift;
+  window.Date = new Proxy(RealDate, {
+    construct: (_, given, kind) =>
+      Reflect.construct(RealDate, given.length ? given : [now()], kind),
+    get: (_, key) => (key === 'now' ? now : RealDate[key]),
+  });
+}
+
+export async function followLink(phone, link) {
+  await phone.page.goto(link);
+  await phone.tap('Continue in this browser');
+}
+
+/** The stand-in with its fixed records, and `phoneOf(user)`: a new phone, signed in by mailed link or a guest's. */
+export async function openScene(t) {
+  const f = await openLeague(t, { port: await freePort() });
+  const openPhone = await phoneShop(t, f.url);
+
+  async function phoneOf(user, options) {
+    const phone = await openPhone(options);
+    await phone.context.addInitScript(shiftDate, FIXED_TIME);
+    if (user) {
+      await f.guest.post('/auth/link', { email: user.email });
+      await followLink(phone, (await f.linksTo(user.email)).at(-1));
+    } else {
+      await phone.go();
+    }
+    await phone.sees(user ? /^Hello/ : 'Welcome');
+    return phone;
+  }
+  return { f, phoneOf };
+}
+
+export async function typeSets(phone, names, sets) {
+  await phone.tap('Full report');
+  for (const [index, scores] of sets.entries()) {
+    await phone.tap('Add set');
+    for (const [side, name] of names.entries())
+      await phone.field(`Set ${index + 1}, ${name}`).fill(String(scores[side]));
+  }
+}
+
+export async function signReport(phone) {
+  await phone.tap('Sign', 'Add my signature');
+  await phone.signAndConfirm();
+  await phone.sees('Signed and recorded');
+}
