@@ -10,10 +10,11 @@ export const roundName = ties => LAST_ROUNDS[ties] ?? `Round of ${2 * ties}`;
 /** Whether a tie is played, now or once its sides are known. */
 export const isMatch = ({ home, away }) => home !== BYE && away !== BYE;
 
-function whoGoesOn(home, away, result) {
+function whoGoesOn(home, away, slot, results) {
   if (home === BYE) return away;
   if (away === BYE) return home;
-  if (home === UNDECIDED || away === UNDECIDED || !result) return UNDECIDED;
+  const result = home && away && results.get(slot);
+  if (!result) return UNDECIDED;
   if (!result.winner) return BYE;
   return result.winner === 'home' ? home : away;
 }
@@ -32,7 +33,7 @@ export function buildBracket(slots, results) {
       const home = sides[2 * index];
       const away = sides[2 * index + 1];
       const slot = count + index;
-      ties.push({ slot, home, away, onward: whoGoesOn(home, away, results.get(slot)) });
+      ties.push({ slot, home, away, onward: whoGoesOn(home, away, slot, results) });
     }
     rounds.push(ties);
     sides = ties.map(tie => tie.onward);

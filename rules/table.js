@@ -63,7 +63,7 @@ function tieDepth(row, other) {
 
 function rank(rows) {
   const keys = new Map();
-  const nameKey = row => keys.get(row) ?? keys.set(row, fold(row.name)).get(row);
+  const nameKey = row => row.nameKey ?? keys.get(row) ?? keys.set(row, fold(row.name)).get(row);
   rows.sort(
     (a, b) => byMerit(a, b) || compareText(nameKey(a), nameKey(b)) || compareText(a.id, b.id),
   );
@@ -71,7 +71,6 @@ function rank(rows) {
     const above = rows[index - 1];
     row.place = above && byMerit(above, row) === 0 ? above.place : index + 1;
     row.tiebreak = TIEBREAKS[Math.max(tieDepth(row, above), tieDepth(row, rows[index + 1]))];
-    row.form = row.form.slice(-FORM_LENGTH);
   });
   return rows;
 }
@@ -92,7 +91,26 @@ export function buildTable(entrants, results) {
     for (const id of away)
       credit(rows.get(id), winner === 'away', awaySets, homeSets, awayPoints, homePoints);
   }
+  for (const row of rows.values()) row.form = row.form.slice(-FORM_LENGTH);
   return rank([...rows.values()]);
+}
+
+/**
+ * One table from the rows of several. Where someone is in more than one, their `form` is null: only
+ * the dates of the matches can put it together.
+ */
+export function sumTables(rows) {
+  const sums = new Map();
+  for (const row of rows) {
+    const sum = sums.get(row.id);
+    if (sum) {
+      for (const total of TOTALS) sum[total] += row[total];
+      sum.form = null;
+    } else {
+      sums.set(row.id, { reached: 0, ...row, movement: null });
+    }
+  }
+  return rank([...sums.values()]);
 }
 
 /** Adds the places gained since the `earlier` table, for rows that had played by then. */

@@ -1,8 +1,9 @@
+import { gzipSync } from 'node:zlib';
+import { negotiate } from '@fastify/accept-negotiator';
 import { LRUCache } from 'lru-cache';
 import { revisionReader } from '../db/revision.js';
 
-const CACHE_BYTES = 16 * 1024 * 1024;
-
+const CACHE_BYTES = 8 * 1024 * 1024;
 const REMEMBERED_ROWS = 40000;
 
 /** Gives `remember(key, compute)`, which keeps a list made from public data until that changes. */
@@ -26,24 +27,33 @@ export function publicMemory(db) {
 /**
  * Gives a wrapper for handlers whose reply depends only on the address and on public data: not on
  * the caller, nor on the clock. The database's revision is read for every call, so no server that
- * shares the database gives a stale reply.
+ * shares the database gives a stale reply. Replies are kept compressed too.
  */
 export function publicCache(db) {
   const readRevision = revisionReader(db);
   const replies = new LRUCache({
     maxSize: CACHE_BYTES,
-    sizeCalculation: ({ body }, url) => body.length + url.length + 200,
+    sizeCalculation: ({ plain, gzip }, url) =>
+      plain.length + gzip.buffer.byteLength + url.length + 200,
   });
 
   return handler => async (request, reply) => {
     const etag = `W/"${await readRevision()}"`;
     let kept = replies.get(request.url);
     if (kept?.etag !== etag) {
-      kept = { etag, body: reply.serialize(await handler(request, reply)) };
+      const plain = Buffer.from(reply.serialize(await handler(request, reply)));
+      kept = { etag, plain, gzip: gzipSync(plain, { chunkSize: 4096 }) };
       replies.set(request.url, kept);
     }
-    reply.header('etag', etag).header('cache-control', 'no-cache');
+    reply
+      .header('etag', etag)
+      .header('cache-control', 'no-cache')
+      .header('vary', 'accept-encoding');
     if (request.headers['if-none-match'] === etag) return reply.code(304).send();
-    return reply.type('application/json; charset=utf-8').send(kept.body);
+
+    const compressed = negotiate(request.headers['accept-encoding'], ['gzip']);
+    if (compressed) reply.header('content-encoding', 'gzip');
+    reply.type('application/json; charset=utf-8');
+    return compressed ? kept.gzip : kept.plain;
   };
 }

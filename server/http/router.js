@@ -67,6 +67,7 @@ export function addRoutes(app, routes, services) {
       method,
       url,
       bodyLimit,
+      ...(cached && { compress: false }),
       config: { access },
       schema: schemaOf(definition),
       onRequest: accessHooks(access, services),

@@ -27,6 +27,8 @@ export const up = db =>
     "createdAt" text not null
   );
   create index "usersByClub" on users ("clubId");
+  create index "usersByStatus" on users ("validationStatus", "nameKey", id)
+    where "validationStatus" = 'pending';
   create index "usersByName" on users ("nameKey", id);
 
   create table "signInLinks" (
@@ -39,6 +41,7 @@ export const up = db =>
     "expiresAt" text
   );
   create index "signInLinksByEmail" on "signInLinks" (email, "requestedAt");
+  create index "signInLinksByUser" on "signInLinks" ("userId");
   create index "signInLinksToSend" on "signInLinks" ("sendAt");
   create index "signInLinksByAge" on "signInLinks" ("requestedAt");
 
@@ -57,6 +60,7 @@ export const up = db =>
     action text not null,
     "subjectId" text
   );
+  create index "staffLogByUser" on "staffLog" ("userId");
   create index "staffLogByTime" on "staffLog" (at);
 `,
   );

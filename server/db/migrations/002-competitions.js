@@ -30,6 +30,7 @@ export const up = db =>
     "playerId" text references users
   );
   create index "teamsByCompetition" on teams ("competitionId");
+  create index "teamsByClub" on teams ("clubId");
   create index "teamsByPlayer" on teams ("playerId");
 
   create table "teamMembers" (

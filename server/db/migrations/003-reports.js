@@ -13,6 +13,8 @@ export const up = db =>
     "authorId" text references users,
     "updatedAt" text not null
   );
+  create index "reportsByAuthor" on reports ("authorId");
+  create index "draftReports" on reports ("matchId") where status = 'draft';
 
   create table "signedReports" (
     "matchId" text not null references matches,
@@ -30,6 +32,9 @@ export const up = db =>
     primary key ("matchId", revision)
   );
   create unique index "oneStandingReport" on "signedReports" ("matchId") where stands = 1;
+  create index "signedReportsByHome" on "signedReports" ("homeTeamId");
+  create index "signedReportsByAway" on "signedReports" ("awayTeamId");
+  create index "signedReportsBySigner" on "signedReports" ("signerId");
   create index "markedReports" on "signedReports" ("matchId") where stands = 1 and marks <> '[]';
 
   create table "archivedDrafts" (

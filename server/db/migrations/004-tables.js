@@ -39,12 +39,14 @@ export const up = db =>
     started integer not null,
     primary key ("matchId", "userId")
   );
+  create index "appearancesByTeam" on appearances ("teamId");
   create index "appearancesByUser" on appearances ("userId");
 
   create table standings (
     "teamId" text not null references teams on delete cascade, ${ROW},
     primary key ("competitionId", "teamId")
   );
+  create index "standingsByTeam" on standings ("teamId");
 
   create table rankings (
     "userId" text not null references users, ${ROW},

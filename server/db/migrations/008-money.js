@@ -16,6 +16,7 @@ export const up = db =>
     "paymentRef" text
   );
   create index "invoicesByUser" on invoices ("userId");
+  create index "invoicesByLicense" on invoices ("licenseId");
   create index "invoicesByDay" on invoices ("issuedAt");
   create unique index "onePendingRenewal" on invoices ("licenseId") where status = 'pending';
 
@@ -25,6 +26,7 @@ export const up = db =>
     "startedAt" text not null,
     outcome text check (outcome in ('paid', 'failed', 'surplus', 'refunded'))
   );
+  create index "paymentAttemptsByInvoice" on "paymentAttempts" ("invoiceId");
   create index "paymentAttemptsByOutcome" on "paymentAttempts" (outcome);
 
   create table receipts (

@@ -9,6 +9,7 @@ export const up = db =>
     "teamId" text not null references teams on delete cascade,
     primary key ("userId", "teamId")
   );
+  create index "favoritesByTeam" on favorites ("teamId");
 
   create table "surveyAnswers" (
     "matchId" text not null references matches on delete cascade,
@@ -18,6 +19,7 @@ export const up = db =>
     "answeredAt" text not null,
     primary key ("matchId", "userId")
   );
+  create index "surveyAnswersByUser" on "surveyAnswers" ("userId");
 
   create table "lineupEntries" (
     "matchId" text not null references matches on delete cascade,
@@ -29,6 +31,8 @@ export const up = db =>
     "callUp" text not null check ("callUp" in ('called', 'confirmed', 'declined')),
     primary key ("matchId", "userId")
   );
+  create index "lineupEntriesByUser" on "lineupEntries" ("userId");
+  create index "lineupEntriesByTeam" on "lineupEntries" ("teamId");
 
   create table "dateChanges" (
     id text primary key,
@@ -42,6 +46,8 @@ export const up = db =>
     comments text not null,
     unique ("matchId", ordinal)
   );
+  create index "dateChangesByTeam" on "dateChanges" ("requestedByTeamId");
+  create index "dateChangesByRequester" on "dateChanges" ("requesterId");
   create unique index "oneOpenDateChange" on "dateChanges" ("matchId") where status = 'open';
 
   create table "refereeAvailability" (

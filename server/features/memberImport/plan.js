@@ -1,57 +1,9 @@
-import { fold } from '@pelota/rules/text';
 import { newId } from '../../db/rows.js';
 import { Refusal } from '../../http/errors.js';
-import { unconfirmedSignUp } from '../accounts/users.js';
-import { labelKey, listLabels } from '../competitions/labels.js';
+import { Register, loadKnown } from './known.js';
 import { readPerson } from './person.js';
 
 const MOST_PROBLEMS = 100;
-
-/** Everyone registered, and those met so far in the file, by address and by name and birth date. */
-class Register {
-  byEmail = new Map();
-  byIdentity = new Map();
-  addressless = new Map();
-
-  static identityOf = ({ fullName, birthDate }) => `${birthDate} ${fold(fullName)}`;
-
-  add(person) {
-    const identity = Register.identityOf(person);
-    this.byIdentity.set(identity, person);
-    if (this.addressless.get(identity) === person) this.addressless.delete(identity);
-    if (person.email) this.byEmail.set(person.email, person);
-    else this.addressless.set(identity, person);
-    return person;
-  }
-
-  find(person) {
-    const identity = Register.identityOf(person);
-    return (
-      this.byEmail.get(person.email) ??
-      this.addressless.get(identity) ??
-      (person.email ? undefined : this.byIdentity.get(identity))
-    );
-  }
-}
-
-async function loadKnown({ db, today }) {
-  const clubs = await db.selectFrom('clubs').selectAll().execute();
-  const licenses = await db.selectFrom('licenses').select(['userId', 'type', 'number']).execute();
-  const register = new Register();
-  const users = db
-    .selectFrom('users')
-    .select(['id', 'email', 'fullName', 'birthDate', 'roles'])
-    .where(eb => eb.not(unconfirmedSignUp(eb)));
-  for (const user of await users.execute()) register.add(user);
-  return {
-    today,
-    register,
-    clubs: new Map(clubs.map(club => [club.nameKey, club])),
-    categories: new Map((await listLabels(db, 'category')).map(name => [labelKey(name), name])),
-    licensed: new Set(licenses.map(({ userId, type }) => `${userId} ${type}`)),
-    numbers: new Set(licenses.map(license => license.number)),
-  };
-}
 
 const detailsOf = ({ roles, clubId, license, ...person }) =>
   JSON.stringify([Register.identityOf(person), roles, clubId, license]);
@@ -92,7 +44,7 @@ function planRow(line, person, { register, licensed, numbers }, complain) {
 
 /** What each row would store: `outcome` is 'new', 'known' or 'address_added'. Any bad row gives 422. */
 export async function planImport(call, rows) {
-  const known = await loadKnown(call);
+  const known = await loadKnown(call, rows);
   const problems = [];
   const plan = [];
   for (const { line, cells } of rows) {

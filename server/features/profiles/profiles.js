@@ -45,11 +45,11 @@ function seasonPlaces(call, userId, items) {
   );
   return Promise.all(
     [...groups.values()].map(async group => {
-      const ranking = await seasonRanking(call, group);
+      const { rows } = await seasonRanking(call, group);
       return {
         ...group,
-        place: ranking.find(row => row.userId === userId)?.place ?? null,
-        total: ranking.length,
+        place: rows.find(row => row.userId === userId)?.place ?? null,
+        total: rows.length,
       };
     }),
   );

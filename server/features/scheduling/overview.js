@@ -7,36 +7,55 @@ import { inState, selectMatches, toMatch } from '../matches/matches.js';
 const REFEREE_DAYS = 21;
 const OVERDUE_HOURS = 6;
 
-const inTable = (db, table, narrow) => eb =>
-  eb('matches.id', 'in', narrow(db.selectFrom(table).select('matchId')));
-
-/** The kinds of match that wait for staff, each as a step on the query. */
-export const NEEDS = {
-  referee: (query, { now }) =>
-    inState(query, 'open')
-      .where('postponed', '=', 0)
-      .where('scheduledAt', '<', addDays(now, REFEREE_DAYS).toISOString())
-      .where(eb =>
-        eb.not(
-          eb.exists(
-            eb
-              .selectFrom('officials')
-              .select('userId')
-              .whereRef('officials.matchId', '=', 'matches.id')
-              .where('role', '<>', 'delegate'),
-          ),
+const lacks =
+  (table, narrow = rows => rows) =>
+  eb =>
+    eb.not(
+      eb.exists(
+        narrow(
+          eb.selectFrom(table).select('matchId').whereRef(`${table}.matchId`, '=', 'matches.id'),
         ),
       ),
-  report: (query, { now }) =>
+    );
+
+const unplayedBefore = (db, time) =>
+  db
+    .selectFrom('matches')
+    .select('id')
+    .where('scheduledAt', '<', time.toISOString())
+    .where(lacks('results'));
+
+/** The kinds of match that wait for staff, each as a step on the query. Ids are picked first, from indexes alone. */
+export const NEEDS = {
+  referee: (query, { db, now }) =>
     inState(query)
+      .where('matches.id', 'in', unplayedBefore(db, addDays(now, REFEREE_DAYS)))
       .where('postponed', '=', 0)
-      .where('scheduledAt', '<', subHours(now, OVERDUE_HOURS).toISOString())
+      .where(lacks('officials', rows => rows.where('role', '<>', 'delegate'))),
+  report(query, { db, now }) {
+    const reopened = db
+      .selectFrom('reports')
+      .innerJoin('results', 'results.matchId', 'reports.matchId')
+      .select('reports.matchId')
+      .where(sql`status = 'draft'`);
+    return inState(query)
+      .where(
+        'matches.id',
+        'in',
+        unplayedBefore(db, subHours(now, OVERDUE_HOURS)).unionAll(reopened),
+      )
+      .where('postponed', '=', 0)
       .where('homeTeamId', 'is not', null)
-      .where('awayTeamId', 'is not', null)
-      .where('reports.status', 'is distinct from', 'signed'),
+      .where('awayTeamId', 'is not', null);
+  },
   eligibility: (query, { db }) =>
     inState(query, 'reported').where(
-      inTable(db, 'signedReports', q => q.where(sql`stands = 1 and marks <> '[]'`)),
+      'matches.id',
+      'in',
+      db
+        .selectFrom('signedReports')
+        .select('matchId')
+        .where(sql`stands = 1 and marks <> '[]'`),
     ),
 };
 

@@ -1,9 +1,8 @@
 import { roundsInOrder } from '@pelota/rules/rounds';
 import { buildTable, withMovement } from '@pelota/rules/table';
-import { among } from '../../db/rows.js';
 
-/** The competitions' matches with any counted result, oldest first. */
-export const loadMatches = (db, competitionIds) =>
+/** A competition's matches with any counted result, oldest first. */
+const loadMatches = (db, competitionId) =>
   db
     .selectFrom('matches')
     .leftJoin('results', 'results.matchId', 'matches.id')
@@ -20,30 +19,30 @@ export const loadMatches = (db, competitionIds) =>
       'homePoints',
       'awayPoints',
     ])
-    .where(among('competitionId', competitionIds))
+    .where('competitionId', '=', competitionId)
     .orderBy('scheduledAt')
     .orderBy(eb => eb.fn.coalesce('bracketSlot', eb.lit(0)), 'desc')
     .orderBy('id')
     .execute();
 
-export const loadAppearances = (db, competitionIds) =>
+const loadAppearances = (db, competitionId) =>
   db
     .selectFrom('matches')
     .innerJoin('appearances', 'appearances.matchId', 'matches.id')
     .innerJoin('users', 'users.id', 'appearances.userId')
     .select(['matchId', 'teamId', 'userId', 'fullName'])
-    .where(among('competitionId', competitionIds))
+    .where('competitionId', '=', competitionId)
     .execute();
 
 const teamTable = (teams, results, reached) =>
   buildTable(
     teams.map(team => ({ ...team, reached: reached?.get(team.id) })),
-    results.map(result => ({ ...result, home: [result.homeTeamId], away: [result.awayTeamId] })),
+    results.map(result => ({ home: [result.homeTeamId], away: [result.awayTeamId], ...result })),
   );
 
 /** The table of the players who appear in `results`. */
-export function playerTable(appearances, results, reached) {
-  const credited = new Map(results.map(result => [result.id, { ...result, home: [], away: [] }]));
+function playerTable(appearances, results, reached) {
+  const credited = new Map(results.map(result => [result.id, { home: [], away: [], ...result }]));
   const players = new Map();
   for (const { matchId, teamId, userId, fullName } of appearances) {
     const result = credited.get(matchId);
@@ -62,8 +61,8 @@ export async function deriveTables(db, competitionId, reached) {
     .select(['id', 'name'])
     .where('competitionId', '=', competitionId)
     .execute();
-  const matches = await loadMatches(db, [competitionId]);
-  const appearances = await loadAppearances(db, [competitionId]);
+  const matches = await loadMatches(db, competitionId);
+  const appearances = await loadAppearances(db, competitionId);
   const results = matches.filter(match => match.ending);
   const standings = teamTable(teams, results, reached);
   const rankings = playerTable(appearances, results, reached);
