@@ -34,7 +34,7 @@ module.exports = {
       env: { node: true },
     },
     {
-      files: ['office/**', 'mobile/web/**', '*.web.js', 'e2e/**', 'bench/**'],
+      files: ['office/**', 'mobile/web/**', '*.web.js', 'scripts/**', 'e2e/**', 'bench/**'],
       env: { browser: true },
     },
     {

@@ -84,6 +84,10 @@ jest.mock('react-native-blob-util', () => ({
 }));
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: () => (global.fakeDevice.awake = true),
+  deactivateKeepAwake: () => (global.fakeDevice.awake = false),
+}));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock(

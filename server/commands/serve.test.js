@@ -62,6 +62,17 @@ test('a real federation has nothing of the demo, and its log holds no token', as
     assert.ok(!served.log.includes(token));
 });
 
+test('staff-remove shuts a staff account out at once, and touches no member', async t => {
+  const served = await (await Served.prepare(t)).start();
+  const f = await served.driver();
+  oneLine(await served.run('staff-remove', f.referee.email), /No staff account/);
+  await served.run('staff-remove', f.staff.email.toUpperCase());
+  assert.deepEqual(
+    [(await f.staff.send('GET', '/me')).status, (await f.referee.send('GET', '/me')).status],
+    [401, 200],
+  );
+});
+
 test("the demo ignores the real federation's settings, and has each part to show", async t => {
   const served = await Served.prepare(t, {
     DATABASE_URL: 'not a database',

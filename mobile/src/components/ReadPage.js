@@ -47,13 +47,15 @@ export function ReadPage({ read, children }) {
 
 /**
  * The same for a `useList`: windowed, and paged as it is scrolled. `empty` is an EmptyState's props,
- * and `headerRead` any other read that the `header` shows.
+ * and `headerRead` any other read that the `header` shows. `joined` items have no gap between them.
  */
 export function ReadList({
   read: listRead,
   empty,
   header,
   headerRead,
+  footer,
+  joined,
   keyOf = item => item.id,
   children,
 }) {
@@ -65,7 +67,12 @@ export function ReadList({
         tabIndex={0}
         data={read.data}
         keyExtractor={keyOf}
-        renderItem={({ item }) => <View style={styles.item}>{children(item)}</View>}
+        renderItem={({ item, index }) => (
+          <View style={!joined && styles.item}>{children(item, index)}</View>
+        )}
+        ListFooterComponent={
+          footer && read.data?.length ? <View style={styles.footer}>{footer}</View> : null
+        }
         ListHeaderComponent={
           header ? <View style={[layout.stack, styles.item]}>{header}</View> : null
         }
@@ -83,5 +90,6 @@ export function ReadList({
 
 const styles = StyleSheet.create({
   list: { padding: gap.usual },
+  footer: { ...layout.stack, paddingTop: gap.snug },
   item: { paddingBottom: gap.snug },
 });

@@ -13,8 +13,11 @@ function monthNumber(word) {
   return readings.find(reading => reading?.rest === '')?.value + 1;
 }
 
-/** A day as people write it, day first or year first. Gives `{day}` as YYYY-MM-DD, or `{fault}`. */
-export function readDay(typed) {
+/**
+ * A day as people write it, day first or year first. Gives `{day}` as YYYY-MM-DD, or `{fault}`. A
+ * year of two digits is the one in the hundred years up to `latestYear`.
+ */
+export function readDay(typed, latestYear) {
   const parts = typed
     .replace(TIME_OF_DAY, '')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
@@ -22,10 +25,9 @@ export function readDay(typed) {
     .filter(Boolean);
   if (/^\d{4}$/.test(parts[0])) parts.reverse();
   // A month that is spelt out may come first, since it cannot be mistaken for the day.
-  const [date, month, year] = /^\D/.test(parts[0]) ? [parts[1], parts[0], parts[2]] : parts;
+  const [date, month, digits] = /^\D/.test(parts[0]) ? [parts[1], parts[0], parts[2]] : parts;
 
-  if (parts.length === 3 && /^\d\d$/.test(year))
-    return { fault: `"${typed}" does not say its century. Write the year with four digits.` };
+  const year = /^\d\d$/.test(digits) ? latestYear - ((latestYear - digits) % 100) : digits;
   if (
     parts.length !== 3 ||
     !/^(19|2[01])\d\d$/.test(year) ||

@@ -15,8 +15,10 @@ export function readPerson(cells, { clubs, categories, today }, complain) {
   if (tooLong)
     return complain(tooLong, `This can have at most ${MOST[tooLong] ?? LIMITS.label} characters.`);
 
-  function dayIn(column) {
-    const { day = null, fault } = cells[column] ? readDay(cells[column]) : {};
+  function dayIn(column, yearsAhead) {
+    const { day = null, fault } = cells[column]
+      ? readDay(cells[column], Number(today.slice(0, 4)) + yearsAhead)
+      : {};
     check(column, fault);
     return day;
   }
@@ -28,11 +30,11 @@ export function readPerson(cells, { clubs, categories, today }, complain) {
     'Email',
     email && !EMAIL_PATTERN.test(email) && `"${cells.Email}" is not an e-mail address.`,
   );
-  const birthDate = dayIn('Birth date');
+  const birthDate = dayIn('Birth date', 0);
   check('Birth date', birthDate && birthDateErrors(birthDate, today).birthDate);
 
   const words = fold(cells.Role)
-    .split(/\band\b|[\s,;/+&|]/)
+    .split(/\band\b|[\s.,;/+&|]/)
     .filter(Boolean);
   const roles = MEMBER_ROLES.filter(role => words.includes(role));
   const strange = cells.Role && (!roles.length || words.some(word => !roles.includes(word)));
@@ -57,7 +59,7 @@ export function readPerson(cells, { clubs, categories, today }, complain) {
       'This cell is empty. Only a referee may have no club.',
   );
 
-  const expiresAt = dayIn('Expiry');
+  const expiresAt = dayIn('Expiry', 50);
   check('Expiry', cells['License number'] && !cells.Expiry && 'A license needs its expiry date.');
   const license = expiresAt && {
     type: roles[0],

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import {
   addSet,
   controls,
+  device,
   draw,
   enter,
   restart,
@@ -122,6 +123,13 @@ test('a stand-in of another club is found, marked, and still named after a resta
   await restart(`pelota://reports/${f.match.id}?view=form`);
   await sees('José Ibáñez');
   expect(screen.getByText('Not on the roster · No valid license')).toBeOnTheScreen();
+});
+
+test('the screen stays on while the scoreboard shows, and no longer', async () => {
+  await openReport();
+  expect(device.awake).toBe(true);
+  await tap('Back');
+  expect(device.awake).toBe(false);
 });
 
 test('the match delegate reaches the same editor from My Matches', async () => {

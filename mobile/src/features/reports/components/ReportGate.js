@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../../components/EmptyState';
 import { ReadPage } from '../../../components/ReadPage';
@@ -34,12 +34,8 @@ const HALTS = {
 export function useReport(matchId) {
   const { desk } = useDesk();
   const entry = useSelector(state => selectEntries(state)[matchId]);
-  return {
-    ...entry,
-    entry,
-    desk,
-    edit: useCallback(change => desk.change(matchId, change), [desk, matchId]),
-  };
+  const edit = useCallback(change => desk.change(matchId, change), [desk, matchId]);
+  return useMemo(() => ({ ...entry, entry, desk, edit }), [entry, desk, edit]);
 }
 
 /** Opens a report, and renders `children(sheet)` once this phone has it. */

@@ -1,6 +1,7 @@
 import { teamIdsOf } from '@pelota/rules/matches';
 import { countedResult } from '@pelota/rules/results';
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { useList } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -10,7 +11,7 @@ import { Section } from '../../../components/Section';
 import { SignatureImage } from '../../../components/signature/SignatureImage';
 import { Note } from '../../../components/Text';
 import { showTime } from '../../../utils/dates';
-import { StandingsTable } from '../../competitions/components/StandingsTable';
+import { StandingsRow } from '../../competitions/components/StandingsRow';
 import { listStandings } from '../../competitions/endpoints';
 import { MatchHero } from '../../matches/components/MatchHero';
 import { ReportWords, wordsOf } from './ReportWords';
@@ -18,15 +19,18 @@ import { ReportWords, wordsOf } from './ReportWords';
 function WhereTheyStand({ match }) {
   const navigation = useNavigation();
   const { data, copyFrom, error } = useList(listStandings, match.competitionId);
+  const rows = (copyFrom || !data ? [] : data).filter(row => teamIdsOf(match).includes(row.teamId));
   const title = match.competitionKind === 'cup' ? 'Bracket' : 'Full table';
   return (
     <Section
       title="Where they stand"
       link={{ title, onPress: () => navigation.push('Competition', { id: match.competitionId }) }}
     >
-      {data && !copyFrom && (
-        <StandingsTable rows={data.filter(row => teamIdsOf(match).includes(row.teamId))} />
-      )}
+      <View>
+        {rows.map((row, index) => (
+          <StandingsRow key={row.teamId} row={row} index={index} count={rows.length} />
+        ))}
+      </View>
       {Boolean(copyFrom || error) && <Note>The table shows when there is a connection.</Note>}
     </Section>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon } from '../../../components/Icon';
@@ -14,7 +15,7 @@ const UNSTORED = {
 };
 
 /** Says where the report is: on this phone, sent, or in need of attention. */
-export function SyncLine({ entry }) {
+export const SyncLine = memo(({ entry }) => {
   const online = useSelector(selectOnline);
   const summary = summaryOf(entry);
   const { title, tone, icon } =
@@ -28,7 +29,7 @@ export function SyncLine({ entry }) {
       {!online && <Note>· No signal</Note>}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: {

@@ -1,7 +1,8 @@
 import { afterSave, isAnswer, nextSave } from './draft';
 
-/** Edits are gathered for this long, so that a burst of taps is one request. */
-const GATHER_MS = 1500;
+/** A save waits for this pause in the edits, so that a burst of taps is one request. */
+const PAUSE_MS = 1500;
+const LONGEST_BURST_MS = 30000;
 const LONGEST_WAIT_MS = 60000;
 
 /** Takes drafts to the server: each on its own, one save at a time, and more slowly while none is answered. */
@@ -39,10 +40,15 @@ export function createCourier({ entryOf, put, request, isOnline }) {
 
   function sendSoon(matchId) {
     const route = routeOf(matchId);
-    if (route.timer || !pendingSave(matchId)) return;
+    const bursting = route.timer && !route.failures && Date.now() - route.since < LONGEST_BURST_MS;
+    if (!bursting) {
+      if (route.timer || !pendingSave(matchId)) return;
+      route.since = Date.now();
+    }
+    clearTimeout(route.timer);
     route.timer = setTimeout(
       () => send(matchId),
-      Math.min(GATHER_MS * 2 ** route.failures, LONGEST_WAIT_MS),
+      Math.min(PAUSE_MS * 2 ** route.failures, LONGEST_WAIT_MS),
     );
   }
 

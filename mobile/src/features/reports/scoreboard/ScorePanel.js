@@ -1,8 +1,11 @@
 import { SIDES, maxSets, setTarget } from '@pelota/rules/formats';
 import { scoreLine, sideOf } from '@pelota/rules/matches';
+import { scoreboard } from '@pelota/rules/scoring';
+import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Note, Text } from '../../../components/Text';
 import { corner, gap, layout, palette, tint } from '../../../theme';
+import { useReport } from '../components/ReportGate';
 import { SIDE_TONES } from './Keys';
 
 const CHANCES = { set: 'Set point', match: 'Match point' };
@@ -17,22 +20,38 @@ function callOf({ winner, chances, over }, match) {
     .join(' · ');
 }
 
-export function ScorePanel({ sheet: { match, format }, sets, board }) {
+const SideScore = memo(({ side, name, points, tall }) => (
+  <View style={styles.side}>
+    <Text size={tall ? 88 : 56} tone={SIDE_TONES[side]} numberOfLines={1}>
+      {points}
+    </Text>
+    {tall && (
+      <Text size={14} weight="Medium" tone="muted" centred numberOfLines={2}>
+        {name}
+      </Text>
+    )}
+  </View>
+));
+
+export const ScorePanel = memo(({ matchId }) => {
+  const {
+    sheet: { match, format },
+    draft,
+  } = useReport(matchId);
+  const { sets } = draft.content;
+  const board = scoreboard(format, sets);
   const tall = useWindowDimensions().height >= TALL_SCREEN;
   const call = callOf(board, match);
   const inSets = maxSets(format) > 1;
   const earlier = scoreLine({ sets: sets.slice(0, board.index) });
   const [home, away] = SIDES.map(side => (
-    <View key={side} style={styles.side}>
-      <Text size={tall ? 88 : 56} tone={SIDE_TONES[side]} numberOfLines={1}>
-        {board.set[side]}
-      </Text>
-      {tall && (
-        <Text size={14} weight="Medium" tone="muted" centred numberOfLines={2}>
-          {sideOf(match, side).name}
-        </Text>
-      )}
-    </View>
+    <SideScore
+      key={side}
+      side={side}
+      name={sideOf(match, side).name}
+      points={board.set[side]}
+      tall={tall}
+    />
   ));
   return (
     <View style={styles.panel}>
@@ -68,7 +87,7 @@ export function ScorePanel({ sheet: { match, format }, sets, board }) {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   panel: {

@@ -2,12 +2,16 @@ import { SIDES } from '@pelota/rules/formats';
 import { sideOf } from '@pelota/rules/matches';
 import { ENDING_TITLES } from '@pelota/rules/reportText';
 import { scoreboard } from '@pelota/rules/scoring';
-import { memo, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { Page } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
 import { Note } from '../../../components/Text';
+import { stayAwake } from '../../../services/stayAwake';
+import { selectInFront } from '../../../store/deviceSlice';
 import { gap, layout } from '../../../theme';
 import { ProblemNotice } from '../components/ProblemNotice';
 import { addIncident, breakBall, callTimeout, undo } from '../drafts/edits';
@@ -70,16 +74,23 @@ function TimeoutChoice({ sheet: { match }, edit, onClose }) {
   );
 }
 
-export function Scoreboard({ report, onSign, onField }) {
+/** A rally can outlast the time that a phone waits before it locks. */
+function useScreenOn() {
+  const [focused, inFront] = [useIsFocused(), useSelector(selectInFront)];
+  useEffect(() => (focused && inFront ? stayAwake() : undefined), [focused, inFront]);
+}
+
+export const Scoreboard = memo(({ report, onSign, onField }) => {
   const { sheet, draft, edit } = report;
   const { sets, ending, timeouts, ballsBroken, substitutions, incidents } = draft.content;
   const [asking, setAsking] = useState(null);
+  useScreenOn();
   const board = scoreboard(sheet.format, sets);
   return (
     <>
       <Page contentContainerStyle={styles.top}>
         <ProblemNotice {...report} />
-        <ScorePanel sheet={sheet} sets={sets} board={board} />
+        <ScorePanel matchId={sheet.match.id} />
         {ending === 'played' ? (
           <RecentEvents steps={draft.steps} />
         ) : (
@@ -110,7 +121,7 @@ export function Scoreboard({ report, onSign, onField }) {
       )}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   top: { flexGrow: 1, paddingHorizontal: gap.snug, gap: gap.tight },

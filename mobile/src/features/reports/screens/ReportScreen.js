@@ -1,5 +1,6 @@
 import { matchTitle } from '@pelota/rules/matches';
 import { useCallback } from 'react';
+import { useDebounce } from 'use-debounce';
 import { TabStrip } from '../../../components/Choices';
 import { Screen } from '../../../components/Screen';
 import { StrandedCopy } from '../components/ProblemNotice';
@@ -22,7 +23,9 @@ function OpenReport({ navigation, route, tabs }) {
     name => navigation.setParams({ view: 'form', field: name }),
     [navigation],
   );
-  const onSign = () => navigation.navigate('ReportSigning', { id });
+  const onSign = useCallback(() => navigation.navigate('ReportSigning', { id }), [navigation, id]);
+  // After a tap the score is painted first. What stands around it follows a few frames later.
+  const [settled] = useDebounce(report, 50);
 
   if (isStranded(report.draft)) return <StrandedCopy {...report} />;
   if (report.draft.report.status === 'signed' && !report.draft.problem)
@@ -30,7 +33,7 @@ function OpenReport({ navigation, route, tabs }) {
   return (
     <>
       {tabs}
-      <SyncLine entry={report.entry} />
+      <SyncLine entry={(view === 'form' ? report : settled).entry} />
       {view === 'form' ? (
         <ReportForm
           report={report}
@@ -40,7 +43,7 @@ function OpenReport({ navigation, route, tabs }) {
           onSign={onSign}
         />
       ) : (
-        <Scoreboard report={report} onField={goToField} onSign={onSign} />
+        <Scoreboard report={settled} onField={goToField} onSign={onSign} />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { pointDifference, setDifference } from '@pelota/rules/table';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Facts } from '../../../components/Facts';
 import { Note, Text } from '../../../components/Text';
@@ -104,43 +104,49 @@ function Row({ row, striped, narrow }) {
   );
 }
 
-export function StandingsTable({ rows }) {
-  const narrow = useNarrow();
+function Head({ entrant, narrow }) {
   return (
-    <View style={styles.table}>
-      <View style={styles.head} aria-hidden>
-        {!narrow && (
-          <>
-            <Text kind="tag" tone="ink" centred style={styles.place}>
-              #
-            </Text>
-            <Text kind="tag" tone="ink" style={layout.fill}>
-              {rows[0]?.playerId ? 'Player' : 'Team'}
-            </Text>
-          </>
-        )}
-        {COLUMNS.map(column => (
-          <Text key={column.head} kind="tag" tone="ink" centred style={cellStyle(column, narrow)}>
-            {column.head}
+    <View style={styles.head} aria-hidden>
+      {!narrow && (
+        <>
+          <Text kind="tag" tone="ink" centred style={styles.place}>
+            #
           </Text>
-        ))}
-      </View>
-      {rows.map((row, index) => (
-        <Row key={row.teamId} row={row} striped={index % 2 === 1} narrow={narrow} />
+          <Text kind="tag" tone="ink" style={layout.fill}>
+            {entrant}
+          </Text>
+        </>
+      )}
+      {COLUMNS.map(column => (
+        <Text key={column.head} kind="tag" tone="ink" centred style={cellStyle(column, narrow)}>
+          {column.head}
+        </Text>
       ))}
     </View>
   );
 }
+
+/** One of a table's `count` rows. The first carries the heading. */
+export const StandingsRow = memo(({ row, index, count }) => {
+  const narrow = useNarrow();
+  return (
+    <View style={[styles.table, index === 0 && styles.first, index === count - 1 && styles.last]}>
+      {index === 0 && <Head entrant={row.playerId ? 'Player' : 'Team'} narrow={narrow} />}
+      <Row row={row} striped={index % 2 === 1} narrow={narrow} />
+    </View>
+  );
+});
 
 const PLACE_WIDTH = 26 * textScale;
 
 const styles = StyleSheet.create({
   table: {
     marginHorizontal: -gap.hair,
-    borderRadius: corner.card,
     backgroundColor: palette.card,
     overflow: 'hidden',
   },
+  first: { borderTopLeftRadius: corner.card, borderTopRightRadius: corner.card },
+  last: { borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card },
   head: {
     flexDirection: 'row',
     paddingVertical: gap.snug,

@@ -1,0 +1,30 @@
+import { openDatabase } from '../db/open.js';
+import { readSettings } from '../settings.js';
+import { StartError } from '../startError.js';
+
+/** The account stays, without its address, so that the staff log still has the name. */
+async function closeAccount(db, email) {
+  const user = await db
+    .updateTable('users')
+    .set({ email: null })
+    .where('email', '=', email)
+    .where('roles', '=', 'staff')
+    .returning('id')
+    .executeTakeFirst();
+  if (!user) throw new StartError(`No staff account has the address ${email}.`);
+  await db.deleteFrom('signIns').where('userId', '=', user.id).execute();
+}
+
+export default {
+  usage: 'staff-remove <email>',
+  description: "end a staff account's access",
+  async run(address) {
+    const email = address.trim().toLowerCase();
+    const database = await openDatabase(readSettings(process.env));
+    await database
+      .transaction()
+      .execute(db => closeAccount(db, email))
+      .finally(() => database.destroy());
+    console.log(`${email} can no longer sign in.`);
+  },
+};

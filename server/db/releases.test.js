@@ -1,0 +1,28 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import { test } from 'node:test';
+import { rebuildAll } from '../features/tables/rebuild.js';
+import { RELEASES } from '../testing/database.js';
+import { startStandIn } from '../testing/standIn.js';
+
+/** A reply without the fields that have been added since the `old` one. */
+function asOf(old, reply) {
+  if (!old || !reply || typeof old !== 'object') return reply;
+  return Array.isArray(reply)
+    ? reply.map((item, index) => asOf(old[index], item))
+    : Object.fromEntries(Object.keys(old).map(key => [key, asOf(old[key], reply[key])]));
+}
+
+for (const release of fs.readdirSync(RELEASES)) {
+  test(`the database of ${release} opens whole, and answers as it did`, async t => {
+    const { app, transport, close } = await startStandIn({ release });
+    t.after(close);
+    for (const { url, token, body } of JSON.parse(
+      fs.readFileSync(`${RELEASES}/${release}/replies.json`),
+    )) {
+      const reply = await transport.send({ url, headers: { authorization: `Bearer ${token}` } });
+      assert.deepEqual(asOf(body, reply.body), body, url);
+    }
+    assert.deepEqual(await rebuildAll(app.services.db), []);
+  });
+}
