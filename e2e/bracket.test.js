@@ -23,7 +23,7 @@ test('a signed semi-final puts its winner in the final, and fingers pan and pinc
   await phone.tap('Bracket');
 
   const frame = phone.page.getByTestId('bracket-frame');
-  const final = phone.control(/^Final, West v Winner of Semi-final 2/);
+  const final = phone.control(/^Final, West v Winner of Semi-final 2/).locator('..');
   const start = await final.boundingBox();
   assert.ok(start.x + start.width > 390);
 
@@ -53,7 +53,7 @@ test('in a large cup, a team is found and its path lit, from the offline copy, a
   await phone.tap('Back', new RegExp(`^${cup.name}`), 'Follow a team');
   await phone.field('Search').fill('team 43');
   await phone.tap('Team 43');
-  const card = phone.control(/Team 43 v Team 86/);
+  const card = phone.control(/Team 43 v Team 86/).locator('..');
   await until(async () => Math.abs((await card.boundingBox()).y - 480) < 260);
   assert.equal(
     await card.evaluate(element => getComputedStyle(element).borderTopColor),

@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import { CrashGuard } from './src/components/CrashGuard';
 import { ReportDeskProvider } from './src/features/reports/drafts/ReportDeskProvider';
 import { AppNavigator } from './src/navigation/AppNavigator';
 import { createStore } from './src/store';
@@ -21,7 +22,9 @@ export default function App() {
         <PersistGate persistor={persistor}>
           <SafeAreaProvider>
             <ReportDeskProvider>
-              <AppNavigator />
+              <CrashGuard>
+                <AppNavigator />
+              </CrashGuard>
             </ReportDeskProvider>
           </SafeAreaProvider>
         </PersistGate>

@@ -6,6 +6,7 @@ const UNTRANSPILED = [
   'react-redux',
   '@reduxjs',
   'immer',
+  'react-error-boundary',
   'standard-navigation',
 ];
 

@@ -4,31 +4,42 @@ const isNumber = round => /^\d+$/.test(round);
 
 export const roundLabel = round => (isNumber(round) ? `Round ${round}` : round);
 
+/** Each round with the `time` of its middle match, so that one moved match does not move its round. */
+function summarise(matches) {
+  const groups = new Map();
+  for (const match of matches)
+    (groups.get(match.round) ?? groups.set(match.round, []).get(match.round)).push(match);
+  return [...groups].map(([round, all]) => ({
+    round,
+    size: all.length,
+    slot: all[0].bracketSlot ?? 0,
+    begun: all.some(match => match.ending),
+    time: Date.parse(all.map(match => match.scheduledAt).sort()[Math.floor((all.length - 1) / 2)]),
+  }));
+}
+
 /**
- * The names of the matches' rounds, in playing order. A cup's go by its bracket, and numbered ones by
- * number. Others go by the date of their middle match, so that one moved match does not move its round.
+ * The matches' rounds as `{round, current}`, in playing order: a cup's by its bracket, numbered ones
+ * by number, and others by date. The current one has a result, and lies nearest to the latest result.
  */
-export function roundsInOrder(matches) {
-  if (matches[0]?.bracketSlot)
-    return [
-      ...new Set(
-        [...matches].sort((a, b) => b.bracketSlot - a.bracketSlot).map(match => match.round),
-      ),
-    ];
-  const dates = new Map();
-  for (const { round, scheduledAt } of matches) {
-    if (!dates.has(round)) dates.set(round, []);
-    dates.get(round).push(scheduledAt);
-  }
-  const rounds = [...dates.keys()];
-  if (rounds.every(isNumber)) return rounds.sort((a, b) => a - b);
-  const middle = new Map(
-    [...dates].map(([round, all]) => [round, all.sort()[Math.floor((all.length - 1) / 2)]]),
-  );
-  return rounds.sort(
+export function roundsOf(matches) {
+  const rounds = summarise(matches);
+  const numbered = rounds.every(({ round }) => isNumber(round));
+  rounds.sort(
     (a, b) =>
-      compareText(middle.get(a), middle.get(b)) ||
-      dates.get(b).length - dates.get(a).length ||
-      compareText(a, b),
+      b.slot - a.slot ||
+      (numbered ? a.round - b.round : a.time - b.time || b.size - a.size) ||
+      compareText(a.round, b.round),
   );
+
+  const latest = matches.reduce(
+    (time, match) => (match.ending ? Math.max(time, Date.parse(match.scheduledAt)) : time),
+    -Infinity,
+  );
+  const distance = ({ time }) => Math.abs(time - latest);
+  const current = rounds.reduce(
+    (best, each) => (each.begun && (!best.begun || distance(each) <= distance(best)) ? each : best),
+    rounds[0],
+  );
+  return rounds.map(each => ({ round: each.round, current: each === current }));
 }

@@ -36,7 +36,7 @@ export async function launch(link = null) {
   AppState.addEventListener.mockClear();
   Linking.getInitialURL.mockResolvedValue(link);
   render(<App />);
-  await screen.findAllByRole('heading');
+  await screen.findAllByText(/\w/);
 }
 
 /** Closes the app and opens it again, with only what it had stored. */

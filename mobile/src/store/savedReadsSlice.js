@@ -14,7 +14,7 @@ const keyOf = (endpointName, queryArgs) => defaultSerializeQueryArgs({ endpointN
 export const savedReadsSlice = createSlice({
   name: 'savedReads',
   initialState: { entries: [] },
-  reducers: {},
+  reducers: { readsForgotten: () => ({ entries: [] }) },
   extraReducers: builder =>
     builder
       .addCase(signedOut, () => ({ entries: [] }))
@@ -37,6 +37,7 @@ export const savedReadsSlice = createSlice({
   },
 });
 
+export const { readsForgotten } = savedReadsSlice.actions;
 export const { selectSavedRead } = savedReadsSlice.selectors;
 
 /** A damaged cache is dropped, since all of it can be fetched again. */

@@ -1,18 +1,33 @@
-import { roundsInOrder } from '@pelota/rules/rounds';
+import { roundsOf } from '@pelota/rules/rounds';
 import { getCompetition } from '../competitions/competitions.js';
 
-/** A competition's rounds in order. The current one is the last that has a result. */
-export async function listRounds(db, competitionId) {
-  await getCompetition(db, competitionId);
-  const matches = await db
+/** A competition's matches with any counted result, oldest first. */
+export const calendarOf = (db, competitionId) =>
+  db
     .selectFrom('matches')
     .leftJoin('results', 'results.matchId', 'matches.id')
-    .select(['round', 'scheduledAt', 'bracketSlot', 'ending'])
+    .select([
+      'id',
+      'round',
+      'scheduledAt',
+      'bracketSlot',
+      'homeTeamId',
+      'awayTeamId',
+      'ending',
+      'winner',
+      'homeSets',
+      'awaySets',
+      'homePoints',
+      'awayPoints',
+    ])
     .where('competitionId', '=', competitionId)
     .where('calledOff', '=', 0)
+    .orderBy('scheduledAt')
+    .orderBy('bracketSlot', 'desc')
+    .orderBy('id')
     .execute();
-  const begun = new Set(matches.filter(match => match.ending).map(match => match.round));
-  const rounds = roundsInOrder(matches);
-  const current = rounds.findLast(round => begun.has(round)) ?? rounds[0];
-  return rounds.map(round => ({ round, current: round === current }));
+
+export async function listRounds(db, competitionId) {
+  await getCompetition(db, competitionId);
+  return roundsOf(await calendarOf(db, competitionId));
 }

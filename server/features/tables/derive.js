@@ -1,29 +1,6 @@
-import { roundsInOrder } from '@pelota/rules/rounds';
+import { roundsOf } from '@pelota/rules/rounds';
 import { buildTable, withMovement } from '@pelota/rules/table';
-
-/** A competition's matches with any counted result, oldest first. */
-const loadMatches = (db, competitionId) =>
-  db
-    .selectFrom('matches')
-    .leftJoin('results', 'results.matchId', 'matches.id')
-    .select([
-      'id',
-      'round',
-      'scheduledAt',
-      'homeTeamId',
-      'awayTeamId',
-      'ending',
-      'winner',
-      'homeSets',
-      'awaySets',
-      'homePoints',
-      'awayPoints',
-    ])
-    .where('competitionId', '=', competitionId)
-    .orderBy('scheduledAt')
-    .orderBy(eb => eb.fn.coalesce('bracketSlot', eb.lit(0)), 'desc')
-    .orderBy('id')
-    .execute();
+import { calendarOf } from '../matches/rounds.js';
 
 const loadAppearances = (db, competitionId) =>
   db
@@ -61,15 +38,14 @@ export async function deriveTables(db, competitionId, reached) {
     .select(['id', 'name'])
     .where('competitionId', '=', competitionId)
     .execute();
-  const matches = await loadMatches(db, competitionId);
+  const matches = await calendarOf(db, competitionId);
   const appearances = await loadAppearances(db, competitionId);
   const results = matches.filter(match => match.ending);
   const standings = teamTable(teams, results, reached);
   const rankings = playerTable(appearances, results, reached);
   if (reached) return { standings, rankings };
 
-  const begun = new Set(results.map(result => result.round));
-  const latest = roundsInOrder(matches).findLast(round => begun.has(round));
+  const latest = roundsOf(matches).find(each => each.current)?.round;
   const earlier = results.filter(result => result.round !== latest);
   return {
     standings: withMovement(standings, teamTable(teams, earlier)),

@@ -4,6 +4,7 @@ import { useDispatch } from 'react-redux';
 import { useWrite } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
+import { useDesk } from '../../reports/drafts/ReportDeskProvider';
 import { isOnlyHere, useDeviceDrafts } from '../../reports/drafts/useDeviceDrafts';
 import { endSignIn } from '../endpoints';
 import { signedOut } from '../signInSlice';
@@ -12,11 +13,13 @@ export function SignOut() {
   const dispatch = useDispatch();
   const [asking, setAsking] = useState(false);
   const { send, busy } = useWrite(endSignIn);
+  const { desk } = useDesk();
   const unsent = useDeviceDrafts().filter(isOnlyHere).length;
 
   // With no signal the server cannot end the token, but this phone, which alone has it, forgets it.
   async function signOut() {
     await send();
+    await desk?.forgetSent();
     dispatch(signedOut());
   }
   const line = unsent

@@ -95,6 +95,11 @@ export function createDesk({ store, storage, callServer }) {
       await change(matchId, draft => draftFrom(draft.report));
       await sheets.fetchOne(matchId);
     },
+    /** Leaves on the phone only what the server lacks. */
+    forgetSent() {
+      const sent = Object.keys(entries()).filter(matchId => !isUnsent(entryOf(matchId).draft));
+      return Promise.all(sent.map(matchId => put(matchId, undefined)));
+    },
     close() {
       closed = true;
       courier.stop();

@@ -48,6 +48,21 @@ test.each([
   expect(await screen.findByLabelText('Score: 2-0')).toBeOnTheScreen();
 });
 
+test('a saved read that breaks its screen is dropped, and the draft is not', async () => {
+  await openReport();
+  await scoreOffline();
+  await sleep(600);
+  device.disk.set(
+    'persist:savedReads',
+    device.disk.get('persist:savedReads').replace('nextMatches', 'damaged'),
+  );
+  const quiet = jest.spyOn(console, 'error').mockImplementation();
+  await restart();
+  await tap('Start again', 'Continue report');
+  quiet.mockRestore();
+  expect(await screen.findByLabelText('Score: 2-0')).toBeOnTheScreen();
+});
+
 test('set 1 is sent, set 2 is entered offline, and a refresh arrives before the upload: both survive', async () => {
   const f = await openReport();
   await addSet(1, 15, 9);

@@ -1,0 +1,32 @@
+import { ErrorBoundary } from 'react-error-boundary';
+import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
+import { api } from '../api';
+import { readsForgotten } from '../store/savedReadsSlice';
+import { layout } from '../theme';
+import { EmptyState } from './EmptyState';
+
+const Crashed = ({ resetErrorBoundary }) => (
+  <View style={[layout.fill, layout.centre]}>
+    <EmptyState
+      icon="alert-circle-outline"
+      title="That screen failed"
+      line="Your sign-in and your drafts are safe."
+      action={{ title: 'Start again', onPress: () => resetErrorBoundary() }}
+    />
+  </View>
+);
+
+/** Catches a screen that fails to draw. The saved reads are dropped, since a damaged one would fail it at every start. */
+export function CrashGuard({ children }) {
+  const dispatch = useDispatch();
+  function forgetReads() {
+    dispatch(readsForgotten());
+    dispatch(api.util.resetApiState());
+  }
+  return (
+    <ErrorBoundary FallbackComponent={Crashed} onError={forgetReads}>
+      {children}
+    </ErrorBoundary>
+  );
+}
