@@ -1,10 +1,10 @@
-import path from 'node:path';
+import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { storedSignature } from '@pelota/rules/signature';
 
-const font = weight =>
-  path.join(import.meta.dirname, `../../mobile/src/assets/fonts/Outfit-${weight}.ttf`);
-const [REGULAR, BOLD] = [font('Regular'), font('Bold')];
+// The app's own typeface lacks letters that members' names may have, such as Cyrillic ones.
+const font = name => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
+const [REGULAR, BOLD] = [font('DejaVuSansCondensed'), font('DejaVuSansCondensed-Bold')];
 const [INK, GREY, RULE, YELLOW] = ['#000000', '#555555', '#DDDDDD', '#FFCC00'];
 
 const MARGIN = 48;

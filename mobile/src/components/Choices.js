@@ -6,7 +6,7 @@ import { Touch } from './Touch';
 
 // Each of these takes `options` as `[{value, title}]`, the chosen `value` and `onChange`.
 
-export function Pill({ title, chosen, ...props }) {
+function Pill({ title, chosen, ...props }) {
   return (
     <Touch
       role="radio"

@@ -1,19 +1,14 @@
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { corner, gap, layout, palette } from '../theme';
 import { Button } from './Button';
+import { Overlay } from './Overlay';
 import { Page } from './Screen';
 import { Text } from './Text';
 
 /** Tells something or, with the props of a `confirm` button, asks before a step that cannot be taken back. */
 export function Dialog({ title, line, confirm, onClose }) {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <View style={styles.scrim}>
         <View style={styles.dialog}>
           <Page contentContainerStyle={styles.inside}>
@@ -28,7 +23,7 @@ export function Dialog({ title, line, confirm, onClose }) {
           </Page>
         </View>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 

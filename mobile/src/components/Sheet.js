@@ -1,20 +1,15 @@
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PHONE_WIDTH, corner, gap, layout, palette } from '../theme';
 import { IconButton } from './Button';
+import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 /** A bottom sheet, open while it is rendered. Only its own button closes it, so no slip loses text. */
 export function Sheet({ title, tall, onClose, children }) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Overlay title={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + gap.wide }]}
@@ -29,7 +24,7 @@ export function Sheet({ title, tall, onClose, children }) {
           {children}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -17,7 +17,7 @@ export const deviceSlice = createSlice({
   },
 });
 
-export const { deviceChanged } = deviceSlice.actions;
+const { deviceChanged } = deviceSlice.actions;
 export const { selectOnline, selectInFront, selectAwake } = deviceSlice.selectors;
 
 /** Keeps the slice true to the device. Gives the function that stops it. */

@@ -84,7 +84,7 @@ test('renewing twice gives one invoice, and paying it keeps the number and makes
 
 test("the certificate keeps accents, and is only its holder's", async t => {
   const f = await openFederation(t);
-  const player = await f.account(['player'], 'Iñaki Peña <b>"Œillet"</b>');
+  const player = await f.account(['player'], 'Iñaki Peña Nguyễn Дмитро <b>"Œillet"</b>');
   const { id, number } = await f.license(player);
   const { text } = await readPdf(await player.get(`/licenses/${id}/certificate`));
   assert.ok(text.includes(player.fullName) && text.includes(number), text);
