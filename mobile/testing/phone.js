@@ -35,7 +35,8 @@ afterEach(() => jest.useRealTimers());
 export async function launch(link = null) {
   AppState.addEventListener.mockClear();
   Linking.getInitialURL.mockResolvedValue(link);
-  render(<App />);
+  // A phone crashes on text outside a Text, which a browser lets pass.
+  render(<App />, { unstable_validateStringsRenderedWithinText: true });
   await screen.findAllByText(/\w/);
 }
 
