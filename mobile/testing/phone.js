@@ -35,8 +35,7 @@ afterEach(() => jest.useRealTimers());
 export async function launch(link = null) {
   AppState.addEventListener.mockClear();
   Linking.getInitialURL.mockResolvedValue(link);
-  // A phone crashes on text outside a Text, which a browser lets pass.
-  render(<App />, { unstable_validateStringsRenderedWithinText: true });
+  render(<App />);
   await screen.findAllByText(/\w/);
 }
 
@@ -47,8 +46,15 @@ export async function restart(link) {
   await launch(link);
 }
 
+/** A phone crashes on text outside a Text, which a browser lets pass. */
+function looseText(node) {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : (node.children ?? []).flatMap(looseText);
+}
+
 export const sees = async (...all) => {
   for (const words of all) await screen.findAllByText(words);
+  expect(looseText(screen.toJSON())).toEqual([]);
 };
 
 export const seesNo = words => waitFor(() => expect(screen.queryAllByText(words).length).toBe(0));
