@@ -70,7 +70,7 @@ function Summary({ navigation, id }) {
   const begin = () =>
     setSigning({
       content,
-      statement: `${matchTitle(result)}: ${outcomeLine(result)}, ${scoreLine(result)}. Once signed, it counts and cannot be changed.`,
+      statement: `${matchTitle(result)}: ${outcomeLine(result)} (${scoreLine(result)}). Once signed, it counts and cannot be changed.`,
     });
   return (
     <>
