@@ -1,3 +1,4 @@
+import { isStaff } from '@pelota/rules/accounts';
 import { useDispatch, useSelector } from 'react-redux';
 import { NavLink, Route, Routes, useMatch } from 'react-router';
 import { useRead, useSend } from './api.js';
@@ -46,7 +47,7 @@ function SignOut() {
 }
 
 function Pages({ federation, user }) {
-  if (!user.roles.includes('staff')) {
+  if (!isStaff(user)) {
     return (
       <main className="gate">
         <h1>For staff</h1>

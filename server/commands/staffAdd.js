@@ -1,4 +1,4 @@
-import { EMAIL_PATTERN } from '@pelota/rules/accounts';
+import { EMAIL_PATTERN, isStaff } from '@pelota/rules/accounts';
 import { LIMITS } from '@pelota/rules/limits';
 import { openDatabase } from '../db/open.js';
 import { holderOfAddress, insertUser } from '../features/accounts/users.js';
@@ -19,7 +19,7 @@ export default {
     const db = await openDatabase(settings);
     try {
       const known = await holderOfAddress(db, email);
-      if (known && !known.roles.includes('staff'))
+      if (known && !isStaff(known))
         throw new StartError(`${email} belongs to a member. Staff need an address of their own.`);
       if (!known)
         await insertUser(

@@ -1,3 +1,4 @@
+import { isStaff } from '@pelota/rules/accounts';
 import { raiseRevision } from '../db/revision.js';
 import { logStaffAction } from '../features/staffLog/staffLog.js';
 import { dayIn } from '../services/calendar.js';
@@ -30,8 +31,7 @@ export const reading = (handler, services) => async (request, reply) =>
  * staff do is logged and published.
  */
 export const writing = (handler, services) => async (request, reply) => {
-  const byStaff =
-    request.user?.roles.includes('staff') && request.routeOptions.url.startsWith('/staff/');
+  const byStaff = isStaff(request.user) && request.routeOptions.url.startsWith('/staff/');
   const tasks = [];
   let published = byStaff;
   const result = await services.db.transaction().execute(async db => {

@@ -1,3 +1,4 @@
+import { capitalise } from '@pelota/rules/text';
 import { Refusal, conflict, invalid, notFound } from './errors.js';
 
 const MOST_FIELDS = 20;
@@ -39,7 +40,7 @@ function fieldErrors(faults) {
       .replace(/[A-Z]/g, ' $&')
       .toLowerCase();
     fields[steps.join('.') || 'body'] ??=
-      `${words[0].toUpperCase()}${words.slice(1)} ${WORDING[keyword]?.(params) ?? 'is not valid'}.`;
+      `${capitalise(words)} ${WORDING[keyword]?.(params) ?? 'is not valid'}.`;
   }
   return fields;
 }

@@ -1,3 +1,4 @@
+import { TEAM_ROLES } from '@pelota/rules/accounts';
 import { ProfileScreen } from '../features/account/screens/ProfileScreen';
 import { SignInScreen } from '../features/account/screens/SignInScreen';
 import { SignUpScreen } from '../features/account/screens/SignUpScreen';
@@ -40,7 +41,7 @@ export const TABS = [
     component: MyMatchesScreen,
     title: 'My Matches',
     icon: 'calendar-check',
-    roles: ['player', 'delegate'],
+    roles: TEAM_ROLES,
   },
   {
     name: 'Referee',

@@ -1,4 +1,4 @@
-import { MEMBER_ROLES } from '@pelota/rules/accounts';
+import { MEMBER_ROLES, isStaff } from '@pelota/rules/accounts';
 import { ANYONE, SIGNED_IN, bearerToken } from '../../http/access.js';
 import * as s from '../../http/schema.js';
 import { htmlPage, markup } from '../../services/page.js';
@@ -12,7 +12,7 @@ const linkToken = s.object({ token: s.text(200) });
 async function linkPage({ db, query, settings, reply }) {
   const owner = await peekLink(db, query.token);
   const ending = `sign-in?token=${encodeURIComponent(query.token)}`;
-  const site = owner?.roles.includes('staff') ? 'office' : 'app';
+  const site = isStaff(owner) ? 'office' : 'app';
   reply.header('cache-control', 'no-store');
   return htmlPage(
     settings.federationName,

@@ -1,3 +1,4 @@
+import { isStaff } from '@pelota/rules/accounts';
 import { licenseStatus } from '@pelota/rules/licenses';
 import { containsWords, holdRow, newId, pageOf } from '../../db/rows.js';
 import { conflict, found, invalid, noAccess } from '../../http/errors.js';
@@ -28,8 +29,7 @@ export async function getLicense(call, id) {
     await selectLicenses(call.db).where('licenses.id', '=', id).executeTakeFirst(),
     'license',
   );
-  if (row.userId !== call.user.id && !call.user.roles.includes('staff'))
-    throw noAccess('this license');
+  if (row.userId !== call.user.id && !isStaff(call.user)) throw noAccess('this license');
   return licenseReader(call)(row);
 }
 
@@ -62,7 +62,7 @@ export function listLicenses(call, { decision, userId, search, cursor }) {
 
 export async function applyForLicense(call, user, { type, category: typed }) {
   const { db, now, today } = call;
-  if (user.roles.includes('staff')) throw noAccess('licenses');
+  if (isStaff(user)) throw noAccess('licenses');
   const category = (await listLabels(db, 'category')).find(
     name => labelKey(name) === labelKey(typed),
   );

@@ -1,3 +1,4 @@
+import { TEAM_ROLES } from '@pelota/rules/accounts';
 import { LIMITS } from '@pelota/rules/limits';
 import { LINEUP_SLOTS } from '@pelota/rules/matchWeek';
 import { wholeList } from '../../db/rows.js';
@@ -8,8 +9,6 @@ import { answerSurvey, confirmCallUp } from './answers.js';
 import { saveLineup } from './lineups.js';
 import { getMyMatch, listMyMatches } from './myMatches.js';
 import { selectMemberships } from './teamSide.js';
-
-const TEAM_MEMBERS = ['player', 'delegate'];
 
 const slot = s.choice(LINEUP_SLOTS);
 const callUpStatus = s.choice(['called', 'confirmed', 'declined']);
@@ -53,7 +52,7 @@ export default [
   {
     route: 'GET /me/teams',
     summary: 'The teams that the caller is in',
-    access: TEAM_MEMBERS,
+    access: TEAM_ROLES,
     reply: s.list(s.object({ teamId: s.string, role: s.string })),
     handler: async ({ db, user }) =>
       wholeList(await selectMemberships(db, user).select('role').execute()),
@@ -61,7 +60,7 @@ export default [
   {
     route: 'GET /me/matches',
     summary: "The upcoming matches of the caller's teams, soonest first",
-    access: TEAM_MEMBERS,
+    access: TEAM_ROLES,
     query: s.paged(),
     reply: s.list(myMatchSchema),
     handler: call => listMyMatches(call, call.query.cursor),
@@ -69,14 +68,14 @@ export default [
   {
     route: 'GET /me/matches/:id',
     summary: "One of them, with the team's lineup and, for a delegate, its players' answers",
-    access: TEAM_MEMBERS,
+    access: TEAM_ROLES,
     reply: s.extend(myMatchSchema, { format: formatSchema, teams: s.array(ownTeamSchema) }),
     handler: call => getMyMatch(call, call.params.id),
   },
   {
     route: 'PUT /matches/:id/survey',
     summary: 'Say whether one can come',
-    access: TEAM_MEMBERS,
+    access: TEAM_ROLES,
     body: s.object({ available: s.boolean }, { reason: s.maybeString }),
     reply: answerSchema,
     handler: call => answerSurvey(call, call.params.id, call.body),

@@ -1,3 +1,4 @@
+import { matchTitle } from '@pelota/rules/matches';
 import { among, insertAll, pageOf } from '../../db/rows.js';
 import { invalid } from '../../http/errors.js';
 import { roleChecker } from '../accounts/users.js';
@@ -72,7 +73,7 @@ export async function appointOfficials(call, matchId, { referees, delegateId }) 
       title: 'New assignment',
       body:
         match.homeName && match.awayName
-          ? `${match.homeName} v ${match.awayName}`
+          ? matchTitle(match)
           : `${match.competitionName}, ${match.round}`,
       route: `/reports/${matchId}`,
     },

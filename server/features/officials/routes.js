@@ -1,3 +1,4 @@
+import { OFFICIAL_ROLES } from '@pelota/rules/accounts';
 import { wholeList } from '../../db/rows.js';
 import { STAFF } from '../../http/access.js';
 import * as s from '../../http/schema.js';
@@ -9,7 +10,7 @@ export default [
   {
     route: 'GET /me/assignments',
     summary: 'The matches whose report the caller has to sign, or with `signed` those done',
-    access: ['referee', 'delegate'],
+    access: OFFICIAL_ROLES,
     query: s.paged({ signed: s.boolean }),
     reply: s.list(assignmentSchema),
     handler: ({ db, user, query }) => listAssignments(db, user, query),

@@ -1,3 +1,4 @@
+import { isStaff } from '@pelota/rules/accounts';
 import { matchTitle } from '@pelota/rules/matches';
 import { showEuros } from '@pelota/rules/money';
 import { newId, pageOf } from '../../db/rows.js';
@@ -37,7 +38,7 @@ export async function getReceipt({ db, user }, id) {
     await selectReceipts(db).where('receipts.id', '=', id).executeTakeFirst(),
     'receipt',
   );
-  if (row.refereeId !== user.id && !user.roles.includes('staff')) throw noAccess('this receipt');
+  if (row.refereeId !== user.id && !isStaff(user)) throw noAccess('this receipt');
   return toReceipt(row);
 }
 

@@ -1,3 +1,4 @@
+import { teamIdsOf } from '@pelota/rules/matches';
 import { eligibilityMarks } from '@pelota/rules/eligibility';
 import { playersIn } from '@pelota/rules/reportContent';
 import { among } from '../../db/rows.js';
@@ -8,9 +9,7 @@ import { membersOfTeams } from '../teams/rosters.js';
 export const playerIdsIn = content => playersIn(content).map(player => player.userId);
 
 export const rosterPlayers = async (db, match) =>
-  (await membersOfTeams(db, [match.homeTeamId, match.awayTeamId])).filter(
-    member => member.role === 'player',
-  );
+  (await membersOfTeams(db, teamIdsOf(match))).filter(member => member.role === 'player');
 
 /** The people that `condition` picks, with their rosters and license on the day of the match. */
 export async function playersForMatch({ db, settings }, match, condition) {

@@ -1,3 +1,4 @@
+import { isStaff } from '@pelota/rules/accounts';
 import { emptyContent } from '@pelota/rules/reportContent';
 import { conflict, noAccess } from '../../http/errors.js';
 import { getCompetition } from '../competitions/competitions.js';
@@ -67,11 +68,10 @@ export async function reportOf(call, { match, competition }) {
 
 async function open(call, { match, competition }) {
   const officials = await officialsOf(call.db, match.id);
-  const { id, roles } = call.user;
   if (
-    !roles.includes('staff') &&
+    !isStaff(call.user) &&
     !officials.some(
-      official => official.userId === id && dutiesOf(call.user).includes(official.role),
+      official => official.userId === call.user.id && dutiesOf(call.user).includes(official.role),
     )
   )
     throw noAccess('this report');

@@ -1,3 +1,4 @@
+import { OFFICIAL_ROLES } from '@pelota/rules/accounts';
 import { wholeList } from '../../db/rows.js';
 import * as s from '../../http/schema.js';
 import { signatureField } from '../../services/signatureReader.js';
@@ -15,8 +16,7 @@ import { findStandIns, listSheets, sheetOf } from './sheets.js';
 import { signReport } from './signing.js';
 
 // The role lets a caller in. Opening the report then checks that they are this match's official.
-const OFFICIALS = ['referee', 'delegate'];
-const READERS = [...OFFICIALS, 'staff'];
+const READERS = [...OFFICIAL_ROLES, 'staff'];
 
 export default [
   {
@@ -36,7 +36,7 @@ export default [
   {
     route: 'GET /me/sheets',
     summary: "The same for each of the caller's unsigned matches, soonest first",
-    access: OFFICIALS,
+    access: OFFICIAL_ROLES,
     query: s.paged(),
     reply: s.list(sheetSchema),
     handler: call => listSheets(call, call.query.cursor),
@@ -44,7 +44,7 @@ export default [
   {
     route: 'GET /reports/:id/players',
     summary: 'Find a stand-in among all validated players',
-    access: OFFICIALS,
+    access: OFFICIAL_ROLES,
     query: s.object({ search: s.search }),
     reply: s.list(sheetPlayerSchema),
     handler: async call => wholeList(await findStandIns(call, call.params.id, call.query.search)),
@@ -60,7 +60,7 @@ export default [
   {
     route: 'PUT /reports/:id',
     summary: 'Save a draft',
-    access: OFFICIALS,
+    access: OFFICIAL_ROLES,
     body: draftSchema,
     reply: reportSchema,
     handler: call => saveDraft(call, call.params.id, call.body),
@@ -68,7 +68,7 @@ export default [
   {
     route: 'POST /reports/:id/sign',
     summary: 'Sign the stored draft, which makes it count',
-    access: OFFICIALS,
+    access: OFFICIAL_ROLES,
     body: s.object({ revision: revisionField, signatureImage: signatureField }),
     reply: reportSchema,
     handler: call => signReport(call, call.params.id, call.body),

@@ -1,7 +1,8 @@
+import { TEAM_ROLES } from '@pelota/rules/accounts';
 import { LIMITS } from '@pelota/rules/limits';
 import * as s from '../../http/schema.js';
 
-const member = s.object({ userId: s.id, role: s.choice(['player', 'delegate']) });
+const member = s.object({ userId: s.id, role: s.choice(TEAM_ROLES) });
 
 export const rosterSchema = s.array(member, LIMITS.rosterSize);
 

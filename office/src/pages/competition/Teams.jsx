@@ -1,3 +1,4 @@
+import { TEAM_ROLES } from '@pelota/rules/accounts';
 import { Input, SelectFrom } from '../../parts/fields.jsx';
 import { Action, Delete } from '../../parts/Form.jsx';
 import { Part } from '../../parts/Part.jsx';
@@ -12,9 +13,7 @@ const names = role => team =>
 
 const toBody = team => ({
   ...team,
-  members: ['player', 'delegate'].flatMap(role =>
-    team[role].map(({ userId }) => ({ userId, role })),
-  ),
+  members: TEAM_ROLES.flatMap(role => team[role].map(({ userId }) => ({ userId, role }))),
 });
 
 const COLUMNS = {

@@ -1,3 +1,4 @@
+import { isStaff } from '@pelota/rules/accounts';
 import { StyleSheet, View } from 'react-native';
 import { useRead } from '../../../api/hooks';
 import { Avatar } from '../../../components/Avatar';
@@ -37,7 +38,7 @@ function Account({ user, navigation }) {
             </View>
           </View>
           <AccountBanners user={user} />
-          {!user.roles.includes('staff') && (
+          {!isStaff(user) && (
             <RowCard
               icon="card-account-details"
               title="License"

@@ -1,4 +1,4 @@
-import { holdsRole } from '@pelota/rules/accounts';
+import { TEAM_ROLES, holdsRole } from '@pelota/rules/accounts';
 import { useList, useRead } from '../../../api/hooks';
 import { EmptyState } from '../../../components/EmptyState';
 import { ReadPage } from '../../../components/ReadPage';
@@ -10,7 +10,7 @@ import { Bracket } from './Bracket';
 export function BracketTab({ competition }) {
   const read = useRead(readBracket, competition.id);
   const mine = useList(listMyTeams, undefined, {
-    skip: !holdsRole(useUser(), ['player', 'delegate']),
+    skip: !holdsRole(useUser(), TEAM_ROLES),
   });
   if (!read.data?.rounds.length) {
     return (

@@ -1,4 +1,4 @@
-import { holdsRole } from '@pelota/rules/accounts';
+import { OFFICIAL_ROLES, holdsRole } from '@pelota/rules/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useContext, useEffect, useMemo, useReducer, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
@@ -15,7 +15,7 @@ const DeskContext = createContext(null);
 /** The `desk` (see desk.js), null until it is ready; `reopen()` loads it again, in this tab. */
 export const useDesk = () => useContext(DeskContext);
 
-export const mayOfficiate = user => holdsRole(user, ['referee', 'delegate']);
+export const mayOfficiate = user => holdsRole(user, OFFICIAL_ROLES);
 
 export function ReportDeskProvider({ children }) {
   const store = useStore();

@@ -11,6 +11,8 @@ import { teamIdsOf } from '@pelota/rules/matches';
 import { draftErrors } from '@pelota/rules/reportChecks';
 import { contentOf, sameContent } from '@pelota/rules/reportContent';
 
+const TEAMS_CHANGED = 'The teams of this match have changed.';
+
 export const draftFrom = report => ({
   report,
   content: contentOf(report),
@@ -51,9 +53,7 @@ export function reconcile(draft, report) {
   const needed = isUnsent(draft) || report.revision < draft.report.revision;
 
   if (!sameTeams(draft.report, report))
-    return needed
-      ? stuck(draft, 'unsendable', { message: 'The teams of this match have changed.' })
-      : draftFrom(report);
+    return needed ? stuck(draft, 'unsendable', { message: TEAMS_CHANGED }) : draftFrom(report);
   if (report.status === 'signed')
     return needed && !sameContent(draft.content, report)
       ? stuck(draft, 'signed', { current: report })
@@ -74,7 +74,7 @@ export const isAnswer = ({ error }) =>
 const SHUT_OUT = {
   no_access: 'You are no longer an official of this match.',
   not_found: 'This match is no longer on the calendar.',
-  sides_undecided: 'The teams of this match have changed.',
+  sides_undecided: TEAMS_CHANGED,
 };
 
 export const isShutOut = error => error.code in SHUT_OUT;
@@ -102,7 +102,7 @@ export const keepMine = draft => ({
   problem: null,
 });
 
-/** The other choice, which also gives up a copy once someone else has signed. */
+/** The other choice: the server's version replaces this phone's. */
 export const takeTheirs = draft => draftFrom(draft.problem.current);
 
 export const tryAgain = draft =>
