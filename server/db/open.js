@@ -1,17 +1,17 @@
 import { Kysely } from 'kysely';
 import { StartError } from '../startError.js';
-import { migrate } from './migrate.js';
+import { MIGRATIONS, migratePostgres, migrateSqlite } from './migrate.js';
 import { postgresDialect } from './postgres.js';
 import { sqliteDialect } from './sqlite.js';
 
 /** The migrated database: PostgreSQL if there is a `databaseUrl`, else the SQLite file. */
-export async function openDatabase({ databaseUrl, sqliteFile }) {
+export async function openDatabase({ databaseUrl, sqliteFile }, migrations = MIGRATIONS) {
   let db;
   try {
     db = new Kysely({
       dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqliteFile),
     });
-    await migrate(db, { shared: Boolean(databaseUrl) });
+    await (databaseUrl ? migratePostgres : migrateSqlite)(db, migrations);
     return db;
   } catch (error) {
     await db?.destroy();

@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { test } from 'node:test';
 import { rebuildAll } from '../features/tables/rebuild.js';
-import { RELEASES } from '../testing/database.js';
+import { RELEASES, releasedRows } from '../testing/database.js';
 import { startStandIn } from '../testing/standIn.js';
+import { countOf } from './rows.js';
 
 /** A reply without the fields that have been added since the `old` one. */
 function asOf(old, reply) {
@@ -24,5 +25,12 @@ for (const release of fs.readdirSync(RELEASES)) {
       assert.deepEqual(asOf(body, reply.body), body, url);
     }
     assert.deepEqual(await rebuildAll(app.services.db), []);
+  });
+
+  test(`no table of ${release} loses a row in the upgrade`, async t => {
+    const { app, close } = await startStandIn({ release });
+    t.after(close);
+    for (const [table, rows] of Object.entries(releasedRows(release)))
+      assert.ok((await countOf(app.services.db.selectFrom(table))) >= rows.length, table);
   });
 }

@@ -3,19 +3,20 @@ import { openDatabase } from '../db/open.js';
 import { Driver } from '../demo/driver.js';
 import { inProcess } from '../demo/inProcess.js';
 import { readSettings } from '../settings.js';
-import { releasedDatabase, scratchDatabase } from './database.js';
+import { asReleased, releasedDatabase, scratchDatabase } from './database.js';
 import { addFailureSwitch } from './failures.js';
 import { FIXED_TIME } from './fixedTime.js';
 
 /**
  * The real server with a fixed clock, kept mail and the failure switch, on an empty database or on
- * that of a `release`. `env` holds any settings. With a `port` it also listens on loopback, and with
- * `realMail` it sends its mail.
+ * that of a `release`, which `beforeUpgrade(db)` may add to. `env` holds any settings. With a `port`
+ * it also listens on loopback, and with `realMail` it sends its mail.
  */
-export async function startStandIn({ port, env, realMail, release } = {}) {
+export async function startStandIn({ port, env, realMail, release, beforeUpgrade } = {}) {
   let time = new Date(FIXED_TIME);
   const sent = [];
-  const database = release ? releasedDatabase(release) : await scratchDatabase();
+  const database = await (release ? releasedDatabase(release) : scratchDatabase());
+  if (beforeUpgrade) await asReleased(release, database, beforeUpgrade);
   const settings = readSettings({ PORT: port && String(port), RATE_LIMIT: '1000000', ...env });
   const app = await buildApp({
     settings,
