@@ -1,16 +1,22 @@
-import { playersIn } from './reportContent.js';
+import { whoPlayed } from './reportContent.js';
 
-export const MARK_LABELS = { not_on_roster: 'Not on the roster', no_license: 'No valid license' };
+export const MARK_LABELS = {
+  not_a_player: 'No longer a validated player',
+  not_on_roster: 'Not on the roster',
+  no_license: 'No valid license',
+};
 
-/** Why a player, given as `{teamIds, licensed}`, is marked when playing for a team. */
+/** Why a player, given as `{teamIds, licensed, formerPlayer}`, is marked when playing for a team. */
 export const markReasons = (player, teamId) =>
-  [!player?.teamIds.includes(teamId) && 'not_on_roster', !player?.licensed && 'no_license'].filter(
-    Boolean,
-  );
+  [
+    player?.formerPlayer && 'not_a_player',
+    !player?.teamIds.includes(teamId) && 'not_on_roster',
+    !player?.licensed && 'no_license',
+  ].filter(Boolean);
 
 /** The marked players of a report, as `{teamId, userId, reasons}`. A mark never blocks signing. */
-export const eligibilityMarks = (content, players) =>
-  playersIn(content)
+export const eligibilityMarks = (content, match, players) =>
+  whoPlayed(content, match)
     .map(({ teamId, userId }) => ({
       teamId,
       userId,

@@ -45,17 +45,21 @@ export const setTarget = (format, index) =>
 export const winningScore = (format, index, loserPoints) =>
   Math.max(setTarget(format, index), loserPoints + format.winBy * format.step);
 
-/** 'open', 'finished', or 'overrun' when play went on past the end of the set. */
-export function setState(format, index, { home, away }) {
-  const past = Math.max(home, away) - winningScore(format, index, Math.min(home, away));
-  if (past === 0) return 'finished';
-  return past < 0 ? 'open' : 'overrun';
+/** The side that has the score to take a set, else null. */
+export function setWinner(format, index, { home, away }) {
+  if (Math.max(home, away) < winningScore(format, index, Math.min(home, away))) return null;
+  return home > away ? 'home' : 'away';
 }
 
-/** The side that took a finished set, else null. */
-export function setWinner(format, index, set) {
-  if (setState(format, index, set) !== 'finished') return null;
-  return set.home > set.away ? 'home' : 'away';
+/** The score past which a set cannot go. With `winBy` 1 that is its target, whatever the other side has. */
+export const setEnd = (format, index, { home, away }) =>
+  format.winBy === 1 ? setTarget(format, index) : winningScore(format, index, Math.min(home, away));
+
+/** 'open', 'finished', or 'overrun' when play went on past the end of the set. */
+export function setState(format, index, set) {
+  const past = Math.max(set.home, set.away) - setEnd(format, index, set);
+  if (past < 0) return 'open';
+  return past === 0 && set.home !== set.away ? 'finished' : 'overrun';
 }
 
 export function setsWon(format, sets) {

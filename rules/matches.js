@@ -1,3 +1,5 @@
+import { spellScore } from './games.js';
+
 export const ENDING_MARKS = { retired: 'ret.', walkover: 'w/o' };
 
 export const OFFICIAL_TITLES = {
@@ -21,9 +23,7 @@ export const matchTitle = match => `${sideOf(match, 'home').name} v ${sideOf(mat
 
 /** The sets as played: "15-9, 7-3 ret." */
 export const scoreLine = ({ sets, ending }) =>
-  [sets.map(set => `${set.home}-${set.away}`).join(', '), ENDING_MARKS[ending]]
-    .filter(Boolean)
-    .join(' ');
+  [sets.map(spellScore).join(', '), ENDING_MARKS[ending]].filter(Boolean).join(' ');
 
 export const outcomeLine = match =>
   match.winner ? `won by ${sideOf(match, match.winner).name}` : 'neither side came';

@@ -1,20 +1,22 @@
 // Each check gives `{path: message}`, empty when all is well. `match` needs the two team ids.
-import { SIDES, maxSets, setState, setTarget, winnerOnSets, winningScore } from './formats.js';
+import { SIDES, maxSets, setEnd, setState, setTarget, winnerOnSets } from './formats.js';
+import { isWithin, runOfPoints, spellScore } from './games.js';
 import { LIMITS } from './limits.js';
 import { teamIdsOf } from './matches.js';
-import { inPlayOrder } from './reportContent.js';
+import { hasPoint, inPlayOrder } from './reportContent.js';
 import { plural } from './text.js';
 
 const isCount = (value, most) => Number.isInteger(value) && value >= 0 && value <= most;
 const countMessage = (what, most) => `${what} must be a whole number from 0 to ${most}.`;
 const OTHER_TEAM = 'This team is not in the match.';
 
-/** Keeps the first message for each path. */
-function collect(...checks) {
+/** One check made of several, which keeps the first message for each path. */
+const allOf = checks => (content, format, match) => {
   const errors = {};
-  for (const check of checks) for (const [path, message] of check) errors[path] ??= message;
+  for (const check of checks)
+    for (const [path, message] of check(content, format, match)) errors[path] ??= message;
   return errors;
-}
+};
 
 function* scoreFaults({ sets }, format) {
   if (sets.length > maxSets(format))
@@ -86,19 +88,44 @@ function* playerFaults({ starters, substitutions }, format, match) {
   }
 }
 
-function* setGaps({ sets, ending }, format) {
-  if (ending === 'walkover') return;
+function unfinished(format, index) {
+  const lead = format.winBy > 1 ? `, with a lead of ${format.winBy * format.step}` : '';
+  return `Set ${index + 1} is not finished: it is played to ${setTarget(format, index)}${lead}.`;
+}
+
+/** Scores that no run of play can reach. */
+function* impossibleSets({ sets }, format) {
   for (const [index, set] of sets.entries()) {
     const [path, name] = [`sets.${index}`, `Set ${index + 1}`];
     const state = setState(format, index, set);
     if (winnerOnSets(format, sets.slice(0, index)))
       yield [path, `${name} comes after the match was won.`];
     if (state === 'overrun')
-      yield [path, `${name} ends at ${winningScore(format, index, Math.min(set.home, set.away))}.`];
-    if (state === 'open' && !(ending === 'retired' && index === sets.length - 1)) {
-      const lead = format.winBy > 1 ? `, with a lead of ${format.winBy * format.step}` : '';
-      yield [path, `${name} is not finished: it is played to ${setTarget(format, index)}${lead}.`];
-    }
+      yield [path, `${name} ends when a side reaches ${setEnd(format, index, set)}.`];
+    if (state === 'open' && hasPoint({ sets: sets.slice(index + 1) }))
+      yield [path, unfinished(format, index)];
+  }
+}
+
+function* contradictions({ sets, startedAt, endedAt }) {
+  for (const [index, set] of sets.entries()) {
+    const last = runOfPoints(set.games)?.pop();
+    if (last && !isWithin(last, set))
+      yield [
+        `sets.${index}`,
+        `The games end at ${spellScore(last)}, but the set is ${spellScore(set)}.`,
+      ];
+  }
+  if (startedAt && endedAt && endedAt < startedAt)
+    yield ['endedAt', 'The match cannot end before it starts.'];
+}
+
+function* setGaps({ sets, ending }, format) {
+  if (ending === 'walkover') return;
+  for (const [index, set] of sets.entries()) {
+    const stopped = ending === 'retired' && index === sets.length - 1;
+    if (setState(format, index, set) === 'open' && !stopped)
+      yield [`sets.${index}`, unfinished(format, index)];
   }
 }
 
@@ -134,17 +161,16 @@ function* entryGaps(content, format) {
   }
 }
 
-/** What makes a draft impossible. An incomplete draft has no errors. */
-export const draftErrors = (content, format, match) =>
-  collect(
-    ...[scoreFaults, ballFaults, entryFaults, playerFaults].map(check =>
-      check(content, format, match),
-    ),
-  );
+const TO_STORE = [scoreFaults, ballFaults, entryFaults, playerFaults];
+const AS_TYPED = [...TO_STORE, impossibleSets, contradictions];
+
+/** What keeps the server from storing a draft. */
+export const draftErrors = allOf(TO_STORE);
+
+/** All that is wrong however the report goes on, to be shown as it is typed. An incomplete one has none. */
+export const typingErrors = allOf(AS_TYPED);
 
 /** What stands between a report and its signature. */
-export const signingErrors = (content, format, match) =>
-  collect(
-    Object.entries(draftErrors(content, format, match)),
-    ...[setGaps, endingGaps, entryGaps].map(check => check(content, format, match)),
-  );
+export const signingErrors = allOf([...AS_TYPED, setGaps, endingGaps, entryGaps]);
+
+export const isPossibleScore = (content, format) => impossibleSets(content, format).next().done;

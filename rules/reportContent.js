@@ -1,3 +1,10 @@
+// A report's content is what its officials write:
+//
+// - `ending` (one of ENDINGS) and, unless it was played out, the `winner`: 'home', 'away' or null
+// - `starters`: `{teamId, userId}`, and `substitutions`: `{teamId, outId, inId, set}`
+// - `sets`: `{home, away, games}`, and when play `startedAt` and `endedAt`, or null
+// - `timeouts`: `{teamId, set}`, `incidents`: `{minute, text}`, `ballsUsed` and `ballsBroken`
+
 export const ENDINGS = ['played', 'retired', 'walkover'];
 
 export const emptyContent = () => ({
@@ -5,6 +12,8 @@ export const emptyContent = () => ({
   winner: null,
   starters: [],
   sets: [],
+  startedAt: null,
+  endedAt: null,
   substitutions: [],
   timeouts: [],
   ballsUsed: 0,
@@ -18,6 +27,8 @@ export const contentOf = report => ({
   winner: report.ending === 'played' ? null : (report.winner ?? null),
   starters: report.starters.map(({ teamId, userId }) => ({ teamId, userId })),
   sets: report.sets.map(({ home, away, games }) => ({ home, away, games: (games ?? '').trim() })),
+  startedAt: report.startedAt ?? null,
+  endedAt: report.endedAt ?? null,
   substitutions: report.substitutions.map(({ teamId, outId, inId, set }) => ({
     teamId,
     outId,
@@ -46,7 +57,7 @@ export const onCourt = ({ starters, substitutions }, teamId) =>
     starters.filter(starter => starter.teamId === teamId).map(starter => starter.userId),
   );
 
-/** Everyone who started or came on, once each, as `{teamId, userId, started}`. */
+/** Everyone who is listed as starting or coming on, once each, as `{teamId, userId, started}`. */
 export function playersIn({ starters, substitutions }) {
   const players = new Map(
     starters.map(({ teamId, userId }) => [userId, { teamId, userId, started: true }]),
@@ -56,3 +67,10 @@ export function playersIn({ starters, substitutions }) {
   }
   return [...players.values()];
 }
+
+export const teamCame = ({ ending, winner }, match, teamId) =>
+  ending !== 'walkover' || match[`${winner}TeamId`] === teamId;
+
+/** Those of them who are credited with the match: nobody of a side that did not come. */
+export const whoPlayed = (content, match) =>
+  playersIn(content).filter(({ teamId }) => teamCame(content, match, teamId));

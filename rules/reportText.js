@@ -1,5 +1,9 @@
 import { MARK_LABELS } from './eligibility.js';
+import { maxSets } from './formats.js';
 import { scoreLine, sideOf, teamIdsOf, teamName } from './matches.js';
+import { teamCame } from './reportContent.js';
+import { countedSets } from './results.js';
+import { ofTeam } from './starters.js';
 
 export const ENDING_TITLES = { played: 'Played out', retired: 'Retirement', walkover: 'Walkover' };
 
@@ -19,26 +23,68 @@ function endingLine({ ending, winner }, match) {
   return `${ENDING_TITLES[ending]}: ${winner ? `won by ${sideOf(match, winner).name}` : nobody}`;
 }
 
-/** A whole report in words, as `{heading: lines}`, for the app, the office and the PDF alike. */
-export function reportInWords(report, match, nameOf) {
+/** Sets with each side's name by its own figures: "Aldapa 15-9, 7-3 Ribalta". */
+const scoreBetween = ({ homeName, awayName }, sets) =>
+  `${homeName} ${scoreLine({ sets })} ${awayName}`;
+
+/** What a retirement or a walkover counts for in the tables, or null for any other report. */
+export function countsAs(report, match, format) {
+  if (report.ending === 'played') return null;
+  if (report.winner) return scoreBetween(match, countedSets(report, format));
+  return report.ending === 'walkover' ? 'A loss for both, with no sets or points' : null;
+}
+
+function timeoutsOf({ timeouts }, teamId, format) {
+  const sets = ofTeam(timeouts, teamId).map(({ set }) => `set ${set}`);
+  return sets.length && maxSets(format) > 1 ? `${sets.length} (${sets.join(', ')})` : sets.length;
+}
+
+/**
+ * A whole report in words, as `{heading: lines}`, for the app, the office and the PDF alike.
+ * `showTime` spells an instant.
+ */
+export function reportInWords(report, { match, format, nameOf, showTime }) {
   const write = entryWriters(match, nameOf);
-  const startersOf = teamId =>
-    report.starters.filter(each => each.teamId === teamId).map(each => nameOf(each.userId));
+  const bySide = describe =>
+    teamIdsOf(match).map(teamId => `${teamName(match, teamId)}: ${describe(teamId)}`);
+  function startersOf(teamId) {
+    if (!teamCame(report, match, teamId)) return 'did not come';
+    const names = ofTeam(report.starters, teamId).map(each => nameOf(each.userId));
+    return names.join(', ') || 'nobody';
+  }
   const orNone = lines => (lines.length ? lines : ['None']);
+  const timeOf = instant => (instant ? showTime(instant) : 'not recorded');
+  const counted = countsAs(report, match, format);
   return {
-    Score: [scoreLine(report) || 'None'],
+    Score: [report.sets.length ? scoreBetween(match, report.sets) : 'None'],
     Ending: [endingLine(report, match)],
-    Starters: teamIdsOf(match).map(
-      teamId => `${teamName(match, teamId)}: ${startersOf(teamId).join(', ') || 'nobody'}`,
-    ),
+    ...(counted && { 'Counts as': [counted] }),
+    Times: [`Started: ${timeOf(report.startedAt)}`, `Ended: ${timeOf(report.endedAt)}`],
+    Starters: bySide(startersOf),
     Games: orNone(
       report.sets.flatMap((set, index) => (set.games ? `Set ${index + 1}: ${set.games}` : [])),
     ),
     Substitutions: orNone(report.substitutions.map(write.substitutions)),
-    Timeouts: orNone(report.timeouts.map(write.timeouts)),
+    Timeouts: report.timeouts.length
+      ? bySide(teamId => timeoutsOf(report, teamId, format))
+      : ['None'],
     Balls: [`${report.ballsUsed} used, ${report.ballsBroken} broken`],
     Incidents: orNone(report.incidents.map(write.incidents)),
     ...(report.marks?.length > 0 && { Eligibility: report.marks.map(write.marks) }),
+    ...(report.asSigned?.filledInAt && {
+      Note: [
+        `The names, date, venue, officials and licenses were filled in after signing, as they stood on ${showTime(report.asSigned.filledInAt)}.`,
+      ],
+    }),
+  };
+}
+
+/** The `match`, `format` and `nameOf` to read a report by: as they were signed, or else as they are. */
+export function settingOf({ asSigned }, { match, format, players }) {
+  return {
+    match: { ...match, ...asSigned?.match },
+    format: asSigned?.format ?? format,
+    nameOf: namesFrom(asSigned?.players ?? players),
   };
 }
 

@@ -1,7 +1,7 @@
 import { otherSide, setWinner, setsWon, winnerOnSets, winningScore } from './formats.js';
 
 /** The sets as they count: a winner by retirement or walkover is given those still needed. */
-function countedSets({ ending, winner, sets }, format) {
+export function countedSets({ ending, winner, sets }, format) {
   if (ending === 'played' || !winner) return sets;
   const loser = otherSide(winner);
   const counted = [];

@@ -7,6 +7,7 @@ import {
   setsWon,
   winnerOnSets,
 } from './formats.js';
+import { gamesEntries, spellScore } from './games.js';
 
 export const NEW_SET = { home: 0, away: 0, games: '' };
 
@@ -46,14 +47,12 @@ export function scoreboard(format, sets) {
   };
 }
 
-// A set's `games` lists the score at the end of each run of points by one side: "3-0, 3-2, 7-2".
-const spell = ({ home, away }) => `${home}-${away}`;
-const runsOf = set => (set.games ? set.games.split(', ') : []);
+const runsOf = set => gamesEntries(set.games);
 
 function continuesRun(set, side) {
   const [last, before = '0-0'] = runsOf(set).reverse();
   const rival = otherSide(side);
-  return last === spell(set) && before.split('-')[SIDES.indexOf(rival)] === String(set[rival]);
+  return last === spellScore(set) && before.split('-')[SIDES.indexOf(rival)] === String(set[rival]);
 }
 
 /** Gives `{sets, point}`, where `point` is what `takeBackPoint` needs; or null if the match is over. */
@@ -63,7 +62,9 @@ export function addPoint(format, sets, side) {
   const set = sets[index] ?? NEW_SET;
   const sameRun = continuesRun(set, side);
   const scored = withPoint(format, set, side);
-  const games = [...(sameRun ? runsOf(set).slice(0, -1) : runsOf(set)), spell(scored)].join(', ');
+  const games = [...(sameRun ? runsOf(set).slice(0, -1) : runsOf(set)), spellScore(scored)].join(
+    ', ',
+  );
   return {
     sets: [...sets.slice(0, index), { ...scored, games }],
     point: { side, sameRun, openedSet: index === sets.length },
@@ -77,6 +78,9 @@ export function takeBackPoint(format, sets, { side, sameRun, openedSet }) {
   const set = withPoint(format, sets[earlier.length], side, -1);
   return [
     ...earlier,
-    { ...set, games: [...runsOf(set).slice(0, -1), ...(sameRun ? [spell(set)] : [])].join(', ') },
+    {
+      ...set,
+      games: [...runsOf(set).slice(0, -1), ...(sameRun ? [spellScore(set)] : [])].join(', '),
+    },
   ];
 }

@@ -32,6 +32,15 @@ test('set difference comes before points difference', () => {
   assert.equal(rows[0].tiebreak, 'sets');
 });
 
+test('points difference parts teams, and not points scored', () => {
+  const rows = buildTable(entrants('ABCD'), [
+    result('A', 'C', '15-14 14-15 10-9'),
+    result('B', 'D', '15-0 5-15 10-0'),
+  ]);
+  assert.deepEqual(column(rows, 'name'), ['B', 'A', 'C', 'D']);
+  assert.deepEqual(column(rows, 'pointsFor').slice(0, 2), [30, 39]);
+});
+
 test('the books balance, and the order of the results does not move a place', () => {
   const anyResult = fc
     .tuple(

@@ -12,6 +12,7 @@ import { addRoutes } from './http/router.js';
 import { serveWebBuilds } from './http/webBuilds.js';
 import { importDefaults } from './modules.js';
 import { createMailer } from './services/mailer.js';
+import { finishUpgrade } from './upgrade.js';
 import { version } from './version.js';
 
 /** Every route of the product: those of each `routes.js` or `…Routes.js` under features/. */
@@ -33,6 +34,7 @@ export async function buildApp({
     requestTimeout: 60000,
     logger: { level: 'warn', stream: process.stderr },
   });
+  await finishUpgrade({ db, settings, now: clock().toISOString() });
   // A new version may spell a reply differently, and a restored backup may hold other data.
   await raiseRevision(db);
 

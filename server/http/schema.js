@@ -25,10 +25,10 @@ export const object = (required, optional = {}) => ({
   additionalProperties: false,
 });
 
-/** An object schema with more required fields. */
-export const extend = (schema, fields) => ({
+/** An object schema with more fields. */
+export const extend = (schema, fields, optional = {}) => ({
   ...schema,
-  properties: { ...schema.properties, ...fields },
+  properties: { ...schema.properties, ...fields, ...optional },
   required: [...new Set([...schema.required, ...Object.keys(fields)])],
 });
 

@@ -1,6 +1,7 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { storedSignature } from '@pelota/rules/signature';
+import { breakable } from './breakable.js';
 
 // The app's own typeface lacks letters that members' names may have, such as Cyrillic ones.
 const font = name => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
@@ -23,11 +24,11 @@ function rule(doc) {
     .stroke(RULE);
 }
 
-function drawHead(doc, federation, { kind, title, subtitle }) {
+function drawHead(doc, { federationName, kind, title, subtitle }) {
   doc.rect(0, 0, doc.page.width, 14).fill(YELLOW);
-  doc.font(BOLD, 10).fillColor(GREY).text(`${federation} · ${kind}`).moveDown(0.6);
-  doc.font(BOLD, 20).fillColor(INK).text(title);
-  doc.font(REGULAR, 11).fillColor(GREY).text(subtitle).moveDown();
+  doc.font(BOLD, 10).fillColor(GREY).text(`${federationName} · ${kind}`).moveDown(0.6);
+  doc.font(BOLD, 20).fillColor(INK).text(breakable(title));
+  doc.font(REGULAR, 11).fillColor(GREY).text(breakable(subtitle)).moveDown();
 }
 
 function drawGrid(doc, rows) {
@@ -41,7 +42,7 @@ function drawGrid(doc, rows) {
         align: 'center',
       }),
     );
-    if (name) doc.text(name, MARGIN, top, { width: nameWidth });
+    if (name) doc.text(breakable(name), MARGIN, top, { width: nameWidth });
     doc.y += 5;
     rule(doc);
   });
@@ -49,15 +50,18 @@ function drawGrid(doc, rows) {
 }
 
 /** Sets the facts as large as one page allows. What no size fits runs on, and is never cut. */
-function drawFacts(doc, facts) {
+function drawFacts(doc, given) {
+  const facts = Object.entries(given)
+    .filter(([, lines]) => lines.some(Boolean))
+    .map(([label, lines]) => [label, lines.map(breakable)]);
   const width = WIDTH - LABEL_WIDTH;
   const room = doc.page.maxY() - doc.y - FOOT_HEIGHT;
   const settings = ['\n', '  ·  ']
     .flatMap(joint => TEXT_SIZES.map(size => ({ joint, size })))
     .sort((a, b) => b.size - a.size);
   const heightOf = setting =>
-    Object.values(facts).reduce(
-      (sum, lines) =>
+    facts.reduce(
+      (sum, [, lines]) =>
         sum +
         doc.font(REGULAR, setting.size).heightOfString(lines.join(setting.joint), { width }) +
         setting.size,
@@ -66,7 +70,7 @@ function drawFacts(doc, facts) {
   const { joint, size } = settings.find(setting => heightOf(setting) <= room) ?? settings.at(-1);
 
   doc.font(REGULAR, size);
-  for (const [label, lines] of Object.entries(facts).filter(([, each]) => each.some(Boolean))) {
+  for (const [label, lines] of facts) {
     if (doc.y + 2 * size > doc.page.maxY()) doc.addPage();
     const top = doc.y + size / 2;
     doc.fillColor(GREY).text(label, MARGIN, top);
@@ -99,18 +103,20 @@ function drawSignature(doc, image) {
 
 /**
  * Answers with an A4 document: its `kind`, `title` and `subtitle`, any `grid` of rows, `facts` as
- * `{label: lines}`, any `signatureImage`, and a `closing` line.
+ * `{label: lines}`, any `signatureImage`, and a `closing` line. With a `federationName` and the
+ * time that it was `madeAt`, the same content always gives the same file.
  */
-export async function sendPdf({ reply, settings }, fileName, content) {
+export async function sendPdf({ reply, settings, now }, fileName, given) {
+  const content = { federationName: settings.federationName, madeAt: now, ...given };
   // Loaded on first use: it is the largest library here, and most calls never need it.
   const { default: PDFDocument } = await import('pdfkit');
   const doc = new PDFDocument({
     size: 'A4',
     margin: MARGIN,
     font: REGULAR,
-    info: { Title: `${content.kind}: ${content.title}` },
+    info: { Title: `${content.kind}: ${content.title}`, CreationDate: new Date(content.madeAt) },
   });
-  drawHead(doc, settings.federationName, content);
+  drawHead(doc, content);
   if (content.grid) drawGrid(doc, content.grid);
   drawFacts(doc, content.facts);
   if (content.signatureImage) drawSignature(doc, content.signatureImage);

@@ -30,6 +30,10 @@ export async function startStandIn({ port, env, realMail, release, beforeUpgrade
     setClock(instant) {
       time = new Date(instant);
     },
+    /** Loses a draft, as restoring an earlier backup would. */
+    async forgetDraft(matchId) {
+      await app.services.db.deleteFrom('reports').where('matchId', '=', matchId).execute();
+    },
     /** The links mailed to an address, oldest first. */
     async linksTo(address) {
       await app.services.linkPost.deliver();

@@ -5,10 +5,14 @@ import { inWords, wordOptions } from '../parts/options.js';
 import { Part } from '../parts/Part.jsx';
 import { Signature } from '../parts/Signature.jsx';
 import { Table } from '../parts/Table.jsx';
+import { showDay } from '../time.js';
 
 const COLUMNS = {
   Referee: 'fullName',
-  Match: 'matchTitle',
+  Match: row =>
+    [row.matchTitle, row.filledInAt && `(names filled in on ${showDay(row.filledInAt)})`]
+      .filter(Boolean)
+      .join(' '),
   Issuer: row => inWords(row.issuer),
   Amount: row => showEuros(row.amountCents),
   Status: row => inWords(row.status),

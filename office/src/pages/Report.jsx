@@ -1,6 +1,6 @@
 import { LIMITS } from '@pelota/rules/limits';
 import { OFFICIAL_TITLES, matchTitle, scoreLine } from '@pelota/rules/matches';
-import { namesFrom, reportInWords } from '@pelota/rules/reportText';
+import { reportInWords, settingOf } from '@pelota/rules/reportText';
 import { roundLabel } from '@pelota/rules/rounds';
 import { Link, useParams } from 'react-router';
 import { useRead } from '../api.js';
@@ -12,6 +12,7 @@ import { Part } from '../parts/Part.jsx';
 import { Signature } from '../parts/Signature.jsx';
 import { Table } from '../parts/Table.jsx';
 import { When } from '../parts/When.jsx';
+import { useClock } from '../time.js';
 import { IssueReceipt } from './Receipts.jsx';
 
 const REASON = <Input name="reason" as="textarea" label="Reason" maxLength={LIMITS.comment} />;
@@ -72,11 +73,14 @@ function Actions({ sheet: { match, report, officials } }) {
 }
 
 function Sheet({ sheet }) {
-  const { match, report, officials, players } = sheet;
+  const { report } = sheet;
+  const setting = { ...settingOf(report, sheet), showTime: useClock().show };
+  const { match } = setting;
+  const { officials } = report.asSigned ?? sheet;
   const words = {
     State: [stateOf(sheet)],
     Officials: officials.map(({ fullName, role }) => `${OFFICIAL_TITLES[role]}: ${fullName}`),
-    ...reportInWords(report, match, namesFrom(players)),
+    ...reportInWords(report, setting),
   };
   return (
     <Part page title={matchTitle(match)} actions={<Actions sheet={sheet} />}>

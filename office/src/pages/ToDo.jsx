@@ -54,6 +54,12 @@ export function ToDo() {
           empty="Every match of the next three weeks has a referee."
         />
       </Part>
+      <Part title="Matches whose referee is unavailable">
+        <MatchTable params={{ needs: 'cover' }} empty="No referee has crossed out a match day." />
+      </Part>
+      <Part title="Reports with an impossible score">
+        <MatchTable params={{ needs: 'score' }} empty="No signed report has one." />
+      </Part>
       <Part title="Reports with an eligibility mark">
         <MatchTable params={{ needs: 'eligibility' }} empty="No signed report has a mark." />
       </Part>

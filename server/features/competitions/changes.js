@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
+import { matchTitle } from '@pelota/rules/matches';
 import { conflict } from '../../http/errors.js';
+import { getMatch } from '../matches/matches.js';
 import { deleteMatches } from '../scheduling/changes.js';
 import { competitionRow, describeCompetition, lockCompetition } from './competitions.js';
 
@@ -15,6 +17,18 @@ export async function changeCompetition(db, id, changes) {
       .limit(1)
       .executeTakeFirst();
     if (signed) throw conflict('format_fixed', 'The format cannot change once a report is signed.');
+    const inPlay = await db
+      .selectFrom('matches')
+      .select('id')
+      .where('competitionId', '=', id)
+      .where('underway', '=', 1)
+      .limit(1)
+      .executeTakeFirst();
+    if (inPlay)
+      throw conflict(
+        'format_fixed',
+        `The format cannot change while ${matchTitle(await getMatch(db, inPlay.id))} is in progress.`,
+      );
   }
   await db.updateTable('competitions').set(row).where('id', '=', id).execute();
   return describeCompetition(db, id);

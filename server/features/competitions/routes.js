@@ -49,7 +49,7 @@ export default [
   },
   {
     route: 'PATCH /staff/competitions/:id',
-    summary: 'Change a competition. Its format is fixed by the first signed report.',
+    summary: 'Change a competition. Its format is fixed by the first point.',
     access: STAFF,
     body: s.object(
       {},

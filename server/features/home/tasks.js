@@ -76,10 +76,22 @@ async function receiptTasks({ db, user }) {
 
 /** What waits for the caller, each as `{kind, subjectId, subject, at}`. */
 export async function pendingTasks(call) {
-  const begun = selectAssignments(call.db, call.user)
+  const begunOrSentBack = selectAssignments(call.db, call.user)
     .where('reports.status', '=', 'draft')
-    .where('reports.authorId', 'is not', null);
-  const drafts = (await inState(begun).execute()).map(match => about('report', match));
+    .where(eb =>
+      eb.or([
+        eb('reports.authorId', 'is not', null),
+        eb.exists(
+          eb
+            .selectFrom('signedReports')
+            .select('signedReports.matchId')
+            .whereRef('signedReports.matchId', '=', 'matches.id')
+            .whereRef('signedReports.homeTeamId', '=', 'matches.homeTeamId')
+            .whereRef('signedReports.awayTeamId', '=', 'matches.awayTeamId'),
+        ),
+      ]),
+    );
+  const drafts = (await inState(begunOrSentBack).execute()).map(match => about('report', match));
   return [
     ...drafts,
     ...(await (call.user.roles.includes('referee') ? receiptTasks : teamTasks)(call)),

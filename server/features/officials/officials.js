@@ -26,7 +26,11 @@ export const selectAssignments = (db, user) =>
   selectMatches(db)
     .innerJoin('officials', 'officials.matchId', 'matches.id')
     .leftJoin('reports', 'reports.matchId', 'matches.id')
-    .select(['officials.role as officialRole', 'reports.status as reportStatus'])
+    .select([
+      'officials.role as officialRole',
+      'reports.status as reportStatus',
+      'reports.revision as reportRevision',
+    ])
     .where('officials.userId', '=', user.id)
     .where(among('officials.role', dutiesOf(user)));
 

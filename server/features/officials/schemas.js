@@ -7,5 +7,6 @@ export const officialSchema = s.object({ userId: s.string, fullName: s.string, r
 
 export const assignmentSchema = s.extend(matchSchema, {
   officialRole: role,
+  reportRevision: s.nullable(s.integer),
   reportStatus: s.nullable(s.choice(['draft', 'signed'])),
 });

@@ -25,12 +25,36 @@ const selectReceipts = db =>
       'issuedAt',
       'signedAt',
       'signatureImage',
+      'asSigned',
       'fullName',
       'home.name as homeName',
       'away.name as awayName',
     ]);
 
-const toReceipt = row => ({ ...row, matchTitle: row.matchId && matchTitle(row) });
+/** A signed receipt keeps the names that it was signed with. */
+const toReceipt = row => ({
+  ...row,
+  matchTitle: row.matchId && matchTitle(row),
+  filledInAt: null,
+  ...JSON.parse(row.asSigned),
+});
+
+const asSignedOf = ({ fullName, matchTitle: title }, filledInAt = null) =>
+  JSON.stringify({ fullName, matchTitle: title, filledInAt });
+
+/** Fixes the names of each receipt that was signed without them, once, as they are today. */
+export const fillInReceipts = ({ db: database, now }) =>
+  database.transaction().execute(async db => {
+    const lacking = selectReceipts(db)
+      .where('signedAt', 'is not', null)
+      .where('asSigned', 'is', null);
+    for (const row of await lacking.execute())
+      await db
+        .updateTable('receipts')
+        .set({ asSigned: asSignedOf(toReceipt(row), now) })
+        .where('id', '=', row.id)
+        .execute();
+  });
 
 /** A receipt, for its referee and for staff. */
 export async function getReceipt({ db, user }, id) {
@@ -82,10 +106,10 @@ async function onlyFrom(from, statement, id, refusal) {
 }
 
 export async function signReceipt(call, id, image) {
-  await getReceipt(call, id);
+  const asSigned = asSignedOf(await getReceipt(call, id));
   const signing = call.db
     .updateTable('receipts')
-    .set({ status: 'signed', signedAt: call.now, signatureImage: readSignature(image) });
+    .set({ status: 'signed', signedAt: call.now, signatureImage: readSignature(image), asSigned });
   await onlyFrom('issued', signing, id, 'This receipt is already signed.');
   return getReceipt(call, id);
 }

@@ -24,6 +24,7 @@ const receiptSchema = s.object({
   issuedAt: s.string,
   signedAt: s.maybeString,
   signatureImage: s.maybeString,
+  filledInAt: s.maybeString,
 });
 
 export default [

@@ -1,9 +1,15 @@
+import { matchTitle, scoreLine } from '@pelota/rules/matches';
 import { draftErrors } from '@pelota/rules/reportChecks';
-import { contentOf, hasPoint, sameContent } from '@pelota/rules/reportContent';
+import { contentOf, emptyContent, hasPoint, sameContent } from '@pelota/rules/reportContent';
+import { recordSave } from '@pelota/rules/reportSections';
+import { followLineup } from '@pelota/rules/starters';
 import { assertValid, conflict } from '../../http/errors.js';
-import { withdrawOpenDateChange } from '../matches/moving.js';
-import { strangerErrors } from './players.js';
-import { lockReport, reportOf } from './reports.js';
+import { notify } from '../notifications/notify.js';
+import { unlistableErrors } from './players.js';
+import { prefillOf } from './prefill.js';
+import { lockReport, reportOf, storedReport } from './reports.js';
+
+const scoreOf = ({ sets }) => scoreLine({ sets });
 
 export const alreadySigned = current =>
   conflict('report_signed', 'This report is signed, and cannot be changed.', { current });
@@ -11,12 +17,28 @@ export const alreadySigned = current =>
 export const staleRevision = current =>
   conflict('stale_revision', 'The report has been changed since you last saw it.', { current });
 
-/** Makes `content` the match's draft at `revision`, and the match in progress if it has a point. */
-export async function writeDraft({ db, now, publish }, match, { content, revision, authorId }) {
+/**
+ * Makes `content` the match's draft at `revision`, and the match in progress if it has a point.
+ * With a `prefill` its starters go on following the lineup. `ledger` is that of `recordSave`.
+ */
+export async function writeDraft(
+  { db, now, publish },
+  match,
+  { content, revision, authorId, prefill = null, ledger = {} },
+) {
+  const stored = await storedReport(db, match.id);
+  const underway = Boolean(content) && hasPoint(content);
+  // A match that was stopped is unfinished for as long as its score is the one that it stopped at.
+  const stoppedScore =
+    match.adjourned && stored.content ? scoreOf(JSON.parse(stored.content)) : stored.stoppedScore;
+  const adjourned = underway && !match.ending && scoreOf(content) === stoppedScore;
   const row = {
     revision,
     status: 'draft',
     content: content && JSON.stringify(content),
+    prefill: prefill && JSON.stringify(prefill),
+    ledger: JSON.stringify(ledger),
+    stoppedScore: (underway && stoppedScore) || null,
     authorId,
     updatedAt: now,
   };
@@ -26,30 +48,65 @@ export async function writeDraft({ db, now, publish }, match, { content, revisio
     .onConflict(on => on.column('matchId').doUpdateSet(row))
     .execute();
 
-  const underway = Number(Boolean(content) && hasPoint(content));
-  if (underway !== match.underway) {
+  if (underway !== Boolean(match.underway) || adjourned !== match.adjourned) {
     await db
       .updateTable('matches')
-      .set({ underway, adjourned: 0 })
+      .set({ underway: Number(underway), adjourned: Number(adjourned) })
       .where('id', '=', match.id)
       .execute();
-    if (underway && !match.postponed) await withdrawOpenDateChange(db, match.id);
     publish();
   }
 }
 
+/** What a save means. Its sender may have seen an older lineup, and may leave the times as they are. */
+function intendedContent(draft, { match, report }) {
+  const content = contentOf({ startedAt: report.startedAt, endedAt: report.endedAt, ...draft });
+  return draft.prefill && report.prefill
+    ? followLineup(content, match, draft.prefill, report.prefill)
+    : content;
+}
+
 export async function saveDraft(call, matchId, draft) {
+  const { db, user } = call;
   const opened = await lockReport(call, matchId);
-  const { match, competition, report } = opened;
-  const content = contentOf(draft);
+  const { match, competition, officials, report } = opened;
   if (report.status === 'signed') throw alreadySigned(report);
-  if (report.authorId && sameContent(content, report)) return report;
+
+  const content = intendedContent(draft, opened);
+  if (report.revision && [content, draft].some(each => sameContent(each, report))) return report;
   if (draft.revision !== report.revision) throw staleRevision(report);
   assertValid({
-    ...(await strangerErrors(call.db, content)),
+    ...(await unlistableErrors(db, content, opened)),
     ...draftErrors(content, competition.format, match),
   });
 
-  await writeDraft(call, match, { content, revision: report.revision + 1, authorId: call.user.id });
+  const revision = report.revision + 1;
+  const { ledger, overruledIds } = recordSave(JSON.parse(report.ledger), {
+    before: report,
+    after: content,
+    match,
+    by: user.id,
+    revision,
+  });
+  const prefill = await prefillOf(db, match, competition.format);
+  const untouched = sameContent(content, { ...emptyContent(), starters: prefill });
+  await writeDraft(call, match, {
+    revision,
+    ledger,
+    content: untouched ? null : content,
+    authorId: untouched ? null : user.id,
+    // Whoever was on court for the first point started, whatever becomes of the lineup.
+    prefill: untouched || hasPoint(content) || match.ending ? null : prefill,
+  });
+  await notify(
+    call,
+    overruledIds.filter(id => officials.some(({ userId }) => userId === id)),
+    {
+      kind: 'federation',
+      title: 'Your entry was replaced',
+      body: `${matchTitle(match)}: ${user.fullName} changed what you had entered. You can put it back.`,
+      route: `/reports/${matchId}`,
+    },
+  );
   return reportOf(call, opened);
 }

@@ -1,9 +1,10 @@
-import { teamIdsOf } from '@pelota/rules/matches';
+import { holdsRole } from '@pelota/rules/accounts';
 import { eligibilityMarks } from '@pelota/rules/eligibility';
+import { teamIdsOf } from '@pelota/rules/matches';
 import { playersIn } from '@pelota/rules/reportContent';
 import { among } from '../../db/rows.js';
 import { dayIn } from '../../services/calendar.js';
-import { roleChecker } from '../accounts/users.js';
+import { toUser } from '../accounts/users.js';
 import { membersOfTeams } from '../teams/rosters.js';
 
 export const playerIdsIn = content => playersIn(content).map(player => player.userId);
@@ -24,13 +25,21 @@ export async function playersForMatch({ db, settings }, match, condition) {
         .on('licenses.decision', '=', 'approved')
         .on('licenses.expiresAt', '>=', matchDay),
     )
-    .select(['users.id as userId', 'fullName', 'clubId', 'licenses.id as licenseId'])
+    .select([
+      'users.id as userId',
+      'fullName',
+      'clubId',
+      'roles',
+      'validationStatus',
+      'licenses.id as licenseId',
+    ])
     .where(condition)
     .orderBy('nameKey')
     .execute();
   return rows.map(({ licenseId, ...player }) => ({
     ...player,
     licensed: Boolean(licenseId),
+    formerPlayer: !holdsRole(toUser(player), ['player']),
     teamIds: roster.filter(member => member.userId === player.userId).map(member => member.teamId),
   }));
 }
@@ -38,19 +47,34 @@ export async function playersForMatch({ db, settings }, match, condition) {
 export const marksOf = async (call, match, content) =>
   eligibilityMarks(
     content,
+    match,
     await playersForMatch(call, match, among('users.id', playerIdsIn(content))),
   );
 
-/** Field errors for those in a report who are not validated players. */
-export async function strangerErrors(db, content) {
-  const holds = await roleChecker(db, playerIdsIn(content));
+/**
+ * Field errors for those whom a draft newly lists and who cannot have been players: staff, sign-ups
+ * that wait for validation, and the match's own referees. Any other member is at worst marked.
+ */
+export async function unlistableErrors(db, content, { officials, report }) {
+  const members = await db
+    .selectFrom('users')
+    .select('id')
+    .where(among('id', playerIdsIn(content)))
+    .where('roles', '<>', 'staff')
+    .where('validationStatus', '<>', 'pending')
+    .execute();
+  const referees = officials.filter(({ role }) => role !== 'delegate').map(({ userId }) => userId);
+  const listable = [
+    ...playerIdsIn(report),
+    ...members.map(({ id }) => id).filter(id => !referees.includes(id)),
+  ];
   const named = [
     ...content.starters.map(({ userId }, index) => [`starters.${index}`, userId]),
     ...content.substitutions.map(({ inId }, index) => [`substitutions.${index}`, inId]),
   ];
   return Object.fromEntries(
     named
-      .filter(([, userId]) => !holds(userId, 'player'))
+      .filter(([, userId]) => !listable.includes(userId))
       .map(([path]) => [path, 'This person is not a validated player.']),
   );
 }

@@ -1,18 +1,15 @@
-import { teamIdsOf } from '@pelota/rules/matches';
+import { prefilledStarters } from '@pelota/rules/starters';
+import { roleChecker } from '../accounts/users.js';
 import { lineupsOf } from '../matchWeek/lineups.js';
 import { rosterPlayers } from './players.js';
 
-/** The starters that a new report begins with: the lineup's, else a roster no larger than a side. */
-export async function prefilledStarters(db, match, format) {
-  const lineups = (await lineupsOf(db, match.id)).filter(entry => entry.slot === 'starter');
-  const rosters = await rosterPlayers(db, match);
-  return teamIdsOf(match).flatMap(teamId => {
-    const [lineup, roster] = [lineups, rosters].map(players =>
-      players.filter(player => player.teamId === teamId),
-    );
-    const starters = lineup.length ? lineup : roster;
-    return starters.length <= format.playersPerSide
-      ? starters.map(({ userId }) => ({ teamId, userId }))
-      : [];
-  });
+/** The starters that the lineups and rosters give a match at this moment. */
+export async function prefillOf(db, match, format) {
+  const [lineups, rosters] = [await lineupsOf(db, match.id), await rosterPlayers(db, match)];
+  const holds = await roleChecker(
+    db,
+    [...lineups, ...rosters].map(player => player.userId),
+  );
+  const mayPlay = userId => holds(userId, 'player');
+  return prefilledStarters({ lineups, rosters, mayPlay }, match, format);
 }

@@ -1,80 +1,104 @@
 import { isStaff } from '@pelota/rules/accounts';
-import { emptyContent } from '@pelota/rules/reportContent';
+import { teamIdsOf } from '@pelota/rules/matches';
+import { contentOf, emptyContent } from '@pelota/rules/reportContent';
+import { followLineup } from '@pelota/rules/starters';
+import { among } from '../../db/rows.js';
 import { conflict, noAccess } from '../../http/errors.js';
 import { getCompetition } from '../competitions/competitions.js';
 import { getMatch, lockMatch } from '../matches/matches.js';
 import { dutiesOf, officialsOf } from '../officials/officials.js';
+import { delegateIdsOf } from '../teams/rosters.js';
 import { marksOf } from './players.js';
-import { prefilledStarters } from './prefill.js';
+import { prefillOf } from './prefill.js';
+import { findSigned } from './versions.js';
 
-const UNSIGNED = { signerId: null, signerName: null, signatureImage: null, signedAt: null };
+const NOT_BEGUN = { revision: 0, status: 'draft', authorId: null, updatedAt: null, ledger: '{}' };
+const UNSIGNED = {
+  signerId: null,
+  signerName: null,
+  signatureImage: null,
+  signedAt: null,
+  asSigned: null,
+};
+const NO_DRAFT = { reopenReason: null, resultWithdrawn: false, prefill: null };
 
-async function signatureOf(db, { matchId, revision }) {
-  const signed = await db
-    .selectFrom('signedReports')
-    .innerJoin('users', 'users.id', 'signedReports.signerId')
-    .select(['signerId', 'fullName as signerName', 'signatureImage', 'signedAt', 'marks'])
-    .where('matchId', '=', matchId)
-    .where('revision', '=', revision)
-    .executeTakeFirst();
-  return { ...signed, marks: JSON.parse(signed.marks), reopenReason: null };
-}
-
-async function reopenReasonOf(db, match) {
+/** Why staff sent back the latest signed version between these teams, and whether its result went too. */
+async function reopeningOf(db, match) {
   const latest = await db
     .selectFrom('signedReports')
-    .select('reopenReason')
+    .select(['reopenReason', 'stands'])
     .where('matchId', '=', match.id)
+    .where('homeTeamId', '=', match.homeTeamId)
+    .where('awayTeamId', '=', match.awayTeamId)
     .orderBy('revision', 'desc')
     .limit(1)
     .executeTakeFirst();
-  return latest?.reopenReason ?? null;
+  return { reopenReason: latest?.reopenReason ?? null, resultWithdrawn: latest?.stands === 0 };
 }
 
-/** A match's stored report, or else a draft that is empty but for its prefilled starters. */
-export async function reportOf(call, { match, competition }) {
-  const { db } = call;
-  const stored = await db
-    .selectFrom('reports')
-    .selectAll()
-    .where('matchId', '=', match.id)
-    .executeTakeFirst();
-  const { revision = 0, status = 'draft', authorId = null, updatedAt = null } = stored ?? {};
-  const content = stored?.content
-    ? JSON.parse(stored.content)
-    : { ...emptyContent(), starters: await prefilledStarters(db, match, competition.format) };
-  const signature =
-    status === 'signed'
-      ? await signatureOf(db, stored)
-      : {
-          ...UNSIGNED,
-          marks: await marksOf(call, match, content),
-          reopenReason: await reopenReasonOf(db, match),
-        };
-  const { id, homeTeamId, awayTeamId } = match;
+/** A stored draft has the `prefill` that it was saved over for as long as its starters may follow the lineup. */
+async function draftOf(call, stored, { match, competition }) {
+  const prefill = await prefillOf(call.db, match, competition.format);
+  const saved = stored.content
+    ? contentOf(JSON.parse(stored.content))
+    : { ...emptyContent(), starters: prefill };
+  const content = stored.prefill
+    ? followLineup(saved, match, JSON.parse(stored.prefill), prefill)
+    : saved;
   return {
+    ...content,
+    ...UNSIGNED,
+    ...(await reopeningOf(call.db, match)),
+    prefill: !stored.content || stored.prefill ? prefill : null,
+    marks: await marksOf(call, match, content),
+  };
+}
+
+/** Who saved last, and what of the caller's work another official has replaced. */
+async function authorshipOf({ db, user }, { authorId, ledger }) {
+  const overruled = Object.entries(JSON.parse(ledger)[user.id]?.overruled ?? {});
+  const people = await db
+    .selectFrom('users')
+    .select(['id', 'fullName'])
+    .where(among('id', [authorId, ...overruled.map(([, { by }]) => by)].filter(Boolean)))
+    .execute();
+  const nameOf = userId => people.find(({ id }) => id === userId)?.fullName ?? null;
+  return {
+    authorName: nameOf(authorId),
+    overruled: overruled.map(([section, loss]) => ({ ...loss, section, byName: nameOf(loss.by) })),
+  };
+}
+
+export const storedReport = async (db, matchId) =>
+  (await db.selectFrom('reports').selectAll().where('matchId', '=', matchId).executeTakeFirst()) ??
+  NOT_BEGUN;
+
+/** A match's stored report, or else a draft that is empty but for its prefilled starters. */
+export async function reportOf(call, opened) {
+  const { id, homeTeamId, awayTeamId } = opened.match;
+  const stored = await storedReport(call.db, id);
+  const body =
+    stored.status === 'signed'
+      ? { ...(await findSigned(call.db, id, stored.revision)), ...NO_DRAFT }
+      : await draftOf(call, stored, opened);
+  return {
+    ...stored,
+    ...(await authorshipOf(call, stored)),
+    ...body,
     id,
     matchId: id,
     homeTeamId,
     awayTeamId,
-    revision,
-    status,
-    authorId,
-    updatedAt,
-    ...content,
-    ...signature,
   };
 }
 
+const mayOpen = (user, officials) =>
+  isStaff(user) ||
+  officials.some(({ userId, role }) => userId === user.id && dutiesOf(user).includes(role));
+
 async function open(call, { match, competition }) {
   const officials = await officialsOf(call.db, match.id);
-  if (
-    !isStaff(call.user) &&
-    !officials.some(
-      official => official.userId === call.user.id && dutiesOf(call.user).includes(official.role),
-    )
-  )
-    throw noAccess('this report');
+  if (!mayOpen(call.user, officials)) throw noAccess('this report');
   if (!match.homeTeamId || !match.awayTeamId)
     throw conflict('sides_undecided', 'The report can begin once both sides are known.');
   return { match, competition, officials, report: await reportOf(call, { match, competition }) };
@@ -88,3 +112,21 @@ export async function openReport(call, matchId) {
 
 /** The same, with the competition locked for a change. */
 export const lockReport = async (call, matchId) => open(call, await lockMatch(call.db, matchId));
+
+/**
+ * Null for the match's officials and for staff, who read every version. A delegate of either team
+ * is given the signed version that stands, and anyone else is refused.
+ */
+export async function teamsCopy({ db, user }, matchId) {
+  const match = await getMatch(db, matchId);
+  if (mayOpen(user, await officialsOf(db, matchId))) return null;
+  const isDelegate =
+    user.roles.includes('delegate') &&
+    (await delegateIdsOf(db, teamIdsOf(match))).includes(user.id);
+  const signed = isDelegate && (await findSigned(db, matchId));
+  if (!signed) throw noAccess('this report');
+  return { ...NOT_BEGUN, ...signed, ...NO_DRAFT, authorName: null, overruled: [] };
+}
+
+export const readReport = async (call, matchId) =>
+  (await teamsCopy(call, matchId)) ?? (await openReport(call, matchId)).report;

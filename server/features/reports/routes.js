@@ -3,19 +3,20 @@ import { wholeList } from '../../db/rows.js';
 import * as s from '../../http/schema.js';
 import { signatureField } from '../../services/signatureReader.js';
 import { saveDraft } from './drafts.js';
-import { reportPdf } from './record.js';
-import { openReport } from './reports.js';
+import { reportPdf } from './reportPdf.js';
+import { readReport } from './reports.js';
 import {
   draftSchema,
   reportSchema,
   revisionField,
   sheetPlayerSchema,
   sheetSchema,
+  startersField,
 } from './schemas.js';
 import { findStandIns, listSheets, sheetOf } from './sheets.js';
 import { signReport } from './signing.js';
 
-// The role lets a caller in. Opening the report then checks that they are this match's official.
+// The role lets a caller in. Opening the report then checks their part in this match.
 const READERS = [...OFFICIAL_ROLES, 'staff'];
 
 export default [
@@ -24,7 +25,7 @@ export default [
     summary: "A match's report, or a prefilled draft at revision 0",
     access: READERS,
     reply: reportSchema,
-    handler: async call => (await openReport(call, call.params.id)).report,
+    handler: call => readReport(call, call.params.id),
   },
   {
     route: 'GET /reports/:id/sheet',
@@ -69,7 +70,10 @@ export default [
     route: 'POST /reports/:id/sign',
     summary: 'Sign the stored draft, which makes it count',
     access: OFFICIAL_ROLES,
-    body: s.object({ revision: revisionField, signatureImage: signatureField }),
+    body: s.object(
+      { revision: revisionField, signatureImage: signatureField },
+      { starters: startersField },
+    ),
     reply: reportSchema,
     handler: call => signReport(call, call.params.id, call.body),
   },

@@ -2,6 +2,7 @@ import { teamIdsOf } from '@pelota/rules/matches';
 import { among, containsWords, pageOf } from '../../db/rows.js';
 import { validatedAs } from '../accounts/users.js';
 import { inState } from '../matches/matches.js';
+import { lineupsOf } from '../matchWeek/lineups.js';
 import { selectAssignments, unsigned } from '../officials/officials.js';
 import { playerIdsIn, playersForMatch, rosterPlayers } from './players.js';
 import { openReport } from './reports.js';
@@ -31,7 +32,8 @@ export async function sheetOf(call, matchId) {
       eb.and([eb('users.clubId', 'in', Object.values(clubIds)), validatedAs('player')(eb)]),
     ]),
   );
-  return { match, format: competition.format, clubIds, officials, players, report };
+  const lineups = await lineupsOf(db, matchId);
+  return { match, format: competition.format, clubIds, officials, players, lineups, report };
 }
 
 /** The sheets of the caller's unsigned matches whose sides are known, soonest first. */

@@ -1,14 +1,16 @@
 import { signingErrors } from '@pelota/rules/reportChecks';
 import { contentOf } from '@pelota/rules/reportContent';
+import { samePlayers } from '@pelota/rules/starters';
 import { assertValid } from '../../http/errors.js';
 import { readSignature } from '../../services/signatureReader.js';
 import { withdrawOpenDateChange } from '../matches/moving.js';
 import { refreshCompetition } from '../tables/refresh.js';
 import { storeResult } from '../tables/results.js';
+import { takeAsSigned } from './asSigned.js';
 import { alreadySigned, staleRevision } from './drafts.js';
 import { lockReport, reportOf } from './reports.js';
 
-export async function signReport(call, matchId, { revision, signatureImage }) {
+export async function signReport(call, matchId, { revision, starters, signatureImage }) {
   const { db, user, now } = call;
   const opened = await lockReport(call, matchId);
   const { match, competition, report } = opened;
@@ -16,7 +18,9 @@ export async function signReport(call, matchId, { revision, signatureImage }) {
     if (report.signerId === user.id && report.revision === revision) return report;
     throw alreadySigned(report);
   }
-  if (revision !== report.revision) throw staleRevision(report);
+  // Starters that follow the lineup can change while the revision stays.
+  if (revision !== report.revision || !samePlayers(starters ?? report.starters, report.starters))
+    throw staleRevision(report);
   const content = contentOf(report);
   assertValid(signingErrors(content, competition.format, match));
 
@@ -30,6 +34,7 @@ export async function signReport(call, matchId, { revision, signatureImage }) {
       awayTeamId: match.awayTeamId,
       content: JSON.stringify(content),
       marks: JSON.stringify(report.marks),
+      asSigned: JSON.stringify(await takeAsSigned(call, { ...opened, content, signerId: user.id })),
       signerId: user.id,
       signatureImage: readSignature(signatureImage),
       signedAt: now,
@@ -47,7 +52,7 @@ export async function signReport(call, matchId, { revision, signatureImage }) {
     .where('id', '=', matchId)
     .execute();
   await withdrawOpenDateChange(db, matchId);
-  await storeResult(db, matchId, content, competition.format);
+  await storeResult(db, match, content, competition.format);
   await refreshCompetition(call, competition);
   return reportOf(call, opened);
 }

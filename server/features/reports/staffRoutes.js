@@ -3,12 +3,12 @@ import { wholeList } from '../../db/rows.js';
 import { STAFF } from '../../http/access.js';
 import * as s from '../../http/schema.js';
 import { reopenReport } from './reopening.js';
-import { draftSchema, reportSchema } from './schemas.js';
+import { contentSchema, reportSchema } from './schemas.js';
 import { listVersions } from './versions.js';
 
-const versionSchema = s.object(
+const versionSchema = s.extend(
+  contentSchema,
   {
-    ...draftSchema.properties,
     status: s.choice(['signed', 'archived']),
     title: s.string,
     stands: s.boolean,

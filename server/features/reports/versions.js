@@ -1,23 +1,33 @@
 import { matchTitle } from '@pelota/rules/matches';
+import { contentOf } from '@pelota/rules/reportContent';
 import { getMatch } from '../matches/matches.js';
 
 export const selectSigned = (db, matchId) =>
-  db
-    .selectFrom('signedReports')
-    .innerJoin('users', 'users.id', 'signedReports.signerId')
-    .innerJoin('teams as home', 'home.id', 'signedReports.homeTeamId')
-    .innerJoin('teams as away', 'away.id', 'signedReports.awayTeamId')
-    .selectAll('signedReports')
-    .select(['fullName as signerName', 'home.name as homeName', 'away.name as awayName'])
-    .where('matchId', '=', matchId);
+  db.selectFrom('signedReports').selectAll().where('matchId', '=', matchId);
 
-export const toSigned = row => ({
-  ...row,
-  ...JSON.parse(row.content),
-  marks: JSON.parse(row.marks),
-  title: matchTitle(row),
-  stands: Boolean(row.stands),
-});
+/** A signed version, as a report. */
+export function toSigned(row) {
+  const asSigned = JSON.parse(row.asSigned);
+  return {
+    ...row,
+    ...contentOf(JSON.parse(row.content)),
+    id: row.matchId,
+    status: 'signed',
+    marks: JSON.parse(row.marks),
+    asSigned,
+    signerName: asSigned.signerName,
+    title: matchTitle(asSigned.match),
+    stands: Boolean(row.stands),
+  };
+}
+
+/** The signed version at `revision` or, without one, the one that stands. Undefined if there is none. */
+export async function findSigned(db, matchId, revision) {
+  const row = await selectSigned(db, matchId)
+    .where(...(revision ? ['revision', '=', revision] : ['stands', '=', 1]))
+    .executeTakeFirst();
+  return row && toSigned(row);
+}
 
 /** Every signed version of a match's report and every archived draft, newest first. */
 export async function listVersions(db, matchId) {
@@ -29,10 +39,10 @@ export async function listVersions(db, matchId) {
     .where('matchId', '=', matchId)
     .execute();
   return [
-    ...signed.map(row => ({ ...toSigned(row), status: 'signed' })),
+    ...signed.map(toSigned),
     ...archived.map(row => ({
       ...row,
-      ...JSON.parse(row.content),
+      ...contentOf(JSON.parse(row.content)),
       status: 'archived',
       stands: false,
     })),

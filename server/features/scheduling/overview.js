@@ -2,6 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 import { among, pageOf } from '../../db/rows.js';
+import { unavailableOfficials } from '../availability/availability.js';
 import { inState, selectMatches, toMatch } from '../matches/matches.js';
 
 const REFEREE_DAYS = 21;
@@ -24,6 +25,15 @@ const unplayedBefore = (db, time) =>
     .select('id')
     .where('scheduledAt', '<', time.toISOString())
     .where(lacks('results'));
+
+const signedWhere =
+  condition =>
+  (query, { db }) =>
+    inState(query, 'reported').where(
+      'matches.id',
+      'in',
+      db.selectFrom('signedReports').select('matchId').where(condition),
+    );
 
 /** The kinds of match that wait for staff, each as a step on the query. Ids are picked first, from indexes alone. */
 export const NEEDS = {
@@ -48,14 +58,14 @@ export const NEEDS = {
       .where('homeTeamId', 'is not', null)
       .where('awayTeamId', 'is not', null);
   },
-  eligibility: (query, { db }) =>
-    inState(query, 'reported').where(
-      'matches.id',
-      'in',
-      db
-        .selectFrom('signedReports')
-        .select('matchId')
-        .where(sql`stands = 1 and marks <> '[]'`),
+  eligibility: signedWhere(sql`stands = 1 and marks <> '[]'`),
+  score: signedWhere(sql`stands = 1 and "impossibleScore" = 1`),
+  cover: (query, _, unavailable) =>
+    inState(query).where(
+      among(
+        'matches.id',
+        unavailable.map(duty => duty.matchId),
+      ),
     ),
 };
 
@@ -67,7 +77,12 @@ export async function listForStaff(call, { competitionId, round, needs, cursor }
     .select('reports.status as reportStatus')
     .$if(Boolean(competitionId), q => q.where('matches.competitionId', '=', competitionId))
     .$if(Boolean(round), q => q.where('round', '=', round));
-  const page = await pageOf(needs ? NEEDS[needs](query, call) : inState(query), cursor, toMatch);
+  const unavailable = await unavailableOfficials(call);
+  const page = await pageOf(
+    needs ? NEEDS[needs](query, call, unavailable) : inState(query),
+    cursor,
+    toMatch,
+  );
   const officials = await db
     .selectFrom('officials')
     .innerJoin('users', 'users.id', 'officials.userId')
@@ -84,7 +99,14 @@ export async function listForStaff(call, { competitionId, round, needs, cursor }
     ...page,
     items: page.items.map(match => ({
       ...match,
-      officials: officials.filter(official => official.matchId === match.id),
+      officials: officials
+        .filter(official => official.matchId === match.id)
+        .map(official => ({
+          ...official,
+          unavailable: unavailable.some(
+            ({ matchId, userId }) => matchId === match.id && userId === official.userId,
+          ),
+        })),
     })),
   };
 }

@@ -14,12 +14,14 @@ const venue = s.text(LIMITS.name, 0);
 export default [
   {
     route: 'GET /staff/matches',
-    summary:
-      'Matches with their officials, or those that need a referee, a report or a look at eligibility',
+    summary: 'Matches with their officials, or those that need staff for one reason',
     access: STAFF,
     query: s.paged({ competitionId: s.id, round: s.label, needs: s.choice(Object.keys(NEEDS)) }),
     reply: s.list(
-      s.extend(matchSchema, { officials: s.array(officialSchema), reportStatus: s.maybeString }),
+      s.extend(matchSchema, {
+        officials: s.array(s.extend(officialSchema, { unavailable: s.boolean })),
+        reportStatus: s.maybeString,
+      }),
     ),
     handler: call => listForStaff(call, call.query),
   },

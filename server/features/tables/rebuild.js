@@ -55,9 +55,10 @@ async function rebuildCompetition(db, id, now) {
     .execute();
   for (const { matchId, content, ...sides } of signed) {
     await db.updateTable('matches').set(sides).where('id', '=', matchId).execute();
-    await storeResult(db, matchId, JSON.parse(content), competition.format);
+    await storeResult(db, { id: matchId, ...sides }, JSON.parse(content), competition.format);
   }
   await refreshCompetition({ db, now, publish() {} }, competition);
+  await db.updateTable('competitions').set({ outdated: 0 }).where('id', '=', id).execute();
   await raiseRevision(db);
   return [...differences(before, await derivedRows(db, id))].map(
     line => `${competition.name}: ${line}`,
@@ -65,9 +66,16 @@ async function rebuildCompetition(db, id, now) {
 }
 
 /** Derives every stored table again from the signed reports. Gives a line for each difference. */
-export async function rebuildAll(database, now = new Date().toISOString()) {
+export async function rebuildAll(
+  database,
+  { now = new Date().toISOString(), onlyOutdated = false } = {},
+) {
   const found = [];
-  for (const { id } of await database.selectFrom('competitions').select('id').execute()) {
+  const competitions = database
+    .selectFrom('competitions')
+    .select('id')
+    .$if(onlyOutdated, q => q.where('outdated', '=', 1));
+  for (const { id } of await competitions.execute()) {
     found.push(await database.transaction().execute(db => rebuildCompetition(db, id, now)));
   }
   return found.flat();

@@ -1,4 +1,4 @@
-import { playersIn } from '@pelota/rules/reportContent';
+import { whoPlayed } from '@pelota/rules/reportContent';
 import { countedResult } from '@pelota/rules/results';
 import { insertAll } from '../../db/rows.js';
 
@@ -7,7 +7,8 @@ export const removeResult = (db, matchId) =>
   db.deleteFrom('results').where('matchId', '=', matchId).execute();
 
 /** Stores what a signed report's content counts for, in place of the match's earlier result. */
-export async function storeResult(db, matchId, content, format) {
+export async function storeResult(db, match, content, format) {
+  const matchId = match.id;
   await removeResult(db, matchId);
   const sets = JSON.stringify(content.sets.map(({ home, away }) => ({ home, away })));
   await db
@@ -17,6 +18,10 @@ export async function storeResult(db, matchId, content, format) {
   await insertAll(
     db,
     'appearances',
-    playersIn(content).map(player => ({ ...player, matchId, started: Number(player.started) })),
+    whoPlayed(content, match).map(player => ({
+      ...player,
+      matchId,
+      started: Number(player.started),
+    })),
   );
 }

@@ -46,7 +46,10 @@ const COLUMNS = {
     match.ending
       ? `${scoreLine(match)}${match.reportStatus === 'draft' ? ' (reopened)' : ''}`
       : inWords(match.status),
-  Officials: match => match.officials.map(official => official.fullName).join(', '),
+  Officials: match =>
+    match.officials
+      .map(({ fullName, unavailable }) => (unavailable ? `${fullName} (unavailable)` : fullName))
+      .join(', '),
 };
 
 function actions(match) {
