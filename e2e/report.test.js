@@ -80,7 +80,7 @@ test('three sets scored tap by tap with no signal, across a restart, are all in 
     '15-4, 0-15, 10-0',
     'Set 1: 0-3, 14-3, 14-4, 15-4',
     'Set 2, Aldapa: Ander Goñi for Unai Sarasola',
-    'Timeouts Set 2, Ribalta',
+    'Timeouts Aldapa: 0 Ribalta: 1 (set 2)',
     '1 used, 1 broken',
     'Minute 41: The lights failed',
   ]) {
@@ -123,4 +123,24 @@ test('a fast vertical stroke is recorded whole, and scrolls nothing', async t =>
     (await f.referee.get(`/reports/${f.match.id}`)).signatureImage,
     /d="M 150 190 .* L 150 10"/,
   );
+});
+
+test('a double tap in a sheet scores no point underneath, and one on Remove deletes one set', async t => {
+  const { phoneOf, f } = await openScene(t);
+  await f.save(f.match, [
+    [15, 3],
+    [3, 15],
+    [2, 1],
+  ]);
+  const phone = await phoneOf(f.referee);
+  await phone.tap('Continue report', 'Timeout');
+  await phone.doubleTap('Ribalta');
+  await phone.tap('Substitute', 'Unai Sarasola', /^Coming on/, /^Ander Goñi/);
+  await phone.doubleTap('Save');
+  await phone.sees('Undo substitution');
+  await phone.field('Score: 2-1').waitFor();
+
+  await phone.tap('Full report');
+  await phone.doubleTap('Remove set 1');
+  assert.equal(await phone.control(/^Remove set/).count(), 2);
 });

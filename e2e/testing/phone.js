@@ -44,6 +44,15 @@ export class Phone {
     for (const name of names) await this.control(name).last().tap();
   }
 
+  /** Two quick taps on one spot of a control, whatever is there for the second. */
+  async doubleTap(name) {
+    const { x, y, width, height } = await this.control(name).last().boundingBox();
+    for (const pause of [120, 120]) {
+      await this.page.touchscreen.tap(x + width / 4, y + height / 2);
+      await this.page.waitForTimeout(pause);
+    }
+  }
+
   field(label) {
     return this.page.getByLabel(label, { exact: true }).filter({ visible: true });
   }

@@ -35,6 +35,6 @@ export async function openLeague() {
   return Object.assign(
     driver,
     await addFixedRecords(driver),
-    remote('fail', 'recover', 'calls', 'setClock', 'linksTo'),
+    remote('fail', 'recover', 'calls', 'setClock', 'linksTo', 'forgetDraft'),
   );
 }

@@ -1,14 +1,19 @@
+import { useLayoutEffect } from 'react';
 import { Modal } from 'react-native';
+import { ignoreSecondTap } from './doubleTap';
 
 /** A see-through layer over the whole screen, for a sheet or a dialog. */
-export const Overlay = ({ title, onClose, children }) => (
-  <Modal
-    transparent
-    statusBarTranslucent
-    navigationBarTranslucent
-    aria-label={title}
-    onRequestClose={onClose}
-  >
-    {children}
-  </Modal>
-);
+export function Overlay({ title, onClose, children }) {
+  useLayoutEffect(() => ignoreSecondTap, []);
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {children}
+    </Modal>
+  );
+}

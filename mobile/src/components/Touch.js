@@ -1,13 +1,15 @@
 import { Pressable, StyleSheet, View } from 'react-native';
 import { THUMB, layout, palette } from '../theme';
+import { unlessSecondTap } from './doubleTap';
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Touch({ role = 'button', label, disabled, style, ...props }) {
+export function Touch({ role = 'button', label, disabled, style, onPress, ...props }) {
   return (
     <Pressable
       role={role}
       aria-label={label}
       disabled={disabled}
+      onPress={unlessSecondTap(onPress)}
       style={({ pressed }) => [
         styles.touch,
         style,
@@ -32,10 +34,11 @@ export function TouchPicture({ style, pictureStyle, children, ...props }) {
 }
 
 /** Makes all of its parent a button, lit while pressed. */
-export const Cover = ({ label, ...props }) => (
+export const Cover = ({ label, onPress, ...props }) => (
   <Pressable
     role="button"
     aria-label={label}
+    onPress={unlessSecondTap(onPress)}
     style={({ pressed }) => [layout.cover, pressed && styles.lit]}
     {...props}
   />

@@ -1,7 +1,8 @@
-import { MEMBER_ROLES, holdsRole } from '@pelota/rules/accounts';
+import { MEMBER_ROLES, TEAM_ROLES, holdsRole } from '@pelota/rules/accounts';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { readAccount } from './endpoints';
+import { useList } from '../../api/hooks';
+import { listMyTeams, readAccount } from './endpoints';
 import { accountRead, selectUser } from './signInSlice';
 
 /** Whoever is signed in, or null for a guest. */
@@ -9,6 +10,11 @@ export const useUser = () => useSelector(selectUser);
 
 /** Whether the user is a member whom the federation has validated. */
 export const useIsMember = () => holdsRole(useUser(), MEMBER_ROLES);
+
+/** The user's places in rosters, as `{teamId, role}`. */
+export function useMyTeams() {
+  return useList(listMyTeams, undefined, { skip: !holdsRole(useUser(), TEAM_ROLES) }).data ?? [];
+}
 
 /** The user, kept in step with the server so that a validation shows without signing in again. */
 export function useFreshUser() {

@@ -1,6 +1,5 @@
-import { defineEndpoints, list, read } from '../../api';
+import { defineEndpoints, read } from '../../api';
 
-export const { readBracket, listMyTeams } = defineEndpoints({
+export const { readBracket } = defineEndpoints({
   readBracket: read(id => `/competitions/${id}/bracket`),
-  listMyTeams: list(() => '/me/teams'),
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { controls, sees, setOnline, signAndConfirm, signIn, tap } from '../../../testing/phone';
 import { openLeague } from '../../../testing/standIn';
 
@@ -32,4 +32,20 @@ test('a tap on a day makes the referee unavailable', async () => {
   expect(await f.referee.list('/me/availability')).toMatchObject([
     { date: '2027-04-01', available: false },
   ]);
+});
+
+test('a failed tap is told though another followed it, and crossing out a match day warns first', async () => {
+  const f = await openLeague();
+  await signIn(f, f.referee);
+  await f.fail('PUT /me/availability/2027-03-20', 'lost request');
+  await tap('Referee', 'Availability', 'Available on 20 March', 'Available on 21 March');
+  await tap('Available on 10 March, a match day');
+  await sees(/^Aldapa v Ribalta\. The federation will see/);
+  await tap('Cross out the day');
+  await waitFor(async () =>
+    expect(await f.staff.list('/staff/matches?needs=cover')).toMatchObject([
+      { id: f.match.id, officials: [{ unavailable: true }] },
+    ]),
+  );
+  await sees(/^20 Mar 2027 was not saved/);
 });

@@ -94,7 +94,12 @@ test('the summary links to what is missing, and offline it says "connection need
     'Ribalta',
     'Sign',
   );
-  await sees('1-0 ret.', /Connection needed/);
+  await sees(
+    'Winner by retirement',
+    'Aldapa 1-0 Ribalta',
+    'In the tables: Aldapa 1-15, 0-15 Ribalta',
+    /Connection needed/,
+  );
   expect(controls('Add my signature')[0]).toBeDisabled();
   expect(await f.calls(`POST /reports/${f.match.id}`)).toEqual([]);
 });

@@ -1,17 +1,14 @@
-import { TEAM_ROLES, holdsRole } from '@pelota/rules/accounts';
-import { useList, useRead } from '../../../api/hooks';
+import { useRead } from '../../../api/hooks';
 import { EmptyState } from '../../../components/EmptyState';
 import { ReadPage } from '../../../components/ReadPage';
 import { OfflineCopyNotice } from '../../../components/ReadStates';
-import { useUser } from '../../account/useUser';
-import { listMyTeams, readBracket } from '../endpoints';
+import { useMyTeams } from '../../account/useUser';
+import { readBracket } from '../endpoints';
 import { Bracket } from './Bracket';
 
 export function BracketTab({ competition }) {
   const read = useRead(readBracket, competition.id);
-  const mine = useList(listMyTeams, undefined, {
-    skip: !holdsRole(useUser(), TEAM_ROLES),
-  });
+  const mine = useMyTeams();
   if (!read.data?.rounds.length) {
     return (
       <ReadPage read={read}>
@@ -28,7 +25,7 @@ export function BracketTab({ competition }) {
   return (
     <>
       <OfflineCopyNotice read={read} />
-      <Bracket read={read} myTeamIds={(mine.data ?? []).map(place => place.teamId)} />
+      <Bracket read={read} myTeamIds={mine.map(place => place.teamId)} />
     </>
   );
 }

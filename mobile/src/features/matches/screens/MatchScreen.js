@@ -1,11 +1,12 @@
 import { SIDES } from '@pelota/rules/formats';
-import { sideOf } from '@pelota/rules/matches';
+import { sideOf, teamIdsOf } from '@pelota/rules/matches';
 import { useRead } from '../../../api/hooks';
 import { ReadPage } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Note } from '../../../components/Text';
+import { useMyTeams } from '../../account/useUser';
 import { PlayerRow } from '../../profiles/components/PlayerRow';
 import { MatchHero } from '../components/MatchHero';
 import { readMatch } from '../endpoints';
@@ -29,6 +30,7 @@ function WhoPlayed({ match, side }) {
 
 export function MatchScreen({ navigation, route }) {
   const read = useRead(readMatch, route.params.id);
+  const delegated = useMyTeams().filter(place => place.role === 'delegate');
   return (
     <Screen title="Match">
       <ReadPage read={read}>
@@ -44,6 +46,14 @@ export function MatchScreen({ navigation, route }) {
               detail="Standings and results"
               onPress={() => navigation.push('Competition', { id: match.competitionId })}
             />
+            {match.ending && delegated.some(({ teamId }) => teamIdsOf(match).includes(teamId)) && (
+              <RowCard
+                icon="file-document-outline"
+                title="Match report"
+                detail="The signed PDF"
+                onPress={() => navigation.navigate('ReportPdf', { id: match.id })}
+              />
+            )}
             {SIDES.map(side => (
               <WhoPlayed key={side} match={match} side={side} />
             ))}

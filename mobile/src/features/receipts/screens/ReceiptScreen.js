@@ -54,6 +54,7 @@ export function ReceiptScreen({ route }) {
                 'Issued on': showDay(receipt.issuedAt),
                 Match: receipt.matchTitle,
                 'Signed on': receipt.signedAt && showTime(receipt.signedAt),
+                'Names filled in on': receipt.filledInAt && showDay(receipt.filledInAt),
               }}
             />
             {receipt.signatureImage && <SignatureImage svg={receipt.signatureImage} />}

@@ -1,3 +1,4 @@
+import { matchTitle } from '@pelota/rules/matches';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
@@ -7,15 +8,16 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useList, useWrite } from '../../../api/hooks';
+import { useList } from '../../../api/hooks';
 import { IconButton } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
 import { ReadPage } from '../../../components/ReadPage';
 import { Fault, Note, Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { circle, corner, gap, layout, palette, tint } from '../../../theme';
-import { toDay } from '../../../utils/dates';
+import { showDay, toDay } from '../../../utils/dates';
 import { listAssignments } from '../../reports/endpoints';
-import { listAvailability, markDay } from '../endpoints';
+import { useAvailability } from '../useAvailability';
 
 const daysOf = week => Array.from({ length: 7 }, (_, index) => addDays(week, index));
 
@@ -39,34 +41,40 @@ function Day({ date, available, assigned, onToggle }) {
 }
 
 export function AvailabilityCalendar() {
-  const read = useList(listAvailability);
-  const matchDays = (useList(listAssignments, {}).data ?? []).map(match =>
-    toDay(new Date(match.scheduledAt)),
-  );
-  const mark = useWrite(markDay);
+  const { read, mark, isAvailable, failures } = useAvailability();
+  const assignments = useList(listAssignments, {}, { whole: true }).data ?? [];
+  const matchesOn = date =>
+    assignments.filter(
+      match =>
+        !match.ending &&
+        match.status !== 'postponed' &&
+        toDay(new Date(match.scheduledAt)) === date,
+    );
+  const [doubted, setDoubted] = useState(null);
   const [month, setMonth] = useState(() => startOfMonth(new Date()));
   const weeks = eachWeekOfInterval(
     { start: month, end: endOfMonth(month) },
     { weekStartsOn: 1 },
   ).map(daysOf);
 
-  function renderDay(day, marks) {
+  function renderDay(day) {
     const date = toDay(day);
     if (!isSameMonth(day, month)) return <View key={date} style={styles.day} />;
-    const available = marks.find(each => each.date === date)?.available ?? true;
+    const available = isAvailable(date);
+    const assigned = matchesOn(date).length > 0;
     return (
       <Day
         key={date}
         date={day}
         available={available}
-        assigned={matchDays.includes(date)}
-        onToggle={() => mark.send({ date, body: { available: !available } })}
+        assigned={assigned}
+        onToggle={() => (available && assigned ? setDoubted(date) : mark(date, !available))}
       />
     );
   }
   return (
     <ReadPage read={read}>
-      {marks => (
+      {() => (
         <>
           <View style={layout.row}>
             <IconButton
@@ -94,11 +102,28 @@ export function AvailabilityCalendar() {
             </View>
             {weeks.map(week => (
               <View key={week[0]} style={styles.week}>
-                {week.map(day => renderDay(day, marks))}
+                {week.map(day => renderDay(day))}
               </View>
             ))}
           </View>
-          <Fault>{mark.error?.message}</Fault>
+          {failures.map(([date, error]) => (
+            <Fault key={date}>{`${showDay(date)} was not saved. ${error.message}`}</Fault>
+          ))}
+          {doubted && (
+            <Dialog
+              title="You have a match that day"
+              line={`${matchesOn(doubted).map(matchTitle).join(', ')}. The federation will see that you cannot come. You stay its referee until they name another.`}
+              confirm={{
+                kind: 'danger',
+                title: 'Cross out the day',
+                onPress() {
+                  mark(doubted, false);
+                  setDoubted(null);
+                },
+              }}
+              onClose={() => setDoubted(null)}
+            />
+          )}
           <Note>
             Tap a day to cross it out as unavailable, and again to undo that. A yellow dot marks a
             match of yours.

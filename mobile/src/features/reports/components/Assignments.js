@@ -13,6 +13,9 @@ import { useDesk } from '../drafts/ReportDeskProvider';
 import { isOnlyHere, useDeviceDrafts } from '../drafts/useDeviceDrafts';
 import { listAssignments } from '../endpoints';
 
+const sentBackSince = (held, match) =>
+  held.name === 'signed' && held.revision < match.reportRevision;
+
 /**
  * The user's unsigned matches as a list read, each with the `held` summary of this phone's copy. A
  * draft that only this phone has is always listed, and with no signal so is every stored match.
@@ -23,7 +26,7 @@ export function useAssignments(options) {
   const { desk } = useDesk();
   const listed = (read.data ?? []).map(match => ({
     ...match,
-    held: held.find(each => each.match.id === match.id),
+    held: held.find(each => each.match.id === match.id && !sentBackSince(each, match)),
   }));
 
   const lacking = listed
@@ -39,7 +42,7 @@ export function useAssignments(options) {
     each => (unreachable || isOnlyHere(each)) && !listed.some(match => match.id === each.match.id),
   );
   const data = [...listed, ...others.map(each => ({ ...each.match, held: each }))]
-    .filter(match => !(unreachable && match.held?.name === 'signed'))
+    .filter(match => match.held?.name !== 'signed')
     .sort((a, b) => compareText(a.scheduledAt, b.scheduledAt));
   return read.data || data.length ? { ...read, data, error: undefined } : read;
 }

@@ -1,11 +1,15 @@
-import { namesFrom, reportInWords } from '@pelota/rules/reportText';
+import { reportInWords, settingOf } from '@pelota/rules/reportText';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { gap } from '../../../theme';
+import { showTime } from '../../../utils/dates';
 import { playersOf } from '../players';
 
 export const wordsOf = (report, entry) =>
-  reportInWords(report, entry.sheet.match, namesFrom(playersOf(entry)));
+  reportInWords(report, {
+    ...settingOf(report, { ...entry.sheet, players: playersOf(entry) }),
+    showTime,
+  });
 
 /** A report to read, from `{heading: lines}`. */
 export function ReportWords({ words }) {

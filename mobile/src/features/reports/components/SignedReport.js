@@ -14,6 +14,7 @@ import { showTime } from '../../../utils/dates';
 import { StandingsRow } from '../../competitions/components/StandingsRow';
 import { listStandings } from '../../competitions/endpoints';
 import { MatchHero } from '../../matches/components/MatchHero';
+import { Overruled } from './ReportNotices';
 import { ReportWords, wordsOf } from './ReportWords';
 
 function WhereTheyStand({ match }) {
@@ -36,10 +37,12 @@ function WhereTheyStand({ match }) {
   );
 }
 
-export function SignedReport({ entry, sheet, draft: { report } }) {
+export function SignedReport({ entry, sheet, draft, edit }) {
+  const { report } = draft;
   const navigation = useNavigation();
   const match = {
     ...sheet.match,
+    ...report.asSigned?.match,
     ...countedResult(report, sheet.format),
     status: 'reported',
     ending: report.ending,
@@ -53,6 +56,7 @@ export function SignedReport({ entry, sheet, draft: { report } }) {
         title="Signed and recorded"
         detail={`${report.signerName} · ${showTime(report.signedAt)}`}
       />
+      <Overruled {...{ entry, draft, edit }} />
       <MatchHero match={match} />
       <WhereTheyStand match={match} />
       <Section title="The record">

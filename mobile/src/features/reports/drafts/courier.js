@@ -52,10 +52,14 @@ export function createCourier({ entryOf, put, request, isOnline }) {
     );
   }
 
-  /** Sends an unanswered save, and then the edits made since. */
+  /** Sends an unanswered save, then the edits made since, and those again if they had to be combined. */
   async function sendNow(matchId) {
-    const first = await send(matchId);
-    return first.error ? first : send(matchId);
+    let reply = {};
+    for (let tries = 0; tries < 3 && isAnswer(reply); tries++) {
+      const next = await send(matchId);
+      if (next.data || next.error) reply = next;
+    }
+    return reply;
   }
 
   return { sendSoon, sendNow, stop: () => routes.forEach(route => clearTimeout(route.timer)) };

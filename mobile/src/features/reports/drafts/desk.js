@@ -4,7 +4,7 @@ import { claimDrafts } from '../../../services/draftLock';
 import { selectOnline } from '../../../store/deviceSlice';
 import { selectUser } from '../../account/signInSlice';
 import { createCourier } from './courier';
-import { draftFrom, isUnsent, reconcile } from './draft';
+import { draftFrom, isAnswer, isUnsent, reconcile } from './draft';
 import { deskChanged, entryChanged, selectEntries, selectUnstored } from './draftsSlice';
 import { createSheetFetcher } from './sheets';
 import { openShelf } from './shelf';
@@ -60,20 +60,28 @@ export function createDesk({ store, storage, callServer }) {
     if (!draft || isUnsent(draft) || !sameContent(draft.report, shown))
       return saved.error ?? NOT_AS_SHOWN;
 
-    const { data, error } = await request({
+    await change(matchId, latest => ({ ...latest, signing: 'sent' }));
+    const { revision, starters } = draft.report;
+    const url = `/reports/${matchId}`;
+    const reply = await request({
       method: 'POST',
-      url: `/reports/${matchId}/sign`,
-      data: { revision: draft.report.revision, signatureImage },
+      url: `${url}/sign`,
+      data: { revision, starters, signatureImage },
     });
-    const report = data ?? error.current;
-    if (report) await change(matchId, latest => reconcile(latest, report));
-    return error;
+    const answer = isAnswer(reply) ? reply : await request({ url });
+    const report = answer.data ?? answer.error.current;
+    await change(matchId, latest => ({
+      ...(report ? reconcile(latest, report) : latest),
+      signing: isAnswer(answer) ? undefined : 'unanswered',
+    }));
+    return report?.signerId === userId ? undefined : reply.error;
   }
 
   async function load() {
     const stored = await shelf.read().catch(() => null);
     if (!isOpen()) return;
     const whole = Object.entries(stored ?? {}).filter(([, entry]) => entry.draft);
+    for (const [, { draft }] of whole) draft.signing &&= 'unanswered';
     dispatch(
       deskChanged({ phase: stored ? 'ready' : 'unreadable', entries: Object.fromEntries(whole) }),
     );

@@ -1,3 +1,5 @@
+import { SIDES } from '@pelota/rules/formats';
+import { sameContent } from '@pelota/rules/reportContent';
 import { configureStore } from '@reduxjs/toolkit';
 import fc from 'fast-check';
 import { SIGNATURE } from '../../../../../server/demo/driver';
@@ -6,14 +8,17 @@ import { callServer } from '../../../api/http';
 import { deviceSlice } from '../../../store/deviceSlice';
 import { signInSlice } from '../../account/signInSlice';
 import { createDesk } from './desk';
-import { isStranded, keepMine, takeTheirs } from './draft';
+import { isStranded, keepMine, overruledIn, takeTheirs } from './draft';
 import { draftsSlice, selectEntries } from './draftsSlice';
-import { type } from './edits';
+import { acceptOverruling, restoreOwnWork, scorePoint, type, withOwnWork } from './edits';
 
-const WON = [15, 15].map(home => ({ home, away: 3, games: '' }));
+let serial = 0;
 
-/** Each edit adds an incident with a text of its own, so that it can be followed. */
-const editsIn = content => content.incidents.map(incident => incident.text);
+/** Each official scores for one side only, and gives each incident a text of its own, so that edits can be followed. */
+const editsIn = ({ incidents, sets }, side) => [
+  ...incidents.map(incident => incident.text),
+  ...Array.from({ length: sets[0]?.[side] ?? 0 }, (_, index) => `point ${index + 1}`),
+];
 
 /** One official's phone, with the real desk on a network that the test can spoil. */
 class Official {
@@ -21,9 +26,11 @@ class Official {
   late = [];
   network = 'fine';
   sawConflict = false;
+  /** What they have entered, and have not knowingly given up. */
+  owed = [];
 
-  constructor(account, matchId) {
-    Object.assign(this, { account, matchId });
+  constructor(account, matchId, side) {
+    Object.assign(this, { account, matchId, side });
   }
 
   get draft() {
@@ -69,24 +76,27 @@ class Official {
     await this.desk.load();
   }
 
-  async edit(ledger) {
-    if (this.draft.report.status === 'signed' || isStranded(this.draft)) return;
-    const text = `edit ${ledger.count++}`;
-    ledger.owed.add(text);
-    await this.desk.change(
-      this.matchId,
-      type({ sets: WON, incidents: [...this.draft.content.incidents, { minute: 0, text }] }),
-    );
+  /** Makes a change that they see the effect of: what it adds is owed to them, and what it removes is not. */
+  async knowingly(change, shown = this.draft.content) {
+    const { report, signing } = this.draft;
+    if (report.status === 'signed' || signing || isStranded(this.draft)) return;
+    const stored = this.desk.change(this.matchId, change);
+    const [before, after] = [shown, this.draft.content].map(each => editsIn(each, this.side));
+    this.owed = this.owed.filter(edit => after.includes(edit) || !before.includes(edit));
+    if (![keepMine, takeTheirs].includes(change))
+      this.owed.push(...after.filter(edit => !before.includes(edit)));
+    await stored;
   }
 
-  async choose(ledger, choice) {
-    const { problem, content } = this.draft;
-    if (problem?.kind !== 'conflict') return;
-    const [kept, dropped] = (
-      choice === keepMine ? [content, problem.current] : [problem.current, content]
-    ).map(editsIn);
-    for (const text of dropped.filter(each => !kept.includes(each))) ledger.owed.delete(text);
-    await this.desk.change(this.matchId, choice);
+  edit(what) {
+    const { incidents } = this.draft.content;
+    const edits = {
+      point: scorePoint(this.side, 0),
+      incident: type({ incidents: [...incidents, { minute: 0, text: `incident ${serial++}` }] }),
+      'erase the score': type({ sets: [] }),
+      'erase an incident': type({ incidents: incidents.slice(1) }),
+    };
+    return this.knowingly(edits[what]);
   }
 
   send = () => this.desk.sendNow(this.matchId);
@@ -94,26 +104,32 @@ class Official {
 }
 
 const STEPS = {
-  edit: (official, ledger) => official.edit(ledger),
+  edit: (official, what) => official.edit(what),
   send: official => official.send(),
-  'edit and send': (official, ledger) => official.edit(ledger).then(official.send),
-  'edit while calls are on their way': (official, ledger) =>
+  'edit and send': (official, what) => official.edit(what).then(official.send),
+  'edit while calls are on their way': (official, what) =>
     Promise.all([
       official.refresh(),
       official.send(),
-      new Promise(setImmediate).then(() => official.edit(ledger)),
+      new Promise(setImmediate).then(() => official.edit(what)),
     ]),
   'restart while a save is on its way': official =>
     Promise.all([official.send(), new Promise(setImmediate).then(() => official.restart())]),
   refresh: official => official.refresh(),
   restart: official => official.restart(),
   'a late request arrives': official => official.late.shift()?.(),
-  'keep mine': (official, ledger) => official.choose(ledger, keepMine),
-  'take theirs': (official, ledger) => official.choose(ledger, takeTheirs),
+  'keep mine': official => official.knowingly(keepMine),
+  async 'edit and insist'(official, what) {
+    await official.edit(what).then(official.send);
+    await official.knowingly(keepMine).then(official.send);
+  },
+  'take theirs': official => official.knowingly(takeTheirs),
+  'put mine back': official => official.knowingly(restoreOwnWork, withOwnWork(official.draft)),
+  'leave it so': official => official.knowingly(acceptOverruling, withOwnWork(official.draft)),
   sign: official => official.desk.sign(official.matchId, official.draft.content, SIGNATURE),
 };
 
-const WEIGHTS = { 'edit and send': 8, sign: 1 };
+const WEIGHTS = { 'edit and send': 8, 'edit and insist': 10, sign: 1 };
 const anyStep = fc.record({
   name: fc.oneof(
     ...Object.keys(STEPS).map(name => ({
@@ -122,12 +138,21 @@ const anyStep = fc.record({
     })),
   ),
   who: fc.nat(1),
+  what: fc.constantFrom(
+    'point',
+    'point',
+    'point',
+    'incident',
+    'incident',
+    'erase the score',
+    'erase an incident',
+  ),
   network: fc.constantFrom('fine', 'fine', 'fine', 'lost request', 'lost reply', 'late request'),
 });
 
-test('no edit is lost unless chosen, a lone official sees no conflict, and no match counts twice', async () => {
+test('neither official loses an edit unknowingly, a lone one sees no conflict, and no match counts twice', async () => {
   const f = await openLeague();
-  const seen = { conflicts: 0, signed: 0 };
+  const seen = { conflicts: 0, overruled: 0, signed: 0 };
 
   const property = fc.asyncProperty(
     fc.constantFrom(1, 2, 2),
@@ -135,27 +160,41 @@ test('no edit is lost unless chosen, a lone official sees no conflict, and no ma
     async (count, steps) => {
       const match = await f.schedule(f.league, f.home, f.third);
       await f.appoint(match, { delegate: f.homeDelegate });
+      await f.save(match, [], { ending: 'retired', winner: 'home' });
       const officials = [f.referee, f.homeDelegate]
         .slice(0, count)
-        .map(account => new Official(account, match.id));
-      const ledger = { count: 0, owed: new Set() };
+        .map((account, index) => new Official(account, match.id, SIDES[index]));
+
       for (const official of officials) await official.restart().then(official.refresh);
 
-      for (const { name, who, network } of steps)
-        await STEPS[name](Object.assign(officials[who % count], { network }), ledger);
+      for (const { name, who, what, network } of steps)
+        await STEPS[name](Object.assign(officials[who % count], { network }), what);
       for (const official of officials) {
         official.network = 'fine';
         await official.restart().then(official.send);
         for (const deliver of official.late) await deliver();
-        official.desk.close();
       }
 
-      // What has not reached the server must be on a phone that says so.
+      for (const official of [...officials, ...officials])
+        await official.refresh().then(official.send);
+
+      // What is not in the report must be on its official's phone, under a notice that says so.
       const stored = await f.staff.get(`/reports/${match.id}`);
-      const flagged = officials
-        .filter(({ draft }) => draft.problem)
-        .flatMap(({ draft }) => editsIn(draft.content));
-      expect([...editsIn(stored), ...flagged]).toEqual(expect.arrayContaining([...ledger.owed]));
+      for (const official of officials) {
+        await official.refresh();
+        const { draft, side, owed } = official;
+        const shown = [
+          stored,
+          withOwnWork(draft),
+          ...(draft.problem ? [withOwnWork({ ...draft, report: draft.problem.current })] : []),
+        ];
+        expect(shown.flatMap(content => editsIn(content, side))).toEqual(
+          expect.arrayContaining(owed),
+        );
+        expect(Boolean(draft.problem) || sameContent(draft.content, stored)).toBe(true);
+        seen.overruled += overruledIn(draft).length;
+        official.desk.close();
+      }
       const conflicts = officials.filter(official => official.sawConflict).length;
       expect(count === 1 && conflicts > 0).toBe(false);
 
@@ -165,5 +204,5 @@ test('no edit is lost unless chosen, a lone official sees no conflict, and no ma
     },
   );
   await fc.assert(property, { seed: 2027, numRuns: 500, endOnFailure: true });
-  expect(Math.min(seen.conflicts, seen.signed)).toBeGreaterThan(20);
+  expect(Math.min(...Object.values(seen))).toBeGreaterThan(20);
 }, 300000);

@@ -7,9 +7,15 @@
 // - `unanswered`: a save that may or may not have arrived, to be sent again unchanged
 // - `problem`: why nothing is being sent: `{kind}` is 'conflict' or 'signed' (with the server's
 //   `current` version), 'refused' (with its `message` and any `fields`), or 'unsendable'
+// - `signing`: 'sent' while a signature is on its way, 'unanswered' until its fate is known, else unset
+// - `dayConfirmed`: the official has said that this is the match, though it is not today's
+// - `overruledSeen`: the revision up to which they have accepted another official's replacements
 import { teamIdsOf } from '@pelota/rules/matches';
-import { draftErrors } from '@pelota/rules/reportChecks';
-import { contentOf, sameContent } from '@pelota/rules/reportContent';
+import { draftErrors, typingErrors } from '@pelota/rules/reportChecks';
+import { contentOf, emptyContent, sameContent } from '@pelota/rules/reportContent';
+import { combine, isStillLost, withSections } from '@pelota/rules/reportSections';
+import { followLineup } from '@pelota/rules/starters';
+import { withOthersChanges, withStep } from './steps';
 
 const TEAMS_CHANGED = 'The teams of this match have changed.';
 
@@ -30,42 +36,68 @@ export const sameTeams = (one, other) => String(teamIdsOf(one)) === String(teamI
 
 export const errorsOf = ({ sheet, draft }) => ({
   ...draft.problem?.fields,
-  ...draftErrors(draft.content, sheet.format, sheet.match),
+  ...typingErrors(draft.content, sheet.format, sheet.match),
 });
 
 /** The body of the next save, or null if there is nothing that can be sent. */
-export function nextSave(entry) {
-  const { draft } = entry;
+export function nextSave({ sheet, draft }) {
   if (draft.problem) return null;
   if (draft.unanswered) return draft.unanswered;
-  return isUnsent(draft) && !Object.keys(errorsOf(entry)).length
-    ? { ...draft.content, revision: draft.report.revision }
+  return isUnsent(draft) &&
+    !Object.keys(draftErrors(draft.content, sheet.format, sheet.match)).length
+    ? { ...draft.content, revision: draft.report.revision, prefill: draft.report.prefill }
     : null;
 }
 
 const stuck = (draft, kind, more) => ({ ...draft, problem: { kind, ...more } });
 
-/** The draft once the server's `report` is known. */
-export function reconcile(draft, report) {
-  const based = { ...draft, report, problem: null };
-  const adopted = { ...draftFrom(report), standIns: draft.standIns };
-  // A lower revision means that the server was restored from a backup, and has lost what was sent.
-  const needed = isUnsent(draft) || report.revision < draft.report.revision;
+/** A lower revision means that the server was restored from a backup, and has lost what it was sent. */
+const wasRestored = (draft, report) => report.revision < draft.report.revision;
 
-  if (!sameTeams(draft.report, report))
-    return needed ? stuck(draft, 'unsendable', { message: TEAMS_CHANGED }) : draftFrom(report);
-  if (report.status === 'signed')
-    return needed && !sameContent(draft.content, report)
-      ? stuck(draft, 'signed', { current: report })
-      : adopted;
-  if (draft.unanswered) return { ...draft, problem: null };
-  if (sameContent(draft.content, report)) return based;
-  if (!needed) return adopted;
+/** This phone's edits joined with the server's `report`: see `combine`. */
+export function combined(draft, report, sent = draft.problem?.sent) {
+  const { prefill } = draft.report;
+  const current = content =>
+    prefill && report.prefill ? followLineup(content, report, prefill, report.prefill) : content;
+  const versions = wasRestored(draft, report)
+    ? { base: emptyContent() }
+    : { base: current(draft.report), sent: sent && current(sent) };
+  return combine({ ...versions, mine: current(draft.content), theirs: report }, report);
+}
 
-  const untouched =
-    sameContent(draft.report, report) ||
-    (!report.authorId && report.revision === draft.report.revision);
-  return untouched ? based : stuck(draft, 'conflict', { current: report });
+/** The draft on top of the server's `report`. Where both changed a section, this phone's stays. */
+const rebased = (draft, report, sent) => ({
+  ...withOthersChanges(draft, combined(draft, report, sent).content),
+  report,
+  problem: null,
+});
+
+const holdsMore = (draft, report) => isUnsent(draft) || wasRestored(draft, report);
+
+const withOtherTeams = (draft, report) =>
+  holdsMore(draft, report)
+    ? stuck(draft, 'unsendable', { message: TEAMS_CHANGED })
+    : draftFrom(report);
+
+const onceSigned = (draft, report) =>
+  holdsMore(draft, report) && !sameContent(combined(draft, report).content, report)
+    ? stuck(draft, 'signed', { current: report })
+    : { ...draftFrom(report), overruledSeen: draft.overruledSeen };
+
+/** The save is sent again first, and its answer says what became of it. */
+const whileUnanswered = draft => ({ ...draft, problem: null });
+
+const besideServersDraft = (draft, report, sent) =>
+  combined(draft, report, sent).clashes.length
+    ? stuck(draft, 'conflict', { current: report, sent })
+    : rebased(draft, report, sent);
+
+/** The draft once the server's `report` is known. `sent` is a save that the report may hold. */
+export function reconcile(draft, report, sent = draft.problem?.sent) {
+  if (!sameTeams(draft.report, report)) return withOtherTeams(draft, report);
+  if (report.status === 'signed') return onceSigned(draft, report);
+  if (draft.unanswered) return whileUnanswered(draft);
+  return besideServersDraft(draft, report, sent);
 }
 
 export const isAnswer = ({ error }) =>
@@ -87,23 +119,32 @@ export function afterSave(sent, { data, error }) {
   // Being turned away says nothing of whether an earlier try arrived, so the save stays unanswered.
   if (error && isShutOut(error)) return shutOut(sent, error);
   const draft = { ...sent, unanswered: null };
-  if (data) return { ...draft, report: data };
-  if (error.current) return reconcile(draft, error.current);
+  // The server stores what was sent, but for starters that have followed a newer lineup.
+  if (data) return rebased({ ...draft, report: { ...draft.report, ...sent.unanswered } }, data);
+  if (error.current) return reconcile(draft, error.current, sent.unanswered);
   return sameContent(draft.content, sent.unanswered)
     ? stuck(draft, 'refused', { message: error.message, fields: error.fields })
     : draft;
 }
 
-/** The official's choice in a conflict: this phone's version replaces the server's. */
-export const keepMine = draft => ({
-  ...draft,
-  report: draft.problem.current,
-  unanswered: null,
-  problem: null,
-});
+/** The official's choice in a conflict: in the sections that clash, this phone's version stays. */
+export const keepMine = draft =>
+  draft.problem?.current ? { ...rebased(draft, draft.problem.current), unanswered: null } : draft;
 
-/** The other choice: the server's version replaces this phone's. */
-export const takeTheirs = draft => draftFrom(draft.problem.current);
+/** The other choice, which Undo can take back. */
+export function takeTheirs(draft) {
+  const report = draft.problem?.current;
+  if (!report) return draft;
+  const kept = keepMine(draft);
+  const content = withSections(kept.content, report, combined(draft, report).clashes, report);
+  return withStep(kept, content, { kind: 'version' });
+}
+
+/** What other officials have replaced of this one's work, and this one has not yet answered. */
+export const overruledIn = ({ report, content, overruledSeen = 0 }) =>
+  report.overruled.filter(
+    loss => loss.revision > overruledSeen && isStillLost(content, loss, report),
+  );
 
 export const tryAgain = draft =>
   draft.problem?.kind === 'refused' ? { ...draft, problem: null } : draft;

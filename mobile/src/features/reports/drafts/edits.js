@@ -1,27 +1,36 @@
 // The edits that an official makes. Each gives a function from a draft and its sheet to the next draft.
+import { winnerOnSets } from '@pelota/rules/formats';
+import { spellScore, withScore } from '@pelota/rules/games';
 import { LIMITS } from '@pelota/rules/limits';
 import { sideOf } from '@pelota/rules/matches';
-import { addPoint, scoreboard, takeBackPoint } from '@pelota/rules/scoring';
-import { tryAgain } from './draft';
+import { hasPoint } from '@pelota/rules/reportContent';
+import { restored } from '@pelota/rules/reportSections';
+import { addPoint, scoreboard } from '@pelota/rules/scoring';
+import { overruledIn, tryAgain } from './draft';
+import { lastStep, withStep, withoutLastStep } from './steps';
 
-const FIELDS_OF_STEP = { timeout: ['timeouts'], ball: ['ballsUsed', 'ballsBroken'] };
+const instant = at => new Date(at).toISOString();
 
-const edited = (draft, changes, steps) => ({
+const tapped = (draft, changes, step) => ({
   ...tryAgain(draft),
   content: { ...draft.content, ...changes },
-  steps,
+  steps: [...draft.steps, step],
 });
 
+/** The first point starts the match, and the one that wins it ends it. */
 export const scorePoint =
   (side, at) =>
   (draft, { format }) => {
-    const scored = addPoint(format, draft.content.sets, side);
-    if (!scored) return draft;
-    const { home, away } = scored.sets[scored.sets.length - 1];
-    return edited(draft, { sets: scored.sets }, [
-      ...draft.steps,
-      { kind: 'point', ...scored.point, score: `${home}-${away}`, at },
-    ]);
+    const { startedAt, endedAt } = draft.content;
+    const { sets, point } = addPoint(format, draft.content.sets, side) ?? {};
+    if (!point) return draft;
+    const times = {
+      ...(!startedAt && !hasPoint(draft.content) && { startedAt: instant(at) }),
+      ...(!endedAt && winnerOnSets(format, sets) && { endedAt: instant(at) }),
+    };
+    const step = { kind: 'point', ...point, score: spellScore(sets[sets.length - 1]), at };
+    if (Object.keys(times).length) step.before = { startedAt, endedAt };
+    return tapped(draft, { sets, ...times }, step);
   };
 
 export const callTimeout =
@@ -31,53 +40,71 @@ export const callTimeout =
       teamId: sideOf(match, side).teamId,
       set: scoreboard(format, draft.content.sets).index + 1,
     };
-    return edited(draft, { timeouts: [...draft.content.timeouts, timeout] }, [
-      ...draft.steps,
+    return tapped(
+      draft,
+      { timeouts: [...draft.content.timeouts, timeout] },
       { kind: 'timeout', side },
-    ]);
+    );
   };
+
+/** Any other change to the content. `step` has the `kind` that Undo names it by, and any `key`. */
+export const type =
+  (changes, step = { kind: 'typed' }) =>
+  draft =>
+    withStep(tryAgain(draft), changes, step);
 
 export function breakBall(draft) {
   const { ballsUsed, ballsBroken } = draft.content;
   const changes = { ballsBroken: ballsBroken + 1, ballsUsed: Math.max(ballsUsed, ballsBroken + 1) };
-  return edited(draft, changes, [
-    ...draft.steps,
-    { kind: 'ball', before: { ballsUsed, ballsBroken } },
-  ]);
+  return type(changes, { kind: 'ball' })(draft);
 }
 
-/** A change made in the form. A run of typing in the sets is one step; other fields take none. */
-export const type = changes => draft => {
-  const steps = draft.steps.filter(
-    step => !FIELDS_OF_STEP[step.kind]?.some(field => field in changes),
-  );
-  if (changes.sets && steps[steps.length - 1]?.kind !== 'typed')
-    steps.push({ kind: 'typed', before: { sets: draft.content.sets } });
-  return edited(draft, changes, steps);
+/** The games follow from the set as it was before the typing began, so no half-typed figure costs any. */
+export const typeScore = (index, side, score) => draft => {
+  const { sets } = draft.content;
+  const key = `sets.${index}`;
+  const untyped =
+    (lastStep(draft)?.key === key && lastStep(draft).before.sets[index]) || sets[index];
+  const set = withScore(untyped, { ...sets[index], [side]: score });
+  return type({ sets: Object.assign([...sets], { [index]: set }) }, { kind: 'typed', key })(draft);
 };
 
-/** A new incident, at the minute counted from the first point that was tapped. */
+/** A match that is given up ends with the last point that was tapped. */
+export const chooseEnding =
+  ending =>
+  (draft, { format }) => {
+    const lastPoint = draft.steps.filter(step => step.at).pop();
+    const changes = { ending };
+    if (lastPoint && !winnerOnSets(format, draft.content.sets))
+      changes.endedAt = ending === 'retired' ? instant(lastPoint.at) : null;
+    return type(changes, { kind: 'ending', key: 'ending' })(draft);
+  };
+
+/** A new incident, at the minute counted from the start. */
 export const addIncident = now => draft => {
-  const began = draft.steps.find(step => step.at)?.at ?? now;
-  const minutes = Math.ceil((now - began) / 60000);
-  return type({
-    incidents: [
-      ...draft.content.incidents,
-      { minute: minutes > 0 && minutes <= LIMITS.minute ? minutes : 0, text: '' },
-    ],
-  })(draft);
+  const { incidents, startedAt } = draft.content;
+  const minutes = Math.ceil((now - Date.parse(startedAt)) / 60000);
+  const incident = { minute: minutes > 0 && minutes <= LIMITS.minute ? minutes : 0, text: '' };
+  return type(
+    { incidents: [...incidents, incident] },
+    { kind: 'incidents.added', key: `incidents.${incidents.length}` },
+  )(draft);
 };
 
 export const noteStandIn = player => draft => ({ ...draft, standIns: [...draft.standIns, player] });
 
-export function undo(draft, { format }) {
-  const step = draft.steps[draft.steps.length - 1];
-  if (!step) return draft;
-  const { sets, timeouts } = draft.content;
-  const changes =
-    step.before ??
-    (step.kind === 'point'
-      ? { sets: takeBackPoint(format, sets, step) }
-      : { timeouts: timeouts.slice(0, -1) });
-  return edited(draft, changes, draft.steps.slice(0, -1));
-}
+export const confirmDay = draft => ({ ...draft, dayConfirmed: true });
+
+export const acceptOverruling = draft => ({ ...draft, overruledSeen: draft.report.revision });
+
+/** The content with all put back that other officials replaced of this one's work. */
+export const withOwnWork = draft =>
+  overruledIn(draft).reduce(
+    (content, loss) => restored(content, loss, draft.report),
+    draft.content,
+  );
+
+export const restoreOwnWork = draft =>
+  acceptOverruling(type(withOwnWork(draft), { kind: 'version' })(draft));
+
+export const undo = (draft, { format }) => withoutLastStep(tryAgain(draft), format);

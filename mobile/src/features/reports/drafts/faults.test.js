@@ -129,7 +129,7 @@ test('someone else signs while this phone holds unsent edits: it says so, keeps 
   const saves = await f.saves();
   await restart();
   await tap(/Finish the report/);
-  await sees('Your copy', '2-0', '15-1, 15-2');
+  await sees('Your copy', 'Aldapa 2-0 Ribalta', 'Aldapa 15-1, 15-2 Ribalta');
   await sleep(2000);
   expect(await f.saves()).toBe(saves);
 
@@ -139,14 +139,14 @@ test('someone else signs while this phone holds unsent edits: it says so, keeps 
 
 test.each([
   ["Keep this phone's", '2-0'],
-  ["Keep the federation's", '0-5'],
+  ['Keep theirs', '0-5'],
 ])('a conflict shows both versions, and "%s" leaves %s', async (choice, score) => {
   const f = await openReport();
   await scoreOffline();
   await f.save(f.match, [[0, 5]], { by: f.homeDelegate });
   setOnline(true);
-  await tap(/There are two versions/);
-  await sees('2-0', '0-5');
+  await tap(/Amaia Goikoa changed the same part/);
+  await sees('Aldapa 2-0 Ribalta', 'Aldapa 0-5 Ribalta');
   expect(await f.scores()).toEqual(['0-5']);
   await tap(choice);
   await sees('Sent');
@@ -170,7 +170,7 @@ test.each([
     setOnline(true);
     await sees(reason);
     await restart(f.link);
-    await sees('This draft cannot be sent', 'Aldapa v Ribalta', '2-0');
+    await sees('This draft cannot be sent', 'Aldapa v Ribalta', 'Aldapa 2-0 Ribalta');
     expect(await f.scores()).toEqual([]);
   },
 );
@@ -184,7 +184,7 @@ test.each([409, 422])(
     await tap('+1 Aldapa');
     await sees('Needs attention', /The stand-in was told/);
     await restart(`pelota://reports/${other.id}`);
-    await tap('+1 Haizpe');
+    await tap('+1 Haizpe', 'Score it now');
     await sees('Sent');
 
     await f.recover();

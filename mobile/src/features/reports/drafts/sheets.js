@@ -12,6 +12,8 @@ export function createSheetFetcher({ entries, entryOf, put, request, courier }) 
     // A save was answered while this was on its way, so this may be the older news.
     if (entry?.draft.report !== askedWith[report.id]?.draft.report && entry?.sheet) return;
     const draft = entry ? reconcile(entry.draft, report) : draftFrom(report);
+    // Only what was asked after a signature had had its time can tell whether it arrived.
+    if (askedWith[report.id]?.draft.signing === 'unanswered') draft.signing = undefined;
     const sheet = sameTeams(draft.report, report) ? fresh : (entry.sheet ?? fresh);
     put(report.id, {
       sheet: unlessEqual(entry?.sheet, sheet),
@@ -53,10 +55,17 @@ export function createSheetFetcher({ entries, entryOf, put, request, courier }) 
     }
   }
 
-  let fetching = null;
+  // Whoever asks while one is under way may know of something newer, and is given the next.
+  let [fetching, queued] = [Promise.resolve(), null];
+  const fetchAllAfresh = () =>
+    (queued ??= fetching.then(() => {
+      queued = null;
+      return (fetching = fetchAll());
+    }));
+
   return {
     fetchOne,
-    fetchAll: () => (fetching ??= fetchAll().finally(() => (fetching = null))),
+    fetchAll: fetchAllAfresh,
     /** Keeps a report that is on screen, even once it is signed. Gives the function that lets it go. */
     watch(matchId) {
       watched.push(matchId);

@@ -1,9 +1,33 @@
-const VERSION = 1;
 const PARTS = ['sheet', 'draft'];
 
-function parse(text) {
+const NO_TIMES = { startedAt: null, endedAt: null };
+const withOfficialsWork = report => ({
+  ...NO_TIMES,
+  ...report,
+  overruled: [],
+  prefill: report.authorId ? null : report.starters,
+});
+
+/** For each stored version from 1 on, what brings each part to the next. */
+const UPGRADES = [
+  {
+    sheet: sheet => ({ ...sheet, lineups: [] }),
+    draft: ({ report, content, problem, ...draft }) => ({
+      ...draft,
+      report: withOfficialsWork(report),
+      content: { ...NO_TIMES, ...content },
+      problem: problem?.current
+        ? { ...problem, current: withOfficialsWork(problem.current) }
+        : problem,
+    }),
+  },
+];
+const VERSION = UPGRADES.length + 1;
+
+function parse(part, text) {
   try {
-    return JSON.parse(text).value;
+    const { version, value } = JSON.parse(text);
+    return UPGRADES.slice(version - 1).reduce((older, upgrade) => upgrade[part](older), value);
   } catch {
     // One damaged value must not hide the others.
     return undefined;
@@ -41,7 +65,7 @@ export function openShelf(storage, userId, mayWrite) {
       const entries = {};
       for (const key of (await storage.getAllKeys()).filter(each => each.startsWith(prefix))) {
         const [matchId, part] = key.slice(prefix.length).split('/');
-        entries[matchId] = { ...entries[matchId], [part]: parse(await storage.getItem(key)) };
+        entries[matchId] = { ...entries[matchId], [part]: parse(part, await storage.getItem(key)) };
       }
       return entries;
     },

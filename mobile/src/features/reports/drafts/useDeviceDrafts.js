@@ -1,30 +1,40 @@
 import { useSelector } from 'react-redux';
-import { errorsOf, isUnsent } from './draft';
+import { errorsOf, isUnsent, overruledIn } from './draft';
 import { selectEntries } from './draftsSlice';
 
 const STATES = {
   attention: { title: 'Needs attention', tone: 'red', icon: 'alert-circle' },
   unsent: { title: 'On this phone', tone: 'amber', icon: 'cellphone' },
   sent: { title: 'Sent', tone: 'green', icon: 'cloud-check' },
+  signing: { title: 'Checking the signature', tone: 'amber', icon: 'cloud-question' },
+  sentBack: { title: 'Ready offline', tone: 'muted', icon: 'cloud-download' },
   ready: { title: 'Ready offline', tone: 'muted', icon: 'cloud-download' },
   signed: { title: 'Signed', tone: 'green', icon: 'check-decagram' },
 };
 
 function stateName(entry) {
   const { draft } = entry;
-  if (isUnsent(draft))
-    return draft.problem || Object.keys(errorsOf(entry)).length ? 'attention' : 'unsent';
+  if (draft.problem) return 'attention';
   if (draft.report.status === 'signed') return 'signed';
-  return draft.report.authorId ? 'sent' : 'ready';
+  if (draft.signing) return 'signing';
+  if (Object.keys(errorsOf(entry)).length || overruledIn(draft).length) return 'attention';
+  if (isUnsent(draft)) return 'unsent';
+  if (draft.report.authorId) return 'sent';
+  return draft.report.reopenReason ? 'sentBack' : 'ready';
 }
 
 const summaries = new WeakMap();
 
-/** Where a report stands: its `match`, and its state's `name`, `title`, `tone` and `icon`. */
+/** Where a report stands: its `match`, the `revision` that it came to stand so at, and its state's `name`, `title`, `tone` and `icon`. */
 export function summaryOf(entry) {
   if (!summaries.has(entry)) {
     const name = stateName(entry);
-    summaries.set(entry, { match: entry.sheet.match, name, ...STATES[name] });
+    summaries.set(entry, {
+      match: entry.sheet.match,
+      revision: entry.draft.report.revision,
+      name,
+      ...STATES[name],
+    });
   }
   return summaries.get(entry);
 }

@@ -16,7 +16,7 @@ export function Balls({ report: { draft, edit }, errors }) {
             label={label}
             value={draft.content[field]}
             wrong={errors[field]}
-            onChange={count => edit(type({ [field]: count }))}
+            onChange={count => edit(type({ [field]: count }, { kind: 'balls', key: field }))}
           />
         ))}
         <Fault>{errors.ballsUsed ?? errors.ballsBroken}</Fault>

@@ -3,7 +3,7 @@ import { sideOf } from '@pelota/rules/matches';
 import { ENDING_TITLES } from '@pelota/rules/reportText';
 import { ChoiceField } from '../../../components/Choices';
 import { Section } from '../../../components/Section';
-import { type } from '../drafts/edits';
+import { chooseEnding, type } from '../drafts/edits';
 
 const ENDINGS = Object.entries(ENDING_TITLES).map(([value, title]) => ({ value, title }));
 
@@ -18,7 +18,7 @@ export function Ending({ report: { sheet, draft, edit }, errors }) {
         options={ENDINGS}
         value={ending}
         error={errors.ending}
-        onChange={value => edit(type({ ending: value }))}
+        onChange={value => edit(chooseEnding(value))}
       />
       {ending !== 'played' && (
         <ChoiceField
@@ -26,7 +26,7 @@ export function Ending({ report: { sheet, draft, edit }, errors }) {
           options={winners}
           value={winner}
           error={errors.winner}
-          onChange={value => edit(type({ winner: value }))}
+          onChange={value => edit(type({ winner: value }, { kind: 'ending', key: 'ending' }))}
         />
       )}
     </Section>

@@ -5,7 +5,8 @@ import { Button } from '../../../components/Button';
 import { Footer, Page } from '../../../components/Screen';
 import { Fault, Note } from '../../../components/Text';
 import { layout } from '../../../theme';
-import { ProblemNotice } from '../components/ProblemNotice';
+import { ReportNotices } from '../components/ReportNotices';
+import { UndoKey } from '../components/UndoKey';
 import { errorsOf, tryAgain } from '../drafts/draft';
 import { Balls } from './Balls';
 import { Ending } from './Ending';
@@ -14,6 +15,7 @@ import { Sets } from './Sets';
 import { Starters } from './Starters';
 import { Substitutions } from './Substitutions';
 import { Timeouts } from './Timeouts';
+import { Times } from './Times';
 
 const PARTS = [
   [Sets, 'sets'],
@@ -23,6 +25,7 @@ const PARTS = [
   [Balls, 'ballsUsed', 'ballsBroken'],
   [Incidents, 'incidents'],
   [Ending, 'ending', 'winner'],
+  [Times, 'startedAt', 'endedAt'],
 ];
 
 const partOf = path => PARTS.findIndex(fields => fields.includes(path?.split('.')[0]));
@@ -33,9 +36,8 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
   const page = useRef(null);
   const [tops, setTops] = useState({});
   const [saved, setSaved] = useState(null);
-  const faults = errorsOf(report);
   const errors = {
-    ...faults,
+    ...errorsOf(report),
     ...(checking && signingErrors(draft.content, sheet.format, sheet.match)),
   };
 
@@ -46,7 +48,7 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
     onReached();
   }, [wanted, onReached]);
 
-  const [firstFault] = Object.keys(faults);
+  const [firstFault] = Object.keys(errors);
   function save() {
     setSaved(draft.content);
     if (firstFault) page.current.scrollTo({ y: tops[partOf(firstFault)] ?? 0 });
@@ -57,10 +59,7 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
   return (
     <>
       <Page ref={page}>
-        {draft.problem && <ProblemNotice {...report} />}
-        {Boolean(draft.report.reopenReason) && (
-          <Note tone="amber">Reopened by the federation: {draft.report.reopenReason}</Note>
-        )}
+        <ReportNotices {...report} />
         {PARTS.map(([Part], index) => (
           <View
             key={index}
@@ -76,12 +75,13 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
       <Footer>
         {saved === draft.content &&
           (firstFault ? (
-            <Fault>Correct the marked field, and the draft will be sent.</Fault>
+            <Fault>Nothing is lost, but a marked field needs correcting.</Fault>
           ) : (
             <Note role="status" centred>
               Draft saved.
             </Note>
           ))}
+        {draft.steps.length > 0 && <UndoKey {...report} />}
         <View style={layout.row}>
           <Button small kind="quiet" title="Save draft" style={layout.grow} onPress={save} />
           <Button small title="Sign" icon="draw-pen" style={layout.grow} onPress={onSign} />

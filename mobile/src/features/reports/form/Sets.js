@@ -10,6 +10,7 @@ import { Field } from '../../../components/Field';
 import { Section } from '../../../components/Section';
 import { Fault, Note, Text } from '../../../components/Text';
 import { layout } from '../../../theme';
+import { typeScore } from '../drafts/edits';
 import { listOf } from './lists';
 
 export function Sets({ report, errors }) {
@@ -52,19 +53,19 @@ export function Sets({ report, errors }) {
                   label={`${name}, ${sideOf(match, side).name}`}
                   value={set[side]}
                   wrong={error}
-                  onChange={score => put(index, { [side]: score })}
+                  onChange={score => report.edit(typeScore(index, side, score))}
                 />
               </View>
             ))}
+            <Fault>{error}</Fault>
             <Field
               slim
               multiline
               label={`${name} games (optional)`}
               maxLength={LIMITS.games}
               value={set.games}
-              onChange={games => put(index, { games })}
+              onChange={games => put(index, { games }, { kind: 'games', key: `games.${index}` })}
             />
-            <Fault>{error}</Fault>
           </Card>
         );
       })}

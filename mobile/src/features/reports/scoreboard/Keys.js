@@ -6,14 +6,13 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { corner, gap, layout, palette } from '../../../theme';
-import { scorePoint } from '../drafts/edits';
 
 export const SIDE_TONES = { home: 'yellow', away: 'white' };
 
 const useKeyHeight = () => Math.max(96, Math.min(240, (useWindowDimensions().height - 380) / 2));
 
 /** The two large keys, under the thumb. */
-export const PointKeys = memo(({ sheet: { match, format }, edit }) => {
+export const PointKeys = memo(({ sheet: { match, format }, onPoint }) => {
   const height = useKeyHeight();
   return (
     <View style={layout.row}>
@@ -22,7 +21,7 @@ export const PointKeys = memo(({ sheet: { match, format }, edit }) => {
           key={side}
           label={`+${format.step} ${sideOf(match, side).name}`}
           style={[styles.point, { height, backgroundColor: palette[SIDE_TONES[side]] }]}
-          onPress={() => edit(scorePoint(side, Date.now()))}
+          onPress={() => onPoint(side)}
         >
           <Text size={34} weight="ExtraBold" tone="ink">
             +{format.step}
@@ -62,17 +61,6 @@ export function QuickKey({ icon, title, label = title, count, onPress }) {
   );
 }
 
-const UNDONE = { timeout: 'timeout', ball: 'broken ball', typed: 'typed score' };
-
-export function UndoKey({ step, onPress }) {
-  return (
-    <Touch disabled={!step} style={styles.undo} onPress={onPress}>
-      <Icon name="undo-variant" size={20} tone="white" />
-      <Text kind="label">Undo{step && ` ${step.score ?? UNDONE[step.kind]}`}</Text>
-    </Touch>
-  );
-}
-
 const styles = StyleSheet.create({
   point: {
     ...layout.fill,
@@ -91,11 +79,4 @@ const styles = StyleSheet.create({
     backgroundColor: palette.raised,
   },
   counted: { ...layout.row, gap: gap.hair },
-  undo: {
-    ...layout.row,
-    borderRadius: corner.key,
-    borderWidth: 1,
-    borderStyle: 'dashed',
-    borderColor: palette.faint,
-  },
 });

@@ -4,10 +4,17 @@ import { corner, gap, palette } from '../../../theme';
 import { SIDE_TONES } from './Keys';
 
 const SHOWN = 7;
-const WORDS = { timeout: 'Timeout', ball: 'Ball', typed: 'Typed' };
+const WORDS = {
+  timeout: 'Timeout',
+  ball: 'Ball',
+  typed: 'Typed',
+  'substitutions.added': 'Sub',
+  'incidents.added': 'Incident',
+};
 
 /** The latest steps, newest on the right, each in the colour of its side's key. */
-export function RecentEvents({ steps }) {
+export function RecentEvents({ steps: all }) {
+  const steps = all.filter(step => step.score ?? WORDS[step.kind]);
   const from = Math.max(0, steps.length - SHOWN);
   return (
     <View aria-hidden style={styles.strip}>

@@ -13,10 +13,12 @@ import { Note } from '../../../components/Text';
 import { stayAwake } from '../../../services/stayAwake';
 import { selectInFront } from '../../../store/deviceSlice';
 import { gap, layout } from '../../../theme';
-import { ProblemNotice } from '../components/ProblemNotice';
-import { addIncident, breakBall, callTimeout, undo } from '../drafts/edits';
+import { FaultNotice, ReportNotices } from '../components/ReportNotices';
+import { UndoKey } from '../components/UndoKey';
+import { addIncident, breakBall, callTimeout } from '../drafts/edits';
 import { SubstitutionSheet } from '../form/Substitutions';
-import { PointKeys, QuickKey, SignKey, UndoKey } from './Keys';
+import { QuickKey, SignKey } from './Keys';
+import { PointPad } from './PointPad';
 import { RecentEvents } from './RecentEvents';
 import { ScorePanel } from './ScorePanel';
 
@@ -89,7 +91,8 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
   return (
     <>
       <Page contentContainerStyle={styles.top}>
-        <ProblemNotice {...report} />
+        <ReportNotices {...report} />
+        <FaultNotice {...report} onField={onField} />
         <ScorePanel matchId={sheet.match.id} />
         {ending === 'played' ? (
           <RecentEvents steps={draft.steps} />
@@ -104,11 +107,11 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
         />
       </Page>
       <View style={styles.keys}>
-        <UndoKey step={draft.steps[draft.steps.length - 1]} onPress={() => edit(undo)} />
+        <UndoKey {...report} />
         {board.over || ending !== 'played' ? (
           <SignKey onPress={onSign} />
         ) : (
-          <PointKeys sheet={sheet} edit={edit} />
+          <PointPad sheet={sheet} edit={edit} />
         )}
       </View>
       {asking === 'timeout' && <TimeoutChoice {...report} onClose={() => setAsking(null)} />}

@@ -3,9 +3,10 @@ import { useCallback } from 'react';
 import { useDebounce } from 'use-debounce';
 import { TabStrip } from '../../../components/Choices';
 import { Screen } from '../../../components/Screen';
-import { StrandedCopy } from '../components/ProblemNotice';
 import { ReportGate, useReport } from '../components/ReportGate';
 import { SignedReport } from '../components/SignedReport';
+import { SigningUnanswered } from '../components/SigningUnanswered';
+import { StrandedCopy } from '../components/StrandedCopy';
 import { SyncLine } from '../components/SyncLine';
 import { isStranded } from '../drafts/draft';
 import { ReportForm } from '../form/ReportForm';
@@ -30,6 +31,7 @@ function OpenReport({ navigation, route, tabs }) {
   if (isStranded(report.draft)) return <StrandedCopy {...report} />;
   if (report.draft.report.status === 'signed' && !report.draft.problem)
     return <SignedReport {...report} />;
+  if (report.draft.signing) return <SigningUnanswered {...report} />;
   return (
     <>
       {tabs}

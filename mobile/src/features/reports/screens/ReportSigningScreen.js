@@ -1,10 +1,9 @@
-import { matchTitle, outcomeLine, scoreLine, sideOf } from '@pelota/rules/matches';
-import { signingErrors } from '@pelota/rules/reportChecks';
 import { eligibilityMarks } from '@pelota/rules/eligibility';
+import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
+import { signingErrors } from '@pelota/rules/reportChecks';
 import { countedResult } from '@pelota/rules/results';
 import { isToday } from 'date-fns/isToday';
 import { useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { readAllAgain } from '../../../api';
 import { Button } from '../../../components/Button';
@@ -13,31 +12,15 @@ import { Callout } from '../../../components/RowCard';
 import { Footer, Page, Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { SigningSheet } from '../../../components/signature/SigningSheet';
-import { Fault, Text } from '../../../components/Text';
+import { Fault } from '../../../components/Text';
 import { selectOnline } from '../../../store/deviceSlice';
-import { corner, gap } from '../../../theme';
 import { showTime } from '../../../utils/dates';
-import { ProblemNotice } from '../components/ProblemNotice';
+import { LineupDifferences, Outcome } from '../components/BeforeSigning';
 import { ReportGate, useReport } from '../components/ReportGate';
+import { ReportNotices } from '../components/ReportNotices';
 import { ReportWords, wordsOf } from '../components/ReportWords';
 import { isStranded } from '../drafts/draft';
 import { playersOf } from '../players';
-
-function Winner({ match }) {
-  return (
-    <Card style={styles.winner}>
-      <Text kind="tag" tone="muted">
-        {match.winner ? 'Winner' : 'No winner'}
-      </Text>
-      <Text size={32} weight="ExtraBold" tone="yellow" centred>
-        {match.winner ? sideOf(match, match.winner).name : 'Neither side came'}
-      </Text>
-      <Text kind="heading" centred>
-        {scoreLine(match)}
-      </Text>
-    </Card>
-  );
-}
 
 function Summary({ navigation, id }) {
   const dispatch = useDispatch();
@@ -48,7 +31,10 @@ function Summary({ navigation, id }) {
   // What was on screen when the pad opened is what gets signed, whatever arrives meanwhile.
   const [signing, setSigning] = useState(null);
 
-  const settled = isStranded(draft) || (draft.report.status === 'signed' && !draft.problem);
+  const settled =
+    isStranded(draft) ||
+    draft.signing === 'unanswered' ||
+    (draft.report.status === 'signed' && !draft.problem);
   useEffect(() => {
     if (!settled) return;
     dispatch(readAllAgain());
@@ -75,9 +61,9 @@ function Summary({ navigation, id }) {
   return (
     <>
       <Page>
-        {draft.problem && <ProblemNotice {...report} />}
+        <ReportNotices {...report} />
         {result ? (
-          <Winner match={result} />
+          <Outcome result={result} format={sheet.format} />
         ) : (
           <Section title="Before you can sign">
             {missing.map(([field, message]) => (
@@ -100,10 +86,11 @@ function Summary({ navigation, id }) {
             detail={`It is set for ${showTime(sheet.match.scheduledAt)}. Check that it is the right one.`}
           />
         )}
+        <LineupDifferences {...report} />
         <Card>
           <ReportWords
             words={wordsOf(
-              { ...content, marks: eligibilityMarks(content, playersOf(report)) },
+              { ...content, marks: eligibilityMarks(content, sheet.match, playersOf(report)) },
               report,
             )}
           />
@@ -142,7 +129,3 @@ export function ReportSigningScreen({ navigation, route }) {
     </ReportGate>
   );
 }
-
-const styles = StyleSheet.create({
-  winner: { alignItems: 'center', paddingVertical: gap.wide, borderRadius: corner.control },
-});

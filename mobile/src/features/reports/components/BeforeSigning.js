@@ -1,0 +1,63 @@
+import { SIDES } from '@pelota/rules/formats';
+import { sideOf, teamName } from '@pelota/rules/matches';
+import { countsAs, namesFrom } from '@pelota/rules/reportText';
+import { lineupDifferences } from '@pelota/rules/starters';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Callout } from '../../../components/RowCard';
+import { Note, Text } from '../../../components/Text';
+import { corner, gap, layout, palette } from '../../../theme';
+import { SetScores } from '../../matches/components/SetScores';
+import { playersOf } from '../players';
+
+const WINS = { played: 'Winner', retired: 'Winner by retirement', walkover: 'Winner by walkover' };
+
+/** Who wins, each side beside its own score, and what that counts for. */
+export function Outcome({ result, format }) {
+  const { winner, ending, sets } = result;
+  const counted = countsAs(result, result, format);
+  return (
+    <Card style={styles.outcome}>
+      <Text kind="tag" tone="muted" centred>
+        {winner ? WINS[ending] : 'No winner'}
+      </Text>
+      <Text size={32} weight="ExtraBold" tone="yellow" centred>
+        {winner ? sideOf(result, winner).name : 'Neither side came'}
+      </Text>
+      {SIDES.map(side => (
+        <View key={side} style={styles.side}>
+          <View style={layout.fill}>
+            <Text kind="name">{sideOf(result, side).name}</Text>
+            {ending !== 'played' && side !== winner && (
+              <Note tone="amber">{ending === 'retired' ? 'Retired' : 'Did not come'}</Note>
+            )}
+          </View>
+          <SetScores sets={sets} side={side} won={side === winner} />
+        </View>
+      ))}
+      {counted && <Note centred>In the tables: {counted}</Note>}
+    </Card>
+  );
+}
+
+export function LineupDifferences({ entry, sheet: { match, lineups }, draft }) {
+  const nameOf = namesFrom(playersOf(entry));
+  const line = (heading, players) =>
+    players.length > 0 && `${heading}: ${players.map(({ userId }) => nameOf(userId)).join(', ')}.`;
+  return lineupDifferences(draft.content, match, lineups).map(({ teamId, added, dropped }) => (
+    <Callout
+      key={teamId}
+      tone="amber"
+      icon="account-switch"
+      title={`${teamName(match, teamId)}: the starters differ from the lineup`}
+      detail={[line('Only in the report', added), line('Only in the lineup', dropped)]
+        .filter(Boolean)
+        .join(' ')}
+    />
+  ));
+}
+
+const styles = StyleSheet.create({
+  outcome: { paddingVertical: gap.roomy, borderRadius: corner.control },
+  side: { ...layout.row, paddingTop: gap.tight, borderTopWidth: 1, borderColor: palette.hairline },
+});

@@ -1,0 +1,23 @@
+import { useEffect } from 'react';
+import { EmptyState } from '../../../components/EmptyState';
+import { Page } from '../../../components/Screen';
+
+const ASK_MS = 3000;
+
+/** Stands in for the editor until the server says whether a signature reached it. */
+export function SigningUnanswered({ desk, sheet: { match } }) {
+  useEffect(() => {
+    const timer = setInterval(() => desk.fetchOne(match.id), ASK_MS);
+    return () => clearInterval(timer);
+  }, [desk, match.id]);
+  return (
+    <Page>
+      <EmptyState
+        icon="cloud-question"
+        title="Checking your signature"
+        line="It was sent, but no answer came. The report is safe, and opens as soon as there is a signal."
+        action={{ title: 'Check now', onPress: () => desk.fetchOne(match.id) }}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,22 @@
+import { TimeField } from '../../../components/DateFields';
+import { Section } from '../../../components/Section';
+import { type } from '../drafts/edits';
+
+const TIMES = { startedAt: 'Started (optional)', endedAt: 'Ended (optional)' };
+
+export function Times({ report: { sheet, draft, edit }, errors }) {
+  return (
+    <Section title="Times">
+      {Object.entries(TIMES).map(([field, label]) => (
+        <TimeField
+          key={field}
+          label={label}
+          value={draft.content[field]}
+          startAt={new Date(draft.content.startedAt ?? sheet.match.scheduledAt)}
+          error={errors[field]}
+          onChange={time => edit(type({ [field]: time || null }, { kind: 'time', key: field }))}
+        />
+      ))}
+    </Section>
+  );
+}
