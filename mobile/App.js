@@ -5,10 +5,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
 import { CrashGuard } from './src/components/CrashGuard';
-import { ReportDeskProvider } from './src/features/reports/drafts/ReportDeskProvider';
+import { DraftSyncProvider } from './src/features/reports/drafts/DraftSyncProvider';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { followDevice } from './src/state/deviceSlice';
 import { createStore } from './src/store';
-import { followDevice } from './src/store/deviceSlice';
 import { palette } from './src/theme';
 
 export default function App() {
@@ -21,11 +21,11 @@ export default function App() {
       <Provider store={store}>
         <PersistGate persistor={persistor}>
           <SafeAreaProvider>
-            <ReportDeskProvider>
+            <DraftSyncProvider>
               <CrashGuard>
                 <AppNavigator />
               </CrashGuard>
-            </ReportDeskProvider>
+            </DraftSyncProvider>
           </SafeAreaProvider>
         </PersistGate>
       </Provider>

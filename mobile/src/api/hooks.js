@@ -1,8 +1,8 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import { selectOnline } from '../store/deviceSlice';
-import { selectSavedRead } from '../store/savedReadsSlice';
+import { selectOnline } from '../state/deviceSlice';
+import { selectSavedRead } from '../state/savedReadsSlice';
 import { isOffline } from './http';
 
 const RETRY_MS = 15000;

@@ -1,6 +1,6 @@
 import axios from 'axios';
-import { signedOut } from '../features/account/signInSlice';
 import { SERVER_URL } from '../services/addresses';
+import { signedOut } from '../state/signInSlice';
 
 /** A request that hangs for this long counts as being offline. */
 export const http = axios.create({ baseURL: SERVER_URL, timeout: 8000 });

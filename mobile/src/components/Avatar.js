@@ -17,7 +17,7 @@ export function Avatar({ name, size = 46, ring }) {
       aria-hidden
       style={[circle(size), styles.ground, ring && [styles.ringed, { borderColor: palette[ring] }]]}
     >
-      <Text size={Math.round(size * 0.36)} tone="yellow">
+      <Text size={Math.round(size * 0.36)} tone="brand">
         {initialsOf(name)}
       </Text>
     </View>
@@ -25,6 +25,6 @@ export function Avatar({ name, size = 46, ring }) {
 }
 
 const styles = StyleSheet.create({
-  ground: { backgroundColor: tint('yellow', 0.1) },
+  ground: { backgroundColor: tint('brand', 0.1) },
   ringed: { borderWidth: 3 },
 });

@@ -4,7 +4,7 @@ import { corner, gap, layout, tint } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function Badge({ title, icon, tone = 'yellow' }) {
+export function Badge({ title, icon, tone = 'brand' }) {
   return (
     <View style={[styles.badge, { backgroundColor: tint(tone, 0.15) }]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
@@ -16,16 +16,16 @@ export function Badge({ title, icon, tone = 'yellow' }) {
 }
 
 const STATUS_TONES = {
-  active: 'green',
-  paid: 'green',
-  accepted: 'green',
-  requested: 'blue',
-  signed: 'blue',
-  pending_renewal: 'amber',
-  issued: 'amber',
-  open: 'yellow',
-  expired: 'red',
-  rejected: 'red',
+  active: 'good',
+  paid: 'good',
+  accepted: 'good',
+  requested: 'neutral',
+  signed: 'neutral',
+  pending_renewal: 'caution',
+  issued: 'caution',
+  open: 'brand',
+  expired: 'bad',
+  rejected: 'bad',
   withdrawn: 'muted',
 };
 
@@ -37,10 +37,10 @@ export const StatusBadge = ({ status }) => (
 const styles = StyleSheet.create({
   badge: {
     ...layout.row,
-    gap: gap.hair,
+    gap: gap.x1,
     borderRadius: corner.badge,
-    paddingHorizontal: gap.tight,
-    paddingVertical: gap.hair,
+    paddingHorizontal: gap.x2,
+    paddingVertical: gap.x1,
     maxWidth: '100%',
   },
 });

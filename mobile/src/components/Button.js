@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
-const TONES = { main: 'ink', quiet: 'white', danger: 'red', link: 'yellow' };
+const TONES = { main: 'onBrand', quiet: 'bright', danger: 'bad', link: 'brand' };
 
 /** `kind` is 'main' (yellow), 'quiet', 'danger' or 'link'. */
 export function Button({
@@ -40,7 +40,7 @@ export function Button({
   );
 }
 
-export function IconButton({ icon, tone = 'white', ...props }) {
+export function IconButton({ icon, tone = 'bright', ...props }) {
   return (
     <Touch style={styles.round} {...props}>
       <Icon name={icon} tone={tone} />
@@ -56,11 +56,11 @@ const styles = StyleSheet.create({
     minHeight: 60,
     maxWidth: '100%',
     borderRadius: corner.control,
-    paddingHorizontal: gap.usual,
-    paddingVertical: gap.hair,
+    paddingHorizontal: gap.x4,
+    paddingVertical: gap.x1,
   },
-  small: { minHeight: THUMB, borderRadius: corner.card, paddingHorizontal: gap.snug },
-  main: { backgroundColor: palette.yellow },
+  small: { minHeight: THUMB, borderRadius: corner.card, paddingHorizontal: gap.x3 },
+  main: { backgroundColor: palette.brand },
   quiet: outlined,
   danger: outlined,
   link: { paddingHorizontal: 0 },

@@ -20,7 +20,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: palette.hairline,
     padding: 14,
-    gap: gap.tight,
+    gap: gap.x2,
   },
   edged: { borderLeftWidth: 3, borderRadius: corner.match },
 });

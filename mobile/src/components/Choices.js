@@ -14,7 +14,7 @@ function Pill({ title, chosen, ...props }) {
       style={[styles.pill, chosen && styles.chosenPill]}
       {...props}
     >
-      <Text kind={chosen ? 'label' : 'cell'} tone={chosen ? 'ink' : 'muted'} centred>
+      <Text kind={chosen ? 'label' : 'cell'} tone={chosen ? 'onBrand' : 'muted'} centred>
         {title}
       </Text>
     </Touch>
@@ -29,7 +29,7 @@ function Tab({ title, chosen, ...props }) {
       style={[styles.tab, chosen && styles.chosenTab]}
       {...props}
     >
-      <Text kind={chosen ? 'label' : 'cell'} tone={chosen ? 'yellow' : 'muted'} centred>
+      <Text kind={chosen ? 'label' : 'cell'} tone={chosen ? 'brand' : 'muted'} centred>
         {title}
       </Text>
     </Touch>
@@ -114,24 +114,24 @@ const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   grow: { flexGrow: 1 },
   line: { flexDirection: 'row', flexGrow: 1 },
-  pills: { gap: gap.tight, paddingHorizontal: gap.usual, paddingTop: gap.tight },
+  pills: { gap: gap.x2, paddingHorizontal: gap.x4, paddingTop: gap.x2 },
   pill: {
-    paddingHorizontal: gap.usual,
+    paddingHorizontal: gap.x4,
     maxWidth: '100%',
     borderRadius: 22,
     backgroundColor: palette.raised,
     borderWidth: 1,
     borderColor: palette.line,
   },
-  chosenPill: { backgroundColor: palette.yellow, borderColor: palette.yellow },
+  chosenPill: { backgroundColor: palette.brand, borderColor: palette.brand },
   tabs: { backgroundColor: palette.raised },
   tab: {
     flexGrow: 1,
     minHeight: 48,
-    paddingHorizontal: gap.tight,
+    paddingHorizontal: gap.x2,
     borderBottomWidth: 3,
     borderColor: palette.raised,
   },
-  chosenTab: { borderColor: palette.yellow },
-  field: { gap: gap.tight },
+  chosenTab: { borderColor: palette.brand },
+  field: { gap: gap.x2 },
 });

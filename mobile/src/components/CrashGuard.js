@@ -2,7 +2,7 @@ import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { api } from '../api';
-import { readsForgotten } from '../store/savedReadsSlice';
+import { readsForgotten } from '../state/savedReadsSlice';
 import { layout } from '../theme';
 import { EmptyState } from './EmptyState';
 

@@ -28,7 +28,7 @@ export function Dialog({ title, line, confirm, onClose }) {
 }
 
 const styles = StyleSheet.create({
-  scrim: { flex: 1, ...layout.centre, padding: gap.usual, backgroundColor: palette.scrim },
+  scrim: { flex: 1, ...layout.centre, padding: gap.x4, backgroundColor: palette.scrim },
   dialog: {
     flexShrink: 1,
     width: '100%',
@@ -36,5 +36,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
     backgroundColor: palette.sheet,
   },
-  inside: { padding: gap.wide, gap: gap.snug },
+  inside: { padding: gap.x6, gap: gap.x3 },
 });

@@ -9,7 +9,7 @@ export function EmptyState({ icon, title, line, action }) {
   return (
     <View style={styles.empty}>
       <View style={styles.disc}>
-        <Icon name={icon} size={48} tone="yellow" />
+        <Icon name={icon} size={48} tone="brand" />
       </View>
       <Text kind="heading" centred>
         {title}
@@ -25,10 +25,10 @@ export function EmptyState({ icon, title, line, action }) {
 const styles = StyleSheet.create({
   empty: {
     alignItems: 'center',
-    gap: gap.tight,
-    paddingVertical: gap.vast,
-    paddingHorizontal: gap.wide,
+    gap: gap.x2,
+    paddingVertical: gap.x8,
+    paddingHorizontal: gap.x6,
   },
-  disc: { ...circle(90), backgroundColor: tint('yellow', 0.1), marginBottom: gap.tight },
-  action: { marginTop: gap.tight, paddingHorizontal: gap.wide },
+  disc: { ...circle(90), backgroundColor: tint('brand', 0.1), marginBottom: gap.x2 },
+  action: { marginTop: gap.x2, paddingHorizontal: gap.x6 },
 });

@@ -19,5 +19,5 @@ export function Facts({ of }) {
 }
 
 const styles = StyleSheet.create({
-  fact: { ...layout.wrap, rowGap: 0, justifyContent: 'space-between', paddingVertical: gap.hair },
+  fact: { ...layout.wrap, rowGap: 0, justifyContent: 'space-between', paddingVertical: gap.x1 },
 });

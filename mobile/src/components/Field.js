@@ -14,7 +14,7 @@ export function FieldFrame({ label, icon, error, focused, children }) {
         </Text>
       )}
       <View style={[styles.box, focused && styles.focused, error && styles.wrong]}>
-        {icon && <Icon name={icon} tone={focused ? 'yellow' : 'faint'} />}
+        {icon && <Icon name={icon} tone={focused ? 'brand' : 'faint'} />}
         {children}
       </View>
       <Fault>{error}</Fault>
@@ -31,7 +31,7 @@ export function Field({ label, icon, error, slim, onChange, onBlur, ...props }) 
         aria-label={label}
         placeholder={slim ? label : undefined}
         placeholderTextColor={palette.faint}
-        selectionColor={palette.yellow}
+        selectionColor={palette.brand}
         keyboardAppearance="dark"
         onChangeText={onChange}
         onFocus={() => setFocused(true)}
@@ -51,26 +51,26 @@ export const SearchField = props => (
 );
 
 const styles = StyleSheet.create({
-  field: { gap: gap.tight },
+  field: { gap: gap.x2 },
   box: {
     ...layout.row,
-    gap: gap.snug,
-    paddingHorizontal: gap.usual,
+    gap: gap.x3,
+    paddingHorizontal: gap.x4,
     borderRadius: corner.control,
     borderWidth: 1,
     borderColor: palette.line,
     backgroundColor: palette.card,
   },
-  focused: { borderColor: palette.yellow },
-  wrong: { borderColor: palette.red },
+  focused: { borderColor: palette.brand },
+  wrong: { borderColor: palette.bad },
   input: {
     ...layout.fill,
     ...lettering.body,
     minHeight: 58,
-    color: palette.white,
+    color: palette.bright,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  slim: { minHeight: THUMB, paddingVertical: gap.tight },
-  tall: { minHeight: 96, paddingVertical: gap.usual, textAlignVertical: 'top' },
+  slim: { minHeight: THUMB, paddingVertical: gap.x2 },
+  tall: { minHeight: 96, paddingVertical: gap.x4, textAlignVertical: 'top' },
 });

@@ -28,12 +28,12 @@ export function OptionList({ options, value, onChange, none = 'Nothing matches.'
           onPress={() => onChange(item.value)}
         >
           <View style={layout.fill}>
-            <Text kind="name" tone={item.value === value ? 'yellow' : 'white'}>
+            <Text kind="name" tone={item.value === value ? 'brand' : 'bright'}>
               {item.title}
             </Text>
             {Boolean(item.detail) && <Note>{item.detail}</Note>}
           </View>
-          {item.value === value && <Icon name="check" tone="yellow" />}
+          {item.value === value && <Icon name="check" tone="brand" />}
         </Touch>
       )}
     />
@@ -69,7 +69,7 @@ export function ChosenField({ label, icon, error, title, onPress }) {
   return (
     <FieldFrame label={label} icon={icon} error={error}>
       <Touch label={`${label}: ${title ?? 'choose'}`} style={styles.chosen} onPress={onPress}>
-        <Text tone={title ? 'white' : 'faint'} style={layout.fill}>
+        <Text tone={title ? 'bright' : 'faint'} style={layout.fill}>
           {title ?? 'Choose'}
         </Text>
         <Icon name="chevron-down" />
@@ -90,12 +90,12 @@ export function PickerField({ label, icon, error, ...choice }) {
 }
 
 const styles = StyleSheet.create({
-  search: { paddingHorizontal: gap.usual, paddingTop: gap.snug },
-  list: { padding: gap.usual },
+  search: { paddingHorizontal: gap.x4, paddingTop: gap.x3 },
+  list: { padding: gap.x4 },
   option: {
     ...layout.row,
     minHeight: 52,
-    paddingVertical: gap.tight,
+    paddingVertical: gap.x2,
     borderBottomWidth: 1,
     borderColor: palette.hairline,
   },

@@ -26,8 +26,8 @@ function usePullToRefresh(read) {
     <RefreshControl
       refreshing={refreshing}
       onRefresh={refresh}
-      tintColor={palette.yellow}
-      colors={[palette.yellow]}
+      tintColor={palette.brand}
+      colors={[palette.brand]}
       progressBackgroundColor={palette.sheet}
     />
   );
@@ -89,7 +89,7 @@ export function ReadList({
 }
 
 const styles = StyleSheet.create({
-  list: { padding: gap.usual },
-  footer: { ...layout.stack, paddingTop: gap.snug },
-  item: { paddingBottom: gap.snug },
+  list: { padding: gap.x4 },
+  footer: { ...layout.stack, paddingTop: gap.x3 },
+  item: { paddingBottom: gap.x3 },
 });

@@ -54,8 +54,8 @@ export function OfflineCopyNotice({ read }) {
   if (!read.copyFrom) return null;
   return (
     <View role="status" style={styles.notice}>
-      <Icon name="cloud-off-outline" size={16} tone="amber" />
-      <Note tone="amber" style={layout.shrink}>
+      <Icon name="cloud-off-outline" size={16} tone="caution" />
+      <Note tone="caution" style={layout.shrink}>
         Offline copy, from {formatDistanceToNow(read.copyFrom)} ago
       </Note>
     </View>
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   notice: {
     ...layout.row,
     justifyContent: 'center',
-    padding: gap.tight,
-    backgroundColor: tint('amber', 0.15),
+    padding: gap.x2,
+    backgroundColor: tint('caution', 0.15),
   },
 });

@@ -6,7 +6,7 @@ import { Icon } from './Icon';
 import { Note, Text } from './Text';
 
 /** A card of one line: an icon (or any `lead`), a title with its detail, and what `trail`s it. */
-export function RowCard({ icon, tone = 'yellow', lead, title, detail, trail, children, ...props }) {
+export function RowCard({ icon, tone = 'brand', lead, title, detail, trail, children, ...props }) {
   const narrow = useNarrow();
   return (
     <Card {...props}>
@@ -31,12 +31,12 @@ export function RowCard({ icon, tone = 'yellow', lead, title, detail, trail, chi
 }
 
 /** Something that the user should notice. */
-export const Callout = ({ tone = 'yellow', ...props }) => (
+export const Callout = ({ tone = 'brand', ...props }) => (
   <RowCard edge={tone} tone={tone} {...props} />
 );
 
 const styles = StyleSheet.create({
-  line: { ...layout.row, gap: gap.snug },
+  line: { ...layout.row, gap: gap.x3 },
   tile: { width: THUMB, height: THUMB, borderRadius: corner.match, ...layout.centre },
   words: { ...layout.fill, gap: 2 },
 });

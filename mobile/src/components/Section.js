@@ -19,7 +19,7 @@ export function Section({ title, link, children, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: gap.tight },
+  section: { gap: gap.x2 },
   head: {
     ...layout.wrap,
     rowGap: 0,

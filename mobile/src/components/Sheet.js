@@ -12,7 +12,7 @@ export function Sheet({ title, tall, onClose, children }) {
     <Overlay title={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + gap.wide }]}
+        style={[styles.scrim, { paddingTop: insets.top + gap.x6 }]}
       >
         <View style={[styles.sheet, tall && layout.grow, { paddingBottom: insets.bottom }]}>
           <View style={styles.head}>
@@ -38,10 +38,10 @@ const styles = StyleSheet.create({
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: PHONE_WIDTH + gap.vast,
+    maxWidth: PHONE_WIDTH + gap.x8,
     borderTopLeftRadius: corner.sheet,
     borderTopRightRadius: corner.sheet,
     backgroundColor: palette.sheet,
   },
-  head: { ...layout.row, paddingHorizontal: gap.usual, paddingTop: gap.usual },
+  head: { ...layout.row, paddingHorizontal: gap.x4, paddingTop: gap.x4 },
 });

@@ -2,7 +2,7 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { fixedLettering, lettering, palette } from '../theme';
 
 /** `kind` names the theme's lettering and `tone` a colour. A `size` is kept at any text setting. */
-export function Text({ kind = 'body', tone = 'white', size, weight, centred, style, ...props }) {
+export function Text({ kind = 'body', tone = 'bright', size, weight, centred, style, ...props }) {
   return (
     <NativeText
       allowFontScaling={!size}
@@ -23,7 +23,7 @@ export const Note = props => <Text kind="note" tone="muted" {...props} />;
 /** Says what went wrong, if anything did. */
 export const Fault = ({ children }) =>
   children ? (
-    <Text kind="cell" tone="red" role="alert">
+    <Text kind="cell" tone="bad" role="alert">
       {children}
     </Text>
   ) : null;

@@ -4,7 +4,7 @@ import { circle, tint } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const RESULTS = { W: { tone: 'green', word: 'won' }, L: { tone: 'red', word: 'lost' } };
+const RESULTS = { W: { tone: 'good', word: 'won' }, L: { tone: 'bad', word: 'lost' } };
 
 /** The latest results, such as "WLW", newest last. */
 export function FormCircles({ form, size = 18 }) {
@@ -37,7 +37,7 @@ export const describeMovement = places =>
 /** The places gained or lost since the previous round. */
 export function Movement({ places }) {
   if (!places) return null;
-  const tone = places > 0 ? 'green' : 'red';
+  const tone = places > 0 ? 'good' : 'bad';
   return (
     <View role="img" accessible aria-label={describeMovement(places)} style={styles.movement}>
       <Icon name={places > 0 ? 'arrow-up-bold' : 'arrow-down-bold'} size={11} tone={tone} />

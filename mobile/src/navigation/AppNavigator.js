@@ -10,7 +10,7 @@ const Stack = createNativeStackNavigator();
 
 const theme = {
   ...DarkTheme,
-  colors: { ...DarkTheme.colors, background: palette.page, primary: palette.yellow },
+  colors: { ...DarkTheme.colors, background: palette.page, primary: palette.brand },
 };
 
 // A link or a notification may turn the open screen to another match, which must start afresh.

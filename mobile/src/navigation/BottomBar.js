@@ -9,7 +9,7 @@ function TabKey({ title, icon, active, onPress }) {
   const lift = useAnimatedStyle(() => ({
     transform: [{ translateY: withSpring(active ? -2 : 0) }],
   }));
-  const tone = active ? 'yellow' : 'faint';
+  const tone = active ? 'brand' : 'faint';
   return (
     <Touch role="tab" label={title} aria-selected={active} style={styles.key} onPress={onPress}>
       <Animated.View style={lift}>
@@ -49,7 +49,7 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: palette.hairline,
   },
-  key: { flex: 1, alignItems: 'center', gap: 2, paddingTop: gap.snug, paddingBottom: gap.hair },
+  key: { flex: 1, alignItems: 'center', gap: 2, paddingTop: gap.x3, paddingBottom: gap.x1 },
   dash: { width: 18, height: 3, borderRadius: corner.round },
-  lit: { backgroundColor: palette.yellow },
+  lit: { backgroundColor: palette.brand },
 });

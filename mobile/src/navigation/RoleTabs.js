@@ -1,12 +1,12 @@
 import { holdsRole } from '@pelota/rules/accounts';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useEffect } from 'react';
-import { useFreshUser } from '../features/account/useUser';
 import { usePushDelivery } from '../features/notifications/usePushDelivery';
 import { watchTaps } from '../services/notifier';
+import { useFreshUser } from '../user/useUser';
+import { useOpenPath } from '../utils/useOpenPath';
 import { BottomBar } from './BottomBar';
 import { TABS } from './screens';
-import { useOpenPath } from './useOpenPath';
 
 const Tab = createBottomTabNavigator();
 

@@ -12,7 +12,7 @@ const INPUT = {
   padding: 0,
   border: 0,
   background: 'none',
-  color: palette.white,
+  color: palette.bright,
 };
 
 export function DatePicker({ date, withTime, onPick, label, icon, error }) {

@@ -1,6 +1,6 @@
 import { palette } from '../theme';
 
-const FRAME = { flex: 1, border: 0, background: palette.white };
+const FRAME = { flex: 1, border: 0, background: palette.bright };
 
 export function PaymentPage({ url, returnUrl, onReturn }) {
   // A page from another site has no `contentDocument`, so only our own return page is ever seen.

@@ -2,11 +2,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api, readAllAgain } from '../api';
-import { signInSlice } from '../features/account/signInSlice';
 import { noticesSlice } from '../features/notifications/noticesSlice';
 import { draftsSlice } from '../features/reports/drafts/draftsSlice';
-import { deviceSlice, selectAwake } from './deviceSlice';
-import { savedReadsSlice, soundOrNothing } from './savedReadsSlice';
+import { deviceSlice, selectAwake } from '../state/deviceSlice';
+import { savedReadsSlice, dropIfDamaged } from '../state/savedReadsSlice';
+import { signInSlice } from '../state/signInSlice';
 
 // Each slice has a key of its own, so that losing one touches no other. Without `timeout: 0`, a
 // slow read would be taken for an empty one and overwritten.
@@ -34,7 +34,7 @@ export function createStore() {
       drafts: draftsSlice.reducer,
       signIn: persisted(signInSlice),
       notices: persisted(noticesSlice),
-      savedReads: persisted(savedReadsSlice, { throttle: 100, migrate: soundOrNothing }),
+      savedReads: persisted(savedReadsSlice, { throttle: 100, migrate: dropIfDamaged }),
     },
     middleware: defaults =>
       defaults({ serializableCheck: false, immutableCheck: false })

@@ -8,27 +8,28 @@ export const palette = {
   line: 'rgba(255, 255, 255, 0.15)',
   hairline: 'rgba(255, 255, 255, 0.05)',
   scrim: 'rgba(0, 0, 0, 0.6)',
-  wire: '#4A4F57',
-  yellow: '#FFCC00',
-  gold: '#E6B800',
-  ink: '#000000',
-  white: '#FFFFFF',
+  outline: '#4A4F57',
+  brand: '#FFCC00',
+  brandDeep: '#E6B800',
+  onBrand: '#000000',
+  bright: '#FFFFFF',
   muted: '#A0AAB5',
   faint: '#8A95A5',
-  green: '#2ED573',
-  amber: '#FF8F00',
-  red: '#FF5252',
-  blue: '#2196F3',
+  good: '#2ED573',
+  caution: '#FF8F00',
+  bad: '#FF5252',
+  neutral: '#2196F3',
 };
 
-/** A tone of the palette, such as 'yellow', at a share of its strength. */
+/** A tone of the palette, such as 'brand', at a share of its strength. */
 export const tint = (tone, share) =>
   palette[tone] +
   Math.round(share * 255)
     .toString(16)
     .padStart(2, '0');
 
-export const gap = { hair: 4, tight: 8, snug: 12, usual: 16, roomy: 20, wide: 24, vast: 32 };
+/** Spacing, in multiples of 4. */
+export const gap = { x1: 4, x2: 8, x3: 12, x4: 16, x5: 20, x6: 24, x8: 32 };
 
 export const corner = {
   chip: 6,
@@ -79,11 +80,11 @@ export const layout = {
   fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   shrink: { flexShrink: 1, minWidth: 0 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: gap.tight },
-  wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: gap.tight },
-  stack: { gap: gap.snug },
+  row: { flexDirection: 'row', alignItems: 'center', gap: gap.x2 },
+  wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: gap.x2 },
+  stack: { gap: gap.x3 },
   centre: { alignItems: 'center', justifyContent: 'center' },
-  page: { padding: gap.usual, paddingBottom: gap.vast, gap: gap.snug },
+  page: { padding: gap.x4, paddingBottom: gap.x8, gap: gap.x3 },
   cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
 };
 

@@ -11,7 +11,7 @@ export function Ink({ viewBox, paths }) {
           key={index}
           d={d}
           fill="none"
-          stroke={palette.ink}
+          stroke={palette.onBrand}
           strokeWidth={2.5}
           strokeLinecap="round"
           strokeLinejoin="round"
@@ -33,7 +33,7 @@ const styles = StyleSheet.create({
   paper: {
     height: 120,
     borderRadius: corner.key,
-    backgroundColor: palette.white,
+    backgroundColor: palette.bright,
     overflow: 'hidden',
   },
 });

@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   pad: {
     height: HEIGHT,
     borderRadius: corner.card,
-    backgroundColor: palette.white,
+    backgroundColor: palette.bright,
     overflow: 'hidden',
     touchAction: 'none',
     userSelect: 'none',
@@ -75,8 +75,8 @@ const styles = StyleSheet.create({
   surface: { ...layout.cover, pointerEvents: 'none' },
   baseline: {
     position: 'absolute',
-    left: gap.wide,
-    right: gap.wide,
+    left: gap.x6,
+    right: gap.x6,
     bottom: 48,
     height: 1,
     backgroundColor: palette.muted,

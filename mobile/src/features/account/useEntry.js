@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useWrite } from '../../api/hooks';
-import { signedIn, signedOut } from './signInSlice';
+import { signedIn, signedOut } from '../../state/signInSlice';
 
 /** A write that answers with a sign-in. `enter(body)` makes it the app's, and goes to Home. */
 export function useEntry(endpoint) {

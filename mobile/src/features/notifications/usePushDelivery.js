@@ -3,9 +3,9 @@ import { useSelector, useStore } from 'react-redux';
 import { useDebouncedCallback } from 'use-debounce';
 import { readAllAgain } from '../../api';
 import { mayNotify } from '../../services/notifier';
-import { selectAwake } from '../../store/deviceSlice';
-import { useUser } from '../account/useUser';
-import { useDesk } from '../reports/drafts/ReportDeskProvider';
+import { selectAwake } from '../../state/deviceSlice';
+import { useUser } from '../../user/useUser';
+import { useDraftSync } from '../reports/drafts/DraftSyncProvider';
 import { messageHeard, selectNotices } from './noticesSlice';
 import { createPushService } from './PushService';
 
@@ -15,10 +15,10 @@ export function usePushDelivery() {
   const push = useMemo(() => createPushService(store), [store]);
   const userId = useUser()?.id;
   const awake = useSelector(selectAwake);
-  const { desk } = useDesk();
+  const { draftSync } = useDraftSync();
   const catchUp = useDebouncedCallback(() => {
     store.dispatch(readAllAgain());
-    desk?.fetchAll();
+    draftSync?.fetchAll();
   }, 50);
 
   const [registering, setRegistering] = useState(null);

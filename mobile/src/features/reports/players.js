@@ -1,9 +1,11 @@
 import { MARK_LABELS, markReasons } from '@pelota/rules/eligibility';
 
-/** The players that this phone knows for a report: the sheet's, and stand-ins found by searching. */
-export const playersOf = ({ sheet, draft }) => [
-  ...sheet.players,
-  ...draft.standIns.filter(({ userId }) => !sheet.players.some(player => player.userId === userId)),
+/** The players that this phone knows for a report: the bundle's, and stand-ins found by searching. */
+export const playersOf = ({ bundle, draft }) => [
+  ...bundle.players,
+  ...draft.standIns.filter(
+    ({ userId }) => !bundle.players.some(player => player.userId === userId),
+  ),
 ];
 
 export const marksLine = (player, teamId) =>

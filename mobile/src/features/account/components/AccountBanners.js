@@ -14,7 +14,7 @@ export function AccountBanners({ user }) {
   if (user.validationStatus === 'pending') {
     return (
       <Callout
-        tone="amber"
+        tone="caution"
         icon="account-clock"
         title="Pending validation"
         detail="The federation is checking your registration. Meanwhile you can apply for a license."
@@ -25,7 +25,7 @@ export function AccountBanners({ user }) {
   if (user.validationStatus === 'rejected') {
     return (
       <Callout
-        tone="red"
+        tone="bad"
         icon="account-cancel"
         title="Registration not accepted"
         detail="Ask the federation or your club what is missing."
@@ -37,7 +37,7 @@ export function AccountBanners({ user }) {
     .map(({ id, type, status, expiresAt }) => (
       <Callout
         key={id}
-        tone="amber"
+        tone="caution"
         icon="card-account-details"
         title="License renewal due"
         detail={`Your ${type} license ${status === 'expired' ? 'expired' : 'expires'} on ${showDay(expiresAt)}.`}

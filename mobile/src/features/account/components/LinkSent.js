@@ -4,8 +4,9 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { FormField } from '../../../components/FormField';
 import { Fault, Note } from '../../../components/Text';
+import { readFederation } from '../../../user/endpoints';
 import { useCheckedForm } from '../../../utils/useCheckedForm';
-import { readFederation, verifyLink } from '../endpoints';
+import { verifyLink } from '../endpoints';
 import { useEntry } from '../useEntry';
 
 // Some mail services wrap a link in one of their own, which encodes its equals sign.

@@ -4,22 +4,22 @@ import { useDispatch } from 'react-redux';
 import { useWrite } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
-import { useDesk } from '../../reports/drafts/ReportDeskProvider';
+import { signedOut } from '../../../state/signInSlice';
+import { useDraftSync } from '../../reports/drafts/DraftSyncProvider';
 import { isOnlyHere, useDeviceDrafts } from '../../reports/drafts/useDeviceDrafts';
 import { endSignIn } from '../endpoints';
-import { signedOut } from '../signInSlice';
 
 export function SignOut() {
   const dispatch = useDispatch();
   const [asking, setAsking] = useState(false);
   const { send, busy } = useWrite(endSignIn);
-  const { desk } = useDesk();
+  const { draftSync } = useDraftSync();
   const unsent = useDeviceDrafts().filter(isOnlyHere).length;
 
   // With no signal the server cannot end the token, but this phone, which alone has it, forgets it.
   async function signOut() {
     await send();
-    await desk?.forgetSent();
+    await draftSync?.forgetSent();
     dispatch(signedOut());
   }
   const line = unsent

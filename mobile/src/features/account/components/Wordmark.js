@@ -12,7 +12,7 @@ export function Wordmark({ federation }) {
     <View style={styles.wordmark}>
       <View style={styles.tile} aria-hidden>
         <Svg width="100%" height="100%" viewBox="6 6 96 96">
-          <Circle cx={54} cy={54} r={30} fill={palette.yellow} />
+          <Circle cx={54} cy={54} r={30} fill={palette.brand} />
           <Path
             d={SEAMS + STITCHES}
             fill="none"
@@ -24,7 +24,7 @@ export function Wordmark({ federation }) {
       </View>
       <Text size={38} weight="ExtraBold">
         Pel
-        <Text size={38} weight="ExtraBold" tone="yellow">
+        <Text size={38} weight="ExtraBold" tone="brand">
           ota
         </Text>
       </Text>
@@ -36,7 +36,7 @@ export function Wordmark({ federation }) {
 }
 
 const styles = StyleSheet.create({
-  wordmark: { alignItems: 'center', gap: gap.hair, paddingBottom: gap.snug },
+  wordmark: { alignItems: 'center', gap: gap.x1, paddingBottom: gap.x3 },
   tile: {
     width: 88,
     height: 88,

@@ -13,12 +13,12 @@ import { Page, Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Note, Text } from '../../../components/Text';
 import { gap, layout } from '../../../theme';
+import { readAccount } from '../../../user/endpoints';
+import { useIsMember, useUser } from '../../../user/useUser';
 import { showDay } from '../../../utils/dates';
 import { NotificationSettings } from '../../notifications/components/NotificationSettings';
 import { AccountBanners } from '../components/AccountBanners';
 import { SignOut } from '../components/SignOut';
-import { readAccount } from '../endpoints';
-import { useIsMember, useUser } from '../useUser';
 
 function Account({ user, navigation }) {
   const member = useIsMember();
@@ -27,7 +27,7 @@ function Account({ user, navigation }) {
       {() => (
         <>
           <View style={styles.identity}>
-            <Avatar name={user.fullName} size={80} ring="yellow" />
+            <Avatar name={user.fullName} size={80} ring="brand" />
             <Text kind="figure" centred>
               {user.fullName}
             </Text>
@@ -94,5 +94,5 @@ export function ProfileScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: gap.tight, paddingBottom: gap.tight },
+  identity: { alignItems: 'center', gap: gap.x2, paddingBottom: gap.x2 },
 });

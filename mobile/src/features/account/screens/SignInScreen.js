@@ -1,19 +1,20 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { isOffline } from '../../../api/http';
 import { useRead, useWrite } from '../../../api/hooks';
+import { isOffline } from '../../../api/http';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Callout } from '../../../components/RowCard';
 import { Page, Screen } from '../../../components/Screen';
 import { Fault } from '../../../components/Text';
 import { corner, gap } from '../../../theme';
+import { readFederation } from '../../../user/endpoints';
 import { useCheckedForm } from '../../../utils/useCheckedForm';
 import { DemoAccounts } from '../components/DemoAccounts';
 import { EmailField, emailRule } from '../components/EmailField';
 import { LinkSent, PastedLink } from '../components/LinkSent';
 import { Wordmark } from '../components/Wordmark';
-import { askForLink, readFederation, verifyLink } from '../endpoints';
+import { askForLink, verifyLink } from '../endpoints';
 import { useEntry } from '../useEntry';
 
 /** Signs in with the link that opened the app. */
@@ -28,7 +29,7 @@ function OpenedLink({ token }) {
   if (!error) return <Callout icon="login" title="Signing you in…" />;
   return (
     <Callout
-      tone="red"
+      tone="bad"
       icon="link-variant-off"
       title="You are not signed in"
       detail={error.message}
@@ -88,5 +89,5 @@ export function SignInScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: corner.sheet, padding: gap.roomy, gap: gap.snug },
+  card: { borderRadius: corner.sheet, padding: gap.x5, gap: gap.x3 },
 });

@@ -2,8 +2,8 @@ import { roundLabel } from '@pelota/rules/rounds';
 import { useState } from 'react';
 import { useList } from '../../../api/hooks';
 import { PillStrip } from '../../../components/Choices';
+import { MatchCard } from '../../../components/match/MatchCard';
 import { ReadList } from '../../../components/ReadPage';
-import { MatchCard } from '../../matches/components/MatchCard';
 import { listMatches } from '../../matches/endpoints';
 import { listRounds } from '../endpoints';
 

@@ -5,8 +5,8 @@ import { Screen } from '../../../components/Screen';
 import { optionsOf } from '../../../utils/options';
 import { BracketTab } from '../../cups/components/BracketTab';
 import { RankingsTab } from '../../rankings/components/Ranking';
+import { StandingsTab } from '../../standings/components/StandingsTab';
 import { ResultsTab } from '../components/ResultsTab';
-import { StandingsTab } from '../components/StandingsTab';
 import { readCompetition } from '../endpoints';
 import { KINDS, describeCompetition } from '../kinds';
 

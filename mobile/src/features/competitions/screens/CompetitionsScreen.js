@@ -2,6 +2,7 @@ import { plural } from '@pelota/rules/text';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useList } from '../../../api/hooks';
+import { listCompetitions } from '../../../api/listCompetitions';
 import { Badge } from '../../../components/Badge';
 import { PillStrip } from '../../../components/Choices';
 import { Meter } from '../../../components/Meter';
@@ -10,7 +11,6 @@ import { Callout, RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
 import { Note } from '../../../components/Text';
 import { layout } from '../../../theme';
-import { listCompetitions } from '../endpoints';
 import { KINDS, describeCompetition } from '../kinds';
 
 const FILTERS = [
@@ -19,9 +19,9 @@ const FILTERS = [
 ];
 
 function stageOf({ matchCount, reportedCount }) {
-  if (!reportedCount) return { title: 'Upcoming', tone: 'blue' };
+  if (!reportedCount) return { title: 'Upcoming', tone: 'neutral' };
   return reportedCount < matchCount
-    ? { title: 'Under way', tone: 'green' }
+    ? { title: 'Under way', tone: 'good' }
     : { title: 'Finished', tone: 'muted' };
 }
 

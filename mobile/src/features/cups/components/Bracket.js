@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { PillStrip } from '../../../components/Choices';
+import { MatchCard } from '../../../components/match/MatchCard';
 import { Picker } from '../../../components/Picker';
 import { ReadList } from '../../../components/ReadPage';
 import { Callout } from '../../../components/RowCard';
@@ -10,7 +11,6 @@ import { ownTouches } from '../../../services/ownTouches';
 import { useScreenReader } from '../../../services/screenReader';
 import { gap, layout, palette } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
-import { MatchCard } from '../../matches/components/MatchCard';
 import { matchesOf } from '../geometry';
 import { useBracketView } from '../useBracketView';
 import { BracketCanvas } from './BracketCanvas';
@@ -42,7 +42,7 @@ function TeamFollower({ teams, ownId, followedId, onFollow }) {
       {ownId && (
         <IconButton
           icon="shield-account"
-          tone="yellow"
+          tone="brand"
           label="My team"
           onPress={() => onFollow(ownId)}
         />
@@ -157,12 +157,12 @@ export function Bracket({ read, myTeamIds }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, marginTop: gap.hair, overflow: 'hidden' },
+  frame: { flex: 1, marginTop: gap.x1, overflow: 'hidden' },
   tools: {
     ...layout.row,
     justifyContent: 'space-around',
-    gap: gap.hair,
-    padding: gap.tight,
+    gap: gap.x1,
+    padding: gap.x2,
     borderTopWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,

@@ -40,7 +40,7 @@ export function BracketCanvas({ ref, drawing, target, frame, litId, champion, de
             shown={shown}
           />
           {drawing.columns.map(({ name, x }) => (
-            <Text key={name} size={12} tone="yellow" style={[styles.heading, { left: x }]}>
+            <Text key={name} size={12} tone="brand" style={[styles.heading, { left: x }]}>
               {name.toUpperCase()}
             </Text>
           ))}
@@ -62,5 +62,5 @@ export function BracketCanvas({ ref, drawing, target, frame, litId, champion, de
 
 const styles = StyleSheet.create({
   drawing: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
-  heading: { position: 'absolute', top: gap.usual, letterSpacing: 0.8, userSelect: 'none' },
+  heading: { position: 'absolute', top: gap.x4, letterSpacing: 0.8, userSelect: 'none' },
 });

@@ -21,17 +21,17 @@ export function BracketLines({ lines, outlines, litId, shown: [left, top, right,
     {
       d: near.filter(line => !isLit(line)).map(polyline),
       fill: 'none',
-      stroke: palette.wire,
+      stroke: palette.outline,
       strokeWidth: Math.max(1.5, 0.75 / scale),
     },
-    { d: outlines.map(box), fill: palette.wire },
+    { d: outlines.map(box), fill: palette.outline },
     {
       d: near.filter(isLit).map(polyline),
       fill: 'none',
-      stroke: palette.yellow,
+      stroke: palette.brand,
       strokeWidth: Math.max(3, 1.5 / scale),
     },
-    { d: outlines.filter(card => playsIn(litId, card.match)).map(box), fill: palette.yellow },
+    { d: outlines.filter(card => playsIn(litId, card.match)).map(box), fill: palette.brand },
   ];
   return (
     <View aria-hidden style={[styles.picture, { left, top, transform: [{ scale: 1 / scale }] }]}>

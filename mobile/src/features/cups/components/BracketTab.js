@@ -2,7 +2,7 @@ import { useRead } from '../../../api/hooks';
 import { EmptyState } from '../../../components/EmptyState';
 import { ReadPage } from '../../../components/ReadPage';
 import { OfflineCopyNotice } from '../../../components/ReadStates';
-import { useMyTeams } from '../../account/useUser';
+import { useMyTeams } from '../../../user/useUser';
 import { readBracket } from '../endpoints';
 import { Bracket } from './Bracket';
 

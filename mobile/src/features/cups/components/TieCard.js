@@ -3,12 +3,12 @@ import { ENDING_MARKS } from '@pelota/rules/matches';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
+import { describeMatch } from '../../../components/match/describeMatch';
+import { SetScores } from '../../../components/match/SetScores';
 import { Text } from '../../../components/Text';
 import { Touch, TouchPicture } from '../../../components/Touch';
 import { corner, gap, layout, palette, tint } from '../../../theme';
 import { showTime } from '../../../utils/dates';
-import { SetScores } from '../../matches/components/SetScores';
-import { describeMatch } from '../../matches/describeMatch';
 import { CARD } from '../geometry';
 
 const sourceOf = feeder => `Winner of ${feeder.title}`;
@@ -25,15 +25,15 @@ export function asMatch(tie) {
 }
 
 function stateOf({ status, ending, scheduledAt }) {
-  if (status === 'in_progress') return ['In progress', 'red'];
-  if (status === 'postponed') return ['Postponed', 'amber'];
-  return ending ? [ENDING_MARKS[ending], 'amber'] : [showTime(scheduledAt), 'muted'];
+  if (status === 'in_progress') return ['In progress', 'bad'];
+  if (status === 'postponed') return ['Postponed', 'caution'];
+  return ending ? [ENDING_MARKS[ending], 'caution'] : [showTime(scheduledAt), 'muted'];
 }
 
 function Side({ match, side, lit }) {
   const team = match[side];
   const won = match.winner === side;
-  const undimmed = team && !match.ending ? 'white' : 'muted';
+  const undimmed = team && !match.ending ? 'bright' : 'muted';
   return (
     <View style={[styles.side, lit && styles.litSide]}>
       <Text size={11} tone="muted" style={styles.seed}>
@@ -42,13 +42,13 @@ function Side({ match, side, lit }) {
       <Text
         size={14}
         weight={won ? 'Bold' : 'Regular'}
-        tone={won ? 'yellow' : undimmed}
+        tone={won ? 'brand' : undimmed}
         numberOfLines={2}
         style={styles.name}
       >
         {match[`${side}Name`]}
       </Text>
-      {won && !match.sets.length && <Icon name="check" size={16} tone="yellow" />}
+      {won && !match.sets.length && <Icon name="check" size={16} tone="brand" />}
       <SetScores sets={match.sets} side={side} won={won} size={match.sets.length > 3 ? 11 : 14} />
     </View>
   );
@@ -95,12 +95,12 @@ export function ChampionCard({ place: { x, y }, team, decided, onOpen }) {
         team && onOpen(team.playerId ? 'Player' : 'Team', team.playerId ?? team.teamId)
       }
     >
-      <Icon name="trophy" size={44} tone={team ? 'ink' : 'faint'} />
+      <Icon name="trophy" size={44} tone={team ? 'onBrand' : 'faint'} />
       <View style={layout.fill}>
-        <Text size={11} tone={team ? 'ink' : 'faint'}>
+        <Text size={11} tone={team ? 'onBrand' : 'faint'}>
           CHAMPION
         </Text>
-        <Text size={18} weight="ExtraBold" tone={team ? 'ink' : 'muted'} numberOfLines={3}>
+        <Text size={18} weight="ExtraBold" tone={team ? 'onBrand' : 'muted'} numberOfLines={3}>
           {team?.name ?? unknown}
         </Text>
       </View>
@@ -120,31 +120,31 @@ const styles = StyleSheet.create({
     backgroundColor: palette.raised,
     overflow: 'hidden',
   },
-  lit: { borderColor: palette.yellow },
+  lit: { borderColor: palette.brand },
   head: {
     ...layout.row,
-    gap: gap.hair,
+    gap: gap.x1,
     height: CARD.head,
-    paddingHorizontal: gap.tight,
+    paddingHorizontal: gap.x2,
     backgroundColor: palette.card,
   },
   side: {
     ...layout.row,
-    gap: gap.hair,
+    gap: gap.x1,
     height: CARD.row,
     paddingHorizontal: 6,
     borderTopWidth: 1,
     borderColor: palette.hairline,
   },
-  litSide: { backgroundColor: tint('yellow', 0.15) },
+  litSide: { backgroundColor: tint('brand', 0.15) },
   seed: { minWidth: 12, textAlign: 'center' },
   name: { ...layout.fill, lineHeight: 16 },
   champion: {
     ...layout.row,
-    gap: gap.snug,
-    paddingHorizontal: gap.usual,
+    gap: gap.x3,
+    paddingHorizontal: gap.x4,
     borderStyle: 'dashed',
     backgroundColor: palette.page,
   },
-  crowned: { borderStyle: 'solid', borderColor: palette.yellow, backgroundColor: palette.yellow },
+  crowned: { borderStyle: 'solid', borderColor: palette.brand, backgroundColor: palette.brand },
 });

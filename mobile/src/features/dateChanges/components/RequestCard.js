@@ -46,7 +46,7 @@ export function RequestCard({ match, request }) {
   const open = request.status === 'open';
   return (
     <RowCard
-      edge={open ? 'yellow' : 'wire'}
+      edge={open ? 'brand' : 'outline'}
       title={showTime(request.proposedAt)}
       detail={`Proposed by ${teamName(match, request.requestedByTeamId)}`}
       trail={<StatusBadge status={request.status} />}
@@ -66,5 +66,5 @@ export function RequestCard({ match, request }) {
 }
 
 const styles = StyleSheet.create({
-  comment: { gap: 2, padding: gap.snug, borderRadius: corner.key, backgroundColor: palette.sheet },
+  comment: { gap: 2, padding: gap.x3, borderRadius: corner.key, backgroundColor: palette.sheet },
 });

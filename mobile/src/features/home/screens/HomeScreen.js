@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import { useList, useRead } from '../../../api/hooks';
 import { Avatar, initialsOf } from '../../../components/Avatar';
 import { Button, IconButton } from '../../../components/Button';
+import { MatchCard } from '../../../components/match/MatchCard';
 import { ReadPage, readTogether } from '../../../components/ReadPage';
 import { Awaiting } from '../../../components/ReadStates';
 import { Callout, RowCard } from '../../../components/RowCard';
@@ -11,16 +12,15 @@ import { Section } from '../../../components/Section';
 import { Note } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { THUMB } from '../../../theme';
+import { readAccount, readFederation } from '../../../user/endpoints';
+import { useIsMember, useUser } from '../../../user/useUser';
 import { useNarrow } from '../../../utils/useNarrow';
 import { AccountBanners } from '../../account/components/AccountBanners';
-import { readAccount, readFederation } from '../../account/endpoints';
-import { useIsMember, useUser } from '../../account/useUser';
-import { MatchCard } from '../../matches/components/MatchCard';
 import { NewsCard } from '../../news/components/NewsCard';
 import { listNews } from '../../news/endpoints';
 import { selectNotices } from '../../notifications/noticesSlice';
 import { AssignmentCard, useAssignments } from '../../reports/components/Assignments';
-import { mayOfficiate } from '../../reports/drafts/ReportDeskProvider';
+import { mayOfficiate } from '../../reports/drafts/DraftSyncProvider';
 import { Tasks } from '../components/Tasks';
 import { readHome } from '../endpoints';
 
@@ -34,7 +34,7 @@ function HeaderKeys({ user, navigation }) {
     <>
       <IconButton
         icon={unread ? 'bell-badge' : 'bell-outline'}
-        tone={unread ? 'yellow' : 'white'}
+        tone={unread ? 'brand' : 'bright'}
         label={unread ? 'Notifications, some new' : 'Notifications'}
         onPress={() => navigation.navigate('Notifications')}
       />

@@ -6,9 +6,9 @@ import { FormField } from '../../../components/FormField';
 import { ReadPage } from '../../../components/ReadPage';
 import { Sheet } from '../../../components/Sheet';
 import { Fault } from '../../../components/Text';
+import { useUser } from '../../../user/useUser';
 import { optionsOf } from '../../../utils/options';
 import { useCheckedForm } from '../../../utils/useCheckedForm';
-import { useUser } from '../../account/useUser';
 import { applyForLicense, listCategories } from '../endpoints';
 
 const RULES = {

@@ -9,8 +9,8 @@ import { ReadList } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
 import { Footer, Screen } from '../../../components/Screen';
 import { Fault, Note } from '../../../components/Text';
+import { useIsMember } from '../../../user/useUser';
 import { showDay } from '../../../utils/dates';
-import { useIsMember } from '../../account/useUser';
 import { ApplicationSheet } from '../components/ApplicationSheet';
 import { listLicenses, renewLicense } from '../endpoints';
 

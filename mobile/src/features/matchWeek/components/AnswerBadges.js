@@ -3,16 +3,16 @@ import { Badge } from '../../../components/Badge';
 import { layout } from '../../../theme';
 
 const CALL_UPS = {
-  called: { title: 'Called up', tone: 'yellow' },
-  confirmed: { title: 'Confirmed', tone: 'green', icon: 'check-bold' },
-  declined: { title: 'Declined', tone: 'red' },
+  called: { title: 'Called up', tone: 'brand' },
+  confirmed: { title: 'Confirmed', tone: 'good', icon: 'check-bold' },
+  declined: { title: 'Declined', tone: 'bad' },
 };
 
 function surveyBadge(survey) {
   if (!survey) return { title: 'Survey not answered', tone: 'muted' };
   return survey.available
-    ? { title: 'Available', tone: 'green' }
-    : { title: 'Not available', tone: 'red' };
+    ? { title: 'Available', tone: 'good' }
+    : { title: 'Not available', tone: 'bad' };
 }
 
 /** One person's survey answer and call-up. */

@@ -1,8 +1,8 @@
 import { capitalise } from '@pelota/rules/text';
 import { useNavigation } from '@react-navigation/native';
+import { PlayerRow } from '../../../components/player/PlayerRow';
 import { Section } from '../../../components/Section';
 import { Note } from '../../../components/Text';
-import { PlayerRow } from '../../profiles/components/PlayerRow';
 import { AnswerBadges } from './AnswerBadges';
 
 /** A team's lineup and, for its delegate, each player's answers. */

@@ -22,7 +22,7 @@ function PlayerPlace({ player, place = {}, positions, onChange }) {
     <RowCard
       title={player.fullName}
       detail={player.survey?.reason}
-      edge={place.slot === 'starter' ? 'yellow' : 'wire'}
+      edge={place.slot === 'starter' ? 'brand' : 'outline'}
     >
       <AnswerBadges {...player} />
       <ChoiceField

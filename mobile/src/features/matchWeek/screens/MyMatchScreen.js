@@ -1,11 +1,11 @@
 import { useRead, useWrite } from '../../../api/hooks';
 import { Card } from '../../../components/Card';
+import { MatchHero } from '../../../components/match/MatchHero';
 import { ReadPage } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Fault, Note } from '../../../components/Text';
-import { MatchHero } from '../../matches/components/MatchHero';
 import { AnswerBadges } from '../components/AnswerBadges';
 import { ConfirmButton } from '../components/ConfirmButton';
 import { OwnTeam } from '../components/OwnTeam';

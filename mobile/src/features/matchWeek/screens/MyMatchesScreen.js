@@ -1,12 +1,12 @@
 import { useList } from '../../../api/hooks';
 import { TabStrip } from '../../../components/Choices';
+import { MatchCard } from '../../../components/match/MatchCard';
 import { ReadList } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { useUser } from '../../account/useUser';
-import { MatchCard } from '../../matches/components/MatchCard';
+import { useUser } from '../../../user/useUser';
 import { AssignmentCard, useAssignments } from '../../reports/components/Assignments';
-import { mayOfficiate } from '../../reports/drafts/ReportDeskProvider';
+import { mayOfficiate } from '../../reports/drafts/DraftSyncProvider';
 import { listAssignments } from '../../reports/endpoints';
 import { AnswerBadges } from '../components/AnswerBadges';
 import { ConfirmButton } from '../components/ConfirmButton';

@@ -1,14 +1,14 @@
 import { SIDES } from '@pelota/rules/formats';
 import { sideOf, teamIdsOf } from '@pelota/rules/matches';
 import { useRead } from '../../../api/hooks';
+import { MatchHero } from '../../../components/match/MatchHero';
+import { PlayerRow } from '../../../components/player/PlayerRow';
 import { ReadPage } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Note } from '../../../components/Text';
-import { useMyTeams } from '../../account/useUser';
-import { PlayerRow } from '../../profiles/components/PlayerRow';
-import { MatchHero } from '../components/MatchHero';
+import { useMyTeams } from '../../../user/useUser';
 import { readMatch } from '../endpoints';
 
 function WhoPlayed({ match, side }) {

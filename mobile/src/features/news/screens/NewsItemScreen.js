@@ -13,7 +13,7 @@ export function NewsItemScreen({ route }) {
         {({ title, body, imageUrl, publishedAt }) => (
           <>
             <NewsImage url={imageUrl} />
-            <Text kind="tag" tone="yellow">
+            <Text kind="tag" tone="brand">
               {showDay(publishedAt)}
             </Text>
             <Text kind="title" role="heading" aria-level={2}>

@@ -9,7 +9,7 @@ import { Section } from '../../../components/Section';
 import { Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { askToNotify, mayNotify, openNotificationSettings } from '../../../services/notifier';
-import { selectInFront } from '../../../store/deviceSlice';
+import { selectInFront } from '../../../state/deviceSlice';
 import { layout } from '../../../theme';
 import { NOTICE_KINDS } from '../kinds';
 import { noticesChanged, selectNotices } from '../noticesSlice';
@@ -26,7 +26,7 @@ function PermissionPrompt() {
   if (allowed) return null;
   return (
     <Callout
-      tone="amber"
+      tone="caution"
       icon="bell-off"
       title="Notifications are off"
       detail="Allow them in this device's settings. Home still lists your pending tasks."
@@ -67,7 +67,7 @@ export function NotificationSettings({ userId }) {
               <Icon
                 name={on ? 'toggle-switch' : 'toggle-switch-off-outline'}
                 size={44}
-                tone={on ? 'yellow' : 'faint'}
+                tone={on ? 'brand' : 'faint'}
               />
             </Touch>
           );

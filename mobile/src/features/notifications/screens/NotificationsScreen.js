@@ -5,9 +5,9 @@ import { ReadList } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
 import { Note } from '../../../components/Text';
-import { useOpenPath } from '../../../navigation/useOpenPath';
+import { useUser } from '../../../user/useUser';
 import { showTime } from '../../../utils/dates';
-import { useUser } from '../../account/useUser';
+import { useOpenPath } from '../../../utils/useOpenPath';
 import { listNotifications } from '../endpoints';
 import { NOTICE_KINDS } from '../kinds';
 import { noticesChanged } from '../noticesSlice';
@@ -38,7 +38,7 @@ export function NotificationsScreen() {
             detail={showTime(createdAt)}
             onPress={() => openPath(route)}
           >
-            <Note tone="white">{body}</Note>
+            <Note tone="bright">{body}</Note>
           </RowCard>
         )}
       </ReadList>

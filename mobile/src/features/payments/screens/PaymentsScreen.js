@@ -20,7 +20,7 @@ function Invoices({ status, invoices, refetch }) {
       {invoices.map(invoice => (
         <RowCard
           key={invoice.id}
-          edge={invoice.paidAt ? 'green' : 'amber'}
+          edge={invoice.paidAt ? 'good' : 'caution'}
           title={invoice.concept}
           detail={
             invoice.paidAt

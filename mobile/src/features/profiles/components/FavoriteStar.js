@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useList, useWrite } from '../../../api/hooks';
 import { IconButton } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
-import { useIsMember, useUser } from '../../account/useUser';
+import { useIsMember, useUser } from '../../../user/useUser';
 import { addFavorite, listFavorites, removeFavorite } from '../endpoints';
 
 export function FavoriteStar({ teamId }) {
@@ -29,7 +29,7 @@ export function FavoriteStar({ teamId }) {
         aria-checked={starred}
         label="Favorite"
         icon={starred ? 'star' : 'star-outline'}
-        tone="yellow"
+        tone="brand"
         onPress={toggle}
       />
       {explaining && (

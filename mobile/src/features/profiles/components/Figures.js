@@ -30,22 +30,22 @@ export function Figures({ totals }) {
       <Counters
         of={[
           ['Played', totals.played],
-          ['Won', totals.won, 'green'],
-          ['Lost', totals.lost, 'red'],
+          ['Won', totals.won, 'good'],
+          ['Lost', totals.lost, 'bad'],
         ]}
       />
       <View style={layout.wrap}>
         <Counters
           style={layout.grow}
           of={[
-            ['Sets won', totals.setsWon, 'yellow'],
+            ['Sets won', totals.setsWon, 'brand'],
             ['Sets lost', totals.setsLost],
           ]}
         />
         <Counters
           style={layout.grow}
           of={[
-            ['Points for', totals.pointsFor, 'yellow'],
+            ['Points for', totals.pointsFor, 'brand'],
             ['Points against', totals.pointsAgainst],
           ]}
         />
@@ -64,6 +64,6 @@ const styles = StyleSheet.create({
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
-  counter: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: gap.hair },
+  counter: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: gap.x1 },
   divided: { borderLeftWidth: 1, borderColor: palette.line },
 });

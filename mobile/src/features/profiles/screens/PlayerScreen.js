@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
+import { MatchCard } from '../../../components/match/MatchCard';
 import { PickerField } from '../../../components/Picker';
 import { ReadList, ReadPage } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
@@ -13,12 +14,11 @@ import { Note, Text } from '../../../components/Text';
 import { FormCircles } from '../../../components/Trend';
 import { gap, layout } from '../../../theme';
 import { KINDS } from '../../competitions/kinds';
-import { MatchCard } from '../../matches/components/MatchCard';
 import { Figures } from '../components/Figures';
 import { listPlayerMatches, readPlayer } from '../endpoints';
 
 const Place = ({ place }) => (
-  <Text kind="figure" tone="yellow">
+  <Text kind="figure" tone="brand">
     {ordinal(place)}
   </Text>
 );
@@ -27,7 +27,7 @@ function Overview({ player, navigation }) {
   return (
     <>
       <View style={styles.identity}>
-        <Avatar name={player.fullName} size={96} ring="yellow" />
+        <Avatar name={player.fullName} size={96} ring="brand" />
         <Text kind="figure" centred>
           {player.fullName}
         </Text>
@@ -121,5 +121,5 @@ export function PlayerScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  identity: { alignItems: 'center', gap: gap.tight, paddingBottom: gap.tight },
+  identity: { alignItems: 'center', gap: gap.x2, paddingBottom: gap.x2 },
 });

@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
 import { Avatar } from '../../../components/Avatar';
 import { TabStrip } from '../../../components/Choices';
+import { MatchCard } from '../../../components/match/MatchCard';
 import { Meter } from '../../../components/Meter';
+import { PlayerRow } from '../../../components/player/PlayerRow';
 import { ReadList, ReadPage } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
@@ -13,11 +15,9 @@ import { Note, Text } from '../../../components/Text';
 import { FormCircles } from '../../../components/Trend';
 import { gap, layout } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
-import { MatchCard } from '../../matches/components/MatchCard';
 import { listMatches } from '../../matches/endpoints';
 import { FavoriteStar } from '../components/FavoriteStar';
 import { Figures } from '../components/Figures';
-import { PlayerRow } from '../components/PlayerRow';
 import { readTeam } from '../endpoints';
 
 const STATES = [
@@ -45,7 +45,7 @@ function Overview({ team, navigation }) {
   return (
     <>
       <View style={styles.identity}>
-        {!narrow && <Avatar name={team.name} size={80} ring="gold" />}
+        {!narrow && <Avatar name={team.name} size={80} ring="brandDeep" />}
         <View style={styles.words}>
           <Text kind="section">{team.name}</Text>
           <Note>{[team.clubName, team.venue].filter(Boolean).join(' · ')}</Note>
@@ -106,7 +106,7 @@ export function TeamScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
-  identity: { ...layout.row, gap: gap.usual },
-  words: { ...layout.fill, gap: gap.hair },
-  winBar: { gap: gap.hair },
+  identity: { ...layout.row, gap: gap.x4 },
+  words: { ...layout.fill, gap: gap.x1 },
+  winBar: { gap: gap.x1 },
 });

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
+import { ProfileLink } from '../../../components/player/ProfileLink';
 import { Text } from '../../../components/Text';
 import { corner, gap, layout, palette, tint } from '../../../theme';
-import { ProfileLink } from '../../profiles/components/ProfileLink';
 
 const STEPS = [
   { place: 2, plinth: 66, avatar: 64 },
@@ -22,7 +22,7 @@ function Step({ place, plinth, avatar, players, more }) {
             key={userId}
             name={name}
             size={alone ? avatar : 92 / Math.min(players.length, MOST_NAMED)}
-            ring={first ? 'yellow' : 'wire'}
+            ring={first ? 'brand' : 'outline'}
           />
         ))}
       </View>
@@ -46,10 +46,10 @@ function Step({ place, plinth, avatar, players, more }) {
         aria-label={`Place ${place}, with ${players[0].points} points`}
         style={[styles.plinth, first && styles.top, { height: plinth }]}
       >
-        <Text size={first ? 32 : 20} weight="ExtraBold" tone={first ? 'ink' : 'white'}>
+        <Text size={first ? 32 : 20} weight="ExtraBold" tone={first ? 'onBrand' : 'bright'}>
           {place}
         </Text>
-        <Text size={11} tone={first ? 'ink' : 'yellow'}>
+        <Text size={11} tone={first ? 'onBrand' : 'brand'}>
           {players[0].points} pts
         </Text>
       </View>
@@ -77,15 +77,15 @@ export function Podium({ rows, total }) {
 }
 
 const styles = StyleSheet.create({
-  podium: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: gap.hair },
+  podium: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: gap.x1 },
   step: { ...layout.fill, maxWidth: 140 },
   faces: { flexDirection: 'row', justifyContent: 'center' },
-  crowd: { paddingVertical: gap.snug },
+  crowd: { paddingVertical: gap.x3 },
   plinth: {
     ...layout.centre,
     borderTopLeftRadius: corner.card,
     borderTopRightRadius: corner.card,
-    backgroundColor: tint('yellow', 0.1),
+    backgroundColor: tint('brand', 0.1),
   },
-  top: { backgroundColor: palette.yellow },
+  top: { backgroundColor: palette.brand },
 });

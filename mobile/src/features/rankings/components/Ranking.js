@@ -8,8 +8,8 @@ import { ReadList } from '../../../components/ReadPage';
 import { Footer } from '../../../components/Screen';
 import { Note } from '../../../components/Text';
 import { gap, layout } from '../../../theme';
-import { useUser } from '../../account/useUser';
-import { orderNote } from '../../competitions/orderNote';
+import { useUser } from '../../../user/useUser';
+import { orderNote } from '../../standings/orderNote';
 import { listRanking } from '../endpoints';
 import { Podium } from './Podium';
 import { RankingRow } from './RankingRow';
@@ -55,7 +55,7 @@ export function Ranking({ scope, kind }) {
           icon="help"
           label="How the order is made"
           aria-expanded={explaining}
-          tone={explaining ? 'yellow' : 'white'}
+          tone={explaining ? 'brand' : 'bright'}
           onPress={() => setExplaining(!explaining)}
         />
       </View>
@@ -84,8 +84,8 @@ export const RankingsTab = ({ competition }) => (
 const styles = StyleSheet.create({
   search: {
     ...layout.row,
-    paddingHorizontal: gap.usual,
-    paddingTop: gap.tight,
-    paddingBottom: gap.hair,
+    paddingHorizontal: gap.x4,
+    paddingTop: gap.x2,
+    paddingBottom: gap.x1,
   },
 });

@@ -1,17 +1,17 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
+import { ProfileLink } from '../../../components/player/ProfileLink';
 import { Note, Text } from '../../../components/Text';
 import { FormCircles, Movement } from '../../../components/Trend';
 import { corner, layout, palette } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
-import { ProfileLink } from '../../profiles/components/ProfileLink';
 
 const AVATAR_FROM_WIDTH = 360;
 
 export const RankingRow = memo(({ row, own, pinned }) => {
-  const roomy = !useNarrow(AVATAR_FROM_WIDTH);
-  const brief = pinned && !roomy;
+  const wide = !useNarrow(AVATAR_FROM_WIDTH);
+  const brief = pinned && !wide;
   return (
     <ProfileLink playerId={row.userId} style={[styles.row, own && styles.own]}>
       <View style={styles.end}>
@@ -20,7 +20,7 @@ export const RankingRow = memo(({ row, own, pinned }) => {
         </Text>
         <Movement places={row.movement} />
       </View>
-      {roomy && <Avatar name={row.name} />}
+      {wide && <Avatar name={row.name} />}
       <View style={styles.words}>
         <Text kind="name">
           {row.name}
@@ -29,7 +29,7 @@ export const RankingRow = memo(({ row, own, pinned }) => {
         {Boolean(row.clubName) && !pinned && <Note numberOfLines={1}>{row.clubName}</Note>}
         {!brief && (
           <View style={styles.record}>
-            <Note tone="white">
+            <Note tone="bright">
               {row.won} won, {row.lost} lost
             </Note>
             <FormCircles form={row.form} size={17} />
@@ -37,7 +37,7 @@ export const RankingRow = memo(({ row, own, pinned }) => {
         )}
       </View>
       <View style={styles.end}>
-        <Text kind="figure" tone="yellow">
+        <Text kind="figure" tone="brand">
           {row.points}
         </Text>
         <Text size={11} weight="Medium" tone="faint">
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
-  own: { borderColor: palette.yellow },
+  own: { borderColor: palette.brand },
   end: { alignItems: 'center', minWidth: 28 },
   words: { ...layout.fill, gap: 2 },
   record: { ...layout.wrap, rowGap: 2 },

@@ -2,13 +2,13 @@ import { capitalise } from '@pelota/rules/text';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useList } from '../../../api/hooks';
+import { listCompetitions } from '../../../api/listCompetitions';
 import { Button } from '../../../components/Button';
 import { Picker } from '../../../components/Picker';
 import { ReadList } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
 import { corner, gap } from '../../../theme';
 import { optionsOf } from '../../../utils/options';
-import { listCompetitions } from '../../competitions/endpoints';
 import { Ranking } from '../components/Ranking';
 import { narrow } from '../filters';
 
@@ -91,11 +91,11 @@ export function RankingsScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  filters: { gap: 6, paddingHorizontal: gap.usual },
+  filters: { gap: 6, paddingHorizontal: gap.x4 },
   filter: {
     flexDirection: 'row-reverse',
     gap: 2,
-    paddingRight: gap.tight,
+    paddingRight: gap.x2,
     borderRadius: corner.round,
   },
 });

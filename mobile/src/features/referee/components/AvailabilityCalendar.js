@@ -32,7 +32,7 @@ function Day({ date, available, assigned, onToggle }) {
       style={[styles.day, !past && (available ? styles.free : styles.away)]}
       onPress={onToggle}
     >
-      <Text size={16} tone={available ? 'white' : 'red'} style={!available && styles.struck}>
+      <Text size={16} tone={available ? 'bright' : 'bad'} style={!available && styles.struck}>
         {date.getDate()}
       </Text>
       <View style={[circle(5), assigned && styles.dot]} />
@@ -137,18 +137,18 @@ export function AvailabilityCalendar() {
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -10 },
   week: { flexDirection: 'row' },
-  weekday: { flex: 1, paddingBottom: gap.tight },
+  weekday: { flex: 1, paddingBottom: gap.x2 },
   day: {
     flex: 1,
     alignItems: 'center',
     height: 54,
-    paddingTop: gap.hair,
+    paddingTop: gap.x1,
     borderWidth: 2,
     borderColor: palette.page,
     borderRadius: corner.match,
   },
   free: { backgroundColor: palette.raised },
-  away: { backgroundColor: tint('red', 0.15) },
+  away: { backgroundColor: tint('bad', 0.15) },
   struck: { textDecorationLine: 'line-through' },
-  dot: { backgroundColor: palette.yellow },
+  dot: { backgroundColor: palette.brand },
 });

@@ -6,10 +6,10 @@ import { View } from 'react-native';
 import { useList } from '../../../api/hooks';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
+import { MatchCard } from '../../../components/match/MatchCard';
 import { Note } from '../../../components/Text';
 import { layout } from '../../../theme';
-import { MatchCard } from '../../matches/components/MatchCard';
-import { useDesk } from '../drafts/ReportDeskProvider';
+import { useDraftSync } from '../drafts/DraftSyncProvider';
 import { isOnlyHere, useDeviceDrafts } from '../drafts/useDeviceDrafts';
 import { listAssignments } from '../endpoints';
 
@@ -23,7 +23,7 @@ const sentBackSince = (held, match) =>
 export function useAssignments(options) {
   const read = useList(listAssignments, {}, options);
   const held = useDeviceDrafts();
-  const { desk } = useDesk();
+  const { draftSync } = useDraftSync();
   const listed = (read.data ?? []).map(match => ({
     ...match,
     held: held.find(each => each.match.id === match.id && !sentBackSince(each, match)),
@@ -34,8 +34,8 @@ export function useAssignments(options) {
     .map(match => match.id)
     .join();
   useEffect(() => {
-    if (lacking) desk?.fetchAll();
-  }, [lacking, desk]);
+    if (lacking) draftSync?.fetchAll();
+  }, [lacking, draftSync]);
 
   const unreachable = Boolean(read.error || read.copyFrom);
   const others = held.filter(
@@ -57,7 +57,7 @@ export function AssignmentCard({ match }) {
       <View style={layout.wrap}>
         <Note style={layout.grow}>{OFFICIAL_TITLES[match.officialRole]}</Note>
         {match.status === 'reported' && match.reportStatus === 'draft' && (
-          <Badge title="Reopened" tone="amber" />
+          <Badge title="Reopened" tone="caution" />
         )}
         {match.held && <Badge title={match.held.title} tone={match.held.tone} />}
       </View>

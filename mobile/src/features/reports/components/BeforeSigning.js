@@ -4,10 +4,10 @@ import { countsAs, namesFrom } from '@pelota/rules/reportText';
 import { lineupDifferences } from '@pelota/rules/starters';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
+import { SetScores } from '../../../components/match/SetScores';
 import { Callout } from '../../../components/RowCard';
 import { Note, Text } from '../../../components/Text';
 import { corner, gap, layout, palette } from '../../../theme';
-import { SetScores } from '../../matches/components/SetScores';
 import { playersOf } from '../players';
 
 const WINS = { played: 'Winner', retired: 'Winner by retirement', walkover: 'Winner by walkover' };
@@ -21,7 +21,7 @@ export function Outcome({ result, format }) {
       <Text kind="tag" tone="muted" centred>
         {winner ? WINS[ending] : 'No winner'}
       </Text>
-      <Text size={32} weight="ExtraBold" tone="yellow" centred>
+      <Text size={32} weight="ExtraBold" tone="brand" centred>
         {winner ? sideOf(result, winner).name : 'Neither side came'}
       </Text>
       {SIDES.map(side => (
@@ -29,7 +29,7 @@ export function Outcome({ result, format }) {
           <View style={layout.fill}>
             <Text kind="name">{sideOf(result, side).name}</Text>
             {ending !== 'played' && side !== winner && (
-              <Note tone="amber">{ending === 'retired' ? 'Retired' : 'Did not come'}</Note>
+              <Note tone="caution">{ending === 'retired' ? 'Retired' : 'Did not come'}</Note>
             )}
           </View>
           <SetScores sets={sets} side={side} won={side === winner} />
@@ -40,14 +40,14 @@ export function Outcome({ result, format }) {
   );
 }
 
-export function LineupDifferences({ entry, sheet: { match, lineups }, draft }) {
+export function LineupDifferences({ entry, bundle: { match, lineups }, draft }) {
   const nameOf = namesFrom(playersOf(entry));
   const line = (heading, players) =>
     players.length > 0 && `${heading}: ${players.map(({ userId }) => nameOf(userId)).join(', ')}.`;
   return lineupDifferences(draft.content, match, lineups).map(({ teamId, added, dropped }) => (
     <Callout
       key={teamId}
-      tone="amber"
+      tone="caution"
       icon="account-switch"
       title={`${teamName(match, teamId)}: the starters differ from the lineup`}
       detail={[line('Only in the report', added), line('Only in the lineup', dropped)]
@@ -58,6 +58,6 @@ export function LineupDifferences({ entry, sheet: { match, lineups }, draft }) {
 }
 
 const styles = StyleSheet.create({
-  outcome: { paddingVertical: gap.roomy, borderRadius: corner.control },
-  side: { ...layout.row, paddingTop: gap.tight, borderTopWidth: 1, borderColor: palette.hairline },
+  outcome: { paddingVertical: gap.x5, borderRadius: corner.control },
+  side: { ...layout.row, paddingTop: gap.x2, borderTopWidth: 1, borderColor: palette.hairline },
 });

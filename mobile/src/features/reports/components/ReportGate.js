@@ -3,10 +3,10 @@ import { useSelector } from 'react-redux';
 import { EmptyState } from '../../../components/EmptyState';
 import { ReadPage } from '../../../components/ReadPage';
 import { Page, Screen } from '../../../components/Screen';
-import { selectOnline } from '../../../store/deviceSlice';
-import { useUser } from '../../account/useUser';
+import { selectOnline } from '../../../state/deviceSlice';
+import { useUser } from '../../../user/useUser';
 import { selectEntries, selectPhase } from '../drafts/draftsSlice';
-import { mayOfficiate, useDesk } from '../drafts/ReportDeskProvider';
+import { mayOfficiate, useDraftSync } from '../drafts/DraftSyncProvider';
 
 const NO_ACCESS = { code: 'no_access', message: 'You have no access to this report.' };
 const SIGNED_OUT = {
@@ -30,35 +30,38 @@ const HALTS = {
   },
 };
 
-/** Within a ReportGate: the report's `entry` with its `sheet` and `draft`, `edit(change)` and the `desk`. */
+/** Within a ReportGate: the report's `entry` with its `bundle` and `draft`, `edit(change)` and the `draftSync`. */
 export function useReport(matchId) {
-  const { desk } = useDesk();
+  const { draftSync } = useDraftSync();
   const entry = useSelector(state => selectEntries(state)[matchId]);
-  const edit = useCallback(change => desk.change(matchId, change), [desk, matchId]);
-  return useMemo(() => ({ ...entry, entry, desk, edit }), [entry, desk, edit]);
+  const edit = useCallback(change => draftSync.change(matchId, change), [draftSync, matchId]);
+  return useMemo(() => ({ ...entry, entry, draftSync, edit }), [entry, draftSync, edit]);
 }
 
-/** Opens a report, and renders `children(sheet)` once this phone has it. */
+/** Opens a report, and renders `children(bundle)` once this phone has it. */
 export function ReportGate({ matchId, children }) {
   const user = useUser();
-  const { desk, reopen } = useDesk();
+  const { draftSync, reopen } = useDraftSync();
   const halt = HALTS[useSelector(selectPhase)];
   const online = useSelector(selectOnline);
-  const sheet = useSelector(state => selectEntries(state)[matchId]?.sheet);
+  const bundle = useSelector(state => selectEntries(state)[matchId]?.bundle);
   const [error, setError] = useState();
-  const refetch = useCallback(() => desk?.fetchOne(matchId).then(setError), [desk, matchId]);
+  const refetch = useCallback(
+    () => draftSync?.fetchOne(matchId).then(setError),
+    [draftSync, matchId],
+  );
 
   // A report that is taken away while it is open is asked for again, to learn why.
   const wasHeld = useRef(false);
-  wasHeld.current ||= Boolean(sheet);
-  const taken = wasHeld.current && !sheet;
+  wasHeld.current ||= Boolean(bundle);
+  const taken = wasHeld.current && !bundle;
 
-  useEffect(() => desk?.watch(matchId), [desk, matchId]);
+  useEffect(() => draftSync?.watch(matchId), [draftSync, matchId]);
   useEffect(() => {
     refetch();
   }, [refetch, online, taken]);
 
-  if (desk && sheet) return children(sheet);
+  if (draftSync && bundle) return children(bundle);
   const refusal = user ? NO_ACCESS : SIGNED_OUT;
   return (
     <Screen title="Match report">

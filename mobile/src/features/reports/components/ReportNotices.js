@@ -1,7 +1,7 @@
 import { Button } from '../../../components/Button';
 import { Callout } from '../../../components/RowCard';
+import { useUser } from '../../../user/useUser';
 import { showTime } from '../../../utils/dates';
-import { useUser } from '../../account/useUser';
 import { errorsOf, keepMine, overruledIn, takeTheirs, tryAgain } from '../drafts/draft';
 import { acceptOverruling, restoreOwnWork, withOwnWork } from '../drafts/edits';
 import { VersionChoice } from './VersionChoice';
@@ -74,7 +74,7 @@ export function ReportNotices(report) {
     <>
       {Boolean(stored.reopenReason) && (
         <Callout
-          tone="amber"
+          tone="caution"
           title={
             stored.resultWithdrawn
               ? 'The federation withdrew the result'
@@ -86,7 +86,7 @@ export function ReportNotices(report) {
       {problem?.kind === 'conflict' ? <Clash {...report} /> : <Overruled {...report} />}
       {problem?.kind === 'refused' && (
         <Callout
-          tone="red"
+          tone="bad"
           icon="alert-circle"
           title="Kept on this phone, but not sent"
           detail={problem.message}
@@ -104,7 +104,7 @@ export function FaultNotice({ entry, onField }) {
   if (!fault) return null;
   return (
     <Callout
-      tone="red"
+      tone="bad"
       icon="alert-circle"
       title="Check the full report"
       detail={fault[1]}

@@ -7,7 +7,7 @@ import { playersOf } from '../players';
 
 export const wordsOf = (report, entry) =>
   reportInWords(report, {
-    ...settingOf(report, { ...entry.sheet, players: playersOf(entry) }),
+    ...settingOf(report, { ...entry.bundle, players: playersOf(entry) }),
     showTime,
   });
 
@@ -28,5 +28,5 @@ export function ReportWords({ words }) {
 }
 
 const styles = StyleSheet.create({
-  part: { gap: 2, paddingVertical: gap.hair },
+  part: { gap: 2, paddingVertical: gap.x1 },
 });

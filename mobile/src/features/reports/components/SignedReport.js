@@ -5,15 +5,15 @@ import { View } from 'react-native';
 import { useList } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { MatchHero } from '../../../components/match/MatchHero';
 import { Callout } from '../../../components/RowCard';
 import { Page } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { SignatureImage } from '../../../components/signature/SignatureImage';
 import { Note } from '../../../components/Text';
 import { showTime } from '../../../utils/dates';
-import { StandingsRow } from '../../competitions/components/StandingsRow';
-import { listStandings } from '../../competitions/endpoints';
-import { MatchHero } from '../../matches/components/MatchHero';
+import { StandingsRow } from '../../standings/components/StandingsRow';
+import { listStandings } from '../../standings/endpoints';
 import { Overruled } from './ReportNotices';
 import { ReportWords, wordsOf } from './ReportWords';
 
@@ -37,13 +37,13 @@ function WhereTheyStand({ match }) {
   );
 }
 
-export function SignedReport({ entry, sheet, draft, edit }) {
+export function SignedReport({ entry, bundle, draft, edit }) {
   const { report } = draft;
   const navigation = useNavigation();
   const match = {
-    ...sheet.match,
+    ...bundle.match,
     ...report.asSigned?.match,
-    ...countedResult(report, sheet.format),
+    ...countedResult(report, bundle.format),
     status: 'reported',
     ending: report.ending,
     sets: report.sets,
@@ -51,7 +51,7 @@ export function SignedReport({ entry, sheet, draft, edit }) {
   return (
     <Page>
       <Callout
-        tone="green"
+        tone="good"
         icon="check-decagram"
         title="Signed and recorded"
         detail={`${report.signerName} · ${showTime(report.signedAt)}`}

@@ -5,18 +5,18 @@ import { Page } from '../../../components/Screen';
 const ASK_MS = 3000;
 
 /** Stands in for the editor until the server says whether a signature reached it. */
-export function SigningUnanswered({ desk, sheet: { match } }) {
+export function SigningUnanswered({ draftSync, bundle: { match } }) {
   useEffect(() => {
-    const timer = setInterval(() => desk.fetchOne(match.id), ASK_MS);
+    const timer = setInterval(() => draftSync.fetchOne(match.id), ASK_MS);
     return () => clearInterval(timer);
-  }, [desk, match.id]);
+  }, [draftSync, match.id]);
   return (
     <Page>
       <EmptyState
         icon="cloud-question"
         title="Checking your signature"
         line="It was sent, but no answer came. The report is safe, and opens as soon as there is a signal."
-        action={{ title: 'Check now', onPress: () => desk.fetchOne(match.id) }}
+        action={{ title: 'Check now', onPress: () => draftSync.fetchOne(match.id) }}
       />
     </Page>
   );

@@ -8,14 +8,14 @@ import { Text } from '../../../components/Text';
 import { ReportWords, wordsOf } from './ReportWords';
 
 /** This phone's copy of a report that can no longer be sent. */
-export function StrandedCopy({ entry, desk }) {
+export function StrandedCopy({ entry, draftSync }) {
   const { content, problem, report } = entry.draft;
   const [asking, setAsking] = useState(false);
   const signed = problem.kind === 'signed';
   return (
     <Page>
       <Callout
-        tone="red"
+        tone="bad"
         icon="cloud-cancel"
         title={
           signed
@@ -39,7 +39,11 @@ export function StrandedCopy({ entry, desk }) {
         <Dialog
           title="Discard your copy?"
           line="Its unsent changes are on no other device."
-          confirm={{ kind: 'danger', title: 'Discard', onPress: () => desk.discard(report.id) }}
+          confirm={{
+            kind: 'danger',
+            title: 'Discard',
+            onPress: () => draftSync.discard(report.id),
+          }}
           onClose={() => setAsking(false)}
         />
       )}

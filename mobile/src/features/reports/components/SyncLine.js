@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon } from '../../../components/Icon';
 import { Note } from '../../../components/Text';
-import { selectOnline } from '../../../store/deviceSlice';
+import { selectOnline } from '../../../state/deviceSlice';
 import { gap, layout } from '../../../theme';
 import { selectUnstored } from '../drafts/draftsSlice';
 import { isOnlyHere, summaryOf } from '../drafts/useDeviceDrafts';
 
 const UNSTORED = {
-  tone: 'red',
+  tone: 'bad',
   icon: 'alert-circle',
   title: 'Needs attention: this phone could not save. Keep the app open.',
 };
@@ -34,9 +34,9 @@ export const SyncLine = memo(({ entry }) => {
 const styles = StyleSheet.create({
   line: {
     ...layout.row,
-    gap: gap.hair,
+    gap: gap.x1,
     justifyContent: 'center',
-    paddingHorizontal: gap.usual,
+    paddingHorizontal: gap.x4,
     paddingVertical: 6,
   },
 });

@@ -35,7 +35,7 @@ export function UndoKey({ draft, edit }) {
   const step = lastStep(draft);
   return (
     <Touch disabled={!step} style={styles.undo} onPress={() => edit(undo)}>
-      <Icon name="undo-variant" size={20} tone="white" />
+      <Icon name="undo-variant" size={20} tone="bright" />
       <Text kind="label" style={layout.shrink}>
         {step?.score ? `Undo ${step.score}` : (TITLES[step?.kind] ?? 'Undo')}
       </Text>
@@ -46,7 +46,7 @@ export function UndoKey({ draft, edit }) {
 const styles = StyleSheet.create({
   undo: {
     ...layout.row,
-    paddingHorizontal: gap.tight,
+    paddingHorizontal: gap.x2,
     borderRadius: corner.key,
     borderWidth: 1,
     borderStyle: 'dashed',

@@ -33,7 +33,7 @@ export function VersionChoice({ title, detail, ...comparison }) {
   return (
     <>
       <Callout
-        tone="red"
+        tone="bad"
         icon="compare"
         title={title}
         detail={detail}

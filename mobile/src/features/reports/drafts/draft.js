@@ -3,7 +3,7 @@
 // - `report`: the server's version that the edits are based on
 // - `content`: what the official sees and edits
 // - `steps`: what Undo can take back (see edits.js)
-// - `standIns`: players found by a search, whom the match's sheet may not list yet
+// - `standIns`: players found by a search, whom the match's bundle may not list yet
 // - `unanswered`: a save that may or may not have arrived, to be sent again unchanged
 // - `problem`: why nothing is being sent: `{kind}` is 'conflict' or 'signed' (with the server's
 //   `current` version), 'refused' (with its `message` and any `fields`), or 'unsendable'
@@ -34,17 +34,17 @@ export const isUnsent = draft =>
 
 export const sameTeams = (one, other) => String(teamIdsOf(one)) === String(teamIdsOf(other));
 
-export const errorsOf = ({ sheet, draft }) => ({
+export const errorsOf = ({ bundle, draft }) => ({
   ...draft.problem?.fields,
-  ...typingErrors(draft.content, sheet.format, sheet.match),
+  ...typingErrors(draft.content, bundle.format, bundle.match),
 });
 
 /** The body of the next save, or null if there is nothing that can be sent. */
-export function nextSave({ sheet, draft }) {
+export function nextSave({ bundle, draft }) {
   if (draft.problem) return null;
   if (draft.unanswered) return draft.unanswered;
   return isUnsent(draft) &&
-    !Object.keys(draftErrors(draft.content, sheet.format, sheet.match)).length
+    !Object.keys(draftErrors(draft.content, bundle.format, bundle.match)).length
     ? { ...draft.content, revision: draft.report.revision, prefill: draft.report.prefill }
     : null;
 }

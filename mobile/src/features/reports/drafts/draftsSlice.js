@@ -1,15 +1,15 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { signedOut } from '../../account/signInSlice';
+import { signedOut } from '../../../state/signInSlice';
 
 // `phase` is 'loading', 'ready', 'unreadable' (the device's storage failed) or 'elsewhere' (another
-// tab of the browser has the drafts). `entries` maps a match's id to its `{sheet, draft}`.
+// tab of the browser has the drafts). `entries` maps a match's id to its `{bundle, draft}`.
 const EMPTY = { phase: 'loading', unstored: false, entries: {} };
 
 export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: EMPTY,
   reducers: {
-    deskChanged(state, { payload }) {
+    syncChanged(state, { payload }) {
       Object.assign(state, payload);
     },
     entryChanged(state, { payload: { matchId, entry } }) {
@@ -25,5 +25,5 @@ export const draftsSlice = createSlice({
   },
 });
 
-export const { deskChanged, entryChanged } = draftsSlice.actions;
+export const { syncChanged, entryChanged } = draftsSlice.actions;
 export const { selectPhase, selectUnstored, selectEntries } = draftsSlice.selectors;

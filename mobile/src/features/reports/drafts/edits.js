@@ -1,4 +1,4 @@
-// The edits that an official makes. Each gives a function from a draft and its sheet to the next draft.
+// The edits that an official makes. Each gives a function from a draft and its bundle to the next draft.
 import { winnerOnSets } from '@pelota/rules/formats';
 import { spellScore, withScore } from '@pelota/rules/games';
 import { LIMITS } from '@pelota/rules/limits';

@@ -3,13 +3,13 @@ import { errorsOf, isUnsent, overruledIn } from './draft';
 import { selectEntries } from './draftsSlice';
 
 const STATES = {
-  attention: { title: 'Needs attention', tone: 'red', icon: 'alert-circle' },
-  unsent: { title: 'On this phone', tone: 'amber', icon: 'cellphone' },
-  sent: { title: 'Sent', tone: 'green', icon: 'cloud-check' },
-  signing: { title: 'Checking the signature', tone: 'amber', icon: 'cloud-question' },
+  attention: { title: 'Needs attention', tone: 'bad', icon: 'alert-circle' },
+  unsent: { title: 'On this phone', tone: 'caution', icon: 'cellphone' },
+  sent: { title: 'Sent', tone: 'good', icon: 'cloud-check' },
+  signing: { title: 'Checking the signature', tone: 'caution', icon: 'cloud-question' },
   sentBack: { title: 'Ready offline', tone: 'muted', icon: 'cloud-download' },
   ready: { title: 'Ready offline', tone: 'muted', icon: 'cloud-download' },
-  signed: { title: 'Signed', tone: 'green', icon: 'check-decagram' },
+  signed: { title: 'Signed', tone: 'good', icon: 'check-decagram' },
 };
 
 function stateName(entry) {
@@ -30,7 +30,7 @@ export function summaryOf(entry) {
   if (!summaries.has(entry)) {
     const name = stateName(entry);
     summaries.set(entry, {
-      match: entry.sheet.match,
+      match: entry.bundle.match,
       revision: entry.draft.report.revision,
       name,
       ...STATES[name],
@@ -43,7 +43,7 @@ export const isOnlyHere = ({ name }) => name === 'unsent' || name === 'attention
 
 const selectSummaries = state =>
   Object.values(selectEntries(state))
-    .filter(entry => entry.sheet)
+    .filter(entry => entry.bundle)
     .map(summaryOf);
 const sameSummaries = (a, b) =>
   a.length === b.length &&

@@ -7,9 +7,9 @@ import { chooseEnding, type } from '../drafts/edits';
 
 const ENDINGS = Object.entries(ENDING_TITLES).map(([value, title]) => ({ value, title }));
 
-export function Ending({ report: { sheet, draft, edit }, errors }) {
+export function Ending({ report: { bundle, draft, edit }, errors }) {
   const { ending, winner } = draft.content;
-  const winners = SIDES.map(side => ({ value: side, title: sideOf(sheet.match, side).name }));
+  const winners = SIDES.map(side => ({ value: side, title: sideOf(bundle.match, side).name }));
   if (ending === 'walkover') winners.push({ value: null, title: 'Neither side came' });
   return (
     <Section title="Ending">

@@ -17,7 +17,7 @@ import { listOf } from './lists';
 export function EntryList({ report, errors, name, noun, Editor, detailOf }) {
   const { items } = listOf(report, name);
   const [editing, setEditing] = useState(null);
-  const write = entryWriters(report.sheet.match, namesFrom(playersOf(report)))[name];
+  const write = entryWriters(report.bundle.match, namesFrom(playersOf(report)))[name];
   return (
     <Section
       title={capitalise(name)}
@@ -50,7 +50,7 @@ export function EntryList({ report, errors, name, noun, Editor, detailOf }) {
 /** The entry at `index` of a list, or a new one in the set in play, as it is being changed. */
 export function useEntryForm({ report, index, onClose }, name) {
   const { items, put, remove } = listOf(report, name);
-  const { match, format } = report.sheet;
+  const { match, format } = report.bundle;
   const [entry, setEntry] = useState(
     items[index] ?? {
       teamId: match.homeTeamId,

@@ -9,7 +9,7 @@ import { marksLine, playersOf } from '../players';
 
 /** Offers a team's roster, then its club's players. A search reaches every player, given a signal. */
 export function PlayerChoice({ report, teamId, taken, onChoose }) {
-  const { match, clubIds } = report.sheet;
+  const { match, clubIds } = report.bundle;
   const [typed, setTyped] = useState('');
   const [search] = useDebounce(typed.trim(), 250);
   const found = useList(findStandIns, { matchId: match.id, search }, { skip: !search });

@@ -32,13 +32,13 @@ const partOf = path => PARTS.findIndex(fields => fields.includes(path?.split('.'
 
 /** The whole report. It scrolls to `field`, and with `checking` also shows what signing still needs. */
 export function ReportForm({ report, field, checking, onReached, onSign }) {
-  const { sheet, draft, desk, edit } = report;
+  const { bundle, draft, draftSync, edit } = report;
   const page = useRef(null);
   const [tops, setTops] = useState({});
   const [saved, setSaved] = useState(null);
   const errors = {
     ...errorsOf(report),
-    ...(checking && signingErrors(draft.content, sheet.format, sheet.match)),
+    ...(checking && signingErrors(draft.content, bundle.format, bundle.match)),
   };
 
   const wanted = tops[partOf(field)];
@@ -53,7 +53,7 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
     setSaved(draft.content);
     if (firstFault) page.current.scrollTo({ y: tops[partOf(firstFault)] ?? 0 });
     edit(tryAgain);
-    desk.sendNow(sheet.match.id);
+    draftSync.sendNow(bundle.match.id);
   }
 
   return (

@@ -14,7 +14,7 @@ import { typeScore } from '../drafts/edits';
 import { listOf } from './lists';
 
 export function Sets({ report, errors }) {
-  const { match, format } = report.sheet;
+  const { match, format } = report.bundle;
   const { items, put, remove } = listOf(report, 'sets');
   return (
     <Section
@@ -34,7 +34,7 @@ export function Sets({ report, errors }) {
         return (
           <Card key={index}>
             <View style={layout.row}>
-              <Text kind="tag" tone="yellow" style={layout.fill}>
+              <Text kind="tag" tone="brand" style={layout.fill}>
                 {name}
               </Text>
               <Button

@@ -22,7 +22,7 @@ function Starter({ players, starter: { userId, teamId }, error, onRemove }) {
     <View style={layout.row}>
       <View style={layout.fill}>
         <Text kind="name">{name}</Text>
-        {Boolean(marks) && <Note tone="amber">{marks}</Note>}
+        {Boolean(marks) && <Note tone="caution">{marks}</Note>}
         <Fault>{error}</Fault>
       </View>
       <IconButton icon="close" label={`Remove ${name}`} onPress={onRemove} />
@@ -31,14 +31,14 @@ function Starter({ players, starter: { userId, teamId }, error, onRemove }) {
 }
 
 export function Starters({ report, errors }) {
-  const { match, format } = report.sheet;
+  const { match, format } = report.bundle;
   const { items, put, remove } = listOf(report, 'starters');
   const [addingTo, setAddingTo] = useState(null);
   return (
     <Section title="Starters">
       {teamIdsOf(match).map(teamId => (
         <Card key={teamId}>
-          <Text kind="tag" tone="yellow">
+          <Text kind="tag" tone="brand">
             {teamName(match, teamId)}
           </Text>
           {items.map(

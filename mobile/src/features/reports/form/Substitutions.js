@@ -11,7 +11,7 @@ import { PlayerChoice } from './PlayerChoice';
 
 export function SubstitutionSheet(props) {
   const { report, index, onClose } = props;
-  const { match, format } = report.sheet;
+  const { match, format } = report.bundle;
   const { content } = report.draft;
   const form = useEntryForm(props, 'substitutions');
   const [choosing, setChoosing] = useState(false);

@@ -3,7 +3,7 @@ import { Sheet } from '../../../components/Sheet';
 import { EntryButtons, EntryList, SetChoice, TeamChoice, useEntryForm } from './Entries';
 
 function TimeoutSheet(props) {
-  const { match, format } = props.report.sheet;
+  const { match, format } = props.report.bundle;
   const form = useEntryForm(props, 'timeouts');
   return (
     <Sheet title="Timeout" onClose={props.onClose}>

@@ -4,7 +4,7 @@ import { type } from '../drafts/edits';
 
 const TIMES = { startedAt: 'Started (optional)', endedAt: 'Ended (optional)' };
 
-export function Times({ report: { sheet, draft, edit }, errors }) {
+export function Times({ report: { bundle, draft, edit }, errors }) {
   return (
     <Section title="Times">
       {Object.entries(TIMES).map(([field, label]) => (
@@ -12,7 +12,7 @@ export function Times({ report: { sheet, draft, edit }, errors }) {
           key={field}
           label={label}
           value={draft.content[field]}
-          startAt={new Date(draft.content.startedAt ?? sheet.match.scheduledAt)}
+          startAt={new Date(draft.content.startedAt ?? bundle.match.scheduledAt)}
           error={errors[field]}
           onChange={time => edit(type({ [field]: time || null }, { kind: 'time', key: field }))}
         />

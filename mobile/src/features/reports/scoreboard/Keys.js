@@ -7,12 +7,12 @@ import { Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { corner, gap, layout, palette } from '../../../theme';
 
-export const SIDE_TONES = { home: 'yellow', away: 'white' };
+export const SIDE_TONES = { home: 'brand', away: 'bright' };
 
 const useKeyHeight = () => Math.max(96, Math.min(240, (useWindowDimensions().height - 380) / 2));
 
 /** The two large keys, under the thumb. */
-export const PointKeys = memo(({ sheet: { match, format }, onPoint }) => {
+export const PointKeys = memo(({ bundle: { match, format }, onPoint }) => {
   const height = useKeyHeight();
   return (
     <View style={layout.row}>
@@ -23,10 +23,10 @@ export const PointKeys = memo(({ sheet: { match, format }, onPoint }) => {
           style={[styles.point, { height, backgroundColor: palette[SIDE_TONES[side]] }]}
           onPress={() => onPoint(side)}
         >
-          <Text size={34} weight="ExtraBold" tone="ink">
+          <Text size={34} weight="ExtraBold" tone="onBrand">
             +{format.step}
           </Text>
-          <Text size={16} tone="ink" centred numberOfLines={height > 120 ? 3 : 2}>
+          <Text size={16} tone="onBrand" centred numberOfLines={height > 120 ? 3 : 2}>
             {sideOf(match, side).name}
           </Text>
         </Touch>
@@ -39,8 +39,8 @@ export const PointKeys = memo(({ sheet: { match, format }, onPoint }) => {
 export function SignKey({ onPress }) {
   return (
     <Touch style={[styles.sign, { height: useKeyHeight() }]} onPress={onPress}>
-      <Icon name="draw-pen" size={36} tone="ink" />
-      <Text size={28} weight="ExtraBold" tone="ink">
+      <Icon name="draw-pen" size={36} tone="onBrand" />
+      <Text size={28} weight="ExtraBold" tone="onBrand">
         Sign
       </Text>
     </Touch>
@@ -51,7 +51,7 @@ export function QuickKey({ icon, title, label = title, count, onPress }) {
   return (
     <Touch label={label} style={styles.quick} onPress={onPress}>
       <View style={styles.counted}>
-        <Icon name={icon} size={20} tone="yellow" />
+        <Icon name={icon} size={20} tone="brand" />
         {count > 0 && <Text size={14}>{count}</Text>}
       </View>
       <Text size={11} weight="Medium" tone="muted">
@@ -65,11 +65,11 @@ const styles = StyleSheet.create({
   point: {
     ...layout.fill,
     alignItems: 'center',
-    paddingHorizontal: gap.hair,
+    paddingHorizontal: gap.x1,
     borderRadius: corner.key,
     touchAction: 'manipulation',
   },
-  sign: { ...layout.row, borderRadius: corner.key, backgroundColor: palette.yellow },
+  sign: { ...layout.row, borderRadius: corner.key, backgroundColor: palette.brand },
   quick: {
     ...layout.fill,
     alignItems: 'center',
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.key,
     backgroundColor: palette.raised,
   },
-  counted: { ...layout.row, gap: gap.hair },
+  counted: { ...layout.row, gap: gap.x1 },
 });

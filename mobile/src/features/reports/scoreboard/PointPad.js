@@ -9,9 +9,9 @@ import { confirmDay, scorePoint } from '../drafts/edits';
 import { PointKeys } from './Keys';
 
 /** The point keys. They ask once before the first point of a match that is not today's. */
-export const PointPad = memo(({ sheet, edit }) => {
+export const PointPad = memo(({ bundle, edit }) => {
   const store = useStore();
-  const { id, scheduledAt } = sheet.match;
+  const { id, scheduledAt } = bundle.match;
   const [waitingSide, setWaitingSide] = useState(null);
   const onPoint = useCallback(
     side => {
@@ -23,13 +23,13 @@ export const PointPad = memo(({ sheet, edit }) => {
     [store, id, scheduledAt, edit],
   );
   function confirm() {
-    edit(draft => scorePoint(waitingSide, Date.now())(confirmDay(draft), sheet));
+    edit(draft => scorePoint(waitingSide, Date.now())(confirmDay(draft), bundle));
     setWaitingSide(null);
   }
 
   return (
     <>
-      <PointKeys sheet={sheet} onPoint={onPoint} />
+      <PointKeys bundle={bundle} onPoint={onPoint} />
       {waitingSide && (
         <Dialog
           title="This is not today's match"

@@ -36,14 +36,14 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row-reverse',
     flexWrap: 'wrap',
-    gap: gap.hair,
+    gap: gap.x1,
     height: 28,
     overflow: 'hidden',
   },
   event: {
     height: 28,
     justifyContent: 'center',
-    paddingHorizontal: gap.tight,
+    paddingHorizontal: gap.x2,
     borderRadius: corner.round,
     backgroundColor: palette.raised,
   },

@@ -35,7 +35,7 @@ const SideScore = memo(({ side, name, points, tall }) => (
 
 export const ScorePanel = memo(({ matchId }) => {
   const {
-    sheet: { match, format },
+    bundle: { match, format },
     draft,
   } = useReport(matchId);
   const { sets } = draft.content;
@@ -78,7 +78,7 @@ export const ScorePanel = memo(({ matchId }) => {
       </View>
       <View style={[styles.call, Boolean(call) && styles.called]}>
         {call ? (
-          <Text kind="label" tone="yellow" centred>
+          <Text kind="label" tone="brand" centred>
             {call}
           </Text>
         ) : (
@@ -93,19 +93,19 @@ const styles = StyleSheet.create({
   panel: {
     flexGrow: 1,
     justifyContent: 'space-between',
-    padding: gap.tight,
+    padding: gap.x2,
     borderRadius: corner.card,
     backgroundColor: palette.card,
   },
-  heading: { paddingTop: gap.hair, textTransform: 'uppercase', letterSpacing: 0.6 },
+  heading: { paddingTop: gap.x1, textTransform: 'uppercase', letterSpacing: 0.6 },
   score: { flexDirection: 'row' },
   side: { ...layout.fill, alignItems: 'center' },
   sets: { ...layout.centre, width: 44 },
   call: {
     minHeight: 30,
     justifyContent: 'center',
-    paddingHorizontal: gap.tight,
+    paddingHorizontal: gap.x2,
     borderRadius: corner.badge,
   },
-  called: { backgroundColor: tint('yellow', 0.15) },
+  called: { backgroundColor: tint('brand', 0.15) },
 });

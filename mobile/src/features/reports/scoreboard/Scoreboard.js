@@ -11,7 +11,7 @@ import { Page } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
 import { Note } from '../../../components/Text';
 import { stayAwake } from '../../../services/stayAwake';
-import { selectInFront } from '../../../store/deviceSlice';
+import { selectInFront } from '../../../state/deviceSlice';
 import { gap, layout } from '../../../theme';
 import { FaultNotice, ReportNotices } from '../components/ReportNotices';
 import { UndoKey } from '../components/UndoKey';
@@ -56,7 +56,7 @@ const QuickKeys = memo(
   ),
 );
 
-function TimeoutChoice({ sheet: { match }, edit, onClose }) {
+function TimeoutChoice({ bundle: { match }, edit, onClose }) {
   return (
     <Sheet title="Timeout for" onClose={onClose}>
       <Page>
@@ -83,17 +83,17 @@ function useScreenOn() {
 }
 
 export const Scoreboard = memo(({ report, onSign, onField }) => {
-  const { sheet, draft, edit } = report;
+  const { bundle, draft, edit } = report;
   const { sets, ending, timeouts, ballsBroken, substitutions, incidents } = draft.content;
   const [asking, setAsking] = useState(null);
   useScreenOn();
-  const board = scoreboard(sheet.format, sets);
+  const board = scoreboard(bundle.format, sets);
   return (
     <>
       <Page contentContainerStyle={styles.top}>
         <ReportNotices {...report} />
         <FaultNotice {...report} onField={onField} />
-        <ScorePanel matchId={sheet.match.id} />
+        <ScorePanel matchId={bundle.match.id} />
         {ending === 'played' ? (
           <RecentEvents steps={draft.steps} />
         ) : (
@@ -111,7 +111,7 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
         {board.over || ending !== 'played' ? (
           <SignKey onPress={onSign} />
         ) : (
-          <PointPad sheet={sheet} edit={edit} />
+          <PointPad bundle={bundle} edit={edit} />
         )}
       </View>
       {asking === 'timeout' && <TimeoutChoice {...report} onClose={() => setAsking(null)} />}
@@ -127,7 +127,7 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
 });
 
 const styles = StyleSheet.create({
-  top: { flexGrow: 1, paddingHorizontal: gap.snug, gap: gap.tight },
+  top: { flexGrow: 1, paddingHorizontal: gap.x3, gap: gap.x2 },
   quick: { ...layout.row, gap: 6 },
-  keys: { padding: gap.snug, paddingTop: gap.tight, gap: gap.tight },
+  keys: { padding: gap.x3, paddingTop: gap.x2, gap: gap.x2 },
 });

@@ -13,7 +13,7 @@ import { Footer, Page, Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { SigningSheet } from '../../../components/signature/SigningSheet';
 import { Fault } from '../../../components/Text';
-import { selectOnline } from '../../../store/deviceSlice';
+import { selectOnline } from '../../../state/deviceSlice';
 import { showTime } from '../../../utils/dates';
 import { LineupDifferences, Outcome } from '../components/BeforeSigning';
 import { ReportGate, useReport } from '../components/ReportGate';
@@ -26,7 +26,7 @@ function Summary({ navigation, id }) {
   const dispatch = useDispatch();
   const online = useSelector(selectOnline);
   const report = useReport(id);
-  const { sheet, draft, desk } = report;
+  const { bundle, draft, draftSync } = report;
   const { content } = draft;
   // What was on screen when the pad opened is what gets signed, whatever arrives meanwhile.
   const [signing, setSigning] = useState(null);
@@ -43,15 +43,15 @@ function Summary({ navigation, id }) {
 
   async function sign(image) {
     setSigning({ ...signing, busy: true, error: undefined });
-    const error = await desk.sign(id, signing.content, image);
+    const error = await draftSync.sign(id, signing.content, image);
     setSigning(open => open && { ...open, busy: false, error });
   }
 
-  const missing = Object.entries(signingErrors(content, sheet.format, sheet.match));
+  const missing = Object.entries(signingErrors(content, bundle.format, bundle.match));
   const result = !missing.length && {
-    ...sheet.match,
+    ...bundle.match,
     ...content,
-    winner: countedResult(content, sheet.format).winner,
+    winner: countedResult(content, bundle.format).winner,
   };
   const begin = () =>
     setSigning({
@@ -63,13 +63,13 @@ function Summary({ navigation, id }) {
       <Page>
         <ReportNotices {...report} />
         {result ? (
-          <Outcome result={result} format={sheet.format} />
+          <Outcome result={result} format={bundle.format} />
         ) : (
           <Section title="Before you can sign">
             {missing.map(([field, message]) => (
               <Callout
                 key={field}
-                tone="red"
+                tone="bad"
                 title={message}
                 onPress={() =>
                   navigation.popTo('Report', { id, view: 'form', field, checking: true })
@@ -78,19 +78,19 @@ function Summary({ navigation, id }) {
             ))}
           </Section>
         )}
-        {!isToday(sheet.match.scheduledAt) && (
+        {!isToday(bundle.match.scheduledAt) && (
           <Callout
-            tone="amber"
+            tone="caution"
             icon="calendar-alert"
             title="This is not today's match"
-            detail={`It is set for ${showTime(sheet.match.scheduledAt)}. Check that it is the right one.`}
+            detail={`It is set for ${showTime(bundle.match.scheduledAt)}. Check that it is the right one.`}
           />
         )}
         <LineupDifferences {...report} />
         <Card>
           <ReportWords
             words={wordsOf(
-              { ...content, marks: eligibilityMarks(content, sheet.match, playersOf(report)) },
+              { ...content, marks: eligibilityMarks(content, bundle.match, playersOf(report)) },
               report,
             )}
           />

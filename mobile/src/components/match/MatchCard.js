@@ -3,25 +3,25 @@ import { ENDING_MARKS, sideOf } from '@pelota/rules/matches';
 import { roundLabel } from '@pelota/rules/rounds';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '../../../components/Badge';
-import { Card } from '../../../components/Card';
-import { Icon } from '../../../components/Icon';
-import { Note, Text } from '../../../components/Text';
-import { Cover } from '../../../components/Touch';
-import { THUMB, gap, layout } from '../../../theme';
-import { showTime } from '../../../utils/dates';
-import { ProfileLink } from '../../profiles/components/ProfileLink';
-import { describeMatch } from '../describeMatch';
+import { THUMB, gap, layout } from '../../theme';
+import { showTime } from '../../utils/dates';
+import { Badge } from '../Badge';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { ProfileLink } from '../player/ProfileLink';
+import { Note, Text } from '../Text';
+import { Cover } from '../Touch';
+import { describeMatch } from './describeMatch';
 import { SetScores } from './SetScores';
 
-const EDGES = { in_progress: 'red', reported: 'yellow' };
+const EDGES = { in_progress: 'bad', reported: 'brand' };
 
 export function MatchBadge({ match }) {
   if (match.status === 'in_progress')
-    return <Badge title={match.adjourned ? 'Unfinished' : 'In progress'} tone="red" />;
-  if (match.status === 'postponed') return <Badge title="Postponed" tone="amber" />;
+    return <Badge title={match.adjourned ? 'Unfinished' : 'In progress'} tone="bad" />;
+  if (match.status === 'postponed') return <Badge title="Postponed" tone="caution" />;
   return ENDING_MARKS[match.ending] ? (
-    <Badge title={ENDING_MARKS[match.ending]} tone="amber" />
+    <Badge title={ENDING_MARKS[match.ending]} tone="caution" />
   ) : null;
 }
 
@@ -32,7 +32,7 @@ function SideLine({ match, side }) {
     <View style={styles.side}>
       {teamId ? (
         <ProfileLink teamId={teamId} playerId={playerId} style={styles.name}>
-          <Text kind={won ? 'strong' : 'body'} tone={won ? 'yellow' : 'white'}>
+          <Text kind={won ? 'strong' : 'body'} tone={won ? 'brand' : 'bright'}>
             {name}
           </Text>
         </ProfileLink>
@@ -54,10 +54,10 @@ export function MatchCard({ match, inCompetition, onPress, children }) {
   const navigation = useNavigation();
   const open = onPress ?? (() => navigation.push('Match', { id: match.id }));
   return (
-    <Card edge={EDGES[match.status] ?? 'wire'} style={styles.card}>
+    <Card edge={EDGES[match.status] ?? 'outline'} style={styles.card}>
       <Cover label={describeMatch(match)} onPress={open} />
       <View style={styles.head}>
-        <Text kind="tag" tone="yellow">
+        <Text kind="tag" tone="brand">
           {roundLabel(match.round)}
         </Text>
         <Note>{showTime(match.scheduledAt)}</Note>
@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   name: { flexShrink: 1 },
-  foot: { paddingTop: gap.snug, gap: gap.tight, pointerEvents: 'box-none' },
+  foot: { paddingTop: gap.x3, gap: gap.x2, pointerEvents: 'box-none' },
 });

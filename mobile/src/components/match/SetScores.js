@@ -1,11 +1,11 @@
 import { otherSide } from '@pelota/rules/formats';
 import { StyleSheet, View } from 'react-native';
-import { Text } from '../../../components/Text';
-import { textScale } from '../../../services/textSize';
+import { textScale } from '../../services/textSize';
+import { Text } from '../Text';
 
 /** One side's points in each set, in columns. The sets that it led stand out. */
 export function SetScores({ sets, side, won, size = 18 * Math.min(textScale, 1.4) }) {
-  const bright = won ? 'yellow' : 'white';
+  const bright = won ? 'brand' : 'bright';
   return (
     <View style={styles.scores}>
       {sets.map((set, index) => {

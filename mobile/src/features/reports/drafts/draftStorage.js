@@ -1,4 +1,5 @@
-const PARTS = ['sheet', 'draft'];
+/** The parts of an entry, by the ending of their keys. */
+const PARTS = { sheet: 'bundle', draft: 'draft' };
 
 const NO_TIMES = { startedAt: null, endedAt: null };
 const withOfficialsWork = report => ({
@@ -11,7 +12,7 @@ const withOfficialsWork = report => ({
 /** For each stored version from 1 on, what brings each part to the next. */
 const UPGRADES = [
   {
-    sheet: sheet => ({ ...sheet, lineups: [] }),
+    bundle: bundle => ({ ...bundle, lineups: [] }),
     draft: ({ report, content, problem, ...draft }) => ({
       ...draft,
       report: withOfficialsWork(report),
@@ -35,10 +36,10 @@ function parse(part, text) {
 }
 
 /**
- * One user's reports on the device. A match's sheet and its draft have a key each, so that a point
+ * One user's reports on the device. A match's bundle and its draft have a key each, so that a point
  * writes little. `mayWrite()` is asked at the moment of writing.
  */
-export function openShelf(storage, userId, mayWrite) {
+export function openDraftStorage(storage, userId, mayWrite) {
   const prefix = `report/${userId}/`;
   const waiting = new Map();
   let queue = Promise.resolve();
@@ -64,7 +65,8 @@ export function openShelf(storage, userId, mayWrite) {
     async read() {
       const entries = {};
       for (const key of (await storage.getAllKeys()).filter(each => each.startsWith(prefix))) {
-        const [matchId, part] = key.slice(prefix.length).split('/');
+        const [matchId, ending] = key.slice(prefix.length).split('/');
+        const part = PARTS[ending];
         entries[matchId] = { ...entries[matchId], [part]: parse(part, await storage.getItem(key)) };
       }
       return entries;
@@ -72,9 +74,9 @@ export function openShelf(storage, userId, mayWrite) {
 
     /** Writes what changed, in order. Gives false if anything is still unwritten, to be tried next time. */
     write(matchId, before, entry) {
-      for (const part of PARTS)
+      for (const [ending, part] of Object.entries(PARTS))
         if (before?.[part] !== entry?.[part])
-          waiting.set(`${prefix}${matchId}/${part}`, entry?.[part]);
+          waiting.set(`${prefix}${matchId}/${ending}`, entry?.[part]);
       return (queue = queue.then(writeWaiting));
     },
   };

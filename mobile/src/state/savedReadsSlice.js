@@ -1,6 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
-import { signedOut } from '../features/account/signInSlice';
+import { signedOut } from './signInSlice';
 
 /** In bytes. Android fails to load a stored value of about 2 MB. */
 const CACHE_SIZE = 800000;
@@ -41,7 +41,7 @@ export const { readsForgotten } = savedReadsSlice.actions;
 export const { selectSavedRead } = savedReadsSlice.selectors;
 
 /** A damaged cache is dropped, since all of it can be fetched again. */
-export const soundOrNothing = async stored =>
+export const dropIfDamaged = async stored =>
   Array.isArray(stored?.entries) &&
   stored.entries.every(entry => entry?.key && entry.data && entry.size)
     ? stored

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Avatar } from '../../../components/Avatar';
-import { RowCard } from '../../../components/RowCard';
+import { Avatar } from '../Avatar';
+import { RowCard } from '../RowCard';
 
 /** A player's name, which opens their profile. */
 export function PlayerRow({ player: { userId, fullName }, ...props }) {

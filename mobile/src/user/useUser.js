@@ -1,9 +1,9 @@
 import { MEMBER_ROLES, TEAM_ROLES, holdsRole } from '@pelota/rules/accounts';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { useList } from '../../api/hooks';
+import { useList } from '../api/hooks';
+import { accountRead, selectUser } from '../state/signInSlice';
 import { listMyTeams, readAccount } from './endpoints';
-import { accountRead, selectUser } from './signInSlice';
 
 /** Whoever is signed in, or null for a guest. */
 export const useUser = () => useSelector(selectUser);

@@ -4,22 +4,22 @@ const unlessEqual = (kept, fresh) =>
   JSON.stringify(kept) === JSON.stringify(fresh) ? kept : fresh;
 
 /** Fetches what each assignment needs, and brings the drafts in step with it. */
-export function createSheetFetcher({ entries, entryOf, put, request, courier }) {
+export function createBundleFetcher({ entries, entryOf, put, request, uploader }) {
   const watched = [];
 
   function receive({ report, ...fresh }, askedWith) {
     const entry = entryOf(report.id);
     // A save was answered while this was on its way, so this may be the older news.
-    if (entry?.draft.report !== askedWith[report.id]?.draft.report && entry?.sheet) return;
+    if (entry?.draft.report !== askedWith[report.id]?.draft.report && entry?.bundle) return;
     const draft = entry ? reconcile(entry.draft, report) : draftFrom(report);
     // Only what was asked after a signature had had its time can tell whether it arrived.
     if (askedWith[report.id]?.draft.signing === 'unanswered') draft.signing = undefined;
-    const sheet = sameTeams(draft.report, report) ? fresh : (entry.sheet ?? fresh);
+    const bundle = sameTeams(draft.report, report) ? fresh : (entry.bundle ?? fresh);
     put(report.id, {
-      sheet: unlessEqual(entry?.sheet, sheet),
+      bundle: unlessEqual(entry?.bundle, bundle),
       draft: unlessEqual(entry?.draft, draft),
     });
-    courier.sendSoon(report.id);
+    uploader.sendSoon(report.id);
   }
 
   /** Gives the error, if there is one. */
@@ -42,9 +42,9 @@ export function createSheetFetcher({ entries, entryOf, put, request, courier }) 
       const askedWith = entries();
       const { data } = await request({ url: '/me/sheets', params: { cursor } });
       if (!data) return;
-      for (const sheet of data.items) {
-        unlisted.delete(sheet.match.id);
-        receive(sheet, askedWith);
+      for (const bundle of data.items) {
+        unlisted.delete(bundle.match.id);
+        receive(bundle, askedWith);
       }
       cursor = data.next;
     }

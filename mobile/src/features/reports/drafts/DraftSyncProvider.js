@@ -3,21 +3,21 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, useContext, useEffect, useMemo, useReducer, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { callServer } from '../../../api/http';
-import { selectAwake, selectInFront } from '../../../store/deviceSlice';
-import { useUser } from '../../account/useUser';
-import { createDesk } from './desk';
-import { deskChanged, selectPhase } from './draftsSlice';
+import { selectAwake, selectInFront } from '../../../state/deviceSlice';
+import { useUser } from '../../../user/useUser';
+import { syncChanged, selectPhase } from './draftsSlice';
+import { createDraftSync } from './draftSync';
 
 const SYNC_MS = 10 * 60000;
 
-const DeskContext = createContext(null);
+const DraftSyncContext = createContext(null);
 
-/** The `desk` (see desk.js), null until it is ready; `reopen()` loads it again, in this tab. */
-export const useDesk = () => useContext(DeskContext);
+/** The `draftSync` (see draftSync.js), null until it is ready; `reopen()` loads it again, in this tab. */
+export const useDraftSync = () => useContext(DraftSyncContext);
 
 export const mayOfficiate = user => holdsRole(user, OFFICIAL_ROLES);
 
-export function ReportDeskProvider({ children }) {
+export function DraftSyncProvider({ children }) {
   const store = useStore();
   const user = useUser();
   const officialId = mayOfficiate(user) ? user.id : null;
@@ -26,8 +26,8 @@ export function ReportDeskProvider({ children }) {
 
   useEffect(() => {
     if (!officialId) return undefined;
-    store.dispatch(deskChanged({ phase: 'loading' }));
-    const next = createDesk({ store, storage: AsyncStorage, callServer });
+    store.dispatch(syncChanged({ phase: 'loading' }));
+    const next = createDraftSync({ store, storage: AsyncStorage, callServer });
     setOpened(next);
     next.load();
     return next.close;
@@ -38,14 +38,18 @@ export function ReportDeskProvider({ children }) {
     if (inFront && selectPhase(store.getState()) === 'elsewhere') reopen();
   }, [inFront, store]);
 
-  const desk = useSelector(selectPhase) === 'ready' && officialId ? opened : null;
+  const draftSync = useSelector(selectPhase) === 'ready' && officialId ? opened : null;
   const awake = useSelector(selectAwake);
   useEffect(() => {
-    if (!desk || !awake) return undefined;
-    desk.sync();
-    const timer = setInterval(desk.sync, SYNC_MS);
+    if (!draftSync || !awake) return undefined;
+    draftSync.sync();
+    const timer = setInterval(draftSync.sync, SYNC_MS);
     return () => clearInterval(timer);
-  }, [desk, awake]);
+  }, [draftSync, awake]);
 
-  return <DeskContext value={useMemo(() => ({ desk, reopen }), [desk])}>{children}</DeskContext>;
+  return (
+    <DraftSyncContext value={useMemo(() => ({ draftSync, reopen }), [draftSync])}>
+      {children}
+    </DraftSyncContext>
+  );
 }

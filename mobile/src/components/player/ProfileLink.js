@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Touch } from '../../../components/Touch';
+import { Touch } from '../Touch';
 
 /** Opens a player's profile if there is a `playerId`, else the team's. */
 export function ProfileLink({ teamId, playerId, ...props }) {

@@ -2,20 +2,20 @@ import { pointDifference, setDifference } from '@pelota/rules/table';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Facts } from '../../../components/Facts';
+import { ProfileLink } from '../../../components/player/ProfileLink';
 import { Note, Text } from '../../../components/Text';
 import { TouchPicture } from '../../../components/Touch';
 import { FormCircles, Movement, describeMovement } from '../../../components/Trend';
 import { textScale } from '../../../services/textSize';
 import { THUMB, corner, gap, layout, palette } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
-import { ProfileLink } from '../../profiles/components/ProfileLink';
 
 const signed = number => (number > 0 ? `+${number}` : number);
 
 const COLUMNS = [
-  { head: 'P', word: 'played', width: 22, tone: 'white', of: row => row.played },
-  { head: 'W', word: 'won', width: 22, tone: 'green', of: row => row.won },
-  { head: 'L', word: 'lost', width: 22, tone: 'red', of: row => row.lost },
+  { head: 'P', word: 'played', width: 22, tone: 'bright', of: row => row.played },
+  { head: 'W', word: 'won', width: 22, tone: 'good', of: row => row.won },
+  { head: 'L', word: 'lost', width: 22, tone: 'bad', of: row => row.lost },
   {
     head: 'SD',
     word: 'set difference',
@@ -30,7 +30,7 @@ const COLUMNS = [
     tone: 'muted',
     of: row => signed(pointDifference(row)),
   },
-  { head: 'Pts', word: 'points', width: 29, tone: 'yellow', kind: 'strong', of: row => row.points },
+  { head: 'Pts', word: 'points', width: 29, tone: 'brand', kind: 'strong', of: row => row.points },
 ];
 
 const TIEBREAKS = {
@@ -109,16 +109,16 @@ function Head({ entrant, narrow }) {
     <View style={styles.head} aria-hidden>
       {!narrow && (
         <>
-          <Text kind="tag" tone="ink" centred style={styles.place}>
+          <Text kind="tag" tone="onBrand" centred style={styles.place}>
             #
           </Text>
-          <Text kind="tag" tone="ink" style={layout.fill}>
+          <Text kind="tag" tone="onBrand" style={layout.fill}>
             {entrant}
           </Text>
         </>
       )}
       {COLUMNS.map(column => (
-        <Text key={column.head} kind="tag" tone="ink" centred style={cellStyle(column, narrow)}>
+        <Text key={column.head} kind="tag" tone="onBrand" centred style={cellStyle(column, narrow)}>
           {column.head}
         </Text>
       ))}
@@ -141,7 +141,7 @@ const PLACE_WIDTH = 26 * textScale;
 
 const styles = StyleSheet.create({
   table: {
-    marginHorizontal: -gap.hair,
+    marginHorizontal: -gap.x1,
     backgroundColor: palette.card,
     overflow: 'hidden',
   },
@@ -149,16 +149,16 @@ const styles = StyleSheet.create({
   last: { borderBottomLeftRadius: corner.card, borderBottomRightRadius: corner.card },
   head: {
     flexDirection: 'row',
-    paddingVertical: gap.snug,
-    paddingHorizontal: gap.hair,
-    backgroundColor: palette.gold,
+    paddingVertical: gap.x3,
+    paddingHorizontal: gap.x1,
+    backgroundColor: palette.brandDeep,
   },
-  row: { paddingHorizontal: gap.hair },
+  row: { paddingHorizontal: gap.x1 },
   figures: { minHeight: THUMB },
   striped: { backgroundColor: palette.raised },
   line: { flexDirection: 'row', alignItems: 'center' },
   place: { width: PLACE_WIDTH, marginRight: 2, alignItems: 'center' },
   trend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: 10 },
-  tiebreak: { marginLeft: 'auto', paddingRight: gap.hair },
-  more: { paddingHorizontal: gap.wide, paddingBottom: gap.snug },
+  tiebreak: { marginLeft: 'auto', paddingRight: gap.x1 },
+  more: { paddingHorizontal: gap.x6, paddingBottom: gap.x3 },
 });

@@ -2,13 +2,13 @@ import { SIDES } from '@pelota/rules/formats';
 import { scoreLine, sideOf } from '@pelota/rules/matches';
 import { roundLabel } from '@pelota/rules/rounds';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '../../../components/Avatar';
-import { Card } from '../../../components/Card';
-import { Note, Text } from '../../../components/Text';
-import { corner, gap } from '../../../theme';
-import { showTime } from '../../../utils/dates';
-import { useNarrow } from '../../../utils/useNarrow';
-import { ProfileLink } from '../../profiles/components/ProfileLink';
+import { corner, gap } from '../../theme';
+import { showTime } from '../../utils/dates';
+import { useNarrow } from '../../utils/useNarrow';
+import { Avatar } from '../Avatar';
+import { Card } from '../Card';
+import { ProfileLink } from '../player/ProfileLink';
+import { Note, Text } from '../Text';
 import { MatchBadge } from './MatchCard';
 
 /** A match of one set is told in points, and any other in sets. */
@@ -32,8 +32,8 @@ export function MatchHero({ match }) {
         disabled={!ids.teamId}
         style={[styles.side, !narrow && styles.half]}
       >
-        <Avatar name={ids.teamId ? name : '?'} size={56} ring={won && 'yellow'} />
-        <Text kind="name" tone={won ? 'yellow' : 'white'} centred>
+        <Avatar name={ids.teamId ? name : '?'} size={56} ring={won && 'brand'} />
+        <Text kind="name" tone={won ? 'brand' : 'bright'} centred>
           {name}
         </Text>
         {won && (
@@ -46,7 +46,7 @@ export function MatchHero({ match }) {
   });
   return (
     <Card style={styles.hero}>
-      <Text kind="tag" tone="yellow" centred>
+      <Text kind="tag" tone="brand" centred>
         {match.competitionName} · {roundLabel(match.round)}
       </Text>
       <View style={[styles.sides, !narrow && styles.abreast]}>
@@ -54,7 +54,7 @@ export function MatchHero({ match }) {
         <Text
           size={30}
           weight="ExtraBold"
-          tone={match.ending ? 'white' : 'faint'}
+          tone={match.ending ? 'bright' : 'faint'}
           centred
           style={!narrow && styles.between}
         >
@@ -75,10 +75,10 @@ export function MatchHero({ match }) {
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', borderRadius: corner.control, paddingVertical: gap.roomy },
-  sides: { alignSelf: 'stretch', gap: gap.roomy, marginVertical: gap.tight },
+  hero: { alignItems: 'center', borderRadius: corner.control, paddingVertical: gap.x5 },
+  sides: { alignSelf: 'stretch', gap: gap.x5, marginVertical: gap.x2 },
   abreast: { flexDirection: 'row' },
-  side: { alignItems: 'center', justifyContent: 'flex-start', gap: gap.hair },
+  side: { alignItems: 'center', justifyContent: 'flex-start', gap: gap.x1 },
   half: { flex: 1 },
-  between: { position: 'absolute', top: gap.tight, left: 0, right: 0, pointerEvents: 'none' },
+  between: { position: 'absolute', top: gap.x2, left: 0, right: 0, pointerEvents: 'none' },
 });

@@ -1,13 +1,13 @@
 import { sameContent } from '@pelota/rules/reportContent';
 import { OFFLINE } from '../../../api/http';
 import { claimDrafts } from '../../../services/draftLock';
-import { selectOnline } from '../../../store/deviceSlice';
-import { selectUser } from '../../account/signInSlice';
-import { createCourier } from './courier';
+import { selectOnline } from '../../../state/deviceSlice';
+import { selectUser } from '../../../state/signInSlice';
+import { createBundleFetcher } from './bundleFetcher';
 import { draftFrom, isAnswer, isUnsent, reconcile } from './draft';
-import { deskChanged, entryChanged, selectEntries, selectUnstored } from './draftsSlice';
-import { createSheetFetcher } from './sheets';
-import { openShelf } from './shelf';
+import { syncChanged, entryChanged, selectEntries, selectUnstored } from './draftsSlice';
+import { openDraftStorage } from './draftStorage';
+import { createUploader } from './uploader';
 
 const NOT_AS_SHOWN = {
   message: 'The report has changed, or was not accepted. Go back and check it before you sign.',
@@ -17,13 +17,13 @@ const NOT_AS_SHOWN = {
  * Where one user's reports are worked on. It keeps the store's drafts, the device and the server in
  * step, and does nothing more once it is closed or its user has signed out.
  */
-export function createDesk({ store, storage, callServer }) {
+export function createDraftSync({ store, storage, callServer }) {
   const { dispatch, getState } = store;
   const userId = selectUser(getState()).id;
   let closed = false;
-  const lock = claimDrafts(() => dispatch(deskChanged({ phase: 'elsewhere' })));
+  const lock = claimDrafts(() => dispatch(syncChanged({ phase: 'elsewhere' })));
   const isOpen = () => !closed && lock.isHeld() && selectUser(getState())?.id === userId;
-  const shelf = openShelf(storage, userId, lock.isHeld);
+  const draftStorage = openDraftStorage(storage, userId, lock.isHeld);
 
   const entries = () => (isOpen() ? selectEntries(getState()) : {});
   const entryOf = matchId => entries()[matchId];
@@ -31,31 +31,31 @@ export function createDesk({ store, storage, callServer }) {
 
   async function put(matchId, entry) {
     const before = entryOf(matchId);
-    if (!isOpen() || (before?.sheet === entry?.sheet && before?.draft === entry?.draft)) return;
+    if (!isOpen() || (before?.bundle === entry?.bundle && before?.draft === entry?.draft)) return;
     dispatch(entryChanged({ matchId, entry }));
-    const unstored = !(await shelf.write(matchId, before, entry));
-    if (isOpen() && unstored !== selectUnstored(getState())) dispatch(deskChanged({ unstored }));
+    const unstored = !(await draftStorage.write(matchId, before, entry));
+    if (isOpen() && unstored !== selectUnstored(getState())) dispatch(syncChanged({ unstored }));
   }
 
-  const courier = createCourier({
+  const uploader = createUploader({
     entryOf,
     put,
     request,
     isOnline: () => selectOnline(getState()),
   });
 
-  /** Applies `edit(draft, sheet)`. Resolves once the result is on the device. */
+  /** Applies `edit(draft, bundle)`. Resolves once the result is on the device. */
   async function change(matchId, edit) {
     const entry = entryOf(matchId);
     if (!entry) return;
-    await put(matchId, { ...entry, draft: edit(entry.draft, entry.sheet) });
-    courier.sendSoon(matchId);
+    await put(matchId, { ...entry, draft: edit(entry.draft, entry.bundle) });
+    uploader.sendSoon(matchId);
   }
 
   /** Signs only if the server holds exactly the content that was `shown`. Gives the error, if any. */
   async function sign(matchId, shown, signatureImage) {
     if (!selectOnline(getState())) return OFFLINE;
-    const saved = await courier.sendNow(matchId);
+    const saved = await uploader.sendNow(matchId);
     const draft = entryOf(matchId)?.draft;
     if (!draft || isUnsent(draft) || !sameContent(draft.report, shown))
       return saved.error ?? NOT_AS_SHOWN;
@@ -78,30 +78,30 @@ export function createDesk({ store, storage, callServer }) {
   }
 
   async function load() {
-    const stored = await shelf.read().catch(() => null);
+    const stored = await draftStorage.read().catch(() => null);
     if (!isOpen()) return;
     const whole = Object.entries(stored ?? {}).filter(([, entry]) => entry.draft);
     for (const [, { draft }] of whole) draft.signing &&= 'unanswered';
     dispatch(
-      deskChanged({ phase: stored ? 'ready' : 'unreadable', entries: Object.fromEntries(whole) }),
+      syncChanged({ phase: stored ? 'ready' : 'unreadable', entries: Object.fromEntries(whole) }),
     );
   }
 
-  const sheets = createSheetFetcher({ entries, entryOf, put, request, courier });
+  const bundles = createBundleFetcher({ entries, entryOf, put, request, uploader });
   return {
-    ...sheets,
+    ...bundles,
     load,
     change,
     sign,
-    sendNow: courier.sendNow,
+    sendNow: uploader.sendNow,
     async sync() {
-      await Promise.all(Object.keys(entries()).map(courier.sendNow));
-      await sheets.fetchAll();
+      await Promise.all(Object.keys(entries()).map(uploader.sendNow));
+      await bundles.fetchAll();
     },
     /** Gives up this phone's copy of a draft that cannot be sent. */
     async discard(matchId) {
       await change(matchId, draft => draftFrom(draft.report));
-      await sheets.fetchOne(matchId);
+      await bundles.fetchOne(matchId);
     },
     /** Leaves on the phone only what the server lacks. */
     forgetSent() {
@@ -110,7 +110,7 @@ export function createDesk({ store, storage, callServer }) {
     },
     close() {
       closed = true;
-      courier.stop();
+      uploader.stop();
       lock.release();
     },
   };

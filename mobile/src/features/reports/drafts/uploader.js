@@ -6,23 +6,23 @@ const LONGEST_BURST_MS = 30000;
 const LONGEST_WAIT_MS = 60000;
 
 /** Takes drafts to the server: each on its own, one save at a time, and more slowly while none is answered. */
-export function createCourier({ entryOf, put, request, isOnline }) {
-  const routes = new Map();
-  const routeOf = matchId =>
-    routes.get(matchId) ??
-    routes.set(matchId, { failures: 0, trips: Promise.resolve() }).get(matchId);
+export function createUploader({ entryOf, put, request, isOnline }) {
+  const queues = new Map();
+  const queueOf = matchId =>
+    queues.get(matchId) ??
+    queues.set(matchId, { failures: 0, uploads: Promise.resolve() }).get(matchId);
   const pendingSave = matchId =>
-    entryOf(matchId)?.sheet && isOnline() ? nextSave(entryOf(matchId)) : null;
+    entryOf(matchId)?.bundle && isOnline() ? nextSave(entryOf(matchId)) : null;
   const putDraft = (matchId, draft) => put(matchId, { ...entryOf(matchId), draft });
 
-  async function trip(matchId) {
+  async function upload(matchId) {
     const body = pendingSave(matchId);
     if (!body) return {};
     await putDraft(matchId, { ...entryOf(matchId).draft, unanswered: body });
     const reply = await request({ method: 'PUT', url: `/reports/${matchId}`, data: body });
 
-    const route = routeOf(matchId);
-    route.failures = isAnswer(reply) ? 0 : route.failures + 1;
+    const queue = queueOf(matchId);
+    queue.failures = isAnswer(reply) ? 0 : queue.failures + 1;
     const draft = entryOf(matchId)?.draft;
     if (isAnswer(reply) && draft?.unanswered === body)
       await putDraft(matchId, afterSave(draft, reply));
@@ -32,23 +32,23 @@ export function createCourier({ entryOf, put, request, isOnline }) {
 
   /** Makes one save, after any that is on its way. Gives its `{data}` or `{error}`, or `{}` if none was due. */
   function send(matchId) {
-    const route = routeOf(matchId);
-    clearTimeout(route.timer);
-    route.timer = null;
-    return (route.trips = route.trips.then(() => trip(matchId)));
+    const queue = queueOf(matchId);
+    clearTimeout(queue.timer);
+    queue.timer = null;
+    return (queue.uploads = queue.uploads.then(() => upload(matchId)));
   }
 
   function sendSoon(matchId) {
-    const route = routeOf(matchId);
-    const bursting = route.timer && !route.failures && Date.now() - route.since < LONGEST_BURST_MS;
+    const queue = queueOf(matchId);
+    const bursting = queue.timer && !queue.failures && Date.now() - queue.since < LONGEST_BURST_MS;
     if (!bursting) {
-      if (route.timer || !pendingSave(matchId)) return;
-      route.since = Date.now();
+      if (queue.timer || !pendingSave(matchId)) return;
+      queue.since = Date.now();
     }
-    clearTimeout(route.timer);
-    route.timer = setTimeout(
+    clearTimeout(queue.timer);
+    queue.timer = setTimeout(
       () => send(matchId),
-      Math.min(PAUSE_MS * 2 ** route.failures, LONGEST_WAIT_MS),
+      Math.min(PAUSE_MS * 2 ** queue.failures, LONGEST_WAIT_MS),
     );
   }
 
@@ -62,5 +62,5 @@ export function createCourier({ entryOf, put, request, isOnline }) {
     return reply;
   }
 
-  return { sendSoon, sendNow, stop: () => routes.forEach(route => clearTimeout(route.timer)) };
+  return { sendSoon, sendNow, stop: () => queues.forEach(queue => clearTimeout(queue.timer)) };
 }

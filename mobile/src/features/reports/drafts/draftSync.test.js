@@ -5,11 +5,11 @@ import fc from 'fast-check';
 import { SIGNATURE } from '../../../../../server/demo/driver';
 import { openLeague } from '../../../../testing/standIn';
 import { callServer } from '../../../api/http';
-import { deviceSlice } from '../../../store/deviceSlice';
-import { signInSlice } from '../../account/signInSlice';
-import { createDesk } from './desk';
+import { deviceSlice } from '../../../state/deviceSlice';
+import { signInSlice } from '../../../state/signInSlice';
 import { isStranded, keepMine, overruledIn, takeTheirs } from './draft';
 import { draftsSlice, selectEntries } from './draftsSlice';
+import { createDraftSync } from './draftSync';
 import { acceptOverruling, restoreOwnWork, scorePoint, type, withOwnWork } from './edits';
 
 let serial = 0;
@@ -20,7 +20,7 @@ const editsIn = ({ incidents, sets }, side) => [
   ...Array.from({ length: sets[0]?.[side] ?? 0 }, (_, index) => `point ${index + 1}`),
 ];
 
-/** One official's phone, with the real desk on a network that the test can spoil. */
+/** One official's phone, with the real draftSync on a network that the test can spoil. */
 class Official {
   disk = new Map();
   late = [];
@@ -51,7 +51,7 @@ class Official {
       disk,
       account: { token, user },
     } = this;
-    this.desk?.close();
+    this.draftSync?.close();
     const reducer = {
       drafts: draftsSlice.reducer,
       device: deviceSlice.reducer,
@@ -68,19 +68,19 @@ class Official {
       getItem: async key => disk.get(key),
       setItem: async (key, text) => disk.set(key, text),
     };
-    this.desk = createDesk({
+    this.draftSync = createDraftSync({
       store: this.store,
       storage,
       callServer: (store, request) => callServer(store, request, this.transmit),
     });
-    await this.desk.load();
+    await this.draftSync.load();
   }
 
   /** Makes a change that they see the effect of: what it adds is owed to them, and what it removes is not. */
   async knowingly(change, shown = this.draft.content) {
     const { report, signing } = this.draft;
     if (report.status === 'signed' || signing || isStranded(this.draft)) return;
-    const stored = this.desk.change(this.matchId, change);
+    const stored = this.draftSync.change(this.matchId, change);
     const [before, after] = [shown, this.draft.content].map(each => editsIn(each, this.side));
     this.owed = this.owed.filter(edit => after.includes(edit) || !before.includes(edit));
     if (![keepMine, takeTheirs].includes(change))
@@ -99,8 +99,8 @@ class Official {
     return this.knowingly(edits[what]);
   }
 
-  send = () => this.desk.sendNow(this.matchId);
-  refresh = () => this.desk.fetchOne(this.matchId);
+  send = () => this.draftSync.sendNow(this.matchId);
+  refresh = () => this.draftSync.fetchOne(this.matchId);
 }
 
 const STEPS = {
@@ -126,7 +126,7 @@ const STEPS = {
   'take theirs': official => official.knowingly(takeTheirs),
   'put mine back': official => official.knowingly(restoreOwnWork, withOwnWork(official.draft)),
   'leave it so': official => official.knowingly(acceptOverruling, withOwnWork(official.draft)),
-  sign: official => official.desk.sign(official.matchId, official.draft.content, SIGNATURE),
+  sign: official => official.draftSync.sign(official.matchId, official.draft.content, SIGNATURE),
 };
 
 const WEIGHTS = { 'edit and send': 8, 'edit and insist': 10, sign: 1 };
@@ -193,7 +193,7 @@ test('neither official loses an edit unknowingly, a lone one sees no conflict, a
         );
         expect(Boolean(draft.problem) || sameContent(draft.content, stored)).toBe(true);
         seen.overruled += overruledIn(draft).length;
-        official.desk.close();
+        official.draftSync.close();
       }
       const conflicts = officials.filter(official => official.sawConflict).length;
       expect(count === 1 && conflicts > 0).toBe(false);
