@@ -144,3 +144,16 @@ test('a double tap in a sheet scores no point underneath, and one on Remove dele
   await phone.doubleTap('Remove set 1');
   assert.equal(await phone.control(/^Remove set/).count(), 2);
 });
+
+test('nor does a double tap fall through a choice of version, or from the Incident key into the form', async t => {
+  const { phoneOf, f } = await openScene(t);
+  await f.appoint(f.match, { delegate: f.homeDelegate });
+  await f.save(f.match, [[3, 0]]);
+  await f.save(f.match, [[0, 4]], { by: f.homeDelegate });
+  const phone = await phoneOf(f.referee);
+  await phone.tap('Continue report', /replaced your entry/);
+  await phone.doubleTap('Put mine back');
+  await phone.field('Score: 3-0').waitFor();
+  await phone.doubleTap('Incident');
+  await phone.sees('Undo incident');
+});

@@ -174,3 +174,6 @@ export const typingErrors = allOf(AS_TYPED);
 export const signingErrors = allOf([...AS_TYPED, setGaps, endingGaps, entryGaps]);
 
 export const isPossibleScore = (content, format) => impossibleSets(content, format).next().done;
+
+export const substitutionsHold = (content, match) =>
+  playerFaults(content, { playersPerSide: Infinity }, match).next().done;

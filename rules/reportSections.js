@@ -1,7 +1,8 @@
 // Two officials can work on one report. Their edits are combined, and told apart, by section.
 import { SIDES } from './formats.js';
-import { isWithin } from './games.js';
+import { gamesEntries, isWithin, spellScore } from './games.js';
 import { sideOf, teamIdsOf } from './matches.js';
+import { substitutionsHold } from './reportChecks.js';
 import { contentOf } from './reportContent.js';
 import { NEW_SET } from './scoring.js';
 import { ofTeam } from './starters.js';
@@ -20,7 +21,8 @@ function without(entries, others) {
 
 // A section can be `read` from a content and `write`s the fields that put a value in one. Of an edit
 // from one value to the next, `work` is what its official put in. `lost` is what a value lacks of
-// such work, or null, and `restore` puts that back.
+// such work, or null, and `restore` puts that back. One that can `join` two changed values gives the
+// result, or null if they clash.
 
 const fields = (...names) => ({
   read: content => Object.fromEntries(names.map(name => [name, content[name]])),
@@ -30,7 +32,22 @@ const fields = (...names) => ({
   restore: lost => lost,
 });
 
-const list = name => ({
+/** `areRivals` tells two new entries that cannot both be true. Two equal ones are one, noted twice. */
+const list = (name, areRivals = () => false) => ({
+  join(began, reached, own, other, typed) {
+    const arrived =
+      !without(without(reached, began), other).length && !same(without(reached, began), []);
+    const base = arrived ? reached : began;
+    const [ownNew, otherNew] = [own, other].map(value => without(value, base));
+    const [ownGone, otherGone] = [own, other].map(value => without(base, value));
+    const [onlyOwn, onlyOther] = [without(ownNew, otherNew), without(otherNew, ownNew)];
+    const bothChanged =
+      without(ownGone, otherGone).length < ownGone.length && onlyOwn.length + onlyOther.length > 0;
+    if (bothChanged || onlyOwn.some(one => onlyOther.some(each => areRivals(one, each))))
+      return null;
+    const kept = without(own, without(otherGone, ownGone));
+    return [...typed.filter((_, index) => kept.includes(own[index])), ...onlyOther];
+  },
   read: content => content[name],
   write: value => ({ [name]: value }),
   work: (before, after, earlier = []) => [
@@ -52,24 +69,40 @@ const startersOf = side => ({
   lost: (work, value) => (without(work, value).length ? work : null),
 });
 
+/** Scoring on from another official's score takes nothing from it. */
+const continues = (earlier, set = NEW_SET) =>
+  isWithin(earlier, set) &&
+  gamesEntries(earlier.games).every(
+    (entry, index, all) =>
+      entry === gamesEntries(set.games)[index] ||
+      (index === all.length - 1 && entry === spellScore(earlier)),
+  );
+
+const time = field => ({
+  ...fields(field),
+  lost: (work, value) => (work[field] && work[field] !== value[field] ? work : null),
+});
+
+const TIMES = ['start', 'end'];
+const PLAYERS = ['homeStarters', 'awayStarters', 'substitutions'];
+
 const SECTIONS = {
   score: {
-    ...fields('sets', 'startedAt', 'endedAt'),
-    // Scoring on from another official's score takes nothing from it.
-    lost: (work, { sets }) =>
-      work.sets.every((set, index) => isWithin(set, sets[index] ?? NEW_SET)) ? null : work,
+    ...fields('sets'),
+    lost: (work, { sets }) => (work.sets.every((set, i) => continues(set, sets[i])) ? null : work),
   },
+  start: time('startedAt'),
+  end: time('endedAt'),
   ending: fields('ending', 'winner'),
   homeStarters: startersOf('home'),
   awayStarters: startersOf('away'),
-  substitutions: list('substitutions'),
+  substitutions: list('substitutions', (a, b) => a.outId === b.outId || a.inId === b.inId),
   timeouts: list('timeouts'),
   balls: {
     ...fields('ballsUsed', 'ballsBroken'),
     lost: (work, value) => (Object.keys(work).every(key => work[key] <= value[key]) ? null : work),
   },
-  // Unlike two timeouts, which may be one noted twice, two new incidents both belong in the report.
-  incidents: { ...list('incidents'), addsUp: true },
+  incidents: list('incidents'),
 };
 
 export const SECTION_NAMES = Object.keys(SECTIONS);
@@ -95,22 +128,20 @@ export function combine({ base, sent = base, mine, theirs }, match) {
   const versions = [base, sent, mine, theirs].map(contentOf);
   let content = mine;
   const clashes = [];
-  for (const [name, { read, addsUp }] of Object.entries(SECTIONS)) {
+  for (const [name, { read, join }] of Object.entries(SECTIONS)) {
     const [began, reached, own, other] = versions.map(version => read(version, match));
     if ([own, began, reached].some(value => same(value, other))) continue;
-    const bothAddedTo = common => [own, other].every(value => !without(common, value).length);
-    const shared = addsUp && !without(reached, other).length ? reached : began;
-    if (same(own, began)) content = written(content, name, other, match);
-    else if (addsUp && bothAddedTo(began))
-      content = written(
-        content,
-        name,
-        [...read(mine, match), ...without(without(other, shared), without(own, shared))],
-        match,
-      );
+    const value = same(own, began) ? other : join?.(began, reached, own, other, read(mine, match));
+    if (value) content = written(content, name, value, match);
     else clashes.push(name);
   }
-  return { content, clashes };
+  if (substitutionsHold(mine, match) && !substitutionsHold(content, match))
+    return {
+      content: withSections(content, mine, PLAYERS, match),
+      clashes: [...clashes, ...PLAYERS],
+    };
+  // A time alone is not worth holding up a live score for. Mine stays, and the other official is told.
+  return { content, clashes: clashes.every(name => TIMES.includes(name)) ? [] : clashes };
 }
 
 /**

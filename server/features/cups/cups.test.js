@@ -174,3 +174,18 @@ test('256 teams can be drawn, and 257 cannot', async t => {
   await f.team(cup, 'Team too many', { players: [] });
   await refused(f.draw(cup, {}), 422, /this one has 257/);
 });
+
+test('a player of two teams has gone as far as the further, whichever they played for last', async t => {
+  const { f, cup, match } = await openCup(t, 'ABCD');
+  const { A, C, D } = cup.teams;
+  const [first, second] = [await match(0, 0), await match(0, 1)];
+  await f.staff.patch(`/staff/matches/${second.id}`, { scheduledAt: f.inDays(1) });
+  await f.sign(first, HOME_WIN);
+  const starters = [
+    [C, C],
+    [D, A],
+  ].map(([team, { players }]) => ({ teamId: team.id, userId: players[0].id }));
+  await f.sign(second, HOME_WIN, { starters });
+  await f.sign(await match(1, 0), [], { ending: 'walkover', winner: 'home', starters: [] });
+  assert.equal((await cup.read('rankings')).items[0].name, 'A player');
+});

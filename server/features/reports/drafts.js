@@ -58,6 +58,27 @@ export async function writeDraft(
   }
 }
 
+/** Tells the match's other officials, or those of them that `concerns` picks, what the caller did. */
+export const tellOtherOfficials = (
+  call,
+  { match, officials },
+  title,
+  deed,
+  concerns = () => true,
+) =>
+  notify(
+    call,
+    officials
+      .map(({ userId }) => userId)
+      .filter(userId => userId !== call.user.id && concerns(userId)),
+    {
+      kind: 'federation',
+      title,
+      body: `${matchTitle(match)}: ${call.user.fullName} ${deed}`,
+      route: `/reports/${match.id}`,
+    },
+  );
+
 /** What a save means. Its sender may have seen an older lineup, and may leave the times as they are. */
 function intendedContent(draft, { match, report }) {
   const content = contentOf({ startedAt: report.startedAt, endedAt: report.endedAt, ...draft });
@@ -69,7 +90,7 @@ function intendedContent(draft, { match, report }) {
 export async function saveDraft(call, matchId, draft) {
   const { db, user } = call;
   const opened = await lockReport(call, matchId);
-  const { match, competition, officials, report } = opened;
+  const { match, competition, report } = opened;
   if (report.status === 'signed') throw alreadySigned(report);
 
   const content = intendedContent(draft, opened);
@@ -98,15 +119,21 @@ export async function saveDraft(call, matchId, draft) {
     // Whoever was on court for the first point started, whatever becomes of the lineup.
     prefill: untouched || hasPoint(content) || match.ending ? null : prefill,
   });
-  await notify(
+  const isOverruled = userId => overruledIds.includes(userId);
+  await tellOtherOfficials(
     call,
-    overruledIds.filter(id => officials.some(({ userId }) => userId === id)),
-    {
-      kind: 'federation',
-      title: 'Your entry was replaced',
-      body: `${matchTitle(match)}: ${user.fullName} changed what you had entered. You can put it back.`,
-      route: `/reports/${matchId}`,
-    },
+    opened,
+    'Your entry was replaced',
+    'changed what you had entered. You can put it back.',
+    isOverruled,
   );
+  if (content.ending !== report.ending)
+    await tellOtherOfficials(
+      call,
+      opened,
+      'Ending changed',
+      'changed how the match ended.',
+      userId => userId in ledger && !isOverruled(userId),
+    );
   return reportOf(call, opened);
 }

@@ -57,3 +57,12 @@ test("scoring on from another official's score tells nobody, and replacing it te
   for (const home of [4, 3]) await f.save(f.match, [[home, 1]], { by: f.homeDelegate });
   assert.equal(await told(), 1);
 });
+
+test('the referee is told when the match delegate ends the match, and signs', async t => {
+  const f = await openLeague(t);
+  await f.appoint(f.match, { delegate: f.homeDelegate });
+  await f.save(f.match, [[5, 0]]);
+  await f.sign(f.match, [[5, 0]], { by: f.homeDelegate, ending: 'retired', winner: 'away' });
+  for (const title of ['Ending changed', 'Report signed'])
+    assert.ok((await titlesFor(f.referee)).includes(title), title);
+});

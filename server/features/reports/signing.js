@@ -7,7 +7,7 @@ import { withdrawOpenDateChange } from '../matches/moving.js';
 import { refreshCompetition } from '../tables/refresh.js';
 import { storeResult } from '../tables/results.js';
 import { takeAsSigned } from './asSigned.js';
-import { alreadySigned, staleRevision } from './drafts.js';
+import { alreadySigned, staleRevision, tellOtherOfficials } from './drafts.js';
 import { lockReport, reportOf } from './reports.js';
 
 export async function signReport(call, matchId, { revision, starters, signatureImage }) {
@@ -54,5 +54,6 @@ export async function signReport(call, matchId, { revision, starters, signatureI
   await withdrawOpenDateChange(db, matchId);
   await storeResult(db, match, content, competition.format);
   await refreshCompetition(call, competition);
+  await tellOtherOfficials(call, opened, 'Report signed', 'has signed it.');
   return reportOf(call, opened);
 }

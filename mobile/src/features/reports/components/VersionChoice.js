@@ -19,7 +19,16 @@ function Versions({ entry, note, versions, onClose }) {
           <Card key={index}>
             <Text kind="strong">{title}</Text>
             <ReportWords words={Object.fromEntries(Object.entries(words[index]).filter(differs))} />
-            {action && <Button small {...action} />}
+            {action && (
+              <Button
+                small
+                title={action.title}
+                onPress={() => {
+                  action.onPress();
+                  onClose();
+                }}
+              />
+            )}
           </Card>
         ))}
       </Page>

@@ -7,6 +7,7 @@ import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
+import { ignoreSecondTap } from '../../../components/doubleTap';
 import { Page } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
 import { Note } from '../../../components/Text';
@@ -48,6 +49,7 @@ const QuickKeys = memo(
         title="Incident"
         count={incidents.length}
         onPress={() => {
+          ignoreSecondTap();
           edit(addIncident(Date.now()));
           onField('incidents');
         }}

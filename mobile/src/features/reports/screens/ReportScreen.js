@@ -1,5 +1,6 @@
 import { matchTitle } from '@pelota/rules/matches';
 import { useCallback } from 'react';
+import { useSelector } from 'react-redux';
 import { useDebounce } from 'use-debounce';
 import { TabStrip } from '../../../components/Choices';
 import { Screen } from '../../../components/Screen';
@@ -9,6 +10,7 @@ import { SigningUnanswered } from '../components/SigningUnanswered';
 import { StrandedCopy } from '../components/StrandedCopy';
 import { SyncLine } from '../components/SyncLine';
 import { isStranded } from '../drafts/draft';
+import { selectEntries } from '../drafts/draftsSlice';
 import { ReportForm } from '../form/ReportForm';
 import { Scoreboard } from '../scoreboard/Scoreboard';
 
@@ -52,6 +54,9 @@ function OpenReport({ navigation, route, tabs }) {
 }
 
 export function ReportScreen({ navigation, route }) {
+  const asSigned = useSelector(
+    state => selectEntries(state)[route.params.id]?.draft.report.asSigned,
+  );
   // Made here, so that a point does not draw the tabs again.
   const tabs = (
     <TabStrip
@@ -63,7 +68,7 @@ export function ReportScreen({ navigation, route }) {
   return (
     <ReportGate matchId={route.params.id}>
       {({ match }) => (
-        <Screen title={matchTitle(match)}>
+        <Screen title={matchTitle(asSigned?.match ?? match)}>
           <OpenReport navigation={navigation} route={route} tabs={tabs} />
         </Screen>
       )}
