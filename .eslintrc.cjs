@@ -1,3 +1,5 @@
+const LAYERS = require('./layers.cjs');
+
 const forbid = (...groups) => ({ 'no-restricted-imports': ['error', { patterns: groups }] });
 
 const parts = (...names) => ({
@@ -7,9 +9,18 @@ const parts = (...names) => ({
 const notOnHermes = { group: ['@date-fns/tz', 'node:*'], message: 'A phone does not have this.' };
 const TESTS = ['**/*.test.js', '**/testing/**'];
 
+const zones = LAYERS.flatMap(folders =>
+  folders.slice(0, -1).map((target, index) => ({
+    target,
+    from: folders.slice(index + 1),
+    message: 'A folder imports only from those before it in layers.cjs.',
+  })),
+);
+
 module.exports = {
   root: true,
   extends: ['eslint:recommended', '@react-native'],
+  plugins: ['import'],
   env: { es2024: true },
   ignorePatterns: ['dist', 'mobile/android', 'mobile/ios', '!.ci', '!.eslintrc.cjs'],
   parserOptions: {
@@ -41,6 +52,11 @@ module.exports = {
       files: ['rules/**'],
       excludedFiles: TESTS,
       rules: forbid(parts('server', 'mobile', 'office'), notOnHermes),
+    },
+    {
+      files: ['server/**', 'mobile/src/**'],
+      excludedFiles: TESTS,
+      rules: { 'import/no-restricted-paths': ['error', { zones, basePath: __dirname }] },
     },
     { files: ['mobile/testing/**'], env: { jest: true } },
     { files: ['server/**'], rules: forbid(parts('mobile', 'office')) },

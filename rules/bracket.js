@@ -3,37 +3,46 @@
 export const BYE = null;
 export const UNDECIDED = undefined;
 
-const LAST_ROUNDS = { 1: 'Final', 2: 'Semi-finals', 4: 'Quarter-finals' };
-
-export const roundName = ties => LAST_ROUNDS[ties] ?? `Round of ${2 * ties}`;
+export const THIRD_PLACE_SLOT = 0;
 
 /** Whether a tie is played, now or once its sides are known. */
 export const isMatch = ({ home, away }) => home !== BYE && away !== BYE;
 
-function whoGoesOn(home, away, slot, results) {
+/** The side that goes on from a tie with this result, which is undefined while there is none. */
+export function winnerOf({ home, away }, result) {
   if (home === BYE) return away;
   if (away === BYE) return home;
-  const result = home && away && results.get(slot);
-  if (!result) return UNDECIDED;
+  if (!home || !away || !result) return UNDECIDED;
   if (!result.winner) return BYE;
   return result.winner === 'home' ? home : away;
 }
 
+/** A tie against a bye has no loser, and nor has one that neither side came to. */
+export function loserOf(tie) {
+  if (!isMatch(tie)) return BYE;
+  return tie.onward && (tie.onward === tie.home ? tie.away : tie.home);
+}
+
 /**
- * A cup's rounds, each a list of ties `{slot, home, away, onward}` from top to bottom.
+ * A knockout's first `count` rounds, each a list of ties `{slot, home, away, onward}` from top to
+ * bottom. The final is slot 1, and ties 2n and 2n + 1 feed tie n.
  *
- * `slots` are the draw's team ids and byes. `results` maps a tie's `slot` to its `{winner}`: 'home',
- * 'away', or null when neither side came. The final is slot 1, and ties 2n and 2n + 1 feed tie n.
+ * `slots` are the sides of the first round. `resultOf(tie)` gives a tie's `{winner}`: 'home', 'away',
+ * or null when neither side came. It may first put another team in the tie.
  */
-export function buildBracket(slots, results) {
+export function buildBracket(slots, resultOf = () => undefined, count = Infinity) {
   const rounds = [];
-  for (let sides = slots; sides.length > 1;) {
+  for (let sides = slots; sides.length > 1 && rounds.length < count;) {
     const ties = [];
-    for (let index = 0, count = sides.length / 2; index < count; index++) {
-      const home = sides[2 * index];
-      const away = sides[2 * index + 1];
-      const slot = count + index;
-      ties.push({ slot, home, away, onward: whoGoesOn(home, away, slot, results) });
+    for (let index = 0, size = sides.length / 2; index < size; index++) {
+      const tie = {
+        slot: size + index,
+        home: sides[2 * index],
+        away: sides[2 * index + 1],
+        onward: UNDECIDED,
+      };
+      tie.onward = winnerOf(tie, resultOf(tie));
+      ties.push(tie);
     }
     rounds.push(ties);
     sides = ties.map(tie => tie.onward);
@@ -43,13 +52,8 @@ export function buildBracket(slots, results) {
 
 export const championOf = rounds => rounds[rounds.length - 1][0].onward ?? null;
 
-/** Maps each team to the last round that it is in, from 1. The champion is one past the final. */
-export function roundsReached(rounds) {
-  const reached = new Map();
-  rounds.forEach((ties, index) => {
-    for (const teamId of ties.flatMap(tie => [tie.home, tie.away]).filter(Boolean))
-      reached.set(teamId, index + 1);
-  });
-  if (championOf(rounds)) reached.set(championOf(rounds), rounds.length + 1);
-  return reached;
+/** The tie between the losers of the semi-finals. */
+export function thirdPlaceTie(rounds) {
+  const [home, away] = rounds[rounds.length - 2].map(loserOf);
+  return { slot: THIRD_PLACE_SLOT, home, away, onward: UNDECIDED };
 }

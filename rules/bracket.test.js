@@ -38,7 +38,7 @@ test('for 2 to 64 teams, the first round and the champion agree with brackets-ma
       seed: count,
       numRuns: slots.length,
     });
-    const rounds = buildBracket(slots, new Map(winners.map((winner, slot) => [slot, { winner }])));
+    const rounds = buildBracket(slots, ({ slot }) => ({ winner: winners[slot] }));
     for (const [id, tie] of rounds.flat().entries()) {
       if (isMatch(tie))
         await peer.update.match({
@@ -60,7 +60,7 @@ test('wherever the byes are, n teams play n - 1 matches, and the order of signin
     const resultOf = slot => ({ winner: slot % 3 ? 'home' : 'away' });
     const signed = new Map();
     const ready = () =>
-      buildBracket(slots, signed)
+      buildBracket(slots, tie => signed.get(tie.slot))
         .flat()
         .filter(tie => tie.home && tie.away && !signed.has(tie.slot));
     for (let ties = ready(); ties.length; ties = ready()) {
@@ -69,8 +69,8 @@ test('wherever the byes are, n teams play n - 1 matches, and the order of signin
     }
     assert.equal(signed.size, slots.filter(Boolean).length - 1);
     assert.deepEqual(
-      buildBracket(slots, signed),
-      buildBracket(slots, new Map(slots.map((_, slot) => [slot, resultOf(slot)]))),
+      buildBracket(slots, tie => signed.get(tie.slot)),
+      buildBracket(slots, tie => resultOf(tie.slot)),
     );
   });
 });

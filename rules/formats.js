@@ -83,3 +83,7 @@ export function formatErrors(format) {
     offStep.map(key => [`format.${key}`, `The target must be a multiple of ${format.step}.`]),
   );
 }
+
+/** Whether a competition's entrants are single players, who are shown as themselves. */
+export const isSingles = ({ kind, format }) =>
+  kind === 'individual' || (kind === 'cup' && format.playersPerSide === 1);

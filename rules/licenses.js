@@ -11,6 +11,13 @@ export function licenseStatus({ decision, expiresAt }, today) {
   return daysBetween(today, expiresAt) > RENEWAL_DAYS ? 'active' : 'pending_renewal';
 }
 
+/** Whether its holder may play on a day. */
+export const isValidOn = (license, day) =>
+  ['active', 'pending_renewal'].includes(licenseStatus(license, day));
+
+/** The season of a license that runs to this day. */
+export const licenseSeason = day => Number(day.slice(0, 4));
+
 export const isRenewable = ({ status }) => status === 'pending_renewal' || status === 'expired';
 
 function yearsLater(day, years) {

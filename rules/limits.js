@@ -13,6 +13,7 @@ export const LIMITS = {
   playersPerSide: 12,
   rosterSize: 60,
   teamsPerCompetition: 1024,
+  stages: 16,
   cupTeams: 256,
   cupSlots: 1024,
   dateChanges: 50,

@@ -34,3 +34,7 @@ export function hasBegun({ status, adjourned, scheduledAt }, now) {
   if (status === 'postponed') return false;
   return status === 'reported' || (status === 'in_progress' && !adjourned) || scheduledAt <= now;
 }
+
+/** An open date change lapses when its time passes or the match begins. */
+export const hasLapsed = (request, match, now) =>
+  request.status === 'open' && (request.proposedAt <= now || hasBegun(match, now));

@@ -1,4 +1,5 @@
 import { spellScore } from './games.js';
+import { sourceTitle } from './stageText.js';
 
 export const ENDING_MARKS = { retired: 'ret.', walkover: 'w/o' };
 
@@ -8,13 +9,25 @@ export const OFFICIAL_TITLES = {
   delegate: 'Match delegate',
 };
 
+export function matchStatus({ ending, postponed, underway }) {
+  if (ending) return 'reported';
+  if (postponed) return 'postponed';
+  return underway ? 'in_progress' : 'scheduled';
+}
+
 export const sideOf = (match, side) => ({
   teamId: match[`${side}TeamId`],
   playerId: match[`${side}PlayerId`],
-  name: match[`${side}Name`] ?? 'To be decided',
+  name:
+    match[`${side}Name`] ??
+    (match[`${side}Source`] ? sourceTitle(match[`${side}Source`]) : 'To be decided'),
 });
 
 export const teamIdsOf = match => [match.homeTeamId, match.awayTeamId];
+
+/** Whether a match has lost a team that it had. A side that merely becomes known is no change. */
+export const teamsChanged = (before, after) =>
+  teamIdsOf(before).some((teamId, index) => teamId && teamId !== teamIdsOf(after)[index]);
 
 export const teamName = (match, teamId) =>
   teamId === match.homeTeamId ? match.homeName : match.awayName;

@@ -1,3 +1,4 @@
+import { THIRD_PLACE_SLOT } from './bracket.js';
 import { compareText } from './text.js';
 
 const isNumber = round => /^\d+$/.test(round);
@@ -12,7 +13,8 @@ function summarise(matches) {
   return [...groups].map(([round, all]) => ({
     round,
     size: all.length,
-    slot: all[0].bracketSlot ?? 0,
+    // The match for third place comes between the semi-finals and the final.
+    slot: all[0].bracketSlot === THIRD_PLACE_SLOT ? 1.5 : (all[0].bracketSlot ?? 0),
     begun: all.some(match => match.ending),
     time: Date.parse(all.map(match => match.scheduledAt).sort()[Math.floor((all.length - 1) / 2)]),
   }));

@@ -1,8 +1,9 @@
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
-import { raiseRevision } from './db/revision.js';
-import { startLinkPost } from './features/accounts/linkPost.js';
+import { EVERYTHING, raiseEditions } from './db/editions.js';
+import { startLinkMailer } from './features/people/accounts/linkMailer.js';
+import { userOfToken } from './features/people/accounts/signIns.js';
 import { requireDeclaredAccess } from './http/access.js';
 import { handleErrors } from './http/errorHandler.js';
 import { BODY_LIMIT, readInput } from './http/input.js';
@@ -36,14 +37,22 @@ export async function buildApp({
   });
   await finishUpgrade({ db, settings, now: clock().toISOString() });
   // A new version may spell a reply differently, and a restored backup may hold other data.
-  await raiseRevision(db);
+  await raiseEditions(db, [EVERYTHING]);
 
-  const linkPost = startLinkPost({ db, settings, clock, sendMail, log: app.log });
+  const linkMailer = startLinkMailer({ db, settings, clock, sendMail, log: app.log });
   app.addHook('onClose', async () => {
-    await linkPost.stop();
+    await linkMailer.stop();
     await db.destroy();
   });
-  const services = { db, settings, clock, linkPost, remember: publicMemory(db) };
+  const services = {
+    db,
+    settings,
+    clock,
+    linkMailer,
+    userOfToken,
+    routes: ROUTES,
+    remember: publicMemory(db),
+  };
   app.decorate('services', services);
 
   requireDeclaredAccess(app);

@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { plural } from '@pelota/rules/text';
 import { openDatabase } from '../db/open.js';
-import { rebuildAll } from '../features/tables/rebuild.js';
+import { rebuildAll } from '../features/competitions/facts/rebuild.js';
 import { readSettings } from '../settings.js';
 import { StartError } from '../startError.js';
 
@@ -13,7 +13,7 @@ export default {
     if (!settings.databaseUrl && !fs.existsSync(settings.sqliteFile))
       throw new StartError(`There is no database at ${settings.sqliteFile}. Check DATA_DIR.`);
     const db = await openDatabase(settings);
-    const differences = await rebuildAll(db).finally(() => db.destroy());
+    const differences = await rebuildAll({ db, settings }).finally(() => db.destroy());
     for (const line of differences) console.log(line);
     console.log(
       differences.length

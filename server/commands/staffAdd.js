@@ -1,7 +1,7 @@
 import { EMAIL_PATTERN, isStaff } from '@pelota/rules/accounts';
 import { LIMITS } from '@pelota/rules/limits';
 import { openDatabase } from '../db/open.js';
-import { holderOfAddress, insertUser } from '../features/accounts/users.js';
+import { holderOfAddress, insertUser } from '../features/people/accounts/users.js';
 import { readSettings } from '../settings.js';
 import { StartError } from '../startError.js';
 

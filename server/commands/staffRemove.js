@@ -1,18 +1,14 @@
+import { isStaff } from '@pelota/rules/accounts';
 import { openDatabase } from '../db/open.js';
+import { findUserByEmail, updateUser } from '../features/people/accounts/users.js';
 import { readSettings } from '../settings.js';
 import { StartError } from '../startError.js';
 
 /** The account stays, without its address, so that the staff log still has the name. */
 async function closeAccount(db, email) {
-  const user = await db
-    .updateTable('users')
-    .set({ email: null })
-    .where('email', '=', email)
-    .where('roles', '=', 'staff')
-    .returning('id')
-    .executeTakeFirst();
-  if (!user) throw new StartError(`No staff account has the address ${email}.`);
-  await db.deleteFrom('signIns').where('userId', '=', user.id).execute();
+  const user = await findUserByEmail(db, email);
+  if (!isStaff(user)) throw new StartError(`No staff account has the address ${email}.`);
+  await updateUser(db, user, { email: null });
 }
 
 export default {

@@ -4,15 +4,18 @@ import { sql } from 'kysely';
 const FOLDER = new URL('migrations/', import.meta.url);
 const MIGRATION_LOCK = 735682;
 
-/** Every migration, in order, as `{name, up(db)}`. */
+/** Every migration, in order, as `{name, up(db, dialect)}`. The dialect is 'sqlite' or 'postgres'. */
 export const MIGRATIONS = fs
   .readdirSync(FOLDER)
   .filter(name => /^\d+-[\w-]+\.js$/.test(name))
   .sort()
-  .map(name => ({ name, up: async db => (await import(new URL(name, FOLDER))).up(db) }));
+  .map(name => ({
+    name,
+    up: async (...given) => (await import(new URL(name, FOLDER))).up(...given),
+  }));
 
 /** Gives whether any was missing. */
-async function runMissing(db, migrations) {
+async function runMissing(db, dialect, migrations) {
   await sql`create table if not exists migrations (name text primary key)`.execute(db);
   const done = (await db.selectFrom('migrations').select('name').execute()).map(row => row.name);
   if (done.some(name => !migrations.some(known => known.name === name)))
@@ -20,7 +23,7 @@ async function runMissing(db, migrations) {
 
   const missing = migrations.filter(({ name }) => !done.includes(name));
   for (const { name, up } of missing) {
-    await up(db);
+    await up(db, dialect);
     await db.insertInto('migrations').values({ name }).execute();
   }
   return missing.length > 0;
@@ -30,7 +33,7 @@ async function runMissing(db, migrations) {
 export const migratePostgres = (database, migrations) =>
   database.transaction().execute(async db => {
     await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(db);
-    await runMissing(db, migrations);
+    await runMissing(db, 'postgres', migrations);
   });
 
 /**
@@ -42,7 +45,7 @@ export const migrateSqlite = (database, migrations) =>
   database.connection().execute(async connection => {
     await sql`pragma foreign_keys = off`.execute(connection);
     await connection.transaction().execute(async db => {
-      if (!(await runMissing(db, migrations))) return;
+      if (!(await runMissing(db, 'sqlite', migrations))) return;
       const [orphan] = (await sql`pragma foreign_key_check`.execute(db)).rows;
       if (orphan)
         throw new Error(`a migration would leave ${orphan.table} without their ${orphan.parent}`);

@@ -1,10 +1,12 @@
 import assert from 'node:assert/strict';
 import fs from 'node:fs';
 import { test } from 'node:test';
-import { rebuildAll } from '../features/tables/rebuild.js';
+import { rebuildAll } from '../features/competitions/facts/rebuild.js';
 import { RELEASES, releasedRows } from '../testing/database.js';
 import { startStandIn } from '../testing/standIn.js';
 import { countOf } from './rows.js';
+
+const MOVED_TO = { draws: 'stages', publicRevision: 'editions' };
 
 /** A reply without the fields that have been added since the `old` one. */
 function asOf(old, reply) {
@@ -24,13 +26,16 @@ for (const release of fs.readdirSync(RELEASES)) {
       const reply = await transport.send({ url, headers: { authorization: `Bearer ${token}` } });
       assert.deepEqual(asOf(body, reply.body), body, url);
     }
-    assert.deepEqual(await rebuildAll(app.services.db), []);
+    assert.deepEqual(await rebuildAll(app.services), []);
   });
 
   test(`no table of ${release} loses a row in the upgrade`, async t => {
     const { app, close } = await startStandIn({ release });
     t.after(close);
     for (const [table, rows] of Object.entries(releasedRows(release)))
-      assert.ok((await countOf(app.services.db.selectFrom(table))) >= rows.length, table);
+      assert.ok(
+        (await countOf(app.services.db.selectFrom(MOVED_TO[table] ?? table))) >= rows.length,
+        table,
+      );
   });
 }

@@ -1,5 +1,4 @@
 import { MEMBER_ROLES, holdsRole } from '@pelota/rules/accounts';
-import { userOfToken } from '../features/accounts/signIns.js';
 import { noAccess, signInNeeded } from './errors.js';
 
 // A route's `access` is one of these, or any other list of roles. Roles need a validated account.
@@ -18,7 +17,7 @@ export function requireDeclaredAccess(app) {
 }
 
 /** The hooks that turn the wrong caller away, before the body is read. */
-export function accessHooks(access, { db, clock }) {
+export function accessHooks(access, { db, clock, userOfToken }) {
   if (access === ANYONE) return [];
   return [
     async (request, reply) => {

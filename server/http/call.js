@@ -1,7 +1,6 @@
-import { isStaff } from '@pelota/rules/accounts';
-import { raiseRevision } from '../db/revision.js';
-import { logStaffAction } from '../features/staffLog/staffLog.js';
 import { dayIn } from '../services/calendar.js';
+import { transact } from '../transact.js';
+import * as s from './schema.js';
 
 /** What a handler is given. `now` is an ISO time, and `today` the federation's calendar day. */
 function callOf(request, reply, { clock, ...services }) {
@@ -22,31 +21,20 @@ function callOf(request, reply, { clock, ...services }) {
   };
 }
 
-export const reading = (handler, services) => async (request, reply) =>
-  handler(callOf(request, reply, services));
+export const reading =
+  ({ handler }, services) =>
+  async (request, reply) =>
+    handler(callOf(request, reply, services));
 
-/**
- * Runs a handler in one transaction, which is its `db`. It calls `publish()` if it changed what the
- * public can read, and `afterCommit(task)` for what must wait until its work is safe. Whatever
- * staff do is logged and published.
- */
-export const writing = (handler, services) => async (request, reply) => {
-  const byStaff = isStaff(request.user) && request.routeOptions.url.startsWith('/staff/');
-  const tasks = [];
-  let published = byStaff;
-  const result = await services.db.transaction().execute(async db => {
-    const call = callOf(request, reply, {
-      ...services,
-      db,
-      publish: () => (published = true),
-      afterCommit: task => tasks.push(task),
+/** Runs a route's handler in one transaction, with what the route declares: see router.js. */
+export const writing =
+  ({ handler, audited, publishes = [], reply: shape }, services) =>
+  async (request, reply) => {
+    const result = await transact(callOf(request, reply, services), async call => {
+      const answer = await handler(call);
+      call.publish(...publishes);
+      if (audited) await call.emit('staffActed', answer);
+      return answer;
     });
-    const answer = await handler(call);
-    if (byStaff) await logStaffAction(call, answer);
-    // Last, because every publishing transaction waits for this one row.
-    if (published) await raiseRevision(db);
-    return answer;
-  });
-  for (const task of tasks) task();
-  return result ?? { ok: true };
-};
+    return shape === s.done ? { ok: true } : result;
+  };

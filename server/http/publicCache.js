@@ -1,14 +1,14 @@
 import { gzipSync } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import { LRUCache } from 'lru-cache';
-import { revisionReader } from '../db/revision.js';
+import { ALL_COMPETITIONS, editionReader } from '../db/editions.js';
 
 const CACHE_BYTES = 8 * 1024 * 1024;
 const REMEMBERED_ROWS = 40000;
 
-/** Gives `remember(key, compute)`, which keeps a list made from public data until that changes. */
+/** Gives `remember(key, compute)`, which keeps a list made from the competitions until one changes. */
 export function publicMemory(db) {
-  const readRevision = revisionReader(db);
+  const readEdition = editionReader(db);
   const lists = new LRUCache({
     maxSize: REMEMBERED_ROWS,
     sizeCalculation: rows => rows.length + 10,
@@ -17,28 +17,30 @@ export function publicMemory(db) {
   });
   let latest;
   return async (key, compute) => {
-    const revision = await readRevision();
-    if (revision !== latest) for (const stale of [...lists.keys()]) lists.delete(stale);
-    latest = revision;
-    return lists.fetch(`${revision} ${key}`, { context: compute });
+    const edition = await readEdition(ALL_COMPETITIONS);
+    if (edition !== latest) for (const stale of [...lists.keys()]) lists.delete(stale);
+    latest = edition;
+    return lists.fetch(`${edition} ${key}`, { context: compute });
   };
 }
 
 /**
  * Gives a wrapper for handlers whose reply depends only on the address and on public data: not on
- * the caller, nor on the clock. The database's revision is read for every call, so no server that
+ * the caller, nor on the clock. Its scope's edition is read for every call, so no server that
  * shares the database gives a stale reply. Replies are kept compressed too.
  */
 export function publicCache(db) {
-  const readRevision = revisionReader(db);
+  const readEdition = editionReader(db);
   const replies = new LRUCache({
     maxSize: CACHE_BYTES,
     sizeCalculation: ({ plain, gzip }, url) =>
       plain.length + gzip.buffer.byteLength + url.length + 200,
   });
 
-  return handler => async (request, reply) => {
-    const etag = `W/"${await readRevision()}"`;
+  return (handler, cached) => async (request, reply) => {
+    const { params, query } = request;
+    const scope = typeof cached === 'string' ? cached : await cached({ db, params, query });
+    const etag = `W/"${await readEdition(scope)}"`;
     let kept = replies.get(request.url);
     if (kept?.etag !== etag) {
       const plain = Buffer.from(reply.serialize(await handler(request, reply)));

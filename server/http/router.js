@@ -1,5 +1,5 @@
 import buildSerializer from 'fast-json-stringify';
-import { ANYONE, accessHooks } from './access.js';
+import { ANYONE, STAFF, accessHooks } from './access.js';
 import { reading, writing } from './call.js';
 import { tidyRequest } from './input.js';
 import { publicCache } from './publicCache.js';
@@ -47,7 +47,10 @@ function serializerOnFirstUse({ schema }) {
  *   a Buffer, with a `bodyLimit`
  * - `params`: the schemas, by name, of any parts of the path that are not ids
  * - `reply`: the schema of its answer, with `status` if not 200; or `produces`, a media type
- * - `cached`: true for a public read (see publicCache.js)
+ * - `cached`: for a public read, the scope that it depends on (see db/editions.js), or a function that
+ *   finds it from `{db, params, query}`
+ * - `publishes`: the scopes that a write always changes
+ * - `audited`: true for a write that goes in the staff log
  */
 export function addRoutes(app, routes, services) {
   app.setSerializerCompiler(serializerOnFirstUse);
@@ -58,7 +61,9 @@ export function addRoutes(app, routes, services) {
     if (cached && access !== ANYONE)
       throw new Error(`${route} is not public, so it cannot be cached.`);
 
-    const run = (method === 'GET' ? reading : writing)(definition.handler, services);
+    if (method !== 'GET' && access === STAFF && definition.audited === undefined)
+      throw new Error(`${route} does not say whether it is audited.`);
+    const run = (method === 'GET' ? reading : writing)(definition, services);
     const handler = (request, reply) => {
       if (produces) reply.type(produces);
       return run(request, reply.code(status));
@@ -72,7 +77,7 @@ export function addRoutes(app, routes, services) {
       schema: schemaOf(definition),
       onRequest: accessHooks(access, services),
       preValidation: tidyRequest,
-      handler: cached ? cache(handler) : handler,
+      handler: cached ? cache(handler, cached) : handler,
     };
 
     if (consumes) {

@@ -48,7 +48,7 @@ export const list = item => object({ items: array(item), next: nullable(string) 
 export const paged = (filters = {}) =>
   object({}, { ...filters, cursor: { type: 'string', pattern: '^\\d{1,9}$' } });
 
-/** The reply of a route that has nothing to tell. Its handler returns nothing. */
+/** The reply of a route that has nothing to tell.   */
 export const done = object({ ok: boolean });
 
 export const error = {

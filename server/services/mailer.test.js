@@ -35,11 +35,11 @@ test('a sign-up made while the mail server is down gets its link once it is back
     clubId: f.club.id,
     role: 'player',
   });
-  await f.app.services.linkPost.deliver();
+  await f.app.services.linkMailer.deliver();
 
   const received = await listenForMail(t, port);
   f.setClock(f.inDays(0.5));
-  await f.app.services.linkPost.deliver();
+  await f.app.services.linkMailer.deliver();
   assert.deepEqual(
     received.map(mail => [mail.to.text, mail.subject, mail.html]),
     [['new@example.org', `Sign in to ${NAME}`, false]],

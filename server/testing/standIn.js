@@ -36,7 +36,7 @@ export async function startStandIn({ port, env, realMail, release, beforeUpgrade
     },
     /** The links mailed to an address, oldest first. */
     async linksTo(address) {
-      await app.services.linkPost.deliver();
+      await app.services.linkMailer.deliver();
       return sent
         .filter(mail => mail.to.address === address)
         .map(mail => mail.text.match(/http\S+/)[0]);

@@ -1,5 +1,6 @@
-import { BYE, UNDECIDED, buildBracket, isMatch, roundName } from '@pelota/rules/bracket';
+import { BYE, UNDECIDED, buildBracket, isMatch } from '@pelota/rules/bracket';
 import { paddedSlots, seededSlots } from '@pelota/rules/draw';
+import { roundKeys, roundName } from '@pelota/rules/stageText';
 import fc from 'fast-check';
 import { CARD, layOut, matchesOf } from './geometry';
 import { heldInFrame, windowOf, zoomed } from './viewport';
@@ -22,8 +23,8 @@ function cupOf(slots, winners = []) {
     winnerId: tie.onward,
   });
   return matchesOf({
-    rounds: buildBracket(slots, results).map(ties => ({
-      name: roundName(ties.length),
+    rounds: buildBracket(slots, tie => results.get(tie.slot)).map(ties => ({
+      name: roundName(roundKeys({ entrants: slots })[Math.log2(slots.length / ties.length) - 1]),
       ties: ties.map(describe),
     })),
   });

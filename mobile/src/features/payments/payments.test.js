@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
-import { signMessage } from '../../../../server/features/payments/protocol';
+import { signMessage } from '../../../../server/features/people/payments/protocol';
 import { device, sees, seesNo, setOnline, signIn, tap } from '../../../testing/phone';
 import { PAYMENT_SECRET, openLeague } from '../../../testing/standIn';
 

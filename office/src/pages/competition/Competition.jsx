@@ -1,4 +1,4 @@
-import { pointDifference, setDifference } from '@pelota/rules/table';
+import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { useNavigate, useParams } from 'react-router';
 import { useList, useRead } from '../../api.js';
 import { Action, Delete } from '../../parts/Form.jsx';

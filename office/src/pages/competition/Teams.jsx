@@ -1,4 +1,5 @@
 import { TEAM_ROLES } from '@pelota/rules/accounts';
+import { isSingles } from '@pelota/rules/formats';
 import { Input, SelectFrom } from '../../parts/fields.jsx';
 import { Action, Delete } from '../../parts/Form.jsx';
 import { Part } from '../../parts/Part.jsx';
@@ -25,7 +26,7 @@ const COLUMNS = {
 };
 
 export function Teams({ competition: { id, kind, format }, teams }) {
-  const singles = kind === 'individual' || (kind === 'cup' && format.playersPerSide === 1);
+  const singles = isSingles({ kind, format });
   const fields = (
     <>
       {kind !== 'individual' && <Input name="name" label="Name" optional={singles} />}

@@ -1,4 +1,4 @@
-import { pointDifference, setDifference } from '@pelota/rules/table';
+import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Facts } from '../../../components/Facts';

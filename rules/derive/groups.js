@@ -1,0 +1,117 @@
+import { BYE, UNDECIDED } from '../bracket.js';
+import { roundsOf } from '../rounds.js';
+import { buildTable, withMovement } from '../table.js';
+import { byRuling, part, pointDifference, runsBy, setDifference } from '../tiebreaks.js';
+
+const perMatch = figureOf => rows => rows.map(row => row.played && figureOf(row) / row.played);
+
+const POINTS_PER_MATCH = ['points', perMatch(row => row.points)];
+const FIGURES_PER_MATCH = [setDifference, pointDifference, row => -row.pointsAgainst].map(
+  figureOf => ['figure', perMatch(figureOf)],
+);
+
+/** Who holds the `position` among `places`, which are lists of rows that share one, best first. */
+function holderOf(places, position) {
+  let passed = 0;
+  const sharing = places.find(rows => (passed += rows.length) >= position);
+  if (!sharing || sharing[0].withdrawn) return { teamId: BYE };
+  if (sharing.length === 1) return { teamId: sharing[0].id, row: sharing[0] };
+  const teamIds = sharing.map(row => row.id);
+  return { heldUp: { why: 'level', teamIds }, contenders: teamIds };
+}
+
+const inPlace = ({ rows, finished }, place) =>
+  finished
+    ? holderOf(
+        runsBy([...rows], (a, b) => a.place - b.place),
+        place,
+      )
+    : {};
+
+function bestInPlace(groups, orders, { place, rank }) {
+  const holders = groups.map(group => inPlace(group, place));
+  if (holders.some(({ teamId }) => teamId === UNDECIDED)) {
+    return {
+      heldUp: groups.every(group => group.finished)
+        ? holders.find(each => each.heldUp).heldUp
+        : null,
+      contenders: holders.flatMap(each => each.contenders ?? each.teamId ?? []),
+    };
+  }
+  const rows = holders.flatMap(holder => holder.row ?? []);
+  const isAcross = teamIds =>
+    teamIds.length === 1 ||
+    groups.filter(group => group.rows.some(row => teamIds.includes(row.id))).length > 1;
+  const rulings = orders.filter(isAcross).map(teamIds => ['ruling', byRuling(teamIds)]);
+  return holderOf(part(rows, [POINTS_PER_MATCH, ...rulings, ...FIGURES_PER_MATCH]), rank);
+}
+
+/** A stage of groups, in the shape that competition.js describes. */
+export function deriveGroups(
+  { stage, seats, matches, rulings, withdrawals },
+  { table, entrantOf, settler },
+) {
+  const groups = seats.map(own => ({ seats: own, results: [], open: 0 }));
+  const standing = [];
+  for (const match of matches) {
+    const group = groups[match.groupNumber - 1];
+    const [home, away] = stage.groups
+      ? [group.seats[match.homeSeat], group.seats[match.awaySeat]]
+      : [{ teamId: match.homeTeamId }, { teamId: match.awayTeamId }];
+    const tie = {
+      home: home.teamId,
+      away: away.teamId,
+      homeSource: home.source,
+      awaySource: away.source,
+    };
+    const result = settler.settle(match, tie, withdrawals);
+    const { calledOff, annulled } = settler.sides.get(match.id);
+    if (calledOff || annulled) continue;
+    standing.push({ round: match.round, scheduledAt: match.scheduledAt, ending: result?.ending });
+    if (result) group.results.push(result);
+    else group.open++;
+  }
+
+  const orders = rulings
+    .filter(({ kind }) => kind === 'order')
+    .map(ruling => ruling.teamIds)
+    .reverse();
+  const currentRound = roundsOf(standing).find(each => each.current)?.round;
+  const hasAllItsMatches = matches.length > 0 && Boolean(stage.legs || stage.closed);
+  for (const group of groups) {
+    const teamIds = group.seats.flatMap(seat => seat.teamId ?? []);
+    // An order that names one team of each of several groups says nothing of any one group.
+    const isWithin = order =>
+      order.filter(id => teamIds.includes(id)).length >= Math.min(2, order.length);
+    const tableOf = results =>
+      buildTable(
+        teamIds.map(id => entrantOf(id, rulings)),
+        results,
+        table,
+        orders.filter(isWithin),
+      );
+    const earlier = group.results.filter(result => result.round !== currentRound);
+    group.rows = withMovement(tableOf(group.results), earlier.length ? tableOf(earlier) : []);
+    group.finished =
+      hasAllItsMatches && !group.open && group.seats.every(seat => seat.teamId !== UNDECIDED);
+  }
+
+  return {
+    groups,
+    currentRound,
+    finished: groups.every(group => group.finished),
+    champion: (groups.length === 1 && inPlace(groups[0], 1).teamId) || null,
+    levels: new Map(groups.flatMap(group => group.rows.map(row => [row.id, -row.place]))),
+    playing: groups.flatMap(({ finished, rows }) => (finished ? [] : rows.map(row => row.id))),
+    fill: source =>
+      source.group
+        ? inPlace(groups[source.group - 1], source.place)
+        : bestInPlace(groups, orders, source),
+    describe({ group, place, rank }, isPrevious) {
+      const named = isPrevious && groups.length > 1 ? null : { name: stage.name, kind: stage.kind };
+      return group
+        ? { kind: 'place', place, group: groups.length > 1 ? group : null, stage: named }
+        : { kind: 'best', place, rank, stage: named };
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { LIMITS } from '@pelota/rules/limits';
+import { NEWS } from '../../../db/editions.js';
+import { ANYONE, STAFF } from '../../../http/access.js';
+import * as s from '../../../http/schema.js';
+import {
+  IMAGE_TYPES,
+  changeNews,
+  deleteNews,
+  getNews,
+  listNews,
+  publishNews,
+  readImage,
+  setImage,
+} from './news.js';
+
+const words = { title: s.text(LIMITS.newsTitle), body: s.text(LIMITS.newsBody) };
+const newsSchema = s.object({
+  id: s.string,
+  ...words,
+  imageUrl: s.maybeString,
+  publishedAt: s.string,
+});
+
+export default [
+  {
+    route: 'GET /news',
+    summary: 'The news, newest first',
+    access: ANYONE,
+    cached: NEWS,
+    query: s.paged(),
+    reply: s.list(newsSchema),
+    handler: call => listNews(call, call.query.cursor),
+  },
+  {
+    route: 'GET /news/:id',
+    summary: 'One news item',
+    access: ANYONE,
+    cached: NEWS,
+    reply: newsSchema,
+    handler: call => getNews(call, call.params.id),
+  },
+  {
+    route: 'GET /news/images/:id',
+    summary: "A news item's image",
+    access: ANYONE,
+    produces: 'image/*',
+    async handler({ db, params, reply }) {
+      const { type, bytes } = await readImage(db, params.id);
+      reply.type(type).headers({
+        'cache-control': 'public, max-age=31536000, immutable',
+        'cross-origin-resource-policy': 'cross-origin',
+      });
+      return bytes;
+    },
+  },
+  {
+    route: 'POST /staff/news',
+    summary: 'Publish a news item',
+    access: STAFF,
+    audited: true,
+    publishes: [NEWS],
+    body: s.object(words, { publishedAt: s.instant }),
+    status: 201,
+    reply: newsSchema,
+    handler: call => publishNews(call, call.body),
+  },
+  {
+    route: 'PATCH /staff/news/:id',
+    summary: 'Change a news item',
+    access: STAFF,
+    audited: true,
+    publishes: [NEWS],
+    body: s.object({}, words),
+    reply: newsSchema,
+    handler: call => changeNews(call, call.params.id, call.body),
+  },
+  {
+    route: 'PUT /staff/news/:id/image',
+    summary: "Set a news item's image",
+    access: STAFF,
+    audited: true,
+    publishes: [NEWS],
+    consumes: IMAGE_TYPES,
+    bodyLimit: LIMITS.imageBytes,
+    reply: newsSchema,
+    handler: call => setImage(call, call.params.id, call.body),
+  },
+  {
+    route: 'DELETE /staff/news/:id',
+    summary: 'Delete a news item',
+    access: STAFF,
+    audited: true,
+    publishes: [NEWS],
+    reply: s.done,
+    handler: ({ db, params }) => deleteNews(db, params.id),
+  },
+];

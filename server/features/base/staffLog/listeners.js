@@ -1,0 +1,3 @@
+import { logStaffAction } from './staffLog.js';
+
+export default { staffActed: logStaffAction };

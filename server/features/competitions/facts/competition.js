@@ -1,0 +1,37 @@
+import { completeStage } from '@pelota/rules/stages';
+import { completeTable } from '@pelota/rules/tableRules';
+import { holdRow, newId } from '../../../db/rows.js';
+import { found } from '../../../http/errors.js';
+
+export const toCompetition = row => ({
+  ...row,
+  format: JSON.parse(row.format),
+  table: completeTable(JSON.parse(row.table)),
+  finished: Boolean(row.finished),
+});
+
+export const getCompetition = async (db, id) =>
+  toCompetition(
+    found(
+      await db.selectFrom('competitions').selectAll().where('id', '=', id).executeTakeFirst(),
+      'competition',
+    ),
+  );
+
+/**
+ * The competition, held until the transaction ends. Whatever changes its teams, matches or reports
+ * takes this first, and so sees all that went before.
+ */
+export const lockCompetition = async (db, id) =>
+  toCompetition(found(await holdRow(db, 'competitions', id), 'competition'));
+
+/** A stage as rules/stages.js describes it, with its `calendar` and the `lot` and `seedCount` of any draw. */
+export const toStage = ({ id, name, kind, plan }) =>
+  completeStage({ ...JSON.parse(plan), id, name, kind });
+
+/** The one stage of a competition that is not a cup and has no other: a league of all its teams. */
+export const leagueStage = () =>
+  completeStage({ id: newId(), name: null, kind: 'groups', legs: null });
+
+export const selectStages = (db, competitionId) =>
+  db.selectFrom('stages').where('competitionId', '=', competitionId).orderBy('position');

@@ -1,0 +1,63 @@
+import { whoPlayed } from '@pelota/rules/reportContent';
+import { sql } from 'kysely';
+import { inBatches } from '../../../db/rows.js';
+import { selectStages } from './competition.js';
+
+const rowsOf = (db, table, competitionId) =>
+  db.selectFrom(table).selectAll().where('competitionId', '=', competitionId).execute();
+
+const through = (db, table, parent, column, competitionId) =>
+  db
+    .selectFrom(parent)
+    .innerJoin(table, `${table}.${column}`, `${parent}.id`)
+    .where(`${parent}.competitionId`, '=', competitionId);
+
+/** The rows that a change may rewrite, by table. */
+export async function loadStored(db, id) {
+  const ofMatches = table =>
+    through(db, table, 'matches', 'matchId', id).selectAll(table).execute();
+  return {
+    teams: await rowsOf(db, 'teams', id),
+    stages: await selectStages(db, id).selectAll().execute(),
+    matches: await rowsOf(db, 'matches', id),
+    results: await ofMatches('results'),
+    appearances: await ofMatches('appearances'),
+    standings: await rowsOf(db, 'standings', id),
+    stageStandings: await through(db, 'stageStandings', 'stages', 'stageId', id)
+      .selectAll('stageStandings')
+      .execute(),
+    rankings: await rowsOf(db, 'rankings', id),
+  };
+}
+
+export async function loadSignedResults(db, id) {
+  const rows = await through(db, 'signedReports', 'matches', 'matchId', id)
+    .select(['matchId', 'content', 'signedReports.homeTeamId', 'signedReports.awayTeamId'])
+    .where(sql`stands = 1`)
+    .execute();
+  return rows.map(({ content: stored, ...match }) => {
+    const content = JSON.parse(stored);
+    return {
+      ...match,
+      ending: content.ending,
+      winner: content.winner,
+      sets: content.sets,
+      players: whoPlayed(content, match),
+    };
+  });
+}
+
+/** Gives `nameOf(userId)` for the players of these results. */
+export async function loadNames(db, results) {
+  const names = new Map();
+  const userIds = new Set(results.flatMap(result => result.players.map(player => player.userId)));
+  await inBatches([...userIds], async some => {
+    const users = await db
+      .selectFrom('users')
+      .select(['id', 'fullName'])
+      .where('id', 'in', some)
+      .execute();
+    for (const { id, fullName } of users) names.set(id, fullName);
+  });
+  return userId => names.get(userId);
+}

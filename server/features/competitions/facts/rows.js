@@ -1,0 +1,122 @@
+// A competition's facts and what was derived from them, as the rows of each table.
+import { playerTable, teamTables } from '@pelota/rules/derive/tables';
+import { TOTALS } from '@pelota/rules/table';
+import { compareText } from '@pelota/rules/text';
+import { rowOf } from '../../../db/rowSet.js';
+
+const FIGURES = ['position', 'place', ...TOTALS, 'form', 'tiebreak', 'movement'];
+const STANDING = [...FIGURES, 'group', 'finish', 'stillIn', 'deducted', 'withdrawn'];
+
+const table = (key, columns) => ({ key, toRow: rowOf([...key, ...columns]) });
+
+/** Parents come before their children. */
+export const TABLES = {
+  competitions: table(
+    ['id'],
+    [
+      ...['name', 'kind', 'season', 'category', 'discipline', 'format', 'table'],
+      ...['finished', 'championId', 'outdated'],
+    ],
+  ),
+  teams: table(['id'], ['competitionId', 'clubId', 'name', 'venue', 'playerId']),
+  stages: table(
+    ['id'],
+    [
+      ...['competitionId', 'position', 'name', 'kind', 'plan'],
+      ...['groupCount', 'finished', 'heldUp', 'derived'],
+    ],
+  ),
+  matches: table(
+    ['id'],
+    [
+      ...[
+        'competitionId',
+        'stageId',
+        'round',
+        'bracketSlot',
+        'groupNumber',
+        'homeSeat',
+        'awaySeat',
+      ],
+      ...['homeTeamId', 'awayTeamId', 'homeSource', 'awaySource', 'scheduledAt', 'venue'],
+      ...['postponed', 'underway', 'adjourned', 'calledOff'],
+    ],
+  ),
+  results: table(
+    ['matchId'],
+    ['ending', 'winner', 'sets', 'homeSets', 'awaySets', 'homePoints', 'awayPoints'],
+  ),
+  appearances: table(['matchId', 'userId'], ['teamId', 'started']),
+  standings: table(['competitionId', 'teamId'], STANDING),
+  stageStandings: table(['stageId', 'teamId'], STANDING),
+  rankings: table(['competitionId', 'userId'], FIGURES),
+};
+
+export const competitionRecord = (competition, { finished = false, champion } = {}) => ({
+  ...competition,
+  discipline: competition.format.discipline,
+  finished,
+  championId: champion,
+  outdated: 0,
+});
+
+function stageRecord(
+  { id, name, kind, ...plan },
+  { seats, groups, rounds, thirdPlace, finished, champion },
+  rows,
+) {
+  return {
+    id,
+    name,
+    kind,
+    finished,
+    plan: Object.fromEntries(Object.entries(plan).sort(([a], [b]) => compareText(a, b))),
+    groupCount: groups?.length ?? 0,
+    heldUp: seats.flat().some(seat => seat.heldUp),
+    derived: {
+      seats: seats.map(own =>
+        own.map(({ teamId, source, heldUp }) => ({ teamId, source, heldUp })),
+      ),
+      ties: [...new Set(rows.flatMap(row => row.ties))],
+      rounds,
+      thirdPlace,
+      champion,
+    },
+  };
+}
+
+/** The records of each of TABLES. */
+export function recordsOf(facts, derived, nameOf) {
+  const competitionId = facts.competition.id;
+  const { overall, byStage } = teamTables(facts, derived);
+  const listed = records =>
+    records.map((record, position) => ({ ...record, competitionId, position }));
+  const standing = row => ({
+    ...row,
+    teamId: row.id,
+    finish: derived.finishes.get(row.id),
+    stillIn: derived.stillIn.has(row.id),
+  });
+  const rowsIn = ({ id }) =>
+    facts.stages.length > 1 ? byStage.filter(row => row.stageId === id) : overall;
+  const results = [...derived.results];
+  return {
+    competitions: [competitionRecord(facts.competition, derived)],
+    teams: listed(facts.teams),
+    stages: listed(
+      facts.stages.map((stage, index) => stageRecord(stage, derived.stages[index], rowsIn(stage))),
+    ),
+    matches: facts.matches,
+    results: results.map(([matchId, result]) => ({
+      ...result,
+      matchId,
+      sets: result.sets.map(({ home, away }) => ({ home, away })),
+    })),
+    appearances: results.flatMap(([matchId, { counts, players }]) =>
+      counts ? players.map(player => ({ ...player, matchId })) : [],
+    ),
+    standings: listed(overall.map(standing)),
+    stageStandings: listed(byStage.map(standing)),
+    rankings: listed(playerTable(derived, nameOf).map(row => ({ ...row, userId: row.id }))),
+  };
+}

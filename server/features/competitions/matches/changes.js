@@ -1,0 +1,69 @@
+import { conflict } from '../../../http/errors.js';
+import { changeMatch, getMatch, moveTo } from './matches.js';
+import { needsDraw, pairingOf } from './scheduling.js';
+
+const played = what =>
+  conflict('match_reported', `This match has a result, so ${what}. Withdraw the result first.`);
+
+export async function editMatch(call, id, changes) {
+  await changeMatch(call, id, async (match, facts) => {
+    const shown = await getMatch(call.db, id);
+    const differs = field => field in changes && changes[field] !== shown[field];
+    if (differs('homeTeamId') || differs('awayTeamId')) {
+      const stage = facts.stages.find(each => each.id === match.stageId);
+      Object.assign(match, await pairingOf(call.db, facts, stage, { ...match, ...changes }));
+      if (facts.hasResult(id)) throw played('its teams cannot change');
+    }
+    if (differs('round') && !match.groupNumber) throw needsDraw();
+    for (const field of ['round', 'venue'].filter(differs)) match[field] = changes[field];
+    if (differs('scheduledAt')) moveTo(changes.scheduledAt)(match);
+    if (changes.postponed && facts.hasResult(id)) throw played('it cannot be postponed');
+    match.postponed = changes.postponed ?? match.postponed;
+  });
+  return getMatch(call.db, id);
+}
+
+/** The ids of the competition's matches that rows of `table` refer to. */
+export async function referredTo(db, { competition }, table) {
+  const rows = await db
+    .selectFrom('matches')
+    .innerJoin(table, `${table}.matchId`, 'matches.id')
+    .select('matches.id')
+    .where('matches.competitionId', '=', competition.id)
+    .execute();
+  return new Set(rows.map(row => row.id));
+}
+
+/** Deletes the matches that `picks` is true of, unless one has a signed report, a score or a receipt. */
+export async function deleteMatches(db, facts, picks) {
+  const picked = facts.matches.filter(picks);
+  const isIn = ids => picked.some(match => ids.has(match.id));
+  if (isIn(await referredTo(db, facts, 'signedReports')))
+    throw conflict('has_signed_report', 'A signed report refers to this, so it cannot be deleted.');
+  if (isIn(await referredTo(db, facts, 'receipts')))
+    throw conflict('has_receipt', "A referee's receipt refers to this, so it cannot be deleted.");
+  if (picked.some(match => match.underway && !match.postponed && !match.calledOff))
+    throw conflict(
+      'match_in_progress',
+      'A match is being scored. Postpone it first if it must be deleted.',
+    );
+  facts.matches = facts.matches.filter(match => !picks(match));
+}
+
+/** Takes unplayed matches out of their stage. One with a report or a receipt is kept for those, called off. */
+export async function dropMatches(db, facts, picks) {
+  const kept = new Set([
+    ...(await referredTo(db, facts, 'reports')),
+    ...(await referredTo(db, facts, 'receipts')),
+  ]);
+  facts.matches = facts.matches.flatMap(match => {
+    if (!picks(match)) return match;
+    return kept.has(match.id) ? { ...match, stageId: null, calledOff: 1 } : [];
+  });
+}
+
+export const deleteMatch = (call, id) =>
+  changeMatch(call, id, (match, facts) => {
+    if (!match.groupNumber) throw needsDraw();
+    return deleteMatches(call.db, facts, each => each === match);
+  });

@@ -1,0 +1,132 @@
+import { roundName } from '@pelota/rules/stageText';
+import { subHours } from 'date-fns/subHours';
+import { among, pageOf } from '../../../db/rows.js';
+import { found } from '../../../http/errors.js';
+import { changeCompetition } from '../facts/change.js';
+import { lockCompetition } from '../facts/competition.js';
+import { toMatch } from '../facts/match.js';
+
+/** How long after its start a match with no result still counts as upcoming. */
+const LINGER_HOURS = 12;
+
+/** Matches with their names and any standing result. Pass each row through `toMatch`. */
+export const selectMatches = db =>
+  db
+    .selectFrom('matches')
+    .innerJoin('competitions', 'competitions.id', 'matches.competitionId')
+    .leftJoin('stages', 'stages.id', 'matches.stageId')
+    .leftJoin('teams as home', 'home.id', 'matches.homeTeamId')
+    .leftJoin('teams as away', 'away.id', 'matches.awayTeamId')
+    .leftJoin('results', 'results.matchId', 'matches.id')
+    .selectAll('matches')
+    .select([
+      'competitions.name as competitionName',
+      'competitions.kind as competitionKind',
+      'stages.name as stageName',
+      'stages.groupCount',
+      'home.name as homeName',
+      'away.name as awayName',
+      'home.playerId as homePlayerId',
+      'away.playerId as awayPlayerId',
+      'results.ending',
+      'results.winner',
+      'results.sets',
+      'results.homeSets',
+      'results.awaySets',
+    ])
+    .where('matches.calledOff', '=', 0);
+
+/** A condition on `matches`: one of the teams plays. `teamIds` is a list or a subquery. */
+export const playedBy = teamIds => eb =>
+  eb.or([eb('matches.homeTeamId', 'in', teamIds), eb('matches.awayTeamId', 'in', teamIds)]);
+
+/** Narrows to 'open' matches, soonest first, or 'reported' ones, latest first. Else all, by date. */
+export const inState = (query, state) =>
+  query
+    .$if(Boolean(state), q => q.where('results.matchId', state === 'open' ? 'is' : 'is not', null))
+    .orderBy('matches.scheduledAt', state === 'reported' ? 'desc' : 'asc')
+    .orderBy('matches.id');
+
+/** Narrows to the matches still to be played, soonest first. */
+export const upcoming = (query, now) =>
+  inState(query, 'open').where(eb =>
+    eb.or([
+      eb('scheduledAt', '>', subHours(now, LINGER_HOURS).toISOString()),
+      eb('postponed', '=', 1),
+    ]),
+  );
+
+export const getMatch = async (db, id) =>
+  toMatch(found(await selectMatches(db).where('matches.id', '=', id).executeTakeFirst(), 'match'));
+
+/** A match with those who played in it. */
+export async function describeMatch(db, id) {
+  const players = await db
+    .selectFrom('appearances')
+    .innerJoin('users', 'users.id', 'appearances.userId')
+    .select(['teamId', 'userId', 'fullName', 'started'])
+    .where('matchId', '=', id)
+    .orderBy('started', 'desc')
+    .orderBy('nameKey')
+    .execute();
+  return { ...(await getMatch(db, id)), players };
+}
+
+/** The match as it is once its competition is locked. */
+export async function lockMatch(db, id) {
+  const { competitionId } = found(
+    await db.selectFrom('matches').select('competitionId').where('id', '=', id).executeTakeFirst(),
+    'match',
+  );
+  const competition = await lockCompetition(db, competitionId);
+  return { competition, match: await getMatch(db, id) };
+}
+
+/** Changes one match and whatever goes with it. `change(match, facts)` edits it in place. */
+export async function changeMatch(call, id, change) {
+  const { match } = await lockMatch(call.db, id);
+  await changeCompetition(call, match.competitionId, facts =>
+    change(
+      facts.matches.find(each => each.id === id),
+      facts,
+    ),
+  );
+}
+
+/** Gives a match another time. One that was being played is then adjourned to it. */
+export const moveTo = scheduledAt => match =>
+  Object.assign(match, { scheduledAt, postponed: 0, adjourned: match.underway });
+
+/** A condition on `matches` from a `competitionId`, a `stageId` and the name of a `round`, each optional. */
+export async function inRound(db, { competitionId, stageId, round }) {
+  const within = eb =>
+    eb.and({ 'matches.competitionId': competitionId, 'matches.stageId': stageId });
+  if (!round) return within;
+  // A knockout's rounds are stored as keys.
+  const keyed = await db
+    .selectFrom('matches')
+    .innerJoin('stages', 'stages.id', 'stageId')
+    .select(['stageId', 'round', 'name'])
+    .distinct()
+    .where(within)
+    .where('kind', '=', 'knockout')
+    .execute();
+  const named = keyed.filter(each => roundName(each.round, each.name) === round);
+  const isNamed = column =>
+    among(
+      `matches.${column}`,
+      named.map(each => each[column]),
+    );
+  return eb =>
+    eb.or([
+      eb.and([within(eb), eb('round', '=', round), eb('bracketSlot', 'is', null)]),
+      eb.and([isNamed('stageId')(eb), isNamed('round')(eb)]),
+    ]);
+}
+
+export async function listMatches(db, { teamId, state, cursor, ...filters }) {
+  const query = selectMatches(db)
+    .where(await inRound(db, filters))
+    .$if(Boolean(teamId), q => q.where(playedBy([teamId])));
+  return pageOf(inState(query, state), cursor, toMatch);
+}

@@ -1,0 +1,97 @@
+import { LIMITS } from '@pelota/rules/limits';
+import { isOpenLeague, plannedCount, plannedRounds } from '@pelota/rules/stages';
+import { stageTitle } from '@pelota/rules/stageText';
+import { compareText } from '@pelota/rules/text';
+import { conflict, invalid } from '../../../http/errors.js';
+import { daysLater } from '../../../services/calendar.js';
+import { changeCompetition } from '../facts/change.js';
+import { newMatch, toMatch } from '../facts/match.js';
+import { getMatch, inState, selectMatches } from './matches.js';
+
+export const needsDraw = () => conflict('cup_needs_draw', "A cup's matches come from its draw.");
+
+export function assertRoom(field, matches) {
+  if (matches > LIMITS.matchesPerCompetition)
+    throw invalid({
+      [field]: `A competition has at most ${LIMITS.matchesPerCompetition} matches.`,
+    });
+}
+
+/** New matches of a stage, from its `rounds` in playing order, on the dates of its calendar. */
+export const scheduled = ({ timeZone }, { id: stageId, calendar }, rounds) =>
+  rounds.flatMap((matches, index) => {
+    const scheduledAt = daysLater(timeZone, calendar.firstAt, index * calendar.daysBetweenRounds);
+    return matches.map(match => newMatch({ ...match, stageId, scheduledAt }));
+  });
+
+/** The fields that put a fixture's two teams in a match of a stage of groups. */
+export async function pairingOf(db, { teams }, stage, { homeTeamId, awayTeamId }) {
+  if (stage?.kind !== 'groups') throw needsDraw();
+  for (const [field, teamId] of Object.entries({ homeTeamId, awayTeamId }))
+    if (!teams.some(({ id }) => id === teamId))
+      throw invalid({ [field]: 'This team is not in the competition.' });
+  if (awayTeamId === homeTeamId) throw invalid({ awayTeamId: 'A team cannot play itself.' });
+  if (isOpenLeague(stage)) return { homeTeamId, awayTeamId, groupNumber: 1 };
+
+  const { derived } = await db
+    .selectFrom('stages')
+    .select('derived')
+    .where('id', '=', stage.id)
+    .executeTakeFirst();
+  const groups = JSON.parse(derived).seats.map(seats => seats.map(seat => seat.teamId));
+  const index = groups.findIndex(
+    teamIds => teamIds.includes(homeTeamId) && teamIds.includes(awayTeamId),
+  );
+  if (index < 0)
+    throw invalid({ awayTeamId: `These teams are not in one group of ${stageTitle(stage)}.` });
+  return {
+    groupNumber: index + 1,
+    homeSeat: groups[index].indexOf(homeTeamId),
+    awaySeat: groups[index].indexOf(awayTeamId),
+  };
+}
+
+function stageFor({ stages }, stageId) {
+  const fitting = stages.filter(stage =>
+    stageId ? stage.id === stageId : stage.kind === 'groups',
+  );
+  if (stageId ? !fitting.length : fitting.length > 1 && fitting[0].legs)
+    throw invalid({ stageId: "Say which of the competition's stages the match is in." });
+  return fitting[0];
+}
+
+export async function createMatch(call, { competitionId, stageId, ...fixture }) {
+  const match = newMatch(fixture);
+  await changeCompetition(call, competitionId, async facts => {
+    const stage = stageFor(facts, stageId);
+    Object.assign(match, await pairingOf(call.db, facts, stage, fixture), { stageId: stage.id });
+    assertRoom('competitionId', facts.matches.length + 1);
+    if (!facts.matches.some(each => each.stageId === stage.id)) stage.legs = null;
+    facts.matches.push(match);
+  });
+  return getMatch(call.db, match.id);
+}
+
+export async function createFixtures(call, competitionId, { legs, ...calendar }) {
+  await changeCompetition(
+    call,
+    competitionId,
+    ({ competition, stages: [stage], teams, matches }) => {
+      if (competition.kind === 'cup') throw needsDraw();
+      if (matches.some(match => match.stageId === stage.id))
+        throw conflict('fixtures_exist', 'This competition already has matches.');
+      if (teams.length < 2) throw conflict('too_few_teams', 'Enter at least two teams first.');
+      Object.assign(stage, { legs, calendar });
+      const byName = teams.toSorted(
+        (a, b) => compareText(a.name, b.name) || compareText(a.id, b.id),
+      );
+      assertRoom('legs', matches.length + plannedCount(stage, byName));
+      matches.push(...scheduled(call.settings, stage, plannedRounds(stage, byName)));
+    },
+  );
+  return (
+    await inState(
+      selectMatches(call.db).where('matches.competitionId', '=', competitionId),
+    ).execute()
+  ).map(toMatch);
+}

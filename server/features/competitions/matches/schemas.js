@@ -1,0 +1,32 @@
+import { SIDES } from '@pelota/rules/formats';
+import { ENDINGS } from '@pelota/rules/reportContent';
+import * as s from '../../../http/schema.js';
+
+export const matchState = s.choice(['open', 'reported']);
+
+/** When the rounds of a league or a cup are played. */
+export const calendarFields = { firstAt: s.instant, daysBetweenRounds: s.whole(0, 365) };
+
+export const matchSchema = s.object({
+  id: s.string,
+  competitionId: s.string,
+  competitionName: s.string,
+  competitionKind: s.string,
+  round: s.string,
+  homeTeamId: s.maybeString,
+  awayTeamId: s.maybeString,
+  homeName: s.maybeString,
+  awayName: s.maybeString,
+  homePlayerId: s.maybeString,
+  awayPlayerId: s.maybeString,
+  scheduledAt: s.string,
+  venue: s.string,
+  status: s.choice(['scheduled', 'in_progress', 'reported', 'postponed']),
+  adjourned: s.boolean,
+  ending: s.nullable(s.choice(ENDINGS)),
+  winner: s.nullable(s.choice(SIDES)),
+  sets: s.array(s.object({ home: s.integer, away: s.integer })),
+  homeSets: s.nullable(s.integer),
+  awaySets: s.nullable(s.integer),
+  bracketSlot: s.nullable(s.integer),
+});

@@ -1,0 +1,50 @@
+import { LIMITS } from '@pelota/rules/limits';
+import { wholeList } from '../../../db/rows.js';
+import { STAFF } from '../../../http/access.js';
+import * as s from '../../../http/schema.js';
+import { deleteMatch, editMatch } from './changes.js';
+import { createFixtures, createMatch } from './scheduling.js';
+import { calendarFields, matchSchema } from './schemas.js';
+
+const fixture = { round: s.label, homeTeamId: s.id, awayTeamId: s.id, scheduledAt: s.instant };
+const venue = s.text(LIMITS.name, 0);
+
+export default [
+  {
+    route: 'PATCH /staff/matches/:id',
+    summary: 'Move, change or postpone a match',
+    access: STAFF,
+    audited: true,
+    body: s.object({}, { ...fixture, venue, postponed: s.boolean }),
+    reply: matchSchema,
+    handler: call => editMatch(call, call.params.id, call.body),
+  },
+  {
+    route: 'DELETE /staff/matches/:id',
+    summary: 'Delete a match that has no signed report',
+    access: STAFF,
+    audited: true,
+    reply: s.done,
+    handler: call => deleteMatch(call, call.params.id),
+  },
+  {
+    route: 'POST /staff/matches',
+    summary: 'Add one match',
+    access: STAFF,
+    audited: true,
+    body: s.object({ competitionId: s.id, ...fixture }, { venue }),
+    status: 201,
+    reply: matchSchema,
+    handler: call => createMatch(call, call.body),
+  },
+  {
+    route: 'POST /staff/competitions/:id/fixtures',
+    summary: 'Make the matches in which everyone meets everyone',
+    access: STAFF,
+    audited: true,
+    body: s.object({ legs: s.whole(1, 8), ...calendarFields }),
+    status: 201,
+    reply: s.list(matchSchema),
+    handler: async call => wholeList(await createFixtures(call, call.params.id, call.body)),
+  },
+];

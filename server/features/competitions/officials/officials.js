@@ -1,0 +1,83 @@
+import { among, insertAll, pageOf } from '../../../db/rows.js';
+import { invalid } from '../../../http/errors.js';
+import { notify } from '../../base/notifications/notify.js';
+import { roleChecker } from '../../people/accounts/users.js';
+import { namesOf, toMatch } from '../facts/match.js';
+import { inState, lockMatch, selectMatches } from '../matches/matches.js';
+
+/** A match's referees and match delegate, as `{userId, fullName, role}`. */
+export const officialsOf = (db, matchId) =>
+  db
+    .selectFrom('officials')
+    .innerJoin('users', 'users.id', 'officials.userId')
+    .select(['userId', 'fullName', 'role'])
+    .where('matchId', '=', matchId)
+    .orderBy('role', 'desc')
+    .orderBy('nameKey')
+    .execute();
+
+/** The duties that an account's roles allow. An appointment counts only while they do. */
+export const dutiesOf = user =>
+  user.roles.includes('referee')
+    ? ['main', 'assistant']
+    : user.roles.filter(role => role === 'delegate');
+
+export const selectAssignments = (db, user) =>
+  selectMatches(db)
+    .innerJoin('officials', 'officials.matchId', 'matches.id')
+    .leftJoin('reports', 'reports.matchId', 'matches.id')
+    .select([
+      'officials.role as officialRole',
+      'reports.status as reportStatus',
+      'reports.revision as reportRevision',
+    ])
+    .where('officials.userId', '=', user.id)
+    .where(among('officials.role', dutiesOf(user)));
+
+/** A condition on assignments: the report is still to be signed, or was reopened. */
+export const unsigned = eb =>
+  eb.or([eb('reports.status', 'is', null), eb('reports.status', '=', 'draft')]);
+
+export function listAssignments(db, user, { signed, cursor }) {
+  const all = selectAssignments(db, user);
+  const query = signed
+    ? inState(all.where('reports.status', '=', 'signed'), 'reported')
+    : inState(all.where(unsigned));
+  return pageOf(query, cursor, toMatch);
+}
+
+export async function appointOfficials(call, matchId, { referees, delegateId }) {
+  const { db } = call;
+  const { match } = await lockMatch(db, matchId);
+  const named = referees.map(({ refereeId, role }) => ({ matchId, userId: refereeId, role }));
+  if (delegateId) named.push({ matchId, userId: delegateId, role: 'delegate' });
+
+  const userIds = named.map(official => official.userId);
+  const holds = await roleChecker(db, userIds);
+  referees.forEach(({ refereeId }, index) => {
+    if (!holds(refereeId, 'referee'))
+      throw invalid({ [`referees.${index}`]: 'This person is not a validated referee.' });
+    if (userIds.indexOf(refereeId) < index)
+      throw invalid({ [`referees.${index}`]: 'This referee is named twice.' });
+  });
+  if (delegateId && !holds(delegateId, 'delegate'))
+    throw invalid({ delegateId: 'This person is not a validated delegate.' });
+
+  const before = await db
+    .deleteFrom('officials')
+    .where('matchId', '=', matchId)
+    .returning('userId')
+    .execute();
+  await insertAll(db, 'officials', named);
+  await notify(
+    call,
+    userIds.filter(id => !before.some(({ userId }) => userId === id)),
+    {
+      kind: 'federation',
+      key: 'official.appointed',
+      values: { match: namesOf(match) },
+      route: `/reports/${matchId}`,
+    },
+  );
+  return officialsOf(db, matchId);
+}

@@ -1,0 +1,51 @@
+import { isDeepStrictEqual } from 'node:util';
+import { formatErrors } from '@pelota/rules/formats';
+import { matchTitle } from '@pelota/rules/matches';
+import { completeTable } from '@pelota/rules/tableRules';
+import { assertValid, conflict } from '../../../http/errors.js';
+import { adoptLabel } from '../../base/labels/labels.js';
+import { changeCompetition, insertCompetition, removeCompetition } from '../facts/change.js';
+import { deleteMatches, referredTo } from '../matches/changes.js';
+import { getMatch } from '../matches/matches.js';
+import { describeCompetition } from './competitions.js';
+
+/** The fields, checked, with the known spellings of their category and discipline. */
+async function adopted(db, { category, format, ...fields }) {
+  assertValid(formatErrors(format));
+  return {
+    ...fields,
+    table: completeTable(fields.table),
+    category: await adoptLabel(db, 'category', category),
+    format: { ...format, discipline: await adoptLabel(db, 'discipline', format.discipline) },
+  };
+}
+
+export const createCompetition = async (call, fields) =>
+  describeCompetition(call.db, await insertCompetition(call, await adopted(call.db, fields)));
+
+async function assertFormatFree(db, facts) {
+  if ((await referredTo(db, facts, 'signedReports')).size)
+    throw conflict('format_fixed', 'The format cannot change once a report is signed.');
+  const inPlay = facts.matches.find(match => match.underway && !match.calledOff);
+  if (inPlay)
+    throw conflict(
+      'format_fixed',
+      `The format cannot change while ${matchTitle(await getMatch(db, inPlay.id))} is in progress.`,
+    );
+}
+
+export async function editCompetition(call, id, changes) {
+  await changeCompetition(call, id, async facts => {
+    const edited = await adopted(call.db, { ...facts.competition, ...changes });
+    if (!isDeepStrictEqual(edited.format, facts.competition.format))
+      await assertFormatFree(call.db, facts);
+    facts.competition = edited;
+  });
+  return describeCompetition(call.db, id);
+}
+
+export const deleteCompetition = (call, id) =>
+  removeCompetition(call, id, async facts => {
+    await deleteMatches(call.db, facts, () => true);
+    Object.assign(facts, { teams: [], stages: [] });
+  });

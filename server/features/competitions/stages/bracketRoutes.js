@@ -1,0 +1,61 @@
+import { LIMITS } from '@pelota/rules/limits';
+import { ANYONE, STAFF } from '../../../http/access.js';
+import * as s from '../../../http/schema.js';
+import { byCompetition } from '../facts/scopes.js';
+import { calendarFields, matchSchema } from '../matches/schemas.js';
+import { readBracket } from './bracket.js';
+import { drawCup } from './draw.js';
+
+const side = s.nullable(
+  s.object(
+    {},
+    {
+      teamId: s.string,
+      name: s.string,
+      seed: s.nullable(s.integer),
+      seeded: s.boolean,
+      playerId: s.maybeString,
+      bye: s.boolean,
+    },
+  ),
+);
+
+const { scheduledAt, status, ending, sets } = matchSchema.properties;
+const tie = s.object(
+  { matchId: s.maybeString, home: side, away: side, winnerId: s.maybeString },
+  { scheduledAt, status, ending, sets },
+);
+
+const bracketSchema = s.object({
+  championId: s.maybeString,
+  lot: s.nullable(s.integer),
+  rounds: s.array(s.object({ name: s.string, ties: s.array(tie) })),
+});
+
+export default [
+  {
+    route: 'GET /competitions/:id/bracket',
+    summary: 'Every tie of a cup, round by round and top to bottom',
+    access: ANYONE,
+    cached: byCompetition,
+    reply: bracketSchema,
+    handler: ({ db, params }) => readBracket(db, params.id),
+  },
+  {
+    route: 'POST /staff/competitions/:id/draw',
+    summary: 'Draw a cup, by seeds and lot or slot by slot',
+    access: STAFF,
+    audited: true,
+    body: s.object(calendarFields, {
+      seeds: s.array(s.id, LIMITS.cupTeams),
+      lot: s.whole(Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER),
+      slots: s.array(s.nullable(s.id), LIMITS.cupSlots),
+    }),
+    status: 201,
+    reply: bracketSchema,
+    async handler(call) {
+      await drawCup(call, call.params.id, call.body);
+      return readBracket(call.db, call.params.id);
+    },
+  },
+];

@@ -1,0 +1,58 @@
+import { randomInt } from 'node:crypto';
+import { drawErrors, seededSlots } from '@pelota/rules/draw';
+import { completeStage, plannedRounds, stageErrors } from '@pelota/rules/stages';
+import { newId } from '../../../db/rows.js';
+import { assertValid, conflict } from '../../../http/errors.js';
+import { changeCompetition } from '../facts/change.js';
+import { dropMatches } from '../matches/changes.js';
+import { scheduled } from '../matches/scheduling.js';
+import { orderByLot } from './lot.js';
+
+/** Takes a cup's one knockout away, with its matches. */
+export async function discardDraw(db, facts) {
+  if (facts.matches.some(match => facts.hasResult(match.id)))
+    throw conflict('cup_under_way', 'This cup has a result, so its draw cannot change.');
+  await dropMatches(db, facts, match => match.stageId);
+  facts.stages = [];
+}
+
+export const isPlainCup = ({ competition, stages }) =>
+  competition.kind === 'cup' && stages.every((stage, index) => !index && stage.kind === 'knockout');
+
+function drawOf(teams, { slots, seeds = [], lot = randomInt(1e6) }) {
+  if (slots) return { slots };
+  const others = orderByLot(
+    teams.filter(team => !seeds.includes(team.id)),
+    lot,
+  );
+  return { slots: seededSlots([...seeds, ...others]), lot, seedCount: seeds.length };
+}
+
+export const drawCup = (
+  call,
+  competitionId,
+  { slots: given, seeds, lot, thirdPlace, ...calendar },
+) =>
+  changeCompetition(call, competitionId, async facts => {
+    if (facts.competition.kind !== 'cup') throw conflict('not_a_cup', 'Only a cup has a draw.');
+    if (!isPlainCup(facts))
+      throw conflict('has_stages', 'This cup is made of stages. Change or delete those.');
+    await discardDraw(call.db, facts);
+    const how = { slots: given, seeds, lot };
+    assertValid(drawErrors(facts.teams, how));
+
+    const { slots, ...draw } = drawOf(facts.teams, how);
+    const entrants = slots.map(teamId => teamId && { teamId });
+    const stage = completeStage({
+      id: newId(),
+      name: null,
+      kind: 'knockout',
+      entrants,
+      thirdPlace,
+      calendar,
+      ...draw,
+    });
+    assertValid(stageErrors(stage, [], facts.teams));
+    facts.stages.push(stage);
+    facts.matches.push(...scheduled(call.settings, stage, plannedRounds(stage)));
+  });

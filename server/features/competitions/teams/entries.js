@@ -1,0 +1,122 @@
+import { isSingles } from '@pelota/rules/formats';
+import { LIMITS } from '@pelota/rules/limits';
+import { teamIdsOf } from '@pelota/rules/matches';
+import { entrantLists } from '@pelota/rules/stages';
+import { stageTitle } from '@pelota/rules/stageText';
+import { insertAll, newId } from '../../../db/rows.js';
+import { conflict, invalid } from '../../../http/errors.js';
+import { getUser, roleChecker } from '../../people/accounts/users.js';
+import { assertClub } from '../../people/clubs/clubs.js';
+import { changeCompetition } from '../facts/change.js';
+import { deleteMatches } from '../matches/changes.js';
+import { discardDraw, isPlainCup } from '../stages/draw.js';
+import { getTeam } from './teams.js';
+
+const samePlace = one => other => other.userId === one.userId && other.role === one.role;
+
+/** Whoever is new to the roster must hold the role. */
+async function assertRoster(db, members, before) {
+  const holds = await roleChecker(
+    db,
+    members.map(member => member.userId),
+  );
+  members.forEach((member, index) => {
+    if (!before.some(samePlace(member)) && !holds(member.userId, member.role))
+      throw invalid({ [`members.${index}`]: `This person is not a validated ${member.role}.` });
+    if (members.findIndex(samePlace(member)) < index)
+      throw invalid({ [`members.${index}`]: 'This person is listed twice.' });
+  });
+}
+
+/** The person that an entrant stands for, in an individual competition or a singles cup. */
+async function soloPlayer(db, competition, members) {
+  const players = members.filter(member => member.role === 'player');
+  if (competition.kind === 'individual' && players.length !== 1)
+    throw invalid({ members: 'An entrant of an individual competition is exactly one player.' });
+  return isSingles(competition) && players.length === 1 ? getUser(db, players[0].userId) : null;
+}
+
+/** A team among the competition's facts, checked. `before` is the roster that it had. */
+async function entered(
+  db,
+  { competition, teams },
+  { id, clubId, name, members, venue },
+  before = [],
+) {
+  await assertClub(db, clubId);
+  await assertRoster(db, members, before);
+  const player = await soloPlayer(db, competition, members);
+  if (!player && !name) throw invalid({ name: 'Name is required.' });
+
+  const rivals = teams.filter(team => team.id !== id);
+  if (rivals.length >= LIMITS.teamsPerCompetition)
+    throw invalid({
+      competitionId: `A competition has at most ${LIMITS.teamsPerCompetition} entrants.`,
+    });
+  if (player && rivals.some(rival => rival.playerId === player.id))
+    throw invalid({ members: `${player.fullName} is already entered.` });
+  return {
+    id,
+    clubId,
+    name: player?.fullName ?? name,
+    venue: venue ?? '',
+    playerId: player?.id ?? null,
+  };
+}
+
+async function storeRoster(call, teamId, members) {
+  await call.db.deleteFrom('teamMembers').where('teamId', '=', teamId).execute();
+  await insertAll(
+    call.db,
+    'teamMembers',
+    members.map(({ userId, role }) => ({ teamId, userId, role })),
+  );
+  await call.emit('rosterChanged', teamId);
+  return getTeam(call.db, teamId);
+}
+
+export async function createTeam(call, { competitionId, ...team }) {
+  const id = newId();
+  await changeCompetition(call, competitionId, async facts => {
+    facts.teams.push(await entered(call.db, facts, { ...team, id }));
+  });
+  return storeRoster(call, id, team.members);
+}
+
+/** `change(team, facts)` is given the team as it is once its competition is locked. */
+async function withTeam(call, id, change) {
+  const { competitionId } = await getTeam(call.db, id);
+  await changeCompetition(call, competitionId, async facts =>
+    change(await getTeam(call.db, id), facts),
+  );
+}
+
+export async function changeTeam(call, id, changes) {
+  await withTeam(call, id, async (team, facts) => {
+    const changed = await entered(call.db, facts, { ...team, ...changes }, team.members);
+    if (team.playerId && changed.playerId !== team.playerId)
+      throw invalid({
+        members: 'An entrant stays the same player. Enter the other player separately.',
+      });
+    facts.teams = facts.teams.map(each => (each.id === id ? changed : each));
+  });
+  return changes.members ? storeRoster(call, id, changes.members) : getTeam(call.db, id);
+}
+
+/** Deletes a team with its unplayed matches. A cup that had drawn it must be drawn again. */
+export const deleteTeam = (call, id) =>
+  withTeam(call, id, async ({ name }, facts) => {
+    const stage = facts.stages.find(each =>
+      entrantLists(each, [])
+        .flat()
+        .some(entrant => entrant?.teamId === id),
+    );
+    if (stage && !isPlainCup(facts))
+      throw conflict(
+        'team_in_stage',
+        `${name} is in ${stageTitle(stage)}. Take it out of that stage first.`,
+      );
+    if (stage) await discardDraw(call.db, facts);
+    await deleteMatches(call.db, facts, match => teamIdsOf(match).includes(id));
+    facts.teams = facts.teams.filter(team => team.id !== id);
+  });

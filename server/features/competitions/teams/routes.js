@@ -1,0 +1,49 @@
+import { LIMITS } from '@pelota/rules/limits';
+import { wholeList } from '../../../db/rows.js';
+import { ANYONE, STAFF } from '../../../http/access.js';
+import * as s from '../../../http/schema.js';
+import { byCompetition } from '../facts/scopes.js';
+import { changeTeam, createTeam, deleteTeam } from './entries.js';
+import { rosterSchema, teamSchema } from './schemas.js';
+import { listTeams } from './teams.js';
+
+const required = { clubId: s.id, members: rosterSchema };
+const optional = { name: s.text(LIMITS.name, 0), venue: s.nullable(s.text(LIMITS.name, 0)) };
+
+export default [
+  {
+    route: 'GET /competitions/:id/teams',
+    summary: "A competition's teams and their rosters, by name",
+    access: ANYONE,
+    cached: byCompetition,
+    reply: s.list(teamSchema),
+    handler: async ({ db, params }) => wholeList(await listTeams(db, params.id)),
+  },
+  {
+    route: 'POST /staff/teams',
+    summary: 'Enter a team, or a single player, in a competition',
+    access: STAFF,
+    audited: true,
+    body: s.object({ competitionId: s.id, ...required }, optional),
+    status: 201,
+    reply: teamSchema,
+    handler: call => createTeam(call, call.body),
+  },
+  {
+    route: 'PATCH /staff/teams/:id',
+    summary: 'Change a team or its roster',
+    access: STAFF,
+    audited: true,
+    body: s.object({}, { ...required, ...optional }),
+    reply: teamSchema,
+    handler: call => changeTeam(call, call.params.id, call.body),
+  },
+  {
+    route: 'DELETE /staff/teams/:id',
+    summary: 'Delete a team that no signed report refers to, with its matches',
+    access: STAFF,
+    audited: true,
+    reply: s.done,
+    handler: call => deleteTeam(call, call.params.id),
+  },
+];

@@ -1,0 +1,27 @@
+import { compareText, fold } from '@pelota/rules/text';
+import { found } from '../../../http/errors.js';
+import { getCompetition } from '../facts/competition.js';
+import { membersOfTeams } from './rosters.js';
+
+const selectTeams = db =>
+  db
+    .selectFrom('teams')
+    .innerJoin('clubs', 'clubs.id', 'teams.clubId')
+    .selectAll('teams')
+    .select('clubs.name as clubName');
+
+export async function getTeam(db, id) {
+  const team = found(await selectTeams(db).where('teams.id', '=', id).executeTakeFirst(), 'team');
+  return { ...team, members: await membersOfTeams(db, [id]) };
+}
+
+export async function listTeams(db, competitionId) {
+  await getCompetition(db, competitionId);
+  const rows = await selectTeams(db).where('competitionId', '=', competitionId).execute();
+  const teams = new Map(
+    rows.map(team => [team.id, { ...team, key: fold(team.name), members: [] }]),
+  );
+  for (const member of await membersOfTeams(db, [...teams.keys()]))
+    teams.get(member.teamId).members.push(member);
+  return [...teams.values()].sort((a, b) => compareText(a.key, b.key));
+}

@@ -1,0 +1,119 @@
+import { LIMITS } from '@pelota/rules/limits';
+import { teamIdsOf } from '@pelota/rules/matches';
+import { proposalErrors } from '@pelota/rules/matchWeek';
+import { newId } from '../../../db/rows.js';
+import { assertValid, conflict, found, noAccess } from '../../../http/errors.js';
+import { notify } from '../../base/notifications/notify.js';
+import { namesOf } from '../../competitions/facts/match.js';
+import { changeMatch, lockMatch, moveTo } from '../../competitions/matches/matches.js';
+import { delegateIdsOf } from '../../competitions/teams/rosters.js';
+import { assertNotBegun } from '../matchWeek/teamSide.js';
+import { openThreads, storeLapse } from './threads.js';
+
+const withComment = ({ user, now }, comments, text) =>
+  text ? [...comments, { authorId: user.id, authorName: user.fullName, text, at: now }] : comments;
+
+async function tellOtherDelegates(call, match, what, proposedAt) {
+  const others = (await delegateIdsOf(call.db, teamIdsOf(match))).filter(id => id !== call.user.id);
+
+  await notify(call, others, {
+    kind: 'date_change',
+    key: `dateChange.${what}`,
+    values: { match: namesOf(match), at: proposedAt },
+    route: `/my-matches/${match.id}/date-change`,
+  });
+}
+
+export async function proposeDate(call, matchId, { proposedAt, comment }) {
+  const { db, user, now } = call;
+  const { match } = await lockMatch(db, matchId);
+  const { requests, delegated } = await openThreads(call, match);
+  assertNotBegun(match, now, 'its date cannot change');
+  if (!teamIdsOf(match).every(Boolean))
+    throw conflict('sides_undecided', 'A date can be proposed once both sides are known.');
+  if (requests[0]?.status === 'open')
+    throw conflict('date_change_open', 'This match already has an open date-change request.');
+  if (requests.length >= LIMITS.dateChanges)
+    throw conflict(
+      'too_many_requests',
+      `A match can have at most ${LIMITS.dateChanges} requests. Ask the federation to set its date.`,
+    );
+  assertValid(proposalErrors(proposedAt, now));
+
+  await storeLapse(call, match);
+  await db
+    .insertInto('dateChanges')
+    .values({
+      id: newId(),
+      matchId,
+      ordinal: requests.length,
+      requestedByTeamId: delegated[0],
+      requesterId: user.id,
+      requestedAt: now,
+      proposedAt,
+      status: 'open',
+      comments: JSON.stringify(withComment(call, [], comment)),
+    })
+    .execute();
+  await tellOtherDelegates(call, match, 'requested', proposedAt);
+  return (await openThreads(call, match)).requests[0];
+}
+
+async function lockRequest(call, id) {
+  const { matchId } = found(
+    await call.db
+      .selectFrom('dateChanges')
+      .select('matchId')
+      .where('id', '=', id)
+      .executeTakeFirst(),
+    'date change',
+  );
+  const locked = await lockMatch(call.db, matchId);
+  const { requests } = await openThreads(call, locked.match);
+  return {
+    ...locked,
+    request: found(
+      requests.find(request => request.id === id),
+      'date change',
+    ),
+  };
+}
+
+async function update(call, request, status, comment) {
+  if (request.status !== 'open')
+    throw conflict(
+      'date_change_closed',
+      `This request is no longer open: it was ${request.status}.`,
+    );
+  const comments = withComment(call, request.comments, comment);
+  await call.db
+    .updateTable('dateChanges')
+    .set({ status, comments: JSON.stringify(comments) })
+    .where('id', '=', request.id)
+    .execute();
+  return { ...request, status, comments };
+}
+
+export async function commentOn(call, id, comment) {
+  const { match, request } = await lockRequest(call, id);
+  if (request.comments.length >= LIMITS.comments)
+    throw conflict('too_many_comments', `A request can have at most ${LIMITS.comments} comments.`);
+  await tellOtherDelegates(call, match, 'commented', request.proposedAt);
+  return update(call, request, 'open', comment);
+}
+
+/** Closes a request as 'accepted', 'rejected' or 'withdrawn'. */
+export async function closeRequest(call, id, status, comment) {
+  const { match, request } = await lockRequest(call, id);
+  if (status === 'withdrawn' && !request.mayWithdraw)
+    throw noAccess("withdrawing the other side's request");
+  if (status !== 'withdrawn' && !request.mayAnswer) throw noAccess('answering your own request');
+
+  const closed = await update(call, request, status, comment);
+  if (status === 'accepted') {
+    await changeMatch(call, match.id, moveTo(request.proposedAt));
+  } else {
+    await tellOtherDelegates(call, match, status, request.proposedAt);
+  }
+  return closed;
+}

@@ -1,0 +1,63 @@
+import { LIMITS } from '@pelota/rules/limits';
+import { wholeList } from '../../../db/rows.js';
+import * as s from '../../../http/schema.js';
+import { getMatch } from '../../competitions/matches/matches.js';
+import { closeRequest, commentOn, proposeDate } from './requests.js';
+import { openThreads } from './threads.js';
+
+const DELEGATES = ['delegate'];
+const anyComment = { comment: s.nullable(s.text(LIMITS.comment, 0)) };
+
+const requestSchema = s.object({
+  id: s.string,
+  matchId: s.string,
+  requestedByTeamId: s.string,
+  requestedAt: s.string,
+  proposedAt: s.string,
+  status: s.choice(['open', 'accepted', 'rejected', 'withdrawn']),
+  comments: s.array(
+    s.object({ authorId: s.string, authorName: s.string, text: s.string, at: s.string }),
+  ),
+  mayAnswer: s.boolean,
+  mayWithdraw: s.boolean,
+});
+
+const closing = (verb, status, summary) => ({
+  route: `POST /date-changes/:id/${verb}`,
+  summary,
+  access: DELEGATES,
+  body: s.object({}, anyComment),
+  reply: requestSchema,
+  handler: call => closeRequest(call, call.params.id, status, call.body.comment),
+});
+
+export default [
+  {
+    route: 'GET /matches/:id/date-changes',
+    summary: "A match's date-change requests, newest first",
+    access: DELEGATES,
+    reply: s.list(requestSchema),
+    handler: async call =>
+      wholeList((await openThreads(call, await getMatch(call.db, call.params.id))).requests),
+  },
+  {
+    route: 'POST /matches/:id/date-changes',
+    summary: 'Propose a new date to the other side',
+    access: DELEGATES,
+    body: s.object({ proposedAt: s.instant }, anyComment),
+    status: 201,
+    reply: requestSchema,
+    handler: call => proposeDate(call, call.params.id, call.body),
+  },
+  closing('accept', 'accepted', "Accept the other side's date, which moves the match"),
+  closing('reject', 'rejected', "Reject the other side's date"),
+  closing('withdraw', 'withdrawn', "Withdraw one's own side's request"),
+  {
+    route: 'POST /date-changes/:id/comments',
+    summary: 'Comment on an open request',
+    access: DELEGATES,
+    body: s.object({ comment: s.text(LIMITS.comment) }),
+    reply: requestSchema,
+    handler: call => commentOn(call, call.params.id, call.body.comment),
+  },
+];

@@ -1,0 +1,47 @@
+import { hasLapsed } from '@pelota/rules/matchWeek';
+import { noAccess } from '../../../http/errors.js';
+import { sidesOfCaller } from '../matchWeek/teamSide.js';
+
+export const withdrawOpenDateChange = (db, matchId) =>
+  db
+    .updateTable('dateChanges')
+    .set({ status: 'withdrawn' })
+    .where('matchId', '=', matchId)
+    .where('status', '=', 'open')
+    .execute();
+
+/** Whether the user, a delegate of the `delegated` teams, is on the side that answers. */
+export const answersRequest = (request, user, delegated) =>
+  request.requesterId !== user.id && delegated.some(teamId => teamId !== request.requestedByTeamId);
+
+/** A request lapses by the clock alone, so it is read as withdrawn before it is stored so. */
+export async function storeLapse({ db, now }, match) {
+  const open = await db
+    .selectFrom('dateChanges')
+    .selectAll()
+    .where('matchId', '=', match.id)
+    .where('status', '=', 'open')
+    .executeTakeFirst();
+  if (open && hasLapsed(open, match, now)) await withdrawOpenDateChange(db, match.id);
+}
+
+/** A match's requests, newest first, and the caller's teams in it. Only their delegates get in. */
+export async function openThreads(call, match) {
+  const { db, user, now } = call;
+  const { delegated } = await sidesOfCaller(call, match);
+  if (!delegated.length) throw noAccess("this match's date changes");
+  const rows = await db
+    .selectFrom('dateChanges')
+    .selectAll()
+    .where('matchId', '=', match.id)
+    .orderBy('ordinal', 'desc')
+    .execute();
+  const requests = rows.map(row => ({
+    ...row,
+    status: hasLapsed(row, match, now) ? 'withdrawn' : row.status,
+    comments: JSON.parse(row.comments),
+    mayAnswer: answersRequest(row, user, delegated),
+    mayWithdraw: delegated.includes(row.requestedByTeamId),
+  }));
+  return { requests, delegated };
+}

@@ -1,0 +1,83 @@
+import { lineupErrors } from '@pelota/rules/matchWeek';
+import { insertAll } from '../../../db/rows.js';
+import { assertValid, invalid, noAccess } from '../../../http/errors.js';
+import { notify } from '../../base/notifications/notify.js';
+import { namesOf } from '../../competitions/facts/match.js';
+import { lockMatch } from '../../competitions/matches/matches.js';
+import { membersOfTeams } from '../../competitions/teams/rosters.js';
+import { assertNotBegun, sidesOfCaller } from './teamSide.js';
+
+/** Both teams' lineup entries, starters first. */
+export const lineupsOf = (db, matchId) =>
+  db
+    .selectFrom('lineupEntries')
+    .innerJoin('users', 'users.id', 'lineupEntries.userId')
+    .selectAll('lineupEntries')
+    .select('fullName')
+    .where('matchId', '=', matchId)
+    .orderBy('slot')
+    .orderBy('ordinal')
+    .execute();
+
+async function assertPlayers(db, teamId, entries, stored) {
+  const roster = (await membersOfTeams(db, [teamId])).filter(member => member.role === 'player');
+  entries.forEach(({ userId }, index) => {
+    const player = roster.find(member => member.userId === userId);
+    if (!player)
+      throw invalid({ [`entries.${index}`]: "This player is not on the team's roster." });
+    if (stored.has(userId) && stored.get(userId).teamId !== teamId)
+      throw invalid({ [`entries.${index}`]: `${player.fullName} is in the other side's lineup.` });
+  });
+}
+
+/** Calls up the players who are new to the lineup. Those still in it keep their answer. */
+export async function saveLineup(call, { id: matchId, teamId }, entries) {
+  const { db, now } = call;
+  const { match, competition } = await lockMatch(db, matchId);
+  if (!(await sidesOfCaller(call, match)).delegated.includes(teamId))
+    throw noAccess("this team's lineup");
+  assertNotBegun(match, now, 'its lineup cannot change');
+  assertValid(lineupErrors(entries, competition.format));
+  const stored = new Map((await lineupsOf(db, matchId)).map(entry => [entry.userId, entry]));
+  await assertPlayers(db, teamId, entries, stored);
+
+  const absent = await db
+    .selectFrom('surveyAnswers')
+    .select('userId')
+    .where('matchId', '=', matchId)
+    .where('available', '=', 0)
+    .execute();
+  const callUpOf = userId =>
+    stored.get(userId)?.callUp ??
+    (absent.some(answer => answer.userId === userId) ? 'declined' : 'called');
+  await db
+    .deleteFrom('lineupEntries')
+    .where('matchId', '=', matchId)
+    .where('teamId', '=', teamId)
+    .execute();
+  await insertAll(
+    db,
+    'lineupEntries',
+    entries.map(({ userId, slot, position }, ordinal) => ({
+      matchId,
+      teamId,
+      userId,
+      ordinal,
+      slot,
+      position: position ?? '',
+      callUp: callUpOf(userId),
+    })),
+  );
+
+  await notify(
+    call,
+    entries.map(entry => entry.userId).filter(userId => !stored.has(userId)),
+    {
+      kind: 'call_up',
+      key: 'lineup.called',
+      values: { match: namesOf(match), at: match.scheduledAt },
+      route: `/my-matches/${matchId}`,
+    },
+  );
+  return (await lineupsOf(db, matchId)).filter(entry => entry.teamId === teamId);
+}

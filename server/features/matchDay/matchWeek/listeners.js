@@ -1,0 +1,50 @@
+import { teamIdsOf, teamsChanged } from '@pelota/rules/matches';
+import { among } from '../../../db/rows.js';
+
+async function forgetOtherTeams(db, match) {
+  const teamIds = teamIdsOf(match).filter(Boolean);
+  const members = db.selectFrom('teamMembers').select('userId').where(among('teamId', teamIds));
+  await db
+    .deleteFrom('surveyAnswers')
+    .where('matchId', '=', match.id)
+    .where('userId', 'not in', members)
+    .execute();
+  await db
+    .deleteFrom('lineupEntries')
+    .where('matchId', '=', match.id)
+    .where(eb => eb.not(among('teamId', teamIds)(eb)))
+    .execute();
+}
+
+/** The answers to the survey and the call-ups were for another day. */
+async function askAgain(db, match) {
+  await db.deleteFrom('surveyAnswers').where('matchId', '=', match.id).execute();
+  await db
+    .updateTable('lineupEntries')
+    .set({ callUp: 'called' })
+    .where('matchId', '=', match.id)
+    .execute();
+}
+
+export default {
+  async matchesChanged({ db }, changes) {
+    for (const { before, after } of changes.filter(change => change.before && change.after)) {
+      if (teamsChanged(before, after)) await forgetOtherTeams(db, after);
+      if (after.scheduledAt !== before.scheduledAt && !after.ending) await askAgain(db, after);
+    }
+  },
+
+  /** A player who leaves the roster also leaves the team's lineups. */
+  async rosterChanged({ db }, teamId) {
+    const players = db
+      .selectFrom('teamMembers')
+      .select('userId')
+      .where('teamId', '=', teamId)
+      .where('role', '=', 'player');
+    await db
+      .deleteFrom('lineupEntries')
+      .where('teamId', '=', teamId)
+      .where('userId', 'not in', players)
+      .execute();
+  },
+};

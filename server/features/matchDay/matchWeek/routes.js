@@ -1,0 +1,103 @@
+import { TEAM_ROLES } from '@pelota/rules/accounts';
+import { LIMITS } from '@pelota/rules/limits';
+import { LINEUP_SLOTS } from '@pelota/rules/matchWeek';
+import { wholeList } from '../../../db/rows.js';
+import * as s from '../../../http/schema.js';
+import { formatSchema } from '../../competitions/facts/schemas.js';
+import { matchSchema } from '../../competitions/matches/schemas.js';
+import { answerSurvey, confirmCallUp } from './answers.js';
+import { saveLineup } from './lineups.js';
+import { getMyMatch, listMyMatches } from './myMatches.js';
+import { selectMemberships } from './teamSide.js';
+
+const slot = s.choice(LINEUP_SLOTS);
+const callUpStatus = s.choice(['called', 'confirmed', 'declined']);
+const answerSchema = s.object({
+  matchId: s.string,
+  userId: s.string,
+  available: s.boolean,
+  reason: s.maybeString,
+  answeredAt: s.string,
+});
+const callUpSchema = s.object({ matchId: s.string, userId: s.string, status: callUpStatus });
+const entrySchema = s.object({
+  matchId: s.string,
+  teamId: s.string,
+  userId: s.string,
+  fullName: s.string,
+  slot,
+  position: s.string,
+});
+const myMatchSchema = s.extend(matchSchema, {
+  begun: s.boolean,
+  survey: s.nullable(answerSchema),
+  callUp: s.nullable(callUpSchema),
+});
+const ownTeamSchema = s.object({
+  teamId: s.string,
+  name: s.string,
+  delegated: s.boolean,
+  lineup: s.array(entrySchema),
+  players: s.array(
+    s.object({
+      userId: s.string,
+      fullName: s.string,
+      survey: s.nullable(answerSchema),
+      callUp: s.nullable(callUpStatus),
+    }),
+  ),
+});
+
+export default [
+  {
+    route: 'GET /me/teams',
+    summary: 'The teams that the caller is in',
+    access: TEAM_ROLES,
+    reply: s.list(s.object({ teamId: s.string, role: s.string })),
+    handler: async ({ db, user }) =>
+      wholeList(await selectMemberships(db, user).select('role').execute()),
+  },
+  {
+    route: 'GET /me/matches',
+    summary: "The upcoming matches of the caller's teams, soonest first",
+    access: TEAM_ROLES,
+    query: s.paged(),
+    reply: s.list(myMatchSchema),
+    handler: call => listMyMatches(call, call.query.cursor),
+  },
+  {
+    route: 'GET /me/matches/:id',
+    summary: "One of them, with the team's lineup and, for a delegate, its players' answers",
+    access: TEAM_ROLES,
+    reply: s.extend(myMatchSchema, { format: formatSchema, teams: s.array(ownTeamSchema) }),
+    handler: call => getMyMatch(call, call.params.id),
+  },
+  {
+    route: 'PUT /matches/:id/survey',
+    summary: 'Say whether one can come',
+    access: TEAM_ROLES,
+    body: s.object({ available: s.boolean }, { reason: s.maybeString }),
+    reply: answerSchema,
+    handler: call => answerSurvey(call, call.params.id, call.body),
+  },
+  {
+    route: 'POST /matches/:id/call-up/confirm',
+    summary: 'Confirm a call-up',
+    access: ['player'],
+    reply: callUpSchema,
+    handler: call => confirmCallUp(call, call.params.id),
+  },
+  {
+    route: 'PUT /matches/:id/lineups/:teamId',
+    summary: "Save a team's lineup, which calls up its players",
+    access: ['delegate'],
+    body: s.object({
+      entries: s.array(
+        s.object({ userId: s.id, slot }, { position: s.nullable(s.text(LIMITS.label, 0)) }),
+        LIMITS.rosterSize,
+      ),
+    }),
+    reply: s.list(entrySchema),
+    handler: async call => wholeList(await saveLineup(call, call.params, call.body.entries)),
+  },
+];

@@ -1,0 +1,133 @@
+import { isStaff } from '@pelota/rules/accounts';
+import { matchTitle } from '@pelota/rules/matches';
+import { newId, pageOf } from '../../../db/rows.js';
+import { conflict, found, invalid, noAccess } from '../../../http/errors.js';
+import { readSignature } from '../../../services/signatureReader.js';
+import { notify } from '../../base/notifications/notify.js';
+import { getMatch } from '../../competitions/matches/matches.js';
+import { roleChecker } from '../../people/accounts/users.js';
+
+const selectReceipts = db =>
+  db
+    .selectFrom('receipts')
+    .innerJoin('users', 'users.id', 'receipts.refereeId')
+    .leftJoin('matches', 'matches.id', 'receipts.matchId')
+    .leftJoin('teams as home', 'home.id', 'matches.homeTeamId')
+    .leftJoin('teams as away', 'away.id', 'matches.awayTeamId')
+    .select([
+      'receipts.id',
+      'refereeId',
+      'matchId',
+      'issuer',
+      'amountCents',
+      'status',
+      'issuedAt',
+      'signedAt',
+      'signatureImage',
+      'asSigned',
+      'fullName',
+      'home.name as homeName',
+      'away.name as awayName',
+    ]);
+
+/** A signed receipt keeps the names that it was signed with. */
+function toReceipt(row) {
+  const receipt = { ...row, filledInAt: null, ...JSON.parse(row.asSigned) };
+  return { ...receipt, matchTitle: row.matchId && matchTitle(receipt) };
+}
+
+const asSignedOf = ({ fullName, homeName, awayName }, filledInAt = null) =>
+  JSON.stringify({ fullName, homeName, awayName, filledInAt });
+
+/** Fixes the names of each receipt that was signed without them, once, as they are today. */
+export const fillInReceipts = ({ db: database, now }) =>
+  database.transaction().execute(async db => {
+    const lacking = selectReceipts(db)
+      .where('signedAt', 'is not', null)
+      .where('asSigned', 'is', null);
+    for (const row of await lacking.execute())
+      await db
+        .updateTable('receipts')
+        .set({ asSigned: asSignedOf(toReceipt(row), now) })
+        .where('id', '=', row.id)
+        .execute();
+  });
+
+/** A receipt, for its referee and for staff. */
+export async function getReceipt({ db, user }, id) {
+  const row = found(
+    await selectReceipts(db).where('receipts.id', '=', id).executeTakeFirst(),
+    'receipt',
+  );
+  if (row.refereeId !== user.id && !isStaff(user)) throw noAccess('this receipt');
+  return toReceipt(row);
+}
+
+export function listReceipts(db, { refereeId, status, cursor }) {
+  const query = selectReceipts(db)
+    .$if(Boolean(refereeId), q => q.where('refereeId', '=', refereeId))
+    .$if(Boolean(status), q => q.where('status', '=', status))
+    .orderBy('issuedAt', 'desc')
+    .orderBy('receipts.id');
+  return pageOf(query, cursor, toReceipt);
+}
+
+export async function issueReceipt(call, receipt) {
+  const { db, now } = call;
+  const { refereeId, matchId, amountCents } = receipt;
+  if (!(await roleChecker(db, [refereeId]))(refereeId, 'referee'))
+    throw invalid({ refereeId: 'This person is not a validated referee.' });
+  if (matchId) await getMatch(db, matchId);
+  const id = newId();
+  await db
+    .insertInto('receipts')
+    .values({ ...receipt, id, status: 'issued', issuedAt: now })
+    .execute();
+  await notify(call, [refereeId], {
+    kind: 'federation',
+    key: 'receipt.issued',
+    values: { amountCents },
+    route: `/receipts/${id}`,
+  });
+  return getReceipt(call, id);
+}
+
+/** Runs an update or a delete on the receipt only if it is in the status `from`. */
+async function onlyFrom(from, statement, id, refusal) {
+  const changed = await statement
+    .where('id', '=', id)
+    .where('status', '=', from)
+    .returning('id')
+    .executeTakeFirst();
+  if (!changed) throw conflict(`receipt_not_${from}`, refusal);
+}
+
+export async function signReceipt(call, id, image) {
+  const asSigned = asSignedOf(await getReceipt(call, id));
+  const signing = call.db
+    .updateTable('receipts')
+    .set({ status: 'signed', signedAt: call.now, signatureImage: readSignature(image), asSigned });
+  await onlyFrom('issued', signing, id, 'This receipt is already signed.');
+  return getReceipt(call, id);
+}
+
+export async function markReceiptPaid(call, id) {
+  await getReceipt(call, id);
+  await onlyFrom(
+    'signed',
+    call.db.updateTable('receipts').set({ status: 'paid' }),
+    id,
+    'A receipt is paid once, after its referee has signed it.',
+  );
+  return getReceipt(call, id);
+}
+
+export async function deleteReceipt(call, id) {
+  await getReceipt(call, id);
+  await onlyFrom(
+    'issued',
+    call.db.deleteFrom('receipts'),
+    id,
+    'A signed receipt cannot be deleted.',
+  );
+}

@@ -1,0 +1,65 @@
+import { teamIdsOf } from '@pelota/rules/matches';
+import { among, containsWords, pageOf } from '../../../db/rows.js';
+import { inState } from '../../competitions/matches/matches.js';
+import { selectAssignments, unsigned } from '../../competitions/officials/officials.js';
+import { validatedAs } from '../../people/accounts/users.js';
+import { lineupsOf } from '../matchWeek/lineups.js';
+import { playerIdsIn, playersForMatch, rosterPlayers } from './players.js';
+import { openReport } from './reports.js';
+
+const BUNDLES_PER_PAGE = 10;
+const PLAYERS_FOUND = 30;
+
+/** All that a phone needs to fill in a match's report with no signal. */
+export async function bundleOf(call, matchId) {
+  const { db } = call;
+  const { match, competition, officials, report } = await openReport(call, matchId);
+  const teams = await db
+    .selectFrom('teams')
+    .select(['id', 'clubId'])
+    .where('id', 'in', teamIdsOf(match))
+    .execute();
+  const clubOf = teamId => teams.find(team => team.id === teamId).clubId;
+  const clubIds = { home: clubOf(match.homeTeamId), away: clubOf(match.awayTeamId) };
+
+  const named = [
+    ...(await rosterPlayers(db, match)).map(player => player.userId),
+    ...playerIdsIn(report),
+  ];
+  const players = await playersForMatch(call, match, eb =>
+    eb.or([
+      among('users.id', named)(eb),
+      eb.and([eb('users.clubId', 'in', Object.values(clubIds)), validatedAs('player')(eb)]),
+    ]),
+  );
+  const lineups = await lineupsOf(db, matchId);
+  return { match, format: competition.format, clubIds, officials, players, lineups, report };
+}
+
+/** The bundles of the caller's unsigned matches whose sides are known, soonest first. */
+export async function listBundles(call, cursor) {
+  const ready = selectAssignments(call.db, call.user)
+    .where(unsigned)
+    .where('homeTeamId', 'is not', null)
+    .where('awayTeamId', 'is not', null);
+  const page = await pageOf(
+    inState(ready),
+    cursor,
+    match => bundleOf(call, match.id),
+    BUNDLES_PER_PAGE,
+  );
+  return { ...page, items: await Promise.all(page.items) };
+}
+
+/** Validated players of any club, who could stand in. */
+export async function findStandIns(call, matchId, search) {
+  const { match } = await openReport(call, matchId);
+  const ids = call.db
+    .selectFrom('users')
+    .select('id')
+    .where(validatedAs('player'))
+    .where(containsWords('nameKey', search))
+    .orderBy('nameKey')
+    .limit(PLAYERS_FOUND);
+  return playersForMatch(call, match, eb => eb('users.id', 'in', ids));
+}

@@ -1,0 +1,124 @@
+import { scoreLine } from '@pelota/rules/matches';
+import { draftErrors } from '@pelota/rules/reportChecks';
+import { contentOf, emptyContent, hasPoint, sameContent } from '@pelota/rules/reportContent';
+import { recordSave } from '@pelota/rules/reportSections';
+import { followLineup } from '@pelota/rules/starters';
+import { assertValid, conflict } from '../../../http/errors.js';
+import { notify } from '../../base/notifications/notify.js';
+import { namesOf } from '../../competitions/facts/match.js';
+import { changeMatch } from '../../competitions/matches/matches.js';
+import { unlistableErrors } from './players.js';
+import { prefillOf } from './prefill.js';
+import { lockReport, reportOf, storedReport } from './reports.js';
+
+const scoreOf = ({ sets }) => scoreLine({ sets });
+
+export const alreadySigned = current =>
+  conflict('report_signed', 'This report is signed, and cannot be changed.', { current });
+
+export const staleRevision = current =>
+  conflict('stale_revision', 'The report has been changed since you last saw it.', { current });
+
+/**
+ * Makes `content` the match's draft at `revision`. Gives the match's `{underway, adjourned}` with it.
+ * With a `prefill` its starters go on following the lineup. `ledger` is that of `recordSave`.
+ */
+export async function writeDraft(
+  { db, now },
+  match,
+  { content, revision, authorId, prefill = null, ledger = {} },
+) {
+  const stored = await storedReport(db, match.id);
+  const underway = Boolean(content) && hasPoint(content);
+  // A match that was stopped is unfinished for as long as its score is the one that it stopped at.
+  const stoppedScore =
+    match.adjourned && stored.content ? scoreOf(JSON.parse(stored.content)) : stored.stoppedScore;
+  const adjourned = underway && !match.ending && scoreOf(content) === stoppedScore;
+  const row = {
+    revision,
+    status: 'draft',
+    content: content && JSON.stringify(content),
+    prefill: prefill && JSON.stringify(prefill),
+    ledger: JSON.stringify(ledger),
+    stoppedScore: (underway && stoppedScore) || null,
+    authorId,
+    updatedAt: now,
+  };
+  await db
+    .insertInto('reports')
+    .values({ matchId: match.id, ...row })
+    .onConflict(on => on.column('matchId').doUpdateSet(row))
+    .execute();
+
+  return { underway, adjourned };
+}
+
+/** Tells the match's other officials, or those of them that `concerns` picks, what the caller did. */
+export const tellOtherOfficials = (call, { match, officials }, key, concerns = () => true) =>
+  notify(
+    call,
+    officials
+      .map(({ userId }) => userId)
+      .filter(userId => userId !== call.user.id && concerns(userId)),
+    {
+      kind: 'federation',
+      key,
+      values: { match: namesOf(match), by: call.user.fullName },
+      route: `/reports/${match.id}`,
+    },
+  );
+
+/** What a save means. Its sender may have seen an older lineup, and may leave the times as they are. */
+function intendedContent(draft, { match, report }) {
+  const content = contentOf({ startedAt: report.startedAt, endedAt: report.endedAt, ...draft });
+  return draft.prefill && report.prefill
+    ? followLineup(content, match, draft.prefill, report.prefill)
+    : content;
+}
+
+export async function saveDraft(call, matchId, draft) {
+  const { db, user } = call;
+  const opened = await lockReport(call, matchId);
+  const { match, competition, report } = opened;
+  if (report.status === 'signed') throw alreadySigned(report);
+
+  const content = intendedContent(draft, opened);
+  if (report.revision && [content, draft].some(each => sameContent(each, report))) return report;
+  if (draft.revision !== report.revision) throw staleRevision(report);
+  assertValid({
+    ...(await unlistableErrors(db, content, opened)),
+    ...draftErrors(content, competition.format, match),
+  });
+
+  const revision = report.revision + 1;
+  const { ledger, overruledIds } = recordSave(JSON.parse(report.ledger), {
+    before: report,
+    after: content,
+    match,
+    by: user.id,
+    revision,
+  });
+  const prefill = await prefillOf(db, match, competition.format);
+  const untouched = sameContent(content, { ...emptyContent(), starters: prefill });
+  const state = await writeDraft(call, match, {
+    revision,
+    ledger,
+    content: untouched ? null : content,
+    authorId: untouched ? null : user.id,
+    // Whoever was on court for the first point started, whatever becomes of the lineup.
+    prefill: untouched || hasPoint(content) || match.ending ? null : prefill,
+  });
+  if (state.underway !== Boolean(match.underway) || state.adjourned !== match.adjourned)
+    await changeMatch(call, matchId, row => Object.assign(row, state));
+
+  const isOverruled = userId => overruledIds.includes(userId);
+  await tellOtherOfficials(call, opened, 'report.overruled', isOverruled);
+  if (content.ending !== report.ending)
+    await tellOtherOfficials(
+      call,
+      opened,
+      'report.ended',
+      userId => userId in ledger && !isOverruled(userId),
+    );
+  return reportOf(call, opened);
+}

@@ -1,0 +1,78 @@
+import { holdsRole } from '@pelota/rules/accounts';
+import { eligibilityMarks } from '@pelota/rules/eligibility';
+import { isValidOn } from '@pelota/rules/licenses';
+import { teamIdsOf } from '@pelota/rules/matches';
+import { playersIn } from '@pelota/rules/reportContent';
+import { among } from '../../../db/rows.js';
+import { dayIn } from '../../../services/calendar.js';
+import { membersOfTeams } from '../../competitions/teams/rosters.js';
+import { toUser } from '../../people/accounts/users.js';
+
+export const playerIdsIn = content => playersIn(content).map(player => player.userId);
+
+export const rosterPlayers = async (db, match) =>
+  (await membersOfTeams(db, teamIdsOf(match))).filter(member => member.role === 'player');
+
+/** The people that `condition` picks, with their rosters and license on the day of the match. */
+export async function playersForMatch({ db, settings }, match, condition) {
+  const matchDay = dayIn(settings.timeZone, match.scheduledAt);
+  const roster = await rosterPlayers(db, match);
+  const rows = await db
+    .selectFrom('users')
+    .leftJoin('licenses', join =>
+      join.onRef('licenses.userId', '=', 'users.id').on('licenses.type', '=', 'player'),
+    )
+    .select([
+      'users.id as userId',
+      'fullName',
+      'clubId',
+      'roles',
+      'validationStatus',
+      'decision',
+      'expiresAt',
+    ])
+    .where(condition)
+    .orderBy('nameKey')
+    .execute();
+  return rows.map(player => ({
+    ...player,
+    licensed: isValidOn(player, matchDay),
+    formerPlayer: !holdsRole(toUser(player), ['player']),
+    teamIds: roster.filter(member => member.userId === player.userId).map(member => member.teamId),
+  }));
+}
+
+export const marksOf = async (call, match, content) =>
+  eligibilityMarks(
+    content,
+    match,
+    await playersForMatch(call, match, among('users.id', playerIdsIn(content))),
+  );
+
+/**
+ * Field errors for those whom a draft newly lists and who cannot have been players: staff, sign-ups
+ * that wait for validation, and the match's own referees. Any other member is at worst marked.
+ */
+export async function unlistableErrors(db, content, { officials, report }) {
+  const members = await db
+    .selectFrom('users')
+    .select('id')
+    .where(among('id', playerIdsIn(content)))
+    .where('roles', '<>', 'staff')
+    .where('validationStatus', '<>', 'pending')
+    .execute();
+  const referees = officials.filter(({ role }) => role !== 'delegate').map(({ userId }) => userId);
+  const listable = [
+    ...playerIdsIn(report),
+    ...members.map(({ id }) => id).filter(id => !referees.includes(id)),
+  ];
+  const named = [
+    ...content.starters.map(({ userId }, index) => [`starters.${index}`, userId]),
+    ...content.substitutions.map(({ inId }, index) => [`substitutions.${index}`, inId]),
+  ];
+  return Object.fromEntries(
+    named
+      .filter(([, userId]) => !listable.includes(userId))
+      .map(([path]) => [path, 'This person is not a validated player.']),
+  );
+}

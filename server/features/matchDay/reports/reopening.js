@@ -1,0 +1,49 @@
+import { teamIdsOf } from '@pelota/rules/matches';
+import { contentOf } from '@pelota/rules/reportContent';
+import { conflict } from '../../../http/errors.js';
+import { notify } from '../../base/notifications/notify.js';
+import { namesOf } from '../../competitions/facts/match.js';
+import { changeMatch } from '../../competitions/matches/matches.js';
+import { delegateIdsOf } from '../../competitions/teams/rosters.js';
+import { startAfresh } from './archive.js';
+import { writeDraft } from './drafts.js';
+import { lockReport, reportOf } from './reports.js';
+
+export async function reopenReport(call, matchId, { reason, withdrawResult }) {
+  const { db, now } = call;
+  const opened = await lockReport(call, matchId);
+  const { match, officials, report } = opened;
+  if (match.status !== 'reported') throw conflict('not_signed', 'This match has no signed report.');
+  if (report.status !== 'signed' && !withdrawResult)
+    throw conflict('already_reopened', 'This report is already open for correction.');
+
+  await db
+    .updateTable('signedReports')
+    .set({ reopenedAt: now, reopenReason: reason, stands: Number(!withdrawResult) })
+    .where('matchId', '=', matchId)
+    .where('stands', '=', 1)
+    .execute();
+  const state = withdrawResult
+    ? await startAfresh(call, match)
+    : await writeDraft(call, match, {
+        content: contentOf(report),
+        revision: report.revision + 1,
+        authorId: report.authorId,
+      });
+  await changeMatch(call, matchId, row => Object.assign(row, state));
+
+  const message = {
+    kind: 'federation',
+    key: withdrawResult ? 'report.withdrawn' : 'report.reopened',
+    values: { match: namesOf(match), reason },
+  };
+  const officialIds = officials.map(official => official.userId);
+  const delegateIds = await delegateIdsOf(db, teamIdsOf(match));
+  await notify(call, officialIds, { ...message, route: `/reports/${matchId}` });
+  await notify(
+    call,
+    delegateIds.filter(id => !officialIds.includes(id)),
+    { ...message, route: `/matches/${matchId}` },
+  );
+  return reportOf(call, opened);
+}

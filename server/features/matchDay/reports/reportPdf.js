@@ -1,0 +1,61 @@
+import { SIDES } from '@pelota/rules/formats';
+import { OFFICIAL_TITLES, outcomeLine, sideOf } from '@pelota/rules/matches';
+import { whoPlayed } from '@pelota/rules/reportContent';
+import { namesFrom, reportInWords } from '@pelota/rules/reportText';
+import { countedResult } from '@pelota/rules/results';
+import { roundTitle } from '@pelota/rules/stageText';
+import { capitalise } from '@pelota/rules/text';
+import { conflict, noAccess } from '../../../http/errors.js';
+import { timeIn } from '../../../services/calendar.js';
+import { sendPdf } from '../../../services/pdf.js';
+import { teamsCopy } from './reports.js';
+import { findSigned } from './versions.js';
+
+/** The PDF of the signed version that stands, or of the one at `revision`. It is made of that version alone. */
+export async function reportPdf(call, matchId, revision) {
+  const copy = await teamsCopy(call, matchId);
+  if (copy && revision && revision !== copy.revision) throw noAccess('earlier versions');
+  const signed = copy ?? (await findSigned(call.db, matchId, revision));
+  if (!signed) throw conflict('not_signed', 'Only a signed report can be downloaded.');
+
+  const { federationName, timeZone, format, category, season, officials, players } =
+    signed.asSigned;
+  const match = { ...signed, ...signed.asSigned.match };
+  const result = countedResult(signed, format);
+  const showTime = instant => timeIn(timeZone, instant);
+  const licensed = [
+    ...whoPlayed(signed, match).map(({ userId }) => players.find(each => each.userId === userId)),
+    ...officials,
+  ];
+
+  return sendPdf(call, `report-${matchId}.pdf`, {
+    federationName,
+    madeAt: signed.signedAt,
+    kind: signed.stands ? 'Match report' : 'Match report (no longer stands)',
+    title: signed.title,
+    subtitle: `${match.competitionName} · ${roundTitle(match)} · ${format.discipline}, ${category}, ${season}`,
+    grid: [
+      ['', ...signed.sets.map((_, index) => `Set ${index + 1}`), 'Sets'],
+      ...SIDES.map(side => [
+        sideOf(match, side).name,
+        ...signed.sets.map(set => set[side]),
+        result[`${side}Sets`],
+      ]),
+    ],
+    facts: {
+      Result: [capitalise(outcomeLine({ ...match, winner: result.winner }))],
+      Date: [[showTime(match.scheduledAt), match.venue].filter(Boolean).join(', ')],
+      ...reportInWords(signed, { match, format, nameOf: namesFrom(players), showTime }),
+      Officials: officials.map(
+        ({ fullName, role }) => `${fullName} (${OFFICIAL_TITLES[role].toLowerCase()})`,
+      ),
+      Licenses: [
+        licensed
+          .map(({ fullName, licenseNumber }) => `${fullName}: ${licenseNumber ?? 'none'}`)
+          .join(' · '),
+      ],
+    },
+    signatureImage: signed.signatureImage,
+    closing: `Signed by ${signed.signerName} on ${showTime(signed.signedAt)}. Report ${matchId}, revision ${signed.revision}.`,
+  });
+}

@@ -1,0 +1,132 @@
+import { isStaff } from '@pelota/rules/accounts';
+import { teamIdsOf } from '@pelota/rules/matches';
+import { contentOf, emptyContent } from '@pelota/rules/reportContent';
+import { followLineup } from '@pelota/rules/starters';
+import { among } from '../../../db/rows.js';
+import { conflict, noAccess } from '../../../http/errors.js';
+import { getCompetition } from '../../competitions/facts/competition.js';
+import { getMatch, lockMatch } from '../../competitions/matches/matches.js';
+import { dutiesOf, officialsOf } from '../../competitions/officials/officials.js';
+import { delegateIdsOf } from '../../competitions/teams/rosters.js';
+import { marksOf } from './players.js';
+import { prefillOf } from './prefill.js';
+import { findSigned } from './versions.js';
+
+const NOT_BEGUN = { revision: 0, status: 'draft', authorId: null, updatedAt: null, ledger: '{}' };
+const UNSIGNED = {
+  signerId: null,
+  signerName: null,
+  signatureImage: null,
+  signedAt: null,
+  asSigned: null,
+};
+const NO_DRAFT = { reopenReason: null, resultWithdrawn: false, prefill: null };
+
+/** Why staff sent back the latest signed version between these teams, and whether its result went too. */
+async function reopeningOf(db, match) {
+  const latest = await db
+    .selectFrom('signedReports')
+    .select(['reopenReason', 'stands'])
+    .where('matchId', '=', match.id)
+    .where('homeTeamId', '=', match.homeTeamId)
+    .where('awayTeamId', '=', match.awayTeamId)
+    .orderBy('revision', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+  return { reopenReason: latest?.reopenReason ?? null, resultWithdrawn: latest?.stands === 0 };
+}
+
+/** A stored draft has the `prefill` that it was saved over for as long as its starters may follow the lineup. */
+async function draftOf(call, stored, { match, competition }) {
+  const prefill = await prefillOf(call.db, match, competition.format);
+  const saved = stored.content
+    ? contentOf(JSON.parse(stored.content))
+    : { ...emptyContent(), starters: prefill };
+  const content = stored.prefill
+    ? followLineup(saved, match, JSON.parse(stored.prefill), prefill)
+    : saved;
+  return {
+    ...content,
+    ...UNSIGNED,
+    ...(await reopeningOf(call.db, match)),
+    prefill: !stored.content || stored.prefill ? prefill : null,
+    marks: await marksOf(call, match, content),
+  };
+}
+
+/** Who saved last, and what of the caller's work another official has replaced. */
+async function authorshipOf({ db, user }, { authorId, ledger }) {
+  const overruled = Object.entries(JSON.parse(ledger)[user.id]?.overruled ?? {});
+  const people = await db
+    .selectFrom('users')
+    .select(['id', 'fullName'])
+    .where(among('id', [authorId, ...overruled.map(([, { by }]) => by)].filter(Boolean)))
+    .execute();
+  const nameOf = userId => people.find(({ id }) => id === userId)?.fullName ?? null;
+  return {
+    authorName: nameOf(authorId),
+    overruled: overruled.map(([section, loss]) => ({ ...loss, section, byName: nameOf(loss.by) })),
+  };
+}
+
+export const storedReport = async (db, matchId) =>
+  (await db.selectFrom('reports').selectAll().where('matchId', '=', matchId).executeTakeFirst()) ??
+  NOT_BEGUN;
+
+/** A match's stored report, or else a draft that is empty but for its prefilled starters. */
+export async function reportOf(call, opened) {
+  const { id, homeTeamId, awayTeamId } = opened.match;
+  const stored = await storedReport(call.db, id);
+  const body =
+    stored.status === 'signed'
+      ? { ...(await findSigned(call.db, id, stored.revision)), ...NO_DRAFT }
+      : await draftOf(call, stored, opened);
+  return {
+    ...stored,
+    ...(await authorshipOf(call, stored)),
+    ...body,
+    id,
+    matchId: id,
+    homeTeamId,
+    awayTeamId,
+  };
+}
+
+const mayOpen = (user, officials) =>
+  isStaff(user) ||
+  officials.some(({ userId, role }) => userId === user.id && dutiesOf(user).includes(role));
+
+async function open(call, { match, competition }) {
+  const officials = await officialsOf(call.db, match.id);
+  if (!mayOpen(call.user, officials)) throw noAccess('this report');
+  if (!match.homeTeamId || !match.awayTeamId)
+    throw conflict('sides_undecided', 'The report can begin once both sides are known.');
+  return { match, competition, officials, report: await reportOf(call, { match, competition }) };
+}
+
+/** `{match, competition, officials, report}`, for the match's officials and for staff. */
+export async function openReport(call, matchId) {
+  const match = await getMatch(call.db, matchId);
+  return open(call, { match, competition: await getCompetition(call.db, match.competitionId) });
+}
+
+/** The same, with the competition locked for a change. */
+export const lockReport = async (call, matchId) => open(call, await lockMatch(call.db, matchId));
+
+/**
+ * Null for the match's officials and for staff, who read every version. A delegate of either team
+ * is given the signed version that stands, and anyone else is refused.
+ */
+export async function teamsCopy({ db, user }, matchId) {
+  const match = await getMatch(db, matchId);
+  if (mayOpen(user, await officialsOf(db, matchId))) return null;
+  const isDelegate =
+    user.roles.includes('delegate') &&
+    (await delegateIdsOf(db, teamIdsOf(match))).includes(user.id);
+  const signed = isDelegate && (await findSigned(db, matchId));
+  if (!signed) throw noAccess('this report');
+  return { ...NOT_BEGUN, ...signed, ...NO_DRAFT, authorName: null, overruled: [] };
+}
+
+export const readReport = async (call, matchId) =>
+  (await teamsCopy(call, matchId)) ?? (await openReport(call, matchId)).report;

@@ -1,0 +1,50 @@
+import { signingErrors } from '@pelota/rules/reportChecks';
+import { contentOf } from '@pelota/rules/reportContent';
+import { samePlayers } from '@pelota/rules/starters';
+import { assertValid } from '../../../http/errors.js';
+import { readSignature } from '../../../services/signatureReader.js';
+import { changeMatch } from '../../competitions/matches/matches.js';
+import { takeAsSigned } from './asSigned.js';
+import { alreadySigned, staleRevision, tellOtherOfficials } from './drafts.js';
+import { lockReport, reportOf } from './reports.js';
+
+export async function signReport(call, matchId, { revision, starters, signatureImage }) {
+  const { db, user, now } = call;
+  const opened = await lockReport(call, matchId);
+  const { match, competition, report } = opened;
+  if (report.status === 'signed') {
+    if (report.signerId === user.id && report.revision === revision) return report;
+    throw alreadySigned(report);
+  }
+  // Starters that follow the lineup can change while the revision stays.
+  if (revision !== report.revision || !samePlayers(starters ?? report.starters, report.starters))
+    throw staleRevision(report);
+  const content = contentOf(report);
+  assertValid(signingErrors(content, competition.format, match));
+
+  await db.updateTable('signedReports').set({ stands: 0 }).where('matchId', '=', matchId).execute();
+  await db
+    .insertInto('signedReports')
+    .values({
+      matchId,
+      revision,
+      homeTeamId: match.homeTeamId,
+      awayTeamId: match.awayTeamId,
+      content: JSON.stringify(content),
+      marks: JSON.stringify(report.marks),
+      asSigned: JSON.stringify(await takeAsSigned(call, { ...opened, content, signerId: user.id })),
+      signerId: user.id,
+      signatureImage: readSignature(signatureImage),
+      signedAt: now,
+      stands: 1,
+    })
+    .execute();
+  await db
+    .updateTable('reports')
+    .set({ status: 'signed', updatedAt: now })
+    .where('matchId', '=', matchId)
+    .execute();
+  await changeMatch(call, matchId, row => Object.assign(row, { postponed: 0, adjourned: 0 }));
+  await tellOtherOfficials(call, opened, 'report.signed');
+  return reportOf(call, opened);
+}

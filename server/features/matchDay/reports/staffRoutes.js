@@ -1,0 +1,42 @@
+import { LIMITS } from '@pelota/rules/limits';
+import { wholeList } from '../../../db/rows.js';
+import { STAFF } from '../../../http/access.js';
+import * as s from '../../../http/schema.js';
+import { reopenReport } from './reopening.js';
+import { contentSchema, reportSchema } from './schemas.js';
+import { listVersions } from './versions.js';
+
+const versionSchema = s.extend(
+  contentSchema,
+  {
+    status: s.choice(['signed', 'archived']),
+    title: s.string,
+    stands: s.boolean,
+  },
+  {
+    signerName: s.string,
+    signedAt: s.string,
+    reopenedAt: s.maybeString,
+    reopenReason: s.maybeString,
+    archivedAt: s.string,
+  },
+);
+
+export default [
+  {
+    route: 'POST /staff/reports/:id/reopen',
+    summary: 'Reopen a signed report for correction, or withdraw its result',
+    access: STAFF,
+    audited: true,
+    body: s.object({ reason: s.text(LIMITS.comment) }, { withdrawResult: s.boolean }),
+    reply: reportSchema,
+    handler: call => reopenReport(call, call.params.id, call.body),
+  },
+  {
+    route: 'GET /staff/reports/:id/versions',
+    summary: 'Every signed version and archived draft of a report, newest first',
+    access: STAFF,
+    reply: s.list(versionSchema),
+    handler: async ({ db, params }) => wholeList(await listVersions(db, params.id)),
+  },
+];

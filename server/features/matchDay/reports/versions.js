@@ -1,0 +1,51 @@
+import { matchTitle } from '@pelota/rules/matches';
+import { contentOf } from '@pelota/rules/reportContent';
+import { getMatch } from '../../competitions/matches/matches.js';
+
+export const selectSigned = (db, matchId) =>
+  db.selectFrom('signedReports').selectAll().where('matchId', '=', matchId);
+
+/** A signed version, as a report. */
+export function toSigned(row) {
+  const asSigned = JSON.parse(row.asSigned);
+  return {
+    ...row,
+    ...contentOf(JSON.parse(row.content)),
+    id: row.matchId,
+    status: 'signed',
+    marks: JSON.parse(row.marks),
+    asSigned,
+    signerName: asSigned.signerName,
+    title: matchTitle(asSigned.match),
+    stands: Boolean(row.stands),
+  };
+}
+
+/** The signed version at `revision` or, without one, the one that stands. Undefined if there is none. */
+export async function findSigned(db, matchId, revision) {
+  const row = await selectSigned(db, matchId)
+    .where(...(revision ? ['revision', '=', revision] : ['stands', '=', 1]))
+    .executeTakeFirst();
+  return row && toSigned(row);
+}
+
+/** Every signed version of a match's report and every archived draft, newest first. */
+export async function listVersions(db, matchId) {
+  await getMatch(db, matchId);
+  const signed = await selectSigned(db, matchId).execute();
+  const archived = await db
+    .selectFrom('archivedDrafts')
+    .selectAll()
+    .where('matchId', '=', matchId)
+    .execute();
+  return [
+    ...signed.map(toSigned),
+    ...archived.map(row => ({
+      ...row,
+      ...contentOf(JSON.parse(row.content)),
+      status: 'archived',
+      title: row.title || matchTitle(row),
+      stands: false,
+    })),
+  ].sort((a, b) => b.revision - a.revision);
+}

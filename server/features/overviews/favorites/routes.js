@@ -1,0 +1,28 @@
+import { wholeList } from '../../../db/rows.js';
+import { MEMBERS } from '../../../http/access.js';
+import * as s from '../../../http/schema.js';
+import { addFavorite, removeFavorite, selectFavorites } from './favorites.js';
+
+export default [
+  {
+    route: 'GET /me/favorites',
+    summary: "The caller's favorite teams",
+    access: MEMBERS,
+    reply: s.list(s.object({ teamId: s.string })),
+    handler: async ({ db, user }) => wholeList(await selectFavorites(db, user.id).execute()),
+  },
+  {
+    route: 'PUT /me/favorites/:teamId',
+    summary: 'Mark a team as a favorite',
+    access: MEMBERS,
+    reply: s.done,
+    handler: ({ db, user, params }) => addFavorite(db, user.id, params.teamId),
+  },
+  {
+    route: 'DELETE /me/favorites/:teamId',
+    summary: 'Unmark a favorite team',
+    access: MEMBERS,
+    reply: s.done,
+    handler: ({ db, user, params }) => removeFavorite(db, user.id, params.teamId),
+  },
+];

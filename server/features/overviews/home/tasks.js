@@ -1,0 +1,100 @@
+import { matchTitle, teamIdsOf } from '@pelota/rules/matches';
+import { hasLapsed } from '@pelota/rules/matchWeek';
+import { showEuros } from '@pelota/rules/money';
+import { addDays } from 'date-fns/addDays';
+import { among } from '../../../db/rows.js';
+import { inState } from '../../competitions/matches/matches.js';
+import { selectAssignments } from '../../competitions/officials/officials.js';
+import { answersRequest } from '../../matchDay/dateChanges/threads.js';
+import { listMyMatches } from '../../matchDay/matchWeek/myMatches.js';
+import { selectMemberships } from '../../matchDay/matchWeek/teamSide.js';
+import { listReceipts } from '../../matchDay/receipts/receipts.js';
+
+/** Surveys further off than this, but for the very next, wait in My Matches. */
+const SURVEY_DAYS = 14;
+
+const about = (kind, match) => ({
+  kind,
+  subjectId: match.id,
+  subject: matchTitle(match),
+  at: match.scheduledAt,
+});
+
+async function dateChangesToAnswer({ db, user, now }, matches) {
+  if (!user.roles.includes('delegate')) return [];
+  const delegated = (
+    await selectMemberships(db, user).where('role', '=', 'delegate').execute()
+  ).map(place => place.teamId);
+  const open = await db
+    .selectFrom('dateChanges')
+    .selectAll()
+    .where('status', '=', 'open')
+    .where(
+      among(
+        'matchId',
+        matches.map(match => match.id),
+      ),
+    )
+    .execute();
+  return matches.filter(match => {
+    const request = open.find(each => each.matchId === match.id);
+    return (
+      request &&
+      !hasLapsed(request, match, now) &&
+      answersRequest(
+        request,
+        user,
+        teamIdsOf(match).filter(id => delegated.includes(id)),
+      )
+    );
+  });
+}
+
+async function teamTasks(call) {
+  const matches = (await listMyMatches(call)).items.filter(match => !match.begun);
+  const dated = matches.filter(match => match.status !== 'postponed');
+  const horizon = addDays(call.now, SURVEY_DAYS).toISOString();
+  return [
+    ...(await dateChangesToAnswer(call, matches)).map(match => about('date_change', match)),
+    ...dated
+      .filter(match => match.callUp?.status === 'called')
+      .map(match => about('call_up', match)),
+    ...dated
+      .filter((match, index) => !match.survey && (index === 0 || match.scheduledAt <= horizon))
+      .map(match => about('survey', match)),
+  ];
+}
+
+async function receiptTasks({ db, user }) {
+  const { items } = await listReceipts(db, { refereeId: user.id, status: 'issued' });
+  return items.map(receipt => ({
+    kind: 'receipt',
+    subjectId: receipt.id,
+    subject: [showEuros(receipt.amountCents), receipt.matchTitle].filter(Boolean).join(' · '),
+    at: null,
+  }));
+}
+
+/** What waits for the caller, each as `{kind, subjectId, subject, at}`. */
+export async function pendingTasks(call) {
+  const begunOrSentBack = selectAssignments(call.db, call.user)
+    .where('reports.status', '=', 'draft')
+    .where(eb =>
+      eb.or([
+        eb('reports.authorId', 'is not', null),
+        eb.exists(
+          eb
+            .selectFrom('signedReports')
+            .select('signedReports.matchId')
+            .whereRef('signedReports.matchId', '=', 'matches.id')
+            .whereRef('signedReports.homeTeamId', '=', 'matches.homeTeamId')
+            .whereRef('signedReports.awayTeamId', '=', 'matches.awayTeamId'),
+        ),
+      ]),
+    );
+  const drafts = (await inState(begunOrSentBack).execute()).map(match => about('report', match));
+  return [
+    ...drafts,
+    ...(await (call.user.roles.includes('referee') ? receiptTasks : teamTasks)(call)),
+  ];
+}

@@ -1,0 +1,52 @@
+import { RENEWAL_DAYS, isRenewable } from '@pelota/rules/licenses';
+import { compareText } from '@pelota/rules/text';
+import { subDays } from 'date-fns/subDays';
+import { pageOf } from '../../../db/rows.js';
+import { importDefaults } from '../../../modules.js';
+import { timeIn } from '../../../services/calendar.js';
+import { licensesOf } from '../../people/licenses/licenses.js';
+
+const DAYS_LISTED = 30;
+const NOTICES = Object.assign(
+  {},
+  ...(await importDefaults(new URL('../../', import.meta.url), /\bnotices\.js$/)),
+);
+
+const inWords =
+  ({ timeZone }) =>
+  notice => {
+    if (!notice.key) return notice;
+    const [title, body] = NOTICES[notice.key](JSON.parse(notice.values), instant =>
+      timeIn(timeZone, instant),
+    );
+    return { ...notice, title, body };
+  };
+
+/** A renewal falls due by the calendar alone, so its notice is made when the list is read. */
+const renewalNotice = ({ id, type, expiresAt }) => ({
+  id: `renewal-${id}-${expiresAt}`,
+  kind: 'federation',
+  key: 'license.due',
+  values: JSON.stringify({ type, expiresAt }),
+  route: '/license',
+  createdAt: subDays(`${expiresAt}T08:00:00Z`, RENEWAL_DAYS).toISOString(),
+});
+
+export async function listNotifications(call, cursor) {
+  const { db, user, now } = call;
+  const recent = db
+    .selectFrom('notifications')
+    .selectAll()
+    .where('userId', '=', user.id)
+    .where('createdAt', '>', subDays(now, DAYS_LISTED).toISOString());
+  const page = await pageOf(recent.orderBy('createdAt', 'desc').orderBy('id'), cursor);
+  const due = cursor
+    ? []
+    : (await licensesOf(call, user.id)).filter(isRenewable).map(renewalNotice);
+  return {
+    ...page,
+    items: [...due, ...page.items]
+      .map(inWords(call.settings))
+      .sort((a, b) => compareText(b.createdAt, a.createdAt)),
+  };
+}

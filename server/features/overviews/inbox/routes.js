@@ -1,0 +1,24 @@
+import { NOTIFICATION_KINDS } from '@pelota/rules/matchWeek';
+import { SIGNED_IN } from '../../../http/access.js';
+import * as s from '../../../http/schema.js';
+import { listNotifications } from './inbox.js';
+
+export default [
+  {
+    route: 'GET /me/notifications',
+    summary: "The caller's notifications of the last 30 days, newest first",
+    access: SIGNED_IN,
+    query: s.paged(),
+    reply: s.list(
+      s.object({
+        id: s.string,
+        kind: s.choice(NOTIFICATION_KINDS),
+        title: s.string,
+        body: s.string,
+        route: s.string,
+        createdAt: s.string,
+      }),
+    ),
+    handler: call => listNotifications(call, call.query.cursor),
+  },
+];

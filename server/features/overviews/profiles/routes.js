@@ -1,0 +1,59 @@
+import { ALL_COMPETITIONS } from '../../../db/editions.js';
+import { ANYONE } from '../../../http/access.js';
+import * as s from '../../../http/schema.js';
+import { byOwnerOf } from '../../competitions/facts/scopes.js';
+import { matchSchema } from '../../competitions/matches/schemas.js';
+import { tableRowSchema, totalsSchema } from '../../competitions/tables/schemas.js';
+import { teamSchema } from '../../competitions/teams/schemas.js';
+import { playerMatches, playerStats, teamProfile } from './profiles.js';
+
+const group = { season: s.integer, category: s.string, discipline: s.string };
+
+const statsSchema = s.extend(
+  s.list(
+    s.extend(totalsSchema, {
+      ...group,
+      userId: s.string,
+      competitionId: s.string,
+      competitionName: s.string,
+      kind: s.string,
+      place: s.integer,
+      form: s.string,
+    }),
+  ),
+  {
+    userId: s.string,
+    fullName: s.string,
+    clubName: s.maybeString,
+    totals: totalsSchema,
+    seasonPlaces: s.array(s.object({ ...group, place: s.nullable(s.integer), total: s.integer })),
+  },
+);
+
+export default [
+  {
+    route: 'GET /teams/:id',
+    summary: 'A team, with its roster and its row in the standings',
+    access: ANYONE,
+    cached: byOwnerOf('teams'),
+    reply: s.extend(teamSchema, { ...tableRowSchema.properties, competitionName: s.string }),
+    handler: ({ db, params }) => teamProfile(db, params.id),
+  },
+  {
+    route: 'GET /players/:id/stats',
+    summary: "A player's figures, in total and for each competition",
+    access: ANYONE,
+    cached: ALL_COMPETITIONS,
+    reply: statsSchema,
+    handler: call => playerStats(call, call.params.id),
+  },
+  {
+    route: 'GET /players/:id/matches',
+    summary: 'The matches that a player is credited with, latest first',
+    access: ANYONE,
+    cached: ALL_COMPETITIONS,
+    query: s.paged({ competitionId: s.id }),
+    reply: s.list(s.extend(matchSchema, { playedForTeamId: s.string })),
+    handler: ({ db, params, query }) => playerMatches(db, params.id, query),
+  },
+];

@@ -1,0 +1,112 @@
+import { addDays } from 'date-fns/addDays';
+import { subHours } from 'date-fns/subHours';
+import { sql } from 'kysely';
+import { among, pageOf } from '../../../db/rows.js';
+import { toMatch } from '../../competitions/facts/match.js';
+import { inRound, inState, selectMatches } from '../../competitions/matches/matches.js';
+import { unavailableOfficials } from '../../competitions/officials/availability.js';
+
+const REFEREE_DAYS = 21;
+const OVERDUE_HOURS = 6;
+
+const lacks =
+  (table, narrow = rows => rows) =>
+  eb =>
+    eb.not(
+      eb.exists(
+        narrow(
+          eb.selectFrom(table).select('matchId').whereRef(`${table}.matchId`, '=', 'matches.id'),
+        ),
+      ),
+    );
+
+const unplayedBefore = (db, time) =>
+  db
+    .selectFrom('matches')
+    .select('id')
+    .where('scheduledAt', '<', time.toISOString())
+    .where(lacks('results'));
+
+const signedWhere =
+  condition =>
+  (query, { db }) =>
+    inState(query, 'reported').where(
+      'matches.id',
+      'in',
+      db.selectFrom('signedReports').select('matchId').where(condition),
+    );
+
+/** The kinds of match that wait for staff, each as a step on the query. Ids are picked first, from indexes alone. */
+export const NEEDS = {
+  referee: (query, { db, now }) =>
+    inState(query)
+      .where('matches.id', 'in', unplayedBefore(db, addDays(now, REFEREE_DAYS)))
+      .where('postponed', '=', 0)
+      .where(lacks('officials', rows => rows.where('role', '<>', 'delegate'))),
+  report(query, { db, now }) {
+    const reopened = db
+      .selectFrom('reports')
+      .innerJoin('results', 'results.matchId', 'reports.matchId')
+      .select('reports.matchId')
+      .where(sql`status = 'draft'`);
+    return inState(query)
+      .where(
+        'matches.id',
+        'in',
+        unplayedBefore(db, subHours(now, OVERDUE_HOURS)).unionAll(reopened),
+      )
+      .where('postponed', '=', 0)
+      .where('homeTeamId', 'is not', null)
+      .where('awayTeamId', 'is not', null);
+  },
+  eligibility: signedWhere(sql`stands = 1 and marks <> '[]'`),
+  score: signedWhere(sql`stands = 1 and "impossibleScore" = 1`),
+  cover: (query, _, unavailable) =>
+    inState(query).where(
+      among(
+        'matches.id',
+        unavailable.map(duty => duty.matchId),
+      ),
+    ),
+};
+
+/** Matches with their officials and the state of their report. */
+export async function listForStaff(call, { needs, cursor, ...filters }) {
+  const { db } = call;
+  const query = selectMatches(db)
+    .leftJoin('reports', 'reports.matchId', 'matches.id')
+    .select('reports.status as reportStatus')
+    .where(await inRound(db, filters));
+  const unavailable = await unavailableOfficials(call);
+  const page = await pageOf(
+    needs ? NEEDS[needs](query, call, unavailable) : inState(query),
+    cursor,
+    toMatch,
+  );
+  const officials = await db
+    .selectFrom('officials')
+    .innerJoin('users', 'users.id', 'officials.userId')
+    .select(['matchId', 'userId', 'fullName', 'role'])
+    .where(
+      among(
+        'matchId',
+        page.items.map(match => match.id),
+      ),
+    )
+    .orderBy('role', 'desc')
+    .execute();
+  return {
+    ...page,
+    items: page.items.map(match => ({
+      ...match,
+      officials: officials
+        .filter(official => official.matchId === match.id)
+        .map(official => ({
+          ...official,
+          unavailable: unavailable.some(
+            ({ matchId, userId }) => matchId === match.id && userId === official.userId,
+          ),
+        })),
+    })),
+  };
+}

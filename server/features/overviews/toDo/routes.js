@@ -1,0 +1,21 @@
+import { STAFF } from '../../../http/access.js';
+import * as s from '../../../http/schema.js';
+import { matchSchema } from '../../competitions/matches/schemas.js';
+import { officialSchema } from '../../competitions/officials/schemas.js';
+import { NEEDS, listForStaff } from './matches.js';
+
+export default [
+  {
+    route: 'GET /staff/matches',
+    summary: 'Matches with their officials, or those that need staff for one reason',
+    access: STAFF,
+    query: s.paged({ competitionId: s.id, round: s.label, needs: s.choice(Object.keys(NEEDS)) }),
+    reply: s.list(
+      s.extend(matchSchema, {
+        officials: s.array(s.extend(officialSchema, { unavailable: s.boolean })),
+        reportStatus: s.maybeString,
+      }),
+    ),
+    handler: call => listForStaff(call, call.query),
+  },
+];

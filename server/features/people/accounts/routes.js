@@ -1,0 +1,79 @@
+import { MEMBER_ROLES, isStaff } from '@pelota/rules/accounts';
+import { ANYONE, SIGNED_IN, bearerToken } from '../../../http/access.js';
+import * as s from '../../../http/schema.js';
+import { htmlPage, markup } from '../../../services/page.js';
+import { peekLink, redeemLink, requestLink } from './links.js';
+import { signInSchema, userSchema } from './schemas.js';
+import { endSignIn } from './signIns.js';
+import { signUp } from './signUp.js';
+
+const linkToken = s.object({ token: s.text(200) });
+
+async function linkPage({ db, query, settings, reply }) {
+  const owner = await peekLink(db, query.token);
+  const ending = `sign-in?token=${encodeURIComponent(query.token)}`;
+  const site = isStaff(owner) ? 'office' : 'app';
+  reply.header('cache-control', 'no-store');
+  return htmlPage(
+    settings.federationName,
+    markup`<p>Where would you like to sign in?</p>
+      <a class="${site === 'app' ? 'main' : ''}" href="pelota://${ending}">Open the app</a>
+      <a class="${site === 'app' ? '' : 'main'}" href="${settings.publicUrl}/${site}/${ending}">Continue in this browser</a>`,
+  );
+}
+
+export default [
+  {
+    route: 'POST /users',
+    summary: 'Sign up, and be mailed a link',
+    access: ANYONE,
+    body: s.object({
+      email: s.email,
+      fullName: s.name,
+      birthDate: s.day,
+      clubId: s.id,
+      role: s.choice(MEMBER_ROLES),
+    }),
+    status: 201,
+    reply: s.object({ validationStatus: s.string }),
+    handler: call => signUp(call, call.body),
+  },
+  {
+    route: 'POST /auth/link',
+    summary: 'Mail a one-time sign-in link',
+    access: ANYONE,
+    body: s.object({ email: s.email }),
+    reply: s.done,
+    handler: call => requestLink(call, call.body.email),
+  },
+  {
+    route: 'GET /auth/open',
+    summary: "The link's page, which uses nothing up",
+    access: ANYONE,
+    query: linkToken,
+    produces: 'text/html',
+    handler: linkPage,
+  },
+  {
+    route: 'POST /auth/verify',
+    summary: "Exchange a link's token for a sign-in",
+    access: ANYONE,
+    body: linkToken,
+    reply: signInSchema,
+    handler: call => redeemLink(call, call.body.token),
+  },
+  {
+    route: 'POST /auth/sign-out',
+    summary: 'End this sign-in',
+    access: SIGNED_IN,
+    reply: s.done,
+    handler: ({ db, request }) => endSignIn(db, bearerToken(request)),
+  },
+  {
+    route: 'GET /me',
+    summary: "The caller's account",
+    access: SIGNED_IN,
+    reply: userSchema,
+    handler: ({ user }) => user,
+  },
+];

@@ -1,0 +1,99 @@
+import { holdsRole } from '@pelota/rules/accounts';
+import { fold } from '@pelota/rules/text';
+import { among, insertAll, newId } from '../../../db/rows.js';
+import { found } from '../../../http/errors.js';
+
+export const selectUsers = db =>
+  db
+    .selectFrom('users')
+    .leftJoin('clubs', 'clubs.id', 'users.clubId')
+    .selectAll('users')
+    .select('clubs.name as clubName');
+
+export const toUser = row => row && { ...row, roles: row.roles.split(',') };
+
+/** A condition on `users`: validated, with this role. */
+export const validatedAs = role => eb =>
+  eb.and([eb('users.validationStatus', '=', 'validated'), eb('users.roles', 'like', `%${role}%`)]);
+
+export const getUser = async (db, id) =>
+  toUser(found(await selectUsers(db).where('users.id', '=', id).executeTakeFirst(), 'member'));
+
+export const findUserByEmail = async (db, email) =>
+  toUser(await selectUsers(db).where('email', '=', email).executeTakeFirst());
+
+/** A condition on `users`: a sign-up whose link has not been used, which anyone could have made. */
+export const unconfirmedSignUp = eb =>
+  eb.and([eb('validationStatus', '=', 'pending'), eb('emailConfirmedAt', 'is', null)]);
+
+/** The account that holds an address. An unconfirmed sign-up does not: it is dropped, with its link. */
+export async function holderOfAddress(db, email) {
+  await dropUnconfirmed(db, eb => eb('email', '=', email));
+  return findUserByEmail(db, email);
+}
+
+/** Gives `(userId, role) => boolean` for the given people. */
+export async function roleChecker(db, userIds) {
+  const rows = await db
+    .selectFrom('users')
+    .select(['id', 'roles', 'validationStatus'])
+    .where(among('id', userIds))
+    .execute();
+  const users = new Map(rows.map(row => [row.id, toUser(row)]));
+  return (userId, role) => holdsRole(users.get(userId), [role]);
+}
+
+export const newUserRow = (
+  now,
+  {
+    email = null,
+    fullName,
+    birthDate = null,
+    clubId = null,
+    roles,
+    validationStatus = 'validated',
+    emailConfirmedAt = null,
+  },
+) => ({
+  id: newId(),
+  email,
+  fullName,
+  nameKey: fold(fullName),
+  birthDate,
+  clubId,
+  roles: roles.join(','),
+  validationStatus,
+  emailConfirmedAt,
+  createdAt: now,
+});
+
+export async function insertUser({ db, now }, person) {
+  const row = newUserRow(now, person);
+  await db.insertInto('users').values(row).execute();
+  return getUser(db, row.id);
+}
+
+export const selectMembers = db =>
+  selectUsers(db)
+    .where('roles', '<>', 'staff')
+    .where(eb => eb.not(unconfirmedSignUp(eb)));
+
+export const getMember = async (db, id) =>
+  toUser(found(await selectMembers(db).where('users.id', '=', id).executeTakeFirst(), 'member'));
+
+export const dropUnconfirmed = (db, condition) =>
+  db.deleteFrom('users').where(condition).where(unconfirmedSignUp).execute();
+
+export const insertUsers = ({ db, now }, people) =>
+  insertAll(
+    db,
+    'users',
+    people.map(person => ({ ...newUserRow(now, person), id: person.id })),
+  );
+
+/** Sets the given columns. A new address ends every sign-in, since whoever reads the old one may not be this person. */
+export async function updateUser(db, { id, email }, changes) {
+  await db.updateTable('users').set(changes).where('id', '=', id).execute();
+  if (email && changes.email !== undefined && changes.email !== email)
+    await db.deleteFrom('signIns').where('userId', '=', id).execute();
+}

@@ -1,0 +1,79 @@
+import { capitalise } from '@pelota/rules/text';
+import { containsWords, newId, pageOf } from '../../../db/rows.js';
+import { conflict, found } from '../../../http/errors.js';
+import { notify } from '../../base/notifications/notify.js';
+
+const selectInvoices = db =>
+  db
+    .selectFrom('invoices')
+    .innerJoin('users', 'users.id', 'invoices.userId')
+    .leftJoin('licenses', 'licenses.id', 'invoices.licenseId')
+    .selectAll('invoices')
+    .select(['fullName', 'licenses.type as licenseType']);
+
+/** What staff typed, or for a renewal the license and season that it buys. */
+export const conceptOf = ({ concept, licenseType, renewedSeason }) =>
+  renewedSeason ? `${capitalise(licenseType)} license ${renewedSeason}` : concept;
+
+const toInvoice = row => ({
+  ...row,
+  concept: conceptOf(row),
+  paymentRef: row.amountCents ? row.paymentRef : 'No fee',
+  currency: 'EUR',
+});
+
+export const getInvoice = async (db, id) =>
+  toInvoice(
+    found(await selectInvoices(db).where('invoices.id', '=', id).executeTakeFirst(), 'invoice'),
+  );
+
+export const notPending = ({ status }) =>
+  conflict('invoice_not_pending', `This invoice is already ${status}.`);
+
+export function listInvoices(db, { userId, status, search, cursor }) {
+  const query = selectInvoices(db)
+    .$if(Boolean(userId), q => q.where('invoices.userId', '=', userId))
+    .$if(Boolean(status), q => q.where('status', '=', status))
+    .$if(Boolean(search), q => q.where(containsWords('nameKey', search)))
+    .orderBy('issuedAt', 'desc')
+    .orderBy('invoices.id');
+  return pageOf(query, cursor, toInvoice);
+}
+
+export async function issueInvoice(call, invoice) {
+  const id = newId();
+  await call.db
+    .insertInto('invoices')
+    .values({ ...invoice, id, status: 'pending', issuedAt: call.today })
+    .execute();
+  const issued = await getInvoice(call.db, id);
+  const { concept, renewedSeason, amountCents } = invoice;
+  await notify(call, [invoice.userId], {
+    kind: 'federation',
+    key: 'invoice.issued',
+    values: { concept, renewedSeason, amountCents, licenseType: issued.licenseType },
+    route: '/payments',
+  });
+  return issued;
+}
+
+async function closeInvoice(db, id, changes) {
+  const closed = await db
+    .updateTable('invoices')
+    .set(changes)
+    .where('id', '=', id)
+    .where('status', '=', 'pending')
+    .returning('id')
+    .executeTakeFirst();
+  const invoice = await getInvoice(db, id);
+  if (!closed) throw notPending(invoice);
+  return invoice;
+}
+
+export const cancelInvoice = (db, id) => closeInvoice(db, id, { status: 'cancelled' });
+
+export async function settleInvoice({ db, now, emit }, id, paymentRef) {
+  const invoice = await closeInvoice(db, id, { status: 'paid', paidAt: now, paymentRef });
+  await emit('invoicePaid', invoice);
+  return invoice;
+}

@@ -1,0 +1,94 @@
+import { isStaff } from '@pelota/rules/accounts';
+import { licenseSeason, licenseStatus } from '@pelota/rules/licenses';
+import { containsWords, holdRow, newId, pageOf } from '../../../db/rows.js';
+import { conflict, found, invalid, noAccess } from '../../../http/errors.js';
+import { labelKey, listLabels } from '../../base/labels/labels.js';
+
+const selectLicenses = db =>
+  db
+    .selectFrom('licenses')
+    .innerJoin('users', 'users.id', 'licenses.userId')
+    .selectAll('licenses')
+    .select('fullName');
+
+const licenseReader =
+  ({ today, settings }) =>
+  row => {
+    const status = licenseStatus(row, today);
+    return {
+      ...row,
+      status,
+      certificateUrl:
+        status === 'active' ? `${settings.publicUrl}/licenses/${row.id}/certificate` : null,
+    };
+  };
+
+/** A license, for its holder and for staff. */
+export async function getLicense(call, id) {
+  const row = found(
+    await selectLicenses(call.db).where('licenses.id', '=', id).executeTakeFirst(),
+    'license',
+  );
+  if (row.userId !== call.user.id && !isStaff(call.user)) throw noAccess('this license');
+  return licenseReader(call)(row);
+}
+
+export async function lockLicense(call, id) {
+  await holdRow(call.db, 'licenses', id);
+  return getLicense(call, id);
+}
+
+export const licensesOf = async (call, userId) =>
+  (
+    await selectLicenses(call.db)
+      .where('userId', '=', userId)
+      .orderBy('requestedAt')
+      .orderBy('type')
+      .execute()
+  ).map(licenseReader(call));
+
+export function listLicenses(call, { decision, userId, search, cursor }) {
+  const query = selectLicenses(call.db)
+    .$if(Boolean(decision), q => q.where('decision', '=', decision))
+    .$if(Boolean(userId), q => q.where('userId', '=', userId))
+    .$if(Boolean(search), q =>
+      q.where(eb => eb.or([containsWords('nameKey', search)(eb), eb('number', '=', search)])),
+    )
+    .orderBy('nameKey')
+    .orderBy('users.id')
+    .orderBy('type');
+  return pageOf(query, cursor, licenseReader(call));
+}
+
+export async function applyForLicense(call, user, { type, category: typed }) {
+  const { db, now, today } = call;
+  if (isStaff(user)) throw noAccess('licenses');
+  const category = (await listLabels(db, 'category')).find(
+    name => labelKey(name) === labelKey(typed),
+  );
+  if (!category) throw invalid({ category: "Choose one of the federation's categories." });
+
+  const request = {
+    category,
+    season: licenseSeason(today),
+    decision: 'requested',
+    requestedAt: now,
+  };
+  const stored = await db
+    .insertInto('licenses')
+    .values({ id: newId(), userId: user.id, type, ...request })
+    .onConflict(on =>
+      on
+        .columns(['userId', 'type'])
+        .doUpdateSet(request)
+        .where('licenses.decision', '=', 'rejected'),
+    )
+    .returning('id')
+    .executeTakeFirst();
+  if (!stored)
+    throw conflict(
+      'license_exists',
+      `There is already a license, or a request for one, of the type ${type}.`,
+    );
+  return getLicense(call, stored.id);
+}

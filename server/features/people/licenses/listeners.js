@@ -1,0 +1,14 @@
+import { renewed } from '@pelota/rules/licenses';
+import { holdRow } from '../../../db/rows.js';
+
+export default {
+  async invoicePaid({ db, today }, { licenseId }) {
+    if (!licenseId) return;
+    const license = await holdRow(db, 'licenses', licenseId);
+    await db
+      .updateTable('licenses')
+      .set(renewed(license, today))
+      .where('id', '=', licenseId)
+      .execute();
+  },
+};

@@ -1,0 +1,50 @@
+import { LICENSE_TYPES, RENEWAL_DAYS, isRenewable, renewed } from '@pelota/rules/licenses';
+import { conflict } from '../../../http/errors.js';
+import { getInvoice, issueInvoice, settleInvoice } from '../invoices/invoices.js';
+import { lockLicense } from './licenses.js';
+
+export async function listFees(db) {
+  const fees = await db.selectFrom('fees').selectAll().execute();
+  return LICENSE_TYPES.map(
+    type => fees.find(fee => fee.type === type) ?? { type, amountCents: null },
+  );
+}
+
+export const setFee = (db, fee) =>
+  db
+    .insertInto('fees')
+    .values(fee)
+    .onConflict(on => on.column('type').doUpdateSet(fee))
+    .returningAll()
+    .executeTakeFirst();
+
+/** The invoice whose payment renews the license. A renewal that is free is paid at once. */
+export async function renewLicense(call, id) {
+  const { db } = call;
+  const license = await lockLicense(call, id);
+  if (!isRenewable(license))
+    throw conflict(
+      'renewal_not_due',
+      `An approved license can be renewed from ${RENEWAL_DAYS} days before it expires.`,
+    );
+  const pending = await db
+    .selectFrom('invoices')
+    .select('id')
+    .where('licenseId', '=', id)
+    .where('status', '=', 'pending')
+    .executeTakeFirst();
+  if (pending) return getInvoice(db, pending.id);
+
+  const { amountCents } = (await listFees(db)).find(fee => fee.type === license.type);
+  if (amountCents === null)
+    throw conflict('no_fee', `The federation has not set the ${license.type} fee yet.`);
+
+  const invoice = await issueInvoice(call, {
+    userId: license.userId,
+    licenseId: id,
+    concept: '',
+    renewedSeason: renewed(license, call.today).season,
+    amountCents,
+  });
+  return amountCents ? invoice : settleInvoice(call, invoice.id, null);
+}

@@ -1,0 +1,60 @@
+import { wholeList } from '../../../db/rows.js';
+import { ANYONE, MEMBERS, STAFF } from '../../../http/access.js';
+import { allowFraming } from '../../../http/protections.js';
+import * as s from '../../../http/schema.js';
+import { htmlPage, markup } from '../../../services/page.js';
+import { confirmPayment, listSurplus, markRefunded, startPayment } from './payments.js';
+
+export default [
+  {
+    route: 'POST /invoices/:id/pay',
+    summary: 'Begin a card payment, and get the address of its page',
+    access: MEMBERS,
+    reply: s.object({ url: s.string, reference: s.string, returnUrl: s.string }),
+    handler: call => startPayment(call, call.params.id),
+  },
+  {
+    route: 'POST /payments/confirm',
+    summary: "The payment page's signed word on how a payment ended",
+    access: ANYONE,
+    body: s.object({
+      reference: s.id,
+      amountCents: s.cents,
+      currency: s.text(3),
+      result: s.choice(['paid', 'failed']),
+      signature: s.text(200),
+    }),
+    reply: s.done,
+    handler: call => confirmPayment(call, call.body),
+  },
+  {
+    route: 'GET /payments/return',
+    summary: 'Where the payment page sends the payer afterwards. It changes nothing.',
+    access: ANYONE,
+    produces: 'text/html',
+    handler({ reply, settings }) {
+      allowFraming(reply);
+      return htmlPage(
+        settings.federationName,
+        markup`<p>Close this page to go back to your payments.</p>`,
+      );
+    },
+  },
+  {
+    route: 'GET /staff/refunds',
+    summary: 'Card payments taken for invoices that were already paid or cancelled',
+    access: STAFF,
+    reply: s.list(
+      s.object({ id: s.string, fullName: s.string, concept: s.string, amountCents: s.integer }),
+    ),
+    handler: async ({ db }) => wholeList(await listSurplus(db)),
+  },
+  {
+    route: 'POST /staff/refunds/:id/done',
+    summary: 'Record that such a payment was given back',
+    access: STAFF,
+    audited: true,
+    reply: s.done,
+    handler: ({ db, params }) => markRefunded(db, params.id),
+  },
+];
