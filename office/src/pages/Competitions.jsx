@@ -1,4 +1,5 @@
 import { COMPETITION_KINDS, PRESETS } from '@pelota/rules/formats';
+import { DEFAULT_TABLE } from '@pelota/rules/tableRules';
 import { Link, useNavigate } from 'react-router';
 import { Select } from '../parts/fields.jsx';
 import { Action } from '../parts/Form.jsx';
@@ -24,6 +25,7 @@ export function Competitions() {
     season: new Date().getFullYear(),
     category: 'Senior',
     format: PRESETS[0].format,
+    table: DEFAULT_TABLE,
   };
   const create = (
     <Action

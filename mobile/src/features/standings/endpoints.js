@@ -1,5 +1,8 @@
 import { defineEndpoints, list } from '../../api';
 
 export const { listStandings } = defineEndpoints({
-  listStandings: list(id => `/competitions/${id}/standings`),
+  listStandings: list(({ id, stageId }) => ({
+    url: `/competitions/${id}/standings`,
+    params: { stageId },
+  })),
 });

@@ -1,5 +1,8 @@
 import { DEFAULT_TABLE } from '@pelota/rules/tableRules';
+import { tableNote } from '@pelota/rules/tableText';
 
-/** How a table of this kind of competition is ordered. */
-export const orderNote = kind =>
-  `${kind === 'cup' ? 'Whoever went furthest in the cup comes first. ' : ''}A win is ${DEFAULT_TABLE.points.win} points and a loss 0. Level points are parted by set difference, then by points difference. Those still level share a place.`;
+const FURTHEST_FIRST = 'Whoever went furthest comes first.';
+
+/** How a table is ordered. One `byProgress` spans a knockout or several stages. */
+export const orderNote = ({ table = DEFAULT_TABLE, format }, byProgress) =>
+  [byProgress && FURTHEST_FIRST, tableNote(table, format)].filter(Boolean).join(' ');

@@ -2,6 +2,7 @@ import { PRESETS, presetFormat } from '@pelota/rules/formats';
 import { useFormContext } from 'react-hook-form';
 import { useList } from '../../api.js';
 import { Input, Select, Whole } from '../../parts/fields.jsx';
+import { TableRuleFields } from './TableRuleFields.jsx';
 
 const splitNames = typed =>
   typed
@@ -10,8 +11,12 @@ const splitNames = typed =>
     .filter(Boolean);
 
 /** A match of one set has one target, which the form asks for once. */
-export const competitionBody = ({ format, ...competition }) => ({
-  ...competition,
+export const competitionBody = ({ name, kind, season, category, table, format }) => ({
+  name,
+  kind,
+  season,
+  category,
+  table,
   format: format.setsToWin === 1 ? { ...format, pointsPerSet: format.decidingSetPoints } : format,
 });
 
@@ -83,6 +88,7 @@ export function CompetitionFields() {
         show={names => names.join(', ')}
         read={splitNames}
       />
+      <TableRuleFields />
     </>
   );
 }

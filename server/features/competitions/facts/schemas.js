@@ -1,5 +1,6 @@
 import { COMPETITION_KINDS } from '@pelota/rules/formats';
 import { LIMITS } from '@pelota/rules/limits';
+import { TIEBREAKS } from '@pelota/rules/tiebreaks';
 import * as s from '../../../http/schema.js';
 
 export const kindSchema = s.choice(COMPETITION_KINDS);
@@ -16,13 +17,43 @@ export const formatSchema = s.object({
   positions: s.withDefault(s.array(s.label, LIMITS.playersPerSide), []),
 });
 
-export const newCompetitionSchema = s.object({
-  name: s.name,
-  kind: kindSchema,
-  season: seasonSchema,
-  category: s.label,
-  format: formatSchema,
-});
+const points = s.whole(0, 100);
+
+const tableSchema = s.object(
+  {},
+  {
+    points: s.object(
+      {},
+      {
+        win: points,
+        loss: points,
+        noShow: s.whole(-100, 100),
+        perSet: points,
+        narrowWin: s.nullable(points),
+        narrowLoss: s.nullable(points),
+        narrowFrom: s.nullable(s.whole(0, LIMITS.score)),
+      },
+    ),
+    tiebreaks: {
+      ...s.array(s.choice(Object.keys(TIEBREAKS)), Object.keys(TIEBREAKS).length),
+      uniqueItems: true,
+    },
+  },
+);
+
+/** What a competition may be given, when it is made or later. */
+export const competitionOptions = { table: tableSchema };
+
+export const newCompetitionSchema = s.object(
+  {
+    name: s.name,
+    kind: kindSchema,
+    season: seasonSchema,
+    category: s.label,
+    format: formatSchema,
+  },
+  competitionOptions,
+);
 
 export const competitionSchema = s.extend(newCompetitionSchema, {
   id: s.string,

@@ -3,6 +3,7 @@ import { fold } from '@pelota/rules/text';
 import { PAGE_SIZE, among } from '../../../db/rows.js';
 import { labelKey } from '../../base/labels/labels.js';
 import { getCompetition } from '../facts/competition.js';
+import { selectRows } from '../tables/standings.js';
 
 // A ranking is `{competitionIds, rows}`: table rows in order, each with its `userId` and `nameKey`.
 
@@ -14,8 +15,16 @@ const storedRows = (db, competitionIds) =>
     .select(['users.id', 'fullName as name', 'nameKey'])
     .where(among('competitionId', competitionIds));
 
-export async function competitionRanking({ db, remember }, competitionId) {
-  const competitionIds = [(await getCompetition(db, competitionId)).id];
+export async function competitionRanking({ db, remember }, competitionId, { asStandings }) {
+  const { id, kind } = await getCompetition(db, competitionId);
+  const competitionIds = [id];
+  if (asStandings && kind === 'individual') {
+    const rows = selectRows(db, 'standings')
+      .innerJoin('users', 'users.id', 'playerId')
+      .select(['users.id', 'users.id as userId', 'nameKey'])
+      .where('standings.competitionId', '=', id);
+    return { competitionIds, rows: await rows.execute() };
+  }
   return {
     competitionIds,
     rows: await remember(`ranking ${competitionId}`, () =>

@@ -15,13 +15,14 @@ const rankingSchema = s.extend(
 export default [
   {
     route: 'GET /competitions/:id/rankings',
-    summary: "A competition's table of players",
+    summary:
+      "A competition's table of players. With `asStandings`, an individual one's follows its standings.",
     access: ANYONE,
     cached: byCompetition,
-    query: s.paged(picks),
+    query: s.paged({ ...picks, asStandings: s.boolean }),
     reply: rankingSchema,
     handler: async call =>
-      rankingPage(call.db, await competitionRanking(call, call.params.id), call.query),
+      rankingPage(call.db, await competitionRanking(call, call.params.id, call.query), call.query),
   },
   {
     route: 'GET /rankings',

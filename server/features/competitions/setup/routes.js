@@ -4,6 +4,7 @@ import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { listLabels } from '../../base/labels/labels.js';
 import {
+  competitionOptions,
   competitionSchema,
   formatSchema,
   kindSchema,
@@ -57,7 +58,13 @@ export default [
     audited: true,
     body: s.object(
       {},
-      { name: s.name, season: seasonSchema, category: s.label, format: formatSchema },
+      {
+        name: s.name,
+        season: seasonSchema,
+        category: s.label,
+        format: formatSchema,
+        ...competitionOptions,
+      },
     ),
     reply: competitionSchema,
     handler: call => editCompetition(call, call.params.id, call.body),

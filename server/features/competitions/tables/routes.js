@@ -1,17 +1,17 @@
-import { wholeList } from '../../../db/rows.js';
 import { ANYONE } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { byCompetition } from '../facts/scopes.js';
-import { tableRowSchema } from './schemas.js';
+import { standingSchema, tieSchema } from './schemas.js';
 import { readStandings } from './standings.js';
 
 export default [
   {
     route: 'GET /competitions/:id/standings',
-    summary: "A competition's table of teams",
+    summary: "A competition's table of teams, or those of one of its stages",
     access: ANYONE,
     cached: byCompetition,
-    reply: s.list(s.extend(tableRowSchema, { teamId: s.string, playerId: s.maybeString })),
-    handler: async ({ db, params }) => wholeList(await readStandings(db, params.id)),
+    query: s.object({}, { stageId: s.id }),
+    reply: s.extend(s.list(standingSchema), { ties: s.array(tieSchema) }),
+    handler: ({ db, params, query }) => readStandings(db, params.id, query.stageId),
   },
 ];

@@ -7,6 +7,20 @@ export const tableRowSchema = s.extend(totalsSchema, {
   place: s.integer,
   name: s.string,
   form: s.string,
-  tiebreak: s.nullable(s.choice(['sets', 'points', 'level'])),
+  tiebreak: s.maybeString,
   movement: s.nullable(s.integer),
+});
+
+export const standingSchema = s.extend(tableRowSchema, {
+  teamId: s.string,
+  playerId: s.maybeString,
+  group: s.nullable(s.integer),
+  finish: s.nullable(s.integer),
+  stillIn: s.boolean,
+});
+
+export const tieSchema = s.object({
+  tiebreak: s.string,
+  skipped: s.boolean,
+  teams: s.array(s.object({ teamId: s.string, figure: s.nullable({ type: 'number' }) })),
 });

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { AWAY_WIN, HOME_WIN, column, competitionOf } from '../../../testing/checks.js';
+import { AWAY_WIN, HOME_WIN, column, competitionOf, refused } from '../../../testing/checks.js';
 import { openFederation } from '../../../testing/standIn.js';
 
 async function threeTeams(t) {
@@ -113,4 +113,16 @@ test("a signing, an invoice or a news item leaves another competition's ETags al
   assert.equal((await f.guest.get(urls[3])).members[0].fullName, 'Renamed');
   await f.staff.patch(`/staff/clubs/${f.club.id}`, { name: 'Renamed' });
   assert.equal((await f.guest.get(urls[3])).clubName, 'Renamed');
+});
+
+test('table rules change in mid-season, replace the old ones whole, and leave the players at 2 a win', async t => {
+  const { f, league, match, table } = await threeTeams(t);
+  await f.sign(await match('AB'), HOME_WIN);
+  const change = async rules =>
+    (await f.staff.patch(`/staff/competitions/${league.id}`, { table: rules })).table;
+  await change({ points: { win: 3, loss: 1 }, tiebreaks: ['wins'] });
+  assert.deepEqual(column(await table(), 'points'), [3, 1, 0]);
+  assert.deepEqual(column((await league.read('rankings')).items, 'points'), [2, 0]);
+  assert.deepEqual(await change({}), league.table);
+  await refused(change({ tiebreaks: ['luck'] }), 422);
 });

@@ -61,11 +61,19 @@ export async function playerStats(call, userId) {
   const items = await call.db
     .selectFrom('rankings')
     .innerJoin('competitions', 'competitions.id', 'rankings.competitionId')
+    .leftJoin('teams', join =>
+      join
+        .onRef('teams.competitionId', '=', 'competitions.id')
+        .on('playerId', '=', userId)
+        .on('kind', '=', 'individual'),
+    )
+    .leftJoin('standings', 'standings.teamId', 'teams.id')
     .selectAll('rankings')
-    .select(['name as competitionName', 'kind', 'season', 'category', 'discipline'])
+    .select('standings.place as entrantPlace')
+    .select(['competitions.name as competitionName', 'kind', 'season', 'category', 'discipline'])
     .where('userId', '=', userId)
     .orderBy('season', 'desc')
-    .orderBy('name')
+    .orderBy('competitions.name')
     .execute();
   const totals = Object.fromEntries(
     TOTALS.map(total => [total, items.reduce((sum, item) => sum + item[total], 0)]),
@@ -76,7 +84,7 @@ export async function playerStats(call, userId) {
     clubName,
     totals,
     seasonPlaces: await seasonPlaces(call, userId, items),
-    items,
+    items: items.map(item => ({ ...item, place: item.entrantPlace ?? item.place })),
     next: null,
   };
 }

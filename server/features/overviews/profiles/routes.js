@@ -3,7 +3,7 @@ import { ANYONE } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { byOwnerOf } from '../../competitions/facts/scopes.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
-import { tableRowSchema, totalsSchema } from '../../competitions/tables/schemas.js';
+import { standingSchema, totalsSchema } from '../../competitions/tables/schemas.js';
 import { teamSchema } from '../../competitions/teams/schemas.js';
 import { playerMatches, playerStats, teamProfile } from './profiles.js';
 
@@ -36,7 +36,7 @@ export default [
     summary: 'A team, with its roster and its row in the standings',
     access: ANYONE,
     cached: byOwnerOf('teams'),
-    reply: s.extend(teamSchema, { ...tableRowSchema.properties, competitionName: s.string }),
+    reply: s.extend(teamSchema, { ...standingSchema.properties, competitionName: s.string }),
     handler: ({ db, params }) => teamProfile(db, params.id),
   },
   {

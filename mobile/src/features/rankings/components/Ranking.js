@@ -26,7 +26,7 @@ const NOBODY_FOUND = {
 };
 
 /** The ranking of `scope`: `{competitionId}` or `{season, category, discipline}`. */
-export function Ranking({ scope, kind }) {
+export function Ranking({ scope, competition }) {
   const userId = useUser()?.id;
   const [typed, setTyped] = useState('');
   const [explaining, setExplaining] = useState(false);
@@ -38,8 +38,11 @@ export function Ranking({ scope, kind }) {
     <>
       {explaining && (
         <Note>
-          {orderNote(kind)} A player counts their side's whole score in each match that they started
-          or came on in.
+          {orderNote(
+            competition?.kind === 'individual' ? competition : {},
+            competition?.kind === 'cup' || competition?.stageCount > 1,
+          )}{' '}
+          A player counts their side's whole score in each match that they started or came on in.
         </Note>
       )}
       {!search && read.data?.length > 0 && <Podium rows={read.data} total={read.firstPage.total} />}
@@ -78,7 +81,7 @@ export function Ranking({ scope, kind }) {
 }
 
 export const RankingsTab = ({ competition }) => (
-  <Ranking scope={{ competitionId: competition.id }} kind={competition.kind} />
+  <Ranking scope={{ competitionId: competition.id }} competition={competition} />
 );
 
 const styles = StyleSheet.create({

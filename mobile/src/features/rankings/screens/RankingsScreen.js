@@ -83,7 +83,7 @@ export function RankingsScreen({ navigation, route }) {
       </ScrollView>
       <Ranking
         scope={competition ? { competitionId: competition.id } : chosen}
-        kind={competition?.kind}
+        competition={competition}
       />
     </Screen>
   );

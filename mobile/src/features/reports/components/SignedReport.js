@@ -14,12 +14,15 @@ import { Note } from '../../../components/Text';
 import { showTime } from '../../../utils/dates';
 import { StandingsRow } from '../../standings/components/StandingsRow';
 import { listStandings } from '../../standings/endpoints';
+import { useTable } from '../../standings/useTable';
 import { Overruled } from './ReportNotices';
 import { ReportWords, wordsOf } from './ReportWords';
 
-function WhereTheyStand({ match }) {
+function WhereTheyStand({ match, format }) {
   const navigation = useNavigation();
-  const { data, copyFrom, error } = useList(listStandings, match.competitionId);
+  const read = useList(listStandings, { id: match.competitionId });
+  const { data, copyFrom, error } = read;
+  const table = useTable(read, format);
   const rows = (copyFrom || !data ? [] : data).filter(row => teamIdsOf(match).includes(row.teamId));
   const title = match.competitionKind === 'cup' ? 'Bracket' : 'Full table';
   return (
@@ -29,7 +32,13 @@ function WhereTheyStand({ match }) {
     >
       <View>
         {rows.map((row, index) => (
-          <StandingsRow key={row.teamId} row={row} index={index} count={rows.length} />
+          <StandingsRow
+            key={row.teamId}
+            row={row}
+            table={table}
+            index={index}
+            count={rows.length}
+          />
         ))}
       </View>
       {Boolean(copyFrom || error) && <Note>The table shows when there is a connection.</Note>}
@@ -58,7 +67,7 @@ export function SignedReport({ entry, bundle, draft, edit }) {
       />
       <Overruled {...{ entry, draft, edit }} />
       <MatchHero match={match} />
-      <WhereTheyStand match={match} />
+      <WhereTheyStand match={match} format={bundle.format} />
       <Section title="The record">
         <Card>
           <ReportWords words={wordsOf(report, entry)} />

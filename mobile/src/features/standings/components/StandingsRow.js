@@ -1,7 +1,9 @@
-import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
+import { signed, tiebreakWords } from '@pelota/rules/tableText';
+import { isHeadToHead, pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { memo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { Facts } from '../../../components/Facts';
+import { Icon } from '../../../components/Icon';
 import { ProfileLink } from '../../../components/player/ProfileLink';
 import { Note, Text } from '../../../components/Text';
 import { TouchPicture } from '../../../components/Touch';
@@ -9,8 +11,7 @@ import { FormCircles, Movement, describeMovement } from '../../../components/Tre
 import { textScale } from '../../../services/textSize';
 import { THUMB, corner, gap, layout, palette } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
-
-const signed = number => (number > 0 ? `+${number}` : number);
+import { TieExplanation } from './TieExplanation';
 
 const COLUMNS = [
   { head: 'P', word: 'played', width: 22, tone: 'bright', of: row => row.played },
@@ -33,16 +34,20 @@ const COLUMNS = [
   { head: 'Pts', word: 'points', width: 29, tone: 'brand', kind: 'strong', of: row => row.points },
 ];
 
-const TIEBREAKS = {
-  sets: 'On set difference',
-  points: 'On points difference',
-  level: 'Level on all counts',
-};
+const hasSets = ({ format }) => format.setsToWin > 1;
+const columnsOf = table => COLUMNS.filter(column => column.head !== 'SD' || hasSets(table));
+
+function tiebreakLine({ tiebreak }, { format }) {
+  const name = { sets: 'setDifference', points: 'pointDifference' }[tiebreak] ?? tiebreak;
+  if (name === 'level') return 'Level on all counts';
+  return isHeadToHead(name) ? 'On head-to-head' : `On ${tiebreakWords(name, format)}`;
+}
 
 const cellStyle = ({ width }, narrow) =>
   narrow ? { flexGrow: width } : { width: width * textScale };
 
-function Row({ row, striped, narrow }) {
+function Row({ row, table, striped, narrow }) {
+  const columns = columnsOf(table);
   const [open, setOpen] = useState(false);
   return (
     <View style={[styles.row, striped && styles.striped]}>
@@ -56,12 +61,12 @@ function Row({ row, striped, narrow }) {
           </ProfileLink>
         </View>
         <TouchPicture
-          label={`${row.name}: place ${row.place}, ${COLUMNS.map(column => `${column.word} ${column.of(row)}`).join(', ')}`}
+          label={`${row.name}: place ${row.place}, ${columns.map(column => `${column.word} ${column.of(row)}`).join(', ')}`}
           aria-expanded={open}
           pictureStyle={[styles.line, styles.figures]}
           onPress={() => setOpen(!open)}
         >
-          {COLUMNS.map(column => (
+          {columns.map(column => (
             <Text
               key={column.head}
               kind={column.kind ?? 'cell'}
@@ -75,24 +80,32 @@ function Row({ row, striped, narrow }) {
         </TouchPicture>
       </View>
       {row.played > 0 && (
-        <View style={styles.trend}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={styles.trend}
+          onPress={() => setOpen(!open)}
+        >
           <View style={styles.place}>
             <Movement places={row.movement} />
           </View>
           <FormCircles form={row.form} />
           {row.tiebreak && (
-            <Note tone="faint" style={styles.tiebreak}>
-              {TIEBREAKS[row.tiebreak]}
-            </Note>
+            <View style={styles.tiebreak}>
+              <Note tone="faint" style={layout.shrink}>
+                {tiebreakLine(row, table)}
+              </Note>
+              <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} tone="faint" />
+            </View>
           )}
-        </View>
+        </Pressable>
       )}
       {open && (
         <View style={styles.more}>
+          <TieExplanation row={row} table={table} />
           <Facts
             of={{
-              'Sets won': row.setsWon,
-              'Sets lost': row.setsLost,
+              ...(hasSets(table) && { 'Sets won': row.setsWon, 'Sets lost': row.setsLost }),
               'Points for': row.pointsFor,
               'Points against': row.pointsAgainst,
               'Since the last round': row.movement ? describeMovement(row.movement) : null,
@@ -104,7 +117,7 @@ function Row({ row, striped, narrow }) {
   );
 }
 
-function Head({ entrant, narrow }) {
+function Head({ table, entrant, narrow }) {
   return (
     <View style={styles.head} aria-hidden>
       {!narrow && (
@@ -117,7 +130,7 @@ function Head({ entrant, narrow }) {
           </Text>
         </>
       )}
-      {COLUMNS.map(column => (
+      {columnsOf(table).map(column => (
         <Text key={column.head} kind="tag" tone="onBrand" centred style={cellStyle(column, narrow)}>
           {column.head}
         </Text>
@@ -126,13 +139,15 @@ function Head({ entrant, narrow }) {
   );
 }
 
-/** One of a table's `count` rows. The first carries the heading. */
-export const StandingsRow = memo(({ row, index, count }) => {
+/** One of a table's `count` rows. The first carries the heading. `table` is `{format, rows, ties}`. */
+export const StandingsRow = memo(({ row, table, index, count }) => {
   const narrow = useNarrow();
   return (
     <View style={[styles.table, index === 0 && styles.first, index === count - 1 && styles.last]}>
-      {index === 0 && <Head entrant={row.playerId ? 'Player' : 'Team'} narrow={narrow} />}
-      <Row row={row} striped={index % 2 === 1} narrow={narrow} />
+      {index === 0 && (
+        <Head table={table} entrant={row.playerId ? 'Player' : 'Team'} narrow={narrow} />
+      )}
+      <Row row={row} table={table} striped={index % 2 === 1} narrow={narrow} />
     </View>
   );
 });
@@ -159,6 +174,12 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
   place: { width: PLACE_WIDTH, marginRight: 2, alignItems: 'center' },
   trend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: 10 },
-  tiebreak: { marginLeft: 'auto', paddingRight: gap.x1 },
-  more: { paddingHorizontal: gap.x6, paddingBottom: gap.x3 },
+  tiebreak: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    flexShrink: 1,
+    marginLeft: 'auto',
+    paddingRight: gap.x1,
+  },
+  more: { paddingHorizontal: gap.x3, paddingBottom: gap.x3 },
 });

@@ -1,0 +1,75 @@
+import { TABLE_PRESETS } from '@pelota/rules/tableRules';
+import { tableNote, tiebreakWords } from '@pelota/rules/tableText';
+import { capitalise } from '@pelota/rules/text';
+import { TIEBREAKS } from '@pelota/rules/tiebreaks';
+import { useController, useFormContext } from 'react-hook-form';
+import { Whole } from '../../parts/fields.jsx';
+
+const POINTS = { win: 'A win', loss: 'A loss', noShow: 'Not coming', perSet: 'Each set won' };
+const NARROW = {
+  narrowWin: 'A narrow win',
+  narrowLoss: 'A narrow loss',
+  narrowFrom: 'Narrow from',
+};
+
+function Tiebreaks() {
+  const { field } = useController({ name: 'table.tiebreaks' });
+  const choose = (index, name) =>
+    field.onChange([...new Set(field.value.toSpliced(index, 1, name))].filter(Boolean));
+  return [...field.value, ''].slice(0, Object.keys(TIEBREAKS).length).map((chosen, index) => (
+    <label key={index}>
+      Tiebreak {index + 1}
+      <select value={chosen} onChange={({ target }) => choose(index, target.value)}>
+        <option value="">None</option>
+        {Object.keys(TIEBREAKS).map(name => (
+          <option key={name} value={name}>
+            {capitalise(tiebreakWords(name))}
+          </option>
+        ))}
+      </select>
+    </label>
+  ));
+}
+
+export function TableRuleFields() {
+  const form = useFormContext();
+  const [table, format] = form.watch(['table', 'format']);
+  const preset = TABLE_PRESETS.find(
+    ({ table: { points, tiebreaks } }) =>
+      String(tiebreaks) === String(table.tiebreaks) &&
+      Object.keys(points).every(key => points[key] === table.points[key]),
+  );
+  function applyPreset({ target }) {
+    const { points, tiebreaks } = TABLE_PRESETS.find(({ name }) => name === target.value).table;
+    for (const [key, value] of Object.entries(points)) form.setValue(`table.points.${key}`, value);
+    form.setValue('table.tiebreaks', tiebreaks);
+  }
+  const figures = (labels, optional) => (
+    <div className="grid">
+      {Object.entries(labels).map(([key, label]) => (
+        <Whole key={key} name={`table.points.${key}`} label={label} optional={optional} />
+      ))}
+    </div>
+  );
+
+  return (
+    <>
+      <label htmlFor="table-preset">Table rules</label>
+      <select id="table-preset" value={preset?.name ?? ''} onChange={applyPreset}>
+        <option value="" disabled>
+          Our own
+        </option>
+        {TABLE_PRESETS.map(({ name }) => (
+          <option key={name}>{name}</option>
+        ))}
+      </select>
+      <p className="quiet">{tableNote(table, format)}</p>
+      <details>
+        <summary>Change the points and tiebreaks</summary>
+        {figures(POINTS)}
+        {figures(NARROW, true)}
+        <Tiebreaks />
+      </details>
+    </>
+  );
+}
