@@ -9,6 +9,15 @@ import { roundLabel } from './rounds.js';
 import { ordinal } from './text.js';
 
 const UNNAMED = { groups: 'League', knockout: 'Knockout' };
+/** The names that a plan offers. They are stored as these keys, unless staff type their own. */
+const OFFERED_NAMES = new Map([
+  [':preliminary', 'Preliminary round'],
+  [':league', 'League'],
+  [':groups', 'Groups'],
+  [':playOffs', 'Play-offs'],
+  [':knockout', 'Knockout'],
+  [':finals', 'Finals'],
+]);
 const LAST_ROUNDS = { 1: 'final', 2: 'semi_finals', 4: 'quarter_finals' };
 
 const ROUND_NAMES = {
@@ -21,7 +30,8 @@ const ROUND_NAMES = {
   stage: (number, stageName) => (number ? `${stageName}, round ${number}` : stageName),
 };
 
-export const stageTitle = ({ name, kind }) => name ?? UNNAMED[kind];
+export const stageTitle = ({ name, kind }) =>
+  OFFERED_NAMES.get(name) ?? name ?? UNNAMED[kind] ?? null;
 
 const letters = number =>
   number
@@ -44,7 +54,7 @@ export function roundKeys({ entrants, rounds }) {
 
 export function roundName(key, stageName) {
   const [kind, number] = key.split(':');
-  return ROUND_NAMES[kind](number, stageName);
+  return ROUND_NAMES[kind](number, stageTitle({ name: stageName }));
 }
 
 /** One match of a round: "Semi-final 2". Without a `number` it is the round's only one. */
@@ -76,5 +86,7 @@ export const sourceTitle = source => SOURCE_TITLES[source.kind](source);
 /** Where in its competition a match is: "Group A · Round 2", "Semi-finals". */
 export function roundTitle({ round, roundKey, group, stageName }) {
   if (roundKey) return roundName(roundKey, stageName);
-  return [group ? groupTitle(group) : stageName, roundLabel(round)].filter(Boolean).join(' · ');
+  return [group ? groupTitle(group) : stageTitle({ name: stageName }), roundLabel(round)]
+    .filter(Boolean)
+    .join(' · ');
 }

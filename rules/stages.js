@@ -191,3 +191,5 @@ export const plannedCount = (stage, teams) =>
 
 /** Whether a stage is one group that every team joins as it is entered. */
 export const isOpenLeague = ({ kind, groups }) => kind === 'groups' && !groups;
+
+export const isEnteredByHand = ({ kind, legs }) => kind === 'groups' && !legs;

@@ -12,7 +12,9 @@
 // A derived stage has:
 //
 // - `seats`: for each group, or for the knockout, a list of `{entrant, teamId, source, heldUp}`.
-//   `teamId` is as a side of a tie in bracket.js, and `heldUp` is `{why: 'level' or 'twice', teamIds}`.
+//   `teamId` is as a side of a tie in bracket.js, and `heldUp` is null or `{why, teamIds}`: teams
+//   are 'level', one would be in the stage 'twice', or a group entered by hand is still 'open'.
+//   Level teams come with all that are `levelOnPoints` with them, which an order must name.
 // - `groups`, each `{rows, finished}`; or `rounds` and a `thirdPlace` tie
 // - `finished`, any `champion`, the teams still `playing`, and `levels`: how far each team went in it
 // - `fill(source)`, which finds the team for a later stage's seat, and `describe(source)`

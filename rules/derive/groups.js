@@ -10,29 +10,33 @@ const FIGURES_PER_MATCH = [setDifference, pointDifference, row => -row.pointsAga
   figureOf => ['figure', perMatch(figureOf)],
 );
 
-/** Who holds the `position` among `places`, which are lists of rows that share one, best first. */
-function holderOf(places, position) {
+/** Who holds the `position` among `places`, which are lists of rows that share one, best first. `pointsOf` gives a row's table points. */
+function holderOf(places, position, pointsOf = row => row.points) {
   let passed = 0;
   const sharing = places.find(rows => (passed += rows.length) >= position);
   if (!sharing || sharing[0].withdrawn) return { teamId: BYE };
   if (sharing.length === 1) return { teamId: sharing[0].id, row: sharing[0] };
   const teamIds = sharing.map(row => row.id);
-  return { heldUp: { why: 'level', teamIds }, contenders: teamIds };
+  const levelOnPoints = places
+    .flat()
+    .filter(row => !row.withdrawn && pointsOf(row) === pointsOf(sharing[0]))
+    .map(row => row.id);
+  return { heldUp: { why: 'level', teamIds, levelOnPoints }, contenders: teamIds };
 }
 
-const inPlace = ({ rows, finished }, place) =>
+const inPlace = ({ rows, finished, allPlayed }, place) =>
   finished
     ? holderOf(
         runsBy([...rows], (a, b) => a.place - b.place),
         place,
       )
-    : {};
+    : { heldUp: allPlayed ? { why: 'open', teamIds: [] } : null };
 
 function bestInPlace(groups, orders, { place, rank }) {
   const holders = groups.map(group => inPlace(group, place));
   if (holders.some(({ teamId }) => teamId === UNDECIDED)) {
     return {
-      heldUp: groups.every(group => group.finished)
+      heldUp: groups.every(group => group.allPlayed)
         ? holders.find(each => each.heldUp).heldUp
         : null,
       contenders: holders.flatMap(each => each.contenders ?? each.teamId ?? []),
@@ -43,7 +47,11 @@ function bestInPlace(groups, orders, { place, rank }) {
     teamIds.length === 1 ||
     groups.filter(group => group.rows.some(row => teamIds.includes(row.id))).length > 1;
   const rulings = orders.filter(isAcross).map(teamIds => ['ruling', byRuling(teamIds)]);
-  return holderOf(part(rows, [POINTS_PER_MATCH, ...rulings, ...FIGURES_PER_MATCH]), rank);
+  return holderOf(
+    part(rows, [POINTS_PER_MATCH, ...rulings, ...FIGURES_PER_MATCH]),
+    rank,
+    row => row.played && row.points / row.played,
+  );
 }
 
 /** A stage of groups, in the shape that competition.js describes. */
@@ -77,7 +85,7 @@ export function deriveGroups(
     .map(ruling => ruling.teamIds)
     .reverse();
   const currentRound = roundsOf(standing).find(each => each.current)?.round;
-  const hasAllItsMatches = matches.length > 0 && Boolean(stage.legs || stage.closed);
+
   for (const group of groups) {
     const teamIds = group.seats.flatMap(seat => seat.teamId ?? []);
     // An order that names one team of each of several groups says nothing of any one group.
@@ -92,8 +100,9 @@ export function deriveGroups(
       );
     const earlier = group.results.filter(result => result.round !== currentRound);
     group.rows = withMovement(tableOf(group.results), earlier.length ? tableOf(earlier) : []);
-    group.finished =
-      hasAllItsMatches && !group.open && group.seats.every(seat => seat.teamId !== UNDECIDED);
+    group.allPlayed =
+      matches.length > 0 && !group.open && group.seats.every(seat => seat.teamId !== UNDECIDED);
+    group.finished = group.allPlayed && Boolean(stage.legs || stage.closed);
   }
 
   return {

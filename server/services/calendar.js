@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tz } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -19,6 +19,9 @@ export const showDay = day => format(parseISO(day), 'd MMMM yyyy');
 /** When the federation's day around an instant begins, and when the next does. */
 export const daySpan = (timeZone, instant) =>
   [0, 1].map(days => daysLater(timeZone, startOfDay(new TZDate(instant, timeZone)), days));
+
+/** The same for a calendar day. */
+export const spanOfDay = (timeZone, day) => daySpan(timeZone, parseISO(day, { in: tz(timeZone) }));
 
 /** The same time on the clock some days later, also across a change to summer time. */
 export const daysLater = (timeZone, instant, days) =>

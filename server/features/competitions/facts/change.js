@@ -106,10 +106,10 @@ export async function changeCompetition(call, id, change = () => {}) {
   return tables;
 }
 
-export async function insertCompetition(call, competition) {
+/** Gives the id of a new competition, which its first change then derives. */
+export async function insertCompetition(db, competition) {
   const row = TABLES.competitions.toRow(competitionRecord({ ...competition, id: newId() }));
-  await call.db.insertInto('competitions').values(row).execute();
-  await changeCompetition(call, row.id);
+  await db.insertInto('competitions').values(row).execute();
   return row.id;
 }
 

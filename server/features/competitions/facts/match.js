@@ -1,5 +1,5 @@
 import { matchStatus } from '@pelota/rules/matches';
-import { roundName } from '@pelota/rules/stageText';
+import { roundName, stageTitle } from '@pelota/rules/stageText';
 import { newId } from '../../../db/rows.js';
 
 /** A match among a competition's facts, with nothing yet derived for it. */
@@ -18,6 +18,8 @@ export function toMatch(row) {
   return {
     ...row,
     roundKey,
+    storedStageName: row.stageName,
+    stageName: stageTitle({ name: row.stageName }),
     round: roundKey ? roundName(roundKey, row.stageName) : row.round,
     group: row.groupCount > 1 ? row.groupNumber : null,
     homeSource: JSON.parse(row.homeSource),
@@ -28,18 +30,12 @@ export function toMatch(row) {
   };
 }
 
-const NAMING = [
-  'competitionName',
-  'stageName',
-  'group',
-  'homeName',
-  'awayName',
-  'homeSource',
-  'awaySource',
-];
+const NAMING = ['competitionName', 'group', 'homeName', 'awayName', 'homeSource', 'awaySource'];
 
 /** What it takes to name a match later, for storing with a message or a signed document. */
-export const namesOf = match =>
-  Object.fromEntries(
+export const namesOf = match => ({
+  ...Object.fromEntries(
     [...NAMING, match.roundKey ? 'roundKey' : 'round'].map(field => [field, match[field]]),
-  );
+  ),
+  stageName: match.storedStageName,
+});

@@ -42,7 +42,7 @@ const tableSchema = s.object(
 );
 
 /** What a competition may be given, when it is made or later. */
-export const competitionOptions = { table: tableSchema };
+export const competitionOptions = { table: tableSchema, finished: s.boolean };
 
 export const newCompetitionSchema = s.object(
   {
@@ -57,6 +57,9 @@ export const newCompetitionSchema = s.object(
 
 export const competitionSchema = s.extend(newCompetitionSchema, {
   id: s.string,
+  championId: s.maybeString,
+  championName: s.maybeString,
+  stageCount: s.integer,
   teamCount: s.integer,
   matchCount: s.integer,
   reportedCount: s.integer,

@@ -2,6 +2,7 @@ import { roundName } from '@pelota/rules/stageText';
 import { subHours } from 'date-fns/subHours';
 import { among, pageOf } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
+import { spanOfDay } from '../../../services/calendar.js';
 import { changeCompetition } from '../facts/change.js';
 import { lockCompetition } from '../facts/competition.js';
 import { toMatch } from '../facts/match.js';
@@ -124,9 +125,21 @@ export async function inRound(db, { competitionId, stageId, round }) {
     ]);
 }
 
-export async function listMatches(db, { teamId, state, cursor, ...filters }) {
+/** A condition on `matches`: played `from` one calendar day `to` another, each optional. */
+export const betweenDays =
+  ({ timeZone }, { from, to }) =>
+  eb =>
+    eb.and(
+      [
+        from && eb('scheduledAt', '>=', spanOfDay(timeZone, from)[0]),
+        to && eb('scheduledAt', '<', spanOfDay(timeZone, to)[1]),
+      ].filter(Boolean),
+    );
+
+export async function listMatches({ db, settings }, { teamId, state, cursor, ...filters }) {
   const query = selectMatches(db)
     .where(await inRound(db, filters))
+    .where(betweenDays(settings, filters))
     .$if(Boolean(teamId), q => q.where(playedBy([teamId])));
   return pageOf(inState(query, state), cursor, toMatch);
 }

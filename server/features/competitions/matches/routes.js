@@ -12,9 +12,17 @@ export default [
     summary: 'Matches and their results, by date',
     access: ANYONE,
     cached: byFilters,
-    query: s.paged({ competitionId: s.id, round: s.label, teamId: s.id, state: matchState }),
+    query: s.paged({
+      competitionId: s.id,
+      stageId: s.id,
+      from: s.day,
+      to: s.day,
+      round: s.label,
+      teamId: s.id,
+      state: matchState,
+    }),
     reply: s.list(matchSchema),
-    handler: ({ db, query }) => listMatches(db, query),
+    handler: call => listMatches(call, call.query),
   },
   {
     route: 'GET /matches/:id',
@@ -33,7 +41,9 @@ export default [
     summary: "A competition's rounds, in playing order",
     access: ANYONE,
     cached: byCompetition,
-    reply: s.list(s.object({ round: s.string, current: s.boolean })),
-    handler: async ({ db, params }) => wholeList(await listRounds(db, params.id)),
+    query: s.object({}, { stageId: s.id }),
+    reply: s.list(s.object({ stageId: s.string, round: s.string, current: s.boolean })),
+    handler: async ({ db, params, query }) =>
+      wholeList(await listRounds(db, params.id, query.stageId)),
   },
 ];

@@ -7,16 +7,39 @@ export const matchState = s.choice(['open', 'reported']);
 /** When the rounds of a league or a cup are played. */
 export const calendarFields = { firstAt: s.instant, daysBetweenRounds: s.whole(0, 365) };
 
+/** Where an undecided side will come from: see rules/stageText.js. */
+export const sourceSchema = s.nullable(
+  s.object(
+    {
+      kind: s.choice(['place', 'best', 'winner', 'loser']),
+      stage: s.nullable(s.object({ name: s.maybeString, kind: s.string })),
+    },
+    {
+      place: s.integer,
+      group: s.nullable(s.integer),
+      rank: s.integer,
+      round: s.string,
+      number: s.nullable(s.integer),
+    },
+  ),
+);
+
 export const matchSchema = s.object({
   id: s.string,
   competitionId: s.string,
   competitionName: s.string,
   competitionKind: s.string,
+  stageId: s.string,
+  stageName: s.maybeString,
+  group: s.nullable(s.integer),
   round: s.string,
+  roundKey: s.maybeString,
   homeTeamId: s.maybeString,
   awayTeamId: s.maybeString,
   homeName: s.maybeString,
   awayName: s.maybeString,
+  homeSource: sourceSchema,
+  awaySource: sourceSchema,
   homePlayerId: s.maybeString,
   awayPlayerId: s.maybeString,
   scheduledAt: s.string,

@@ -32,7 +32,7 @@ export default [
     summary: 'Add one match',
     access: STAFF,
     audited: true,
-    body: s.object({ competitionId: s.id, ...fixture }, { venue }),
+    body: s.object({ competitionId: s.id, ...fixture }, { stageId: s.id, venue }),
     status: 201,
     reply: matchSchema,
     handler: call => createMatch(call, call.body),

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { formatErrors } from '@pelota/rules/formats';
 import { matchTitle } from '@pelota/rules/matches';
+import { isEnteredByHand } from '@pelota/rules/stages';
 import { completeTable } from '@pelota/rules/tableRules';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { adoptLabel } from '../../base/labels/labels.js';
@@ -20,8 +21,10 @@ async function adopted(db, { category, format, ...fields }) {
   };
 }
 
-export const createCompetition = async (call, fields) =>
-  describeCompetition(call.db, await insertCompetition(call, await adopted(call.db, fields)));
+export const createCompetition = async (call, { finished, ...fields }) =>
+  editCompetition(call, await insertCompetition(call.db, await adopted(call.db, fields)), {
+    finished,
+  });
 
 async function assertFormatFree(db, facts) {
   if ((await referredTo(db, facts, 'signedReports')).size)
@@ -34,12 +37,14 @@ async function assertFormatFree(db, facts) {
     );
 }
 
-export async function editCompetition(call, id, changes) {
+export async function editCompetition(call, id, { finished, ...changes }) {
   await changeCompetition(call, id, async facts => {
     const edited = await adopted(call.db, { ...facts.competition, ...changes });
     if (!isDeepStrictEqual(edited.format, facts.competition.format))
       await assertFormatFree(call.db, facts);
     facts.competition = edited;
+    for (const stage of facts.stages.filter(isEnteredByHand))
+      stage.closed = finished ?? stage.closed;
   });
   return describeCompetition(call.db, id);
 }

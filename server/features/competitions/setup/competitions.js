@@ -18,6 +18,16 @@ function selectWithProgress(db) {
         .select(eb.fn.countAll().as('count'))
         .whereRef('teams.competitionId', '=', 'competitions.id')
         .as('teamCount'),
+      eb
+        .selectFrom('teams')
+        .select('name')
+        .whereRef('teams.id', '=', 'competitions.championId')
+        .as('championName'),
+      eb
+        .selectFrom('stages')
+        .select(eb.fn.countAll().as('count'))
+        .whereRef('stages.competitionId', '=', 'competitions.id')
+        .as('stageCount'),
       matches(eb).as('matchCount'),
       matches(eb).innerJoin('results', 'results.matchId', 'matches.id').as('reportedCount'),
     ]);

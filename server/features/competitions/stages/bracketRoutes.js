@@ -2,9 +2,10 @@ import { LIMITS } from '@pelota/rules/limits';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { byCompetition } from '../facts/scopes.js';
-import { calendarFields, matchSchema } from '../matches/schemas.js';
+import { calendarFields, matchSchema, sourceSchema } from '../matches/schemas.js';
 import { readBracket } from './bracket.js';
 import { drawCup } from './draw.js';
+import { lotSchema } from './schemas.js';
 
 const side = s.nullable(
   s.object(
@@ -22,24 +23,35 @@ const side = s.nullable(
 
 const { scheduledAt, status, ending, sets } = matchSchema.properties;
 const tie = s.object(
-  { matchId: s.maybeString, home: side, away: side, winnerId: s.maybeString },
+  {
+    matchId: s.maybeString,
+    title: s.string,
+    home: side,
+    away: side,
+    homeSource: sourceSchema,
+    awaySource: sourceSchema,
+    winnerId: s.maybeString,
+  },
   { scheduledAt, status, ending, sets },
 );
 
 const bracketSchema = s.object({
+  stageId: s.maybeString,
   championId: s.maybeString,
   lot: s.nullable(s.integer),
   rounds: s.array(s.object({ name: s.string, ties: s.array(tie) })),
+  thirdPlace: s.nullable(tie),
 });
 
 export default [
   {
     route: 'GET /competitions/:id/bracket',
-    summary: 'Every tie of a cup, round by round and top to bottom',
+    summary: 'Every tie of a knockout, by default the last, round by round and top to bottom',
     access: ANYONE,
     cached: byCompetition,
+    query: s.object({}, { stageId: s.id }),
     reply: bracketSchema,
-    handler: ({ db, params }) => readBracket(db, params.id),
+    handler: ({ db, params, query }) => readBracket(db, params.id, query.stageId),
   },
   {
     route: 'POST /staff/competitions/:id/draw',
@@ -48,8 +60,9 @@ export default [
     audited: true,
     body: s.object(calendarFields, {
       seeds: s.array(s.id, LIMITS.cupTeams),
-      lot: s.whole(Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER),
+      lot: lotSchema,
       slots: s.array(s.nullable(s.id), LIMITS.cupSlots),
+      thirdPlace: s.boolean,
     }),
     status: 201,
     reply: bracketSchema,

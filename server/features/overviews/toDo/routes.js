@@ -1,15 +1,38 @@
+import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
 import { officialSchema } from '../../competitions/officials/schemas.js';
+import { seatSchema } from '../../competitions/stages/schemas.js';
+import { listHeldUp } from './heldUp.js';
 import { NEEDS, listForStaff } from './matches.js';
 
 export default [
   {
+    route: 'GET /staff/held-up',
+    summary: 'The places in later stages that wait for staff',
+    access: STAFF,
+    reply: s.list(
+      s.extend(seatSchema, {
+        id: s.string,
+        competitionId: s.string,
+        competitionName: s.string,
+        fromStageId: s.string,
+        stageName: s.string,
+      }),
+    ),
+    handler: async ({ db }) => wholeList(await listHeldUp(db)),
+  },
+  {
     route: 'GET /staff/matches',
     summary: 'Matches with their officials, or those that need staff for one reason',
     access: STAFF,
-    query: s.paged({ competitionId: s.id, round: s.label, needs: s.choice(Object.keys(NEEDS)) }),
+    query: s.paged({
+      competitionId: s.id,
+      stageId: s.id,
+      round: s.label,
+      needs: s.choice(Object.keys(NEEDS)),
+    }),
     reply: s.list(
       s.extend(matchSchema, {
         officials: s.array(s.extend(officialSchema, { unavailable: s.boolean })),

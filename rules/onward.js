@@ -1,0 +1,51 @@
+// Where the teams of a stage go next. `stages` are as the API lists them.
+import { entrantLists } from './stages.js';
+import { ordinal } from './text.js';
+
+/** The seats of later stages that a stage fills, each with its `entrant` and the `stage` that it is in. */
+export const seatsFrom = (stages, stageId) =>
+  stages.flatMap(stage => {
+    const seats = stage.seats.flat();
+    return entrantLists(stage, [])
+      .flat()
+      .flatMap((entrant, index) =>
+        entrant?.stageId === stageId ? { ...seats[index], entrant, stage } : [],
+      );
+  });
+
+const isOpen = seat => !seat.teamId && !seat.bye;
+
+/**
+ * What the row at a `position` of its group is heading for: null, or the `stage` and how `sure` that
+ * is: 'qualified', 'place' if the position goes on, or 'maybe' if the best of that position do.
+ */
+export function prospectOf(seats, { teamId, group, withdrawn }, position) {
+  const open = withdrawn
+    ? []
+    : seats.filter(seat => isOpen(seat) && seat.entrant.place === position);
+  const found = Object.entries({
+    qualified: seats.find(seat => seat.teamId === teamId),
+    place: open.find(seat => seat.entrant.group === group),
+    maybe: open.find(seat => seat.entrant.rank),
+  }).find(([, seat]) => seat);
+  return found ? { sure: found[0], stage: found[1].stage } : null;
+}
+
+/** A sentence for each way that leads out of a group. */
+export function onwardLines(seats, group) {
+  return [...new Set(seats.map(seat => seat.stage))].flatMap(stage => {
+    const entrants = seats.filter(seat => seat.stage === stage).map(seat => seat.entrant);
+    const places = entrants
+      .filter(each => each.group === group)
+      .map(each => each.place)
+      .sort((a, b) => a - b);
+    const ranked = entrants.filter(each => each.rank).map(each => each.place);
+    return [
+      ...(places.length ? [`To ${stage.name}: ${places.map(ordinal).join(', ')}.`] : []),
+      ...[...new Set(ranked)].map(
+        place =>
+          `To ${stage.name}: the best ${ranked.filter(each => each === place).length} of those placed ${ordinal(place)}.`,
+      ),
+    ];
+  });
+}

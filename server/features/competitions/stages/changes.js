@@ -1,0 +1,149 @@
+import { LIMITS } from '@pelota/rules/limits';
+import {
+  completeStage,
+  entrantKey,
+  entrantLists,
+  isOpenLeague,
+  plannedCount,
+  plannedRounds,
+  stageErrors,
+} from '@pelota/rules/stages';
+import { stageTitle } from '@pelota/rules/stageText';
+import { newId } from '../../../db/rows.js';
+import { assertValid, conflict, found, invalid } from '../../../http/errors.js';
+import { changeCompetition } from '../facts/change.js';
+import { dropMatches } from '../matches/changes.js';
+import { assertRoom, scheduled } from '../matches/scheduling.js';
+import { closeEntries, reseat } from './reseating.js';
+import { listStages } from './stages.js';
+
+const hasMatches = ({ matches }, stage) => matches.some(match => match.stageId === stage.id);
+
+/** A league of all the teams stays as the first stage if it has matches or feeds this one. */
+function append(
+  { settings },
+  facts,
+  { firstAt, daysBetweenRounds, minutesBetweenMatches, ...fields },
+) {
+  const stage = completeStage({
+    ...fields,
+    calendar: { firstAt, daysBetweenRounds, minutesBetweenMatches },
+  });
+  assertValid(stageErrors(stage, facts.stages, facts.teams));
+  const feeds = ({ id }) =>
+    entrantLists(stage)
+      .flat()
+      .some(entrant => entrant?.stageId === id);
+  facts.stages = facts.stages.filter(
+    each => !isOpenLeague(each) || hasMatches(facts, each) || feeds(each),
+  );
+  for (const league of facts.stages.filter(isOpenLeague)) closeEntries(facts, league);
+
+  if (facts.stages.length >= LIMITS.stages)
+    throw invalid({ name: `A competition has at most ${LIMITS.stages} stages.` });
+  assertRoom('legs', facts.matches.length + plannedCount(stage));
+  facts.stages.push(stage);
+  facts.matches.push(...scheduled(settings, stage, plannedRounds(stage)));
+}
+
+export async function addStage(call, competitionId, fields) {
+  await changeCompetition(call, competitionId, facts =>
+    append(call, facts, { ...fields, id: newId() }),
+  );
+  return (await listStages(call.db, competitionId)).at(-1);
+}
+
+/** Adds stages that may name each other by their `key`. `follows` is the last stage with matches, as its sender saw it. */
+export async function addPlan(call, competitionId, { follows, stages }) {
+  const ids = stages.map(newId);
+  const idOf = key => ids[stages.findIndex(stage => stage.key === key)] ?? key;
+  const linked = entrants =>
+    entrants?.map(entrant =>
+      entrant?.stageId ? { ...entrant, stageId: idOf(entrant.stageId) } : entrant,
+    );
+
+  await changeCompetition(call, competitionId, facts => {
+    if (follows !== (facts.stages.findLast(stage => hasMatches(facts, stage))?.id ?? null))
+      throw conflict(
+        'stages_changed',
+        "The competition's stages have changed meanwhile. Go back and look at them first.",
+      );
+    stages.forEach((stage, index) =>
+      append(call, facts, {
+        ...stage,
+        key: undefined,
+        id: ids[index],
+        groups: stage.groups?.map(linked),
+        entrants: linked(stage.entrants),
+      }),
+    );
+  });
+  return listStages(call.db, competitionId);
+}
+
+/** Gives the competition's id. `change(stage, facts)` edits in place. */
+async function withStage(call, id, change) {
+  const { competitionId } = found(
+    await call.db
+      .selectFrom('stages')
+      .select('competitionId')
+      .where('id', '=', id)
+      .executeTakeFirst(),
+    'stage',
+  );
+  await changeCompetition(call, competitionId, facts =>
+    change(
+      found(
+        facts.stages.find(stage => stage.id === id),
+        'stage',
+      ),
+      facts,
+    ),
+  );
+  return competitionId;
+}
+
+function assertUnplayed({ matches, hasResult }, stage) {
+  if (matches.some(match => match.stageId === stage.id && hasResult(match.id)))
+    throw conflict(
+      'stage_under_way',
+      `${stageTitle(stage)} has a result, so it cannot be deleted or given other entrants.`,
+    );
+}
+
+export async function editStage(call, id, { name, ...sides }) {
+  const competitionId = await withStage(call, id, async (stage, facts) => {
+    const field = stage.kind === 'groups' ? 'groups' : 'entrants';
+    const keysOf = each =>
+      JSON.stringify(entrantLists(each, facts.teams).map(list => list.map(entrantKey)));
+    const changed = sides[field] && completeStage({ ...stage, [field]: sides[field], lot: null });
+    if (name && name !== stageTitle(stage)) stage.name = name;
+    if (!changed || keysOf(changed) === keysOf(stage)) return;
+
+    assertUnplayed(facts, stage);
+    if (isOpenLeague(stage)) closeEntries(facts, stage);
+    const [before, position] = [{ ...stage }, facts.stages.indexOf(stage)];
+    Object.assign(stage, changed, { name: stage.name });
+    const errorsAt = index =>
+      stageErrors(facts.stages[index], facts.stages.slice(0, index), facts.teams);
+    assertValid(errorsAt(position));
+    const starved = facts.stages.find(
+      (_, index) => index > position && Object.keys(errorsAt(index)).length,
+    );
+    if (starved)
+      throw invalid({
+        [field]: `${stageTitle(starved)} takes a place or a tie that this would no longer have. Change that stage first.`,
+      });
+    await reseat(call, facts, before, stage);
+  });
+  return (await listStages(call.db, competitionId)).find(stage => stage.id === id);
+}
+
+export const deleteStage = (call, id) =>
+  withStage(call, id, async (stage, facts) => {
+    if (stage !== facts.stages.at(-1))
+      throw conflict('not_last_stage', 'Only the last stage can be deleted.');
+    assertUnplayed(facts, stage);
+    await dropMatches(call.db, facts, match => match.stageId === id);
+    facts.stages.pop();
+  });

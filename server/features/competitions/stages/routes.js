@@ -1,0 +1,121 @@
+import { LIMITS } from '@pelota/rules/limits';
+import { STAGE_KINDS } from '@pelota/rules/stages';
+import { wholeList } from '../../../db/rows.js';
+import { ANYONE, STAFF } from '../../../http/access.js';
+import * as s from '../../../http/schema.js';
+import { getCompetition } from '../facts/competition.js';
+import { byCompetition } from '../facts/scopes.js';
+import { calendarFields } from '../matches/schemas.js';
+import { addPlan, addStage, deleteStage, editStage } from './changes.js';
+import { orderByLot } from './lot.js';
+import { lotSchema, seatSchema } from './schemas.js';
+import { listStages, teamNames } from './stages.js';
+
+const number = s.whole(1, LIMITS.teamsPerCompetition);
+const entrant = s.nullable(
+  s.object(
+    {},
+    {
+      teamId: s.id,
+      stageId: s.id,
+      group: number,
+      place: number,
+      rank: number,
+      winnerOf: number,
+      loserOf: number,
+    },
+  ),
+);
+const sides = {
+  groups: s.array(s.array(entrant, LIMITS.teamsPerCompetition), LIMITS.teamsPerCompetition / 2),
+  entrants: s.array(entrant, LIMITS.cupSlots),
+};
+
+const newStageSchema = s.object(
+  { name: s.label, kind: s.choice(STAGE_KINDS), ...calendarFields },
+  {
+    ...sides,
+    legs: s.whole(1, 8),
+    rounds: s.nullable(s.whole(1, 10)),
+    thirdPlace: s.boolean,
+    keepApart: s.boolean,
+  },
+);
+
+const stageSchema = s.object({
+  id: s.string,
+  competitionId: s.string,
+  name: s.string,
+  kind: s.choice(STAGE_KINDS),
+  begun: s.boolean,
+  finished: s.boolean,
+  legs: s.nullable(s.integer),
+  closed: s.boolean,
+  rounds: s.nullable(s.integer),
+  thirdPlace: s.boolean,
+  groups: s.nullable(sides.groups),
+  entrants: s.nullable(sides.entrants),
+  seats: s.array(s.array(seatSchema)),
+});
+
+export default [
+  {
+    route: 'GET /competitions/:id/stages',
+    summary: "A competition's stages, in order",
+    access: ANYONE,
+    cached: byCompetition,
+    reply: s.list(stageSchema),
+    handler: async ({ db, params }) => wholeList(await listStages(db, params.id)),
+  },
+  {
+    route: 'POST /staff/competitions/:id/stages',
+    summary: 'Add a stage, with its matches',
+    access: STAFF,
+    audited: true,
+    body: newStageSchema,
+    status: 201,
+    reply: stageSchema,
+    handler: call => addStage(call, call.params.id, call.body),
+  },
+  {
+    route: 'POST /staff/competitions/:id/plan',
+    summary: 'Add several stages, all or none',
+    access: STAFF,
+    audited: true,
+    body: s.object({
+      follows: s.nullable(s.id),
+      stages: s.array(s.extend(newStageSchema, { key: s.id }), LIMITS.stages),
+    }),
+    status: 201,
+    reply: s.list(stageSchema),
+    handler: async call => wholeList(await addPlan(call, call.params.id, call.body)),
+  },
+  {
+    route: 'GET /staff/competitions/:id/lot',
+    summary: "The ids of a competition's teams, in the order that a lot number draws them",
+    access: STAFF,
+    query: s.object({ number: lotSchema }),
+    reply: s.list(s.string),
+    async handler({ db, params, query }) {
+      await getCompetition(db, params.id);
+      return wholeList(orderByLot(await teamNames(db, params.id), query.number));
+    },
+  },
+  {
+    route: 'PATCH /staff/stages/:id',
+    summary: "Change a stage's name, or its entrants until it has a result",
+    access: STAFF,
+    audited: true,
+    body: s.object({}, { name: s.label, ...sides }),
+    reply: stageSchema,
+    handler: call => editStage(call, call.params.id, call.body),
+  },
+  {
+    route: 'DELETE /staff/stages/:id',
+    summary: 'Delete the last stage, until it has a result',
+    access: STAFF,
+    audited: true,
+    reply: s.done,
+    handler: call => deleteStage(call, call.params.id),
+  },
+];

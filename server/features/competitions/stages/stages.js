@@ -1,0 +1,50 @@
+import { BYE } from '@pelota/rules/bracket';
+import { stageTitle } from '@pelota/rules/stageText';
+import { getCompetition, selectStages, toStage } from '../facts/competition.js';
+
+export const teamNames = (db, competitionId) =>
+  db
+    .selectFrom('teams')
+    .select(['id', 'name'])
+    .where('competitionId', '=', competitionId)
+    .execute();
+
+/** A competition's stages in order, each with who holds its `seats`. */
+export async function listStages(db, competitionId) {
+  await getCompetition(db, competitionId);
+  const rows = await selectStages(db, competitionId)
+    .selectAll()
+    .select(eb =>
+      eb
+        .exists(
+          eb
+            .selectFrom('matches')
+            .innerJoin('results', 'results.matchId', 'matches.id')
+            .select('id')
+            .whereRef('stageId', '=', 'stages.id'),
+        )
+        .as('begun'),
+    )
+    .execute();
+  const teams = await teamNames(db, competitionId);
+  const names = new Map(teams.map(({ id, name }) => [id, name]));
+  const named = teamIds => teamIds.map(id => ({ id, name: names.get(id) }));
+  const toSeat = ({ teamId, source, heldUp }) => ({
+    teamId: teamId ?? null,
+    name: names.get(teamId) ?? null,
+    bye: teamId === BYE,
+    source,
+    heldUp: heldUp && {
+      why: heldUp.why,
+      teams: named(heldUp.teamIds),
+      levelOnPoints: named(heldUp.levelOnPoints ?? []),
+    },
+  });
+  return rows.map(row => ({
+    closed: false,
+    ...row,
+    ...toStage(row),
+    name: stageTitle(row),
+    seats: JSON.parse(row.derived).seats.map(seats => seats.map(toSeat)),
+  }));
+}
