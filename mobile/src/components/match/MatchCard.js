@@ -1,9 +1,9 @@
 import { SIDES } from '@pelota/rules/formats';
-import { ENDING_MARKS, sideOf } from '@pelota/rules/matches';
-import { roundLabel } from '@pelota/rules/rounds';
+import { ENDING_MARKS, sideOf, teamIdsOf } from '@pelota/rules/matches';
+import { roundTitle } from '@pelota/rules/stageText';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
-import { THUMB, gap, layout } from '../../theme';
+import { THUMB, gap, layout, tint } from '../../theme';
 import { showTime } from '../../utils/dates';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
@@ -37,7 +37,7 @@ function SideLine({ match, side }) {
           </Text>
         </ProfileLink>
       ) : (
-        <Text tone="faint" style={styles.inert}>
+        <Text tone="faint" style={[layout.shrink, styles.inert]}>
           {name}
         </Text>
       )}
@@ -50,15 +50,21 @@ function SideLine({ match, side }) {
  * A match in a list. A name opens its profile, and the rest of the card opens the match, or does
  * `onPress`. `children` go at its foot.
  */
-export function MatchCard({ match, inCompetition, onPress, children }) {
+export function MatchCard({ match, inCompetition, followedId, onPress, children }) {
   const navigation = useNavigation();
   const open = onPress ?? (() => navigation.push('Match', { id: match.id }));
   return (
-    <Card edge={EDGES[match.status] ?? 'outline'} style={styles.card}>
+    <Card
+      edge={EDGES[match.status] ?? 'outline'}
+      style={[
+        styles.card,
+        Boolean(followedId) && teamIdsOf(match).includes(followedId) && styles.followed,
+      ]}
+    >
       <Cover label={describeMatch(match)} onPress={open} />
       <View style={styles.head}>
         <Text kind="tag" tone="brand">
-          {roundLabel(match.round)}
+          {roundTitle(match)}
         </Text>
         <Note>{showTime(match.scheduledAt)}</Note>
       </View>
@@ -79,6 +85,7 @@ export function MatchCard({ match, inCompetition, onPress, children }) {
 
 const styles = StyleSheet.create({
   card: { gap: 0 },
+  followed: { backgroundColor: tint('brand', 0.1) },
   inert: { pointerEvents: 'none' },
   head: { ...layout.wrap, justifyContent: 'space-between', pointerEvents: 'none' },
   side: {

@@ -1,6 +1,6 @@
 import { SIDES } from '@pelota/rules/formats';
 import { scoreLine, sideOf } from '@pelota/rules/matches';
-import { roundLabel } from '@pelota/rules/rounds';
+import { roundTitle } from '@pelota/rules/stageText';
 import { StyleSheet, View } from 'react-native';
 import { corner, gap } from '../../theme';
 import { showTime } from '../../utils/dates';
@@ -47,7 +47,7 @@ export function MatchHero({ match }) {
   return (
     <Card style={styles.hero}>
       <Text kind="tag" tone="brand" centred>
-        {match.competitionName} · {roundLabel(match.round)}
+        {match.competitionName} · {roundTitle(match)}
       </Text>
       <View style={[styles.sides, !narrow && styles.abreast]}>
         {home}

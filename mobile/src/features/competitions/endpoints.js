@@ -2,5 +2,8 @@ import { defineEndpoints, list, read } from '../../api';
 
 export const { readCompetition, listRounds } = defineEndpoints({
   readCompetition: read(id => `/competitions/${id}`),
-  listRounds: list(id => `/competitions/${id}/rounds`),
+  listRounds: list(({ id, stageId }) => ({
+    url: `/competitions/${id}/rounds`,
+    params: { stageId },
+  })),
 });

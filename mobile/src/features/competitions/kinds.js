@@ -1,7 +1,7 @@
 export const KINDS = {
-  league: { title: 'Leagues', icon: 'trophy', tabs: ['standings', 'results', 'rankings'] },
-  cup: { title: 'Cups', icon: 'tournament', tabs: ['bracket', 'results', 'standings', 'rankings'] },
-  individual: { title: 'Individual', icon: 'medal', tabs: ['rankings', 'results', 'standings'] },
+  league: { title: 'Leagues', icon: 'trophy' },
+  cup: { title: 'Cups', icon: 'tournament' },
+  individual: { title: 'Individual', icon: 'medal' },
 };
 
 export const describeCompetition = ({ format, category, season }) =>

@@ -1,5 +1,8 @@
 import { defineEndpoints, read } from '../../api';
 
 export const { readBracket } = defineEndpoints({
-  readBracket: read(id => `/competitions/${id}/bracket`),
+  readBracket: read(({ id, stageId }) => ({
+    url: `/competitions/${id}/bracket`,
+    params: { stageId },
+  })),
 });

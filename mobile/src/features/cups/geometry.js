@@ -7,17 +7,13 @@ export const HEADINGS = 40;
 const COLUMN_GAP = 32;
 const ROW_GAP = 12;
 
-const SINGULAR = { 'Semi-finals': 'Semi-final', 'Quarter-finals': 'Quarter-final' };
-
-const titleOf = (round, number) =>
-  round === 'Final' ? round : `${SINGULAR[round] ?? `${round}, match`} ${number}`;
-
 /**
- * The rounds that have matches, as `{name, matches}`. A match is its tie with a `title` and, for
+ * The rounds that have matches, as `{name, matches}`. A match is its tie with, for
  * each side, the `feeders` match that it comes from through any byes, or null. `decider` is the
  * match that makes the champion, and `treeOrder` lists each match after all that lie before it.
+ * The match `forThird` place is listed with the final. A knockout that stops early has no final.
  */
-export function matchesOf({ rounds }) {
+export function matchesOf({ rounds, thirdPlace }) {
   const played = rounds.map(({ name }) => ({ name, matches: [] }));
   const treeOrder = [];
 
@@ -27,13 +23,23 @@ export function matchesOf({ rounds }) {
     const feeders = SIDES.map((_, side) => visit(round - 1, 2 * index + side));
     if (!tie.matchId) return feeders[SIDES.findIndex(side => !tie[side]?.bye)] ?? null;
     const { name, matches } = played[round];
-    const match = { ...tie, round: name, title: titleOf(name, matches.length + 1), feeders };
+    const match = { ...tie, round: name, feeders };
     matches.push(match);
     treeOrder.push(match);
     return match;
   }
-  const decider = visit(rounds.length - 1, 0);
-  return { rounds: played.filter(round => round.matches.length), treeOrder, decider };
+  const ends = rounds[rounds.length - 1].ties.map((_, index) => visit(rounds.length - 1, index));
+  const forThird = thirdPlace?.matchId
+    ? { ...thirdPlace, round: played[played.length - 1].name }
+    : null;
+  if (forThird) played[played.length - 1].matches.push(forThird);
+  return {
+    rounds: played.filter(round => round.matches.length),
+    treeOrder,
+    decider: ends[0],
+    hasFinal: ends.length === 1,
+    forThird,
+  };
 }
 
 const columnX = column => MARGIN + column * (CARD.width + COLUMN_GAP);
@@ -73,7 +79,7 @@ function crown(last, cards, columnCount) {
  * round, the `champion`'s place, the `lines` (each with the `teamId` that went along it), the
  * `columns`, the number of `rows`, and the whole `width` and `height`.
  */
-export function layOut({ rounds, treeOrder, decider }, first = 0) {
+export function layOut({ rounds, treeOrder, decider, hasFinal, forThird }, first = 0) {
   const columns = rounds.slice(first).map(({ name }, index) => ({ name, x: columnX(index) }));
   const xOf = new Map(columns.map(({ name, x }) => [name, x]));
   const placed = new Map();
@@ -100,16 +106,21 @@ export function layOut({ rounds, treeOrder, decider }, first = 0) {
   }
 
   const cards = [...placed.values()].sort((a, b) => a.x - b.x || a.y - b.y);
-  const { place: champion, points } = crown(placed.get(decider), cards, columns.length);
+  const { place: champion, points } = hasFinal
+    ? crown(placed.get(decider), cards, columns.length)
+    : {};
   if (points) lines.push({ teamId: decider.winnerId, points });
+  if (forThird)
+    cards.push({ match: forThird, x: champion.x, y: champion.y + CARD.height + COLUMN_GAP });
+  const boxes = champion ? [...cards, champion] : cards;
   return {
     cards,
     champion,
     lines,
     columns,
     rows,
-    width: champion.x + CARD.width + MARGIN,
-    height: Math.max(champion.y, ...cards.map(card => card.y)) + CARD.height + MARGIN,
+    width: Math.max(0, ...boxes.map(box => box.x)) + CARD.width + MARGIN,
+    height: Math.max(0, ...boxes.map(box => box.y)) + CARD.height + MARGIN,
   };
 }
 

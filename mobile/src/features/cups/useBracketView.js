@@ -21,7 +21,7 @@ function targetOf(aim, content, frame) {
 }
 
 /** Which part of a cup (see `matchesOf`) is drawn and looked at, and the ways to change that. */
-export function useBracketView(cup, frame) {
+export function useBracketView(cup, frame, followedId) {
   const canvas = useRef(null);
   const whole = useMemo(() => layOut(cup), [cup]);
 
@@ -31,8 +31,22 @@ export function useBracketView(cup, frame) {
     const first = whole.rows > FOLD_FROM_ROWS ? round : 0;
     return { round, first, card: layOut(cup, first).cards.find(card => card.match === next) };
   }
+  function aimAtTeam(teamId) {
+    const card = whole.cards.filter(({ match }) => playsIn(teamId, match)).pop();
+    return (
+      card && {
+        first: 0,
+        centred: true,
+        card,
+        round: cup.rounds.findIndex(round => round.name === card.match.round),
+      }
+    );
+  }
+
   const inPlay = cup.rounds.findIndex(({ matches }) => matches.some(match => !match.ending));
-  const [aim, setAim] = useState(() => aimAtRound(inPlay < 0 ? cup.rounds.length - 1 : inPlay));
+  const [aim, setAim] = useState(
+    () => aimAtTeam(followedId) ?? aimAtRound(inPlay < 0 ? cup.rounds.length - 1 : inPlay),
+  );
   const go = next => setAim({ ...next, glide: next.first === aim.first });
 
   const first = Math.min(aim.first, cup.rounds.length - 1);
@@ -53,14 +67,6 @@ export function useBracketView(cup, frame) {
     showRound: round => go(aimAtRound(round)),
     showWhole: () => go({ first: 0 }),
     zoom: factor => go({ ...aim, from: canvas.current.current(), factor }),
-    showTeam(teamId) {
-      const card = whole.cards.filter(({ match }) => playsIn(teamId, match)).pop();
-      go({
-        first: 0,
-        centred: true,
-        card,
-        round: card && cup.rounds.findIndex(round => round.name === card.match.round),
-      });
-    },
+    showTeam: teamId => go(aimAtTeam(teamId) ?? { first: 0 }),
   };
 }

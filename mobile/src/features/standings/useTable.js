@@ -1,5 +1,31 @@
+import { prospectOf, seatsFrom } from '@pelota/rules/onward';
+import { runsBy } from '@pelota/rules/tiebreaks';
 import { useMemo } from 'react';
+import { useList } from '../../api/hooks';
+import { listStandings } from './endpoints';
 
-/** A read of standings as the `table` that each of its rows is given. */
-export const useTable = ({ data: rows, firstPage }, format) =>
-  useMemo(() => ({ format, rows, ties: firstPage?.ties ?? [] }), [format, rows, firstPage]);
+/**
+ * A stage's standings or, with no `stage`, every team by how far it went. Gives the `read`, whose
+ * items are a StandingsRow's props, and the `seats` of later stages that the stage fills.
+ */
+export function useTable({ id, format }, stage, stages) {
+  const read = useList(listStandings, { id, stageId: stage?.id });
+  const { data: rows, firstPage } = read;
+  const seats = useMemo(() => (stage ? seatsFrom(stages, stage.id) : []), [stage, stages]);
+  const data = useMemo(() => {
+    const table = { format, rows, ties: firstPage?.ties ?? [] };
+    return (
+      rows &&
+      runsBy([...rows], (a, b) => a.group - b.group).flatMap(group =>
+        group.map((row, index) => ({
+          row,
+          table,
+          index,
+          count: group.length,
+          prospect: prospectOf(seats, row, index + 1),
+        })),
+      )
+    );
+  }, [format, rows, firstPage, seats]);
+  return { read: { ...read, data }, seats };
+}

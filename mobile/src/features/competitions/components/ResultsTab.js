@@ -13,11 +13,11 @@ const EMPTY = {
   line: 'They appear here once the calendar is made.',
 };
 
-export function ResultsTab({ competition }) {
-  const rounds = useList(listRounds, competition.id);
+export function ResultsTab({ competition, stage, followedId }) {
+  const rounds = useList(listRounds, { id: competition.id, stageId: stage?.id });
   const [chosen, setChosen] = useState();
   const round = chosen ?? rounds.data?.find(each => each.current)?.round;
-  const matches = useList(listMatches, { competitionId: competition.id, round }, { skip: !round });
+  const matches = useList(listMatches, { stageId: stage?.id, round }, { skip: !round });
 
   if (!round) return <ReadList read={rounds} empty={EMPTY} />;
   return (
@@ -31,8 +31,15 @@ export function ResultsTab({ competition }) {
         value={round}
         onChange={setChosen}
       />
-      <ReadList key={round} read={matches} empty={EMPTY}>
-        {match => <MatchCard match={match} inCompetition />}
+      <ReadList
+        key={round}
+        read={{
+          ...matches,
+          data: matches.data && [...matches.data].sort((a, b) => a.group - b.group),
+        }}
+        empty={EMPTY}
+      >
+        {match => <MatchCard match={match} inCompetition followedId={followedId} />}
       </ReadList>
     </>
   );

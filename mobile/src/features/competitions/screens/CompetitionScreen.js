@@ -1,14 +1,17 @@
-import { useRead } from '../../../api/hooks';
-import { TabStrip } from '../../../components/Choices';
-import { ReadPage } from '../../../components/ReadPage';
+import { StyleSheet } from 'react-native';
+import { useList, useRead } from '../../../api/hooks';
+import { PillStrip, TabStrip } from '../../../components/Choices';
+import { ReadPage, readTogether } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
+import { gap } from '../../../theme';
 import { optionsOf } from '../../../utils/options';
 import { BracketTab } from '../../cups/components/BracketTab';
 import { RankingsTab } from '../../rankings/components/Ranking';
 import { StandingsTab } from '../../standings/components/StandingsTab';
+import { listStages } from '../../standings/endpoints';
 import { ResultsTab } from '../components/ResultsTab';
 import { readCompetition } from '../endpoints';
-import { KINDS, describeCompetition } from '../kinds';
+import { describeCompetition } from '../kinds';
 
 const TABS = {
   standings: StandingsTab,
@@ -17,27 +20,63 @@ const TABS = {
   rankings: RankingsTab,
 };
 
-export function CompetitionScreen({ navigation, route }) {
-  const read = useRead(readCompetition, route.params.id);
-  const competition = read.data;
-  if (!competition)
+/** A cup that is not drawn yet has no stage. */
+function tabsOf({ kind }, stage, stages) {
+  if (stage?.kind !== 'groups') return ['bracket', 'results', 'standings', 'rankings'];
+  const isOneList = kind === 'individual' && stages.length === 1 && stage.seats.length === 1;
+  return isOneList ? ['rankings', 'results', 'standings'] : ['standings', 'results', 'rankings'];
+}
+
+export function CompetitionScreen({ navigation, route: { params } }) {
+  const read = useRead(readCompetition, params.id);
+  const stagesRead = useList(listStages, params.id);
+  const [competition, stages] = [read.data, stagesRead.data];
+  if (!competition || !stages)
     return (
-      <Screen title="Competition">
-        <ReadPage read={read} />
+      <Screen title={competition?.name ?? 'Competition'}>
+        <ReadPage
+          read={{
+            ...readTogether(read, stagesRead),
+            data: undefined,
+            error: read.error ?? stagesRead.error,
+          }}
+        />
       </Screen>
     );
 
-  const { tabs } = KINDS[competition.kind];
-  const tab = tabs.includes(route.params.tab) ? route.params.tab : tabs[0];
+  const inPlay = stages.find(each => !each.finished) ?? stages[stages.length - 1];
+  const stage = stages.find(({ id }) => id === params.stageId) ?? inPlay;
+  const tabs = tabsOf(competition, stage, stages);
+  const tab = tabs.includes(params.tab) ? params.tab : tabs[0];
   const Tab = TABS[tab];
   return (
     <Screen title={competition.name} subtitle={describeCompetition(competition)}>
+      {stages.length > 1 && (
+        <PillStrip
+          label="Stage"
+          options={stages.map(({ id, name }) => ({ value: id, title: name }))}
+          value={stage.id}
+          style={styles.stages}
+          onChange={stageId =>
+            navigation.setParams({ stageId, tab: tab === 'results' ? tab : undefined })
+          }
+        />
+      )}
       <TabStrip
         options={optionsOf(tabs)}
         value={tab}
         onChange={value => navigation.setParams({ tab: value })}
       />
-      <Tab key={competition.id} competition={competition} />
+      <Tab
+        key={stage?.id}
+        competition={competition}
+        stages={stages}
+        stage={stage}
+        followedId={params.follow ?? null}
+        onFollow={teamId => navigation.setParams({ follow: teamId ?? undefined })}
+      />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ stages: { marginTop: -gap.x2, marginBottom: gap.x2 } });

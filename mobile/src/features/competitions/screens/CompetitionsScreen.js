@@ -18,11 +18,11 @@ const FILTERS = [
   ...Object.entries(KINDS).map(([value, { title }]) => ({ value, title })),
 ];
 
-function stageOf({ matchCount, reportedCount }) {
-  if (!reportedCount) return { title: 'Upcoming', tone: 'neutral' };
-  return reportedCount < matchCount
+function statusOf({ finished, reportedCount }) {
+  if (finished) return { title: 'Finished', tone: 'muted' };
+  return reportedCount
     ? { title: 'Under way', tone: 'good' }
-    : { title: 'Finished', tone: 'muted' };
+    : { title: 'Upcoming', tone: 'neutral' };
 }
 
 function CompetitionCard({ competition, onPress }) {
@@ -39,7 +39,7 @@ function CompetitionCard({ competition, onPress }) {
           {plural(teamCount, format.playersPerSide === 1 ? 'player' : 'team')}
           {matchCount > 0 && ` · ${reportedCount} of ${matchCount} played`}
         </Note>
-        <Badge {...stageOf(competition)} />
+        <Badge {...statusOf(competition)} />
       </View>
       <Meter share={reportedCount / (matchCount || 1)} />
     </RowCard>

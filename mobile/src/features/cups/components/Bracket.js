@@ -60,24 +60,27 @@ function TeamFollower({ teams, ownId, followedId, onFollow }) {
   );
 }
 
-export function Bracket({ read, myTeamIds }) {
+export function Bracket({ read, myTeamIds, followedId, onFollow }) {
   const bracket = read.data;
   const cup = useMemo(() => matchesOf(bracket), [bracket]);
-  const teams = useMemo(
-    () => bracket.rounds[0].ties.flatMap(tie => [tie.home, tie.away]).filter(side => side.teamId),
-    [bracket],
-  );
+  const teams = useMemo(() => {
+    const sides = [...bracket.rounds.flatMap(({ ties }) => ties), bracket.thirdPlace].flatMap(
+      tie => [tie?.home, tie?.away],
+    );
+    return [
+      ...new Map(sides.filter(side => side?.teamId).map(side => [side.teamId, side])).values(),
+    ];
+  }, [bracket]);
   const champion = teams.find(team => team.teamId === bracket.championId);
   const [frame, setFrame] = useState(null);
-  const view = useBracketView(cup, frame);
-  const [followedId, setFollowedId] = useState(null);
+  const view = useBracketView(cup, frame, followedId);
   const [listChosen, setListChosen] = useState(null);
   const screenReader = useScreenReader();
   const listed = listChosen ?? screenReader;
   const round = listed ? Math.min(view.round ?? 0, cup.rounds.length - 1) : view.round;
 
   function follow(teamId) {
-    setFollowedId(teamId);
+    onFollow(teamId);
     if (teamId) view.showTeam(teamId);
   }
   function measure({
@@ -101,7 +104,7 @@ export function Bracket({ read, myTeamIds }) {
           read={{ data: cup.rounds[round].matches.map(asMatch), refetch: read.refetch }}
           header={champion && <Callout icon="trophy" title={champion.name} detail="Champion" />}
         >
-          {match => <MatchCard match={match} inCompetition />}
+          {match => <MatchCard match={match} inCompetition followedId={followedId} />}
         </ReadList>
       ) : (
         <View ref={ownTouches} testID="bracket-frame" style={styles.frame} onLayout={measure}>

@@ -53,7 +53,14 @@ export function BracketCanvas({ ref, drawing, target, frame, litId, champion, de
                 onOpen={open}
               />
             ))}
-          <ChampionCard place={drawing.champion} team={champion} decided={decided} onOpen={open} />
+          {drawing.champion && (
+            <ChampionCard
+              place={drawing.champion}
+              team={champion}
+              decided={decided}
+              onOpen={open}
+            />
+          )}
         </Animated.View>
       </View>
     </GestureDetector>

@@ -6,17 +6,21 @@ import { useMyTeams } from '../../../user/useUser';
 import { readBracket } from '../endpoints';
 import { Bracket } from './Bracket';
 
-export function BracketTab({ competition }) {
-  const read = useRead(readBracket, competition.id);
+export function BracketTab({ competition, stage, followedId, onFollow }) {
+  const read = useRead(readBracket, { id: competition.id, stageId: stage?.id });
   const mine = useMyTeams();
-  if (!read.data?.rounds.length) {
+  if (!read.data?.rounds.some(({ ties }) => ties.some(tie => tie.matchId))) {
     return (
       <ReadPage read={read}>
         {() => (
           <EmptyState
             icon="tournament"
-            title="Not drawn yet"
-            line="The bracket appears once the federation makes the draw."
+            title={stage ? 'No match to play' : 'Not drawn yet'}
+            line={
+              stage
+                ? 'Too few teams reached this stage.'
+                : 'The bracket appears once the federation makes the draw.'
+            }
           />
         )}
       </ReadPage>
@@ -25,7 +29,12 @@ export function BracketTab({ competition }) {
   return (
     <>
       <OfflineCopyNotice read={read} />
-      <Bracket read={read} myTeamIds={mine.map(place => place.teamId)} />
+      <Bracket
+        read={read}
+        followedId={followedId}
+        onFollow={onFollow}
+        myTeamIds={mine.map(place => place.teamId)}
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { SIDES } from '@pelota/rules/formats';
-import { ENDING_MARKS } from '@pelota/rules/matches';
+import { ENDING_MARKS, sideOf } from '@pelota/rules/matches';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -11,14 +11,12 @@ import { corner, gap, layout, palette, tint } from '../../../theme';
 import { showTime } from '../../../utils/dates';
 import { CARD } from '../geometry';
 
-const sourceOf = feeder => `Winner of ${feeder.title}`;
-
-/** A bracket's tie in the shape of any other match. An undecided side is named for where it comes from. */
+/** A bracket's tie in the shape of any other match.   */
 export function asMatch(tie) {
-  const sides = SIDES.flatMap((side, index) => [
+  const sides = SIDES.flatMap(side => [
     [`${side}TeamId`, tie[side]?.teamId],
     [`${side}PlayerId`, tie[side]?.playerId],
-    [`${side}Name`, tie[side]?.name ?? sourceOf(tie.feeders[index])],
+    [`${side}Name`, tie[side]?.name],
   ]);
   const winner = SIDES.find(side => tie[side] && tie[side].teamId === tie.winnerId);
   return { ...tie, ...Object.fromEntries(sides), id: tie.matchId, round: tie.title, winner };
@@ -46,7 +44,7 @@ function Side({ match, side, lit }) {
         numberOfLines={2}
         style={styles.name}
       >
-        {match[`${side}Name`]}
+        {sideOf(match, side).name}
       </Text>
       {won && !match.sets.length && <Icon name="check" size={16} tone="brand" />}
       <SetScores sets={match.sets} side={side} won={won} size={match.sets.length > 3 ? 11 : 14} />

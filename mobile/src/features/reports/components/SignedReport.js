@@ -1,8 +1,5 @@
-import { teamIdsOf } from '@pelota/rules/matches';
 import { countedResult } from '@pelota/rules/results';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
-import { useList } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { MatchHero } from '../../../components/match/MatchHero';
@@ -12,39 +9,9 @@ import { Section } from '../../../components/Section';
 import { SignatureImage } from '../../../components/signature/SignatureImage';
 import { Note } from '../../../components/Text';
 import { showTime } from '../../../utils/dates';
-import { StandingsRow } from '../../standings/components/StandingsRow';
-import { listStandings } from '../../standings/endpoints';
-import { useTable } from '../../standings/useTable';
 import { Overruled } from './ReportNotices';
 import { ReportWords, wordsOf } from './ReportWords';
-
-function WhereTheyStand({ match, format }) {
-  const navigation = useNavigation();
-  const read = useList(listStandings, { id: match.competitionId });
-  const { data, copyFrom, error } = read;
-  const table = useTable(read, format);
-  const rows = (copyFrom || !data ? [] : data).filter(row => teamIdsOf(match).includes(row.teamId));
-  const title = match.competitionKind === 'cup' ? 'Bracket' : 'Full table';
-  return (
-    <Section
-      title="Where they stand"
-      link={{ title, onPress: () => navigation.push('Competition', { id: match.competitionId }) }}
-    >
-      <View>
-        {rows.map((row, index) => (
-          <StandingsRow
-            key={row.teamId}
-            row={row}
-            table={table}
-            index={index}
-            count={rows.length}
-          />
-        ))}
-      </View>
-      {Boolean(copyFrom || error) && <Note>The table shows when there is a connection.</Note>}
-    </Section>
-  );
-}
+import { WhereTheyStand } from './WhereTheyStand';
 
 export function SignedReport({ entry, bundle, draft, edit }) {
   const { report } = draft;

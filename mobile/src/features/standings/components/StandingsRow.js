@@ -2,6 +2,7 @@ import { signed, tiebreakWords } from '@pelota/rules/tableText';
 import { isHeadToHead, pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { memo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
+import { Button } from '../../../components/Button';
 import { Facts } from '../../../components/Facts';
 import { Icon } from '../../../components/Icon';
 import { ProfileLink } from '../../../components/player/ProfileLink';
@@ -9,7 +10,7 @@ import { Note, Text } from '../../../components/Text';
 import { TouchPicture } from '../../../components/Touch';
 import { FormCircles, Movement, describeMovement } from '../../../components/Trend';
 import { textScale } from '../../../services/textSize';
-import { THUMB, corner, gap, layout, palette } from '../../../theme';
+import { THUMB, corner, gap, layout, palette, tint } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
 import { TieExplanation } from './TieExplanation';
 
@@ -46,18 +47,24 @@ function tiebreakLine({ tiebreak }, { format }) {
 const cellStyle = ({ width }, narrow) =>
   narrow ? { flexGrow: width } : { width: width * textScale };
 
-function Row({ row, table, striped, narrow }) {
+function Row({ row, table, prospect, followed, onFollow, striped, narrow }) {
   const columns = columnsOf(table);
   const [open, setOpen] = useState(false);
   return (
-    <View style={[styles.row, striped && styles.striped]}>
+    <View style={[styles.row, striped && styles.striped, followed && styles.followed]}>
+      {prospect && <View style={[styles.edge, prospect.sure === 'maybe' && styles.faded]} />}
       <View style={!narrow && styles.line}>
         <View style={[styles.line, !narrow && layout.fill]}>
           <Text kind="label" tone="muted" centred style={styles.place}>
             {row.place}
           </Text>
           <ProfileLink teamId={row.teamId} playerId={row.playerId} style={layout.fill}>
-            <Text kind="label">{row.name}</Text>
+            <Text kind="label" tone={followed ? 'brand' : 'bright'}>
+              {row.name}
+            </Text>
+            {prospect?.sure === 'qualified' && (
+              <Note tone="good">Through to {prospect.stage.name}</Note>
+            )}
           </ProfileLink>
         </View>
         <TouchPicture
@@ -111,6 +118,14 @@ function Row({ row, table, striped, narrow }) {
               'Since the last round': row.movement ? describeMovement(row.movement) : null,
             }}
           />
+          {onFollow && (
+            <Button
+              small
+              kind="quiet"
+              title={followed ? 'Stop following' : 'Follow in this competition'}
+              onPress={() => onFollow(followed ? null : row.teamId)}
+            />
+          )}
         </View>
       )}
     </View>
@@ -139,15 +154,15 @@ function Head({ table, entrant, narrow }) {
   );
 }
 
-/** One of a table's `count` rows. The first carries the heading. `table` is `{format, rows, ties}`. */
-export const StandingsRow = memo(({ row, table, index, count }) => {
+/** One of a table's `count` rows. The first carries the heading. `table` is `{format, rows, ties}`, and a `prospect` marks a place that goes on. */
+export const StandingsRow = memo(({ row, table, index, count, ...marks }) => {
   const narrow = useNarrow();
   return (
     <View style={[styles.table, index === 0 && styles.first, index === count - 1 && styles.last]}>
       {index === 0 && (
         <Head table={table} entrant={row.playerId ? 'Player' : 'Team'} narrow={narrow} />
       )}
-      <Row row={row} table={table} striped={index % 2 === 1} narrow={narrow} />
+      <Row {...marks} row={row} table={table} striped={index % 2 === 1} narrow={narrow} />
     </View>
   );
 });
@@ -171,6 +186,9 @@ const styles = StyleSheet.create({
   row: { paddingHorizontal: gap.x1 },
   figures: { minHeight: THUMB },
   striped: { backgroundColor: palette.raised },
+  followed: { backgroundColor: tint('brand', 0.05) },
+  edge: { ...layout.cover, right: undefined, width: 3, backgroundColor: palette.good },
+  faded: { opacity: 0.4 },
   line: { flexDirection: 'row', alignItems: 'center' },
   place: { width: PLACE_WIDTH, marginRight: 2, alignItems: 'center' },
   trend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: 10 },
@@ -181,5 +199,5 @@ const styles = StyleSheet.create({
     marginLeft: 'auto',
     paddingRight: gap.x1,
   },
-  more: { paddingHorizontal: gap.x3, paddingBottom: gap.x3 },
+  more: { gap: gap.x1, paddingHorizontal: gap.x3, paddingBottom: gap.x3 },
 });

@@ -1,14 +1,64 @@
-import { useList } from '../../../api/hooks';
+import { onwardLines } from '@pelota/rules/onward';
+import { groupTitle, sourceTitle } from '@pelota/rules/stageText';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { ReadList } from '../../../components/ReadPage';
-import { Note } from '../../../components/Text';
-import { listStandings } from '../endpoints';
+import { Callout } from '../../../components/RowCard';
+import { Section } from '../../../components/Section';
+import { Note, Text } from '../../../components/Text';
+import { corner, gap, layout, palette } from '../../../theme';
 import { orderNote } from '../orderNote';
 import { useTable } from '../useTable';
 import { StandingsRow } from './StandingsRow';
 
-export function StandingsTab({ competition }) {
-  const read = useList(listStandings, { id: competition.id });
-  const table = useTable(read, competition.format);
+const NOBODY = {
+  icon: 'format-list-numbered',
+  title: 'Nobody is entered yet',
+  line: 'The table appears with the first entrant.',
+};
+
+const Awaited = ({ source }) => (
+  <View style={styles.awaited}>
+    <Icon name="timer-sand" size={16} tone="faint" />
+    <Text kind="cell" tone="muted" style={layout.shrink}>
+      {source ? sourceTitle(source) : 'To be decided'}
+    </Text>
+  </View>
+);
+
+/** Each group as its title, its rows, the entrants that it still waits for, and where its places lead. */
+function linesOf(rows, stage, seats, following) {
+  const rowLine = props => [
+    props.row.teamId,
+    <StandingsRow {...props} {...following(props.row)} />,
+  ];
+  if (!stage) return rows.map(rowLine);
+  return stage.seats.flatMap((own, index) => {
+    const group = index + 1;
+    const awaited = own.filter(seat => !seat.teamId && !seat.bye);
+    return [
+      ...(stage.seats.length > 1
+        ? [[`title ${group}`, <Section title={groupTitle(group)} />]]
+        : []),
+      ...rows.filter(({ row }) => row.group === group).map(rowLine),
+      ...awaited.map(({ source }, seat) => [`seat ${group} ${seat}`, <Awaited source={source} />]),
+      ...onwardLines(seats, group).map(line => [
+        `${group} ${line}`,
+        <Note tone="good" style={styles.onward}>
+          {line}
+        </Note>,
+      ]),
+    ];
+  });
+}
+
+export function StandingsTab({ competition, stages, stage: shown, followedId, onFollow }) {
+  const stage = shown?.kind === 'groups' ? shown : undefined;
+  const { read, seats } = useTable(competition, stage, stages);
+  const following = ({ teamId }) => ({
+    followed: teamId === followedId,
+    onFollow: (stages.length > 1 || !stage) && onFollow,
+  });
   const footer = (
     <>
       <Note>
@@ -16,24 +66,41 @@ export function StandingsTab({ competition }) {
           ? "SD is set difference and PD points difference. Tap a row's figures for the rest."
           : "PD is points difference. Tap a row's figures for the rest."}
       </Note>
-      <Note tone="faint">{orderNote(competition, competition.kind === 'cup')}</Note>
+      <Note tone="faint">
+        {!stage && stages.length > 1
+          ? 'Every team, by how far it went, with its figures from all stages.'
+          : orderNote(competition, !stage)}
+      </Note>
     </>
   );
   return (
     <ReadList
       joined
-      read={read}
-      keyOf={row => row.teamId}
+      read={{ ...read, data: read.data && linesOf(read.data, stage, seats, following) }}
+      keyOf={([key]) => key}
+      header={
+        competition.championName && (
+          <Callout icon="trophy" title={competition.championName} detail="Champion" />
+        )
+      }
       footer={footer}
-      empty={{
-        icon: 'format-list-numbered',
-        title: 'Nobody is entered yet',
-        line: 'The table appears with the first entrant.',
-      }}
+      empty={NOBODY}
     >
-      {(row, index) => (
-        <StandingsRow row={row} table={table} index={index} count={read.data.length} />
-      )}
+      {([, line]) => line}
     </ReadList>
   );
 }
+
+const styles = StyleSheet.create({
+  awaited: {
+    ...layout.row,
+    marginTop: gap.x1,
+    marginHorizontal: -gap.x1,
+    padding: gap.x3,
+    borderRadius: corner.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: palette.line,
+  },
+  onward: { paddingVertical: gap.x2 },
+});

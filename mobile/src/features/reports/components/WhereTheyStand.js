@@ -1,0 +1,70 @@
+import { teamIdsOf } from '@pelota/rules/matches';
+import { seatsFrom } from '@pelota/rules/onward';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useList } from '../../../api/hooks';
+import { Callout } from '../../../components/RowCard';
+import { Section } from '../../../components/Section';
+import { Note } from '../../../components/Text';
+import { StandingsRow } from '../../standings/components/StandingsRow';
+import { listStages } from '../../standings/endpoints';
+import { useTable } from '../../standings/useTable';
+
+/** Who has gone on from this match's group, or from its tie, to each later stage. */
+function Qualified({ seats, teamIds }) {
+  const filled = seats
+    .filter(seat => teamIds.includes(seat.teamId))
+    .sort((a, b) => teamIds.indexOf(a.teamId) - teamIds.indexOf(b.teamId));
+  const navigation = useNavigation();
+  return [...new Set(filled.map(seat => seat.stage))].map(stage => (
+    <Callout
+      key={stage.id}
+      tone="good"
+      icon="tournament"
+      title={`Qualified for ${stage.name}`}
+      detail={filled
+        .filter(seat => seat.stage === stage)
+        .map(seat => seat.name)
+        .join(', ')}
+      onPress={() => navigation.push('Competition', { id: stage.competitionId, stageId: stage.id })}
+    />
+  ));
+}
+
+function Standing({ match, format, stages }) {
+  const { competitionId: id, stageId } = match;
+  const stage = stages.find(each => each.id === stageId && each.kind === 'groups');
+  const { read } = useTable({ id, format }, stage, stages);
+  const all = read.copyFrom ? [] : (read.data ?? []);
+  const own = all.filter(({ row }) => teamIdsOf(match).includes(row.teamId));
+  const group = stage ? all.filter(({ row }) => row.group === own[0]?.row.group) : own;
+  return (
+    <>
+      <Qualified seats={seatsFrom(stages, stageId)} teamIds={group.map(({ row }) => row.teamId)} />
+      <View>
+        {own.map((props, index) => (
+          <StandingsRow key={props.row.teamId} {...props} index={index} count={own.length} />
+        ))}
+      </View>
+    </>
+  );
+}
+
+/** What a signed result has done to the table or the bracket. */
+export function WhereTheyStand({ match, format }) {
+  const navigation = useNavigation();
+  const { competitionId: id, stageId, bracketSlot } = match;
+  const { data: stages, copyFrom, error } = useList(listStages, id);
+  return (
+    <Section
+      title="Where they stand"
+      link={{
+        title: bracketSlot === null ? 'Full table' : 'Bracket',
+        onPress: () => navigation.push('Competition', { id, stageId }),
+      }}
+    >
+      {stages && <Standing match={match} format={format} stages={stages} />}
+      {Boolean(copyFrom || error) && <Note>The table shows when there is a connection.</Note>}
+    </Section>
+  );
+}
