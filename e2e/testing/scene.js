@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { openLeague } from '../../server/testing/checks.js';
-import { freePort } from '../../server/testing/freePort.js';
 import { FIXED_TIME } from '../../server/testing/fixedTime.js';
+import { freePort } from '../../server/testing/freePort.js';
 import { launchBrowser } from './browser.js';
 import { Phone } from './phone.js';
 
@@ -41,7 +41,7 @@ export async function openScene(t) {
   const f = await openLeague(t, { port: await freePort() });
   const openPhone = await phoneShop(t, f.url);
 
-  async function phoneOf(user, options) {
+  async function phoneOf(user, options, greeting = user ? /^Hello/ : 'Welcome') {
     const phone = await openPhone(options);
     await phone.context.addInitScript(shiftDate, FIXED_TIME);
     if (user) {
@@ -50,10 +50,11 @@ export async function openScene(t) {
     } else {
       await phone.go();
     }
-    await phone.sees(user ? /^Hello/ : 'Welcome');
+    await phone.sees(greeting);
     return phone;
   }
-  return { f, phoneOf };
+  const officeOf = user => phoneOf(user, { width: 1280, height: 800, isMobile: false }, 'To do');
+  return { f, phoneOf, officeOf };
 }
 
 export async function typeSets(phone, names, sets) {

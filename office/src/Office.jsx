@@ -4,6 +4,7 @@ import { NavLink, Route, Routes, useMatch } from 'react-router';
 import { useRead, useSend } from './api.js';
 import { Clubs } from './pages/Clubs.jsx';
 import { Competition } from './pages/competition/Competition.jsx';
+import { Plan } from './pages/competition/stages/Plan.jsx';
 import { Competitions } from './pages/Competitions.jsx';
 import { Import } from './pages/Import.jsx';
 import { Invoices } from './pages/Invoices.jsx';
@@ -89,6 +90,7 @@ function Pages({ federation, user }) {
               <Route key={path} path={path} element={<Page />} />
             ))}
             <Route path="/competitions/:id" element={<Competition />} />
+            <Route path="/competitions/:id/plan" element={<Plan />} />
             <Route path="/reports/:id" element={<Report />} />
             <Route path="*" element={<h1>There is no such page</h1>} />
           </Routes>

@@ -72,6 +72,20 @@ h1 {
 h2 {
   font-size: 1.25rem;
 }
+h3 {
+  font-size: 1.05rem;
+}
+
+.tiles {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(14rem, 1fr));
+  gap: 0 1rem;
+}
+
+.tiles fieldset select {
+  margin-bottom: 0.4rem;
+}
+
 section {
   margin-bottom: 2.25rem;
 }

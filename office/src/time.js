@@ -1,4 +1,5 @@
 import { TZDate, tz } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { createContext, useContext } from 'react';
@@ -13,6 +14,8 @@ export function useClock() {
   return {
     show: (instant, pattern = 'EEE d MMM yyyy, HH:mm') =>
       instant && format(new TZDate(instant, zone), pattern),
+    daysLater: (instant, days) =>
+      new Date(addDays(new TZDate(instant, zone), days).getTime()).toJSON(),
     read: typed => new Date(parseISO(typed, { in: tz(zone) }).getTime()).toISOString(),
   };
 }

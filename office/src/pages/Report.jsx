@@ -1,7 +1,7 @@
 import { LIMITS } from '@pelota/rules/limits';
 import { OFFICIAL_TITLES, matchTitle, scoreLine } from '@pelota/rules/matches';
 import { reportInWords, settingOf } from '@pelota/rules/reportText';
-import { roundLabel } from '@pelota/rules/rounds';
+import { roundTitle } from '@pelota/rules/stageText';
 import { Link, useParams } from 'react-router';
 import { useRead } from '../api.js';
 import { Download } from '../parts/Download.jsx';
@@ -86,7 +86,7 @@ function Sheet({ sheet }) {
     <Part page title={matchTitle(match)} actions={<Actions sheet={sheet} />}>
       <p className="quiet">
         <Link to={`/competitions/${match.competitionId}`}>{match.competitionName}</Link> ·{' '}
-        {roundLabel(match.round)} · <When at={match.scheduledAt} />
+        {roundTitle(match)} · <When at={match.scheduledAt} />
       </p>
       <table>
         <tbody>

@@ -4,6 +4,7 @@ import { Action } from '../parts/Form.jsx';
 import { Part } from '../parts/Part.jsx';
 import { Rows } from '../parts/Table.jsx';
 import { MatchTable } from './competition/MatchTable.jsx';
+import { HeldUp } from './competition/stages/HeldUp.jsx';
 import { LicenseTable } from './Licenses.jsx';
 import { MemberTable } from './Members.jsx';
 
@@ -38,6 +39,7 @@ function Refunds() {
 export function ToDo() {
   return (
     <Part page title="To do">
+      <HeldUp />
       <Refunds />
       <Part title="Sign-ups waiting">
         <MemberTable params={{ validationStatus: 'pending' }} empty="Nobody is waiting." />

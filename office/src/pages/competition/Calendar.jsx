@@ -1,9 +1,11 @@
 import { roundLabel } from '@pelota/rules/rounds';
+import { useNavigate } from 'react-router';
 import { useList } from '../../api.js';
-import { Time, Whole } from '../../parts/fields.jsx';
+import { Select, Time, Whole } from '../../parts/fields.jsx';
 import { Action } from '../../parts/Form.jsx';
+import { namedOptions } from '../../parts/options.js';
 import { Part } from '../../parts/Part.jsx';
-import { DrawFields, DrawNote, drawBody } from './Draw.jsx';
+import { DrawFields, drawBody } from './Draw.jsx';
 import { MatchFields, MatchTable } from './MatchTable.jsx';
 
 const WEEKLY = { daysBetweenRounds: 7 };
@@ -15,10 +17,12 @@ const DATES = (
   </div>
 );
 
-function Actions({ competition: { id, kind, matchCount, reportedCount }, teams }) {
-  if (teams.length < 2) return null;
-  if (kind === 'cup') {
+function Actions({ competition: { id, kind, matchCount, reportedCount }, teams, stages }) {
+  const ofGroups = stages.filter(stage => stage.kind === 'groups');
+  if (!ofGroups.length) {
     return (
+      kind === 'cup' &&
+      stages.length < 2 &&
       !reportedCount && (
         <Action
           main
@@ -55,24 +59,42 @@ function Actions({ competition: { id, kind, matchCount, reportedCount }, teams }
           {DATES}
         </Action>
       )}
-      <Action name="Add match" route="POST /staff/matches" initial={{ competitionId: id }}>
+      <Action
+        name="Add match"
+        route="POST /staff/matches"
+        initial={{ competitionId: id, stageId: ofGroups[0].id }}
+      >
+        {ofGroups.length > 1 && (
+          <Select name="stageId" label="Stage" options={namedOptions(ofGroups)} />
+        )}
         <MatchFields competitionId={id} />
       </Action>
     </>
   );
 }
 
-export function Calendar({ competition, teams }) {
-  const rounds = (useList(`/competitions/${competition.id}/rounds`).data ?? []).map(({ round }) => [
-    round,
-    roundLabel(round),
-  ]);
+export function Calendar({ competition, teams, stages }) {
+  const navigate = useNavigate();
+  const rounds = useList(`/competitions/${competition.id}/rounds`).data ?? [];
+  const names = [...new Set(rounds.map(({ round }) => round))];
+  const actions = teams.length > 1 && (
+    <>
+      <Actions competition={competition} teams={teams} stages={stages} />
+      <button className="outline" onClick={() => navigate('plan')}>
+        {competition.matchCount ? 'Add a stage' : 'Plan stages'}
+      </button>
+    </>
+  );
   return (
-    <Part title="Matches" actions={<Actions competition={competition} teams={teams} />}>
-      {competition.kind === 'cup' && <DrawNote competitionId={competition.id} teams={teams} />}
+    <Part title="Matches" actions={actions}>
       <MatchTable
         params={{ competitionId: competition.id }}
-        filters={rounds.length > 1 ? { round: ['Round', rounds] } : {}}
+        filters={{
+          ...(stages.length > 1 && { stageId: ['Stage', namedOptions(stages)] }),
+          ...(names.length > 1 && {
+            round: ['Round', names.map(round => [round, roundLabel(round)])],
+          }),
+        }}
         empty="No matches yet. They need at least two entrants."
       />
     </Part>

@@ -1,27 +1,15 @@
-import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { useNavigate, useParams } from 'react-router';
-import { useList, useRead } from '../../api.js';
 import { Action, Delete } from '../../parts/Form.jsx';
-import { Loaded } from '../../parts/Loaded.jsx';
 import { inWords } from '../../parts/options.js';
 import { Part } from '../../parts/Part.jsx';
-import { Table } from '../../parts/Table.jsx';
 import { Calendar } from './Calendar.jsx';
 import { CompetitionFields, competitionBody } from './CompetitionFields.jsx';
+import { HeldUp } from './stages/HeldUp.jsx';
+import { Stages } from './stages/Stages.jsx';
 import { Teams } from './Teams.jsx';
+import { WithCompetition } from './WithCompetition.jsx';
 
-const STANDINGS = {
-  Place: 'place',
-  Name: 'name',
-  Played: 'played',
-  Won: 'won',
-  Lost: 'lost',
-  'Set difference': setDifference,
-  'Points difference': pointDifference,
-  Points: 'points',
-};
-
-function Details({ competition }) {
+function Details({ competition, teams, stages }) {
   const { id, name, kind, season, category, format } = competition;
   const navigate = useNavigate();
   const actions = (
@@ -55,29 +43,19 @@ function Details({ competition }) {
           See it in the app
         </a>
       </p>
-      <Loaded read={useList(`/competitions/${id}/teams`)}>
-        {teams => (
-          <>
-            <Teams competition={competition} teams={teams} />
-            <Calendar competition={competition} teams={teams} />
-          </>
-        )}
-      </Loaded>
-      <Part title="Standings">
-        <Table
-          url={`/competitions/${id}/standings`}
-          columns={STANDINGS}
-          empty="The table begins with the first entrant."
-        />
-      </Part>
+      {competition.championName && (
+        <p>
+          <strong>Champion: {competition.championName}</strong>
+        </p>
+      )}
+      <HeldUp competitionId={id} />
+      <Teams competition={competition} teams={teams} />
+      <Stages competition={competition} teams={teams} stages={stages} />
+      <Calendar competition={competition} teams={teams} stages={stages} />
     </Part>
   );
 }
 
 export function Competition() {
-  return (
-    <Loaded read={useRead(`/competitions/${encodeURIComponent(useParams().id)}`)}>
-      {competition => <Details competition={competition} />}
-    </Loaded>
-  );
+  return <WithCompetition id={useParams().id}>{loaded => <Details {...loaded} />}</WithCompetition>;
 }

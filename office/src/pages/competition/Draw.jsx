@@ -1,6 +1,5 @@
 import { LIMITS } from '@pelota/rules/limits';
-import { useWatch } from 'react-hook-form';
-import { useRead } from '../../api.js';
+import { useController, useWatch } from 'react-hook-form';
 import { Select, Whole } from '../../parts/fields.jsx';
 import { namedOptions } from '../../parts/options.js';
 
@@ -15,16 +14,56 @@ export function drawBody({
   slotCount,
   firstAt,
   daysBetweenRounds,
+  thirdPlace,
 }) {
   const how =
     by === 'slots'
       ? { slots: slots.slice(0, 2 * Math.ceil(slotCount / 2)) }
       : { seeds: seeds.slice(0, seedCount), lot: lot ?? undefined };
-  return { firstAt, daysBetweenRounds, ...how };
+  return { firstAt, daysBetweenRounds, thirdPlace, ...how };
+}
+
+export function ThirdPlace() {
+  const { field } = useController({ name: 'thirdPlace', defaultValue: false });
+  return (
+    <p>
+      <label>
+        <input
+          type="checkbox"
+          checked={field.value}
+          onChange={() => field.onChange(!field.value)}
+        />
+        A match for third place
+      </label>
+    </p>
+  );
+}
+
+/** The seeds, in order, and the lot that orders the other teams. */
+export function SeedFields({ teams }) {
+  const seedCount = useWatch({ name: 'seedCount' });
+  return (
+    <>
+      <div className="grid">
+        <Whole name="seedCount" label="Number of seeds" min={0} max={teams.length} />
+        <Whole name="lot" label="Lot number" optional />
+      </div>
+      <div className="tiles">
+        {upTo(seedCount, teams.length).map(seed => (
+          <Select
+            key={seed}
+            name={`seeds.${seed}`}
+            label={`Seed ${seed + 1}`}
+            options={namedOptions(teams)}
+          />
+        ))}
+      </div>
+    </>
+  );
 }
 
 export function DrawFields({ teams }) {
-  const [by, seedCount, slotCount] = useWatch({ name: ['by', 'seedCount', 'slotCount'] });
+  const [by, slotCount] = useWatch({ name: ['by', 'slotCount'] });
   const options = namedOptions(teams);
   return (
     <>
@@ -59,39 +98,25 @@ export function DrawFields({ teams }) {
           ))}
         </div>
       ) : (
-        <div key={by}>
-          <div className="grid">
-            <Whole name="seedCount" label="Number of seeds" min={0} max={teams.length} />
-            <Whole name="lot" label="Lot number" optional />
-          </div>
-          {upTo(seedCount, teams.length).map(seed => (
-            <Select
-              key={seed}
-              name={`seeds.${seed}`}
-              label={`Seed ${seed + 1}`}
-              options={options}
-            />
-          ))}
-        </div>
+        <SeedFields teams={teams} />
       )}
+      {teams.length > 3 && <ThirdPlace />}
     </>
   );
 }
 
-export function DrawNote({ competitionId, teams }) {
-  const bracket = useRead(`/competitions/${competitionId}/bracket`).data;
-  if (!bracket?.rounds.length) return null;
-  const drawn = new Set(bracket.rounds[0].ties.flatMap(tie => [tie.home.teamId, tie.away.teamId]));
+export function DrawNote({ lot, stage, teams }) {
+  const drawn = new Set(stage.seats.flat().map(seat => seat.teamId));
   const late = teams.filter(team => !drawn.has(team.id)).map(team => team.name);
   return (
     <>
       <p className="quiet">
-        {bracket.lot === null ? 'Drawn slot by slot.' : `Drawn with lot number ${bracket.lot}.`}
+        {lot === null ? 'Drawn slot by slot.' : `Drawn with lot number ${lot}.`}
       </p>
-      {late.length > 0 && (
+      {late.length > 0 && !stage.begun && (
         <p role="alert">
           Entered after the draw, and not in it: {late.join(', ')}. Draw again before the first
-          result.
+          result, unless they are reserves.
         </p>
       )}
     </>

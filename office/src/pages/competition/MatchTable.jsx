@@ -1,5 +1,5 @@
 import { matchTitle, scoreLine, teamIdsOf } from '@pelota/rules/matches';
-import { roundLabel } from '@pelota/rules/rounds';
+import { roundTitle } from '@pelota/rules/stageText';
 import { Link } from 'react-router';
 import { Input, SelectFrom, Time } from '../../parts/fields.jsx';
 import { Action, Delete } from '../../parts/Form.jsx';
@@ -39,7 +39,7 @@ const COLUMNS = {
       ) : (
         matchTitle(match)
       ),
-      `${match.competitionName}, ${roundLabel(match.round)}`,
+      `${match.competitionName}, ${roundTitle(match)}`,
     ),
   When: match => twoLines(<When at={match.scheduledAt} />, match.venue),
   State: match =>

@@ -1,0 +1,32 @@
+import { sourceTitle } from '@pelota/rules/stageText';
+import { Link } from 'react-router';
+import { useList } from '../../../api.js';
+import { Part } from '../../../parts/Part.jsx';
+import { Rows } from '../../../parts/Table.jsx';
+
+const CAUSES = {
+  level: names => `These are level, and no tiebreak parts them: ${names}.`,
+  twice: names => `${names} would be in the stage twice. Edit its entrants.`,
+  open: () =>
+    'The matches that were entered have all been played. Mark their stage finished, or add the rest.',
+};
+
+const COLUMNS = {
+  Competition: row => <Link to={`/competitions/${row.competitionId}`}>{row.competitionName}</Link>,
+  Stage: 'stageName',
+  'Waiting for': row => row.source && sourceTitle(row.source),
+  Because: ({ heldUp }) => CAUSES[heldUp.why](heldUp.teams.map(team => team.name).join(', ')),
+};
+
+/** The places in later stages that wait for staff, in one competition or in all. */
+export function HeldUp({ competitionId }) {
+  const rows = useList('/staff/held-up').data?.filter(
+    row => !competitionId || row.competitionId === competitionId,
+  );
+  if (!rows?.length) return null;
+  return (
+    <Part title="Stages held up">
+      <Rows rows={rows} columns={COLUMNS} />
+    </Part>
+  );
+}

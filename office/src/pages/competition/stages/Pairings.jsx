@@ -1,0 +1,35 @@
+import { scoreLine, sideOf } from '@pelota/rules/matches';
+import { useRead } from '../../../api.js';
+import { Loaded } from '../../../parts/Loaded.jsx';
+import { Rows } from '../../../parts/Table.jsx';
+import { DrawNote } from '../Draw.jsx';
+
+function sideCell(tie, side) {
+  const team = tie[side];
+  if (!team) return <span className="quiet">{sideOf(tie, side).name}</span>;
+  return team.teamId === tie.winnerId ? <strong>{team.name}</strong> : team.name;
+}
+
+const COLUMNS = {
+  Tie: 'title',
+  Home: tie => sideCell(tie, 'home'),
+  Away: tie => sideCell(tie, 'away'),
+  Result: tie => tie.ending && scoreLine(tie),
+};
+
+export function Pairings({ competition, teams, stages, stage }) {
+  return (
+    <Loaded read={useRead(`/competitions/${competition.id}/bracket?stageId=${stage.id}`)}>
+      {({ rounds, thirdPlace, lot }) => (
+        <>
+          {stages.length === 1 && <DrawNote lot={lot} stage={stage} teams={teams} />}
+          <Rows
+            rows={[...rounds.flatMap(round => round.ties), thirdPlace].filter(tie => tie?.matchId)}
+            columns={COLUMNS}
+            empty="Too few teams reached this stage."
+          />
+        </>
+      )}
+    </Loaded>
+  );
+}

@@ -1,0 +1,51 @@
+import { useWatch } from 'react-hook-form';
+import { Select, Time, Whole } from '../../../parts/fields.jsx';
+import { SeedFields, ThirdPlace } from '../Draw.jsx';
+
+const FROM_SCRATCH = [
+  ['league', 'League'],
+  ['cup', 'Cup'],
+  ['playOffs', 'League and play-offs'],
+  ['groups', 'Groups and knockout'],
+];
+const FOLLOWING = [
+  ['knockout', 'A knockout'],
+  ['group', 'A further group'],
+];
+
+const Legs = () => <Whole name="legs" label="Times that each pair meets" min={1} max={8} />;
+
+function Onward({ several }) {
+  return (
+    <>
+      <Whole name="goOn" label={several ? 'Go on from each group' : 'Teams that go on'} min={1} />
+      {several && <Whole name="best" label="Best of those placed next" min={0} />}
+    </>
+  );
+}
+
+/** What a plan is made from. With a stage that it `follows`, it is one more stage. */
+export function ShapeFields({ teams, follows }) {
+  const shape = useWatch({ name: 'shape' });
+  const hasGroups = !['cup', 'knockout'].includes(shape);
+  const hasKnockout = !['league', 'group'].includes(shape);
+  return (
+    <>
+      <div className="grid">
+        <Select name="shape" label="Shape" options={follows ? FOLLOWING : FROM_SCRATCH} />
+        {shape === 'groups' && <Whole name="groupCount" label="Number of groups" min={1} />}
+        {(follows || (hasGroups && hasKnockout)) && (
+          <Onward several={shape === 'groups' || follows?.groups?.length > 1} />
+        )}
+      </div>
+      <div className="grid">
+        <Time name="firstAt" label="First round" />
+        <Whole name="daysBetweenRounds" label="Days between rounds" min={0} max={365} />
+        {hasGroups && <Legs />}
+        {!follows && <Whole name="preliminaries" label="Preliminary matches" min={0} />}
+      </div>
+      {hasKnockout && <ThirdPlace />}
+      {!follows && <SeedFields teams={teams} />}
+    </>
+  );
+}

@@ -1,0 +1,85 @@
+import { LIMITS } from '@pelota/rules/limits';
+import { isEnteredByHand, isOpenLeague } from '@pelota/rules/stages';
+import { useController } from 'react-hook-form';
+import { Input } from '../../../parts/fields.jsx';
+import { Action, Delete } from '../../../parts/Form.jsx';
+import { Part } from '../../../parts/Part.jsx';
+import { GroupTables } from './GroupTables.jsx';
+import { Pairings } from './Pairings.jsx';
+import { SlotFields } from './SlotFields.jsx';
+
+function EntrantFields({ earlier, teams }) {
+  const { field } = useController({ name: 'stage' });
+  return (
+    <SlotFields
+      stage={field.value}
+      earlier={earlier}
+      teams={teams}
+      onChange={changes => field.onChange({ ...field.value, ...changes })}
+    />
+  );
+}
+
+function StageActions({ competition, stage, stages, teams }) {
+  const index = stages.indexOf(stage);
+  const field = stage.kind === 'groups' ? 'groups' : 'entrants';
+  const isPlain = stages.length === 1 && isOpenLeague(stage);
+  return (
+    <>
+      {isEnteredByHand(stage) && stage.begun && (
+        <Action
+          name={stage.closed ? 'Open again' : 'Mark finished'}
+          route={`PATCH /staff/competitions/${competition.id}`}
+          initial={{ finished: !stage.closed }}
+        >
+          <p>
+            {stage.closed
+              ? 'Its places will be undecided again, until you mark it finished.'
+              : 'Its matches were entered one by one. This says that there will be no more, so its places are final once all are played.'}
+          </p>
+        </Action>
+      )}
+      {!isPlain && (
+        <Action
+          name="Edit stage"
+          title={stage.name}
+          button="Save"
+          route={`PATCH /staff/stages/${stage.id}`}
+          initial={{ name: stage.name, stage }}
+          toBody={values => ({
+            name: values.name,
+            [field]:
+              JSON.stringify(values.stage[field]) === JSON.stringify(stage[field])
+                ? undefined
+                : values.stage[field],
+          })}
+        >
+          <Input name="name" label="Name" maxLength={LIMITS.label} />
+          {!stage.begun && <EntrantFields earlier={stages.slice(0, index)} teams={teams} />}
+        </Action>
+      )}
+      {!isPlain && !stage.begun && index === stages.length - 1 && (
+        <Delete name="Delete stage" what={stage.name} path={`/staff/stages/${stage.id}`}>
+          Its matches go with it.
+        </Delete>
+      )}
+    </>
+  );
+}
+
+/** Each stage, with its tables or its pairings. */
+export function Stages({ competition, teams, stages }) {
+  return stages.map(stage => {
+    const Body = stage.kind === 'groups' ? GroupTables : Pairings;
+    const context = { competition, teams, stages, stage };
+    return (
+      <Part
+        key={stage.id}
+        title={stages.length === 1 && isOpenLeague(stage) ? 'Standings' : stage.name}
+        actions={<StageActions {...context} />}
+      >
+        <Body {...context} />
+      </Part>
+    );
+  });
+}
