@@ -29,6 +29,9 @@ async function guest(phone, visit) {
   await openCard(phone, /: won by/);
   await visit('match');
   await visit('bracket-finished', 'Back', 'Back', /^Winter Singles/);
+  await visit('groups', 'Back', /^Cuatro y Medio/);
+  await visit('tie-explained', /^Aitor Larrañaga: place/);
+  await visit('bracket-awaited', 'Finals');
 }
 
 async function player(phone, visit) {
