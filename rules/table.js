@@ -58,7 +58,7 @@ function credit(row, won, points, setsWon, setsLost, pointsFor, pointsAgainst, r
   row.setsLost += setsLost;
   row.pointsFor += pointsFor;
   row.pointsAgainst += pointsAgainst;
-  row.form += won ? 'W' : 'L';
+  if (row.played <= FORM_LENGTH) row.form = (won ? 'W' : 'L') + row.form;
   if (rivalId)
     row.meetings.push({
       rivalId,
@@ -112,11 +112,15 @@ function rank(rows, { tiebreaks: names } = DEFAULT_TABLE, orders = []) {
  * credited on its `home` and `away` side. `orders` are the federation's, each a list of ids.
  */
 export function buildTable(entrants, results, table = DEFAULT_TABLE, orders = []) {
-  const rows = new Map(entrants.map(entrant => [entrant.id, blankRow(entrant)]));
+  const rows = new Map();
+  for (const entrant of entrants) rows.set(entrant.id, blankRow(entrant));
   const needsMeetings = table.tiebreaks.some(isHeadToHead);
-  for (const result of results) {
+  // Newest first, so that a row's form is complete after its first few.
+  for (let index = results.length - 1; index >= 0; index--) {
+    const result = results[index];
     const { home, away, winner, homeSets, awaySets, homePoints, awayPoints } = result;
-    const [homeWon, awayWon] = [winner === 'home', winner === 'away'];
+    const homeWon = winner === 'home';
+    const awayWon = winner === 'away';
     const forHome = tablePoints(table.points, result, homeWon, homeSets);
     const forAway = tablePoints(table.points, result, awayWon, awaySets);
     for (const id of home)
@@ -142,7 +146,7 @@ export function buildTable(entrants, results, table = DEFAULT_TABLE, orders = []
         needsMeetings && home[0],
       );
   }
-  for (const row of rows.values()) row.form = row.form.slice(-FORM_LENGTH);
+
   return rank([...rows.values()], table, orders);
 }
 

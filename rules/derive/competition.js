@@ -61,8 +61,11 @@ function seatsOf(stage, teams, earlier) {
   }
   const seats = entrantLists(stage, teams).map(entrants => entrants.map(seatOf));
 
+  if (!earlier.length) return seats;
+
   // Of two seats with one team, the one that is known sooner keeps it.
   const lateness = ({ entrant }) => 2 * indexOf(entrant) + Number(Boolean(entrant.rank));
+
   const seated = new Set();
   for (const seat of seats
     .flat()
@@ -76,7 +79,7 @@ function seatsOf(stage, teams, earlier) {
 }
 
 /** Maps each team in a stage to a number that is higher the further it went. */
-function progressOf(stages, levelIn) {
+export function progressOf(stages, levelIn) {
   const progress = new Map();
   stages.forEach((stage, index) => {
     for (const [teamId, level] of stage.levels)
@@ -100,7 +103,7 @@ function finishesOf(stages) {
  *
  * - `sides` and `results`, by match: see results.js. `counted` has the results that count, oldest first.
  * - `stages`, whether the competition is `finished`, and its `champion`
- * - `finishes`, by team; how far each `reached`, groups' places apart; and the set of those `stillIn`
+ * - `finishes`, by team. The published tables are made from all this in tables.js.
  * - what must be refused: the matches whose result is `contradicted` by the sides that they would
  *   have, and the replacements that have `doubled` a team
  */
@@ -157,13 +160,6 @@ export function deriveCompetition({
     finished: last?.finished ?? false,
     champion: last?.champion ?? null,
     finishes: finishesOf(stages),
-    reached: progressOf(stages, (stage, level) => (stage.groups ? 0 : level)),
-    stillIn: new Set(
-      stages.flatMap(stage => [
-        ...stage.playing,
-        ...stage.seats.flat().flatMap(seat => seat.contenders),
-      ]),
-    ),
     contradicted,
     doubled: stages.flatMap(stage => stage.doubled ?? []),
   };

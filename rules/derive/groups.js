@@ -1,6 +1,5 @@
 import { BYE, UNDECIDED } from '../bracket.js';
-import { roundsOf } from '../rounds.js';
-import { buildTable, withMovement } from '../table.js';
+import { buildTable } from '../table.js';
 import { byRuling, part, pointDifference, runsBy, setDifference } from '../tiebreaks.js';
 
 const perMatch = figureOf => rows => rows.map(row => row.played && figureOf(row) / row.played);
@@ -60,12 +59,10 @@ export function deriveGroups(
   { table, entrantOf, settler },
 ) {
   const groups = seats.map(own => ({ seats: own, results: [], open: 0 }));
-  const standing = [];
   for (const match of matches) {
     const group = groups[match.groupNumber - 1];
-    const [home, away] = stage.groups
-      ? [group.seats[match.homeSeat], group.seats[match.awaySeat]]
-      : [{ teamId: match.homeTeamId }, { teamId: match.awayTeamId }];
+    const home = stage.groups ? group.seats[match.homeSeat] : { teamId: match.homeTeamId };
+    const away = stage.groups ? group.seats[match.awaySeat] : { teamId: match.awayTeamId };
     const tie = {
       home: home.teamId,
       away: away.teamId,
@@ -73,45 +70,39 @@ export function deriveGroups(
       awaySource: away.source,
     };
     const result = settler.settle(match, tie, withdrawals);
-    const { calledOff, annulled } = settler.sides.get(match.id);
-    if (calledOff || annulled) continue;
-    standing.push({ round: match.round, scheduledAt: match.scheduledAt, ending: result?.ending });
     if (result) group.results.push(result);
-    else group.open++;
+    else if (settler.isToCount(match)) group.open++;
   }
 
   const orders = rulings
     .filter(({ kind }) => kind === 'order')
     .map(ruling => ruling.teamIds)
     .reverse();
-  const currentRound = roundsOf(standing).find(each => each.current)?.round;
-
+  const [levels, playing] = [new Map(), []];
   for (const group of groups) {
-    const teamIds = group.seats.flatMap(seat => seat.teamId ?? []);
+    const entrants = group.seats
+      .filter(seat => seat.teamId)
+      .map(seat => entrantOf(seat.teamId, rulings));
     // An order that names one team of each of several groups says nothing of any one group.
     const isWithin = order =>
-      order.filter(id => teamIds.includes(id)).length >= Math.min(2, order.length);
-    const tableOf = results =>
-      buildTable(
-        teamIds.map(id => entrantOf(id, rulings)),
-        results,
-        table,
-        orders.filter(isWithin),
-      );
-    const earlier = group.results.filter(result => result.round !== currentRound);
-    group.rows = withMovement(tableOf(group.results), earlier.length ? tableOf(earlier) : []);
+      entrants.filter(({ id }) => order.includes(id)).length >= Math.min(2, order.length);
+    group.tableOf = results => buildTable(entrants, results, table, orders.filter(isWithin));
+    group.rows = group.tableOf(group.results);
     group.allPlayed =
       matches.length > 0 && !group.open && group.seats.every(seat => seat.teamId !== UNDECIDED);
     group.finished = group.allPlayed && Boolean(stage.legs || stage.closed);
+    for (const row of group.rows) {
+      levels.set(row.id, -row.place);
+      if (!group.finished) playing.push(row.id);
+    }
   }
 
   return {
     groups,
-    currentRound,
     finished: groups.every(group => group.finished),
     champion: (groups.length === 1 && inPlace(groups[0], 1).teamId) || null,
-    levels: new Map(groups.flatMap(group => group.rows.map(row => [row.id, -row.place]))),
-    playing: groups.flatMap(({ finished, rows }) => (finished ? [] : rows.map(row => row.id))),
+    levels,
+    playing,
     fill: source =>
       source.group
         ? inPlace(groups[source.group - 1], source.place)

@@ -42,7 +42,8 @@ export function matchSettler({ format, signedResults, rulings }) {
     const left = [withdrawals.get(home), withdrawals.get(away)];
     const annulment =
       isMatch(tie) && match.groupNumber && left.find(each => each?.results === 'annul');
-    const [record, ruling] = [recordOf(match), ruled.get(match.id)];
+    const ruling = ruled.get(match.id);
+    const record = ruling ?? signed.get(match.id);
     if (record && !isBetween(record, tie)) contradicted.push(match.id);
 
     const recorded = ruling ? RULED[ruling.kind](ruling, signed.get(match.id)) : record;
@@ -85,6 +86,8 @@ export function matchSettler({ format, signedResults, rulings }) {
     results,
     contradicted,
     settle,
+    /** Whether a settled match counts, or will once it is played. */
+    isToCount: ({ id }) => !sides.get(id).calledOff && !sides.get(id).annulled,
     /** Whether the match has a signed or ruled result between the sides of this tie. */
     wasPlayedAs: (match, tie) =>
       Boolean(match && recordOf(match)) && isBetween(recordOf(match), tie),

@@ -1,15 +1,37 @@
 // The tables that are published, from a competition's facts and what `deriveCompetition` gave.
+import { roundsOf } from '../rounds.js';
 import { buildTable, withMovement } from '../table.js';
+import { progressOf } from './competition.js';
 import { sanctionsOf } from './sanctions.js';
 
-const groupRows = ({ groups }) =>
-  groups.flatMap(({ rows }, index) => rows.map(row => ({ ...row, group: index + 1 })));
+/** A test of a result: that it is not of the round that a stage of groups is in. */
+function isEarlierIn(stage, matches, { sides, results }) {
+  const counting = matches.filter(
+    ({ id, stageId }) =>
+      stageId === stage.id && !sides.get(id).calledOff && !sides.get(id).annulled,
+  );
+  const rounds = roundsOf(
+    counting.map(({ id, round, scheduledAt }) => ({
+      round,
+      scheduledAt,
+      ending: results.get(id)?.ending,
+    })),
+  );
+  const current = rounds.find(each => each.current)?.round;
+  return result => result.round !== current;
+}
+
+const groupRows = ({ groups }, isEarlier) =>
+  groups.flatMap(({ rows, results, tableOf }, index) =>
+    withMovement(rows, tableOf(results.filter(isEarlier))).map(row => ({
+      ...row,
+      group: index + 1,
+    })),
+  );
 
 /** `overall` has every team. With several stages, `byStage` has the rows of each, with its `stageId`. */
-export function teamTables(
-  { table, teams, matches, rulings = [] },
-  { stages, counted, results, finishes },
-) {
+export function teamTables({ table, teams, matches, rulings = [] }, derived) {
+  const { stages, counted, results, finishes } = derived;
   const byReach = (some, reachOf, own, played) =>
     buildTable(
       some.map(({ id, name }) => ({
@@ -24,7 +46,7 @@ export function teamTables(
   const byFinish = teamId => -(finishes.get(teamId) ?? finishes.size + 1);
 
   function rowsOf(stage) {
-    if (stage.groups) return groupRows(stage);
+    if (stage.groups) return groupRows(stage, isEarlierIn(stage, matches, derived));
     const ofStage = all => all.filter(each => each.stageId === stage.id);
     const played = new Set(ofStage(matches).map(match => results.get(match.id)));
     return byReach(
@@ -52,7 +74,9 @@ export function teamTables(
 }
 
 /** The table of those who played, at 2 points a win. A player of two teams has gone as far as the further. */
-export function playerTable({ stages, counted, reached }, nameOf) {
+export function playerTable({ matches }, derived, nameOf) {
+  const { stages, counted } = derived;
+  const reached = progressOf(stages, (stage, level) => (stage.groups ? 0 : level));
   function tableOf(results) {
     const players = new Map();
     const credited = results.map(result => {
@@ -68,6 +92,15 @@ export function playerTable({ stages, counted, reached }, nameOf) {
   }
   const rows = tableOf(counted);
   return stages.length === 1 && stages[0].groups
-    ? withMovement(rows, tableOf(counted.filter(result => result.round !== stages[0].currentRound)))
+    ? withMovement(rows, tableOf(counted.filter(isEarlierIn(stages[0], matches, derived))))
     : rows;
 }
+
+/** The teams that still have a match to play, or may yet take a place in a later stage. */
+export const teamsStillIn = ({ stages }) =>
+  new Set(
+    stages.flatMap(({ playing, seats }) => [
+      ...playing,
+      ...seats.flat().flatMap(seat => seat.contenders),
+    ]),
+  );

@@ -1,5 +1,5 @@
 // A competition's facts and what was derived from them, as the rows of each table.
-import { playerTable, teamTables } from '@pelota/rules/derive/tables';
+import { playerTable, teamTables, teamsStillIn } from '@pelota/rules/derive/tables';
 import { TOTALS } from '@pelota/rules/table';
 import { compareText } from '@pelota/rules/text';
 import { rowOf } from '../../../db/rowSet.js';
@@ -89,13 +89,14 @@ function stageRecord(
 export function recordsOf(facts, derived, nameOf) {
   const competitionId = facts.competition.id;
   const { overall, byStage } = teamTables(facts, derived);
+  const stillIn = teamsStillIn(derived);
   const listed = records =>
     records.map((record, position) => ({ ...record, competitionId, position }));
   const standing = row => ({
     ...row,
     teamId: row.id,
     finish: derived.finishes.get(row.id),
-    stillIn: derived.stillIn.has(row.id),
+    stillIn: stillIn.has(row.id),
   });
   const rowsIn = ({ id }) =>
     facts.stages.length > 1 ? byStage.filter(row => row.stageId === id) : overall;
@@ -117,6 +118,6 @@ export function recordsOf(facts, derived, nameOf) {
     ),
     standings: listed(overall.map(standing)),
     stageStandings: listed(byStage.map(standing)),
-    rankings: listed(playerTable(derived, nameOf).map(row => ({ ...row, userId: row.id }))),
+    rankings: listed(playerTable(facts, derived, nameOf).map(row => ({ ...row, userId: row.id }))),
   };
 }
