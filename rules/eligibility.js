@@ -3,15 +3,25 @@ import { whoPlayed } from './reportContent.js';
 export const MARK_LABELS = {
   not_a_player: 'No longer a validated player',
   not_on_roster: 'Not on the roster',
+  other_roster: "On another team's roster",
   no_license: 'No valid license',
+  too_old: 'Too old for the category',
 };
 
-/** Why a player, given as `{teamIds, licensed, formerPlayer}`, is marked when playing for a team. */
+/** Whether someone turns more than N in the season's year, in a category such as Under-N or Sub-N. */
+export function isTooOld(birthDate, { category, season }) {
+  const limit = category.match(/\b(?:under|sub|u|m)[\s-]?(\d{1,2})\b/i)?.[1];
+  return Boolean(limit && birthDate) && season - Number(birthDate.slice(0, 4)) > Number(limit);
+}
+
+/** Why a player, given as `{teamIds, licensed, formerPlayer, tooOld}`, is marked when playing for a team. */
 export const markReasons = (player, teamId) =>
   [
     player?.formerPlayer && 'not_a_player',
     !player?.teamIds.includes(teamId) && 'not_on_roster',
+    player?.teamIds.some(other => other !== teamId) && 'other_roster',
     !player?.licensed && 'no_license',
+    player?.tooOld && 'too_old',
   ].filter(Boolean);
 
 /** The marked players of a report, as `{teamId, userId, reasons}`. A mark never blocks signing. */

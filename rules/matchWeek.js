@@ -32,7 +32,11 @@ export const proposalErrors = (proposedAt, now) =>
  */
 export function hasBegun({ status, adjourned, scheduledAt }, now) {
   if (status === 'postponed') return false;
-  return status === 'reported' || (status === 'in_progress' && !adjourned) || scheduledAt <= now;
+  return (
+    ['reported', 'annulled'].includes(status) ||
+    (status === 'in_progress' && !adjourned) ||
+    scheduledAt <= now
+  );
 }
 
 /** An open date change lapses when its time passes or the match begins. */

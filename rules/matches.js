@@ -9,8 +9,9 @@ export const OFFICIAL_TITLES = {
   delegate: 'Match delegate',
 };
 
-export function matchStatus({ ending, postponed, underway }) {
+export function matchStatus({ ending, annulled, postponed, underway }) {
   if (ending) return 'reported';
+  if (annulled) return 'annulled';
   if (postponed) return 'postponed';
   return underway ? 'in_progress' : 'scheduled';
 }

@@ -154,7 +154,10 @@ export function deriveKnockout(
       last.length > 1
         ? null
         : ((isMatch(last[0]) ? championOf(rounds) : unlessWithdrawn(championOf(rounds))) ?? null),
-    playing: open.flatMap(tie => [tie.home, tie.away]).filter(Boolean),
+    playing: open
+      .filter(tie => tie !== thirdPlace)
+      .flatMap(tie => [tie.home, tie.away])
+      .filter(Boolean),
     doubled: replacements.length ? doubledIn(rounds, thirdPlace) : [],
     fill: source => ({
       teamId: unlessWithdrawn(source.winnerOf ? tieOf(source).onward : loserOf(tieOf(source))),

@@ -58,6 +58,7 @@ export function matchSettler({ format, signedResults, rulings }) {
       calledOff: !isMatch(tie) || Boolean(annulment && !outcome),
       annulled: Boolean(annulment),
       rulingId: cause ? cause.id : null,
+      reportWaived: Boolean(cause) && !signed.has(match.id),
     });
     if (!outcome) return undefined;
 

@@ -96,7 +96,7 @@ export function playerTable({ matches }, derived, nameOf) {
     : rows;
 }
 
-/** The teams that still have a match to play, or may yet take a place in a later stage. */
+/** The teams that can still win: they have a match to play, other than for third place, or may yet take a place in a later stage. */
 export const teamsStillIn = ({ stages }) =>
   new Set(
     stages.flatMap(({ playing, seats }) => [

@@ -13,9 +13,6 @@ export const up = db =>
     alter table "signedReports" add column "asSigned" text;
     alter table "signedReports" add column "impossibleScore" integer not null default 0;
     create index "reportsToFillIn" on "signedReports" ("matchId") where "asSigned" is null;
-    create index "impossibleReports" on "signedReports" ("matchId")
-      where stands = 1 and "impossibleScore" = 1;
-
     alter table receipts add column "asSigned" text;
 
     alter table competitions add column outdated integer not null default 0;

@@ -1,45 +1,15 @@
 // The one way to change a competition. No other file writes any of the tables in rows.js.
 import { deriveCompetition } from '@pelota/rules/derive/competition';
-import { matchTitle, teamsChanged } from '@pelota/rules/matches';
-import { roundTitle } from '@pelota/rules/stageText';
+import { teamsChanged } from '@pelota/rules/matches';
 import { compareText } from '@pelota/rules/text';
 import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
 import { newId } from '../../../db/rows.js';
 import { rowChanges } from '../../../db/rowSet.js';
-import { conflict } from '../../../http/errors.js';
 import { leagueStage, lockCompetition, toStage } from './competition.js';
-import { loadNames, loadSignedResults, loadStored } from './load.js';
-import { toMatch } from './match.js';
+import { guard } from './guards.js';
+import { loadNames, loadRulings, loadSignedResults, loadStored } from './load.js';
+import { byId, matchDescriber } from './match.js';
 import { TABLES, competitionRecord, recordsOf } from './rows.js';
-
-const byId = rows => new Map(rows.map(row => [row.id, row]));
-
-/** Gives a function that adds to a match's row the names and the state that it has among these rows. */
-function matchDescriber({ competitions: [competition], teams, stages, results }) {
-  const [teamOf, stageOf] = [teams, stages].map(byId);
-  const resultOf = new Map(results.map(result => [result.matchId, result]));
-  return row =>
-    row &&
-    toMatch({
-      ...row,
-      ...resultOf.get(row.id),
-      competitionName: competition.name,
-      stageName: stageOf.get(row.stageId)?.name,
-      groupCount: stageOf.get(row.stageId)?.groupCount,
-      homeName: teamOf.get(row.homeTeamId)?.name,
-      awayName: teamOf.get(row.awayTeamId)?.name,
-    });
-}
-
-function refuseContradictions({ contradicted: [matchId] }, stored) {
-  if (!matchId) return;
-  const match = matchDescriber(stored)(stored.matches.find(({ id }) => id === matchId));
-  throw conflict(
-    'later_match_played',
-    `This changes who went on, but a later match (${roundTitle(match)}) already has a result: ${matchTitle(match)}. Staff must withdraw that result first.`,
-    { matchId },
-  );
-}
 
 /** Gives each match its derived sides. A venue that staff chose stays, and one that came from the home side follows it. */
 function seatTeams(facts, { sides }, stored) {
@@ -57,25 +27,25 @@ function seatTeams(facts, { sides }, stored) {
 }
 
 /**
- * Locks a competition, applies a change, derives all that follows, and then refuses it or stores it.
+ * Locks a competition, applies a change and derives all that follows, or refuses it. Nothing is
+ * stored. Gives the rows of each table as they are `stored`, and the `rows` that they would be.
  *
- * `change(facts)` edits the `competition` and its `teams`, `stages` and `matches` in place, and may
- * sign reports; `hasResult(matchId)` says how things stood. The event 'matchesChanged' then lists
- * each match that differs, as `{before, after}`. Gives each table's changes: see `rowChanges`.
+ * `change(facts)` edits the `competition` and its `teams`, `stages`, `matches` and `rulings` in place,
+ * and may sign reports. `hasResult(matchId)` says how things stood.
  */
-export async function changeCompetition(call, id, change = () => {}) {
-  const { db } = call;
-  const locked = await lockCompetition(db, id);
+export async function tryChange({ db }, id, change) {
+  const competition = await lockCompetition(db, id);
   const stored = {
-    competitions: [TABLES.competitions.toRow(locked)],
+    competitions: [TABLES.competitions.toRow(competition)],
     ...(await loadStored(db, id)),
   };
   const withResult = new Set(stored.results.map(result => result.matchId));
   const facts = {
-    competition: locked,
+    competition,
     teams: stored.teams.map(team => ({ ...team })),
     stages: stored.stages.map(toStage),
     matches: stored.matches.map(match => ({ ...match })),
+    rulings: await loadRulings(db, id),
     hasResult: matchId => withResult.has(matchId),
   };
   await change(facts);
@@ -85,13 +55,23 @@ export async function changeCompetition(call, id, change = () => {}) {
   facts.teams.sort((a, b) => compareText(a.id, b.id));
   Object.assign(facts, { format, table, signedResults: await loadSignedResults(db, id) });
   const derived = deriveCompetition(facts);
-  refuseContradictions(derived, stored);
+  guard(facts, derived, stored);
   seatTeams(facts, derived, stored);
 
   const records = recordsOf(facts, derived, await loadNames(db, derived.counted));
-  const [rows, tables] = [{}, {}];
-  for (const [name, { key, toRow }] of Object.entries(TABLES)) {
-    rows[name] = records[name].map(toRow);
+  const rows = Object.entries(TABLES).map(([name, { toRow }]) => [name, records[name].map(toRow)]);
+  return { stored, rows: Object.fromEntries(rows) };
+}
+
+/**
+ * The same, stored and published. The event 'matchesChanged' lists each match that differs, as
+ * `{before, after}`. Gives each table's changes: see `rowChanges`.
+ */
+export async function changeCompetition(call, id, change = () => {}) {
+  const { db } = call;
+  const { stored, rows } = await tryChange(call, id, change);
+  const tables = {};
+  for (const [name, { key }] of Object.entries(TABLES)) {
     tables[name] = rowChanges(name, key, stored[name], rows[name]);
     await tables[name].save(db);
   }

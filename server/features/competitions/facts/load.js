@@ -47,6 +47,18 @@ export async function loadSignedResults(db, id) {
   });
 }
 
+/** The rulings that stand, oldest first. */
+export async function loadRulings(db, id) {
+  const rows = await db
+    .selectFrom('rulings')
+    .select(['id', 'kind', 'terms'])
+    .where('competitionId', '=', id)
+    .where('revokedAt', 'is', null)
+    .orderBy('ordinal')
+    .execute();
+  return rows.map(({ terms, ...ruling }) => ({ ...JSON.parse(terms), ...ruling }));
+}
+
 /** Gives `nameOf(userId)` for the players of these results. */
 export async function loadNames(db, results) {
   const names = new Map();

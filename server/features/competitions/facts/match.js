@@ -26,6 +26,7 @@ export function toMatch(row) {
     awaySource: JSON.parse(row.awaySource),
     status: matchStatus(row),
     adjourned: Boolean(row.adjourned),
+    ruling: row.rulingId && { id: row.rulingId, kind: row.rulingKind, reason: row.rulingReason },
     sets: JSON.parse(row.sets ?? '[]'),
   };
 }
@@ -39,3 +40,22 @@ export const namesOf = match => ({
   ),
   stageName: match.storedStageName,
 });
+
+export const byId = rows => new Map(rows.map(row => [row.id, row]));
+
+/** Gives a function that adds to a match's row the names and the state that it has among these rows. */
+export function matchDescriber({ competitions: [competition], teams, stages, results }) {
+  const [teamOf, stageOf] = [teams, stages].map(byId);
+  const resultOf = new Map(results.map(result => [result.matchId, result]));
+  return row =>
+    row &&
+    toMatch({
+      ...row,
+      ...resultOf.get(row.id),
+      competitionName: competition.name,
+      stageName: stageOf.get(row.stageId)?.name,
+      groupCount: stageOf.get(row.stageId)?.groupCount,
+      homeName: teamOf.get(row.homeTeamId)?.name,
+      awayName: teamOf.get(row.awayTeamId)?.name,
+    });
+}

@@ -39,7 +39,15 @@ export const TABLES = {
         'awaySeat',
       ],
       ...['homeTeamId', 'awayTeamId', 'homeSource', 'awaySource', 'scheduledAt', 'venue'],
-      ...['postponed', 'underway', 'adjourned', 'calledOff'],
+      ...[
+        'postponed',
+        'underway',
+        'adjourned',
+        'calledOff',
+        'rulingId',
+        'annulled',
+        'reportWaived',
+      ],
     ],
   ),
   results: table(

@@ -10,8 +10,7 @@ import { toMatch } from '../facts/match.js';
 /** How long after its start a match with no result still counts as upcoming. */
 const LINGER_HOURS = 12;
 
-/** Matches with their names and any standing result. Pass each row through `toMatch`. */
-export const selectMatches = db =>
+const selectAnyMatches = db =>
   db
     .selectFrom('matches')
     .innerJoin('competitions', 'competitions.id', 'matches.competitionId')
@@ -19,6 +18,7 @@ export const selectMatches = db =>
     .leftJoin('teams as home', 'home.id', 'matches.homeTeamId')
     .leftJoin('teams as away', 'away.id', 'matches.awayTeamId')
     .leftJoin('results', 'results.matchId', 'matches.id')
+    .leftJoin('rulings', 'rulings.id', 'matches.rulingId')
     .selectAll('matches')
     .select([
       'competitions.name as competitionName',
@@ -34,8 +34,19 @@ export const selectMatches = db =>
       'results.sets',
       'results.homeSets',
       'results.awaySets',
-    ])
-    .where('matches.calledOff', '=', 0);
+      'rulings.kind as rulingKind',
+      'rulings.reason as rulingReason',
+    ]);
+
+/** Matches with their names and any standing result. Pass each row through `toMatch`. */
+export const selectMatches = db => selectAnyMatches(db).where('matches.calledOff', '=', 0);
+
+/** A match that a ruling annulled before it was played is in no list, but can still be opened, to say why. */
+export const selectMatch = (db, id) =>
+  selectAnyMatches(db)
+    .where('matches.id', '=', id)
+    .where('stageId', 'is not', null)
+    .where(eb => eb('calledOff', '=', 0).or('annulled', '=', 1));
 
 /** A condition on `matches`: one of the teams plays. `teamIds` is a list or a subquery. */
 export const playedBy = teamIds => eb =>
@@ -58,9 +69,9 @@ export const upcoming = (query, now) =>
   );
 
 export const getMatch = async (db, id) =>
-  toMatch(found(await selectMatches(db).where('matches.id', '=', id).executeTakeFirst(), 'match'));
+  toMatch(found(await selectMatch(db, id).executeTakeFirst(), 'match'));
 
-/** A match with those who played in it. */
+/** A match with those who are credited with it, and the score of any signed report, which a ruling may have set aside. */
 export async function describeMatch(db, id) {
   const players = await db
     .selectFrom('appearances')
@@ -70,7 +81,17 @@ export async function describeMatch(db, id) {
     .orderBy('started', 'desc')
     .orderBy('nameKey')
     .execute();
-  return { ...(await getMatch(db, id)), players };
+  const signed = await db
+    .selectFrom('signedReports')
+    .select('content')
+    .where('matchId', '=', id)
+    .where('stands', '=', 1)
+    .executeTakeFirst();
+  return {
+    ...(await getMatch(db, id)),
+    players,
+    signedScore: signed ? JSON.parse(signed.content) : null,
+  };
 }
 
 /** The match as it is once its competition is locked. */

@@ -6,6 +6,8 @@ import { describeMatch, listMatches } from './matches.js';
 import { listRounds } from './rounds.js';
 import { matchSchema, matchState } from './schemas.js';
 
+const { ending, winner, sets } = matchSchema.properties;
+
 export default [
   {
     route: 'GET /matches',
@@ -30,6 +32,7 @@ export default [
     access: ANYONE,
     cached: byOwnerOf('matches'),
     reply: s.extend(matchSchema, {
+      signedScore: s.nullable(s.object({ ending, winner, sets })),
       players: s.array(
         s.object({ teamId: s.string, userId: s.string, fullName: s.string, started: s.boolean }),
       ),

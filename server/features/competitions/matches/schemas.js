@@ -1,5 +1,6 @@
 import { SIDES } from '@pelota/rules/formats';
 import { ENDINGS } from '@pelota/rules/reportContent';
+import { RULING_KINDS } from '@pelota/rules/rulings';
 import * as s from '../../../http/schema.js';
 
 export const matchState = s.choice(['open', 'reported']);
@@ -44,7 +45,11 @@ export const matchSchema = s.object({
   awayPlayerId: s.maybeString,
   scheduledAt: s.string,
   venue: s.string,
-  status: s.choice(['scheduled', 'in_progress', 'reported', 'postponed']),
+  status: s.choice(['scheduled', 'in_progress', 'reported', 'postponed', 'annulled']),
+  annulled: s.boolean,
+  ruling: s.nullable(
+    s.object({ id: s.string, kind: s.choice(Object.keys(RULING_KINDS)), reason: s.string }),
+  ),
   adjourned: s.boolean,
   ending: s.nullable(s.choice(ENDINGS)),
   winner: s.nullable(s.choice(SIDES)),

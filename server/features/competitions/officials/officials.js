@@ -31,6 +31,7 @@ export const selectAssignments = (db, user) =>
       'reports.status as reportStatus',
       'reports.revision as reportRevision',
     ])
+    .where('reportWaived', '=', 0)
     .where('officials.userId', '=', user.id)
     .where(among('officials.role', dutiesOf(user)));
 

@@ -27,8 +27,14 @@ export const createCompetition = async (call, { finished, ...fields }) =>
   });
 
 async function assertFormatFree(db, facts) {
-  if ((await referredTo(db, facts, 'signedReports')).size)
-    throw conflict('format_fixed', 'The format cannot change once a report is signed.');
+  if (
+    (await referredTo(db, facts, 'signedReports')).size ||
+    facts.rulings.some(({ kind }) => kind === 'result')
+  )
+    throw conflict(
+      'format_fixed',
+      'The format cannot change once a report is signed or a result entered.',
+    );
   const inPlay = facts.matches.find(match => match.underway && !match.calledOff);
   if (inPlay)
     throw conflict(

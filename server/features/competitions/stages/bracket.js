@@ -43,12 +43,18 @@ export async function readBracket(db, competitionId, stageId) {
   const sides = await sidesOf(db, competitionId, stage);
   const matches = await selectMatches(db).where('matches.stageId', '=', stage.id).execute();
   const matchIn = new Map(matches.map(match => [match.bracketSlot, toMatch(match)]));
+  function sideIn(tie, side) {
+    const replaced = tie.replacements?.find(each => each.side === side);
+    return replaced && tie[side]
+      ? { ...sides.get(tie[side]), replaces: sides.get(replaced.teamId).name }
+      : sides.get(tie[side]);
+  }
   const describe = tie => ({
     ...matchIn.get(tie.slot),
     matchId: matchIn.get(tie.slot)?.id ?? null,
     title: tieTitle({ ...tie, stage }),
-    home: sides.get(tie.home),
-    away: sides.get(tie.away),
+    home: sideIn(tie, 'home'),
+    away: sideIn(tie, 'away'),
     homeSource: tie.home === UNDECIDED ? tie.homeSource : null,
     awaySource: tie.away === UNDECIDED ? tie.awaySource : null,
     winnerId: tie.onward ?? null,

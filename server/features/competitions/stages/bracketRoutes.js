@@ -17,11 +17,12 @@ const side = s.nullable(
       seeded: s.boolean,
       playerId: s.maybeString,
       bye: s.boolean,
+      replaces: s.string,
     },
   ),
 );
 
-const { scheduledAt, status, ending, sets } = matchSchema.properties;
+const { scheduledAt, status, ending, sets, ruling } = matchSchema.properties;
 const tie = s.object(
   {
     matchId: s.maybeString,
@@ -32,7 +33,7 @@ const tie = s.object(
     awaySource: sourceSchema,
     winnerId: s.maybeString,
   },
-  { scheduledAt, status, ending, sets },
+  { scheduledAt, status, ending, sets, ruling },
 );
 
 const bracketSchema = s.object({

@@ -17,6 +17,8 @@ export const standingSchema = s.extend(tableRowSchema, {
   group: s.nullable(s.integer),
   finish: s.nullable(s.integer),
   stillIn: s.boolean,
+  deducted: s.integer,
+  withdrawn: s.boolean,
 });
 
 export const tieSchema = s.object({

@@ -4,19 +4,24 @@ import { pageOf } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
 import { toMatch } from '../../competitions/facts/match.js';
-import { playedBy, selectMatches, upcoming } from '../../competitions/matches/matches.js';
+import {
+  playedBy,
+  selectMatch,
+  selectMatches,
+  upcoming,
+} from '../../competitions/matches/matches.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
 import { toAnswer } from './answers.js';
 import { lineupsOf } from './lineups.js';
 import { selectMemberships, sidesOfCaller } from './teamSide.js';
 
-function selectWithAnswers({ db, user }) {
+function selectWithAnswers({ db, user }, matches = selectMatches(db)) {
   const own = table => join =>
     join.onRef(`${table}.matchId`, '=', 'matches.id').on(`${table}.userId`, '=', user.id);
-  return selectMatches(db)
+  return matches
     .leftJoin('surveyAnswers', own('surveyAnswers'))
     .leftJoin('lineupEntries', own('lineupEntries'))
-    .select(['available', 'reason', 'answeredAt', 'callUp']);
+    .select(['available', 'surveyAnswers.reason', 'answeredAt', 'callUp']);
 }
 
 const myMatchReader =
@@ -45,10 +50,7 @@ export const listMyMatches = (call, cursor) =>
 export async function getMyMatch(call, matchId) {
   const { db } = call;
   const match = myMatchReader(call)(
-    found(
-      await selectWithAnswers(call).where('matches.id', '=', matchId).executeTakeFirst(),
-      'match',
-    ),
+    found(await selectWithAnswers(call, selectMatch(db, matchId)).executeTakeFirst(), 'match'),
   );
   const { teamIds, delegated } = await sidesOfCaller(call, match);
   const lineups = await lineupsOf(db, matchId);

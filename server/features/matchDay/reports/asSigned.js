@@ -4,13 +4,13 @@
 // - `match`: its names, round, date and venue; and the competition's `format`, `category` and `season`
 // - `officials` and `players`, each with `userId`, `fullName` and `licenseNumber`
 // - `filledInAt`: null, or when this was taken for a report that was signed without it
-import { isPossibleScore } from '@pelota/rules/reportChecks';
 import { teamCame } from '@pelota/rules/reportContent';
 import { among } from '../../../db/rows.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
 import { namesOf, toMatch } from '../../competitions/facts/match.js';
 import { officialsOf } from '../../competitions/officials/officials.js';
 import { playerIdsIn } from './players.js';
+import { reviewColumns } from './review.js';
 
 const FILLED_AT_ONCE = 500;
 
@@ -70,10 +70,11 @@ async function fillIn(call, row) {
     .updateTable('signedReports')
     .set({
       asSigned: JSON.stringify({ ...asSigned, filledInAt: now }),
-      impossibleScore: Number(!isPossibleScore(content, competition.format)),
-      marks: JSON.stringify(
-        JSON.parse(row.marks).filter(mark => teamCame(content, row, mark.teamId)),
-      ),
+      ...reviewColumns({
+        content,
+        format: competition.format,
+        marks: JSON.parse(row.marks).filter(mark => teamCame(content, row, mark.teamId)),
+      }),
     })
     .where('matchId', '=', row.id)
     .where('revision', '=', row.revision)

@@ -84,7 +84,7 @@ test('a stand-in and a license that ends before the match day are marked, and do
     marks.map(mark => [mark.userId, mark.reasons]),
     [
       [lapsed.id, ['no_license']],
-      [standIn.id, ['not_on_roster']],
+      [standIn.id, ['not_on_roster', 'other_roster']],
     ],
   );
   assert.ok(

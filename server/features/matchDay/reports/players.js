@@ -1,10 +1,11 @@
 import { holdsRole } from '@pelota/rules/accounts';
-import { eligibilityMarks } from '@pelota/rules/eligibility';
+import { eligibilityMarks, isTooOld } from '@pelota/rules/eligibility';
 import { isValidOn } from '@pelota/rules/licenses';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { playersIn } from '@pelota/rules/reportContent';
 import { among } from '../../../db/rows.js';
 import { dayIn } from '../../../services/calendar.js';
+import { getCompetition } from '../../competitions/facts/competition.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
 import { toUser } from '../../people/accounts/users.js';
 
@@ -13,10 +14,10 @@ export const playerIdsIn = content => playersIn(content).map(player => player.us
 export const rosterPlayers = async (db, match) =>
   (await membersOfTeams(db, teamIdsOf(match))).filter(member => member.role === 'player');
 
-/** The people that `condition` picks, with their rosters and license on the day of the match. */
+/** The people that `condition` picks, with their rosters in the competition, and their license on the day of the match. */
 export async function playersForMatch({ db, settings }, match, condition) {
   const matchDay = dayIn(settings.timeZone, match.scheduledAt);
-  const roster = await rosterPlayers(db, match);
+  const competition = await getCompetition(db, match.competitionId);
   const rows = await db
     .selectFrom('users')
     .leftJoin('licenses', join =>
@@ -25,6 +26,7 @@ export async function playersForMatch({ db, settings }, match, condition) {
     .select([
       'users.id as userId',
       'fullName',
+      'birthDate',
       'clubId',
       'roles',
       'validationStatus',
@@ -34,8 +36,22 @@ export async function playersForMatch({ db, settings }, match, condition) {
     .where(condition)
     .orderBy('nameKey')
     .execute();
+  const roster = await db
+    .selectFrom('teams')
+    .innerJoin('teamMembers', 'teamId', 'teams.id')
+    .select(['teamId', 'userId'])
+    .where('competitionId', '=', competition.id)
+    .where('role', '=', 'player')
+    .where(
+      among(
+        'userId',
+        rows.map(row => row.userId),
+      ),
+    )
+    .execute();
   return rows.map(player => ({
     ...player,
+    tooOld: isTooOld(player.birthDate, competition),
     licensed: isValidOn(player, matchDay),
     formerPlayer: !holdsRole(toUser(player), ['player']),
     teamIds: roster.filter(member => member.userId === player.userId).map(member => member.teamId),

@@ -8,12 +8,14 @@ import { delegateIdsOf } from '../../competitions/teams/rosters.js';
 import { startAfresh } from './archive.js';
 import { writeDraft } from './drafts.js';
 import { lockReport, reportOf } from './reports.js';
+import { findSigned } from './versions.js';
 
 export async function reopenReport(call, matchId, { reason, withdrawResult }) {
   const { db, now } = call;
   const opened = await lockReport(call, matchId);
   const { match, officials, report } = opened;
-  if (match.status !== 'reported') throw conflict('not_signed', 'This match has no signed report.');
+  if (!(await findSigned(db, matchId)))
+    throw conflict('not_signed', 'This match has no signed report.');
   if (report.status !== 'signed' && !withdrawResult)
     throw conflict('already_reopened', 'This report is already open for correction.');
 

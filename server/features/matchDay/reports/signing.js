@@ -7,6 +7,7 @@ import { changeMatch } from '../../competitions/matches/matches.js';
 import { takeAsSigned } from './asSigned.js';
 import { alreadySigned, staleRevision, tellOtherOfficials } from './drafts.js';
 import { lockReport, reportOf } from './reports.js';
+import { reviewColumns } from './review.js';
 
 export async function signReport(call, matchId, { revision, starters, signatureImage }) {
   const { db, user, now } = call;
@@ -31,7 +32,12 @@ export async function signReport(call, matchId, { revision, starters, signatureI
       homeTeamId: match.homeTeamId,
       awayTeamId: match.awayTeamId,
       content: JSON.stringify(content),
-      marks: JSON.stringify(report.marks),
+      ...reviewColumns({
+        content,
+        marks: report.marks,
+        format: competition.format,
+        afterRulingId: match.ruling?.kind === 'replacement' ? null : match.rulingId,
+      }),
       asSigned: JSON.stringify(await takeAsSigned(call, { ...opened, content, signerId: user.id })),
       signerId: user.id,
       signatureImage: readSignature(signatureImage),

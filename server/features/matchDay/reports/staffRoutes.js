@@ -3,7 +3,8 @@ import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { reopenReport } from './reopening.js';
-import { contentSchema, reportSchema } from './schemas.js';
+import { markDealtWith } from './review.js';
+import { contentSchema, reportSchema, revisionField } from './schemas.js';
 import { listVersions } from './versions.js';
 
 const versionSchema = s.extend(
@@ -31,6 +32,15 @@ export default [
     body: s.object({ reason: s.text(LIMITS.comment) }, { withdrawResult: s.boolean }),
     reply: reportSchema,
     handler: call => reopenReport(call, call.params.id, call.body),
+  },
+  {
+    route: 'POST /staff/reports/:id/dealt-with',
+    summary: 'Take a signed report off the list of those to look at',
+    access: STAFF,
+    audited: true,
+    body: s.object({}, { revision: revisionField }),
+    reply: s.done,
+    handler: call => markDealtWith(call, call.params.id, call.body),
   },
   {
     route: 'GET /staff/reports/:id/versions',

@@ -5,6 +5,7 @@ import { among, pageOf } from '../../../db/rows.js';
 import { toMatch } from '../../competitions/facts/match.js';
 import { inRound, inState, selectMatches } from '../../competitions/matches/matches.js';
 import { unavailableOfficials } from '../../competitions/officials/availability.js';
+import { reviewsOf, selectToReview } from '../../matchDay/reports/review.js';
 
 const REFEREE_DAYS = 21;
 const OVERDUE_HOURS = 6;
@@ -27,14 +28,10 @@ const unplayedBefore = (db, time) =>
     .where('scheduledAt', '<', time.toISOString())
     .where(lacks('results'));
 
-const signedWhere =
+const toReview =
   condition =>
   (query, { db }) =>
-    inState(query, 'reported').where(
-      'matches.id',
-      'in',
-      db.selectFrom('signedReports').select('matchId').where(condition),
-    );
+    inState(query, 'reported').where('matches.id', 'in', selectToReview(db).where(condition));
 
 /** The kinds of match that wait for staff, each as a step on the query. Ids are picked first, from indexes alone. */
 export const NEEDS = {
@@ -56,11 +53,14 @@ export const NEEDS = {
         unplayedBefore(db, subHours(now, OVERDUE_HOURS)).unionAll(reopened),
       )
       .where('postponed', '=', 0)
+      .where('reportWaived', '=', 0)
       .where('homeTeamId', 'is not', null)
       .where('awayTeamId', 'is not', null);
   },
-  eligibility: signedWhere(sql`stands = 1 and marks <> '[]'`),
-  score: signedWhere(sql`stands = 1 and "impossibleScore" = 1`),
+  review: toReview(sql`1 = 1`),
+  eligibility: toReview(sql`marks <> '[]'`),
+  incident: toReview(sql`"hasIncident" = 1`),
+  score: toReview(sql`"impossibleScore" = 1`),
   cover: (query, _, unavailable) =>
     inState(query).where(
       among(
@@ -95,10 +95,15 @@ export async function listForStaff(call, { needs, cursor, ...filters }) {
     )
     .orderBy('role', 'desc')
     .execute();
+  const reviews = await reviewsOf(
+    db,
+    page.items.map(match => match.id),
+  );
   return {
     ...page,
     items: page.items.map(match => ({
       ...match,
+      review: reviews.get(match.id) ?? null,
       officials: officials
         .filter(official => official.matchId === match.id)
         .map(official => ({

@@ -37,6 +37,7 @@ export default [
       s.extend(matchSchema, {
         officials: s.array(s.extend(officialSchema, { unavailable: s.boolean })),
         reportStatus: s.maybeString,
+        review: s.nullable(s.object({ revision: s.integer, concerns: s.array(s.string) })),
       }),
     ),
     handler: call => listForStaff(call, call.query),

@@ -1,0 +1,52 @@
+import { matchTitle, scoreLine, sideOf } from './matches.js';
+import { plural } from './text.js';
+
+/** The fields that each kind of ruling needs, and those that it may have, with their defaults. */
+export const RULING_KINDS = {
+  award: { needs: ['matchId', 'winner'] },
+  result: {
+    needs: ['matchId'],
+    defaults: { ending: 'played', winner: null, sets: [], starters: undefined },
+  },
+  deduction: { needs: ['teamId', 'points'] },
+  withdrawal: { needs: ['teamId'], defaults: { results: 'keep' } },
+  replacement: { needs: ['matchId', 'teamId', 'byTeamId'] },
+  order: { needs: ['teamIds'] },
+};
+
+export const RULING_TITLES = {
+  award: 'Awarded by the federation',
+  result: 'Result entered by the federation',
+  deduction: 'Points deducted',
+  withdrawal: 'A team has withdrawn',
+  replacement: 'A team was replaced',
+  order: 'Order set by the federation',
+};
+
+const SENTENCES = {
+  award: ruling =>
+    ruling.winner
+      ? `${matchTitle(ruling)} is awarded to ${sideOf(ruling, ruling.winner).name}.`
+      : `${matchTitle(ruling)} counts as lost by both.`,
+  result: ruling => `The result of ${matchTitle(ruling)} is entered as ${scoreLine(ruling)}.`,
+  deduction: ({ teamName: name, points }) => `${name} loses ${plural(points, 'point')}.`,
+  withdrawal: ({ teamName: name, results }) =>
+    results === 'annul'
+      ? `${name} has withdrawn, and its matches in the group do not count.`
+      : `${name} has withdrawn, and loses what it had left to play by walkover.`,
+  replacement: ({ teamName: name, byTeamName }) => `${byTeamName} takes the place of ${name}.`,
+  order: ({ teamNames }) => `While level on points, the order is: ${teamNames.join(', ')}.`,
+};
+
+/** What a ruling does, as the API lists it, in one sentence. */
+export const describeRuling = ruling => SENTENCES[ruling.kind](ruling);
+
+const MARKS = {
+  award: 'Awarded',
+  result: 'Paper result',
+  withdrawal: 'Withdrawal',
+  replacement: 'Replacement',
+};
+
+/** A word for the ruling that applies to a match. */
+export const rulingMark = ({ ruling, annulled }) => (annulled ? 'Annulled' : MARKS[ruling.kind]);

@@ -1,0 +1,49 @@
+// What no change to a competition may bring about.
+import { matchTitle } from '@pelota/rules/matches';
+import { roundTitle } from '@pelota/rules/stageText';
+import { conflict } from '../../../http/errors.js';
+import { matchDescriber } from './match.js';
+
+function refuseContradictions({ contradicted: [matchId] }, stored) {
+  if (!matchId) return;
+  const match = matchDescriber(stored)(stored.matches.find(({ id }) => id === matchId));
+  throw conflict(
+    'later_match_played',
+    `This changes who went on, but a later match (${roundTitle(match)}) already has a result: ${matchTitle(match)}. Staff must withdraw that result first.`,
+    { matchId },
+  );
+}
+
+function refuseDoubles({ doubled: [replacement] }, { teams }) {
+  if (!replacement) return;
+  const { name } = teams.find(({ id }) => id === replacement.byTeamId);
+  throw conflict(
+    'team_twice',
+    `${name} would be in the knockout twice: in its own right, and as a replacement.`,
+  );
+}
+
+function refuseOrphanedRulings({ rulings, teams, stages, matches }) {
+  const present = new Set([
+    undefined,
+    ...[...teams, ...stages, ...matches.filter(match => match.stageId)].map(each => each.id),
+  ]);
+  const subjectsOf = ({ stageId, matchId, teamId, byTeamId, teamIds = [] }) => [
+    stageId,
+    matchId,
+    teamId,
+    byTeamId,
+    ...teamIds,
+  ];
+  const orphaned = rulings.find(ruling => subjectsOf(ruling).some(id => !present.has(id)));
+  if (orphaned)
+    throw conflict('has_ruling', 'A ruling refers to this. Revoke it first.', {
+      rulingId: orphaned.id,
+    });
+}
+
+export function guard(facts, derived, stored) {
+  if (facts.rulings.length) refuseOrphanedRulings(facts);
+  refuseContradictions(derived, stored);
+  refuseDoubles(derived, facts);
+}

@@ -1,0 +1,72 @@
+import { isPossibleScore } from '@pelota/rules/reportChecks';
+import { entryWriters, namesFrom } from '@pelota/rules/reportText';
+import { sql } from 'kysely';
+import { among } from '../../../db/rows.js';
+import { rowOf } from '../../../db/rowSet.js';
+import { conflict } from '../../../http/errors.js';
+import { lockMatch } from '../../competitions/matches/matches.js';
+import { findSigned, toSigned } from './versions.js';
+
+/** The columns that say why staff should look at a version that is being signed. */
+export function reviewColumns({ content, marks, format, afterRulingId = null }) {
+  const [hasIncident, impossibleScore] = [
+    content.incidents.length > 0,
+    !isPossibleScore(content, format),
+  ];
+  return rowOf(['marks', 'hasIncident', 'impossibleScore', 'afterRulingId', 'toReview'])({
+    marks,
+    hasIncident,
+    impossibleScore,
+    afterRulingId,
+    toReview: hasIncident || impossibleScore || marks.length > 0 || Boolean(afterRulingId),
+  });
+}
+
+/** The standing reports that staff have neither marked as dealt with nor ruled on since. */
+export const selectToReview = db =>
+  db
+    .selectFrom('signedReports')
+    .innerJoin('matches as reviewed', 'reviewed.id', 'signedReports.matchId')
+    .leftJoin('rulings as ruled', 'ruled.id', 'reviewed.rulingId')
+    .select('signedReports.matchId')
+    .where(sql`stands = 1 and "toReview" = 1`)
+    .where(eb =>
+      eb.or([
+        eb('ruled.id', 'is', null),
+        eb('ruled.kind', '<>', 'award'),
+        eb('ruled.id', '=', eb.ref('afterRulingId')),
+      ]),
+    );
+
+/** Maps each of the matches whose report is to be looked at to its `revision` and its `concerns`, in words. */
+export async function reviewsOf(db, matchIds) {
+  const rows = await selectToReview(db)
+    .selectAll('signedReports')
+    .where(among('signedReports.matchId', matchIds))
+    .execute();
+  return new Map(
+    rows.map(toSigned).map(report => {
+      const write = entryWriters(report, namesFrom(report.asSigned.players));
+      const concerns = [
+        report.afterRulingId && 'Signed after a ruling on the match.',
+        report.impossibleScore && 'The score is impossible. Reopen the report.',
+        ...report.incidents.map(write.incidents),
+        ...report.marks.map(write.marks),
+      ];
+      return [report.matchId, { revision: report.revision, concerns: concerns.filter(Boolean) }];
+    }),
+  );
+}
+
+export async function markDealtWith({ db }, matchId, { revision }) {
+  await lockMatch(db, matchId);
+  const standing = await findSigned(db, matchId);
+  if (!standing) throw conflict('not_signed', 'This match has no signed report.');
+  if (revision && revision !== standing.revision)
+    throw conflict('stale_revision', 'The report has been signed again since. Look at it first.');
+  await db
+    .updateTable('signedReports')
+    .set({ toReview: 0 })
+    .where('matchId', '=', matchId)
+    .execute();
+}

@@ -1,0 +1,59 @@
+import { teamIdsOf } from '@pelota/rules/matches';
+import { stageTitle } from '@pelota/rules/stageText';
+import { compareText } from '@pelota/rules/text';
+import { rowChanges } from '../../../db/rowSet.js';
+import { tryChange } from '../../competitions/facts/change.js';
+import { byId, matchDescriber } from '../../competitions/facts/match.js';
+import { TABLES } from '../../competitions/facts/rows.js';
+
+const SHOWN = ['place', 'played', 'points', 'withdrawn'];
+
+function changedRows(stored, rows) {
+  const [teams, stages] = [rows.teams, rows.stages].map(byId);
+  const table = rows.stages.length > 1 ? 'stageStandings' : 'standings';
+  return rowChanges(table, TABLES[table].key, stored[table], rows[table])
+    .changes.map(({ before = null, after = null }) => ({ ...(after ?? before), before, after }))
+    .filter(
+      ({ group, before, after }) =>
+        group && SHOWN.some(column => before?.[column] !== after?.[column]),
+    )
+    .map(row => {
+      const stage = stages.get(row.stageId) ?? rows.stages[0];
+      return {
+        ...row,
+        name: teams.get(row.teamId).name,
+        stageName: stageTitle(stage),
+        group: stage.groupCount > 1 ? row.group : null,
+      };
+    });
+}
+
+function changedMatches(stored, rows) {
+  const [was, is] = [stored, rows].map(matchDescriber);
+  const former = byId(stored.matches);
+  const outline = match =>
+    JSON.stringify([
+      teamIdsOf(match),
+      match.calledOff,
+      match.annulled,
+      match.ending,
+      match.winner,
+      match.sets,
+    ]);
+  return rows.matches
+    .map(match => ({ before: was(former.get(match.id)), after: is(match) }))
+    .filter(({ before, after }) => outline(before) !== outline(after))
+    .sort((a, b) => compareText(a.after.scheduledAt, b.after.scheduledAt));
+}
+
+/** What a change would do to the tables, the matches and the title. Nothing is stored. */
+export async function previewChange(call, competitionId, change) {
+  const { stored, rows } = await tryChange(call, competitionId, change);
+  const [{ championId }] = rows.competitions;
+  const isNew = championId !== stored.competitions[0].championId;
+  return {
+    rows: changedRows(stored, rows),
+    matches: changedMatches(stored, rows),
+    champion: isNew ? { name: byId(rows.teams).get(championId)?.name ?? null } : null,
+  };
+}

@@ -1,0 +1,138 @@
+import { SIDES } from '@pelota/rules/formats';
+import { LIMITS } from '@pelota/rules/limits';
+import { ENDINGS } from '@pelota/rules/reportContent';
+import { RULING_KINDS } from '@pelota/rules/rulings';
+import { wholeList } from '../../../db/rows.js';
+import { ANYONE, STAFF } from '../../../http/access.js';
+import * as s from '../../../http/schema.js';
+import { byCompetition } from '../../competitions/facts/scopes.js';
+import { matchSchema } from '../../competitions/matches/schemas.js';
+import { startersField } from '../reports/schemas.js';
+import { previewChange } from './preview.js';
+import {
+  adding,
+  competitionOfRuling,
+  listRulings,
+  makeRuling,
+  removing,
+  revokeRuling,
+} from './rulings.js';
+
+const kind = s.choice(Object.keys(RULING_KINDS));
+const reason = s.text(LIMITS.comment);
+const score = { type: 'number' };
+
+const terms = {
+  stageId: s.id,
+  matchId: s.id,
+  teamId: s.id,
+  byTeamId: s.id,
+  teamIds: { ...s.array(s.id, LIMITS.teamsPerCompetition), minItems: 1, uniqueItems: true },
+  winner: s.nullable(s.choice(SIDES)),
+  ending: s.choice(ENDINGS),
+  sets: s.array(s.object({ home: score, away: score }), LIMITS.reportEntries),
+  points: s.whole(1, 1000),
+  results: s.choice(['keep', 'annul']),
+};
+const asked = { ...terms, starters: startersField };
+
+const rulingSchema = s.object(
+  { id: s.string, competitionId: s.string, kind, reason: s.string, madeAt: s.string },
+  {
+    ...terms,
+    homeTeamId: s.string,
+    awayTeamId: s.string,
+    homeName: s.string,
+    awayName: s.string,
+    teamName: s.string,
+    byTeamName: s.string,
+    teamNames: s.array(s.string),
+  },
+);
+const staffRulingSchema = s.extend(rulingSchema, {
+  authorName: s.string,
+  revokedAt: s.maybeString,
+  revokerName: s.maybeString,
+  revokeReason: s.maybeString,
+});
+
+const figures = s.nullable(
+  s.object({ place: s.integer, played: s.integer, points: s.integer, withdrawn: s.boolean }),
+);
+const outline = s.object(
+  { calledOff: s.boolean },
+  { ...matchSchema.properties, ruling: s.nullable(s.object({ id: s.string })) },
+);
+const previewSchema = s.object({
+  rows: s.array(
+    s.object({
+      name: s.string,
+      stageName: s.string,
+      group: s.nullable(s.integer),
+      before: figures,
+      after: figures,
+    }),
+  ),
+  matches: s.array(s.object({ before: outline, after: outline })),
+  champion: s.nullable(s.object({ name: s.maybeString })),
+});
+
+export default [
+  {
+    route: 'GET /competitions/:id/rulings',
+    summary: 'The rulings that stand in a competition, oldest first',
+    access: ANYONE,
+    cached: byCompetition,
+    reply: s.list(rulingSchema),
+    handler: async ({ db, params }) => wholeList(await listRulings(db, params.id)),
+  },
+  {
+    route: 'GET /staff/competitions/:id/rulings',
+    summary: 'The same with their authors, and those that were revoked',
+    access: STAFF,
+    reply: s.list(staffRulingSchema),
+    handler: async ({ db, params }) =>
+      wholeList(await listRulings(db, params.id, { revokedToo: true })),
+  },
+  {
+    route: 'POST /staff/competitions/:id/rulings',
+    summary: 'Make a ruling',
+    access: STAFF,
+    audited: true,
+    body: s.object({ kind, reason }, asked),
+    status: 201,
+    reply: staffRulingSchema,
+    handler: call => makeRuling(call, call.params.id, call.body),
+  },
+  {
+    route: 'POST /staff/competitions/:id/rulings/preview',
+    summary: 'What a ruling would change',
+    access: STAFF,
+    audited: false,
+    body: s.object({ kind }, asked),
+    reply: previewSchema,
+    handler: call => previewChange(call, call.params.id, adding(call, call.body)),
+  },
+  {
+    route: 'POST /staff/rulings/:id/revoke',
+    summary: 'Revoke a ruling',
+    access: STAFF,
+    audited: true,
+    body: s.object({ reason }),
+    reply: staffRulingSchema,
+    handler: call => revokeRuling(call, call.params.id, call.body),
+  },
+  {
+    route: 'POST /staff/rulings/:id/revoke/preview',
+    summary: 'What revoking a ruling would change',
+    access: STAFF,
+    audited: false,
+    reply: previewSchema,
+    handler: async call =>
+      previewChange(
+        call,
+        await competitionOfRuling(call.db, call.params.id),
+        removing(call.params.id),
+      ),
+  },
+];

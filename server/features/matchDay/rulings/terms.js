@@ -1,0 +1,127 @@
+// A ruling's terms are its `stageId` and the fields of its kind. One on a match also has that match's two teams.
+import { sanctionsOf } from '@pelota/rules/derive/sanctions';
+import { teamIdsOf } from '@pelota/rules/matches';
+import { signingErrors } from '@pelota/rules/reportChecks';
+import { contentOf, emptyContent } from '@pelota/rules/reportContent';
+import { RULING_KINDS } from '@pelota/rules/rulings';
+import { stageTitle } from '@pelota/rules/stageText';
+import { assertValid, conflict, invalid } from '../../../http/errors.js';
+import { officialsOf } from '../../competitions/officials/officials.js';
+import { readStandings, selectRows } from '../../competitions/tables/standings.js';
+import { unlistableErrors } from '../reports/players.js';
+import { prefillOf } from '../reports/prefill.js';
+import { findSigned } from '../reports/versions.js';
+
+function stageOf({ stages }, stageId) {
+  const stage = stageId || stages.length > 1 ? stages.find(({ id }) => id === stageId) : stages[0];
+  if (!stage) throw invalid({ stageId: "Say which of the competition's stages this is for." });
+  return stage;
+}
+
+async function assertInStage(db, { competition }, stage, teamIds, field) {
+  const { items } = await readStandings(db, competition.id, stage.id);
+  if (!teamIds.every(teamId => items.some(row => row.teamId === teamId)))
+    throw invalid({ [field]: `This team is not in ${stageTitle(stage)}.` });
+}
+
+function assertHasTable(stage) {
+  if (stage.kind !== 'groups') throw invalid({ stageId: 'A knockout has no table points.' });
+}
+
+function sidesToDecide({ rulings }, { id, homeTeamId, awayTeamId, annulled }) {
+  if (!homeTeamId || !awayTeamId)
+    throw conflict('sides_undecided', 'A match can be ruled on once both sides are known.');
+  if (annulled) throw conflict('match_annulled', 'This match is annulled by a withdrawal.');
+  if (rulings.some(({ kind, matchId }) => matchId === id && kind !== 'replacement'))
+    throw conflict(
+      'already_ruled',
+      'This match already has an award or an entered result. Revoke that first.',
+    );
+  return { homeTeamId, awayTeamId };
+}
+
+/** Each refuses what cannot be, and gives any terms that it adds. */
+const CHECKS = {
+  award: ({ facts, match }) => sidesToDecide(facts, match),
+
+  async result({ db, facts, match }, terms) {
+    const sides = sidesToDecide(facts, match);
+    if (await findSigned(db, match.id))
+      throw conflict('report_signed', 'This match has a signed report. Reopen or withdraw that.');
+    const { format } = facts.competition;
+    const content = contentOf({
+      ...emptyContent(),
+      ...terms,
+      starters: terms.starters ?? (await prefillOf(db, match, format)),
+    });
+    assertValid({
+      ...(await unlistableErrors(db, content, {
+        officials: await officialsOf(db, match.id),
+        report: emptyContent(),
+      })),
+      ...signingErrors(content, format, match),
+    });
+    const { winner, starters } = content;
+    return { ...sides, winner, starters };
+  },
+
+  async deduction({ db, facts, stage }, { teamId }) {
+    assertHasTable(stage);
+    await assertInStage(db, facts, stage, [teamId], 'teamId');
+  },
+
+  async withdrawal({ db, facts, stage }, { teamId, results }) {
+    await assertInStage(db, facts, stage, [teamId], 'teamId');
+    if (
+      sanctionsOf(
+        teamId,
+        facts.rulings.filter(({ stageId }) => stageId === stage.id),
+      ).withdrawn
+    )
+      throw conflict('already_withdrawn', 'This team has already withdrawn.');
+    return { results: stage.kind === 'groups' ? results : 'keep' };
+  },
+
+  async replacement({ db, facts, stage, match }, { teamId, byTeamId }) {
+    if (stage.kind !== 'knockout')
+      throw invalid({ matchId: 'A team can be replaced only in a knockout.' });
+    if (!teamIdsOf(match).includes(teamId))
+      throw invalid({ teamId: 'This team is not in the match.' });
+    if (!facts.teams.some(({ id }) => id === byTeamId) || teamIdsOf(match).includes(byTeamId))
+      throw invalid({
+        byTeamId: 'Choose another team of the competition: a reserve, or one that is out.',
+      });
+    const { stillIn, name } = await selectRows(db, 'standings')
+      .where('teamId', '=', byTeamId)
+      .executeTakeFirst();
+    if (stillIn)
+      throw invalid({
+        byTeamId: `${name} is still in the competition. Choose a reserve, or a team that is out.`,
+      });
+  },
+
+  async order({ db, facts, stage }, { teamIds }) {
+    assertHasTable(stage);
+    await assertInStage(db, facts, stage, teamIds, 'teamIds');
+  },
+};
+
+/** The terms of the ruling that a request asks for, checked against a competition's facts. */
+export async function termsOf({ db }, facts, request) {
+  const { needs, defaults } = RULING_KINDS[request.kind];
+  const terms = { ...defaults };
+  for (const field of [...needs, ...Object.keys(terms)]) {
+    if (request[field] !== undefined) terms[field] = request[field];
+    else if (needs.includes(field))
+      throw invalid({ [field]: `A ruling of this kind needs ${field}.` });
+  }
+  const match =
+    terms.matchId && facts.matches.find(({ id, stageId }) => id === terms.matchId && stageId);
+  if (terms.matchId && !match) throw invalid({ matchId: 'This match is not in the competition.' });
+  const stage = stageOf(facts, match?.stageId ?? request.stageId);
+  return {
+    ...terms,
+    stageId: stage.id,
+    ...(await CHECKS[request.kind]({ db, facts, stage, match }, terms)),
+  };
+}
