@@ -1,5 +1,6 @@
 import { SIDES } from '@pelota/rules/formats';
 import { ENDING_MARKS, sideOf, teamIdsOf } from '@pelota/rules/matches';
+import { rulingMark } from '@pelota/rules/rulings';
 import { roundTitle } from '@pelota/rules/stageText';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
@@ -17,6 +18,8 @@ import { SetScores } from './SetScores';
 const EDGES = { in_progress: 'bad', reported: 'brand' };
 
 export function MatchBadge({ match }) {
+  if (match.ruling && !['in_progress', 'postponed'].includes(match.status))
+    return <Badge title={rulingMark(match)} tone="caution" />;
   if (match.status === 'in_progress')
     return <Badge title={match.adjourned ? 'Unfinished' : 'In progress'} tone="bad" />;
   if (match.status === 'postponed') return <Badge title="Postponed" tone="caution" />;

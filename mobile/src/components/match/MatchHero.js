@@ -62,7 +62,7 @@ export function MatchHero({ match }) {
         </Text>
         {away}
       </View>
-      {match.ending ? (
+      {match.ending && !(match.ruling && !match.sets.length) ? (
         <Text kind="heading" centred>
           {match.winner ? scoreLine(match) : 'Neither side came (w/o)'}
         </Text>

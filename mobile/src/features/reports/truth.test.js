@@ -168,3 +168,19 @@ test.each([
   await sees(title);
   expect(screen.getByText('Wrong court')).toBeOnTheScreen();
 });
+
+test.each([
+  ['Awarded by the federation', f => ({ kind: 'award', matchId: f.match.id, winner: 'away' })],
+  ['A team has withdrawn', f => ({ kind: 'withdrawal', teamId: f.away.id, results: 'annul' })],
+])('a referee who scores offline loses nothing, and is told: %s', async (title, termsOf) => {
+  const f = await openReport();
+  setOnline(false);
+  await tap('+1 Aldapa', '+1 Aldapa');
+  await f.staff.post(`/staff/competitions/${f.league.id}/rulings`, {
+    ...termsOf(f),
+    reason: 'Unpaid fees',
+  });
+  setOnline(true);
+  await sees(title, 'Unpaid fees', 'Sent');
+  expect((await f.stored()).sets).toMatchObject([{ home: 2, away: 0 }]);
+});

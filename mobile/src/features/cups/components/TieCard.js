@@ -1,5 +1,6 @@
 import { SIDES } from '@pelota/rules/formats';
 import { ENDING_MARKS, sideOf } from '@pelota/rules/matches';
+import { rulingMark } from '@pelota/rules/rulings';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
@@ -22,7 +23,8 @@ export function asMatch(tie) {
   return { ...tie, ...Object.fromEntries(sides), id: tie.matchId, round: tie.title, winner };
 }
 
-function stateOf({ status, ending, scheduledAt }) {
+function stateOf({ status, ending, ruling, scheduledAt }) {
+  if (ending && ruling && ruling.kind !== 'replacement') return [rulingMark({ ruling }), 'caution'];
   if (status === 'in_progress') return ['In progress', 'bad'];
   if (status === 'postponed') return ['Postponed', 'caution'];
   return ending ? [ENDING_MARKS[ending], 'caution'] : [showTime(scheduledAt), 'muted'];
@@ -37,15 +39,22 @@ function Side({ match, side, lit }) {
       <Text size={11} tone="muted" style={styles.seed}>
         {team?.seeded && team.seed}
       </Text>
-      <Text
-        size={14}
-        weight={won ? 'Bold' : 'Regular'}
-        tone={won ? 'brand' : undimmed}
-        numberOfLines={2}
-        style={styles.name}
-      >
-        {sideOf(match, side).name}
-      </Text>
+      <View style={layout.fill}>
+        <Text
+          size={14}
+          weight={won ? 'Bold' : 'Regular'}
+          tone={won ? 'brand' : undimmed}
+          numberOfLines={team?.replaces ? 1 : 2}
+          style={styles.name}
+        >
+          {sideOf(match, side).name}
+        </Text>
+        {team?.replaces && (
+          <Text size={11} weight="Medium" tone="caution" numberOfLines={1}>
+            In place of {team.replaces}
+          </Text>
+        )}
+      </View>
       {won && !match.sets.length && <Icon name="check" size={16} tone="brand" />}
       <SetScores sets={match.sets} side={side} won={won} size={match.sets.length > 3 ? 11 : 14} />
     </View>
@@ -136,7 +145,7 @@ const styles = StyleSheet.create({
   },
   litSide: { backgroundColor: tint('brand', 0.15) },
   seed: { minWidth: 12, textAlign: 'center' },
-  name: { ...layout.fill, lineHeight: 16 },
+  name: { lineHeight: 16 },
   champion: {
     ...layout.row,
     gap: gap.x3,

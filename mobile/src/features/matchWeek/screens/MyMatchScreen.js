@@ -1,6 +1,7 @@
 import { useRead, useWrite } from '../../../api/hooks';
 import { Card } from '../../../components/Card';
 import { MatchHero } from '../../../components/match/MatchHero';
+import { RulingNotice } from '../../../components/match/RulingNotice';
 import { ReadPage } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
@@ -21,12 +22,17 @@ export function MyMatchScreen({ navigation, route }) {
         {match => (
           <>
             <MatchHero match={match} />
+            <RulingNotice match={match} />
             <Section title="You">
               <Card>
                 <AnswerBadges survey={match.survey} callUp={match.callUp?.status} />
                 <ConfirmButton match={match} />
                 {match.begun ? (
-                  <Note>The survey closed when the match started.</Note>
+                  <Note>
+                    {match.ruling
+                      ? 'The survey is closed.'
+                      : 'The survey closed when the match started.'}
+                  </Note>
                 ) : (
                   <SurveyForm
                     key={JSON.stringify(match.survey)}

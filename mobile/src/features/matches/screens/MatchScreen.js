@@ -2,6 +2,7 @@ import { SIDES } from '@pelota/rules/formats';
 import { sideOf, teamIdsOf } from '@pelota/rules/matches';
 import { useRead } from '../../../api/hooks';
 import { MatchHero } from '../../../components/match/MatchHero';
+import { RulingNotice } from '../../../components/match/RulingNotice';
 import { PlayerRow } from '../../../components/player/PlayerRow';
 import { ReadPage } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
@@ -37,7 +38,8 @@ export function MatchScreen({ navigation, route }) {
         {match => (
           <>
             <MatchHero match={match} />
-            {!match.ending && (
+            <RulingNotice match={match} />
+            {!match.ending && !match.annulled && (
               <Note centred>The sets and players appear once the report is signed.</Note>
             )}
             <RowCard
@@ -46,14 +48,15 @@ export function MatchScreen({ navigation, route }) {
               detail="Standings and results"
               onPress={() => navigation.push('Competition', { id: match.competitionId })}
             />
-            {match.ending && delegated.some(({ teamId }) => teamIdsOf(match).includes(teamId)) && (
-              <RowCard
-                icon="file-document-outline"
-                title="Match report"
-                detail="The signed PDF"
-                onPress={() => navigation.navigate('ReportPdf', { id: match.id })}
-              />
-            )}
+            {match.signedScore &&
+              delegated.some(({ teamId }) => teamIdsOf(match).includes(teamId)) && (
+                <RowCard
+                  icon="file-document-outline"
+                  title="Match report"
+                  detail="The signed PDF"
+                  onPress={() => navigation.navigate('ReportPdf', { id: match.id })}
+                />
+              )}
             {SIDES.map(side => (
               <WhoPlayed key={side} match={match} side={side} />
             ))}

@@ -1,5 +1,7 @@
 import { Button } from '../../../components/Button';
+import { RulingNotice } from '../../../components/match/RulingNotice';
 import { Callout } from '../../../components/RowCard';
+import { Note } from '../../../components/Text';
 import { useUser } from '../../../user/useUser';
 import { showTime } from '../../../utils/dates';
 import { errorsOf, keepMine, overruledIn, takeTheirs, tryAgain } from '../drafts/draft';
@@ -72,6 +74,9 @@ export function ReportNotices(report) {
   const { problem, report: stored } = report.draft;
   return (
     <>
+      <RulingNotice match={report.bundle.match}>
+        <Note>Your report is kept, and can still be signed.</Note>
+      </RulingNotice>
       {Boolean(stored.reopenReason) && (
         <Callout
           tone="caution"

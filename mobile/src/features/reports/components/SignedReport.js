@@ -1,14 +1,17 @@
 import { countedResult } from '@pelota/rules/results';
 import { useNavigation } from '@react-navigation/native';
+import { useRead } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { MatchHero } from '../../../components/match/MatchHero';
+import { RulingNotice } from '../../../components/match/RulingNotice';
 import { Callout } from '../../../components/RowCard';
 import { Page } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { SignatureImage } from '../../../components/signature/SignatureImage';
 import { Note } from '../../../components/Text';
 import { showTime } from '../../../utils/dates';
+import { readMatch } from '../../matches/endpoints';
 import { Overruled } from './ReportNotices';
 import { ReportWords, wordsOf } from './ReportWords';
 import { WhereTheyStand } from './WhereTheyStand';
@@ -16,11 +19,13 @@ import { WhereTheyStand } from './WhereTheyStand';
 export function SignedReport({ entry, bundle, draft, edit }) {
   const { report } = draft;
   const navigation = useNavigation();
+  const current = useRead(readMatch, report.id).data;
   const match = {
     ...bundle.match,
     ...report.asSigned?.match,
     ...countedResult(report, bundle.format),
     status: 'reported',
+    ruling: null,
     ending: report.ending,
     sets: report.sets,
   };
@@ -33,6 +38,7 @@ export function SignedReport({ entry, bundle, draft, edit }) {
         detail={`${report.signerName} · ${showTime(report.signedAt)}`}
       />
       <Overruled {...{ entry, draft, edit }} />
+      <RulingNotice match={current ?? bundle.match} />
       <MatchHero match={match} />
       <WhereTheyStand match={match} format={bundle.format} />
       <Section title="The record">

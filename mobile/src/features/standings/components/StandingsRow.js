@@ -12,6 +12,7 @@ import { FormCircles, Movement, describeMovement } from '../../../components/Tre
 import { textScale } from '../../../services/textSize';
 import { THUMB, corner, gap, layout, palette, tint } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
+import { RulingMarks } from './Footnotes';
 import { TieExplanation } from './TieExplanation';
 
 const COLUMNS = [
@@ -47,7 +48,7 @@ function tiebreakLine({ tiebreak }, { format }) {
 const cellStyle = ({ width }, narrow) =>
   narrow ? { flexGrow: width } : { width: width * textScale };
 
-function Row({ row, table, prospect, followed, onFollow, striped, narrow }) {
+function Row({ row, table, prospect, footnotes, followed, onFollow, striped, narrow }) {
   const columns = columnsOf(table);
   const [open, setOpen] = useState(false);
   return (
@@ -58,13 +59,14 @@ function Row({ row, table, prospect, followed, onFollow, striped, narrow }) {
           <Text kind="label" tone="muted" centred style={styles.place}>
             {row.place}
           </Text>
-          <ProfileLink teamId={row.teamId} playerId={row.playerId} style={layout.fill}>
+          <ProfileLink teamId={row.teamId} playerId={row.playerId} style={styles.name}>
             <Text kind="label" tone={followed ? 'brand' : 'bright'}>
               {row.name}
             </Text>
             {prospect?.sure === 'qualified' && (
               <Note tone="good">Through to {prospect.stage.name}</Note>
             )}
+            <RulingMarks row={row} footnotes={footnotes} />
           </ProfileLink>
         </View>
         <TouchPicture
@@ -184,6 +186,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.brandDeep,
   },
   row: { paddingHorizontal: gap.x1 },
+  name: { ...layout.fill, paddingVertical: gap.x1 },
   figures: { minHeight: THUMB },
   striped: { backgroundColor: palette.raised },
   followed: { backgroundColor: tint('brand', 0.05) },

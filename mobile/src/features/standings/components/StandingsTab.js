@@ -1,14 +1,17 @@
 import { onwardLines } from '@pelota/rules/onward';
 import { groupTitle, sourceTitle } from '@pelota/rules/stageText';
 import { StyleSheet, View } from 'react-native';
+import { useList } from '../../../api/hooks';
 import { Icon } from '../../../components/Icon';
 import { ReadList } from '../../../components/ReadPage';
 import { Callout } from '../../../components/RowCard';
 import { Section } from '../../../components/Section';
 import { Note, Text } from '../../../components/Text';
 import { corner, gap, layout, palette } from '../../../theme';
+import { listRulings } from '../endpoints';
 import { orderNote } from '../orderNote';
 import { useTable } from '../useTable';
+import { Footnotes, footnotesOf } from './Footnotes';
 import { StandingsRow } from './StandingsRow';
 
 const NOBODY = {
@@ -27,11 +30,8 @@ const Awaited = ({ source }) => (
 );
 
 /** Each group as its title, its rows, the entrants that it still waits for, and where its places lead. */
-function linesOf(rows, stage, seats, following) {
-  const rowLine = props => [
-    props.row.teamId,
-    <StandingsRow {...props} {...following(props.row)} />,
-  ];
+function linesOf(rows, stage, seats, marksOf) {
+  const rowLine = props => [props.row.teamId, <StandingsRow {...props} {...marksOf(props.row)} />];
   if (!stage) return rows.map(rowLine);
   return stage.seats.flatMap((own, index) => {
     const group = index + 1;
@@ -55,12 +55,17 @@ function linesOf(rows, stage, seats, following) {
 export function StandingsTab({ competition, stages, stage: shown, followedId, onFollow }) {
   const stage = shown?.kind === 'groups' ? shown : undefined;
   const { read, seats } = useTable(competition, stage, stages);
-  const following = ({ teamId }) => ({
+  const rulings = (useList(listRulings, competition.id).data ?? []).filter(
+    ({ kind, stageId }) => kind !== 'result' && (!stage || stageId === stage.id),
+  );
+  const marksOf = ({ teamId }) => ({
+    footnotes: footnotesOf(rulings, teamId),
     followed: teamId === followedId,
     onFollow: (stages.length > 1 || !stage) && onFollow,
   });
   const footer = (
     <>
+      <Footnotes rulings={rulings} />
       <Note>
         {competition.format.setsToWin > 1
           ? "SD is set difference and PD points difference. Tap a row's figures for the rest."
@@ -76,7 +81,7 @@ export function StandingsTab({ competition, stages, stage: shown, followedId, on
   return (
     <ReadList
       joined
-      read={{ ...read, data: read.data && linesOf(read.data, stage, seats, following) }}
+      read={{ ...read, data: read.data && linesOf(read.data, stage, seats, marksOf) }}
       keyOf={([key]) => key}
       header={
         competition.championName && (

@@ -1,0 +1,30 @@
+import { scoreLine, sideOf } from '@pelota/rules/matches';
+import { RULING_TITLES } from '@pelota/rules/rulings';
+import { Callout } from '../RowCard';
+import { Text } from '../Text';
+
+function whatCounts(match) {
+  if (match.annulled)
+    return match.ending ? 'This match does not count.' : 'This match will not be played.';
+  if (match.ending !== 'walkover' || match.ruling.kind === 'replacement') return null;
+  return match.winner
+    ? `It counts as a walkover for ${sideOf(match, match.winner).name}.`
+    : 'It counts as lost by both.';
+}
+
+/** For a match that the federation has ruled on: why, what was played if that is known, and what counts. */
+export function RulingNotice({ match, children }) {
+  const { ruling, signedScore } = match;
+  if (!ruling) return null;
+  const isSetAside = signedScore && ['award', 'result'].includes(ruling.kind);
+  const counts = whatCounts(match);
+  return (
+    <Callout tone="caution" icon="gavel" title={RULING_TITLES[ruling.kind]} detail={ruling.reason}>
+      {isSetAside && (
+        <Text kind="cell">{`On court: ${match.homeName} ${scoreLine(signedScore)} ${match.awayName}`}</Text>
+      )}
+      {counts && <Text kind="cell">{counts}</Text>}
+      {children}
+    </Callout>
+  );
+}

@@ -1,0 +1,46 @@
+import { teamIdsOf } from '@pelota/rules/matches';
+import { describeRuling } from '@pelota/rules/rulings';
+import { plural } from '@pelota/rules/text';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { Note, Text } from '../../../components/Text';
+import { showDay } from '../../../utils/dates';
+
+/** The numbers of the footnotes that name a team. */
+export const footnotesOf = (rulings, teamId) =>
+  rulings
+    .flatMap((ruling, index) =>
+      [ruling.teamId, ruling.byTeamId, ...teamIdsOf(ruling), ...(ruling.teamIds ?? [])].includes(
+        teamId,
+      )
+        ? index + 1
+        : [],
+    )
+    .join(', ');
+
+/** What a row says of the rulings on its team, if there are any. */
+export function RulingMarks({ row: { withdrawn, deducted }, footnotes }) {
+  const marks = [
+    withdrawn && 'Withdrawn',
+    deducted > 0 && `${plural(deducted, 'point')} deducted`,
+    footnotes && `Ruling ${footnotes}`,
+  ].filter(Boolean);
+  return marks.length ? <Note tone="caution">{marks.join(' · ')}</Note> : null;
+}
+
+export function Footnotes({ rulings }) {
+  if (!rulings.length) return null;
+  return (
+    <Card edge="caution">
+      <Text kind="tag" tone="caution">
+        Rulings
+      </Text>
+      {rulings.map((ruling, index) => (
+        <View key={ruling.id}>
+          <Text kind="cell">{`${index + 1}. ${describeRuling(ruling)}`}</Text>
+          <Note>{`${ruling.reason} (${showDay(ruling.madeAt)})`}</Note>
+        </View>
+      ))}
+    </Card>
+  );
+}
