@@ -49,3 +49,25 @@ test("a secretary sets up 12 pairs in three groups, with quarter-finals, from th
   await guest.tap('Finals');
   await guest.control(/^Quarter-final 1, 1st of Group A v 2nd best 3rd/).waitFor();
 });
+
+test('a secretary withdraws a pair in mid-league in one step, and a guest reads why the table changed', async t => {
+  const { f, officeOf, phoneOf } = await openScene(t);
+  const office = await officeOf(f.staff);
+  await office.tap('Competitions', 'First Division');
+  await office
+    .control('Withdraw', office.page.getByRole('row', { name: /^Ribalta Aldapa Pilota/ }))
+    .tap();
+  await office.sees('Aldapa v Ribalta: won by Aldapa, w/o');
+  await office.field(/^Reason/).fill('Both players have left the club.');
+  await office.tap('Withdraw');
+  await office.sees('Ribalta (withdrawn)');
+
+  const guest = await phoneOf(null, { width: 320, height: 568 });
+  await guest.tap('Competitions', /^First Division/);
+  await guest.control(/^Aldapa: place 1, played 1, won 1/).waitFor();
+  await guest.sees(
+    'Withdrawn · Ruling 1',
+    '1. Ribalta has withdrawn',
+    'Both players have left the club.',
+  );
+});

@@ -1,6 +1,7 @@
 import { LIMITS } from '@pelota/rules/limits';
-import { OFFICIAL_TITLES, matchTitle, scoreLine } from '@pelota/rules/matches';
+import { OFFICIAL_TITLES, matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
 import { reportInWords, settingOf } from '@pelota/rules/reportText';
+import { RULING_TITLES } from '@pelota/rules/rulings';
 import { roundTitle } from '@pelota/rules/stageText';
 import { Link, useParams } from 'react-router';
 import { useRead } from '../api.js';
@@ -13,6 +14,7 @@ import { Signature } from '../parts/Signature.jsx';
 import { Table } from '../parts/Table.jsx';
 import { When } from '../parts/When.jsx';
 import { useClock } from '../time.js';
+import { MatchRulings } from './competition/rulings/MatchRulings.jsx';
 import { IssueReceipt } from './Receipts.jsx';
 
 const REASON = <Input name="reason" as="textarea" label="Reason" maxLength={LIMITS.comment} />;
@@ -32,23 +34,29 @@ const VERSIONS = {
   'Reopened because': 'reopenReason',
 };
 
-function stateOf({ match, report }) {
+/** Whether a signed version stands, though it may have been reopened. */
+const isSigned = report =>
+  report.status === 'signed' || Boolean(report.reopenReason && !report.resultWithdrawn);
+
+function stateOf({ report }) {
   if (report.status === 'signed') return `Signed by ${report.signerName}`;
-  if (match.ending) return 'Reopened. The old result stands until this draft is signed.';
+  if (isSigned(report)) return 'Reopened. The old result stands until this draft is signed.';
   return report.authorId ? 'Draft' : 'Not begun';
 }
 
-function Actions({ sheet: { match, report, officials } }) {
+function Actions({ bundle }) {
+  const { match, report, officials } = bundle;
   const route = `POST /staff/reports/${match.id}/reopen`;
   return (
     <>
+      <MatchRulings bundle={bundle} isSigned={isSigned(report)} />
       <IssueReceipt
         initial={{
           matchId: match.id,
           refereeId: officials.find(official => official.role === 'main')?.userId,
         }}
       />
-      {match.ending && (
+      {isSigned(report) && (
         <Download url={`/reports/${match.id}/pdf`} fileName={`report-${match.id}.pdf`}>
           Download PDF
         </Download>
@@ -59,7 +67,7 @@ function Actions({ sheet: { match, report, officials } }) {
           {REASON}
         </Action>
       )}
-      {match.ending && (
+      {isSigned(report) && (
         <Action name="Withdraw result" route={route} initial={{ withdrawResult: true }}>
           <p>
             For a report signed on the wrong match. The result leaves the tables at once, and this
@@ -72,18 +80,26 @@ function Actions({ sheet: { match, report, officials } }) {
   );
 }
 
-function Sheet({ sheet }) {
-  const { report } = sheet;
-  const setting = { ...settingOf(report, sheet), showTime: useClock().show };
+function Details({ bundle }) {
+  const { report } = bundle;
+  const setting = { ...settingOf(report, bundle), showTime: useClock().show };
   const { match } = setting;
-  const { officials } = report.asSigned ?? sheet;
+  const { officials } = report.asSigned ?? bundle;
   const words = {
-    State: [stateOf(sheet)],
+    ...(match.ruling && {
+      Ruling: [
+        `${RULING_TITLES[match.ruling.kind]}: ${match.ruling.reason}`,
+        match.ending &&
+          !match.annulled &&
+          `It counts as ${outcomeLine(match)}, ${scoreLine(match)}.`,
+      ].filter(Boolean),
+    }),
+    State: [stateOf(bundle)],
     Officials: officials.map(({ fullName, role }) => `${OFFICIAL_TITLES[role]}: ${fullName}`),
     ...reportInWords(report, setting),
   };
   return (
-    <Part page title={matchTitle(match)} actions={<Actions sheet={sheet} />}>
+    <Part page title={matchTitle(match)} actions={<Actions bundle={bundle} />}>
       <p className="quiet">
         <Link to={`/competitions/${match.competitionId}`}>{match.competitionName}</Link> ·{' '}
         {roundTitle(match)} · <When at={match.scheduledAt} />
@@ -118,7 +134,9 @@ export function Report() {
     );
   return (
     <>
-      <Loaded read={useRead(`/reports/${id}/sheet`)}>{sheet => <Sheet sheet={sheet} />}</Loaded>
+      <Loaded read={useRead(`/reports/${id}/sheet`)}>
+        {bundle => <Details bundle={bundle} />}
+      </Loaded>
       <Part title="Versions">
         <Table
           url={`/staff/reports/${id}/versions`}

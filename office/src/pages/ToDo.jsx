@@ -3,7 +3,7 @@ import { useList } from '../api.js';
 import { Action } from '../parts/Form.jsx';
 import { Part } from '../parts/Part.jsx';
 import { Rows } from '../parts/Table.jsx';
-import { MatchTable } from './competition/MatchTable.jsx';
+import { MatchTable, ReviewTable } from './competition/MatchTable.jsx';
 import { HeldUp } from './competition/stages/HeldUp.jsx';
 import { LicenseTable } from './Licenses.jsx';
 import { MemberTable } from './Members.jsx';
@@ -47,6 +47,9 @@ export function ToDo() {
       <Part title="License requests">
         <LicenseTable params={{ decision: 'requested' }} empty="No request is waiting." />
       </Part>
+      <Part title="Reports to look at">
+        <ReviewTable />
+      </Part>
       <Part title="Reports overdue">
         <MatchTable params={{ needs: 'report' }} empty="No report is overdue." />
       </Part>
@@ -58,12 +61,6 @@ export function ToDo() {
       </Part>
       <Part title="Matches whose referee is unavailable">
         <MatchTable params={{ needs: 'cover' }} empty="No referee has crossed out a match day." />
-      </Part>
-      <Part title="Reports with an impossible score">
-        <MatchTable params={{ needs: 'score' }} empty="No signed report has one." />
-      </Part>
-      <Part title="Reports with an eligibility mark">
-        <MatchTable params={{ needs: 'eligibility' }} empty="No signed report has a mark." />
       </Part>
     </Part>
   );

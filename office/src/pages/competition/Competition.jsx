@@ -4,6 +4,7 @@ import { inWords } from '../../parts/options.js';
 import { Part } from '../../parts/Part.jsx';
 import { Calendar } from './Calendar.jsx';
 import { CompetitionFields, competitionBody } from './CompetitionFields.jsx';
+import { Rulings } from './rulings/Rulings.jsx';
 import { HeldUp } from './stages/HeldUp.jsx';
 import { Stages } from './stages/Stages.jsx';
 import { Teams } from './Teams.jsx';
@@ -49,8 +50,9 @@ function Details({ competition, teams, stages }) {
         </p>
       )}
       <HeldUp competitionId={id} />
-      <Teams competition={competition} teams={teams} />
+      <Teams competition={competition} teams={teams} stages={stages} />
       <Stages competition={competition} teams={teams} stages={stages} />
+      <Rulings competitionId={id} />
       <Calendar competition={competition} teams={teams} stages={stages} />
     </Part>
   );

@@ -1,4 +1,5 @@
 import { matchTitle, scoreLine, teamIdsOf } from '@pelota/rules/matches';
+import { rulingMark } from '@pelota/rules/rulings';
 import { roundTitle } from '@pelota/rules/stageText';
 import { Link } from 'react-router';
 import { Input, SelectFrom, Time } from '../../parts/fields.jsx';
@@ -7,6 +8,7 @@ import { inWords } from '../../parts/options.js';
 import { Table } from '../../parts/Table.jsx';
 import { When } from '../../parts/When.jsx';
 import { Officials } from './Officials.jsx';
+import { ReplaceTeam } from './rulings/MatchRulings.jsx';
 
 /** A cup's rounds and teams come from its draw, so without a `competitionId` they are not offered. */
 export const MatchFields = ({ competitionId }) => (
@@ -43,9 +45,12 @@ const COLUMNS = {
     ),
   When: match => twoLines(<When at={match.scheduledAt} />, match.venue),
   State: match =>
-    match.ending
-      ? `${scoreLine(match)}${match.reportStatus === 'draft' ? ' (reopened)' : ''}`
-      : inWords(match.status),
+    twoLines(
+      match.ending ? scoreLine(match) : inWords(match.status),
+      match.ruling
+        ? rulingMark(match)
+        : match.ending && match.reportStatus === 'draft' && 'Reopened',
+    ),
   Officials: match =>
     match.officials
       .map(({ fullName, unavailable }) => (unavailable ? `${fullName} (unavailable)` : fullName))
@@ -54,11 +59,13 @@ const COLUMNS = {
 
 function actions(match) {
   const route = `PATCH /staff/matches/${match.id}`;
-  const inCup = match.competitionKind === 'cup';
+  const inCup = match.bracketSlot !== null;
+  const isPaired = !inCup && teamIdsOf(match).every(Boolean);
   const postponed = match.status === 'postponed';
   return (
     <>
       <Officials match={match} />
+      {!teamIdsOf(match).every(Boolean) && <ReplaceTeam match={match} />}
       <Action
         name="Change"
         title={matchTitle(match)}
@@ -66,10 +73,10 @@ function actions(match) {
         route={route}
         initial={match}
         toBody={values =>
-          inCup ? { scheduledAt: values.scheduledAt, venue: values.venue } : values
+          isPaired ? values : { scheduledAt: values.scheduledAt, venue: values.venue }
         }
       >
-        <MatchFields competitionId={!inCup && match.competitionId} />
+        <MatchFields competitionId={isPaired && match.competitionId} />
         {!match.ending && (
           <p className="quiet">
             With a new date, both teams are told and are asked the survey again.
@@ -101,4 +108,29 @@ function actions(match) {
 
 export const MatchTable = props => (
   <Table url="/staff/matches" columns={COLUMNS} actions={actions} {...props} />
+);
+
+const dealtWith = ({ id: matchId, review }) => (
+  <Action
+    name="Dealt with"
+    route={`POST /staff/reports/${matchId}/dealt-with`}
+    initial={{ revision: review?.revision }}
+  >
+    <p>The report leaves this list and stays as it was signed. To rule on it, open the match.</p>
+  </Action>
+);
+
+const REVIEW_COLUMNS = {
+  Match: COLUMNS.Match,
+  State: COLUMNS.State,
+  'To look at': match => <span className="lines">{match.review?.concerns.join('\n')}</span>,
+};
+
+export const ReviewTable = () => (
+  <MatchTable
+    params={{ needs: 'review' }}
+    columns={REVIEW_COLUMNS}
+    actions={dealtWith}
+    empty="No signed report has an incident or a mark waiting."
+  />
 );

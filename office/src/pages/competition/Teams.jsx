@@ -5,6 +5,7 @@ import { Action, Delete } from '../../parts/Form.jsx';
 import { Part } from '../../parts/Part.jsx';
 import { People } from '../../parts/People.jsx';
 import { Rows } from '../../parts/Table.jsx';
+import { Withdraw } from './rulings/TeamRulings.jsx';
 
 const inRole = (team, role) => team.members.filter(member => member.role === role);
 const names = role => team =>
@@ -25,7 +26,7 @@ const COLUMNS = {
   Delegates: names('delegate'),
 };
 
-export function Teams({ competition: { id, kind, format }, teams }) {
+export function Teams({ competition: { id, kind, format, matchCount }, teams, stages }) {
   const singles = isSingles({ kind, format });
   const fields = (
     <>
@@ -53,6 +54,7 @@ export function Teams({ competition: { id, kind, format }, teams }) {
       >
         {fields}
       </Action>
+      {matchCount > 0 && <Withdraw team={team} stages={stages} />}
       <Delete what={team.name} path={`/staff/teams/${team.id}`}>
         {kind === 'cup'
           ? 'If it was drawn, the cup must be drawn again.'

@@ -5,20 +5,39 @@ import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { useList } from '../../../api.js';
 import { Loaded } from '../../../parts/Loaded.jsx';
 import { Rows } from '../../../parts/Table.jsx';
+import { Deduct, Order } from '../rulings/TeamRulings.jsx';
 
 const columnsFor = ({ format }, seats) => ({
   Place: 'place',
-  Name: 'name',
+  Name: row => (row.withdrawn ? `${row.name} (withdrawn)` : row.name),
   Played: 'played',
   Won: 'won',
   Lost: 'lost',
   ...(format.setsToWin > 1 && { 'Set difference': row => signed(setDifference(row)) }),
   'Points difference': row => signed(pointDifference(row)),
-  Points: 'points',
+  Points: row => (row.deducted ? `${row.points} (${row.deducted} deducted)` : row.points),
   ...(seats.length > 0 && {
     'Through to': row => seats.find(seat => seat.teamId === row.teamId)?.stage.name,
   }),
 });
+
+function rulingsOn(row, stage, rows) {
+  const level = rows.filter(
+    ({ group, points, withdrawn }) => group === row.group && points === row.points && !withdrawn,
+  );
+  return (
+    <>
+      {stage.begun && level.length > 1 && level[0].teamId === row.teamId && (
+        <Order
+          competitionId={stage.competitionId}
+          stageId={stage.id}
+          teams={level.map(({ teamId, name }) => ({ id: teamId, name }))}
+        />
+      )}
+      <Deduct stage={stage} row={row} />
+    </>
+  );
+}
 
 export function GroupTables({ competition, stages, stage }) {
   const seats = seatsFrom(stages, stage.id);
@@ -42,6 +61,7 @@ export function GroupTables({ competition, stages, stage }) {
                 .filter(row => row.group === index + 1)
                 .map(row => ({ ...row, id: row.teamId }))}
               columns={columnsFor(competition, seats)}
+              actions={competition.matchCount > 0 && (row => rulingsOn(row, stage, rows))}
               empty="The table begins with the first entrant."
             />
             <p className="quiet">{notesOf(own, index + 1).join(' ')}</p>

@@ -3,6 +3,7 @@ import { Link } from 'react-router';
 import { useList } from '../../../api.js';
 import { Part } from '../../../parts/Part.jsx';
 import { Rows } from '../../../parts/Table.jsx';
+import { Order } from '../rulings/TeamRulings.jsx';
 
 const CAUSES = {
   level: names => `These are level, and no tiebreak parts them: ${names}.`,
@@ -18,6 +19,11 @@ const COLUMNS = {
   Because: ({ heldUp }) => CAUSES[heldUp.why](heldUp.teams.map(team => team.name).join(', ')),
 };
 
+const actions = ({ competitionId, fromStageId, heldUp }) =>
+  heldUp.why === 'level' && (
+    <Order competitionId={competitionId} stageId={fromStageId} teams={heldUp.levelOnPoints} />
+  );
+
 /** The places in later stages that wait for staff, in one competition or in all. */
 export function HeldUp({ competitionId }) {
   const rows = useList('/staff/held-up').data?.filter(
@@ -26,7 +32,7 @@ export function HeldUp({ competitionId }) {
   if (!rows?.length) return null;
   return (
     <Part title="Stages held up">
-      <Rows rows={rows} columns={COLUMNS} />
+      <Rows rows={rows} columns={COLUMNS} actions={actions} />
     </Part>
   );
 }

@@ -1,0 +1,74 @@
+import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
+import { groupTitle, roundTitle } from '@pelota/rules/stageText';
+import { ordinal, plural } from '@pelota/rules/text';
+import { useEffect, useRef, useState } from 'react';
+import { useDebounce } from 'use-debounce';
+import { useSend } from '../../../api.js';
+import { Rows } from '../../../parts/Table.jsx';
+
+function figures(row) {
+  if (!row) return 'Not in it';
+  const line = `${ordinal(row.place)}, ${plural(row.points, 'point')} from ${row.played}`;
+  return row.withdrawn ? `${line} (withdrawn)` : line;
+}
+
+function state(match) {
+  if (match.calledOff) return 'Will not be played';
+  if (match.annulled) return 'Does not count';
+  return match.ending
+    ? `${matchTitle(match)}: ${outcomeLine(match)}, ${scoreLine(match)}`
+    : `${matchTitle(match)}: to be played`;
+}
+
+const ROWS = {
+  Team: row => (row.group ? `${row.name} (${groupTitle(row.group)})` : row.name),
+  Now: row => figures(row.before),
+  Afterwards: row => figures(row.after),
+};
+const MATCHES = {
+  Match: ({ after }) => roundTitle(after),
+  Now: ({ before }) => state(before),
+  Afterwards: ({ after }) => state(after),
+};
+
+/** What sending `body` to `route` would change, asked again whenever it does. With no body, the form is not complete. */
+export function Effects({ route, body }) {
+  const send = useRef(useSend());
+  const typed = JSON.stringify(body);
+  const [asked] = useDebounce(typed, 300);
+  const [answer, setAnswer] = useState({});
+  useEffect(() => {
+    let current = Boolean(asked);
+    const keep = outcome => current && setAnswer({ asked, ...outcome });
+    if (current)
+      send.current(`${route}/preview`, JSON.parse(asked)).then(
+        effects => keep({ effects }),
+        error => keep({ error }),
+      );
+    return () => (current = false);
+  }, [route, asked]);
+
+  if (!body) return null;
+  if (answer.asked !== typed) return <p aria-busy="true">Working out what this changes</p>;
+  if (answer.error) return <p role="alert">{answer.error.message}</p>;
+  const { rows, matches, champion } = answer.effects;
+  return (
+    <div>
+      <h3>What this changes</h3>
+      {champion && (
+        <p>
+          <strong>
+            {champion.name
+              ? `${champion.name} becomes champion.`
+              : 'There is no longer a champion.'}
+          </strong>
+        </p>
+      )}
+      {rows.length > 0 && <Rows rows={rows} columns={ROWS} />}
+      {matches.length > 0 && <Rows rows={matches} columns={MATCHES} />}
+      {!rows.length && !matches.length && (
+        <p className="quiet">No place, points or match changes for now.</p>
+      )}
+    </div>
+  );
+}

@@ -1,0 +1,39 @@
+import { RULING_TITLES, describeRuling } from '@pelota/rules/rulings';
+import { useList } from '../../../api.js';
+import { Part } from '../../../parts/Part.jsx';
+import { Rows } from '../../../parts/Table.jsx';
+import { When } from '../../../parts/When.jsx';
+import { RulingAction } from './RulingAction.jsx';
+
+export const Revoke = ({ ruling }) => (
+  <RulingAction
+    name="Revoke ruling"
+    route={`POST /staff/rulings/${ruling.id}/revoke`}
+    termsOf={() => ({})}
+  >
+    <p>
+      {RULING_TITLES[ruling.kind]}: {ruling.reason}
+    </p>
+  </RulingAction>
+);
+
+const COLUMNS = {
+  When: ruling => <When at={ruling.madeAt} />,
+  Ruling: describeRuling,
+  Reason: 'reason',
+  By: 'authorName',
+  State: ruling =>
+    ruling.revokedAt ? `Revoked by ${ruling.revokerName}: ${ruling.revokeReason}` : 'Stands',
+};
+
+const actions = ruling => !ruling.revokedAt && <Revoke ruling={ruling} />;
+
+export function Rulings({ competitionId }) {
+  const { data } = useList(`/staff/competitions/${competitionId}/rulings`);
+  if (!data?.length) return null;
+  return (
+    <Part title="Rulings">
+      <Rows rows={data} columns={COLUMNS} actions={actions} />
+    </Part>
+  );
+}

@@ -1,0 +1,86 @@
+import { ordinal } from '@pelota/rules/text';
+import { useController, useWatch } from 'react-hook-form';
+import { Select, Whole } from '../../../parts/fields.jsx';
+import { namedOptions } from '../../../parts/options.js';
+import { RulingAction } from './RulingAction.jsx';
+
+const RESULTS = [
+  ['keep', 'Keep those played; the rest are walkovers'],
+  ['annul', 'Annul them all'],
+];
+
+function WithdrawalFields({ stages }) {
+  const stageId = useWatch({ name: 'stageId' });
+  return (
+    <>
+      {stages.length > 1 && <Select name="stageId" label="Stage" options={namedOptions(stages)} />}
+      {stages.find(({ id }) => id === stageId)?.kind === 'groups' && (
+        <Select name="results" label="Its matches in the group" options={RESULTS} />
+      )}
+    </>
+  );
+}
+
+export function Withdraw({ team, stages }) {
+  const seated = stages.filter(({ seats }) => seats.flat().some(seat => seat.teamId === team.id));
+  const stage = seated.find(each => !each.finished) ?? seated.at(-1) ?? stages.at(-1);
+  return (
+    <RulingAction
+      name="Withdraw"
+      title={`Withdraw ${team.name}`}
+      competitionId={team.competitionId}
+      initial={{ stageId: stage.id, results: 'keep' }}
+      termsOf={({ stageId, results }) =>
+        stageId && results && { kind: 'withdrawal', teamId: team.id, stageId, results }
+      }
+    >
+      <WithdrawalFields stages={stages} />
+    </RulingAction>
+  );
+}
+
+export const Deduct = ({ stage, row: { teamId, name } }) => (
+  <RulingAction
+    name="Deduct"
+    title={`Deduct points from ${name}`}
+    competitionId={stage.competitionId}
+    termsOf={({ points }) => points && { kind: 'deduction', stageId: stage.id, teamId, points }}
+  >
+    <Whole name="points" label="Points to deduct" min={1} />
+  </RulingAction>
+);
+
+function OrderFields({ teams }) {
+  const { field } = useController({ name: 'teamIds' });
+  const choose = (index, id) =>
+    field.onChange(field.value.filter(each => each !== id).toSpliced(index, 0, id));
+  return field.value.map((teamId, index) => (
+    <div key={index}>
+      <label htmlFor={`order-${index}`}>{ordinal(index + 1)}</label>
+      <select
+        id={`order-${index}`}
+        value={teamId}
+        onChange={({ target }) => choose(index, target.value)}
+      >
+        {teams.map(({ id, name }) => (
+          <option key={id} value={id}>
+            {name}
+          </option>
+        ))}
+      </select>
+    </div>
+  ));
+}
+
+/** `teams` are all those that are level on points, as `{id, name}`, in their present order. */
+export const Order = ({ competitionId, stageId, teams }) => (
+  <RulingAction
+    name="Set order"
+    title="Order the teams that are level on points"
+    competitionId={competitionId}
+    initial={{ teamIds: teams.map(team => team.id) }}
+    termsOf={({ teamIds }) => ({ kind: 'order', stageId, teamIds })}
+  >
+    <OrderFields teams={teams} />
+  </RulingAction>
+);
