@@ -9,7 +9,10 @@ const server = [
     'server/features/competitions',
     'facts matches stages teams setup officials tables rankings',
   ),
-  ...within('server/features/matchDay', 'announcements matchWeek dateChanges reports receipts'),
+  ...within(
+    'server/features/matchDay',
+    'announcements matchWeek dateChanges reports rulings receipts',
+  ),
   ...within(
     'server/features/overviews',
     'favorites home inbox profiles toDo members memberImport federation',
