@@ -1,9 +1,43 @@
+import { fold } from './text.js';
+
 export const MEMBER_ROLES = ['player', 'delegate', 'referee'];
 export const TEAM_ROLES = ['player', 'delegate'];
 export const OFFICIAL_ROLES = ['referee', 'delegate'];
 
-export const EMAIL_PATTERN =
-  /^[^\s@<>(),;:"\\[\]]+@[^\s@<>(),;:"\\[\].]+(\.[^\s@<>(),;:"\\[\].]+)+$/;
+/** What stands for the name of someone who has been erased, in any language. */
+export const ERASED_NAME = '—';
+
+const ATOM = "[\\w!#$%&'*+/=?^`{|}~-]+";
+const LETTERS = 'a-z\\u00df-\\u00f6\\u00f8-\\u024f';
+const HOST_PART = `[\\d${LETTERS}]+(-+[\\d${LETTERS}]+)*`;
+export const EMAIL_PATTERN = new RegExp(
+  `^(?=[^@]{1,64}@.{1,253}$)${ATOM}(\\.${ATOM})*@(${HOST_PART}\\.)+(?=[${LETTERS}].)${HOST_PART}$`,
+  'i',
+);
+
+// Control characters, signs that no name has, and the pairs that UTF-8 gives in another encoding.
+const GARBLED =
+  /[\p{Cc}\ufffd\u202d\u202e√†‡ˆ‰˜¤¢£¥¡‚ƒ]|[ÂÃÅ][\u00a0-\u00bf‘“œ]|\p{Ll}Ž|\p{L}[Ž–]\p{Ll}/u;
+
+export function nameErrors(fullName) {
+  if (!/[\p{L}\p{N}]/u.test(fold(fullName)))
+    return { fullName: 'A name needs letters that can be seen.' };
+  return GARBLED.test(fullName)
+    ? { fullName: 'This name has garbled letters. Type it again.' }
+    : {};
+}
+
+/** The same name and birth date are the same person. */
+export const identityOf = ({ fullName, birthDate }) => `${birthDate} ${fold(fullName)}`;
+
+/** Looser, for pointing out: one name may lack a second surname, or have its words in another order. */
+export function mayBeSamePerson(one, other) {
+  if (one.birthDate !== other.birthDate) return false;
+  const [shorter, longer] = [one, other]
+    .map(({ fullName }) => fold(fullName).split(' '))
+    .sort((a, b) => a.length - b.length);
+  return shorter.every(word => longer.includes(word));
+}
 
 /** A role counts only once the federation has validated the account. */
 export const holdsRole = (user, roles) =>
@@ -18,3 +52,12 @@ export const roleErrors = roles =>
   roles.includes('referee') && roles.length > 1
     ? { roles: 'A referee cannot also be a player or a delegate.' }
     : {};
+
+export const signUpClubErrors = ({ role, clubId }) =>
+  clubId || role === 'referee' ? {} : { clubId: 'Choose your club.' };
+
+/** What every confirmation of an erasure says. */
+export const ERASING_TERMS = [
+  'This removes the address, birth date, sign-ins, licenses, answers, comments, notifications, unsigned receipts and future duties, and takes the name off everything public. Results still count.',
+  "Signed reports, signed receipts and invoices stay, as the federation's records. This cannot be undone.",
+];

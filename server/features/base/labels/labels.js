@@ -1,5 +1,6 @@
 import { PRESETS, USUAL_CATEGORIES } from '@pelota/rules/formats';
 import { fold } from '@pelota/rules/text';
+import { refreshNameKeys } from '../../../db/nameKeys.js';
 
 const USUAL = {
   category: USUAL_CATEGORIES,
@@ -7,6 +8,8 @@ const USUAL = {
 };
 
 export const labelKey = name => fold(name).replaceAll(' ', '');
+
+export const refreshLabelKeys = db => refreshNameKeys(db, 'labels', labelKey);
 
 /** The known categories or disciplines: the usual ones, then those that staff have used. */
 export async function listLabels(db, kind) {
@@ -21,6 +24,7 @@ export async function listLabels(db, kind) {
 
 /** The known spelling of a category or discipline. A new one becomes known as typed. */
 export async function adoptLabel(db, kind, name) {
+  if ((await listLabels(db, kind)).includes(name)) return name;
   const nameKey = labelKey(name);
   const usual = USUAL[kind].find(each => labelKey(each) === nameKey);
   if (usual) return usual;

@@ -1,29 +1,41 @@
-import { birthDateErrors, roleErrors } from '@pelota/rules/accounts';
-import { fold } from '@pelota/rules/text';
+import { birthDateErrors, nameErrors, roleErrors } from '@pelota/rules/accounts';
+import { sql } from 'kysely';
 import { containsWords, pageOf } from '../../../db/rows.js';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
 import {
   getMember,
+  holdRegister,
   holderOfAddress,
   insertUser,
+  nameColumns,
   selectMembers,
   toUser,
   updateUser,
 } from '../../people/accounts/users.js';
 import { assertClub } from '../../people/clubs/clubs.js';
+import { withLikelyRecords } from './likelyRecords.js';
 
-export function listMembers(db, { search, role, validationStatus, clubId, cursor }) {
+/** An address is searched as it is typed, since its hyphens and apostrophes count. */
+const foundBy = search =>
+  search.includes('@')
+    ? sql`replace(email, ${search.toLowerCase()}, '') <> email`
+    : containsWords('users.nameKey', search);
+
+export async function listMembers(
+  db,
+  { search, role, validationStatus, clubId, birthDate, cursor },
+) {
   const query = selectMembers(db)
     .$if(Boolean(role), q => q.where('roles', 'like', `%${role}%`))
     .$if(Boolean(validationStatus), q => q.where('validationStatus', '=', validationStatus))
     .$if(Boolean(clubId), q => q.where('clubId', '=', clubId))
-    .$if(Boolean(search), q =>
-      q.where(containsWords(search.includes('@') ? 'email' : 'users.nameKey', search)),
-    )
-    .orderBy('users.nameKey')
+    .$if(Boolean(birthDate), q => q.where('birthDate', '=', birthDate))
+    .$if(Boolean(search), q => q.where(foundBy(search)))
+    .orderBy('users.sortKey')
     .orderBy('users.id');
-  return pageOf(query, cursor, toUser);
+  const page = await pageOf(query, cursor, toUser);
+  return { ...page, items: await withLikelyRecords(db, page.items) };
 }
 
 async function assertPerson({ db, today }, { id, roles, birthDate, clubId, email }) {
@@ -35,37 +47,46 @@ async function assertPerson({ db, today }, { id, roles, birthDate, clubId, email
 }
 
 export async function registerMember(call, person) {
+  assertValid(nameErrors(person.fullName));
   await assertPerson(call, person);
-  return insertUser(call, person);
+  const [member] = await withLikelyRecords(call.db, [await insertUser(call, person)]);
+  return member;
 }
 
 export async function changeMember(call, id, changes) {
   const { db } = call;
+  await holdRegister(db);
   const before = await getMember(db, id);
   const person = { ...before, ...changes };
+  if (person.fullName !== before.fullName) assertValid(nameErrors(person.fullName));
   await assertPerson(call, person);
   const { email, fullName, birthDate, clubId, roles } = person;
   await updateUser(db, before, {
-    email,
-    fullName,
-    nameKey: fold(fullName),
+    ...nameColumns(fullName),
     birthDate,
     clubId,
     roles: roles.join(','),
   });
   await call.emit('memberChanged', { before, after: person });
+  // Last, because it locks the row against a signing, which may hold a competition that listeners wait for.
+  await updateUser(db, before, { email });
   return getMember(db, id);
 }
 
 export async function decideMember(call, id, validationStatus) {
+  await holdRegister(call.db);
   const member = await getMember(call.db, id);
-  if (member.validationStatus !== validationStatus) {
-    await updateUser(call.db, member, { validationStatus });
-    await notify(call, [id], {
+  const tell = () =>
+    notify(call, [id], {
       kind: 'federation',
       route: '/profile',
       key: `registration.${validationStatus}`,
     });
+  if (member.validationStatus !== validationStatus) {
+    // Nobody is notified while they are rejected.
+    if (validationStatus === 'rejected') await tell();
+    await updateUser(call.db, member, { validationStatus });
+    if (validationStatus === 'validated') await tell();
   }
   return { ...member, validationStatus };
 }

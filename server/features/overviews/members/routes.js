@@ -13,6 +13,7 @@ const roles = {
 };
 const required = { fullName: s.name, birthDate: s.day, roles };
 const optional = { email: s.nullable(s.email), clubId: s.nullable(s.id) };
+const memberSchema = s.extend(userSchema, { likelyRecord: s.nullable(userSchema) });
 
 export default [
   {
@@ -23,9 +24,10 @@ export default [
       search: s.search,
       role: s.choice(MEMBER_ROLES),
       clubId: s.id,
+      birthDate: s.day,
       validationStatus: userSchema.properties.validationStatus,
     }),
-    reply: s.list(userSchema),
+    reply: s.list(memberSchema),
     handler: ({ db, query }) => listMembers(db, query),
   },
   {
@@ -43,7 +45,7 @@ export default [
     publishes: [ALL_COMPETITIONS],
     body: s.object(required, optional),
     status: 201,
-    reply: userSchema,
+    reply: memberSchema,
     handler: call => registerMember(call, call.body),
   },
   {

@@ -1,6 +1,8 @@
 import { holdsRole } from '@pelota/rules/accounts';
-import { fold } from '@pelota/rules/text';
-import { among, insertAll, newId } from '../../../db/rows.js';
+import { fold, sortKey } from '@pelota/rules/text';
+import { insertAlike } from '../../../db/insertAlike.js';
+import { holdName } from '../../../db/namedLocks.js';
+import { among, newId } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
 
 export const selectUsers = db =>
@@ -43,9 +45,31 @@ export async function roleChecker(db, userIds) {
   return (userId, role) => holdsRole(users.get(userId), [role]);
 }
 
+/** A name, with the keys that it is searched and sorted by. */
+export const nameColumns = fullName => ({
+  fullName,
+  nameKey: fold(fullName),
+  sortKey: sortKey(fullName),
+});
+
+export const refreshUserKeys = database =>
+  database.transaction().execute(async db => {
+    const stale = db
+      .selectFrom('users')
+      .select(['id', 'fullName'])
+      .where('sortKey', 'is', null)
+      .orderBy('id');
+    for (const user of await stale.execute())
+      await updateUser(db, user, nameColumns(user.fullName));
+  });
+
+/** Makes imports, merges, erasures and staff's changes of members run one after the other. */
+export const holdRegister = db => holdName(db, 'register');
+
 export const newUserRow = (
   now,
   {
+    id = newId(),
     email = null,
     fullName,
     birthDate = null,
@@ -55,10 +79,9 @@ export const newUserRow = (
     emailConfirmedAt = null,
   },
 ) => ({
-  id: newId(),
+  id,
   email,
-  fullName,
-  nameKey: fold(fullName),
+  ...nameColumns(fullName),
   birthDate,
   clubId,
   roles: roles.join(','),
@@ -73,9 +96,11 @@ export async function insertUser({ db, now }, person) {
   return getUser(db, row.id);
 }
 
+/** A record that was merged or erased has a `closedAt`. It counts as rejected, and is no longer a member. */
 export const selectMembers = db =>
   selectUsers(db)
     .where('roles', '<>', 'staff')
+    .where('closedAt', 'is', null)
     .where(eb => eb.not(unconfirmedSignUp(eb)));
 
 export const getMember = async (db, id) =>
@@ -84,12 +109,7 @@ export const getMember = async (db, id) =>
 export const dropUnconfirmed = (db, condition) =>
   db.deleteFrom('users').where(condition).where(unconfirmedSignUp).execute();
 
-export const insertUsers = ({ db, now }, people) =>
-  insertAll(
-    db,
-    'users',
-    people.map(person => ({ ...newUserRow(now, person), id: person.id })),
-  );
+export const insertUserRows = (db, rows) => insertAlike(db, 'users', rows);
 
 /** Sets the given columns. A new address ends every sign-in, since whoever reads the old one may not be this person. */
 export async function updateUser(db, { id, email }, changes) {

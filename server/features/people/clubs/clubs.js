@@ -1,17 +1,25 @@
-import { fold } from '@pelota/rules/text';
-import { newId, pageOf } from '../../../db/rows.js';
+import { compareNames, fold } from '@pelota/rules/text';
+import { refreshNameKeys } from '../../../db/nameKeys.js';
+import { PAGE_SIZE, newId } from '../../../db/rows.js';
 import { conflict, found, invalid } from '../../../http/errors.js';
 
-export const listClubs = (db, cursor) =>
-  pageOf(db.selectFrom('clubs').selectAll().orderBy('nameKey'), cursor);
+export const refreshClubKeys = db => refreshNameKeys(db, 'clubs', fold);
+
+export const allClubs = async db =>
+  (await db.selectFrom('clubs').selectAll().orderBy('nameKey').execute()).sort((a, b) =>
+    compareNames(a.name, b.name),
+  );
+
+export async function listClubs(db, cursor = 0) {
+  const [clubs, end] = [await allClubs(db), Number(cursor) + PAGE_SIZE];
+  return { items: clubs.slice(Number(cursor), end), next: clubs.length > end ? String(end) : null };
+}
+
+export const findClub = (db, id) =>
+  db.selectFrom('clubs').selectAll().where('id', '=', id).executeTakeFirst();
 
 export async function assertClub(db, clubId) {
-  const club = await db
-    .selectFrom('clubs')
-    .select('id')
-    .where('id', '=', clubId)
-    .executeTakeFirst();
-  if (!club) throw invalid({ clubId: 'There is no such club.' });
+  if (!(await findClub(db, clubId))) throw invalid({ clubId: 'There is no such club.' });
 }
 
 async function clubRow(db, id, name) {
