@@ -75,18 +75,72 @@ test("a link is built from PUBLIC_URL, never from the request's headers", async 
   );
 });
 
-test('a sign-up reaches staff once its link is used, and until then a new one replaces it', async t => {
+test('three sign-ups with one address each reach staff, once, when their link is used', async t => {
   const f = await openFederation(t);
   const waiting = async () =>
-    column(await f.staff.list('/staff/users?validationStatus=pending'), 'fullName');
-  await f.guest.post('/users', application(f, { fullName: 'First Try' }));
-  const first = await latestToken(f, 'new@example.org');
-  assert.deepEqual(await f.guest.post('/users', application(f)), { validationStatus: 'pending' });
+    (await f.staff.list('/staff/users?validationStatus=pending')).map(
+      each => `${each.fullName} ${each.email}`,
+    );
+  async function signUp(fullName) {
+    await f.guest.post('/users', application(f, { fullName }));
+    const token = await latestToken(f, 'new@example.org');
+    return async () => (await f.guest.post('/auth/verify', { token })).user.fullName;
+  }
+  const [first, second] = [await signUp('Ane Ugalde'), await signUp('Jon Ugalde')];
   assert.deepEqual(await waiting(), []);
+  await first();
+  assert.deepEqual(await waiting(), ['Ane Ugalde new@example.org']);
 
-  await refused(f.guest.post('/auth/verify', { token: first }), 401);
-  await f.guest.post('/auth/verify', { token: await latestToken(f, 'new@example.org') });
-  assert.deepEqual(await waiting(), ['Nahia Ugalde']);
+  for (const follow of [
+    second,
+    await signUp('Mikel Ugalde'),
+    await signUp('JON UGALDE'),
+    await signUp('ane ugalde'),
+  ])
+    assert.equal(await follow(), 'Ane Ugalde');
+  assert.deepEqual(await waiting(), [
+    'Ane Ugalde new@example.org',
+    'Jon Ugalde null',
+    'Mikel Ugalde null',
+  ]);
+});
+
+test('of 30 links asked for at one instant, five are given', async t => {
+  const f = await openFederation(t);
+  const replies = await Promise.all(
+    Array.from({ length: 30 }, () =>
+      f.guest.send('POST', '/auth/link', { email: f.referee.email }),
+    ),
+  );
+  assert.deepEqual(column(replies, 'status').sort(), [
+    ...Array(5).fill(200),
+    ...Array(25).fill(429),
+  ]);
+});
+
+test('a sign-up needs a readable name, a deliverable address and, but for a referee, a club', async t => {
+  const f = await openFederation(t);
+  const signUp = more => f.guest.post('/users', application(f, more));
+  for (const email of [
+    'ane..goia@example.org',
+    'jon.@example.org',
+    '.jon@example.org',
+    'jon@-example.org',
+    'jon@example.o',
+    'jon\u200b@example.org',
+  ])
+    await refused(signUp({ email }), 422, /e-mail address/);
+  for (const fullName of ['\u200b\u200b', '\u3164', '\u2800', '...'])
+    await refused(signUp({ fullName }), 422, /can be seen/);
+  for (const fullName of ['IÃ±aki', 'I\ufffdaki', 'I–aki PŽrez', 'Ane\nGoia'])
+    await refused(signUp({ fullName }), 422, /garbled/);
+  await refused(signUp({ clubId: null }), 422, /Choose your club/);
+
+  await signUp({ fullName: 'JOÃO Šarić-D’Ors', role: 'referee', clubId: undefined });
+  const { user } = await f.guest.post('/auth/verify', {
+    token: await latestToken(f, 'new@example.org'),
+  });
+  assert.deepEqual([user.roles, user.clubId], [['referee'], null]);
 });
 
 test('signing up with a known address, or as staff, changes no account', async t => {

@@ -1,19 +1,21 @@
+import PQueue from 'p-queue';
+import { isRefusedForGood } from '../../../services/mailer.js';
+import { linkMail } from './linkMail.js';
 import { LINK_MINUTES } from './links.js';
 import { hashToken, newToken } from './tokens.js';
 
-const RETRY_MS = 60000;
+const MINUTE_MS = 60000;
+const LONGEST_PAUSE_MS = 15 * MINUTE_MS;
 const LOOK_MS = 10000;
 const GIVE_UP_MS = 3 * 24 * 3600000;
+/** A mail that takes longer than `timeout` goes on, but gives its place to the next. */
+const SENDING = { concurrency: 4, timeout: 1000, throwOnTimeout: false };
 
-const linkMail = ({ federationName, publicUrl }, address, token) => ({
-  to: { address },
-  subject: `Sign in to ${federationName}`,
-  text: [
-    `Open this link to sign in to ${federationName}:`,
-    `${publicUrl}/auth/open?token=${token}`,
-    `It works once, for ${LINK_MINUTES} minutes. If you did not ask for it, ignore this mail.`,
-  ].join('\n\n'),
-});
+/** First tries go before retries, members before sign-ups, and a client's first link before another's tenth. */
+function priorityOf({ tokenHash, validationStatus, signUp, turn }) {
+  const isSignUp = validationStatus === 'pending' || Boolean(signUp);
+  return 1 / (turn + 2) - (tokenHash ? 2 : Number(isSignUp));
+}
 
 /**
  * Mails the queued sign-in links, and tries again while the mail server is down. A token is made
@@ -21,50 +23,73 @@ const linkMail = ({ federationName, publicUrl }, address, token) => ({
  */
 export function startLinkMailer({ db, settings, clock, sendMail, log }) {
   const fromNow = ms => new Date(clock().getTime() + ms).toISOString();
+  const queue = new PQueue(SENDING);
+  const underway = new Map();
   let stopped = false;
-  let work = Promise.resolve();
+  let looking = Promise.resolve();
 
-  async function send({ id, email, sendAt }) {
+  async function send(due) {
     const token = newToken();
-    const link = db.updateTable('signInLinks').where('id', '=', id);
+    const link = db.updateTable('signInLinks').where('id', '=', due.id);
+    const waited = clock() - Date.parse(due.requestedAt);
     // Moving `sendAt` claims the link, when several servers share the queue.
     const claimed = await link
       .set({
-        sendAt: fromNow(RETRY_MS),
+        sendAt: fromNow(Math.min(Math.max(MINUTE_MS, waited / 4), LONGEST_PAUSE_MS)),
         tokenHash: hashToken(token),
-        expiresAt: fromNow(LINK_MINUTES * 60000),
+        expiresAt: fromNow(LINK_MINUTES * MINUTE_MS),
       })
-      .where('sendAt', '=', sendAt)
+      .where('sendAt', '=', due.sendAt)
       .returning('id')
       .executeTakeFirst();
     if (!claimed) return;
-    await sendMail(linkMail(settings, email, token));
+    try {
+      await sendMail(linkMail(settings, due, token));
+    } catch (error) {
+      if (!isRefusedForGood(error)) throw error;
+      log.warn(`A sign-in mail was refused, and will not be tried again: ${error.message}`);
+    }
     await link.set({ sendAt: null }).execute();
   }
 
   const warn = error =>
     log.warn(`A sign-in mail was not sent, and will be tried again: ${error.message}`);
 
-  async function sendDue() {
+  async function sendInTurn(due) {
+    let sending;
+    await queue.add(async () => (sending = stopped || send(due).catch(warn)), {
+      priority: priorityOf(due),
+    });
+    await sending;
+    underway.delete(due.id);
+  }
+
+  async function queueDue() {
     await db.deleteFrom('signInLinks').where('requestedAt', '<', fromNow(-GIVE_UP_MS)).execute();
     const due = await db
       .selectFrom('signInLinks')
-      .selectAll()
+      .innerJoin('users', 'users.id', 'signInLinks.userId')
+      .selectAll('signInLinks')
+      .select(['fullName', 'validationStatus'])
       .where('sendAt', '<=', fromNow(0))
-      .where('userId', 'is not', null)
       .orderBy('sendAt')
+      .orderBy('turn')
       .execute();
-    for (const link of due) if (!stopped) await send(link).catch(warn);
+    for (const link of due) if (!underway.has(link.id)) underway.set(link.id, sendInTurn(link));
   }
 
-  const deliver = () => (work = work.then(() => stopped || sendDue()).catch(warn));
+  const settled = () => looking.then(() => Promise.all(underway.values()));
+  function deliver() {
+    looking = looking.then(() => stopped || queueDue()).catch(warn);
+    return settled();
+  }
   const timer = setInterval(deliver, LOOK_MS).unref();
   return {
     deliver,
     stop() {
       stopped = true;
       clearInterval(timer);
-      return work;
+      return settled();
     },
   };
 }

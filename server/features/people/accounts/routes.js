@@ -27,13 +27,15 @@ export default [
     route: 'POST /users',
     summary: 'Sign up, and be mailed a link',
     access: ANYONE,
-    body: s.object({
-      email: s.email,
-      fullName: s.name,
-      birthDate: s.day,
-      clubId: s.id,
-      role: s.choice(MEMBER_ROLES),
-    }),
+    body: s.object(
+      {
+        email: s.email,
+        fullName: s.name,
+        birthDate: s.day,
+        role: s.choice(MEMBER_ROLES),
+      },
+      { clubId: s.nullable(s.id) },
+    ),
     status: 201,
     reply: s.object({ validationStatus: s.string }),
     handler: call => signUp(call, call.body),
