@@ -1,16 +1,22 @@
+import { fold } from '@pelota/rules/text';
 import { isExists } from 'date-fns/isExists';
-import { enGB } from 'date-fns/locale/en-GB';
-import { es } from 'date-fns/locale/es';
-import { fr } from 'date-fns/locale/fr';
 
 const TIME_OF_DAY = /[ T]\d{1,2}:\d\d.*$/;
+// As in "1er", "4th", "1998ko martxoaren 4a", "4 de març del 1998" and "1 d'agost".
+const AFTER_NUMBER = /(?<=\d)(er|st|nd|rd|th|e?ko|an?|[º°])(?![a-z])/gi;
+const LINKING_WORD = /\bdel? |\bd['’]/gi;
 
-function monthNumber(word) {
+const MONTHS = ['en', 'es', 'fr', 'eu', 'ca'].flatMap(language => {
+  const { format } = new Intl.DateTimeFormat(language, { month: 'long', timeZone: 'UTC' });
+  return Array.from({ length: 12 }, (_, index) => [fold(format(Date.UTC(2000, index))), index + 1]);
+});
+
+/** A month's number, name, or any start of its name that no other month shares. */
+function monthNumber(word = '') {
   if (/^\d{1,2}$/.test(word)) return Number(word);
-  const readings = [enGB, es, fr].flatMap(({ match }) =>
-    ['wide', 'abbreviated'].map(width => match.month(word, { width })),
-  );
-  return readings.find(reading => reading?.rest === '')?.value + 1;
+  const start = fold(word).replace(/(?<=a)(ren|k)$/, '');
+  const numbers = MONTHS.filter(([name]) => name.startsWith(start)).map(([, number]) => number);
+  return start.length >= 3 && new Set(numbers).size === 1 ? numbers[0] : NaN;
 }
 
 /**
@@ -21,7 +27,9 @@ export function readDay(typed, latestYear) {
   const parts = typed
     .replace(TIME_OF_DAY, '')
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1-$2-$3')
-    .split(/ de |[\s,./-]+/i)
+    .replace(AFTER_NUMBER, '')
+    .replace(LINKING_WORD, '')
+    .split(/[\s,./\u2010-\u2015-]+/)
     .filter(Boolean);
   if (/^\d{4}$/.test(parts[0])) parts.reverse();
   // A month that is spelt out may come first, since it cannot be mistaken for the day.

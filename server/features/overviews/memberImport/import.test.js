@@ -107,11 +107,7 @@ test('one bad row stores nothing, and each is named by line, column and cause', 
     422,
     /number 0042/,
   );
-  await refused(
-    upload('Name,Club\nAne,Aldapa Pilota'),
-    422,
-    /lacks a column: Email, Birth date, Role/,
-  );
+  await refused(upload('Name,Club\nAne,Aldapa Pilota'), 422, /lacks a column: Birth date/);
   await refused(
     upload(`${HEADER}\n"Ane,,01/01/2000,Aldapa Pilota,player`),
     422,

@@ -1,31 +1,67 @@
 import { inBatches } from '../../../db/rows.js';
-import { dropUnconfirmed, insertUsers, updateUser } from '../../people/accounts/users.js';
-import { storeLicenses } from '../../people/licenses/imported.js';
-import { takeNumbers } from '../../people/licenses/numbers.js';
+import {
+  dropUnconfirmed,
+  holdRegister,
+  insertUserRows,
+  unconfirmedSignUp,
+  updateUser,
+} from '../../people/accounts/users.js';
+import { assertClub } from '../../people/clubs/clubs.js';
+import { storeLicenses, updateLicenses } from '../../people/licenses/imported.js';
+import { loadKnown } from './known.js';
 import { readMemberFile } from './memberFile.js';
 import { planImport } from './plan.js';
 
+/** A sign-up whose link has not been used gives way to a row with its address. */
+async function freeAddresses(db, rows) {
+  const wanted = new Set(rows.map(row => row.email));
+  const signUps = await db.selectFrom('users').select('email').where(unconfirmedSignUp).execute();
+  await inBatches(
+    signUps.map(({ email }) => email).filter(email => wanted.has(email)),
+    some => dropUnconfirmed(db, eb => eb('email', 'in', some)),
+  );
+}
+
 async function store(call, plan) {
   const { db } = call;
-  const addresses = plan.filter(row => row.email && row.outcome !== 'known').map(row => row.email);
-  await inBatches(addresses, some => dropUnconfirmed(db, eb => eb('email', 'in', some)));
-  await insertUsers(
-    call,
-    plan.filter(row => row.outcome === 'new'),
+  const changed = plan.filter(row => row.outcome !== 'known');
+  await freeAddresses(db, changed);
+  await insertUserRows(
+    db,
+    changed.flatMap(row => row.userRow ?? []),
   );
-  for (const { id, email } of plan.filter(row => row.outcome === 'address_added'))
+  for (const { id, email } of changed.filter(row => !row.userRow))
     await updateUser(db, { id }, { email });
   await storeLicenses(
     call,
     plan.filter(row => row.license),
   );
+  await updateLicenses(
+    call,
+    plan.flatMap(row => row.licenseUpdate ?? []),
+  );
 }
 
-export async function importMembers(call, bytes, { preview = false }) {
-  const { rows, ignoredColumns } = readMemberFile(bytes);
-  // Taking the license counter makes two imports at one instant run one after the other.
-  await takeNumbers(call.db, 0);
-  const plan = await planImport(call, rows);
+/** The slow part of an import, which is done before its transaction so that it holds up no other call. */
+export async function prepareImport(call) {
+  if (call.query.clubId) await assertClub(call.db, call.query.clubId);
+  const file = await readMemberFile(call.body);
+  const known = await loadKnown(call.db);
+  return { file, known, plan: await planImport(call, file.rows, known) };
+}
+
+/** The prepared plan, or a new one if someone has changed the register meanwhile. */
+async function currentPlan(call, { file, known, plan }) {
+  await holdRegister(call.db);
+  const current = await loadKnown(call.db);
+  return JSON.stringify(current) === JSON.stringify(known)
+    ? plan
+    : planImport(call, file.rows, current);
+}
+
+export async function importMembers(call, prepared) {
+  const { preview = false } = call.query;
+  const plan = preview ? prepared.plan : await currentPlan(call, prepared);
   if (!preview) await store(call, plan);
   const added = plan.filter(row => row.outcome === 'new').length;
   return {
@@ -33,7 +69,10 @@ export async function importMembers(call, bytes, { preview = false }) {
     added,
     known: plan.length - added,
     licenses: plan.filter(row => row.license).length,
-    ignoredColumns,
+    licensesUpdated: plan.filter(row => row.licenseUpdate).length,
+    newCategories: [...new Set(plan.flatMap(row => row.newCategory ?? []))],
+    ignoredColumns: prepared.file.ignoredColumns,
+    ignoredSheets: prepared.file.ignoredSheets,
     items: plan,
     next: null,
   };

@@ -1,81 +1,102 @@
+import { identityOf, mayBeSamePerson } from '@pelota/rules/accounts';
 import { fold } from '@pelota/rules/text';
-import { inBatches } from '../../../db/rows.js';
 import { labelKey, listLabels } from '../../base/labels/labels.js';
 import { unconfirmedSignUp } from '../../people/accounts/users.js';
+import { allClubs } from '../../people/clubs/clubs.js';
+import { inTurns } from './inTurns.js';
 
-/** The members that a file may name, and those met so far in it, by address and by name and birth date. */
+const MOST_COMPARED = 50;
+
+/** All that the federation holds that a plan depends on. */
+export async function loadKnown(db) {
+  const hasSignedIn = eb =>
+    eb.or([
+      eb.and([eb('email', 'is not', null), eb('emailConfirmedAt', 'is not', null)]),
+      eb('id', 'in', eb.selectFrom('signIns').select('userId')),
+    ]);
+  return {
+    users: await db
+      .selectFrom('users')
+      .select(['id', 'email', 'fullName', 'birthDate', 'clubId', 'roles', 'validationStatus'])
+      .select(eb => hasSignedIn(eb).as('hasSignedIn'))
+      .where('closedAt', 'is', null)
+      .where(eb => eb.not(unconfirmedSignUp(eb)))
+      .execute(),
+    licenses: await db
+      .selectFrom('licenses')
+      .select(['id', 'userId', 'type', 'number', 'category', 'decision', 'expiresAt'])
+      .execute(),
+    clubs: await allClubs(db),
+    categories: await listLabels(db, 'category'),
+  };
+}
+
+const append = (lists, key, item) => (lists.get(key) ?? lists.set(key, []).get(key)).push(item);
+
+/** What is known, and what a file has added to it so far, by all that a row may name it by. */
 export class Register {
   byEmail = new Map();
   byIdentity = new Map();
-  addressless = new Map();
+  byBirthDate = new Map();
+  licenses = new Map();
+  numberHolders = new Map();
 
-  static identityOf = ({ fullName, birthDate }) => `${birthDate} ${fold(fullName)}`;
+  static async of({ users, licenses, clubs, categories }) {
+    const register = new Register();
+    register.clubs = new Map(
+      clubs.flatMap(club => [
+        [club.nameKey, club],
+        [club.name, club],
+      ]),
+    );
+    register.categories = new Map(categories.map(name => [labelKey(name), name]));
+    await inTurns(users, user => register.add({ ...user }));
+    await inTurns(licenses, license => register.addLicense(license));
+    return register;
+  }
 
+  /** Someone from the file has the `line` that they are on. */
   add(person) {
-    const identity = Register.identityOf(person);
-    this.byIdentity.set(identity, person);
-    if (this.addressless.get(identity) === person) this.addressless.delete(identity);
+    append(this.byIdentity, identityOf(person), person);
+    if (!person.line) append(this.byBirthDate, person.birthDate, person);
     if (person.email) this.byEmail.set(person.email, person);
-    else this.addressless.set(identity, person);
     return person;
   }
 
+  addLicense(license) {
+    this.licenses.set(`${license.userId} ${license.type}`, license);
+    if (license.number) this.numberHolders.set(license.number, license.userId);
+  }
+
+  licenseOf(userId, type) {
+    return this.licenses.get(`${userId} ${type}`);
+  }
+
+  /** The record with this name and birth date. Of several, the one that the address or the license number points to. */
   find(person) {
-    const identity = Register.identityOf(person);
+    const records = this.byIdentity.get(identityOf(person)) ?? [];
     return (
-      this.byEmail.get(person.email) ??
-      this.addressless.get(identity) ??
-      (person.email ? undefined : this.byIdentity.get(identity))
+      records.find(({ email }) => email && email === person.email) ??
+      records.find(({ id }) => id === this.numberHolders.get(person.license.number)) ??
+      records.find(({ validationStatus }) => validationStatus === 'validated') ??
+      records[0]
     );
   }
-}
 
-async function rowsWith(query, column, values) {
-  const rows = [];
-  await inBatches([...new Set(values)].filter(Boolean), async batch =>
-    rows.push(await query.where(column, 'in', batch).execute()),
-  );
-  return rows.flat();
-}
+  lookalikeOf(person) {
+    return this.byBirthDate
+      .get(person.birthDate)
+      ?.slice(0, MOST_COMPARED)
+      .find(other => mayBeSamePerson(person, other));
+  }
 
-/** What the federation already holds that a file's rows may refer to. */
-export async function loadKnown({ db, today }, rows) {
-  const cellsOf = (column, spell = cell => cell) => rows.map(({ cells }) => spell(cells[column]));
-  const users = db
-    .selectFrom('users')
-    .select(['id', 'email', 'fullName', 'birthDate', 'roles'])
-    .where(eb => eb.not(unconfirmedSignUp(eb)));
-  const named = [
-    ...(await rowsWith(
-      users,
-      'email',
-      cellsOf('Email', cell => cell.toLowerCase()),
-    )),
-    ...(await rowsWith(users, 'nameKey', cellsOf('Name', fold))),
-  ];
-  const register = new Register();
-  for (const user of named) register.add(user);
+  clubCalled(name) {
+    return this.clubs.get(name) ?? this.clubs.get(fold(name));
+  }
 
-  const licenses = db.selectFrom('licenses').select(['userId', 'type', 'number']);
-  const clubs = await db.selectFrom('clubs').selectAll().execute();
-  return {
-    today,
-    register,
-    clubs: new Map(clubs.map(club => [club.nameKey, club])),
-    categories: new Map((await listLabels(db, 'category')).map(name => [labelKey(name), name])),
-    licensed: new Set(
-      (
-        await rowsWith(
-          licenses,
-          'userId',
-          named.map(user => user.id),
-        )
-      ).map(({ userId, type }) => `${userId} ${type}`),
-    ),
-    numbers: new Set(
-      (await rowsWith(licenses, 'number', cellsOf('License number'))).map(
-        license => license.number,
-      ),
-    ),
-  };
+  /** A category's known spelling. A new one is spelt as where the file first has it. */
+  categoryCalled(name) {
+    const key = labelKey(name);
+    return this.categories.get(key) ?? this.categories.set(key, name).get(key);
+  }
 }

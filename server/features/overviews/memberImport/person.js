@@ -1,19 +1,70 @@
 import { EMAIL_PATTERN, MEMBER_ROLES, birthDateErrors, roleErrors } from '@pelota/rules/accounts';
 import { LIMITS } from '@pelota/rules/limits';
-import { fold } from '@pelota/rules/text';
-import { labelKey } from '../../base/labels/labels.js';
 import { readDay } from './days.js';
+import { NAME_COLUMNS, nameFault, nameIn } from './names.js';
+import { rolesIn } from './vocabulary.js';
 
-const MOST = { Name: LIMITS.name, Email: LIMITS.email, Club: LIMITS.name };
+const EMPTY = 'This cell is empty.';
+const MOST = {
+  ...Object.fromEntries(NAME_COLUMNS.map(column => [column, LIMITS.name])),
+  Email: LIMITS.email,
+  Club: LIMITS.name,
+};
+const mostIn = column => MOST[column] ?? LIMITS.label;
 
-/** The person in a row's cells. Each fault goes to `complain(column, message)`. */
-export function readPerson(cells, { clubs, categories, today }, complain) {
-  const check = (column, message) => message && complain(column, message);
-  const tooLong = Object.keys(cells).find(
-    column => cells[column].length > (MOST[column] ?? LIMITS.label),
+/** A cell without stray spaces, the marks that keep it text in Excel, or a dash that stands for nothing. */
+const tidy = cell =>
+  cell
+    .normalize()
+    .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
+    .replace(/[\s\0]+/g, ' ')
+    .trim()
+    .replace(/^=?"([^"]*)"$|^'(?=\d)|^(?:[-–—]+|n\/a|null)$/i, '$1');
+
+/** A number without the thousands separators and empty decimals of a spreadsheet's format. */
+function readNumber(cell, check) {
+  const whole = /^(\d+|[1-9]\d{0,2}(?:[., '’]\d{3})+)(?:[.,]00?)?$/.exec(cell);
+  check(
+    'License number',
+    !whole &&
+      /^\D*$|^[\d.,]+e[+-]\d+$/i.test(cell) &&
+      `"${cell}" is not a license number. Write it in full, as text.`,
   );
-  if (tooLong)
-    return complain(tooLong, `This can have at most ${MOST[tooLong] ?? LIMITS.label} characters.`);
+  return whole ? whole[1].replace(/\D/g, '') : cell;
+}
+
+function readRoles(cell, check) {
+  const named = rolesIn(cell);
+  const roles = MEMBER_ROLES.filter(role => named.includes(role));
+  if (!cell) check('Role', EMPTY);
+  else if (!roles.length || named.includes(undefined))
+    check('Role', `"${cell}" is not a role. Use player, delegate or referee.`);
+  else check('Role', roleErrors(roles).roles);
+  return roles;
+}
+
+function readClub(cell, roles, register, check) {
+  const club = cell ? register.clubCalled(cell) : null;
+  if (cell)
+    check('Club', !club && `There is no club called "${cell}". Add it first, or correct the name.`);
+  else
+    check(
+      'Club',
+      !roles.includes('referee') && 'This cell is empty. Only a referee may have no club.',
+    );
+  return club;
+}
+
+/** The person in a row, with what is `assumed` for columns that the file lacks. Each fault goes to `complain(column, message)`. */
+export function readPerson(row, { register, assumed, today }, complain) {
+  const check = (column, message) => message && complain(column, message);
+  const cells = Object.fromEntries(
+    Object.entries(row.typed).map(([column, cell]) => [column, tidy(cell)]),
+  );
+  const overlong = () => Object.keys(cells).find(column => cells[column].length > mostIn(column));
+  if (!overlong()) cells.Name = nameIn(cells);
+  const tooLong = overlong();
+  if (tooLong) return complain(tooLong, `This can have at most ${mostIn(tooLong)} characters.`);
 
   function dayIn(column, yearsAhead) {
     const { day = null, fault } = cells[column]
@@ -23,50 +74,20 @@ export function readPerson(cells, { clubs, categories, today }, complain) {
     return day;
   }
 
-  for (const column of ['Name', 'Birth date', 'Role'])
-    check(column, !cells[column] && 'This cell is empty.');
-  const email = cells.Email.toLowerCase() || null;
+  check('Name', cells.Name ? nameFault(cells.Name, row) : EMPTY);
+  const email = cells.Email?.toLowerCase() || null;
   check(
     'Email',
     email && !EMAIL_PATTERN.test(email) && `"${cells.Email}" is not an e-mail address.`,
   );
+  check('Birth date', !cells['Birth date'] && EMPTY);
   const birthDate = dayIn('Birth date', 0);
   check('Birth date', birthDate && birthDateErrors(birthDate, today).birthDate);
+  const roles = 'Role' in cells ? readRoles(cells.Role, check) : [assumed.role];
+  const club = 'Club' in cells ? readClub(cells.Club, roles, register, check) : assumed.club;
 
-  const words = fold(cells.Role)
-    .split(/\band\b|[\s.,;/+&|]/)
-    .filter(Boolean);
-  const roles = MEMBER_ROLES.filter(role => words.includes(role));
-  const strange = cells.Role && (!roles.length || words.some(word => !roles.includes(word)));
-  check(
-    'Role',
-    strange
-      ? `"${cells.Role}" is not a role. Use player, delegate or referee.`
-      : roleErrors(roles).roles,
-  );
-
-  const club = clubs.get(fold(cells.Club));
-  check(
-    'Club',
-    cells.Club &&
-      !club &&
-      `There is no club called "${cells.Club}". Add it first, or correct the name.`,
-  );
-  check(
-    'Club',
-    !cells.Club &&
-      !roles.includes('referee') &&
-      'This cell is empty. Only a referee may have no club.',
-  );
-
-  const expiresAt = dayIn('Expiry', 50);
-  check('Expiry', cells['License number'] && !cells.Expiry && 'A license needs its expiry date.');
-  const license = expiresAt && {
-    type: roles[0],
-    number: cells['License number'] || null,
-    category: categories.get(labelKey(cells.Category)) ?? cells.Category,
-    expiresAt,
-  };
+  const number = cells['License number'] ? readNumber(cells['License number'], check) : null;
+  check('Expiry', number && cells.Expiry === '' && 'A license needs its expiry date.');
   return {
     fullName: cells.Name,
     email,
@@ -74,6 +95,11 @@ export function readPerson(cells, { clubs, categories, today }, complain) {
     roles,
     clubId: club?.id ?? null,
     clubName: club?.name ?? null,
-    license,
+    license: {
+      type: roles[0],
+      number,
+      category: cells.Category ? register.categoryCalled(cells.Category) : '',
+      expiresAt: dayIn('Expiry', 50),
+    },
   };
 }

@@ -1,59 +1,59 @@
-import { newId } from '../../../db/rows.js';
 import { Refusal } from '../../../http/errors.js';
-import { Register, loadKnown } from './known.js';
+import { newUserRow } from '../../people/accounts/users.js';
+import { inTurns } from './inTurns.js';
+import { Register } from './known.js';
 import { readPerson } from './person.js';
+import { planLicense } from './planLicense.js';
+import { planPerson } from './planPerson.js';
 
 const MOST_PROBLEMS = 100;
 
-const detailsOf = ({ roles, clubId, license, ...person }) =>
-  JSON.stringify([Register.identityOf(person), roles, clubId, license]);
+/** A row's `{item}`, or its `{faults}`. */
+function planRow(row, context) {
+  const { line } = row;
+  const [faults, notes] = [[], []];
+  const tools = {
+    register: context.register,
+    line,
+    complain(column, cause) {
+      faults.push({ line, column, cause });
+    },
+    note(sentence) {
+      notes.push(sentence);
+    },
+  };
+  const person = readPerson(row, context, tools.complain);
+  const who = !faults.length && planPerson(person, tools);
+  if (!who) return { faults };
+  const { license = null, licenseUpdate = null } = planLicense(who.id, person.license, tools) ?? {};
+  const category = (license ?? licenseUpdate)?.category;
+  const newCategory = category && !context.categories.includes(category) ? category : null;
+  if (newCategory) notes.push(`"${newCategory}" is a new category. Check its spelling.`);
 
-function planRow(line, person, { register, licensed, numbers }, complain) {
-  const known = register.find(person);
-  if (known?.roles === 'staff')
-    return complain('Email', 'This address belongs to a staff account.');
-  if (known?.line && detailsOf(known) !== detailsOf(person)) {
-    return person.email && person.email === known.email
-      ? complain(
-          'Email',
-          `Line ${known.line} has the same address with other details. Give each person one row, and an address of their own or none.`,
-        )
-      : complain(
-          'Name',
-          `Line ${known.line} has the same person with other details. Give each person one row.`,
-        );
-  }
-
-  let outcome = known ? 'known' : 'new';
-  if (known && person.email && !known.email) {
-    outcome = 'address_added';
-    register.add(Object.assign(known, { email: person.email }));
-  }
-  const { id, fullName } = known ?? register.add({ ...person, id: newId(), line });
-
-  const license =
-    person.license && !licensed.has(`${id} ${person.license.type}`) ? person.license : null;
-  if (license?.number && numbers.has(license.number))
-    return complain('License number', `Another license has the number ${license.number}.`);
-  if (license) {
-    licensed.add(`${id} ${license.type}`);
-    numbers.add(license.number);
-  }
-  return { ...person, id, fullName, line, outcome, license };
+  const item = { ...person, ...who, line, license, licenseUpdate, newCategory, notes };
+  if (who.outcome === 'new') item.userRow = newUserRow(context.now, item);
+  return { item, faults };
 }
 
-/** What each row would store: `outcome` is 'new', 'known' or 'address_added'. Any bad row gives 422. */
-export async function planImport(call, rows) {
-  const known = await loadKnown(call, rows);
-  const problems = [];
-  const plan = [];
-  for (const { line, cells } of rows) {
-    const complain = (column, cause) => problems.push({ line, column, cause });
-    const before = problems.length;
-    const person = readPerson(cells, known, complain);
-    if (problems.length === before) plan.push(planRow(line, person, known, complain));
-    if (problems.length >= MOST_PROBLEMS) break;
-  }
+/** What each row would store, given what is `known`. Any bad row gives 422. */
+export async function planImport({ query, today, now }, rows, known) {
+  const context = {
+    today,
+    now,
+    register: await Register.of(known),
+    categories: known.categories,
+    assumed: {
+      role: query.role ?? 'player',
+      club: known.clubs.find(({ id }) => id === query.clubId),
+    },
+  };
+  const [plan, problems] = [[], []];
+  await inTurns(rows, row => {
+    if (problems.length >= MOST_PROBLEMS) return;
+    const { item, faults } = planRow(row, context);
+    plan.push(item);
+    problems.push(...faults);
+  });
   if (!problems.length) return plan;
 
   const fields = Object.fromEntries(

@@ -1,6 +1,8 @@
 import { licenseSeason } from '@pelota/rules/licenses';
-import { insertAll, newId } from '../../../db/rows.js';
+import { insertAlike } from '../../../db/insertAlike.js';
+import { inBatches, newId } from '../../../db/rows.js';
 import { adoptLabel } from '../../base/labels/labels.js';
+import { cancelInvoice } from '../invoices/invoices.js';
 import { takeNumbers } from './numbers.js';
 
 /** Gives each of the `holders`, `{id, license}`, an approved license. */
@@ -11,11 +13,12 @@ export async function storeLicenses({ db, now }, holders) {
   for (const typed of new Set(holders.map(({ license }) => license.category)))
     categories.set(typed, typed && (await adoptLabel(db, 'category', typed)));
 
-  await insertAll(
+  await insertAlike(
     db,
     'licenses',
     holders.map(({ id, license }) => ({
-      ...license,
+      type: license.type,
+      expiresAt: license.expiresAt,
       id: newId(),
       userId: id,
       number: license.number ?? spare.pop(),
@@ -25,4 +28,29 @@ export async function storeLicenses({ db, now }, holders) {
       requestedAt: now,
     })),
   );
+}
+
+/** Gives licenses, each `{id, category, expiresAt, extended}`, these values. One that is extended needs no renewal. */
+export async function updateLicenses({ db }, updates) {
+  const alike = new Map();
+  for (const { id, category, expiresAt } of updates) {
+    const key = `${expiresAt} ${category}`;
+    if (!alike.has(key)) alike.set(key, { category, expiresAt, ids: [] });
+    alike.get(key).ids.push(id);
+  }
+  const extended = new Set(updates.filter(update => update.extended).map(update => update.id));
+  const pending = db
+    .selectFrom('invoices')
+    .select(['id', 'licenseId'])
+    .where('status', '=', 'pending');
+  for (const { id, licenseId } of await pending.execute())
+    if (extended.has(licenseId)) await cancelInvoice(db, id);
+
+  for (const { category: typed, expiresAt, ids } of alike.values()) {
+    const category = typed && (await adoptLabel(db, 'category', typed));
+    const update = db
+      .updateTable('licenses')
+      .set({ category, expiresAt, season: licenseSeason(expiresAt) });
+    await inBatches(ids, some => update.where('id', 'in', some).execute());
+  }
 }

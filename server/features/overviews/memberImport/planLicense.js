@@ -1,0 +1,39 @@
+import { showDay } from '../../../services/calendar.js';
+
+/** A later expiry or a new category. An older file changes nothing. */
+function updateOf(held, { number, category, expiresAt }, note) {
+  if (held.decision !== 'approved')
+    return note(
+      'Their license is not approved, so it stays as it is. Decide on it under Licenses.',
+    );
+  if (number && number !== held.number) note(`Their license keeps its number, ${held.number}.`);
+  if (expiresAt && expiresAt < held.expiresAt)
+    return note(`Their license already runs to ${showDay(held.expiresAt)}, so it stays as it is.`);
+  const update = {
+    ...held,
+    category: category || held.category,
+    expiresAt: expiresAt ?? held.expiresAt,
+  };
+  const extended = update.expiresAt !== held.expiresAt;
+  return extended || update.category !== held.category ? { ...update, extended } : undefined;
+}
+
+/** What a row does to its person's license: a new `license`, a `licenseUpdate`, or nothing. */
+export function planLicense(userId, listed, { register, line, complain, note }) {
+  const { type, number, category, expiresAt } = listed;
+  if (!number && !category && !expiresAt) return {};
+  const held = register.licenseOf(userId, type);
+  if (held?.line)
+    return JSON.stringify(held.listed) === JSON.stringify(listed)
+      ? {}
+      : complain(
+          'Name',
+          `Line ${held.line} has the same person with another license. Give each person one row.`,
+        );
+  if (!held && !expiresAt) return note('No license is given, because there is no expiry date.');
+  if (number && number !== held?.number && register.numberHolders.has(number))
+    return complain('License number', `Another license has the number ${number}.`);
+
+  register.addLicense({ ...(held ?? listed), userId, line, listed });
+  return held ? { licenseUpdate: updateOf(held, listed, note) ?? null } : { license: listed };
+}
