@@ -1,31 +1,54 @@
+import { MEMBER_ROLES } from '@pelota/rules/accounts';
 import { LIMITS } from '@pelota/rules/limits';
+import { WORKBOOK_TYPE } from '@pelota/rules/memberFiles';
 import { plural } from '@pelota/rules/text';
 import { useState } from 'react';
 import { Download } from '../parts/Download.jsx';
-import { FileChoice } from '../parts/fields.jsx';
+import { FileChoice, Select, SelectFrom } from '../parts/fields.jsx';
 import { Form } from '../parts/Form.jsx';
+import { wordOptions } from '../parts/options.js';
 import { Part } from '../parts/Part.jsx';
 import { Rows } from '../parts/Table.jsx';
 import { showDay } from '../time.js';
 import { PERSON_COLUMNS } from './Members.jsx';
+import { Remark } from './members/Remark.jsx';
 
 const ROWS_AT_ONCE = 200;
-const OUTCOMES = { new: 'New', known: 'Already registered', address_added: 'Gets this address' };
+const OUTCOMES = {
+  new: 'New',
+  known: 'Already registered',
+  address_added: 'Gets this address',
+  address_changed: 'Changes address',
+};
+
+const describeLicense = ({ number, category, expiresAt }) =>
+  [number ?? 'New number', category, `to ${showDay(expiresAt)}`].filter(Boolean).join(', ');
 
 const COLUMNS = {
   Line: 'line',
   ...PERSON_COLUMNS,
-  'New license': ({ license }) =>
-    license &&
-    [license.number ?? 'New number', license.category, `to ${showDay(license.expiresAt)}`]
-      .filter(Boolean)
-      .join(', '),
-  Outcome: row => OUTCOMES[row.outcome],
+  License: ({ license, licenseUpdate }) =>
+    licenseUpdate
+      ? `Updated: ${describeLicense(licenseUpdate)}`
+      : license && describeLicense(license),
+  Outcome: ({ outcome, notes }) => (
+    <>
+      {OUTCOMES[outcome]}
+      {notes.map(note => (
+        <Remark key={note}>{note}</Remark>
+      ))}
+    </>
+  ),
 };
+
+const notedFirst = rows => [
+  ...rows.filter(row => row.notes.length),
+  ...rows.filter(row => !row.notes.length),
+];
 
 function Preview({ result, onImport }) {
   const [shown, setShown] = useState(ROWS_AT_ONCE);
-  const counts = `${plural(result.added, 'new member')} and ${plural(result.licenses, 'license')}; ${result.known} already registered.`;
+  const counts = `${plural(result.added, 'new member')}, ${plural(result.licenses, 'new license')} and ${plural(result.licensesUpdated, 'updated license')}; ${result.known} already registered.`;
   if (!result.preview) return <p role="status">Imported {counts}</p>;
   return (
     <Part title="Preview" actions={<Form button="Import" submit={onImport} />}>
@@ -33,8 +56,14 @@ function Preview({ result, onImport }) {
       {result.ignoredColumns.length > 0 && (
         <p role="alert">These columns are not read: {result.ignoredColumns.join(', ')}.</p>
       )}
+      {result.ignoredSheets.length > 0 && (
+        <p role="alert">These sheets are not read: {result.ignoredSheets.join(', ')}.</p>
+      )}
+      {result.newCategories.length > 0 && (
+        <p role="alert">These categories are new: {result.newCategories.join(', ')}.</p>
+      )}
       <Rows
-        rows={result.items.slice(0, shown)}
+        rows={notedFirst(result.items).slice(0, shown)}
         columns={COLUMNS}
         empty="The file has no rows below its header."
       />
@@ -48,15 +77,16 @@ function Preview({ result, onImport }) {
 }
 
 export function Import() {
-  const [{ file, result, problems }, setState] = useState({});
+  const [{ asked, result, problems }, setState] = useState({});
 
   async function upload(send, chosen, preview) {
+    const { sheet, clubId, role } = chosen;
     try {
       setState({
-        file: chosen,
-        result: await send('POST /staff/users/import', chosen, {
-          params: { preview },
-          headers: { 'Content-Type': 'text/csv' },
+        asked: chosen,
+        result: await send('POST /staff/users/import', sheet, {
+          params: { preview, clubId, role },
+          headers: { 'Content-Type': /\.xlsx$/i.test(sheet.name) ? WORKBOOK_TYPE : 'text/csv' },
         }),
       });
     } catch (refusal) {
@@ -75,25 +105,44 @@ export function Import() {
       }
     >
       <p className="quiet">
-        Save the sheet as CSV. It needs the columns Name, Email, Birth date, Club and Role, in any
-        order, and may have License number, Category and Expiry. Dates are read day first. The clubs
-        must exist already.
+        Choose an Excel workbook or a CSV file. It needs a name and a birth date, and may have
+        Email, Club, Role, License number, Category and Expiry. Headings may be in English, Spanish,
+        French, Basque or Valencian. Dates are read day first. The clubs must exist already.
       </p>
-      <section>
-        <Form button="Preview" submit={({ sheet }, send) => upload(send, sheet, true)}>
+      <section onChange={() => setState({})}>
+        <Form
+          button="Preview"
+          initial={{ role: 'player' }}
+          submit={(chosen, send) => upload(send, chosen, true)}
+        >
           <FileChoice
             name="sheet"
-            label="CSV file"
-            accept=".csv,.txt,text/csv"
+            label="Workbook or CSV file"
+            accept=".xlsx,.csv,.txt,text/csv"
             mostBytes={LIMITS.importBytes}
-            onChoose={() => setState({})}
           />
+          <div className="grid">
+            <SelectFrom
+              name="clubId"
+              label="Club, if the file has no such column"
+              url="/clubs"
+              none="No club"
+            />
+            <Select
+              name="role"
+              label="Role, if the file has no such column"
+              options={wordOptions(MEMBER_ROLES)}
+            />
+          </div>
         </Form>
       </section>
       {problems && (
-        <Rows rows={problems} columns={{ Line: 'line', Column: 'column', Cause: 'cause' }} />
+        <>
+          <p>Mend these in the file, save it, and choose it again.</p>
+          <Rows rows={problems} columns={{ Line: 'line', Column: 'column', Cause: 'cause' }} />
+        </>
       )}
-      {result && <Preview result={result} onImport={(_, send) => upload(send, file, false)} />}
+      {result && <Preview result={result} onImport={(_, send) => upload(send, asked, false)} />}
     </Part>
   );
 }

@@ -1,10 +1,14 @@
-import { MEMBER_ROLES } from '@pelota/rules/accounts';
+import { ERASING_TERMS, MEMBER_ROLES } from '@pelota/rules/accounts';
 import { Checks, Day, Input, SelectFrom } from '../parts/fields.jsx';
 import { Action } from '../parts/Form.jsx';
 import { inWords, wordOptions } from '../parts/options.js';
 import { Part } from '../parts/Part.jsx';
 import { Table } from '../parts/Table.jsx';
 import { showDay } from '../time.js';
+import { AlreadyRegistered } from './members/AlreadyRegistered.jsx';
+import { describeRecord } from './members/describeRecord.js';
+import { Merge } from './members/Merge.jsx';
+import { Remark } from './members/Remark.jsx';
 
 const FIELDS = (
   <>
@@ -47,13 +51,26 @@ const actions = ({ id, ...member }) => (
     >
       {FIELDS}
     </Action>
+    <Merge member={{ id, ...member }} />
+    <Action name="Erase" title={`Erase ${member.fullName}?`} route={`DELETE /staff/users/${id}`}>
+      {ERASING_TERMS.map(terms => (
+        <p key={terms}>{terms}</p>
+      ))}
+    </Action>
+  </>
+);
+
+const nameCell = ({ fullName, likelyRecord }) => (
+  <>
+    {fullName}
+    {likelyRecord && <Remark>May be the same person as {describeRecord(likelyRecord)}.</Remark>}
   </>
 );
 
 export const MemberTable = props => (
   <Table
     url="/staff/users"
-    columns={{ ...PERSON_COLUMNS, Status: row => inWords(row.validationStatus) }}
+    columns={{ ...PERSON_COLUMNS, Name: nameCell, Status: row => inWords(row.validationStatus) }}
     actions={actions}
     {...props}
   />
@@ -67,6 +84,7 @@ export function Members() {
       actions={
         <Action main name="Add member" route="POST /staff/users" initial={{ roles: ['player'] }}>
           {FIELDS}
+          <AlreadyRegistered />
         </Action>
       }
     >

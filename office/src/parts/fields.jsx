@@ -152,15 +152,28 @@ export function Checks({ name, label, options }) {
   );
 }
 
-/** A file of at most `mostBytes`. */
-export function FileChoice({ name, label, optional, mostBytes, onChoose, ...props }) {
+/**
+ * Puts a copy in memory in the place of an input's file. A browser cannot send a file that has been
+ * saved again since it was chosen, and says nothing when the same one is chosen a second time.
+ */
+async function holdCopy(input, file) {
+  const copy = new File([await file.arrayBuffer()], file.name, { type: file.type });
+  const chosen = new DataTransfer();
+  chosen.items.add(copy);
+  if (input.files[0] === file) input.files = chosen.files;
+}
+
+/** A file of at most `mostBytes`, as it was when it was chosen. */
+export function FileChoice({ name, label, optional, mostBytes, ...props }) {
   const { field } = useController({ name });
-  function choose({ target }) {
-    target.setCustomValidity(
-      target.files[0]?.size > mostBytes ? `The file is larger than ${mostBytes / 2 ** 20} MB.` : '',
-    );
+  async function choose({ target }) {
+    const [file] = target.files;
+    const tooLarge = file?.size > mostBytes;
+    target.setCustomValidity(tooLarge ? `The file is larger than ${mostBytes / 2 ** 20} MB.` : '');
+    field.onChange(file);
+    if (!file || tooLarge) return;
+    await holdCopy(target, file).catch(() => (target.value = ''));
     field.onChange(target.files[0]);
-    onChoose?.();
   }
   return (
     <Labelled label={label} optional={optional}>

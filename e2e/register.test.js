@@ -1,0 +1,52 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import os from 'node:os';
+import path from 'node:path';
+import { test } from 'node:test';
+import { freePort } from '../server/testing/freePort.js';
+import { openFederation } from '../server/testing/standIn.js';
+import { followLink, phoneShop } from './testing/scene.js';
+
+test('a secretary mends a file and imports it, merges a sign-up into its record, and erases them', async t => {
+  const f = await openFederation(t, { port: await freePort() });
+  const office = await (await phoneShop(t, f.url))({ width: 1280, height: 800, isMobile: false });
+  await f.guest.post('/auth/link', { email: f.staff.email });
+  await followLink(office, (await f.linksTo(f.staff.email))[0]);
+
+  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'pelota-'));
+  t.after(() => fs.rmSync(folder, { recursive: true }));
+  async function saveAndPreview(birthDate) {
+    const file = path.join(folder, 'socios.csv');
+    fs.writeFileSync(file, `Nombre;Apellidos;Nacimiento\nNahia;Ugalde Sáez;${birthDate}`);
+    await office.field('Workbook or CSV file').setInputFiles(file);
+    await office.tap('Preview');
+  }
+  await office.tap('Import members');
+  await office.field('Club, if the file has no such column').selectOption({ label: f.club.name });
+  await saveAndPreview('31/9/2004');
+  await office.sees(/not a real date/);
+  await saveAndPreview('2/9/2004');
+  await office.tap('Import');
+  await office.sees(/Imported 1 new member/);
+
+  await office.tap('Members', 'Add member');
+  await office.field('Name').fill('nahia ugalde');
+  await office.field('Birth date').fill('2004-09-02');
+  await office.sees(/Nahia Ugalde Sáez .*Aldapa.* is already registered/);
+  await office.tap('Cancel');
+
+  const newcomer = await f.signUp('Nahia Ugalde');
+  await office.tap('To do');
+  await office.sees(/May be the same person as Nahia Ugalde Sáez/);
+  await office.tap('Merge', 'Merge');
+  await office.sees('Nobody is waiting.');
+  assert.equal((await newcomer.get('/me')).fullName, 'Nahia Ugalde Sáez');
+
+  await office.tap('Members');
+  const row = office.page.getByRole('row', { name: /Nahia/ });
+  await office.control('Erase', row).tap();
+  await office.sees(/invoices stay/);
+  await office.tap('Erase');
+  await row.waitFor({ state: 'detached' });
+  assert.equal((await newcomer.send('GET', '/me')).status, 401);
+});

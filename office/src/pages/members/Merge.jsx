@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useDebounce } from 'use-debounce';
+import { useList } from '../../api.js';
+import { Action } from '../../parts/Form.jsx';
+import { Loaded } from '../../parts/Loaded.jsx';
+import { describeRecord } from './describeRecord.js';
+
+const MOST_OFFERED = 8;
+
+function addressLine(member, into) {
+  if (!member.email) return null;
+  return into.email
+    ? `They will sign in as ${into.email}, and ${member.email} will no longer work.`
+    : `They will go on signing in as ${member.email}.`;
+}
+
+function SurvivorChoice({ member }) {
+  const { field } = useController({ name: 'into' });
+  const [typed, setTyped] = useState('');
+  const [search] = useDebounce(typed.trim(), 200);
+  const read = useList('/staff/users', { search }, { skip: !search });
+  const into = field.value;
+
+  function offer(found) {
+    const others = found.filter(({ id }) => id !== member.id).slice(0, MOST_OFFERED);
+    if (!others.length) return 'No other member has that name.';
+    return others.map(other => (
+      <button
+        key={other.id}
+        type="button"
+        className="outline"
+        onClick={() => {
+          field.onChange(other);
+          setTyped('');
+        }}
+      >
+        {describeRecord(other)}
+      </button>
+    ));
+  }
+  return (
+    <>
+      <p>
+        <strong>Goes:</strong> {describeRecord(member)}
+      </p>
+      {into && (
+        <p>
+          <strong>Stays:</strong> {describeRecord(into)}
+        </p>
+      )}
+      <label>
+        {into ? 'Keep another record instead' : 'The record that stays'}
+        <input
+          ref={input =>
+            input?.setCustomValidity(into ? '' : 'Type a name, then choose the record.')
+          }
+          placeholder="Type a name"
+          maxLength={100}
+          value={typed}
+          onChange={event => setTyped(event.target.value)}
+          onKeyDown={event => event.key === 'Enter' && event.preventDefault()}
+        />
+      </label>
+      {typed && search && (
+        <div className="actions chosen">
+          <Loaded read={read}>{offer}</Loaded>
+        </div>
+      )}
+      <p className="quiet">
+        Licenses, invoices, teams and results move to the record that stays, which keeps its name
+        and birth date. {into && addressLine(member, into)} This cannot be undone.
+      </p>
+    </>
+  );
+}
+
+/** A validated record is not offered up to a sign-up. */
+const suggestedFor = ({ validationStatus, likelyRecord }) =>
+  validationStatus === 'validated' && likelyRecord?.validationStatus !== 'validated'
+    ? null
+    : likelyRecord;
+
+export const Merge = ({ member }) => (
+  <Action
+    name="Merge"
+    title="Merge two records of one person"
+    route={`POST /staff/users/${member.id}/merge`}
+    initial={{ into: suggestedFor(member) }}
+    toBody={({ into }) => ({ intoId: into.id })}
+  >
+    <SurvivorChoice member={member} />
+  </Action>
+);
