@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   controls,
+  device,
   enter,
   launch,
   leaveAndReturn,
@@ -8,6 +9,7 @@ import {
   restart,
   sees,
   seesNo,
+  setOnline,
   signIn,
   tap,
 } from '../../../testing/phone';
@@ -68,7 +70,60 @@ test('a spent link says so, and does not sign out whoever is signed in', async (
   const f = await openLeague();
   await signIn(f, f.player);
   await restart('pelota://sign-in?token=spent');
-  await sees(/has been used or has expired/);
+  await sees(/has been used or has expired/, 'You are still signed in as Iñaki Peña');
   await tap('Back');
   expect(await screen.findByText('Hello, Iñaki')).toBeOnTheScreen();
+});
+
+test('a sign-out made offline ends the token once connected, also after a restart', async () => {
+  const f = await openLeague();
+  await signIn(f, f.player);
+  await restart();
+  const token = JSON.parse(JSON.parse(device.disk.get('persist:signIn')).token);
+  const status = async () =>
+    (await f.guest.send('GET', '/me', undefined, { authorization: `Bearer ${token}` })).status;
+  setOnline(false);
+  await tap('Profile', 'Sign out', 'Yes, sign out');
+  await sees('You are browsing as a guest');
+  await restart();
+  expect(await status()).toBe(200);
+  setOnline(true);
+  await waitFor(async () => expect(await status()).toBe(401));
+});
+
+test('a referee signs up without a club, which a player cannot', async () => {
+  const f = await openLeague();
+  await launch('pelota://sign-up');
+  await enter('Full name', 'Nahia Ugalde');
+  await enter('E-mail address', 'nahia@example.org');
+  await pickDate(/^Date of birth/, new Date('2004-09-02T12:00:00Z'));
+  await tap('Sign up');
+  await sees('Choose your club.');
+  await tap('Referee', 'Sign up');
+  await sees('Check your mail');
+  expect(await f.linksTo('nahia@example.org')).toHaveLength(1);
+});
+
+test('a member erases their account, which needs a signal and says what stays', async () => {
+  const f = await openLeague();
+  await signIn(f, f.player);
+  setOnline(false);
+  await tap('Profile', 'Erase my account');
+  await sees(/Signed reports, signed receipts and invoices stay/);
+  await tap('Yes, erase it');
+  await sees('Your account is not erased', /Connection needed/);
+  setOnline(true);
+  await tap('OK', 'Erase my account', 'Yes, erase it');
+  await sees('Your account is erased');
+  expect((await f.staff.send('GET', `/staff/users/${f.player.id}`)).status).toBe(404);
+});
+
+test('a phone stays signed in when its sign-up is merged into the imported record', async () => {
+  const f = await openLeague();
+  const newcomer = await f.signUp('U. Sarasola');
+  await signIn(f, newcomer);
+  await f.staff.post(`/staff/users/${newcomer.id}/merge`, { intoId: f.home.players[1].id });
+  leaveAndReturn();
+  await sees('Hello, Unai');
+  expect(tabs()).toContain('My Matches');
 });

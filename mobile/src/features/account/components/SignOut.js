@@ -1,24 +1,19 @@
 import { plural } from '@pelota/rules/text';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
-import { useWrite } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { signedOut } from '../../../state/signInSlice';
 import { useDraftSync } from '../../reports/drafts/DraftSyncProvider';
 import { isOnlyHere, useDeviceDrafts } from '../../reports/drafts/useDeviceDrafts';
-import { endSignIn } from '../endpoints';
 
 export function SignOut() {
   const dispatch = useDispatch();
   const [asking, setAsking] = useState(false);
-  const { send, busy } = useWrite(endSignIn);
   const { draftSync } = useDraftSync();
   const unsent = useDeviceDrafts().filter(isOnlyHere).length;
 
-  // With no signal the server cannot end the token, but this phone, which alone has it, forgets it.
   async function signOut() {
-    await send();
     await draftSync?.forgetSent();
     dispatch(signedOut());
   }
@@ -32,7 +27,7 @@ export function SignOut() {
         <Dialog
           title="Sign out?"
           line={line}
-          confirm={{ kind: 'danger', title: 'Yes, sign out', busy, onPress: signOut }}
+          confirm={{ kind: 'danger', title: 'Yes, sign out', onPress: signOut }}
           onClose={() => setAsking(false)}
         />
       )}

@@ -1,10 +1,12 @@
 import { isStaff } from '@pelota/rules/accounts';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRead } from '../../../api/hooks';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { Dialog } from '../../../components/Dialog';
 import { EmptyState } from '../../../components/EmptyState';
 import { Facts } from '../../../components/Facts';
 import { ReadPage } from '../../../components/ReadPage';
@@ -18,9 +20,11 @@ import { useIsMember, useUser } from '../../../user/useUser';
 import { showDay } from '../../../utils/dates';
 import { NotificationSettings } from '../../notifications/components/NotificationSettings';
 import { AccountBanners } from '../components/AccountBanners';
+import { EraseAccount } from '../components/EraseAccount';
+import { PrivacyLink } from '../components/PrivacyLink';
 import { SignOut } from '../components/SignOut';
 
-function Account({ user, navigation }) {
+function Account({ user, navigation, onErased }) {
   const member = useIsMember();
   return (
     <ReadPage read={{ ...useRead(readAccount), data: user }}>
@@ -66,6 +70,8 @@ function Account({ user, navigation }) {
           </Section>
           <NotificationSettings userId={user.id} />
           <SignOut />
+          <PrivacyLink />
+          {!isStaff(user) && <EraseAccount onErased={onErased} />}
         </>
       )}
     </ReadPage>
@@ -74,10 +80,11 @@ function Account({ user, navigation }) {
 
 export function ProfileScreen({ navigation }) {
   const user = useUser();
+  const [erased, setErased] = useState(false);
   return (
     <Screen tab title="Profile">
       {user ? (
-        <Account user={user} navigation={navigation} />
+        <Account user={user} navigation={navigation} onErased={() => setErased(true)} />
       ) : (
         <Page>
           <EmptyState
@@ -87,7 +94,15 @@ export function ProfileScreen({ navigation }) {
           />
           <Button title="Sign in" onPress={() => navigation.navigate('SignIn')} />
           <Button kind="quiet" title="Sign up" onPress={() => navigation.navigate('SignUp')} />
+          <PrivacyLink />
         </Page>
+      )}
+      {erased && (
+        <Dialog
+          title="Your account is erased"
+          line="You can go on browsing as a guest."
+          onClose={() => setErased(false)}
+        />
       )}
     </Screen>
   );

@@ -9,6 +9,7 @@ import { Page, Screen } from '../../../components/Screen';
 import { Fault } from '../../../components/Text';
 import { corner, gap } from '../../../theme';
 import { readFederation } from '../../../user/endpoints';
+import { useUser } from '../../../user/useUser';
 import { useCheckedForm } from '../../../utils/useCheckedForm';
 import { DemoAccounts } from '../components/DemoAccounts';
 import { EmailField, emailRule } from '../components/EmailField';
@@ -18,8 +19,9 @@ import { askForLink, verifyLink } from '../endpoints';
 import { useEntry } from '../useEntry';
 
 /** Signs in with the link that opened the app. */
-function OpenedLink({ token }) {
+function OpenedLink({ token, onHome }) {
   const { enter, error } = useEntry(verifyLink);
+  const user = useUser();
   const tried = useRef(null);
   useEffect(() => {
     if (tried.current === token) return;
@@ -27,11 +29,22 @@ function OpenedLink({ token }) {
     enter({ token });
   });
   if (!error) return <Callout icon="login" title="Signing you in…" />;
+  if (user && error.code === 'link_spent') {
+    return (
+      <Callout
+        icon="account-check"
+        title={`You are still signed in as ${user.fullName}`}
+        detail="This link has been used or has expired."
+      >
+        <Button small title="Go to Home" onPress={onHome} />
+      </Callout>
+    );
+  }
   return (
     <Callout
       tone="bad"
       icon="link-variant-off"
-      title="You are not signed in"
+      title={user ? 'This link could not be checked' : 'You are not signed in'}
       detail={error.message}
     >
       {isOffline(error) && (
@@ -52,7 +65,12 @@ export function SignInScreen({ navigation, route }) {
   return (
     <Screen title="Sign in">
       <Page>
-        {Boolean(token) && <OpenedLink token={token} />}
+        {Boolean(token) && (
+          <OpenedLink
+            token={token}
+            onHome={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
+          />
+        )}
         {link.done ? (
           <LinkSent
             line={`If ${form.getValues('email').trim()} is registered, a link is on its way. It works once, for 15 minutes.`}

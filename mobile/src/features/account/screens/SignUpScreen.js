@@ -1,4 +1,9 @@
-import { MEMBER_ROLES, birthDateErrors } from '@pelota/rules/accounts';
+import {
+  MEMBER_ROLES,
+  birthDateErrors,
+  nameErrors,
+  signUpClubErrors,
+} from '@pelota/rules/accounts';
 import { LIMITS } from '@pelota/rules/limits';
 import { subYears } from 'date-fns/subYears';
 import { string } from 'yup';
@@ -17,16 +22,21 @@ import { optionsOf } from '../../../utils/options';
 import { byRule, useCheckedForm } from '../../../utils/useCheckedForm';
 import { EmailField, emailRule } from '../components/EmailField';
 import { LinkSent } from '../components/LinkSent';
+import { PrivacyLink } from '../components/PrivacyLink';
 import { listClubs, signUp } from '../endpoints';
 
 const RULES = {
-  fullName: string().trim().required('Enter your name.'),
+  fullName: string()
+    .trim()
+    .required('Enter your name.')
+    .test(byRule(({ fullName }) => (fullName ? nameErrors(fullName) : {}))),
   email: emailRule,
   birthDate: string()
     .required('Choose your date of birth.')
     .test(byRule(({ birthDate }) => birthDateErrors(birthDate, toDay(new Date())))),
-  clubId: string().required('Choose your club.'),
+  clubId: string().test(byRule(signUpClubErrors)),
 };
+const NO_CLUB = { value: '', title: 'No club' };
 
 export function SignUpScreen() {
   const read = useList(listClubs, undefined, { whole: true });
@@ -39,6 +49,7 @@ export function SignUpScreen() {
     role: 'player',
   });
   const { isDirty } = form.formState;
+  const needsClub = Boolean(signUpClubErrors({ role: form.watch('role') }).clubId);
 
   if (done) {
     return (
@@ -78,28 +89,35 @@ export function SignUpScreen() {
             />
             <FormField
               form={form}
-              name="clubId"
-              as={PickerField}
-              label="Club"
-              icon="shield-outline"
-              options={clubs.map(({ id, name }) => ({ value: id, title: name }))}
-            />
-            <FormField
-              form={form}
               name="role"
               as={ChoiceField}
               label="I am a"
               options={optionsOf(MEMBER_ROLES)}
             />
+            <FormField
+              form={form}
+              name="clubId"
+              as={PickerField}
+              label="Club"
+              icon="shield-outline"
+              options={[
+                ...(needsClub ? [] : [NO_CLUB]),
+                ...clubs.map(({ id, name }) => ({ value: id, title: name })),
+              ]}
+              {...(!needsClub && { error: undefined })}
+            />
             <Fault>{error?.message}</Fault>
             <Button
               title="Sign up"
               busy={busy}
-              onPress={form.handleSubmit(body => send({ body }))}
+              onPress={form.handleSubmit(body =>
+                send({ body: { ...body, clubId: body.clubId || null } }),
+              )}
             />
             <Note centred>
               The federation checks each registration before it opens the members' sections.
             </Note>
+            <PrivacyLink />
           </>
         )}
       </ReadPage>

@@ -1,0 +1,41 @@
+import { ERASING_TERMS } from '@pelota/rules/accounts';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { useWrite } from '../../../api/hooks';
+import { Button } from '../../../components/Button';
+import { Dialog } from '../../../components/Dialog';
+import { signedOut } from '../../../state/signInSlice';
+import { useDraftSync } from '../../reports/drafts/DraftSyncProvider';
+import { eraseAccount } from '../endpoints';
+
+export function EraseAccount({ onErased }) {
+  const dispatch = useDispatch();
+  const [asking, setAsking] = useState(false);
+  const { send, busy, error, reset } = useWrite(eraseAccount);
+  const { draftSync } = useDraftSync();
+
+  async function erase() {
+    const erased = await send();
+    setAsking(false);
+    if (!erased) return;
+    await draftSync?.forgetSent();
+    dispatch(signedOut());
+    onErased();
+  }
+  return (
+    <>
+      <Button kind="link" title="Erase my account" onPress={() => setAsking(true)} />
+      {asking && (
+        <Dialog
+          title="Erase your account?"
+          line={ERASING_TERMS.join('\n\n')}
+          confirm={{ kind: 'danger', title: 'Yes, erase it', busy, onPress: erase }}
+          onClose={() => setAsking(false)}
+        />
+      )}
+      {error && !asking && (
+        <Dialog title="Your account is not erased" line={error.message} onClose={reset} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,11 @@
+import { Linking } from 'react-native';
+import { useRead } from '../../../api/hooks';
+import { Button } from '../../../components/Button';
+import { readFederation } from '../../../user/endpoints';
+
+export function PrivacyLink() {
+  const url = useRead(readFederation).data?.privacyUrl;
+  return url ? (
+    <Button kind="link" title="Privacy policy" onPress={() => Linking.openURL(url)} />
+  ) : null;
+}
