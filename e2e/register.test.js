@@ -15,17 +15,25 @@ test('a secretary mends a file and imports it, merges a sign-up into its record,
 
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'pelota-'));
   t.after(() => fs.rmSync(folder, { recursive: true }));
-  async function saveAndPreview(birthDate) {
+  async function saveAndPreview(birthDate, savedAt) {
     const file = path.join(folder, 'socios.csv');
     fs.writeFileSync(file, `Nombre;Apellidos;Nacimiento\nNahia;Ugalde Sáez;${birthDate}`);
-    await office.field('Workbook or CSV file').setInputFiles(file);
+    fs.utimesSync(file, savedAt, savedAt);
+    // As the browser's own dialog does it. Playwright's way always tells the page of a change.
+    const { result } = await office.devTools.send('Runtime.evaluate', {
+      expression: "document.querySelector('[type=file]')",
+    });
+    await office.devTools.send('DOM.setFileInputFiles', {
+      objectId: result.objectId,
+      files: [file],
+    });
     await office.tap('Preview');
   }
   await office.tap('Import members');
   await office.field('Club, if the file has no such column').selectOption({ label: f.club.name });
-  await saveAndPreview('31/9/2004');
+  await saveAndPreview('31/9/2004', new Date('2026-01-01'));
   await office.sees(/not a real date/);
-  await saveAndPreview('2/9/2004');
+  await saveAndPreview('2/9/2004', new Date('2026-01-02'));
   await office.tap('Import');
   await office.sees(/Imported 1 new member/);
 
