@@ -15,7 +15,7 @@ const server = [
   ),
   ...within(
     'server/features/overviews',
-    'favorites home inbox profiles toDo members memberImport federation',
+    'favorites home inbox profiles toDo members mergeAndErase memberImport federation',
   ),
 ];
 

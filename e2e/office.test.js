@@ -51,7 +51,7 @@ test('a secretary takes an empty federation to a signed report, and reopens it',
   await office.tap('Clubs');
   await fillIn(office, 'Add club', { Name: 'Aldapa' });
   await office.tap('Import members');
-  await office.field('CSV file').setInputFiles({
+  await office.field('Workbook or CSV file').setInputFiles({
     name: 'socios.csv',
     mimeType: 'application/vnd.ms-excel',
     buffer: Buffer.from(MEMBERS, 'latin1'),

@@ -38,6 +38,7 @@ const ENVIRONMENT = object({
   SMTP_URL: url('smtp:', 'smtps:'),
   MAIL_FROM: string(),
   FEDERATION_NAME: string().default('Pelota Federation'),
+  PRIVACY_URL: url('https:', 'http:'),
   TIME_ZONE: string()
     .default('Europe/Madrid')
     .test('zone', 'TIME_ZONE must be a zone name such as Europe/Madrid', isTimeZone),
@@ -89,6 +90,7 @@ export function readSettings(environment) {
       address: `no-reply@${new URL(publicUrl).hostname}`,
     },
     federationName: env.FEDERATION_NAME,
+    privacyUrl: env.PRIVACY_URL ?? null,
     timeZone: env.TIME_ZONE,
     rateLimit: env.RATE_LIMIT,
     trustProxy: trustedProxies(env.TRUST_PROXY),

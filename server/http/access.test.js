@@ -13,7 +13,9 @@ const LET_IN = {
     GET /competitions/:id/rulings,
     GET /competitions/:id/rounds, GET /competitions/:id/teams, GET /rankings, GET /matches,
     GET /matches/:id, GET /teams/:id, GET /players/:id/stats, GET /players/:id/matches, GET /news,
-    GET /news/:id, GET /news/images/:id, POST /payments/confirm, GET /payments/return`,
+    GET /news/:id, GET /news/images/:id, POST /payments/confirm, GET /payments/return,
+    GET /erase-account`,
+  UXPDR: 'DELETE /me',
   UXPDRS: 'GET /me, POST /auth/sign-out, GET /me/licenses, POST /licenses, GET /me/notifications',
   PDRS: 'GET /licenses/:id/certificate',
   PDR: `GET /me/home, GET /me/favorites, PUT /me/favorites/:teamId, DELETE /me/favorites/:teamId,
@@ -30,6 +32,7 @@ const LET_IN = {
   S: `POST /staff/clubs, PATCH /staff/clubs/:id, DELETE /staff/clubs/:id, GET /staff/users,
     GET /staff/users/:id, POST /staff/users, PATCH /staff/users/:id, POST /staff/users/:id/validate,
     POST /staff/users/:id/reject, POST /staff/users/import, GET /staff/users/import/template,
+    POST /staff/users/:id/merge, DELETE /staff/users/:id,
     GET /staff/licenses, POST /staff/licenses, PATCH /staff/licenses/:id,
     POST /staff/licenses/:id/approve, POST /staff/licenses/:id/reject, GET /staff/fees,
     PUT /staff/fees/:type, GET /staff/invoices, POST /staff/invoices,
@@ -68,7 +71,8 @@ test('every route answers each kind of user as the table says', async t => {
   };
   await f.staff.post(`/staff/users/${users.X.id}/reject`);
 
-  for (const { route } of ROUTES) {
+  const erases = ({ route }) => route === 'DELETE /me';
+  for (const { route } of ROUTES.toSorted((a, b) => erases(a) - erases(b))) {
     const [method, url] = route.replace(/:\w+/g, 'none').split(' ');
     for (const kind of 'GUXPDRS') {
       const { status, body } = await (kind === 'G' ? f.guest : await f.as(users[kind])).send(

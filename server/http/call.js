@@ -28,10 +28,11 @@ export const reading =
 
 /** Runs a route's handler in one transaction, with what the route declares: see router.js. */
 export const writing =
-  ({ handler, audited, publishes = [], reply: shape }, services) =>
+  ({ prepare, handler, audited, publishes = [], reply: shape }, services) =>
   async (request, reply) => {
+    const prepared = await prepare?.(callOf(request, reply, services));
     const result = await transact(callOf(request, reply, services), async call => {
-      const answer = await handler(call);
+      const answer = await handler(call, prepared);
       call.publish(...publishes);
       if (audited) await call.emit('staffActed', answer);
       return answer;

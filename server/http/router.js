@@ -49,6 +49,7 @@ function serializerOnFirstUse({ schema }) {
  * - `reply`: the schema of its answer, with `status` if not 200; or `produces`, a media type
  * - `cached`: for a public read, the scope that it depends on (see db/editions.js), or a function that
  *   finds it from `{db, params, query}`
+ * - `prepare(call)`: a write's slow reading, done before its transaction and given to its handler
  * - `publishes`: the scopes that a write always changes
  * - `audited`: true for a write that goes in the staff log
  */

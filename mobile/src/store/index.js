@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { persistReducer, persistStore } from 'redux-persist';
 import { api, readAllAgain } from '../api';
+import { endPastSignIns } from '../features/account/endPastSignIns';
 import { noticesSlice } from '../features/notifications/noticesSlice';
 import { draftsSlice } from '../features/reports/drafts/draftsSlice';
 import { deviceSlice, selectAwake } from '../state/deviceSlice';
@@ -39,6 +40,7 @@ export function createStore() {
     middleware: defaults =>
       defaults({ serializableCheck: false, immutableCheck: false })
         .prepend(keepReadsCurrent())
+        .prepend(endPastSignIns())
         .concat(api.middleware),
   });
   return { store, persistor: persistStore(store) };

@@ -1,6 +1,7 @@
 import { whoPlayed } from '@pelota/rules/reportContent';
 import { sql } from 'kysely';
 import { inBatches } from '../../../db/rows.js';
+import { survivorParser } from '../../people/accounts/survivors.js';
 import { selectStages } from './competition.js';
 
 const rowsOf = (db, table, competitionId) =>
@@ -35,8 +36,9 @@ export async function loadSignedResults(db, id) {
     .select(['matchId', 'content', 'signedReports.homeTeamId', 'signedReports.awayTeamId'])
     .where(sql`stands = 1`)
     .execute();
+  const parse = await survivorParser(db);
   return rows.map(({ content: stored, ...match }) => {
-    const content = JSON.parse(stored);
+    const content = parse(stored);
     return {
       ...match,
       ending: content.ending,

@@ -12,6 +12,7 @@ export const officialsOf = (db, matchId) =>
     .innerJoin('users', 'users.id', 'officials.userId')
     .select(['userId', 'fullName', 'role'])
     .where('matchId', '=', matchId)
+    .where('validationStatus', '<>', 'rejected')
     .orderBy('role', 'desc')
     .orderBy('nameKey')
     .execute();

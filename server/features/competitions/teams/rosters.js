@@ -5,7 +5,7 @@ export const membersOfTeams = (db, teamIds) =>
   db
     .selectFrom('teamMembers')
     .innerJoin('users', 'users.id', 'teamMembers.userId')
-    .select(['teamId', 'userId', 'role', 'fullName'])
+    .select(['teamId', 'userId', 'role', 'fullName', 'validationStatus'])
     .where(among('teamId', teamIds.filter(Boolean)))
     .orderBy('nameKey')
     .orderBy('userId')

@@ -19,8 +19,11 @@ export const lineupsOf = (db, matchId) =>
     .orderBy('ordinal')
     .execute();
 
+export const canBePicked = member =>
+  member.role === 'player' && member.validationStatus !== 'rejected';
+
 async function assertPlayers(db, teamId, entries, stored) {
-  const roster = (await membersOfTeams(db, [teamId])).filter(member => member.role === 'player');
+  const roster = (await membersOfTeams(db, [teamId])).filter(canBePicked);
   entries.forEach(({ userId }, index) => {
     const player = roster.find(member => member.userId === userId);
     if (!player)

@@ -12,7 +12,7 @@ import {
 } from '../../competitions/matches/matches.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
 import { toAnswer } from './answers.js';
-import { lineupsOf } from './lineups.js';
+import { canBePicked, lineupsOf } from './lineups.js';
 import { selectMemberships, sidesOfCaller } from './teamSide.js';
 
 function selectWithAnswers({ db, user }, matches = selectMatches(db)) {
@@ -57,15 +57,13 @@ export async function getMyMatch(call, matchId) {
   const answers = (
     await db.selectFrom('surveyAnswers').selectAll().where('matchId', '=', matchId).execute()
   ).map(toAnswer);
-  const players = (await membersOfTeams(db, delegated))
-    .filter(member => member.role === 'player')
-    .map(player => ({
-      ...player,
-      survey: answers.find(answer => answer.userId === player.userId) ?? null,
-      callUp:
-        lineups.find(entry => entry.userId === player.userId && entry.teamId === player.teamId)
-          ?.callUp ?? null,
-    }));
+  const players = (await membersOfTeams(db, delegated)).filter(canBePicked).map(player => ({
+    ...player,
+    survey: answers.find(answer => answer.userId === player.userId) ?? null,
+    callUp:
+      lineups.find(entry => entry.userId === player.userId && entry.teamId === player.teamId)
+        ?.callUp ?? null,
+  }));
 
   const teams = teamIds.map(teamId => ({
     teamId,

@@ -5,6 +5,7 @@ import { notify } from '../../base/notifications/notify.js';
 import { namesOf } from '../../competitions/facts/match.js';
 import { changeMatch } from '../../competitions/matches/matches.js';
 import { delegateIdsOf } from '../../competitions/teams/rosters.js';
+import { survivorParser } from '../../people/accounts/survivors.js';
 import { startAfresh } from './archive.js';
 import { writeDraft } from './drafts.js';
 import { lockReport, reportOf } from './reports.js';
@@ -25,10 +26,11 @@ export async function reopenReport(call, matchId, { reason, withdrawResult }) {
     .where('matchId', '=', matchId)
     .where('stands', '=', 1)
     .execute();
+  const parse = await survivorParser(db);
   const state = withdrawResult
     ? await startAfresh(call, match)
     : await writeDraft(call, match, {
-        content: contentOf(report),
+        content: parse(JSON.stringify(contentOf(report))),
         revision: report.revision + 1,
         authorId: report.authorId,
       });

@@ -15,11 +15,17 @@ export default [
     route: 'GET /federation',
     summary: "The federation's name and time zone",
     access: ANYONE,
-    reply: s.object({ name: s.string, timeZone: s.string, demo: s.boolean }),
+    reply: s.object({
+      name: s.string,
+      timeZone: s.string,
+      demo: s.boolean,
+      privacyUrl: s.maybeString,
+    }),
     handler: ({ settings }) => ({
       name: settings.federationName,
       timeZone: settings.timeZone,
       demo: settings.demo,
+      privacyUrl: settings.privacyUrl,
     }),
   },
   {

@@ -40,9 +40,10 @@ export async function listNotifications(call, cursor) {
     .where('userId', '=', user.id)
     .where('createdAt', '>', subDays(now, DAYS_LISTED).toISOString());
   const page = await pageOf(recent.orderBy('createdAt', 'desc').orderBy('id'), cursor);
-  const due = cursor
-    ? []
-    : (await licensesOf(call, user.id)).filter(isRenewable).map(renewalNotice);
+  const due =
+    cursor || user.validationStatus === 'rejected'
+      ? []
+      : (await licensesOf(call, user.id)).filter(isRenewable).map(renewalNotice);
   return {
     ...page,
     items: [...due, ...page.items]

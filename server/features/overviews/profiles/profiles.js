@@ -32,10 +32,8 @@ async function publicPlayer(db, userId) {
       .where('users.id', '=', userId)
       .executeTakeFirst(),
   );
-  return found(
-    (holdsRole(user, ['player']) || user?.rankings || user?.teamMembers) && user,
-    'player',
-  );
+  const listed = user?.teamMembers && user.validationStatus !== 'rejected';
+  return found((holdsRole(user, ['player']) || user?.rankings || listed) && user, 'player');
 }
 
 /** The player's place in each ranking of the latest season that they played in. */

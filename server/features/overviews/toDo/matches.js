@@ -6,6 +6,7 @@ import { toMatch } from '../../competitions/facts/match.js';
 import { inRound, inState, selectMatches } from '../../competitions/matches/matches.js';
 import { unavailableOfficials } from '../../competitions/officials/availability.js';
 import { reviewsOf, selectToReview } from '../../matchDay/reports/review.js';
+import { validatedAs } from '../../people/accounts/users.js';
 
 const REFEREE_DAYS = 21;
 const OVERDUE_HOURS = 6;
@@ -39,7 +40,14 @@ export const NEEDS = {
     inState(query)
       .where('matches.id', 'in', unplayedBefore(db, addDays(now, REFEREE_DAYS)))
       .where('postponed', '=', 0)
-      .where(lacks('officials', rows => rows.where('role', '<>', 'delegate'))),
+      .where(
+        lacks('officials', rows =>
+          rows
+            .innerJoin('users', 'users.id', 'officials.userId')
+            .where('role', '<>', 'delegate')
+            .where(validatedAs('referee')),
+        ),
+      ),
   report(query, { db, now }) {
     const reopened = db
       .selectFrom('reports')
@@ -87,6 +95,7 @@ export async function listForStaff(call, { needs, cursor, ...filters }) {
     .selectFrom('officials')
     .innerJoin('users', 'users.id', 'officials.userId')
     .select(['matchId', 'userId', 'fullName', 'role'])
+    .where('validationStatus', '<>', 'rejected')
     .where(
       among(
         'matchId',

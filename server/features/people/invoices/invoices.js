@@ -9,7 +9,7 @@ const selectInvoices = db =>
     .innerJoin('users', 'users.id', 'invoices.userId')
     .leftJoin('licenses', 'licenses.id', 'invoices.licenseId')
     .selectAll('invoices')
-    .select(['fullName', 'licenses.type as licenseType']);
+    .select(['fullName', 'billedName', 'licenses.type as licenseType']);
 
 /** What staff typed, or for a renewal the license and season that it buys. */
 export const conceptOf = ({ concept, licenseType, renewedSeason }) =>
@@ -17,6 +17,7 @@ export const conceptOf = ({ concept, licenseType, renewedSeason }) =>
 
 const toInvoice = row => ({
   ...row,
+  fullName: row.billedName ?? row.fullName,
   concept: conceptOf(row),
   paymentRef: row.amountCents ? row.paymentRef : 'No fee',
   currency: 'EUR',

@@ -73,7 +73,7 @@ export const listSurplus = db =>
     .leftJoin('licenses', 'licenses.id', 'invoices.licenseId')
     .select([
       'reference as id',
-      'fullName',
+      eb => eb.fn.coalesce('billedName', 'fullName').as('fullName'),
       'concept',
       'amountCents',
       'renewedSeason',
