@@ -1,5 +1,6 @@
 import { dayIn } from '../services/calendar.js';
 import { transact } from '../transact.js';
+import { onceForKey } from './idempotency.js';
 import * as s from './schema.js';
 
 /** What a handler is given. `now` is an ISO time, and `today` the federation's calendar day. */
@@ -31,11 +32,13 @@ export const writing =
   ({ prepare, handler, audited, publishes = [], reply: shape }, services) =>
   async (request, reply) => {
     const prepared = await prepare?.(callOf(request, reply, services));
-    const result = await transact(callOf(request, reply, services), async call => {
-      const answer = await handler(call, prepared);
-      call.publish(...publishes);
-      if (audited) await call.emit('staffActed', answer);
-      return answer;
-    });
-    return shape === s.done ? { ok: true } : result;
+    return transact(callOf(request, reply, services), call =>
+      onceForKey(call, async () => {
+        if (audited) await call.emit('staffActing');
+        const answer = await handler(call, prepared);
+        call.publish(...publishes);
+        if (audited) await call.emit('staffActed', answer);
+        return shape === s.done ? { ok: true } : answer;
+      }),
+    );
   };
