@@ -2,13 +2,11 @@ export const LICENSE_TYPES = ['player', 'referee', 'delegate', 'athlete'];
 export const LICENSE_STATUSES = ['requested', 'active', 'pending_renewal', 'expired', 'rejected'];
 export const RENEWAL_DAYS = 30;
 
-const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / 864e5;
-
 /** `decision` is what staff said: 'requested' until they do, then 'approved' or 'rejected'. */
 export function licenseStatus({ decision, expiresAt }, today) {
   if (decision !== 'approved') return decision;
   if (expiresAt < today) return 'expired';
-  return daysBetween(today, expiresAt) > RENEWAL_DAYS ? 'active' : 'pending_renewal';
+  return expiresAt > lastDayDue(today) ? 'active' : 'pending_renewal';
 }
 
 /** Whether its holder may play on a day. */
@@ -17,6 +15,17 @@ export const isValidOn = (license, day) =>
 
 /** The season of a license that runs to this day. */
 export const licenseSeason = day => Number(day.slice(0, 4));
+
+/** An expiry with its season, which never change apart. */
+export const termUntil = expiresAt => ({ season: licenseSeason(expiresAt), expiresAt });
+
+/** The status as people are told it. To the API, a revoked license is a rejected one. */
+export const shownStatus = ({ status, revokedAt }) =>
+  status === 'rejected' && revokedAt ? 'revoked' : status;
+
+/** The latest expiry that is due for renewal today. */
+export const lastDayDue = today =>
+  new Date(Date.parse(today) + RENEWAL_DAYS * 864e5).toISOString().slice(0, 10);
 
 export const isRenewable = ({ status }) => status === 'pending_renewal' || status === 'expired';
 
@@ -27,8 +36,8 @@ function yearsLater(day, years) {
 }
 
 /** The season and expiry after a renewal is paid: whole years on, until the license is active. */
-export function renewed({ season, expiresAt }, today) {
+export function renewed({ expiresAt }, today) {
   let years = 1;
-  while (daysBetween(today, yearsLater(expiresAt, years)) <= RENEWAL_DAYS) years++;
-  return { season: season + years, expiresAt: yearsLater(expiresAt, years) };
+  while (yearsLater(expiresAt, years) <= lastDayDue(today)) years++;
+  return termUntil(yearsLater(expiresAt, years));
 }

@@ -1,15 +1,14 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { signMessage } from '../../../../server/features/people/payments/protocol';
-import { device, sees, seesNo, setOnline, signIn, tap } from '../../../testing/phone';
+import { device, restart, sees, seesNo, setOnline, signIn, tap } from '../../../testing/phone';
 import { PAYMENT_SECRET, openLeague } from '../../../testing/standIn';
 
-/** Does what the federation's payment page does. */
-async function endPayment(f, result) {
-  const page = await waitFor(() => screen.UNSAFE_getByType('WebView'));
-  const { reference, amountCents, currency, returnUrl } = Object.fromEntries(
-    new URL(page.props.source.uri).searchParams,
-  );
-  await f.guest.post(
+const paymentPage = () => waitFor(() => screen.UNSAFE_getByType('WebView'));
+const orderOn = page => Object.fromEntries(new URL(page.props.source.uri).searchParams);
+const sendBack = page => fireEvent(page, 'navigationStateChange', { url: orderOn(page).returnUrl });
+
+const confirm = (f, { reference, amountCents, currency }, result) =>
+  f.guest.post(
     '/payments/confirm',
     signMessage(PAYMENT_SECRET, 'confirmation', {
       reference,
@@ -18,7 +17,12 @@ async function endPayment(f, result) {
       result,
     }),
   );
-  fireEvent(page, 'navigationStateChange', { url: returnUrl });
+
+/** Does what the federation's payment page does. */
+async function endPayment(f, result) {
+  const page = await paymentPage();
+  await confirm(f, orderOn(page), result);
+  sendBack(page);
 }
 
 async function openRenewal() {
@@ -57,7 +61,7 @@ test('offline nothing is sent, and a closed or failed page leaves the invoice pe
   setOnline(true);
   await tap('Pay', 'Close', 'Retry');
   await endPayment(f, 'failed');
-  await sees(/still pending/, 'Retry', 'Nothing has been paid yet.');
+  await sees(/payment failed.*still pending/, 'Retry', 'Nothing has been paid yet.');
 });
 
 test('a member with no invoices is told so', async () => {
@@ -65,4 +69,20 @@ test('a member with no invoices is told so', async () => {
   await signIn(f, f.player);
   await tap('Profile', 'My Payments');
   expect(await screen.findByText('No invoices')).toBeOnTheScreen();
+});
+
+test('a slow confirmation is waited for, also after a restart, and paying again is questioned', async () => {
+  const f = await openRenewal();
+  await tap('Pay');
+  const page = await paymentPage();
+  const order = orderOn(page);
+  sendBack(page);
+  await sees('Waiting for confirmation');
+
+  await restart();
+  await tap(/^Pay an invoice/, 'Retry');
+  await sees('Waiting for confirmation', /charged twice/);
+  await confirm(f, order, 'paid');
+  await sees('Nothing to pay.');
+  expect(await f.calls('POST /invoices')).toHaveLength(1);
 });

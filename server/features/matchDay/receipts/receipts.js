@@ -19,6 +19,7 @@ const selectReceipts = db =>
       'refereeId',
       'matchId',
       'issuer',
+      'receipts.clubName',
       'amountCents',
       'status',
       'issuedAt',
@@ -72,16 +73,30 @@ export function listReceipts(db, { refereeId, status, cursor }) {
   return pageOf(query, cursor, toReceipt);
 }
 
-export async function issueReceipt(call, receipt) {
+/** A receipt keeps the name that its club had when it was issued, whatever becomes of the club. */
+async function issuingClubName(db, issuer, clubId) {
+  if (!clubId) return null;
+  if (issuer !== 'club') throw invalid({ clubId: "Only a club's receipt names a club." });
+  const club = await db
+    .selectFrom('clubs')
+    .select('name')
+    .where('id', '=', clubId)
+    .executeTakeFirst();
+  if (!club) throw invalid({ clubId: 'There is no such club.' });
+  return club.name;
+}
+
+export async function issueReceipt(call, { clubId, ...receipt }) {
   const { db, now } = call;
   const { refereeId, matchId, amountCents } = receipt;
   if (!(await roleChecker(db, [refereeId]))(refereeId, 'referee'))
     throw invalid({ refereeId: 'This person is not a validated referee.' });
   if (matchId) await getMatch(db, matchId);
+  const clubName = await issuingClubName(db, receipt.issuer, clubId);
   const id = newId();
   await db
     .insertInto('receipts')
-    .values({ ...receipt, id, status: 'issued', issuedAt: now })
+    .values({ ...receipt, id, clubName, status: 'issued', issuedAt: now })
     .execute();
   await notify(call, [refereeId], {
     kind: 'federation',

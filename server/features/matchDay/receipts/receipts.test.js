@@ -24,3 +24,15 @@ test('a receipt is signed once, by its own referee, and then paid', async t => {
   await refused(f.staff.delete(`/staff/receipts/${id}`), 409);
   assert.equal((await f.staff.post(`/staff/receipts/${id}/mark-paid`)).status, 'paid');
 });
+
+test("a club's receipt names the club, whatever becomes of it", async t => {
+  const f = await openFederation(t);
+  const club = await f.staff.post('/staff/clubs', { name: 'Haizpe' });
+  const issue = (issuer, clubId) =>
+    f.staff.post('/staff/receipts', { refereeId: f.referee.id, amountCents: 3500, issuer, clubId });
+  await refused(issue('club', 'none'), 422, /no such club/);
+  await refused(issue('federation', club.id), 422, /Only a club's/);
+  const { id } = await issue('club', club.id);
+  await f.staff.delete(`/staff/clubs/${club.id}`);
+  assert.equal((await f.referee.get(`/receipts/${id}`)).clubName, 'Haizpe');
+});

@@ -19,6 +19,7 @@ const receiptSchema = s.object({
   matchId: s.maybeString,
   matchTitle: s.maybeString,
   issuer,
+  clubName: s.maybeString,
   amountCents: s.integer,
   status,
   issuedAt: s.string,
@@ -66,7 +67,7 @@ export default [
     audited: true,
     body: s.object(
       { refereeId: s.id, issuer, amountCents: s.cents },
-      { matchId: s.nullable(s.id) },
+      { matchId: s.nullable(s.id), clubId: s.nullable(s.id) },
     ),
     status: 201,
     reply: receiptSchema,

@@ -9,6 +9,7 @@ import { answersRequest } from '../../matchDay/dateChanges/threads.js';
 import { listMyMatches } from '../../matchDay/matchWeek/myMatches.js';
 import { selectMemberships } from '../../matchDay/matchWeek/teamSide.js';
 import { listReceipts } from '../../matchDay/receipts/receipts.js';
+import { listOwnInvoices } from '../../people/invoices/ownInvoices.js';
 
 /** Surveys further off than this, but for the very next, wait in My Matches. */
 const SURVEY_DAYS = 14;
@@ -75,6 +76,16 @@ async function receiptTasks({ db, user }) {
   }));
 }
 
+async function invoiceTasks(call) {
+  const { items } = await listOwnInvoices(call, { status: 'pending' });
+  return items.map(({ id, amountCents, concept }) => ({
+    kind: 'invoice',
+    subjectId: id,
+    subject: `${showEuros(amountCents)} · ${concept}`,
+    at: null,
+  }));
+}
+
 /** What waits for the caller, each as `{kind, subjectId, subject, at}`. */
 export async function pendingTasks(call) {
   const begunOrSentBack = selectAssignments(call.db, call.user)
@@ -96,5 +107,6 @@ export async function pendingTasks(call) {
   return [
     ...drafts,
     ...(await (call.user.roles.includes('referee') ? receiptTasks : teamTasks)(call)),
+    ...(await invoiceTasks(call)),
   ];
 }

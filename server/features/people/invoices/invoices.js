@@ -1,5 +1,5 @@
 import { capitalise } from '@pelota/rules/text';
-import { containsWords, newId, pageOf } from '../../../db/rows.js';
+import { containsWords, holdRow, newId, pageOf } from '../../../db/rows.js';
 import { conflict, found } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
 
@@ -41,21 +41,24 @@ export function listInvoices(db, { userId, status, search, cursor }) {
   return pageOf(query, cursor, toInvoice);
 }
 
+async function announce(call, invoice, key) {
+  const { userId, concept, renewedSeason, amountCents, licenseType } = invoice;
+  await notify(call, [userId], {
+    kind: 'federation',
+    key,
+    values: { amountCents, ...(renewedSeason ? { renewedSeason, licenseType } : { concept }) },
+    route: '/payments',
+  });
+  return invoice;
+}
+
 export async function issueInvoice(call, invoice) {
   const id = newId();
   await call.db
     .insertInto('invoices')
     .values({ ...invoice, id, status: 'pending', issuedAt: call.today })
     .execute();
-  const issued = await getInvoice(call.db, id);
-  const { concept, renewedSeason, amountCents } = invoice;
-  await notify(call, [invoice.userId], {
-    kind: 'federation',
-    key: 'invoice.issued',
-    values: { concept, renewedSeason, amountCents, licenseType: issued.licenseType },
-    route: '/payments',
-  });
-  return issued;
+  return announce(call, await getInvoice(call.db, id), 'invoice.issued');
 }
 
 async function closeInvoice(db, id, changes) {
@@ -71,7 +74,28 @@ async function closeInvoice(db, id, changes) {
   return invoice;
 }
 
-export const cancelInvoice = (db, id) => closeInvoice(db, id, { status: 'cancelled' });
+export const cancelInvoice = async (call, id) =>
+  announce(call, await closeInvoice(call.db, id, { status: 'cancelled' }), 'invoice.cancelled');
+
+/** The `{id}` of the unpaid invoice that would renew a license, if there is one. */
+export const pendingRenewal = (db, licenseId) =>
+  db
+    .selectFrom('invoices')
+    .select('id')
+    .where('licenseId', '=', licenseId)
+    .where('status', '=', 'pending')
+    .executeTakeFirst();
+
+/** Holds that invoice, and gives it as it stands once any payment under way has ended. */
+export async function holdRenewal(db, licenseId) {
+  const pending = await pendingRenewal(db, licenseId);
+  return pending && holdRow(db, 'invoices', pending.id);
+}
+
+export async function cancelRenewal(call, licenseId) {
+  const invoice = await holdRenewal(call.db, licenseId);
+  if (invoice?.status === 'pending') await cancelInvoice(call, invoice.id);
+}
 
 export async function settleInvoice({ db, now, emit }, id, paymentRef) {
   const invoice = await closeInvoice(db, id, { status: 'paid', paidAt: now, paymentRef });

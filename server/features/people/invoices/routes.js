@@ -2,9 +2,11 @@ import { MEMBERS, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { getMember } from '../accounts/users.js';
 import { cancelInvoice, issueInvoice, listInvoices, settleInvoice } from './invoices.js';
+import { listOwnInvoices } from './ownInvoices.js';
 import { invoiceSchema } from './schemas.js';
 
 const { status } = invoiceSchema.properties;
+const payment = s.nullable(s.choice(['unconfirmed', 'failed']));
 
 export default [
   {
@@ -12,8 +14,8 @@ export default [
     summary: "The caller's invoices, newest first",
     access: MEMBERS,
     query: s.paged({ status }),
-    reply: s.list(invoiceSchema),
-    handler: ({ db, user, query }) => listInvoices(db, { ...query, userId: user.id }),
+    reply: s.list(s.extend(invoiceSchema, { payment })),
+    handler: call => listOwnInvoices(call, call.query),
   },
   {
     route: 'GET /staff/invoices',
@@ -51,6 +53,6 @@ export default [
     access: STAFF,
     audited: true,
     reply: invoiceSchema,
-    handler: ({ db, params }) => cancelInvoice(db, params.id),
+    handler: call => cancelInvoice(call, call.params.id),
   },
 ];

@@ -1,26 +1,38 @@
+import { termUntil } from '@pelota/rules/licenses';
 import { conflict } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
 import { getMember } from '../accounts/users.js';
-import { applyForLicense, getLicense, lockLicense } from './licenses.js';
+import { cancelRenewal, holdRenewal } from '../invoices/invoices.js';
+import { applyForLicense, getLicense, knownCategory, lockLicense } from './licenses.js';
 import { takeNumbers } from './numbers.js';
 
-async function decide(call, id, changes) {
-  const { userId, type, decision } = await lockLicense(call, id);
-  if (decision !== 'requested')
-    throw conflict('already_decided', `This request has already been ${decision}.`);
-  await call.db.updateTable('licenses').set(changes).where('id', '=', id).execute();
+const update = (db, id, changes) =>
+  db.updateTable('licenses').set(changes).where('id', '=', id).execute();
+
+/** Tells the holder what has become of the license, and gives it. */
+async function announce(call, id, key) {
+  const license = await getLicense(call, id);
+  const { userId, type, category, expiresAt } = license;
   await notify(call, [userId], {
     kind: 'federation',
-    key: `license.${changes.decision}`,
-    values: { type },
+    key,
+    values: { type, category, expiresAt },
     route: '/license',
   });
-  return getLicense(call, id);
+  return license;
+}
+
+async function decide(call, id, changes) {
+  const { decision } = await lockLicense(call, id);
+  if (decision !== 'requested')
+    throw conflict('already_decided', `This request has already been ${decision}.`);
+  await update(call.db, id, changes);
+  return announce(call, id, `license.${changes.decision}`);
 }
 
 export async function approveLicense(call, id, expiresAt) {
-  const [number] = await takeNumbers(call.db, 1);
-  return decide(call, id, { decision: 'approved', number, expiresAt });
+  const number = (await getLicense(call, id)).number ?? (await takeNumbers(call.db, 1))[0];
+  return decide(call, id, { decision: 'approved', number, ...termUntil(expiresAt) });
 }
 
 export const rejectLicense = (call, id) => decide(call, id, { decision: 'rejected' });
@@ -31,9 +43,35 @@ export async function grantLicense(call, { userId, expiresAt, ...request }) {
   return approveLicense(call, id, expiresAt);
 }
 
-export async function correctExpiry(call, id, expiresAt) {
-  if ((await lockLicense(call, id)).decision !== 'approved')
+/** Holds the invoice before the license, as a payment does, so that neither waits for the other. */
+async function lockWithRenewal(call, id) {
+  await holdRenewal(call.db, id);
+  return lockLicense(call, id);
+}
+
+export async function changeLicense(call, id, { category: typed, expiresAt }) {
+  const before = await lockWithRenewal(call, id);
+  const category = typed && (await knownCategory(call.db, typed));
+  if (expiresAt && before.decision !== 'approved')
     throw conflict('not_approved', 'Only an approved license has an expiry.');
-  await call.db.updateTable('licenses').set({ expiresAt }).where('id', '=', id).execute();
+
+  if (category && category !== before.category) {
+    await update(call.db, id, { category });
+    await announce(call, id, 'license.newCategory');
+  }
+  if (expiresAt && expiresAt !== before.expiresAt) {
+    await update(call.db, id, termUntil(expiresAt));
+    await announce(call, id, 'license.newExpiry');
+    if (expiresAt > before.expiresAt) await cancelRenewal(call, id);
+  }
   return getLicense(call, id);
+}
+
+/** Ends a license now. Its holder may apply again, and keeps the number. */
+export async function revokeLicense(call, id) {
+  if ((await lockWithRenewal(call, id)).decision !== 'approved')
+    throw conflict('not_approved', 'Only an approved license can be revoked.');
+  await update(call.db, id, { decision: 'rejected', revokedAt: call.now, expiresAt: null });
+  await cancelRenewal(call, id);
+  return announce(call, id, 'license.revoked');
 }

@@ -1,5 +1,5 @@
 import { isStaff } from '@pelota/rules/accounts';
-import { licenseSeason, licenseStatus } from '@pelota/rules/licenses';
+import { lastDayDue, licenseSeason, licenseStatus } from '@pelota/rules/licenses';
 import { containsWords, holdRow, newId, pageOf } from '../../../db/rows.js';
 import { conflict, found, invalid, noAccess } from '../../../http/errors.js';
 import { labelKey, listLabels } from '../../base/labels/labels.js';
@@ -8,8 +8,9 @@ const selectLicenses = db =>
   db
     .selectFrom('licenses')
     .innerJoin('users', 'users.id', 'licenses.userId')
+    .leftJoin('clubs', 'clubs.id', 'users.clubId')
     .selectAll('licenses')
-    .select('fullName');
+    .select(['fullName', 'validationStatus', 'clubs.name as clubName']);
 
 const licenseReader =
   ({ today, settings }) =>
@@ -47,32 +48,47 @@ export const licensesOf = async (call, userId) =>
       .execute()
   ).map(licenseReader(call));
 
-export function listLicenses(call, { decision, userId, search, cursor }) {
+/** The condition that picks what `licenseStatus` would call `status`. */
+const hasStatus = (status, today) => eb => {
+  const expiry = {
+    active: eb('expiresAt', '>', lastDayDue(today)),
+    pending_renewal: eb.between('expiresAt', today, lastDayDue(today)),
+    expired: eb('expiresAt', '<', today),
+  }[status];
+  return expiry ? expiry.and('decision', '=', 'approved') : eb('decision', '=', status);
+};
+
+export function listLicenses(call, { decision, status, userId, search, cursor }) {
   const query = selectLicenses(call.db)
     .$if(Boolean(decision), q => q.where('decision', '=', decision))
+    .$if(Boolean(status), q => q.where(hasStatus(status, call.today)))
     .$if(Boolean(userId), q => q.where('userId', '=', userId))
     .$if(Boolean(search), q =>
-      q.where(eb => eb.or([containsWords('nameKey', search)(eb), eb('number', '=', search)])),
+      q.where(eb => eb.or([containsWords('users.nameKey', search)(eb), eb('number', '=', search)])),
     )
-    .orderBy('nameKey')
+    .orderBy('users.nameKey')
     .orderBy('users.id')
     .orderBy('type');
   return pageOf(query, cursor, licenseReader(call));
 }
 
-export async function applyForLicense(call, user, { type, category: typed }) {
-  const { db, now, today } = call;
-  if (isStaff(user)) throw noAccess('licenses');
+export async function knownCategory(db, typed) {
   const category = (await listLabels(db, 'category')).find(
     name => labelKey(name) === labelKey(typed),
   );
   if (!category) throw invalid({ category: "Choose one of the federation's categories." });
+  return category;
+}
 
+export async function applyForLicense(call, user, { type, category }) {
+  const { db, now, today } = call;
+  if (isStaff(user)) throw noAccess('licenses');
   const request = {
-    category,
+    category: await knownCategory(db, category),
     season: licenseSeason(today),
     decision: 'requested',
     requestedAt: now,
+    revokedAt: null,
   };
   const stored = await db
     .insertInto('licenses')

@@ -1,6 +1,6 @@
 import { LICENSE_TYPES, RENEWAL_DAYS, isRenewable, renewed } from '@pelota/rules/licenses';
 import { conflict } from '../../../http/errors.js';
-import { getInvoice, issueInvoice, settleInvoice } from '../invoices/invoices.js';
+import { getInvoice, issueInvoice, pendingRenewal, settleInvoice } from '../invoices/invoices.js';
 import { lockLicense } from './licenses.js';
 
 export async function listFees(db) {
@@ -27,12 +27,7 @@ export async function renewLicense(call, id) {
       'renewal_not_due',
       `An approved license can be renewed from ${RENEWAL_DAYS} days before it expires.`,
     );
-  const pending = await db
-    .selectFrom('invoices')
-    .select('id')
-    .where('licenseId', '=', id)
-    .where('status', '=', 'pending')
-    .executeTakeFirst();
+  const pending = await pendingRenewal(db, id);
   if (pending) return getInvoice(db, pending.id);
 
   const { amountCents } = (await listFees(db)).find(fee => fee.type === license.type);

@@ -7,9 +7,12 @@ export const licenseSchema = s.extend(applicationSchema, {
   id: s.string,
   userId: s.string,
   fullName: s.string,
+  clubName: s.maybeString,
+  validationStatus: s.string,
   number: s.maybeString,
   season: s.integer,
   status: s.choice(LICENSE_STATUSES),
   expiresAt: s.maybeString,
+  revokedAt: s.maybeString,
   certificateUrl: s.maybeString,
 });

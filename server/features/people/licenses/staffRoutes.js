@@ -4,7 +4,13 @@ import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
 import { found } from '../../../http/errors.js';
 import * as s from '../../../http/schema.js';
-import { approveLicense, correctExpiry, grantLicense, rejectLicense } from './decisions.js';
+import {
+  approveLicense,
+  changeLicense,
+  grantLicense,
+  rejectLicense,
+  revokeLicense,
+} from './decisions.js';
 import { listLicenses } from './licenses.js';
 import { listFees, setFee } from './renewal.js';
 import { applicationSchema, licenseSchema } from './schemas.js';
@@ -18,6 +24,7 @@ export default [
     access: STAFF,
     query: s.paged({
       decision: s.choice(['requested', 'approved', 'rejected']),
+      status: licenseSchema.properties.status,
       userId: s.id,
       search: s.search,
     }),
@@ -36,12 +43,12 @@ export default [
   },
   {
     route: 'PATCH /staff/licenses/:id',
-    summary: "Correct a license's expiry",
+    summary: "Change a license's category or expiry",
     access: STAFF,
     audited: true,
-    body: s.object({ expiresAt: s.day }),
+    body: s.object({}, { category: s.label, expiresAt: s.day }),
     reply: licenseSchema,
-    handler: call => correctExpiry(call, call.params.id, call.body.expiresAt),
+    handler: call => changeLicense(call, call.params.id, call.body),
   },
   {
     route: 'POST /staff/licenses/:id/approve',
@@ -59,6 +66,14 @@ export default [
     audited: true,
     reply: licenseSchema,
     handler: call => rejectLicense(call, call.params.id),
+  },
+  {
+    route: 'POST /staff/licenses/:id/revoke',
+    summary: 'Revoke a license',
+    access: STAFF,
+    audited: true,
+    reply: licenseSchema,
+    handler: call => revokeLicense(call, call.params.id),
   },
   {
     route: 'GET /staff/fees',

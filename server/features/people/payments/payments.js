@@ -1,4 +1,4 @@
-import { holdRow, newId } from '../../../db/rows.js';
+import { countOf, holdRow, newId } from '../../../db/rows.js';
 import { Refusal, conflict, found, invalid, noAccess } from '../../../http/errors.js';
 import { conceptOf, getInvoice, notPending, settleInvoice } from '../invoices/invoices.js';
 import { isSigned, signMessage } from './protocol.js';
@@ -18,7 +18,13 @@ export async function startPayment({ db, user, now, settings }, invoiceId) {
   assertSetUp(settings);
 
   const reference = newId();
-  await db.insertInto('paymentAttempts').values({ reference, invoiceId, startedAt: now }).execute();
+  const ordinal = await countOf(
+    db.selectFrom('paymentAttempts').where('invoiceId', '=', invoiceId),
+  );
+  await db
+    .insertInto('paymentAttempts')
+    .values({ reference, invoiceId, ordinal, startedAt: now })
+    .execute();
   const { amountCents, currency, concept } = invoice;
   const [confirmUrl, returnUrl] = ['confirm', 'return'].map(
     page => `${settings.publicUrl}/payments/${page}`,

@@ -95,3 +95,18 @@ test('with no payment page, Pay says so', async t => {
   const { order } = await openInvoice(t, {});
   await refused(order(), 409, /not set up/);
 });
+
+test('a pending invoice says how its latest card payment stands', async t => {
+  const { f, order, confirm, invoice } = await openInvoice(t);
+  const payment = async () => (await invoice()).payment;
+  assert.equal(await payment(), null);
+  await order();
+  await confirm(await order(), { result: 'failed' });
+  assert.equal(await payment(), 'failed');
+  const slow = await order();
+  assert.equal(await payment(), 'unconfirmed');
+  f.setClock(f.inDays(31 / 1440));
+  assert.equal(await payment(), null);
+  await confirm(slow);
+  assert.equal((await invoice()).status, 'paid');
+});

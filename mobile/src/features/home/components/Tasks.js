@@ -13,6 +13,7 @@ const KINDS = {
   call_up: { title: 'Confirm your call-up', icon: 'bullhorn', screen: 'MyMatch' },
   survey: { title: 'Answer the survey', icon: 'calendar-question', screen: 'MyMatch' },
   receipt: { title: 'Sign a receipt', icon: 'receipt-text', screen: 'Receipt' },
+  invoice: { title: 'Pay an invoice', icon: 'credit-card-outline', screen: 'Payments' },
 };
 const SHOWN_AT_FIRST = 4;
 

@@ -1,4 +1,4 @@
-import { LICENSE_TYPES, isRenewable } from '@pelota/rules/licenses';
+import { LICENSE_TYPES, isRenewable, shownStatus } from '@pelota/rules/licenses';
 import { capitalise } from '@pelota/rules/text';
 import { useState } from 'react';
 import { useList, useWrite } from '../../../api/hooks';
@@ -21,7 +21,10 @@ function LicenseCard({ license, navigation }) {
   const renew = async () =>
     (await renewal.send({ id }))?.status === 'pending' && navigation.navigate('Payments');
   return (
-    <RowCard title={`${capitalise(type)} license`} trail={<StatusBadge status={status} />}>
+    <RowCard
+      title={`${capitalise(type)} license`}
+      trail={<StatusBadge status={shownStatus(license)} />}
+    >
       <Facts
         of={{
           Number: number,

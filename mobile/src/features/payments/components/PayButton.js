@@ -1,50 +1,86 @@
 import { useEffect, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { useWrite } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
-import { Sheet } from '../../../components/Sheet';
-import { Fault } from '../../../components/Text';
-import { PaymentPage } from '../../../services/paymentPage';
+import { Dialog } from '../../../components/Dialog';
+import { Fault, Note, Text } from '../../../components/Text';
+import { selectAwake } from '../../../state/deviceSlice';
 import { startPayment } from '../endpoints';
+import { PaymentSheet } from './PaymentSheet';
 
-/** The page's confirmation may reach the server a little after the payer is back. */
-const LATER_LOOKS_MS = [2000, 6000, 15000];
+const ASK_AGAIN_MS = 3000;
 
-/** Shown while an invoice is pending. Only the server's word, read by `refetch`, makes it paid. */
-export function PayButton({ invoice, refetch }) {
+function Waiting({ busy, onPayAgain }) {
+  const [asking, setAsking] = useState(false);
+  function payAgain() {
+    setAsking(false);
+    onPayAgain();
+  }
+  return (
+    <>
+      <Text kind="name" tone="caution" role="status">
+        Waiting for confirmation
+      </Text>
+      <Note>Your bank may take a few minutes. Retry only if you did not pay.</Note>
+      <Button small kind="quiet" title="Retry" busy={busy} onPress={() => setAsking(true)} />
+      {asking && (
+        <Dialog
+          title="Start a new payment?"
+          line="If the first one went through, you will be charged twice."
+          confirm={{ title: 'Start a new payment', onPress: payAgain }}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Shown while an invoice is pending. Only the server's word, read by `refetch`, makes it paid or failed. */
+export function PayButton({ invoice: { id, payment }, refetch }) {
   const { send, busy, error } = useWrite(startPayment);
   const [order, setOrder] = useState();
-  const [stage, setStage] = useState('untried');
+  const [leftEarly, setLeftEarly] = useState(false);
+  const unconfirmed = payment === 'unconfirmed';
 
-  async function close() {
-    setOrder(undefined);
-    setStage('checking');
-    await refetch();
-    setStage('unpaid');
-  }
+  const asking = useSelector(selectAwake) && unconfirmed;
   useEffect(() => {
-    const timers =
-      stage === 'unpaid' ? LATER_LOOKS_MS.map(delay => setTimeout(() => refetch(), delay)) : [];
-    return () => timers.forEach(timer => clearTimeout(timer));
-  }, [stage, refetch]);
+    const timer = asking ? setInterval(() => refetch(), ASK_AGAIN_MS) : undefined;
+    return () => clearInterval(timer);
+  }, [asking, refetch]);
 
+  const pay = async () => setOrder(await send({ id }));
+  function close(early) {
+    setOrder(undefined);
+    setLeftEarly(early);
+    refetch();
+  }
   return (
     <>
       <Fault>
         {error?.message ??
-          (stage === 'unpaid' &&
-            'No payment has been confirmed, so this invoice is still pending.')}
+          (payment === 'failed' && 'The payment failed, so this invoice is still pending.')}
       </Fault>
-      <Button
-        small
-        title={stage === 'unpaid' ? 'Retry' : 'Pay'}
-        icon="credit-card-outline"
-        busy={busy || stage === 'checking'}
-        onPress={async () => setOrder(await send({ id: invoice.id }))}
-      />
+      {unconfirmed && !leftEarly ? (
+        <Waiting busy={busy} onPayAgain={pay} />
+      ) : (
+        <>
+          {unconfirmed && (
+            <Note tone="caution" role="status">
+              The page closed early, so this invoice is still pending. If you did pay, wait here for
+              confirmation.
+            </Note>
+          )}
+          <Button
+            small
+            title={payment ? 'Retry' : 'Pay'}
+            icon="credit-card-outline"
+            busy={busy}
+            onPress={pay}
+          />
+        </>
+      )}
       {order && (
-        <Sheet tall title="Card payment" onClose={close}>
-          <PaymentPage url={order.url} returnUrl={order.returnUrl} onReturn={close} />
-        </Sheet>
+        <PaymentSheet order={order} onReturn={() => close(false)} onLeave={() => close(true)} />
       )}
     </>
   );

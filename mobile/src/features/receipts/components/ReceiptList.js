@@ -18,11 +18,11 @@ export function ReceiptList() {
         line: 'Receipts from the federation or a club appear here for you to sign.',
       }}
     >
-      {({ id, amountCents, matchTitle, issuedAt, status }) => (
+      {({ id, amountCents, clubName, matchTitle, issuedAt, status }) => (
         <RowCard
           icon="receipt-text"
           title={showEuros(amountCents)}
-          detail={matchTitle ?? showDay(issuedAt)}
+          detail={[clubName, matchTitle ?? showDay(issuedAt)].filter(Boolean).join(' · ')}
           trail={<StatusBadge status={status} />}
           onPress={() => navigation.navigate('Receipt', { id })}
         />

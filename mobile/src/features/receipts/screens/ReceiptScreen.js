@@ -16,7 +16,15 @@ import { layout } from '../../../theme';
 import { showDay, showTime } from '../../../utils/dates';
 import { readReceipt, signReceipt } from '../endpoints';
 
-function Signing({ receipt: { id, amountCents, issuer } }) {
+function statementOf({ amountCents, issuer, clubName }) {
+  const amount = showEuros(amountCents);
+  if (clubName) return `You are signing for ${amount} from ${clubName}. A receipt is signed once.`;
+  return issuer === 'club'
+    ? `You are signing for ${amount} from the club. A receipt is signed once.`
+    : `You are signing for ${amount} from the federation. A receipt is signed once.`;
+}
+
+function Signing({ receipt }) {
   const [open, setOpen] = useState(false);
   const { send, busy, error } = useWrite(signReceipt);
   return (
@@ -24,10 +32,10 @@ function Signing({ receipt: { id, amountCents, issuer } }) {
       <Button title="Sign" icon="draw-pen" onPress={() => setOpen(true)} />
       {open && (
         <SigningSheet
-          statement={`You are signing for ${showEuros(amountCents)} from the ${issuer}. A receipt is signed once.`}
+          statement={statementOf(receipt)}
           busy={busy}
           error={error}
-          onSign={signatureImage => send({ id, body: { signatureImage } })}
+          onSign={signatureImage => send({ id: receipt.id, body: { signatureImage } })}
           onClose={() => setOpen(false)}
         />
       )}
@@ -50,7 +58,7 @@ export function ReceiptScreen({ route }) {
             </View>
             <Facts
               of={{
-                'Issued by': capitalise(receipt.issuer),
+                'Issued by': receipt.clubName ?? capitalise(receipt.issuer),
                 'Issued on': showDay(receipt.issuedAt),
                 Match: receipt.matchTitle,
                 'Signed on': receipt.signedAt && showTime(receipt.signedAt),
