@@ -5,15 +5,21 @@ import { Part } from '../parts/Part.jsx';
 import { Table } from '../parts/Table.jsx';
 import { When } from '../parts/When.jsx';
 
-// The id is kept in the form, so that trying again after a refused image does not publish twice.
-async function save({ id, title, body, picture }, send, form) {
-  const item = await send(id ? `PATCH /staff/news/${id}` : 'POST /staff/news', { title, body });
-  form.setValue('id', item.id);
-  if (picture)
-    await send(`PUT /staff/news/${item.id}/image`, picture, {
-      headers: { 'Content-Type': picture.type },
-    });
-}
+const inBase64 = file =>
+  new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve(reader.result.split(',')[1] ?? '');
+    reader.onerror = () => reject(new Error('The image cannot be read. Choose it again.'));
+    reader.readAsDataURL(file);
+  });
+
+// The words and the image go in one call, so that neither is published if the other is refused.
+const save = async ({ id, title, body, picture }, send) =>
+  send(id ? `PATCH /staff/news/${id}` : 'POST /staff/news', {
+    title,
+    body,
+    image: picture && (await inBase64(picture)),
+  });
 
 const FIELDS = (
   <>

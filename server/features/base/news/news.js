@@ -1,8 +1,7 @@
-import { fileTypeFromBuffer } from 'file-type';
 import { newId, pageOf } from '../../../db/rows.js';
 import { found, invalid } from '../../../http/errors.js';
+import { storeImage } from './images.js';
 
-export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 const NEWS_PER_PAGE = 10;
 
 const selectNews = db =>
@@ -29,7 +28,11 @@ export const listNews = ({ db, settings }, cursor) =>
     NEWS_PER_PAGE,
   );
 
-export async function publishNews(call, item) {
+/** Gives the item, with the image that came in base64 beside its words, if one did. */
+const withImage = (call, id, image) =>
+  image === undefined ? getNews(call, id) : setImage(call, id, Buffer.from(image, 'base64'));
+
+export async function publishNews(call, { image, ...item }) {
   if (item.publishedAt > call.now)
     throw invalid({ publishedAt: 'News is public at once, so its date cannot be in the future.' });
   const id = newId();
@@ -37,13 +40,13 @@ export async function publishNews(call, item) {
     .insertInto('news')
     .values({ id, publishedAt: call.now, ...item })
     .execute();
-  return getNews(call, id);
+  return withImage(call, id, image);
 }
 
-export async function changeNews(call, id, changes) {
+export async function changeNews(call, id, { image, ...changes }) {
   const { title, body } = { ...(await getNews(call, id)), ...changes };
   await call.db.updateTable('news').set({ title, body }).where('id', '=', id).execute();
-  return getNews(call, id);
+  return withImage(call, id, image);
 }
 
 export async function deleteNews(db, id) {
@@ -55,21 +58,6 @@ export async function deleteNews(db, id) {
 
 export async function setImage(call, newsId, bytes) {
   await getNews(call, newsId);
-  const type = (await fileTypeFromBuffer(bytes))?.mime;
-  if (!IMAGE_TYPES.includes(type))
-    throw invalid({ image: 'The image must be a JPEG, PNG or WebP file.' });
-  await call.db.deleteFrom('newsImages').where('newsId', '=', newsId).execute();
-  await call.db
-    .insertInto('newsImages')
-    .values({ id: newId(), newsId, type, base64: bytes.toString('base64') })
-    .execute();
+  await storeImage(call.db, newsId, bytes);
   return getNews(call, newsId);
-}
-
-export async function readImage(db, id) {
-  const { type, base64 } = found(
-    await db.selectFrom('newsImages').selectAll().where('id', '=', id).executeTakeFirst(),
-    'image',
-  );
-  return { type, bytes: Buffer.from(base64, 'base64') };
 }

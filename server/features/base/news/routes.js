@@ -1,19 +1,14 @@
 import { LIMITS } from '@pelota/rules/limits';
 import { NEWS } from '../../../db/editions.js';
 import { ANYONE, STAFF } from '../../../http/access.js';
+import { BODY_LIMIT } from '../../../http/input.js';
 import * as s from '../../../http/schema.js';
-import {
-  IMAGE_TYPES,
-  changeNews,
-  deleteNews,
-  getNews,
-  listNews,
-  publishNews,
-  readImage,
-  setImage,
-} from './news.js';
+import { IMAGE_TYPES, readImage } from './images.js';
+import { changeNews, deleteNews, getNews, listNews, publishNews, setImage } from './news.js';
 
 const words = { title: s.text(LIMITS.newsTitle), body: s.text(LIMITS.newsBody) };
+const image = { ...s.string, contentEncoding: 'base64' };
+const LIMIT_WITH_IMAGE = BODY_LIMIT + Math.ceil(LIMITS.imageBytes / 3) * 4;
 const newsSchema = s.object({
   id: s.string,
   ...words,
@@ -59,7 +54,8 @@ export default [
     access: STAFF,
     audited: true,
     publishes: [NEWS],
-    body: s.object(words, { publishedAt: s.instant }),
+    body: s.object(words, { publishedAt: s.instant, image }),
+    bodyLimit: LIMIT_WITH_IMAGE,
     status: 201,
     reply: newsSchema,
     handler: call => publishNews(call, call.body),
@@ -70,7 +66,8 @@ export default [
     access: STAFF,
     audited: true,
     publishes: [NEWS],
-    body: s.object({}, words),
+    body: s.object({}, { ...words, image }),
+    bodyLimit: LIMIT_WITH_IMAGE,
     reply: newsSchema,
     handler: call => changeNews(call, call.params.id, call.body),
   },
