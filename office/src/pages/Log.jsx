@@ -6,7 +6,7 @@ const COLUMNS = {
   When: row => <When at={row.at} />,
   Who: 'fullName',
   What: 'summary',
-  Call: 'action',
+  'Who or what was changed': row => row.subject ?? <span className="quiet">{row.action}</span>,
 };
 
 export function Log() {

@@ -1,3 +1,3 @@
-import { logStaffAction } from './staffLog.js';
+import { logStaffAction, noteSubject } from './staffLog.js';
 
-export default { staffActed: logStaffAction };
+export default { staffActing: noteSubject, staffActed: logStaffAction };

@@ -15,6 +15,7 @@ export default [
         at: s.string,
         summary: s.string,
         action: s.string,
+        subject: s.maybeString,
         subjectId: s.maybeString,
       }),
     ),

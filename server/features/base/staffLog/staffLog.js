@@ -1,7 +1,25 @@
 import { newId, pageOf } from '../../../db/rows.js';
+import { findSubject, subjectInWords } from './subjects.js';
 
-export const logStaffAction = ({ db, user, now, request }, result) =>
-  db
+const subjectsBefore = new WeakMap();
+
+/** Looks at the record before the change, which may delete it. */
+export async function noteSubject(call) {
+  subjectsBefore.set(call.request, await findSubject(call, call.params.id));
+}
+
+async function subjectOf(call, { id, name, type, amountCents }) {
+  return (
+    (await findSubject(call, call.params.id)) ??
+    (await findSubject(call, id)) ??
+    subjectsBefore.get(call.request) ?? { name, type, amountCents }
+  );
+}
+
+export async function logStaffAction(call, result) {
+  const { db, user, now, request } = call;
+  const { memberId = null, ...subject } = await subjectOf(call, result ?? {});
+  await db
     .insertInto('staffLog')
     .values({
       id: newId(),
@@ -11,21 +29,26 @@ export const logStaffAction = ({ db, user, now, request }, result) =>
       route: `${request.method} ${request.routeOptions.url}`,
       action: `${request.method} ${request.url}`,
       subjectId: result?.id ?? null,
+      subject: JSON.stringify(subject),
+      memberId,
     })
     .execute();
+}
 
 export const listStaffActions = ({ db, routes }, cursor) =>
   pageOf(
     db
       .selectFrom('staffLog')
       .innerJoin('users', 'users.id', 'staffLog.userId')
+      .leftJoin('users as member', 'member.id', 'staffLog.memberId')
       .selectAll('staffLog')
-      .select('fullName')
+      .select(['users.fullName', 'member.fullName as memberName'])
       .orderBy('at', 'desc')
       .orderBy('staffLog.id'),
     cursor,
     row => ({
       ...row,
+      subject: row.subject && subjectInWords(JSON.parse(row.subject), row.memberName),
       summary: routes.find(({ route }) => route === row.route)?.summary ?? row.summary,
     }),
   );

@@ -1,0 +1,31 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { openLeague } from '../../../testing/checks.js';
+
+test('the log names who or what was changed, also once it is deleted', async t => {
+  const f = await openLeague(t);
+  const license = await f.license(f.player);
+  const news = await f.staff.post('/staff/news', { title: 'Final on Sunday', body: 'Text' });
+  const receipt = await f.staff.post('/staff/receipts', {
+    refereeId: f.referee.id,
+    issuer: 'federation',
+    amountCents: 3500,
+  });
+  const fine = { userId: f.player.id, concept: 'Fine', amountCents: 15000 };
+  const changes = {
+    'Iñaki Peña': () => f.staff.patch(`/staff/users/${f.player.id}`, { birthDate: '1990-01-01' }),
+    'Iñaki Peña · Player': () => f.staff.post(`/staff/licenses/${license.id}/revoke`),
+    'Iñaki Peña · Fine · €150.00': () => f.staff.post('/staff/invoices', fine),
+    'Referee · €0.00': () => f.staff.put('/staff/fees/referee', { amountCents: 0 }),
+    'Maite Etxarri · €35.00': () => f.staff.delete(`/staff/receipts/${receipt.id}`),
+    'Final on Sunday': () => f.staff.delete(`/staff/news/${news.id}`),
+    'Haizpe v Ribalta · First Division': () =>
+      f.staff.post(`/staff/reports/${f.played.id}/reopen`, { reason: 'Swapped columns' }),
+    'Aldapa v Ribalta · First Division': () => f.staff.delete(`/staff/matches/${f.match.id}`),
+  };
+  for (const [index, [subject, change]] of Object.entries(changes).entries()) {
+    f.setClock(f.inDays((index + 1) / 1000));
+    await change();
+    assert.equal((await f.staff.get('/staff/log')).items[0].subject, subject);
+  }
+});
