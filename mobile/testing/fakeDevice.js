@@ -7,6 +7,8 @@ global.fakeDevice = {
       unreadable: null,
       diskFull: false,
       online: true,
+      // NetInfo says "offline", whatever the signal.
+      stuckOffline: false,
       mayNotify: true,
       shown: [],
       saved: [],
@@ -33,14 +35,24 @@ jest.mock('@react-native-async-storage/async-storage', () => {
   };
 });
 
-jest.mock('@react-native-community/netinfo', () => ({
-  configure() {},
-  addEventListener(listener) {
-    global.fakeDevice.tellConnection = () => listener({ isConnected: global.fakeDevice.online });
-    global.fakeDevice.tellConnection();
-    return () => {};
-  },
-}));
+const axios = require('axios');
+const network = axios.getAdapter('http');
+axios.defaults.adapter = request =>
+  global.fakeDevice.online === false ? Promise.reject(new Error('No signal')) : network(request);
+
+jest.mock('@react-native-community/netinfo', () => {
+  const device = global.fakeDevice;
+  return {
+    configure() {},
+    refresh: async () => device.tellConnection(),
+    addEventListener(listener) {
+      device.tellConnection = () =>
+        listener({ isConnected: device.online && !device.stuckOffline });
+      device.tellConnection();
+      return () => {};
+    },
+  };
+});
 
 jest.mock('@notifee/react-native', () => {
   const device = global.fakeDevice;
@@ -54,7 +66,8 @@ jest.mock('@notifee/react-native', () => {
       getNotificationSettings: settings,
       createChannel: async ({ id }) => id,
       displayNotification: async notification => device.shown.push(notification),
-      onBackgroundEvent() {},
+      cancelAllNotifications: async () => (device.shown = []),
+      onBackgroundEvent: listener => (device.backgroundListener = listener),
       onForegroundEvent(listener) {
         device.tapNotification = notification => listener({ type: 1, detail: { notification } });
         return () => {};

@@ -31,6 +31,11 @@ export async function showNotification(title, body, route) {
 let openRoute = null;
 let unopened = null;
 
+export function clearNotifications() {
+  unopened = null;
+  return notifee.cancelAllNotifications();
+}
+
 async function onEvent({ type, detail }) {
   if (type !== EventType.PRESS) return;
   const { route } = detail.notification.data;

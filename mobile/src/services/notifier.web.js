@@ -10,6 +10,12 @@ export async function showNotification(title, body, route) {
   await (await navigator.serviceWorker.ready).showNotification(title, { body, data: { route } });
 }
 
+export async function clearNotifications() {
+  const worker = await navigator.serviceWorker?.getRegistration();
+  if (worker && (await mayNotify()))
+    for (const shown of await worker.getNotifications()) shown.close();
+}
+
 // The service worker passes a tap on: see web/public/notificationTaps.js.
 export function watchTaps(listener) {
   const watch = new AbortController();

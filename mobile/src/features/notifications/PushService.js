@@ -1,11 +1,14 @@
 import { callServer } from '../../api/http';
 import { askToNotify, showNotification } from '../../services/notifier';
+import { selectUser } from '../../state/signInSlice';
+import { noticesChanged, selectNotices } from './noticesSlice';
 
 const POLL_MS = 20000;
 
 /**
  * The app's way to notifications, with no vendor behind it. While it has a handler it polls the
- * server, and so may hand over one message `{id, kind, title, body, route}` many times.
+ * server, and so may hand over one message `{id, kind, title, body, route}` many times. Those
+ * that were already there at the sign-in are marked `old`.
  */
 export const createPushService = store => ({
   /** Asks for permission, and gives whether it was granted. */
@@ -16,7 +19,11 @@ export const createPushService = store => ({
     let stopped = false;
     async function poll() {
       const { data } = await callServer(store, { url: '/me/notifications' });
-      if (data && !stopped) [...data.items].reverse().forEach(message => handler(message));
+      const userId = selectUser(store.getState())?.id;
+      if (!data || !userId || stopped) return;
+      const old = selectNotices(store.getState(), userId).justSignedIn;
+      [...data.items].reverse().forEach(message => handler({ ...message, old }));
+      if (old) store.dispatch(noticesChanged({ userId, justSignedIn: false }));
     }
     poll();
     const timer = setInterval(poll, POLL_MS);

@@ -1,11 +1,15 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { signedIn } from '../../state/signInSlice';
 
 /** More than the server ever lists at once. */
 const MOST_REMEMBERED = 300;
 
 const NEW_USER = { heard: [], muted: [], unread: false };
 
-/** For each user of this phone: the messages `heard`, the kinds `muted`, and whether any is `unread`. */
+/**
+ * For each user of this phone: the messages `heard`, the kinds `muted`, whether any is `unread`, and
+ * `justSignedIn` until the messages from before the sign-in have been fetched.
+ */
 export const noticesSlice = createSlice({
   name: 'notices',
   initialState: { users: {} },
@@ -14,6 +18,10 @@ export const noticesSlice = createSlice({
       state.users[userId] = { ...NEW_USER, ...state.users[userId], ...changes };
     },
   },
+  extraReducers: builder =>
+    builder.addCase(signedIn, (state, { payload: { user } }) => {
+      state.users[user.id] = { ...NEW_USER, ...state.users[user.id], justSignedIn: true };
+    }),
   selectors: { selectNotices: (state, userId) => state.users[userId] ?? NEW_USER },
 });
 

@@ -1,4 +1,4 @@
-import { act, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { device, leaveAndReturn, restart, sees, seesNo, signIn, tap } from '../../../testing/phone';
 import { openLeague } from '../../../testing/standIn';
 import * as pushService from './PushService';
@@ -8,18 +8,28 @@ const callUp = f =>
   f.homeDelegate.put(`/matches/${f.match.id}/lineups/${f.home.id}`, {
     entries: [{ userId: f.player.id, slot: 'starter' }],
   });
+const fine = f =>
+  f.staff.post('/staff/invoices', {
+    userId: f.player.id,
+    concept: 'Disciplinary fine',
+    amountCents: 15000,
+  });
 
-test('a notification is shown once, even after a restart, and a tap opens its screen', async () => {
-  const f = await openLeague();
-  await callUp(f);
+/** Signs the player in, and waits until the phone has fetched a notification from before. */
+async function signInToHear(f) {
+  await fine(f);
   await signIn(f, f.player);
+  await screen.findByLabelText('Notifications, some new');
+}
+
+test('only what comes after the sign-in is shown, once even after a restart, and a tap opens its screen', async () => {
+  const f = await openLeague();
+  await signInToHear(f);
+  await callUp(f);
+  leaveAndReturn();
   await waitFor(() => expect(titles()).toEqual(['You are called up']));
   await restart();
-  await f.staff.post('/staff/invoices', {
-    userId: f.player.id,
-    concept: 'Entry',
-    amountCents: 1500,
-  });
+  await fine(f);
   leaveAndReturn();
   await waitFor(() => expect(titles()).toEqual(['You are called up', 'New invoice']));
 
@@ -44,7 +54,7 @@ test('with permission denied nothing is shown, Home lists the task, and Profile 
 
 test('a kind switched off in Profile is not shown, whichever PushService brings it', async () => {
   const fake = { register: async () => true, onMessage: jest.fn(), showLocal: jest.fn() };
-  jest.spyOn(pushService, 'createPushService').mockReturnValue(fake);
+  const swapped = jest.spyOn(pushService, 'createPushService').mockReturnValue(fake);
   const f = await openLeague();
   await signIn(f, f.player);
   await tap('Profile', 'Call-ups');
@@ -52,4 +62,18 @@ test('a kind switched off in Profile is not shown, whichever PushService brings 
   for (const kind of ['call_up', 'date_change'])
     await act(() => emit({ id: kind, kind, title: kind, body: 'Body', route: '/news' }));
   expect(fake.showLocal.mock.calls).toEqual([['date_change', 'Body', '/news']]);
+  swapped.mockRestore();
+});
+
+test.each([
+  ['signing out', () => tap('Profile', 'Sign out', 'Yes, sign out')],
+  ['a sign-in that lapses', f => f.setClock(f.inDays(1000)).then(leaveAndReturn)],
+])('%s clears the tray', async (_, end) => {
+  const f = await openLeague();
+  await signInToHear(f);
+  await fine(f);
+  leaveAndReturn();
+  await waitFor(() => expect(titles()).toEqual(['New invoice']));
+  await end(f);
+  await waitFor(() => expect(titles()).toEqual([]));
 });
