@@ -6,3 +6,6 @@ export function watchConnection(listener) {
   tell();
   return () => watch.abort();
 }
+
+/** A browser reports changes to hidden pages too. */
+export const refreshConnection = async () => {};
