@@ -1,3 +1,5 @@
+import { idempotencyKeys } from '@pelota/rules/idempotency';
+import { isPlainObject, nanoid } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import axios from 'axios';
 import { useEffect } from 'react';
@@ -10,7 +12,7 @@ const UNREACHABLE = {
 
 const http = axios.create({ timeout: 60000 });
 
-async function baseQuery(request, { getState, dispatch }) {
+async function callServer(request, { getState, dispatch }) {
   const { token } = getState();
   try {
     return {
@@ -31,6 +33,16 @@ async function baseQuery(request, { getState, dispatch }) {
   }
 }
 
+const withKey = idempotencyKeys(nanoid);
+
+// A file goes without a key: one cannot be told from another here, and importing twice adds nobody.
+const baseQuery = (request, store) =>
+  isPlainObject(request.data)
+    ? withKey(request, key =>
+        callServer({ ...request, headers: { ...request.headers, ...key } }, store),
+      )
+    : callServer(request, store);
+
 export const api = createApi({
   baseQuery,
   tagTypes: EVERYTHING,
@@ -49,7 +61,7 @@ export const api = createApi({
     }),
     send: build.mutation({
       query: request => request,
-      invalidatesTags: (_, error) => (error ? [] : EVERYTHING),
+      invalidatesTags: (_, error, { method }) => (error || method === 'GET' ? [] : EVERYTHING),
     }),
   }),
 });
@@ -77,4 +89,15 @@ export function useSend() {
     const [method, url] = route.split(' ');
     return trigger({ method, url, data, ...more }).unwrap();
   };
+}
+
+/** Every item of a list route, through the `send` of `useSend`. */
+export async function fetchWholeList(send, url, params) {
+  const items = [];
+  for (let cursor; cursor !== null;) {
+    const page = await send(`GET ${url}`, null, { params: { ...params, cursor } });
+    items.push(...page.items);
+    cursor = page.next;
+  }
+  return items;
 }

@@ -1,3 +1,4 @@
+import { showEuros } from '@pelota/rules/money';
 import { capitalise } from '@pelota/rules/text';
 import { Refusal, conflict, invalid, notFound } from './errors.js';
 
@@ -17,37 +18,44 @@ const FORMATS = {
 };
 
 const WORDING = {
-  required: () => 'is required',
-  type: ({ type }) => `must be ${TYPES[[type].flat()[0]] ?? type}`,
-  format: ({ format }) => `must be ${FORMATS[format] ?? format}`,
-  enum: ({ allowedValues }) => `must be one of: ${allowedValues.map(String).join(', ')}`,
-  minLength: ({ limit }) => (limit === 1 ? 'is required' : `needs at least ${limit} characters`),
-  maxLength: ({ limit }) => `can have at most ${limit} characters`,
-  minItems: ({ limit }) => `must list at least ${limit}`,
-  maxItems: ({ limit }) => `can list at most ${limit}`,
-  minimum: ({ limit }) => `must be at least ${limit}`,
-  maximum: ({ limit }) => `must be at most ${limit}`,
-  uniqueItems: () => 'lists something twice',
-  toUtc: () => 'must be a real time between the years 1900 and 2200',
+  required: ({ name }) => `${name} is required.`,
+  type: ({ name, type }) => `${name} must be ${TYPES[[type].flat()[0]] ?? type}.`,
+  format: ({ name, format }) => `${name} must be ${FORMATS[format] ?? format}.`,
+  enum: ({ name, allowedValues }) =>
+    `${name} must be one of: ${allowedValues.map(String).join(', ')}.`,
+  minLength: ({ name, limit }) =>
+    limit === 1 ? `${name} is required.` : `${name} needs at least ${limit} characters.`,
+  maxLength: ({ name, limit }) => `${name} can have at most ${limit} characters.`,
+  minItems: ({ name, limit }) => `${name} must list at least ${limit}.`,
+  maxItems: ({ name, limit }) => `${name} can list at most ${limit}.`,
+  minimum: ({ name, limit }) => `${name} must be at least ${limit}.`,
+  maximum: ({ name, limit }) => `${name} must be at most ${limit}.`,
+  uniqueItems: ({ name }) => `${name} lists something twice.`,
+  toUtc: ({ name }) => `${name} must be a real time between the years 1900 and 2200.`,
 };
+const notValid = ({ name }) => `${name} is not valid.`;
 
-function fieldErrors(faults) {
-  const fields = {};
+/** `fields` name each field after the API. `hints` name none, for a form to show under its own label. */
+function schemaRefusal(faults) {
+  const [fields, hints] = [{}, {}];
   for (const { instancePath, keyword, params } of faults.slice(0, MOST_FIELDS)) {
     const steps = [...instancePath.split('/'), params.missingProperty].filter(Boolean);
-    const words = (steps.findLast(step => /\D/.test(step)) ?? 'the body')
-      .replace(/Id$/, '')
-      .replace(/[A-Z]/g, ' $&')
-      .toLowerCase();
-    fields[steps.join('.') || 'body'] ??=
-      `${capitalise(words)} ${WORDING[keyword]?.(params) ?? 'is not valid'}.`;
+    const path = steps.join('.') || 'body';
+    const field = steps.findLast(step => /\D/.test(step)) ?? 'the body';
+    const words = field.replace(/(Id|Cents)$/, '').replace(/[A-Z]/g, ' $&');
+    const limit = field.endsWith('Cents') ? showEuros(params.limit) : params.limit;
+    const sentence = name => (WORDING[keyword] ?? notValid)({ ...params, limit, name });
+    fields[path] ??= sentence(capitalise(words.toLowerCase()));
+    hints[path] ??= sentence('This');
   }
-  return fields;
+  const refusal = invalid(fields);
+  refusal.body.hints = hints;
+  return refusal;
 }
 
 function toRefusal(error, request) {
   if (error instanceof Refusal) return error;
-  if (error.validation) return invalid(fieldErrors(error.validation));
+  if (error.validation) return schemaRefusal(error.validation);
   // Constraints catch what two calls at one instant slip past the handlers' own checks.
   if (['SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY', '23505'].includes(error.code))
     return conflict('duplicate', 'That already exists.');

@@ -1,4 +1,5 @@
 import { showEuros } from '@pelota/rules/money';
+import { INVOICES_CSV } from '../downloads.js';
 import { Euros, Input } from '../parts/fields.jsx';
 import { Action } from '../parts/Form.jsx';
 import { inWords, wordOptions } from '../parts/options.js';
@@ -54,6 +55,7 @@ export function Invoices() {
         search="Member's name"
         filters={{ status: ['Status', wordOptions(['pending', 'paid', 'cancelled'])] }}
         columns={COLUMNS}
+        csv={INVOICES_CSV}
         actions={actions}
         empty="No invoices"
       />

@@ -1,5 +1,7 @@
-import { LICENSE_TYPES } from '@pelota/rules/licenses';
+import { LICENSE_STATUSES, LICENSE_TYPES, shownStatus } from '@pelota/rules/licenses';
 import { showEuros } from '@pelota/rules/money';
+import { useWatch } from 'react-hook-form';
+import { LICENSES_CSV } from '../downloads.js';
 import { Download } from '../parts/Download.jsx';
 import { Day, Euros, Select, SelectFrom } from '../parts/fields.jsx';
 import { Action } from '../parts/Form.jsx';
@@ -7,20 +9,47 @@ import { inWords, wordOptions } from '../parts/options.js';
 import { Part } from '../parts/Part.jsx';
 import { People } from '../parts/People.jsx';
 import { Table } from '../parts/Table.jsx';
-import { showDay } from '../time.js';
+import { showDay, useClock } from '../time.js';
 
-const EXPIRY = <Day name="expiresAt" label="Last valid day" />;
+const CATEGORY = (
+  <SelectFrom name="category" label="Category" url="/categories" toOptions={wordOptions} />
+);
+
+const STATUS_OPTIONS = LICENSE_STATUSES.map(status => [
+  status,
+  status === 'rejected' ? 'Rejected or revoked' : inWords(status),
+]);
+
+function Expiry() {
+  const expiresAt = useWatch({ name: 'expiresAt' });
+  const today = useClock().show(Date.now(), 'yyyy-MM-dd');
+  return (
+    <>
+      <Day name="expiresAt" label="Last valid day" />
+      {expiresAt && expiresAt < today && (
+        <p role="alert">That day has passed, so the license will be expired.</p>
+      )}
+    </>
+  );
+}
+
+// Only what was edited is sent, so that a page opened before a renewal was paid does not undo it.
+const editedOf = (values, { formState }) =>
+  Object.fromEntries(
+    Object.entries(values).filter(([name, value]) => value !== formState.defaultValues[name]),
+  );
 
 const COLUMNS = {
   Member: 'fullName',
+  Club: 'clubName',
   Type: row => inWords(row.type),
   Category: 'category',
   Number: 'number',
   Expiry: row => showDay(row.expiresAt),
-  Status: row => inWords(row.status),
+  Status: row => inWords(shownStatus(row)),
 };
 
-const licenseActions = ({ id, fullName, status, expiresAt }) => (
+const licenseActions = ({ id, fullName, validationStatus, status, category, expiresAt }) => (
   <>
     {status === 'requested' && (
       <Action
@@ -28,7 +57,12 @@ const licenseActions = ({ id, fullName, status, expiresAt }) => (
         title={`Approve ${fullName}'s license`}
         route={`POST /staff/licenses/${id}/approve`}
       >
-        {EXPIRY}
+        {validationStatus === 'rejected' && (
+          <p role="alert">
+            The registration of {fullName} was rejected. A license does not undo that.
+          </p>
+        )}
+        <Expiry />
       </Action>
     )}
     {status === 'requested' && (
@@ -43,12 +77,27 @@ const licenseActions = ({ id, fullName, status, expiresAt }) => (
     )}
     {expiresAt && (
       <Action
-        name="Change expiry"
+        name="Change"
+        title={`Change ${fullName}'s license`}
         button="Save"
-        route={`PATCH /staff/licenses/${id}`}
-        initial={{ expiresAt }}
+        initial={{ category, expiresAt }}
+        submit={(values, send, form) => send(`PATCH /staff/licenses/${id}`, editedOf(values, form))}
       >
-        {EXPIRY}
+        {CATEGORY}
+        <Expiry />
+        <p className="quiet">A later day cancels any unpaid invoice for its renewal.</p>
+      </Action>
+    )}
+    {expiresAt && (
+      <Action
+        name="Revoke"
+        title={`Revoke ${fullName}'s license?`}
+        route={`POST /staff/licenses/${id}/revoke`}
+      >
+        <p>
+          It ends now, and any unpaid invoice for its renewal is cancelled. {fullName} will be told,
+          and may apply again.
+        </p>
       </Action>
     )}
   </>
@@ -78,8 +127,8 @@ const GRANT = (
   >
     <People one name="people" label="Member" />
     <Select name="type" label="Type" options={wordOptions(LICENSE_TYPES)} />
-    <SelectFrom name="category" label="Category" url="/categories" toOptions={wordOptions} />
-    {EXPIRY}
+    {CATEGORY}
+    <Expiry />
   </Action>
 );
 
@@ -100,7 +149,12 @@ export function Licenses() {
         />
       </Part>
       <Part title="Licenses" actions={GRANT}>
-        <LicenseTable search="Name or number" empty="No licenses found." />
+        <LicenseTable
+          search="Name or number"
+          filters={{ status: ['Status', STATUS_OPTIONS] }}
+          csv={LICENSES_CSV}
+          empty="No licenses found."
+        />
       </Part>
     </Part>
   );

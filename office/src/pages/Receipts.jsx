@@ -1,4 +1,5 @@
 import { showEuros } from '@pelota/rules/money';
+import { useWatch } from 'react-hook-form';
 import { Euros, Select, SelectFrom } from '../parts/fields.jsx';
 import { Action, Delete } from '../parts/Form.jsx';
 import { inWords, wordOptions } from '../parts/options.js';
@@ -13,7 +14,7 @@ const COLUMNS = {
     [row.matchTitle, row.filledInAt && `(names filled in on ${showDay(row.filledInAt)})`]
       .filter(Boolean)
       .join(' '),
-  Issuer: row => inWords(row.issuer),
+  Issuer: row => row.clubName ?? inWords(row.issuer),
   Amount: row => showEuros(row.amountCents),
   Status: row => inWords(row.status),
   Signature: row => <Signature svg={row.signatureImage} height={36} />,
@@ -32,6 +33,9 @@ const actions = ({ id, status, fullName, amountCents }) => (
   </>
 );
 
+const IssuingClub = () =>
+  useWatch({ name: 'issuer' }) === 'club' && <SelectFrom name="clubId" label="Club" url="/clubs" />;
+
 /** `initial` may name the `matchId` and the `refereeId`. */
 export const IssueReceipt = ({ main, initial }) => (
   <Action
@@ -39,6 +43,7 @@ export const IssueReceipt = ({ main, initial }) => (
     name="Issue receipt"
     route="POST /staff/receipts"
     initial={{ issuer: 'federation', ...initial }}
+    toBody={receipt => (receipt.issuer === 'club' ? receipt : { ...receipt, clubId: null })}
   >
     <SelectFrom
       name="refereeId"
@@ -48,6 +53,7 @@ export const IssueReceipt = ({ main, initial }) => (
       toOptions={referees => referees.map(({ id, fullName }) => [id, fullName])}
     />
     <Select name="issuer" label="Issuer" options={wordOptions(['federation', 'club'])} />
+    <IssuingClub />
     <Euros />
   </Action>
 );

@@ -1,21 +1,30 @@
 import { useState } from 'react';
 import { useSend } from '../api.js';
 
-export function Download({ url, fileName, children }) {
+/** A button that saves the file at `url`, or the one that `make(send)` gives. */
+export function Download({
+  url,
+  make = send => send(`GET ${url}`, null, { responseType: 'blob' }),
+  fileName,
+  children,
+}) {
   const send = useSend();
   const [error, setError] = useState(null);
+  const [busy, setBusy] = useState(false);
   function save(blob) {
     const href = URL.createObjectURL(blob);
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
     URL.revokeObjectURL(href);
     setError(null);
   }
+  async function download() {
+    setBusy(true);
+    await make(send).then(save, setError);
+    setBusy(false);
+  }
   return (
     <>
-      <button
-        className="outline"
-        onClick={() => send(`GET ${url}`, null, { responseType: 'blob' }).then(save, setError)}
-      >
+      <button className="outline" aria-busy={busy} disabled={busy} onClick={download}>
         {children}
       </button>
       {error && <span role="alert">{error.message}</span>}

@@ -3,20 +3,29 @@ import { createPortal } from 'react-dom';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useSend } from '../api.js';
 
+const isSingleValue = value => value === null || ['string', 'number'].includes(typeof value);
+
 /** A form of the fields in fields.jsx. It runs `submit(values, send, form)`, and shows what the server refuses. */
 export function Form({ initial, submit, button, onCancel, children }) {
   const form = useForm({ defaultValues: initial });
   const send = useSend();
   const { errors, isSubmitting } = form.formState;
 
+  // A refusal that marks a field is told by that field's label, which the server does not know.
+  const element = useRef(null);
+  const [refusal, setRefusal] = useState(null);
+  useEffect(() => {
+    const marked = errors.root && element.current.querySelector('[aria-invalid=true]');
+    marked?.focus();
+    setRefusal(marked ? `Check “${marked.labels[0].textContent}”.` : errors.root?.message);
+  }, [errors.root, isSubmitting]);
+
   async function run(values) {
     try {
       await submit(values, send, form);
-    } catch ({ message, fields = {} }) {
-      const shown = Object.keys(fields).filter(name =>
-        ['string', 'number'].includes(typeof form.getValues(name)),
-      );
-      for (const name of shown) form.setError(name, { message: fields[name] });
+    } catch ({ message, fields = {}, hints = fields }) {
+      const shown = Object.keys(fields).filter(name => isSingleValue(form.getValues(name)));
+      for (const name of shown) form.setError(name, { message: hints[name] });
       form.setError('root', { message });
     }
   }
@@ -26,9 +35,9 @@ export function Form({ initial, submit, button, onCancel, children }) {
   }
   return (
     <FormProvider {...form}>
-      <form onSubmit={onSubmit}>
+      <form ref={element} onSubmit={onSubmit}>
         {children}
-        {errors.root && <p role="alert">{errors.root.message}</p>}
+        {refusal && !isSubmitting && <p role="alert">{refusal}</p>}
         <div className="actions">
           {onCancel && (
             <button type="button" className="outline secondary" onClick={onCancel}>

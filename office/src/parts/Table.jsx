@@ -1,7 +1,12 @@
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
-import { useList } from '../api.js';
+import { fetchWholeList, useList } from '../api.js';
+import { csvFile } from '../csv.js';
+import { useClock } from '../time.js';
+import { Download } from './Download.jsx';
 import { Loaded } from './Loaded.jsx';
+
+const valueOf = (cell, row, clock) => (typeof cell === 'string' ? row[cell] : cell(row, clock));
 
 /** `columns` maps a heading to a field's name or a function of the row. `actions(row)` gives its buttons. */
 export function Rows({ rows, columns, actions, empty }) {
@@ -22,7 +27,7 @@ export function Rows({ rows, columns, actions, empty }) {
         {rows.map((row, index) => (
           <tr key={row.id ?? index}>
             {Object.entries(columns).map(([heading, cell]) => (
-              <td key={heading}>{typeof cell === 'string' ? row[cell] : cell(row)}</td>
+              <td key={heading}>{valueOf(cell, row)}</td>
             ))}
             {actions && (
               <td>
@@ -36,8 +41,28 @@ export function Rows({ rows, columns, actions, empty }) {
   );
 }
 
-/** The rows of a list route. `search` labels a search box, and `filters` maps a parameter to `[label, options]`. */
-export function Table({ url, params, search, filters = {}, ...table }) {
+function CsvDownload({ url, params, name, columns }) {
+  const clock = useClock();
+  async function make(send) {
+    const rows = await fetchWholeList(send, url, params);
+    return csvFile([
+      Object.keys(columns),
+      ...rows.map(row => Object.values(columns).map(cell => valueOf(cell, row, clock))),
+    ]);
+  }
+  return (
+    <Download make={make} fileName={`${name}.csv`}>
+      Download CSV
+    </Download>
+  );
+}
+
+/**
+ * The rows of a list route. `search` labels a search box, and `filters` maps a parameter to
+ * `[label, options]`. `csv` offers all the rows that they leave as a file: see downloads.js. It needs
+ * only a `name` where the table's own columns are plain values.
+ */
+export function Table({ url, params, search, filters = {}, csv, ...table }) {
   const [chosen, setChosen] = useState({});
   const [settled] = useDebounce(chosen, 200);
   const read = useList(url, { ...params, ...settled });
@@ -67,6 +92,14 @@ export function Table({ url, params, search, filters = {}, ...table }) {
             ))}
           </select>
         ))}
+        {csv && read.data?.length > 0 && (
+          <CsvDownload
+            url={url}
+            params={{ ...params, ...chosen }}
+            columns={table.columns}
+            {...csv}
+          />
+        )}
       </div>
       <Loaded read={read}>{rows => <Rows rows={rows} {...table} />}</Loaded>
       {read.more && (
