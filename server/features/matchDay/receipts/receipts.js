@@ -6,6 +6,7 @@ import { readSignature } from '../../../services/signatureReader.js';
 import { notify } from '../../base/notifications/notify.js';
 import { getMatch } from '../../competitions/matches/matches.js';
 import { roleChecker } from '../../people/accounts/users.js';
+import { assertClub } from '../../people/clubs/clubs.js';
 
 const selectReceipts = db =>
   db
@@ -77,13 +78,9 @@ export function listReceipts(db, { refereeId, status, cursor }) {
 async function issuingClubName(db, issuer, clubId) {
   if (!clubId) return null;
   if (issuer !== 'club') throw invalid({ clubId: "Only a club's receipt names a club." });
-  const club = await db
-    .selectFrom('clubs')
-    .select('name')
-    .where('id', '=', clubId)
-    .executeTakeFirst();
-  if (!club) throw invalid({ clubId: 'There is no such club.' });
-  return club.name;
+  await assertClub(db, clubId);
+  const club = db.selectFrom('clubs').select('name').where('id', '=', clubId);
+  return (await club.executeTakeFirst()).name;
 }
 
 export async function issueReceipt(call, { clubId, ...receipt }) {
