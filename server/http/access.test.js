@@ -34,6 +34,7 @@ const LET_IN = {
     POST /staff/users/:id/reject, POST /staff/users/import, GET /staff/users/import/template,
     POST /staff/users/:id/merge, DELETE /staff/users/:id,
     GET /staff/licenses, POST /staff/licenses, PATCH /staff/licenses/:id,
+    POST /staff/licenses/:id/revoke,
     POST /staff/licenses/:id/approve, POST /staff/licenses/:id/reject, GET /staff/fees,
     PUT /staff/fees/:type, GET /staff/invoices, POST /staff/invoices,
     POST /staff/invoices/:id/mark-paid, POST /staff/invoices/:id/cancel, GET /staff/refunds,

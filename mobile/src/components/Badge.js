@@ -26,6 +26,7 @@ const STATUS_TONES = {
   open: 'brand',
   expired: 'bad',
   rejected: 'bad',
+  revoked: 'bad',
   withdrawn: 'muted',
 };
 

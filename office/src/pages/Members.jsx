@@ -1,4 +1,5 @@
 import { ERASING_TERMS, MEMBER_ROLES } from '@pelota/rules/accounts';
+import { MEMBERS_CSV } from '../downloads.js';
 import { Checks, Day, Input, SelectFrom } from '../parts/fields.jsx';
 import { Action } from '../parts/Form.jsx';
 import { inWords, wordOptions } from '../parts/options.js';
@@ -90,6 +91,7 @@ export function Members() {
     >
       <MemberTable
         search="Name or e-mail"
+        csv={MEMBERS_CSV}
         filters={{
           role: ['Role', wordOptions(MEMBER_ROLES)],
           validationStatus: ['Status', wordOptions(['pending', 'validated', 'rejected'])],

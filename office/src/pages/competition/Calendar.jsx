@@ -1,6 +1,7 @@
 import { roundLabel } from '@pelota/rules/rounds';
 import { useNavigate } from 'react-router';
 import { useList } from '../../api.js';
+import { MATCHES_CSV } from '../../downloads.js';
 import { Select, Time, Whole } from '../../parts/fields.jsx';
 import { Action } from '../../parts/Form.jsx';
 import { namedOptions } from '../../parts/options.js';
@@ -88,6 +89,7 @@ export function Calendar({ competition, teams, stages }) {
   return (
     <Part title="Matches" actions={actions}>
       <MatchTable
+        csv={MATCHES_CSV}
         params={{ competitionId: competition.id }}
         filters={{
           ...(stages.length > 1 && { stageId: ['Stage', namedOptions(stages)] }),
