@@ -2,7 +2,7 @@
 // or to a function of `(row, clock)`. Values are numbers or plain text, and days are YYYY-MM-DD.
 import { shownStatus } from '@pelota/rules/licenses';
 import { scoreLine, sideOf } from '@pelota/rules/matches';
-import { roundLabel } from '@pelota/rules/rounds';
+import { groupTitle, roundTitle } from '@pelota/rules/stageText';
 import { inWords } from './parts/options.js';
 
 const timeOf = field => (row, clock) => clock.show(row[field], 'yyyy-MM-dd HH:mm');
@@ -50,7 +50,7 @@ export const MATCHES_CSV = {
   name: 'matches',
   columns: {
     Competition: 'competitionName',
-    Round: match => roundLabel(match.round),
+    Round: match => roundTitle(match),
     When: timeOf('scheduledAt'),
     Venue: 'venue',
     Home: match => sideOf(match, 'home').name,
@@ -59,5 +59,23 @@ export const MATCHES_CSV = {
     Score: match => match.ending && scoreLine(match),
     Winner: match => match.winner && sideOf(match, match.winner).name,
     Officials: match => match.officials.map(official => official.fullName).join(', '),
+  },
+};
+
+export const STANDINGS_CSV = {
+  name: 'standings',
+  columns: {
+    Group: row => row.group && groupTitle(row.group),
+    Place: 'place',
+    Name: 'name',
+    Played: 'played',
+    Won: 'won',
+    Lost: 'lost',
+    'Sets won': 'setsWon',
+    'Sets lost': 'setsLost',
+    'Points for': 'pointsFor',
+    'Points against': 'pointsAgainst',
+    Deducted: 'deducted',
+    Points: 'points',
   },
 };

@@ -41,7 +41,7 @@ export function Rows({ rows, columns, actions, empty }) {
   );
 }
 
-function CsvDownload({ url, params, name, columns }) {
+export function CsvDownload({ url, params, name, columns }) {
   const clock = useClock();
   async function make(send) {
     const rows = await fetchWholeList(send, url, params);

@@ -37,6 +37,7 @@ const QUERIES = {
   news: ownColumns('news', 'title as name'),
   competitions: ownColumns('competitions', 'name'),
   stages: inCompetition('stages'),
+  rulings: inCompetition('rulings'),
   teams: ownColumns('teams', 'name'),
   matches: match,
   reports: match,

@@ -30,6 +30,9 @@ export const removeWhere = condition => (job, table, column) =>
     .where(eb => condition(eb, job))
     .execute();
 
+export const removeMentions = ({ db, person }, table, column) =>
+  db.deleteFrom(table).where(holding(column, person.id)).execute();
+
 export const move = ({ db, person, into }, table, column) =>
   db.updateTable(table).set(column, into.id).where(column, '=', person.id).execute();
 

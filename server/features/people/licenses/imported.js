@@ -1,8 +1,8 @@
-import { licenseSeason } from '@pelota/rules/licenses';
+import { termUntil } from '@pelota/rules/licenses';
 import { insertAlike } from '../../../db/insertAlike.js';
 import { inBatches, newId } from '../../../db/rows.js';
 import { adoptLabel } from '../../base/labels/labels.js';
-import { cancelInvoice } from '../invoices/invoices.js';
+import { cancelRenewal } from '../invoices/invoices.js';
 import { takeNumbers } from './numbers.js';
 
 /** Gives each of the `holders`, `{id, license}`, an approved license. */
@@ -18,12 +18,12 @@ export async function storeLicenses({ db, now }, holders) {
     'licenses',
     holders.map(({ id, license }) => ({
       type: license.type,
-      expiresAt: license.expiresAt,
+      ...termUntil(license.expiresAt),
       id: newId(),
       userId: id,
       number: license.number ?? spare.pop(),
       category: categories.get(license.category),
-      season: licenseSeason(license.expiresAt),
+
       decision: 'approved',
       requestedAt: now,
     })),
@@ -31,7 +31,8 @@ export async function storeLicenses({ db, now }, holders) {
 }
 
 /** Gives licenses, each `{id, category, expiresAt, extended}`, these values. One that is extended needs no renewal. */
-export async function updateLicenses({ db }, updates) {
+export async function updateLicenses(call, updates) {
+  const { db } = call;
   const alike = new Map();
   for (const { id, category, expiresAt } of updates) {
     const key = `${expiresAt} ${category}`;
@@ -39,18 +40,13 @@ export async function updateLicenses({ db }, updates) {
     alike.get(key).ids.push(id);
   }
   const extended = new Set(updates.filter(update => update.extended).map(update => update.id));
-  const pending = db
-    .selectFrom('invoices')
-    .select(['id', 'licenseId'])
-    .where('status', '=', 'pending');
-  for (const { id, licenseId } of await pending.execute())
-    if (extended.has(licenseId)) await cancelInvoice(db, id);
+  const pending = db.selectFrom('invoices').select('licenseId').where('status', '=', 'pending');
+  for (const { licenseId } of await pending.execute())
+    if (extended.has(licenseId)) await cancelRenewal(call, licenseId);
 
   for (const { category: typed, expiresAt, ids } of alike.values()) {
     const category = typed && (await adoptLabel(db, 'category', typed));
-    const update = db
-      .updateTable('licenses')
-      .set({ category, expiresAt, season: licenseSeason(expiresAt) });
+    const update = db.updateTable('licenses').set({ category, ...termUntil(expiresAt) });
     await inBatches(ids, some => update.where('id', 'in', some).execute());
   }
 }

@@ -1,9 +1,11 @@
 import { LIMITS } from '@pelota/rules/limits';
 import { isEnteredByHand, isOpenLeague } from '@pelota/rules/stages';
 import { useController } from 'react-hook-form';
+import { STANDINGS_CSV } from '../../../downloads.js';
 import { Input } from '../../../parts/fields.jsx';
 import { Action, Delete } from '../../../parts/Form.jsx';
 import { Part } from '../../../parts/Part.jsx';
+import { CsvDownload } from '../../../parts/Table.jsx';
 import { GroupTables } from './GroupTables.jsx';
 import { Pairings } from './Pairings.jsx';
 import { SlotFields } from './SlotFields.jsx';
@@ -26,6 +28,13 @@ function StageActions({ competition, stage, stages, teams }) {
   const isPlain = stages.length === 1 && isOpenLeague(stage);
   return (
     <>
+      {stage.begun && (
+        <CsvDownload
+          url={`/competitions/${competition.id}/standings`}
+          params={{ stageId: stage.id }}
+          {...STANDINGS_CSV}
+        />
+      )}
       {isEnteredByHand(stage) && stage.begun && (
         <Action
           name={stage.closed ? 'Open again' : 'Mark finished'}
