@@ -23,7 +23,10 @@ export function hasWords(typed) {
 }
 
 /** Orders by code unit, so that every device and database agrees. */
-export const compareText = (a, b) => Number(a > b) - Number(a < b);
+export function compareText(a, b) {
+  if (a === b) return 0;
+  return a < b ? -1 : Number(a > b);
+}
 
 /** What a name is sorted by: its folded text, with each number as wide as any other. */
 export const sortKey = name => fold(name).replace(/\d+/g, digits => digits.padStart(10, '0'));

@@ -35,7 +35,7 @@ const STAGE_SPAN = 4 * LIMITS.teamsPerCompetition;
 
 const inPlayingOrder = (a, b) =>
   compareText(a.scheduledAt, b.scheduledAt) ||
-  b.bracketSlot - a.bracketSlot ||
+  (b.bracketSlot ?? 0) - (a.bracketSlot ?? 0) ||
   compareText(a.id, b.id);
 
 function seatsOf(stage, teams, earlier) {
