@@ -1,14 +1,12 @@
 import { raiseEditions } from './db/editions.js';
+import { isDeadlock } from './db/postgres.js';
 import { dispatchEvent } from './events.js';
 
-/**
- * Runs `work(call)` in one transaction, which is the call's `db`. The call can `emit(event, what)`
- * (see events.js), `publish(...scopes)` if it changed what the public reads (see db/editions.js), and
- * leave `afterCommit(task)` what must wait until its work is safe.
- */
-export async function transact(context, work) {
-  const [tasks, scopes] = [[], new Set()];
-  const result = await context.db.transaction().execute(async db => {
+const MOST_ATTEMPTS = 4;
+
+const attempt = (context, work) =>
+  context.db.transaction().execute(async db => {
+    const [tasks, scopes] = [[], new Set()];
     const call = {
       ...context,
       db,
@@ -19,8 +17,24 @@ export async function transact(context, work) {
     const answer = await work(call);
     // Last, because other transactions wait for these rows.
     await raiseEditions(db, scopes);
-    return answer;
+    return { answer, tasks };
   });
+
+const commit = (context, work, attemptsLeft) =>
+  attempt(context, work).catch(error => {
+    if (!isDeadlock(error) || attemptsLeft === 1) throw error;
+    return commit(context, work, attemptsLeft - 1);
+  });
+
+/**
+ * Runs `work(call)` in one transaction, which is the call's `db`. The call can `emit(event, what)`
+ * (see events.js), `publish(...scopes)` if it changed what the public reads (see db/editions.js), and
+ * leave `afterCommit(task)` what must wait until its work is safe.
+ *
+ * Work that loses a deadlock is run again, so it must change nothing outside the database.
+ */
+export async function transact(context, work) {
+  const { answer, tasks } = await commit(context, work, MOST_ATTEMPTS);
   for (const task of tasks) task();
-  return result;
+  return answer;
 }

@@ -1,19 +1,23 @@
-import fs from 'node:fs';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { plural } from '@pelota/rules/text';
-import { openDatabase } from '../db/open.js';
+import { assertDatabase, openDatabase } from '../db/open.js';
+import { LOCK_RETRY_MS } from '../db/sqlite.js';
 import { rebuildAll } from '../features/competitions/facts/rebuild.js';
 import { readSettings } from '../settings.js';
-import { StartError } from '../startError.js';
+
+/** Leaves the write lock free for long enough that a waiting server gets it. */
+const giveWay = () => sleep(5 * LOCK_RETRY_MS);
 
 export default {
   usage: 'rebuild',
   description: 'derive every stored table again from the signed reports',
   async run() {
     const settings = readSettings(process.env);
-    if (!settings.databaseUrl && !fs.existsSync(settings.sqliteFile))
-      throw new StartError(`There is no database at ${settings.sqliteFile}. Check DATA_DIR.`);
+    assertDatabase(settings);
     const db = await openDatabase(settings);
-    const differences = await rebuildAll({ db, settings }).finally(() => db.destroy());
+    const differences = await rebuildAll({ db, settings }, { afterEach: giveWay }).finally(() =>
+      db.destroy(),
+    );
     for (const line of differences) console.log(line);
     console.log(
       differences.length

@@ -1,15 +1,56 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
 export const IN_MEMORY = ':memory:';
 
-/** Takes the write lock at once. A plain BEGIN fails as busy when another process writes too. */
-class WriteLockDriver extends SqliteDriver {
+/** While another process writes, a write tries again this often, and for this long. */
+export const LOCK_RETRY_MS = 2;
+export const LOCK_WAIT_MS = 15000;
+
+/** For a file that other processes write too. */
+class SharedFileDriver extends SqliteDriver {
+  #sqlite;
+
+  constructor(config, sqlite) {
+    super(config);
+    this.#sqlite = sqlite;
+  }
+
+  async acquireConnection() {
+    const connection = await super.acquireConnection();
+    return {
+      executeQuery: query => this.#executeInTurn(connection, query),
+      streamQuery: (...given) => connection.streamQuery(...given),
+    };
+  }
+
+  /** SQLite's own wait for a lock stops the whole process. This one lets other calls read meanwhile. */
+  async #executeInTurn(connection, query) {
+    for (const end = performance.now() + LOCK_WAIT_MS; ;) {
+      try {
+        return await connection.executeQuery(query);
+      } catch (error) {
+        const locked = error.code?.startsWith('SQLITE_BUSY') && !this.#sqlite.inTransaction;
+        if (!locked || performance.now() > end) throw error;
+      }
+      await super.releaseConnection();
+      await sleep(LOCK_RETRY_MS);
+      await super.acquireConnection();
+    }
+  }
+
+  /** Takes the write lock at once. After a plain BEGIN it could not be waited for. */
   async beginTransaction(connection) {
     await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+
+  /** On a full disk SQLite has rolled back already, and a second try would hide the cause. */
+  async rollbackTransaction(connection) {
+    if (this.#sqlite.inTransaction) await super.rollbackTransaction(connection);
   }
 }
 
@@ -18,11 +59,12 @@ export function sqliteDialect(file) {
     fs.mkdirSync(path.dirname(file), { recursive: true, mode: 0o700 });
     if (!fs.existsSync(file)) fs.appendFileSync(file, '', { mode: 0o600 });
   }
-  const sqlite = new Database(file, { timeout: 15000 });
+  const sqlite = new Database(file, { timeout: LOCK_WAIT_MS });
   sqlite.pragma('journal_mode = WAL');
   // In WAL mode only FULL syncs every commit.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
+  sqlite.pragma('busy_timeout = 0');
 
   const statements = new LRUCache({
     max: 300,
@@ -34,6 +76,6 @@ export function sqliteDialect(file) {
     database: { prepare: text => statements.memo(text), close: () => sqlite.close() },
   };
   return Object.assign(new SqliteDialect(config), {
-    createDriver: () => new WriteLockDriver(config),
+    createDriver: () => new SharedFileDriver(config, sqlite),
   });
 }

@@ -11,20 +11,39 @@ function describe({ table, key }, { before, after }) {
   return `${name}: ${changed.map(column => `${column} was ${before[column]}, is ${after[column]}`).join('; ')}`;
 }
 
+/** A competition that was right is not published, so that what the servers have cached stays good. */
+async function rebuildOne(call, { id, name }) {
+  const scopes = [];
+  const tables = await changeCompetition(
+    { ...call, publish: (...some) => scopes.push(...some) },
+    id,
+  );
+  const lines = Object.values(tables).flatMap(table =>
+    table.changes.map(change => `${name}: ${describe(table, change)}`),
+  );
+  if (lines.length) call.publish(...scopes);
+  return lines;
+}
+
+function skipDeleted(error) {
+  if (error.statusCode !== 404) throw error;
+  return [];
+}
+
 /** Derives every competition again from its facts, which is a change of nothing. Gives a line for each difference. */
 export async function rebuildAll(
   { db, settings, now = new Date().toISOString() },
-  { onlyOutdated = false } = {},
+  { onlyOutdated = false, afterEach } = {},
 ) {
   const competitions = db
     .selectFrom('competitions')
     .select(['id', 'name'])
     .$if(onlyOutdated, q => q.where('outdated', '=', 1));
   const lines = [];
-  for (const { id, name } of await competitions.execute()) {
-    const tables = await transact({ db, settings, now }, call => changeCompetition(call, id));
-    for (const table of Object.values(tables))
-      lines.push(table.changes.map(change => `${name}: ${describe(table, change)}`));
+  for (const competition of await competitions.execute()) {
+    const rebuilding = transact({ db, settings, now }, call => rebuildOne(call, competition));
+    lines.push(await rebuilding.catch(skipDeleted));
+    await afterEach?.();
   }
   return lines.flat();
 }

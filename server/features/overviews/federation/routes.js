@@ -1,15 +1,21 @@
 import { ANYONE } from '../../../http/access.js';
+import { Refusal } from '../../../http/errors.js';
 import * as s from '../../../http/schema.js';
 
 export default [
   {
     route: 'GET /health',
-    summary: 'Answers once the server and its database are ready',
+    summary: 'Answers 200 while the database takes writes, and 503 while it does not',
     access: ANYONE,
     reply: s.done,
-    handler: async ({ db }) => ({
-      ok: Boolean(await db.selectFrom('editions').select('value').executeTakeFirst()),
-    }),
+    async handler({ canWrite }) {
+      if (await canWrite()) return { ok: true };
+      throw new Refusal(
+        503,
+        'unhealthy',
+        'The database cannot be written. It may be down, or its disk full.',
+      );
+    },
   },
   {
     route: 'GET /federation',
