@@ -2,6 +2,7 @@ import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { EVERYTHING, raiseEditions } from './db/editions.js';
+import { writeProbe } from './db/health.js';
 import { startLinkMailer } from './features/people/accounts/linkMailer.js';
 import { userOfToken } from './features/people/accounts/signIns.js';
 import { requireDeclaredAccess } from './http/access.js';
@@ -52,13 +53,14 @@ export async function buildApp({
     userOfToken,
     routes: ROUTES,
     remember: publicMemory(db),
+    canWrite: writeProbe(db, app.log),
   };
   app.decorate('services', services);
 
   requireDeclaredAccess(app);
   handleErrors(app);
   readInput(app);
-  await protect(app, settings);
+  await protect(app, services);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(swagger, {
     openapi: {

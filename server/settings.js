@@ -43,14 +43,14 @@ const ENVIRONMENT = object({
     .default('Europe/Madrid')
     .test('zone', 'TIME_ZONE must be a zone name such as Europe/Madrid', isTimeZone),
   RATE_LIMIT: whole(1, 1e12).default(6000),
-  TRUST_PROXY: string().lowercase().default('off'),
+  TRUST_PROXY: string().lowercase().default('loopback'),
   PAYMENT_PAGE_URL: url('https:', 'http:'),
   PAYMENT_SECRET: string().when('PAYMENT_PAGE_URL', ([page], secret) =>
     page ? secret.required('PAYMENT_PAGE_URL needs PAYMENT_SECRET too') : secret,
   ),
 });
 
-/** Off, a number of proxies in front ("true" is one), or their addresses. */
+/** Off, a number of proxies in front ("true" is one), or their addresses, such as "loopback". */
 function trustedProxies(value) {
   if (['off', 'false', 'no', '0'].includes(value)) return false;
   const hops = ['on', 'true', 'yes'].includes(value) ? 1 : Number(value);
@@ -58,7 +58,9 @@ function trustedProxies(value) {
   try {
     return proxyAddr.compile(value.split(/\s*,\s*/));
   } catch {
-    throw new StartError('TRUST_PROXY must be on, off, a number of proxies, or their addresses.');
+    throw new StartError(
+      'TRUST_PROXY must be loopback, on, off, a number of proxies, or their addresses.',
+    );
   }
 }
 

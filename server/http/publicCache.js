@@ -27,7 +27,8 @@ export function publicMemory(db) {
 /**
  * Gives a wrapper for handlers whose reply depends only on the address and on public data: not on
  * the caller, nor on the clock. Its scope's edition is read for every call, so no server that
- * shares the database gives a stale reply. Replies are kept compressed too.
+ * shares the database gives a stale reply. Replies are kept compressed too, and calls that miss
+ * at the same time share one computation.
  */
 export function publicCache(db) {
   const readEdition = editionReader(db);
@@ -36,17 +37,33 @@ export function publicCache(db) {
     sizeCalculation: ({ plain, gzip }, url) =>
       plain.length + gzip.buffer.byteLength + url.length + 200,
   });
+  const underWay = new Map();
+
+  function refresh(url, etag, serialized) {
+    const key = `${etag} ${url}`;
+    async function compute() {
+      const plain = Buffer.from(await serialized());
+      const fresh = { etag, plain, gzip: gzipSync(plain, { chunkSize: 4096 }) };
+      replies.set(url, fresh);
+      return fresh;
+    }
+    if (!underWay.has(key))
+      underWay.set(
+        key,
+        compute().finally(() => underWay.delete(key)),
+      );
+    return underWay.get(key);
+  }
 
   return (handler, cached) => async (request, reply) => {
     const { params, query } = request;
     const scope = typeof cached === 'string' ? cached : await cached({ db, params, query });
     const etag = `W/"${await readEdition(scope)}"`;
     let kept = replies.get(request.url);
-    if (kept?.etag !== etag) {
-      const plain = Buffer.from(reply.serialize(await handler(request, reply)));
-      kept = { etag, plain, gzip: gzipSync(plain, { chunkSize: 4096 }) };
-      replies.set(request.url, kept);
-    }
+    if (kept?.etag !== etag)
+      kept = await refresh(request.url, etag, async () =>
+        reply.serialize(await handler(request, reply)),
+      );
     reply
       .header('etag', etag)
       .header('cache-control', 'no-cache')

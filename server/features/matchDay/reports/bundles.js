@@ -8,7 +8,25 @@ import { playerIdsIn, playersForMatch, rosterPlayers } from './players.js';
 import { openReport } from './reports.js';
 
 const BUNDLES_PER_PAGE = 10;
+/** A page ends with the bundle that takes it past this many characters. */
+const PAGE_LENGTH = 100000;
+const PLAYERS_PER_CLUB = 300;
 const PLAYERS_FOUND = 30;
+
+/** A club's likeliest stand-ins: those whose licenses run longest. Any others are found by search. */
+const clubPlayerIds = (db, clubId) =>
+  db
+    .selectFrom('users')
+    .leftJoin('licenses', join =>
+      join.onRef('licenses.userId', '=', 'users.id').on('licenses.type', '=', 'player'),
+    )
+    .select('users.id')
+    .where('users.clubId', '=', clubId)
+    .where(validatedAs('player'))
+    .orderBy('licenses.expiresAt', order => order.desc().nullsLast())
+    .orderBy('users.nameKey')
+    .orderBy('users.id')
+    .limit(PLAYERS_PER_CLUB);
 
 /** All that a phone needs to fill in a match's report with no signal. */
 export async function bundleOf(call, matchId) {
@@ -29,7 +47,7 @@ export async function bundleOf(call, matchId) {
   const players = await playersForMatch(call, match, eb =>
     eb.or([
       among('users.id', named)(eb),
-      eb.and([eb('users.clubId', 'in', Object.values(clubIds)), validatedAs('player')(eb)]),
+      ...Object.values(clubIds).map(clubId => eb('users.id', 'in', clubPlayerIds(db, clubId))),
     ]),
   );
   const lineups = await lineupsOf(db, matchId);
@@ -42,13 +60,15 @@ export async function listBundles(call, cursor) {
     .where(unsigned)
     .where('homeTeamId', 'is not', null)
     .where('awayTeamId', 'is not', null);
-  const page = await pageOf(
-    inState(ready),
-    cursor,
-    match => bundleOf(call, match.id),
-    BUNDLES_PER_PAGE,
-  );
-  return { ...page, items: await Promise.all(page.items) };
+  const page = await pageOf(inState(ready), cursor, match => match.id, BUNDLES_PER_PAGE);
+  const items = [];
+  let length = 0;
+  for (const matchId of page.items) {
+    if (length > PAGE_LENGTH) return { items, next: String(Number(cursor ?? 0) + items.length) };
+    items.push(await bundleOf(call, matchId));
+    length += JSON.stringify(items.at(-1)).length;
+  }
+  return { items, next: page.next };
 }
 
 /** Validated players of any club, who could stand in. */
