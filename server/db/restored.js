@@ -1,0 +1,72 @@
+// A backup knows nothing of what came after it: who lost their access, and which numbers were given.
+import { inBatches } from './rows.js';
+import { withFile } from './sqliteFiles.js';
+
+export const NUMBERS_SKIPPED = 1000;
+
+const NOTHING_KNOWN = { lastNumber: 0, removedStaff: [], userIds: new Set(), tokens: new Set() };
+
+/** What the database that is being replaced can still tell. It may be damaged, or gone. */
+export function readReplaced(file) {
+  try {
+    return withFile(file, sqlite => {
+      const all = query => sqlite.prepare(query).pluck().all();
+      return {
+        lastNumber: all('select value from "lastLicenseNumber"')[0],
+        removedStaff: all("select id from users where roles = 'staff' and email is null"),
+        userIds: new Set(all('select id from users')),
+        tokens: new Set(all('select "tokenHash" from "signIns"')),
+      };
+    });
+  } catch {
+    return NOTHING_KNOWN;
+  }
+}
+
+async function endAccess(db, { removedStaff, userIds, tokens }) {
+  const signIns = await db
+    .selectFrom('signIns')
+    .innerJoin('users', 'users.id', 'userId')
+    .select(['tokenHash', 'userId', 'roles'])
+    .execute();
+  const ended = signIns
+    .filter(row => row.roles === 'staff' || (userIds.has(row.userId) && !tokens.has(row.tokenHash)))
+    .map(row => row.tokenHash);
+  await inBatches(ended, some => db.deleteFrom('signIns').where('tokenHash', 'in', some).execute());
+  await db.deleteFrom('signInLinks').execute();
+  await inBatches(removedStaff, some =>
+    db.updateTable('users').set({ email: null }).where('id', 'in', some).execute(),
+  );
+}
+
+async function passGivenNumbers(db, replaced, stated) {
+  const { value } = await db.selectFrom('lastLicenseNumber').select('value').executeTakeFirst();
+  const guessed = stated === undefined && replaced.lastNumber <= value;
+  const lastNumber = Math.max(
+    guessed ? value + NUMBERS_SKIPPED : value,
+    replaced.lastNumber,
+    stated ?? 0,
+  );
+  await db.updateTable('lastLicenseNumber').set({ value: lastNumber }).execute();
+  return { lastNumber, guessed };
+}
+
+/**
+ * Makes a restored database safe to serve. Gives the addresses of the `staff` who can sign in, the
+ * `lastNumber` that new licenses follow, and whether that was `guessed`.
+ */
+export const secureRestored = (database, { replaced = NOTHING_KNOWN, lastLicense }) =>
+  database.transaction().execute(async db => {
+    await endAccess(db, replaced);
+    const staff = await db
+      .selectFrom('users')
+      .select('email')
+      .where('roles', '=', 'staff')
+      .where('email', 'is not', null)
+      .orderBy('email')
+      .execute();
+    return {
+      staff: staff.map(row => row.email),
+      ...(await passGivenNumbers(db, replaced, lastLicense)),
+    };
+  });
