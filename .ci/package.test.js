@@ -26,7 +26,9 @@ test('installed from its tarball in an empty folder, it serves the app, the offi
       const [, script] = (await served.send({ url })).body.match(
         /type="module"[^>]* src="([^"]+)"/,
       );
-      assert.match((await served.send({ url: script })).headers['content-type'], /javascript/);
+      const { headers } = await served.send({ url: script, headers: { 'accept-encoding': 'br' } });
+      assert.match(headers['content-type'], /javascript/);
+      assert.equal(headers['content-encoding'], 'br');
     }
     if (command === 'demo') continue;
     const f = await served.driver();

@@ -2,6 +2,7 @@ import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import { defineConfig, transformWithOxc } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { compressed, webFontsWithIcons } from '../scripts/webAssets.js';
 
 const here = import.meta.dirname;
 const extensions = ['.web.js', '.web.mjs', '.js', '.mjs', '.json'];
@@ -41,11 +42,13 @@ export default defineConfig({
   },
   plugins: [
     reactNativeSource,
+    webFontsWithIcons(path.join(here, 'src')),
+    compressed(),
     VitePWA({
       registerType: 'autoUpdate',
-      injectRegister: 'script-defer',
+      injectRegister: false,
       workbox: {
-        globPatterns: ['**/*.{js,css,html,ttf,svg}'],
+        globPatterns: ['**/*.{js,css,html,woff2,svg}'],
         maximumFileSizeToCacheInBytes: 4e6,
         importScripts: ['notificationTaps.js'],
         clientsClaim: true,

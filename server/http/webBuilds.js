@@ -8,7 +8,7 @@ const BUILDS = { app: '../../mobile/dist', office: '../../office/dist' };
 
 /** Serves the app's browser build and the back office. An address that is no file gets the page. */
 export async function serveWebBuilds(app) {
-  await app.register(fastifyStatic, { serve: false });
+  await app.register(fastifyStatic, { serve: false, preCompressed: true });
   const get = (url, handler) =>
     app.get(url, { config: { access: ANYONE }, schema: { hide: true } }, handler);
 

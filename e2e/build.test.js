@@ -1,0 +1,69 @@
+import assert from 'node:assert/strict';
+import fs from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+import fastifyStatic from '@fastify/static';
+import Fastify from 'fastify';
+import { scratchFolder } from '../server/testing/served.js';
+import { firstTable } from './testing/firstVisit.js';
+import { phoneShop } from './testing/scene.js';
+
+/** The characters of `text` that a font lacks, and that so take the width of whichever font is next. */
+async function missingFrom([font, text]) {
+  await document.fonts.load(`99px ${font}`, text);
+  const pen = document.createElement('canvas').getContext('2d');
+  const width = (character, fonts) =>
+    Object.assign(pen, { font: `99px ${fonts}` }).measureText(character).width;
+  return [...text].filter(each => width(each, `${font}, serif`) === width(each, 'serif'));
+}
+
+test("a new visitor's first table takes under 570 KB, with its icons and the letters of any name", async t => {
+  const { phone, bytes } = await firstTable(t);
+  assert.ok(bytes < 570000, `${bytes} bytes`);
+  await phone.tap('Back');
+  await phone.sees('Welcome');
+  const icons = (await phone.page.textContent('body')).match(/\p{Private_Use}/gu);
+  const tabs = await phone.page.getByRole('tab').allTextContents();
+  assert.deepEqual(
+    tabs.map(tab => /\p{Private_Use}/u.test(tab)),
+    [true, true, true],
+  );
+  const missing = (...given) => phone.page.evaluate(missingFrom, given);
+  assert.deepEqual(await missing('MaterialDesignIcons', icons.join('')), []);
+  assert.deepEqual(await missing('Outfit-Bold', 'ÑñÁéüçœŁščșğЖ'), ['Ж']);
+});
+
+test('an open tab takes up a new build, but not while it would lose typed text', async t => {
+  const root = scratchFolder(t);
+  fs.cpSync(new URL('../mobile/dist', import.meta.url), root, { recursive: true });
+  const rewrite = (file, ...change) =>
+    fs.writeFileSync(
+      path.join(root, file),
+      fs.readFileSync(path.join(root, file), 'utf8').replace(...change),
+    );
+  const files = Fastify({ forceCloseConnections: true }).register(fastifyStatic, {
+    root,
+    prefix: '/app/',
+  });
+  t.after(() => files.close());
+  const phone = await (await phoneShop(t, await files.listen({ host: '127.0.0.1', port: 0 })))();
+  const { page } = phone;
+  await phone.go();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await phone.tap('Profile', 'Sign in');
+  await phone.field('E-mail address').fill('ane@');
+
+  rewrite('index.html', '<title>Pelota', '<title>Newer');
+  rewrite('sw.js', /(index\.html",revision:")\w+/, '$1newer');
+  await page.evaluate(
+    () =>
+      new Promise(resolve => {
+        navigator.serviceWorker.addEventListener('controllerchange', () => resolve());
+        document.dispatchEvent(new Event('visibilitychange'));
+      }),
+  );
+  await page.waitForTimeout(1500);
+  assert.equal(await phone.field('E-mail address').inputValue(), 'ane@');
+  await phone.tap('Back');
+  await page.waitForFunction(() => document.title === 'Newer');
+});

@@ -1,0 +1,69 @@
+// Vite plugins that make the two browser builds light.
+import fs from 'node:fs';
+import { createRequire } from 'node:module';
+import path from 'node:path';
+import subsetFont from 'subset-font';
+import { normalizePath } from 'vite';
+import { compression } from 'vite-plugin-compression2';
+
+const GLYPH_MAP = 'material-design-icons/glyphmaps/MaterialDesignIcons.json';
+
+/** A text font keeps every letter that it has, since a member's name may need any. */
+const EVERY_LETTER = Array.from({ length: 0xd800 }, (_, code) => String.fromCharCode(code)).join(
+  '',
+);
+
+/** Writes a Brotli and a gzip copy beside each text file, for the server to send as they are. */
+export const compressed = () => compression({ algorithms: ['brotliCompress', 'gzip'] });
+
+/** Turns the TrueType fonts that style sheets name into WOFF2. `kept` limits a font's characters, by its name. */
+export function webFonts(kept = {}) {
+  let folder;
+  return {
+    name: 'web-fonts',
+    enforce: 'pre',
+    configResolved({ cacheDir }) {
+      folder = path.join(cacheDir, 'fonts');
+      fs.mkdirSync(folder, { recursive: true });
+    },
+    async transform(source, id) {
+      if (!id.endsWith('.css')) return null;
+      let code = source;
+      for (const [, url] of source.matchAll(/url\('([^']+\.ttf)'\)/g)) {
+        const name = path.basename(url, '.ttf');
+        const font = fs.readFileSync((await this.resolve(url, id)).id);
+        const file = path.join(folder, `${name}.woff2`);
+        const characters = kept[name] ?? EVERY_LETTER;
+        fs.writeFileSync(file, await subsetFont(font, characters, { targetFormat: 'woff2' }));
+        code = code.replace(url, normalizePath(path.relative(path.dirname(id), file)));
+      }
+      return { code, map: null };
+    },
+  };
+}
+
+/** The code of each icon whose name is a string in the sources under `folder`, and of its outline. */
+export function iconsNamedIn(folder) {
+  const glyphs = createRequire(`${folder}/`)(`@react-native-vector-icons/${GLYPH_MAP}`);
+  const names = fs
+    .readdirSync(folder, { recursive: true })
+    .filter(file => /(?<!\.test)\.js$/.test(file))
+    .map(file => fs.readFileSync(path.join(folder, file), 'utf8'))
+    .flatMap(source => source.match(/(?<=['"`])[a-z\d-]+(?=['"`])/g) ?? [])
+    .flatMap(name => [name, `${name}-outline`])
+    .filter(name => Object.hasOwn(glyphs, name));
+  return Object.fromEntries(names.sort().map(name => [name, glyphs[name]]));
+}
+
+/** `webFonts`, with the icon font and its table of names cut down to the icons named under `folder`. */
+export function webFontsWithIcons(folder) {
+  const icons = iconsNamedIn(folder);
+  return [
+    webFonts({ MaterialDesignIcons: String.fromCodePoint(...Object.values(icons)) }),
+    {
+      name: 'icon-names',
+      enforce: 'pre',
+      load: id => (id.endsWith(GLYPH_MAP) ? JSON.stringify(icons) : null),
+    },
+  ];
+}
