@@ -7,6 +7,24 @@ const parts = (...names) => ({
   message: 'The clients and the server share code only through rules/.',
 });
 const notOnHermes = { group: ['@date-fns/tz', 'node:*'], message: 'A phone does not have this.' };
+/** What works in Node and Chromium, where the tests run, and fails on a phone. */
+const PHONE_TRAPS = [
+  {
+    selector: 'MemberExpression[property.name="toSorted"]',
+    message: 'Hermes has no toSorted. Sort a copy.',
+  },
+  {
+    selector:
+      'MemberExpression[object.name="Intl"][property.name!=/^(Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)$/]',
+    message: 'Hermes has only Collator, DateTimeFormat and NumberFormat.',
+  },
+  {
+    selector:
+      'JSXOpeningElement[name.name=/^(ScrollView|FlatList|SectionList)$/]:not(:has(JSXAttribute[name.name="keyboardShouldPersistTaps"]))',
+    message:
+      'Set keyboardShouldPersistTaps="handled", or the first tap only hides the keyboard, even in a sheet opened from here.',
+  },
+];
 const TESTS = ['**/*.test.js', '**/testing/**'];
 
 const zones = LAYERS.flatMap(folders =>
@@ -57,6 +75,14 @@ module.exports = {
       files: ['server/**', 'mobile/src/**'],
       excludedFiles: TESTS,
       rules: { 'import/no-restricted-paths': ['error', { zones, basePath: __dirname }] },
+    },
+    {
+      files: ['rules/**', 'mobile/src/**', 'mobile/App.js', 'mobile/index.js'],
+      excludedFiles: [...TESTS, '**/*.web.js'],
+      rules: {
+        'no-restricted-syntax': ['error', ...PHONE_TRAPS],
+        'no-restricted-globals': ['error', 'document', 'Atomics', 'SharedArrayBuffer'],
+      },
     },
     { files: ['mobile/testing/**'], env: { jest: true } },
     { files: ['server/**'], rules: forbid(parts('mobile', 'office')) },

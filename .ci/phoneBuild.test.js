@@ -5,6 +5,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
+import { ESLint } from 'eslint';
 import { XMLValidator } from 'fast-xml-parser';
 import { scratchFolder } from '../server/testing/served.js';
 
@@ -141,4 +142,56 @@ test('every icon that a screen names is in the icon font', () => {
     named.filter(name => !glyphs[name]),
     [],
   );
+});
+
+test('iOS starts in a scene, which passes links on and lends its window to the app delegate', () => {
+  const [name] = matchesIn(
+    'ios/Pelota/Info.plist',
+    /UISceneDelegateClassName<\/key>\s*<string>\$\(PRODUCT_MODULE_NAME\)\.(\w+)/g,
+  );
+  const [app, scene] = read('ios/Pelota/AppDelegate.swift').split(
+    `class ${name}: UIResponder, UIWindowSceneDelegate`,
+  );
+  assert.doesNotMatch(app, /startReactNative/);
+  assert.match(scene, /app\.window = window[^]*launchOptions\[\.url\] = url[^]*startReactNative/);
+  assert.match(scene, /openURLContexts URLContexts[^}]*RCTLinkingManager/);
+});
+
+test('every pod target is raised to the minimum iOS, and the collected data is declared', () => {
+  assert.match(
+    read('ios/Podfile'),
+    /pods_project\.targets[^]*DEPLOYMENT_TARGET'\] = min_ios_version_supported/,
+  );
+  assert.deepEqual(
+    matchesIn(
+      'ios/Pelota/PrivacyInfo.xcprivacy',
+      /<string>NSPrivacyCollectedDataType(?!Purpose)(\w+)/g,
+    ),
+    ['Name', 'EmailAddress', 'UserID', 'PurchaseHistory', 'OtherUserContent', 'OtherDataTypes'],
+  );
+});
+
+test('Android keeps a link that arrives before JavaScript runs', () => {
+  const [activity] = filesIn('android/app/src', /MainActivity\.kt$/);
+  assert.match(read(activity), /fun onNewIntent\(intent: Intent\) {\s*setIntent\(intent\)/);
+});
+
+test('the linter refuses what fails only on a phone, in the code that runs there', async () => {
+  const eslint = new ESLint({ cwd: path.join(MOBILE, '..') });
+  const source =
+    '[].toSorted(); Intl.PluralRules; Intl.RelativeTimeFormat; Intl.Collator; <ScrollView />;';
+  const refusals = {
+    'mobile/src/a.js': 4,
+    'rules/a.js': 4,
+    'mobile/src/a.web.js': 0,
+    'server/a.js': 0,
+  };
+  for (const [filePath, count] of Object.entries(refusals)) {
+    const [{ messages }] = await eslint.lintText(source, { filePath });
+    assert.equal(
+      messages.filter(({ ruleId }) => ruleId === 'no-restricted-syntax').length,
+      count,
+      filePath,
+    );
+  }
 });

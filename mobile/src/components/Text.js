@@ -1,4 +1,6 @@
+import { Children } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
+import { useAnnouncement } from '../services/screenReader';
 import { fixedLettering, lettering, palette } from '../theme';
 
 /** `kind` names the theme's lettering and `tone` a colour. A `size` is kept at any text setting. */
@@ -20,13 +22,16 @@ export function Text({ kind = 'body', tone = 'bright', size, weight, centred, st
 
 export const Note = props => <Text kind="note" tone="muted" {...props} />;
 
-/** Says what went wrong, if anything did. */
-export const Fault = ({ children }) =>
-  children ? (
+/** Says what went wrong, if anything did, to a screen reader too. */
+export function Fault({ children }) {
+  const text = Children.toArray(children).join('');
+  useAnnouncement(text);
+  return text ? (
     <Text kind="cell" tone="bad" role="alert">
       {children}
     </Text>
   ) : null;
+}
 
 const styles = StyleSheet.create({
   centred: { textAlign: 'center', maxWidth: '100%' },

@@ -1,3 +1,4 @@
+import { Linking } from 'react-native';
 import { LINK_ROOT } from '../services/addresses';
 import { DETAILS, TABS } from './screens';
 
@@ -5,6 +6,8 @@ const pathsOf = screens => Object.fromEntries(screens.map(({ name, path }) => [n
 
 export const linking = {
   prefixes: ['pelota://'],
+  // React Navigation's own gives up after 150 ms, which a cold start on a slow phone outlasts.
+  getInitialURL: () => Linking.getInitialURL().catch(() => null),
   config: {
     path: LINK_ROOT,
     initialRouteName: 'Tabs',

@@ -3,12 +3,22 @@ import BlobUtil from 'react-native-blob-util';
 import Pdf from 'react-native-pdf';
 import { palette } from '../theme';
 
+/** The library's own timeout does not cover reading into a file on Android. */
+function cancelIfStalled(download, timeout) {
+  let timer;
+  function waitAfresh() {
+    clearTimeout(timer);
+    timer = setTimeout(() => download.cancel(), timeout);
+  }
+  waitAfresh();
+  return download.progress(waitAfresh).finally(() => clearTimeout(timer));
+}
+
 /** Downloads a PDF. Gives `{status, file}`, or `{status, data}` when the server refuses. */
 export async function fetchPdf({ url, headers, timeout, name }) {
-  const reply = await BlobUtil.config({
-    path: `${BlobUtil.fs.dirs.CacheDir}/${name}`,
-    timeout,
-  }).fetch('GET', url, headers);
+  const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
+  const download = BlobUtil.config({ path, timeout }).fetch('GET', url, headers);
+  const reply = await cancelIfStalled(download, timeout);
   const { status } = reply.info();
   if (status === 200) return { status, file: reply.path() };
   const data = await reply.json();

@@ -10,3 +10,14 @@ export function useScreenReader() {
   }, []);
   return enabled;
 }
+
+/**
+ * Has the screen reader say `text`, if there is any, when it appears and whenever it changes. It
+ * waits its turn, unless it `interrupts`, as a score should that replaces the last one. Give what
+ * shows the text the role "alert" or "status" too, which is what a browser goes by.
+ */
+export function useAnnouncement(text, { interrupts = false } = {}) {
+  useEffect(() => {
+    if (text) AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: !interrupts });
+  }, [text, interrupts]);
+}
