@@ -45,3 +45,13 @@ export function editionReader(db) {
   }
   return scope => waiting.get(scope) ?? waiting.set(scope, read(scope)).get(scope);
 }
+
+/** One edition for several scopes, which rises whenever any of theirs does. */
+export async function jointEdition(db, scopes) {
+  const { sum } = await db
+    .selectFrom('editions')
+    .select(sql`cast(sum(value) as text)`.as('sum'))
+    .where('scope', 'in', [EVERYTHING, ...scopes])
+    .executeTakeFirst();
+  return sum;
+}

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Fastify from 'fastify';
-import { NEWS, raiseEditions } from '../db/editions.js';
+import { NEWS, competitionScope, raiseEditions } from '../db/editions.js';
 import { insertAll } from '../db/rows.js';
 import { rebuildAll } from '../features/competitions/facts/rebuild.js';
 import { newUserRow } from '../features/people/accounts/users.js';
@@ -72,6 +72,18 @@ test('simultaneous misses are computed once, but a call after a change joins no 
   held = false;
   assert.deepEqual(new Set(await Promise.all(early)), new Set([1]));
   assert.equal(await late, 2);
+});
+
+test('a remembered list outlives changes outside its scopes', async t => {
+  const f = await openLeague(t);
+  let computed = 0;
+  const read = () =>
+    f.app.services.remember('list', () => [++computed], [competitionScope(f.league.id)]);
+  assert.deepEqual(await Promise.all([read(), read()]), [[1], [1]]);
+  await f.competition();
+  assert.deepEqual(await read(), [1]);
+  await f.sign(f.match, HOME_WIN);
+  assert.deepEqual(await read(), [2]);
 });
 
 test('a rebuild makes cached replies stale only where it mends something', async t => {

@@ -1,26 +1,27 @@
 import { gzipSync } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import { LRUCache } from 'lru-cache';
-import { ALL_COMPETITIONS, editionReader } from '../db/editions.js';
+import { ALL_COMPETITIONS, editionReader, jointEdition } from '../db/editions.js';
 
 const CACHE_BYTES = 8 * 1024 * 1024;
 const REMEMBERED_ROWS = 40000;
 
-/** Gives `remember(key, compute)`, which keeps a list made from the competitions until one changes. */
+/**
+ * Gives `remember(key, compute, scopes)`, which keeps a list until one of the scopes that it was
+ * made from changes. With none given, that is until any competition does.
+ */
 export function publicMemory(db) {
-  const readEdition = editionReader(db);
   const lists = new LRUCache({
     maxSize: REMEMBERED_ROWS,
     sizeCalculation: rows => rows.length + 10,
     ignoreFetchAbort: true,
     fetchMethod: (_, __, { context }) => context(),
   });
-  let latest;
-  return async (key, compute) => {
-    const edition = await readEdition(ALL_COMPETITIONS);
-    if (edition !== latest) for (const stale of [...lists.keys()]) lists.delete(stale);
-    latest = edition;
-    return lists.fetch(`${edition} ${key}`, { context: compute });
+  return async (key, compute, scopes = [ALL_COMPETITIONS]) => {
+    const name = `${key}\n${await jointEdition(db, scopes)}`;
+    if (!lists.has(name))
+      for (const other of [...lists.keys()]) if (other.startsWith(`${key}\n`)) lists.delete(other);
+    return lists.fetch(name, { context: compute });
   };
 }
 
