@@ -8,15 +8,20 @@ import { compression } from 'vite-plugin-compression2';
 
 const GLYPH_MAP = 'material-design-icons/glyphmaps/MaterialDesignIcons.json';
 
-/** A text font keeps every letter that it has, since a member's name may need any. */
 const EVERY_LETTER = Array.from({ length: 0xd800 }, (_, code) => String.fromCharCode(code)).join(
   '',
 );
 
+/** The OpenType features that text uses by default, and figures of equal width. */
+const FEATURES = ['ccmp', 'locl', 'kern', 'mark', 'mkmk', 'liga', 'calt', 'tnum'];
+
 /** Writes a Brotli and a gzip copy beside each text file, for the server to send as they are. */
 export const compressed = () => compression({ algorithms: ['brotliCompress', 'gzip'] });
 
-/** Turns the TrueType fonts that style sheets name into WOFF2. `kept` limits a font's characters, by its name. */
+/**
+ * Turns the TrueType fonts that style sheets name into WOFF2. `kept` limits a font's characters, by
+ * its name. Any other keeps them all, since a member's name may need any letter.
+ */
 export function webFonts(kept = {}) {
   let folder;
   return {
@@ -33,8 +38,8 @@ export function webFonts(kept = {}) {
         const name = path.basename(url, '.ttf');
         const font = fs.readFileSync((await this.resolve(url, id)).id);
         const file = path.join(folder, `${name}.woff2`);
-        const characters = kept[name] ?? EVERY_LETTER;
-        fs.writeFileSync(file, await subsetFont(font, characters, { targetFormat: 'woff2' }));
+        const options = { targetFormat: 'woff2', keepFeatures: FEATURES };
+        fs.writeFileSync(file, await subsetFont(font, kept[name] ?? EVERY_LETTER, options));
         code = code.replace(url, normalizePath(path.relative(path.dirname(id), file)));
       }
       return { code, map: null };
@@ -43,7 +48,7 @@ export function webFonts(kept = {}) {
 }
 
 /** The code of each icon whose name is a string in the sources under `folder`, and of its outline. */
-export function iconsNamedIn(folder) {
+function iconsNamedIn(folder) {
   const glyphs = createRequire(`${folder}/`)(`@react-native-vector-icons/${GLYPH_MAP}`);
   const names = fs
     .readdirSync(folder, { recursive: true })
