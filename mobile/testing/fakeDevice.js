@@ -83,15 +83,14 @@ jest.mock('react-native-blob-util', () => ({
       global.fakeDevice.saved.push(global.fakeDevice.disk.get(path)),
   },
   config: ({ path }) => ({
-    async fetch(method, url, headers) {
-      const { status, data } = await require('axios').request({
-        method,
-        url,
-        headers,
-        validateStatus: null,
-      });
-      global.fakeDevice.disk.set(path, data);
-      return { info: () => ({ status }), path: () => path, json: () => data, flush() {} };
+    fetch(method, url, headers) {
+      const download = require('axios')
+        .request({ method, url, headers, validateStatus: null })
+        .then(({ status, data }) => {
+          global.fakeDevice.disk.set(path, data);
+          return { info: () => ({ status }), path: () => path, json: () => data, flush() {} };
+        });
+      return Object.assign(download, { progress: () => download, cancel() {} });
     },
   }),
 }));

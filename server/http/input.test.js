@@ -201,7 +201,7 @@ test('each limit is refused with its figure', async t => {
 });
 
 test('a client past RATE_LIMIT gets 429, whatever it calls or says its address is', async t => {
-  const f = await openFederation(t, { env: { RATE_LIMIT: '20' } });
+  const f = await openFederation(t, { env: { RATE_LIMIT: '20', TRUST_PROXY: 'off' } });
   for (let call = 0; call < 20; call++)
     await f.guest.send('GET', '/clubs', undefined, { 'x-forwarded-for': `192.0.2.${call}` });
   for (const url of ['/clubs', '/me', '/no-such-route'])

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../services/screenReader';
 import { corner, gap, layout, palette, tint } from '../theme';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
@@ -17,6 +18,7 @@ const FAILURES = {
 
 function Failure({ error, onRetry }) {
   const navigation = useNavigation();
+  useAnnouncement(error.message);
   const action =
     error.status === 401
       ? { title: 'Sign in', onPress: () => navigation.navigate('SignIn') }

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useAnnouncement } from '../services/screenReader';
 import { THUMB, corner, gap, layout, tint } from '../theme';
 import { useNarrow } from '../utils/useNarrow';
 import { Card } from './Card';
@@ -31,9 +32,10 @@ export function RowCard({ icon, tone = 'brand', lead, title, detail, trail, chil
 }
 
 /** Something that the user should notice. */
-export const Callout = ({ tone = 'brand', ...props }) => (
-  <RowCard edge={tone} tone={tone} {...props} />
-);
+export function Callout({ tone = 'brand', ...props }) {
+  useAnnouncement(tone === 'bad' && [props.title, props.detail].join('\n'));
+  return <RowCard edge={tone} tone={tone} {...props} />;
+}
 
 const styles = StyleSheet.create({
   line: { ...layout.row, gap: gap.x3 },

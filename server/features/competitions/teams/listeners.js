@@ -1,4 +1,5 @@
 import { changeCompetition } from '../facts/change.js';
+import { lockCompetition } from '../facts/competition.js';
 
 async function competitionsOf(db, userId) {
   const listed = db
@@ -13,6 +14,11 @@ async function competitionsOf(db, userId) {
 }
 
 export default {
+  /** Competitions are locked before people, in the order of a signing. */
+  async changingMember({ db }, userId) {
+    for (const id of await competitionsOf(db, userId)) await lockCompetition(db, id);
+  },
+
   /** An entrant bears its player's name, level rows are listed by name, and rankings show the club. */
   async memberChanged(call, { before, after }) {
     if (before.fullName === after.fullName && before.clubId === after.clubId) return;

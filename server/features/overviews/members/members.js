@@ -61,6 +61,7 @@ export async function changeMember(call, id, changes) {
   if (person.fullName !== before.fullName) assertValid(nameErrors(person.fullName));
   await assertPerson(call, person);
   const { email, fullName, birthDate, clubId, roles } = person;
+  await call.emit('changingMember', id);
   await updateUser(db, before, {
     ...nameColumns(fullName),
     birthDate,

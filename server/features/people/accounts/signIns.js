@@ -40,6 +40,8 @@ export async function userOfToken(db, token, time) {
       .updateTable('signIns')
       .set({ usedAt: time.toISOString() })
       .where('tokenHash', '=', tokenHash)
-      .execute();
+      .execute()
+      // On a full disk the caller can still read. The next call tries again.
+      .catch(() => {});
   return toUser(row);
 }

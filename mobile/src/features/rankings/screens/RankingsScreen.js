@@ -58,6 +58,7 @@ export function RankingsScreen({ navigation, route }) {
     >
       <ScrollView
         horizontal
+        keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
         style={styles.strip}
         contentContainerStyle={styles.filters}
