@@ -16,17 +16,19 @@ export const seatsFrom = (stages, stageId) =>
 const isOpen = seat => !seat.teamId && !seat.bye;
 
 /**
- * What the row at a `position` of its group is heading for: null, or the `stage` and how `sure` that
- * is: 'qualified', 'place' if the position goes on, or 'maybe' if the best of that position do.
+ * What one of a group's `rows` is heading for: null, or the `stage` and how `sure` that
+ * is: 'qualified', 'place' if its place goes on, or 'maybe' if only some of those in that place do.
  */
-export function prospectOf(seats, { teamId, group, withdrawn }, position) {
-  const open = withdrawn
-    ? []
-    : seats.filter(seat => isOpen(seat) && seat.entrant.place === position);
+export function prospectOf(seats, { teamId, group, withdrawn, place }, rows) {
+  if (!seats.length) return null;
+  const sharing = rows.filter(row => row.place === place).length;
+  const isHeld = ({ entrant }) => entrant.place >= place && entrant.place < place + sharing;
+  const open = withdrawn ? [] : seats.filter(seat => isOpen(seat) && isHeld(seat));
+  const own = open.filter(seat => seat.entrant.group === group);
   const found = Object.entries({
     qualified: seats.find(seat => seat.teamId === teamId),
-    place: open.find(seat => seat.entrant.group === group),
-    maybe: open.find(seat => seat.entrant.rank),
+    place: own.length === sharing && own[0],
+    maybe: own[0] ?? open.find(seat => seat.entrant.rank),
   }).find(([, seat]) => seat);
   return found ? { sure: found[0], stage: found[1].stage } : null;
 }

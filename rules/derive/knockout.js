@@ -81,10 +81,14 @@ export function deriveKnockout(
   }
   const seats = stage.keepApart ? keptApart(planned, groupOf, isFixed) : planned;
 
+  const slotOf = ({ matchId }) => matches.find(({ id }) => id === matchId)?.bracketSlot;
+
+  /** A replacement holds from its match's round on, also if a correction moves its team to another tie there. */
   function replaceIn(tie, levelBefore) {
     for (const ruling of replacements) {
       const side =
-        ruling.matchId === matchIn.get(tie.slot)?.id &&
+        matchIn.has(tie.slot) &&
+        Math.clz32(slotOf(ruling)) === Math.clz32(tie.slot) &&
         SIDES.find(each => tie[each] === ruling.teamId);
       if (!side) continue;
       tie[side] = ruling.byTeamId;

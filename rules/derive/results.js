@@ -2,13 +2,17 @@ import { UNDECIDED, isMatch } from '../bracket.js';
 import { whoPlayed } from '../reportContent.js';
 import { countedResult } from '../results.js';
 
-/** A side that has withdrawn loses by walkover, and if both have, nobody wins. */
-function forfeit([homeLeft, awayLeft]) {
-  if (!homeLeft && !awayLeft) return undefined;
+/** A side that has withdrawn loses by walkover. If both have, nobody wins, unless one had won before it left. */
+function forfeit(match, left) {
+  if (!left.some(Boolean)) return undefined;
+  const [homeLeft, awayLeft] = left.every(Boolean)
+    ? left.map(ruling => !ruling.wonIds?.includes(match.id))
+    : left;
+
   const winner = homeLeft ? 'away' : 'home';
   return {
     ending: 'walkover',
-    winner: homeLeft && awayLeft ? null : winner,
+    winner: Boolean(homeLeft) === Boolean(awayLeft) ? null : winner,
     sets: [],
     players: [],
   };
@@ -47,7 +51,7 @@ export function matchSettler({ format, signedResults, rulings }) {
     if (record && !isBetween(record, tie)) contradicted.push(match.id);
 
     const recorded = ruling ? RULED[ruling.kind](ruling, signed.get(match.id)) : record;
-    const outcome = home && away && (recorded ?? (annulment ? undefined : forfeit(left)));
+    const outcome = home && away && (recorded ?? (annulment ? undefined : forfeit(match, left)));
     const cause = annulment || ruling || (outcome && !recorded && (left[0] ?? left[1]));
     sides.set(match.id, {
       round,

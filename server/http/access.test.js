@@ -45,7 +45,7 @@ const LET_IN = {
     POST /staff/competitions/:id/stages, POST /staff/competitions/:id/plan, PATCH /staff/stages/:id,
     DELETE /staff/stages/:id, GET /staff/competitions/:id/lot, GET /staff/held-up,
     GET /staff/competitions/:id/rulings, POST /staff/competitions/:id/rulings,
-    POST /staff/competitions/:id/rulings/preview, POST /staff/rulings/:id/revoke,
+    POST /staff/competitions/:id/rulings/preview, POST /staff/competitions/:id/table/preview, POST /staff/rulings/:id/revoke,
     POST /staff/rulings/:id/revoke/preview, POST /staff/reports/:id/dealt-with,
     POST /staff/competitions/:id/fixtures, POST /staff/competitions/:id/draw, POST /staff/teams,
     PATCH /staff/teams/:id, DELETE /staff/teams/:id, GET /staff/matches, POST /staff/matches,

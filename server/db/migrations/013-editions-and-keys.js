@@ -21,5 +21,6 @@ export const up = db =>
 
     alter table "archivedDrafts" add column "homeName" text;
     alter table "archivedDrafts" add column "awayName" text;
+    alter table "archivedDrafts" add column "setAsideFor" text;
     `,
   );

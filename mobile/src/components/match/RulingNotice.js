@@ -6,6 +6,8 @@ import { Text } from '../Text';
 function whatCounts(match) {
   if (match.annulled)
     return match.ending ? 'This match does not count.' : 'This match will not be played.';
+  if (match.ruling.kind === 'result' && match.ending !== 'walkover')
+    return `What counts: ${match.homeName} ${scoreLine(match)} ${match.awayName}`;
   if (match.ending !== 'walkover' || match.ruling.kind === 'replacement') return null;
   return match.winner
     ? `It counts as a walkover for ${sideOf(match, match.winner).name}.`

@@ -22,7 +22,7 @@ export function useTable({ id, format }, stage, stages) {
           table,
           index,
           count: group.length,
-          prospect: prospectOf(seats, row, index + 1),
+          prospect: prospectOf(seats, row, group),
         })),
       )
     );

@@ -65,7 +65,8 @@ export async function tryChange({ db }, id, change) {
 
 /**
  * The same, stored and published. The event 'matchesChanged' lists each match that differs, as
- * `{before, after}`. Gives each table's changes: see `rowChanges`.
+ * `{before, after}`. 'competitionChanged' lists them again at the end, for listeners that make a
+ * further change. Gives each table's changes: see `rowChanges`.
  */
 export async function changeCompetition(call, id, change = () => {}) {
   const { db } = call;
@@ -77,11 +78,13 @@ export async function changeCompetition(call, id, change = () => {}) {
   }
   // Before anything is deleted, so that listeners can still find who was to come to a match.
   const [was, is] = [stored, rows].map(matchDescriber);
-  await call.emit(
-    'matchesChanged',
-    tables.matches.changes.map(({ before, after }) => ({ before: was(before), after: is(after) })),
-  );
+  const changes = tables.matches.changes.map(({ before, after }) => ({
+    before: was(before),
+    after: is(after),
+  }));
+  await call.emit('matchesChanged', changes);
   for (const each of Object.values(tables).reverse()) await each.prune(db);
+  await call.emit('competitionChanged', changes);
   call.publish(competitionScope(id), ALL_COMPETITIONS);
   return tables;
 }

@@ -19,7 +19,7 @@ export const formatSchema = s.object({
 
 const points = s.whole(0, 100);
 
-const tableSchema = s.object(
+export const tableRulesSchema = s.object(
   {},
   {
     points: s.object(
@@ -42,7 +42,7 @@ const tableSchema = s.object(
 );
 
 /** What a competition may be given, when it is made or later. */
-export const competitionOptions = { table: tableSchema, finished: s.boolean };
+export const competitionOptions = { table: tableRulesSchema, finished: s.boolean };
 
 export const newCompetitionSchema = s.object(
   {

@@ -34,6 +34,14 @@ export async function referredTo(db, { competition }, table) {
   return new Set(rows.map(row => row.id));
 }
 
+export function assertNoneInPlay(matches) {
+  if (matches.some(match => match.underway && !match.postponed && !match.calledOff))
+    throw conflict(
+      'match_in_progress',
+      'A match is being scored. Postpone it first if it must be deleted.',
+    );
+}
+
 /** Deletes the matches that `picks` is true of, unless one has a signed report, a score or a receipt. */
 export async function deleteMatches(db, facts, picks) {
   const picked = facts.matches.filter(picks);
@@ -42,11 +50,7 @@ export async function deleteMatches(db, facts, picks) {
     throw conflict('has_signed_report', 'A signed report refers to this, so it cannot be deleted.');
   if (isIn(await referredTo(db, facts, 'receipts')))
     throw conflict('has_receipt', "A referee's receipt refers to this, so it cannot be deleted.");
-  if (picked.some(match => match.underway && !match.postponed && !match.calledOff))
-    throw conflict(
-      'match_in_progress',
-      'A match is being scored. Postpone it first if it must be deleted.',
-    );
+  assertNoneInPlay(picked);
   facts.matches = facts.matches.filter(match => !picks(match));
 }
 

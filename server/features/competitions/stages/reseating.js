@@ -1,7 +1,7 @@
 // A stage's matches follow a change of its entrants, and keep their dates and officials where they can.
 import { entrantKey, entrantLists, plannedCount, plannedRounds } from '@pelota/rules/stages';
 import { compareText } from '@pelota/rules/text';
-import { dropMatches } from '../matches/changes.js';
+import { assertNoneInPlay, dropMatches } from '../matches/changes.js';
 import { assertRoom, scheduled } from '../matches/scheduling.js';
 
 /** For each seat of a group, its seat afterwards, or undefined. Newcomers take the seats of those who leave. */
@@ -46,6 +46,7 @@ export async function reseat({ db, settings }, facts, before, stage) {
     facts.matches.length - own.length + plannedCount(stage),
   );
   const { dropped, missing } = (stage.kind === 'groups' ? regroup : reslot)(before, stage, own);
+  assertNoneInPlay(dropped);
   const going = new Set(dropped);
   await dropMatches(db, facts, match => going.has(match));
 

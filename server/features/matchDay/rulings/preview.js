@@ -1,7 +1,9 @@
+import { hash } from 'node:crypto';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { stageTitle } from '@pelota/rules/stageText';
 import { compareText } from '@pelota/rules/text';
 import { rowChanges } from '../../../db/rowSet.js';
+import { conflict } from '../../../http/errors.js';
 import { tryChange } from '../../competitions/facts/change.js';
 import { byId, matchDescriber } from '../../competitions/facts/match.js';
 import { TABLES } from '../../competitions/facts/rows.js';
@@ -28,18 +30,20 @@ function changedRows(stored, rows) {
     });
 }
 
+const outline = match =>
+  JSON.stringify([
+    teamIdsOf(match),
+    match.calledOff,
+    match.annulled,
+    match.ending,
+    match.winner,
+    match.sets,
+  ]);
+
 function changedMatches(stored, rows) {
   const [was, is] = [stored, rows].map(matchDescriber);
   const former = byId(stored.matches);
-  const outline = match =>
-    JSON.stringify([
-      teamIdsOf(match),
-      match.calledOff,
-      match.annulled,
-      match.ending,
-      match.winner,
-      match.sets,
-    ]);
+
   return rows.matches
     .map(match => ({ before: was(former.get(match.id)), after: is(match) }))
     .filter(({ before, after }) => outline(before) !== outline(after))
@@ -51,9 +55,23 @@ export async function previewChange(call, competitionId, change) {
   const { stored, rows } = await tryChange(call, competitionId, change);
   const [{ championId }] = rows.competitions;
   const isNew = championId !== stored.competitions[0].championId;
-  return {
+  const effects = {
     rows: changedRows(stored, rows),
     matches: changedMatches(stored, rows),
     champion: isNew ? { name: byId(rows.teams).get(championId)?.name ?? null } : null,
   };
+  const shown = [
+    effects.rows.map(({ teamId, after }) => [teamId, SHOWN.map(column => after?.[column])]).sort(),
+    effects.matches.map(({ after }) => outline(after)).sort(),
+  ];
+  return { ...effects, digest: hash('sha256', JSON.stringify(shown), 'base64url') };
+}
+
+/** Refuses a change that would no longer do what the preview with this `digest` showed. */
+export async function assertAsPreviewed(call, competitionId, change, digest) {
+  if (digest && digest !== (await previewChange(call, competitionId, change)).digest)
+    throw conflict(
+      'changed_meanwhile',
+      'The competition has changed meanwhile. Read again what this changes.',
+    );
 }

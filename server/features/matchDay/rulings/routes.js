@@ -2,9 +2,11 @@ import { SIDES } from '@pelota/rules/formats';
 import { LIMITS } from '@pelota/rules/limits';
 import { ENDINGS } from '@pelota/rules/reportContent';
 import { RULING_KINDS } from '@pelota/rules/rulings';
+import { completeTable } from '@pelota/rules/tableRules';
 import { wholeList } from '../../../db/rows.js';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
+import { tableRulesSchema } from '../../competitions/facts/schemas.js';
 import { byCompetition } from '../../competitions/facts/scopes.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
 import { startersField } from '../reports/schemas.js';
@@ -34,7 +36,9 @@ const terms = {
   points: s.whole(1, 1000),
   results: s.choice(['keep', 'annul']),
 };
-const asked = { ...terms, starters: startersField };
+/** What the sender saw. Where it is given and no longer holds, the ruling is refused. */
+const seen = { digest: s.text(64), homeTeamId: s.id, awayTeamId: s.id };
+const asked = { ...terms, ...seen, starters: startersField };
 
 const rulingSchema = s.object(
   { id: s.string, competitionId: s.string, kind, reason: s.string, madeAt: s.string },
@@ -75,6 +79,7 @@ const previewSchema = s.object({
   ),
   matches: s.array(s.object({ before: outline, after: outline })),
   champion: s.nullable(s.object({ name: s.maybeString })),
+  digest: s.string,
 });
 
 export default [
@@ -114,11 +119,23 @@ export default [
     handler: call => previewChange(call, call.params.id, adding(call, call.body)),
   },
   {
+    route: 'POST /staff/competitions/:id/table/preview',
+    summary: 'What other table rules would change',
+    access: STAFF,
+    audited: false,
+    body: tableRulesSchema,
+    reply: previewSchema,
+    handler: call =>
+      previewChange(call, call.params.id, ({ competition }) => {
+        competition.table = completeTable(call.body);
+      }),
+  },
+  {
     route: 'POST /staff/rulings/:id/revoke',
     summary: 'Revoke a ruling',
     access: STAFF,
     audited: true,
-    body: s.object({ reason }),
+    body: s.object({ reason }, { digest: seen.digest }),
     reply: staffRulingSchema,
     handler: call => revokeRuling(call, call.params.id, call.body),
   },

@@ -8,6 +8,7 @@ import { getCompetition } from '../../competitions/facts/competition.js';
 import { officialsOf } from '../../competitions/officials/officials.js';
 import { teamNames } from '../../competitions/stages/stages.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
+import { assertAsPreviewed } from './preview.js';
 import { termsOf } from './terms.js';
 
 /** A competition's rulings, oldest first, with the names of their teams. */
@@ -115,14 +116,17 @@ export async function makeRuling(call, competitionId, request) {
     authorId: user.id,
     madeAt: now,
   };
-  const changes = await changeCompetition(call, competitionId, adding(call, request, ruling));
-  const ordinal = await countOf(
-    db.selectFrom('rulings').where('competitionId', '=', competitionId),
-  );
-  await db
-    .insertInto('rulings')
-    .values({ ...ruling, ordinal, terms: JSON.stringify(ruling.terms) })
-    .execute();
+  await assertAsPreviewed(call, competitionId, adding(call, request), request.digest);
+  const changes = await changeCompetition(call, competitionId, async facts => {
+    await adding(call, request, ruling)(facts);
+    const ordinal = await countOf(
+      db.selectFrom('rulings').where('competitionId', '=', competitionId),
+    );
+    await db
+      .insertInto('rulings')
+      .values({ ...ruling, ordinal, terms: JSON.stringify(ruling.terms) })
+      .execute();
+  });
   return announce(call, 'ruling.made', ruling, changes);
 }
 
@@ -138,14 +142,17 @@ export const removing = id => facts => {
   facts.rulings = facts.rulings.filter(ruling => ruling.id !== id);
 };
 
-export async function revokeRuling(call, id, { reason }) {
+export async function revokeRuling(call, id, { reason, digest }) {
   const { db, user, now } = call;
   const competitionId = await competitionOfRuling(db, id);
-  const changes = await changeCompetition(call, competitionId, removing(id));
-  await db
-    .updateTable('rulings')
-    .set({ revokerId: user.id, revokedAt: now, revokeReason: reason })
-    .where('id', '=', id)
-    .execute();
+  await assertAsPreviewed(call, competitionId, removing(id), digest);
+  const changes = await changeCompetition(call, competitionId, async facts => {
+    removing(id)(facts);
+    await db
+      .updateTable('rulings')
+      .set({ revokerId: user.id, revokedAt: now, revokeReason: reason })
+      .where('id', '=', id)
+      .execute();
+  });
   return announce(call, 'ruling.revoked', { id, competitionId }, changes);
 }

@@ -1,6 +1,7 @@
-// A ruling's terms are its `stageId` and the fields of its kind. One on a match also has that match's two teams.
+// A ruling's terms are its `stageId` and the fields of its kind. One on a match also has that match's
+// two teams, and a withdrawal from a knockout has `wonIds`: the ties that it had won unplayed.
 import { sanctionsOf } from '@pelota/rules/derive/sanctions';
-import { teamIdsOf } from '@pelota/rules/matches';
+import { teamIdsOf, teamsChanged } from '@pelota/rules/matches';
 import { signingErrors } from '@pelota/rules/reportChecks';
 import { contentOf, emptyContent } from '@pelota/rules/reportContent';
 import { RULING_KINDS } from '@pelota/rules/rulings';
@@ -79,7 +80,13 @@ const CHECKS = {
       ).withdrawn
     )
       throw conflict('already_withdrawn', 'This team has already withdrawn.');
-    return { results: stage.kind === 'groups' ? results : 'keep' };
+    if (stage.kind === 'groups') return { results };
+    const walkedOver = ({ id, stageId, reportWaived, ...match }) =>
+      stageId === stage.id &&
+      reportWaived &&
+      facts.hasResult(id) &&
+      teamIdsOf(match).includes(teamId);
+    return { results: 'keep', wonIds: facts.matches.filter(walkedOver).map(({ id }) => id) };
   },
 
   async replacement({ db, facts, stage, match }, { teamId, byTeamId }) {
@@ -94,6 +101,8 @@ const CHECKS = {
     const { stillIn, name } = await selectRows(db, 'standings')
       .where('teamId', '=', byTeamId)
       .executeTakeFirst();
+    if (sanctionsOf(byTeamId, facts.rulings).withdrawn)
+      throw invalid({ byTeamId: `${name} has withdrawn.` });
     if (stillIn)
       throw invalid({
         byTeamId: `${name} is still in the competition. Choose a reserve, or a team that is out.`,
@@ -118,6 +127,11 @@ export async function termsOf({ db }, facts, request) {
   const match =
     terms.matchId && facts.matches.find(({ id, stageId }) => id === terms.matchId && stageId);
   if (terms.matchId && !match) throw invalid({ matchId: 'This match is not in the competition.' });
+  if (match && teamsChanged(request, match))
+    throw conflict(
+      'changed_meanwhile',
+      'This match has other teams now. Cancel, and look at it again.',
+    );
   const stage = stageOf(facts, match?.stageId ?? request.stageId);
   return {
     ...terms,

@@ -68,4 +68,9 @@ const blankNames =
 
 export const blankInText = blankNames(String);
 
-export const blankInJson = blankNames(JSON.stringify);
+/** A name of one word could be part of a key, so it is blanked only where it is a whole value. */
+export const blankInJson = async (job, ...place) => {
+  await blankNames(JSON.stringify)(job, ...place);
+  const renames = job.renames.filter(([before]) => before.includes(' '));
+  await blankNames(name => JSON.stringify(name).slice(1, -1))({ ...job, renames }, ...place);
+};

@@ -20,6 +20,8 @@ export function SignedReport({ entry, bundle, draft, edit }) {
   const { report } = draft;
   const navigation = useNavigation();
   const current = useRead(readMatch, report.id).data;
+  const ruled = current ?? bundle.match;
+  const isSetAside = ruled.annulled || ['award', 'result'].includes(ruled.ruling?.kind);
   const match = {
     ...bundle.match,
     ...report.asSigned?.match,
@@ -38,8 +40,8 @@ export function SignedReport({ entry, bundle, draft, edit }) {
         detail={`${report.signerName} · ${showTime(report.signedAt)}`}
       />
       <Overruled {...{ entry, draft, edit }} />
-      <RulingNotice match={current ?? bundle.match} />
-      <MatchHero match={match} />
+      <RulingNotice match={ruled} />
+      <MatchHero match={isSetAside ? ruled : match} />
       <WhereTheyStand match={match} format={bundle.format} />
       <Section title="The record">
         <Card>

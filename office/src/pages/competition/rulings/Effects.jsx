@@ -2,6 +2,7 @@ import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
 import { groupTitle, roundTitle } from '@pelota/rules/stageText';
 import { ordinal, plural } from '@pelota/rules/text';
 import { useEffect, useRef, useState } from 'react';
+import { useFormContext, useFormState } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
 import { useSend } from '../../../api.js';
 import { Rows } from '../../../parts/Table.jsx';
@@ -31,12 +32,14 @@ const MATCHES = {
   Afterwards: ({ after }) => state(after),
 };
 
-/** What sending `body` to `route` would change, asked again whenever it does. With no body, the form is not complete. */
+/** What sending `body` to `route` would change, asked again whenever it does. With no body, the form is not complete. The form is given the `digest` of what is shown. */
 export function Effects({ route, body }) {
   const send = useRef(useSend());
   const typed = JSON.stringify(body);
   const [asked] = useDebounce(typed, 300);
   const [answer, setAnswer] = useState({});
+  const { setValue } = useFormContext();
+  const { submitCount } = useFormState();
   useEffect(() => {
     let current = Boolean(asked);
     const keep = outcome => current && setAnswer({ asked, ...outcome });
@@ -46,7 +49,9 @@ export function Effects({ route, body }) {
         error => keep({ error }),
       );
     return () => (current = false);
-  }, [route, asked]);
+  }, [route, asked, submitCount]);
+  const digest = answer.asked === typed ? answer.effects?.digest : undefined;
+  useEffect(() => setValue('digest', digest), [setValue, digest]);
 
   if (!body) return null;
   if (answer.asked !== typed) return <p aria-busy="true">Working out what this changes</p>;

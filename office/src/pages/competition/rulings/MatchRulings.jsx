@@ -12,13 +12,15 @@ const NEITHER = 'neither';
 const sideOptions = match => SIDES.map(side => [side, sideOf(match, side).name]);
 const winnerIn = ({ winner }) => (SIDES.includes(winner) ? winner : null);
 
+const asSeen = ({ id, homeTeamId, awayTeamId }) => ({ matchId: id, homeTeamId, awayTeamId });
+
 const Award = ({ match }) => (
   <RulingAction
     name="Award"
     title={`Award ${matchTitle(match)}`}
     competitionId={match.competitionId}
     termsOf={values =>
-      values.winner && { kind: 'award', matchId: match.id, winner: winnerIn(values) }
+      values.winner && { kind: 'award', ...asSeen(match), winner: winnerIn(values) }
     }
   >
     <p>It will count as a walkover. Any signed report stays as it is.</p>
@@ -98,7 +100,7 @@ function PaperResult({ bundle: { match, format, players, report } }) {
     );
     return {
       kind: 'result',
-      matchId: match.id,
+      ...asSeen(match),
       ending: values.ending ?? undefined,
       winner: winnerIn(values),
       sets,
@@ -124,7 +126,7 @@ function Replace({ match }) {
   const known = teamIdsOf(match).filter(Boolean);
   const reserves = rows =>
     rows
-      .filter(row => !row.stillIn && !known.includes(row.teamId))
+      .filter(row => !row.stillIn && !row.withdrawn && !known.includes(row.teamId))
       .map(row => [row.teamId, row.name]);
   return (
     <RulingAction

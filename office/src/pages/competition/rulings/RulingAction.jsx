@@ -21,7 +21,7 @@ export function RulingAction({
   return (
     <Action
       route={route}
-      toBody={values => ({ ...termsOf(values), reason: values.reason })}
+      toBody={values => ({ ...termsOf(values), reason: values.reason, digest: values.digest })}
       {...action}
     >
       {children}

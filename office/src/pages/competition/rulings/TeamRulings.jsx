@@ -1,5 +1,6 @@
 import { ordinal } from '@pelota/rules/text';
 import { useController, useWatch } from 'react-hook-form';
+import { useList } from '../../../api.js';
 import { Select, Whole } from '../../../parts/fields.jsx';
 import { namedOptions } from '../../../parts/options.js';
 import { RulingAction } from './RulingAction.jsx';
@@ -22,7 +23,12 @@ function WithdrawalFields({ stages }) {
 }
 
 export function Withdraw({ team, stages }) {
-  const seated = stages.filter(({ seats }) => seats.flat().some(seat => seat.teamId === team.id));
+  const rulings = useList(`/competitions/${team.competitionId}/rulings`).data ?? [];
+  const seated = stages.filter(
+    ({ id, seats }) =>
+      seats.flat().some(seat => seat.teamId === team.id) ||
+      rulings.some(({ stageId, byTeamId }) => stageId === id && byTeamId === team.id),
+  );
   const stage = seated.find(each => !each.finished) ?? seated.at(-1) ?? stages.at(-1);
   return (
     <RulingAction

@@ -13,12 +13,20 @@ import { SlotFields } from './SlotFields.jsx';
 function EntrantFields({ earlier, teams }) {
   const { field } = useController({ name: 'stage' });
   return (
-    <SlotFields
-      stage={field.value}
-      earlier={earlier}
-      teams={teams}
-      onChange={changes => field.onChange({ ...field.value, ...changes })}
-    />
+    <>
+      {field.value.groups && field.value.legs > 0 && (
+        <p className="quiet">
+          A swap keeps the calendar. A group that grows or shrinks gets new matches, without the
+          dates, venues and officials that you set.
+        </p>
+      )}
+      <SlotFields
+        stage={field.value}
+        earlier={earlier}
+        teams={teams}
+        onChange={changes => field.onChange({ ...field.value, ...changes })}
+      />
+    </>
   );
 }
 
