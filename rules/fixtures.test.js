@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { roundRobin } from './fixtures.js';
+import { missingRounds, roundRobin } from './fixtures.js';
 
 test('for 2 to 30 teams, everyone hosts everyone once in two legs and plays at most once a round', () => {
   for (let count = 2; count <= 30; count++) {
@@ -20,4 +20,31 @@ test('for 2 to 30 teams, everyone hosts everyone once in two legs and plays at m
       `home matches of ${count} teams: ${homes}`,
     );
   }
+});
+
+test('nobody is at home, or away, three times running', () => {
+  for (let count = 2; count <= 30; count++) {
+    const teams = [...Array(count).keys()];
+    const pairs = roundRobin(teams, 4).flat();
+    for (const team of teams) {
+      const courts = pairs
+        .filter(pair => pair.includes(team))
+        .map(([home]) => (home === team ? 'H' : 'A'));
+      assert.doesNotMatch(courts.join(''), /HHH|AAA/, `team ${team} of ${count}`);
+    }
+  }
+});
+
+test('a pair that has met counts as met, whoever was at home', () => {
+  const lacking = (legs, existing) =>
+    missingRounds(
+      [...'ABC'],
+      legs,
+      existing.split(' ').map(pair => [...pair]),
+    )
+      .flat()
+      .map(pair => pair.join(''))
+      .sort();
+  assert.deepEqual(lacking(2, 'AB AB AC'), ['BC', 'CA', 'CB']);
+  for (const existing of ['AB BC CA', 'BA CB AC']) assert.deepEqual(lacking(1, existing), []);
 });

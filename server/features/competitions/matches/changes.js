@@ -16,6 +16,8 @@ export async function editMatch(call, id, changes) {
     }
     if (differs('round') && !match.groupNumber) throw needsDraw();
     for (const field of ['round', 'venue'].filter(differs)) match[field] = changes[field];
+    // Whoever chooses a court for a match has seen its time, and means it to stay.
+    if (changes.scheduledAt || differs('venue')) match.turns = null;
     if (differs('scheduledAt')) moveTo(changes.scheduledAt)(match);
     if (changes.postponed && facts.hasResult(id)) throw played('it cannot be postponed');
     match.postponed = changes.postponed ?? match.postponed;

@@ -117,7 +117,7 @@ export async function changeMatch(call, id, change) {
 
 /** Gives a match another time. One that was being played is then adjourned to it. */
 export const moveTo = scheduledAt => match =>
-  Object.assign(match, { scheduledAt, postponed: 0, adjourned: match.underway });
+  Object.assign(match, { scheduledAt, turns: null, postponed: 0, adjourned: match.underway });
 
 /** A condition on `matches` from a `competitionId`, a `stageId` and the name of a `round`, each optional. */
 export async function inRound(db, { competitionId, stageId, round }) {

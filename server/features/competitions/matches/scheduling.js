@@ -1,12 +1,12 @@
+import { firstTurns } from '@pelota/rules/calendar';
 import { LIMITS } from '@pelota/rules/limits';
-import { isOpenLeague, plannedCount, plannedRounds } from '@pelota/rules/stages';
+import { isOpenLeague } from '@pelota/rules/stages';
 import { stageTitle } from '@pelota/rules/stageText';
-import { compareText } from '@pelota/rules/text';
 import { conflict, invalid } from '../../../http/errors.js';
 import { daysLater } from '../../../services/calendar.js';
 import { changeCompetition } from '../facts/change.js';
-import { newMatch, toMatch } from '../facts/match.js';
-import { getMatch, inState, selectMatches } from './matches.js';
+import { newMatch } from '../facts/match.js';
+import { getMatch } from './matches.js';
 
 export const needsDraw = () => conflict('cup_needs_draw', "A cup's matches come from its draw.");
 
@@ -21,7 +21,9 @@ export function assertRoom(field, matches) {
 export const scheduled = ({ timeZone }, { id: stageId, calendar }, rounds) =>
   rounds.flatMap((matches, index) => {
     const scheduledAt = daysLater(timeZone, calendar.firstAt, index * calendar.daysBetweenRounds);
-    return matches.map(match => newMatch({ ...match, stageId, scheduledAt }));
+    return matches.map(match =>
+      newMatch({ ...match, stageId, scheduledAt, turns: firstTurns(scheduledAt) }),
+    );
   });
 
 /** The fields that put a fixture's two teams in a match of a stage of groups. */
@@ -70,28 +72,4 @@ export async function createMatch(call, { competitionId, stageId, ...fixture }) 
     facts.matches.push(match);
   });
   return getMatch(call.db, match.id);
-}
-
-export async function createFixtures(call, competitionId, { legs, ...calendar }) {
-  await changeCompetition(
-    call,
-    competitionId,
-    ({ competition, stages: [stage], teams, matches }) => {
-      if (competition.kind === 'cup') throw needsDraw();
-      if (matches.some(match => match.stageId === stage.id))
-        throw conflict('fixtures_exist', 'This competition already has matches.');
-      if (teams.length < 2) throw conflict('too_few_teams', 'Enter at least two teams first.');
-      Object.assign(stage, { legs, calendar });
-      const byName = teams.toSorted(
-        (a, b) => compareText(a.name, b.name) || compareText(a.id, b.id),
-      );
-      assertRoom('legs', matches.length + plannedCount(stage, byName));
-      matches.push(...scheduled(call.settings, stage, plannedRounds(stage, byName)));
-    },
-  );
-  return (
-    await inState(
-      selectMatches(call.db).where('matches.competitionId', '=', competitionId),
-    ).execute()
-  ).map(toMatch);
 }

@@ -7,6 +7,7 @@ export const matchState = s.choice(['open', 'reported']);
 
 /** When the rounds of a league or a cup are played. */
 export const calendarFields = { firstAt: s.instant, daysBetweenRounds: s.whole(0, 365) };
+export const calendarOptions = { minutesBetweenMatches: s.whole(0, 1440) };
 
 /** Where an undecided side will come from: see rules/stageText.js. */
 export const sourceSchema = s.nullable(

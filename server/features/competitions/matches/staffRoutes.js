@@ -3,8 +3,10 @@ import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { deleteMatch, editMatch } from './changes.js';
-import { createFixtures, createMatch } from './scheduling.js';
-import { calendarFields, matchSchema } from './schemas.js';
+import { dateWarnings } from './dates.js';
+import { createFixtures } from './fixtures.js';
+import { createMatch } from './scheduling.js';
+import { calendarFields, calendarOptions, matchSchema } from './schemas.js';
 
 const fixture = { round: s.label, homeTeamId: s.id, awayTeamId: s.id, scheduledAt: s.instant };
 const venue = s.text(LIMITS.name, 0);
@@ -18,6 +20,17 @@ export default [
     body: s.object({}, { ...fixture, venue, postponed: s.boolean }),
     reply: matchSchema,
     handler: call => editMatch(call, call.params.id, call.body),
+  },
+  {
+    route: 'GET /staff/competitions/:id/date-warnings',
+    summary: 'What speaks against a time for a match. Staff may set it all the same.',
+    access: STAFF,
+    query: s.object(
+      { scheduledAt: s.instant },
+      { matchId: s.id, homeTeamId: s.id, awayTeamId: s.id },
+    ),
+    reply: s.list(s.string),
+    handler: async call => wholeList(await dateWarnings(call, call.params.id, call.query)),
   },
   {
     route: 'DELETE /staff/matches/:id',
@@ -39,10 +52,14 @@ export default [
   },
   {
     route: 'POST /staff/competitions/:id/fixtures',
-    summary: 'Make the matches in which everyone meets everyone',
+    summary:
+      'Make the matches in which everyone meets everyone, anew or beside the `existing` ones',
     access: STAFF,
     audited: true,
-    body: s.object({ legs: s.whole(1, 8), ...calendarFields }),
+    body: s.object(
+      { legs: s.whole(1, 8), ...calendarFields },
+      { ...calendarOptions, existing: s.choice(['replace', 'keep']) },
+    ),
     status: 201,
     reply: s.list(matchSchema),
     handler: async call => wholeList(await createFixtures(call, call.params.id, call.body)),

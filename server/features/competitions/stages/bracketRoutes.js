@@ -2,7 +2,7 @@ import { LIMITS } from '@pelota/rules/limits';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { byCompetition } from '../facts/scopes.js';
-import { calendarFields, matchSchema, sourceSchema } from '../matches/schemas.js';
+import { calendarFields, calendarOptions, matchSchema, sourceSchema } from '../matches/schemas.js';
 import { readBracket } from './bracket.js';
 import { drawCup } from './draw.js';
 import { lotSchema } from './schemas.js';
@@ -60,6 +60,7 @@ export default [
     access: STAFF,
     audited: true,
     body: s.object(calendarFields, {
+      ...calendarOptions,
       seeds: s.array(s.id, LIMITS.cupTeams),
       lot: lotSchema,
       slots: s.array(s.nullable(s.id), LIMITS.cupSlots),

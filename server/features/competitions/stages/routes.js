@@ -5,7 +5,7 @@ import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { getCompetition } from '../facts/competition.js';
 import { byCompetition } from '../facts/scopes.js';
-import { calendarFields } from '../matches/schemas.js';
+import { calendarFields, calendarOptions } from '../matches/schemas.js';
 import { addPlan, addStage, deleteStage, editStage } from './changes.js';
 import { orderByLot } from './lot.js';
 import { lotSchema, seatSchema } from './schemas.js';
@@ -35,6 +35,7 @@ const newStageSchema = s.object(
   { name: s.label, kind: s.choice(STAGE_KINDS), ...calendarFields },
   {
     ...sides,
+    ...calendarOptions,
     legs: s.whole(1, 8),
     rounds: s.nullable(s.whole(1, 10)),
     thirdPlace: s.boolean,

@@ -1,0 +1,70 @@
+import { missingRounds } from '@pelota/rules/fixtures';
+import { teamIdsOf } from '@pelota/rules/matches';
+import { isOpenLeague, plannedCount, plannedRounds } from '@pelota/rules/stages';
+import { compareText } from '@pelota/rules/text';
+import { conflict } from '../../../http/errors.js';
+import { changeCompetition } from '../facts/change.js';
+import { toMatch } from '../facts/match.js';
+import { assertNoneInPlay, dropMatches } from './changes.js';
+import { inState, selectMatches } from './matches.js';
+import { assertRoom, needsDraw, scheduled } from './scheduling.js';
+
+/** The rounds that complete a league, numbered on from its last. */
+function roundsToAdd({ legs }, teams, matches) {
+  const rounds = missingRounds(
+    teams.map(team => team.id),
+    legs,
+    matches.map(teamIdsOf),
+  );
+  if (!rounds.length) throw conflict('nothing_missing', 'No match is missing.');
+  const last = Math.max(
+    0,
+    ...matches.map(match => Number(match.round)).filter(Number.isSafeInteger),
+  );
+  return rounds.map((pairs, index) =>
+    pairs.map(([homeTeamId, awayTeamId]) => ({
+      round: String(last + index + 1),
+      groupNumber: 1,
+      homeTeamId,
+      awayTeamId,
+    })),
+  );
+}
+
+function assertMayRemake({ hasResult }, stage, matches, existing) {
+  if (!existing) throw conflict('fixtures_exist', 'This competition already has matches.');
+  if (!isOpenLeague(stage))
+    throw conflict('has_stages', 'This competition is made of stages. Change or delete those.');
+  if (existing === 'keep') return;
+  if (matches.some(match => hasResult(match.id)))
+    throw conflict(
+      'league_under_way',
+      'This league has a result, so its fixtures cannot be made again. Add the missing matches.',
+    );
+  assertNoneInPlay(matches);
+}
+
+/** Where there are matches already, `existing` says whether to 'replace' them, or 'keep' them and add the rest. */
+export async function createFixtures(call, competitionId, { legs, existing, ...calendar }) {
+  await changeCompetition(call, competitionId, async facts => {
+    if (facts.competition.kind === 'cup') throw needsDraw();
+    const [stage] = facts.stages;
+    const isOwn = match => match.stageId === stage.id;
+    const own = facts.matches.filter(isOwn);
+    if (own.length) assertMayRemake(facts, stage, own, existing);
+    const teams = facts.teams.toSorted(
+      (a, b) => compareText(a.name, b.name) || compareText(a.id, b.id),
+    );
+    if (teams.length < 2) throw conflict('too_few_teams', 'Enter at least two teams first.');
+
+    Object.assign(stage, { legs, calendar });
+    assertRoom('legs', plannedCount(stage, teams));
+    const adds = own.length > 0 && existing === 'keep';
+    if (!adds) await dropMatches(call.db, facts, isOwn);
+    const rounds = adds ? roundsToAdd(stage, teams, own) : plannedRounds(stage, teams);
+    facts.matches.push(...scheduled(call.settings, stage, rounds));
+    assertRoom('legs', facts.matches.length);
+  });
+  const all = selectMatches(call.db).where('matches.competitionId', '=', competitionId);
+  return (await inState(all).execute()).map(toMatch);
+}
