@@ -8,9 +8,9 @@ import { conflict, invalid } from '../../../http/errors.js';
 import { getUser, roleChecker } from '../../people/accounts/users.js';
 import { assertClub } from '../../people/clubs/clubs.js';
 import { changeCompetition } from '../facts/change.js';
-import { deleteMatches } from '../matches/changes.js';
+import { deleteMatches, referredTo } from '../matches/changes.js';
 import { discardDraw, isPlainCup } from '../stages/draw.js';
-import { getTeam } from './teams.js';
+import { getTeam, listTeams } from './teams.js';
 
 const samePlace = one => other => other.userId === one.userId && other.role === one.role;
 
@@ -39,7 +39,7 @@ async function soloPlayer(db, competition, members) {
 /** A team among the competition's facts, checked. `before` is the roster that it had. */
 async function entered(
   db,
-  { competition, teams },
+  { competition, teams, stages },
   { id, clubId, name, members, venue },
   before = [],
 ) {
@@ -53,6 +53,14 @@ async function entered(
     throw invalid({
       competitionId: `A competition has at most ${LIMITS.teamsPerCompetition} entrants.`,
     });
+  // Once a cup is drawn, further teams are reserves.
+  if (
+    competition.kind === 'cup' &&
+    !stages.length &&
+    rivals.length === teams.length &&
+    rivals.length >= LIMITS.cupTeams
+  )
+    throw invalid({ competitionId: `A cup is drawn for at most ${LIMITS.cupTeams} teams.` });
   if (player && rivals.some(rival => rival.playerId === player.id))
     throw invalid({ members: `${player.fullName} is already entered.` });
   return {
@@ -83,6 +91,41 @@ export async function createTeam(call, { competitionId, ...team }) {
   return storeRoster(call, id, team.members);
 }
 
+/** Enters another competition's teams, without the members who no longer hold their role. */
+export async function copyTeams(call, fromId, competitionId) {
+  const copies = [];
+  await changeCompetition(call, competitionId, async facts => {
+    for (const team of await listTeams(call.db, fromId)) {
+      const holds = await roleChecker(
+        call.db,
+        team.members.map(member => member.userId),
+      );
+      const members = team.members.filter(({ userId, role }) => holds(userId, role));
+      if (isSingles(facts.competition) && !members.some(({ role }) => role === 'player')) continue;
+      const copy = { ...team, id: newId(), members };
+      facts.teams.push(await entered(call.db, facts, copy, members));
+      copies.push(copy);
+    }
+  });
+  for (const { id, members } of copies) await storeRoster(call, id, members);
+}
+
+/** The team's unplayed home matches follow it to another venue, unless they were given their own. */
+async function moveHome(db, facts, team, venue) {
+  const scored = await referredTo(db, facts, 'signedReports');
+  for (const { kind, matchId } of facts.rulings) if (kind === 'result') scored.add(matchId);
+  const isPlayed = ({ id, underway, postponed, adjourned }) =>
+    (facts.hasResult(id) && scored.has(id)) || (underway && !postponed && !adjourned);
+  for (const match of facts.matches)
+    if (
+      match.stageId &&
+      match.homeTeamId === team.id &&
+      match.venue === team.venue &&
+      !isPlayed(match)
+    )
+      match.venue = venue;
+}
+
 /** `change(team, facts)` is given the team as it is once its competition is locked. */
 async function withTeam(call, id, change) {
   const { competitionId } = await getTeam(call.db, id);
@@ -99,6 +142,7 @@ export async function changeTeam(call, id, changes) {
         members: 'An entrant stays the same player. Enter the other player separately.',
       });
     facts.teams = facts.teams.map(each => (each.id === id ? changed : each));
+    if (changed.venue !== team.venue) await moveHome(call.db, facts, team, changed.venue);
   });
   return changes.members ? storeRoster(call, id, changes.members) : getTeam(call.db, id);
 }
