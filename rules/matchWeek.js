@@ -1,4 +1,4 @@
-import { plural } from './text.js';
+import { fold, plural } from './text.js';
 
 export const REASON = { least: 3, most: 200 };
 export const LINEUP_SLOTS = ['starter', 'substitute'];
@@ -12,15 +12,21 @@ export function surveyErrors({ available, reason }) {
     : { reason: `Give a reason of ${REASON.least} to ${REASON.most} characters.` };
 }
 
-export function lineupErrors(entries, { playersPerSide }) {
+export function lineupErrors(entries, { playersPerSide, positions }) {
   const twice = entries.findIndex(
     (entry, index) => entries.findIndex(other => other.userId === entry.userId) < index,
   );
   if (twice >= 0) return { [`entries.${twice}`]: 'This player is in the lineup twice.' };
   const starters = entries.filter(entry => entry.slot === 'starter');
-  return starters.length > playersPerSide
-    ? { entries: `A side has at most ${plural(playersPerSide, 'starter')}.` }
-    : {};
+  if (starters.length > playersPerSide)
+    return { entries: `A side has at most ${plural(playersPerSide, 'starter')}.` };
+
+  // Where a side has more players than the format has positions, some must share one.
+  const held = starters.map(entry => fold(entry.position ?? '')).filter(Boolean);
+  const mayShare = positions.length > 0 && new Set(positions).size < playersPerSide;
+  return mayShare || new Set(held).size === held.length
+    ? {}
+    : { entries: 'Two starters cannot have the same position.' };
 }
 
 export const proposalErrors = (proposedAt, now) =>

@@ -64,3 +64,35 @@ test("a starred team's next match comes to Home", async () => {
   await seesNo('No favorite teams yet');
   expect(screen.getByLabelText('Aldapa v Ribalta: Today, 17:00')).toBeOnTheScreen();
 });
+
+test("a second delegate's lineup is shown before it could be erased, and both are kept", async () => {
+  const f = await openLeague();
+  await signIn(f, f.homeDelegate);
+  await tap(/Answer the survey/, 'Edit lineup', 'Iñaki Peña: Starter', 'Iñaki Peña: Front');
+  await f.homeDelegate.put(`/matches/${f.match.id}/lineups/${f.home.id}`, {
+    entries: [{ userId: f.home.players[1].id, slot: 'starter', position: 'front' }],
+  });
+  await tap('Save lineup');
+  await sees(/changed meanwhile/, 'Two starters cannot have the same position.');
+  await tap('Iñaki Peña: Back', 'Save lineup');
+  await sees('Starter · back', 'Starter · front');
+});
+
+test("the named substitutes head the referee's Coming on list", async () => {
+  const f = await openLeague();
+  const substitute = await f.member('Zuriñe Zabala');
+  await f.staff.patch(`/staff/teams/${f.home.id}`, {
+    members: [...f.home.members, { userId: substitute.id, role: 'player' }],
+  });
+  await f.homeDelegate.put(`/matches/${f.match.id}/lineups/${f.home.id}`, {
+    entries: [
+      { userId: f.player.id, slot: 'starter' },
+      { userId: substitute.id, slot: 'substitute' },
+    ],
+  });
+  await signIn(f, f.referee);
+  await tap('Start report', 'Substitute', /^Coming on/);
+  const offered = await screen.findAllByRole('radio', { name: /Zuriñe|Unai/ });
+  expect(offered).toHaveLength(2);
+  expect(offered[0]).toHaveTextContent(/Zuriñe/);
+});

@@ -38,3 +38,24 @@ export async function refereesFor({ db, settings }, matchId) {
   for (const match of sameDay) byId.get(match.userId)?.sameDay.push(match);
   return [...byId.values()];
 }
+
+/** Every validated referee, with the `daysOff` that they have marked `from` one day `to` another. */
+export async function refereesBetween(db, { from, to }) {
+  const referees = await db
+    .selectFrom('users')
+    .select(['id', 'fullName'])
+    .where(validatedAs('referee'))
+    .orderBy('nameKey')
+    .execute();
+  const off = await db
+    .selectFrom('refereeAvailability')
+    .select(['refereeId', 'date'])
+    .where('available', '=', 0)
+    .where('date', '>=', from)
+    .where('date', '<=', to)
+    .execute();
+  return referees.map(referee => ({
+    ...referee,
+    daysOff: off.filter(day => day.refereeId === referee.id).map(day => day.date),
+  }));
+}

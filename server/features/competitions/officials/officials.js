@@ -1,21 +1,26 @@
 import { among, insertAll, pageOf } from '../../../db/rows.js';
 import { invalid } from '../../../http/errors.js';
-import { notify } from '../../base/notifications/notify.js';
 import { roleChecker } from '../../people/accounts/users.js';
-import { namesOf, toMatch } from '../facts/match.js';
+import { toMatch } from '../facts/match.js';
 import { inState, lockMatch, selectMatches } from '../matches/matches.js';
+import { assertAsSeen } from '../matches/meanwhile.js';
 
-/** A match's referees and match delegate, as `{userId, fullName, role}`. */
-export const officialsOf = (db, matchId) =>
+const selectOfficials = db =>
   db
     .selectFrom('officials')
     .innerJoin('users', 'users.id', 'officials.userId')
     .select(['userId', 'fullName', 'role'])
-    .where('matchId', '=', matchId)
     .where('validationStatus', '<>', 'rejected')
     .orderBy('role', 'desc')
-    .orderBy('nameKey')
-    .execute();
+    .orderBy('nameKey');
+
+/** A match's referees and match delegate, as `{userId, fullName, role}`. */
+export const officialsOf = (db, matchId) =>
+  selectOfficials(db).where('matchId', '=', matchId).execute();
+
+/** The same for several matches, each with its `matchId`. */
+export const officialsOfAll = (db, matchIds) =>
+  selectOfficials(db).select('matchId').where(among('matchId', matchIds)).execute();
 
 /** The duties that an account's roles allow. An appointment counts only while they do. */
 export const dutiesOf = user =>
@@ -48,11 +53,17 @@ export function listAssignments(db, user, { signed, cursor }) {
   return pageOf(query, cursor, toMatch);
 }
 
-export async function appointOfficials(call, matchId, { referees, delegateId }) {
+export async function appointOfficials(call, matchId, { referees, delegateId, was }) {
   const { db } = call;
   const { match } = await lockMatch(db, matchId);
   const named = referees.map(({ refereeId, role }) => ({ matchId, userId: refereeId, role }));
   if (delegateId) named.push({ matchId, userId: delegateId, role: 'delegate' });
+  const before = await officialsOf(db, matchId);
+  assertAsSeen(
+    { stored: before, was, wanted: named },
+    ['userId', 'role'],
+    "This match's officials have changed meanwhile. Look at them, then choose again.",
+  );
 
   const userIds = named.map(official => official.userId);
   const holds = await roleChecker(db, userIds);
@@ -65,21 +76,8 @@ export async function appointOfficials(call, matchId, { referees, delegateId }) 
   if (delegateId && !holds(delegateId, 'delegate'))
     throw invalid({ delegateId: 'This person is not a validated delegate.' });
 
-  const before = await db
-    .deleteFrom('officials')
-    .where('matchId', '=', matchId)
-    .returning('userId')
-    .execute();
+  await db.deleteFrom('officials').where('matchId', '=', matchId).execute();
   await insertAll(db, 'officials', named);
-  await notify(
-    call,
-    userIds.filter(id => !before.some(({ userId }) => userId === id)),
-    {
-      kind: 'federation',
-      key: 'official.appointed',
-      values: { match: namesOf(match) },
-      route: `/reports/${matchId}`,
-    },
-  );
+  await call.emit('officialsChanged', { match, before, after: named });
   return officialsOf(db, matchId);
 }

@@ -1,56 +1,96 @@
+// The one place that decides who is told of a change to a match, its lineups or its officials.
 import { teamIdsOf } from '@pelota/rules/matches';
 import { compareText } from '@pelota/rules/text';
 import { notify } from '../../base/notifications/notify.js';
 import { namesOf } from '../../competitions/facts/match.js';
-import { officialsOf } from '../../competitions/officials/officials.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
+import { lineupNews, matchNews, officialNews, wentOff } from './news.js';
 
-/** What there is to tell of a change to a match, as the keys of notices.js. */
-function newsOf({ before, after }) {
-  if (!before || !after) return [];
-  const isOff = match => match.reportWaived && !match.sets.length;
-  if (isOff(after) && !isOff(before) && !before.ending) return ['match.off'];
-  if (after.ending || after.calledOff) return [];
-  return [
-    before.reportWaived && 'match.backOn',
-    after.venue &&
-      after.venue !== before.venue &&
-      after.homeTeamId === before.homeTeamId &&
-      'match.venue',
-    after.scheduledAt !== before.scheduledAt && 'match.moved',
-    after.postponed && !before.postponed && 'match.postponed',
-  ].filter(Boolean);
+const valuesOf = match => ({ match: namesOf(match), at: match.scheduledAt, venue: match.venue });
+
+/** The screen where a team's member or an official finds a match, or with none their list. */
+function routeFor({ teamId, role }, match) {
+  if (match) return `/${teamId ? 'my-matches' : 'reports'}/${match.id}`;
+  return teamId || role === 'delegate' ? '/my-matches' : '/referee';
 }
 
-/** Maps both teams' members and the officials to the screen where each finds the match. */
-async function audienceOf(db, match) {
-  const open = (people, path) => people.map(({ userId }) => [userId, `/${path}/${match.id}`]);
-  return new Map([
-    ...open(await officialsOf(db, match.id), 'reports'),
-    ...open(await membersOfTeams(db, teamIdsOf(match)), 'my-matches'),
-  ]);
+/** Each person in either list, as `[userId, entry before, entry after]`. */
+function compared(...lists) {
+  const [was, is] = lists.map(list => new Map(list.map(entry => [entry.userId, entry])));
+  return [...new Set([...was.keys(), ...is.keys()])].map(id => [id, was.get(id), is.get(id)]);
 }
+
+/** Gives `peopleAt(match)`: its officials and both teams' members. */
+async function audiences(db, matches) {
+  const officials = await db
+    .selectFrom('matches')
+    .innerJoin('officials', 'officials.matchId', 'matches.id')
+    .selectAll('officials')
+    .where('competitionId', '=', matches[0].competitionId)
+    .execute();
+  const members = await membersOfTeams(db, [...new Set(matches.flatMap(teamIdsOf))]);
+  const lists = new Map();
+  for (const person of [...officials, ...members]) {
+    const id = person.teamId ?? person.matchId;
+    lists.set(id, [...(lists.get(id) ?? []), person]);
+  }
+  return match => (match ? [match.id, ...teamIdsOf(match)].flatMap(id => lists.get(id) ?? []) : []);
+}
+
+const tellEach =
+  (kind, newsOf) =>
+  async (call, { match, before, after }) => {
+    for (const [userId, was, is] of compared(before, after)) {
+      const key = newsOf(was, is);
+      if (key)
+        await notify(call, [userId], {
+          kind,
+          key,
+          values: valuesOf(match),
+          route: routeFor(is ?? was, is && match),
+        });
+    }
+  };
 
 export default {
+  lineupChanged: tellEach('call_up', lineupNews),
+  officialsChanged: tellEach('federation', officialNews),
+
   /** The same news of several matches reaches a person once: as the first of them, and how many `more`. */
   async matchesChanged(call, changes) {
-    const messages = new Map();
+    const timeOf = ({ before, after }) => (after ?? before).scheduledAt;
     const told = changes
-      .filter(change => newsOf(change).length)
-      .sort((a, b) => compareText(a.after.scheduledAt, b.after.scheduledAt));
-    for (const change of told) {
-      const match = change.after;
-      for (const [userId, route] of await audienceOf(call.db, match)) {
-        for (const key of newsOf(change)) {
-          const values = {
-            match: namesOf(match),
-            at: match.scheduledAt,
-            venue: match.venue,
-            more: 0,
-          };
+      .filter(change => matchNews(change, { was: true, is: true }).length)
+      .sort((a, b) => compareText(timeOf(a), timeOf(b)));
+    if (!told.length) return;
+
+    // Where new matches take the place of others, the teams hear of the whole and not of each.
+    const fresh = changes.some(wentOff) ? changes.filter(({ before }) => !before) : [];
+    const all = [...told, ...fresh];
+    const peopleAt = await audiences(
+      call.db,
+      all.flatMap(({ before, after }) => [before, after]).filter(Boolean),
+    );
+    const remade =
+      fresh.length > 0 && (fresh[0].after.groupNumber ? 'fixtures.remade' : 'draw.remade');
+
+    const messages = new Map();
+    for (const change of all) {
+      for (const [userId, was, is] of compared(peopleAt(change.before), peopleAt(change.after))) {
+        const person = is ?? was;
+        const whole = person.teamId && remade;
+        const coming = is && !wentOff(change) ? change.after : null;
+        for (const key of whole ? [remade] : matchNews(change, { was, is })) {
           const earlier = messages.get(userId + key);
           if (earlier) earlier.values.more++;
-          else messages.set(userId + key, { userId, kind: 'date_change', key, values, route });
+          else
+            messages.set(userId + key, {
+              userId,
+              kind: 'date_change',
+              key,
+              values: { ...valuesOf(coming ?? change.before), more: 0 },
+              route: routeFor(person, !whole && coming),
+            });
         }
       }
     }

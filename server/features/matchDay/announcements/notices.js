@@ -1,6 +1,45 @@
 import { matchTitle } from '@pelota/rules/matches';
+import { roundTitle } from '@pelota/rules/stageText';
+
+/** A notice that names a match and a time. */
+export const titled =
+  title =>
+  ({ match, at }, showTime) => [title, `${matchTitle(match)}: ${showTime(at)}`];
+
+const dutyTitle = match =>
+  match.homeName && match.awayName
+    ? matchTitle(match)
+    : `${match.competitionName}, ${roundTitle(match)}`;
 
 export default {
+  'lineup.called': titled('You are called up'),
+  'lineup.starter': titled('You are now a starter'),
+  'lineup.substitute': titled('You are now a substitute'),
+  'lineup.dropped': titled('You are no longer called up'),
+  'official.appointed': ({ match }) => ['New assignment', dutyTitle(match)],
+  'official.stoodDown': ({ match, at }, showTime) => [
+    'Assignment cancelled',
+    `You are no longer needed at ${dutyTitle(match)} (${showTime(at)}).`,
+  ],
+  'draw.remade': ({ match }) => [
+    'New draw',
+    `${match.competitionName} has been drawn again. Check your matches.`,
+  ],
+  'fixtures.remade': ({ match }) => [
+    'New fixtures',
+    `The fixtures of ${match.competitionName} have been made again. Check your matches.`,
+  ],
+  'match.teams': ({ match, at, venue }, showTime) => [
+    'New pairing',
+    venue
+      ? `The match on ${showTime(at)} is now ${matchTitle(match)}, at ${venue}.`
+      : `The match on ${showTime(at)} is now ${matchTitle(match)}.`,
+  ],
+  'match.notYours': ({ match, at }, showTime) => [
+    'No longer your match',
+    `${matchTitle(match)} (${showTime(at)}) has changed, and your team is no longer in it.`,
+  ],
+
   'match.off': ({ match, at, more }, showTime) => [
     'Match called off',
     more
@@ -14,10 +53,7 @@ export default {
       : `${matchTitle(match)} (${showTime(at)}) is to be played after all.`,
   ],
   'match.venue': ({ match, venue }) => ['New venue', `${matchTitle(match)}: ${venue}`],
-  'match.moved': ({ match, at }, showTime) => [
-    'New match date',
-    `${matchTitle(match)}: ${showTime(at)}`,
-  ],
+  'match.moved': titled('New match date'),
   'match.postponed': ({ match }) => [
     'Match postponed',
     `${matchTitle(match)}: a new date is to be agreed`,

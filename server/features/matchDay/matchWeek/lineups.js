@@ -1,9 +1,8 @@
 import { lineupErrors } from '@pelota/rules/matchWeek';
 import { insertAll } from '../../../db/rows.js';
 import { assertValid, invalid, noAccess } from '../../../http/errors.js';
-import { notify } from '../../base/notifications/notify.js';
-import { namesOf } from '../../competitions/facts/match.js';
 import { lockMatch } from '../../competitions/matches/matches.js';
+import { assertAsSeen } from '../../competitions/matches/meanwhile.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
 import { assertNotBegun, sidesOfCaller } from './teamSide.js';
 
@@ -34,7 +33,7 @@ async function assertPlayers(db, teamId, entries, stored) {
 }
 
 /** Calls up the players who are new to the lineup. Those still in it keep their answer. */
-export async function saveLineup(call, { id: matchId, teamId }, entries) {
+export async function saveLineup(call, { id: matchId, teamId }, { entries, was }) {
   const { db, now } = call;
   const { match, competition } = await lockMatch(db, matchId);
   if (!(await sidesOfCaller(call, match)).delegated.includes(teamId))
@@ -42,6 +41,12 @@ export async function saveLineup(call, { id: matchId, teamId }, entries) {
   assertNotBegun(match, now, 'its lineup cannot change');
   assertValid(lineupErrors(entries, competition.format));
   const stored = new Map((await lineupsOf(db, matchId)).map(entry => [entry.userId, entry]));
+  const before = [...stored.values()].filter(entry => entry.teamId === teamId);
+  assertAsSeen(
+    { stored: before, was, wanted: entries },
+    ['userId', 'slot', 'position'],
+    'The lineup has changed meanwhile. Check it, then save again.',
+  );
   await assertPlayers(db, teamId, entries, stored);
 
   const absent = await db
@@ -72,15 +77,7 @@ export async function saveLineup(call, { id: matchId, teamId }, entries) {
     })),
   );
 
-  await notify(
-    call,
-    entries.map(entry => entry.userId).filter(userId => !stored.has(userId)),
-    {
-      kind: 'call_up',
-      key: 'lineup.called',
-      values: { match: namesOf(match), at: match.scheduledAt },
-      route: `/my-matches/${matchId}`,
-    },
-  );
-  return (await lineupsOf(db, matchId)).filter(entry => entry.teamId === teamId);
+  const after = (await lineupsOf(db, matchId)).filter(entry => entry.teamId === teamId);
+  await call.emit('lineupChanged', { match, before, after });
+  return after;
 }

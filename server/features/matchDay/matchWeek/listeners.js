@@ -1,5 +1,7 @@
 import { teamIdsOf, teamsChanged } from '@pelota/rules/matches';
 import { among } from '../../../db/rows.js';
+import { toMatch } from '../../competitions/facts/match.js';
+import { selectMatches, upcoming } from '../../competitions/matches/matches.js';
 
 async function forgetOtherTeams(db, match) {
   const teamIds = teamIdsOf(match).filter(Boolean);
@@ -35,16 +37,29 @@ export default {
   },
 
   /** A player who leaves the roster also leaves the team's lineups. */
-  async rosterChanged({ db }, teamId) {
+  async rosterChanged(call, teamId) {
+    const { db } = call;
     const players = db
       .selectFrom('teamMembers')
       .select('userId')
       .where('teamId', '=', teamId)
       .where('role', '=', 'player');
-    await db
+    const dropped = await db
       .deleteFrom('lineupEntries')
       .where('teamId', '=', teamId)
       .where('userId', 'not in', players)
+      .returningAll()
       .execute();
+    if (!dropped.length) return;
+    const theirs = selectMatches(db).where(
+      among(
+        'matches.id',
+        dropped.map(entry => entry.matchId),
+      ),
+    );
+    for (const row of await upcoming(theirs, call.now).execute()) {
+      const before = dropped.filter(entry => entry.matchId === row.id);
+      await call.emit('lineupChanged', { match: toMatch(row), before, after: [] });
+    }
   },
 };

@@ -11,7 +11,7 @@ async function openWeek(t) {
     confirm: () => f.player.post(`${url}/call-up/confirm`),
     field: (players, delegate = f.homeDelegate) =>
       delegate.put(`${url}/lineups/${f.home.id}`, {
-        entries: players.map(({ id }) => ({ userId: id, slot: 'starter', position: 'front' })),
+        entries: players.map(({ id }) => ({ userId: id, slot: 'starter' })),
       }),
     callUp: async () => (await f.player.list('/me/matches'))[0].callUp?.status,
   };
@@ -105,4 +105,27 @@ test('Home lists what waits, and the next five matches of favorite teams', async
   await answer(true);
   await confirm();
   assert.deepEqual((await f.player.get('/me/home')).tasks, []);
+});
+
+test('confirming a call-up answers the survey as far as Home is concerned', async t => {
+  const { f, field, confirm } = await openWeek(t);
+  await field([f.player]);
+  await confirm();
+  assert.deepEqual((await f.player.get('/me/home')).tasks, []);
+});
+
+test('a lineup has one starter in a position, and does not replace one that its sender never saw', async t => {
+  const { f } = await openWeek(t);
+  const save = body => f.homeDelegate.put(`/matches/${f.match.id}/lineups/${f.home.id}`, body);
+  const [one, other] = f.home.players.map(({ id }) => ({
+    userId: id,
+    slot: 'starter',
+    position: 'front',
+  }));
+  await refused(save({ entries: [one, { ...other, position: 'Front' }] }), 422, /same position/);
+  await save({ entries: [one], was: [] });
+  await save({ entries: [one], was: [] });
+  await refused(save({ entries: [other], was: [] }), 409, /changed meanwhile/);
+  const { items } = await save({ entries: [one, { ...other, slot: 'substitute' }], was: [one] });
+  assert.equal(items.length, 2);
 });

@@ -28,6 +28,10 @@ const entrySchema = s.object({
   slot,
   position: s.string,
 });
+const lineupSchema = s.array(
+  s.object({ userId: s.id, slot }, { position: s.nullable(s.text(LIMITS.label, 0)) }),
+  LIMITS.rosterSize,
+);
 const myMatchSchema = s.extend(matchSchema, {
   begun: s.boolean,
   survey: s.nullable(answerSchema),
@@ -91,13 +95,8 @@ export default [
     route: 'PUT /matches/:id/lineups/:teamId',
     summary: "Save a team's lineup, which calls up its players",
     access: ['delegate'],
-    body: s.object({
-      entries: s.array(
-        s.object({ userId: s.id, slot }, { position: s.nullable(s.text(LIMITS.label, 0)) }),
-        LIMITS.rosterSize,
-      ),
-    }),
+    body: s.object({ entries: lineupSchema }, { was: lineupSchema }),
     reply: s.list(entrySchema),
-    handler: async call => wholeList(await saveLineup(call, call.params, call.body.entries)),
+    handler: async call => wholeList(await saveLineup(call, call.params, call.body)),
   },
 ];

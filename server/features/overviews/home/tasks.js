@@ -51,6 +51,8 @@ async function dateChangesToAnswer({ db, user, now }, matches) {
   });
 }
 
+const hasAnswered = match => match.survey || match.callUp?.status === 'confirmed';
+
 async function teamTasks(call) {
   const matches = (await listMyMatches(call)).items.filter(match => !match.begun);
   const dated = matches.filter(match => match.status !== 'postponed');
@@ -61,7 +63,9 @@ async function teamTasks(call) {
       .filter(match => match.callUp?.status === 'called')
       .map(match => about('call_up', match)),
     ...dated
-      .filter((match, index) => !match.survey && (index === 0 || match.scheduledAt <= horizon))
+      .filter(
+        (match, index) => !hasAnswered(match) && (index === 0 || match.scheduledAt <= horizon),
+      )
       .map(match => about('survey', match)),
   ];
 }

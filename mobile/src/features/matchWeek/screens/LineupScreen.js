@@ -82,12 +82,13 @@ function Editor({ read, team, navigation }) {
         )}
       </ReadPage>
       <Footer>
-        <Fault>{fault ?? error?.message}</Fault>
+        <Fault>{error?.message}</Fault>
+        <Fault>{fault}</Fault>
         <Button
           title="Save lineup"
           busy={busy}
           disabled={Boolean(fault)}
-          onPress={() => send({ id, teamId: team.teamId, body: { entries } })}
+          onPress={() => send({ id, teamId: team.teamId, body: { entries, was: team.lineup } })}
         />
       </Footer>
     </>

@@ -1,4 +1,4 @@
-import { fold } from '@pelota/rules/text';
+import { fold, hasWords } from '@pelota/rules/text';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { useList } from '../../../api/hooks';
@@ -7,9 +7,9 @@ import { noteStandIn } from '../drafts/edits';
 import { findStandIns } from '../endpoints';
 import { marksLine, playersOf } from '../players';
 
-/** Offers a team's roster, then its club's players. A search reaches every player, given a signal. */
+/** Offers a team's named substitutes, its roster, then its club's players. A search reaches every player, given a signal. */
 export function PlayerChoice({ report, teamId, taken, onChoose }) {
-  const { match, clubIds } = report.bundle;
+  const { match, clubIds, lineups } = report.bundle;
   const [typed, setTyped] = useState('');
   const [search] = useDebounce(typed.trim(), 250);
   const found = useList(findStandIns, { matchId: match.id, search }, { skip: !search });
@@ -17,18 +17,18 @@ export function PlayerChoice({ report, teamId, taken, onChoose }) {
   const known = playersOf(report);
   const clubId = clubIds[teamId === match.homeTeamId ? 'home' : 'away'];
   const onRoster = player => player.teamIds.includes(teamId);
+  const onBench = ({ userId }) =>
+    lineups.some(
+      entry => entry.userId === userId && entry.teamId === teamId && entry.slot === 'substitute',
+    );
+  const isSought = hasWords(typed);
   const fits = player =>
-    fold(typed)
-      ? fold(typed)
-          .split(' ')
-          .every(word => fold(player.fullName).includes(word))
-      : onRoster(player) || player.clubId === clubId;
+    fold(typed) ? isSought(fold(player.fullName)) : onRoster(player) || player.clubId === clubId;
   const strangers = (found.data ?? []).filter(
     ({ userId }) => !known.some(player => player.userId === userId),
   );
   const offered = [
-    ...known.filter(onRoster),
-    ...known.filter(player => !onRoster(player)),
+    ...new Set([...known.filter(onBench), ...known.filter(onRoster), ...known]),
     ...strangers,
   ].filter(player => fits(player) && !taken.includes(player.userId));
 
