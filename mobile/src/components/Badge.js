@@ -28,6 +28,8 @@ const STATUS_TONES = {
   rejected: 'bad',
   revoked: 'bad',
   withdrawn: 'muted',
+  lapsed: 'muted',
+  replaced: 'muted',
 };
 
 /** The status of a license, a receipt or a date change. */

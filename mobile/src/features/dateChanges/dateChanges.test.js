@@ -40,3 +40,12 @@ test('single open request: a second is refused with a message, also if the first
   await sees(/already has an open date-change request/);
   expect(await f.awayDelegate.list(url)).toHaveLength(1);
 });
+
+test('a request that staff replaced says so', async () => {
+  const f = await openLeague();
+  await f.homeDelegate.post(`/matches/${f.match.id}/date-changes`, { proposedAt: f.inDays(4) });
+  await f.staff.patch(`/staff/matches/${f.match.id}`, { scheduledAt: f.inDays(5) });
+  await signIn(f, f.homeDelegate);
+  await tap(/Answer the survey/, /^Date change/);
+  await sees('Replaced', 'The federation set another date.');
+});

@@ -1,8 +1,4 @@
-import { matchTitle } from '@pelota/rules/matches';
-
-const titled =
-  title =>
-  ({ match, at }, showTime) => [title, `${matchTitle(match)}: ${showTime(at)}`];
+import { titled } from '../announcements/notices.js';
 
 export default {
   'dateChange.requested': titled('Date change requested'),

@@ -2,13 +2,22 @@ import { LIMITS } from '@pelota/rules/limits';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { proposalErrors } from '@pelota/rules/matchWeek';
 import { newId } from '../../../db/rows.js';
-import { assertValid, conflict, found, noAccess } from '../../../http/errors.js';
+import { assertValid, conflict, found, invalid, noAccess } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
 import { namesOf } from '../../competitions/facts/match.js';
+import { dateFaults } from '../../competitions/matches/dates.js';
 import { changeMatch, lockMatch, moveTo } from '../../competitions/matches/matches.js';
 import { delegateIdsOf } from '../../competitions/teams/rosters.js';
 import { assertNotBegun } from '../matchWeek/teamSide.js';
 import { openThreads, storeLapse } from './threads.js';
+
+const CLOSED = {
+  accepted: 'This request is no longer open: it was accepted.',
+  rejected: 'This request is no longer open: it was rejected.',
+  withdrawn: 'This request is no longer open: it was withdrawn.',
+  lapsed: 'This request is no longer open: it has lapsed.',
+  replaced: 'This request is no longer open: the federation has set another date.',
+};
 
 const withComment = ({ user, now }, comments, text) =>
   text ? [...comments, { authorId: user.id, authorName: user.fullName, text, at: now }] : comments;
@@ -22,6 +31,15 @@ async function tellOtherDelegates(call, match, what, proposedAt) {
     values: { match: namesOf(match), at: proposedAt },
     route: `/my-matches/${match.id}/date-change`,
   });
+}
+
+async function assertPossible(call, match, proposedAt) {
+  assertValid(proposalErrors(proposedAt, call.now));
+  // A postponed match has no date, so its old one can be agreed again.
+  if (proposedAt === match.scheduledAt && !match.postponed)
+    throw invalid({ proposedAt: 'The match already has that date and time.' });
+  const [fault] = await dateFaults(call, { ...match, scheduledAt: proposedAt });
+  if (fault) throw invalid({ proposedAt: fault });
 }
 
 export async function proposeDate(call, matchId, { proposedAt, comment }) {
@@ -38,7 +56,7 @@ export async function proposeDate(call, matchId, { proposedAt, comment }) {
       'too_many_requests',
       `A match can have at most ${LIMITS.dateChanges} requests. Ask the federation to set its date.`,
     );
-  assertValid(proposalErrors(proposedAt, now));
+  await assertPossible(call, match, proposedAt);
 
   await storeLapse(call, match);
   await db
@@ -81,10 +99,7 @@ async function lockRequest(call, id) {
 
 async function update(call, request, status, comment) {
   if (request.status !== 'open')
-    throw conflict(
-      'date_change_closed',
-      `This request is no longer open: it was ${request.status}.`,
-    );
+    throw conflict('date_change_closed', CLOSED[request.endedAs ?? request.status]);
   const comments = withComment(call, request.comments, comment);
   await call.db
     .updateTable('dateChanges')
@@ -111,6 +126,7 @@ export async function closeRequest(call, id, status, comment) {
 
   const closed = await update(call, request, status, comment);
   if (status === 'accepted') {
+    await assertPossible(call, match, request.proposedAt);
     await changeMatch(call, match.id, moveTo(request.proposedAt));
   } else {
     await tellOtherDelegates(call, match, status, request.proposedAt);

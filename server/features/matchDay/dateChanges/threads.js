@@ -2,10 +2,11 @@ import { hasLapsed } from '@pelota/rules/matchWeek';
 import { noAccess } from '../../../http/errors.js';
 import { sidesOfCaller } from '../matchWeek/teamSide.js';
 
-export const withdrawOpenDateChange = (db, matchId) =>
+/** Closes a request that no delegate closed. It `endedAs` 'lapsed', or 'replaced' by a date from the federation. */
+export const endOpenRequest = (db, matchId, endedAs) =>
   db
     .updateTable('dateChanges')
-    .set({ status: 'withdrawn' })
+    .set({ status: 'withdrawn', endedAs })
     .where('matchId', '=', matchId)
     .where('status', '=', 'open')
     .execute();
@@ -14,7 +15,7 @@ export const withdrawOpenDateChange = (db, matchId) =>
 export const answersRequest = (request, user, delegated) =>
   request.requesterId !== user.id && delegated.some(teamId => teamId !== request.requestedByTeamId);
 
-/** A request lapses by the clock alone, so it is read as withdrawn before it is stored so. */
+/** A request lapses by the clock alone, so it is read as lapsed before it is stored so. */
 export async function storeLapse({ db, now }, match) {
   const open = await db
     .selectFrom('dateChanges')
@@ -22,7 +23,7 @@ export async function storeLapse({ db, now }, match) {
     .where('matchId', '=', match.id)
     .where('status', '=', 'open')
     .executeTakeFirst();
-  if (open && hasLapsed(open, match, now)) await withdrawOpenDateChange(db, match.id);
+  if (open && hasLapsed(open, match, now)) await endOpenRequest(db, match.id, 'lapsed');
 }
 
 /** A match's requests, newest first, and the caller's teams in it. Only their delegates get in. */
@@ -38,7 +39,7 @@ export async function openThreads(call, match) {
     .execute();
   const requests = rows.map(row => ({
     ...row,
-    status: hasLapsed(row, match, now) ? 'withdrawn' : row.status,
+    ...(hasLapsed(row, match, now) && { status: 'withdrawn', endedAs: 'lapsed' }),
     comments: JSON.parse(row.comments),
     mayAnswer: answersRequest(row, user, delegated),
     mayWithdraw: delegated.includes(row.requestedByTeamId),

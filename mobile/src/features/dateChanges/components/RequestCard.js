@@ -13,6 +13,11 @@ import { corner, gap, layout, palette } from '../../../theme';
 import { showTime } from '../../../utils/dates';
 import { answerDateChange } from '../endpoints';
 
+const ENDINGS = {
+  lapsed: 'It was not answered in time.',
+  replaced: 'The federation set another date.',
+};
+
 function Answer({ request: { id, mayAnswer, mayWithdraw }, write }) {
   const [comment, setComment] = useState('');
   const act = action => ({
@@ -49,8 +54,9 @@ export function RequestCard({ match, request }) {
       edge={open ? 'brand' : 'outline'}
       title={showTime(request.proposedAt)}
       detail={`Proposed by ${teamName(match, request.requestedByTeamId)}`}
-      trail={<StatusBadge status={request.status} />}
+      trail={<StatusBadge status={request.endedAs ?? request.status} />}
     >
+      {request.endedAs && <Note>{ENDINGS[request.endedAs]}</Note>}
       {request.comments.map(({ authorName, text, at }, index) => (
         <View key={index} style={styles.comment}>
           <Note>
