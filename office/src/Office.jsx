@@ -10,6 +10,7 @@ import { Import } from './pages/Import.jsx';
 import { Invoices } from './pages/Invoices.jsx';
 import { Licenses } from './pages/Licenses.jsx';
 import { Log } from './pages/Log.jsx';
+import { Matches } from './pages/Matches.jsx';
 import { Members } from './pages/Members.jsx';
 import { News } from './pages/News.jsx';
 import { Receipts } from './pages/Receipts.jsx';
@@ -22,6 +23,7 @@ import { tokenChanged } from './tokenSlice.js';
 
 const MENU = [
   ['/', 'To do', ToDo],
+  ['/matches', 'Matches', Matches],
   ['/competitions', 'Competitions', Competitions],
   ['/clubs', 'Clubs', Clubs],
   ['/members', 'Members', Members],

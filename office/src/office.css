@@ -141,6 +141,40 @@ thead th {
 [role='alert'] {
   color: var(--pico-del-color);
 }
+.warning {
+  display: block;
+  color: #ff8f00;
+}
+form .warning {
+  margin-bottom: 0.9rem;
+}
+.day {
+  overflow-x: auto;
+}
+.day table {
+  min-width: 52rem;
+  table-layout: fixed;
+}
+.day th:nth-child(1) {
+  width: 20%;
+}
+.day th:nth-child(2) {
+  width: 4.25rem;
+}
+.day th:nth-child(4) {
+  width: 25%;
+}
+.day thead td {
+  width: 11.5rem;
+}
+.day select {
+  margin: 0;
+  padding-block: 0.25rem;
+}
+.day select ~ small {
+  display: block;
+  margin: 0.2rem 0 0;
+}
 .chosen {
   margin-bottom: 0.6rem;
 }

@@ -1,5 +1,5 @@
 import { Input } from '../parts/fields.jsx';
-import { Action, Delete } from '../parts/Form.jsx';
+import { Action, Delete, Edit } from '../parts/Form.jsx';
 import { Part } from '../parts/Part.jsx';
 import { Table } from '../parts/Table.jsx';
 
@@ -7,9 +7,9 @@ const NAME = <Input name="name" label="Name" />;
 
 const actions = club => (
   <>
-    <Action name="Rename" route={`PATCH /staff/clubs/${club.id}`} initial={club}>
+    <Edit name="Rename" button="Rename" path={`/staff/clubs/${club.id}`} initial={club}>
       {NAME}
-    </Action>
+    </Edit>
     <Delete what={club.name} path={`/staff/clubs/${club.id}`} />
   </>
 );

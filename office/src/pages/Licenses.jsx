@@ -4,7 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { LICENSES_CSV } from '../downloads.js';
 import { Download } from '../parts/Download.jsx';
 import { Day, Euros, Select, SelectFrom } from '../parts/fields.jsx';
-import { Action } from '../parts/Form.jsx';
+import { Action, Edit } from '../parts/Form.jsx';
 import { inWords, wordOptions } from '../parts/options.js';
 import { Part } from '../parts/Part.jsx';
 import { People } from '../parts/People.jsx';
@@ -32,12 +32,6 @@ function Expiry() {
     </>
   );
 }
-
-// Only what was edited is sent, so that a page opened before a renewal was paid does not undo it.
-const editedOf = (values, { formState }) =>
-  Object.fromEntries(
-    Object.entries(values).filter(([name, value]) => value !== formState.defaultValues[name]),
-  );
 
 const COLUMNS = {
   Member: 'fullName',
@@ -76,17 +70,17 @@ const licenseActions = ({ id, fullName, validationStatus, status, category, expi
       </Download>
     )}
     {expiresAt && (
-      <Action
+      <Edit
         name="Change"
         title={`Change ${fullName}'s license`}
-        button="Save"
+
         initial={{ category, expiresAt }}
-        submit={(values, send, form) => send(`PATCH /staff/licenses/${id}`, editedOf(values, form))}
+        path={`/staff/licenses/${id}`}
       >
         {CATEGORY}
         <Expiry />
         <p className="quiet">A later day cancels any unpaid invoice for its renewal.</p>
-      </Action>
+      </Edit>
     )}
     {expiresAt && (
       <Action

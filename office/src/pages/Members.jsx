@@ -1,7 +1,7 @@
 import { ERASING_TERMS, MEMBER_ROLES } from '@pelota/rules/accounts';
 import { MEMBERS_CSV } from '../downloads.js';
 import { Checks, Day, Input, SelectFrom } from '../parts/fields.jsx';
-import { Action } from '../parts/Form.jsx';
+import { Action, Edit } from '../parts/Form.jsx';
 import { inWords, wordOptions } from '../parts/options.js';
 import { Part } from '../parts/Part.jsx';
 import { Table } from '../parts/Table.jsx';
@@ -43,15 +43,14 @@ const actions = ({ id, ...member }) => (
         <p>{member.fullName} will see only the open sections. You can validate them later.</p>
       </Action>
     )}
-    <Action
-      name="Edit"
+    <Edit
       title={member.fullName}
-      button="Save"
-      route={`PATCH /staff/users/${id}`}
+      path={`/staff/users/${id}`}
       initial={member}
+      reread={send => send(`GET /staff/users/${id}`)}
     >
       {FIELDS}
-    </Action>
+    </Edit>
     <Merge member={{ id, ...member }} />
     <Action name="Erase" title={`Erase ${member.fullName}?`} route={`DELETE /staff/users/${id}`}>
       {ERASING_TERMS.map(terms => (

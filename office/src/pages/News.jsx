@@ -1,6 +1,6 @@
 import { LIMITS } from '@pelota/rules/limits';
 import { FileChoice, Input } from '../parts/fields.jsx';
-import { Action, Delete } from '../parts/Form.jsx';
+import { Action, Delete, Edit } from '../parts/Form.jsx';
 import { Part } from '../parts/Part.jsx';
 import { Table } from '../parts/Table.jsx';
 import { When } from '../parts/When.jsx';
@@ -14,12 +14,13 @@ const inBase64 = file =>
   });
 
 // The words and the image go in one call, so that neither is published if the other is refused.
-const save = async ({ id, title, body, picture }, send) =>
-  send(id ? `PATCH /staff/news/${id}` : 'POST /staff/news', {
-    title,
-    body,
-    image: picture && (await inBase64(picture)),
-  });
+const toBody = async ({ title, body, picture }) => ({
+  title,
+  body,
+  image: picture && (await inBase64(picture)),
+});
+
+const publish = async (values, send) => send('POST /staff/news', await toBody(values));
 
 const FIELDS = (
   <>
@@ -43,9 +44,14 @@ const COLUMNS = {
 
 const actions = item => (
   <>
-    <Action name="Edit" button="Save" initial={item} submit={save}>
+    <Edit
+      path={`/staff/news/${item.id}`}
+      initial={item}
+      toBody={toBody}
+      reread={send => send(`GET /news/${item.id}`)}
+    >
       {FIELDS}
-    </Action>
+    </Edit>
     <Delete what="this news item" path={`/staff/news/${item.id}`} />
   </>
 );
@@ -56,7 +62,7 @@ export function News() {
       page
       title="News"
       actions={
-        <Action main name="Write news" button="Publish" submit={save}>
+        <Action main name="Write news" button="Publish" submit={publish}>
           {FIELDS}
         </Action>
       }

@@ -53,6 +53,9 @@ export function ToDo() {
       <Part title="Reports overdue">
         <MatchTable params={{ needs: 'report' }} empty="No report is overdue." />
       </Part>
+      <Part title="Postponed matches with no new date">
+        <MatchTable params={{ needs: 'date' }} empty="No match is waiting for a date." />
+      </Part>
       <Part title="Matches with no referee">
         <MatchTable
           params={{ needs: 'referee' }}

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { FormProvider, useForm } from 'react-hook-form';
-import { useSend } from '../api.js';
+import { useDispatch } from 'react-redux';
+import { readAgain, useSend } from '../api.js';
 
 const isSingleValue = value => value === null || ['string', 'number'].includes(typeof value);
 
@@ -9,6 +10,7 @@ const isSingleValue = value => value === null || ['string', 'number'].includes(t
 export function Form({ initial, submit, button, onCancel, children }) {
   const form = useForm({ defaultValues: initial });
   const send = useSend();
+  const dispatch = useDispatch();
   const { errors, isSubmitting } = form.formState;
 
   // A refusal that marks a field is told by that field's label, which the server does not know.
@@ -23,7 +25,8 @@ export function Form({ initial, submit, button, onCancel, children }) {
   async function run(values) {
     try {
       await submit(values, send, form);
-    } catch ({ message, fields = {}, hints = fields }) {
+    } catch ({ code, message, fields = {}, hints = fields }) {
+      if (code === 'changed_meanwhile') dispatch(readAgain());
       const shown = Object.keys(fields).filter(name => isSingleValue(form.getValues(name)));
       for (const name of shown) form.setError(name, { message: hints[name] });
       form.setError('root', { message });
@@ -101,6 +104,34 @@ export function Action({
       )}
     </>
   );
+}
+
+const differ = (one, other) => JSON.stringify(one) !== JSON.stringify(other);
+
+const changedMeanwhile = () =>
+  Object.assign(
+    new Error('This has changed meanwhile, so nothing was saved. Cancel, and open it again.'),
+    { code: 'changed_meanwhile' },
+  );
+
+/**
+ * An Action that edits a record, and patches `path` with only the fields that were changed. A field
+ * that holds several values is sent whole, so its form gives `reread(send)`: the `initial` values as
+ * they are now. Someone else's change to the same field is then not overwritten.
+ */
+export function Edit({ path, toBody = values => values, reread, ...action }) {
+  async function submit(values, send, form) {
+    const [was, body] = await Promise.all(
+      [form.formState.defaultValues, values].map(each => toBody(each)),
+    );
+    const changed = Object.keys(body).filter(field => differ(body[field], was[field]));
+    if (!changed.length) return null;
+    const now = reread ? await toBody((await reread(send)) ?? values) : was;
+    if (changed.some(field => differ(now[field], was[field]) && differ(now[field], body[field])))
+      throw changedMeanwhile();
+    return send(`PATCH ${path}`, Object.fromEntries(changed.map(field => [field, body[field]])));
+  }
+  return <Action name="Edit" button="Save" submit={submit} {...action} />;
 }
 
 export const Delete = ({ what, path, children, ...props }) => (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
-import { useList } from '../api.js';
+import { useList, useSend } from '../api.js';
 import { showDay } from '../time.js';
 import { Loaded } from './Loaded.jsx';
 
@@ -12,17 +12,27 @@ export function People({ name, label, memberRole, one, optional }) {
   const { field } = useController({ name, defaultValue: [] });
   const [typed, setTyped] = useState('');
   const [search] = useDebounce(typed.trim(), 200);
-  const read = useList(
-    '/staff/users',
-    { search, role: memberRole, validationStatus: 'validated' },
-    { skip: !search },
-  );
+  const send = useSend();
+  const among = { role: memberRole, validationStatus: 'validated' };
+  const read = useList('/staff/users', { ...among, search }, { skip: !search });
 
   const without = userId => field.value.filter(person => person.userId !== userId);
   function add({ id, fullName }) {
     field.onChange([...(one ? [] : without(id)), { userId: id, fullName }]);
     setTyped('');
   }
+  // Enter takes the one person who fits, even before the list has caught up with the typing.
+  async function onKeyDown(event) {
+    if (event.key !== 'Enter' || !typed.trim()) return;
+    event.preventDefault();
+    const params = { ...among, search: typed.trim() };
+    // The list below shows a failure.
+    const found = await send('GET /staff/users', null, { params }).catch(() => null);
+    if (found?.items.length === 1) add(found.items[0]);
+  }
+  const fault = typed.trim()
+    ? 'Choose the person from the list, or clear this field.'
+    : one && !optional && !field.value.length && 'Type a name, then choose the person.';
   const offer = member => (
     <button key={member.id} type="button" className="outline" onClick={() => add(member)}>
       Add {member.fullName} (
@@ -34,14 +44,11 @@ export function People({ name, label, memberRole, one, optional }) {
       <label>
         {label}
         <input
-          ref={input =>
-            input?.setCustomValidity(
-              one && !optional && !field.value.length ? 'Type a name, then choose the person.' : '',
-            )
-          }
+          ref={input => input?.setCustomValidity(fault || '')}
           placeholder="Type a name"
           maxLength={100}
           value={typed}
+          onKeyDown={onKeyDown}
           onChange={event => setTyped(event.target.value)}
         />
       </label>

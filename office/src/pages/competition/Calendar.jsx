@@ -1,4 +1,6 @@
+import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/calendar';
 import { roundLabel } from '@pelota/rules/rounds';
+import { isOpenLeague, plannedCount } from '@pelota/rules/stages';
 import { useNavigate } from 'react-router';
 import { useList } from '../../api.js';
 import { MATCHES_CSV } from '../../downloads.js';
@@ -9,16 +11,58 @@ import { Part } from '../../parts/Part.jsx';
 import { DrawFields, drawBody } from './Draw.jsx';
 import { MatchFields, MatchTable } from './MatchTable.jsx';
 
-const WEEKLY = { daysBetweenRounds: 7 };
+const WEEKLY = { daysBetweenRounds: 7, minutesBetweenMatches: MINUTES_BETWEEN_MATCHES };
 
 const DATES = (
-  <div className="grid">
-    <Time name="firstAt" label="First round" />
-    <Whole name="daysBetweenRounds" label="Days between rounds" />
-  </div>
+  <>
+    <div className="grid">
+      <Time name="firstAt" label="First round" />
+      <Whole name="daysBetweenRounds" label="Days between rounds" />
+    </div>
+    <Whole name="minutesBetweenMatches" label="Minutes between matches at one venue" />
+  </>
 );
 
-function Actions({ competition: { id, kind, matchCount, reportedCount }, teams, stages }) {
+function Fixtures({ competition: { id, matchCount, reportedCount }, teams, stages: [stage] }) {
+  const action = (name, existing, words) => (
+    <Action
+      main={!existing}
+      name={name}
+      route={`POST /staff/competitions/${id}/fixtures`}
+      initial={{ ...WEEKLY, legs: stage.legs ?? 2, existing }}
+    >
+      <p>{words}</p>
+      <Whole name="legs" label="Times that each pair meets" />
+      {DATES}
+    </Action>
+  );
+  if (!matchCount)
+    return action(
+      'Make fixtures',
+      undefined,
+      'Enter the teams first. Fixtures can be made again until there is a result.',
+    );
+  if (!isOpenLeague(stage)) return null;
+  return (
+    <>
+      {!reportedCount &&
+        action(
+          'Make fixtures again',
+          'replace',
+          'The present matches, with their dates, lineups and officials, will be replaced, and everyone will be told. This cannot be undone.',
+        )}
+      {(!stage.legs || matchCount !== plannedCount(stage, teams)) &&
+        action(
+          'Add missing matches',
+          'keep',
+          'The present matches stay as they are. Those still missing, as after a late entry, are added in new rounds from the date below.',
+        )}
+    </>
+  );
+}
+
+function Actions({ competition, teams, stages }) {
+  const { id, kind, matchCount, reportedCount } = competition;
   const ofGroups = stages.filter(stage => stage.kind === 'groups');
   if (!ofGroups.length) {
     return (
@@ -30,7 +74,10 @@ function Actions({ competition: { id, kind, matchCount, reportedCount }, teams, 
           name={matchCount ? 'Draw again' : 'Make the draw'}
           route={`POST /staff/competitions/${id}/draw`}
           initial={{ ...WEEKLY, by: 'seeds', seedCount: 0, slotCount: teams.length }}
-          toBody={drawBody}
+          toBody={values => ({
+            ...drawBody(values),
+            minutesBetweenMatches: values.minutesBetweenMatches,
+          })}
         >
           {matchCount > 0 && (
             <p>
@@ -46,20 +93,7 @@ function Actions({ competition: { id, kind, matchCount, reportedCount }, teams, 
   }
   return (
     <>
-      {!matchCount && (
-        <Action
-          main
-          name="Make fixtures"
-          route={`POST /staff/competitions/${id}/fixtures`}
-          initial={{ ...WEEKLY, legs: 2 }}
-        >
-          <p>
-            Enter every team first: fixtures are made once, and later matches are added one by one.
-          </p>
-          <Whole name="legs" label="Times that each pair meets" />
-          {DATES}
-        </Action>
-      )}
+      <Fixtures competition={competition} teams={teams} stages={stages} />
       <Action
         name="Add match"
         route="POST /staff/matches"

@@ -1,5 +1,6 @@
 import { useNavigate, useParams } from 'react-router';
-import { Action, Delete } from '../../parts/Form.jsx';
+import { Input, Whole } from '../../parts/fields.jsx';
+import { Action, Delete, Edit } from '../../parts/Form.jsx';
 import { inWords } from '../../parts/options.js';
 import { Part } from '../../parts/Part.jsx';
 import { Calendar } from './Calendar.jsx';
@@ -15,15 +16,28 @@ function Details({ competition, teams, stages }) {
   const navigate = useNavigate();
   const actions = (
     <>
-      <Action
-        name="Edit"
+      <Edit
         title={name}
-        button="Save"
-        route={`PATCH /staff/competitions/${id}`}
+        path={`/staff/competitions/${id}`}
         initial={competition}
         toBody={competitionBody}
+        reread={send => send(`GET /competitions/${id}`)}
       >
         <CompetitionFields />
+      </Edit>
+      <Action
+        name="Copy"
+        title={`Copy ${name}`}
+        route={`POST /staff/competitions/${id}/copy`}
+        initial={{ name, season: season + 1 }}
+        onDone={copy => navigate(`/competitions/${copy.id}`)}
+      >
+        <p>
+          The new competition starts with the same rules, teams and rosters, and no matches. Anyone
+          who is no longer a validated player or delegate is left out.
+        </p>
+        <Input name="name" label="Name" />
+        <Whole name="season" label="Season" />
       </Action>
       {!competition.reportedCount && (
         <Delete

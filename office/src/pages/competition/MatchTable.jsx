@@ -1,14 +1,33 @@
 import { matchTitle, scoreLine, teamIdsOf } from '@pelota/rules/matches';
 import { rulingMark } from '@pelota/rules/rulings';
 import { roundTitle } from '@pelota/rules/stageText';
+import { useWatch } from 'react-hook-form';
 import { Link } from 'react-router';
+import { useDebounce } from 'use-debounce';
+import { useList } from '../../api.js';
 import { Input, SelectFrom, Time } from '../../parts/fields.jsx';
-import { Action, Delete } from '../../parts/Form.jsx';
+import { Action, Delete, Edit } from '../../parts/Form.jsx';
 import { inWords } from '../../parts/options.js';
 import { Table } from '../../parts/Table.jsx';
+import { Warnings } from '../../parts/Warnings.jsx';
 import { When } from '../../parts/When.jsx';
 import { Officials } from './Officials.jsx';
 import { ReplaceTeam } from './rulings/MatchRulings.jsx';
+
+function DateWarnings() {
+  const { id: matchId, competitionId, homeTeamId, awayTeamId, scheduledAt: typed } = useWatch();
+  const [scheduledAt] = useDebounce(typed, 200);
+  const { data } = useList(
+    `/staff/competitions/${competitionId}/date-warnings`,
+    { matchId, homeTeamId, awayTeamId, scheduledAt },
+    { skip: !scheduledAt },
+  );
+  return (
+    <div role="status">
+      <Warnings lines={data ?? []} />
+    </div>
+  );
+}
 
 /** A cup's rounds and teams come from its draw, so without a `competitionId` they are not offered. */
 export const MatchFields = ({ competitionId }) => (
@@ -21,6 +40,7 @@ export const MatchFields = ({ competitionId }) => (
       </div>
     )}
     <Time name="scheduledAt" label="Date and time" />
+    <DateWarnings />
     <Input name="venue" label="Venue" optional />
   </>
 );
@@ -33,16 +53,18 @@ const twoLines = (first, second) => (
   </>
 );
 
-const COLUMNS = {
-  Match: match =>
-    twoLines(
-      teamIdsOf(match).every(Boolean) ? (
-        <Link to={`/reports/${match.id}`}>{matchTitle(match)}</Link>
-      ) : (
-        matchTitle(match)
-      ),
-      `${match.competitionName}, ${roundTitle(match)}`,
+export const matchCell = match =>
+  twoLines(
+    teamIdsOf(match).every(Boolean) ? (
+      <Link to={`/reports/${match.id}`}>{matchTitle(match)}</Link>
+    ) : (
+      matchTitle(match)
     ),
+    `${match.competitionName}, ${roundTitle(match)}`,
+  );
+
+const COLUMNS = {
+  Match: matchCell,
   When: match => twoLines(<When at={match.scheduledAt} />, match.venue),
   State: match =>
     twoLines(
@@ -57,32 +79,35 @@ const COLUMNS = {
       .join(', '),
 };
 
+export function ChangeMatch({ match }) {
+  const isPaired = match.bracketSlot === null && teamIdsOf(match).every(Boolean);
+  return (
+    <Edit
+      name="Change"
+      title={matchTitle(match)}
+      path={`/staff/matches/${match.id}`}
+      initial={match}
+      reread={send => send(`GET /matches/${match.id}`)}
+    >
+      <MatchFields competitionId={isPaired && match.competitionId} />
+      {!match.ending && (
+        <p className="quiet">
+          With a new date, both teams are told and are asked the survey again.
+        </p>
+      )}
+    </Edit>
+  );
+}
+
 function actions(match) {
   const route = `PATCH /staff/matches/${match.id}`;
   const inCup = match.bracketSlot !== null;
-  const isPaired = !inCup && teamIdsOf(match).every(Boolean);
   const postponed = match.status === 'postponed';
   return (
     <>
       <Officials match={match} />
       {!teamIdsOf(match).every(Boolean) && <ReplaceTeam match={match} />}
-      <Action
-        name="Change"
-        title={matchTitle(match)}
-        button="Save"
-        route={route}
-        initial={match}
-        toBody={values =>
-          isPaired ? values : { scheduledAt: values.scheduledAt, venue: values.venue }
-        }
-      >
-        <MatchFields competitionId={isPaired && match.competitionId} />
-        {!match.ending && (
-          <p className="quiet">
-            With a new date, both teams are told and are asked the survey again.
-          </p>
-        )}
-      </Action>
+      <ChangeMatch match={match} />
       {!match.ending && (
         <Action
           name={postponed ? 'Reinstate' : 'Postpone'}
@@ -92,14 +117,14 @@ function actions(match) {
           <p>
             {matchTitle(match)}{' '}
             {postponed
-              ? 'will be played on its old date.'
+              ? 'will be played on its old date. Its teams and officials will be told.'
               : 'will wait for a new date. Its teams and officials will be told.'}
           </p>
         </Action>
       )}
       {!match.ending && !inCup && (
         <Delete what={matchTitle(match)} path={`/staff/matches/${match.id}`}>
-          Any draft of its report goes with it.
+          Its teams and officials will be told. Any draft of its report goes with it.
         </Delete>
       )}
     </>

@@ -37,7 +37,8 @@ function RefereeChoices({ matchId, assistants }) {
   );
 }
 
-const toBody = ({ refereeIds, delegates }) => ({
+const toBody = ({ refereeIds, delegates, was }) => ({
+  was,
   referees: refereeIds
     .map((refereeId, index) => ({ refereeId, role: index ? 'assistant' : 'main' }))
     .filter(referee => referee.refereeId),
@@ -57,7 +58,7 @@ export function Officials({ match }) {
       button="Save"
       route={`PUT /staff/matches/${match.id}/officials`}
       toBody={toBody}
-      initial={{ refereeIds, delegates: named('delegate') }}
+      initial={{ refereeIds, delegates: named('delegate'), was: match.officials }}
     >
       <RefereeChoices matchId={match.id} assistants={refereeIds.length} />
       <People

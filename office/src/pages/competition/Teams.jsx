@@ -1,10 +1,13 @@
 import { TEAM_ROLES } from '@pelota/rules/accounts';
+import { entryChecker } from '@pelota/rules/entries';
 import { isSingles } from '@pelota/rules/formats';
+import { useWatch } from 'react-hook-form';
 import { Input, SelectFrom } from '../../parts/fields.jsx';
-import { Action, Delete } from '../../parts/Form.jsx';
+import { Action, Delete, Edit } from '../../parts/Form.jsx';
 import { Part } from '../../parts/Part.jsx';
 import { People } from '../../parts/People.jsx';
 import { Rows } from '../../parts/Table.jsx';
+import { Warnings } from '../../parts/Warnings.jsx';
 import { Withdraw } from './rulings/TeamRulings.jsx';
 
 const inRole = (team, role) => team.members.filter(member => member.role === role);
@@ -13,13 +16,30 @@ const names = role => team =>
     .map(member => member.fullName)
     .join(', ');
 
-const toBody = team => ({
-  ...team,
-  members: TEAM_ROLES.flatMap(role => team[role].map(({ userId }) => ({ userId, role }))),
+const valuesOf = team =>
+  team && { ...team, player: inRole(team, 'player'), delegate: inRole(team, 'delegate') };
+
+const membersIn = values =>
+  TEAM_ROLES.flatMap(role => (values[role] ?? []).map(person => ({ ...person, role })));
+
+const toBody = ({ competitionId, name, clubId, venue, ...values }) => ({
+  competitionId,
+  name,
+  clubId,
+  venue,
+  members: membersIn(values).map(({ userId, role }) => ({ userId, role })),
 });
 
+function EntryWarnings({ warningsOf }) {
+  const values = useWatch();
+  return (
+    <div role="status">
+      <Warnings lines={warningsOf({ ...values, members: membersIn(values) })} />
+    </div>
+  );
+}
+
 const COLUMNS = {
-  Name: 'name',
   Club: 'clubName',
   Venue: 'venue',
   Players: names('player'),
@@ -28,6 +48,13 @@ const COLUMNS = {
 
 export function Teams({ competition: { id, kind, format, matchCount }, teams, stages }) {
   const singles = isSingles({ kind, format });
+  const warningsOf = entryChecker(teams);
+  const nameCell = team => (
+    <>
+      {team.name}
+      <Warnings lines={warningsOf(team)} />
+    </>
+  );
   const fields = (
     <>
       {kind !== 'individual' && <Input name="name" label="Name" optional={singles} />}
@@ -40,21 +67,24 @@ export function Teams({ competition: { id, kind, format, matchCount }, teams, st
       />
       <People name="delegate" label="Delegates" memberRole="delegate" />
       <Input name="venue" label="Home venue" optional />
+      <EntryWarnings warningsOf={warningsOf} />
     </>
   );
   const actions = team => (
     <>
-      <Action
-        name="Edit"
+      <Edit
         title={team.name}
-        button="Save"
-        route={`PATCH /staff/teams/${team.id}`}
+        path={`/staff/teams/${team.id}`}
         toBody={toBody}
-        initial={{ ...team, player: inRole(team, 'player'), delegate: inRole(team, 'delegate') }}
+        initial={valuesOf(team)}
+        reread={async send => {
+          const { items } = await send(`GET /competitions/${id}/teams`);
+          return valuesOf(items.find(each => each.id === team.id));
+        }}
       >
         {fields}
-      </Action>
-      {matchCount > 0 && <Withdraw team={team} stages={stages} />}
+      </Edit>
+      {matchCount > 0 && stages.length > 0 && <Withdraw team={team} stages={stages} />}
       <Delete what={team.name} path={`/staff/teams/${team.id}`}>
         {kind === 'cup'
           ? 'If it was drawn, the cup must be drawn again.'
@@ -77,7 +107,12 @@ export function Teams({ competition: { id, kind, format, matchCount }, teams, st
         </Action>
       }
     >
-      <Rows rows={teams} columns={COLUMNS} actions={actions} empty="Nobody is entered yet." />
+      <Rows
+        rows={teams}
+        columns={{ Name: nameCell, ...COLUMNS }}
+        actions={actions}
+        empty="Nobody is entered yet."
+      />
     </Part>
   );
 }

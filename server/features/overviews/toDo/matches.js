@@ -5,6 +5,7 @@ import { among, pageOf } from '../../../db/rows.js';
 import { toMatch } from '../../competitions/facts/match.js';
 import { inRound, inState, selectMatches } from '../../competitions/matches/matches.js';
 import { unavailableOfficials } from '../../competitions/officials/availability.js';
+import { officialsOfAll } from '../../competitions/officials/officials.js';
 import { reviewsOf, selectToReview } from '../../matchDay/reports/review.js';
 import { validatedAs } from '../../people/accounts/users.js';
 
@@ -44,7 +45,7 @@ export const NEEDS = {
         lacks('officials', rows =>
           rows
             .innerJoin('users', 'users.id', 'officials.userId')
-            .where('role', '<>', 'delegate')
+            .where('role', '=', 'main')
             .where(validatedAs('referee')),
         ),
       ),
@@ -65,6 +66,15 @@ export const NEEDS = {
       .where('homeTeamId', 'is not', null)
       .where('awayTeamId', 'is not', null);
   },
+  date: (query, { db }) =>
+    inState(query, 'open').where(
+      'matches.id',
+      'in',
+      db
+        .selectFrom('matches')
+        .select('id')
+        .where(sql`postponed = 1`),
+    ),
   review: toReview(sql`1 = 1`),
   eligibility: toReview(sql`marks <> '[]'`),
   incident: toReview(sql`"hasIncident" = 1`),
@@ -91,19 +101,10 @@ export async function listForStaff(call, { needs, cursor, ...filters }) {
     cursor,
     toMatch,
   );
-  const officials = await db
-    .selectFrom('officials')
-    .innerJoin('users', 'users.id', 'officials.userId')
-    .select(['matchId', 'userId', 'fullName', 'role'])
-    .where('validationStatus', '<>', 'rejected')
-    .where(
-      among(
-        'matchId',
-        page.items.map(match => match.id),
-      ),
-    )
-    .orderBy('role', 'desc')
-    .execute();
+  const officials = await officialsOfAll(
+    db,
+    page.items.map(match => match.id),
+  );
   const reviews = await reviewsOf(
     db,
     page.items.map(match => match.id),

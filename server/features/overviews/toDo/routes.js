@@ -6,8 +6,28 @@ import { officialSchema } from '../../competitions/officials/schemas.js';
 import { seatSchema } from '../../competitions/stages/schemas.js';
 import { listHeldUp } from './heldUp.js';
 import { NEEDS, listForStaff } from './matches.js';
+import { MARKS, readWeek } from './week.js';
 
 export default [
+  {
+    route: 'GET /staff/calendar',
+    summary: 'Seven days of matches by day and venue, with what is booked twice, and the referees',
+    access: STAFF,
+    query: s.object({ from: s.day }),
+    reply: s.object({
+      matches: s.array(
+        s.extend(matchSchema, {
+          day: s.string,
+          endsAt: s.string,
+          booked: s.boolean,
+          officials: s.array(officialSchema),
+          marks: s.array(s.object({ kind: s.choice(MARKS), name: s.maybeString })),
+        }),
+      ),
+      referees: s.array(s.object({ id: s.string, fullName: s.string, daysOff: s.array(s.string) })),
+    }),
+    handler: call => readWeek(call, call.query.from),
+  },
   {
     route: 'GET /staff/held-up',
     summary: 'The places in later stages that wait for staff',

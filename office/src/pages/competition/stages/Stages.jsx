@@ -3,7 +3,7 @@ import { isEnteredByHand, isOpenLeague } from '@pelota/rules/stages';
 import { useController } from 'react-hook-form';
 import { STANDINGS_CSV } from '../../../downloads.js';
 import { Input } from '../../../parts/fields.jsx';
-import { Action, Delete } from '../../../parts/Form.jsx';
+import { Action, Delete, Edit } from '../../../parts/Form.jsx';
 import { Part } from '../../../parts/Part.jsx';
 import { CsvDownload } from '../../../parts/Table.jsx';
 import { GroupTables } from './GroupTables.jsx';
@@ -29,6 +29,8 @@ function EntrantFields({ earlier, teams }) {
     </>
   );
 }
+
+const valuesOf = stage => stage && { name: stage.name, stage };
 
 function StageActions({ competition, stage, stages, teams }) {
   const index = stages.indexOf(stage);
@@ -57,23 +59,20 @@ function StageActions({ competition, stage, stages, teams }) {
         </Action>
       )}
       {!isPlain && (
-        <Action
+        <Edit
           name="Edit stage"
           title={stage.name}
-          button="Save"
-          route={`PATCH /staff/stages/${stage.id}`}
-          initial={{ name: stage.name, stage }}
-          toBody={values => ({
-            name: values.name,
-            [field]:
-              JSON.stringify(values.stage[field]) === JSON.stringify(stage[field])
-                ? undefined
-                : values.stage[field],
-          })}
+          path={`/staff/stages/${stage.id}`}
+          initial={valuesOf(stage)}
+          toBody={values => ({ name: values.name, [field]: values.stage[field] })}
+          reread={async send => {
+            const { items } = await send(`GET /competitions/${competition.id}/stages`);
+            return valuesOf(items.find(({ id }) => id === stage.id));
+          }}
         >
           <Input name="name" label="Name" maxLength={LIMITS.label} />
           {!stage.begun && <EntrantFields earlier={stages.slice(0, index)} teams={teams} />}
-        </Action>
+        </Edit>
       )}
       {!isPlain && !stage.begun && index === stages.length - 1 && (
         <Delete name="Delete stage" what={stage.name} path={`/staff/stages/${stage.id}`}>

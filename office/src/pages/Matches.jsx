@@ -1,0 +1,112 @@
+import { scoreLine } from '@pelota/rules/matches';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { isMatch } from 'date-fns/isMatch';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { useSearchParams } from 'react-router';
+import { useRead } from '../api.js';
+import { Loaded } from '../parts/Loaded.jsx';
+import { inWords } from '../parts/options.js';
+import { Part } from '../parts/Part.jsx';
+import { Rows } from '../parts/Table.jsx';
+import { Warnings } from '../parts/Warnings.jsx';
+import { useClock } from '../time.js';
+import { ChangeMatch, matchCell } from './competition/MatchTable.jsx';
+import { Officials } from './competition/Officials.jsx';
+import { RefereeChoice } from './matches/RefereeChoice.jsx';
+
+const DAY = 'yyyy-MM-dd';
+
+const MARKS = {
+  court: () => 'The court is booked twice.',
+  team: name => `${name} is booked twice.`,
+  official: name => `${name} is booked twice.`,
+  unavailable: name => `${name} is unavailable.`,
+  noReferee: () => 'No main referee.',
+};
+
+const isDay = text => /^(19|2[01])\d\d-\d\d-\d\d$/.test(text) && isMatch(text, DAY);
+
+const marked = (content, { marks }, ...kinds) => (
+  <>
+    {content}
+    <Warnings
+      lines={marks
+        .filter(({ kind }) => kinds.includes(kind))
+        .map(({ kind, name }) => MARKS[kind](name))}
+    />
+  </>
+);
+
+const actions = match => (
+  <>
+    <Officials match={match} />
+    <ChangeMatch match={match} />
+  </>
+);
+
+function Days({ matches, referees }) {
+  const clock = useClock();
+  if (!matches.length)
+    return <p className="quiet">No matches in these seven days. Try another week.</p>;
+  const refereeCell = match =>
+    match.booked ? (
+      <RefereeChoice match={match} matches={matches} referees={referees} />
+    ) : (
+      <span className="quiet">{match.ending ? scoreLine(match) : inWords(match.status)}</span>
+    );
+  const columns = {
+    Venue: match => marked(match.venue || <span className="quiet">No venue</span>, match, 'court'),
+    Time: match => clock.show(match.scheduledAt, 'HH:mm'),
+    Match: match => marked(matchCell(match), match, 'team'),
+    Referee: match => marked(refereeCell(match), match, 'official', 'unavailable', 'noReferee'),
+  };
+  return [...new Set(matches.map(match => match.day))].map(day => (
+    <Part key={day} title={format(parseISO(day), 'EEEE d MMMM')}>
+      <div className="day">
+        <Rows
+          rows={matches.filter(match => match.day === day)}
+          columns={columns}
+          actions={actions}
+        />
+      </div>
+    </Part>
+  ));
+}
+
+export function Matches() {
+  const [params, setParams] = useSearchParams();
+  const today = useClock().show(Date.now(), DAY);
+  const from = isDay(params.get('from')) ? params.get('from') : today;
+  const [typed, setTyped] = useState(null);
+  const show = day => setParams({ from: day }, { replace: true });
+  function type({ target: { value } }) {
+    setTyped(value);
+    if (isDay(value)) show(value);
+  }
+  const step = (title, days) => (
+    <button className="outline" onClick={() => show(format(addDays(parseISO(from), days), DAY))}>
+      {title}
+    </button>
+  );
+  const weeks = (
+    <>
+      {step('Previous week', -7)}
+      <input
+        type="date"
+        aria-label="Seven days from"
+        max="2199-12-31"
+        value={typed ?? from}
+        onChange={type}
+        onBlur={() => setTyped(null)}
+      />
+      {step('Next week', 7)}
+    </>
+  );
+  return (
+    <Part page title="Matches" actions={weeks}>
+      <Loaded read={useRead(`/staff/calendar?from=${from}`)}>{week => <Days {...week} />}</Loaded>
+    </Part>
+  );
+}

@@ -1,0 +1,93 @@
+import { overlap } from '@pelota/rules/calendar';
+import { matchTitle } from '@pelota/rules/matches';
+import { useRef, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { readAgain, useSend } from '../../api.js';
+
+/** The match's officials with another main referee, or with none. */
+const withMain = (officials, main, refereeId) => ({
+  was: officials,
+  referees: [
+    ...(refereeId ? [{ refereeId, role: 'main' }] : []),
+    ...officials
+      .filter(each => each !== main && each.role !== 'delegate' && each.userId !== refereeId)
+      .map(({ userId, role }) => ({ refereeId: userId, role })),
+  ],
+  delegateId: officials.find(({ role }) => role === 'delegate')?.userId ?? null,
+});
+
+/** Appoints a match's main referee as soon as one is chosen. `matches` tell who is busy. */
+export function RefereeChoice({ match, matches, referees }) {
+  const send = useSend();
+  const dispatch = useDispatch();
+  const [chosen, setChosen] = useState(null);
+  const [saved, setSaved] = useState(null);
+  const [error, setError] = useState(null);
+  // Keys step through a closed list one name at a time, and each of those would be appointed and
+  // told. So a choice by key waits for Enter, or for the focus to leave.
+  const keys = useRef({ down: false, waiting: false });
+
+  const officials = saved?.over === match.officials ? saved.items : match.officials;
+  const main = officials.find(({ role }) => role === 'main');
+  async function appoint(refereeId) {
+    keys.current.waiting = false;
+    setError(null);
+    try {
+      const { items } = await send(
+        `PUT /staff/matches/${match.id}/officials`,
+        withMain(officials, main, refereeId),
+      );
+      setSaved({ over: match.officials, items });
+    } catch (refusal) {
+      setError(refusal);
+      setSaved(null);
+      dispatch(readAgain());
+    }
+    setChosen(null);
+  }
+  function onChange({ target: { value } }) {
+    setChosen(value);
+    if (keys.current.down) keys.current.waiting = true;
+    else appoint(value);
+  }
+  function settle() {
+    keys.current.down = false;
+    if (keys.current.waiting) appoint(chosen);
+  }
+
+  const busy = new Set(
+    matches
+      .filter(other => other !== match && other.booked && overlap(match, other))
+      .flatMap(other => other.officials.map(official => official.userId)),
+  );
+  function titleOf({ id, fullName, daysOff }) {
+    if (id === main?.userId) return fullName;
+    if (daysOff.includes(match.day)) return `${fullName} (unavailable)`;
+    return busy.has(id) ? `${fullName} (busy then)` : fullName;
+  }
+  const others = officials.filter(official => official !== main);
+  return (
+    <>
+      <select
+        aria-label={`Referee of ${matchTitle(match)}`}
+        value={chosen ?? main?.userId ?? ''}
+        onChange={onChange}
+        onKeyDown={({ key }) => (key === 'Enter' ? settle() : (keys.current.down = true))}
+        onKeyUp={({ key }) => (key === 'Enter' ? settle() : (keys.current.down = false))}
+        onPointerDown={() => (keys.current.down = false)}
+        onBlur={settle}
+      >
+        <option value="">Nobody</option>
+        {referees.map(referee => (
+          <option key={referee.id} value={referee.id}>
+            {titleOf(referee)}
+          </option>
+        ))}
+      </select>
+      {others.length > 0 && (
+        <small className="quiet">With {others.map(each => each.fullName).join(', ')}</small>
+      )}
+      {error && <small role="alert">{error.message}</small>}
+    </>
+  );
+}

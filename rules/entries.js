@@ -1,0 +1,23 @@
+import { fold } from './text.js';
+
+const playersOf = team => team.members.filter(member => member.role === 'player');
+
+/** Gives `warningsOf(team)`: what looks like a slip in an entry, beside a competition's `teams`. */
+export function entryChecker(teams) {
+  const holders = new Map();
+  const nameKey = team => `name ${fold(team.name ?? '')}`;
+  for (const team of teams)
+    for (const key of [nameKey(team), ...playersOf(team).map(player => player.userId)])
+      holders.set(key, [...(holders.get(key) ?? []), team]);
+
+  return team => {
+    const others = key => (holders.get(key) ?? []).filter(other => other.id !== team.id);
+    const [namesake] = others(nameKey(team));
+    return [
+      ...(namesake ? [`Another entry is also named ${namesake.name}.`] : []),
+      ...playersOf(team).flatMap(({ userId, fullName }) =>
+        others(userId).map(other => `${fullName} also plays for ${other.name}.`),
+      ),
+    ];
+  };
+}

@@ -1,0 +1,95 @@
+import { doubleBookings, endOf } from '@pelota/rules/calendar';
+import { teamIdsOf, teamName } from '@pelota/rules/matches';
+import { compareNames, compareText, fold } from '@pelota/rules/text';
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { among } from '../../../db/rows.js';
+import { dayIn } from '../../../services/calendar.js';
+import { toStage } from '../../competitions/facts/competition.js';
+import { byId, toMatch } from '../../competitions/facts/match.js';
+import { betweenDays, inState, selectMatches } from '../../competitions/matches/matches.js';
+import { refereesBetween } from '../../competitions/officials/candidates.js';
+import { officialsOfAll } from '../../competitions/officials/officials.js';
+import { membersOfTeams } from '../../competitions/teams/rosters.js';
+
+export const MARKS = ['court', 'team', 'official', 'unavailable', 'noReferee'];
+
+async function matchesBetween({ db, settings }, days) {
+  const rows = await inState(selectMatches(db).where(betweenDays(settings, days))).execute();
+  const stages = await db
+    .selectFrom('stages')
+    .select(['id', 'name', 'kind', 'plan'])
+    .where(among('id', [...new Set(rows.map(row => row.stageId))]))
+    .execute();
+  const stageOf = byId(stages.map(toStage));
+  const matches = byId(
+    rows.map(row => ({
+      ...toMatch(row),
+      day: dayIn(settings.timeZone, row.scheduledAt),
+      endsAt: endOf(row.scheduledAt, stageOf.get(row.stageId)),
+      booked: !row.ending && !row.postponed,
+      officials: [],
+    })),
+  );
+  for (const official of await officialsOfAll(db, [...matches.keys()]))
+    matches.get(official.matchId).officials.push(official);
+  return [...matches.values()];
+}
+
+/** Gives `marksOf(match)`, each `{kind, name}`, for the matches that are to be played. */
+async function marker(db, booked, referees) {
+  const teamsOf = match => teamIdsOf(match).filter(Boolean);
+  // A team is entered anew in each competition, so across them it is known by its players.
+  const needsOfTeam = new Map(booked.flatMap(teamsOf).map(id => [id, [id]]));
+  for (const { teamId, userId, role } of await membersOfTeams(db, [...needsOfTeam.keys()]))
+    if (role === 'player') needsOfTeam.get(teamId).push(userId);
+  const courtOf = match => `court ${fold(match.venue)}`;
+  const isDoubled = doubleBookings(booked, match => [
+    ...(match.venue ? [courtOf(match)] : []),
+    ...teamsOf(match).flatMap(id => needsOfTeam.get(id)),
+    ...match.officials.map(official => official.userId),
+  ]);
+  const refereeOf = byId(referees);
+
+  return match =>
+    [
+      isDoubled(match, courtOf(match)) && { kind: 'court', name: match.venue },
+      ...teamsOf(match).map(
+        id =>
+          needsOfTeam.get(id).some(need => isDoubled(match, need)) && {
+            kind: 'team',
+            name: teamName(match, id),
+          },
+      ),
+      ...match.officials.flatMap(({ userId, fullName: name }) => [
+        isDoubled(match, userId) && { kind: 'official', name },
+        refereeOf.get(userId)?.daysOff.includes(match.day) && { kind: 'unavailable', name },
+      ]),
+      !match.officials.some(({ userId, role }) => role === 'main' && refereeOf.has(userId)) && {
+        kind: 'noReferee',
+        name: null,
+      },
+    ].filter(Boolean);
+}
+
+/** Seven days of every competition's matches by day, venue and time, and the referees to choose from. */
+export async function readWeek(call, from) {
+  const days = { from, to: format(addDays(parseISO(from), 6), 'yyyy-MM-dd') };
+  const matches = await matchesBetween(call, days);
+  const referees = await refereesBetween(call.db, days);
+  const marksOf = await marker(
+    call.db,
+    matches.filter(match => match.booked),
+    referees,
+  );
+  return {
+    referees,
+    matches: matches
+      .map(match => ({ ...match, marks: match.booked ? marksOf(match) : [] }))
+      .sort(
+        (a, b) =>
+          compareText(a.day, b.day) || !a.venue - !b.venue || compareNames(a.venue, b.venue),
+      ),
+  };
+}
