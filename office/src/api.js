@@ -91,6 +91,9 @@ export function useSend() {
   };
 }
 
+/** The action that reads again all that is on the page. */
+export const readAgain = () => api.util.invalidateTags(EVERYTHING);
+
 /** Every item of a list route, through the `send` of `useSend`. */
 export async function fetchWholeList(send, url, params) {
   const items = [];

@@ -50,6 +50,7 @@ const LET_IN = {
     POST /staff/competitions/:id/fixtures, POST /staff/competitions/:id/draw, POST /staff/teams,
     PATCH /staff/teams/:id, DELETE /staff/teams/:id, GET /staff/matches, POST /staff/matches,
     PATCH /staff/matches/:id, DELETE /staff/matches/:id, GET /staff/matches/:id/referees,
+    GET /staff/calendar, GET /staff/competitions/:id/date-warnings, POST /staff/competitions/:id/copy,
     PUT /staff/matches/:id/officials, POST /staff/reports/:id/reopen,
     GET /staff/reports/:id/versions, GET /staff/log`,
 };

@@ -1,4 +1,5 @@
 // The one way to change a competition. No other file writes any of the tables in rows.js.
+import { takeTurns } from '@pelota/rules/calendar';
 import { deriveCompetition } from '@pelota/rules/derive/competition';
 import { teamsChanged } from '@pelota/rules/matches';
 import { compareText } from '@pelota/rules/text';
@@ -24,6 +25,7 @@ function seatTeams(facts, { sides }, stored) {
       match.venue = teams.get(match.homeTeamId)?.venue ?? '';
     if (teamsChanged(before, match)) Object.assign(match, { underway: 0, adjourned: 0 });
   }
+  takeTurns(facts, id => formerMatches.get(id));
 }
 
 /**

@@ -38,7 +38,7 @@ export const TABLES = {
         'homeSeat',
         'awaySeat',
       ],
-      ...['homeTeamId', 'awayTeamId', 'homeSource', 'awaySource', 'scheduledAt', 'venue'],
+      ...['homeTeamId', 'awayTeamId', 'homeSource', 'awaySource', 'scheduledAt', 'venue', 'turns'],
       ...[
         'postponed',
         'underway',

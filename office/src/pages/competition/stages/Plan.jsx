@@ -1,3 +1,4 @@
+import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/calendar';
 import { LIMITS } from '@pelota/rules/limits';
 import { stageTitle } from '@pelota/rules/stageText';
 import { plural } from '@pelota/rules/text';
@@ -24,6 +25,7 @@ const START = {
   thirdPlace: false,
   seedCount: 0,
   daysBetweenRounds: 7,
+  minutesBetweenMatches: MINUTES_BETWEEN_MATCHES,
 };
 const SHAPING = ['shape', 'groupCount', 'goOn', 'best', 'preliminaries', 'seeds', 'seedCount'];
 
@@ -45,8 +47,8 @@ function usePlan(competitionId, teams, follows) {
     fault,
     edit: ({ id }, changes) => setEdits({ ...own, [id]: { ...own[id], ...changes } }),
     stages: stages.map(planned => {
-      const { firstAt, daysBetweenRounds } = values;
-      const stage = { ...planned, ...own[planned.id], daysBetweenRounds };
+      const { firstAt, daysBetweenRounds, minutesBetweenMatches } = values;
+      const stage = { ...planned, ...own[planned.id], daysBetweenRounds, minutesBetweenMatches };
       stage.firstAt = firstAt && clock.daysLater(firstAt, rounds * daysBetweenRounds);
       rounds += roundCount(stage);
       return stage;

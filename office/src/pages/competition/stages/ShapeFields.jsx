@@ -44,6 +44,7 @@ export function ShapeFields({ teams, follows }) {
         {hasGroups && <Legs />}
         {!follows && <Whole name="preliminaries" label="Preliminary matches" min={0} />}
       </div>
+      <Whole name="minutesBetweenMatches" label="Minutes between matches at one venue" min={0} />
       {hasKnockout && <ThirdPlace />}
       {!follows && <SeedFields teams={teams} />}
     </>
