@@ -1,3 +1,4 @@
+import { useWatch } from 'react-hook-form';
 import { useNavigate, useParams } from 'react-router';
 import { Input, Whole } from '../../parts/fields.jsx';
 import { Action, Delete, Edit } from '../../parts/Form.jsx';
@@ -5,11 +6,23 @@ import { inWords } from '../../parts/options.js';
 import { Part } from '../../parts/Part.jsx';
 import { Calendar } from './Calendar.jsx';
 import { CompetitionFields, competitionBody } from './CompetitionFields.jsx';
+import { Effects } from './rulings/Effects.jsx';
 import { Rulings } from './rulings/Rulings.jsx';
 import { HeldUp } from './stages/HeldUp.jsx';
 import { Stages } from './stages/Stages.jsx';
 import { Teams } from './Teams.jsx';
 import { WithCompetition } from './WithCompetition.jsx';
+
+function TableEffects({ competition }) {
+  const table = useWatch({ name: 'table' });
+  const isChanged = JSON.stringify(table) !== JSON.stringify(competition.table);
+  return (
+    <Effects
+      route={`POST /staff/competitions/${competition.id}/table`}
+      body={isChanged ? table : undefined}
+    />
+  );
+}
 
 function Details({ competition, teams, stages }) {
   const { id, name, kind, season, category, format } = competition;
@@ -24,6 +37,7 @@ function Details({ competition, teams, stages }) {
         reread={send => send(`GET /competitions/${id}`)}
       >
         <CompetitionFields />
+        {competition.reportedCount > 0 && <TableEffects competition={competition} />}
       </Edit>
       <Action
         name="Copy"

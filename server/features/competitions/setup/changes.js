@@ -5,9 +5,11 @@ import { isEnteredByHand } from '@pelota/rules/stages';
 import { completeTable } from '@pelota/rules/tableRules';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { adoptLabel } from '../../base/labels/labels.js';
+import { notify } from '../../base/notifications/notify.js';
 import { changeCompetition, insertCompetition, removeCompetition } from '../facts/change.js';
 import { deleteMatches, referredTo } from '../matches/changes.js';
 import { getMatch } from '../matches/matches.js';
+import { membersOfTeams } from '../teams/rosters.js';
 import { describeCompetition } from './competitions.js';
 
 /** The fields, checked, with the known spellings of their category and discipline. */
@@ -43,11 +45,30 @@ async function assertFormatFree(db, facts) {
     );
 }
 
+async function announceTable(call, { competition, teams, matches, hasResult }) {
+  if (!matches.some(({ id }) => hasResult(id))) return;
+  const members = await membersOfTeams(
+    call.db,
+    teams.map(({ id }) => id),
+  );
+  await notify(
+    call,
+    members.map(({ userId }) => userId),
+    {
+      kind: 'federation',
+      key: 'table.changed',
+      values: { name: competition.name },
+      route: `/competitions/${competition.id}`,
+    },
+  );
+}
+
 export async function editCompetition(call, id, { finished, ...changes }) {
   await changeCompetition(call, id, async facts => {
     const edited = await adopted(call.db, { ...facts.competition, ...changes });
     if (!isDeepStrictEqual(edited.format, facts.competition.format))
       await assertFormatFree(call.db, facts);
+    if (!isDeepStrictEqual(edited.table, facts.competition.table)) await announceTable(call, facts);
     facts.competition = edited;
     for (const stage of facts.stages.filter(isEnteredByHand))
       stage.closed = finished ?? stage.closed;

@@ -68,6 +68,10 @@ export async function addPlan(call, competitionId, { follows, stages }) {
         'stages_changed',
         "The competition's stages have changed meanwhile. Go back and look at them first.",
       );
+    const isLater = ({ id, stageId, scheduledAt }) =>
+      stageId === follows && !facts.hasResult(id) && scheduledAt > stages[0]?.firstAt;
+    if (follows && facts.matches.some(isLater))
+      throw invalid({ firstAt: 'The stage before this one still has matches after that date.' });
     stages.forEach((stage, index) =>
       append(call, facts, {
         ...stage,

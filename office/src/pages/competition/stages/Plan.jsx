@@ -12,7 +12,7 @@ import { Part } from '../../../parts/Part.jsx';
 import { When } from '../../../parts/When.jsx';
 import { useClock } from '../../../time.js';
 import { WithCompetition } from '../WithCompetition.jsx';
-import { planFrom, roundCount } from './plan.js';
+import { planFrom, roundCount, withSwaps } from './plan.js';
 import { ShapeFields } from './ShapeFields.jsx';
 import { SlotFields } from './SlotFields.jsx';
 
@@ -42,18 +42,21 @@ function usePlan(competitionId, teams, follows) {
     : {};
 
   let rounds = 0;
-  return {
-    lot,
-    fault,
-    edit: ({ id }, changes) => setEdits({ ...own, [id]: { ...own[id], ...changes } }),
-    stages: stages.map(planned => {
-      const { firstAt, daysBetweenRounds, minutesBetweenMatches } = values;
-      const stage = { ...planned, ...own[planned.id], daysBetweenRounds, minutesBetweenMatches };
-      stage.firstAt = firstAt && clock.daysLater(firstAt, rounds * daysBetweenRounds);
-      rounds += roundCount(stage);
-      return stage;
-    }),
-  };
+  const dated = stages.map(planned => {
+    const { firstAt, daysBetweenRounds, minutesBetweenMatches } = values;
+    const stage = { ...planned, ...own[planned.id], daysBetweenRounds, minutesBetweenMatches };
+    stage.firstAt = firstAt && clock.daysLater(firstAt, rounds * daysBetweenRounds);
+    rounds += roundCount(stage);
+    return stage;
+  });
+  function edit(stage, changes) {
+    const edited = Object.entries(withSwaps(dated, stage, changes));
+    setEdits({
+      ...own,
+      ...Object.fromEntries(edited.map(([id, fields]) => [id, { ...own[id], ...fields }])),
+    });
+  }
+  return { lot, fault, edit, stages: dated };
 }
 
 const toRequest = ({ id, name, typedName, groups, entrants, legs, ...stage }) => ({

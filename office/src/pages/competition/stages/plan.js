@@ -45,3 +45,25 @@ export function roundCount(stage) {
   const largest = Math.max(...stage.groups.map(group => group.length));
   return stage.legs * (largest % 2 ? largest : largest - 1);
 }
+
+/** The edits, by stage, for other entrants in one of them. A team that comes from another stage changes places with the one it displaces. */
+export function withSwaps(stages, stage, changes) {
+  const teamsIn = each =>
+    entrantLists(each)
+      .flat()
+      .flatMap(entrant => entrant?.teamId ?? []);
+  const [was, is] = [stage, { ...stage, ...changes }].map(teamsIn);
+  const [came, went] = [is.find(id => !was.includes(id)), was.find(id => !is.includes(id))];
+  const from = stages.find(each => each !== stage && teamsIn(each).includes(came));
+  if (!from) return { [stage.id]: changes };
+  const swap = entrants =>
+    entrants.map(entrant =>
+      entrant?.teamId === came ? (went ? { teamId: went } : null) : entrant,
+    );
+  return {
+    [stage.id]: changes,
+    [from.id]: from.groups
+      ? { groups: from.groups.map(group => swap(group).filter(Boolean)) }
+      : { entrants: swap(from.entrants) },
+  };
+}
