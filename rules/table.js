@@ -6,7 +6,7 @@
 //   `skipped` says that head-to-head was passed over, since not all of them have met.
 // - `movement`: the places gained in the current round, or null
 import { DEFAULT_TABLE, tablePoints } from './tableRules.js';
-import { compareText, fold } from './text.js';
+import { compareText, sortKey } from './text.js';
 import { TIEBREAKS, byRuling, isHeadToHead, part, runsBy } from './tiebreaks.js';
 
 export const FORM_LENGTH = 5;
@@ -82,11 +82,11 @@ function noteTie(tiebreak, rows, figures, skipped) {
 
 function byName(rows) {
   if (rows.length < 2) return rows;
-  const keys = new Map(rows.map(row => [row, row.nameKey ?? fold(row.name)]));
+  const keys = new Map(rows.map(row => [row, sortKey(row.name)]));
   return rows.sort((a, b) => compareText(keys.get(a), keys.get(b)) || compareText(a.id, b.id));
 }
 
-function rank(rows, { tiebreaks: names } = DEFAULT_TABLE, orders = []) {
+function rank(rows, { tiebreaks: names }, orders) {
   const tiebreaks = [
     ...orders.map(teamIds => ['ruling', byRuling(teamIds)]),
     ...names.map(name => [name, TIEBREAKS[name]]),
@@ -150,23 +150,8 @@ export function buildTable(entrants, results, table = DEFAULT_TABLE, orders = []
   return rank([...rows.values()], table, orders);
 }
 
-/**
- * One table from the rows of several. Where someone is in more than one, their `form` is null: only
- * the dates of the matches can put it together.
- */
-export function sumTables(rows) {
-  const sums = new Map();
-  for (const row of rows) {
-    const sum = sums.get(row.id);
-    if (sum) {
-      for (const total of TOTALS) sum[total] += row[total];
-      sum.form = null;
-    } else {
-      sums.set(row.id, { reached: 0, withdrawn: false, ...row, movement: null });
-    }
-  }
-  return rank([...sums.values()]);
-}
+export const sumTotals = rows =>
+  Object.fromEntries(TOTALS.map(total => [total, rows.reduce((sum, row) => sum + row[total], 0)]));
 
 /** Adds the places gained since the `earlier` table, for rows that had played by then. */
 export function withMovement(rows, earlier) {

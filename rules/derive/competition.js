@@ -17,6 +17,8 @@
 //   Level teams come with all that are `levelOnPoints` with them, which an order must name.
 // - `groups`, each `{rows, finished}`; or `rounds` and a `thirdPlace` tie
 // - `finished`, any `champion`, the teams still `playing`, and `levels`: how far each team went in it
+// - in a knockout, the teams `qualified` from one that stops early, those `absent` from a tie that
+//   nobody came to, and `tableLevel(teamId)`, by which tables list them
 // - `fill(source)`, which finds the team for a later stage's seat, and `describe(source)`
 import { BYE, UNDECIDED } from '../bracket.js';
 import { LIMITS } from '../limits.js';
@@ -83,13 +85,14 @@ export function progressOf(stages, levelIn) {
   const progress = new Map();
   stages.forEach((stage, index) => {
     for (const [teamId, level] of stage.levels)
-      progress.set(teamId, (index + 1) * STAGE_SPAN + levelIn(stage, level));
+      progress.set(teamId, (index + 1) * STAGE_SPAN + levelIn(stage, level, teamId));
   });
   return progress;
 }
 
-function finishesOf(stages) {
-  const progress = progressOf(stages, (_, level) => level);
+/** Maps each team in a stage to 1 plus the number that went further. */
+export function finishesOf(stages, levelIn = (_, level) => level) {
+  const progress = progressOf(stages, levelIn);
   const finishes = new Map();
   for (const level of runsBy([...progress], (a, b) => b[1] - a[1])) {
     const finish = finishes.size + 1;

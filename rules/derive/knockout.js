@@ -15,6 +15,9 @@ import { keptApart } from './keepApart.js';
 /** What the match for third place adds to a team's level, which counts rounds. */
 const [FOR_PLAYING_IT, FOR_WINNING_IT] = [0.25, 0.5];
 
+/** What a tie that neither side came to takes off it in a table: less than any of those steps. */
+const FOR_NOT_COMING = 0.125;
+
 /** Names each tie, and says where its sides come from. A side passes through a bye as it is. */
 function tieNamer(stage, seats) {
   const keys = roundKeys(stage);
@@ -38,6 +41,8 @@ function tieNamer(stage, seats) {
     return level;
   };
 }
+
+const teamsOf = ({ home, away }) => [home, away].filter(Boolean);
 
 /** The replacements whose team is also elsewhere in the same round, or may yet be. */
 function doubledIn(rounds, thirdPlace) {
@@ -145,9 +150,12 @@ export function deriveKnockout(
   }
   const thirdPlace = stage.thirdPlace ? playForThird() : null;
 
-  const open = [...rounds.flat(), ...(thirdPlace ? [thirdPlace] : [])].filter(
-    tie => tie.onward === UNDECIDED,
-  );
+  const ties = [...rounds.flat(), ...(thirdPlace ? [thirdPlace] : [])];
+  const open = ties.filter(tie => tie.onward === UNDECIDED);
+  const playing = open.filter(tie => tie !== thirdPlace).flatMap(teamsOf);
+  const through = last.map(tie => tie.onward).filter(Boolean);
+  const absent = new Set(ties.filter(tie => isMatch(tie) && tie.onward === BYE).flatMap(teamsOf));
+  const unbeaten = new Set([...playing.filter(unlessWithdrawn), ...through]);
   const tieOf = source => last[(source.winnerOf ?? source.loserOf) - 1];
   return {
     rounds,
@@ -158,10 +166,14 @@ export function deriveKnockout(
       last.length > 1
         ? null
         : ((isMatch(last[0]) ? championOf(rounds) : unlessWithdrawn(championOf(rounds))) ?? null),
-    playing: open
-      .filter(tie => tie !== thirdPlace)
-      .flatMap(tie => [tie.home, tie.away])
-      .filter(Boolean),
+    playing,
+    qualified: last.length > 1 ? through.filter(unlessWithdrawn) : [],
+    absent,
+    // Byes carry a team forward unplayed, so all who are still in stand level until they go out.
+    tableLevel: teamId =>
+      unbeaten.has(teamId)
+        ? rounds.length
+        : levels.get(teamId) - (absent.has(teamId) ? FOR_NOT_COMING : 0),
     doubled: replacements.length ? doubledIn(rounds, thirdPlace) : [],
     fill: source => ({
       teamId: unlessWithdrawn(source.winnerOf ? tieOf(source).onward : loserOf(tieOf(source))),

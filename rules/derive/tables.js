@@ -1,7 +1,7 @@
 // The tables that are published, from a competition's facts and what `deriveCompetition` gave.
 import { roundsOf } from '../rounds.js';
 import { buildTable, withMovement } from '../table.js';
-import { progressOf } from './competition.js';
+import { finishesOf, progressOf } from './competition.js';
 import { sanctionsOf } from './sanctions.js';
 
 /** A test of a result: that it is not of the round that a stage of groups is in. */
@@ -43,7 +43,10 @@ export function teamTables({ table, teams, matches, rulings = [] }, derived) {
       played,
       table,
     ).map(row => ({ ...row, ...sanctionsOf(row.id, own), group: null }));
-  const byFinish = teamId => -(finishes.get(teamId) ?? finishes.size + 1);
+  const places = finishesOf(stages, (stage, level, teamId) =>
+    stage.groups ? level : stage.tableLevel(teamId),
+  );
+  const byFinish = teamId => -(places.get(teamId) ?? places.size + 1);
 
   function rowsOf(stage) {
     if (stage.groups) return groupRows(stage, isEarlierIn(stage, matches, derived));
@@ -51,7 +54,7 @@ export function teamTables({ table, teams, matches, rulings = [] }, derived) {
     const played = new Set(ofStage(matches).map(match => results.get(match.id)));
     return byReach(
       teams.filter(team => stage.levels.has(team.id)),
-      teamId => stage.levels.get(teamId),
+      stage.tableLevel,
       ofStage(rulings),
       counted.filter(result => played.has(result)),
     );
@@ -73,10 +76,26 @@ export function teamTables({ table, teams, matches, rulings = [] }, derived) {
   };
 }
 
+/** The best finish of the teams that each player has played for. A final that nobody came to has two runners-up. */
+function playerFinishes({ stages, counted, finishes, champion }) {
+  const absent = stages[stages.length - 1]?.absent;
+  const best = new Map();
+  for (const { teamId, userId } of counted.flatMap(result => result.players)) {
+    const finish = Math.max(
+      finishes.get(teamId),
+      absent?.has(teamId) && teamId !== champion ? 2 : 1,
+    );
+    best.set(userId, Math.min(finish, best.get(userId) ?? finish));
+  }
+  return best;
+}
+
 /** The table of those who played, at 2 points a win. A player of two teams has gone as far as the further. */
 export function playerTable({ matches }, derived, nameOf) {
   const { stages, counted } = derived;
-  const reached = progressOf(stages, (stage, level) => (stage.groups ? 0 : level));
+  const reached = progressOf(stages, (stage, _, teamId) =>
+    stage.groups ? 0 : stage.tableLevel(teamId),
+  );
   function tableOf(results) {
     const players = new Map();
     const credited = results.map(result => {
@@ -90,17 +109,19 @@ export function playerTable({ matches }, derived, nameOf) {
     });
     return buildTable([...players.values()], credited);
   }
-  const rows = tableOf(counted);
+  const finishes = playerFinishes(derived);
+  const rows = tableOf(counted).map(row => ({ ...row, finish: finishes.get(row.id) }));
   return stages.length === 1 && stages[0].groups
     ? withMovement(rows, tableOf(counted.filter(isEarlierIn(stages[0], matches, derived))))
     : rows;
 }
 
 /** The teams that can still win: they have a match to play, other than for third place, or may yet take a place in a later stage. */
-export const teamsStillIn = ({ stages }) =>
+export const teamsStillIn = ({ stages, finished }) =>
   new Set(
-    stages.flatMap(({ playing, seats }) => [
+    stages.flatMap(({ playing, seats, qualified = [] }, index) => [
       ...playing,
+      ...(index === stages.length - 1 && !finished ? qualified : []),
       ...seats.flat().flatMap(seat => seat.contenders),
     ]),
   );

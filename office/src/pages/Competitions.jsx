@@ -1,4 +1,5 @@
 import { COMPETITION_KINDS, PRESETS } from '@pelota/rules/formats';
+import { DEFAULT_RANKING } from '@pelota/rules/seasonRanking';
 import { DEFAULT_TABLE } from '@pelota/rules/tableRules';
 import { Link, useNavigate } from 'react-router';
 import { Select } from '../parts/fields.jsx';
@@ -14,6 +15,7 @@ const COLUMNS = {
   Season: 'season',
   Category: 'category',
   Discipline: row => row.format.discipline,
+  Gender: row => inWords(row.gender),
   Entrants: 'teamCount',
   Played: row => `${row.reportedCount} of ${row.matchCount}`,
 };
@@ -26,6 +28,8 @@ export function Competitions() {
     category: 'Senior',
     format: PRESETS[0].format,
     table: DEFAULT_TABLE,
+    gender: 'open',
+    ranking: DEFAULT_RANKING,
   };
   const create = (
     <Action

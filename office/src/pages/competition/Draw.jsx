@@ -1,5 +1,10 @@
 import { LIMITS } from '@pelota/rules/limits';
-import { useController, useWatch } from 'react-hook-form';
+import { scopeTitle } from '@pelota/rules/seasonRanking';
+import { plural } from '@pelota/rules/text';
+import { useState } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useParams } from 'react-router';
+import { useSend } from '../../api.js';
 import { Select, Whole } from '../../parts/fields.jsx';
 import { namedOptions } from '../../parts/options.js';
 
@@ -39,23 +44,55 @@ export function ThirdPlace() {
   );
 }
 
+/** Gives `seed()`, which fills in the form's seeds, and then the server's answer or its `error`. */
+function useRankingSeeds() {
+  const { id } = useParams();
+  const form = useFormContext();
+  const send = useSend();
+  const [outcome, setOutcome] = useState({});
+  function fill(answer) {
+    answer.items.forEach(({ teamId }, index) => form.setValue(`seeds.${index}`, teamId));
+    if (answer.items.length) form.setValue('seedCount', answer.items.length);
+    setOutcome(answer);
+  }
+  return {
+    ...outcome,
+    seed: () =>
+      send(`GET /staff/competitions/${id}/seeds`, null).then(fill, error => setOutcome({ error })),
+  };
+}
+
 /** The seeds, in order, and the lot that orders the other teams. */
 export function SeedFields({ teams }) {
   const seedCount = useWatch({ name: 'seedCount' });
+  const { seed: seedFromRanking, items, ranking, error } = useRankingSeeds();
+  const points = new Map(items?.map(team => [team.teamId, team.points]));
+  const options = teams.map(({ id, name }) => [
+    id,
+    points.has(id) ? `${name} (${plural(points.get(id), 'point')})` : name,
+  ]);
   return (
     <>
       <div className="grid">
         <Whole name="seedCount" label="Number of seeds" min={0} max={teams.length} />
         <Whole name="lot" label="Lot number" optional />
       </div>
+      <p>
+        <button type="button" className="outline" onClick={seedFromRanking}>
+          Seed from the ranking
+        </button>
+      </p>
+      {error && <p role="alert">{error.message}</p>}
+      {items && (
+        <p role="status" className="quiet">
+          {ranking
+            ? `Seeded from ${scopeTitle(ranking)}. Lower the number of seeds to leave more to the lot.`
+            : 'None of these players has ranking points in this category and discipline, this season or last.'}
+        </p>
+      )}
       <div className="tiles">
         {upTo(seedCount, teams.length).map(seed => (
-          <Select
-            key={seed}
-            name={`seeds.${seed}`}
-            label={`Seed ${seed + 1}`}
-            options={namedOptions(teams)}
-          />
+          <Select key={seed} name={`seeds.${seed}`} label={`Seed ${seed + 1}`} options={options} />
         ))}
       </div>
     </>

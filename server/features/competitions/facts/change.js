@@ -8,7 +8,7 @@ import { newId } from '../../../db/rows.js';
 import { rowChanges } from '../../../db/rowSet.js';
 import { leagueStage, lockCompetition, toStage } from './competition.js';
 import { guard } from './guards.js';
-import { loadNames, loadRulings, loadSignedResults, loadStored } from './load.js';
+import { loadPlayers, loadRulings, loadSignedResults, loadStored } from './load.js';
 import { byId, matchDescriber } from './match.js';
 import { TABLES, competitionRecord, recordsOf } from './rows.js';
 
@@ -35,7 +35,7 @@ function seatTeams(facts, { sides }, stored) {
  * `change(facts)` edits the `competition` and its `teams`, `stages`, `matches` and `rulings` in place,
  * and may sign reports. `hasResult(matchId)` says how things stood.
  */
-export async function tryChange({ db }, id, change) {
+export async function tryChange({ db, now }, id, change) {
   const competition = await lockCompetition(db, id);
   const stored = {
     competitions: [TABLES.competitions.toRow(competition)],
@@ -60,7 +60,10 @@ export async function tryChange({ db }, id, change) {
   guard(facts, derived, stored);
   seatTeams(facts, derived, stored);
 
-  const records = recordsOf(facts, derived, await loadNames(db, derived.counted));
+  const [{ finished, season }] = stored.competitions;
+  const isHistory = finished || season < new Date(now).getUTCFullYear();
+  const players = await loadPlayers(db, derived.counted, isHistory ? stored.rankings : []);
+  const records = recordsOf(facts, derived, players);
   const rows = Object.entries(TABLES).map(([name, { toRow }]) => [name, records[name].map(toRow)]);
   return { stored, rows: Object.fromEntries(rows) };
 }

@@ -7,6 +7,7 @@ export const toCompetition = row => ({
   ...row,
   format: JSON.parse(row.format),
   table: completeTable(JSON.parse(row.table)),
+  ranking: JSON.parse(row.ranking),
   finished: Boolean(row.finished),
 });
 

@@ -61,17 +61,21 @@ export async function loadRulings(db, id) {
   return rows.map(({ terms, ...ruling }) => ({ ...JSON.parse(terms), ...ruling }));
 }
 
-/** Gives `nameOf(userId)` for the players of these results. */
-export async function loadNames(db, results) {
-  const names = new Map();
+/** Maps the players of these results to `{fullName, clubId}`. Those with a row in `settled` keep its club, unless erased. */
+export async function loadPlayers(db, results, settled) {
+  const players = new Map();
   const userIds = new Set(results.flatMap(result => result.players.map(player => player.userId)));
   await inBatches([...userIds], async some => {
     const users = await db
       .selectFrom('users')
-      .select(['id', 'fullName'])
+      .select(['id', 'fullName', 'clubId', 'closedAt'])
       .where('id', 'in', some)
       .execute();
-    for (const { id, fullName } of users) names.set(id, fullName);
+    for (const user of users) players.set(user.id, user);
   });
-  return userId => names.get(userId);
+  for (const { userId, clubId } of settled) {
+    const player = players.get(userId);
+    if (clubId && player && !player.closedAt) player.clubId = clubId;
+  }
+  return players;
 }

@@ -1,5 +1,6 @@
 // A competition's facts and what was derived from them, as the rows of each table.
 import { playerTable, teamTables, teamsStillIn } from '@pelota/rules/derive/tables';
+import { isRanked, seasonPointsOf } from '@pelota/rules/seasonRanking';
 import { TOTALS } from '@pelota/rules/table';
 import { compareText } from '@pelota/rules/text';
 import { rowOf } from '../../../db/rowSet.js';
@@ -15,7 +16,7 @@ export const TABLES = {
     ['id'],
     [
       ...['name', 'kind', 'season', 'category', 'discipline', 'format', 'table'],
-      ...['finished', 'championId', 'outdated'],
+      ...['gender', 'ranking', 'ranked', 'finished', 'championId', 'outdated'],
     ],
   ),
   teams: table(['id'], ['competitionId', 'clubId', 'name', 'venue', 'playerId']),
@@ -57,12 +58,16 @@ export const TABLES = {
   appearances: table(['matchId', 'userId'], ['teamId', 'started']),
   standings: table(['competitionId', 'teamId'], STANDING),
   stageStandings: table(['stageId', 'teamId'], STANDING),
-  rankings: table(['competitionId', 'userId'], FIGURES),
+  rankings: table(
+    ['competitionId', 'userId'],
+    [...FIGURES, 'finish', 'winPoints', 'placePoints', 'clubId'],
+  ),
 };
 
 export const competitionRecord = (competition, { finished = false, champion } = {}) => ({
   ...competition,
   discipline: competition.format.discipline,
+  ranked: isRanked(competition.ranking),
   finished,
   championId: champion,
   outdated: 0,
@@ -93,8 +98,8 @@ function stageRecord(
   };
 }
 
-/** The records of each of TABLES. */
-export function recordsOf(facts, derived, nameOf) {
+/** The records of each of TABLES. `people` are as `loadPlayers` gives them. */
+export function recordsOf(facts, derived, people) {
   const competitionId = facts.competition.id;
   const { overall, byStage } = teamTables(facts, derived);
   const stillIn = teamsStillIn(derived);
@@ -126,6 +131,14 @@ export function recordsOf(facts, derived, nameOf) {
     ),
     standings: listed(overall.map(standing)),
     stageStandings: listed(byStage.map(standing)),
-    rankings: listed(playerTable(facts, derived, nameOf).map(row => ({ ...row, userId: row.id }))),
+    rankings: listed(
+      playerTable(facts, derived, userId => people.get(userId).fullName).map(row => ({
+        ...row,
+        ...seasonPointsOf(row, facts.competition.ranking, derived.finished),
+        userId: row.id,
+        clubId: people.get(row.id).clubId,
+        finish: derived.finished ? row.finish : null,
+      })),
+    ),
   };
 }

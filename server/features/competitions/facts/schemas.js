@@ -1,9 +1,11 @@
 import { COMPETITION_KINDS } from '@pelota/rules/formats';
 import { LIMITS } from '@pelota/rules/limits';
+import { GENDERS } from '@pelota/rules/seasonRanking';
 import { TIEBREAKS } from '@pelota/rules/tiebreaks';
 import * as s from '../../../http/schema.js';
 
 export const kindSchema = s.choice(COMPETITION_KINDS);
+export const genderSchema = s.choice(GENDERS);
 export const seasonSchema = s.whole(1900, 2200);
 
 export const formatSchema = s.object({
@@ -41,8 +43,18 @@ export const tableRulesSchema = s.object(
   },
 );
 
+const rankingSchema = s.object(
+  {},
+  { win: s.whole(0, 1000), places: s.array(s.whole(0, 100000), LIMITS.teamsPerCompetition) },
+);
+
 /** What a competition may be given, when it is made or later. */
-export const competitionOptions = { table: tableRulesSchema, finished: s.boolean };
+export const competitionOptions = {
+  table: tableRulesSchema,
+  gender: genderSchema,
+  ranking: rankingSchema,
+  finished: s.boolean,
+};
 
 export const newCompetitionSchema = s.object(
   {

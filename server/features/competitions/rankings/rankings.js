@@ -1,115 +1,72 @@
-import { FORM_LENGTH, sumTables } from '@pelota/rules/table';
-import { fold } from '@pelota/rules/text';
+import { FORM_LENGTH } from '@pelota/rules/table';
+import { hasWords } from '@pelota/rules/text';
 import { PAGE_SIZE, among } from '../../../db/rows.js';
-import { labelKey } from '../../base/labels/labels.js';
 import { getCompetition } from '../facts/competition.js';
 import { selectRows } from '../tables/standings.js';
+import { published, selectPlayerRows } from './season.js';
 
-// A ranking is `{competitionIds, rows}`: table rows in order, each with its `userId` and `nameKey`.
-
-const storedRows = (db, competitionIds) =>
-  db
-    .selectFrom('rankings')
-    .innerJoin('users', 'users.id', 'rankings.userId')
-    .selectAll('rankings')
-    .select(['users.id', 'fullName as name', 'nameKey'])
-    .where(among('competitionId', competitionIds));
+// A ranking has `rows`: table rows in order, each with its player's `id` and `nameKey`.
 
 export async function competitionRanking({ db, remember }, competitionId, { asStandings }) {
   const { id, kind } = await getCompetition(db, competitionId);
-  const competitionIds = [id];
-  if (asStandings && kind === 'individual') {
-    const rows = selectRows(db, 'standings')
-      .innerJoin('users', 'users.id', 'playerId')
-      .select(['users.id', 'users.id as userId', 'nameKey'])
-      .where('standings.competitionId', '=', id);
-    return { competitionIds, rows: await rows.execute() };
-  }
-  return {
-    competitionIds,
-    rows: await remember(`ranking ${competitionId}`, () =>
-      storedRows(db, competitionIds).orderBy('position').execute(),
-    ),
-  };
-}
+  const rows = await remember(`ranking ${id}`, () =>
+    selectPlayerRows(db, [id]).orderBy('position').execute(),
+  );
+  if (!asStandings || kind !== 'individual') return { rows };
 
-/** Summed when it is read, so that signing costs the same however many competitions there are. */
-export async function seasonRanking({ db, remember }, { season, category, discipline }) {
-  const latest = db.selectFrom('competitions').select(eb => eb.fn.max('season').as('season'));
-  const ofSeason = await db
-    .selectFrom('competitions')
-    .select(['id', 'category', 'discipline'])
-    .where('season', '=', season ?? latest)
-    .orderBy('id')
+  const entrants = await selectRows(db, 'standings')
+    .innerJoin('users', 'users.id', 'playerId')
+    .select(['users.id', 'users.clubId', 'nameKey'])
+    .where('standings.competitionId', '=', id)
     .execute();
-  const fits = (label, wanted) => !wanted || labelKey(label) === labelKey(wanted);
-  const competitionIds = ofSeason
-    .filter(each => fits(each.category, category) && fits(each.discipline, discipline))
-    .map(each => each.id);
-  return {
-    competitionIds,
-    rows: await remember(`season ${competitionIds}`, async () =>
-      sumTables(await storedRows(db, competitionIds).execute()),
-    ),
-  };
+  const clubThen = new Map(rows.map(row => [row.id, row.clubId]));
+  return { rows: entrants.map(row => ({ ...row, clubId: clubThen.get(row.id) ?? row.clubId })) };
 }
 
-/** The players' latest results over several competitions. */
-async function formsAcross(db, competitionIds, userIds) {
+/** Gives season rows the `form` and the `clubId` of their latest matches. */
+async function addLatest(db, rows) {
+  for (const row of rows) row.clubId ??= row.sources[0]?.clubId;
+  const spread = new Map(rows.filter(row => row.sources.length > 1).map(row => [row.id, row]));
   const played = await db
     .selectFrom('appearances')
     .innerJoin('matches', 'matches.id', 'appearances.matchId')
     .innerJoin('results', 'results.matchId', 'matches.id')
     .select(['userId', 'teamId', 'competitionId', 'homeTeamId', 'awayTeamId', 'winner'])
-    .where(among('userId', userIds))
+    .where(among('userId', [...spread.keys()]))
     .orderBy('scheduledAt')
     .orderBy('id')
     .execute();
-  const counted = new Set(competitionIds);
-  const forms = new Map();
-  for (const match of played.filter(each => counted.has(each.competitionId))) {
+  for (const match of played) {
+    const row = spread.get(match.userId);
+    const source = row.sources.find(each => each.competitionId === match.competitionId);
+    if (!source) continue;
     const letter = match[`${match.winner}TeamId`] === match.teamId ? 'W' : 'L';
-    forms.set(match.userId, ((forms.get(match.userId) ?? '') + letter).slice(-FORM_LENGTH));
+    row.form = ((row.form ?? '') + letter).slice(-FORM_LENGTH);
+    row.clubId = source.clubId;
   }
-  return forms;
 }
 
 /** One page of a ranking, with clubs. A search or a `userId` picks rows, which keep their places. */
-export async function rankingPage(
-  db,
-  { competitionIds, rows },
-  { search = '', userId, cursor = 0 },
-) {
-  const words = fold(search).split(' ');
-  const picked = rows.filter(
-    row => (!userId || row.id === userId) && words.every(word => row.nameKey.includes(word)),
-  );
+export async function rankingPage(db, { rows }, { search, userId, cursor = 0 }) {
+  const isSought = hasWords(search ?? '');
+  const picked =
+    search || userId
+      ? rows.filter(row => (!userId || row.id === userId) && isSought(row.nameKey))
+      : rows;
   const end = Number(cursor) + PAGE_SIZE;
-  const page = picked.slice(Number(cursor), end);
+  const page = picked.slice(Number(cursor), end).map(published);
 
+  await addLatest(db, page);
   const clubs = await db
-    .selectFrom('users')
-    .innerJoin('clubs', 'clubs.id', 'users.clubId')
-    .select(['users.id', 'clubs.name'])
-    .where(
-      among(
-        'users.id',
-        page.map(row => row.id),
-      ),
-    )
+    .selectFrom('clubs')
+    .select(['id', 'name'])
+    .where(among('id', [...new Set(page.flatMap(row => row.clubId ?? []))]))
     .execute();
-  const clubOf = new Map(clubs.map(({ id, name }) => [id, name]));
-  const forms = await formsAcross(
-    db,
-    competitionIds,
-    page.filter(row => row.form === null).map(row => row.id),
-  );
+  const clubNames = new Map(clubs.map(({ id, name }) => [id, name]));
   return {
-    items: page.map(row => ({
-      ...row,
-      form: row.form ?? forms.get(row.id) ?? '',
-      clubName: clubOf.get(row.id) ?? null,
-    })),
+    items: page.map(row =>
+      Object.assign(row, { form: row.form ?? '', clubName: clubNames.get(row.clubId) ?? null }),
+    ),
     next: end < picked.length ? String(end) : null,
     total: rows.length,
   };

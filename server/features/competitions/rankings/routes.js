@@ -1,16 +1,16 @@
 import { ALL_COMPETITIONS } from '../../../db/editions.js';
-import { ANYONE } from '../../../http/access.js';
+import { wholeList } from '../../../db/rows.js';
+import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
-import { seasonSchema } from '../facts/schemas.js';
+import { genderSchema, seasonSchema } from '../facts/schemas.js';
 import { byCompetition } from '../facts/scopes.js';
-import { tableRowSchema } from '../tables/schemas.js';
-import { competitionRanking, rankingPage, seasonRanking } from './rankings.js';
+import { findPlaces } from './places.js';
+import { competitionRanking, rankingPage } from './rankings.js';
+import { placeSchema, rankingSchema, seedsSchema } from './schemas.js';
+import { seasonRanking } from './season.js';
+import { seedsByRanking } from './seeds.js';
 
 const picks = { search: s.search, userId: s.id };
-const rankingSchema = s.extend(
-  s.list(s.extend(tableRowSchema, { userId: s.string, clubName: s.maybeString })),
-  { total: s.integer },
-);
 
 export default [
   {
@@ -29,8 +29,31 @@ export default [
     summary: "The table of players over a season's competitions, by default the latest season's",
     access: ANYONE,
     cached: ALL_COMPETITIONS,
-    query: s.paged({ season: seasonSchema, category: s.label, discipline: s.label, ...picks }),
+    query: s.paged({
+      season: seasonSchema,
+      category: s.label,
+      discipline: s.label,
+      gender: genderSchema,
+      ...picks,
+    }),
     reply: rankingSchema,
-    handler: async call => rankingPage(call.db, await seasonRanking(call, call.query), call.query),
+    handler: async call =>
+      rankingPage(call.db, await seasonRanking(call.db, call.query), call.query),
+  },
+  {
+    route: 'GET /rankings/places',
+    summary: 'The season rankings that one player is in, or those whom a search finds',
+    access: ANYONE,
+    cached: ALL_COMPETITIONS,
+    query: s.object({}, { ...picks, season: seasonSchema }),
+    reply: s.list(placeSchema),
+    handler: async ({ db, query }) => wholeList(await findPlaces(db, query)),
+  },
+  {
+    route: 'GET /staff/competitions/:id/seeds',
+    summary: "A competition's teams that have season ranking points, best first",
+    access: STAFF,
+    reply: seedsSchema,
+    handler: ({ db, params }) => seedsByRanking(db, params.id),
   },
 ];

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { formatErrors } from '@pelota/rules/formats';
 import { matchTitle } from '@pelota/rules/matches';
+import { completeRanking } from '@pelota/rules/seasonRanking';
 import { isEnteredByHand } from '@pelota/rules/stages';
 import { completeTable } from '@pelota/rules/tableRules';
 import { assertValid, conflict } from '../../../http/errors.js';
@@ -13,11 +14,13 @@ import { membersOfTeams } from '../teams/rosters.js';
 import { describeCompetition } from './competitions.js';
 
 /** The fields, checked, with the known spellings of their category and discipline. */
-async function adopted(db, { category, format, ...fields }) {
+async function adopted(db, { category, format, gender = 'open', ...fields }) {
   assertValid(formatErrors(format));
   return {
     ...fields,
+    gender,
     table: completeTable(fields.table),
+    ranking: completeRanking(fields.ranking),
     category: await adoptLabel(db, 'category', category),
     format: { ...format, discipline: await adoptLabel(db, 'discipline', format.discipline) },
   };

@@ -1,4 +1,5 @@
-import { pageOf } from '../../../db/rows.js';
+import { compareText, sortKey } from '@pelota/rules/text';
+import { PAGE_SIZE, among } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
 import { toCompetition } from '../facts/competition.js';
 
@@ -38,12 +39,22 @@ export const describeCompetition = async (db, id) =>
     found(await selectWithProgress(db).where('id', '=', id).executeTakeFirst(), 'competition'),
   );
 
-export function listCompetitions(db, { kind, season, cursor }) {
-  const query = selectWithProgress(db)
-    .$if(Boolean(kind), q => q.where('kind', '=', kind))
-    .$if(Boolean(season), q => q.where('season', '=', season))
-    .orderBy('season', 'desc')
-    .orderBy('name')
-    .orderBy('id');
-  return pageOf(query, cursor, toCompetition);
+/** Sorted here, as no database orders names by our rule. Only the page's own progress is counted. */
+export async function listCompetitions(db, { kind, season, cursor = 0 }) {
+  const all = await db
+    .selectFrom('competitions')
+    .select(['id', 'name', 'season'])
+    .where(eb => eb.and({ kind, season }))
+    .execute();
+  const end = Number(cursor) + PAGE_SIZE;
+  const ids = all
+    .map(row => ({ ...row, key: sortKey(row.name) }))
+    .sort((a, b) => b.season - a.season || compareText(a.key, b.key) || compareText(a.id, b.id))
+    .slice(Number(cursor), end)
+    .map(row => row.id);
+  const rows = await selectWithProgress(db).where(among('id', ids)).execute();
+  return {
+    items: rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)).map(toCompetition),
+    next: end < all.length ? String(end) : null,
+  };
 }

@@ -1,7 +1,17 @@
+import { compareNames } from '@pelota/rules/text';
 import { getTeam } from '../../competitions/teams/teams.js';
 
 export const selectFavorites = (db, userId) =>
   db.selectFrom('favorites').select('teamId').where('userId', '=', userId);
+
+export async function listFavorites(db, userId) {
+  const rows = await selectFavorites(db, userId)
+    .innerJoin('teams', 'teams.id', 'teamId')
+    .innerJoin('competitions', 'competitions.id', 'competitionId')
+    .select(['teams.name', 'playerId', 'competitions.name as competitionName', 'season'])
+    .execute();
+  return rows.sort((a, b) => b.season - a.season || compareNames(a.name, b.name));
+}
 
 export async function addFavorite(db, userId, teamId) {
   await getTeam(db, teamId);

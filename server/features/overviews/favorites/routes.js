@@ -1,15 +1,23 @@
 import { wholeList } from '../../../db/rows.js';
 import { MEMBERS } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
-import { addFavorite, removeFavorite, selectFavorites } from './favorites.js';
+import { addFavorite, listFavorites, removeFavorite } from './favorites.js';
 
 export default [
   {
     route: 'GET /me/favorites',
     summary: "The caller's favorite teams",
     access: MEMBERS,
-    reply: s.list(s.object({ teamId: s.string })),
-    handler: async ({ db, user }) => wholeList(await selectFavorites(db, user.id).execute()),
+    reply: s.list(
+      s.object({
+        teamId: s.string,
+        name: s.string,
+        playerId: s.maybeString,
+        competitionName: s.string,
+        season: s.integer,
+      }),
+    ),
+    handler: async ({ db, user }) => wholeList(await listFavorites(db, user.id)),
   },
   {
     route: 'PUT /me/favorites/:teamId',

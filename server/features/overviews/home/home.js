@@ -8,10 +8,7 @@ const NEXT_MATCHES = 5;
 export async function readHome(call) {
   const { db, user, now } = call;
   const favorites = selectFavorites(db, user.id);
-  const next = upcoming(
-    selectMatches(db).where(playedBy(favorites)).where('postponed', '=', 0),
-    now,
-  ).limit(NEXT_MATCHES);
+  const next = upcoming(selectMatches(db).where(playedBy(favorites)), now).limit(NEXT_MATCHES);
   return {
     hasFavorites: Boolean(await favorites.limit(1).executeTakeFirst()),
     nextMatches: (await next.execute()).map(toMatch),

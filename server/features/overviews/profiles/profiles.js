@@ -1,11 +1,13 @@
 import { holdsRole } from '@pelota/rules/accounts';
-import { TOTALS } from '@pelota/rules/table';
+import { scopeOf } from '@pelota/rules/seasonRanking';
+import { sumTotals } from '@pelota/rules/table';
+import { compareNames } from '@pelota/rules/text';
 import { pageOf } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
 import { toMatch } from '../../competitions/facts/match.js';
 import { inState, selectMatches } from '../../competitions/matches/matches.js';
-import { seasonRanking } from '../../competitions/rankings/rankings.js';
+import { findPlaces } from '../../competitions/rankings/places.js';
 import { getTeam } from '../../competitions/teams/teams.js';
 import { selectUsers, toUser } from '../../people/accounts/users.js';
 
@@ -18,7 +20,13 @@ export async function teamProfile(db, teamId) {
     .where('competitionId', '=', competition.id)
     .where('teamId', '=', teamId)
     .executeTakeFirst();
-  return { ...standing, ...team, competitionName: competition.name };
+  return {
+    ...standing,
+    ...team,
+    competitionName: competition.name,
+    competitionKind: competition.kind,
+    ...scopeOf(competition),
+  };
 }
 
 /** Only validated players, and those already named in a roster or a result, have a public profile. */
@@ -36,23 +44,17 @@ async function publicPlayer(db, userId) {
   return found((holdsRole(user, ['player']) || user?.rankings || listed) && user, 'player');
 }
 
-/** The player's place in each ranking of the latest season that they played in. */
-function seasonPlaces(call, userId, items) {
-  const latest = items.filter(item => item.season === items[0].season);
-  const groups = new Map(
-    latest.map(item => [JSON.stringify([item.category, item.discipline]), item]),
-  );
-  return Promise.all(
-    [...groups.values()].map(async group => {
-      const { rows } = await seasonRanking(call, group);
-      return {
-        ...group,
-        place: rows.find(row => row.userId === userId)?.place ?? null,
-        total: rows.length,
-      };
-    }),
-  );
-}
+/** The unfinished singles competitions that the player is entered in, each under a team of their own. */
+const entriesOf = (db, userId) =>
+  db
+    .selectFrom('teams')
+    .innerJoin('competitions', 'competitions.id', 'teams.competitionId')
+    .select(['teams.id as teamId', 'competitionId', 'competitions.name as competitionName'])
+    .where('playerId', '=', userId)
+    .where('finished', '=', 0)
+    .execute();
+
+const byCompetitionName = (a, b) => compareNames(a.competitionName, b.competitionName);
 
 export async function playerStats(call, userId) {
   const { fullName, clubName } = await publicPlayer(call.db, userId);
@@ -66,22 +68,21 @@ export async function playerStats(call, userId) {
         .on('kind', '=', 'individual'),
     )
     .leftJoin('standings', 'standings.teamId', 'teams.id')
+    .leftJoin('clubs', 'clubs.id', 'rankings.clubId')
     .selectAll('rankings')
-    .select('standings.place as entrantPlace')
+    .select(['standings.place as entrantPlace', 'clubs.name as clubName', 'gender'])
     .select(['competitions.name as competitionName', 'kind', 'season', 'category', 'discipline'])
     .where('userId', '=', userId)
-    .orderBy('season', 'desc')
-    .orderBy('competitions.name')
+
     .execute();
-  const totals = Object.fromEntries(
-    TOTALS.map(total => [total, items.reduce((sum, item) => sum + item[total], 0)]),
-  );
+  items.sort((a, b) => b.season - a.season || byCompetitionName(a, b));
   return {
     userId,
     fullName,
     clubName,
-    totals,
-    seasonPlaces: await seasonPlaces(call, userId, items),
+    totals: sumTotals(items),
+    seasonPlaces: await findPlaces(call.db, { userId }),
+    entries: (await entriesOf(call.db, userId)).sort(byCompetitionName),
     items: items.map(item => ({ ...item, place: item.entrantPlace ?? item.place })),
     next: null,
   };

@@ -3,17 +3,17 @@ import { ANYONE } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { byOwnerOf } from '../../competitions/facts/scopes.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
+import { placeSchema, scopeFields } from '../../competitions/rankings/schemas.js';
 import { standingSchema, totalsSchema } from '../../competitions/tables/schemas.js';
 import { teamSchema } from '../../competitions/teams/schemas.js';
 import { playerMatches, playerStats, teamProfile } from './profiles.js';
 
-const group = { season: s.integer, category: s.string, discipline: s.string };
-
 const statsSchema = s.extend(
   s.list(
     s.extend(totalsSchema, {
-      ...group,
+      ...scopeFields,
       userId: s.string,
+      clubName: s.maybeString,
       competitionId: s.string,
       competitionName: s.string,
       kind: s.string,
@@ -26,7 +26,10 @@ const statsSchema = s.extend(
     fullName: s.string,
     clubName: s.maybeString,
     totals: totalsSchema,
-    seasonPlaces: s.array(s.object({ ...group, place: s.nullable(s.integer), total: s.integer })),
+    seasonPlaces: s.array(placeSchema),
+    entries: s.array(
+      s.object({ teamId: s.string, competitionId: s.string, competitionName: s.string }),
+    ),
   },
 );
 
@@ -36,7 +39,12 @@ export default [
     summary: 'A team, with its roster and its row in the standings',
     access: ANYONE,
     cached: byOwnerOf('teams'),
-    reply: s.extend(teamSchema, { ...standingSchema.properties, competitionName: s.string }),
+    reply: s.extend(teamSchema, {
+      ...standingSchema.properties,
+      ...scopeFields,
+      competitionName: s.string,
+      competitionKind: s.string,
+    }),
     handler: ({ db, params }) => teamProfile(db, params.id),
   },
   {

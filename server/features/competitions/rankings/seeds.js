@@ -1,0 +1,24 @@
+import { seedOrder } from '@pelota/rules/seasonRanking';
+import { wholeList } from '../../../db/rows.js';
+import { getCompetition } from '../facts/competition.js';
+import { listTeams } from '../teams/teams.js';
+import { seasonRanking } from './season.js';
+
+/**
+ * A competition's teams by its own season ranking. Where none of them has points there, that of all
+ * genders is used, and then those of the season before. Gives the `ranking` that was.
+ */
+export async function seedsByRanking(db, competitionId) {
+  const { category, discipline, format, ...own } = await getCompetition(db, competitionId);
+  const teams = await listTeams(db, competitionId);
+  for (const season of [own.season, own.season - 1]) {
+    for (const gender of [own.gender, undefined]) {
+      const ranking = { season, category, discipline, gender };
+      const { byPlayer } = await seasonRanking(db, ranking);
+      const seeds = seedOrder(teams, userId => byPlayer.get(userId)?.points ?? 0, format);
+      if (seeds.length)
+        return { ...wholeList(seeds), ranking: { ...ranking, gender: gender ?? null } };
+    }
+  }
+  return { ...wholeList([]), ranking: null };
+}
