@@ -11,12 +11,12 @@ async function drawnCup(f, names) {
   return { ...cup, rounds };
 }
 
-test('a signed semi-final puts its winner in the final, and fingers pan and pinch the bracket', async t => {
+test('a signed semi-final puts its winner in the final, and a finger turns from round to round', async t => {
   const { phoneOf, f } = await openScene(t);
   const cup = await drawnCup(f, ['North', 'East', 'South', 'West']);
   const semi = { id: cup.rounds[0].ties[0].matchId };
   await f.appoint(semi);
-  const phone = await phoneOf(f.referee);
+  const phone = await phoneOf(f.referee, { width: 320, height: 568 });
   await phone.go(`/reports/${semi.id}`);
   await typeSets(phone, ['North', 'West'], AWAY_WIN);
   await signReport(phone);
@@ -24,17 +24,18 @@ test('a signed semi-final puts its winner in the final, and fingers pan and pinc
 
   const frame = phone.page.getByTestId('bracket-frame');
   const final = phone.control(/^Final, West v Winner of Semi-final 2/).locator('..');
-  const start = await final.boundingBox();
-  assert.ok(start.x + start.width > 390);
+  const isChosen = async name =>
+    (await phone.control(name).getAttribute('aria-checked')) === 'true';
+  assert.ok((await final.boundingBox()).x >= 320, 'no part of the next round shows');
 
-  await phone.touch(frame, line([380, 300], [5, 300]));
-  await until(async () => Math.round((await final.boundingBox()).x + start.width) === 390 - 16);
-  await phone.touch(frame, line([60, 300], [170, 300]), line([330, 300], [220, 300]));
-  await until(async () => (await final.boundingBox()).width < 0.8 * start.width);
-  await phone.touch(frame, line([170, 300], [60, 300]), line([220, 300], [330, 300]));
-  await until(async () => (await final.boundingBox()).width > 1.2 * start.width);
+  await phone.touch(frame, line([280, 150], [150, 150]));
+  await until(async () => Math.round((await final.boundingBox()).x) === 12);
+  assert.ok(await isChosen('Final'));
+  await phone.touch(frame, line([60, 150], [200, 150]));
+  await until(async () => Math.round((await final.boundingBox()).x) === 320);
+  assert.ok(await isChosen('Semi-finals'));
 
-  await phone.tap('Fit the whole bracket', /^Semi-final 1, North v West: won by West/);
+  await phone.tap(/^Semi-final 1, North v West: won by West/);
   await phone.sees('9-15, 7-15');
 });
 
@@ -51,7 +52,7 @@ test('in a large cup, a team is found and its path lit, from the offline copy, a
 
   await phone.context.setOffline(true);
   await phone.tap('Back', new RegExp(`^${cup.name}`), 'Follow a team');
-  await phone.field('Search').fill('team 43');
+  await phone.field('Search').fill('43 team');
   await phone.tap('Team 43');
   const card = phone.control(/Team 43 v Team 86/).locator('..');
   await until(async () => Math.abs((await card.boundingBox()).y - 480) < 260);
@@ -60,6 +61,25 @@ test('in a large cup, a team is found and its path lit, from the offline copy, a
     'rgb(255, 204, 0)',
   );
 
+  await phone.tap('Results', 'Bracket');
+  await phone.touch(phone.page.getByTestId('bracket-frame'), line([200, 520], [200, 20]));
+  await phone.page.waitForTimeout(600);
+  const drawing = phone.page.getByTestId('bracket-drawing');
+  const row = async () => {
+    const [{ y, height }, frame] = [
+      await drawing.boundingBox(),
+      await drawing.locator('..').boundingBox(),
+    ];
+    return Math.round((64 * (frame.y - y)) / height);
+  };
+  const left = await row();
+  await phone.context.setOffline(false);
+  await phone.text(/Offline copy/).waitFor({ state: 'hidden' });
+  await phone.page.waitForTimeout(600);
+  assert.equal(await row(), left, 'the view stays when the signal returns');
+  await phone.control('Following Team 43').waitFor();
+
+  await phone.context.setOffline(true);
   await phone.tap(/^Show as a list/, 'Semi-finals');
   await phone.sees(/Offline copy/, 'Winner of Quarter-final 4');
 });

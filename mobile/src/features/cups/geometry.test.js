@@ -2,8 +2,9 @@ import { BYE, UNDECIDED, buildBracket, isMatch } from '@pelota/rules/bracket';
 import { paddedSlots, seededSlots } from '@pelota/rules/draw';
 import { roundKeys, roundName } from '@pelota/rules/stageText';
 import fc from 'fast-check';
-import { CARD, layOut, matchesOf } from './geometry';
-import { heldInFrame, windowOf, zoomed } from './viewport';
+import { nameLines } from '../../utils/nameLines';
+import { columnCount, layOut, matchesOf, roomIn } from './geometry';
+import { isCut, restingTop } from './viewport';
 
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 2027, numRuns: 300 });
 
@@ -45,39 +46,51 @@ const anyCup = fc
     ),
   );
 
-const touches =
-  ([x, y]) =>
-  card =>
-    x >= card.x && x <= card.x + CARD.width && y >= card.y && y <= card.y + CARD.height;
+const PHONE = roomIn({ width: 390, height: 620 });
+const anyRoom = fc
+  .record({ width: fc.integer({ min: 320, max: 430 }), height: fc.integer({ min: 200, max: 900 }) })
+  .map(frame => roomIn(frame));
+const firstsOf = (cup, room) => [...Array(Math.max(1, columnCount(cup) - room.columns + 1)).keys()];
 
-test('no two cards overlap, all lie within the drawing, and every line ends on its cards', () => {
-  holds(anyCup, fc.nat(), (cup, pick) => {
-    const { cards, champion, lines, width, height } = layOut(cup, pick % cup.rounds.length);
-    const all = [...cards, champion];
+test('the rounds in view have all their cards, apart and within the frame, and either end can be reached', () => {
+  holds(anyCup, anyRoom, fc.nat(), (cup, room, pick) => {
+    const first = pick % firstsOf(cup, room).length;
+    const drawing = layOut(cup, first, room);
+    const { inView, height } = drawing;
+    const left = first * room.stride;
+    expect(inView.filter(box => box.match)).toHaveLength(
+      cup.rounds
+        .slice(first, cup.isLadder ? Infinity : first + room.columns)
+        .flatMap(round => round.matches).length,
+    );
     expect(
-      all.filter(a =>
-        all.some(
-          b => a !== b && Math.abs(a.x - b.x) < CARD.width && Math.abs(a.y - b.y) < CARD.height,
-        ),
-      ),
-    ).toEqual([]);
+      inView.some(a => inView.some(b => a !== b && a.x === b.x && Math.abs(a.y - b.y) < a.height)),
+    ).toBe(false);
     expect(
-      all.every(
-        ({ x, y }) => x >= 0 && y >= 0 && x + CARD.width <= width && y + CARD.height <= height,
+      inView.every(
+        box =>
+          box.x > left &&
+          box.x + box.width < left + room.width &&
+          box.y >= 0 &&
+          box.y + box.height <= height + 0.01,
       ),
     ).toBe(true);
-
-    const shown = cards.map(card => card.match);
-    expect(lines).toHaveLength(
-      [cup.decider, ...shown.flatMap(match => match.feeders)].filter(feeder =>
-        shown.includes(feeder),
-      ).length,
-    );
-    for (const { points } of lines) {
-      const [from, to] = [points[0], points.at(-1)].map(point => all.find(touches(point)));
-      expect((to === champion ? [cup.decider] : to.match.feeders).includes(from.match)).toBe(true);
-    }
+    expect(restingTop(drawing, room, -9000)).toBeCloseTo(0);
+    expect(restingTop(drawing, room, 9000)).toBeCloseTo(height - room.height);
   });
+});
+
+test.each([5, 13, 64, 256])('a cup of %i comes to rest on whole cards in every round', size => {
+  const cup = cupOf(seededSlots(Array.from({ length: size }, (_, index) => `t${index}`)));
+  for (const room of [PHONE, roomIn({ width: 320, height: 290 })]) {
+    for (const first of firstsOf(cup, room)) {
+      const drawing = layOut(cup, first, room);
+      for (const share of [0, 0.13, 0.5, 0.77, 1]) {
+        const top = restingTop(drawing, room, share * drawing.height);
+        expect(drawing.inView.some(box => isCut(box, top, room))).toBe(false);
+      }
+    }
+  }
 });
 
 test('an undecided side always knows which match it comes from', () => {
@@ -90,48 +103,24 @@ test('an undecided side always knows which match it comes from', () => {
   );
 });
 
-test('byes take no room: a stepladder is one row, and 13 teams are five', () => {
+test('byes take no room: a stepladder is one column, and 13 teams are five', () => {
   const stepladder = paddedSlots(
     Object.assign([], { 0: 'a', 1: 'b', 2: 'c', 4: 'd', 8: 'e', 16: 'f' }),
   );
-  expect(layOut(cupOf(stepladder))).toMatchObject({ rows: 1, cards: { length: 5 } });
-  expect(layOut(cupOf(seededSlots([...'abcdefghijklm'])))).toMatchObject({
+  expect(layOut(cupOf(stepladder), 0, PHONE)).toMatchObject({
+    inView: Array(6).fill({ column: 0 }),
+    cards: { length: 5 },
+  });
+  expect(layOut(cupOf(seededSlots([...'abcdefghijklm'])), 0, PHONE)).toMatchObject({
     rows: 5,
     cards: { length: 12 },
   });
 });
 
-test('no pan or pinch loses the drawing, and all that is in view is rendered', () => {
-  const size = most =>
-    fc.record({
-      width: fc.integer({ min: 280, max: most }),
-      height: fc.integer({ min: 200, max: most }),
-    });
-  const move = fc.record({
-    x: fc.integer({ min: -9000, max: 9000 }),
-    y: fc.integer({ min: -9000, max: 9000 }),
-    factor: fc.double({ min: 0.01, max: 50, noNaN: true }),
-  });
-  holds(size(15000), size(900), fc.array(move, { minLength: 1 }), (content, frame, moves) => {
-    const step = (from, by) =>
-      heldInFrame(
-        {
-          ...zoomed(from, by.factor, { x: 100, y: 100 }, content, frame),
-          x: from.x + by.x,
-          y: from.y + by.y,
-        },
-        content,
-        frame,
-      );
-    const view = moves.reduce(step, { x: 0, y: 0, scale: 1 });
-    const [left, top, right, bottom] = windowOf(view, content, frame);
-    for (const [offset, axis, from, to] of [
-      [view.x, 'width', left, right],
-      [view.y, 'height', top, bottom],
-    ]) {
-      const inView =
-        Math.min(frame[axis], offset + to * view.scale) - Math.max(0, offset + from * view.scale);
-      expect(inView).toBeCloseTo(Math.min(frame[axis], content[axis] * view.scale));
-    }
-  });
+test('a name breaks between words, a pair at its stroke, and its ending is kept apart', () => {
+  expect(nameLines('Altuna III / Mariezkurrena II', 18)).toEqual([
+    { body: 'Altuna', ending: 'III /' },
+    { body: 'Mariezkurrena', ending: 'II' },
+  ]);
+  expect(nameLines('Agirregomezkorta', 8)).toEqual([{ body: 'Agirregomezkorta', ending: '' }]);
 });

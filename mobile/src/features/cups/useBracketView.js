@@ -1,72 +1,78 @@
-import { useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { textScale } from '../../services/textSize';
-import { layOut, playsIn } from './geometry';
-import { fitScale, heldInFrame, viewOfCard, zoomed } from './viewport';
+import { columnCount, layOut, mayReach, playsIn, roomIn, within } from './geometry';
+import { carriedTop, restingTop } from './viewport';
 
-/** Past this many rows, a late round's cards lie screens apart, so the rounds before it are folded away. */
-const FOLD_FROM_ROWS = 8;
+// An aim is a `round`, and the `matchId` to show or the `row` at the top. It names no pixel, so the
+// view holds when new results arrive or a notice changes the frame.
 
-function targetOf(aim, content, frame) {
-  if (aim.from)
-    return zoomed(
-      aim.from,
-      aim.factor,
-      { x: frame.width / 2, y: frame.height / 2 },
-      content,
-      frame,
-    );
-  if (!aim.card)
-    return heldInFrame({ x: 0, y: 0, scale: fitScale(content, frame) }, content, frame);
-  return viewOfCard(aim.card, { textScale, centred: aim.centred }, content, frame);
+function aimAtRound({ rounds }, round, teamId) {
+  const { matches } = rounds[round];
+  const match =
+    matches.find(each => mayReach(teamId, each)) ??
+    matches.find(each => !each.ending) ??
+    matches[0];
+  return { round, matchId: match.matchId };
 }
+
+const latestRoundOf = ({ rounds }, teamId) =>
+  rounds.map(({ matches }) => matches.some(match => playsIn(teamId, match))).lastIndexOf(true);
 
 /** Which part of a cup (see `matchesOf`) is drawn and looked at, and the ways to change that. */
 export function useBracketView(cup, frame, followedId) {
-  const canvas = useRef(null);
-  const whole = useMemo(() => layOut(cup), [cup]);
-
-  function aimAtRound(round) {
-    const { matches } = cup.rounds[round];
-    const next = matches.find(match => !match.ending) ?? matches[0];
-    const first = whole.rows > FOLD_FROM_ROWS ? round : 0;
-    return { round, first, card: layOut(cup, first).cards.find(card => card.match === next) };
-  }
-  function aimAtTeam(teamId) {
-    const card = whole.cards.filter(({ match }) => playsIn(teamId, match)).pop();
-    return (
-      card && {
-        first: 0,
-        centred: true,
-        card,
-        round: cup.rounds.findIndex(round => round.name === card.match.round),
-      }
-    );
-  }
-
+  const lastRound = cup.rounds.length - 1;
   const inPlay = cup.rounds.findIndex(({ matches }) => matches.some(match => !match.ending));
-  const [aim, setAim] = useState(
-    () => aimAtTeam(followedId) ?? aimAtRound(inPlay < 0 ? cup.rounds.length - 1 : inPlay),
+  const [aim, setAim] = useState(() =>
+    aimAtRound(
+      cup,
+      [latestRoundOf(cup, followedId), inPlay, lastRound].find(round => round >= 0),
+      followedId,
+    ),
   );
-  const go = next => setAim({ ...next, glide: next.first === aim.first });
 
-  const first = Math.min(aim.first, cup.rounds.length - 1);
-  const drawing = useMemo(() => (first ? layOut(cup, first) : whole), [cup, first, whole]);
-  // A new result must not move the view, unless it changes the drawing's size.
-  const { width, height } = drawing;
-  const target = useMemo(
-    () => frame && { ...targetOf(aim, { width, height }, frame), glide: aim.glide },
-    [aim, frame, width, height],
-  );
+  const needed = columnCount(cup);
+  const room = useMemo(() => frame && roomIn(frame, { textScale, needed }), [frame, needed]);
+  const lastFirst = needed - (room?.columns ?? 1);
+  const first = Math.min(aim.round, lastFirst);
+  const drawing = useMemo(() => room && layOut(cup, first, room), [cup, first, room]);
+  const top = useMemo(() => {
+    if (!drawing) return 0;
+    const focus = drawing.cards.find(card => card.match.matchId === aim.matchId);
+    const wanted = focus
+      ? focus.y - (room.height - focus.height) / 3
+      : (aim.row ?? 0) * drawing.pitch;
+    return restingTop(drawing, room, wanted, focus);
+  }, [aim, drawing, room]);
+  const left = first * (room?.stride ?? 0);
+
+  /** Fingers have turned so many rounds from `from`, a top, and flung it on `by` so much. They may still `hold` it. */
+  function move({ turn, from, by = 0, hold = false }) {
+    const next = within(first + turn, 0, lastFirst);
+    const to = next === first ? drawing : layOut(cup, next, room);
+    const start =
+      to === drawing
+        ? from
+        : carriedTop(drawing, to, room, from, match => playsIn(followedId, match));
+    const atTop = turn > 0 && from < 1 && !followedId;
+    const column = turn ? within(first + turn, 0, needed - 1) : aim.round;
+    setAim({
+      round: cup.isLadder ? Math.round(restingTop(to, room, start + by) / to.pitch) : column,
+      row: atTop ? 0 : (start + by) / to.pitch,
+      start: to === drawing ? undefined : start,
+      hold,
+    });
+  }
 
   return {
-    canvas,
+    room,
     drawing,
-    target,
-    round: aim.round,
+    first,
+    lastFirst,
+    target: useMemo(() => ({ left, top, aim }), [left, top, aim]),
+    round: Math.min(aim.round, lastRound),
     decided: inPlay < 0,
-    showRound: round => go(aimAtRound(round)),
-    showWhole: () => go({ first: 0 }),
-    zoom: factor => go({ ...aim, from: canvas.current.current(), factor }),
-    showTeam: teamId => go(aimAtTeam(teamId) ?? { first: 0 }),
+    move,
+    showRound: round => setAim(aimAtRound(cup, round, followedId)),
+    showTeam: teamId => setAim(aimAtRound(cup, Math.max(0, latestRoundOf(cup, teamId)), teamId)),
   };
 }

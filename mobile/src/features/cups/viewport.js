@@ -1,72 +1,45 @@
-// A view `{x, y, scale}` shows the drawing's point p at p * scale + (x, y) in its frame. `content`
-// and `frame` are sizes. These also run on the animation thread.
-import { CARD, HEADINGS, MARGIN } from './geometry';
+// Where the view comes to rest on a drawing (see `layOut`). A `top` is the drawing's y at the top of the room.
+import { within } from './geometry';
 
-const LARGEST_SCALE = 2;
+/** How many rows the view would sooner move than cut a card. */
+const CUT_COSTS = 1.1;
 
-export function fitScale(content, frame) {
-  'worklet';
-  return Math.min(1, frame.width / content.width, frame.height / content.height);
-}
+const isWhole = (box, top, room) =>
+  box.y >= top - 0.5 && box.y + box.height <= top + room.height + 0.5;
 
-/** The least and greatest offset along one axis. A drawing smaller than the frame is centred. */
-export function offsetRange(length, room) {
-  'worklet';
-  return length > room ? [room - length, 0] : [(room - length) / 2, (room - length) / 2];
-}
+export const isCut = (box, top, room) =>
+  box.y + box.height > top && box.y < top + room.height && !isWhole(box, top, room);
 
-function within(value, [least, most]) {
-  'worklet';
-  return Math.min(Math.max(value, least), most);
-}
+const leastBy = (items, costOf) =>
+  items.map(item => ({ item, cost: costOf(item) })).sort((a, b) => a.cost - b.cost)[0]?.item;
 
-/** The nearest view that leaves no empty margin, so that the drawing cannot be lost off screen. */
-export function heldInFrame({ x, y, scale }, content, frame) {
-  'worklet';
-  return {
-    scale,
-    x: within(x, offsetRange(content.width * scale, frame.width)),
-    y: within(y, offsetRange(content.height * scale, frame.height)),
-  };
-}
-
-/** Zooms by `factor`, keeping what is under `focus` in its place. */
-export function zoomed(view, factor, focus, content, frame) {
-  'worklet';
-  const scale = within(view.scale * factor, [fitScale(content, frame), LARGEST_SCALE]);
-  const ratio = scale / view.scale;
-  return heldInFrame(
-    { scale, x: focus.x - (focus.x - view.x) * ratio, y: focus.y - (focus.y - view.y) * ratio },
-    content,
-    frame,
+/** The top near `wanted` that cuts fewest cards, and shows all of any `focus` card. */
+export function restingTop({ inView, edge, pitch, height }, room, wanted, focus) {
+  const lowest = Math.max(0, height - room.height);
+  // Either end can be reached, whatever it cuts.
+  const end = [0, lowest].find(
+    top => Math.abs(top - within(wanted, 0, lowest)) < Math.min(pitch, lowest) / 2,
+  );
+  if (!focus && end !== undefined) return end;
+  const tops = [...new Set(inView.map(box => within(box.y - edge, 0, lowest)))];
+  return leastBy(
+    tops,
+    top =>
+      Math.abs(top - wanted) +
+      CUT_COSTS * pitch * inView.filter(box => isCut(box, top, room)).length +
+      (focus && !isWhole(focus, top, room) ? height : 0),
   );
 }
 
-/** Shows a card at the left, at reading size: at the top, or else `centred` from top to bottom. */
-export function viewOfCard(card, { textScale, centred }, content, frame) {
-  const scale = Math.min(Math.max(1, textScale), frame.width / (CARD.width + 2 * MARGIN));
-  const y = centred
-    ? frame.height / 2 - (card.y + CARD.height / 2) * scale
-    : (HEADINGS - card.y) * scale;
-  return heldInFrame({ scale, x: (MARGIN - card.x) * scale, y }, content, frame);
-}
-
-/**
- * The part of the drawing worth rendering: what is in view and some more, as `[left, top, right,
- * bottom, scale]`. It changes in steps, so that most frames of a pan render nothing.
- */
-export function windowOf({ x, y, scale }, content, frame) {
-  'worklet';
-  const roughScale = Math.min(1, 2 ** Math.round(Math.log2(scale)));
-  const step = 120 / roughScale;
-  const span = (offset, room, length) => [
-    Math.max(0, (Math.floor(-offset / scale / step) - 1) * step),
-    Math.min(
-      length,
-      (Math.floor(-offset / scale / step) + Math.ceil(room / scale / step) + 2) * step,
-    ),
-  ];
-  const [left, right] = span(x, frame.width, content.width);
-  const [top, bottom] = span(y, frame.height, content.height);
-  return [left, top, right, bottom, roughScale];
+/** The top in the drawing `to` that leaves in place what is in the middle of `from`, or a card in view that `isKept`. */
+export function carriedTop(from, to, room, top, isKept) {
+  const moved = new Map(to.cards.map(card => [card.match, card]));
+  const anchor = leastBy(
+    from.cards.filter(card => moved.has(card.match)),
+    card =>
+      isKept(card.match) && isWhole(card, top, room)
+        ? -1
+        : card.column * from.height + Math.abs(card.y + card.height / 2 - top - room.height / 2),
+  );
+  return anchor ? top + moved.get(anchor.match).y - anchor.y : 0;
 }

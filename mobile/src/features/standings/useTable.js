@@ -16,16 +16,17 @@ export function useTable({ id, format }, stage, stages) {
     const table = { format, rows, ties: firstPage?.ties ?? [] };
     return (
       rows &&
-      runsBy([...rows], (a, b) => a.group - b.group).flatMap(group =>
-        group.map((row, index) => ({
-          row,
-          table,
-          index,
-          count: group.length,
-          prospect: prospectOf(seats, row, group),
-        })),
+      runsBy([...rows], (a, b) => (stage ? a.group - b.group : b.stillIn - a.stillIn)).flatMap(
+        group =>
+          group.map((row, index) => ({
+            row,
+            table,
+            index,
+            count: group.length,
+            prospect: prospectOf(seats, row, group),
+          })),
       )
     );
-  }, [format, rows, firstPage, seats]);
+  }, [format, rows, firstPage, seats, stage]);
   return { read: { ...read, data }, seats };
 }

@@ -1,44 +1,48 @@
-import { compareText, fold } from '@pelota/rules/text';
+import { compareNames } from '@pelota/rules/text';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { PillStrip } from '../../../components/Choices';
+import { Icon } from '../../../components/Icon';
 import { MatchCard } from '../../../components/match/MatchCard';
 import { Picker } from '../../../components/Picker';
+import { FittedName } from '../../../components/player/FittedName';
 import { ReadList } from '../../../components/ReadPage';
 import { Callout } from '../../../components/RowCard';
+import { Touch } from '../../../components/Touch';
 import { ownTouches } from '../../../services/ownTouches';
 import { useScreenReader } from '../../../services/screenReader';
-import { gap, layout, palette } from '../../../theme';
-import { useNarrow } from '../../../utils/useNarrow';
-import { matchesOf } from '../geometry';
+import { corner, gap, layout, palette } from '../../../theme';
+import { matchesOf, playsIn } from '../geometry';
 import { useBracketView } from '../useBracketView';
 import { BracketCanvas } from './BracketCanvas';
 import { asMatch } from './TieCard';
 
-const ZOOM = 1.5;
-const WIDTH_FOR_WORDS = 370;
-
 function TeamFollower({ teams, ownId, followedId, onFollow }) {
   const [choosing, setChoosing] = useState(false);
-  const narrow = useNarrow(WIDTH_FOR_WORDS);
+  const followed = teams.find(team => team.teamId === followedId);
   const options = () =>
     teams
       .map(({ teamId, name }) => ({ value: teamId, title: name }))
-      .sort((a, b) => compareText(fold(a.title), fold(b.title)));
+      .sort((a, b) => compareNames(a.title, b.title));
   return (
     <>
-      {narrow ? (
-        <IconButton icon="magnify" label="Follow a team" onPress={() => setChoosing(true)} />
-      ) : (
-        <Button
-          small
-          kind="quiet"
-          title="Follow a team"
-          style={layout.fill}
-          onPress={() => setChoosing(true)}
-        />
-      )}
+      <Touch
+        label={followed ? `Following ${followed.name}` : 'Follow a team'}
+        style={styles.follower}
+        onPress={() => setChoosing(true)}
+      >
+        <Icon name="magnify" size={20} tone={followed ? 'brand' : 'muted'} />
+        <View style={layout.fill}>
+          <FittedName
+            oneLine
+            name={followed?.name ?? 'Follow a team'}
+            width={Infinity}
+            size={14}
+            tone={followed ? 'brand' : 'bright'}
+          />
+        </View>
+      </Touch>
       {ownId && (
         <IconButton
           icon="shield-account"
@@ -77,7 +81,8 @@ export function Bracket({ read, myTeamIds, followedId, onFollow }) {
   const [listChosen, setListChosen] = useState(null);
   const screenReader = useScreenReader();
   const listed = listChosen ?? screenReader;
-  const round = listed ? Math.min(view.round ?? 0, cup.rounds.length - 1) : view.round;
+  const { round } = view;
+  const followedFirst = (a, b) => playsIn(followedId, b) - playsIn(followedId, a);
 
   function follow(teamId) {
     onFollow(teamId);
@@ -88,20 +93,26 @@ export function Bracket({ read, myTeamIds, followedId, onFollow }) {
       layout: { width, height },
     },
   }) {
-    if (width && (width !== frame?.width || height !== frame.height)) setFrame({ width, height });
+    if (width && height && (width !== frame?.width || height !== frame.height))
+      setFrame({ width, height });
   }
 
   return (
     <>
-      <PillStrip
-        label="Round"
-        options={cup.rounds.map(({ name }, value) => ({ value, title: name }))}
-        value={round}
-        onChange={view.showRound}
-      />
+      {cup.rounds.length > 1 && (
+        <PillStrip
+          label="Round"
+          options={cup.rounds.map(({ name }, value) => ({ value, title: name }))}
+          value={round}
+          onChange={view.showRound}
+        />
+      )}
       {listed ? (
         <ReadList
-          read={{ data: cup.rounds[round].matches.map(asMatch), refetch: read.refetch }}
+          read={{
+            data: [...cup.rounds[round].matches].sort(followedFirst).map(asMatch),
+            refetch: read.refetch,
+          }}
           header={champion && <Callout icon="trophy" title={champion.name} detail="Champion" />}
         >
           {match => <MatchCard match={match} inCompetition followedId={followedId} />}
@@ -110,13 +121,11 @@ export function Bracket({ read, myTeamIds, followedId, onFollow }) {
         <View ref={ownTouches} testID="bracket-frame" style={styles.frame} onLayout={measure}>
           {frame && (
             <BracketCanvas
-              ref={view.canvas}
-              drawing={view.drawing}
-              target={view.target}
+              view={view}
+              rounds={cup.rounds}
               frame={frame}
               litId={followedId}
               champion={champion}
-              decided={view.decided}
             />
           )}
         </View>
@@ -140,13 +149,6 @@ export function Bracket({ read, myTeamIds, followedId, onFollow }) {
               onFollow={follow}
             />
 
-            <IconButton icon="minus" label="Zoom out" onPress={() => view.zoom(1 / ZOOM)} />
-            <IconButton icon="plus" label="Zoom in" onPress={() => view.zoom(ZOOM)} />
-            <IconButton
-              icon="fit-to-screen-outline"
-              label="Fit the whole bracket"
-              onPress={view.showWhole}
-            />
             <IconButton
               icon="format-list-bulleted"
               label="Show as a list, round by round"
@@ -160,12 +162,20 @@ export function Bracket({ read, myTeamIds, followedId, onFollow }) {
 }
 
 const styles = StyleSheet.create({
+  follower: {
+    ...layout.row,
+    ...layout.fill,
+    paddingHorizontal: gap.x3,
+    borderRadius: corner.round,
+    borderWidth: 1,
+    borderColor: palette.line,
+    backgroundColor: palette.raised,
+  },
   frame: { flex: 1, marginTop: gap.x1, overflow: 'hidden' },
   tools: {
     ...layout.row,
-    justifyContent: 'space-around',
-    gap: gap.x1,
-    padding: gap.x2,
+    paddingHorizontal: gap.x3,
+    paddingVertical: gap.x1,
     borderTopWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,

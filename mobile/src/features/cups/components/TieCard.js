@@ -6,11 +6,18 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { describeMatch } from '../../../components/match/describeMatch';
 import { SetScores } from '../../../components/match/SetScores';
+import { FittedName } from '../../../components/player/FittedName';
 import { Text } from '../../../components/Text';
 import { Touch, TouchPicture } from '../../../components/Touch';
 import { corner, gap, layout, palette, tint } from '../../../theme';
 import { showTime } from '../../../utils/dates';
-import { CARD } from '../geometry';
+import { useToday } from '../../../utils/useToday';
+import { CARD_HEAD } from '../geometry';
+
+/** A narrower card gives each side its sets won, and has their scores in its head. */
+const WIDE_FROM = 220;
+
+const boxOf = ({ x, y, width, height }) => ({ left: x, top: y, width, height });
 
 /** A bracket's tie in the shape of any other match.   */
 export function asMatch(tie) {
@@ -30,60 +37,84 @@ function stateOf({ status, ending, ruling, scheduledAt }) {
   return ending ? [ENDING_MARKS[ending], 'caution'] : [showTime(scheduledAt), 'muted'];
 }
 
-function Side({ match, side, lit }) {
+function Side({ match, side, lit, width, scores }) {
   const team = match[side];
   const won = match.winner === side;
   const undimmed = team && !match.ending ? 'bright' : 'muted';
+  const scoreSize = scores.length > (width < WIDE_FROM ? 1 : 3) ? 11 : 14;
+  const taken =
+    20 + (team?.seeded ? 16 : 0) + Math.max(scores.length, Number(won)) * 1.55 * scoreSize;
   return (
     <View style={[styles.side, lit && styles.litSide]}>
-      <Text size={11} tone="muted" style={styles.seed}>
-        {team?.seeded && team.seed}
-      </Text>
       <View style={layout.fill}>
-        <Text
-          size={14}
+        <FittedName
+          name={sideOf(match, side).name}
+          width={width - taken}
+          size={team ? 14 : 12}
+          oneLine={Boolean(team?.replaces)}
           weight={won ? 'Bold' : 'Regular'}
           tone={won ? 'brand' : undimmed}
-          numberOfLines={team?.replaces ? 1 : 2}
-          style={styles.name}
-        >
-          {sideOf(match, side).name}
-        </Text>
+        />
         {team?.replaces && (
-          <Text size={11} weight="Medium" tone="caution" numberOfLines={1}>
-            In place of {team.replaces}
-          </Text>
+          <FittedName
+            oneLine
+            name={`In place of ${team.replaces}`}
+            width={width - taken}
+            size={11}
+            weight="Medium"
+            tone="caution"
+          />
         )}
       </View>
-      {won && !match.sets.length && <Icon name="check" size={16} tone="brand" />}
-      <SetScores sets={match.sets} side={side} won={won} size={match.sets.length > 3 ? 11 : 14} />
+      {team?.seeded && <Text size={11} weight="Regular" tone="muted">{`(${team.seed})`}</Text>}
+      {won && !scores.length && <Icon name="check" size={16} tone="brand" />}
+      <SetScores sets={scores} side={side} won={won} size={scoreSize} />
     </View>
   );
 }
 
-/** `litId` is the followed team's id, if it plays in this tie. */
-export const TieCard = memo(({ card: { match: tie, x, y }, litId, onOpen }) => {
+function setsWonIn(sets) {
+  const home = sets.filter(set => set.home > set.away).length;
+  return { home, away: sets.length - home };
+}
+
+/** Under its round's heading, a narrow card needs only its number. */
+const shortTitle = ({ title }) => title.match(/\d+$/)?.[0] ?? title;
+
+/** `litId` is the followed team's id, if it plays in this tie. One that it may yet reach is `ahead`. */
+export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
+  useToday();
+  const { match: tie, width } = card;
   const match = asMatch(tie);
   const [state, tone] = stateOf(tie);
+  const narrow = width < WIDE_FROM;
+  const summed = narrow && tie.ending === 'played' && match.sets.length > 1;
+  const scores = summed ? [setsWonIn(match.sets)] : match.sets;
   return (
     <TouchPicture
       label={`${tie.title}, ${describeMatch(match)}`}
-      style={[styles.card, Boolean(litId) && styles.lit, { left: x, top: y }]}
+      style={[styles.card, ahead && styles.ahead, Boolean(litId) && styles.lit, boxOf(card)]}
+      pictureStyle={layout.fill}
       onPress={() => onOpen('Match', tie.matchId)}
     >
       <View style={styles.head}>
-        <Text size={11} tone="faint" numberOfLines={1} style={layout.fill}>
-          {tie.title}
+        <Text size={11} tone="faint" numberOfLines={1} style={styles.title}>
+          {narrow ? shortTitle(tie) : tie.title}
         </Text>
-        <Text size={11} weight="Medium" tone={tone}>
-          {state}
+        <Text
+          size={11}
+          weight="Medium"
+          tone={state ? tone : 'muted'}
+          numberOfLines={1}
+          style={layout.shrink}
+        >
+          {state || (summed && match.sets.map(set => `${set.home}-${set.away}`).join(', '))}
         </Text>
       </View>
       {SIDES.map(side => (
         <Side
           key={side}
-          match={match}
-          side={side}
+          {...{ match, side, width, scores }}
           lit={Boolean(litId) && tie[side]?.teamId === litId}
         />
       ))}
@@ -91,26 +122,31 @@ export const TieCard = memo(({ card: { match: tie, x, y }, litId, onOpen }) => {
   );
 });
 
-export function ChampionCard({ place: { x, y }, team, decided, onOpen }) {
+export function ChampionCard({ place, team, decided, onOpen }) {
   const unknown = decided ? 'Nobody' : 'To be decided';
   return (
     <Touch
       role={team ? 'link' : 'none'}
       focusable={Boolean(team)}
-      style={[styles.card, styles.champion, team && styles.crowned, { left: x, top: y }]}
+      style={[styles.card, styles.champion, team && styles.crowned, boxOf(place)]}
       onPress={() =>
         team && onOpen(team.playerId ? 'Player' : 'Team', team.playerId ?? team.teamId)
       }
     >
-      <Icon name="trophy" size={44} tone={team ? 'onBrand' : 'faint'} />
-      <View style={layout.fill}>
-        <Text size={11} tone={team ? 'onBrand' : 'faint'}>
+      <View style={styles.crown}>
+        <Icon name="trophy" size={28} tone={team ? 'onBrand' : 'faint'} />
+        <Text size={12} tone={team ? 'onBrand' : 'faint'}>
           CHAMPION
         </Text>
-        <Text size={18} weight="ExtraBold" tone={team ? 'onBrand' : 'muted'} numberOfLines={3}>
-          {team?.name ?? unknown}
-        </Text>
       </View>
+      <FittedName
+        centred
+        name={team?.name ?? unknown}
+        width={place.width - 24}
+        size={team ? 19 : 16}
+        weight={team ? 'ExtraBold' : 'Medium'}
+        tone={team ? 'onBrand' : 'muted'}
+      />
     </Touch>
   );
 }
@@ -118,8 +154,7 @@ export function ChampionCard({ place: { x, y }, team, decided, onOpen }) {
 const styles = StyleSheet.create({
   card: {
     position: 'absolute',
-    width: CARD.width,
-    height: CARD.height,
+
     justifyContent: 'flex-start',
     borderRadius: corner.match,
     borderWidth: 1,
@@ -127,29 +162,30 @@ const styles = StyleSheet.create({
     backgroundColor: palette.raised,
     overflow: 'hidden',
   },
-  lit: { borderColor: palette.brand },
+  ahead: { borderStyle: 'dashed', borderColor: tint('brand', 0.6) },
+  lit: { borderStyle: 'solid', borderColor: palette.brand },
   head: {
     ...layout.row,
     gap: gap.x1,
-    height: CARD.head,
+    height: CARD_HEAD,
     paddingHorizontal: gap.x2,
     backgroundColor: palette.card,
   },
   side: {
     ...layout.row,
-    gap: gap.x1,
-    height: CARD.row,
-    paddingHorizontal: 6,
+    flex: 1,
+    gap: 2,
+    paddingLeft: gap.x2,
+    paddingRight: gap.x1,
     borderTopWidth: 1,
     borderColor: palette.hairline,
   },
   litSide: { backgroundColor: tint('brand', 0.15) },
-  seed: { minWidth: 12, textAlign: 'center' },
-  name: { lineHeight: 16 },
+  title: { flex: 1, minWidth: 22 },
+  crown: { ...layout.row, gap: gap.x1, marginBottom: gap.x1 },
   champion: {
-    ...layout.row,
-    gap: gap.x3,
-    paddingHorizontal: gap.x4,
+    ...layout.centre,
+    paddingHorizontal: gap.x2,
     borderStyle: 'dashed',
     backgroundColor: palette.page,
   },

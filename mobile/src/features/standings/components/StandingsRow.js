@@ -1,5 +1,5 @@
-import { signed, tiebreakWords } from '@pelota/rules/tableText';
-import { isHeadToHead, pointDifference, setDifference } from '@pelota/rules/tiebreaks';
+import { signed } from '@pelota/rules/tableText';
+import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { memo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -12,6 +12,7 @@ import { FormCircles, Movement, describeMovement } from '../../../components/Tre
 import { textScale } from '../../../services/textSize';
 import { THUMB, corner, gap, layout, palette, tint } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
+import { tiebreakLine } from '../orderNote';
 import { RulingMarks } from './Footnotes';
 import { TieExplanation } from './TieExplanation';
 
@@ -39,12 +40,6 @@ const COLUMNS = [
 const hasSets = ({ format }) => format.setsToWin > 1;
 const columnsOf = table => COLUMNS.filter(column => column.head !== 'SD' || hasSets(table));
 
-function tiebreakLine({ tiebreak }, { format }) {
-  const name = { sets: 'setDifference', points: 'pointDifference' }[tiebreak] ?? tiebreak;
-  if (name === 'level') return 'Level on all counts';
-  return isHeadToHead(name) ? 'On head-to-head' : `On ${tiebreakWords(name, format)}`;
-}
-
 const cellStyle = ({ width }, narrow) =>
   narrow ? { flexGrow: width } : { width: width * textScale };
 
@@ -57,7 +52,7 @@ function Row({ row, table, prospect, footnotes, followed, onFollow, striped, nar
       <View style={!narrow && styles.line}>
         <View style={[styles.line, !narrow && layout.fill]}>
           <Text kind="label" tone="muted" centred style={styles.place}>
-            {row.place}
+            {row.played ? row.place : '–'}{' '}
           </Text>
           <ProfileLink teamId={row.teamId} playerId={row.playerId} style={styles.name}>
             <Text kind="label" tone={followed ? 'brand' : 'bright'}>
@@ -102,7 +97,7 @@ function Row({ row, table, prospect, footnotes, followed, onFollow, striped, nar
           {row.tiebreak && (
             <View style={styles.tiebreak}>
               <Note tone="faint" style={layout.shrink}>
-                {tiebreakLine(row, table)}
+                {tiebreakLine(row, table.format)}
               </Note>
               <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} tone="faint" />
             </View>

@@ -32,7 +32,16 @@ const Awaited = ({ source }) => (
 /** Each group as its title, its rows, the entrants that it still waits for, and where its places lead. */
 function linesOf(rows, stage, seats, marksOf) {
   const rowLine = props => [props.row.teamId, <StandingsRow {...props} {...marksOf(props.row)} />];
-  if (!stage) return rows.map(rowLine);
+  if (!stage) {
+    const isOn = rows.some(({ row }) => row.stillIn);
+    const titleLine = ({ row, count }) => [
+      `title ${row.stillIn}`,
+      <Section title={row.stillIn ? `Still in (${count})` : `Out (${count})`} />,
+    ];
+    return rows.flatMap(props =>
+      isOn && !props.index ? [titleLine(props), rowLine(props)] : [rowLine(props)],
+    );
+  }
   return stage.seats.flatMap((own, index) => {
     const group = index + 1;
     const awaited = own.filter(seat => !seat.teamId && !seat.bye);
