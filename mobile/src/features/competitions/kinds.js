@@ -1,8 +1,10 @@
+import { scopeTitle } from '@pelota/rules/seasonRanking';
+
 export const KINDS = {
   league: { title: 'Leagues', icon: 'trophy' },
   cup: { title: 'Cups', icon: 'tournament' },
   individual: { title: 'Individual', icon: 'medal' },
 };
 
-export const describeCompetition = ({ format, category, season }) =>
-  `${format.discipline} · ${category} · ${season}`;
+export const describeCompetition = competition =>
+  scopeTitle({ ...competition, discipline: competition.format.discipline });

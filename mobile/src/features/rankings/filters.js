@@ -1,17 +1,23 @@
+import { completeRanking, isRanked } from '@pelota/rules/seasonRanking';
+
+const counts = ({ ranking }) => isRanked(completeRanking(ranking));
+
 const FACETS = {
   season: each => String(each.season),
   category: each => each.category,
   discipline: each => each.format.discipline,
+  gender: each => each.gender ?? 'open',
 };
 
 /**
  * Narrows the competitions by season, category and discipline in turn. Gives the `chosen` value and
  * the `offered` values of each, and the `competitions` left. What is not `wanted`, or cannot be had,
- * follows the competition with the most results in the latest season that has any.
+ * follows the ranked competition with the most results in the latest season that has any.
  */
 export function narrow(all, wanted) {
   let competitions = [...all].sort(
     (a, b) =>
+      counts(b) - counts(a) ||
       Math.sign(b.reportedCount) - Math.sign(a.reportedCount) ||
       b.season - a.season ||
       b.reportedCount - a.reportedCount,

@@ -1,5 +1,14 @@
 import { screen, within } from '@testing-library/react-native';
-import { enter, launch, sees, seesNo, signIn, tap } from '../../../testing/phone';
+import {
+  enter,
+  launch,
+  leaveAndReturn,
+  sees,
+  seesNo,
+  setOnline,
+  signIn,
+  tap,
+} from '../../../testing/phone';
 import { openLeague } from '../../../testing/standIn';
 
 const steps = async () =>
@@ -38,4 +47,67 @@ test('an individual competition of two opens on a podium of two, and its entrant
   await tap('Results', 'Iñaki Peña');
   await sees('Current places');
   expect(screen.getByLabelText('Points against: 7')).toBeOnTheScreen();
+});
+
+const WIN = [
+  [15, 3],
+  [15, 4],
+];
+
+test("the ranking opens on the player's own, shows where points came from, and says where others are", async () => {
+  const f = await openLeague();
+  const maite = await f.account(['player'], 'Maite Sørensen');
+  const youth = await f.competition('league', {
+    category: 'Under-22',
+    gender: 'women',
+    ranking: { win: 5 },
+  });
+  await f.sign(
+    await f.schedule(
+      youth,
+      await f.team(youth, 'Ours', { players: [maite] }),
+      await f.team(youth, 'Theirs'),
+    ),
+    WIN,
+  );
+  await signIn(f, maite);
+  await tap('Competitions', /^Player rankings/, 'Where the 5 points of Maite Sørensen came from');
+  await sees('Frontenis · Under-22 · Women · 2027', '5 for 1 win · still being played');
+
+  await enter('Find a player', 'goni');
+  await sees('In other rankings');
+  await tap(/Ander Goñi/, /^Where the 0 points of Ander Goñi/);
+  await sees('Level on all counts');
+
+  setOnline(false);
+  await enter('Find a player', 'saenz diego');
+  await seesNo('Ander Goñi');
+  await sees('Diego Sáenz', /^Offline copy/);
+});
+
+test('a singles entrant has a star and next matches, whose days follow the calendar', async () => {
+  const f = await openLeague();
+  const singles = await f.competition('individual');
+  const [home, away] = await Promise.all(
+    f.home.players.map(player => f.team(singles, '', { players: [player] })),
+  );
+  for (const [days, venue] of [
+    [-180, 'Old court'],
+    [1, 'New court'],
+  ])
+    await f.schedule(singles, home, away, { scheduledAt: f.inDays(days), venue });
+  await signIn(f, f.awayDelegate);
+  await tap('Competitions', new RegExp(`^${singles.name}`), /Iñaki Peña/);
+  await sees('New court', /^Tomorrow, /);
+  await seesNo('Old court');
+
+  await tap(/^Favorite in/);
+  expect(screen.getByRole('switch', { name: /^Favorite in/ })).toBeChecked();
+
+  jest.setSystemTime(new Date(f.inDays(1)));
+  leaveAndReturn();
+  await sees(/^Today, /);
+
+  await tap('Back', 'Back', 'Home', 'All favorites');
+  await sees('Favorites', 'Iñaki Peña');
 });

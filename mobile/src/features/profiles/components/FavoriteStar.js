@@ -1,24 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useList, useWrite } from '../../../api/hooks';
 import { IconButton } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { useIsMember, useUser } from '../../../user/useUser';
 import { addFavorite, listFavorites, removeFavorite } from '../endpoints';
 
-export function FavoriteStar({ teamId }) {
-  const navigation = useNavigation();
-  const user = useUser();
-  const member = useIsMember();
-  const starred = Boolean(
+/** Shows a change at once, sends changes in the order made, and goes back if one fails. */
+function useFavorite(teamId, member) {
+  const stored = Boolean(
     useList(listFavorites, undefined, { skip: !member }).data?.some(each => each.teamId === teamId),
   );
   const [adding, removing] = [useWrite(addFavorite), useWrite(removeFavorite)];
-  const change = starred ? removing : adding;
+  const [wish, setWish] = useState(null);
+  const queue = useRef(Promise.resolve());
+  if (wish?.sent && wish.starred === stored) setWish(null);
+
+  const starred = wish?.starred ?? stored;
+  function flip() {
+    const made = { starred: !starred };
+    setWish(made);
+    queue.current = queue.current.then(async () => {
+      const sent = (await (made.starred ? adding : removing).send({ id: teamId })) !== undefined;
+      const outcome = sent ? { ...made, sent } : null;
+      setWish(latest => (latest === made ? outcome : latest));
+    });
+  }
+  return { starred, flip, change: adding.error ? adding : removing };
+}
+
+export function FavoriteStar({ teamId, label = 'Favorite' }) {
+  const navigation = useNavigation();
+  const user = useUser();
+  const member = useIsMember();
+  const { starred, flip, change } = useFavorite(teamId, member);
   const [explaining, setExplaining] = useState(false);
 
   function toggle() {
-    if (member) change.send({ id: teamId });
+    if (member) flip();
     else if (user) setExplaining(true);
     else navigation.navigate('SignIn');
   }
@@ -27,7 +46,7 @@ export function FavoriteStar({ teamId }) {
       <IconButton
         role="switch"
         aria-checked={starred}
-        label="Favorite"
+        label={label}
         icon={starred ? 'star' : 'star-outline'}
         tone="brand"
         onPress={toggle}

@@ -1,6 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { Note, Text } from '../../../components/Text';
 import { corner, gap, layout, palette } from '../../../theme';
+import { useNarrow } from '../../../utils/useNarrow';
+
+// Chosen by width and not by wrapping: Yoga gives a row of growing children a whole line.
+const SIDE_BY_SIDE_FROM = 340;
 
 function Counters({ of, style }) {
   return (
@@ -25,6 +29,7 @@ function Counters({ of, style }) {
 
 /** A team's or a player's matches, sets and points. */
 export function Figures({ totals }) {
+  const narrow = useNarrow(SIDE_BY_SIDE_FROM);
   return (
     <>
       <Counters
@@ -34,16 +39,16 @@ export function Figures({ totals }) {
           ['Lost', totals.lost, 'bad'],
         ]}
       />
-      <View style={layout.wrap}>
+      <View style={[styles.pairs, !narrow && styles.sideBySide]}>
         <Counters
-          style={layout.grow}
+          style={!narrow && layout.fill}
           of={[
             ['Sets won', totals.setsWon, 'brand'],
             ['Sets lost', totals.setsLost],
           ]}
         />
         <Counters
-          style={layout.grow}
+          style={!narrow && styles.wider}
           of={[
             ['Points for', totals.pointsFor, 'brand'],
             ['Points against', totals.pointsAgainst],
@@ -57,13 +62,16 @@ export function Figures({ totals }) {
 const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
-    maxWidth: '100%',
+
     paddingVertical: 14,
     borderRadius: corner.control,
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
-  counter: { flexGrow: 1, flexShrink: 1, alignItems: 'center', paddingHorizontal: gap.x1 },
+  wider: { flex: 1.35 },
+  pairs: { gap: gap.x2 },
+  sideBySide: { flexDirection: 'row' },
+  counter: { ...layout.fill, alignItems: 'center', paddingHorizontal: 2 },
   divided: { borderLeftWidth: 1, borderColor: palette.line },
 });

@@ -1,9 +1,12 @@
-import { ordinal, plural } from '@pelota/rules/text';
+import { scopeKey, scopeOf, scopeTitle } from '@pelota/rules/seasonRanking';
+import { sumTotals } from '@pelota/rules/table';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
+import { Card } from '../../../components/Card';
+import { PillStrip } from '../../../components/Choices';
 import { MatchCard } from '../../../components/match/MatchCard';
 import { PickerField } from '../../../components/Picker';
 import { ReadList, ReadPage } from '../../../components/ReadPage';
@@ -11,19 +14,61 @@ import { RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Note, Text } from '../../../components/Text';
+import { Touch } from '../../../components/Touch';
 import { FormCircles } from '../../../components/Trend';
 import { gap, layout } from '../../../theme';
 import { KINDS } from '../../competitions/kinds';
+import { Place } from '../../rankings/components/Place';
+import { PointSources } from '../../rankings/components/PointSources';
+import { listPlaces } from '../../rankings/endpoints';
+import { Entry } from '../components/Entry';
 import { Figures } from '../components/Figures';
 import { listPlayerMatches, readPlayer } from '../endpoints';
 
-const Place = ({ place }) => (
-  <Text kind="figure" tone="brand">
-    {ordinal(place)}
-  </Text>
-);
+const seasonTitle = ({ discipline, season }) => `${discipline} ${season}`;
+
+/** A player's competitions by season and discipline, latest and busiest first, each with its `totals`. */
+function seasonsOf(all) {
+  return [...new Set(all.map(seasonTitle))]
+    .map(title => {
+      const items = all.filter(item => seasonTitle(item) === title);
+      return { title, value: title, season: items[0].season, items, totals: sumTotals(items) };
+    })
+    .sort((a, b) => b.season - a.season || b.totals.played - a.totals.played);
+}
+
+function SeasonPlaces({ player: { userId, seasonPlaces }, shown: { season, title }, navigation }) {
+  const known = seasonPlaces[0]?.season === season;
+  const earlier = useList(listPlaces, { userId, season }, { skip: known });
+  return (known ? seasonPlaces : (earlier.data ?? []))
+    .filter(each => seasonTitle(each) === title)
+    .map(({ sources, ...each }) => (
+      <Card key={scopeKey(each)}>
+        <Touch
+          role="link"
+          style={layout.row}
+          onPress={() => navigation.push('Rankings', scopeOf(each))}
+        >
+          <View style={layout.fill}>
+            <Text kind="name">Season ranking</Text>
+            <Note>{scopeTitle(each)}</Note>
+          </View>
+          <View style={styles.place}>
+            <Place place={each.place} />
+            {sources && <Note>{`of ${each.total} · ${each.points} pts`}</Note>}
+          </View>
+        </Touch>
+        {sources && <PointSources sources={sources} />}
+      </Card>
+    ));
+}
 
 function Overview({ player, navigation }) {
+  const seasons = seasonsOf(player.items);
+  const [chosen, setChosen] = useState();
+  const shown = seasons.find(({ value }) => value === chosen) ?? seasons[0];
+  const isLatest = shown?.season === seasons[0]?.season;
+  const clubsThen = [...new Set(shown?.items.flatMap(item => item.clubName ?? []))].join(', ');
   return (
     <>
       <View style={styles.identity}>
@@ -33,25 +78,40 @@ function Overview({ player, navigation }) {
         </Text>
         <Badge title={['Player', player.clubName].filter(Boolean).join(' · ')} />
       </View>
-      <Figures totals={player.totals} />
-      {player.items.length > 0 && (
-        <Section title="Current places">
-          {player.seasonPlaces.map(({ place, total, ...scope }) => (
-            <RowCard
-              key={JSON.stringify(scope)}
-              icon="podium"
-              title={`${scope.discipline} ranking ${scope.season}`}
-              detail={`${scope.category} · ${plural(total, 'player')}`}
-              trail={<Place place={place} />}
-              onPress={() => navigation.push('Rankings', scope)}
-            />
+      {seasons.length > 1 && (
+        <PillStrip
+          label="Season and discipline"
+          options={seasons}
+          value={shown.value}
+          onChange={setChosen}
+          style={styles.seasons}
+        />
+      )}
+      {seasons.length === 1 && (
+        <Text kind="tag" tone="muted">
+          {shown.title}
+        </Text>
+      )}
+      {Boolean(clubsThen) && clubsThen !== player.clubName && (
+        <Note>{`Played in ${shown.season} as a member of ${clubsThen}.`}</Note>
+      )}
+      <Figures totals={(shown ?? player).totals} />
+      {isLatest && player.entries?.length > 0 && (
+        <Section title="Next matches">
+          {player.entries.map(entry => (
+            <Entry key={entry.teamId} entry={entry} />
           ))}
-          {player.items.map(item => (
+        </Section>
+      )}
+      {shown && (
+        <Section title={isLatest ? 'Current places' : `Places in ${shown.season}`}>
+          <SeasonPlaces player={player} shown={shown} navigation={navigation} />
+          {shown.items.map(item => (
             <RowCard
               key={item.competitionId}
               icon={KINDS[item.kind].icon}
               title={item.competitionName}
-              detail={`${item.season} · ${item.played} played, ${item.won} won, ${item.lost} lost`}
+              detail={`${item.played} played, ${item.won} won, ${item.lost} lost`}
               trail={<Place place={item.place} />}
               onPress={() =>
                 navigation.push('Competition', { id: item.competitionId, tab: 'rankings' })
@@ -121,5 +181,7 @@ export function PlayerScreen({ navigation, route }) {
 }
 
 const styles = StyleSheet.create({
+  seasons: { marginHorizontal: -gap.x4 },
+  place: { alignItems: 'flex-end' },
   identity: { alignItems: 'center', gap: gap.x2, paddingBottom: gap.x2 },
 });

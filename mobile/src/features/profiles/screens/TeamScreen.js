@@ -1,3 +1,4 @@
+import { scopeTitle } from '@pelota/rules/seasonRanking';
 import { ordinal, plural } from '@pelota/rules/text';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -19,12 +20,15 @@ import { listMatches } from '../../matches/endpoints';
 import { FavoriteStar } from '../components/FavoriteStar';
 import { Figures } from '../components/Figures';
 import { readTeam } from '../endpoints';
+import { useNextMatches } from '../useNextMatches';
 
 const STATES = [
   { value: 'open', title: 'Next matches' },
   { value: 'reported', title: 'Results' },
 ];
+const OVERDUE = { value: 'overdue', title: 'No result yet' };
 const EMPTY = {
+  overdue: { icon: 'check', title: 'Every result is in', line: 'They are under Results.' },
   open: {
     icon: 'calendar-blank-outline',
     title: 'No matches to play',
@@ -36,6 +40,12 @@ const EMPTY = {
     line: 'A match appears here once its report is signed.',
   },
 };
+
+function standingLine({ played, place, points, stillIn, competitionKind }) {
+  if (!played) return 'No match played yet';
+  if (competitionKind !== 'cup') return `${ordinal(place)}, with ${plural(points, 'point')}`;
+  return stillIn ? 'Still in' : `Finished ${ordinal(place)}`;
+}
 
 function Overview({ team, navigation }) {
   const narrow = useNarrow();
@@ -58,11 +68,14 @@ function Overview({ team, navigation }) {
           <Meter share={team.won / team.played} />
         </View>
       )}
+      <Text kind="tag" tone="muted">
+        {scopeTitle(team)}
+      </Text>
       <Figures totals={team} />
       <RowCard
         icon="trophy"
         title={team.competitionName}
-        detail={`${ordinal(team.place)}, with ${plural(team.points, 'point')}`}
+        detail={standingLine(team)}
         onPress={() => navigation.push('Competition', { id: team.competitionId })}
       />
       <Section title="Roster">
@@ -82,7 +95,15 @@ export function TeamScreen({ navigation, route }) {
   const { id } = route.params;
   const read = useRead(readTeam, id);
   const [state, setState] = useState('open');
-  const matches = useList(listMatches, { teamId: id, state });
+  const next = useNextMatches(id);
+  const results = useList(
+    listMatches,
+    { teamId: id, state: 'reported' },
+    { skip: state !== 'reported' },
+  );
+  const matches = { open: next, reported: results, overdue: { ...next, data: next.overdue } }[
+    state
+  ];
   if (!read.data)
     return (
       <Screen title="Team">
@@ -93,7 +114,11 @@ export function TeamScreen({ navigation, route }) {
   const header = (
     <>
       <Overview team={read.data} navigation={navigation} />
-      <TabStrip options={STATES} value={state} onChange={setState} />
+      <TabStrip
+        options={next.overdue.length || state === 'overdue' ? [...STATES, OVERDUE] : STATES}
+        value={state}
+        onChange={setState}
+      />
     </>
   );
   return (

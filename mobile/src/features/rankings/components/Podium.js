@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
+import { FittedName } from '../../../components/player/FittedName';
 import { ProfileLink } from '../../../components/player/ProfileLink';
 import { Text } from '../../../components/Text';
-import { corner, gap, layout, palette, tint } from '../../../theme';
+import { PHONE_WIDTH, corner, gap, layout, palette, tint } from '../../../theme';
 
 const STEPS = [
   { place: 2, plinth: 66, avatar: 64 },
@@ -12,6 +13,7 @@ const STEPS = [
 const MOST_NAMED = 3;
 
 function Step({ place, plinth, avatar, players, more }) {
+  const width = Math.min(useWindowDimensions().width, PHONE_WIDTH) / STEPS.length - gap.x4;
   const first = place === 1;
   const alone = players.length === 1;
   return (
@@ -33,10 +35,9 @@ function Step({ place, plinth, avatar, players, more }) {
         </Text>
       ) : (
         players.map(({ userId, name }) => (
-          <ProfileLink key={userId} playerId={userId}>
-            <Text size={13} centred numberOfLines={2}>
-              {name}
-            </Text>
+          <ProfileLink key={userId} playerId={userId} label={name}>
+            {' '}
+            <FittedName centred name={name} size={13} width={width} />
           </ProfileLink>
         ))
       )}
@@ -61,7 +62,7 @@ function Step({ place, plinth, avatar, players, more }) {
 export function Podium({ rows, total }) {
   const steps = STEPS.map(step => ({
     ...step,
-    players: rows.filter(row => row.place === step.place),
+    players: rows.filter(row => row.played && row.place === step.place),
   })).filter(step => step.players.length);
   return (
     <View testID="podium" style={styles.podium}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
@@ -11,6 +12,8 @@ import { gap, layout } from '../../../theme';
 import { useUser } from '../../../user/useUser';
 import { orderNote } from '../../standings/orderNote';
 import { listRanking } from '../endpoints';
+import { useRankingSearch } from '../useRankingSearch';
+import { Elsewhere } from './Elsewhere';
 import { Podium } from './Podium';
 import { RankingRow } from './RankingRow';
 
@@ -25,25 +28,42 @@ const NOBODY_FOUND = {
   line: 'Only players with a signed match in this ranking are listed.',
 };
 
-/** The ranking of `scope`: `{competitionId}` or `{season, category, discipline}`. */
-export function Ranking({ scope, competition }) {
+const NOBODY_SAVED = {
+  icon: 'cloud-off-outline',
+  title: 'Not among the saved players',
+  line: 'Search again when you have a signal.',
+};
+const SEASON_NOTE =
+  "Each competition gives points by its grade: for every match won and, once it is finished, for the first places. Players on the same points are parted by set difference, then points difference. Tap a player's points to see where they came from.";
+
+/** The last item of a search's list. */
+const ELSEWHERE = { userId: 'elsewhere' };
+
+/** The ranking of `scope`: `{competitionId}` or `{season, category, discipline, gender}`. `onScope` opens another. */
+export function Ranking({ scope, competition, onScope }) {
   const userId = useUser()?.id;
   const [typed, setTyped] = useState('');
   const [explaining, setExplaining] = useState(false);
   const [search] = useDebounce(typed.trim() || undefined, 200);
-  const read = useList(listRanking, { ...scope, search });
+  const { read, elsewhere, unsearched } = useRankingSearch(scope, search);
+  const showsElsewhere = read.data && elsewhere.length > 0 && !(competition && read.data.length);
   const ownRow = useList(listRanking, { ...scope, userId }, { skip: !userId }).data?.[0];
 
   const header = (
     <>
       {explaining && (
         <Note>
-          {orderNote(
-            competition?.kind === 'individual' ? competition : {},
-            competition?.kind === 'cup' || competition?.stageCount > 1,
-          )}{' '}
+          {competition
+            ? orderNote(
+                competition.kind === 'individual' ? competition : {},
+                competition.kind === 'cup' || competition.stageCount > 1,
+              )
+            : SEASON_NOTE}{' '}
           A player counts their side's whole score in each match that they started or came on in.
         </Note>
+      )}
+      {unsearched > 0 && (
+        <Note tone="caution">{`Only the players saved on this phone were searched. The ranking has ${unsearched} more.`}</Note>
       )}
       {!search && read.data?.length > 0 && <Podium rows={read.data} total={read.firstPage.total} />}
     </>
@@ -64,12 +84,18 @@ export function Ranking({ scope, competition }) {
       </View>
       <ReadList
         key={JSON.stringify([scope, search, explaining])}
-        read={read}
+        read={showsElsewhere ? { ...read, data: [...read.data, ELSEWHERE] } : read}
         header={header}
         keyOf={row => row.userId}
-        empty={search ? NOBODY_FOUND : NOBODY_YET}
+        empty={search ? (unsearched ? NOBODY_SAVED : NOBODY_FOUND) : NOBODY_YET}
       >
-        {row => <RankingRow row={row} own={row.userId === userId} />}
+        {row =>
+          row === ELSEWHERE ? (
+            <Elsewhere places={elsewhere} onScope={onScope} />
+          ) : (
+            <RankingRow row={row} format={competition?.format} own={row.userId === userId} />
+          )
+        }
       </ReadList>
       {ownRow && !typed && (
         <Footer testID="own-row">
@@ -80,9 +106,16 @@ export function Ranking({ scope, competition }) {
   );
 }
 
-export const RankingsTab = ({ competition }) => (
-  <Ranking scope={{ competitionId: competition.id }} competition={competition} />
-);
+export function RankingsTab({ competition }) {
+  const navigation = useNavigation();
+  return (
+    <Ranking
+      scope={{ competitionId: competition.id }}
+      competition={competition}
+      onScope={scope => navigation.push('Rankings', scope)}
+    />
+  );
+}
 
 const styles = StyleSheet.create({
   search: {

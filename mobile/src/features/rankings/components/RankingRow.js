@@ -1,64 +1,116 @@
-import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { signed } from '@pelota/rules/tableText';
+import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
+import { memo, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
+import { Icon } from '../../../components/Icon';
 import { ProfileLink } from '../../../components/player/ProfileLink';
 import { Note, Text } from '../../../components/Text';
+import { TouchPicture } from '../../../components/Touch';
 import { FormCircles, Movement } from '../../../components/Trend';
-import { corner, layout, palette } from '../../../theme';
+import { corner, gap, layout, palette } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
+import { tiebreakLine } from '../../standings/orderNote';
+import { PointSources } from './PointSources';
 
 const AVATAR_FROM_WIDTH = 360;
 
-export const RankingRow = memo(({ row, own, pinned }) => {
+const DIFFERENCES = { sets: setDifference, points: pointDifference };
+
+function Parted({ row, format }) {
+  const figure = DIFFERENCES[row.tiebreak]?.(row);
+  const line = tiebreakLine(row, format);
+  return <Note tone="faint">{figure === undefined ? line : `${line} (${signed(figure)})`}</Note>;
+}
+
+const Points = ({ points, chevron }) => (
+  <>
+    <Text kind="figure" tone="brand">
+      {points}
+    </Text>
+    <View style={styles.unit}>
+      <Text size={11} weight="Medium" tone="faint">
+        pts
+      </Text>
+      {chevron && <Icon name={chevron} size={14} tone="faint" />}
+    </View>
+  </>
+);
+
+/** The name opens the player. In a season ranking, the points open into where they came from. */
+export const RankingRow = memo(({ row, format, own, pinned }) => {
   const wide = !useNarrow(AVATAR_FROM_WIDTH);
+  const [open, setOpen] = useState(false);
+  const Sources = pinned ? ScrollView : View;
   const brief = pinned && !wide;
   return (
-    <ProfileLink playerId={row.userId} style={[styles.row, own && styles.own]}>
-      <View style={styles.end}>
-        <Text kind="strong" tone="muted">
-          {row.place}
-        </Text>
-        <Movement places={row.movement} />
-      </View>
-      {wide && <Avatar name={row.name} />}
-      <View style={styles.words}>
-        <Text kind="name">
-          {row.name}
-          {own && ' (you)'}
-        </Text>
-        {Boolean(row.clubName) && !pinned && <Note numberOfLines={1}>{row.clubName}</Note>}
-        {!brief && (
-          <View style={styles.record}>
-            <Note tone="bright">
-              {row.won} won, {row.lost} lost
-            </Note>
-            <FormCircles form={row.form} size={17} />
+    <View style={[styles.card, own && styles.own]}>
+      <View style={styles.line}>
+        <ProfileLink playerId={row.userId} style={styles.player}>
+          <View style={styles.place}>
+            <Text kind="strong" tone="muted">
+              {row.played ? row.place : '–'}
+            </Text>
+            <Movement places={row.movement} />
+          </View>
+          {wide && <Avatar name={row.name} />}
+          <View style={styles.words}>
+            <Text kind="name">
+              {row.name}
+              {own && ' (you)'}
+            </Text>
+            {Boolean(row.clubName) && !pinned && <Note numberOfLines={1}>{row.clubName}</Note>}
+            {!brief && (
+              <View style={styles.record}>
+                <Note tone="bright">
+                  {row.won} won, {row.lost} lost
+                </Note>
+                <FormCircles form={row.form} size={17} />
+              </View>
+            )}
+            {Boolean(row.tiebreak && row.played) && !pinned && <Parted row={row} format={format} />}
+          </View>
+        </ProfileLink>
+        {row.sources?.length > 0 ? (
+          <TouchPicture
+            label={`Where the ${row.points} points of ${row.name} came from`}
+            aria-expanded={open}
+            style={styles.points}
+            pictureStyle={layout.centre}
+            onPress={() => setOpen(!open)}
+          >
+            <Points points={row.points} chevron={open ? 'chevron-up' : 'chevron-down'} />
+          </TouchPicture>
+        ) : (
+          <View style={styles.points}>
+            <Points points={row.points} />
           </View>
         )}
       </View>
-      <View style={styles.end}>
-        <Text kind="figure" tone="brand">
-          {row.points}
-        </Text>
-        <Text size={11} weight="Medium" tone="faint">
-          pts
-        </Text>
-      </View>
-    </ProfileLink>
+      {open && row.sources?.length > 0 && (
+        <Sources style={[styles.sources, pinned && styles.short]}>
+          <PointSources sources={row.sources} />
+        </Sources>
+      )}
+    </View>
   );
 });
 
 const styles = StyleSheet.create({
-  row: {
-    ...layout.row,
-    padding: 10,
+  card: {
     borderRadius: corner.row,
     borderWidth: 1,
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
   own: { borderColor: palette.brand },
-  end: { alignItems: 'center', minWidth: 28 },
+  line: { flexDirection: 'row' },
+  player: { ...layout.row, ...layout.fill, padding: 10, paddingRight: 0 },
+  place: { alignItems: 'center', minWidth: 28 },
+  points: { ...layout.centre, minWidth: 56, paddingHorizontal: gap.x2 },
+  unit: { flexDirection: 'row', alignItems: 'center' },
   words: { ...layout.fill, gap: 2 },
   record: { ...layout.wrap, rowGap: 2 },
+  sources: { margin: gap.x2, marginTop: 0 },
+  short: { maxHeight: 180 },
 });

@@ -1,4 +1,6 @@
-import { capitalise } from '@pelota/rules/text';
+import { holdsRole } from '@pelota/rules/accounts';
+import { scopeTitle } from '@pelota/rules/seasonRanking';
+import { capitalise, compareNames } from '@pelota/rules/text';
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useList } from '../../../api/hooks';
@@ -8,8 +10,10 @@ import { Picker } from '../../../components/Picker';
 import { ReadList } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
 import { corner, gap } from '../../../theme';
+import { useUser } from '../../../user/useUser';
 import { optionsOf } from '../../../utils/options';
 import { Ranking } from '../components/Ranking';
+import { listPlaces } from '../endpoints';
 import { narrow } from '../filters';
 
 function Filter({ name, ...choice }) {
@@ -33,11 +37,15 @@ function Filter({ name, ...choice }) {
 
 export function RankingsScreen({ navigation, route }) {
   const read = useList(listCompetitions, {}, { whole: true });
-  if (!read.data?.length) {
+  const user = useUser();
+  const plays = holdsRole(user, ['player']) && !route.params?.season;
+  const own = useList(listPlaces, { userId: user?.id }, { skip: !plays });
+  const finding = plays && !own.data && !own.error;
+  if (finding || !read.data?.length) {
     return (
       <Screen title="Player rankings">
         <ReadList
-          read={read}
+          read={finding ? { ...read, data: undefined } : read}
           empty={{
             icon: 'podium',
             title: 'No ranking yet',
@@ -48,14 +56,14 @@ export function RankingsScreen({ navigation, route }) {
     );
   }
 
-  const { chosen, offered, competitions } = narrow(read.data, route.params ?? {});
+  const { chosen, offered, competitions } = narrow(read.data, {
+    ...(plays && own.data?.[0]),
+    ...route.params,
+  });
   const competition = competitions.find(({ id }) => id === route.params?.competitionId);
   const choose = changes => navigation.setParams({ ...chosen, ...changes });
   return (
-    <Screen
-      title="Player rankings"
-      subtitle={competition?.name ?? 'All competitions of the season'}
-    >
+    <Screen title="Player rankings" subtitle={competition?.name ?? scopeTitle(chosen)}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
@@ -63,15 +71,17 @@ export function RankingsScreen({ navigation, route }) {
         style={styles.strip}
         contentContainerStyle={styles.filters}
       >
-        {Object.keys(chosen).map(facet => (
-          <Filter
-            key={facet}
-            name={capitalise(facet)}
-            options={optionsOf([...offered[facet]].sort())}
-            value={chosen[facet]}
-            onChange={value => choose({ [facet]: value })}
-          />
-        ))}
+        {Object.keys(chosen)
+          .filter(facet => facet !== 'gender' || String(offered.gender) !== 'open')
+          .map(facet => (
+            <Filter
+              key={facet}
+              name={capitalise(facet)}
+              options={optionsOf([...offered[facet]].sort(compareNames))}
+              value={chosen[facet]}
+              onChange={value => choose({ [facet]: value })}
+            />
+          ))}
         <Filter
           name="Competition"
           options={[
@@ -85,6 +95,7 @@ export function RankingsScreen({ navigation, route }) {
       <Ranking
         scope={competition ? { competitionId: competition.id } : chosen}
         competition={competition}
+        onScope={scope => choose({ ...scope, competitionId: undefined })}
       />
     </Screen>
   );

@@ -1,0 +1,21 @@
+import { scopeKey, scopeOf, scopeTitle } from '@pelota/rules/seasonRanking';
+import { Avatar } from '../../../components/Avatar';
+import { RowCard } from '../../../components/RowCard';
+import { Section } from '../../../components/Section';
+import { Place } from './Place';
+
+/** The other rankings that a search finds players in. Each opens that ranking. */
+export const Elsewhere = ({ places, onScope }) => (
+  <Section title="In other rankings">
+    {places.map(each => (
+      <RowCard
+        key={each.userId + scopeKey(each)}
+        lead={<Avatar name={each.name} />}
+        title={each.name}
+        detail={scopeTitle(each)}
+        trail={<Place place={each.place} />}
+        onPress={() => onScope(scopeOf(each))}
+      />
+    ))}
+  </Section>
+);

@@ -1,0 +1,8 @@
+import { ordinal } from '@pelota/rules/text';
+import { Text } from '../../../components/Text';
+
+export const Place = ({ place }) => (
+  <Text kind="figure" tone="brand">
+    {ordinal(place)}
+  </Text>
+);

@@ -1,0 +1,44 @@
+import { ordinal, plural } from '@pelota/rules/text';
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { Note, Text } from '../../../components/Text';
+import { Touch } from '../../../components/Touch';
+import { corner, gap, layout, palette } from '../../../theme';
+
+function sourceLine({ won, winPoints, finish, placePoints }) {
+  const wins = plural(won, 'win');
+  return finish
+    ? `${winPoints} for ${wins} · ${placePoints} for finishing ${ordinal(finish)}`
+    : `${winPoints} for ${wins} · still being played`;
+}
+
+/** Where a player's season points came from. Each line opens its competition. */
+export function PointSources({ sources }) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.sources}>
+      {sources.map((source, index) => (
+        <Touch
+          key={source.competitionId}
+          role="link"
+          style={[styles.source, index > 0 && styles.divided]}
+          onPress={() => navigation.push('Competition', { id: source.competitionId })}
+        >
+          <View style={layout.fill}>
+            <Text kind="cell">{source.competitionName}</Text>
+            <Note>{sourceLine(source)}</Note>
+          </View>
+          <Text kind="strong" tone="brand">
+            {source.winPoints + source.placePoints}
+          </Text>
+        </Touch>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sources: { paddingHorizontal: gap.x3, borderRadius: corner.key, backgroundColor: palette.page },
+  source: { ...layout.row, paddingVertical: gap.x2 },
+  divided: { borderTopWidth: 1, borderColor: palette.line },
+});
