@@ -1,7 +1,7 @@
 // A competition's `ranking` says what it gives to the season's: `win` for each match won, and
 // `places` for a finish of 1, 2, 3 and so on. A player's row in one competition is a `source` of
 // their season's row, and has its `winPoints` and `placePoints`.
-import { sumTotals } from './table.js';
+import { FORM_LENGTH, sumTotals } from './table.js';
 import { compareNames, compareText } from './text.js';
 import { pointDifference, setDifference } from './tiebreaks.js';
 
@@ -39,7 +39,7 @@ export const seasonPointsOf = ({ won, finish }, { win, places }, finished) => ({
 
 /** A player's row in a season ranking, not yet placed. */
 export function seasonRow(sources) {
-  const [{ id, name, nameKey, sortKey, form }] = sources;
+  const [{ id, name, nameKey, sortKey }] = sources;
   const totals = sumTotals(sources);
   return {
     id,
@@ -51,10 +51,26 @@ export function seasonRow(sources) {
     points: sources.reduce((sum, each) => sum + each.winPoints + each.placePoints, 0),
     setLead: setDifference(totals),
     pointLead: pointDifference(totals),
-    // Over several competitions, only the dates of the matches can put it together.
-    form: sources.length === 1 ? form : null,
+
     totals,
     sources,
+  };
+}
+
+/** A player's `form` over all their sources, and the `clubId` that they had in the latest. */
+export function latestIn(sources) {
+  const results = sources
+    .flatMap(source =>
+      source.formDates.split(' ').map((at, index) => ({ at, letter: source.form[index], source })),
+    )
+    .sort(
+      (a, b) =>
+        compareText(a.at, b.at) || compareText(a.source.competitionId, b.source.competitionId),
+    )
+    .slice(-FORM_LENGTH);
+  return {
+    form: results.map(result => result.letter).join(''),
+    clubId: results[results.length - 1].source.clubId,
   };
 }
 

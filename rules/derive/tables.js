@@ -1,6 +1,6 @@
 // The tables that are published, from a competition's facts and what `deriveCompetition` gave.
 import { roundsOf } from '../rounds.js';
-import { buildTable, withMovement } from '../table.js';
+import { FORM_LENGTH, buildTable, withMovement } from '../table.js';
 import { finishesOf, progressOf } from './competition.js';
 import { sanctionsOf } from './sanctions.js';
 
@@ -90,7 +90,20 @@ function playerFinishes({ stages, counted, finishes, champion }) {
   return best;
 }
 
-/** The table of those who played, at 2 points a win. A player of two teams has gone as far as the further. */
+function datesPlayed(matches, { results }) {
+  const dates = new Map();
+  for (const { id, scheduledAt } of matches.filter(match => results.get(match.id)?.counts))
+    for (const { userId } of results.get(id).players) {
+      if (!dates.has(userId)) dates.set(userId, []);
+      dates.get(userId).push(scheduledAt);
+    }
+  return dates;
+}
+
+/**
+ * The table of those who played, at 2 points a win. A player of two teams has gone as far as the
+ * further. A row also has its `finish`, and the `formDates` of the results in its form.
+ */
 export function playerTable({ matches }, derived, nameOf) {
   const { stages, counted } = derived;
   const reached = progressOf(stages, (stage, _, teamId) =>
@@ -109,8 +122,12 @@ export function playerTable({ matches }, derived, nameOf) {
     });
     return buildTable([...players.values()], credited);
   }
-  const finishes = playerFinishes(derived);
-  const rows = tableOf(counted).map(row => ({ ...row, finish: finishes.get(row.id) }));
+  const [finishes, dates] = [playerFinishes(derived), datesPlayed(matches, derived)];
+  const rows = tableOf(counted).map(row => ({
+    ...row,
+    finish: finishes.get(row.id),
+    formDates: dates.get(row.id).sort().slice(-FORM_LENGTH).join(' '),
+  }));
   return stages.length === 1 && stages[0].groups
     ? withMovement(rows, tableOf(counted.filter(isEarlierIn(stages[0], matches, derived))))
     : rows;

@@ -14,6 +14,7 @@ export const up = db =>
     alter table rankings add column "winPoints" integer not null default 0;
     alter table rankings add column "placePoints" integer not null default 0;
     alter table rankings add column "clubId" text;
+    alter table rankings add column "formDates" text not null default '';
     update competitions set outdated = 1;
     `,
   );

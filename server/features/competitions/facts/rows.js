@@ -60,7 +60,7 @@ export const TABLES = {
   stageStandings: table(['stageId', 'teamId'], STANDING),
   rankings: table(
     ['competitionId', 'userId'],
-    [...FIGURES, 'finish', 'winPoints', 'placePoints', 'clubId'],
+    [...FIGURES, 'finish', 'winPoints', 'placePoints', 'clubId', 'formDates'],
   ),
 };
 

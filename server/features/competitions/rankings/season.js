@@ -1,7 +1,7 @@
 // A season ranking is summed when it is read, so that a signing costs the same however many
 // competitions there are. Each server keeps the sums, and reads again only the competitions whose
 // edition has risen in the database: so it is never stale, whichever server took the signing.
-import { placeRows, seasonRow } from '@pelota/rules/seasonRanking';
+import { latestIn, placeRows, seasonRow } from '@pelota/rules/seasonRanking';
 import { compareNames } from '@pelota/rules/text';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
@@ -145,12 +145,15 @@ export async function seasonRanking(db, scope) {
 const worth = source => source.winPoints + source.placePoints;
 
 /** A row of any ranking as it is published, with its largest source first. */
-export const published = row => ({
-  movement: null,
-  ...row.totals,
-  ...row,
-  userId: row.id,
-  sources: (row.sources ?? []).toSorted(
-    (a, b) => worth(b) - worth(a) || compareNames(a.competitionName, b.competitionName),
-  ),
-});
+export const published = row =>
+  Object.assign(
+    { userId: row.id, movement: null },
+    row.totals,
+    row,
+    row.sources && latestIn(row.sources),
+    {
+      sources: (row.sources ?? []).toSorted(
+        (a, b) => worth(b) - worth(a) || compareNames(a.competitionName, b.competitionName),
+      ),
+    },
+  );
