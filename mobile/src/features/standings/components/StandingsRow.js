@@ -52,7 +52,7 @@ function Row({ row, table, prospect, footnotes, followed, onFollow, striped, nar
       <View style={!narrow && styles.line}>
         <View style={[styles.line, !narrow && layout.fill]}>
           <Text kind="label" tone="muted" centred style={styles.place}>
-            {row.played ? row.place : '–'}{' '}
+            {row.played ? row.place : '–'}
           </Text>
           <ProfileLink teamId={row.teamId} playerId={row.playerId} style={styles.name}>
             <Text kind="label" tone={followed ? 'brand' : 'bright'}>
