@@ -36,7 +36,6 @@ function Step({ place, plinth, avatar, players, more }) {
       ) : (
         players.map(({ userId, name }) => (
           <ProfileLink key={userId} playerId={userId} label={name}>
-            {' '}
             <FittedName centred name={name} size={13} width={width} />
           </ProfileLink>
         ))
