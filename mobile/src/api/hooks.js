@@ -3,6 +3,7 @@ import { useContext, useEffect, useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { selectOnline } from '../state/deviceSlice';
 import { selectSavedRead } from '../state/savedReadsSlice';
+import { useToday } from '../utils/useToday';
 import { isOffline } from './http';
 
 const RETRY_MS = 15000;
@@ -31,6 +32,8 @@ export function useRead(endpoint, arg, { skip = false } = {}) {
     skip ? undefined : selectSavedRead(state, endpoint.name, arg),
   );
   const online = useSelector(selectOnline);
+  // Whatever shows a read may say "Today" of it.
+  useToday();
 
   const { error } = query;
   const unanswered = isOffline(error) || error?.status >= 500 || error?.status === 429;

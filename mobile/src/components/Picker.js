@@ -1,4 +1,4 @@
-import { fold } from '@pelota/rules/text';
+import { fold, hasWords } from '@pelota/rules/text';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { gap, layout, palette } from '../theme';
@@ -53,7 +53,7 @@ export function Picker({ title, options, value, onChange, onClose }) {
     <Sheet title={title} onClose={onClose}>
       {options.length >= SEARCH_FROM && <OptionSearch value={search} onChange={setSearch} />}
       <OptionList
-        options={options.filter(option => fold(option.title).includes(fold(search)))}
+        options={options.filter(option => hasWords(search)(fold(option.title)))}
         value={value}
         onChange={chosen => {
           onClose();

@@ -16,6 +16,7 @@ import { NewsItemScreen } from '../features/news/screens/NewsItemScreen';
 import { NewsScreen } from '../features/news/screens/NewsScreen';
 import { NotificationsScreen } from '../features/notifications/screens/NotificationsScreen';
 import { PaymentsScreen } from '../features/payments/screens/PaymentsScreen';
+import { FavoritesScreen } from '../features/profiles/screens/FavoritesScreen';
 import { PlayerScreen } from '../features/profiles/screens/PlayerScreen';
 import { TeamScreen } from '../features/profiles/screens/TeamScreen';
 import { RankingsScreen } from '../features/rankings/screens/RankingsScreen';
@@ -62,6 +63,7 @@ export const DETAILS = [
   { name: 'Match', path: 'matches/:id', component: MatchScreen },
   { name: 'Team', path: 'teams/:id', component: TeamScreen },
   { name: 'Player', path: 'players/:id', component: PlayerScreen },
+  { name: 'Favorites', path: 'favorites', component: FavoritesScreen },
   { name: 'Report', path: 'reports/:id', component: ReportScreen },
   { name: 'ReportSigning', path: 'reports/:id/sign', component: ReportSigningScreen },
   { name: 'ReportPdf', path: 'reports/:id/pdf', component: ReportPdfScreen },

@@ -2,6 +2,7 @@ import { PRESETS, presetFormat } from '@pelota/rules/formats';
 import { useFormContext } from 'react-hook-form';
 import { useList } from '../../api.js';
 import { Input, Select, Whole } from '../../parts/fields.jsx';
+import { GradeFields } from './GradeFields.jsx';
 import { TableRuleFields } from './TableRuleFields.jsx';
 
 const splitNames = typed =>
@@ -11,11 +12,22 @@ const splitNames = typed =>
     .filter(Boolean);
 
 /** A match of one set has one target, which the form asks for once. */
-export const competitionBody = ({ name, kind, season, category, table, format }) => ({
+export const competitionBody = ({
   name,
   kind,
   season,
   category,
+  gender,
+  ranking,
+  table,
+  format,
+}) => ({
+  name,
+  kind,
+  season,
+  category,
+  gender,
+  ranking,
   table,
   format: format.setsToWin === 1 ? { ...format, pointsPerSet: format.decidingSetPoints } : format,
 });
@@ -89,6 +101,7 @@ export function CompetitionFields() {
         read={splitNames}
       />
       <TableRuleFields />
+      <GradeFields />
     </>
   );
 }

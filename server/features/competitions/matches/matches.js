@@ -79,7 +79,7 @@ export async function describeMatch(db, id) {
     .select(['teamId', 'userId', 'fullName', 'started'])
     .where('matchId', '=', id)
     .orderBy('started', 'desc')
-    .orderBy('nameKey')
+    .orderBy('sortKey')
     .execute();
   const signed = await db
     .selectFrom('signedReports')

@@ -26,7 +26,7 @@ export async function refereesFor({ db, settings }, matchId) {
     )
     .select(['id', 'fullName', 'available'])
     .where(validatedAs('referee'))
-    .orderBy('nameKey')
+    .orderBy('sortKey')
     .execute();
 
   const byId = new Map(

@@ -12,7 +12,7 @@ const selectOfficials = db =>
     .select(['userId', 'fullName', 'role'])
     .where('validationStatus', '<>', 'rejected')
     .orderBy('role', 'desc')
-    .orderBy('nameKey');
+    .orderBy('sortKey');
 
 /** A match's referees and match delegate, as `{userId, fullName, role}`. */
 export const officialsOf = (db, matchId) =>

@@ -7,7 +7,7 @@ export const membersOfTeams = (db, teamIds) =>
     .innerJoin('users', 'users.id', 'teamMembers.userId')
     .select(['teamId', 'userId', 'role', 'fullName', 'validationStatus'])
     .where(among('teamId', teamIds.filter(Boolean)))
-    .orderBy('nameKey')
+    .orderBy('sortKey')
     .orderBy('userId')
     .execute();
 

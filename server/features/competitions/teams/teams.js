@@ -1,4 +1,4 @@
-import { compareText, fold } from '@pelota/rules/text';
+import { compareText, sortKey } from '@pelota/rules/text';
 import { found } from '../../../http/errors.js';
 import { getCompetition } from '../facts/competition.js';
 import { membersOfTeams } from './rosters.js';
@@ -19,7 +19,7 @@ export async function listTeams(db, competitionId) {
   await getCompetition(db, competitionId);
   const rows = await selectTeams(db).where('competitionId', '=', competitionId).execute();
   const teams = new Map(
-    rows.map(team => [team.id, { ...team, key: fold(team.name), members: [] }]),
+    rows.map(team => [team.id, { ...team, key: sortKey(team.name), members: [] }]),
   );
   for (const member of await membersOfTeams(db, [...teams.keys()]))
     teams.get(member.teamId).members.push(member);

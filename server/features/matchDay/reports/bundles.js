@@ -79,7 +79,7 @@ export async function findStandIns(call, matchId, search) {
     .select('id')
     .where(validatedAs('player'))
     .where(containsWords('nameKey', search))
-    .orderBy('nameKey')
+    .orderBy('sortKey')
     .limit(PLAYERS_FOUND);
   return playersForMatch(call, match, eb => eb('users.id', 'in', ids));
 }

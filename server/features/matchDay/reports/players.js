@@ -34,7 +34,7 @@ export async function playersForMatch({ db, settings }, match, condition) {
       'expiresAt',
     ])
     .where(condition)
-    .orderBy('nameKey')
+    .orderBy('sortKey')
     .execute();
   const roster = await db
     .selectFrom('teams')

@@ -66,7 +66,7 @@ export function listLicenses(call, { decision, status, userId, search, cursor })
     .$if(Boolean(search), q =>
       q.where(eb => eb.or([containsWords('users.nameKey', search)(eb), eb('number', '=', search)])),
     )
-    .orderBy('users.nameKey')
+    .orderBy('users.sortKey')
     .orderBy('users.id')
     .orderBy('type');
   return pageOf(query, cursor, licenseReader(call));

@@ -85,7 +85,12 @@ function TodaysAssignments() {
 
 function FavoriteMatches({ home: { hasFavorites, nextMatches }, navigation }) {
   return (
-    <Section title="Favorite teams">
+    <Section
+      title="Favorite teams"
+      link={
+        hasFavorites && { title: 'All favorites', onPress: () => navigation.navigate('Favorites') }
+      }
+    >
       {nextMatches.map(match => (
         <MatchCard key={match.id} match={match} />
       ))}
