@@ -1,14 +1,14 @@
 import { gzipSync } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import { LRUCache } from 'lru-cache';
-import { ALL_COMPETITIONS, editionReader, jointEdition } from '../db/editions.js';
+import { editionReader, jointEdition } from '../db/editions.js';
 
 const CACHE_BYTES = 8 * 1024 * 1024;
 const REMEMBERED_ROWS = 40000;
 
 /**
  * Gives `remember(key, compute, scopes)`, which keeps a list until one of the scopes that it was
- * made from changes. With none given, that is until any competition does.
+ * made from changes.
  */
 export function publicMemory(db) {
   const lists = new LRUCache({
@@ -17,7 +17,7 @@ export function publicMemory(db) {
     ignoreFetchAbort: true,
     fetchMethod: (_, __, { context }) => context(),
   });
-  return async (key, compute, scopes = [ALL_COMPETITIONS]) => {
+  return async (key, compute, scopes) => {
     const name = `${key}\n${await jointEdition(db, scopes)}`;
     if (!lists.has(name))
       for (const other of [...lists.keys()]) if (other.startsWith(`${key}\n`)) lists.delete(other);

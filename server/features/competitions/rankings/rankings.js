@@ -1,4 +1,5 @@
 import { hasWords } from '@pelota/rules/text';
+import { competitionScope } from '../../../db/editions.js';
 import { PAGE_SIZE, among } from '../../../db/rows.js';
 import { getCompetition } from '../facts/competition.js';
 import { selectRows } from '../tables/standings.js';
@@ -8,8 +9,10 @@ import { published, selectPlayerRows } from './season.js';
 
 export async function competitionRanking({ db, remember }, competitionId, { asStandings }) {
   const { id, kind } = await getCompetition(db, competitionId);
-  const rows = await remember(`ranking ${id}`, () =>
-    selectPlayerRows(db, [id]).orderBy('position').execute(),
+  const rows = await remember(
+    `ranking ${id}`,
+    () => selectPlayerRows(db, [id]).orderBy('position').execute(),
+    [competitionScope(id)],
   );
   if (!asStandings || kind !== 'individual') return { rows };
 
