@@ -37,6 +37,9 @@ export const presetFormat = name => PRESETS.find(each => each.name === name).for
 
 export const maxSets = format => 2 * format.setsToWin - 1;
 
+/** What each side has before a set's first point. */
+export const startScoreOf = format => format.startScore ?? 0;
+
 /** `index` counts sets from 0. */
 export const setTarget = (format, index) =>
   index === maxSets(format) - 1 ? format.decidingSetPoints : format.pointsPerSet;
@@ -79,9 +82,15 @@ export function winnerOnSets(format, sets) {
 
 export function formatErrors(format) {
   const offStep = ['pointsPerSet', 'decidingSetPoints'].filter(key => format[key] % format.step);
-  return Object.fromEntries(
+  const errors = Object.fromEntries(
     offStep.map(key => [`format.${key}`, `The target must be a multiple of ${format.step}.`]),
   );
+  const start = startScoreOf(format);
+  if (start % format.step)
+    errors['format.startScore'] = `The starting score must be a multiple of ${format.step}.`;
+  if (start >= Math.min(setTarget(format, 0), format.decidingSetPoints))
+    errors['format.startScore'] = 'The starting score must be below the target of every set.';
+  return errors;
 }
 
 /** Whether a competition's entrants are single players, who are shown as themselves. */

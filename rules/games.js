@@ -1,6 +1,6 @@
 // A set's `games` is free text. Tapping writes in it the score at the end of each run of points by
 // one side: "3-0, 3-2, 7-2".
-import { SIDES } from './formats.js';
+import { SIDES, otherSide, startScoreOf } from './formats.js';
 
 export const spellScore = ({ home, away }) => `${home}-${away}`;
 
@@ -20,6 +20,25 @@ export function runOfPoints(games) {
   const rising = scores.every((score, i) => score && (!i || isWithin(scores[i - 1], score)));
   return rising ? scores : null;
 }
+
+/** Every known score of a set, from its first to its last. Empty if its games do not tell how it went. */
+export function courseOf(set, format) {
+  const run = runOfPoints(set.games);
+  const start = { home: startScoreOf(format), away: startScoreOf(format) };
+  if (!run?.length || !isWithin(start, run[0]) || !isWithin(run[run.length - 1], set)) return [];
+  return [start, ...run, { home: set.home, away: set.away }].filter(
+    (score, index, all) => !index || !isWithin(score, all[index - 1]),
+  );
+}
+
+/** The most that a side scored without reply in the `course` of a set. */
+export const longestRun = (course, side) =>
+  Math.max(
+    ...course.map(
+      score =>
+        score[side] - course.find(each => each[otherSide(side)] === score[otherSide(side)])[side],
+    ),
+  );
 
 /**
  * A set with a score typed over its own. Games that led to the old score lead to the new one if one

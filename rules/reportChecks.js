@@ -1,5 +1,13 @@
 // Each check gives `{path: message}`, empty when all is well. `match` needs the two team ids.
-import { SIDES, maxSets, setEnd, setState, setTarget, winnerOnSets } from './formats.js';
+import {
+  SIDES,
+  maxSets,
+  setEnd,
+  setState,
+  setTarget,
+  startScoreOf,
+  winnerOnSets,
+} from './formats.js';
 import { isWithin, runOfPoints, spellScore } from './games.js';
 import { LIMITS } from './limits.js';
 import { teamIdsOf } from './matches.js';
@@ -100,9 +108,11 @@ function* impossibleSets({ sets }, format) {
     const state = setState(format, index, set);
     if (winnerOnSets(format, sets.slice(0, index)))
       yield [path, `${name} comes after the match was won.`];
+    if (Math.min(set.home, set.away) < startScoreOf(format))
+      yield [path, `Each side starts a set with ${startScoreOf(format)}.`];
     if (state === 'overrun')
       yield [path, `${name} ends when a side reaches ${setEnd(format, index, set)}.`];
-    if (state === 'open' && hasPoint({ sets: sets.slice(index + 1) }))
+    if (state === 'open' && hasPoint({ sets: sets.slice(index + 1) }, format))
       yield [path, unfinished(format, index)];
   }
 }

@@ -126,8 +126,9 @@ test('a match stopped at any point can be signed, and nobody loses a point that 
 });
 
 /** Every score of a match, as its text and whether it is over: by the sport's rule, one point at a time. */
-function everyScore({ setsToWin, pointsPerSet, decidingSetPoints, winBy, step }) {
+function everyScore({ startScore, setsToWin, pointsPerSet, decidingSetPoints, winBy, step }) {
   const scores = new Map();
+  const start = SIDES.map(() => startScore / step);
   function play(done, won, points) {
     const text = [...done, points.map(count => count * step).join('-')];
     const target = (done.length === 2 * setsToWin - 2 ? decidingSetPoints : pointsPerSet) / step;
@@ -139,9 +140,9 @@ function everyScore({ setsToWin, pointsPerSet, decidingSetPoints, winBy, step })
     scores.set(text.join(' '), over);
     const plusOne = (counts, side) => counts.map((count, each) => count + Number(each === side));
     if (taker === undefined) for (const side of [0, 1]) play(done, won, plusOne(points, side));
-    else if (!over) play(text, plusOne(won, taker), [0, 0]);
+    else if (!over) play(text, plusOne(won, taker), start);
   }
-  play([], [0, 0], [0, 0]);
+  play([], [0, 0], start);
   return scores;
 }
 
@@ -149,7 +150,7 @@ function everyScore({ setsToWin, pointsPerSet, decidingSetPoints, winBy, step })
 function canBeTapped(format, sets) {
   const rallies = sets.flatMap(set =>
     Array.from({ length: MOST_TAPS }, (_, count) =>
-      SIDES.filter(side => count * format.step < set[side]),
+      SIDES.filter(side => format.startScore + count * format.step < set[side]),
     ).flat(),
   );
   const tapped = rallies.reduce((so, side) => so && addPoint(format, so, side)?.sets, []);
@@ -164,9 +165,12 @@ test('a typed score can be signed exactly when tapping can reach it', () => {
       decidingSetPoints: fc.integer({ min: 1, max: 3 }),
       winBy: fc.constantFrom(1, 2),
       step: fc.constantFrom(1, 5),
+      start: fc.constantFrom(0, 0, 1, 2),
     })
-    .map(format => ({
+    .map(({ start, ...format }) => ({
       ...format,
+      startScore:
+        Math.min(start, format.pointsPerSet - 1, format.decidingSetPoints - 1) * format.step,
       pointsPerSet: format.pointsPerSet * format.step,
       decidingSetPoints: format.decidingSetPoints * format.step,
       playersPerSide: 1,
@@ -181,11 +185,14 @@ test('a typed score can be signed exactly when tapping can reach it', () => {
     fc.array(fc.tuple(fc.nat(), fc.nat(3), anySet), { minLength: 40 }),
     (format, typings) => {
       const scores = everyScore(format);
-      const real = [...scores.keys()].filter(text => !/\b0-0$/.test(text));
+      const endsUnplayed = text =>
+        text.split(' ').pop() === `${format.startScore}-${format.startScore}`;
+      const real = [...scores.keys()].filter(text => !endsUnplayed(text));
       for (const [pick, index, taps] of typings) {
         const typed = real[pick % real.length].split(' ');
         typed.splice(index, 1, taps.map(count => count * format.step).join('-'));
         const text = typed.join(' ');
+        if (endsUnplayed(text)) continue;
         const signable = ['played', 'retired'].filter(
           ending =>
             !Object.keys(signingErrors(report(text, { ending, winner: 'home' }), format, MATCH))

@@ -4,6 +4,7 @@
 // - `starters`: `{teamId, userId}`, and `substitutions`: `{teamId, outId, inId, set}`
 // - `sets`: `{home, away, games}`, and when play `startedAt` and `endedAt`, or null
 // - `timeouts`: `{teamId, set}`, `incidents`: `{minute, text}`, `ballsUsed` and `ballsBroken`
+import { startScoreOf } from './formats.js';
 
 export const ENDINGS = ['played', 'retired', 'walkover'];
 
@@ -44,7 +45,9 @@ export const contentOf = report => ({
 export const sameContent = (a, b) =>
   a === b || JSON.stringify(contentOf(a)) === JSON.stringify(contentOf(b));
 
-export const hasPoint = content => content.sets.some(set => set.home > 0 || set.away > 0);
+/** Whether anyone has scored. With a `format`, its starting score does not count. */
+export const hasPoint = ({ sets }, format = {}) =>
+  sets.some(set => Math.max(set.home, set.away) > startScoreOf(format));
 
 /** Substitutions as `[index, substitution]`, by set and then as they were entered. */
 export const inPlayOrder = substitutions =>

@@ -4,7 +4,6 @@ import { gamesEntries, isWithin, spellScore } from './games.js';
 import { sideOf, teamIdsOf } from './matches.js';
 import { substitutionsHold } from './reportChecks.js';
 import { contentOf } from './reportContent.js';
-import { NEW_SET } from './scoring.js';
 import { ofTeam } from './starters.js';
 
 const same = (a, b) => JSON.stringify(a) === JSON.stringify(b);
@@ -70,7 +69,7 @@ const startersOf = side => ({
 });
 
 /** Scoring on from another official's score takes nothing from it. */
-const continues = (earlier, set = NEW_SET) =>
+const continues = (earlier, set = { home: 0, away: 0 }) =>
   isWithin(earlier, set) &&
   gamesEntries(earlier.games).every(
     (entry, index, all) =>

@@ -5,11 +5,16 @@ import {
   setState,
   setWinner,
   setsWon,
+  startScoreOf,
   winnerOnSets,
 } from './formats.js';
 import { gamesEntries, spellScore } from './games.js';
 
-export const NEW_SET = { home: 0, away: 0, games: '' };
+export const newSet = format => ({
+  home: startScoreOf(format),
+  away: startScoreOf(format),
+  games: '',
+});
 
 const withPoint = (format, set, side, sign = 1) => ({
   ...set,
@@ -31,7 +36,7 @@ function setInPlay(format, sets) {
 export function scoreboard(format, sets) {
   const playing = setInPlay(format, sets);
   const index = playing ?? sets.length - 1;
-  const set = sets[index] ?? NEW_SET;
+  const set = sets[index] ?? newSet(format);
   const won = setsWon(format, sets);
   function chance(side) {
     if (playing === null || !setWinner(format, index, withPoint(format, set, side))) return null;
@@ -49,8 +54,8 @@ export function scoreboard(format, sets) {
 
 const runsOf = set => gamesEntries(set.games);
 
-function continuesRun(set, side) {
-  const [last, before = '0-0'] = runsOf(set).reverse();
+function continuesRun(format, set, side) {
+  const [last, before = spellScore(newSet(format))] = runsOf(set).reverse();
   const rival = otherSide(side);
   return last === spellScore(set) && before.split('-')[SIDES.indexOf(rival)] === String(set[rival]);
 }
@@ -59,8 +64,8 @@ function continuesRun(set, side) {
 export function addPoint(format, sets, side) {
   const index = setInPlay(format, sets);
   if (index === null) return null;
-  const set = sets[index] ?? NEW_SET;
-  const sameRun = continuesRun(set, side);
+  const set = sets[index] ?? newSet(format);
+  const sameRun = continuesRun(format, set, side);
   const scored = withPoint(format, set, side);
   const games = [...(sameRun ? runsOf(set).slice(0, -1) : runsOf(set)), spellScore(scored)].join(
     ', ',

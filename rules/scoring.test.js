@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { presetFormat, setState } from './formats.js';
+import { NO_QUINZES, addQuinze } from './quinzes.js';
+import { countedSets } from './results.js';
 import { addPoint, scoreboard, takeBackPoint } from './scoring.js';
 import { afterRallies, anyFormat, anyRallies, holds, setsOf } from './testing/arbitraries.js';
 
@@ -59,4 +61,25 @@ test('every point can be taken back exactly, also over a typed score and typed g
       sets = next?.sets ?? sets;
     }
   });
+});
+
+test('a game goes to the first side with four quinzes and a lead of two', () => {
+  holds(anyRallies, rallies => {
+    let [quinzes, won] = [NO_QUINZES, NO_QUINZES];
+    for (const side of rallies) {
+      [quinzes, won] = [addQuinze(quinzes, side), { ...won, [side]: won[side] + 1 }];
+      assert.equal(quinzes === null, won[side] >= 4 && Math.abs(won.home - won.away) >= 2);
+      if (!quinzes) [quinzes, won] = [NO_QUINZES, NO_QUINZES];
+    }
+  });
+});
+
+test('play goes on from a starting score, which a side keeps if it retires but not if it stays away', () => {
+  const format = { ...presetFormat('Escala i corda'), startScore: 15 };
+  assert.deepEqual(afterRallies(format, ['home', 'home', 'away']), [
+    { home: 25, away: 20, games: '25-15, 25-20' },
+  ]);
+  const counted = ending => countedSets({ ending, winner: 'home', sets: [] }, format);
+  assert.deepEqual(counted('retired'), [{ home: 60, away: 15 }]);
+  assert.deepEqual(counted('walkover'), [{ home: 60, away: 0 }]);
 });

@@ -19,6 +19,11 @@ export const palette = {
   caution: '#FF8F00',
   bad: '#FF5252',
   neutral: '#2196F3',
+  // The sides of a match in play: lettering on black, and keys under white lettering.
+  redSide: '#FF5C5C',
+  redKey: '#D32F2F',
+  blueSide: '#4DA8FF',
+  blueKey: '#1565C0',
 };
 
 /** A tone of the palette, such as 'brand', at a share of its strength. */

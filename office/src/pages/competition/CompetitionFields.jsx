@@ -29,7 +29,12 @@ export const competitionBody = ({
   gender,
   ranking,
   table,
-  format: format.setsToWin === 1 ? { ...format, pointsPerSet: format.decidingSetPoints } : format,
+  format: {
+    ...format,
+    ...(format.setsToWin === 1 && { pointsPerSet: format.decidingSetPoints }),
+    startScore: format.startScore ?? undefined,
+    timeoutsPerSet: format.timeoutsPerSet ?? undefined,
+  },
 });
 
 export function CompetitionFields() {
@@ -40,7 +45,7 @@ export function CompetitionFields() {
     Object.entries(each.format).every(([key, value]) => String(format[key]) === String(value)),
   );
   const applyPreset = ({ target }) =>
-    Object.entries(presetFormat(target.value)).forEach(([key, value]) =>
+    Object.entries({ startScore: null, ...presetFormat(target.value) }).forEach(([key, value]) =>
       form.setValue(`format.${key}`, value),
     );
   return (
@@ -90,6 +95,15 @@ export function CompetitionFields() {
             [1, 'One'],
             [2, 'Two'],
           ]}
+        />
+      </div>
+      <div className="grid">
+        <Whole name="format.startScore" label="Each side starts with" optional min={0} />
+        <Whole
+          name="format.timeoutsPerSet"
+          label={inSets ? 'Timeouts a side in each set' : 'Timeouts a side'}
+          optional
+          min={0}
         />
       </div>
       <Input

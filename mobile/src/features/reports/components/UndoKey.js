@@ -30,6 +30,11 @@ const TITLES = {
   'incidents.removed': 'Undo removed incident',
 };
 
+function titleOf({ kind, score } = {}) {
+  if (kind === 'quinze') return `Undo quinze ${score}`;
+  return score ? `Undo ${score}` : (TITLES[kind] ?? 'Undo');
+}
+
 /** Takes back the last thing done, and names it. */
 export function UndoKey({ draft, edit }) {
   const step = lastStep(draft);
@@ -37,7 +42,7 @@ export function UndoKey({ draft, edit }) {
     <Touch disabled={!step} style={styles.undo} onPress={() => edit(undo)}>
       <Icon name="undo-variant" size={20} tone="bright" />
       <Text kind="label" style={layout.shrink}>
-        {step?.score ? `Undo ${step.score}` : (TITLES[step?.kind] ?? 'Undo')}
+        {titleOf(step)}
       </Text>
     </Touch>
   );

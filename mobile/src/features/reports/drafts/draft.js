@@ -9,6 +9,7 @@
 //   `current` version), 'refused' (with its `message` and any `fields`), or 'unsendable'
 // - `signing`: 'sent' while a signature is on its way, 'unanswered' until its fate is known, else unset
 // - `dayConfirmed`: the official has said that this is the match, though it is not today's
+// - `redSide` (home if unset) and `quinzes` (see quinzes.js): the scoreboard's own, and never sent
 // - `overruledSeen`: the revision up to which they have accepted another official's replacements
 import { teamIdsOf } from '@pelota/rules/matches';
 import { draftErrors, typingErrors } from '@pelota/rules/reportChecks';

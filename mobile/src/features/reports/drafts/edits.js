@@ -1,12 +1,14 @@
 // The edits that an official makes. Each gives a function from a draft and its bundle to the next draft.
-import { winnerOnSets } from '@pelota/rules/formats';
+import { otherSide, winnerOnSets } from '@pelota/rules/formats';
 import { spellScore, withScore } from '@pelota/rules/games';
 import { LIMITS } from '@pelota/rules/limits';
 import { sideOf } from '@pelota/rules/matches';
+import { addQuinze, hasQuinzes, quinzeCall } from '@pelota/rules/quinzes';
 import { hasPoint } from '@pelota/rules/reportContent';
 import { restored } from '@pelota/rules/reportSections';
 import { addPoint, scoreboard } from '@pelota/rules/scoring';
 import { overruledIn, tryAgain } from './draft';
+import { gameOf, quinzesOf } from './quinzes';
 import { lastStep, withStep, withoutLastStep } from './steps';
 
 const instant = at => new Date(at).toISOString();
@@ -17,24 +19,52 @@ const tapped = (draft, changes, step) => ({
   steps: [...draft.steps, step],
 });
 
-/** The first point starts the match, and the one that wins it ends it. */
+/** A step made `at` a time. The first starts the match, and the one that wins it ends it. */
+function rallied(draft, format, sets, step) {
+  const { startedAt, endedAt } = draft.content;
+  const times = {
+    ...(!startedAt && !hasPoint(draft.content, format) && { startedAt: instant(step.at) }),
+    ...(!endedAt && winnerOnSets(format, sets) && { endedAt: instant(step.at) }),
+  };
+  return tapped(
+    draft,
+    { sets, ...times },
+    {
+      ...step,
+      ...(Object.keys(times).length && { before: { startedAt, endedAt } }),
+      ...(draft.quinzes && { quinzesBefore: draft.quinzes }),
+    },
+  );
+}
+
+/** A point or, where quinzes are played, a whole game. */
 export const scorePoint =
   (side, at) =>
   (draft, { format }) => {
-    const { startedAt, endedAt } = draft.content;
     const { sets, point } = addPoint(format, draft.content.sets, side) ?? {};
     if (!point) return draft;
-    const times = {
-      ...(!startedAt && !hasPoint(draft.content) && { startedAt: instant(at) }),
-      ...(!endedAt && winnerOnSets(format, sets) && { endedAt: instant(at) }),
-    };
     const step = { kind: 'point', ...point, score: spellScore(sets[sets.length - 1]), at };
-    if (Object.keys(times).length) step.before = { startedAt, endedAt };
-    return tapped(draft, { sets, ...times }, step);
+    return { ...rallied(draft, format, sets, step), quinzes: undefined };
   };
 
+/** A rally won: a quinze where they are played, and else a point. */
+export const scoreRally = (side, at) => (draft, bundle) => {
+  const [{ format }, { sets }] = [bundle, draft.content];
+  const next = hasQuinzes(format) && addQuinze(quinzesOf(draft), side);
+  if (!next || scoreboard(format, sets).over) return scorePoint(side, at)(draft, bundle);
+  const score = spellScore({ home: quinzeCall(next.home), away: quinzeCall(next.away) });
+  return {
+    ...rallied(draft, format, sets, { kind: 'quinze', side, score, at }),
+    quinzes: { ...next, game: gameOf(draft) },
+  };
+};
+
+export const redSideOf = draft => draft.redSide ?? 'home';
+
+export const swapColours = draft => ({ ...draft, redSide: otherSide(redSideOf(draft)) });
+
 export const callTimeout =
-  side =>
+  (side, calledAt) =>
   (draft, { format, match }) => {
     const timeout = {
       teamId: sideOf(match, side).teamId,
@@ -43,7 +73,7 @@ export const callTimeout =
     return tapped(
       draft,
       { timeouts: [...draft.content.timeouts, timeout] },
-      { kind: 'timeout', side },
+      { kind: 'timeout', side, calledAt },
     );
   };
 

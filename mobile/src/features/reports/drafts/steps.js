@@ -1,11 +1,11 @@
 // A draft's `steps` are what Undo can take back, oldest first. Each has a `kind`, and the fields of
 // the content as they were `before` it. A run of typing in one place is one step, known by its `key`.
-// A point and a timeout are taken back by rule, so that a long match stores little.
+// A point, a quinze and a timeout are taken back by rule, so that a long match stores little.
 import { takeBackPoint } from '@pelota/rules/scoring';
 
 /** Steps that hold a copy of their fields. More could outgrow what a phone stores under one key. */
 const MOST_COPIES = 40;
-const BY_RULE = { point: ['sets'], timeout: ['timeouts'] };
+const BY_RULE = { point: ['sets'], quinze: ['sets'], timeout: ['timeouts'] };
 
 export const lastStep = ({ steps }) => steps[steps.length - 1];
 
@@ -47,5 +47,6 @@ export function withoutLastStep(draft, format) {
   const content = { ...draft.content, ...step.before };
   if (step.kind === 'point') content.sets = takeBackPoint(format, content.sets, step);
   if (step.kind === 'timeout') content.timeouts = content.timeouts.slice(0, -1);
-  return { ...draft, content, steps: draft.steps.slice(0, -1) };
+  const quinzes = ['point', 'quinze'].includes(step.kind) ? step.quinzesBefore : draft.quinzes;
+  return { ...draft, content, quinzes, steps: draft.steps.slice(0, -1) };
 }

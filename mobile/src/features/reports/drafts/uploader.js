@@ -2,7 +2,8 @@ import { afterSave, isAnswer, nextSave } from './draft';
 
 /** A save waits for this pause in the edits, so that a burst of taps is one request. */
 const PAUSE_MS = 1500;
-const LONGEST_BURST_MS = 30000;
+/** With the followers' own wait (see api/livePoller.js), a point shows within five seconds. */
+const LONGEST_BURST_MS = 2500;
 const LONGEST_WAIT_MS = 60000;
 
 /** Takes drafts to the server: each on its own, one save at a time, and more slowly while none is answered. */
@@ -40,16 +41,15 @@ export function createUploader({ entryOf, put, request, isOnline }) {
 
   function sendSoon(matchId) {
     const queue = queueOf(matchId);
-    const bursting = queue.timer && !queue.failures && Date.now() - queue.since < LONGEST_BURST_MS;
-    if (!bursting) {
+    if (!queue.timer || queue.failures) {
       if (queue.timer || !pendingSave(matchId)) return;
       queue.since = Date.now();
     }
+    const wait = queue.failures
+      ? Math.min(PAUSE_MS * 2 ** queue.failures, LONGEST_WAIT_MS)
+      : Math.min(PAUSE_MS, queue.since + LONGEST_BURST_MS - Date.now());
     clearTimeout(queue.timer);
-    queue.timer = setTimeout(
-      () => send(matchId),
-      Math.min(PAUSE_MS * 2 ** queue.failures, LONGEST_WAIT_MS),
-    );
+    queue.timer = setTimeout(() => send(matchId), Math.max(0, wait));
   }
 
   /** Sends an unanswered save, then the edits made since, and those again if they had to be combined. */

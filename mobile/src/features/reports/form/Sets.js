@@ -1,7 +1,7 @@
 import { SIDES, maxSets } from '@pelota/rules/formats';
 import { LIMITS } from '@pelota/rules/limits';
 import { sideOf } from '@pelota/rules/matches';
-import { NEW_SET } from '@pelota/rules/scoring';
+import { newSet } from '@pelota/rules/scoring';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -23,7 +23,7 @@ export function Sets({ report, errors }) {
         items.length < maxSets(format) && {
           title: 'Add set',
           icon: 'plus',
-          onPress: () => put(items.length, NEW_SET),
+          onPress: () => put(items.length, newSet(format)),
         }
       }
     >

@@ -1,5 +1,7 @@
+import { timeoutWarnings } from '@pelota/rules/timeouts';
 import { Page } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
+import { Note } from '../../../components/Text';
 import { EntryButtons, EntryList, SetChoice, TeamChoice, useEntryForm } from './Entries';
 
 function TimeoutSheet(props) {
@@ -20,6 +22,16 @@ function TimeoutSheet(props) {
   );
 }
 
-export const Timeouts = props => (
-  <EntryList name="timeouts" noun="timeout" Editor={TimeoutSheet} {...props} />
-);
+export function Timeouts(props) {
+  const { bundle, draft } = props.report;
+  return (
+    <>
+      <EntryList name="timeouts" noun="timeout" Editor={TimeoutSheet} {...props} />
+      {timeoutWarnings(draft.content.timeouts, bundle.format, bundle.match).map(({ message }) => (
+        <Note key={message} tone="caution">
+          {message}
+        </Note>
+      ))}
+    </>
+  );
+}

@@ -1,39 +1,81 @@
 import { SIDES } from '@pelota/rules/formats';
 import { sideOf } from '@pelota/rules/matches';
+import { hasQuinzes } from '@pelota/rules/quinzes';
 import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { unlessSecondTap } from '../../../components/doubleTap';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
-import { corner, gap, layout, palette } from '../../../theme';
-
-export const SIDE_TONES = { home: 'brand', away: 'bright' };
+import { pressOnLift } from '../../../services/pressOnLift';
+import { corner, gap, layout, palette, tint } from '../../../theme';
+import { colourOf, splitName } from './sides';
 
 const useKeyHeight = () => Math.max(96, Math.min(240, (useWindowDimensions().height - 380) / 2));
 
 /** The two large keys, under the thumb. */
-export const PointKeys = memo(({ bundle: { match, format }, onPoint }) => {
+export const PointKeys = memo(({ bundle: { match, format }, redSide, onRally }) => {
   const height = useKeyHeight();
+  const tall = height > 150;
+  const title = hasQuinzes(format) ? 'Quinze' : '+1';
   return (
     <View style={layout.row}>
-      {SIDES.map(side => (
-        <Touch
-          key={side}
-          label={`+${format.step} ${sideOf(match, side).name}`}
-          style={[styles.point, { height, backgroundColor: palette[SIDE_TONES[side]] }]}
-          onPress={() => onPoint(side)}
-        >
-          <Text size={34} weight="ExtraBold" tone="onBrand">
-            +{format.step}
-          </Text>
-          <Text size={16} tone="onBrand" centred numberOfLines={height > 120 ? 3 : 2}>
-            {sideOf(match, side).name}
-          </Text>
-        </Touch>
-      ))}
+      {SIDES.map(side => {
+        const { stem, ending } = splitName(match, side);
+        const score = () => onRally(side);
+        return (
+          <Touch
+            key={side}
+            label={`${title} ${sideOf(match, side).name}`}
+            style={[
+              styles.point,
+              { height, backgroundColor: palette[colourOf(side, redSide).fill] },
+            ]}
+            onPress={score}
+            {...pressOnLift(unlessSecondTap(score))}
+          >
+            <Text size={tall ? 34 : 22} weight="ExtraBold">
+              {title}
+            </Text>
+            <Text size={tall ? 17 : 14} centred numberOfLines={tall ? 3 : 2}>
+              {stem}
+            </Text>
+            {ending && (
+              <Text
+                size={tall && ending.length < 5 ? 30 : 16}
+                weight="ExtraBold"
+                tone={colourOf(side, redSide).fill}
+                centred
+                style={styles.ending}
+              >
+                {ending}
+              </Text>
+            )}
+          </Touch>
+        );
+      })}
     </View>
   );
 });
+
+/** Gives a side a whole game, whatever the quinzes are. */
+export function GameKey({ match, side, redSide, onPress }) {
+  const { tone } = colourOf(side, redSide);
+  return (
+    <Touch
+      label={`+5 Game ${sideOf(match, side).name}`}
+      style={[styles.game, { borderColor: palette[tone] }]}
+      onPress={onPress}
+    >
+      <Text size={15} tone={tone}>
+        +5
+      </Text>
+      <Text size={11} weight="Medium" tone={tone}>
+        Game
+      </Text>
+    </Touch>
+  );
+}
 
 /** Takes the place of both keys once the match is over, so that Undo does not move under the thumb. */
 export function SignKey({ onPress }) {
@@ -47,14 +89,19 @@ export function SignKey({ onPress }) {
   );
 }
 
-export function QuickKey({ icon, title, label = title, count, onPress }) {
+/** `icon` is a glyph's name or a drawing. A key that belongs to a side has its `tone`. */
+export function QuickKey({ icon, tone, title, label = title, count, onPress }) {
   return (
-    <Touch label={label} style={styles.quick} onPress={onPress}>
+    <Touch
+      label={label}
+      style={[styles.quick, tone && { backgroundColor: tint(tone, 0.15) }]}
+      onPress={onPress}
+    >
       <View style={styles.counted}>
-        <Icon name={icon} size={20} tone="brand" />
-        {count > 0 && <Text size={14}>{count}</Text>}
+        {typeof icon === 'string' ? <Icon name={icon} size={20} tone={tone ?? 'brand'} /> : icon}
+        {Boolean(count) && <Text size={14}>{count}</Text>}
       </View>
-      <Text size={11} weight="Medium" tone="muted">
+      <Text size={11} weight="Medium" tone={tone ?? 'muted'}>
         {title}
       </Text>
     </Touch>
@@ -69,9 +116,17 @@ const styles = StyleSheet.create({
     borderRadius: corner.key,
     touchAction: 'manipulation',
   },
+  ending: {
+    minWidth: 44,
+    marginTop: gap.x1,
+    paddingHorizontal: gap.x2,
+    borderRadius: corner.badge,
+    backgroundColor: palette.bright,
+  },
+  game: { width: 56, alignItems: 'center', borderRadius: corner.key, borderWidth: 1 },
   sign: { ...layout.row, borderRadius: corner.key, backgroundColor: palette.brand },
   quick: {
-    ...layout.fill,
+    ...layout.grow,
     alignItems: 'center',
     minHeight: 52,
     gap: 2,

@@ -1,43 +1,72 @@
+import { SIDES } from '@pelota/rules/formats';
+import { hasQuinzes } from '@pelota/rules/quinzes';
 import { hasPoint } from '@pelota/rules/reportContent';
 import { isToday } from 'date-fns/isToday';
-import { memo, useCallback, useState } from 'react';
+import { useCallback, useState } from 'react';
+import { View } from 'react-native';
 import { useStore } from 'react-redux';
 import { Dialog } from '../../../components/Dialog';
+import { layout } from '../../../theme';
 import { showTime } from '../../../utils/dates';
+import { UndoKey } from '../components/UndoKey';
 import { selectEntries } from '../drafts/draftsSlice';
-import { confirmDay, scorePoint } from '../drafts/edits';
-import { PointKeys } from './Keys';
+import { confirmDay, redSideOf, scorePoint, scoreRally } from '../drafts/edits';
+import { GameKey, PointKeys, SignKey } from './Keys';
 
-/** The point keys. They ask once before the first point of a match that is not today's. */
-export const PointPad = memo(({ bundle, edit }) => {
+/** The keys under the thumb. They ask once before the first point of a match that is not today's. */
+export function PointPad({ report: { bundle, draft, edit }, over, onSign }) {
   const store = useStore();
   const { id, scheduledAt } = bundle.match;
-  const [waitingSide, setWaitingSide] = useState(null);
-  const onPoint = useCallback(
-    side => {
-      const { content, dayConfirmed } = selectEntries(store.getState())[id].draft;
-      if (hasPoint(content) || dayConfirmed || isToday(scheduledAt))
-        edit(scorePoint(side, Date.now()));
-      else setWaitingSide(side);
+  const redSide = redSideOf(draft);
+  const [waiting, setWaiting] = useState(null);
+  const onScore = useCallback(
+    (side, score = scoreRally) => {
+      const { content, dayConfirmed, quinzes } = selectEntries(store.getState())[id].draft;
+      if (hasPoint(content, bundle.format) || quinzes || dayConfirmed || isToday(scheduledAt))
+        edit(score(side, Date.now()));
+      else setWaiting({ side, score });
     },
-    [store, id, scheduledAt, edit],
+    [store, id, bundle.format, scheduledAt, edit],
   );
   function confirm() {
-    edit(draft => scorePoint(waitingSide, Date.now())(confirmDay(draft), bundle));
-    setWaitingSide(null);
+    edit(latest => waiting.score(waiting.side, Date.now())(confirmDay(latest), bundle));
+    setWaiting(null);
   }
 
+  const [homeGame, awayGame] = SIDES.map(
+    side =>
+      hasQuinzes(bundle.format) &&
+      !over && (
+        <GameKey
+          key={side}
+          match={bundle.match}
+          {...{ side, redSide }}
+          onPress={() => onScore(side, scorePoint)}
+        />
+      ),
+  );
   return (
     <>
-      <PointKeys bundle={bundle} onPoint={onPoint} />
-      {waitingSide && (
+      <View style={layout.row}>
+        {homeGame}
+        <View style={layout.fill}>
+          <UndoKey draft={draft} edit={edit} />
+        </View>
+        {awayGame}
+      </View>
+      {over ? (
+        <SignKey onPress={onSign} />
+      ) : (
+        <PointKeys bundle={bundle} redSide={redSide} onRally={onScore} />
+      )}
+      {waiting && (
         <Dialog
           title="This is not today's match"
           line={`It is set for ${showTime(scheduledAt)}. A point starts it, which closes its lineups and date changes.`}
           confirm={{ title: 'Score it now', onPress: confirm }}
-          onClose={() => setWaitingSide(null)}
+          onClose={() => setWaiting(null)}
         />
       )}
     </>
   );
-});
+}

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { corner, gap, palette } from '../../../theme';
-import { SIDE_TONES } from './Keys';
+import { colourOf } from './sides';
 
 const SHOWN = 7;
 const WORDS = {
@@ -12,8 +12,19 @@ const WORDS = {
   'incidents.added': 'Incident',
 };
 
-/** The latest steps, newest on the right, each in the colour of its side's key. */
-export function RecentEvents({ steps: all }) {
+function Event({ step, colour }) {
+  const counts = step.kind === 'point';
+  return (
+    <View style={[styles.event, counts && { backgroundColor: palette[colour.fill] }]}>
+      <Text size={13} tone={counts ? 'bright' : (colour?.tone ?? 'muted')}>
+        {step.score ?? WORDS[step.kind]}
+      </Text>
+    </View>
+  );
+}
+
+/** The latest steps, newest on the right, each in its side's colour. Those that count are filled. */
+export function RecentEvents({ steps: all, redSide }) {
   const steps = all.filter(step => step.score ?? WORDS[step.kind]);
   const from = Math.max(0, steps.length - SHOWN);
   return (
@@ -21,11 +32,11 @@ export function RecentEvents({ steps: all }) {
       {steps
         .slice(from)
         .map((step, index) => (
-          <View key={from + index} style={styles.event}>
-            <Text size={13} tone={SIDE_TONES[step.side] ?? 'muted'}>
-              {step.score ?? WORDS[step.kind]}
-            </Text>
-          </View>
+          <Event
+            key={from + index}
+            step={step}
+            colour={step.side && colourOf(step.side, redSide)}
+          />
         ))
         .reverse()}
     </View>

@@ -1,88 +1,122 @@
 import { SIDES, maxSets, setTarget } from '@pelota/rules/formats';
 import { scoreLine, sideOf } from '@pelota/rules/matches';
+import { hasQuinzes, hasVal, quinzeCall } from '@pelota/rules/quinzes';
 import { scoreboard } from '@pelota/rules/scoring';
 import { memo } from 'react';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { Icon } from '../../../components/Icon';
 import { Note, Text } from '../../../components/Text';
-import { corner, gap, layout, palette, tint } from '../../../theme';
+import { Touch } from '../../../components/Touch';
+import { THUMB, corner, gap, layout, palette, tint } from '../../../theme';
 import { useReport } from '../components/ReportGate';
-import { SIDE_TONES } from './Keys';
+import { redSideOf, swapColours } from '../drafts/edits';
+import { quinzesOf } from '../drafts/quinzes';
+import { colourOf } from './sides';
 
 const CHANCES = { set: 'Set point', match: 'Match point' };
 const TALL_SCREEN = 720;
 
-function callOf({ winner, chances, over }, match) {
+function callOf({ winner, chances, over }, quinzes, match) {
   if (winner) return `Won by ${sideOf(match, winner).name}`;
   if (over) return 'Check the sets in the full report';
-  if (chances.home && chances.home === chances.away) return `${CHANCES[chances.home]} for both`;
-  return SIDES.filter(side => chances[side])
-    .map(side => `${CHANCES[chances[side]]}: ${sideOf(match, side).name}`)
-    .join(' · ');
+  const close = SIDES.filter(side => chances[side] && (!quinzes || hasVal(quinzes, side)));
+  if (close.length === 2 && chances.home === chances.away)
+    return `${CHANCES[chances.home]} for both`;
+  return close.map(side => `${CHANCES[chances[side]]}: ${sideOf(match, side).name}`).join(' · ');
 }
 
-const SideScore = memo(({ side, name, points, tall }) => (
+const SideScore = memo(({ colour, points, tall }) => (
   <View style={styles.side}>
-    <Text size={tall ? 88 : 56} tone={SIDE_TONES[side]} numberOfLines={1}>
-      {points}
-    </Text>
     {tall && (
-      <Text size={14} weight="Medium" tone="muted" centred numberOfLines={2}>
-        {name}
+      <Text size={12} tone={colour.tone} style={styles.heading}>
+        {colour.title}
       </Text>
     )}
+    <Text size={tall ? 88 : 56} tone={colour.tone} numberOfLines={1} style={!tall && styles.tight}>
+      {points}
+    </Text>
   </View>
+));
+
+function Quinzes({ quinzes, redSide, tall }) {
+  const [home, away] = SIDES.map(side => quinzeCall(quinzes[side]));
+  return (
+    <View accessible role="status" aria-label={`Quinzes: ${home}-${away}`} style={styles.quinzes}>
+      {SIDES.map(side => (
+        <View key={side} style={styles.side}>
+          <Text
+            size={tall ? 30 : 20}
+            centred
+            style={[styles.quinze, { backgroundColor: palette[colourOf(side, redSide).fill] }]}
+          >
+            {quinzeCall(quinzes[side])}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const SwapKey = memo(({ edit }) => (
+  <Touch label="Swap red and blue" style={styles.swap} onPress={() => edit(swapColours)}>
+    <Icon name="swap-horizontal" size={20} />
+    <Text size={11} weight="Medium" tone="muted">
+      Swap
+    </Text>
+  </Touch>
 ));
 
 export const ScorePanel = memo(({ matchId }) => {
   const {
     bundle: { match, format },
     draft,
+    edit,
   } = useReport(matchId);
   const { sets } = draft.content;
   const board = scoreboard(format, sets);
   const tall = useWindowDimensions().height >= TALL_SCREEN;
-  const call = callOf(board, match);
+  const redSide = redSideOf(draft);
+  const quinzes = hasQuinzes(format) && !board.over && quinzesOf(draft);
+  const call = callOf(board, quinzes, match);
   const inSets = maxSets(format) > 1;
   const earlier = scoreLine({ sets: sets.slice(0, board.index) });
   const [home, away] = SIDES.map(side => (
-    <SideScore
-      key={side}
-      side={side}
-      name={sideOf(match, side).name}
-      points={board.set[side]}
-      tall={tall}
-    />
+    <SideScore key={side} colour={colourOf(side, redSide)} points={board.set[side]} tall={tall} />
   ));
   return (
     <View style={styles.panel}>
-      <Text size={12} tone="muted" centred style={styles.heading}>
+      <Text size={12} tone="muted" centred style={[styles.heading, styles.besideSwap]}>
         {inSets && `Set ${board.index + 1}, `}to {setTarget(format, board.index)}
         {Boolean(earlier) && `  ·  after ${earlier}`}
       </Text>
-      <View
-        accessible
-        role="status"
-        aria-label={`Score: ${board.set.home}-${board.set.away}`}
-        style={styles.score}
-      >
-        {home}
-        <View style={styles.sets}>
-          <Text size={20}>{inSets ? `${board.won.home}–${board.won.away}` : '–'}</Text>
-          {inSets && (
-            <Text size={11} weight="Medium" tone="faint">
-              sets
-            </Text>
-          )}
+      <View>
+        <View
+          accessible
+          role="status"
+          aria-label={`Score: ${board.set.home}-${board.set.away}`}
+          style={styles.score}
+        >
+          {home}
+          <View style={styles.sets}>
+            <Text size={20}>{inSets ? `${board.won.home}–${board.won.away}` : '–'}</Text>
+            {inSets && (
+              <Text size={11} weight="Medium" tone="faint">
+                sets
+              </Text>
+            )}
+          </View>
+          {away}
         </View>
-        {away}
+        {quinzes && <Quinzes {...{ quinzes, redSide, tall }} />}
       </View>
+      <SwapKey edit={edit} />
       <View style={[styles.call, Boolean(call) && styles.called]}>
         {call ? (
           <Text kind="label" tone="brand" centred>
             {call}
           </Text>
         ) : (
-          !sets.length && <Note centred>Tap the side that scores</Note>
+          !sets.length && !draft.quinzes && <Note centred>Tap the side that scores</Note>
         )}
       </View>
     </View>
@@ -99,8 +133,13 @@ const styles = StyleSheet.create({
   },
   heading: { paddingTop: gap.x1, textTransform: 'uppercase', letterSpacing: 0.6 },
   score: { flexDirection: 'row' },
+  tight: { lineHeight: 62 },
   side: { ...layout.fill, alignItems: 'center' },
-  sets: { ...layout.centre, width: 44 },
+  sets: { ...layout.centre, width: THUMB },
+  quinzes: { flexDirection: 'row', gap: THUMB },
+  quinze: { width: 80, borderRadius: corner.key },
+  swap: { position: 'absolute', top: 0, right: gap.x1, alignItems: 'center' },
+  besideSwap: { paddingHorizontal: THUMB - gap.x1 },
   call: {
     minHeight: 30,
     justifyContent: 'center',

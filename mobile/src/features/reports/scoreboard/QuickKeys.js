@@ -1,0 +1,66 @@
+import { SIDES } from '@pelota/rules/formats';
+import { sideOf } from '@pelota/rules/matches';
+import { timeoutsTaken } from '@pelota/rules/timeouts';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Ball } from '../../../components/Ball';
+import { ignoreSecondTap } from '../../../components/doubleTap';
+import { gap, layout } from '../../../theme';
+import { addIncident, breakBall, callTimeout } from '../drafts/edits';
+import { QuickKey } from './Keys';
+import { colourOf } from './sides';
+
+function TimeoutKey({ bundle: { match, format }, side, redSide, set, timeouts, edit }) {
+  const { teamId, name } = sideOf(match, side);
+  const taken = timeoutsTaken(timeouts, { teamId, set });
+  return (
+    <QuickKey
+      icon="timer-pause-outline"
+      tone={colourOf(side, redSide).tone}
+      title="Timeout"
+      label={`Timeout for ${name}`}
+      count={format.timeoutsPerSet === undefined ? taken : `${taken}/${format.timeoutsPerSet}`}
+      onPress={() => {
+        ignoreSecondTap();
+        edit(callTimeout(side, Date.now()));
+      }}
+    />
+  );
+}
+
+export const QuickKeys = memo(
+  ({ ballsBroken, substitutions, incidents, onSubstitute, onField, ...shared }) => {
+    const { edit } = shared;
+    const [home, away] = SIDES.map(side => <TimeoutKey key={side} side={side} {...shared} />);
+    return (
+      <View style={styles.keys}>
+        {home}
+        <QuickKey
+          icon={<Ball size={20} />}
+          title="Broken ball"
+          count={ballsBroken}
+          onPress={() => edit(breakBall)}
+        />
+        <QuickKey
+          icon="account-switch"
+          title="Substitute"
+          count={substitutions.length}
+          onPress={() => onSubstitute(true)}
+        />
+        <QuickKey
+          icon="flag-outline"
+          title="Incident"
+          count={incidents.length}
+          onPress={() => {
+            ignoreSecondTap();
+            edit(addIncident(Date.now()));
+            onField('incidents');
+          }}
+        />
+        {away}
+      </View>
+    );
+  },
+);
+
+const styles = StyleSheet.create({ keys: { ...layout.row, gap: gap.x1 } });
