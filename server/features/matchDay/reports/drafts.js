@@ -1,3 +1,4 @@
+import { liveSetsOf } from '@pelota/rules/live';
 import { scoreLine } from '@pelota/rules/matches';
 import { draftErrors } from '@pelota/rules/reportChecks';
 import { contentOf, emptyContent, hasPoint, sameContent } from '@pelota/rules/reportContent';
@@ -11,6 +12,9 @@ import { unlistableErrors } from './players.js';
 import { prefillOf } from './prefill.js';
 import { lockReport, reportOf, storedReport } from './reports.js';
 
+/** The scope (see db/editions.js) of the scores in play. No other reply depends on it. */
+export const LIVE_SCORES = 'live scores';
+
 const scoreOf = ({ sets }) => scoreLine({ sets });
 
 export const alreadySigned = current =>
@@ -20,21 +24,26 @@ export const staleRevision = current =>
   conflict('stale_revision', 'The report has been changed since you last saw it.', { current });
 
 /**
- * Makes `content` the match's draft at `revision`. Gives the match's `{underway, adjourned}` with it.
+ * Makes `content`, in a `format`, the match's draft at `revision`. Gives its `{underway, adjourned}`.
  * With a `prefill` its starters go on following the lineup. `ledger` is that of `recordSave`.
  */
 export async function writeDraft(
-  { db, now },
+  { db, now, publish },
   match,
-  { content, revision, authorId, prefill = null, ledger = {} },
+  { content, format, revision, authorId, prefill = null, ledger = {} },
 ) {
   const stored = await storedReport(db, match.id);
-  const underway = Boolean(content) && hasPoint(content);
+  const underway = Boolean(content) && hasPoint(content, format);
   // A match that was stopped is unfinished for as long as its score is the one that it stopped at.
   const stoppedScore =
     match.adjourned && stored.content ? scoreOf(JSON.parse(stored.content)) : stored.stoppedScore;
   const adjourned = underway && !match.ending && scoreOf(content) === stoppedScore;
+  const sets = underway && !match.ending && liveSetsOf(content, format);
+  const liveSets = sets ? JSON.stringify(sets) : null;
+  const moved = liveSets !== (stored.liveSets ?? null);
+  if (moved) publish(LIVE_SCORES);
   const row = {
+    ...(moved && { liveSets, scoredAt: liveSets && now }),
     revision,
     status: 'draft',
     content: content && JSON.stringify(content),
@@ -103,10 +112,11 @@ export async function saveDraft(call, matchId, draft) {
   const state = await writeDraft(call, match, {
     revision,
     ledger,
+    format: competition.format,
     content: untouched ? null : content,
     authorId: untouched ? null : user.id,
     // Whoever was on court for the first point started, whatever becomes of the lineup.
-    prefill: untouched || hasPoint(content) || match.ending ? null : prefill,
+    prefill: untouched || hasPoint(content, competition.format) || match.ending ? null : prefill,
   });
   if (state.underway !== Boolean(match.underway) || state.adjourned !== match.adjourned)
     await changeMatch(call, matchId, row => Object.assign(row, state));

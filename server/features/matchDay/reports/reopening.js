@@ -31,6 +31,7 @@ export async function reopenReport(call, matchId, { reason, withdrawResult }) {
     ? await startAfresh(call, match)
     : await writeDraft(call, match, {
         content: parse(JSON.stringify(contentOf(report))),
+        format: opened.competition.format,
         revision: report.revision + 1,
         authorId: report.authorId,
       });
