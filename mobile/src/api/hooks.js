@@ -5,16 +5,21 @@ import { selectOnline } from '../state/deviceSlice';
 import { selectSavedRead } from '../state/savedReadsSlice';
 import { useToday } from '../utils/useToday';
 import { isOffline } from './http';
+import { addScreenRead } from './screenReads';
 
 const RETRY_MS = 15000;
 
 /** Reads again when its screen comes back into view, and now and then while the server is silent. */
 function useRefetching({ refetch, isUninitialized }, unanswered) {
   const navigation = useContext(NavigationContext);
-  useEffect(
-    () => (isUninitialized ? undefined : navigation?.addListener('focus', () => refetch())),
-    [navigation, refetch, isUninitialized],
-  );
+  useEffect(() => {
+    if (isUninitialized || !navigation) return undefined;
+    const stops = [
+      navigation.addListener('focus', () => refetch()),
+      addScreenRead(navigation, refetch),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [navigation, refetch, isUninitialized]);
   useEffect(() => {
     const timer = unanswered ? setInterval(() => refetch(), RETRY_MS) : undefined;
     return () => clearInterval(timer);

@@ -4,6 +4,7 @@ import { SignInScreen } from '../features/account/screens/SignInScreen';
 import { SignUpScreen } from '../features/account/screens/SignUpScreen';
 import { CompetitionScreen } from '../features/competitions/screens/CompetitionScreen';
 import { CompetitionsScreen } from '../features/competitions/screens/CompetitionsScreen';
+import { MatchesByDayScreen } from '../features/competitions/screens/MatchesByDayScreen';
 import { DateChangeScreen } from '../features/dateChanges/screens/DateChangeScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { CertificateScreen } from '../features/licenses/screens/CertificateScreen';
@@ -60,6 +61,7 @@ export const DETAILS = [
   { name: 'SignUp', path: 'sign-up', component: SignUpScreen },
   { name: 'Competition', path: 'competitions/:id', component: CompetitionScreen },
   { name: 'Rankings', path: 'rankings', component: RankingsScreen },
+  { name: 'Matches', path: 'matches', component: MatchesByDayScreen },
   { name: 'Match', path: 'matches/:id', component: MatchScreen },
   { name: 'Team', path: 'teams/:id', component: TeamScreen },
   { name: 'Player', path: 'players/:id', component: PlayerScreen },

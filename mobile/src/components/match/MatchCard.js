@@ -4,20 +4,24 @@ import { rulingMark } from '@pelota/rules/rulings';
 import { roundTitle } from '@pelota/rules/stageText';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useLiveScore } from '../../api/live';
 import { THUMB, gap, layout, tint } from '../../theme';
 import { showTime } from '../../utils/dates';
+import { useNarrow } from '../../utils/useNarrow';
+import { Avatar } from '../Avatar';
 import { Badge } from '../Badge';
 import { Card } from '../Card';
 import { Icon } from '../Icon';
 import { ProfileLink } from '../player/ProfileLink';
 import { Note, Text } from '../Text';
 import { Cover } from '../Touch';
-import { describeMatch } from './describeMatch';
+import { describeMatch, liveMark } from './describeMatch';
 import { SetScores } from './SetScores';
 
 const EDGES = { in_progress: 'bad', reported: 'brand' };
 
-export function MatchBadge({ match }) {
+export function MatchBadge({ match, live }) {
+  if (live) return <Badge {...liveMark(live)} />;
   if (match.ruling && !['in_progress', 'postponed'].includes(match.status))
     return <Badge title={rulingMark(match)} tone="caution" />;
   if (match.status === 'in_progress')
@@ -28,57 +32,60 @@ export function MatchBadge({ match }) {
   ) : null;
 }
 
-function SideLine({ match, side }) {
+function SideLine({ match, side, live }) {
   const { teamId, playerId, name } = sideOf(match, side);
   const won = match.winner === side;
+  const narrow = useNarrow();
+  const plain = teamId ? 'bright' : 'faint';
   return (
     <View style={styles.side}>
-      {teamId ? (
-        <ProfileLink teamId={teamId} playerId={playerId} style={styles.name}>
-          <Text kind={won ? 'strong' : 'body'} tone={won ? 'brand' : 'bright'}>
-            {name}
-          </Text>
-        </ProfileLink>
-      ) : (
-        <Text tone="faint" style={[layout.shrink, styles.inert]}>
+      {teamId && !narrow && (
+        <View style={styles.crest}>
+          <Avatar name={name} size={34} />
+          <ProfileLink teamId={teamId} playerId={playerId} label={name} style={layout.cover} />
+        </View>
+      )}
+      <View style={styles.name}>
+        <Text kind={won ? 'strong' : 'body'} tone={won ? 'brand' : plain}>
           {name}
         </Text>
-      )}
-      <SetScores sets={match.sets} side={side} won={won} />
+      </View>
+      <SetScores sets={(live ?? match).sets} side={side} won={won} inPlay={Boolean(live)} />
     </View>
   );
 }
 
 /**
- * A match in a list. A name opens its profile, and the rest of the card opens the match, or does
+ * A match in a list. A crest opens its profile, and the rest of the card opens the match, or does
  * `onPress`. `children` go at its foot.
  */
 export function MatchCard({ match, inCompetition, followedId, onPress, children }) {
   const navigation = useNavigation();
+  const live = useLiveScore(match);
   const open = onPress ?? (() => navigation.push('Match', { id: match.id }));
   return (
     <Card
-      edge={EDGES[match.status] ?? 'outline'}
+      edge={EDGES[live ? 'in_progress' : match.status] ?? 'outline'}
       style={[
         styles.card,
         Boolean(followedId) && teamIdsOf(match).includes(followedId) && styles.followed,
       ]}
     >
-      <Cover label={describeMatch(match)} onPress={open} />
+      <Cover label={describeMatch(match, live)} onPress={open} />
       <View style={styles.head}>
         <Text kind="tag" tone="brand">
           {roundTitle(match)}
         </Text>
-        <Note>{showTime(match.scheduledAt)}</Note>
+        {live ? <MatchBadge live={live} /> : <Note>{showTime(match.scheduledAt)}</Note>}
       </View>
       {SIDES.map(side => (
-        <SideLine key={side} match={match} side={side} />
+        <SideLine key={side} match={match} side={side} live={live} />
       ))}
       <View style={[layout.row, styles.inert]}>
         <Note tone="faint" style={layout.fill}>
           {[!inCompetition && match.competitionName, match.venue].filter(Boolean).join(' · ')}
         </Note>
-        <MatchBadge match={match} />
+        {!live && <MatchBadge match={match} />}
         <Icon name="chevron-right" size={18} tone="faint" />
       </View>
       {children && <View style={styles.foot}>{children}</View>}
@@ -93,10 +100,11 @@ const styles = StyleSheet.create({
   head: { ...layout.wrap, justifyContent: 'space-between', pointerEvents: 'none' },
   side: {
     ...layout.row,
-    justifyContent: 'space-between',
+    gap: 0,
     minHeight: THUMB,
     pointerEvents: 'box-none',
   },
-  name: { flexShrink: 1 },
+  name: { ...layout.fill, paddingVertical: gap.x1, pointerEvents: 'none' },
+  crest: { width: THUMB, height: THUMB, justifyContent: 'center' },
   foot: { paddingTop: gap.x3, gap: gap.x2, pointerEvents: 'box-none' },
 });

@@ -2,6 +2,7 @@ import { SIDES } from '@pelota/rules/formats';
 import { scoreLine, sideOf } from '@pelota/rules/matches';
 import { roundTitle } from '@pelota/rules/stageText';
 import { StyleSheet, View } from 'react-native';
+import { useLiveScore } from '../../api/live';
 import { corner, gap } from '../../theme';
 import { showTime } from '../../utils/dates';
 import { useNarrow } from '../../utils/useNarrow';
@@ -19,9 +20,41 @@ function headline({ ending, sets, homeSets, awaySets }) {
     : `${homeSets}–${awaySets}`;
 }
 
-/** The top of a match's screens: both sides, and the result or the date. */
+function LiveScore({ live }) {
+  const { sets } = live;
+  const set = sets[sets.length - 1];
+  return (
+    <>
+      <MatchBadge live={live} />
+      <View
+        accessible
+        role="status"
+        aria-label={`Live score: ${scoreLine(live)}`}
+        style={styles.live}
+      >
+        <Text size={64} centred style={styles.half}>
+          {set.home}
+        </Text>
+        <Text size={30} tone="faint">
+          –
+        </Text>
+        <Text size={64} centred style={styles.half}>
+          {set.away}
+        </Text>
+      </View>
+      {sets.length > 1 && (
+        <Text kind="cell" tone="muted" centred>
+          {`Set ${sets.length}, after ${scoreLine({ sets: sets.slice(0, -1) })}`}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** The top of a match's screens: both sides, and the result, the live score or the date. */
 export function MatchHero({ match }) {
   const narrow = useNarrow();
+  const live = useLiveScore(match);
   const [home, away] = SIDES.map(side => {
     const { name, ...ids } = sideOf(match, side);
     const won = match.winner === side;
@@ -49,6 +82,7 @@ export function MatchHero({ match }) {
       <Text kind="tag" tone="brand" centred>
         {match.competitionName} · {roundTitle(match)}
       </Text>
+      {live && <LiveScore live={live} />}
       <View style={[styles.sides, !narrow && styles.abreast]}>
         {home}
         <Text
@@ -58,7 +92,7 @@ export function MatchHero({ match }) {
           centred
           style={!narrow && styles.between}
         >
-          {headline(match)}
+          {!live && headline(match)}
         </Text>
         {away}
       </View>
@@ -67,7 +101,7 @@ export function MatchHero({ match }) {
           {match.winner ? scoreLine(match) : 'Neither side came (w/o)'}
         </Text>
       ) : (
-        <MatchBadge match={match} />
+        !live && <MatchBadge match={match} />
       )}
       <Note centred>{[showTime(match.scheduledAt), match.venue].filter(Boolean).join(' · ')}</Note>
     </Card>
@@ -80,5 +114,6 @@ const styles = StyleSheet.create({
   abreast: { flexDirection: 'row' },
   side: { alignItems: 'center', justifyContent: 'flex-start', gap: gap.x1 },
   half: { flex: 1 },
+  live: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },
   between: { position: 'absolute', top: gap.x2, left: 0, right: 0, pointerEvents: 'none' },
 });

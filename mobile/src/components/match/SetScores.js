@@ -1,15 +1,17 @@
 import { otherSide } from '@pelota/rules/formats';
 import { StyleSheet, View } from 'react-native';
 import { textScale } from '../../services/textSize';
+import { corner, tint } from '../../theme';
 import { Text } from '../Text';
 
-/** One side's points in each set, in columns. The sets that it led stand out. */
-export function SetScores({ sets, side, won, size = 18 * Math.min(textScale, 1.4) }) {
+/** One side's points in each set, in columns. The sets that it led stand out, as does one `inPlay`. */
+export function SetScores({ sets, side, won, inPlay, size = 18 * Math.min(textScale, 1.4) }) {
   const bright = won ? 'brand' : 'bright';
   return (
     <View style={styles.scores}>
       {sets.map((set, index) => {
-        const ahead = set[side] > set[otherSide(side)];
+        const current = inPlay && index === sets.length - 1;
+        const ahead = current || set[side] > set[otherSide(side)];
         return (
           <Text
             key={index}
@@ -17,7 +19,7 @@ export function SetScores({ sets, side, won, size = 18 * Math.min(textScale, 1.4
             weight={ahead ? 'Bold' : 'Regular'}
             tone={ahead ? bright : 'faint'}
             centred
-            style={{ minWidth: size * 1.55 }}
+            style={[{ minWidth: size * (current ? 1.9 : 1.55) }, current && styles.current]}
           >
             {set[side]}
           </Text>
@@ -28,5 +30,11 @@ export function SetScores({ sets, side, won, size = 18 * Math.min(textScale, 1.4
 }
 
 const styles = StyleSheet.create({
-  scores: { flexDirection: 'row', pointerEvents: 'none' },
+  scores: { flexDirection: 'row', alignItems: 'center', pointerEvents: 'none' },
+  current: {
+    marginLeft: 2,
+    paddingVertical: 3,
+    borderRadius: corner.chip,
+    backgroundColor: tint('bad', 0.2),
+  },
 });

@@ -1,6 +1,15 @@
+import { QUIET_MINUTES } from '@pelota/rules/live';
 import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
 import { showTime } from '../../utils/dates';
 
+/** The `title`, `tone` and `icon` that mark a score from `useLiveScore`. */
+export const liveMark = ({ minutes }) =>
+  minutes < QUIET_MINUTES
+    ? { title: 'Live · unofficial', tone: 'bad', icon: 'access-point' }
+    : { title: `${minutes} min ago · unofficial`, tone: 'caution', icon: 'clock-outline' };
+
 /** A match in one sentence, for a screen reader. */
-export const describeMatch = match =>
-  `${matchTitle(match)}: ${match.ending ? `${outcomeLine(match)}, ${scoreLine(match)}` : showTime(match.scheduledAt)}`;
+export function describeMatch(match, live) {
+  if (live) return `${matchTitle(match)}: ${scoreLine(live)}, ${liveMark(live).title}`;
+  return `${matchTitle(match)}: ${match.ending ? `${outcomeLine(match)}, ${scoreLine(match)}` : showTime(match.scheduledAt)}`;
+}

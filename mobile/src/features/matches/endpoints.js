@@ -1,6 +1,10 @@
 import { defineEndpoints, list, read } from '../../api';
 
-export const { listMatches, readMatch } = defineEndpoints({
-  listMatches: list(params => ({ url: '/matches', params })),
-  readMatch: read(id => `/matches/${id}`),
-});
+export const { listMatches, listMatchesInProgress, listMeetings, listRuns, readMatch } =
+  defineEndpoints({
+    listMatches: list(params => ({ url: '/matches', params })),
+    listMatchesInProgress: list(() => '/live/matches'),
+    listMeetings: list(id => `/matches/${id}/meetings`),
+    listRuns: list(id => `/matches/${id}/runs`),
+    readMatch: read(id => `/matches/${id}`),
+  });

@@ -4,18 +4,29 @@ import { StyleSheet, View } from 'react-native';
 import { useList } from '../../../api/hooks';
 import { listCompetitions } from '../../../api/listCompetitions';
 import { Badge } from '../../../components/Badge';
+import { Button } from '../../../components/Button';
 import { PillStrip } from '../../../components/Choices';
+import { SearchField } from '../../../components/Field';
+import { Filter } from '../../../components/Filter';
 import { Meter } from '../../../components/Meter';
 import { ReadList } from '../../../components/ReadPage';
-import { Callout, RowCard } from '../../../components/RowCard';
+import { RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
 import { Note } from '../../../components/Text';
-import { layout } from '../../../theme';
+import { gap, layout } from '../../../theme';
+import { optionsOf } from '../../../utils/options';
+import { useNarrow } from '../../../utils/useNarrow';
+import { currentSeason, filtered, valuesOf } from '../filters';
 import { KINDS, describeCompetition } from '../kinds';
 
 const FILTERS = [
   { value: undefined, title: 'All' },
   ...Object.entries(KINDS).map(([value, { title }]) => ({ value, title })),
+];
+
+const SHORTCUTS = [
+  { screen: 'Matches', label: 'Matches by day', short: 'Matches', icon: 'calendar-month' },
+  { screen: 'Rankings', label: 'Player rankings', short: 'Rankings', icon: 'podium' },
 ];
 
 function statusOf({ finished, reportedCount }) {
@@ -46,27 +57,83 @@ function CompetitionCard({ competition, onPress }) {
   );
 }
 
+const NONE_YET = {
+  icon: 'trophy-outline',
+  title: 'No competitions yet',
+  line: 'They appear here once the federation sets them up.',
+};
+
 export function CompetitionsScreen({ navigation }) {
-  const [kind, setKind] = useState();
-  const read = useList(listCompetitions, {}, { whole: Boolean(kind) });
+  const read = useList(listCompetitions, {}, { whole: true });
+  const narrow = useNarrow(360);
+  const all = read.data ?? [];
+  const [choices, setChoices] = useState({});
+  const chosen = { search: '', season: currentSeason(all), ...choices };
+  const choiceOf = field => ({
+    value: chosen[field],
+    onChange: value => setChoices({ ...choices, [field]: value }),
+  });
+  const optionsFor = (field, title) => [
+    { value: undefined, title },
+    ...optionsOf(valuesOf([...all, chosen], field).filter(Boolean)),
+  ];
+  const foundElsewhere =
+    Boolean(chosen.search) && filtered(all, { search: chosen.search }).length > 0;
+  const noneFound = {
+    icon: 'magnify',
+    title: 'No competition found',
+    line: 'Try other words, or another season or category.',
+    action: {
+      title: foundElsewhere ? 'Search all competitions' : 'Show all competitions',
+      onPress: () => setChoices({ season: undefined, search: foundElsewhere ? chosen.search : '' }),
+    },
+  };
+  const header = (
+    <>
+      <View style={layout.wrap}>
+        {SHORTCUTS.map(({ screen, short, ...look }) => (
+          <Button
+            key={screen}
+            title={narrow ? short : look.label}
+            small
+            kind="quiet"
+            style={layout.grow}
+            onPress={() => navigation.navigate(screen)}
+            {...look}
+          />
+        ))}
+      </View>
+      {all.length > 0 && (
+        <>
+          <SearchField label="Find a competition" {...choiceOf('search')} />
+          <View style={layout.wrap}>
+            <Filter
+              name="Season"
+              options={optionsFor('season', 'All seasons')}
+              {...choiceOf('season')}
+            />
+            <Filter
+              name="Category"
+              options={optionsFor('category', 'All categories')}
+              {...choiceOf('category')}
+            />
+          </View>
+          <PillStrip
+            label="Kind of competition"
+            options={FILTERS}
+            style={styles.kinds}
+            {...choiceOf('kind')}
+          />
+        </>
+      )}
+    </>
+  );
   return (
     <Screen tab title="Competitions">
-      <PillStrip label="Kind of competition" options={FILTERS} value={kind} onChange={setKind} />
       <ReadList
-        read={{ ...read, data: read.data?.filter(each => !kind || each.kind === kind) }}
-        header={
-          <Callout
-            icon="podium"
-            title="Player rankings"
-            detail="By season, category and discipline"
-            onPress={() => navigation.navigate('Rankings')}
-          />
-        }
-        empty={{
-          icon: 'trophy-outline',
-          title: 'No competitions yet',
-          line: 'They appear here once the federation sets them up.',
-        }}
+        read={{ ...read, data: read.data && filtered(all, chosen) }}
+        header={header}
+        empty={all.length ? noneFound : NONE_YET}
       >
         {competition => (
           <CompetitionCard
@@ -81,4 +148,5 @@ export function CompetitionsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   progress: { ...layout.wrap, justifyContent: 'space-between' },
+  kinds: { marginHorizontal: -gap.x4, marginTop: -gap.x2 },
 });

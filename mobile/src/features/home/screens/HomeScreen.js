@@ -1,6 +1,7 @@
 import { isToday } from 'date-fns/isToday';
 import { useSelector } from 'react-redux';
 import { useList, useRead } from '../../../api/hooks';
+import { useNewResults } from '../../../api/live';
 import { Avatar, initialsOf } from '../../../components/Avatar';
 import { Button, IconButton } from '../../../components/Button';
 import { MatchCard } from '../../../components/match/MatchCard';
@@ -14,8 +15,11 @@ import { Touch } from '../../../components/Touch';
 import { THUMB } from '../../../theme';
 import { readAccount, readFederation } from '../../../user/endpoints';
 import { useIsMember, useUser } from '../../../user/useUser';
+import { toDay } from '../../../utils/dates';
 import { useNarrow } from '../../../utils/useNarrow';
 import { AccountBanners } from '../../account/components/AccountBanners';
+import { listMatches } from '../../matches/endpoints';
+import { useLiveMatches } from '../../matches/useLiveMatches';
 import { NewsCard } from '../../news/components/NewsCard';
 import { listNews } from '../../news/endpoints';
 import { selectNotices } from '../../notifications/noticesSlice';
@@ -25,6 +29,7 @@ import { Tasks } from '../components/Tasks';
 import { readHome } from '../endpoints';
 
 const LATEST_NEWS = 3;
+const FIRST_MATCHES = 3;
 
 function HeaderKeys({ user, navigation }) {
   const { unread } = useSelector(state => selectNotices(state, user?.id));
@@ -109,6 +114,39 @@ function FavoriteMatches({ home: { hasFavorites, nextMatches }, navigation }) {
   );
 }
 
+const firstCards = matches =>
+  matches.slice(0, FIRST_MATCHES).map(match => <MatchCard key={match.id} match={match} />);
+
+function LiveAndToday({ live = [], today, navigation }) {
+  const linkTo = (title, day) => ({
+    title,
+    onPress: () => navigation.navigate('Matches', { day }),
+  });
+  const others = today?.filter(match => !live.some(({ id }) => id === match.id));
+  return (
+    <>
+      {live.length > 0 && (
+        <Section title="Live" link={linkTo('All live', 'live')}>
+          {firstCards(live)}
+        </Section>
+      )}
+      {others && (
+        <Section title="Today" link={linkTo('All matches')}>
+          {firstCards([
+            ...others.filter(match => !match.ending),
+            ...others.filter(match => match.ending),
+          ])}
+          {!others.length && (
+            <Note>
+              {today.length ? 'There are no other matches today.' : 'There are no matches today.'}
+            </Note>
+          )}
+        </Section>
+      )}
+    </>
+  );
+}
+
 export function HomeScreen({ navigation }) {
   const user = useUser();
   const member = useIsMember();
@@ -116,6 +154,10 @@ export function HomeScreen({ navigation }) {
   const account = useRead(readAccount, undefined, { skip: !user });
   const home = useRead(readHome, undefined, { skip: !member });
   const news = useList(listNews);
+  const day = toDay(new Date());
+  const today = useList(listMatches, { from: day, to: day });
+  const live = useLiveMatches();
+  useNewResults(undefined, { only: readTogether(live, today) });
 
   return (
     <Screen
@@ -124,12 +166,15 @@ export function HomeScreen({ navigation }) {
       subtitle={federation?.name}
       actions={<HeaderKeys user={user} navigation={navigation} />}
     >
-      <ReadPage read={{ ...readTogether(news, user && account, member && home), data: true }}>
+      <ReadPage
+        read={{ ...readTogether(news, live, today, user && account, member && home), data: true }}
+      >
         {() => (
           <>
             {user ? <AccountBanners user={user} /> : <Welcome navigation={navigation} />}
             {mayOfficiate(user) && <TodaysAssignments />}
             {member && <Tasks tasks={home.data?.tasks} />}
+            <LiveAndToday live={live.data} today={today.data} navigation={navigation} />
             {member &&
               (home.data ? (
                 <FavoriteMatches home={home.data} navigation={navigation} />

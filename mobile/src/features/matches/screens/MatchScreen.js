@@ -1,16 +1,20 @@
 import { SIDES } from '@pelota/rules/formats';
-import { sideOf, teamIdsOf } from '@pelota/rules/matches';
-import { useRead } from '../../../api/hooks';
+import { matchTitle, sideOf, teamIdsOf } from '@pelota/rules/matches';
+import { useList, useRead } from '../../../api/hooks';
+import { useNewResults } from '../../../api/live';
+import { MatchCard } from '../../../components/match/MatchCard';
 import { MatchHero } from '../../../components/match/MatchHero';
 import { RulingNotice } from '../../../components/match/RulingNotice';
 import { PlayerRow } from '../../../components/player/PlayerRow';
-import { ReadPage } from '../../../components/ReadPage';
+import { ReadPage, readTogether } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { ShareButton } from '../../../components/ShareButton';
 import { Note } from '../../../components/Text';
 import { useMyTeams } from '../../../user/useUser';
-import { readMatch } from '../endpoints';
+import { RunOfPoints } from '../components/RunOfPoints';
+import { listMeetings, listRuns, readMatch } from '../endpoints';
 
 function WhoPlayed({ match, side }) {
   const { teamId, name } = sideOf(match, side);
@@ -30,17 +34,24 @@ function WhoPlayed({ match, side }) {
 }
 
 export function MatchScreen({ navigation, route }) {
-  const read = useRead(readMatch, route.params.id);
+  const { id } = route.params;
+  const read = useRead(readMatch, id);
+  const runs = useList(listRuns, id);
+  const meetings = useList(listMeetings, id);
+  useNewResults(read.data?.competitionId, { skip: !read.data });
   const delegated = useMyTeams().filter(place => place.role === 'delegate');
   return (
-    <Screen title="Match">
-      <ReadPage read={read}>
+    <Screen
+      title="Match"
+      actions={read.data && <ShareButton title={matchTitle(read.data)} path={`/matches/${id}`} />}
+    >
+      <ReadPage read={readTogether(read, runs, meetings)}>
         {match => (
           <>
             <MatchHero match={match} />
             <RulingNotice match={match} />
             {!match.ending && !match.annulled && (
-              <Note centred>The sets and players appear once the report is signed.</Note>
+              <Note centred>The result counts once the report is signed.</Note>
             )}
             <RowCard
               icon="trophy"
@@ -57,9 +68,23 @@ export function MatchScreen({ navigation, route }) {
                   onPress={() => navigation.navigate('ReportPdf', { id: match.id })}
                 />
               )}
+            {runs.data?.length > 0 && (
+              <Section title="Run of points">
+                {runs.data.map(run => (
+                  <RunOfPoints key={run.set} match={match} run={run} />
+                ))}
+              </Section>
+            )}
             {SIDES.map(side => (
               <WhoPlayed key={side} match={match} side={side} />
             ))}
+            {meetings.data?.length > 0 && (
+              <Section title="Earlier meetings">
+                {meetings.data.map(meeting => (
+                  <MatchCard key={meeting.id} match={meeting} />
+                ))}
+              </Section>
+            )}
           </>
         )}
       </ReadPage>

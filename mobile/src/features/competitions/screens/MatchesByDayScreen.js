@@ -1,0 +1,113 @@
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parseISO } from 'date-fns/parseISO';
+import { useState } from 'react';
+import { useList } from '../../../api/hooks';
+import { useNewResults } from '../../../api/live';
+import { IconButton } from '../../../components/Button';
+import { PillStrip } from '../../../components/Choices';
+import { DayField } from '../../../components/DateFields';
+import { MatchCard } from '../../../components/match/MatchCard';
+import { ReadList } from '../../../components/ReadPage';
+import { Footer, Screen } from '../../../components/Screen';
+import { showDay, toDay } from '../../../utils/dates';
+import { listMatches } from '../../matches/endpoints';
+import { useLiveMatches } from '../../matches/useLiveMatches';
+
+const DAYS_AROUND = 7;
+
+const isDay = text => /^(19|2[01])\d\d-\d\d-\d\d$/.test(text) && isValid(parseISO(text));
+
+const daysAround = (day, today) =>
+  Array.from({ length: 2 * DAYS_AROUND + 1 }, (_, index) => {
+    const date = addDays(parseISO(day), index - DAYS_AROUND);
+    return {
+      value: toDay(date),
+      title: toDay(date) === today ? 'Today' : format(date, 'EEE d MMM'),
+    };
+  });
+
+const asCard = match => <MatchCard match={match} />;
+
+function Live({ onToday }) {
+  const empty = {
+    icon: 'access-point',
+    title: 'Nothing is live now',
+    line: 'A match appears here with its first point.',
+    action: { title: "See today's matches", onPress: onToday },
+  };
+  return (
+    <ReadList read={useLiveMatches()} empty={empty}>
+      {asCard}
+    </ReadList>
+  );
+}
+
+function Day({ day, onChoose }) {
+  const read = useList(listMatches, { from: day, to: day });
+  const next = useList(listMatches, { from: day }, { skip: read.data?.length !== 0 }).data?.[0];
+  const empty = {
+    icon: 'calendar-blank-outline',
+    title: 'No matches on this day',
+    line: next ? `The next are on ${showDay(next.scheduledAt)}.` : 'Choose an earlier day.',
+    action: next && {
+      title: 'Go to that day',
+      onPress: () => onChoose(toDay(parseISO(next.scheduledAt))),
+    },
+  };
+  return (
+    <ReadList read={read} empty={empty}>
+      {asCard}
+    </ReadList>
+  );
+}
+
+/** Its `day` is a calendar day or 'live', and else today. */
+export function MatchesByDayScreen({ navigation, route: { params } }) {
+  useNewResults();
+  const [picking, setPicking] = useState(false);
+  const today = toDay(new Date());
+  const live = params?.day === 'live';
+  const day = isDay(params?.day) ? params.day : today;
+  const choose = chosen => navigation.setParams({ day: chosen });
+  const options = daysAround(day, today).flatMap(option =>
+    option.value === today ? [{ value: 'live', title: 'Live' }, option] : option,
+  );
+  return (
+    <Screen
+      title="Matches"
+      subtitle={live ? 'In play now' : showDay(day)}
+      actions={
+        <IconButton
+          icon="calendar-month"
+          label="Choose a day"
+          tone={picking ? 'brand' : 'bright'}
+          onPress={() => setPicking(!picking)}
+        />
+      }
+    >
+      <PillStrip
+        key={`days ${day}`}
+        label="Day"
+        options={options}
+        value={live ? 'live' : day}
+        onChange={choose}
+      />
+      {live ? (
+        <Live onToday={() => choose(today)} />
+      ) : (
+        <Day key={day} day={day} onChoose={choose} />
+      )}
+      {picking && (
+        <Footer>
+          <DayField
+            label="Go to"
+            value={day}
+            onChange={chosen => isDay(chosen) && choose(chosen)}
+          />
+        </Footer>
+      )}
+    </Screen>
+  );
+}

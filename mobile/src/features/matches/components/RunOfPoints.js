@@ -1,0 +1,122 @@
+import { SIDES, otherSide } from '@pelota/rules/formats';
+import { longestRun, spellScore } from '@pelota/rules/games';
+import { sideOf } from '@pelota/rules/matches';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Svg, { Circle, G, Line, Polyline } from 'react-native-svg';
+import { Card } from '../../../components/Card';
+import { Note, Text } from '../../../components/Text';
+import { corner, gap, layout, palette } from '../../../theme';
+
+const HEIGHT = 120;
+const MARGIN = 6;
+
+/** The match's winner is the solid yellow line in every set, and the other side the dashed one. */
+const isYellow = (match, side) => side === (match.winner ?? 'home');
+const toneOf = (match, side) => (isYellow(match, side) ? 'brand' : 'muted');
+const strokeOf = (match, side) => ({
+  stroke: palette[toneOf(match, side)],
+  strokeWidth: 2.5,
+  strokeLinejoin: 'round',
+  strokeDasharray: isYellow(match, side) ? undefined : '5 3',
+});
+
+function Chart({ match, scores }) {
+  const [width, setWidth] = useState(0);
+  const [first, last] = [scores[0], scores[scores.length - 1]];
+  const played = score => score.home + score.away - first.home - first.away;
+  const rise = Math.max(last.home, last.away) - first.home;
+  const x = score => MARGIN + ((width - 2 * MARGIN) * played(score)) / played(last);
+  const level = share => HEIGHT - MARGIN - (HEIGHT - 2 * MARGIN) * share;
+  const y = points => level((points - first.home) / rise);
+  return (
+    <View
+      aria-hidden
+      style={styles.chart}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <Svg width={width} height={HEIGHT}>
+          {[0, 0.5, 1].map(level).map(at => (
+            <Line
+              key={at}
+              x1={0}
+              x2={width}
+              y1={at}
+              y2={at}
+              stroke={palette.line}
+              strokeWidth={0.5}
+            />
+          ))}
+          {SIDES.map(side => (
+            <G key={side}>
+              <Polyline
+                points={scores.map(score => `${x(score)},${y(score[side])}`).join(' ')}
+                fill="none"
+                {...strokeOf(match, side)}
+              />
+              <Circle cx={x(last)} cy={y(last[side])} r={4} fill={palette[toneOf(match, side)]} />
+            </G>
+          ))}
+        </Svg>
+      )}
+    </View>
+  );
+}
+
+/** How one set went: each side's score as it rose, and the score at the end of each run. */
+export function RunOfPoints({ match, run: { set, scores } }) {
+  const last = scores[scores.length - 1];
+  const scorer = (score, before) =>
+    SIDES.find(side => score[otherSide(side)] === before[otherSide(side)]);
+  return (
+    <Card>
+      {match.sets.length > 1 && <Text kind="tag" tone="brand">{`Set ${set}`}</Text>}
+      {SIDES.map(side => (
+        <View key={side} style={layout.row}>
+          <Svg width={21} height={4} aria-hidden>
+            <Line x1={0} x2={21} y1={2} y2={2} {...strokeOf(match, side)} />
+          </Svg>
+          <View style={layout.fill}>
+            <Text kind="name">{sideOf(match, side).name}</Text>
+            {longestRun(scores, side) > 0 && (
+              <Note tone="faint">{`Best run: ${longestRun(scores, side)}`}</Note>
+            )}
+          </View>
+          <Text kind="figure" tone={toneOf(match, side)}>
+            {last[side]}
+          </Text>
+        </View>
+      ))}
+      <Chart match={match} scores={scores} />
+      <ScrollView
+        horizontal
+        tabIndex={0}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.scores}
+      >
+        {scores.slice(1).map((score, index) => (
+          <Text
+            key={index}
+            kind="cell"
+            tone={toneOf(match, scorer(score, scores[index]))}
+            style={styles.score}
+          >
+            {spellScore(score)}
+          </Text>
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: HEIGHT },
+  scores: { gap: gap.x1 },
+  score: {
+    paddingHorizontal: gap.x2,
+    paddingVertical: gap.x1,
+    borderRadius: corner.badge,
+    backgroundColor: palette.sheet,
+  },
+});

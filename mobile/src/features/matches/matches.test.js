@@ -1,0 +1,44 @@
+import { Share } from 'react-native';
+import { enter, launch, sees, seesNo, tap } from '../../../testing/phone';
+import { openLeague } from '../../../testing/standIn';
+
+test('a guest finds a live match on Home, shares it, and sees its run of points once it is signed', async () => {
+  const f = await openLeague();
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  await f.save(f.match, [[7, 3]]);
+  await launch();
+  await tap('Aldapa v Ribalta: 7-3, Live · unofficial', 'Share');
+  expect(JSON.stringify(share.mock.calls)).toContain(`/app/matches/${f.match.id}`);
+
+  const sets = [
+    { home: 15, away: 3, games: '7-0, 7-3, 15-3' },
+    { home: 15, away: 4, games: 'Rain' },
+  ];
+  await f.sign(f.match, [], { sets });
+  await sees('15-3, 15-4', 'Run of points', '7-0', 'Best run: 8');
+  await seesNo(/Rain|unofficial/);
+});
+
+test('competitions open on this season, and a search leads on to the others', async () => {
+  const f = await openLeague();
+  await f.competition('cup', { name: 'Peña Cup', season: f.league.season - 1 });
+  await f.competition('league', { name: 'Old Hands', category: 'Veteran' });
+  await launch('pelota://competitions');
+  await sees(f.league.name, 'Old Hands');
+  await seesNo('Peña Cup');
+  await tap('Category: All categories', 'Veteran');
+  await seesNo(f.league.name);
+  await enter('Find a competition', 'cup pena');
+  await tap('Search all competitions');
+  await sees('Peña Cup');
+  await seesNo('Old Hands');
+});
+
+test('a day without matches leads to the next that has one', async () => {
+  const f = await openLeague();
+  await f.schedule(f.league, f.away, f.home, { scheduledAt: f.inDays(103), venue: 'Far court' });
+  await launch(`pelota://matches?day=${f.inDays(100).slice(0, 10)}`);
+  await tap('Go to that day');
+  await sees(/Far court/);
+  await seesNo(/Frontón Aldapa/);
+});
