@@ -6,7 +6,7 @@ import { useEffect, useRef, useState } from 'react';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
 import { selectLiveScore, selectLiveScores } from '../state/liveSlice';
 import { createLivePoller } from './livePoller';
-import { readScreenAgain } from './screenReads';
+import { addScreenRead, readScreenAgain } from './screenReads';
 
 const AGEING_MS = 5000;
 
@@ -32,6 +32,17 @@ export function useNewResults(competitionId, { skip = false, only } = {}) {
       chosen.current ? chosen.current.refetch() : readScreenAgain(navigation);
     return skip ? undefined : follow(store, { competitionId, navigation, onResults });
   }, [store, navigation, competitionId, skip]);
+}
+
+/** A default, such as the round in play, as it was before any new result: none moves the reader on. */
+export function useKeptPlace(place) {
+  const navigation = useNavigation();
+  const [kept, setKept] = useState();
+  useEffect(
+    () => addScreenRead(navigation, () => setKept(first => first ?? place)),
+    [navigation, place],
+  );
+  return kept ?? place;
 }
 
 const ageOf = score => differenceInMinutes(Date.now(), score.updatedAt);

@@ -42,3 +42,24 @@ test('a day without matches leads to the next that has one', async () => {
   await sees(/Far court/);
   await seesNo(/Frontón Aldapa/);
 });
+
+test('the result that ends a round comes in, and the reader stays on that round', async () => {
+  const f = await openLeague();
+  const league = await f.competition();
+  const teams = [await f.team(league, 'North'), await f.team(league, 'South')];
+  const match = await f.schedule(league, ...teams);
+  await f.schedule(league, ...teams, {
+    round: '2',
+    scheduledAt: f.inDays(0.1),
+    venue: 'Far court',
+  });
+  await f.save(match, [[7, 3]]);
+  await launch(`pelota://competitions/${league.id}?tab=results`);
+  await sees('Live · unofficial');
+  await f.sign(match, [
+    [15, 3],
+    [15, 11],
+  ]);
+  await sees('11');
+  await seesNo(/Far court|unofficial/);
+});

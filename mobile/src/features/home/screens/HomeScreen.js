@@ -117,33 +117,33 @@ function FavoriteMatches({ home: { hasFavorites, nextMatches }, navigation }) {
 const firstCards = matches =>
   matches.slice(0, FIRST_MATCHES).map(match => <MatchCard key={match.id} match={match} />);
 
-function LiveAndToday({ live = [], today, navigation }) {
-  const linkTo = (title, day) => ({
-    title,
-    onPress: () => navigation.navigate('Matches', { day }),
-  });
-  const others = today?.filter(match => !live.some(({ id }) => id === match.id));
+function LiveMatches({ matches, navigation }) {
+  const onPress = () => navigation.navigate('Matches', { day: 'live' });
   return (
-    <>
-      {live.length > 0 && (
-        <Section title="Live" link={linkTo('All live', 'live')}>
-          {firstCards(live)}
-        </Section>
+    <Section title="Live" link={{ title: 'All live', onPress }}>
+      {firstCards(matches)}
+    </Section>
+  );
+}
+
+/** Those that are not `shown` above, with the unplayed first. */
+function TodaysMatches({ matches, shown, navigation }) {
+  const others = matches.filter(match => !shown.some(({ id }) => id === match.id));
+  return (
+    <Section
+      title="Today"
+      link={{ title: 'All matches', onPress: () => navigation.navigate('Matches') }}
+    >
+      {firstCards([
+        ...others.filter(match => !match.ending),
+        ...others.filter(match => match.ending),
+      ])}
+      {!others.length && (
+        <Note>
+          {matches.length ? 'There are no other matches today.' : 'There are no matches today.'}
+        </Note>
       )}
-      {others && (
-        <Section title="Today" link={linkTo('All matches')}>
-          {firstCards([
-            ...others.filter(match => !match.ending),
-            ...others.filter(match => match.ending),
-          ])}
-          {!others.length && (
-            <Note>
-              {today.length ? 'There are no other matches today.' : 'There are no matches today.'}
-            </Note>
-          )}
-        </Section>
-      )}
-    </>
+    </Section>
   );
 }
 
@@ -174,13 +174,20 @@ export function HomeScreen({ navigation }) {
             {user ? <AccountBanners user={user} /> : <Welcome navigation={navigation} />}
             {mayOfficiate(user) && <TodaysAssignments />}
             {member && <Tasks tasks={home.data?.tasks} />}
-            <LiveAndToday live={live.data} today={today.data} navigation={navigation} />
+            {live.data?.length > 0 && <LiveMatches matches={live.data} navigation={navigation} />}
             {member &&
               (home.data ? (
                 <FavoriteMatches home={home.data} navigation={navigation} />
               ) : (
                 <Awaiting read={home} />
               ))}
+            {today.data && (
+              <TodaysMatches
+                matches={today.data}
+                shown={[...(live.data ?? []), ...(home.data?.nextMatches ?? [])]}
+                navigation={navigation}
+              />
+            )}
             <Section
               title="News"
               link={{ title: 'All news', onPress: () => navigation.navigate('News') }}
