@@ -28,7 +28,7 @@ function OpenReport({ navigation, route, tabs }) {
   );
   const onSign = useCallback(() => navigation.navigate('ReportSigning', { id }), [navigation, id]);
   // After a tap the score is painted first. What stands around it follows a few frames later.
-  const [settled] = useDebounce(report, 50);
+  const [settled] = useDebounce(report, 100);
 
   if (isStranded(report.draft)) return <StrandedCopy {...report} />;
   if (report.draft.report.status === 'signed' && !report.draft.problem)
