@@ -11,7 +11,7 @@ const server = [
   ),
   ...within(
     'server/features/matchDay',
-    'announcements matchWeek dateChanges reports rulings receipts',
+    'announcements matchWeek dateChanges reports live rulings receipts',
   ),
   ...within(
     'server/features/overviews',

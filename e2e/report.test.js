@@ -55,7 +55,7 @@ test('three sets scored tap by tap with no signal, across a restart, are all in 
   await phone.sees(/Offline copy/);
   await phone.tap('Continue report', 'Undo 15-3');
   await phone.sees('Set point: Aldapa', 'On this phone');
-  await phone.tap('+1 Ribalta', '+1 Aldapa', 'Timeout', 'Ribalta');
+  await phone.tap('+1 Ribalta', '+1 Aldapa', 'Timeout for Ribalta');
   await phone.tap('Substitute', 'Unai Sarasola', /^Coming on/, /^Ander Goñi/, 'Save');
   await score(phone, 'Ribalta', 15);
   await phone.tap('Broken ball', 'Incident');
@@ -133,8 +133,8 @@ test('a double tap in a sheet scores no point underneath, and one on Remove dele
     [2, 1],
   ]);
   const phone = await phoneOf(f.referee);
-  await phone.tap('Continue report', 'Timeout');
-  await phone.doubleTap('Ribalta');
+  await phone.tap('Continue report');
+  await phone.doubleTap('Timeout for Ribalta');
   await phone.tap('Substitute', 'Unai Sarasola', /^Coming on/, /^Ander Goñi/);
   await phone.doubleTap('Save');
   await phone.sees('Undo substitution');

@@ -11,6 +11,7 @@ const LET_IN = {
     GET /competitions/:id/standings, GET /competitions/:id/rankings, GET /competitions/:id/bracket,
     GET /competitions/:id/stages, GET /rankings/places,
     GET /competitions/:id/rulings,
+    GET /live, GET /live/matches, GET /matches/:id/runs, GET /matches/:id/meetings,
     GET /competitions/:id/rounds, GET /competitions/:id/teams, GET /rankings, GET /matches,
     GET /matches/:id, GET /teams/:id, GET /players/:id/stats, GET /players/:id/matches, GET /news,
     GET /news/:id, GET /news/images/:id, POST /payments/confirm, GET /payments/return,

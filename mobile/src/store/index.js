@@ -6,6 +6,7 @@ import { endPastSignIns } from '../features/account/endPastSignIns';
 import { noticesSlice } from '../features/notifications/noticesSlice';
 import { draftsSlice } from '../features/reports/drafts/draftsSlice';
 import { deviceSlice, selectAwake } from '../state/deviceSlice';
+import { liveSlice } from '../state/liveSlice';
 import { savedReadsSlice, dropIfDamaged } from '../state/savedReadsSlice';
 import { signInSlice } from '../state/signInSlice';
 
@@ -33,6 +34,7 @@ export function createStore() {
       api: api.reducer,
       device: deviceSlice.reducer,
       drafts: draftsSlice.reducer,
+      live: liveSlice.reducer,
       signIn: persisted(signInSlice),
       notices: persisted(noticesSlice),
       savedReads: persisted(savedReadsSlice, { throttle: 100, migrate: dropIfDamaged }),

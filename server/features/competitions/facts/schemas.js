@@ -8,16 +8,19 @@ export const kindSchema = s.choice(COMPETITION_KINDS);
 export const genderSchema = s.choice(GENDERS);
 export const seasonSchema = s.whole(1900, 2200);
 
-export const formatSchema = s.object({
-  discipline: s.label,
-  setsToWin: s.whole(1, 5),
-  pointsPerSet: s.whole(1, 200),
-  decidingSetPoints: s.whole(1, 200),
-  winBy: s.withDefault(s.whole(1, 2), 1),
-  step: s.withDefault({ type: 'integer', enum: [1, 5] }, 1),
-  playersPerSide: s.whole(1, LIMITS.playersPerSide),
-  positions: s.withDefault(s.array(s.label, LIMITS.playersPerSide), []),
-});
+export const formatSchema = s.object(
+  {
+    discipline: s.label,
+    setsToWin: s.whole(1, 5),
+    pointsPerSet: s.whole(1, 200),
+    decidingSetPoints: s.whole(1, 200),
+    winBy: s.withDefault(s.whole(1, 2), 1),
+    step: s.withDefault({ type: 'integer', enum: [1, 5] }, 1),
+    playersPerSide: s.whole(1, LIMITS.playersPerSide),
+    positions: s.withDefault(s.array(s.label, LIMITS.playersPerSide), []),
+  },
+  { startScore: s.whole(0, 199), timeoutsPerSet: s.whole(0, 20) },
+);
 
 const points = s.whole(0, 100);
 

@@ -1,6 +1,7 @@
 import { roundLabel } from '@pelota/rules/rounds';
 import { useState } from 'react';
 import { useList } from '../../../api/hooks';
+import { useKeptPlace } from '../../../api/live';
 import { PillStrip } from '../../../components/Choices';
 import { MatchCard } from '../../../components/match/MatchCard';
 import { ReadList } from '../../../components/ReadPage';
@@ -16,7 +17,8 @@ const EMPTY = {
 export function ResultsTab({ competition, stage, followedId }) {
   const rounds = useList(listRounds, { id: competition.id, stageId: stage?.id });
   const [chosen, setChosen] = useState();
-  const round = chosen ?? rounds.data?.find(each => each.current)?.round;
+  const current = useKeptPlace(rounds.data?.find(each => each.current)?.round);
+  const round = chosen ?? current;
   const matches = useList(listMatches, { stageId: stage?.id, round }, { skip: !round });
 
   if (!round) return <ReadList read={rounds} empty={EMPTY} />;

@@ -1,8 +1,10 @@
 import { StyleSheet } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
+import { useKeptPlace, useNewResults } from '../../../api/live';
 import { PillStrip, TabStrip } from '../../../components/Choices';
 import { ReadPage, readTogether } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
+import { ShareButton } from '../../../components/ShareButton';
 import { gap } from '../../../theme';
 import { optionsOf } from '../../../utils/options';
 import { BracketTab } from '../../cups/components/BracketTab';
@@ -28,9 +30,11 @@ function tabsOf({ kind }, stage, stages) {
 }
 
 export function CompetitionScreen({ navigation, route: { params } }) {
+  useNewResults(params.id);
   const read = useRead(readCompetition, params.id);
   const stagesRead = useList(listStages, params.id);
   const [competition, stages] = [read.data, stagesRead.data];
+  const keptId = useKeptPlace(stages?.find(each => !each.finished)?.id);
   if (!competition || !stages)
     return (
       <Screen title={competition?.name ?? 'Competition'}>
@@ -45,12 +49,16 @@ export function CompetitionScreen({ navigation, route: { params } }) {
     );
 
   const inPlay = stages.find(each => !each.finished) ?? stages[stages.length - 1];
-  const stage = stages.find(({ id }) => id === params.stageId) ?? inPlay;
+  const stage = stages.find(({ id }) => id === (params.stageId ?? keptId)) ?? inPlay;
   const tabs = tabsOf(competition, stage, stages);
   const tab = tabs.includes(params.tab) ? params.tab : tabs[0];
   const Tab = TABS[tab];
   return (
-    <Screen title={competition.name} subtitle={describeCompetition(competition)}>
+    <Screen
+      title={competition.name}
+      subtitle={describeCompetition(competition)}
+      actions={<ShareButton title={competition.name} path={`/competitions/${competition.id}`} />}
+    >
       {stages.length > 1 && (
         <PillStrip
           label="Stage"

@@ -13,6 +13,7 @@ import { ReadList, ReadPage } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { ShareButton } from '../../../components/ShareButton';
 import { Note, Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { FormCircles } from '../../../components/Trend';
@@ -163,7 +164,10 @@ export function PlayerScreen({ navigation, route }) {
     </>
   );
   return (
-    <Screen title="Player">
+    <Screen
+      title="Player"
+      actions={<ShareButton title={read.data.fullName} path={`/players/${id}`} />}
+    >
       <ReadList
         read={matches}
         headerRead={read}

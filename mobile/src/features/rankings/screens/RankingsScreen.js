@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useList } from '../../../api/hooks';
 import { listCompetitions } from '../../../api/listCompetitions';
+import { useNewResults } from '../../../api/live';
 import { Button } from '../../../components/Button';
 import { Picker } from '../../../components/Picker';
 import { ReadList } from '../../../components/ReadPage';
@@ -36,6 +37,7 @@ function Filter({ name, ...choice }) {
 }
 
 export function RankingsScreen({ navigation, route }) {
+  useNewResults();
   const read = useList(listCompetitions, {}, { whole: true });
   const user = useUser();
   const plays = holdsRole(user, ['player']) && !route.params?.season;
