@@ -20,7 +20,7 @@ const WIDE_FROM = 220;
 
 const boxOf = ({ x, y, width, height }) => ({ left: x, top: y, width, height });
 
-/** A bracket's tie in the shape of any other match.   */
+/** A bracket's tie in the shape of any other match. */
 export function asMatch(tie) {
   const sides = SIDES.flatMap(side => [
     [`${side}TeamId`, tie[side]?.teamId],
@@ -44,7 +44,7 @@ function Side({ match, side, lit, width, scores }) {
   const undimmed = team && !match.ending ? 'bright' : 'muted';
   const scoreSize = scores.length > (width < WIDE_FROM ? 1 : 3) ? 11 : 14;
   const taken =
-    20 + (team?.seeded ? 16 : 0) + Math.max(scores.length, Number(won)) * 1.55 * scoreSize;
+    20 + (team?.seeded ? 20 : 0) + Math.max(scores.length, Number(won)) * 1.55 * scoreSize;
   return (
     <View style={[styles.side, lit && styles.litSide]}>
       <View style={layout.fill}>
@@ -67,7 +67,7 @@ function Side({ match, side, lit, width, scores }) {
           />
         )}
       </View>
-      {team?.seeded && <Text size={11} weight="Regular" tone="muted">{`(${team.seed})`}</Text>}
+      {team?.seeded && <Text size={11} weight="Regular" tone="muted">{` (${team.seed})`}</Text>}
       {won && !scores.length && <Icon name="check" size={16} tone="brand" />}
       <SetScores sets={scores} side={side} won={won} size={scoreSize} />
     </View>
@@ -86,14 +86,15 @@ const shortTitle = ({ title }) => title.match(/\d+$/)?.[0] ?? title;
 export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
   useToday();
   const { match: tie, width } = card;
-  const match = asMatch(tie);
-  const [state, tone] = stateOf(tie);
+  const live = useLiveScore(asMatch(tie));
+  const match = { ...asMatch(tie), ...(live && { sets: live.sets }) };
+  const [state, tone] = live ? [liveMark(live).title, liveMark(live).tone] : stateOf(tie);
   const narrow = width < WIDE_FROM;
   const summed = narrow && tie.ending === 'played' && match.sets.length > 1;
   const scores = summed ? [setsWonIn(match.sets)] : match.sets;
   return (
     <TouchPicture
-      label={`${tie.title}, ${describeMatch(match)}`}
+      label={`${tie.title}, ${describeMatch(match, live)}`}
       style={[styles.card, ahead && styles.ahead, Boolean(litId) && styles.lit, boxOf(card)]}
       pictureStyle={layout.fill}
       onPress={() => onOpen('Match', tie.matchId)}

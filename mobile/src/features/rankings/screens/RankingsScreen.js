@@ -1,40 +1,19 @@
 import { holdsRole } from '@pelota/rules/accounts';
 import { scopeTitle } from '@pelota/rules/seasonRanking';
 import { capitalise, compareNames } from '@pelota/rules/text';
-import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useList } from '../../../api/hooks';
 import { listCompetitions } from '../../../api/listCompetitions';
 import { useNewResults } from '../../../api/live';
-import { Button } from '../../../components/Button';
-import { Picker } from '../../../components/Picker';
+import { Filter } from '../../../components/Filter';
 import { ReadList } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
-import { corner, gap } from '../../../theme';
+import { gap } from '../../../theme';
 import { useUser } from '../../../user/useUser';
 import { optionsOf } from '../../../utils/options';
 import { Ranking } from '../components/Ranking';
 import { listPlaces } from '../endpoints';
 import { narrow } from '../filters';
-
-function Filter({ name, ...choice }) {
-  const [open, setOpen] = useState(false);
-  const { title } = choice.options.find(option => option.value === choice.value);
-  return (
-    <>
-      <Button
-        small
-        kind="quiet"
-        icon="chevron-down"
-        title={title}
-        label={`${name}: ${title}`}
-        style={styles.filter}
-        onPress={() => setOpen(true)}
-      />
-      {open && <Picker title={name} onClose={() => setOpen(false)} {...choice} />}
-    </>
-  );
-}
 
 export function RankingsScreen({ navigation, route }) {
   useNewResults();
@@ -106,10 +85,4 @@ export function RankingsScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
   filters: { gap: 6, paddingHorizontal: gap.x4 },
-  filter: {
-    flexDirection: 'row-reverse',
-    gap: 2,
-    paddingRight: gap.x2,
-    borderRadius: corner.round,
-  },
 });

@@ -7,6 +7,7 @@ import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Note, Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
+import { useAnnouncement } from '../../../services/screenReader';
 import { THUMB, corner, gap, layout, palette, tint } from '../../../theme';
 import { useReport } from '../components/ReportGate';
 import { redSideOf, swapColours } from '../drafts/edits';
@@ -40,8 +41,10 @@ const SideScore = memo(({ colour, points, tall }) => (
 
 function Quinzes({ quinzes, redSide, tall }) {
   const [home, away] = SIDES.map(side => quinzeCall(quinzes[side]));
+  const label = `Quinzes: ${home}-${away}`;
+  useAnnouncement(label, { interrupts: true });
   return (
-    <View accessible role="status" aria-label={`Quinzes: ${home}-${away}`} style={styles.quinzes}>
+    <View accessible role="status" aria-label={label} style={styles.quinzes}>
       {SIDES.map(side => (
         <View key={side} style={styles.side}>
           <Text
@@ -80,6 +83,8 @@ export const ScorePanel = memo(({ matchId }) => {
   const call = callOf(board, quinzes, match);
   const inSets = maxSets(format) > 1;
   const earlier = scoreLine({ sets: sets.slice(0, board.index) });
+  const score = `Score: ${board.set.home}-${board.set.away}`;
+  useAnnouncement(call ? `${score}. ${call}` : score, { interrupts: true });
   const [home, away] = SIDES.map(side => (
     <SideScore key={side} colour={colourOf(side, redSide)} points={board.set[side]} tall={tall} />
   ));
@@ -90,12 +95,7 @@ export const ScorePanel = memo(({ matchId }) => {
         {Boolean(earlier) && `  ·  after ${earlier}`}
       </Text>
       <View>
-        <View
-          accessible
-          role="status"
-          aria-label={`Score: ${board.set.home}-${board.set.away}`}
-          style={styles.score}
-        >
+        <View accessible role="status" aria-label={score} style={styles.score}>
           {home}
           <View style={styles.sets}>
             <Text size={20}>{inSets ? `${board.won.home}–${board.won.away}` : '–'}</Text>
