@@ -53,6 +53,7 @@ const LET_IN = {
     PATCH /staff/teams/:id, DELETE /staff/teams/:id, GET /staff/matches, POST /staff/matches,
     PATCH /staff/matches/:id, DELETE /staff/matches/:id, GET /staff/matches/:id/referees,
     GET /staff/calendar, GET /staff/competitions/:id/date-warnings, POST /staff/competitions/:id/copy,
+    GET /staff/competitions/:id/round-warnings,
     PUT /staff/matches/:id/officials, POST /staff/reports/:id/reopen,
     GET /staff/reports/:id/versions, GET /staff/log`,
 };

@@ -1,9 +1,13 @@
 import { endOf, feeds, overlap } from '@pelota/rules/calendar';
 import { matchTitle, teamIdsOf, teamName } from '@pelota/rules/matches';
+import { among } from '../../../db/rows.js';
 import { timeIn } from '../../../services/calendar.js';
-import { getCompetition, selectStages, toStage } from '../facts/competition.js';
-import { toMatch } from '../facts/match.js';
-import { getMatch, inState, selectMatches } from './matches.js';
+import { selectStages, toStage } from '../facts/competition.js';
+import { byId, toMatch } from '../facts/match.js';
+import { inState, selectMatches } from './matches.js';
+
+export const sharedTeam = (one, other) =>
+  teamIdsOf(one).find(id => id && teamIdsOf(other).includes(id));
 
 /** Why a match could not be played at its `scheduledAt`, as sentences. */
 export async function dateFaults({ db, settings }, match) {
@@ -21,10 +25,9 @@ export async function dateFaults({ db, settings }, match) {
       stages.find(({ id }) => id === stageId),
     ),
   });
-  const sharedTeam = other => teamIdsOf(other).find(id => id && teamIdsOf(match).includes(id));
   const when = other => timeIn(settings.timeZone, other.scheduledAt);
 
-  const busy = others.find(other => sharedTeam(other) && overlap(span(other), span(match)));
+  const busy = others.find(other => sharedTeam(other, match) && overlap(span(other), span(match)));
   const feeder = others.findLast(
     other => other.scheduledAt >= match.scheduledAt && feeds(stages, other, match),
   );
@@ -33,7 +36,7 @@ export async function dateFaults({ db, settings }, match) {
   );
   return [
     busy &&
-      `${teamName(busy, sharedTeam(busy))} has another match then: ${matchTitle(busy)} (${when(busy)}).`,
+      `${teamName(busy, sharedTeam(busy, match))} has another match then: ${matchTitle(busy)} (${when(busy)}).`,
     feeder &&
       `This match must come after ${matchTitle(feeder)} (${when(feeder)}), whose result it depends on.`,
     fed &&
@@ -41,9 +44,16 @@ export async function dateFaults({ db, settings }, match) {
   ].filter(Boolean);
 }
 
-/** The same for a match that staff are about to add or, with its `matchId`, to change. */
-export async function dateWarnings(call, competitionId, { matchId, ...fields }) {
-  await getCompetition(call.db, competitionId);
-  const stored = matchId && (await getMatch(call.db, matchId));
-  return dateFaults(call, { competitionId, ...stored, ...fields });
+/** Rows of `selectMatches`, from any competitions, as matches with their `endsAt`. */
+export async function withEnds(db, rows) {
+  const stages = await db
+    .selectFrom('stages')
+    .select(['id', 'name', 'kind', 'plan'])
+    .where(among('id', [...new Set(rows.map(row => row.stageId))]))
+    .execute();
+  const stageOf = byId(stages.map(toStage));
+  return rows.map(row => ({
+    ...toMatch(row),
+    endsAt: endOf(row.scheduledAt, stageOf.get(row.stageId)),
+  }));
 }

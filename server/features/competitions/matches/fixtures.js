@@ -7,16 +7,19 @@ import { changeCompetition } from '../facts/change.js';
 import { toMatch } from '../facts/match.js';
 import { assertNoneInPlay, dropMatches } from './changes.js';
 import { inState, selectMatches } from './matches.js';
+import { assertMatchesSeen } from './meanwhile.js';
 import { assertRoom, needsDraw, scheduled } from './scheduling.js';
 
+export const inFixtureOrder = teams =>
+  teams.toSorted((a, b) => compareText(a.name, b.name) || compareText(a.id, b.id));
+
 /** The rounds that complete a league, numbered on from its last. */
-function roundsToAdd({ legs }, teams, matches) {
+export function roundsToAdd({ legs }, teams, matches) {
   const rounds = missingRounds(
     teams.map(team => team.id),
     legs,
     matches.map(teamIdsOf),
   );
-  if (!rounds.length) throw conflict('nothing_missing', 'No match is missing.');
   const last = Math.max(
     0,
     ...matches.map(match => Number(match.round)).filter(Number.isSafeInteger),
@@ -45,16 +48,15 @@ function assertMayRemake({ hasResult }, stage, matches, existing) {
 }
 
 /** Where there are matches already, `existing` says whether to 'replace' them, or 'keep' them and add the rest. */
-export async function createFixtures(call, competitionId, { legs, existing, ...calendar }) {
+export async function createFixtures(call, competitionId, { legs, existing, was, ...calendar }) {
   await changeCompetition(call, competitionId, async facts => {
     if (facts.competition.kind === 'cup') throw needsDraw();
+    assertMatchesSeen(facts, was);
     const [stage] = facts.stages;
     const isOwn = match => match.stageId === stage.id;
     const own = facts.matches.filter(isOwn);
     if (own.length) assertMayRemake(facts, stage, own, existing);
-    const teams = facts.teams.toSorted(
-      (a, b) => compareText(a.name, b.name) || compareText(a.id, b.id),
-    );
+    const teams = inFixtureOrder(facts.teams);
     if (teams.length < 2) throw conflict('too_few_teams', 'Enter at least two teams first.');
 
     Object.assign(stage, { legs, calendar });
@@ -62,6 +64,7 @@ export async function createFixtures(call, competitionId, { legs, existing, ...c
     const adds = own.length > 0 && existing === 'keep';
     if (!adds) await dropMatches(call.db, facts, isOwn);
     const rounds = adds ? roundsToAdd(stage, teams, own) : plannedRounds(stage, teams);
+    if (!rounds.length) throw conflict('nothing_missing', 'No match is missing.');
     facts.matches.push(...scheduled(call.settings, stage, rounds));
     assertRoom('legs', facts.matches.length);
   });

@@ -80,7 +80,10 @@ test('a late entry gets new fixtures until there is a result, and then only its 
   await fixturesOf(c);
   await c.f.team(c, 'D');
   assert.equal((await fixturesOf(c, { existing: 'replace' })).items.length, 12);
-  assert.deepEqual(await titlesFor(await c.f.as(c.teams.A.players[0])), ['New fixtures']);
+  assert.deepEqual((await titlesFor(await c.f.as(c.teams.A.players[0]))).sort(), [
+    'Fixtures are out',
+    'New fixtures',
+  ]);
 
   const [first] = await c.matches();
   await c.f.appoint(first);
@@ -130,5 +133,8 @@ test('drawing again leaves a receipt with its own pairing', async t => {
   assert.deepEqual(column(await f.referee.list('/me/receipts'), 'matchTitle'), ['A v B']);
   assert.equal(await c.bracket(), 'CA DB | ??');
   assert.ok((await titlesFor(f.referee)).includes('Match called off'));
-  assert.deepEqual(await titlesFor(await f.as(c.teams.A.players[0])), ['New draw']);
+  assert.deepEqual((await titlesFor(await f.as(c.teams.A.players[0]))).sort(), [
+    'New draw',
+    'The draw is made',
+  ]);
 });

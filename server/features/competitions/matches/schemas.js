@@ -9,6 +9,9 @@ export const matchState = s.choice(['open', 'reported']);
 export const calendarFields = { firstAt: s.instant, daysBetweenRounds: s.whole(0, 365) };
 export const calendarOptions = { minutesBetweenMatches: s.whole(0, 1440) };
 
+/** A competition's matches as the sender saw them: how many, and any one of them. */
+export const matchesSeen = s.object({ matchCount: s.integer }, { matchId: s.id });
+
 /** Where an undecided side will come from: see rules/stageText.js. */
 export const sourceSchema = s.nullable(
   s.object(

@@ -3,13 +3,15 @@ import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { deleteMatch, editMatch } from './changes.js';
-import { dateWarnings } from './dates.js';
 import { createFixtures } from './fixtures.js';
 import { createMatch } from './scheduling.js';
-import { calendarFields, calendarOptions, matchSchema } from './schemas.js';
+import { calendarFields, calendarOptions, matchSchema, matchesSeen } from './schemas.js';
+import { dateWarnings, roundWarnings } from './warnings.js';
 
 const fixture = { round: s.label, homeTeamId: s.id, awayTeamId: s.id, scheduledAt: s.instant };
 const venue = s.text(LIMITS.name, 0);
+const legs = s.whole(1, 8);
+const existing = s.choice(['replace', 'keep']);
 
 export default [
   {
@@ -27,10 +29,19 @@ export default [
     access: STAFF,
     query: s.object(
       { scheduledAt: s.instant },
-      { matchId: s.id, homeTeamId: s.id, awayTeamId: s.id },
+      { matchId: s.id, homeTeamId: s.id, awayTeamId: s.id, venue },
     ),
     reply: s.list(s.string),
     handler: async call => wholeList(await dateWarnings(call, call.params.id, call.query)),
+  },
+  {
+    route: 'GET /staff/competitions/:id/round-warnings',
+    summary:
+      'What speaks against the dates of a draw or of fixtures. Staff may use them all the same.',
+    access: STAFF,
+    query: s.object(calendarFields, { ...calendarOptions, legs, existing }),
+    reply: s.list(s.string),
+    handler: async call => wholeList(await roundWarnings(call, call.params.id, call.query)),
   },
   {
     route: 'DELETE /staff/matches/:id',
@@ -56,10 +67,7 @@ export default [
       'Make the matches in which everyone meets everyone, anew or beside the `existing` ones',
     access: STAFF,
     audited: true,
-    body: s.object(
-      { legs: s.whole(1, 8), ...calendarFields },
-      { ...calendarOptions, existing: s.choice(['replace', 'keep']) },
-    ),
+    body: s.object({ legs, ...calendarFields }, { ...calendarOptions, existing, was: matchesSeen }),
     status: 201,
     reply: s.list(matchSchema),
     handler: async call => wholeList(await createFixtures(call, call.params.id, call.body)),

@@ -3,7 +3,7 @@ import { invalid } from '../../../http/errors.js';
 import { roleChecker } from '../../people/accounts/users.js';
 import { toMatch } from '../facts/match.js';
 import { inState, lockMatch, selectMatches } from '../matches/matches.js';
-import { assertAsSeen } from '../matches/meanwhile.js';
+import { assertAsSeen, assertNotMoved } from '../matches/meanwhile.js';
 
 const selectOfficials = db =>
   db
@@ -53,9 +53,10 @@ export function listAssignments(db, user, { signed, cursor }) {
   return pageOf(query, cursor, toMatch);
 }
 
-export async function appointOfficials(call, matchId, { referees, delegateId, was }) {
+export async function appointOfficials(call, matchId, { referees, delegateId, was, scheduledAt }) {
   const { db } = call;
   const { match } = await lockMatch(db, matchId);
+  assertNotMoved(call.settings, match, scheduledAt);
   const named = referees.map(({ refereeId, role }) => ({ matchId, userId: refereeId, role }));
   if (delegateId) named.push({ matchId, userId: delegateId, role: 'delegate' });
   const before = await officialsOf(db, matchId);

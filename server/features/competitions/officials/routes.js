@@ -38,7 +38,11 @@ export default [
       {
         referees: s.array(s.object({ refereeId: s.id, role: s.choice(['main', 'assistant']) }), 8),
       },
-      { delegateId: s.nullable(s.id), was: s.array(s.object({ userId: s.id, role: s.label }), 9) },
+      {
+        delegateId: s.nullable(s.id),
+        was: s.array(s.object({ userId: s.id, role: s.label }), 9),
+        scheduledAt: s.instant,
+      },
     ),
     reply: s.list(officialSchema),
     handler: async call => wholeList(await appointOfficials(call, call.params.id, call.body)),

@@ -2,7 +2,13 @@ import { LIMITS } from '@pelota/rules/limits';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { byCompetition } from '../facts/scopes.js';
-import { calendarFields, calendarOptions, matchSchema, sourceSchema } from '../matches/schemas.js';
+import {
+  calendarFields,
+  calendarOptions,
+  matchSchema,
+  matchesSeen,
+  sourceSchema,
+} from '../matches/schemas.js';
 import { readBracket } from './bracket.js';
 import { drawCup } from './draw.js';
 import { lotSchema } from './schemas.js';
@@ -65,6 +71,7 @@ export default [
       lot: lotSchema,
       slots: s.array(s.nullable(s.id), LIMITS.cupSlots),
       thirdPlace: s.boolean,
+      was: matchesSeen,
     }),
     status: 201,
     reply: bracketSchema,

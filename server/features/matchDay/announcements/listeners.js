@@ -3,8 +3,8 @@ import { teamIdsOf } from '@pelota/rules/matches';
 import { compareText } from '@pelota/rules/text';
 import { notify } from '../../base/notifications/notify.js';
 import { namesOf } from '../../competitions/facts/match.js';
-import { membersOfTeams } from '../../competitions/teams/rosters.js';
-import { lineupNews, matchNews, officialNews, wentOff } from './news.js';
+import { delegateIdsOf, membersOfTeams } from '../../competitions/teams/rosters.js';
+import { answerNews, lineupNews, matchNews, officialNews, wentOff } from './news.js';
 
 const valuesOf = match => ({ match: namesOf(match), at: match.scheduledAt, venue: match.venue });
 
@@ -56,31 +56,44 @@ export default {
   lineupChanged: tellEach('call_up', lineupNews),
   officialsChanged: tellEach('federation', officialNews),
 
+  async callUpAnswered(call, { match, before, after }) {
+    const key = answerNews(before, after);
+    if (!key) return;
+    const delegates = await delegateIdsOf(call.db, [after.teamId]);
+    await notify(
+      call,
+      delegates.filter(id => id !== after.userId),
+      { kind: 'call_up', key, values: valuesOf(match), route: routeFor(after, match) },
+    );
+  },
+
   /** The same news of several matches reaches a person once: as the first of them, and how many `more`. */
   async matchesChanged(call, changes) {
     const timeOf = ({ before, after }) => (after ?? before).scheduledAt;
     const told = changes
       .filter(change => matchNews(change, { was: true, is: true }).length)
       .sort((a, b) => compareText(timeOf(a), timeOf(b)));
-    if (!told.length) return;
 
-    // Where new matches take the place of others, the teams hear of the whole and not of each.
-    const fresh = changes.some(wentOff) ? changes.filter(({ before }) => !before) : [];
+    // The teams hear of a draw or of fixtures as a whole, and not of each match. Only those have `turns`.
+    const replaces = changes.some(wentOff);
+    const fresh = changes.filter(({ before, after }) => !before && (replaces || after.turns));
     const all = [...told, ...fresh];
+    if (!all.length) return;
     const peopleAt = await audiences(
       call.db,
       all.flatMap(({ before, after }) => [before, after]).filter(Boolean),
     );
-    const remade =
-      fresh.length > 0 && (fresh[0].after.groupNumber ? 'fixtures.remade' : 'draw.remade');
+    const made =
+      fresh.length > 0 &&
+      `${fresh[0].after.groupNumber ? 'fixtures' : 'draw'}.${replaces ? 'remade' : 'made'}`;
 
     const messages = new Map();
     for (const change of all) {
       for (const [userId, was, is] of compared(peopleAt(change.before), peopleAt(change.after))) {
         const person = is ?? was;
-        const whole = person.teamId && remade;
+        const whole = person.teamId && (replaces || !change.before) && made;
         const coming = is && !wentOff(change) ? change.after : null;
-        for (const key of whole ? [remade] : matchNews(change, { was, is })) {
+        for (const key of whole ? [made] : matchNews(change, { was, is })) {
           const earlier = messages.get(userId + key);
           if (earlier) earlier.values.more++;
           else

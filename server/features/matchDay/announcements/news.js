@@ -36,6 +36,13 @@ export function lineupNews(before, after) {
   return before.slot === after.slot ? null : `lineup.${after.slot}`;
 }
 
+/** For the team's delegates, from a player's entry before and after their answer. */
+export function answerNews(before, after) {
+  const [was, is] = [before, after].map(entry => entry.callUp === 'declined');
+  if (was === is) return null;
+  return is ? `callUp.${after.slot}Declined` : 'callUp.back';
+}
+
 /** From an official's appointment, before and after. */
 export function officialNews(before, after) {
   if (!after) return 'official.stoodDown';

@@ -16,10 +16,24 @@ export default {
   'lineup.starter': titled('You are now a starter'),
   'lineup.substitute': titled('You are now a substitute'),
   'lineup.dropped': titled('You are no longer called up'),
-  'official.appointed': ({ match }) => ['New assignment', dutyTitle(match)],
+  'callUp.starterDeclined': titled('A starter cannot come'),
+  'callUp.substituteDeclined': titled('A substitute cannot come'),
+  'callUp.back': titled('A called-up player can come after all'),
+  'official.appointed': ({ match, at }, showTime) => [
+    'New assignment',
+    `${dutyTitle(match)}: ${showTime(at)}`,
+  ],
   'official.stoodDown': ({ match, at }, showTime) => [
     'Assignment cancelled',
     `You are no longer needed at ${dutyTitle(match)} (${showTime(at)}).`,
+  ],
+  'draw.made': ({ match }) => [
+    'The draw is made',
+    `${match.competitionName} has been drawn. Check your matches.`,
+  ],
+  'fixtures.made': ({ match }) => [
+    'Fixtures are out',
+    `You have new matches in ${match.competitionName}. Check their dates.`,
   ],
   'draw.remade': ({ match }) => [
     'New draw',
@@ -52,10 +66,13 @@ export default {
       ? `${matchTitle(match)} (${showTime(at)}) and ${more} more of your matches are to be played after all.`
       : `${matchTitle(match)} (${showTime(at)}) is to be played after all.`,
   ],
-  'match.venue': ({ match, venue }) => ['New venue', `${matchTitle(match)}: ${venue}`],
+  'match.venue': ({ match, at, venue }, showTime) => [
+    'New venue',
+    `${matchTitle(match)} (${showTime(at)}) is now at ${venue}.`,
+  ],
   'match.moved': titled('New match date'),
-  'match.postponed': ({ match }) => [
+  'match.postponed': ({ match, at }, showTime) => [
     'Match postponed',
-    `${matchTitle(match)}: a new date is to be agreed`,
+    `${matchTitle(match)} (${showTime(at)}) is postponed. A new date is to be agreed.`,
   ],
 };

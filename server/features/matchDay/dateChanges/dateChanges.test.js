@@ -144,3 +144,20 @@ test('a match stays between those that feed it and those that it feeds, and staf
     f.inDays(38),
   );
 });
+
+test('a change of opponent closes a request for its author, and hides it from the new side', async t => {
+  const f = await openLeague(t);
+  const url = `/matches/${f.match.id}/date-changes`;
+  const newcomer = await f.account(['delegate']);
+  const guests = await f.team(f.league, 'Guests', { delegates: [newcomer] });
+  const first = await f.awayDelegate.post(url, { proposedAt: f.inDays(2) });
+  await f.awayDelegate.post(`/date-changes/${first.id}/withdraw`);
+  await f.homeDelegate.post(url, { proposedAt: f.inDays(3) });
+  await f.staff.patch(`/staff/matches/${f.match.id}`, { awayTeamId: guests.id });
+  assert.deepEqual(await newcomer.list(url), []);
+  await newcomer.post(url, { proposedAt: f.inDays(4) });
+  assert.deepEqual(
+    (await f.homeDelegate.list(url)).map(request => request.endedAs ?? request.status),
+    ['open', 'teams_changed'],
+  );
+});

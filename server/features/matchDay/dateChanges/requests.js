@@ -17,6 +17,7 @@ const CLOSED = {
   withdrawn: 'This request is no longer open: it was withdrawn.',
   lapsed: 'This request is no longer open: it has lapsed.',
   replaced: 'This request is no longer open: the federation has set another date.',
+  teams_changed: "This request is no longer open: the match's teams have changed.",
 };
 
 const withComment = ({ user, now }, comments, text) =>
@@ -45,7 +46,7 @@ async function assertPossible(call, match, proposedAt) {
 export async function proposeDate(call, matchId, { proposedAt, comment }) {
   const { db, user, now } = call;
   const { match } = await lockMatch(db, matchId);
-  const { requests, delegated } = await openThreads(call, match);
+  const { requests, delegated, nextOrdinal } = await openThreads(call, match);
   assertNotBegun(match, now, 'its date cannot change');
   if (!teamIdsOf(match).every(Boolean))
     throw conflict('sides_undecided', 'A date can be proposed once both sides are known.');
@@ -64,7 +65,7 @@ export async function proposeDate(call, matchId, { proposedAt, comment }) {
     .values({
       id: newId(),
       matchId,
-      ordinal: requests.length,
+      ordinal: nextOrdinal,
       requestedByTeamId: delegated[0],
       requesterId: user.id,
       requestedAt: now,

@@ -15,7 +15,7 @@ const requestSchema = s.object({
   requestedAt: s.string,
   proposedAt: s.string,
   status: s.choice(['open', 'accepted', 'rejected', 'withdrawn']),
-  endedAs: s.nullable(s.choice(['lapsed', 'replaced'])),
+  endedAs: s.nullable(s.choice(['lapsed', 'replaced', 'teams_changed'])),
   comments: s.array(
     s.object({ authorId: s.string, authorName: s.string, text: s.string, at: s.string }),
   ),

@@ -2,7 +2,7 @@ import { hasLapsed } from '@pelota/rules/matchWeek';
 import { noAccess } from '../../../http/errors.js';
 import { sidesOfCaller } from '../matchWeek/teamSide.js';
 
-/** Closes a request that no delegate closed. It `endedAs` 'lapsed', or 'replaced' by a date from the federation. */
+/** Closes a request that no delegate closed. It `endedAs` 'lapsed', 'replaced' by a date from the federation, or 'teams_changed'. */
 export const endOpenRequest = (db, matchId, endedAs) =>
   db
     .updateTable('dateChanges')
@@ -37,12 +37,14 @@ export async function openThreads(call, match) {
     .where('matchId', '=', match.id)
     .orderBy('ordinal', 'desc')
     .execute();
-  const requests = rows.map(row => ({
+  // What was said to a former opponent is not for the new one.
+  const shown = rows.filter(row => !row.opponentLeft || delegated.includes(row.requestedByTeamId));
+  const requests = shown.map(row => ({
     ...row,
     ...(hasLapsed(row, match, now) && { status: 'withdrawn', endedAs: 'lapsed' }),
     comments: JSON.parse(row.comments),
     mayAnswer: answersRequest(row, user, delegated),
     mayWithdraw: delegated.includes(row.requestedByTeamId),
   }));
-  return { requests, delegated };
+  return { requests, delegated, nextOrdinal: (rows[0]?.ordinal ?? -1) + 1 };
 }

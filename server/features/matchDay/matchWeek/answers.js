@@ -1,6 +1,7 @@
 import { surveyErrors } from '@pelota/rules/matchWeek';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { lockMatch } from '../../competitions/matches/matches.js';
+import { assertNotMoved } from '../../competitions/matches/meanwhile.js';
 import { assertNotBegun, sidesOfCaller } from './teamSide.js';
 
 export const toAnswer = row => ({ ...row, available: Boolean(row.available) });
@@ -8,11 +9,28 @@ export const toAnswer = row => ({ ...row, available: Boolean(row.available) });
 const ownRow = (db, table, matchId, userId) =>
   db.updateTable(table).where('matchId', '=', matchId).where('userId', '=', userId);
 
-export async function answerSurvey(call, matchId, { available, reason }) {
+/** Sets the caller's call-up to `next(present)`. Gives false if they have none. */
+async function answerCallUp(call, match, next) {
+  const { db, user } = call;
+  const before = await db
+    .selectFrom('lineupEntries')
+    .selectAll()
+    .where('matchId', '=', match.id)
+    .where('userId', '=', user.id)
+    .executeTakeFirst();
+  if (!before) return false;
+  const callUp = next(before.callUp);
+  await ownRow(db, 'lineupEntries', match.id, user.id).set({ callUp }).execute();
+  await call.emit('callUpAnswered', { match, before, after: { ...before, callUp } });
+  return true;
+}
+
+export async function answerSurvey(call, matchId, { available, reason, scheduledAt }) {
   const { db, user, now } = call;
   const { match } = await lockMatch(db, matchId);
   await sidesOfCaller(call, match);
   assertNotBegun(match, now, 'its survey is closed');
+  assertNotMoved(call.settings, match, scheduledAt);
   assertValid(surveyErrors({ available, reason }));
 
   const answer = {
@@ -25,26 +43,22 @@ export async function answerSurvey(call, matchId, { available, reason }) {
     .values({ matchId, userId: user.id, ...answer })
     .onConflict(on => on.columns(['matchId', 'userId']).doUpdateSet(answer))
     .execute();
-  const callUp = ownRow(db, 'lineupEntries', matchId, user.id);
-  await (
-    available
-      ? callUp.set({ callUp: 'called' }).where('callUp', '=', 'declined')
-      : callUp.set({ callUp: 'declined' })
-  ).execute();
+  await answerCallUp(call, match, present => {
+    if (!available) return 'declined';
+    return present === 'declined' ? 'called' : present;
+  });
   return toAnswer({ matchId, userId: user.id, ...answer });
 }
 
 /** Confirming takes back an earlier "no", so that the two answers never disagree. */
-export async function confirmCallUp(call, matchId) {
+export async function confirmCallUp(call, matchId, { scheduledAt }) {
   const { db, user, now } = call;
   const { match } = await lockMatch(db, matchId);
   await sidesOfCaller(call, match);
   assertNotBegun(match, now, 'its call-up is closed');
-  const entry = await ownRow(db, 'lineupEntries', matchId, user.id)
-    .set({ callUp: 'confirmed' })
-    .returning('userId')
-    .executeTakeFirst();
-  if (!entry) throw conflict('not_called_up', 'You are not called up for this match.');
+  assertNotMoved(call.settings, match, scheduledAt);
+  if (!(await answerCallUp(call, match, () => 'confirmed')))
+    throw conflict('not_called_up', 'You are not called up for this match.');
   await ownRow(db, 'surveyAnswers', matchId, user.id)
     .set({ available: 1, reason: null, answeredAt: now })
     .where('available', '=', 0)

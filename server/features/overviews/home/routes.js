@@ -4,7 +4,7 @@ import { matchSchema } from '../../competitions/matches/schemas.js';
 import { readHome } from './home.js';
 
 const taskSchema = s.object({
-  kind: s.choice(['survey', 'call_up', 'date_change', 'receipt', 'report', 'invoice']),
+  kind: s.choice(['survey', 'call_up', 'lineup', 'date_change', 'receipt', 'report', 'invoice']),
   subjectId: s.string,
   subject: s.string,
   at: s.maybeString,

@@ -51,6 +51,18 @@ async function dateChangesToAnswer({ db, user, now }, matches) {
   });
 }
 
+async function lineupsToMend({ db, user }, matches) {
+  if (!user.roles.includes('delegate')) return [];
+  const gaps = await db
+    .selectFrom('lineupEntries')
+    .select('matchId')
+    .where('teamId', 'in', selectMemberships(db, user).where('role', '=', 'delegate'))
+    .where('slot', '=', 'starter')
+    .where('callUp', '=', 'declined')
+    .execute();
+  return matches.filter(match => gaps.some(gap => gap.matchId === match.id));
+}
+
 const hasAnswered = match => match.survey || match.callUp?.status === 'confirmed';
 
 async function teamTasks(call) {
@@ -59,6 +71,7 @@ async function teamTasks(call) {
   const horizon = addDays(call.now, SURVEY_DAYS).toISOString();
   return [
     ...(await dateChangesToAnswer(call, matches)).map(match => about('date_change', match)),
+    ...(await lineupsToMend(call, dated)).map(match => about('lineup', match)),
     ...dated
       .filter(match => match.callUp?.status === 'called')
       .map(match => about('call_up', match)),

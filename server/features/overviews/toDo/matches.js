@@ -8,6 +8,7 @@ import { unavailableOfficials } from '../../competitions/officials/availability.
 import { officialsOfAll } from '../../competitions/officials/officials.js';
 import { reviewsOf, selectToReview } from '../../matchDay/reports/review.js';
 import { validatedAs } from '../../people/accounts/users.js';
+import { clashesAhead } from './week.js';
 
 const REFEREE_DAYS = 21;
 const OVERDUE_HOURS = 6;
@@ -79,7 +80,8 @@ export const NEEDS = {
   eligibility: toReview(sql`marks <> '[]'`),
   incident: toReview(sql`"hasIncident" = 1`),
   score: toReview(sql`"impossibleScore" = 1`),
-  cover: (query, _, unavailable) =>
+  clash: (query, _, { clashes }) => inState(query).where(among('matches.id', [...clashes.keys()])),
+  cover: (query, _, { unavailable }) =>
     inState(query).where(
       among(
         'matches.id',
@@ -96,8 +98,9 @@ export async function listForStaff(call, { needs, cursor, ...filters }) {
     .select('reports.status as reportStatus')
     .where(await inRound(db, filters));
   const unavailable = await unavailableOfficials(call);
+  const clashes = needs === 'clash' ? await clashesAhead(call) : new Map();
   const page = await pageOf(
-    needs ? NEEDS[needs](query, call, unavailable) : inState(query),
+    needs ? NEEDS[needs](query, call, { unavailable, clashes }) : inState(query),
     cursor,
     toMatch,
   );
@@ -113,6 +116,7 @@ export async function listForStaff(call, { needs, cursor, ...filters }) {
     ...page,
     items: page.items.map(match => ({
       ...match,
+      marks: clashes.get(match.id) ?? [],
       review: reviews.get(match.id) ?? null,
       officials: officials
         .filter(official => official.matchId === match.id)

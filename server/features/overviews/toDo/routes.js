@@ -8,6 +8,8 @@ import { listHeldUp } from './heldUp.js';
 import { NEEDS, listForStaff } from './matches.js';
 import { MARKS, readWeek } from './week.js';
 
+const marks = s.array(s.object({ kind: s.choice(MARKS), name: s.maybeString }));
+
 export default [
   {
     route: 'GET /staff/calendar',
@@ -21,7 +23,7 @@ export default [
           endsAt: s.string,
           booked: s.boolean,
           officials: s.array(officialSchema),
-          marks: s.array(s.object({ kind: s.choice(MARKS), name: s.maybeString })),
+          marks,
         }),
       ),
       referees: s.array(s.object({ id: s.string, fullName: s.string, daysOff: s.array(s.string) })),
@@ -56,6 +58,7 @@ export default [
     reply: s.list(
       s.extend(matchSchema, {
         officials: s.array(s.extend(officialSchema, { unavailable: s.boolean })),
+        marks,
         reportStatus: s.maybeString,
         review: s.nullable(s.object({ revision: s.integer, concerns: s.array(s.string) })),
       }),

@@ -1,33 +1,27 @@
-import { doubleBookings, endOf } from '@pelota/rules/calendar';
+import { doubleBookings } from '@pelota/rules/calendar';
 import { teamIdsOf, teamName } from '@pelota/rules/matches';
 import { compareNames, compareText, fold } from '@pelota/rules/text';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
-import { among } from '../../../db/rows.js';
 import { dayIn } from '../../../services/calendar.js';
-import { toStage } from '../../competitions/facts/competition.js';
-import { byId, toMatch } from '../../competitions/facts/match.js';
+import { byId } from '../../competitions/facts/match.js';
+import { withEnds } from '../../competitions/matches/dates.js';
 import { betweenDays, inState, selectMatches } from '../../competitions/matches/matches.js';
 import { refereesBetween } from '../../competitions/officials/candidates.js';
 import { officialsOfAll } from '../../competitions/officials/officials.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
 
-export const MARKS = ['court', 'team', 'official', 'unavailable', 'noReferee'];
+const CLASH_DAYS = 90;
+const CLASHES = ['court', 'team', 'official'];
+export const MARKS = [...CLASHES, 'unavailable', 'noReferee'];
 
 async function matchesBetween({ db, settings }, days) {
   const rows = await inState(selectMatches(db).where(betweenDays(settings, days))).execute();
-  const stages = await db
-    .selectFrom('stages')
-    .select(['id', 'name', 'kind', 'plan'])
-    .where(among('id', [...new Set(rows.map(row => row.stageId))]))
-    .execute();
-  const stageOf = byId(stages.map(toStage));
   const matches = byId(
-    rows.map(row => ({
-      ...toMatch(row),
+    (await withEnds(db, rows)).map(row => ({
+      ...row,
       day: dayIn(settings.timeZone, row.scheduledAt),
-      endsAt: endOf(row.scheduledAt, stageOf.get(row.stageId)),
       booked: !row.ending && !row.postponed,
       officials: [],
     })),
@@ -92,4 +86,18 @@ export async function readWeek(call, from) {
           compareText(a.day, b.day) || !a.venue - !b.venue || compareNames(a.venue, b.venue),
       ),
   };
+}
+
+/** The marks of what is booked twice in the coming months, by the id of each match that has any. */
+export async function clashesAhead(call) {
+  const [from, to] = [0, CLASH_DAYS].map(days =>
+    dayIn(call.settings.timeZone, addDays(call.now, days)),
+  );
+  const booked = (await matchesBetween(call, { from, to })).filter(match => match.booked);
+  const marksOf = await marker(call.db, booked, []);
+  return new Map(
+    booked
+      .map(match => [match.id, marksOf(match).filter(({ kind }) => CLASHES.includes(kind))])
+      .filter(([, marks]) => marks.length),
+  );
 }

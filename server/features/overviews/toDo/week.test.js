@@ -46,3 +46,19 @@ test('officials named from an old page do not replace those named since', async 
     /changed meanwhile/,
   );
 });
+
+test('To do lists what delegates booked twice by agreeing a date', async t => {
+  const f = await openLeague(t);
+  const proposedAt = f.inDays(40);
+  await f.schedule(f.league, f.third, await f.team(f.league, 'Guests'), {
+    scheduledAt: proposedAt,
+  });
+  const clashes = async () =>
+    (await f.staff.list('/staff/matches?needs=clash')).map(match =>
+      column(match.marks, 'kind').join(' '),
+    );
+  assert.deepEqual(await clashes(), []);
+  const { id } = await f.homeDelegate.post(`/matches/${f.match.id}/date-changes`, { proposedAt });
+  await f.awayDelegate.post(`/date-changes/${id}/accept`);
+  assert.deepEqual(await clashes(), ['court official', 'court official']);
+});
