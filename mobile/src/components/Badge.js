@@ -30,6 +30,7 @@ const STATUS_TONES = {
   withdrawn: 'muted',
   lapsed: 'muted',
   replaced: 'muted',
+  teams_changed: 'muted',
 };
 
 /** The status of a license, a receipt or a date change. */

@@ -11,14 +11,19 @@ import { Note } from './Text';
 const FAILURES = {
   offline: { icon: 'cloud-off-outline', title: 'You are offline' },
   no_access: { icon: 'lock-outline', title: 'Not for this account' },
-  not_found: { icon: 'help-circle-outline', title: 'Not found' },
+  not_found: {
+    icon: 'help-circle-outline',
+    title: 'Not found',
+    line: 'The federation has deleted or replaced this, or the link is wrong.',
+    action: null,
+  },
   sign_in_needed: { icon: 'account-lock-outline', title: 'For members' },
   sides_undecided: { icon: 'timer-sand', title: 'Not yet' },
 };
 
 function Failure({ error, onRetry }) {
   const navigation = useNavigation();
-  useAnnouncement(error.message);
+  useAnnouncement(FAILURES[error.code]?.line ?? error.message);
   const action =
     error.status === 401
       ? { title: 'Sign in', onPress: () => navigation.navigate('SignIn') }
@@ -27,9 +32,9 @@ function Failure({ error, onRetry }) {
     <EmptyState
       icon="alert-circle-outline"
       title="That did not load"
-      {...FAILURES[error.code]}
       line={error.message}
       action={action}
+      {...FAILURES[error.code]}
     />
   );
 }

@@ -1,5 +1,14 @@
 import { screen } from '@testing-library/react-native';
-import { enter, sees, seesNo, setOnline, signIn, switchPhoneTo, tap } from '../../../testing/phone';
+import {
+  enter,
+  leaveAndReturn,
+  sees,
+  seesNo,
+  setOnline,
+  signIn,
+  switchPhoneTo,
+  tap,
+} from '../../../testing/phone';
 import { openLeague } from '../../../testing/standIn';
 
 test('survey reason: "no" is blocked without one, and with one the task leaves Home', async () => {
@@ -95,4 +104,19 @@ test("the named substitutes head the referee's Coming on list", async () => {
   const offered = await screen.findAllByRole('radio', { name: /Zuriñe|Unai/ });
   expect(offered).toHaveLength(2);
   expect(offered[0]).toHaveTextContent(/Zuriñe/);
+});
+
+test('an answer for a date that has since changed is refused, and a deleted match says so', async () => {
+  const f = await openLeague();
+  await signIn(f, f.player);
+  await tap(/Answer the survey/, 'Yes');
+  await f.staff.patch(`/staff/matches/${f.match.id}`, { scheduledAt: f.inDays(3) });
+  await tap('Send answer');
+  await sees(/has moved to Sat 13 Mar/);
+  expect((await f.player.list('/me/matches'))[0].survey).toBeNull();
+
+  await f.staff.delete(`/staff/matches/${f.match.id}`);
+  await leaveAndReturn();
+  await sees(/The federation has deleted or replaced this/);
+  await seesNo('Try again');
 });

@@ -77,7 +77,7 @@ test("the ranking opens on the player's own, shows where points came from, and s
   await enter('Find a player', 'goni');
   await sees('In other rankings');
   await tap(/Ander Goñi/, /^Where the 2 points of Ander Goñi/);
-  await sees('Level on all counts');
+  await sees(/^Shared place: set difference \+\d+, points difference \+\d+$/);
 
   setOnline(false);
   await enter('Find a player', 'saenz diego');

@@ -11,6 +11,6 @@ export const orderNote = ({ table = DEFAULT_TABLE, format }, byProgress) =>
 /** What parted a row from those on the same points. */
 export function tiebreakLine({ tiebreak }, format) {
   const name = { sets: 'setDifference', points: 'pointDifference' }[tiebreak] ?? tiebreak;
-  if (name === 'level') return 'Level on all counts';
+  if (name === 'level') return 'Shares this place';
   return isHeadToHead(name) ? 'On head-to-head' : `On ${tiebreakWords(name, format)}`;
 }

@@ -16,6 +16,8 @@ import { answerDateChange } from '../endpoints';
 const ENDINGS = {
   lapsed: 'It was not answered in time.',
   replaced: 'The federation set another date.',
+  teams_changed:
+    "The match's teams changed, which closed this request. Propose the date again if you still need it.",
 };
 
 function Answer({ request: { id, mayAnswer, mayWithdraw }, write }) {

@@ -10,6 +10,7 @@ import { useDeviceDrafts } from '../../reports/drafts/useDeviceDrafts';
 const KINDS = {
   report: { title: 'Finish the report', icon: 'scoreboard', screen: 'Report' },
   date_change: { title: 'Answer a date change', icon: 'calendar-sync', screen: 'DateChange' },
+  lineup: { title: 'Replace a starter who cannot come', icon: 'bullhorn', screen: 'MyMatch' },
   call_up: { title: 'Confirm your call-up', icon: 'bullhorn', screen: 'MyMatch' },
   survey: { title: 'Answer the survey', icon: 'calendar-question', screen: 'MyMatch' },
   receipt: { title: 'Sign a receipt', icon: 'receipt-text', screen: 'Receipt' },

@@ -4,13 +4,19 @@ import { Fault } from '../../../components/Text';
 import { confirmCallUp } from '../endpoints';
 
 /** Confirms a call-up with one tap, while there is one to confirm. */
-export function ConfirmButton({ match: { id, callUp, begun } }) {
+export function ConfirmButton({ match: { id, callUp, begun, scheduledAt } }) {
   const { send, busy, error } = useWrite(confirmCallUp);
   return (
     <>
       <Fault>{error?.message}</Fault>
       {callUp?.status === 'called' && !begun && (
-        <Button small title="Confirm" icon="check" busy={busy} onPress={() => send({ id })} />
+        <Button
+          small
+          title="Confirm"
+          icon="check"
+          busy={busy}
+          onPress={() => send({ id, body: { scheduledAt } })}
+        />
       )}
     </>
   );

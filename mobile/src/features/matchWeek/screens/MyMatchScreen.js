@@ -35,10 +35,12 @@ export function MyMatchScreen({ navigation, route }) {
                   </Note>
                 ) : (
                   <SurveyForm
-                    key={JSON.stringify(match.survey)}
+                    key={JSON.stringify([match.scheduledAt, match.survey])}
                     survey={match.survey}
                     busy={busy}
-                    onAnswer={body => send({ id, body })}
+                    onAnswer={answer =>
+                      send({ id, body: { ...answer, scheduledAt: match.scheduledAt } })
+                    }
                   />
                 )}
                 <Fault>{error?.message}</Fault>

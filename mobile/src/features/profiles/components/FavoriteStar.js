@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useList, useWrite } from '../../../api/hooks';
 import { IconButton } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
+import { ignoreSecondTap } from '../../../components/doubleTap';
 import { useIsMember, useUser } from '../../../user/useUser';
 import { addFavorite, listFavorites, removeFavorite } from '../endpoints';
 
@@ -37,6 +38,7 @@ export function FavoriteStar({ teamId, label = 'Favorite' }) {
   const [explaining, setExplaining] = useState(false);
 
   function toggle() {
+    ignoreSecondTap();
     if (member) flip();
     else if (user) setExplaining(true);
     else navigation.navigate('SignIn');

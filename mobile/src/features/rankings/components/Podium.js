@@ -12,6 +12,21 @@ const STEPS = [
 ];
 const MOST_NAMED = 3;
 
+/** Names that share a step stand too close together for a thumb, so their rows below open them. */
+function Names({ players, width }) {
+  const names = players.map(({ userId, name }) => (
+    <View key={userId}>
+      <FittedName centred name={name} size={13} width={width} />
+    </View>
+  ));
+  if (players.length > 1) return <View style={styles.names}>{names}</View>;
+  return (
+    <ProfileLink playerId={players[0].userId} label={players[0].name}>
+      {names}
+    </ProfileLink>
+  );
+}
+
 function Step({ place, plinth, avatar, players, more }) {
   const width = Math.min(useWindowDimensions().width, PHONE_WIDTH) / STEPS.length - gap.x4;
   const first = place === 1;
@@ -34,11 +49,7 @@ function Step({ place, plinth, avatar, players, more }) {
           {more && '+'} players level
         </Text>
       ) : (
-        players.map(({ userId, name }) => (
-          <ProfileLink key={userId} playerId={userId} label={name}>
-            <FittedName centred name={name} size={13} width={width} />
-          </ProfileLink>
-        ))
+        <Names players={players} width={width} />
       )}
       <View
         role="img"
@@ -80,6 +91,7 @@ const styles = StyleSheet.create({
   podium: { flexDirection: 'row', alignItems: 'flex-end', justifyContent: 'center', gap: gap.x1 },
   step: { ...layout.fill, maxWidth: 140 },
   faces: { flexDirection: 'row', justifyContent: 'center' },
+  names: { gap: gap.x1, paddingVertical: gap.x2 },
   crowd: { paddingVertical: gap.x3 },
   plinth: {
     ...layout.centre,

@@ -18,6 +18,11 @@ const AVATAR_FROM_WIDTH = 360;
 const DIFFERENCES = { sets: setDifference, points: pointDifference };
 
 function Parted({ row, format }) {
+  // Those who share a place may still have been parted from others on the same points.
+  if (row.tiebreak === 'level')
+    return (
+      <Note tone="faint">{`Shared place: set difference ${signed(setDifference(row))}, points difference ${signed(pointDifference(row))}`}</Note>
+    );
   const figure = DIFFERENCES[row.tiebreak]?.(row);
   const line = tiebreakLine(row, format);
   return <Note tone="faint">{figure === undefined ? line : `${line} (${signed(figure)})`}</Note>;
