@@ -148,6 +148,20 @@ thead th {
 form .warning {
   margin-bottom: 0.9rem;
 }
+.pinned {
+  position: sticky;
+  bottom: 1rem;
+  align-items: center;
+  justify-content: space-between;
+  padding: 0.75rem 1rem;
+  border: 1px solid #ff8f00;
+  border-radius: var(--pico-border-radius);
+  background: var(--pico-background-color);
+}
+.pinned p {
+  flex: 1;
+  margin: 0;
+}
 .day {
   overflow-x: auto;
 }

@@ -1,4 +1,4 @@
-import { scoreLine } from '@pelota/rules/matches';
+import { matchTitle, scoreLine } from '@pelota/rules/matches';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { isMatch } from 'date-fns/isMatch';
@@ -14,28 +14,24 @@ import { Warnings } from '../parts/Warnings.jsx';
 import { useClock } from '../time.js';
 import { ChangeMatch, matchCell } from './competition/MatchTable.jsx';
 import { Officials } from './competition/Officials.jsx';
+import { markLine } from './matches/marks.js';
 import { RefereeChoice } from './matches/RefereeChoice.jsx';
 
 const DAY = 'yyyy-MM-dd';
-
-const MARKS = {
-  court: () => 'The court is booked twice.',
-  team: name => `${name} is booked twice.`,
-  official: name => `${name} is booked twice.`,
-  unavailable: name => `${name} is unavailable.`,
-  noReferee: () => 'No main referee.',
-};
 
 const isDay = text => /^(19|2[01])\d\d-\d\d-\d\d$/.test(text) && isMatch(text, DAY);
 
 const marked = (content, { marks }, ...kinds) => (
   <>
     {content}
-    <Warnings
-      lines={marks
-        .filter(({ kind }) => kinds.includes(kind))
-        .map(({ kind, name }) => MARKS[kind](name))}
-    />
+    <Warnings lines={marks.filter(({ kind }) => kinds.includes(kind)).map(markLine)} />
+  </>
+);
+
+const matchAndState = match => (
+  <>
+    {matchCell(match)}
+    {!match.booked && <div>{match.ending ? scoreLine(match) : inWords(match.status)}</div>}
   </>
 );
 
@@ -46,20 +42,22 @@ const actions = match => (
   </>
 );
 
-function Days({ matches, referees }) {
+function Days({ matches, referees, onRefusal }) {
   const clock = useClock();
   if (!matches.length)
     return <p className="quiet">No matches in these seven days. Try another week.</p>;
   const refereeCell = match =>
     match.booked ? (
-      <RefereeChoice match={match} matches={matches} referees={referees} />
+      <RefereeChoice match={match} matches={matches} referees={referees} onRefusal={onRefusal} />
     ) : (
-      <span className="quiet">{match.ending ? scoreLine(match) : inWords(match.status)}</span>
+      <span className="quiet">
+        {match.officials.find(({ role }) => role === 'main')?.fullName ?? 'Nobody'}
+      </span>
     );
   const columns = {
     Venue: match => marked(match.venue || <span className="quiet">No venue</span>, match, 'court'),
     Time: match => clock.show(match.scheduledAt, 'HH:mm'),
-    Match: match => marked(matchCell(match), match, 'team'),
+    Match: match => marked(matchAndState(match), match, 'team'),
     Referee: match => marked(refereeCell(match), match, 'official', 'unavailable', 'noReferee'),
   };
   return [...new Set(matches.map(match => match.day))].map(day => (
@@ -80,6 +78,8 @@ export function Matches() {
   const today = useClock().show(Date.now(), DAY);
   const from = isDay(params.get('from')) ? params.get('from') : today;
   const [typed, setTyped] = useState(null);
+  // Kept here, since the row that was refused may have left the page.
+  const [refusal, setRefusal] = useState(null);
   const show = day => setParams({ from: day }, { replace: true });
   function type({ target: { value } }) {
     setTyped(value);
@@ -106,7 +106,21 @@ export function Matches() {
   );
   return (
     <Part page title="Matches" actions={weeks}>
-      <Loaded read={useRead(`/staff/calendar?from=${from}`)}>{week => <Days {...week} />}</Loaded>
+      <Loaded read={useRead(`/staff/calendar?from=${from}`)}>
+        {week => <Days {...week} onRefusal={setRefusal} />}
+      </Loaded>
+      {refusal && (
+        <div className="bar pinned">
+          <p role="alert">
+            <strong>{`The referee of ${matchTitle(refusal.match)} was not changed.`}</strong>
+            <br />
+            {refusal.message}
+          </p>
+          <button className="outline" onClick={() => setRefusal(null)}>
+            Close
+          </button>
+        </div>
+      )}
     </Part>
   );
 }

@@ -3,7 +3,7 @@ import { useList } from '../api.js';
 import { Action } from '../parts/Form.jsx';
 import { Part } from '../parts/Part.jsx';
 import { Rows } from '../parts/Table.jsx';
-import { MatchTable, ReviewTable } from './competition/MatchTable.jsx';
+import { ClashTable, MatchTable, ReviewTable } from './competition/MatchTable.jsx';
 import { HeldUp } from './competition/stages/HeldUp.jsx';
 import { LicenseTable } from './Licenses.jsx';
 import { MemberTable } from './Members.jsx';
@@ -52,6 +52,9 @@ export function ToDo() {
       </Part>
       <Part title="Reports overdue">
         <MatchTable params={{ needs: 'report' }} empty="No report is overdue." />
+      </Part>
+      <Part title="Double bookings">
+        <ClashTable />
       </Part>
       <Part title="Postponed matches with no new date">
         <MatchTable params={{ needs: 'date' }} empty="No match is waiting for a date." />

@@ -22,11 +22,16 @@ export function Form({ initial, submit, button, onCancel, children }) {
     setRefusal(marked ? `Check “${marked.labels[0].textContent}”.` : errors.root?.message);
   }, [errors.root, isSubmitting]);
 
+  // A moved match's row may leave the page with its dialog, so that waits until the form is closed.
+  const moved = useRef(false);
+  useEffect(() => () => moved.current && dispatch(readAgain()), [dispatch]);
+
   async function run(values) {
     try {
       await submit(values, send, form);
     } catch ({ code, message, fields = {}, hints = fields }) {
       if (code === 'changed_meanwhile') dispatch(readAgain());
+      if (code === 'match_moved') moved.current = true;
       const shown = Object.keys(fields).filter(name => isSingleValue(form.getValues(name)));
       for (const name of shown) form.setError(name, { message: hints[name] });
       form.setError('root', { message });

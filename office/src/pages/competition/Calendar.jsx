@@ -1,17 +1,31 @@
 import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/calendar';
 import { roundLabel } from '@pelota/rules/rounds';
 import { isOpenLeague, plannedCount } from '@pelota/rules/stages';
-import { useNavigate } from 'react-router';
+import { useWatch } from 'react-hook-form';
+import { useNavigate, useParams } from 'react-router';
 import { useList } from '../../api.js';
 import { MATCHES_CSV } from '../../downloads.js';
 import { Select, Time, Whole } from '../../parts/fields.jsx';
 import { Action } from '../../parts/Form.jsx';
 import { namedOptions } from '../../parts/options.js';
 import { Part } from '../../parts/Part.jsx';
+import { AskedWarnings } from '../../parts/Warnings.jsx';
 import { DrawFields, drawBody } from './Draw.jsx';
 import { MatchFields, MatchTable } from './MatchTable.jsx';
 
 const WEEKLY = { daysBetweenRounds: 7, minutesBetweenMatches: MINUTES_BETWEEN_MATCHES };
+
+function RoundWarnings() {
+  const { id } = useParams();
+  const { firstAt, daysBetweenRounds, minutesBetweenMatches, legs, existing } = useWatch();
+  return (
+    <AskedWarnings
+      url={`/staff/competitions/${id}/round-warnings`}
+      params={{ firstAt, daysBetweenRounds, minutesBetweenMatches, legs, existing }}
+      ready={firstAt}
+    />
+  );
+}
 
 const DATES = (
   <>
@@ -20,16 +34,17 @@ const DATES = (
       <Whole name="daysBetweenRounds" label="Days between rounds" />
     </div>
     <Whole name="minutesBetweenMatches" label="Minutes between matches at one venue" />
+    <RoundWarnings />
   </>
 );
 
-function Fixtures({ competition: { id, matchCount, reportedCount }, teams, stages: [stage] }) {
+function Fixtures({ competition: { id, matchCount, reportedCount }, teams, stages: [stage], was }) {
   const action = (name, existing, words) => (
     <Action
       main={!existing}
       name={name}
       route={`POST /staff/competitions/${id}/fixtures`}
-      initial={{ ...WEEKLY, legs: stage.legs ?? 2, existing }}
+      initial={{ ...WEEKLY, legs: stage.legs ?? 2, existing, was }}
     >
       <p>{words}</p>
       <Whole name="legs" label="Times that each pair meets" />
@@ -61,7 +76,7 @@ function Fixtures({ competition: { id, matchCount, reportedCount }, teams, stage
   );
 }
 
-function Actions({ competition, teams, stages }) {
+function Actions({ competition, teams, stages, was }) {
   const { id, kind, matchCount, reportedCount } = competition;
   const ofGroups = stages.filter(stage => stage.kind === 'groups');
   if (!ofGroups.length) {
@@ -73,9 +88,10 @@ function Actions({ competition, teams, stages }) {
           main
           name={matchCount ? 'Draw again' : 'Make the draw'}
           route={`POST /staff/competitions/${id}/draw`}
-          initial={{ ...WEEKLY, by: 'seeds', seedCount: 0, slotCount: teams.length }}
+          initial={{ ...WEEKLY, by: 'seeds', seedCount: 0, slotCount: teams.length, was }}
           toBody={values => ({
             ...drawBody(values),
+            was: values.was,
             minutesBetweenMatches: values.minutesBetweenMatches,
           })}
         >
@@ -93,7 +109,7 @@ function Actions({ competition, teams, stages }) {
   }
   return (
     <>
-      <Fixtures competition={competition} teams={teams} stages={stages} />
+      <Fixtures was={was} competition={competition} teams={teams} stages={stages} />
       <Action
         name="Add match"
         route="POST /staff/matches"
@@ -112,9 +128,12 @@ export function Calendar({ competition, teams, stages }) {
   const navigate = useNavigate();
   const rounds = useList(`/competitions/${competition.id}/rounds`).data ?? [];
   const names = [...new Set(rounds.map(({ round }) => round))];
+  // A dialog keeps this from when it was opened, so that it cannot replace a colleague's work unseen.
+  const matches = useList('/staff/matches', { competitionId: competition.id }).data;
+  const was = { matchCount: competition.matchCount, matchId: matches?.[0]?.id };
   const actions = teams.length > 1 && (
     <>
-      <Actions competition={competition} teams={teams} stages={stages} />
+      {matches && <Actions competition={competition} teams={teams} stages={stages} was={was} />}
       <button className="outline" onClick={() => navigate('plan')}>
         {competition.matchCount ? 'Add a stage' : 'Plan stages'}
       </button>

@@ -3,29 +3,24 @@ import { rulingMark } from '@pelota/rules/rulings';
 import { roundTitle } from '@pelota/rules/stageText';
 import { useWatch } from 'react-hook-form';
 import { Link } from 'react-router';
-import { useDebounce } from 'use-debounce';
-import { useList } from '../../api.js';
 import { Input, SelectFrom, Time } from '../../parts/fields.jsx';
 import { Action, Delete, Edit } from '../../parts/Form.jsx';
 import { inWords } from '../../parts/options.js';
 import { Table } from '../../parts/Table.jsx';
-import { Warnings } from '../../parts/Warnings.jsx';
+import { AskedWarnings, Warnings } from '../../parts/Warnings.jsx';
 import { When } from '../../parts/When.jsx';
+import { markLine } from '../matches/marks.js';
 import { Officials } from './Officials.jsx';
 import { ReplaceTeam } from './rulings/MatchRulings.jsx';
 
 function DateWarnings() {
-  const { id: matchId, competitionId, homeTeamId, awayTeamId, scheduledAt: typed } = useWatch();
-  const [scheduledAt] = useDebounce(typed, 200);
-  const { data } = useList(
-    `/staff/competitions/${competitionId}/date-warnings`,
-    { matchId, homeTeamId, awayTeamId, scheduledAt },
-    { skip: !scheduledAt },
-  );
+  const { id: matchId, competitionId, homeTeamId, awayTeamId, scheduledAt, venue } = useWatch();
   return (
-    <div role="status">
-      <Warnings lines={data ?? []} />
-    </div>
+    <AskedWarnings
+      url={`/staff/competitions/${competitionId}/date-warnings`}
+      params={{ matchId, homeTeamId, awayTeamId, scheduledAt, venue }}
+      ready={scheduledAt}
+    />
   );
 }
 
@@ -40,8 +35,8 @@ export const MatchFields = ({ competitionId }) => (
       </div>
     )}
     <Time name="scheduledAt" label="Date and time" />
-    <DateWarnings />
     <Input name="venue" label="Venue" optional />
+    <DateWarnings />
   </>
 );
 
@@ -157,5 +152,19 @@ export const ReviewTable = () => (
     columns={REVIEW_COLUMNS}
     actions={dealtWith}
     empty="No signed report has an incident or a mark waiting."
+  />
+);
+
+const CLASH_COLUMNS = {
+  Match: COLUMNS.Match,
+  When: COLUMNS.When,
+  Clash: match => <Warnings lines={match.marks.map(markLine)} />,
+};
+
+export const ClashTable = () => (
+  <MatchTable
+    params={{ needs: 'clash' }}
+    columns={CLASH_COLUMNS}
+    empty="No court, team or official is booked twice in the next three months."
   />
 );

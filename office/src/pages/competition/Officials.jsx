@@ -37,8 +37,9 @@ function RefereeChoices({ matchId, assistants }) {
   );
 }
 
-const toBody = ({ refereeIds, delegates, was }) => ({
+const toBody = ({ refereeIds, delegates, was, scheduledAt }) => ({
   was,
+  scheduledAt,
   referees: refereeIds
     .map((refereeId, index) => ({ refereeId, role: index ? 'assistant' : 'main' }))
     .filter(referee => referee.refereeId),
@@ -58,7 +59,12 @@ export function Officials({ match }) {
       button="Save"
       route={`PUT /staff/matches/${match.id}/officials`}
       toBody={toBody}
-      initial={{ refereeIds, delegates: named('delegate'), was: match.officials }}
+      initial={{
+        refereeIds,
+        delegates: named('delegate'),
+        was: match.officials,
+        scheduledAt: match.scheduledAt,
+      }}
     >
       <RefereeChoices matchId={match.id} assistants={refereeIds.length} />
       <People

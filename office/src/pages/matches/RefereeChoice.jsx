@@ -17,12 +17,11 @@ const withMain = (officials, main, refereeId) => ({
 });
 
 /** Appoints a match's main referee as soon as one is chosen. `matches` tell who is busy. */
-export function RefereeChoice({ match, matches, referees }) {
+export function RefereeChoice({ match, matches, referees, onRefusal }) {
   const send = useSend();
   const dispatch = useDispatch();
   const [chosen, setChosen] = useState(null);
   const [saved, setSaved] = useState(null);
-  const [error, setError] = useState(null);
   // Keys step through a closed list one name at a time, and each of those would be appointed and
   // told. So a choice by key waits for Enter, or for the focus to leave.
   const keys = useRef({ down: false, waiting: false });
@@ -31,15 +30,15 @@ export function RefereeChoice({ match, matches, referees }) {
   const main = officials.find(({ role }) => role === 'main');
   async function appoint(refereeId) {
     keys.current.waiting = false;
-    setError(null);
+    onRefusal(null);
     try {
-      const { items } = await send(
-        `PUT /staff/matches/${match.id}/officials`,
-        withMain(officials, main, refereeId),
-      );
+      const { items } = await send(`PUT /staff/matches/${match.id}/officials`, {
+        ...withMain(officials, main, refereeId),
+        scheduledAt: match.scheduledAt,
+      });
       setSaved({ over: match.officials, items });
     } catch (refusal) {
-      setError(refusal);
+      onRefusal({ match, message: refusal.message });
       setSaved(null);
       dispatch(readAgain());
     }
@@ -87,7 +86,6 @@ export function RefereeChoice({ match, matches, referees }) {
       {others.length > 0 && (
         <small className="quiet">With {others.map(each => each.fullName).join(', ')}</small>
       )}
-      {error && <small role="alert">{error.message}</small>}
     </>
   );
 }

@@ -8,7 +8,7 @@ import { Rows } from '../../../parts/Table.jsx';
 import { Deduct, Order } from '../rulings/TeamRulings.jsx';
 
 const columnsFor = ({ format }, seats) => ({
-  Place: 'place',
+  Place: row => (row.played ? row.place : '–'),
   Name: row => (row.withdrawn ? `${row.name} (withdrawn)` : row.name),
   Played: 'played',
   Won: 'won',
