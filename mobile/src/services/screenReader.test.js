@@ -18,5 +18,5 @@ test("a field's error is spoken, once", async () => {
 test('a screen that does not load says why', async () => {
   await openLeague();
   await launch('pelota://teams/none');
-  await hears('There is no such team.');
+  await hears('The federation has deleted or replaced this, or the link is wrong.');
 });
