@@ -16,7 +16,7 @@ export async function listRuns(db, id) {
   if (!signed || ['award', 'result'].includes(ruling?.kind)) return [];
   const { format } = await getCompetition(db, competitionId);
   return JSON.parse(signed.content)
-    .sets.map((set, index) => ({ set: index + 1, scores: courseOf(set, format) }))
+    .sets.map((set, index) => ({ set: index + 1, scores: courseOf(set, format, index) }))
     .filter(({ scores }) => scores.length > 1);
 }
 

@@ -157,3 +157,25 @@ test('earlier meetings are those of the same sides in the same category, latest 
     expected,
   );
 });
+
+test('a Valencian match is live at its starting score from the first quinze, until that is undone', async t => {
+  const f = await openLeague(t);
+  const format = { ...presetFormat('Escala i corda'), startScore: 15 };
+  const league = await f.competition('league', { format });
+  const match = await f.schedule(league, await f.team(league, 'A'), await f.team(league, 'B'));
+  for (const each of [match, f.match]) await f.save(each, [], { startedAt: f.inDays(0) });
+  assert.deepEqual(
+    (await f.guest.list('/live')).map(({ sets }) => sets),
+    [[{ home: 15, away: 15 }]],
+  );
+  await f.save(match, [], { startedAt: null });
+  assert.deepEqual(await liveIds(f), []);
+  assert.equal((await f.guest.get(`/matches/${match.id}`)).status, 'scheduled');
+});
+
+test('a run of points that goes on past the end of its set is not public', async t => {
+  const f = await openLeague(t);
+  const sets = ['0-2, 15-2, 15-3', '0-2, 15-2'].map(games => ({ home: 15, away: 3, games }));
+  await f.sign(f.match, [], { sets });
+  assert.deepEqual(await f.guest.list(`/matches/${f.match.id}/runs`), []);
+});

@@ -1,4 +1,4 @@
-import { liveSetsOf } from '@pelota/rules/live';
+import { hasBegun, liveSetsOf } from '@pelota/rules/live';
 import { scoreLine } from '@pelota/rules/matches';
 import { draftErrors } from '@pelota/rules/reportChecks';
 import { contentOf, emptyContent, hasPoint, sameContent } from '@pelota/rules/reportContent';
@@ -33,7 +33,7 @@ export async function writeDraft(
   { content, format, revision, authorId, prefill = null, ledger = {} },
 ) {
   const stored = await storedReport(db, match.id);
-  const underway = Boolean(content) && hasPoint(content, format);
+  const underway = Boolean(content) && hasBegun(content, format);
   // A match that was stopped is unfinished for as long as its score is the one that it stopped at.
   const stoppedScore =
     match.adjourned && stored.content ? scoreOf(JSON.parse(stored.content)) : stored.stoppedScore;

@@ -7,8 +7,9 @@ import { addQuinze, hasQuinzes, quinzeCall } from '@pelota/rules/quinzes';
 import { hasPoint } from '@pelota/rules/reportContent';
 import { restored } from '@pelota/rules/reportSections';
 import { addPoint, scoreboard } from '@pelota/rules/scoring';
+import { timeoutsTaken } from '@pelota/rules/timeouts';
 import { overruledIn, tryAgain } from './draft';
-import { gameOf, quinzesOf } from './quinzes';
+import { gameOf, keepingQuinzes, quinzesOf } from './quinzes';
 import { lastStep, withStep, withoutLastStep } from './steps';
 
 const instant = at => new Date(at).toISOString();
@@ -70,18 +71,16 @@ export const callTimeout =
       teamId: sideOf(match, side).teamId,
       set: scoreboard(format, draft.content.sets).index + 1,
     };
-    return tapped(
-      draft,
-      { timeouts: [...draft.content.timeouts, timeout] },
-      { kind: 'timeout', side, calledAt },
-    );
+    const timeouts = [...draft.content.timeouts, timeout];
+    const nth = timeoutsTaken(timeouts, timeout);
+    return tapped(draft, { timeouts }, { kind: 'timeout', side, calledAt, timeout, nth });
   };
 
 /** Any other change to the content. `step` has the `kind` that Undo names it by, and any `key`. */
 export const type =
   (changes, step = { kind: 'typed' }) =>
   draft =>
-    withStep(tryAgain(draft), changes, step);
+    keepingQuinzes(draft, withStep(tryAgain(draft), changes, step));
 
 export function breakBall(draft) {
   const { ballsUsed, ballsBroken } = draft.content;
@@ -90,14 +89,19 @@ export function breakBall(draft) {
 }
 
 /** The games follow from the set as it was before the typing began, so no half-typed figure costs any. */
-export const typeScore = (index, side, score) => draft => {
-  const { sets } = draft.content;
-  const key = `sets.${index}`;
-  const untyped =
-    (lastStep(draft)?.key === key && lastStep(draft).before.sets[index]) || sets[index];
-  const set = withScore(untyped, { ...sets[index], [side]: score });
-  return type({ sets: Object.assign([...sets], { [index]: set }) }, { kind: 'typed', key })(draft);
-};
+export const typeScore =
+  (index, side, score) =>
+  (draft, { format }) => {
+    const { sets } = draft.content;
+    const key = `sets.${index}`;
+    const untyped =
+      (lastStep(draft)?.key === key && lastStep(draft).before.sets[index]) || sets[index];
+    const set = withScore(untyped, { ...sets[index], [side]: score }, format, index);
+    return type(
+      { sets: Object.assign([...sets], { [index]: set }) },
+      { kind: 'typed', key },
+    )(draft);
+  };
 
 /** A match that is given up ends with the last point that was tapped. */
 export const chooseEnding =

@@ -2,6 +2,7 @@
 // the content as they were `before` it. A run of typing in one place is one step, known by its `key`.
 // A point, a quinze and a timeout are taken back by rule, so that a long match stores little.
 import { takeBackPoint } from '@pelota/rules/scoring';
+import { keepingQuinzes } from './quinzes';
 
 /** Steps that hold a copy of their fields. More could outgrow what a phone stores under one key. */
 const MOST_COPIES = 40;
@@ -47,6 +48,8 @@ export function withoutLastStep(draft, format) {
   const content = { ...draft.content, ...step.before };
   if (step.kind === 'point') content.sets = takeBackPoint(format, content.sets, step);
   if (step.kind === 'timeout') content.timeouts = content.timeouts.slice(0, -1);
-  const quinzes = ['point', 'quinze'].includes(step.kind) ? step.quinzesBefore : draft.quinzes;
-  return { ...draft, content, quinzes, steps: draft.steps.slice(0, -1) };
+  const undone = { ...draft, content, steps: draft.steps.slice(0, -1) };
+  return ['point', 'quinze'].includes(step.kind)
+    ? { ...undone, quinzes: step.quinzesBefore }
+    : keepingQuinzes(draft, undone);
 }

@@ -11,6 +11,7 @@ import { Section } from '../../../components/Section';
 import { Fault, Note, Text } from '../../../components/Text';
 import { layout } from '../../../theme';
 import { typeScore } from '../drafts/edits';
+import { hasQuinzesInPlay } from '../drafts/quinzes';
 import { listOf } from './lists';
 
 export function Sets({ report, errors }) {
@@ -28,6 +29,9 @@ export function Sets({ report, errors }) {
       }
     >
       {!items.length && <Note>Score on the scoreboard, or add each set and type its score.</Note>}
+      {hasQuinzesInPlay(report.draft) && (
+        <Note>Correcting the games keeps the quinzes of the game in play.</Note>
+      )}
       {items.map((set, index) => {
         const name = `Set ${index + 1}`;
         const error = errors[`sets.${index}`];

@@ -6,6 +6,7 @@ import { useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'react-redux';
 import { Dialog } from '../../../components/Dialog';
+import { ignoreSecondTap } from '../../../components/doubleTap';
 import { layout } from '../../../theme';
 import { showTime } from '../../../utils/dates';
 import { UndoKey } from '../components/UndoKey';
@@ -41,7 +42,10 @@ export function PointPad({ report: { bundle, draft, edit }, over, onSign }) {
           key={side}
           match={bundle.match}
           {...{ side, redSide }}
-          onPress={() => onScore(side, scorePoint)}
+          onPress={() => {
+            ignoreSecondTap();
+            onScore(side, scorePoint);
+          }}
         />
       ),
   );

@@ -13,6 +13,7 @@ import { useReport } from '../components/ReportGate';
 import { redSideOf, swapColours } from '../drafts/edits';
 import { quinzesOf } from '../drafts/quinzes';
 import { colourOf } from './sides';
+import { TimeoutClock, runningTimeout } from './TimeoutClock';
 
 const CHANCES = { set: 'Set point', match: 'Match point' };
 const TALL_SCREEN = 720;
@@ -25,6 +26,28 @@ function callOf({ winner, chances, over }, quinzes, match) {
     return `${CHANCES[chances.home]} for both`;
   return close.map(side => `${CHANCES[chances[side]]}: ${sideOf(match, side).name}`).join(' · ');
 }
+
+/** "Sent" speaks of the report, so officials who share a match are told what it leaves out. */
+function hintOf({ format, officials }, draft) {
+  if (!draft.content.sets.length && !draft.quinzes && !draft.redSide)
+    return 'Tap the side that scores';
+  if (officials.length < 2) return null;
+  return hasQuinzes(format)
+    ? 'Quinzes and colors stay on this phone.'
+    : 'Colors stay on this phone.';
+}
+
+const Caption = memo(({ call, hint }) => (
+  <View style={[styles.call, Boolean(call) && styles.called]}>
+    {call ? (
+      <Text kind="label" tone="brand" centred>
+        {call}
+      </Text>
+    ) : (
+      hint && <Note centred>{hint}</Note>
+    )}
+  </View>
+));
 
 const SideScore = memo(({ colour, points, tall }) => (
   <View style={styles.side}>
@@ -70,11 +93,8 @@ const SwapKey = memo(({ edit }) => (
 ));
 
 export const ScorePanel = memo(({ matchId }) => {
-  const {
-    bundle: { match, format },
-    draft,
-    edit,
-  } = useReport(matchId);
+  const { bundle, draft, edit } = useReport(matchId);
+  const { match, format } = bundle;
   const { sets } = draft.content;
   const board = scoreboard(format, sets);
   const tall = useWindowDimensions().height >= TALL_SCREEN;
@@ -88,6 +108,8 @@ export const ScorePanel = memo(({ matchId }) => {
   const [home, away] = SIDES.map(side => (
     <SideScore key={side} colour={colourOf(side, redSide)} points={board.set[side]} tall={tall} />
   ));
+  const timeout = runningTimeout(draft);
+  const caption = <Caption call={call} hint={hintOf(bundle, draft)} />;
   return (
     <View style={styles.panel}>
       <Text size={12} tone="muted" centred style={[styles.heading, styles.besideSwap]}>
@@ -110,15 +132,16 @@ export const ScorePanel = memo(({ matchId }) => {
         {quinzes && <Quinzes {...{ quinzes, redSide, tall }} />}
       </View>
       <SwapKey edit={edit} />
-      <View style={[styles.call, Boolean(call) && styles.called]}>
-        {call ? (
-          <Text kind="label" tone="brand" centred>
-            {call}
-          </Text>
-        ) : (
-          !sets.length && !draft.quinzes && <Note centred>Tap the side that scores</Note>
-        )}
-      </View>
+      {timeout ? (
+        <>
+          {tall && Boolean(call) && caption}
+          <TimeoutClock key={timeout.calledAt} step={timeout} {...{ bundle, draft, tall }}>
+            {!(tall && call) && caption}
+          </TimeoutClock>
+        </>
+      ) : (
+        caption
+      )}
     </View>
   );
 });

@@ -16,7 +16,6 @@ import { PointPad } from './PointPad';
 import { QuickKeys } from './QuickKeys';
 import { RecentEvents } from './RecentEvents';
 import { ScorePanel } from './ScorePanel';
-import { TimeoutClock, runningTimeout } from './TimeoutClock';
 
 /** A rally can outlast the time that a phone waits before it locks. */
 function useScreenOn() {
@@ -30,13 +29,12 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
   const [substituting, setSubstituting] = useState(false);
   useScreenOn();
   const board = scoreboard(bundle.format, sets);
-  const [redSide, timeout] = [redSideOf(draft), runningTimeout(draft)];
+  const redSide = redSideOf(draft);
   return (
     <>
       <Page contentContainerStyle={styles.top}>
         <ReportNotices {...report} />
         <FaultNotice {...report} onField={onField} />
-        {timeout && <TimeoutClock key={timeout.calledAt} {...report} step={timeout} />}
         <ScorePanel matchId={bundle.match.id} />
         {ending === 'played' ? (
           <RecentEvents steps={draft.steps} redSide={redSide} />

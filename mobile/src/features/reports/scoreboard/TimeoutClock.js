@@ -1,5 +1,5 @@
 import { sideOf } from '@pelota/rules/matches';
-import { timeoutWarnings } from '@pelota/rules/timeouts';
+import { timeoutWarnings, timeoutsTaken } from '@pelota/rules/timeouts';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Note, Text } from '../../../components/Text';
@@ -10,14 +10,18 @@ import { colourOf } from './sides';
 const SECONDS = 60;
 const LINGER_SECONDS = 30;
 
-/** The timeout called since the last rally, if any. */
-export function runningTimeout({ steps }) {
+/** The timeout called since the last rally, if the report still has it. */
+export function runningTimeout({ steps, content }) {
   const step = steps.filter(each => each.side).pop();
-  return step?.calledAt ? step : null;
+  return step?.timeout && timeoutsTaken(content.timeouts, step.timeout) >= step.nth ? step : null;
 }
 
-/** Counts a timeout's minute down from when it was called, so that a restart does not reset it. */
-export function TimeoutClock({ bundle: { match, format }, draft, step: { side, calledAt } }) {
+/**
+ * Counts a timeout's minute down from when it was called, so that a restart does not reset it.
+ * It stands in for its `children` until it is over.
+ */
+export function TimeoutClock({ bundle: { match, format }, draft, step, tall, children }) {
+  const { side, calledAt, timeout } = step;
   const [now, setNow] = useState(Date.now);
   const left = Math.min(SECONDS, SECONDS - Math.floor((now - calledAt) / 1000));
   const gone = left < -LINGER_SECONDS;
@@ -25,17 +29,17 @@ export function TimeoutClock({ bundle: { match, format }, draft, step: { side, c
     const timer = gone ? undefined : setInterval(() => setNow(Date.now()), 250);
     return () => clearInterval(timer);
   }, [gone]);
-  if (gone) return null;
+  if (gone) return children;
 
   const { tone } = colourOf(side, redSideOf(draft));
   const { teamId, name } = sideOf(match, side);
   const { timeouts } = draft.content;
   const warning = timeoutWarnings(timeouts, format, match).find(
-    each => each.teamId === teamId && each.set === timeouts[timeouts.length - 1].set,
+    each => each.teamId === teamId && each.set === timeout.set,
   );
   const shown = Math.max(0, left);
   return (
-    <View style={[styles.clock, { backgroundColor: tint(tone, 0.15) }]}>
+    <View style={[styles.clock, tall && styles.roomy, { backgroundColor: tint(tone, 0.15) }]}>
       <View role="status" style={layout.fill}>
         {warning && shown ? (
           <Note tone="caution">{warning.message}</Note>
@@ -43,7 +47,7 @@ export function TimeoutClock({ bundle: { match, format }, draft, step: { side, c
           <Text kind="label">{shown ? `Timeout for ${name}` : 'Time is up'}</Text>
         )}
       </View>
-      <Text role="timer" size={30} tone={tone} style={styles.time}>
+      <Text role="timer" size={tall ? 30 : 20} tone={tone} style={styles.time}>
         {`${Math.floor(shown / 60)}:${String(shown % 60).padStart(2, '0')}`}
       </Text>
       <View
@@ -59,11 +63,13 @@ export function TimeoutClock({ bundle: { match, format }, draft, step: { side, c
 const styles = StyleSheet.create({
   clock: {
     ...layout.row,
-    paddingHorizontal: gap.x3,
-    paddingVertical: 6,
+    minHeight: 30,
+    paddingBottom: 3,
+    paddingHorizontal: gap.x2,
     borderRadius: corner.key,
     overflow: 'hidden',
   },
+  roomy: { paddingHorizontal: gap.x3, paddingTop: 6, paddingBottom: 6 },
   time: { fontVariant: ['tabular-nums'] },
   bar: { position: 'absolute', left: 0, bottom: 0, height: 3 },
 });

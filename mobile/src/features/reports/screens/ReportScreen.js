@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { useDebounce } from 'use-debounce';
 import { TabStrip } from '../../../components/Choices';
 import { Screen } from '../../../components/Screen';
+import { FollowOthers } from '../components/FollowOthers';
 import { ReportGate, useReport } from '../components/ReportGate';
 import { SignedReport } from '../components/SignedReport';
 import { SigningUnanswered } from '../components/SigningUnanswered';
@@ -69,6 +70,7 @@ export function ReportScreen({ navigation, route }) {
     <ReportGate matchId={route.params.id}>
       {({ match }) => (
         <Screen title={matchTitle(asSigned?.match ?? match)}>
+          <FollowOthers match={match} />
           <OpenReport navigation={navigation} route={route} tabs={tabs} />
         </Screen>
       )}
