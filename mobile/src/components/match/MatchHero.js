@@ -13,14 +13,22 @@ import { Note, Text } from '../Text';
 import { MatchBadge } from './MatchCard';
 
 /** A match of one set is told in points, and any other in sets. */
-function headline({ ending, sets, homeSets, awaySets }) {
-  if (!ending) return 'v';
-  return homeSets + awaySets === 1 && sets.length === 1
-    ? `${sets[0].home}–${sets[0].away}`
-    : `${homeSets}–${awaySets}`;
+function Headline({ match: { ending, sets, homeSets, awaySets } }) {
+  const inPoints = homeSets + awaySets === 1 && sets.length === 1;
+  const score = inPoints ? `${sets[0].home}–${sets[0].away}` : `${homeSets}–${awaySets}`;
+  return (
+    <>
+      <Text size={30} weight="ExtraBold" tone={ending ? 'bright' : 'faint'} centred>
+        {ending ? score : 'v'}
+      </Text>
+      {ending && <Unit>{inPoints ? 'Points' : 'Sets'}</Unit>}
+    </>
+  );
 }
 
-function LiveScore({ live }) {
+const Unit = props => <Text kind="tag" tone="muted" centred {...props} />;
+
+function LiveScore({ match, live }) {
   const { sets } = live;
   const set = sets[sets.length - 1];
   return (
@@ -42,11 +50,14 @@ function LiveScore({ live }) {
           {set.away}
         </Text>
       </View>
-      {sets.length > 1 && (
-        <Text kind="cell" tone="muted" centred>
-          {`Set ${sets.length}, after ${scoreLine({ sets: sets.slice(0, -1) })}`}
-        </Text>
-      )}
+      <Unit>{sets.length > 1 ? `Points in set ${sets.length}` : 'Points'}</Unit>
+      {sets.slice(0, -1).map(({ home, away }, index) => (
+        <Text
+          key={index}
+          kind="cell"
+          centred
+        >{`${sideOf(match, home > away ? 'home' : 'away').name} won set ${index + 1} (${home}-${away}).`}</Text>
+      ))}
     </>
   );
 }
@@ -82,18 +93,10 @@ export function MatchHero({ match }) {
       <Text kind="tag" tone="brand" centred>
         {match.competitionName} · {roundTitle(match)}
       </Text>
-      {live && <LiveScore live={live} />}
+      {live && <LiveScore match={match} live={live} />}
       <View style={[styles.sides, !narrow && styles.abreast]}>
         {home}
-        <Text
-          size={30}
-          weight="ExtraBold"
-          tone={match.ending ? 'bright' : 'faint'}
-          centred
-          style={!narrow && styles.between}
-        >
-          {!live && headline(match)}
-        </Text>
+        <View style={!narrow && styles.between}>{!live && <Headline match={match} />}</View>
         {away}
       </View>
       {match.ending && !(match.ruling && !match.sets.length) ? (

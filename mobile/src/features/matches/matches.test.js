@@ -1,6 +1,8 @@
+import { screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
-import { enter, launch, sees, seesNo, tap } from '../../../testing/phone';
+import { enter, launch, sees, seesNo, signIn, tap } from '../../../testing/phone';
 import { openLeague } from '../../../testing/standIn';
+import { palette } from '../../theme';
 
 test('a guest finds a live match on Home, shares it, and sees its run of points once it is signed', async () => {
   const f = await openLeague();
@@ -62,4 +64,39 @@ test('the result that ends a round comes in, and the reader stays on that round'
   ]);
   await sees('11');
   await seesNo(/Far court|unofficial/);
+});
+
+test("a score says whether it is points or sets, and each set's winner is named or yellow", async () => {
+  const f = await openLeague();
+  await f.save(f.match, [[9, 15]]);
+  await launch(`pelota://matches/${f.match.id}`);
+  await sees('Points in set 2', 'Ribalta won set 1 (9-15).');
+  const sets = [
+    { home: 9, away: 15, games: '9-0, 9-15' },
+    { home: 15, away: 4, games: '' },
+    { home: 10, away: 4, games: '' },
+  ];
+  await f.sign(f.match, [], { sets });
+  await sees('2–1', 'Sets', 'Run of points');
+  expect(screen.getByText('15')).toHaveStyle({ color: palette.brand });
+  expect(screen.getByText('9')).toHaveStyle({ color: palette.muted });
+  expect(screen.getByText('8', { includeHiddenElements: true })).toBeTruthy();
+});
+
+test("Live leads a guest's Home, and its competition is under way", async () => {
+  const f = await openLeague();
+  await f.save(f.match, [[7, 3]]);
+  await launch();
+  await sees('Live');
+  expect(screen.getAllByText(/^(Live|Members)$/)[0]).toHaveTextContent('Live');
+  await tap(/Standings and results/);
+  await sees('Under way');
+});
+
+test("a referee's Home shows their match once", async () => {
+  const f = await openLeague();
+  await f.save(f.match, [[7, 3]]);
+  await signIn(f, f.referee);
+  await sees('Continue report', 'Live · unofficial', 'There are no other matches today.');
+  expect(screen.getAllByText(/Ribalta/)).toHaveLength(1);
 });

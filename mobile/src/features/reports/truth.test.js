@@ -159,12 +159,12 @@ test.each([
     withdrawResult,
   });
   await tap('Back');
-  await sees('Finish the report', /^(Sent|Ready offline)$/);
+  await sees('Continue report', /^(Sent|Ready offline)$/);
   await seesNo('Signed');
 
   device.online = false;
   await restart();
-  await tap(/Finish the report/);
+  await tap('Continue report');
   await sees(title);
   expect(screen.getByText('Wrong court')).toBeOnTheScreen();
 });

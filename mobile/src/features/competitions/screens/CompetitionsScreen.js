@@ -1,11 +1,11 @@
 import { plural } from '@pelota/rules/text';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useList } from '../../../api/hooks';
 import { listCompetitions } from '../../../api/listCompetitions';
+import { useNewResults } from '../../../api/live';
 import { Badge } from '../../../components/Badge';
-import { Button } from '../../../components/Button';
-import { PillStrip } from '../../../components/Choices';
+import { Button, IconButton } from '../../../components/Button';
 import { SearchField } from '../../../components/Field';
 import { Filter } from '../../../components/Filter';
 import { Meter } from '../../../components/Meter';
@@ -16,27 +16,28 @@ import { Note } from '../../../components/Text';
 import { gap, layout } from '../../../theme';
 import { optionsOf } from '../../../utils/options';
 import { useNarrow } from '../../../utils/useNarrow';
+import { listMatchesInProgress } from '../../matches/endpoints';
 import { currentSeason, filtered, valuesOf } from '../filters';
 import { KINDS, describeCompetition } from '../kinds';
 
 const FILTERS = [
-  { value: undefined, title: 'All' },
+  { value: undefined, title: 'All kinds' },
   ...Object.entries(KINDS).map(([value, { title }]) => ({ value, title })),
 ];
 
 const SHORTCUTS = [
-  { screen: 'Matches', label: 'Matches by day', short: 'Matches', icon: 'calendar-month' },
-  { screen: 'Rankings', label: 'Player rankings', short: 'Rankings', icon: 'podium' },
+  { screen: 'Matches', label: 'Matches by day', icon: 'calendar-month' },
+  { screen: 'Rankings', label: 'Player rankings', icon: 'podium' },
 ];
 
-function statusOf({ finished, reportedCount }) {
+function statusOf({ finished, reportedCount }, inPlay) {
   if (finished) return { title: 'Finished', tone: 'muted' };
-  return reportedCount
+  return reportedCount || inPlay
     ? { title: 'Under way', tone: 'good' }
     : { title: 'Upcoming', tone: 'neutral' };
 }
 
-function CompetitionCard({ competition, onPress }) {
+function CompetitionCard({ competition, inPlay, onPress }) {
   const { name, kind, format, teamCount, matchCount, reportedCount } = competition;
   return (
     <RowCard
@@ -50,7 +51,7 @@ function CompetitionCard({ competition, onPress }) {
           {plural(teamCount, format.playersPerSide === 1 ? 'player' : 'team')}
           {matchCount > 0 && ` · ${reportedCount} of ${matchCount} played`}
         </Note>
-        <Badge {...statusOf(competition)} />
+        <Badge {...statusOf(competition, inPlay)} />
       </View>
       <Meter share={reportedCount / (matchCount || 1)} />
     </RowCard>
@@ -65,6 +66,8 @@ const NONE_YET = {
 
 export function CompetitionsScreen({ navigation }) {
   const read = useList(listCompetitions, {}, { whole: true });
+  const begun = useList(listMatchesInProgress, undefined, { whole: true }).data ?? [];
+  useNewResults();
   const narrow = useNarrow(360);
   const all = read.data ?? [];
   const [choices, setChoices] = useState({});
@@ -90,23 +93,31 @@ export function CompetitionsScreen({ navigation }) {
   };
   const header = (
     <>
-      <View style={layout.wrap}>
-        {SHORTCUTS.map(({ screen, short, ...look }) => (
-          <Button
-            key={screen}
-            title={narrow ? short : look.label}
-            small
-            kind="quiet"
-            style={layout.grow}
-            onPress={() => navigation.navigate(screen)}
-            {...look}
-          />
-        ))}
-      </View>
+      {!narrow && (
+        <View style={layout.wrap}>
+          {SHORTCUTS.map(({ screen, label, icon }) => (
+            <Button
+              key={screen}
+              title={label}
+              icon={icon}
+              small
+              kind="quiet"
+              style={layout.grow}
+              onPress={() => navigation.navigate(screen)}
+            />
+          ))}
+        </View>
+      )}
       {all.length > 0 && (
         <>
           <SearchField label="Find a competition" {...choiceOf('search')} />
-          <View style={layout.wrap}>
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            keyboardShouldPersistTaps="handled"
+            style={styles.strip}
+            contentContainerStyle={styles.filters}
+          >
             <Filter
               name="Season"
               options={optionsFor('season', 'All seasons')}
@@ -117,19 +128,23 @@ export function CompetitionsScreen({ navigation }) {
               options={optionsFor('category', 'All categories')}
               {...choiceOf('category')}
             />
-          </View>
-          <PillStrip
-            label="Kind of competition"
-            options={FILTERS}
-            style={styles.kinds}
-            {...choiceOf('kind')}
-          />
+            <Filter name="Kind of competition" options={FILTERS} {...choiceOf('kind')} />
+          </ScrollView>
         </>
       )}
     </>
   );
   return (
-    <Screen tab title="Competitions">
+    <Screen
+      tab
+      title="Competitions"
+      actions={
+        narrow &&
+        SHORTCUTS.map(({ screen, ...look }) => (
+          <IconButton key={screen} {...look} onPress={() => navigation.navigate(screen)} />
+        ))
+      }
+    >
       <ReadList
         read={{ ...read, data: read.data && filtered(all, chosen) }}
         header={header}
@@ -138,6 +153,7 @@ export function CompetitionsScreen({ navigation }) {
         {competition => (
           <CompetitionCard
             competition={competition}
+            inPlay={begun.some(match => match.competitionId === competition.id)}
             onPress={() => navigation.navigate('Competition', { id: competition.id })}
           />
         )}
@@ -148,5 +164,6 @@ export function CompetitionsScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   progress: { ...layout.wrap, justifyContent: 'space-between' },
-  kinds: { marginHorizontal: -gap.x4, marginTop: -gap.x2 },
+  strip: { flexGrow: 0, marginHorizontal: -gap.x4 },
+  filters: { gap: gap.x2, paddingHorizontal: gap.x4 },
 });

@@ -25,6 +25,7 @@ import { listNews } from '../../news/endpoints';
 import { selectNotices } from '../../notifications/noticesSlice';
 import { AssignmentCard, useAssignments } from '../../reports/components/Assignments';
 import { mayOfficiate } from '../../reports/drafts/DraftSyncProvider';
+import { listAssignments } from '../../reports/endpoints';
 import { Tasks } from '../components/Tasks';
 import { readHome } from '../endpoints';
 
@@ -75,16 +76,24 @@ function Welcome({ navigation }) {
   );
 }
 
-function TodaysAssignments() {
-  const matches = (useAssignments().data ?? []).filter(match => isToday(match.scheduledAt));
+const ofToday = (matches = []) => matches.filter(match => isToday(match.scheduledAt));
+const without = (matches, shown) =>
+  matches.filter(match => !shown.some(({ id }) => id === match.id));
+
+/** An official's matches of today, then `children(matches)`. Only this part is drawn again for a draft. */
+function TodaysAssignments({ user, children }) {
+  const matches = ofToday(useAssignments({ skip: !mayOfficiate(user) }).data);
   return (
-    matches.length > 0 && (
-      <Section title="Yours to report today">
-        {matches.map(match => (
-          <AssignmentCard key={match.id} match={match} />
-        ))}
-      </Section>
-    )
+    <>
+      {matches.length > 0 && (
+        <Section title="Yours to report today">
+          {matches.map(match => (
+            <AssignmentCard key={match.id} match={match} />
+          ))}
+        </Section>
+      )}
+      {children(matches)}
+    </>
   );
 }
 
@@ -128,7 +137,7 @@ function LiveMatches({ matches, navigation }) {
 
 /** Those that are not `shown` above, with the unplayed first. */
 function TodaysMatches({ matches, shown, navigation }) {
-  const others = matches.filter(match => !shown.some(({ id }) => id === match.id));
+  const others = without(matches, shown);
   return (
     <Section
       title="Today"
@@ -157,7 +166,13 @@ export function HomeScreen({ navigation }) {
   const day = toDay(new Date());
   const today = useList(listMatches, { from: day, to: day });
   const live = useLiveMatches();
-  useNewResults(undefined, { only: readTogether(live, today) });
+  const assigned = useList(listAssignments, {}, { skip: !mayOfficiate(user) });
+  useNewResults(undefined, { only: readTogether(live, today, mayOfficiate(user) && assigned) });
+  const own = ofToday(assigned.data);
+  const othersLive = without(live.data ?? [], own);
+  const liveSection = othersLive.length > 0 && (
+    <LiveMatches matches={othersLive} navigation={navigation} />
+  );
 
   return (
     <Screen
@@ -171,10 +186,16 @@ export function HomeScreen({ navigation }) {
       >
         {() => (
           <>
-            {user ? <AccountBanners user={user} /> : <Welcome navigation={navigation} />}
-            {mayOfficiate(user) && <TodaysAssignments />}
-            {member && <Tasks tasks={home.data?.tasks} />}
-            {live.data?.length > 0 && <LiveMatches matches={live.data} navigation={navigation} />}
+            {user && <AccountBanners user={user} />}
+            <TodaysAssignments user={user}>
+              {shown => (
+                <>
+                  {liveSection}
+                  {member && <Tasks tasks={home.data?.tasks} shown={shown} />}
+                </>
+              )}
+            </TodaysAssignments>
+            {!user && <Welcome navigation={navigation} />}
             {member &&
               (home.data ? (
                 <FavoriteMatches home={home.data} navigation={navigation} />
@@ -184,7 +205,7 @@ export function HomeScreen({ navigation }) {
             {today.data && (
               <TodaysMatches
                 matches={today.data}
-                shown={[...(live.data ?? []), ...(home.data?.nextMatches ?? [])]}
+                shown={[...own, ...othersLive, ...(home.data?.nextMatches ?? [])]}
                 navigation={navigation}
               />
             )}
