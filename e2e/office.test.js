@@ -104,7 +104,7 @@ test('a secretary takes an empty federation to a signed report, and reopens it',
   await office.sees(TRICKY);
 
   await phone.go();
-  await phone.sees(/^(Finish the|Continue) report$/, /€35.50/);
+  await phone.sees('Finish the report', /€35.50/);
   await phone.tap(/^<script>/);
   await phone.sees(`Body ${TRICKY}`);
 });

@@ -28,7 +28,7 @@ test('draft and sign: two sets survive a restart, and once signed they are read-
   await addSet(2, 15, 12);
   await tap('Save draft');
   await restart();
-  await tap('Continue report', 'Full report');
+  await tap(/Finish the report/, 'Full report');
   expect(screen.getAllByLabelText(/^Set \d, /).map(box => box.props.value)).toEqual([
     '15',
     '9',

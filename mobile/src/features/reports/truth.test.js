@@ -159,12 +159,12 @@ test.each([
     withdrawResult,
   });
   await tap('Back');
-  await sees('Continue report', /^(Sent|Ready offline)$/);
+  await sees('Finish the report', /^(Sent|Ready offline)$/);
   await seesNo('Signed');
 
   device.online = false;
   await restart();
-  await tap('Continue report');
+  await tap(/Finish the report/);
   await sees(title);
   expect(screen.getByText('Wrong court')).toBeOnTheScreen();
 });

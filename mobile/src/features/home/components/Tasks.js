@@ -18,12 +18,12 @@ const KINDS = {
 };
 const SHOWN_AT_FIRST = 4;
 
-/** The server's tasks, if they are known, with the reports as this phone knows them, but for matches `shown` above. */
-export function Tasks({ tasks, shown }) {
+/** The server's tasks, if they are known, with the reports as this phone knows them. */
+export function Tasks({ tasks }) {
   const navigation = useNavigation();
   const [expanded, setExpanded] = useState(false);
   const held = useDeviceDrafts().filter(({ name }) => name !== 'ready');
-  const waiting = [
+  const all = [
     ...held
       .filter(({ name }) => name !== 'signed')
       .map(({ match }) => ({
@@ -36,10 +36,7 @@ export function Tasks({ tasks, shown }) {
       task => task.kind !== 'report' || !held.some(({ match }) => match.id === task.subjectId),
     ),
   ];
-  const all = waiting.filter(
-    task => task.kind !== 'report' || !shown.some(({ id }) => id === task.subjectId),
-  );
-  if (!all.length && (!tasks || waiting.length)) return null;
+  if (!tasks && !all.length) return null;
 
   const link = all.length > SHOWN_AT_FIRST && {
     title: expanded ? 'Show fewer' : `Show all ${all.length}`,

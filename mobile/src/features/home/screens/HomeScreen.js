@@ -80,20 +80,17 @@ const ofToday = (matches = []) => matches.filter(match => isToday(match.schedule
 const without = (matches, shown) =>
   matches.filter(match => !shown.some(({ id }) => id === match.id));
 
-/** An official's matches of today, then `children(matches)`. Only this part is drawn again for a draft. */
-function TodaysAssignments({ user, children }) {
+/** An official's matches of today. */
+function TodaysAssignments({ user }) {
   const matches = ofToday(useAssignments({ skip: !mayOfficiate(user) }).data);
   return (
-    <>
-      {matches.length > 0 && (
-        <Section title="Yours to report today">
-          {matches.map(match => (
-            <AssignmentCard key={match.id} match={match} />
-          ))}
-        </Section>
-      )}
-      {children(matches)}
-    </>
+    matches.length > 0 && (
+      <Section title="Yours to report today">
+        {matches.map(match => (
+          <AssignmentCard key={match.id} match={match} />
+        ))}
+      </Section>
+    )
   );
 }
 
@@ -187,14 +184,9 @@ export function HomeScreen({ navigation }) {
         {() => (
           <>
             {user && <AccountBanners user={user} />}
-            <TodaysAssignments user={user}>
-              {shown => (
-                <>
-                  {liveSection}
-                  {member && <Tasks tasks={home.data?.tasks} shown={shown} />}
-                </>
-              )}
-            </TodaysAssignments>
+            <TodaysAssignments user={user} />
+            {liveSection}
+            {member && <Tasks tasks={home.data?.tasks} />}
             {!user && <Welcome navigation={navigation} />}
             {member &&
               (home.data ? (

@@ -43,7 +43,7 @@ test.each([
   await sleep(600);
   damage();
   await restart();
-  await sees('Hello, Maite', 'Continue report');
+  await sees('Hello, Maite', 'Finish the report');
   await restart(f.link);
   expect(await screen.findByLabelText('Score: 2-0')).toBeOnTheScreen();
 });
@@ -128,7 +128,7 @@ test('someone else signs while this phone holds unsent edits: it says so, keeps 
   await sees('Amaia Goikoa has signed this report');
   const saves = await f.saves();
   await restart();
-  await tap('Continue report');
+  await tap(/Finish the report/);
   await sees('Your copy', 'Aldapa 2-0 Ribalta', 'Aldapa 15-1, 15-2 Ribalta');
   await sleep(2000);
   expect(await f.saves()).toBe(saves);
