@@ -7,6 +7,7 @@ import { PersistGate } from 'redux-persist/integration/react';
 import { CrashGuard } from './src/components/CrashGuard';
 import { DraftSyncProvider } from './src/features/reports/drafts/DraftSyncProvider';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { LanguageGate } from './src/navigation/Worded';
 import { followDevice } from './src/state/deviceSlice';
 import { createStore } from './src/store';
 import { palette } from './src/theme';
@@ -20,13 +21,15 @@ export default function App() {
       <StatusBar barStyle="light-content" />
       <Provider store={store}>
         <PersistGate persistor={persistor}>
-          <SafeAreaProvider>
-            <DraftSyncProvider>
-              <CrashGuard>
-                <AppNavigator />
-              </CrashGuard>
-            </DraftSyncProvider>
-          </SafeAreaProvider>
+          <LanguageGate>
+            <SafeAreaProvider>
+              <DraftSyncProvider>
+                <CrashGuard>
+                  <AppNavigator />
+                </CrashGuard>
+              </DraftSyncProvider>
+            </SafeAreaProvider>
+          </LanguageGate>
         </PersistGate>
       </Provider>
     </GestureHandlerRootView>

@@ -2,7 +2,8 @@ import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import { defineConfig, transformWithOxc } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
-import { compressed, webFontsWithIcons } from '../scripts/webAssets.js';
+import { APP_SOURCES } from '../scripts/messages/scan.js';
+import { catalogues, compressed, webFontsWithIcons } from '../scripts/webAssets.js';
 
 const here = import.meta.dirname;
 const extensions = ['.web.js', '.web.mjs', '.js', '.mjs', '.json'];
@@ -43,6 +44,7 @@ export default defineConfig({
   plugins: [
     reactNativeSource,
     webFontsWithIcons(path.join(here, 'src')),
+    catalogues(APP_SOURCES),
     compressed(),
     VitePWA({
       registerType: 'autoUpdate',
@@ -51,6 +53,7 @@ export default defineConfig({
         globPatterns: ['**/*.{js,css,html,woff2,svg}'],
         maximumFileSizeToCacheInBytes: 4e6,
         importScripts: ['notificationTaps.js'],
+        runtimeCaching: [{ urlPattern: /\/app\/assets\/.*\.json$/, handler: 'CacheFirst' }],
         clientsClaim: true,
         skipWaiting: true,
       },

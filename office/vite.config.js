@@ -1,8 +1,9 @@
-import { compressed, webFonts } from '../scripts/webAssets.js';
+import { OFFICE_SOURCES } from '../scripts/messages/scan.js';
+import { catalogues, compressed, webFonts } from '../scripts/webAssets.js';
 
 export default {
   base: '/office/',
-  plugins: [webFonts(), compressed()],
+  plugins: [webFonts(), catalogues(OFFICE_SOURCES), compressed()],
   build: {
     chunkSizeWarningLimit: 800,
     rolldownOptions: { checks: { moduleLevelDirective: false, bundlerTimings: false } },

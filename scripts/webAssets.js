@@ -2,9 +2,11 @@
 import fs from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
+import { LANGUAGES } from '@pelota/rules/language';
 import subsetFont from 'subset-font';
 import { normalizePath } from 'vite';
 import { compression } from 'vite-plugin-compression2';
+import { keyOfEntry, readCatalogue, scan } from './messages/scan.js';
 
 const GLYPH_MAP = 'material-design-icons/glyphmaps/MaterialDesignIcons.json';
 
@@ -71,4 +73,31 @@ export function webFontsWithIcons(folder) {
       load: id => (id.endsWith(GLYPH_MAP) ? JSON.stringify(icons) : null),
     },
   ];
+}
+
+/** The module "virtual:catalogues": by language, the address of a file of the messages that these sources use. */
+export function catalogues(sources) {
+  const id = 'virtual:catalogues';
+  return {
+    name: 'catalogues',
+    resolveId: source => (source === id ? `\0${id}` : null),
+    load(source) {
+      if (source !== `\0${id}`) return null;
+      const { keys } = scan(sources);
+      const addresses = Object.keys(LANGUAGES)
+        .filter(language => language !== 'en')
+        .map(language => {
+          const used = Object.entries(readCatalogue(language)).filter(([entry]) =>
+            keys.has(keyOfEntry(entry)),
+          );
+          const file = this.emitFile({
+            type: 'asset',
+            name: `${language}.json`,
+            source: JSON.stringify(Object.fromEntries(used)),
+          });
+          return `${language}: import.meta.ROLLUP_FILE_URL_${file}`;
+        });
+      return `export default {${addresses}};`;
+    },
+  };
 }

@@ -8,6 +8,7 @@ import { userOfToken } from './features/people/accounts/signIns.js';
 import { requireDeclaredAccess } from './http/access.js';
 import { handleErrors } from './http/errorHandler.js';
 import { BODY_LIMIT, readInput } from './http/input.js';
+import { speakAsAsked } from './http/language.js';
 import { protect } from './http/protections.js';
 import { publicMemory } from './http/publicCache.js';
 import { addRoutes } from './http/router.js';
@@ -57,6 +58,7 @@ export async function buildApp({
   };
   app.decorate('services', services);
 
+  speakAsAsked(app);
   requireDeclaredAccess(app);
   handleErrors(app);
   readInput(app);

@@ -1,5 +1,6 @@
 import path from 'node:path';
 import proxyAddr from '@fastify/proxy-addr';
+import { LANGUAGES } from '@pelota/rules/language';
 import { number, object, string } from 'yup';
 import { StartError } from './startError.js';
 
@@ -38,6 +39,7 @@ const ENVIRONMENT = object({
   SMTP_URL: url('smtp:', 'smtps:'),
   MAIL_FROM: string(),
   FEDERATION_NAME: string().default('Pelota Federation'),
+  FEDERATION_LANGUAGE: string().lowercase().default('en').oneOf(Object.keys(LANGUAGES)),
   PRIVACY_URL: url('https:', 'http:'),
   TIME_ZONE: string()
     .default('Europe/Madrid')
@@ -92,6 +94,7 @@ export function readSettings(environment) {
       address: `no-reply@${new URL(publicUrl).hostname}`,
     },
     federationName: env.FEDERATION_NAME,
+    language: env.FEDERATION_LANGUAGE,
     privacyUrl: env.PRIVACY_URL ?? null,
     timeZone: env.TIME_ZONE,
     rateLimit: env.RATE_LIMIT,

@@ -17,6 +17,7 @@ import { Receipts } from './pages/Receipts.jsx';
 import { Report } from './pages/Report.jsx';
 import { SignIn } from './pages/SignIn.jsx';
 import { ToDo } from './pages/ToDo.jsx';
+import { LanguageChoice } from './parts/Language.jsx';
 import { Loaded } from './parts/Loaded.jsx';
 import { TimeZone } from './time.js';
 import { tokenChanged } from './tokenSlice.js';
@@ -83,6 +84,7 @@ function Pages({ federation, user }) {
           {user.fullName}
           {federation.demo && ' (made up, like all in this demo)'}
         </p>
+        <LanguageChoice />
         <SignOut />
       </aside>
       <main>

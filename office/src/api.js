@@ -1,4 +1,5 @@
 import { idempotencyKeys } from '@pelota/rules/idempotency';
+import { currentLanguage } from '@pelota/rules/language';
 import { isPlainObject, nanoid } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import axios from 'axios';
@@ -19,7 +20,11 @@ async function callServer(request, { getState, dispatch }) {
       data: (
         await http.request({
           ...request,
-          headers: { ...request.headers, Authorization: token && `Bearer ${token}` },
+          headers: {
+            ...request.headers,
+            'Accept-Language': currentLanguage(),
+            Authorization: token && `Bearer ${token}`,
+          },
         })
       ).data,
     };

@@ -2,13 +2,17 @@ import { createRoot } from 'react-dom/client';
 import { Provider } from 'react-redux';
 import { BrowserRouter } from 'react-router';
 import { Office } from './Office.jsx';
+import { LanguageGate } from './parts/Language.jsx';
 import { store } from './store.js';
+
 import './office.css';
 
 createRoot(document.getElementById('office')).render(
   <Provider store={store}>
     <BrowserRouter basename="/office">
-      <Office />
+      <LanguageGate>
+        <Office />
+      </LanguageGate>
     </BrowserRouter>
   </Provider>,
 );

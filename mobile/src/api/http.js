@@ -1,4 +1,5 @@
 import { idempotencyKeys } from '@pelota/rules/idempotency';
+import { currentLanguage } from '@pelota/rules/language';
 import { nanoid } from '@reduxjs/toolkit';
 import { isFromServer, sendRequest } from '../services/server';
 import { findConnection } from '../state/deviceSlice';
@@ -24,7 +25,10 @@ export async function callServer({ getState, dispatch }, request, send = sendReq
   if (!device.online && !(await findConnection(dispatch))) return { error: OFFLINE };
 
   return withKey(request, async key => {
-    const headers = signIn.token ? { ...key, Authorization: `Bearer ${signIn.token}` } : {};
+    const headers = {
+      'Accept-Language': currentLanguage(),
+      ...(signIn.token && { ...key, Authorization: `Bearer ${signIn.token}` }),
+    };
     const reply = await send({ ...request, headers }).catch(() => null);
     // What was asked for one person is not shown to the next.
     if (!isFromServer(reply) || (signIn.token && signIn.token !== getState().signIn.token))

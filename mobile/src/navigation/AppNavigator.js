@@ -1,10 +1,10 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Fragment } from 'react';
 import { palette } from '../theme';
 import { linking } from './linking';
 import { RoleTabs } from './RoleTabs';
 import { DETAILS } from './screens';
+import { Worded } from './Worded';
 
 const Stack = createNativeStackNavigator();
 
@@ -14,7 +14,8 @@ const theme = {
 };
 
 // A link or a notification may turn the open screen to another match, which must start afresh.
-const keyedById = ({ route, children }) => <Fragment key={route.params?.id}>{children}</Fragment>;
+const keyedById = ({ route, children }) =>
+  route.name === 'Tabs' ? children : <Worded key={route.params?.id}>{children}</Worded>;
 
 export function AppNavigator() {
   return (

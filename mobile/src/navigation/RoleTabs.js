@@ -7,10 +7,16 @@ import { useFreshUser } from '../user/useUser';
 import { useOpenPath } from '../utils/useOpenPath';
 import { BottomBar } from './BottomBar';
 import { TABS } from './screens';
+import { Worded } from './Worded';
 
 const Tab = createBottomTabNavigator();
 
-const renderBar = props => <BottomBar {...props} />;
+const renderBar = props => (
+  <Worded>
+    <BottomBar {...props} />
+  </Worded>
+);
+const worded = ({ children }) => <Worded>{children}</Worded>;
 
 /** The tabs that the user's roles grant. */
 export function RoleTabs() {
@@ -19,7 +25,7 @@ export function RoleTabs() {
   usePushDelivery();
   useEffect(() => watchTaps(openPath), [openPath]);
   return (
-    <Tab.Navigator tabBar={renderBar} screenOptions={{ headerShown: false }}>
+    <Tab.Navigator tabBar={renderBar} screenLayout={worded} screenOptions={{ headerShown: false }}>
       {TABS.filter(({ roles }) => !roles || holdsRole(user, roles)).map(
         ({ name, component, title, icon }) => (
           <Tab.Screen key={name} name={name} component={component} options={{ title, icon }} />

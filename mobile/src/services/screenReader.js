@@ -21,3 +21,6 @@ export function useAnnouncement(text, { interrupts = false } = {}) {
     if (text) AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: !interrupts });
   }, [text, interrupts]);
 }
+
+/** A phone's screen reader goes by the device's language. */
+export function markLanguage() {}

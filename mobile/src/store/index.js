@@ -6,8 +6,9 @@ import { endPastSignIns } from '../features/account/endPastSignIns';
 import { noticesSlice } from '../features/notifications/noticesSlice';
 import { draftsSlice } from '../features/reports/drafts/draftsSlice';
 import { deviceSlice, selectAwake } from '../state/deviceSlice';
+import { languageSlice, selectLanguage } from '../state/languageSlice';
 import { liveSlice } from '../state/liveSlice';
-import { savedReadsSlice, dropIfDamaged } from '../state/savedReadsSlice';
+import { dropIfDamaged, savedReadsSlice } from '../state/savedReadsSlice';
 import { signInSlice } from '../state/signInSlice';
 
 // Each slice has a key of its own, so that losing one touches no other. Without `timeout: 0`, a
@@ -22,7 +23,9 @@ function keepReadsCurrent() {
     effect: (_, { dispatch }) => dispatch(api.util.resetApiState()),
   });
   startListening({
-    predicate: (_, state, before) => selectAwake(state) && !selectAwake(before),
+    predicate: (_, state, before) =>
+      (selectAwake(state) && !selectAwake(before)) ||
+      selectLanguage(state) !== selectLanguage(before),
     effect: (_, { dispatch }) => dispatch(readAllAgain()),
   });
   return middleware;
@@ -36,6 +39,7 @@ export function createStore() {
       drafts: draftsSlice.reducer,
       live: liveSlice.reducer,
       signIn: persisted(signInSlice),
+      language: persisted(languageSlice, { whitelist: ['chosen'] }),
       notices: persisted(noticesSlice),
       savedReads: persisted(savedReadsSlice, { throttle: 100, migrate: dropIfDamaged }),
     },

@@ -4,6 +4,7 @@ import { useNavigate, useSearchParams } from 'react-router';
 import { useSend } from '../api.js';
 import { Input } from '../parts/fields.jsx';
 import { Form } from '../parts/Form.jsx';
+import { LanguageChoice } from '../parts/Language.jsx';
 import { tokenChanged } from '../tokenSlice.js';
 
 export function SignIn({ federation }) {
@@ -46,6 +47,7 @@ export function SignIn({ federation }) {
           </p>
         )}
       </Form>
+      <LanguageChoice />
     </main>
   );
 }

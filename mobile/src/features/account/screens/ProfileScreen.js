@@ -21,6 +21,7 @@ import { showDay } from '../../../utils/dates';
 import { NotificationSettings } from '../../notifications/components/NotificationSettings';
 import { AccountBanners } from '../components/AccountBanners';
 import { EraseAccount } from '../components/EraseAccount';
+import { LanguageChoice } from '../components/LanguageChoice';
 import { PrivacyLink } from '../components/PrivacyLink';
 import { SignOut } from '../components/SignOut';
 
@@ -69,6 +70,7 @@ function Account({ user, navigation, onErased }) {
             </Card>
           </Section>
           <NotificationSettings userId={user.id} />
+          <LanguageChoice />
           <SignOut />
           <PrivacyLink />
           {!isStaff(user) && <EraseAccount onErased={onErased} />}
@@ -94,6 +96,7 @@ export function ProfileScreen({ navigation }) {
           />
           <Button title="Sign in" onPress={() => navigation.navigate('SignIn')} />
           <Button kind="quiet" title="Sign up" onPress={() => navigation.navigate('SignUp')} />
+          <LanguageChoice />
           <PrivacyLink />
         </Page>
       )}

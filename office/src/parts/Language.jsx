@@ -1,0 +1,61 @@
+import {
+  LANGUAGES,
+  addCatalogue,
+  bestLanguage,
+  followLanguage,
+  hasCatalogue,
+  t,
+} from '@pelota/rules/language';
+import axios from 'axios';
+import { createContext, useContext, useEffect, useState } from 'react';
+import ADDRESSES from 'virtual:catalogues';
+
+const STORED_AS = 'office-language';
+const Choice = createContext();
+
+/** Draws its children in the chosen language or else the browser's, and afresh when that changes. */
+export function LanguageGate({ children }) {
+  const [state, setState] = useState({});
+  async function choose(chosen) {
+    const language = bestLanguage([chosen, ...navigator.languages]);
+    const reply =
+      !hasCatalogue(language) && (await axios.get(ADDRESSES[language]).catch(() => null));
+    if (reply) addCatalogue(language, reply.data);
+    if (!hasCatalogue(language))
+      return setState(before => ({ language: 'en', chosen: '', ...before, failed: true }));
+    followLanguage(() => language);
+    localStorage.setItem(STORED_AS, chosen);
+    document.documentElement.lang = language;
+    setState({ chosen, language });
+  }
+  useEffect(() => {
+    choose(localStorage.getItem(STORED_AS) ?? '');
+  }, []);
+  return (
+    state.language && (
+      <Choice key={state.language} value={{ ...state, choose }}>
+        {children}
+      </Choice>
+    )
+  );
+}
+
+export function LanguageChoice() {
+  const { chosen, failed, choose } = useContext(Choice);
+  return (
+    <>
+      <label htmlFor="language">{t('Language')}</label>
+      <select id="language" value={chosen} onChange={({ target }) => choose(target.value)}>
+        <option value="">{t('As on this device')}</option>
+        {Object.entries(LANGUAGES).map(([language, name]) => (
+          <option key={language} value={language} lang={language}>
+            {name}
+          </option>
+        ))}
+      </select>
+      {failed && (
+        <p role="alert">{t('The server cannot be reached. Check the connection and try again.')}</p>
+      )}
+    </>
+  );
+}

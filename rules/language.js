@@ -1,0 +1,103 @@
+// Every word that people read passes through here. A message's key is its English: see docs/languages.md.
+// not-a-message: this file defines them.
+
+import { format } from 'date-fns/format';
+import { ca } from 'date-fns/locale/ca';
+import { es } from 'date-fns/locale/es';
+import { eu } from 'date-fns/locale/eu';
+import { fr } from 'date-fns/locale/fr';
+import { createInstance } from 'i18next';
+
+/** Each by its own name. */
+export const LANGUAGES = {
+  en: 'English',
+  es: 'Español',
+  eu: 'Euskara',
+  fr: 'Français',
+  ca: 'Valencià',
+};
+
+const i18n = createInstance();
+i18n.init({
+  lng: 'en',
+  resources: {},
+  fallbackLng: false,
+  keySeparator: false,
+  nsSeparator: false,
+  ignoreJSONStructure: false,
+  interpolation: { escapeValue: false },
+});
+
+const DATE_LOCALES = { ca, es, eu, fr };
+let readerLanguage = () => 'en';
+let fixed = null;
+
+export const addCatalogue = (language, catalogue) =>
+  i18n.addResourceBundle(language, 'translation', catalogue);
+
+export const hasCatalogue = language =>
+  language === 'en' || i18n.hasResourceBundle(language, 'translation');
+
+/** Says how to find the reader's language: it is the device's in a client, and each call's in the server. */
+export const followLanguage = find => (readerLanguage = find);
+
+export const currentLanguage = () => fixed ?? readerLanguage();
+
+/** Runs a function that awaits nothing in another language than the reader's. */
+export function inLanguage(language, write) {
+  const outer = fixed;
+  fixed = language;
+  try {
+    return write();
+  } finally {
+    fixed = outer;
+  }
+}
+
+/** The first of a reader's language tags, such as "ca-ES-valencia", that the product speaks. */
+export const bestLanguage = tags =>
+  tags
+    .map(tag => tag.toLowerCase().split(/[-_]/)[0])
+    .find(code => Object.keys(LANGUAGES).includes(code)) ?? 'en';
+
+/** Where one English word has two meanings, its key says which after a bar: "Points|in a table". */
+const english = key => key.split('|')[0];
+
+export const t = (key, values) =>
+  i18n.t(key, { lng: currentLanguage(), defaultValue: english(key), replace: values });
+
+/** A message that depends on a `{{count}}`. */
+export const tn = (count, one, many, values) =>
+  i18n.t(many, {
+    lng: currentLanguage(),
+    count,
+    defaultValue: english(many),
+    defaultValue_one: one,
+    replace: { ...values, count },
+  });
+
+/** A table of messages, each put into the reader's language when it is read. */
+export const messages = keys =>
+  Object.defineProperties(
+    {},
+    Object.fromEntries(
+      Object.entries(keys).map(([name, key]) => [name, { enumerable: true, get: () => t(key) }]),
+    ),
+  );
+
+/** Marks an object whose keys are messages, such as a table's columns. Whatever shows a key calls `t`. */
+export const headed = object => object;
+
+export const ordinal = count =>
+  i18n.t('{{count}}th', {
+    lng: currentLanguage(),
+    count,
+    ordinal: true,
+    defaultValue_ordinal_one: '{{count}}st',
+    defaultValue_ordinal_two: '{{count}}nd',
+    defaultValue_ordinal_few: '{{count}}rd',
+  });
+
+/** A date in a date-fns pattern, which each catalogue spells its own way. */
+export const spellDate = (date, pattern) =>
+  format(date, t(`${pattern}|date pattern`), { locale: DATE_LOCALES[currentLanguage()] });
