@@ -3,6 +3,7 @@ const UNTRANSPILED = [
   'react-native',
   '@react-navigation',
   '@notifee',
+
   'react-redux',
   '@reduxjs',
   'immer',

@@ -1,3 +1,4 @@
+import { t } from './language.js';
 import { fold } from './text.js';
 
 export const MEMBER_ROLES = ['player', 'delegate', 'referee'];
@@ -21,9 +22,9 @@ const GARBLED =
 
 export function nameErrors(fullName) {
   if (!/[\p{L}\p{N}]/u.test(fold(fullName)))
-    return { fullName: 'A name needs letters that can be seen.' };
+    return { fullName: t('A name needs letters that can be seen.') };
   return GARBLED.test(fullName)
-    ? { fullName: 'This name has garbled letters. Type it again.' }
+    ? { fullName: t('This name has garbled letters. Type it again.') }
     : {};
 }
 
@@ -46,15 +47,15 @@ export const holdsRole = (user, roles) =>
 export const isStaff = user => Boolean(user?.roles.includes('staff'));
 
 export const birthDateErrors = (birthDate, today) =>
-  birthDate > today ? { birthDate: 'The birth date is in the future.' } : {};
+  birthDate > today ? { birthDate: t('The birth date is in the future.') } : {};
 
 export const roleErrors = roles =>
   roles.includes('referee') && roles.length > 1
-    ? { roles: 'A referee cannot also be a player or a delegate.' }
+    ? { roles: t('A referee cannot also be a player or a delegate.') }
     : {};
 
 export const signUpClubErrors = ({ role, clubId }) =>
-  clubId || role === 'referee' ? {} : { clubId: 'Choose your club.' };
+  clubId || role === 'referee' ? {} : { clubId: t('Choose your club.') };
 
 /** What every confirmation of an erasure says. */
 export const ERASING_TERMS = [

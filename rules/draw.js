@@ -1,3 +1,4 @@
+import { t } from './language.js';
 import { LIMITS } from './limits.js';
 
 const nextPowerOfTwo = count => 2 ** Math.ceil(Math.log2(Math.max(count, 2)));
@@ -18,22 +19,27 @@ export const paddedSlots = slots =>
 
 /** What is wrong with drawing a cup's `teams`, each `{id, name}`, by `seeds` or by `slots`. */
 export function drawErrors(teams, { seeds, slots }) {
-  if (seeds && slots) return { slots: 'Give either seeds or slots, not both.' };
+  if (seeds && slots) return { slots: t('Give either seeds or slots, not both.') };
   const field = slots ? 'slots' : 'seeds';
   if (teams.length < 2 || teams.length > LIMITS.cupTeams) {
     return {
-      [field]: `A cup is drawn for 2 to ${LIMITS.cupTeams} teams, and this one has ${teams.length}.`,
+      [field]: t('A cup is drawn for 2 to {{limit}} teams, and this one has {{total}}.', {
+        limit: LIMITS.cupTeams,
+        total: teams.length,
+      }),
     };
   }
   const names = new Map(teams.map(team => [team.id, team.name]));
   const placed = new Set();
   for (const [index, teamId] of (slots ?? seeds ?? []).entries()) {
     if (teamId === null) continue;
-    if (!names.has(teamId)) return { [`${field}.${index}`]: 'This team is not in this cup.' };
+    if (!names.has(teamId)) return { [`${field}.${index}`]: t('This team is not in this cup.') };
     if (placed.has(teamId))
-      return { [`${field}.${index}`]: `${names.get(teamId)} is in the draw twice.` };
+      return {
+        [`${field}.${index}`]: t('{{get}} is in the draw twice.', { get: names.get(teamId) }),
+      };
     placed.add(teamId);
   }
   const missing = slots && teams.find(team => !placed.has(team.id));
-  return missing ? { slots: `${missing.name} is left out of the draw.` } : {};
+  return missing ? { slots: t('{{name}} is left out of the draw.', { name: missing.name }) } : {};
 }

@@ -1,12 +1,13 @@
+import { messages } from './language.js';
 import { whoPlayed } from './reportContent.js';
 
-export const MARK_LABELS = {
+export const MARK_LABELS = messages({
   not_a_player: 'No longer a validated player',
   not_on_roster: 'Not on the roster',
   other_roster: "On another team's roster",
   no_license: 'No valid license',
   too_old: 'Too old for the category',
-};
+});
 
 /** Whether someone turns more than N in the season's year, in a category such as Under-N or Sub-N. */
 export function isTooOld(birthDate, { category, season }) {

@@ -1,3 +1,4 @@
+import { t } from './language.js';
 import { fold } from './text.js';
 
 const playersOf = team => team.members.filter(member => member.role === 'player');
@@ -14,9 +15,11 @@ export function entryChecker(teams) {
     const others = key => (holders.get(key) ?? []).filter(other => other.id !== team.id);
     const [namesake] = others(nameKey(team));
     return [
-      ...(namesake ? [`Another entry is also named ${namesake.name}.`] : []),
+      ...(namesake ? [t('Another entry is also named {{name}}.', { name: namesake.name })] : []),
       ...playersOf(team).flatMap(({ userId, fullName }) =>
-        others(userId).map(other => `${fullName} also plays for ${other.name}.`),
+        others(userId).map(other =>
+          t('{{fullName}} also plays for {{name}}.', { fullName, name: other.name }),
+        ),
       ),
     ];
   };

@@ -1,5 +1,5 @@
-// Every word that people read passes through here. A message's key is its English: see docs/languages.md.
 // not-a-message: this file defines them.
+// Every word that people read passes through here. A message's key is its English: see docs/languages.md.
 
 import { format } from 'date-fns/format';
 import { ca } from 'date-fns/locale/ca';
@@ -54,6 +54,9 @@ export function inLanguage(language, write) {
   }
 }
 
+/** The API's names of stages and rounds are English for every caller. Clients word them from their keys. */
+export const inEnglish = write => inLanguage('en', write);
+
 /** The first of a reader's language tags, such as "ca-ES-valencia", that the product speaks. */
 export const bestLanguage = tags =>
   tags
@@ -85,7 +88,10 @@ export const messages = keys =>
     ),
   );
 
-/** Marks an object whose keys are messages, such as a table's columns. Whatever shows a key calls `t`. */
+/** Marks a message that is kept as its key. Whatever shows it calls `t`. */
+export const marked = key => key;
+
+/** The same for an object whose keys are messages, such as a table's columns. */
 export const headed = object => object;
 
 export const ordinal = count =>

@@ -1,3 +1,4 @@
+import { t } from './language.js';
 import { fold, plural } from './text.js';
 
 export const REASON = { least: 3, most: 200 };
@@ -9,14 +10,19 @@ export function surveyErrors({ available, reason }) {
   const given = length >= REASON.least && length <= REASON.most;
   return available || given
     ? {}
-    : { reason: `Give a reason of ${REASON.least} to ${REASON.most} characters.` };
+    : {
+        reason: t('Give a reason of {{least}} to {{most}} characters.', {
+          least: REASON.least,
+          most: REASON.most,
+        }),
+      };
 }
 
 export function lineupErrors(entries, { playersPerSide, positions }) {
   const twice = entries.findIndex(
     (entry, index) => entries.findIndex(other => other.userId === entry.userId) < index,
   );
-  if (twice >= 0) return { [`entries.${twice}`]: 'This player is in the lineup twice.' };
+  if (twice >= 0) return { [`entries.${twice}`]: t('This player is in the lineup twice.') };
   const starters = entries.filter(entry => entry.slot === 'starter');
   if (starters.length > playersPerSide)
     return { entries: `A side has at most ${plural(playersPerSide, 'starter')}.` };
@@ -26,11 +32,11 @@ export function lineupErrors(entries, { playersPerSide, positions }) {
   const mayShare = positions.length > 0 && new Set(positions).size < playersPerSide;
   return mayShare || new Set(held).size === held.length
     ? {}
-    : { entries: 'Two starters cannot have the same position.' };
+    : { entries: t('Two starters cannot have the same position.') };
 }
 
 export const proposalErrors = (proposedAt, now) =>
-  proposedAt > now ? {} : { proposedAt: 'Choose a date and time in the future.' };
+  proposedAt > now ? {} : { proposedAt: t('Choose a date and time in the future.') };
 
 /**
  * Whether it is too late for surveys, lineups and date changes. A postponed match has not begun,

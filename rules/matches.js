@@ -1,13 +1,14 @@
 import { spellScore } from './games.js';
+import { messages, t } from './language.js';
 import { sourceTitle } from './stageText.js';
 
 export const ENDING_MARKS = { retired: 'ret.', walkover: 'w/o' };
 
-export const OFFICIAL_TITLES = {
+export const OFFICIAL_TITLES = messages({
   main: 'Referee',
   assistant: 'Assistant referee',
   delegate: 'Match delegate',
-};
+});
 
 export function matchStatus({ ending, annulled, postponed, underway }) {
   if (ending) return 'reported';
@@ -21,7 +22,7 @@ export const sideOf = (match, side) => ({
   playerId: match[`${side}PlayerId`],
   name:
     match[`${side}Name`] ??
-    (match[`${side}Source`] ? sourceTitle(match[`${side}Source`]) : 'To be decided'),
+    (match[`${side}Source`] ? sourceTitle(match[`${side}Source`]) : t('To be decided')),
 });
 
 export const teamIdsOf = match => [match.homeTeamId, match.awayTeamId];
@@ -33,7 +34,11 @@ export const teamsChanged = (before, after) =>
 export const teamName = (match, teamId) =>
   teamId === match.homeTeamId ? match.homeName : match.awayName;
 
-export const matchTitle = match => `${sideOf(match, 'home').name} v ${sideOf(match, 'away').name}`;
+export const matchTitle = match =>
+  t('{{name}} v {{name2}}', {
+    name: sideOf(match, 'home').name,
+    name2: sideOf(match, 'away').name,
+  });
 
 /** The sets as played: "15-9, 7-3 ret." */
 export const scoreLine = ({ sets, ending }) =>

@@ -1,4 +1,9 @@
-export const showEuros = cents => `€${(cents / 100).toFixed(2)}`;
+import { t } from './language.js';
+
+export function showEuros(amount) {
+  const [euros, cents] = (amount / 100).toFixed(2).split('.');
+  return t('€{{euros}}.{{cents}}', { euros, cents });
+}
 
 /** The cents in an amount typed as "45", "45.5" or "45,50 €". Anything else gives null. */
 export function parseEuros(typed) {

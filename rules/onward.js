@@ -1,6 +1,6 @@
 // Where the teams of a stage go next. `stages` are as the API lists them.
+import { ordinal, t } from './language.js';
 import { entrantLists } from './stages.js';
-import { ordinal } from './text.js';
 
 /** The seats of later stages that a stage fills, each with its `entrant` and the `stage` that it is in. */
 export const seatsFrom = (stages, stageId) =>
@@ -43,10 +43,15 @@ export function onwardLines(seats, group) {
       .sort((a, b) => a - b);
     const ranked = entrants.filter(each => each.rank).map(each => each.place);
     return [
-      ...(places.length ? [`To ${stage.name}: ${places.map(ordinal).join(', ')}.`] : []),
-      ...[...new Set(ranked)].map(
-        place =>
-          `To ${stage.name}: the best ${ranked.filter(each => each === place).length} of those placed ${ordinal(place)}.`,
+      ...(places.length
+        ? [t('To {{name}}: {{list}}.', { name: stage.name, list: places.map(ordinal).join(', ') })]
+        : []),
+      ...[...new Set(ranked)].map(place =>
+        t('To {{name}}: the best {{total}} of those placed {{place}}.', {
+          name: stage.name,
+          total: ranked.filter(each => each === place).length,
+          place: ordinal(place),
+        }),
       ),
     ];
   });

@@ -9,13 +9,15 @@ import {
   winnerOnSets,
 } from './formats.js';
 import { isWithin, runOfPoints, spellScore } from './games.js';
+import { t } from './language.js';
 import { LIMITS } from './limits.js';
 import { teamIdsOf } from './matches.js';
 import { hasPoint, inPlayOrder } from './reportContent.js';
 import { plural } from './text.js';
 
 const isCount = (value, most) => Number.isInteger(value) && value >= 0 && value <= most;
-const countMessage = (what, most) => `${what} must be a whole number from 0 to ${most}.`;
+const countMessage = (what, most) =>
+  t('{{what}} must be a whole number from 0 to {{most}}.', { what, most });
 const OTHER_TEAM = 'This team is not in the match.';
 
 /** One check made of several, which keeps the first message for each path. */
@@ -34,38 +36,47 @@ function* scoreFaults({ sets }, format) {
     if (!SIDES.every(side => isCount(set[side], LIMITS.score)))
       yield [path, countMessage('A score', LIMITS.score)];
     if (SIDES.some(side => set[side] % format.step))
-      yield [path, `Scores go up in steps of ${format.step}.`];
+      yield [path, t('Scores go up in steps of {{step}}.', { step: format.step })];
     if (set.games?.length > LIMITS.games)
-      yield [path, `Games can have at most ${LIMITS.games} characters.`];
+      yield [path, t('Games can have at most {{limit}} characters.', { limit: LIMITS.games })];
   }
 }
 
 function* ballFaults({ ballsUsed, ballsBroken }) {
   if (!isCount(ballsUsed, LIMITS.balls))
-    yield ['ballsUsed', countMessage('Balls used', LIMITS.balls)];
+    yield ['ballsUsed', countMessage(t('Balls used'), LIMITS.balls)];
   if (!isCount(ballsBroken, LIMITS.balls))
-    yield ['ballsBroken', countMessage('Balls broken', LIMITS.balls)];
+    yield ['ballsBroken', countMessage(t('Balls broken'), LIMITS.balls)];
   if (ballsBroken > ballsUsed)
-    yield ['ballsBroken', 'Balls broken cannot be more than balls used.'];
+    yield ['ballsBroken', t('Balls broken cannot be more than balls used.')];
 }
 
 function* entryFaults(content, format, match) {
   for (const list of ['substitutions', 'timeouts', 'incidents']) {
     if (content[list].length > LIMITS.reportEntries)
-      yield [list, `A report holds at most ${LIMITS.reportEntries} ${list}.`];
+      yield [
+        list,
+        t('A report holds at most {{limit}} {{list}}.', { limit: LIMITS.reportEntries, list }),
+      ];
   }
   for (const list of ['substitutions', 'timeouts']) {
     for (const [index, { teamId, set }] of content[list].entries()) {
       if (!teamIdsOf(match).includes(teamId)) yield [`${list}.${index}`, OTHER_TEAM];
       if (!isCount(set - 1, maxSets(format) - 1))
-        yield [`${list}.${index}`, `The set must be from 1 to ${maxSets(format)}.`];
+        yield [
+          `${list}.${index}`,
+          t('The set must be from 1 to {{maxSets}}.', { maxSets: maxSets(format) }),
+        ];
     }
   }
   for (const [index, { minute, text }] of content.incidents.entries()) {
     const path = `incidents.${index}`;
-    if (!isCount(minute, LIMITS.minute)) yield [path, countMessage('The minute', LIMITS.minute)];
+    if (!isCount(minute, LIMITS.minute)) yield [path, countMessage(t('The minute'), LIMITS.minute)];
     if (text.length > LIMITS.incidentText)
-      yield [path, `An incident can have at most ${LIMITS.incidentText} characters.`];
+      yield [
+        path,
+        t('An incident can have at most {{limit}} characters.', { limit: LIMITS.incidentText }),
+      ];
   }
 }
 
@@ -73,7 +84,8 @@ function* playerFaults({ starters, substitutions }, format, match) {
   const teamOf = new Map();
   for (const [index, { teamId, userId }] of starters.entries()) {
     if (!teamIdsOf(match).includes(teamId)) yield [`starters.${index}`, OTHER_TEAM];
-    if (teamOf.has(userId)) yield [`starters.${index}`, 'A player starts once, for one side only.'];
+    if (teamOf.has(userId))
+      yield [`starters.${index}`, t('A player starts once, for one side only.')];
     teamOf.set(userId, teamId);
   }
   for (const teamId of teamIdsOf(match)) {
@@ -87,9 +99,9 @@ function* playerFaults({ starters, substitutions }, format, match) {
   for (const [index, { teamId, outId, inId }] of inPlayOrder(substitutions)) {
     const path = `substitutions.${index}`;
     if (!onCourt.has(outId) || teamOf.get(outId) !== teamId)
-      yield [path, 'The player going off is not on court for this side.'];
-    if ((teamOf.get(inId) ?? teamId) !== teamId) yield [path, 'Nobody can play for both sides.'];
-    if (onCourt.has(inId)) yield [path, 'The player coming on is already on court.'];
+      yield [path, t('The player going off is not on court for this side.')];
+    if ((teamOf.get(inId) ?? teamId) !== teamId) yield [path, t('Nobody can play for both sides.')];
+    if (onCourt.has(inId)) yield [path, t('The player coming on is already on court.')];
     onCourt.delete(outId);
     onCourt.add(inId);
     teamOf.set(inId, teamId);
@@ -98,20 +110,33 @@ function* playerFaults({ starters, substitutions }, format, match) {
 
 function unfinished(format, index) {
   const lead = format.winBy > 1 ? `, with a lead of ${format.winBy * format.step}` : '';
-  return `Set ${index + 1} is not finished: it is played to ${setTarget(format, index)}${lead}.`;
+  return t('Set {{number}} is not finished: it is played to {{setTarget}}{{lead}}.', {
+    number: index + 1,
+    setTarget: setTarget(format, index),
+    lead,
+  });
 }
 
 /** Scores that no run of play can reach. */
 function* impossibleSets({ sets }, format) {
   for (const [index, set] of sets.entries()) {
-    const [path, name] = [`sets.${index}`, `Set ${index + 1}`];
+    const [path, name] = [`sets.${index}`, t('Set {{number}}', { number: index + 1 })];
     const state = setState(format, index, set);
     if (winnerOnSets(format, sets.slice(0, index)))
-      yield [path, `${name} comes after the match was won.`];
+      yield [path, t('{{name}} comes after the match was won.', { name })];
     if (Math.min(set.home, set.away) < startScoreOf(format))
-      yield [path, `Each side starts a set with ${startScoreOf(format)}.`];
+      yield [
+        path,
+        t('Each side starts a set with {{startScoreOf}}.', { startScoreOf: startScoreOf(format) }),
+      ];
     if (state === 'overrun')
-      yield [path, `${name} ends when a side reaches ${setEnd(format, index, set)}.`];
+      yield [
+        path,
+        t('{{name}} ends when a side reaches {{setEnd}}.', {
+          name,
+          setEnd: setEnd(format, index, set),
+        }),
+      ];
     if (state === 'open' && hasPoint({ sets: sets.slice(index + 1) }, format))
       yield [path, unfinished(format, index)];
   }
@@ -123,11 +148,14 @@ function* contradictions({ sets, startedAt, endedAt }) {
     if (last && !isWithin(last, set))
       yield [
         `sets.${index}`,
-        `The games end at ${spellScore(last)}, but the set is ${spellScore(set)}.`,
+        t('The games end at {{spellScore}}, but the set is {{spellScore2}}.', {
+          spellScore: spellScore(last),
+          spellScore2: spellScore(set),
+        }),
       ];
   }
   if (startedAt && endedAt && endedAt < startedAt)
-    yield ['endedAt', 'The match cannot end before it starts.'];
+    yield ['endedAt', t('The match cannot end before it starts.')];
 }
 
 function* setGaps({ sets, ending }, format) {
@@ -141,17 +169,17 @@ function* setGaps({ sets, ending }, format) {
 
 function* endingGaps({ ending, winner, sets, starters }, format, match) {
   if (ending === 'walkover') {
-    if (sets.length) yield ['sets', 'A walkover has no sets. Remove them.'];
+    if (sets.length) yield ['sets', t('A walkover has no sets. Remove them.')];
     return;
   }
   const won = winnerOnSets(format, sets);
   if (ending === 'played' && !won)
     yield ['sets', `One side must win ${plural(format.setsToWin, 'set')}.`];
   if (ending === 'retired' && won)
-    yield ['ending', 'The match was won on court, so it is not a retirement.'];
-  if (ending === 'retired' && !winner) yield ['winner', 'Say which side wins by retirement.'];
+    yield ['ending', t('The match was won on court, so it is not a retirement.')];
+  if (ending === 'retired' && !winner) yield ['winner', t('Say which side wins by retirement.')];
   if (teamIdsOf(match).some(teamId => !starters.some(each => each.teamId === teamId))) {
-    yield ['starters', 'Each side needs at least one starter.'];
+    yield ['starters', t('Each side needs at least one starter.')];
   }
 }
 
@@ -163,11 +191,14 @@ function* entryGaps(content, format) {
   for (const list of ['substitutions', 'timeouts']) {
     for (const [index, { set }] of content[list].entries()) {
       if (set > sets.length + Number(betweenSets))
-        yield [`${list}.${index}`, `Set ${set} was not played, so it has no ${list}.`];
+        yield [
+          `${list}.${index}`,
+          t('Set {{set}} was not played, so it has no {{list}}.', { set, list }),
+        ];
     }
   }
   for (const [index, { text }] of content.incidents.entries()) {
-    if (!text.trim()) yield [`incidents.${index}`, 'Describe the incident, or remove it.'];
+    if (!text.trim()) yield [`incidents.${index}`, t('Describe the incident, or remove it.')];
   }
 }
 

@@ -1,18 +1,28 @@
 import { MARK_LABELS } from './eligibility.js';
 import { maxSets } from './formats.js';
+import { messages, t } from './language.js';
 import { scoreLine, sideOf, teamIdsOf, teamName } from './matches.js';
 import { teamCame } from './reportContent.js';
 import { countedSets } from './results.js';
 import { ofTeam } from './starters.js';
 
-export const ENDING_TITLES = { played: 'Played out', retired: 'Retirement', walkover: 'Walkover' };
+export const ENDING_TITLES = messages({
+  played: 'Played out',
+  retired: 'Retirement',
+  walkover: 'Walkover',
+});
 
 /** For each of a report's lists, how one entry reads. `nameOf` gives a player's name from their id. */
 export const entryWriters = (match, nameOf) => ({
   substitutions: ({ teamId, outId, inId, set }) =>
-    `Set ${set}, ${teamName(match, teamId)}: ${nameOf(inId)} for ${nameOf(outId)}`,
-  timeouts: ({ teamId, set }) => `Set ${set}, ${teamName(match, teamId)}`,
-  incidents: ({ minute, text }) => `Minute ${minute}: ${text}`,
+    t('Set {{set}}, {{team}}: {{name}} for {{name2}}', {
+      set,
+      team: teamName(match, teamId),
+      name: nameOf(inId),
+      name2: nameOf(outId),
+    }),
+  timeouts: ({ teamId, set }) => t('Set {{set}}, {{team}}', { set, team: teamName(match, teamId) }),
+  incidents: ({ minute, text }) => t('Minute {{minute}}: {{text}}', { minute, text }),
   marks: ({ userId, reasons }) =>
     `${nameOf(userId)}: ${reasons.map(reason => MARK_LABELS[reason].toLowerCase()).join(', ')}`,
 });
@@ -31,7 +41,7 @@ const scoreBetween = ({ homeName, awayName }, sets) =>
 export function countsAs(report, match, format) {
   if (report.ending === 'played') return null;
   if (report.winner) return scoreBetween(match, countedSets(report, format));
-  return report.ending === 'walkover' ? 'A loss for both, with no sets or points' : null;
+  return report.ending === 'walkover' ? t('A loss for both, with no sets or points') : null;
 }
 
 function timeoutsOf({ timeouts }, teamId, format) {
@@ -52,28 +62,41 @@ export function reportInWords(report, { match, format, nameOf, showTime }) {
     const names = ofTeam(report.starters, teamId).map(each => nameOf(each.userId));
     return names.join(', ') || 'nobody';
   }
-  const orNone = lines => (lines.length ? lines : ['None']);
+  const orNone = lines => (lines.length ? lines : [t('None')]);
   const timeOf = instant => (instant ? showTime(instant) : 'not recorded');
   const counted = countsAs(report, match, format);
   return {
-    Score: [report.sets.length ? scoreBetween(match, report.sets) : 'None'],
+    Score: [report.sets.length ? scoreBetween(match, report.sets) : t('None')],
     Ending: [endingLine(report, match)],
     ...(counted && { 'Counts as': [counted] }),
-    Times: [`Started: ${timeOf(report.startedAt)}`, `Ended: ${timeOf(report.endedAt)}`],
+    Times: [
+      t('Started: {{timeOf}}', { timeOf: timeOf(report.startedAt) }),
+      t('Ended: {{timeOf}}', { timeOf: timeOf(report.endedAt) }),
+    ],
     Starters: bySide(startersOf),
     Games: orNone(
-      report.sets.flatMap((set, index) => (set.games ? `Set ${index + 1}: ${set.games}` : [])),
+      report.sets.flatMap((set, index) =>
+        set.games ? t('Set {{number}}: {{games}}', { number: index + 1, games: set.games }) : [],
+      ),
     ),
     Substitutions: orNone(report.substitutions.map(write.substitutions)),
     Timeouts: report.timeouts.length
       ? bySide(teamId => timeoutsOf(report, teamId, format))
-      : ['None'],
-    Balls: [`${report.ballsUsed} used, ${report.ballsBroken} broken`],
+      : [t('None')],
+    Balls: [
+      t('{{ballsUsed}} used, {{ballsBroken}} broken', {
+        ballsUsed: report.ballsUsed,
+        ballsBroken: report.ballsBroken,
+      }),
+    ],
     Incidents: orNone(report.incidents.map(write.incidents)),
     ...(report.marks?.length > 0 && { Eligibility: report.marks.map(write.marks) }),
     ...(report.asSigned?.filledInAt && {
       Note: [
-        `The names, date, venue, officials and licenses were filled in after signing, as they stood on ${showTime(report.asSigned.filledInAt)}.`,
+        t(
+          'The names, date, venue, officials and licenses were filled in after signing, as they stood on {{time}}.',
+          { time: showTime(report.asSigned.filledInAt) },
+        ),
       ],
     }),
   };
@@ -90,4 +113,4 @@ export function settingOf({ asSigned }, { match, format, players }) {
 
 /** Gives `nameOf` for people listed as `{userId, fullName}`. */
 export const namesFrom = people => userId =>
-  people.find(person => person.userId === userId)?.fullName ?? 'Unknown player';
+  people.find(person => person.userId === userId)?.fullName ?? t('Unknown player');

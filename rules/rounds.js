@@ -1,9 +1,10 @@
 import { THIRD_PLACE_SLOT } from './bracket.js';
+import { t } from './language.js';
 import { compareText } from './text.js';
 
 const isNumber = round => /^\d+$/.test(round);
 
-export const roundLabel = round => (isNumber(round) ? `Round ${round}` : round);
+export const roundLabel = round => (isNumber(round) ? t('Round {{round}}', { round }) : round);
 
 /** Each round with the `time` of its middle match, so that one moved match does not move its round. */
 function summarise(matches) {

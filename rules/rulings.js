@@ -1,3 +1,4 @@
+import { messages, t } from './language.js';
 import { matchTitle, scoreLine, sideOf } from './matches.js';
 import { plural } from './text.js';
 
@@ -14,39 +15,48 @@ export const RULING_KINDS = {
   order: { needs: ['teamIds'] },
 };
 
-export const RULING_TITLES = {
+export const RULING_TITLES = messages({
   award: 'Awarded by the federation',
   result: 'Result entered by the federation',
   deduction: 'Points deducted',
   withdrawal: 'A team has withdrawn',
   replacement: 'A team was replaced',
   order: 'Order set by the federation',
-};
+});
 
 const SENTENCES = {
   award: ruling =>
     ruling.winner
-      ? `${matchTitle(ruling)} is awarded to ${sideOf(ruling, ruling.winner).name}.`
-      : `${matchTitle(ruling)} counts as lost by both.`,
-  result: ruling => `The result of ${matchTitle(ruling)} is entered as ${scoreLine(ruling)}.`,
+      ? t('{{match}} is awarded to {{name}}.', {
+          match: matchTitle(ruling),
+          name: sideOf(ruling, ruling.winner).name,
+        })
+      : t('{{match}} counts as lost by both.', { match: matchTitle(ruling) }),
+  result: ruling =>
+    t('The result of {{match}} is entered as {{score}}.', {
+      match: matchTitle(ruling),
+      score: scoreLine(ruling),
+    }),
   deduction: ({ teamName: name, points }) => `${name} loses ${plural(points, 'point')}.`,
   withdrawal: ({ teamName: name, results }) =>
     results === 'annul'
-      ? `${name} has withdrawn, and its matches in the group do not count.`
-      : `${name} has withdrawn, and loses what it had left to play by walkover.`,
-  replacement: ({ teamName: name, byTeamName }) => `${byTeamName} takes the place of ${name}.`,
-  order: ({ teamNames }) => `While level on points, the order is: ${teamNames.join(', ')}.`,
+      ? t('{{name}} has withdrawn, and its matches in the group do not count.', { name })
+      : t('{{name}} has withdrawn, and loses what it had left to play by walkover.', { name }),
+  replacement: ({ teamName: name, byTeamName }) =>
+    t('{{byTeamName}} takes the place of {{name}}.', { byTeamName, name }),
+  order: ({ teamNames }) =>
+    t('While level on points, the order is: {{list}}.', { list: teamNames.join(', ') }),
 };
 
 /** What a ruling does, as the API lists it, in one sentence. */
 export const describeRuling = ruling => SENTENCES[ruling.kind](ruling);
 
-const MARKS = {
+const MARKS = messages({
   award: 'Awarded',
   result: 'Paper result',
   withdrawal: 'Withdrawal',
   replacement: 'Replacement',
-};
+});
 
 /** A word for the ruling that applies to a match. */
-export const rulingMark = ({ ruling, annulled }) => (annulled ? 'Annulled' : MARKS[ruling.kind]);
+export const rulingMark = ({ ruling, annulled }) => (annulled ? t('Annulled') : MARKS[ruling.kind]);

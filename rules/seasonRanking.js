@@ -1,6 +1,7 @@
 // A competition's `ranking` says what it gives to the season's: `win` for each match won, and
 // `places` for a finish of 1, 2, 3 and so on. A player's row in one competition is a `source` of
 // their season's row, and has its `winPoints` and `placePoints`.
+import { t } from './language.js';
 import { FORM_LENGTH, sumTotals } from './table.js';
 import { compareNames, compareText } from './text.js';
 import { pointDifference, setDifference } from './tiebreaks.js';
@@ -14,7 +15,7 @@ export const scopeKey = record => FACETS.map(facet => record[facet]).join('\n');
 
 /** "Mano · Senior · Women · 2027". An open one names no gender. */
 export const scopeTitle = ({ discipline, category, gender, season }) =>
-  [discipline, category, { men: 'Men', women: 'Women', mixed: 'Mixed' }[gender], season]
+  [discipline, category, { men: t('Men'), women: t('Women'), mixed: t('Mixed') }[gender], season]
     .filter(Boolean)
     .join(' · ');
 

@@ -10,6 +10,7 @@
 import { BYE, UNDECIDED, buildBracket, isMatch, thirdPlaceTie } from './bracket.js';
 import { paddedSlots } from './draw.js';
 import { roundRobin } from './fixtures.js';
+import { t } from './language.js';
 import { LIMITS } from './limits.js';
 import { groupTitle, roundKeys, sourceTitle, stageTitle } from './stageText.js';
 import { plural } from './text.js';
@@ -87,21 +88,28 @@ export function completeStage({
 
 function shapeErrors({ kind, groups, entrants, rounds, thirdPlace }) {
   if (kind === 'groups') {
-    if (!groups?.length) return { groups: 'A stage of groups needs at least one group.' };
+    if (!groups?.length) return { groups: t('A stage of groups needs at least one group.') };
     const small = groups.findIndex(group => group.length < 2 || group.includes(null));
     return small < 0
       ? null
-      : { [`groups.${small}`]: `${groupTitle(small + 1)} needs two or more entrants, and no bye.` };
+      : {
+          [`groups.${small}`]: t('{{group}} needs two or more entrants, and no bye.', {
+            group: groupTitle(small + 1),
+          }),
+        };
   }
   const count = entrants.filter(Boolean).length;
   const depth = Math.log2(entrants.length);
   if (count < 2 || count > LIMITS.cupTeams)
     return {
-      entrants: `A knockout has 2 to ${LIMITS.cupTeams} entrants, and this one has ${count}.`,
+      entrants: t('A knockout has 2 to {{limit}} entrants, and this one has {{total}}.', {
+        limit: LIMITS.cupTeams,
+        total: count,
+      }),
     };
   if (rounds > depth) return { rounds: `This knockout has only ${plural(depth, 'round')}.` };
   if (thirdPlace && (depth < 2 || rounds))
-    return { thirdPlace: 'A match for third place needs semi-finals and a final.' };
+    return { thirdPlace: t('A match for third place needs semi-finals and a final.') };
   return null;
 }
 
@@ -121,8 +129,8 @@ export function stageErrors(stage, earlier, teams) {
       if (!names.has(key) && !sources.has(key))
         return {
           [path]: entrant.stageId
-            ? 'No earlier stage has that place or tie.'
-            : 'This team is not in the competition.',
+            ? t('No earlier stage has that place or tie.')
+            : t('This team is not in the competition.'),
         };
       if (seen.has(key))
         return {
@@ -136,7 +144,7 @@ export function stageErrors(stage, earlier, teams) {
 
 /** An entrant in words, for staff who arrange stages. */
 export function entrantTitle(entrant, stages, teams) {
-  if (!entrant) return 'Bye';
+  if (!entrant) return t('Bye');
   if (entrant.teamId) return teams.find(team => team.id === entrant.teamId)?.name;
   const stage = stages.find(each => each.id === entrant.stageId);
   if (stage.kind === 'knockout') {

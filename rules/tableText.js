@@ -1,3 +1,4 @@
+import { t } from './language.js';
 import { plural } from './text.js';
 import { isHeadToHead } from './tiebreaks.js';
 
@@ -22,8 +23,8 @@ function narrowLines({ narrowWin, narrowLoss, narrowFrom }) {
   if (narrowWin === null && narrowLoss === null) return [];
   return [
     narrowFrom === null
-      ? 'A match is narrow when it goes to the deciding set.'
-      : `A match is narrow when the loser reaches ${narrowFrom}.`,
+      ? t('A match is narrow when it goes to the deciding set.')
+      : t('A match is narrow when the loser reaches {{narrowFrom}}.', { narrowFrom }),
     narrowWin !== null && `A narrow win is ${plural(narrowWin, 'point')}.`,
     narrowLoss !== null && `A narrow loss is ${plural(narrowLoss, 'point')}.`,
   ];
@@ -38,9 +39,11 @@ export function tableNote({ points, tiebreaks }, format) {
     noShow !== loss && `Not coming is ${plural(noShow, 'point')}.`,
     ...narrowLines(points),
     tiebreaks.length > 0 &&
-      `Level points are parted, in this order, by: ${tiebreaks.map(name => tiebreakWords(name, format)).join(', ')}.`,
-    tiebreaks.some(isHeadToHead) && 'Head-to-head counts once all who are level have met.',
-    'Those still level share a place.',
+      t('Level points are parted, in this order, by: {{list}}.', {
+        list: tiebreaks.map(name => tiebreakWords(name, format)).join(', '),
+      }),
+    tiebreaks.some(isHeadToHead) && t('Head-to-head counts once all who are level have met.'),
+    t('Those still level share a place.'),
   ]
     .filter(Boolean)
     .join(' ');
@@ -49,7 +52,7 @@ export function tableNote({ points, tiebreaks }, format) {
 export const signed = number => (number > 0 ? `+${number}` : String(number));
 
 function figureText(tiebreak, figure) {
-  if (tiebreak.endsWith('Ratio')) return figure === null ? 'None against' : figure.toFixed(3);
+  if (tiebreak.endsWith(t('Ratio'))) return figure === null ? t('None against') : figure.toFixed(3);
   if (tiebreak === 'headToHead') return plural(figure, 'point');
   return ['wins', 'pointsFor'].includes(tiebreak) ? String(figure) : signed(figure);
 }
@@ -58,11 +61,11 @@ function figureText(tiebreak, figure) {
 export function explainTie({ tiebreak, skipped, teams }, format) {
   const how = tiebreakWords(tiebreak, format);
   const parted = isHeadToHead(tiebreak)
-    ? `Parted by ${how}, from the matches among these alone:`
-    : `Parted by ${how}:`;
+    ? t('Parted by {{how}}, from the matches among these alone:', { how })
+    : t('Parted by {{how}}:', { how });
   const heading = [
-    skipped && 'They have not all met, so head-to-head does not count yet.',
-    tiebreak === 'level' ? 'Nothing parts these, so they share a place:' : parted,
+    skipped && t('They have not all met, so head-to-head does not count yet.'),
+    tiebreak === 'level' ? t('Nothing parts these, so they share a place:') : parted,
   ];
   const height = ({ figure }) => figure ?? Number.MAX_VALUE;
   return {

@@ -36,9 +36,4 @@ export const compareNames = (a, b) => compareText(sortKey(a), sortKey(b));
 
 export const plural = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
 
-export function ordinal(number) {
-  const teen = Math.floor(number / 10) % 10 === 1;
-  return `${number}${(!teen && ['th', 'st', 'nd', 'rd'][number % 10]) || 'th'}`;
-}
-
 export const capitalise = text => text[0].toUpperCase() + text.slice(1);

@@ -1,3 +1,4 @@
+import { t } from './language.js';
 import { teamName } from './matches.js';
 
 /** How many timeouts a team has had in a set. */
@@ -11,6 +12,9 @@ export function timeoutWarnings(timeouts, { timeoutsPerSet }, match) {
     .map(({ teamId, set }) => ({
       teamId,
       set,
-      message: `Too many timeouts for ${teamName(match, teamId)} in set ${set}: the format allows ${timeoutsPerSet}.`,
+      message: t(
+        'Too many timeouts for {{team}} in set {{set}}: the format allows {{timeoutsPerSet}}.',
+        { team: teamName(match, teamId), set, timeoutsPerSet },
+      ),
     }));
 }

@@ -10,11 +10,15 @@ global.fakeDevice = {
       // NetInfo says "offline", whatever the signal.
       stuckOffline: false,
       mayNotify: true,
+      languages: ['en'],
       shown: [],
       saved: [],
     });
   },
 };
+
+// As on Hermes.
+delete Intl.PluralRules;
 
 const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
 require('react-native').Dimensions.set({ window: SCREEN, screen: SCREEN });
@@ -99,6 +103,9 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('@sayem314/react-native-keep-awake', () => ({
   activateKeepAwake: () => (global.fakeDevice.awake = true),
   deactivateKeepAwake: () => (global.fakeDevice.awake = false),
+}));
+jest.mock('react-native-localize', () => ({
+  getLocales: () => global.fakeDevice.languages.map(languageCode => ({ languageCode })),
 }));
 jest.mock('react-native-pdf', () => 'Pdf');
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

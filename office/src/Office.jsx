@@ -1,4 +1,5 @@
 import { isStaff } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { useDispatch, useSelector } from 'react-redux';
 import { NavLink, Route, Routes, useMatch } from 'react-router';
 import { useRead, useSend } from './api.js';
@@ -45,7 +46,7 @@ function SignOut() {
       className="outline secondary"
       onClick={() => send('POST /auth/sign-out').then(forget, forget)}
     >
-      Sign out
+      {t('Sign out')}
     </button>
   );
 }
@@ -54,7 +55,7 @@ function Pages({ federation, user }) {
   if (!isStaff(user)) {
     return (
       <main className="gate">
-        <h1>For staff</h1>
+        <h1>{t('For staff')}</h1>
         <p>
           You have no access to the back office. Members use <a href="/app/">the app</a>.
         </p>
@@ -96,7 +97,7 @@ function Pages({ federation, user }) {
             <Route path="/competitions/:id" element={<Competition />} />
             <Route path="/competitions/:id/plan" element={<Plan />} />
             <Route path="/reports/:id" element={<Report />} />
-            <Route path="*" element={<h1>There is no such page</h1>} />
+            <Route path="*" element={<h1>{t('There is no such page')}</h1>} />
           </Routes>
         </TimeZone>
       </main>

@@ -1,5 +1,5 @@
 import { idempotencyKeys } from '@pelota/rules/idempotency';
-import { currentLanguage } from '@pelota/rules/language';
+import { currentLanguage, messages } from '@pelota/rules/language';
 import { isPlainObject, nanoid } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import axios from 'axios';
@@ -7,9 +7,9 @@ import { useEffect } from 'react';
 import { tokenChanged } from './tokenSlice.js';
 
 const EVERYTHING = ['Server'];
-const UNREACHABLE = {
+const UNREACHABLE = messages({
   message: 'The server cannot be reached. Check the connection and try again.',
-};
+});
 
 const http = axios.create({ timeout: 60000 });
 

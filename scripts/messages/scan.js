@@ -21,6 +21,7 @@ export const ALL_SOURCES = [
 /** For each function of rules/language.js, the messages in its arguments, as `[node, more]`. */
 const MESSAGES_IN = {
   t: ([key]) => [[key]],
+  marked: ([key]) => [[key]],
   tn: ([, one, many]) => [[many, { one }]],
   spellDate: ([, pattern]) => [[pattern, { suffix: '|date pattern' }]],
   messages: ([{ properties }]) => properties.map(({ value }) => [value]),
@@ -34,7 +35,7 @@ const LOOKS_ENGLISH =
 /** Text for programs and their makers. */
 const CODE_CALLS =
   /^(navigate|push|replace|popTo|Error|StartError|warn|error|select|selectFrom|\w+Join|orderBy|where|header)$/;
-const CODE_FIELDS = /^(route|summary|screen|Authorization|fontFamily|testID)$/;
+const CODE_FIELDS = /^(route|summary|screen|Authorization|fontFamily|weight|testID)$/;
 const CODE_TEXT = /^(GET|POST|PUT|PATCH|DELETE|Bearer) /;
 const EXCUSE = 'not-a-message';
 

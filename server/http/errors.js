@@ -1,3 +1,5 @@
+import { t } from '@pelota/rules/language';
+
 /** A call turned down, with the `{code, message, fields?}` that the caller gets. */
 export class Refusal extends Error {
   constructor(statusCode, code, message, details = {}) {
@@ -7,12 +9,13 @@ export class Refusal extends Error {
   }
 }
 
-export const signInNeeded = () => new Refusal(401, 'sign_in_needed', 'Sign in to continue.');
+export const signInNeeded = () => new Refusal(401, 'sign_in_needed', t('Sign in to continue.'));
 
 export const noAccess = (what = 'this') =>
-  new Refusal(403, 'no_access', `You have no access to ${what}.`);
+  new Refusal(403, 'no_access', t('You have no access to {{what}}.', { what }));
 
-export const notFound = what => new Refusal(404, 'not_found', `There is no such ${what}.`);
+export const notFound = what =>
+  new Refusal(404, 'not_found', t('There is no such {{what}}.', { what }));
 
 /** The state forbids it. `code` names the reason. */
 export const conflict = (code, message, details) => new Refusal(409, code, message, details);

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { t } from '@pelota/rules/language';
 import { subHours } from 'date-fns/subHours';
 import { Refusal, invalid } from './errors.js';
 
@@ -18,7 +19,9 @@ export async function onceForKey({ db, user, now, body, request, reply }, work) 
   if (!key || !user || request.method !== 'POST') return work();
   if (key.length > LONGEST_KEY)
     throw invalid({
-      'Idempotency-Key': `An Idempotency-Key can have at most ${LONGEST_KEY} characters.`,
+      'Idempotency-Key': t('An Idempotency-Key can have at most {{key}} characters.', {
+        key: LONGEST_KEY,
+      }),
     });
 
   const keyHash = hashOf(user.id, key);
@@ -34,7 +37,7 @@ export async function onceForKey({ db, user, now, body, request, reply }, work) 
     .returningAll()
     .executeTakeFirst();
   if (first.requestHash !== requestHash)
-    throw new Refusal(422, 'key_reused', 'This Idempotency-Key was used for another request.');
+    throw new Refusal(422, 'key_reused', t('This Idempotency-Key was used for another request.'));
   if (first.answer !== null) return JSON.parse(first.answer);
 
   const answer = await work();

@@ -1,4 +1,5 @@
 import { EMAIL_PATTERN } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import { invalid } from './errors.js';
@@ -11,14 +12,16 @@ const MAX_LIST = 2048;
 function tidy(value, path) {
   const refuse = message => invalid({ [path.join('.') || 'body']: message });
   if (typeof value === 'string') {
-    if (value.includes('\0')) throw refuse('Text cannot hold a null character.');
+    if (value.includes('\0')) throw refuse(t('Text cannot hold a null character.'));
     const text = value.trim().toWellFormed();
     return path.at(-1) === 'email' ? text.toLowerCase() : text;
   }
   if (value === null || typeof value !== 'object' || Buffer.isBuffer(value)) return value;
-  if (path.length >= MAX_DEPTH) throw refuse(`Values can be nested at most ${MAX_DEPTH} deep.`);
+  if (path.length >= MAX_DEPTH)
+    throw refuse(t('Values can be nested at most {{depth}} deep.', { depth: MAX_DEPTH }));
   if (Array.isArray(value)) {
-    if (value.length > MAX_LIST) throw refuse(`A list can have at most ${MAX_LIST} entries.`);
+    if (value.length > MAX_LIST)
+      throw refuse(t('A list can have at most {{list}} entries.', { list: MAX_LIST }));
     return value.map((each, index) => tidy(each, [...path, index]));
   }
   return Object.fromEntries(

@@ -7,6 +7,9 @@ import '@pelota/rules/languages/all';
 const ofCall = new AsyncLocalStorage();
 followLanguage(() => ofCall.getStore() ?? 'en');
 
+/** Runs work whose outcome is shared between callers. */
+export const forEveryone = work => (currentLanguage() === 'en' ? work() : ofCall.run('en', work));
+
 /** Whatever is worded during a call is in the language that the call accepts. */
 export function speakAsAsked(app) {
   app.decorateRequest('language', null);

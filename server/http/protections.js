@@ -1,5 +1,6 @@
 import { IncomingMessage, ServerResponse } from 'node:http';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import { t } from '@pelota/rules/language';
 import helmet from 'helmet';
 import { LRUCache } from 'lru-cache';
 import { bearerToken } from './access.js';
@@ -69,7 +70,11 @@ export async function protect(app, services) {
     cache: MOST_CALLERS,
     keyGenerator: callerFinder(services),
     errorResponseBuilder: (_, { after }) =>
-      new Refusal(429, 'too_many_requests', `Too many requests. Try again in ${after}.`),
+      new Refusal(
+        429,
+        'too_many_requests',
+        t('Too many requests. Try again in {{after}}.', { after }),
+      ),
   });
   app.addHook('onRequest', app.rateLimit());
 }

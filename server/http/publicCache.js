@@ -2,6 +2,7 @@ import { gzipSync } from 'node:zlib';
 import { negotiate } from '@fastify/accept-negotiator';
 import { LRUCache } from 'lru-cache';
 import { editionReader, jointEdition } from '../db/editions.js';
+import { forEveryone } from './language.js';
 
 const CACHE_BYTES = 8 * 1024 * 1024;
 const REMEMBERED_ROWS = 40000;
@@ -62,9 +63,11 @@ export function publicCache(db) {
     const etag = `W/"${await readEdition(scope)}"`;
     let kept = replies.get(request.url);
     if (kept?.etag !== etag)
-      kept = await refresh(request.url, etag, async () =>
-        reply.serialize(await handler(request, reply)),
-      );
+      kept = await forEveryone(() =>
+        refresh(request.url, etag, async () => reply.serialize(await handler(request, reply))),
+      ).catch(() => null);
+    // A refusal is not shared, since it is in its caller's language.
+    if (!kept) return handler(request, reply);
     reply
       .header('etag', etag)
       .header('cache-control', 'no-cache')

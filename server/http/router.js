@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import buildSerializer from 'fast-json-stringify';
 import { ANYONE, STAFF, accessHooks } from './access.js';
 import { reading, writing } from './call.js';
@@ -21,7 +22,7 @@ function schemaOf({
   const params = [...route.matchAll(/:(\w+)/g)].map(([, name]) => [name, special?.[name] ?? s.id]);
   return {
     summary,
-    description: `Access: ${[access].flat().join(', ')}.`,
+    description: t('Access: {{list}}.', { list: [access].flat().join(', ') }),
     ...(access !== ANYONE && { security: [{ bearer: [] }] }),
     ...(params.length && { params: s.object(Object.fromEntries(params)) }),
     ...(query && { querystring: query }),

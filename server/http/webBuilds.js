@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
+import { t } from '@pelota/rules/language';
 import { ANYONE } from './access.js';
 import { Refusal } from './errors.js';
 
@@ -18,7 +19,11 @@ export async function serveWebBuilds(app) {
     get(`/${name}`, (_, reply) => reply.redirect(`/${name}/`));
     get(`/${name}/*`, ({ params: { '*': file } }, reply) => {
       if (!fs.existsSync(root))
-        throw new Refusal(404, 'not_built', `The ${name} is not built. Run "npm run build".`);
+        throw new Refusal(
+          404,
+          'not_built',
+          t('The {{name}} is not built. Run "npm run build".', { name }),
+        );
       const caching = file.startsWith('assets/') ? { maxAge: '1y', immutable: true } : {};
       return reply.sendFile(path.extname(file) ? file : 'index.html', root, caching);
     });

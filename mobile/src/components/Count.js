@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { THUMB, corner, fixedLettering, layout, palette } from '../theme';
@@ -36,12 +37,16 @@ export function Stepper({ label, value, onChange, wrong }) {
       <View style={layout.row}>
         <IconButton
           icon="minus"
-          label={`${label}: one fewer`}
+          label={t('{{label}}: one fewer', { label })}
           disabled={value <= 0}
           onPress={() => onChange(value - 1)}
         />
         <CountBox label={label} value={value} onChange={onChange} wrong={wrong} />
-        <IconButton icon="plus" label={`${label}: one more`} onPress={() => onChange(value + 1)} />
+        <IconButton
+          icon="plus"
+          label={t('{{label}}: one more', { label })}
+          onPress={() => onChange(value + 1)}
+        />
       </View>
     </View>
   );

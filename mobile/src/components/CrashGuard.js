@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { ErrorBoundary } from 'react-error-boundary';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
@@ -10,9 +11,9 @@ const Crashed = ({ resetErrorBoundary }) => (
   <View style={[layout.fill, layout.centre]}>
     <EmptyState
       icon="alert-circle-outline"
-      title="That screen failed"
-      line="Your sign-in and your drafts are safe."
-      action={{ title: 'Start again', onPress: () => resetErrorBoundary() }}
+      title={t('That screen failed')}
+      line={t('Your sign-in and your drafts are safe.')}
+      action={{ title: t('Start again'), onPress: () => resetErrorBoundary() }}
     />
   </View>
 );

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { StyleSheet, View } from 'react-native';
 import { corner, gap, layout, palette } from '../theme';
 import { Button } from './Button';
@@ -19,7 +20,7 @@ export function Dialog({ title, line, confirm, onClose }) {
               {line}
             </Text>
             {confirm && <Button small {...confirm} />}
-            <Button small kind="quiet" title={confirm ? 'Cancel' : 'OK'} onPress={onClose} />
+            <Button small kind="quiet" title={confirm ? t('Cancel') : 'OK'} onPress={onClose} />
           </Page>
         </View>
       </View>

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { Dialog } from './Dialog';
@@ -10,9 +11,9 @@ export function LeaveGuard({ when }) {
   if (!leaving) return null;
   return (
     <Dialog
-      title="Leave without saving?"
-      line="What you entered here will be lost."
-      confirm={{ kind: 'danger', title: 'Leave', onPress: () => navigation.dispatch(leaving) }}
+      title={t('Leave without saving?')}
+      line={t('What you entered here will be lost.')}
+      confirm={{ kind: 'danger', title: t('Leave'), onPress: () => navigation.dispatch(leaving) }}
       onClose={() => setLeaving(null)}
     />
   );

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { fold, hasWords } from '@pelota/rules/text';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -11,7 +12,7 @@ import { Touch } from './Touch';
 const SEARCH_FROM = 9;
 
 /** Options `{value, title, detail?}`, a row each. */
-export function OptionList({ options, value, onChange, none = 'Nothing matches.' }) {
+export function OptionList({ options, value, onChange, none = t('Nothing matches.') }) {
   return (
     <FlatList
       data={options}
@@ -42,7 +43,7 @@ export function OptionList({ options, value, onChange, none = 'Nothing matches.'
 
 export const OptionSearch = props => (
   <View style={styles.search}>
-    <SearchField label="Search" {...props} />
+    <SearchField label={t('Search')} {...props} />
   </View>
 );
 
@@ -70,7 +71,7 @@ export function ChosenField({ label, icon, error, title, onPress }) {
     <FieldFrame label={label} icon={icon} error={error}>
       <Touch label={`${label}: ${title ?? 'choose'}`} style={styles.chosen} onPress={onPress}>
         <Text tone={title ? 'bright' : 'faint'} style={layout.fill}>
-          {title ?? 'Choose'}
+          {title ?? t('Choose')}
         </Text>
         <Icon name="chevron-down" />
       </Touch>

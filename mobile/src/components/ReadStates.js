@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useNavigation } from '@react-navigation/native';
 import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import { StyleSheet, View } from 'react-native';
@@ -26,12 +27,12 @@ function Failure({ error, onRetry }) {
   useAnnouncement(FAILURES[error.code]?.line ?? error.message);
   const action =
     error.status === 401
-      ? { title: 'Sign in', onPress: () => navigation.navigate('SignIn') }
-      : { title: 'Try again', onPress: () => onRetry() };
+      ? { title: t('Sign in'), onPress: () => navigation.navigate('SignIn') }
+      : { title: t('Try again'), onPress: () => onRetry() };
   return (
     <EmptyState
       icon="alert-circle-outline"
-      title="That did not load"
+      title={t('That did not load')}
       line={error.message}
       action={action}
       {...FAILURES[error.code]}
@@ -41,7 +42,7 @@ function Failure({ error, onRetry }) {
 
 function Skeleton() {
   return (
-    <View role="progressbar" aria-label="Loading" accessible style={layout.stack}>
+    <View role="progressbar" aria-label={t('Loading')} accessible style={layout.stack}>
       {[1, 2, 3].map(key => (
         <Card key={key} style={layout.stack}>
           {['35%', '80%', '60%'].map(width => (
@@ -63,7 +64,9 @@ export function OfflineCopyNotice({ read }) {
     <View role="status" style={styles.notice}>
       <Icon name="cloud-off-outline" size={16} tone="caution" />
       <Note tone="caution" style={layout.shrink}>
-        Offline copy, from {formatDistanceToNow(read.copyFrom)} ago
+        {t('Offline copy, from {{formatDistanceToNow}} ago', {
+          formatDistanceToNow: formatDistanceToNow(read.copyFrom),
+        })}
       </Note>
     </View>
   );

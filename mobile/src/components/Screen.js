@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useNavigation } from '@react-navigation/native';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,7 +8,7 @@ import { Note, Text } from './Text';
 
 function BackButton() {
   const navigation = useNavigation();
-  return <IconButton icon="arrow-left" label="Back" onPress={() => navigation.goBack()} />;
+  return <IconButton icon="arrow-left" label={t('Back')} onPress={() => navigation.goBack()} />;
 }
 
 /** A screen's frame. A `tab` has a large title; any other has a way back. */

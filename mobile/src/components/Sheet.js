@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { PHONE_WIDTH, corner, gap, layout, palette } from '../theme';
@@ -19,7 +20,7 @@ export function Sheet({ title, tall, onClose, children }) {
             <Text kind="heading" role="heading" aria-level={2} style={layout.fill}>
               {title}
             </Text>
-            <IconButton icon="close" label="Close" onPress={onClose} />
+            <IconButton icon="close" label={t('Close')} onPress={onClose} />
           </View>
           {children}
         </View>

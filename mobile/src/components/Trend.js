@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { plural } from '@pelota/rules/text';
 import { StyleSheet, View } from 'react-native';
 import { circle, tint } from '../theme';
@@ -14,7 +15,9 @@ export function FormCircles({ form, size = 18 }) {
     <View
       role="img"
       accessible
-      aria-label={`Latest results: ${letters.map(letter => RESULTS[letter].word).join(', ')}`}
+      aria-label={t('Latest results: {{list}}', {
+        list: letters.map(letter => RESULTS[letter].word).join(', '),
+      })}
       style={styles.form}
     >
       {letters.map((letter, index) => (
@@ -32,7 +35,7 @@ export function FormCircles({ form, size = 18 }) {
 }
 
 export const describeMovement = places =>
-  `${places > 0 ? 'Up' : 'Down'} ${plural(Math.abs(places), 'place')}`;
+  `${places > 0 ? t('Up') : t('Down')} ${plural(Math.abs(places), 'place')}`;
 
 /** The places gained or lost since the previous round. */
 export function Movement({ places }) {

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
@@ -58,7 +59,7 @@ export function DatePicker({
               maximumDate={maximumDate}
               onValueChange={(_, next) => setTurning(next)}
             />
-            <Button title="Done" onPress={finish} />
+            <Button title={t('Done')} onPress={finish} />
           </View>
         </Sheet>
       )}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { Platform, StyleSheet } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Pdf from 'react-native-pdf';
@@ -41,10 +42,10 @@ export async function savePdf(file, name) {
   }
   await BlobUtil.MediaCollection.copyToMediaStore(
     { name, parentFolder: '', mimeType: 'application/pdf' },
-    'Download',
+    t('Download'),
     file,
   );
-  return 'Saved to Downloads.';
+  return t('Saved to Downloads.');
 }
 
 export function PdfPages({ file, onError }) {

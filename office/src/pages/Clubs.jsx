@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { Input } from '../parts/fields.jsx';
 import { Action, Delete, Edit } from '../parts/Form.jsx';
 import { Part } from '../parts/Part.jsx';
@@ -7,7 +8,7 @@ const NAME = <Input name="name" label="Name" />;
 
 const actions = club => (
   <>
-    <Edit name="Rename" button="Rename" path={`/staff/clubs/${club.id}`} initial={club}>
+    <Edit name={t('Rename')} button={t('Rename')} path={`/staff/clubs/${club.id}`} initial={club}>
       {NAME}
     </Edit>
     <Delete what={club.name} path={`/staff/clubs/${club.id}`} />
@@ -18,9 +19,9 @@ export function Clubs() {
   return (
     <Part
       page
-      title="Clubs"
+      title={t('Clubs')}
       actions={
-        <Action main name="Add club" route="POST /staff/clubs">
+        <Action main name={t('Add club')} route="POST /staff/clubs">
           {NAME}
         </Action>
       }
@@ -29,7 +30,7 @@ export function Clubs() {
         url="/clubs"
         columns={{ Name: 'name' }}
         actions={actions}
-        empty="No clubs yet. Add them before their members."
+        empty={t('No clubs yet. Add them before their members.')}
       />
     </Part>
   );

@@ -1,4 +1,5 @@
 import { COMPETITION_KINDS, PRESETS } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { DEFAULT_RANKING } from '@pelota/rules/seasonRanking';
 import { DEFAULT_TABLE } from '@pelota/rules/tableRules';
 import { Link, useNavigate } from 'react-router';
@@ -17,7 +18,11 @@ const COLUMNS = {
   Discipline: row => row.format.discipline,
   Gender: row => inWords(row.gender),
   Entrants: 'teamCount',
-  Played: row => `${row.reportedCount} of ${row.matchCount}`,
+  Played: row =>
+    t('{{reportedCount}} of {{matchCount}}', {
+      reportedCount: row.reportedCount,
+      matchCount: row.matchCount,
+    }),
 };
 
 export function Competitions() {
@@ -25,7 +30,7 @@ export function Competitions() {
   const initial = {
     kind: 'league',
     season: new Date().getFullYear(),
-    category: 'Senior',
+    category: t('Senior'),
     format: PRESETS[0].format,
     table: DEFAULT_TABLE,
     gender: 'open',
@@ -34,19 +39,19 @@ export function Competitions() {
   const create = (
     <Action
       main
-      name="Create competition"
+      name={t('Create competition')}
       route="POST /staff/competitions"
       initial={initial}
       toBody={competitionBody}
       onDone={({ id }) => navigate(`/competitions/${id}`)}
     >
-      <Select name="kind" label="Kind" options={wordOptions(COMPETITION_KINDS)} />
+      <Select name="kind" label={t('Kind')} options={wordOptions(COMPETITION_KINDS)} />
       <CompetitionFields />
     </Action>
   );
   return (
-    <Part page title="Competitions" actions={create}>
-      <Table url="/competitions" columns={COLUMNS} empty="No competitions yet." />
+    <Part page title={t('Competitions')} actions={create}>
+      <Table url="/competitions" columns={COLUMNS} empty={t('No competitions yet.')} />
     </Part>
   );
 }

@@ -1,4 +1,5 @@
 import { MEMBER_ROLES } from '@pelota/rules/accounts';
+import { messages, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { WORKBOOK_TYPE } from '@pelota/rules/memberFiles';
 import { plural } from '@pelota/rules/text';
@@ -14,22 +15,22 @@ import { PERSON_COLUMNS } from './Members.jsx';
 import { Remark } from './members/Remark.jsx';
 
 const ROWS_AT_ONCE = 200;
-const OUTCOMES = {
+const OUTCOMES = messages({
   new: 'New',
   known: 'Already registered',
   address_added: 'Gets this address',
   address_changed: 'Changes address',
-};
+});
 
 const describeLicense = ({ number, category, expiresAt }) =>
-  [number ?? 'New number', category, `to ${showDay(expiresAt)}`].filter(Boolean).join(', ');
+  [number ?? t('New number'), category, `to ${showDay(expiresAt)}`].filter(Boolean).join(', ');
 
 const COLUMNS = {
   Line: 'line',
   ...PERSON_COLUMNS,
   License: ({ license, licenseUpdate }) =>
     licenseUpdate
-      ? `Updated: ${describeLicense(licenseUpdate)}`
+      ? t('Updated: {{describeLicense}}', { describeLicense: describeLicense(licenseUpdate) })
       : license && describeLicense(license),
   Outcome: ({ outcome, notes }) => (
     <>
@@ -49,27 +50,33 @@ const notedFirst = rows => [
 function Preview({ result, onImport }) {
   const [shown, setShown] = useState(ROWS_AT_ONCE);
   const counts = `${plural(result.added, 'new member')}, ${plural(result.licenses, 'new license')} and ${plural(result.licensesUpdated, 'updated license')}; ${result.known} already registered.`;
-  if (!result.preview) return <p role="status">Imported {counts}</p>;
+  if (!result.preview) return <p role="status">{t('Imported {{counts}}', { counts })}</p>;
   return (
-    <Part title="Preview" actions={<Form button="Import" submit={onImport} />}>
-      <p>Nothing is stored yet. The file has {counts}</p>
+    <Part title={t('Preview')} actions={<Form button={t('Import')} submit={onImport} />}>
+      <p>{t('Nothing is stored yet. The file has {{counts}}', { counts })}</p>
       {result.ignoredColumns.length > 0 && (
-        <p role="alert">These columns are not read: {result.ignoredColumns.join(', ')}.</p>
+        <p role="alert">
+          {t('These columns are not read: {{list}}.', { list: result.ignoredColumns.join(', ') })}
+        </p>
       )}
       {result.ignoredSheets.length > 0 && (
-        <p role="alert">These sheets are not read: {result.ignoredSheets.join(', ')}.</p>
+        <p role="alert">
+          {t('These sheets are not read: {{list}}.', { list: result.ignoredSheets.join(', ') })}
+        </p>
       )}
       {result.newCategories.length > 0 && (
-        <p role="alert">These categories are new: {result.newCategories.join(', ')}.</p>
+        <p role="alert">
+          {t('These categories are new: {{list}}.', { list: result.newCategories.join(', ') })}
+        </p>
       )}
       <Rows
         rows={notedFirst(result.items).slice(0, shown)}
         columns={COLUMNS}
-        empty="The file has no rows below its header."
+        empty={t('The file has no rows below its header.')}
       />
       {shown < result.items.length && (
         <button className="outline" onClick={() => setShown(shown + ROWS_AT_ONCE)}>
-          Show more
+          {t('Show more')}
         </button>
       )}
     </Part>
@@ -97,40 +104,40 @@ export function Import() {
   return (
     <Part
       page
-      title="Import members"
+      title={t('Import members')}
       actions={
         <Download url="/staff/users/import/template" fileName="members.csv">
-          Download the template
+          {t('Download the template')}
         </Download>
       }
     >
       <p className="quiet">
-        Choose an Excel workbook or a CSV file. It needs a name and a birth date, and may have
-        Email, Club, Role, License number, Category and Expiry. Headings may be in English, Spanish,
-        French, Basque or Valencian. Dates are read day first. The clubs must exist already.
+        {t(
+          'Choose an Excel workbook or a CSV file. It needs a name and a birth date, and may have Email, Club, Role, License number, Category and Expiry. Headings may be in English, Spanish, French, Basque or Valencian. Dates are read day first. The clubs must exist already.',
+        )}
       </p>
       <section onChange={() => setState({})}>
         <Form
-          button="Preview"
+          button={t('Preview')}
           initial={{ role: 'player' }}
           submit={(chosen, send) => upload(send, chosen, true)}
         >
           <FileChoice
             name="sheet"
-            label="Workbook or CSV file"
+            label={t('Workbook or CSV file')}
             accept=".xlsx,.csv,.txt,text/csv"
             mostBytes={LIMITS.importBytes}
           />
           <div className="grid">
             <SelectFrom
               name="clubId"
-              label="Club, if the file has no such column"
+              label={t('Club, if the file has no such column')}
               url="/clubs"
-              none="No club"
+              none={t('No club')}
             />
             <Select
               name="role"
-              label="Role, if the file has no such column"
+              label={t('Role, if the file has no such column')}
               options={wordOptions(MEMBER_ROLES)}
             />
           </div>
@@ -138,7 +145,7 @@ export function Import() {
       </section>
       {problems && (
         <>
-          <p>Mend these in the file, save it, and choose it again.</p>
+          <p>{t('Mend these in the file, save it, and choose it again.')}</p>
           <Rows rows={problems} columns={{ Line: 'line', Column: 'column', Cause: 'cause' }} />
         </>
       )}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
 import { INVOICES_CSV } from '../downloads.js';
 import { Euros, Input } from '../parts/fields.jsx';
@@ -20,16 +21,12 @@ const COLUMNS = {
 const actions = ({ id, status, concept, fullName }) =>
   status === 'pending' && (
     <>
-      <Action name="Mark paid" route={`POST /staff/invoices/${id}/mark-paid`}>
-        <p>
-          {fullName}: {concept}. This cannot be undone.
-        </p>
-        <Input name="paymentRef" label="Reference of the transfer" />
+      <Action name={t('Mark paid')} route={`POST /staff/invoices/${id}/mark-paid`}>
+        <p>{t('{{fullName}}: {{concept}}. This cannot be undone.', { fullName, concept })}</p>
+        <Input name="paymentRef" label={t('Reference of the transfer')} />
       </Action>
-      <Action name="Cancel invoice" route={`POST /staff/invoices/${id}/cancel`}>
-        <p>
-          {fullName}: {concept}. This cannot be undone.
-        </p>
+      <Action name={t('Cancel invoice')} route={`POST /staff/invoices/${id}/cancel`}>
+        <p>{t('{{fullName}}: {{concept}}. This cannot be undone.', { fullName, concept })}</p>
       </Action>
     </>
   );
@@ -49,15 +46,15 @@ const ISSUE = (
 
 export function Invoices() {
   return (
-    <Part page title="Invoices" actions={ISSUE}>
+    <Part page title={t('Invoices')} actions={ISSUE}>
       <Table
         url="/staff/invoices"
-        search="Member's name"
-        filters={{ status: ['Status', wordOptions(['pending', 'paid', 'cancelled'])] }}
+        search={t("Member's name")}
+        filters={{ status: [t('Status'), wordOptions(['pending', 'paid', 'cancelled'])] }}
         columns={COLUMNS}
         csv={INVOICES_CSV}
         actions={actions}
-        empty="No invoices"
+        empty={t('No invoices')}
       />
     </Part>
   );

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { LICENSE_STATUSES, LICENSE_TYPES, shownStatus } from '@pelota/rules/licenses';
 import { showEuros } from '@pelota/rules/money';
 import { useWatch } from 'react-hook-form';
@@ -17,7 +18,7 @@ const CATEGORY = (
 
 const STATUS_OPTIONS = LICENSE_STATUSES.map(status => [
   status,
-  status === 'rejected' ? 'Rejected or revoked' : inWords(status),
+  status === 'rejected' ? t('Rejected or revoked') : inWords(status),
 ]);
 
 function Expiry() {
@@ -25,9 +26,9 @@ function Expiry() {
   const today = useClock().show(Date.now(), 'yyyy-MM-dd');
   return (
     <>
-      <Day name="expiresAt" label="Last valid day" />
+      <Day name="expiresAt" label={t('Last valid day')} />
       {expiresAt && expiresAt < today && (
-        <p role="alert">That day has passed, so the license will be expired.</p>
+        <p role="alert">{t('That day has passed, so the license will be expired.')}</p>
       )}
     </>
   );
@@ -47,50 +48,54 @@ const licenseActions = ({ id, fullName, validationStatus, status, category, expi
   <>
     {status === 'requested' && (
       <Action
-        name="Approve"
-        title={`Approve ${fullName}'s license`}
+        name={t('Approve')}
+        title={t("Approve {{fullName}}'s license", { fullName })}
         route={`POST /staff/licenses/${id}/approve`}
       >
         {validationStatus === 'rejected' && (
           <p role="alert">
-            The registration of {fullName} was rejected. A license does not undo that.
+            {t('The registration of {{fullName}} was rejected. A license does not undo that.', {
+              fullName,
+            })}
           </p>
         )}
         <Expiry />
       </Action>
     )}
     {status === 'requested' && (
-      <Action name="Reject" route={`POST /staff/licenses/${id}/reject`}>
-        <p>{fullName} will be told, and may apply again.</p>
+      <Action name={t('Reject')} route={`POST /staff/licenses/${id}/reject`}>
+        <p>{t('{{fullName}} will be told, and may apply again.', { fullName })}</p>
       </Action>
     )}
     {status === 'active' && (
       <Download url={`/licenses/${id}/certificate`} fileName={`certificate-${id}.pdf`}>
-        Certificate
+        {t('Certificate')}
       </Download>
     )}
     {expiresAt && (
       <Edit
-        name="Change"
-        title={`Change ${fullName}'s license`}
+        name={t('Change')}
+        title={t("Change {{fullName}}'s license", { fullName })}
 
         initial={{ category, expiresAt }}
         path={`/staff/licenses/${id}`}
       >
         {CATEGORY}
         <Expiry />
-        <p className="quiet">A later day cancels any unpaid invoice for its renewal.</p>
+        <p className="quiet">{t('A later day cancels any unpaid invoice for its renewal.')}</p>
       </Edit>
     )}
     {expiresAt && (
       <Action
-        name="Revoke"
-        title={`Revoke ${fullName}'s license?`}
+        name={t('Revoke')}
+        title={t("Revoke {{fullName}}'s license?", { fullName })}
         route={`POST /staff/licenses/${id}/revoke`}
       >
         <p>
-          It ends now, and any unpaid invoice for its renewal is cancelled. {fullName} will be told,
-          and may apply again.
+          {t(
+            'It ends now, and any unpaid invoice for its renewal is cancelled. {{fullName}} will be told, and may apply again.',
+            { fullName },
+          )}
         </p>
       </Action>
     )}
@@ -99,8 +104,8 @@ const licenseActions = ({ id, fullName, validationStatus, status, category, expi
 
 const feeAction = fee => (
   <Action
-    name="Set fee"
-    title={`Renewal fee: ${fee.type}`}
+    name={t('Set fee')}
+    title={t('Renewal fee: {{type}}', { type: fee.type })}
     route={`PUT /staff/fees/${fee.type}`}
     initial={fee}
   >
@@ -128,26 +133,26 @@ const GRANT = (
 
 export function Licenses() {
   return (
-    <Part page title="Licenses and fees">
-      <Part title="Renewal fees">
+    <Part page title={t('Licenses and fees')}>
+      <Part title={t('Renewal fees')}>
         <Table
           url="/staff/fees"
           columns={{
             Type: COLUMNS.Type,
             Fee: row =>
               row.amountCents === null
-                ? 'Not set, so nobody can renew'
+                ? t('Not set, so nobody can renew')
                 : showEuros(row.amountCents),
           }}
           actions={feeAction}
         />
       </Part>
-      <Part title="Licenses" actions={GRANT}>
+      <Part title={t('Licenses')} actions={GRANT}>
         <LicenseTable
-          search="Name or number"
-          filters={{ status: ['Status', STATUS_OPTIONS] }}
+          search={t('Name or number')}
+          filters={{ status: [t('Status'), STATUS_OPTIONS] }}
           csv={LICENSES_CSV}
-          empty="No licenses found."
+          empty={t('No licenses found.')}
         />
       </Part>
     </Part>

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { Part } from '../parts/Part.jsx';
 import { Table } from '../parts/Table.jsx';
 import { When } from '../parts/When.jsx';
@@ -11,8 +12,8 @@ const COLUMNS = {
 
 export function Log() {
   return (
-    <Part page title="Staff log">
-      <Table url="/staff/log" columns={COLUMNS} empty="Staff have changed nothing yet." />
+    <Part page title={t('Staff log')}>
+      <Table url="/staff/log" columns={COLUMNS} empty={t('Staff have changed nothing yet.')} />
     </Part>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { matchTitle, scoreLine } from '@pelota/rules/matches';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
@@ -45,17 +46,18 @@ const actions = match => (
 function Days({ matches, referees, onRefusal }) {
   const clock = useClock();
   if (!matches.length)
-    return <p className="quiet">No matches in these seven days. Try another week.</p>;
+    return <p className="quiet">{t('No matches in these seven days. Try another week.')}</p>;
   const refereeCell = match =>
     match.booked ? (
       <RefereeChoice match={match} matches={matches} referees={referees} onRefusal={onRefusal} />
     ) : (
       <span className="quiet">
-        {match.officials.find(({ role }) => role === 'main')?.fullName ?? 'Nobody'}
+        {match.officials.find(({ role }) => role === 'main')?.fullName ?? t('Nobody')}
       </span>
     );
   const columns = {
-    Venue: match => marked(match.venue || <span className="quiet">No venue</span>, match, 'court'),
+    Venue: match =>
+      marked(match.venue || <span className="quiet">{t('No venue')}</span>, match, 'court'),
     Time: match => clock.show(match.scheduledAt, 'HH:mm'),
     Match: match => marked(matchAndState(match), match, 'team'),
     Referee: match => marked(refereeCell(match), match, 'official', 'unavailable', 'noReferee'),
@@ -92,32 +94,34 @@ export function Matches() {
   );
   const weeks = (
     <>
-      {step('Previous week', -7)}
+      {step(t('Previous week'), -7)}
       <input
         type="date"
-        aria-label="Seven days from"
+        aria-label={t('Seven days from')}
         max="2199-12-31"
         value={typed ?? from}
         onChange={type}
         onBlur={() => setTyped(null)}
       />
-      {step('Next week', 7)}
+      {step(t('Next week'), 7)}
     </>
   );
   return (
-    <Part page title="Matches" actions={weeks}>
+    <Part page title={t('Matches')} actions={weeks}>
       <Loaded read={useRead(`/staff/calendar?from=${from}`)}>
         {week => <Days {...week} onRefusal={setRefusal} />}
       </Loaded>
       {refusal && (
         <div className="bar pinned">
           <p role="alert">
-            <strong>{`The referee of ${matchTitle(refusal.match)} was not changed.`}</strong>
+            <strong>
+              {t('The referee of {{match}} was not changed.', { match: matchTitle(refusal.match) })}
+            </strong>
             <br />
             {refusal.message}
           </p>
           <button className="outline" onClick={() => setRefusal(null)}>
-            Close
+            {t('Close')}
           </button>
         </div>
       )}

@@ -1,4 +1,5 @@
 import { ERASING_TERMS, MEMBER_ROLES } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { MEMBERS_CSV } from '../downloads.js';
 import { Checks, Day, Input, SelectFrom } from '../parts/fields.jsx';
 import { Action, Edit } from '../parts/Form.jsx';
@@ -32,15 +33,22 @@ export const PERSON_COLUMNS = {
 const actions = ({ id, ...member }) => (
   <>
     {member.validationStatus !== 'validated' && (
-      <Action name="Validate" route={`POST /staff/users/${id}/validate`}>
+      <Action name={t('Validate')} route={`POST /staff/users/${id}/validate`}>
         <p>
-          {member.fullName} will get the sections of a {member.roles.join(' and ')}.
+          {t('{{fullName}} will get the sections of a {{list}}.', {
+            fullName: member.fullName,
+            list: member.roles.join(' and '),
+          })}
         </p>
       </Action>
     )}
     {member.validationStatus !== 'rejected' && (
-      <Action name="Reject" route={`POST /staff/users/${id}/reject`}>
-        <p>{member.fullName} will see only the open sections. You can validate them later.</p>
+      <Action name={t('Reject')} route={`POST /staff/users/${id}/reject`}>
+        <p>
+          {t('{{fullName}} will see only the open sections. You can validate them later.', {
+            fullName: member.fullName,
+          })}
+        </p>
       </Action>
     )}
     <Edit
@@ -52,7 +60,11 @@ const actions = ({ id, ...member }) => (
       {FIELDS}
     </Edit>
     <Merge member={{ id, ...member }} />
-    <Action name="Erase" title={`Erase ${member.fullName}?`} route={`DELETE /staff/users/${id}`}>
+    <Action
+      name={t('Erase')}
+      title={t('Erase {{fullName}}?', { fullName: member.fullName })}
+      route={`DELETE /staff/users/${id}`}
+    >
       {ERASING_TERMS.map(terms => (
         <p key={terms}>{terms}</p>
       ))}
@@ -63,7 +75,13 @@ const actions = ({ id, ...member }) => (
 const nameCell = ({ fullName, likelyRecord }) => (
   <>
     {fullName}
-    {likelyRecord && <Remark>May be the same person as {describeRecord(likelyRecord)}.</Remark>}
+    {likelyRecord && (
+      <Remark>
+        {t('May be the same person as {{describeRecord}}.', {
+          describeRecord: describeRecord(likelyRecord),
+        })}
+      </Remark>
+    )}
   </>
 );
 
@@ -80,22 +98,27 @@ export function Members() {
   return (
     <Part
       page
-      title="Members"
+      title={t('Members')}
       actions={
-        <Action main name="Add member" route="POST /staff/users" initial={{ roles: ['player'] }}>
+        <Action
+          main
+          name={t('Add member')}
+          route="POST /staff/users"
+          initial={{ roles: ['player'] }}
+        >
           {FIELDS}
           <AlreadyRegistered />
         </Action>
       }
     >
       <MemberTable
-        search="Name or e-mail"
+        search={t('Name or e-mail')}
         csv={MEMBERS_CSV}
         filters={{
-          role: ['Role', wordOptions(MEMBER_ROLES)],
-          validationStatus: ['Status', wordOptions(['pending', 'validated', 'rejected'])],
+          role: [t('Role'), wordOptions(MEMBER_ROLES)],
+          validationStatus: [t('Status'), wordOptions(['pending', 'validated', 'rejected'])],
         }}
-        empty="No members found. Add one, or import them from a spreadsheet."
+        empty={t('No members found. Add one, or import them from a spreadsheet.')}
       />
     </Part>
   );

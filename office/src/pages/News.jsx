@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { FileChoice, Input } from '../parts/fields.jsx';
 import { Action, Delete, Edit } from '../parts/Form.jsx';
@@ -60,9 +61,9 @@ export function News() {
   return (
     <Part
       page
-      title="News"
+      title={t('News')}
       actions={
-        <Action main name="Write news" button="Publish" submit={publish}>
+        <Action main name={t('Write news')} button={t('Publish')} submit={publish}>
           {FIELDS}
         </Action>
       }
@@ -71,7 +72,7 @@ export function News() {
         url="/news"
         columns={COLUMNS}
         actions={actions}
-        empty="Nothing has been published yet."
+        empty={t('Nothing has been published yet.')}
       />
     </Part>
   );

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
 import { useWatch } from 'react-hook-form';
 import { Euros, Select, SelectFrom } from '../parts/fields.jsx';
@@ -23,9 +24,12 @@ const COLUMNS = {
 const actions = ({ id, status, fullName, amountCents }) => (
   <>
     {status === 'signed' && (
-      <Action name="Mark paid" route={`POST /staff/receipts/${id}/mark-paid`}>
+      <Action name={t('Mark paid')} route={`POST /staff/receipts/${id}/mark-paid`}>
         <p>
-          Has {fullName} been paid {showEuros(amountCents)}? This cannot be undone.
+          {t('Has {{fullName}} been paid {{amount}}? This cannot be undone.', {
+            fullName,
+            amount: showEuros(amountCents),
+          })}
         </p>
       </Action>
     )}
@@ -34,25 +38,27 @@ const actions = ({ id, status, fullName, amountCents }) => (
 );
 
 const IssuingClub = () =>
-  useWatch({ name: 'issuer' }) === 'club' && <SelectFrom name="clubId" label="Club" url="/clubs" />;
+  useWatch({ name: 'issuer' }) === 'club' && (
+    <SelectFrom name="clubId" label={t('Club')} url="/clubs" />
+  );
 
 /** `initial` may name the `matchId` and the `refereeId`. */
 export const IssueReceipt = ({ main, initial }) => (
   <Action
     main={main}
-    name="Issue receipt"
+    name={t('Issue receipt')}
     route="POST /staff/receipts"
     initial={{ issuer: 'federation', ...initial }}
     toBody={receipt => (receipt.issuer === 'club' ? receipt : { ...receipt, clubId: null })}
   >
     <SelectFrom
       name="refereeId"
-      label="Referee"
+      label={t('Referee')}
       url="/staff/users"
       params={{ role: 'referee', validationStatus: 'validated' }}
       toOptions={referees => referees.map(({ id, fullName }) => [id, fullName])}
     />
-    <Select name="issuer" label="Issuer" options={wordOptions(['federation', 'club'])} />
+    <Select name="issuer" label={t('Issuer')} options={wordOptions(['federation', 'club'])} />
     <IssuingClub />
     <Euros />
   </Action>
@@ -60,13 +66,13 @@ export const IssueReceipt = ({ main, initial }) => (
 
 export function Receipts() {
   return (
-    <Part page title="Receipts" actions={<IssueReceipt main />}>
+    <Part page title={t('Receipts')} actions={<IssueReceipt main />}>
       <Table
         url="/staff/receipts"
-        filters={{ status: ['Status', wordOptions(['issued', 'signed', 'paid'])] }}
+        filters={{ status: [t('Status'), wordOptions(['issued', 'signed', 'paid'])] }}
         columns={COLUMNS}
         actions={actions}
-        empty="No receipts. To tie one to a match, issue it from that match's report."
+        empty={t("No receipts. To tie one to a match, issue it from that match's report.")}
       />
     </Part>
   );

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { OFFICIAL_TITLES, matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
 import { reportInWords, settingOf } from '@pelota/rules/reportText';
@@ -20,8 +21,8 @@ import { IssueReceipt } from './Receipts.jsx';
 const REASON = <Input name="reason" as="textarea" label="Reason" maxLength={LIMITS.comment} />;
 
 function versionState({ status, stands }) {
-  if (status === 'archived') return 'Archived draft';
-  return stands ? 'Stands' : 'No longer stands';
+  if (status === 'archived') return t('Archived draft');
+  return stands ? t('Stands') : t('No longer stands');
 }
 
 const VERSIONS = {
@@ -39,9 +40,10 @@ const isSigned = report =>
   report.status === 'signed' || Boolean(report.reopenReason && !report.resultWithdrawn);
 
 function stateOf({ report }) {
-  if (report.status === 'signed') return `Signed by ${report.signerName}`;
-  if (isSigned(report)) return 'Reopened. The old result stands until this draft is signed.';
-  return report.authorId ? 'Draft' : 'Not begun';
+  if (report.status === 'signed')
+    return t('Signed by {{signerName}}', { signerName: report.signerName });
+  if (isSigned(report)) return t('Reopened. The old result stands until this draft is signed.');
+  return report.authorId ? t('Draft') : t('Not begun');
 }
 
 function Actions({ bundle }) {
@@ -58,20 +60,23 @@ function Actions({ bundle }) {
       />
       {isSigned(report) && (
         <Download url={`/reports/${match.id}/pdf`} fileName={`report-${match.id}.pdf`}>
-          Download PDF
+          {t('Download PDF')}
         </Download>
       )}
       {report.status === 'signed' && (
-        <Action name="Reopen" route={route}>
-          <p>Its officials can correct it and sign again. Until they do, this result stands.</p>
+        <Action name={t('Reopen')} route={route}>
+          <p>
+            {t('Its officials can correct it and sign again. Until they do, this result stands.')}
+          </p>
           {REASON}
         </Action>
       )}
       {isSigned(report) && (
-        <Action name="Withdraw result" route={route} initial={{ withdrawResult: true }}>
+        <Action name={t('Withdraw result')} route={route} initial={{ withdrawResult: true }}>
           <p>
-            For a report signed on the wrong match. The result leaves the tables at once, and this
-            cannot be undone.
+            {t(
+              'For a report signed on the wrong match. The result leaves the tables at once, and this cannot be undone.',
+            )}
           </p>
           {REASON}
         </Action>
@@ -91,7 +96,10 @@ function Details({ bundle }) {
         `${RULING_TITLES[match.ruling.kind]}: ${match.ruling.reason}`,
         match.ending &&
           !match.annulled &&
-          `It counts as ${outcomeLine(match)}, ${scoreLine(match)}.`,
+          t('It counts as {{outcomeLine}}, {{score}}.', {
+            outcomeLine: outcomeLine(match),
+            score: scoreLine(match),
+          }),
       ].filter(Boolean),
     }),
     State: [stateOf(bundle)],
@@ -129,7 +137,7 @@ export function Report() {
         url={`/reports/${id}/pdf?revision=${revision}`}
         fileName={`report-${id}-${revision}.pdf`}
       >
-        PDF
+        {t('PDF')}
       </Download>
     );
   return (
@@ -137,12 +145,12 @@ export function Report() {
       <Loaded read={useRead(`/reports/${id}/sheet`)}>
         {bundle => <Details bundle={bundle} />}
       </Loaded>
-      <Part title="Versions">
+      <Part title={t('Versions')}>
         <Table
           url={`/staff/reports/${id}/versions`}
           columns={VERSIONS}
           actions={download}
-          empty="Nothing has been signed yet."
+          empty={t('Nothing has been signed yet.')}
         />
       </Part>
     </>

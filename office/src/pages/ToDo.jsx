@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
 import { useList } from '../api.js';
 import { Action } from '../parts/Form.jsx';
@@ -9,8 +10,8 @@ import { LicenseTable } from './Licenses.jsx';
 import { MemberTable } from './Members.jsx';
 
 const refundAction = ({ id, fullName }) => (
-  <Action name="Mark refunded" route={`POST /staff/refunds/${id}/done`}>
-    <p>Has {fullName} been given the money back?</p>
+  <Action name={t('Mark refunded')} route={`POST /staff/refunds/${id}/done`}>
+    <p>{t('Has {{fullName}} been given the money back?', { fullName })}</p>
   </Action>
 );
 
@@ -18,9 +19,9 @@ function Refunds() {
   const { data } = useList('/staff/refunds');
   if (!data?.length) return null;
   return (
-    <Part title="Payments to refund">
+    <Part title={t('Payments to refund')}>
       <p className="quiet">
-        These were taken by card for an invoice that was already paid or cancelled.
+        {t('These were taken by card for an invoice that was already paid or cancelled.')}
       </p>
       <Rows
         rows={data}
@@ -38,35 +39,38 @@ function Refunds() {
 
 export function ToDo() {
   return (
-    <Part page title="To do">
+    <Part page title={t('To do')}>
       <HeldUp />
       <Refunds />
-      <Part title="Sign-ups waiting">
-        <MemberTable params={{ validationStatus: 'pending' }} empty="Nobody is waiting." />
+      <Part title={t('Sign-ups waiting')}>
+        <MemberTable params={{ validationStatus: 'pending' }} empty={t('Nobody is waiting.')} />
       </Part>
-      <Part title="License requests">
-        <LicenseTable params={{ decision: 'requested' }} empty="No request is waiting." />
+      <Part title={t('License requests')}>
+        <LicenseTable params={{ decision: 'requested' }} empty={t('No request is waiting.')} />
       </Part>
-      <Part title="Reports to look at">
+      <Part title={t('Reports to look at')}>
         <ReviewTable />
       </Part>
-      <Part title="Reports overdue">
-        <MatchTable params={{ needs: 'report' }} empty="No report is overdue." />
+      <Part title={t('Reports overdue')}>
+        <MatchTable params={{ needs: 'report' }} empty={t('No report is overdue.')} />
       </Part>
-      <Part title="Double bookings">
+      <Part title={t('Double bookings')}>
         <ClashTable />
       </Part>
-      <Part title="Postponed matches with no new date">
-        <MatchTable params={{ needs: 'date' }} empty="No match is waiting for a date." />
+      <Part title={t('Postponed matches with no new date')}>
+        <MatchTable params={{ needs: 'date' }} empty={t('No match is waiting for a date.')} />
       </Part>
-      <Part title="Matches with no referee">
+      <Part title={t('Matches with no referee')}>
         <MatchTable
           params={{ needs: 'referee' }}
-          empty="Every match of the next three weeks has a referee."
+          empty={t('Every match of the next three weeks has a referee.')}
         />
       </Part>
-      <Part title="Matches whose referee is unavailable">
-        <MatchTable params={{ needs: 'cover' }} empty="No referee has crossed out a match day." />
+      <Part title={t('Matches whose referee is unavailable')}>
+        <MatchTable
+          params={{ needs: 'cover' }}
+          empty={t('No referee has crossed out a match day.')}
+        />
       </Part>
     </Part>
   );

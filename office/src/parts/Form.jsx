@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useEffect, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -19,7 +20,11 @@ export function Form({ initial, submit, button, onCancel, children }) {
   useEffect(() => {
     const marked = errors.root && element.current.querySelector('[aria-invalid=true]');
     marked?.focus();
-    setRefusal(marked ? `Check “${marked.labels[0].textContent}”.` : errors.root?.message);
+    setRefusal(
+      marked
+        ? t('Check “{{textContent}}”.', { textContent: marked.labels[0].textContent })
+        : errors.root?.message,
+    );
   }, [errors.root, isSubmitting]);
 
   // A moved match's row may leave the page with its dialog, so that waits until the form is closed.
@@ -49,7 +54,7 @@ export function Form({ initial, submit, button, onCancel, children }) {
         <div className="actions">
           {onCancel && (
             <button type="button" className="outline secondary" onClick={onCancel}>
-              Cancel
+              {t('Cancel')}
             </button>
           )}
           <button type="submit" aria-busy={isSubmitting} disabled={isSubmitting}>
@@ -136,11 +141,16 @@ export function Edit({ path, toBody = values => values, reread, ...action }) {
       throw changedMeanwhile();
     return send(`PATCH ${path}`, Object.fromEntries(changed.map(field => [field, body[field]])));
   }
-  return <Action name="Edit" button="Save" submit={submit} {...action} />;
+  return <Action name={t('Edit')} button={t('Save')} submit={submit} {...action} />;
 }
 
 export const Delete = ({ what, path, children, ...props }) => (
-  <Action name="Delete" title={`Delete ${what}?`} route={`DELETE ${path}`} {...props}>
-    <p>{children} This cannot be undone.</p>
+  <Action
+    name={t('Delete')}
+    title={t('Delete {{what}}?', { what })}
+    route={`DELETE ${path}`}
+    {...props}
+  >
+    <p>{t('{{children}} This cannot be undone.', { children })}</p>
   </Action>
 );

@@ -1,3 +1,5 @@
+import { t } from '@pelota/rules/language';
+
 /** Renders `children(data)` for a read, and says when it is loading or has failed. */
 export function Loaded({ read: { data, error, refetch }, children }) {
   return (
@@ -6,11 +8,11 @@ export function Loaded({ read: { data, error, refetch }, children }) {
         <p role="alert" className="bar">
           {error.message}
           <button type="button" className="outline" onClick={() => refetch()}>
-            Try again
+            {t('Try again')}
           </button>
         </p>
       )}
-      {data ? children(data) : !error && <p aria-busy="true">Loading</p>}
+      {data ? children(data) : !error && <p aria-busy="true">{t('Loading')}</p>}
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
@@ -31,12 +32,14 @@ export function People({ name, label, memberRole, one, optional }) {
     if (found?.items.length === 1) add(found.items[0]);
   }
   const fault = typed.trim()
-    ? 'Choose the person from the list, or clear this field.'
-    : one && !optional && !field.value.length && 'Type a name, then choose the person.';
+    ? t('Choose the person from the list, or clear this field.')
+    : one && !optional && !field.value.length && t('Type a name, then choose the person.');
   const offer = member => (
     <button key={member.id} type="button" className="outline" onClick={() => add(member)}>
-      Add {member.fullName} (
-      {[member.clubName, showDay(member.birthDate)].filter(Boolean).join(', ')})
+      {t('Add {{fullName}} ({{list}})', {
+        fullName: member.fullName,
+        list: [member.clubName, showDay(member.birthDate)].filter(Boolean).join(', '),
+      })}
     </button>
   );
   return (
@@ -45,7 +48,7 @@ export function People({ name, label, memberRole, one, optional }) {
         {label}
         <input
           ref={input => input?.setCustomValidity(fault || '')}
-          placeholder="Type a name"
+          placeholder={t('Type a name')}
           maxLength={100}
           value={typed}
           onKeyDown={onKeyDown}
@@ -66,7 +69,7 @@ export function People({ name, label, memberRole, one, optional }) {
           <button
             key={userId}
             type="button"
-            aria-label={`Remove ${fullName}`}
+            aria-label={t('Remove {{fullName}}', { fullName })}
             onClick={() => field.onChange(without(userId))}
           >
             {fullName} ×

@@ -1,10 +1,11 @@
+import { t } from '@pelota/rules/language';
 import { storedSignature } from '@pelota/rules/signature';
 
 export function Signature({ svg, height }) {
   if (!svg) return null;
   const { viewBox, paths } = storedSignature(svg);
   return (
-    <svg role="img" aria-label="Signature" height={height} viewBox={viewBox.join(' ')}>
+    <svg role="img" aria-label={t('Signature')} height={height} viewBox={viewBox.join(' ')}>
       <path
         d={paths.join(' ')}
         fill="none"

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
 import { fetchWholeList, useList } from '../api.js';
@@ -52,7 +53,7 @@ export function CsvDownload({ url, params, name, columns }) {
   }
   return (
     <Download make={make} fileName={`${name}.csv`}>
-      Download CSV
+      {t('Download CSV')}
     </Download>
   );
 }
@@ -84,7 +85,7 @@ export function Table({ url, params, search, filters = {}, csv, ...table }) {
         )}
         {Object.entries(filters).map(([name, [label, options]]) => (
           <select key={name} aria-label={label} {...control(name)}>
-            <option value="">{label}: all</option>
+            <option value="">{t('{{label}}: all', { label })}</option>
             {options.map(([value, title]) => (
               <option key={value} value={value}>
                 {title}
@@ -104,7 +105,7 @@ export function Table({ url, params, search, filters = {}, csv, ...table }) {
       <Loaded read={read}>{rows => <Rows rows={rows} {...table} />}</Loaded>
       {read.more && (
         <button className="outline" onClick={() => read.more()}>
-          Show more
+          {t('Show more')}
         </button>
       )}
     </>

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { parseEuros } from '@pelota/rules/money';
 import { useId, useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -75,7 +76,7 @@ export function Time(props) {
 export const Euros = () => (
   <Input
     name="amountCents"
-    label="Amount in euros"
+    label={t('Amount in euros')}
     inputMode="decimal"
     empty={null}
     show={cents => (cents / 100).toFixed(2)}
@@ -83,7 +84,7 @@ export const Euros = () => (
     onInput={({ target }) =>
       target.setCustomValidity(
         parseEuros(target.value) === null
-          ? 'Write an amount such as 45 or 1250,50, with no thousands separator.'
+          ? t('Write an amount such as 45 or 1250,50, with no thousands separator.')
           : '',
       )
     }
@@ -106,7 +107,7 @@ export function Select({ name, label, optional, options, none }) {
           onChange={({ target }) => field.onChange(options[target.selectedIndex - 1]?.[0] ?? null)}
           {...frame}
         >
-          <option value="">{none ?? (optional ? 'None' : 'Choose')}</option>
+          <option value="">{none ?? (optional ? t('None') : t('Choose'))}</option>
           {options.map(([value, title]) => (
             <option key={value} value={value}>
               {title}
@@ -169,7 +170,9 @@ export function FileChoice({ name, label, optional, mostBytes, ...props }) {
   async function choose({ target }) {
     const [file] = target.files;
     const tooLarge = file?.size > mostBytes;
-    target.setCustomValidity(tooLarge ? `The file is larger than ${mostBytes / 2 ** 20} MB.` : '');
+    target.setCustomValidity(
+      tooLarge ? t('The file is larger than {{number}} MB.', { number: mostBytes / 2 ** 20 }) : '',
+    );
     field.onChange(file);
     if (!file || tooLarge) return;
     await holdCopy(target, file).catch(() => (target.value = ''));

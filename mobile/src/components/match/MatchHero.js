@@ -1,4 +1,5 @@
 import { SIDES } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { scoreLine, sideOf } from '@pelota/rules/matches';
 import { roundTitle } from '@pelota/rules/stageText';
 import { StyleSheet, View } from 'react-native';
@@ -21,7 +22,7 @@ function Headline({ match: { ending, sets, homeSets, awaySets } }) {
       <Text size={30} weight="ExtraBold" tone={ending ? 'bright' : 'faint'} centred>
         {ending ? score : 'v'}
       </Text>
-      {ending && <Unit>{inPoints ? 'Points' : 'Sets'}</Unit>}
+      {ending && <Unit>{inPoints ? t('Points') : t('Sets')}</Unit>}
     </>
   );
 }
@@ -37,7 +38,7 @@ function LiveScore({ match, live }) {
       <View
         accessible
         role="status"
-        aria-label={`Live score: ${scoreLine(live)}`}
+        aria-label={t('Live score: {{score}}', { score: scoreLine(live) })}
         style={styles.live}
       >
         <Text size={64} centred style={styles.half}>
@@ -50,13 +51,18 @@ function LiveScore({ match, live }) {
           {set.away}
         </Text>
       </View>
-      <Unit>{sets.length > 1 ? `Points in set ${sets.length}` : 'Points'}</Unit>
+      <Unit>
+        {sets.length > 1 ? t('Points in set {{total}}', { total: sets.length }) : t('Points')}
+      </Unit>
       {sets.slice(0, -1).map(({ home, away }, index) => (
-        <Text
-          key={index}
-          kind="cell"
-          centred
-        >{`${sideOf(match, home > away ? 'home' : 'away').name} won set ${index + 1} (${home}-${away}).`}</Text>
+        <Text key={index} kind="cell" centred>
+          {t('{{name}} won set {{number}} ({{home}}-{{away}}).', {
+            name: sideOf(match, home > away ? 'home' : 'away').name,
+            number: index + 1,
+            home,
+            away,
+          })}
+        </Text>
       ))}
     </>
   );
@@ -82,7 +88,7 @@ export function MatchHero({ match }) {
         </Text>
         {won && (
           <Text kind="tag" tone="muted">
-            Winner
+            {t('Winner')}
           </Text>
         )}
       </ProfileLink>
@@ -101,7 +107,7 @@ export function MatchHero({ match }) {
       </View>
       {match.ending && !(match.ruling && !match.sets.length) ? (
         <Text kind="heading" centred>
-          {match.winner ? scoreLine(match) : 'Neither side came (w/o)'}
+          {match.winner ? scoreLine(match) : t('Neither side came (w/o)')}
         </Text>
       ) : (
         !live && <MatchBadge match={match} />

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { scoreLine, sideOf } from '@pelota/rules/matches';
 import { RULING_TITLES } from '@pelota/rules/rulings';
 import { Callout } from '../RowCard';
@@ -5,13 +6,17 @@ import { Text } from '../Text';
 
 function whatCounts(match) {
   if (match.annulled)
-    return match.ending ? 'This match does not count.' : 'This match will not be played.';
+    return match.ending ? t('This match does not count.') : t('This match will not be played.');
   if (match.ruling.kind === 'result' && match.ending !== 'walkover')
-    return `What counts: ${match.homeName} ${scoreLine(match)} ${match.awayName}`;
+    return t('What counts: {{homeName}} {{score}} {{awayName}}', {
+      homeName: match.homeName,
+      score: scoreLine(match),
+      awayName: match.awayName,
+    });
   if (match.ending !== 'walkover' || match.ruling.kind === 'replacement') return null;
   return match.winner
-    ? `It counts as a walkover for ${sideOf(match, match.winner).name}.`
-    : 'It counts as lost by both.';
+    ? t('It counts as a walkover for {{name}}.', { name: sideOf(match, match.winner).name })
+    : t('It counts as lost by both.');
 }
 
 /** For a match that the federation has ruled on: why, what was played if that is known, and what counts. */
@@ -23,7 +28,13 @@ export function RulingNotice({ match, children }) {
   return (
     <Callout tone="caution" icon="gavel" title={RULING_TITLES[ruling.kind]} detail={ruling.reason}>
       {isSetAside && (
-        <Text kind="cell">{`On court: ${match.homeName} ${scoreLine(signedScore)} ${match.awayName}`}</Text>
+        <Text kind="cell">
+          {t('On court: {{homeName}} {{score}} {{awayName}}', {
+            homeName: match.homeName,
+            score: scoreLine(signedScore),
+            awayName: match.awayName,
+          })}
+        </Text>
       )}
       {counts && <Text kind="cell">{counts}</Text>}
       {children}

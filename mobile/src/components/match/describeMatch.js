@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { QUIET_MINUTES } from '@pelota/rules/live';
 import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
 import { showTime } from '../../utils/dates';
@@ -5,8 +6,12 @@ import { showTime } from '../../utils/dates';
 /** The `title`, `tone` and `icon` that mark a score from `useLiveScore`. */
 export const liveMark = ({ minutes }) =>
   minutes < QUIET_MINUTES
-    ? { title: 'Live · unofficial', tone: 'bad', icon: 'access-point' }
-    : { title: `${minutes} min ago · unofficial`, tone: 'caution', icon: 'clock-outline' };
+    ? { title: t('Live · unofficial'), tone: 'bad', icon: 'access-point' }
+    : {
+        title: t('{{minutes}} min ago · unofficial', { minutes }),
+        tone: 'caution',
+        icon: 'clock-outline',
+      };
 
 /** A match in one sentence, for a screen reader. */
 export function describeMatch(match, live) {

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { storedSignature } from '@pelota/rules/signature';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -23,7 +24,7 @@ export function Ink({ viewBox, paths }) {
 
 export function SignatureImage({ svg }) {
   return (
-    <View role="img" aria-label="Signature" accessible style={styles.paper}>
+    <View role="img" aria-label={t('Signature')} accessible style={styles.paper}>
       <Ink {...storedSignature(svg)} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { strokePath } from '@pelota/rules/signature';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -44,7 +45,7 @@ export function SignaturePad({ paths, onChange }) {
     <View
       ref={ownTouches}
       role="img"
-      aria-label="Signature pad"
+      aria-label={t('Signature pad')}
       accessible
       style={styles.pad}
       onLayout={event => setWidth(Math.round(event.nativeEvent.layout.width))}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { NOT_A_SIGNATURE, isRealSignature, signatureSvg } from '@pelota/rules/signature';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -24,16 +25,21 @@ export function SigningSheet({ statement, busy, error, onSign, onClose }) {
   if (step === 'confirming') {
     const svg = signatureSvg(signature);
     return (
-      <Sheet title="Confirm your signature" onClose={onClose}>
+      <Sheet title={t('Confirm your signature')} onClose={onClose}>
         <Page>
           <SignatureImage svg={svg} />
           <Text>{statement}</Text>
           <Fault>{error?.message}</Fault>
-          <Button title="Confirm and sign" icon="check" busy={busy} onPress={() => onSign(svg)} />
+          <Button
+            title={t('Confirm and sign')}
+            icon="check"
+            busy={busy}
+            onPress={() => onSign(svg)}
+          />
           <Button
             small
             kind="quiet"
-            title="Draw again"
+            title={t('Draw again')}
             disabled={busy}
             onPress={() => draw(BLANK)}
           />
@@ -42,14 +48,14 @@ export function SigningSheet({ statement, busy, error, onSign, onClose }) {
     );
   }
   return (
-    <Sheet title="Sign with your finger" onClose={onClose}>
+    <Sheet title={t('Sign with your finger')} onClose={onClose}>
       <View style={layout.page}>
         <SignaturePad paths={signature.paths} onChange={draw} />
         <Fault>{step === 'refused' && NOT_A_SIGNATURE}</Fault>
         <View style={layout.wrap}>
-          <Button kind="quiet" title="Clear" style={layout.grow} onPress={() => draw(BLANK)} />
+          <Button kind="quiet" title={t('Clear')} style={layout.grow} onPress={() => draw(BLANK)} />
           <Button
-            title="Continue"
+            title={t('Continue')}
             style={layout.grow}
             onPress={() => setStep(isRealSignature(signature) ? 'confirming' : 'refused')}
           />

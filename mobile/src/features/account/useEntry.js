@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useWrite } from '../../api/hooks';
@@ -14,7 +15,7 @@ export function useEntry(endpoint) {
     if (!signIn) return;
     dispatch(signedOut());
     dispatch(signedIn(signIn));
-    navigation.reset({ routes: [{ name: 'Tabs' }] });
+    navigation.reset({ routes: [{ name: t('Tabs') }] });
   }
   return { enter, busy, error };
 }

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { DEFAULT_TABLE } from '@pelota/rules/tableRules';
 import { tableNote, tiebreakWords } from '@pelota/rules/tableText';
 import { isHeadToHead } from '@pelota/rules/tiebreaks';
@@ -11,6 +12,8 @@ export const orderNote = ({ table = DEFAULT_TABLE, format }, byProgress) =>
 /** What parted a row from those on the same points. */
 export function tiebreakLine({ tiebreak }, format) {
   const name = { sets: 'setDifference', points: 'pointDifference' }[tiebreak] ?? tiebreak;
-  if (name === 'level') return 'Shares this place';
-  return isHeadToHead(name) ? 'On head-to-head' : `On ${tiebreakWords(name, format)}`;
+  if (name === 'level') return t('Shares this place');
+  return isHeadToHead(name)
+    ? t('On head-to-head')
+    : t('On {{tiebreakWords}}', { tiebreakWords: tiebreakWords(name, format) });
 }

@@ -1,4 +1,5 @@
 import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/calendar';
+import { t } from '@pelota/rules/language';
 import { roundLabel } from '@pelota/rules/rounds';
 import { isOpenLeague, plannedCount } from '@pelota/rules/stages';
 import { useWatch } from 'react-hook-form';
@@ -47,30 +48,34 @@ function Fixtures({ competition: { id, matchCount, reportedCount }, teams, stage
       initial={{ ...WEEKLY, legs: stage.legs ?? 2, existing, was }}
     >
       <p>{words}</p>
-      <Whole name="legs" label="Times that each pair meets" />
+      <Whole name="legs" label={t('Times that each pair meets')} />
       {DATES}
     </Action>
   );
   if (!matchCount)
     return action(
-      'Make fixtures',
+      t('Make fixtures'),
       undefined,
-      'Enter the teams first. Fixtures can be made again until there is a result.',
+      t('Enter the teams first. Fixtures can be made again until there is a result.'),
     );
   if (!isOpenLeague(stage)) return null;
   return (
     <>
       {!reportedCount &&
         action(
-          'Make fixtures again',
+          t('Make fixtures again'),
           'replace',
-          'The present matches, with their dates, lineups and officials, will be replaced, and everyone will be told. This cannot be undone.',
+          t(
+            'The present matches, with their dates, lineups and officials, will be replaced, and everyone will be told. This cannot be undone.',
+          ),
         )}
       {(!stage.legs || matchCount !== plannedCount(stage, teams)) &&
         action(
-          'Add missing matches',
+          t('Add missing matches'),
           'keep',
-          'The present matches stay as they are. Those still missing, as after a late entry, are added in new rounds from the date below.',
+          t(
+            'The present matches stay as they are. Those still missing, as after a late entry, are added in new rounds from the date below.',
+          ),
         )}
     </>
   );
@@ -86,7 +91,7 @@ function Actions({ competition, teams, stages, was }) {
       !reportedCount && (
         <Action
           main
-          name={matchCount ? 'Draw again' : 'Make the draw'}
+          name={matchCount ? t('Draw again') : t('Make the draw')}
           route={`POST /staff/competitions/${id}/draw`}
           initial={{ ...WEEKLY, by: 'seeds', seedCount: 0, slotCount: teams.length, was }}
           toBody={values => ({
@@ -97,8 +102,9 @@ function Actions({ competition, teams, stages, was }) {
         >
           {matchCount > 0 && (
             <p>
-              The present draw, with its dates and officials, will be replaced. This cannot be
-              undone.
+              {t(
+                'The present draw, with its dates and officials, will be replaced. This cannot be undone.',
+              )}
             </p>
           )}
           {DATES}
@@ -111,12 +117,12 @@ function Actions({ competition, teams, stages, was }) {
     <>
       <Fixtures was={was} competition={competition} teams={teams} stages={stages} />
       <Action
-        name="Add match"
+        name={t('Add match')}
         route="POST /staff/matches"
         initial={{ competitionId: id, stageId: ofGroups[0].id }}
       >
         {ofGroups.length > 1 && (
-          <Select name="stageId" label="Stage" options={namedOptions(ofGroups)} />
+          <Select name="stageId" label={t('Stage')} options={namedOptions(ofGroups)} />
         )}
         <MatchFields competitionId={id} />
       </Action>
@@ -135,22 +141,22 @@ export function Calendar({ competition, teams, stages }) {
     <>
       {matches && <Actions competition={competition} teams={teams} stages={stages} was={was} />}
       <button className="outline" onClick={() => navigate('plan')}>
-        {competition.matchCount ? 'Add a stage' : 'Plan stages'}
+        {competition.matchCount ? t('Add a stage') : t('Plan stages')}
       </button>
     </>
   );
   return (
-    <Part title="Matches" actions={actions}>
+    <Part title={t('Matches')} actions={actions}>
       <MatchTable
         csv={MATCHES_CSV}
         params={{ competitionId: competition.id }}
         filters={{
-          ...(stages.length > 1 && { stageId: ['Stage', namedOptions(stages)] }),
+          ...(stages.length > 1 && { stageId: [t('Stage'), namedOptions(stages)] }),
           ...(names.length > 1 && {
-            round: ['Round', names.map(round => [round, roundLabel(round)])],
+            round: [t('Round'), names.map(round => [round, roundLabel(round)])],
           }),
         }}
-        empty="No matches yet. They need at least two entrants."
+        empty={t('No matches yet. They need at least two entrants.')}
       />
     </Part>
   );

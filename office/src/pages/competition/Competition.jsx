@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useParams } from 'react-router';
 import { Input, Whole } from '../../parts/fields.jsx';
@@ -40,18 +41,19 @@ function Details({ competition, teams, stages }) {
         {competition.reportedCount > 0 && <TableEffects competition={competition} />}
       </Edit>
       <Action
-        name="Copy"
-        title={`Copy ${name}`}
+        name={t('Copy')}
+        title={t('Copy {{name}}', { name })}
         route={`POST /staff/competitions/${id}/copy`}
         initial={{ name, season: season + 1 }}
         onDone={copy => navigate(`/competitions/${copy.id}`)}
       >
         <p>
-          The new competition starts with the same rules, teams and rosters, and no matches. Anyone
-          who is no longer a validated player or delegate is left out.
+          {t(
+            'The new competition starts with the same rules, teams and rosters, and no matches. Anyone who is no longer a validated player or delegate is left out.',
+          )}
         </p>
-        <Input name="name" label="Name" />
-        <Whole name="season" label="Season" />
+        <Input name="name" label={t('Name')} />
+        <Whole name="season" label={t('Season')} />
       </Action>
       {!competition.reportedCount && (
         <Delete
@@ -59,7 +61,7 @@ function Details({ competition, teams, stages }) {
           path={`/staff/competitions/${id}`}
           onDone={() => navigate('/competitions')}
         >
-          Its teams and matches go with it.
+          {t('Its teams and matches go with it.')}
         </Delete>
       )}
     </>
@@ -69,12 +71,14 @@ function Details({ competition, teams, stages }) {
       <p className="quiet">
         {inWords(kind)} · {format.discipline} · {category} · {season} ·{' '}
         <a href={`/app/competitions/${id}`} target="_blank" rel="noreferrer">
-          See it in the app
+          {t('See it in the app')}
         </a>
       </p>
       {competition.championName && (
         <p>
-          <strong>Champion: {competition.championName}</strong>
+          <strong>
+            {t('Champion: {{championName}}', { championName: competition.championName })}
+          </strong>
         </p>
       )}
       <HeldUp competitionId={id} />

@@ -1,4 +1,5 @@
 import { PRESETS, presetFormat } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { useFormContext } from 'react-hook-form';
 import { useList } from '../../api.js';
 import { Input, Select, Whole } from '../../parts/fields.jsx';
@@ -50,65 +51,65 @@ export function CompetitionFields() {
     );
   return (
     <>
-      <Input name="name" label="Name" />
+      <Input name="name" label={t('Name')} />
       <div className="grid">
-        <Whole name="season" label="Season" />
-        <Input name="category" label="Category" list="categories" />
+        <Whole name="season" label={t('Season')} />
+        <Input name="category" label={t('Category')} list="categories" />
       </div>
       <datalist id="categories">
         {useList('/categories').data?.map(name => (
           <option key={name} value={name} />
         ))}
       </datalist>
-      <label htmlFor="preset">Format preset</label>
+      <label htmlFor="preset">{t('Format preset')}</label>
       <select id="preset" value={preset?.name ?? ''} onChange={applyPreset}>
         <option value="" disabled>
-          Our own
+          {t('Our own')}
         </option>
         {PRESETS.map(({ name }) => (
           <option key={name}>{name}</option>
         ))}
       </select>
       <div className="grid">
-        <Input name="format.discipline" label="Discipline" />
-        <Whole name="format.playersPerSide" label="Players a side" />
+        <Input name="format.discipline" label={t('Discipline')} />
+        <Whole name="format.playersPerSide" label={t('Players a side')} />
         <Select
           name="format.step"
-          label="Counted in"
+          label={t('Counted in')}
           options={[
-            [1, 'Ones'],
-            [5, 'Fives'],
+            [1, t('Ones')],
+            [5, t('Fives')],
           ]}
         />
       </div>
       <div className="grid">
-        <Whole name="format.setsToWin" label="Sets to win" />
-        {inSets && <Whole name="format.pointsPerSet" label="A set is to" />}
+        <Whole name="format.setsToWin" label={t('Sets to win')} />
+        {inSets && <Whole name="format.pointsPerSet" label={t('A set is to')} />}
         <Whole
           name="format.decidingSetPoints"
-          label={inSets ? 'The last set is to' : 'The match is to'}
+          label={inSets ? t('The last set is to') : t('The match is to')}
         />
         <Select
           name="format.winBy"
-          label="Lead needed"
+          label={t('Lead needed')}
           options={[
-            [1, 'One'],
-            [2, 'Two'],
+            [1, t('One')],
+            [2, t('Two')],
           ]}
         />
       </div>
       <div className="grid">
-        <Whole name="format.startScore" label="Each side starts with" optional min={0} />
+        <Whole name="format.startScore" label={t('Each side starts with')} optional min={0} />
         <Whole
           name="format.timeoutsPerSet"
-          label={inSets ? 'Timeouts a side in each set' : 'Timeouts a side'}
+          label={inSets ? t('Timeouts a side in each set') : t('Timeouts a side')}
           optional
           min={0}
         />
       </div>
       <Input
         name="format.positions"
-        label="Positions, parted by commas"
+        label={t('Positions, parted by commas')}
         optional
         empty={[]}
         show={names => names.join(', ')}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { scopeTitle } from '@pelota/rules/seasonRanking';
 import { plural } from '@pelota/rules/text';
@@ -74,25 +75,34 @@ export function SeedFields({ teams }) {
   return (
     <>
       <div className="grid">
-        <Whole name="seedCount" label="Number of seeds" min={0} max={teams.length} />
-        <Whole name="lot" label="Lot number" optional />
+        <Whole name="seedCount" label={t('Number of seeds')} min={0} max={teams.length} />
+        <Whole name="lot" label={t('Lot number')} optional />
       </div>
       <p>
         <button type="button" className="outline" onClick={seedFromRanking}>
-          Seed from the ranking
+          {t('Seed from the ranking')}
         </button>
       </p>
       {error && <p role="alert">{error.message}</p>}
       {items && (
         <p role="status" className="quiet">
           {ranking
-            ? `Seeded from ${scopeTitle(ranking)}. Lower the number of seeds to leave more to the lot.`
-            : 'None of these players has ranking points in this category and discipline, this season or last.'}
+            ? t('Seeded from {{scopeTitle}}. Lower the number of seeds to leave more to the lot.', {
+                scopeTitle: scopeTitle(ranking),
+              })
+            : t(
+                'None of these players has ranking points in this category and discipline, this season or last.',
+              )}
         </p>
       )}
       <div className="tiles">
         {upTo(seedCount, teams.length).map(seed => (
-          <Select key={seed} name={`seeds.${seed}`} label={`Seed ${seed + 1}`} options={options} />
+          <Select
+            key={seed}
+            name={`seeds.${seed}`}
+            label={t('Seed {{number}}', { number: seed + 1 })}
+            options={options}
+          />
         ))}
       </div>
     </>
@@ -106,17 +116,17 @@ export function DrawFields({ teams }) {
     <>
       <Select
         name="by"
-        label="How"
+        label={t('How')}
         options={[
-          ['seeds', 'By seeds and lot'],
-          ['slots', 'Slot by slot, as drawn in public'],
+          ['seeds', t('By seeds and lot')],
+          ['slots', t('Slot by slot, as drawn in public')],
         ]}
       />
       {by === 'slots' ? (
         <div key={by}>
           <Whole
             name="slotCount"
-            label="Slots, byes included"
+            label={t('Slots, byes included')}
             min={teams.length}
             max={LIMITS.cupSlots}
           />
@@ -126,8 +136,8 @@ export function DrawFields({ teams }) {
                 <Select
                   key={slot}
                   name={`slots.${slot}`}
-                  label={`Slot ${slot + 1}`}
-                  none="Bye"
+                  label={t('Slot {{number}}', { number: slot + 1 })}
+                  none={t('Bye')}
                   options={options}
                 />
               ))}
@@ -148,12 +158,14 @@ export function DrawNote({ lot, stage, teams }) {
   return (
     <>
       <p className="quiet">
-        {lot === null ? 'Drawn slot by slot.' : `Drawn with lot number ${lot}.`}
+        {lot === null ? t('Drawn slot by slot.') : t('Drawn with lot number {{lot}}.', { lot })}
       </p>
       {late.length > 0 && !stage.begun && (
         <p role="alert">
-          Entered after the draw, and not in it: {late.join(', ')}. Draw again before the first
-          result, unless they are reserves.
+          {t(
+            'Entered after the draw, and not in it: {{list}}. Draw again before the first result, unless they are reserves.',
+            { list: late.join(', ') },
+          )}
         </p>
       )}
     </>

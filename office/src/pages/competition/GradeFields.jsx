@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { GENDERS, GRADES, isRanked } from '@pelota/rules/seasonRanking';
 import { plural } from '@pelota/rules/text';
 import { useFormContext } from 'react-hook-form';
@@ -5,11 +6,14 @@ import { Input, Select, Whole } from '../../parts/fields.jsx';
 import { wordOptions } from '../../parts/options.js';
 
 function gradeNote({ win, places }) {
-  if (!isRanked({ win, places })) return 'It is left out of the season ranking.';
+  if (!isRanked({ win, places })) return t('It is left out of the season ranking.');
   const points = plural(win ?? 0, 'point');
   return places.length
-    ? `In the season ranking a win is ${points}. Once it is finished, its first places add ${places.join(', ')}.`
-    : `In the season ranking a win is ${points}.`;
+    ? t(
+        'In the season ranking a win is {{points}}. Once it is finished, its first places add {{list}}.',
+        { points, list: places.join(', ') },
+      )
+    : t('In the season ranking a win is {{points}}.', { points });
 }
 
 /** Which season ranking a competition counts for, and for how much. */
@@ -29,12 +33,12 @@ export function GradeFields() {
   return (
     <>
       <div className="grid">
-        <Select name="gender" label="Gender" options={wordOptions(GENDERS)} />
+        <Select name="gender" label={t('Gender')} options={wordOptions(GENDERS)} />
         <div>
-          <label htmlFor="grade">Ranking grade</label>
+          <label htmlFor="grade">{t('Ranking grade')}</label>
           <select id="grade" value={grade?.name ?? ''} onChange={applyGrade}>
             <option value="" disabled>
-              Our own
+              {t('Our own')}
             </option>
             {GRADES.map(({ name }) => (
               <option key={name}>{name}</option>
@@ -44,16 +48,16 @@ export function GradeFields() {
       </div>
       <p className="quiet">{gradeNote(ranking)}</p>
       <details onInvalid={({ currentTarget }) => (currentTarget.open = true)}>
-        <summary>Change the ranking points</summary>
+        <summary>{t('Change the ranking points')}</summary>
         <div className="grid">
-          <Whole name="ranking.win" label="Each match won" min={0} max={1000} />
+          <Whole name="ranking.win" label={t('Each match won')} min={0} max={1000} />
           <Input
             name="ranking.places"
             label="1st, 2nd, 3rd and so on"
             optional
             empty={[]}
             pattern=" *\d{1,5}([ ,;]+\d{1,5})*[ ,;]*"
-            title="Whole numbers, parted by commas"
+            title={t('Whole numbers, parted by commas')}
             show={places => places.join(', ')}
             read={typed => (typed.match(/\d+/g) ?? []).map(Number)}
           />

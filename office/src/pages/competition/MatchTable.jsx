@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { matchTitle, scoreLine, teamIdsOf } from '@pelota/rules/matches';
 import { rulingMark } from '@pelota/rules/rulings';
 import { roundTitle } from '@pelota/rules/stageText';
@@ -29,13 +30,21 @@ export const MatchFields = ({ competitionId }) => (
   <>
     {competitionId && (
       <div className="grid">
-        <Input name="round" label="Round" />
-        <SelectFrom name="homeTeamId" label="Home" url={`/competitions/${competitionId}/teams`} />
-        <SelectFrom name="awayTeamId" label="Away" url={`/competitions/${competitionId}/teams`} />
+        <Input name="round" label={t('Round')} />
+        <SelectFrom
+          name="homeTeamId"
+          label={t('Home')}
+          url={`/competitions/${competitionId}/teams`}
+        />
+        <SelectFrom
+          name="awayTeamId"
+          label={t('Away')}
+          url={`/competitions/${competitionId}/teams`}
+        />
       </div>
     )}
-    <Time name="scheduledAt" label="Date and time" />
-    <Input name="venue" label="Venue" optional />
+    <Time name="scheduledAt" label={t('Date and time')} />
+    <Input name="venue" label={t('Venue')} optional />
     <DateWarnings />
   </>
 );
@@ -66,7 +75,7 @@ const COLUMNS = {
       match.ending ? scoreLine(match) : inWords(match.status),
       match.ruling
         ? rulingMark(match)
-        : match.ending && match.reportStatus === 'draft' && 'Reopened',
+        : match.ending && match.reportStatus === 'draft' && t('Reopened'),
     ),
   Officials: match =>
     match.officials
@@ -78,7 +87,7 @@ export function ChangeMatch({ match }) {
   const isPaired = match.bracketSlot === null && teamIdsOf(match).every(Boolean);
   return (
     <Edit
-      name="Change"
+      name={t('Change')}
       title={matchTitle(match)}
       path={`/staff/matches/${match.id}`}
       initial={match}
@@ -87,7 +96,7 @@ export function ChangeMatch({ match }) {
       <MatchFields competitionId={isPaired && match.competitionId} />
       {!match.ending && (
         <p className="quiet">
-          With a new date, both teams are told and are asked the survey again.
+          {t('With a new date, both teams are told and are asked the survey again.')}
         </p>
       )}
     </Edit>
@@ -105,7 +114,7 @@ function actions(match) {
       <ChangeMatch match={match} />
       {!match.ending && (
         <Action
-          name={postponed ? 'Reinstate' : 'Postpone'}
+          name={postponed ? t('Reinstate') : t('Postpone')}
           route={route}
           initial={{ postponed: !postponed }}
         >
@@ -119,7 +128,7 @@ function actions(match) {
       )}
       {!match.ending && !inCup && (
         <Delete what={matchTitle(match)} path={`/staff/matches/${match.id}`}>
-          Its teams and officials will be told. Any draft of its report goes with it.
+          {t('Its teams and officials will be told. Any draft of its report goes with it.')}
         </Delete>
       )}
     </>
@@ -132,11 +141,13 @@ export const MatchTable = props => (
 
 const dealtWith = ({ id: matchId, review }) => (
   <Action
-    name="Dealt with"
+    name={t('Dealt with')}
     route={`POST /staff/reports/${matchId}/dealt-with`}
     initial={{ revision: review?.revision }}
   >
-    <p>The report leaves this list and stays as it was signed. To rule on it, open the match.</p>
+    <p>
+      {t('The report leaves this list and stays as it was signed. To rule on it, open the match.')}
+    </p>
   </Action>
 );
 
@@ -151,7 +162,7 @@ export const ReviewTable = () => (
     params={{ needs: 'review' }}
     columns={REVIEW_COLUMNS}
     actions={dealtWith}
-    empty="No signed report has an incident or a mark waiting."
+    empty={t('No signed report has an incident or a mark waiting.')}
   />
 );
 
@@ -165,6 +176,6 @@ export const ClashTable = () => (
   <MatchTable
     params={{ needs: 'clash' }}
     columns={CLASH_COLUMNS}
-    empty="No court, team or official is booked twice in the next three months."
+    empty={t('No court, team or official is booked twice in the next three months.')}
   />
 );

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { useList } from '../../api.js';
 import { Select } from '../../parts/fields.jsx';
@@ -17,8 +18,10 @@ function RefereeChoices({ matchId, assistants }) {
     return [id, notes.length ? `${fullName} (${notes.join('; ')})` : fullName];
   }
   const labels = [
-    'Referee',
-    ...Array.from({ length: assistants }, (_, index) => `Assistant ${index + 1}`),
+    t('Referee'),
+    ...Array.from({ length: assistants }, (_, index) =>
+      t('Assistant {{number}}', { number: index + 1 }),
+    ),
   ];
   return (
     <Loaded read={useList(`/staff/matches/${matchId}/referees`)}>
@@ -54,9 +57,9 @@ export function Officials({ match }) {
   );
   return (
     <Action
-      name="Officials"
-      title={`Officials of ${matchTitle(match)}`}
-      button="Save"
+      name={t('Officials')}
+      title={t('Officials of {{match}}', { match: matchTitle(match) })}
+      button={t('Save')}
       route={`PUT /staff/matches/${match.id}/officials`}
       toBody={toBody}
       initial={{
@@ -71,7 +74,7 @@ export function Officials({ match }) {
         one
         optional
         name="delegates"
-        label="Match delegate, who may also fill in the report (optional)"
+        label={t('Match delegate, who may also fill in the report (optional)')}
         memberRole="delegate"
       />
     </Action>

@@ -1,3 +1,4 @@
+import { messages, t } from '@pelota/rules/language';
 import { TABLE_PRESETS } from '@pelota/rules/tableRules';
 import { tableNote, tiebreakWords } from '@pelota/rules/tableText';
 import { capitalise } from '@pelota/rules/text';
@@ -6,11 +7,11 @@ import { useController, useFormContext } from 'react-hook-form';
 import { Whole } from '../../parts/fields.jsx';
 
 const POINTS = { win: 'A win', loss: 'A loss', noShow: 'Not coming', perSet: 'Each set won' };
-const NARROW = {
+const NARROW = messages({
   narrowWin: 'A narrow win',
   narrowLoss: 'A narrow loss',
   narrowFrom: 'Narrow from',
-};
+});
 
 function Tiebreaks() {
   const { field } = useController({ name: 'table.tiebreaks' });
@@ -20,7 +21,7 @@ function Tiebreaks() {
     <label key={index}>
       Tiebreak {index + 1}
       <select value={chosen} onChange={({ target }) => choose(index, target.value)}>
-        <option value="">None</option>
+        <option value="">{t('None')}</option>
         {Object.keys(TIEBREAKS).map(name => (
           <option key={name} value={name}>
             {capitalise(tiebreakWords(name))}
@@ -54,10 +55,10 @@ export function TableRuleFields() {
 
   return (
     <>
-      <label htmlFor="table-preset">Table rules</label>
+      <label htmlFor="table-preset">{t('Table rules')}</label>
       <select id="table-preset" value={preset?.name ?? ''} onChange={applyPreset}>
         <option value="" disabled>
-          Our own
+          {t('Our own')}
         </option>
         {TABLE_PRESETS.map(({ name }) => (
           <option key={name}>{name}</option>
@@ -65,7 +66,7 @@ export function TableRuleFields() {
       </select>
       <p className="quiet">{tableNote(table, format)}</p>
       <details>
-        <summary>Change the points and tiebreaks</summary>
+        <summary>{t('Change the points and tiebreaks')}</summary>
         {figures(POINTS)}
         {figures(NARROW, true)}
         <Tiebreaks />

@@ -1,6 +1,7 @@
 import { TEAM_ROLES } from '@pelota/rules/accounts';
 import { entryChecker } from '@pelota/rules/entries';
 import { isSingles } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { useWatch } from 'react-hook-form';
 import { Input, SelectFrom } from '../../parts/fields.jsx';
 import { Action, Delete, Edit } from '../../parts/Form.jsx';
@@ -57,16 +58,16 @@ export function Teams({ competition: { id, kind, format, matchCount }, teams, st
   );
   const fields = (
     <>
-      {kind !== 'individual' && <Input name="name" label="Name" optional={singles} />}
-      <SelectFrom name="clubId" label="Club" url="/clubs" />
+      {kind !== 'individual' && <Input name="name" label={t('Name')} optional={singles} />}
+      <SelectFrom name="clubId" label={t('Club')} url="/clubs" />
       <People
         name="player"
-        label={kind === 'individual' ? 'Player' : 'Players'}
+        label={kind === 'individual' ? t('Player') : t('Players')}
         memberRole="player"
         one={kind === 'individual'}
       />
-      <People name="delegate" label="Delegates" memberRole="delegate" />
-      <Input name="venue" label="Home venue" optional />
+      <People name="delegate" label={t('Delegates')} memberRole="delegate" />
+      <Input name="venue" label={t('Home venue')} optional />
       <EntryWarnings warningsOf={warningsOf} />
     </>
   );
@@ -87,18 +88,18 @@ export function Teams({ competition: { id, kind, format, matchCount }, teams, st
       {matchCount > 0 && stages.length > 0 && <Withdraw team={team} stages={stages} />}
       <Delete what={team.name} path={`/staff/teams/${team.id}`}>
         {kind === 'cup'
-          ? 'If it was drawn, the cup must be drawn again.'
-          : 'Its matches go with it.'}
+          ? t('If it was drawn, the cup must be drawn again.')
+          : t('Its matches go with it.')}
       </Delete>
     </>
   );
   return (
     <Part
-      title={singles ? 'Entrants' : 'Teams'}
+      title={singles ? t('Entrants') : t('Teams')}
       actions={
         <Action
           main
-          name={singles ? 'Add entrant' : 'Add team'}
+          name={singles ? t('Add entrant') : t('Add team')}
           route="POST /staff/teams"
           toBody={toBody}
           initial={{ competitionId: id }}
@@ -111,7 +112,7 @@ export function Teams({ competition: { id, kind, format, matchCount }, teams, st
         rows={teams}
         columns={{ Name: nameCell, ...COLUMNS }}
         actions={actions}
-        empty="Nobody is entered yet."
+        empty={t('Nobody is entered yet.')}
       />
     </Part>
   );

@@ -1,4 +1,5 @@
 import { overlap } from '@pelota/rules/calendar';
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
@@ -62,13 +63,13 @@ export function RefereeChoice({ match, matches, referees, onRefusal }) {
   function titleOf({ id, fullName, daysOff }) {
     if (id === main?.userId) return fullName;
     if (daysOff.includes(match.day)) return `${fullName} (unavailable)`;
-    return busy.has(id) ? `${fullName} (busy then)` : fullName;
+    return busy.has(id) ? t('{{fullName}} (busy then)', { fullName }) : fullName;
   }
   const others = officials.filter(official => official !== main);
   return (
     <>
       <select
-        aria-label={`Referee of ${matchTitle(match)}`}
+        aria-label={t('Referee of {{match}}', { match: matchTitle(match) })}
         value={chosen ?? main?.userId ?? ''}
         onChange={onChange}
         onKeyDown={({ key }) => (key === 'Enter' ? settle() : (keys.current.down = true))}
@@ -76,7 +77,7 @@ export function RefereeChoice({ match, matches, referees, onRefusal }) {
         onPointerDown={() => (keys.current.down = false)}
         onBlur={settle}
       >
-        <option value="">Nobody</option>
+        <option value="">{t('Nobody')}</option>
         {referees.map(referee => (
           <option key={referee.id} value={referee.id}>
             {titleOf(referee)}
@@ -84,7 +85,9 @@ export function RefereeChoice({ match, matches, referees, onRefusal }) {
         ))}
       </select>
       {others.length > 0 && (
-        <small className="quiet">With {others.map(each => each.fullName).join(', ')}</small>
+        <small className="quiet">
+          {t('With {{list}}', { list: others.map(each => each.fullName).join(', ') })}
+        </small>
       )}
     </>
   );

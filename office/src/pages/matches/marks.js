@@ -1,9 +1,11 @@
+import { t } from '@pelota/rules/language';
+
 const MARKS = {
-  court: () => 'The court is booked twice.',
-  team: name => `${name} is booked twice.`,
-  official: name => `${name} is booked twice.`,
-  unavailable: name => `${name} is unavailable.`,
-  noReferee: () => 'No main referee.',
+  court: () => t('The court is booked twice.'),
+  team: name => t('{{name}} is booked twice.', { name }),
+  official: name => t('{{name}} is booked twice.', { name }),
+  unavailable: name => t('{{name}} is unavailable.', { name }),
+  noReferee: () => t('No main referee.'),
 };
 
 export const markLine = ({ kind, name }) => MARKS[kind](name);

@@ -1,4 +1,5 @@
 import { mayBeSamePerson } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { useWatch } from 'react-hook-form';
 import { useList } from '../../api.js';
 import { describeRecord } from './describeRecord.js';
@@ -15,8 +16,10 @@ export function AlreadyRegistered() {
   return (
     likely && (
       <p role="alert">
-        {describeRecord(likely)} is already registered. Add this member only if they are someone
-        else.
+        {t(
+          '{{describeRecord}} is already registered. Add this member only if they are someone else.',
+          { describeRecord: describeRecord(likely) },
+        )}
       </p>
     )
   );

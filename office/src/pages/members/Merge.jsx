@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
@@ -11,8 +12,11 @@ const MOST_OFFERED = 8;
 function addressLine(member, into) {
   if (!member.email) return null;
   return into.email
-    ? `They will sign in as ${into.email}, and ${member.email} will no longer work.`
-    : `They will go on signing in as ${member.email}.`;
+    ? t('They will sign in as {{email}}, and {{email2}} will no longer work.', {
+        email: into.email,
+        email2: member.email,
+      })
+    : t('They will go on signing in as {{email}}.', { email: member.email });
 }
 
 function SurvivorChoice({ member }) {
@@ -24,7 +28,7 @@ function SurvivorChoice({ member }) {
 
   function offer(found) {
     const others = found.filter(({ id }) => id !== member.id).slice(0, MOST_OFFERED);
-    if (!others.length) return 'No other member has that name.';
+    if (!others.length) return t('No other member has that name.');
     return others.map(other => (
       <button
         key={other.id}
@@ -42,20 +46,20 @@ function SurvivorChoice({ member }) {
   return (
     <>
       <p>
-        <strong>Goes:</strong> {describeRecord(member)}
+        <strong>{t('Goes:')}</strong> {describeRecord(member)}
       </p>
       {into && (
         <p>
-          <strong>Stays:</strong> {describeRecord(into)}
+          <strong>{t('Stays:')}</strong> {describeRecord(into)}
         </p>
       )}
       <label>
-        {into ? 'Keep another record instead' : 'The record that stays'}
+        {into ? t('Keep another record instead') : t('The record that stays')}
         <input
           ref={input =>
-            input?.setCustomValidity(into ? '' : 'Type a name, then choose the record.')
+            input?.setCustomValidity(into ? '' : t('Type a name, then choose the record.'))
           }
-          placeholder="Type a name"
+          placeholder={t('Type a name')}
           maxLength={100}
           value={typed}
           onChange={event => setTyped(event.target.value)}
@@ -83,8 +87,8 @@ const suggestedFor = ({ validationStatus, likelyRecord }) =>
 
 export const Merge = ({ member }) => (
   <Action
-    name="Merge"
-    title="Merge two records of one person"
+    name={t('Merge')}
+    title={t('Merge two records of one person')}
     route={`POST /staff/users/${member.id}/merge`}
     initial={{ into: suggestedFor(member) }}
     toBody={({ into }) => ({ intoId: into.id })}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { fileTypeFromBuffer } from 'file-type';
 import { LRUCache } from 'lru-cache';
@@ -8,10 +9,12 @@ export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
 export async function storeImage(db, newsId, bytes) {
   if (bytes.length > LIMITS.imageBytes)
-    throw invalid({ image: `The image is larger than ${LIMITS.imageBytes / 2 ** 20} MB.` });
+    throw invalid({
+      image: t('The image is larger than {{number}} MB.', { number: LIMITS.imageBytes / 2 ** 20 }),
+    });
   const type = (await fileTypeFromBuffer(bytes))?.mime;
   if (!IMAGE_TYPES.includes(type))
-    throw invalid({ image: 'The image must be a JPEG, PNG or WebP file.' });
+    throw invalid({ image: t('The image must be a JPEG, PNG or WebP file.') });
   await db.deleteFrom('newsImages').where('newsId', '=', newsId).execute();
   await db
     .insertInto('newsImages')

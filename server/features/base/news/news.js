@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { newId, pageOf } from '../../../db/rows.js';
 import { found, invalid } from '../../../http/errors.js';
 import { storeImage } from './images.js';
@@ -34,7 +35,9 @@ const withImage = (call, id, image) =>
 
 export async function publishNews(call, { image, ...item }) {
   if (item.publishedAt > call.now)
-    throw invalid({ publishedAt: 'News is public at once, so its date cannot be in the future.' });
+    throw invalid({
+      publishedAt: t('News is public at once, so its date cannot be in the future.'),
+    });
   const id = newId();
   await call.db
     .insertInto('news')

@@ -1,4 +1,5 @@
 // What no change to a competition may bring about.
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { roundTitle } from '@pelota/rules/stageText';
 import { conflict } from '../../../http/errors.js';
@@ -9,7 +10,10 @@ function refuseContradictions({ contradicted: [matchId] }, stored) {
   const match = matchDescriber(stored)(stored.matches.find(({ id }) => id === matchId));
   throw conflict(
     'later_match_played',
-    `This changes who went on, but a later match (${roundTitle(match)}) already has a result: ${matchTitle(match)}. Staff must withdraw that result first.`,
+    t(
+      'This changes who went on, but a later match ({{round}}) already has a result: {{match}}. Staff must withdraw that result first.',
+      { round: roundTitle(match), match: matchTitle(match) },
+    ),
     { matchId },
   );
 }
@@ -19,7 +23,7 @@ function refuseDoubles({ doubled: [replacement] }, { teams }) {
   const { name } = teams.find(({ id }) => id === replacement.byTeamId);
   throw conflict(
     'team_twice',
-    `${name} would be in the knockout twice: in its own right, and as a replacement.`,
+    t('{{name}} would be in the knockout twice: in its own right, and as a replacement.', { name }),
   );
 }
 
@@ -37,7 +41,7 @@ function refuseOrphanedRulings({ rulings, teams, stages, matches }) {
   ];
   const orphaned = rulings.find(ruling => subjectsOf(ruling).some(id => !present.has(id)));
   if (orphaned)
-    throw conflict('has_ruling', 'A ruling refers to this. Revoke it first.', {
+    throw conflict('has_ruling', t('A ruling refers to this. Revoke it first.'), {
       rulingId: orphaned.id,
     });
 }

@@ -1,3 +1,4 @@
+import { inEnglish } from '@pelota/rules/language';
 import { matchStatus } from '@pelota/rules/matches';
 import { roundName, stageTitle } from '@pelota/rules/stageText';
 import { newId } from '../../../db/rows.js';
@@ -18,9 +19,9 @@ export function toMatch(row) {
   return {
     ...row,
     roundKey,
-    storedStageName: row.stageName,
-    stageName: stageTitle({ name: row.stageName }),
-    round: roundKey ? roundName(roundKey, row.stageName) : row.round,
+    stageKey: row.stageName ?? null,
+    stageName: inEnglish(() => stageTitle({ name: row.stageName })),
+    round: roundKey ? inEnglish(() => roundName(roundKey, row.stageName)) : row.round,
     group: row.groupCount > 1 ? row.groupNumber : null,
     homeSource: JSON.parse(row.homeSource),
     awaySource: JSON.parse(row.awaySource),
@@ -38,7 +39,7 @@ export const namesOf = match => ({
   ...Object.fromEntries(
     [...NAMING, match.roundKey ? 'roundKey' : 'round'].map(field => [field, match[field]]),
   ),
-  stageName: match.storedStageName,
+  stageName: match.stageKey,
 });
 
 export const byId = rows => new Map(rows.map(row => [row.id, row]));

@@ -1,9 +1,13 @@
+import { t } from '@pelota/rules/language';
 import { conflict } from '../../../http/errors.js';
 import { changeMatch, getMatch, moveTo } from './matches.js';
 import { needsDraw, pairingOf } from './scheduling.js';
 
 const played = what =>
-  conflict('match_reported', `This match has a result, so ${what}. Withdraw the result first.`);
+  conflict(
+    'match_reported',
+    t('This match has a result, so {{what}}. Withdraw the result first.', { what }),
+  );
 
 export async function editMatch(call, id, changes) {
   await changeMatch(call, id, async (match, facts) => {
@@ -40,7 +44,7 @@ export function assertNoneInPlay(matches) {
   if (matches.some(match => match.underway && !match.postponed && !match.calledOff))
     throw conflict(
       'match_in_progress',
-      'A match is being scored. Postpone it first if it must be deleted.',
+      t('A match is being scored. Postpone it first if it must be deleted.'),
     );
 }
 
@@ -49,9 +53,15 @@ export async function deleteMatches(db, facts, picks) {
   const picked = facts.matches.filter(picks);
   const isIn = ids => picked.some(match => ids.has(match.id));
   if (isIn(await referredTo(db, facts, 'signedReports')))
-    throw conflict('has_signed_report', 'A signed report refers to this, so it cannot be deleted.');
+    throw conflict(
+      'has_signed_report',
+      t('A signed report refers to this, so it cannot be deleted.'),
+    );
   if (isIn(await referredTo(db, facts, 'receipts')))
-    throw conflict('has_receipt', "A referee's receipt refers to this, so it cannot be deleted.");
+    throw conflict(
+      'has_receipt',
+      t("A referee's receipt refers to this, so it cannot be deleted."),
+    );
   assertNoneInPlay(picked);
   facts.matches = facts.matches.filter(match => !picks(match));
 }

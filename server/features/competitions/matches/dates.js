@@ -1,4 +1,5 @@
 import { endOf, feeds, overlap } from '@pelota/rules/calendar';
+import { t } from '@pelota/rules/language';
 import { matchTitle, teamIdsOf, teamName } from '@pelota/rules/matches';
 import { among } from '../../../db/rows.js';
 import { timeIn } from '../../../services/calendar.js';
@@ -36,11 +37,21 @@ export async function dateFaults({ db, settings }, match) {
   );
   return [
     busy &&
-      `${teamName(busy, sharedTeam(busy, match))} has another match then: ${matchTitle(busy)} (${when(busy)}).`,
+      t('{{team}} has another match then: {{match}} ({{when}}).', {
+        team: teamName(busy, sharedTeam(busy, match)),
+        match: matchTitle(busy),
+        when: when(busy),
+      }),
     feeder &&
-      `This match must come after ${matchTitle(feeder)} (${when(feeder)}), whose result it depends on.`,
+      t('This match must come after {{match}} ({{when}}), whose result it depends on.', {
+        match: matchTitle(feeder),
+        when: when(feeder),
+      }),
     fed &&
-      `This match must come before ${matchTitle(fed)} (${when(fed)}), which depends on its result.`,
+      t('This match must come before {{match}} ({{when}}), which depends on its result.', {
+        match: matchTitle(fed),
+        when: when(fed),
+      }),
   ].filter(Boolean);
 }
 

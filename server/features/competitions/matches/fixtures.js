@@ -1,4 +1,5 @@
 import { missingRounds } from '@pelota/rules/fixtures';
+import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { isOpenLeague, plannedCount, plannedRounds } from '@pelota/rules/stages';
 import { compareText } from '@pelota/rules/text';
@@ -35,14 +36,14 @@ export function roundsToAdd({ legs }, teams, matches) {
 }
 
 function assertMayRemake({ hasResult }, stage, matches, existing) {
-  if (!existing) throw conflict('fixtures_exist', 'This competition already has matches.');
+  if (!existing) throw conflict('fixtures_exist', t('This competition already has matches.'));
   if (!isOpenLeague(stage))
-    throw conflict('has_stages', 'This competition is made of stages. Change or delete those.');
+    throw conflict('has_stages', t('This competition is made of stages. Change or delete those.'));
   if (existing === 'keep') return;
   if (matches.some(match => hasResult(match.id)))
     throw conflict(
       'league_under_way',
-      'This league has a result, so its fixtures cannot be made again. Add the missing matches.',
+      t('This league has a result, so its fixtures cannot be made again. Add the missing matches.'),
     );
   assertNoneInPlay(matches);
 }
@@ -57,14 +58,14 @@ export async function createFixtures(call, competitionId, { legs, existing, was,
     const own = facts.matches.filter(isOwn);
     if (own.length) assertMayRemake(facts, stage, own, existing);
     const teams = inFixtureOrder(facts.teams);
-    if (teams.length < 2) throw conflict('too_few_teams', 'Enter at least two teams first.');
+    if (teams.length < 2) throw conflict('too_few_teams', t('Enter at least two teams first.'));
 
     Object.assign(stage, { legs, calendar });
     assertRoom('legs', plannedCount(stage, teams));
     const adds = own.length > 0 && existing === 'keep';
     if (!adds) await dropMatches(call.db, facts, isOwn);
     const rounds = adds ? roundsToAdd(stage, teams, own) : plannedRounds(stage, teams);
-    if (!rounds.length) throw conflict('nothing_missing', 'No match is missing.');
+    if (!rounds.length) throw conflict('nothing_missing', t('No match is missing.'));
     facts.matches.push(...scheduled(call.settings, stage, rounds));
     assertRoom('legs', facts.matches.length);
   });

@@ -1,3 +1,4 @@
+import { inEnglish } from '@pelota/rules/language';
 import { roundName } from '@pelota/rules/stageText';
 import { subHours } from 'date-fns/subHours';
 import { among, pageOf } from '../../../db/rows.js';
@@ -133,7 +134,7 @@ export async function inRound(db, { competitionId, stageId, round }) {
     .where(within)
     .where('kind', '=', 'knockout')
     .execute();
-  const named = keyed.filter(each => roundName(each.round, each.name) === round);
+  const named = keyed.filter(each => inEnglish(() => roundName(each.round, each.name)) === round);
   const isNamed = column =>
     among(
       `matches.${column}`,

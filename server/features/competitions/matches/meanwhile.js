@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { conflict } from '../../../http/errors.js';
 import { timeIn } from '../../../services/calendar.js';
@@ -18,7 +19,10 @@ export function assertNotMoved({ timeZone }, match, seenAt) {
   if (seenAt && seenAt !== match.scheduledAt)
     throw conflict(
       'match_moved',
-      `${matchTitle(match)} has moved to ${timeIn(timeZone, match.scheduledAt)}, so nothing was saved. Check the new date first.`,
+      t('{{match}} has moved to {{timeIn}}, so nothing was saved. Check the new date first.', {
+        match: matchTitle(match),
+        timeIn: timeIn(timeZone, match.scheduledAt),
+      }),
     );
 }
 
@@ -29,6 +33,8 @@ export function assertMatchesSeen({ matches }, was) {
   if (!stands || was.matchCount !== matches.filter(match => !match.calledOff).length)
     throw conflict(
       'changed_meanwhile',
-      "Someone else has made or changed this competition's matches meanwhile, so nothing was saved. Cancel, and look at them first.",
+      t(
+        "Someone else has made or changed this competition's matches meanwhile, so nothing was saved. Cancel, and look at them first.",
+      ),
     );
 }

@@ -23,6 +23,8 @@ export async function listRounds(db, competitionId, stageId) {
     roundsOf(matchesOf(stage)).map(({ round, current }) => ({
       stageId: stage.id,
       round: stage.kind === 'knockout' ? roundName(round, stage.name) : round,
+      roundKey: stage.kind === 'knockout' ? round : null,
+      stageKey: stage.name,
       current: current && stage === inPlay,
     })),
   );

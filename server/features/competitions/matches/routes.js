@@ -45,7 +45,15 @@ export default [
     access: ANYONE,
     cached: byCompetition,
     query: s.object({}, { stageId: s.id }),
-    reply: s.list(s.object({ stageId: s.string, round: s.string, current: s.boolean })),
+    reply: s.list(
+      s.object({
+        stageId: s.string,
+        round: s.string,
+        roundKey: s.maybeString,
+        stageKey: s.maybeString,
+        current: s.boolean,
+      }),
+    ),
     handler: async ({ db, params, query }) =>
       wholeList(await listRounds(db, params.id, query.stageId)),
   },

@@ -1,4 +1,5 @@
 import { firstTurns } from '@pelota/rules/calendar';
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { isOpenLeague } from '@pelota/rules/stages';
 import { stageTitle } from '@pelota/rules/stageText';
@@ -8,12 +9,14 @@ import { changeCompetition } from '../facts/change.js';
 import { newMatch } from '../facts/match.js';
 import { getMatch } from './matches.js';
 
-export const needsDraw = () => conflict('cup_needs_draw', "A cup's matches come from its draw.");
+export const needsDraw = () => conflict('cup_needs_draw', t("A cup's matches come from its draw."));
 
 export function assertRoom(field, matches) {
   if (matches > LIMITS.matchesPerCompetition)
     throw invalid({
-      [field]: `A competition has at most ${LIMITS.matchesPerCompetition} matches.`,
+      [field]: t('A competition has at most {{limit}} matches.', {
+        limit: LIMITS.matchesPerCompetition,
+      }),
     });
 }
 
@@ -31,8 +34,8 @@ export async function pairingOf(db, { teams }, stage, { homeTeamId, awayTeamId }
   if (stage?.kind !== 'groups') throw needsDraw();
   for (const [field, teamId] of Object.entries({ homeTeamId, awayTeamId }))
     if (!teams.some(({ id }) => id === teamId))
-      throw invalid({ [field]: 'This team is not in the competition.' });
-  if (awayTeamId === homeTeamId) throw invalid({ awayTeamId: 'A team cannot play itself.' });
+      throw invalid({ [field]: t('This team is not in the competition.') });
+  if (awayTeamId === homeTeamId) throw invalid({ awayTeamId: t('A team cannot play itself.') });
   if (isOpenLeague(stage)) return { homeTeamId, awayTeamId, groupNumber: 1 };
 
   const { derived } = await db
@@ -45,7 +48,9 @@ export async function pairingOf(db, { teams }, stage, { homeTeamId, awayTeamId }
     teamIds => teamIds.includes(homeTeamId) && teamIds.includes(awayTeamId),
   );
   if (index < 0)
-    throw invalid({ awayTeamId: `These teams are not in one group of ${stageTitle(stage)}.` });
+    throw invalid({
+      awayTeamId: t('These teams are not in one group of {{stage}}.', { stage: stageTitle(stage) }),
+    });
   return {
     groupNumber: index + 1,
     homeSeat: groups[index].indexOf(homeTeamId),
@@ -58,7 +63,7 @@ function stageFor({ stages }, stageId) {
     stageId ? stage.id === stageId : stage.kind === 'groups',
   );
   if (stageId ? !fitting.length : fitting.length > 1 && fitting[0].legs)
-    throw invalid({ stageId: "Say which of the competition's stages the match is in." });
+    throw invalid({ stageId: t("Say which of the competition's stages the match is in.") });
   return fitting[0];
 }
 

@@ -36,6 +36,7 @@ export const matchSchema = s.object({
   competitionKind: s.string,
   stageId: s.string,
   stageName: s.maybeString,
+  stageKey: s.maybeString,
   group: s.nullable(s.integer),
   round: s.string,
   roundKey: s.maybeString,

@@ -1,5 +1,6 @@
 // What speaks against dates that staff are about to set, as sentences. None of it stops them.
 import { endOf, overlap, takeTurns } from '@pelota/rules/calendar';
+import { t } from '@pelota/rules/language';
 import { matchTitle, teamName } from '@pelota/rules/matches';
 import { isOpenLeague, plannedCount } from '@pelota/rules/stages';
 import { fold } from '@pelota/rules/text';
@@ -38,7 +39,11 @@ function courtWarning({ timeZone }, planned, booked) {
   );
   return (
     holder &&
-    `${holder.venue} would be booked twice: ${matchTitle(holder)} is played there (${timeIn(timeZone, holder.scheduledAt)}).`
+    t('{{venue}} would be booked twice: {{match}} is played there ({{timeIn}}).', {
+      venue: holder.venue,
+      match: matchTitle(holder),
+      timeIn: timeIn(timeZone, holder.scheduledAt),
+    })
   );
 }
 
@@ -50,7 +55,7 @@ export async function dateWarnings(call, competitionId, { matchId, ...fields }) 
   const match = { competitionId, ...stored, ...fields };
   if (match.ending)
     return match.scheduledAt > now
-      ? ['This match already has a result, but this date is in the future.']
+      ? [t('This match already has a result, but this date is in the future.')]
       : [];
 
   match.venue ??= byId(await teamsOf(db, competitionId)).get(match.homeTeamId)?.venue ?? '';
@@ -59,7 +64,7 @@ export async function dateWarnings(call, competitionId, { matchId, ...fields }) 
     byId(await stagesOf(db, competitionId)).get(match.stageId),
   );
   return [
-    match.scheduledAt < now && 'This date is in the past.',
+    match.scheduledAt < now && t('This date is in the past.'),
     ...(await dateFaults(call, match)),
     courtWarning(settings, [match], await bookedAround(db, [match])),
   ].filter(Boolean);
@@ -90,7 +95,11 @@ function teamWarning({ timeZone }, planned, booked) {
   const busy = booked.find(clashOf);
   return (
     busy &&
-    `${teamName(busy, sharedTeam(busy, clashOf(busy)))} would be booked twice: it already plays ${matchTitle(busy)} (${timeIn(timeZone, busy.scheduledAt)}).`
+    t('{{team}} would be booked twice: it already plays {{match}} ({{timeIn}}).', {
+      team: teamName(busy, sharedTeam(busy, clashOf(busy))),
+      match: matchTitle(busy),
+      timeIn: timeIn(timeZone, busy.scheduledAt),
+    })
   );
 }
 
@@ -101,7 +110,7 @@ export async function roundWarnings(call, competitionId, { existing, ...plan }) 
   const added = existing === 'keep' ? await missingMatches(call, competitionId, plan) : [];
   const booked = added.length ? await bookedAround(db, added) : [];
   return [
-    plan.firstAt < now && 'The first round is in the past.',
+    plan.firstAt < now && t('The first round is in the past.'),
     teamWarning(
       settings,
       added,

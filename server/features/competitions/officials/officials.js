@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { among, insertAll, pageOf } from '../../../db/rows.js';
 import { invalid } from '../../../http/errors.js';
 import { roleChecker } from '../../people/accounts/users.js';
@@ -63,19 +64,19 @@ export async function appointOfficials(call, matchId, { referees, delegateId, wa
   assertAsSeen(
     { stored: before, was, wanted: named },
     ['userId', 'role'],
-    "This match's officials have changed meanwhile. Look at them, then choose again.",
+    t("This match's officials have changed meanwhile. Look at them, then choose again."),
   );
 
   const userIds = named.map(official => official.userId);
   const holds = await roleChecker(db, userIds);
   referees.forEach(({ refereeId }, index) => {
     if (!holds(refereeId, 'referee'))
-      throw invalid({ [`referees.${index}`]: 'This person is not a validated referee.' });
+      throw invalid({ [`referees.${index}`]: t('This person is not a validated referee.') });
     if (userIds.indexOf(refereeId) < index)
-      throw invalid({ [`referees.${index}`]: 'This referee is named twice.' });
+      throw invalid({ [`referees.${index}`]: t('This referee is named twice.') });
   });
   if (delegateId && !holds(delegateId, 'delegate'))
-    throw invalid({ delegateId: 'This person is not a validated delegate.' });
+    throw invalid({ delegateId: t('This person is not a validated delegate.') });
 
   await db.deleteFrom('officials').where('matchId', '=', matchId).execute();
   await insertAll(db, 'officials', named);

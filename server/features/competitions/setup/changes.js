@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import { formatErrors } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { completeRanking } from '@pelota/rules/seasonRanking';
 import { isEnteredByHand } from '@pelota/rules/stages';
@@ -38,13 +39,15 @@ async function assertFormatFree(db, facts) {
   )
     throw conflict(
       'format_fixed',
-      'The format cannot change once a report is signed or a result entered.',
+      t('The format cannot change once a report is signed or a result entered.'),
     );
   const inPlay = facts.matches.find(match => match.underway && !match.calledOff);
   if (inPlay)
     throw conflict(
       'format_fixed',
-      `The format cannot change while ${matchTitle(await getMatch(db, inPlay.id))} is in progress.`,
+      t('The format cannot change while {{match}} is in progress.', {
+        match: matchTitle(await getMatch(db, inPlay.id)),
+      }),
     );
 }
 

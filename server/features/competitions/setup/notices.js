@@ -1,6 +1,8 @@
+import { t } from '@pelota/rules/language';
+
 export default {
   'table.changed': ({ name }) => [
-    'New table rules',
-    `The points or tiebreaks of ${name} have changed. Check your place.`,
+    t('New table rules'),
+    t('The points or tiebreaks of {{name}} have changed. Check your place.', { name }),
   ],
 };

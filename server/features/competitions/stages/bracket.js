@@ -1,5 +1,6 @@
 import { BYE, UNDECIDED } from '@pelota/rules/bracket';
 import { seedNumbers } from '@pelota/rules/draw';
+import { inEnglish } from '@pelota/rules/language';
 import { roundName, tieTitle } from '@pelota/rules/stageText';
 import { notFound } from '../../../http/errors.js';
 import { getCompetition, selectStages, toStage } from '../facts/competition.js';
@@ -52,7 +53,10 @@ export async function readBracket(db, competitionId, stageId) {
   const describe = tie => ({
     ...matchIn.get(tie.slot),
     matchId: matchIn.get(tie.slot)?.id ?? null,
-    title: tieTitle({ ...tie, stage }),
+    title: inEnglish(() => tieTitle({ ...tie, stage })),
+    roundKey: tie.round,
+    stageKey: stage.name,
+    number: tie.number,
     home: sideIn(tie, 'home'),
     away: sideIn(tie, 'away'),
     homeSource: tie.home === UNDECIDED ? tie.homeSource : null,
@@ -64,7 +68,7 @@ export async function readBracket(db, competitionId, stageId) {
     championId: champion,
     lot: stage.lot ?? null,
     rounds: rounds.map(ties => ({
-      name: roundName(ties[0].round, stage.name),
+      name: inEnglish(() => roundName(ties[0].round, stage.name)),
       ties: ties.map(describe),
     })),
     thirdPlace: thirdPlace && describe(thirdPlace),

@@ -33,6 +33,9 @@ const tie = s.object(
   {
     matchId: s.maybeString,
     title: s.string,
+    roundKey: s.string,
+    stageKey: s.maybeString,
+    number: s.nullable(s.integer),
     home: side,
     away: side,
     homeSource: sourceSchema,

@@ -1,3 +1,4 @@
+import { inEnglish, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import {
   completeStage,
@@ -40,7 +41,9 @@ function append(
   for (const league of facts.stages.filter(isOpenLeague)) closeEntries(facts, league);
 
   if (facts.stages.length >= LIMITS.stages)
-    throw invalid({ name: `A competition has at most ${LIMITS.stages} stages.` });
+    throw invalid({
+      name: t('A competition has at most {{limit}} stages.', { limit: LIMITS.stages }),
+    });
   assertRoom('legs', facts.matches.length + plannedCount(stage));
   facts.stages.push(stage);
   facts.matches.push(...scheduled(settings, stage, plannedRounds(stage)));
@@ -66,12 +69,12 @@ export async function addPlan(call, competitionId, { follows, stages }) {
     if (follows !== (facts.stages.findLast(stage => hasMatches(facts, stage))?.id ?? null))
       throw conflict(
         'stages_changed',
-        "The competition's stages have changed meanwhile. Go back and look at them first.",
+        t("The competition's stages have changed meanwhile. Go back and look at them first."),
       );
     const isLater = ({ id, stageId, scheduledAt }) =>
       stageId === follows && !facts.hasResult(id) && scheduledAt > stages[0]?.firstAt;
     if (follows && facts.matches.some(isLater))
-      throw invalid({ firstAt: 'The stage before this one still has matches after that date.' });
+      throw invalid({ firstAt: t('The stage before this one still has matches after that date.') });
     stages.forEach((stage, index) =>
       append(call, facts, {
         ...stage,
@@ -111,7 +114,9 @@ function assertUnplayed({ matches, hasResult }, stage) {
   if (matches.some(match => match.stageId === stage.id && hasResult(match.id)))
     throw conflict(
       'stage_under_way',
-      `${stageTitle(stage)} has a result, so it cannot be deleted or given other entrants.`,
+      t('{{stage}} has a result, so it cannot be deleted or given other entrants.', {
+        stage: stageTitle(stage),
+      }),
     );
 }
 
@@ -121,7 +126,8 @@ export async function editStage(call, id, { name, ...sides }) {
     const keysOf = each =>
       JSON.stringify(entrantLists(each, facts.teams).map(list => list.map(entrantKey)));
     const changed = sides[field] && completeStage({ ...stage, [field]: sides[field], lot: null });
-    if (name && name !== stageTitle(stage)) stage.name = name;
+    if (name && ![stageTitle(stage), inEnglish(() => stageTitle(stage))].includes(name))
+      stage.name = name;
     if (!changed || keysOf(changed) === keysOf(stage)) return;
 
     assertUnplayed(facts, stage);
@@ -136,7 +142,10 @@ export async function editStage(call, id, { name, ...sides }) {
     );
     if (starved)
       throw invalid({
-        [field]: `${stageTitle(starved)} takes a place or a tie that this would no longer have. Change that stage first.`,
+        [field]: t(
+          '{{stage}} takes a place or a tie that this would no longer have. Change that stage first.',
+          { stage: stageTitle(starved) },
+        ),
       });
     await reseat(call, facts, before, stage);
   });
@@ -146,7 +155,7 @@ export async function editStage(call, id, { name, ...sides }) {
 export const deleteStage = (call, id) =>
   withStage(call, id, async (stage, facts) => {
     if (stage !== facts.stages.at(-1))
-      throw conflict('not_last_stage', 'Only the last stage can be deleted.');
+      throw conflict('not_last_stage', t('Only the last stage can be deleted.'));
     assertUnplayed(facts, stage);
     await dropMatches(call.db, facts, match => match.stageId === id);
     facts.stages.pop();

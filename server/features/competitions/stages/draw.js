@@ -1,5 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { drawErrors, seededSlots } from '@pelota/rules/draw';
+import { t } from '@pelota/rules/language';
 import { completeStage, plannedRounds, stageErrors } from '@pelota/rules/stages';
 import { newId } from '../../../db/rows.js';
 import { assertValid, conflict } from '../../../http/errors.js';
@@ -12,7 +13,7 @@ import { orderByLot } from './lot.js';
 /** Takes a cup's one knockout away, with its matches. */
 export async function discardDraw(db, facts) {
   if (facts.matches.some(match => facts.hasResult(match.id)))
-    throw conflict('cup_under_way', 'This cup has a result, so its draw cannot change.');
+    throw conflict('cup_under_way', t('This cup has a result, so its draw cannot change.'));
   await dropMatches(db, facts, match => match.stageId);
   facts.stages = [];
 }
@@ -35,9 +36,9 @@ export const drawCup = (
   { slots: given, seeds, lot, thirdPlace, was, ...calendar },
 ) =>
   changeCompetition(call, competitionId, async facts => {
-    if (facts.competition.kind !== 'cup') throw conflict('not_a_cup', 'Only a cup has a draw.');
+    if (facts.competition.kind !== 'cup') throw conflict('not_a_cup', t('Only a cup has a draw.'));
     if (!isPlainCup(facts))
-      throw conflict('has_stages', 'This cup is made of stages. Change or delete those.');
+      throw conflict('has_stages', t('This cup is made of stages. Change or delete those.'));
     assertMatchesSeen(facts, was);
     await discardDraw(call.db, facts);
     const how = { slots: given, seeds, lot };

@@ -47,6 +47,7 @@ const stageSchema = s.object({
   id: s.string,
   competitionId: s.string,
   name: s.string,
+  stageKey: s.maybeString,
   kind: s.choice(STAGE_KINDS),
   begun: s.boolean,
   finished: s.boolean,

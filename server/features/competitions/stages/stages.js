@@ -1,4 +1,5 @@
 import { BYE } from '@pelota/rules/bracket';
+import { inEnglish } from '@pelota/rules/language';
 import { stageTitle } from '@pelota/rules/stageText';
 import { getCompetition, selectStages, toStage } from '../facts/competition.js';
 
@@ -44,7 +45,8 @@ export async function listStages(db, competitionId) {
     closed: false,
     ...row,
     ...toStage(row),
-    name: stageTitle(row),
+    name: inEnglish(() => stageTitle(row)),
+    stageKey: row.name,
     seats: JSON.parse(row.derived).seats.map(seats => seats.map(toSeat)),
   }));
 }

@@ -1,4 +1,5 @@
 import { isSingles } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { entrantLists } from '@pelota/rules/stages';
@@ -22,9 +23,11 @@ async function assertRoster(db, members, before) {
   );
   members.forEach((member, index) => {
     if (!before.some(samePlace(member)) && !holds(member.userId, member.role))
-      throw invalid({ [`members.${index}`]: `This person is not a validated ${member.role}.` });
+      throw invalid({
+        [`members.${index}`]: t('This person is not a validated {{role}}.', { role: member.role }),
+      });
     if (members.findIndex(samePlace(member)) < index)
-      throw invalid({ [`members.${index}`]: 'This person is listed twice.' });
+      throw invalid({ [`members.${index}`]: t('This person is listed twice.') });
   });
 }
 
@@ -32,7 +35,7 @@ async function assertRoster(db, members, before) {
 async function soloPlayer(db, competition, members) {
   const players = members.filter(member => member.role === 'player');
   if (competition.kind === 'individual' && players.length !== 1)
-    throw invalid({ members: 'An entrant of an individual competition is exactly one player.' });
+    throw invalid({ members: t('An entrant of an individual competition is exactly one player.') });
   return isSingles(competition) && players.length === 1 ? getUser(db, players[0].userId) : null;
 }
 
@@ -46,12 +49,14 @@ async function entered(
   await assertClub(db, clubId);
   await assertRoster(db, members, before);
   const player = await soloPlayer(db, competition, members);
-  if (!player && !name) throw invalid({ name: 'Name is required.' });
+  if (!player && !name) throw invalid({ name: t('Name is required.') });
 
   const rivals = teams.filter(team => team.id !== id);
   if (rivals.length >= LIMITS.teamsPerCompetition)
     throw invalid({
-      competitionId: `A competition has at most ${LIMITS.teamsPerCompetition} entrants.`,
+      competitionId: t('A competition has at most {{limit}} entrants.', {
+        limit: LIMITS.teamsPerCompetition,
+      }),
     });
   // Once a cup is drawn, further teams are reserves.
   if (
@@ -60,9 +65,13 @@ async function entered(
     rivals.length === teams.length &&
     rivals.length >= LIMITS.cupTeams
   )
-    throw invalid({ competitionId: `A cup is drawn for at most ${LIMITS.cupTeams} teams.` });
+    throw invalid({
+      competitionId: t('A cup is drawn for at most {{limit}} teams.', { limit: LIMITS.cupTeams }),
+    });
   if (player && rivals.some(rival => rival.playerId === player.id))
-    throw invalid({ members: `${player.fullName} is already entered.` });
+    throw invalid({
+      members: t('{{fullName}} is already entered.', { fullName: player.fullName }),
+    });
   return {
     id,
     clubId,
@@ -139,7 +148,7 @@ export async function changeTeam(call, id, changes) {
     const changed = await entered(call.db, facts, { ...team, ...changes }, team.members);
     if (team.playerId && changed.playerId !== team.playerId)
       throw invalid({
-        members: 'An entrant stays the same player. Enter the other player separately.',
+        members: t('An entrant stays the same player. Enter the other player separately.'),
       });
     facts.teams = facts.teams.map(each => (each.id === id ? changed : each));
     if (changed.venue !== team.venue) await moveHome(call.db, facts, team, changed.venue);
@@ -158,7 +167,10 @@ export const deleteTeam = (call, id) =>
     if (stage && !isPlainCup(facts))
       throw conflict(
         'team_in_stage',
-        `${name} is in ${stageTitle(stage)}. Take it out of that stage first.`,
+        t('{{name}} is in {{stage}}. Take it out of that stage first.', {
+          name,
+          stage: stageTitle(stage),
+        }),
       );
     if (stage) await discardDraw(call.db, facts);
     await deleteMatches(call.db, facts, match => teamIdsOf(match).includes(id));

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { roundTitle } from '@pelota/rules/stageText';
 
@@ -20,59 +21,101 @@ export default {
   'callUp.substituteDeclined': titled('A substitute cannot come'),
   'callUp.back': titled('A called-up player can come after all'),
   'official.appointed': ({ match, at }, showTime) => [
-    'New assignment',
+    t('New assignment'),
     `${dutyTitle(match)}: ${showTime(at)}`,
   ],
   'official.stoodDown': ({ match, at }, showTime) => [
-    'Assignment cancelled',
-    `You are no longer needed at ${dutyTitle(match)} (${showTime(at)}).`,
+    t('Assignment cancelled'),
+    t('You are no longer needed at {{dutyTitle}} ({{time}}).', {
+      dutyTitle: dutyTitle(match),
+      time: showTime(at),
+    }),
   ],
   'draw.made': ({ match }) => [
-    'The draw is made',
-    `${match.competitionName} has been drawn. Check your matches.`,
+    t('The draw is made'),
+    t('{{competitionName}} has been drawn. Check your matches.', {
+      competitionName: match.competitionName,
+    }),
   ],
   'fixtures.made': ({ match }) => [
-    'Fixtures are out',
-    `You have new matches in ${match.competitionName}. Check their dates.`,
+    t('Fixtures are out'),
+    t('You have new matches in {{competitionName}}. Check their dates.', {
+      competitionName: match.competitionName,
+    }),
   ],
   'draw.remade': ({ match }) => [
-    'New draw',
-    `${match.competitionName} has been drawn again. Check your matches.`,
+    t('New draw'),
+    t('{{competitionName}} has been drawn again. Check your matches.', {
+      competitionName: match.competitionName,
+    }),
   ],
   'fixtures.remade': ({ match }) => [
-    'New fixtures',
-    `The fixtures of ${match.competitionName} have been made again. Check your matches.`,
+    t('New fixtures'),
+    t('The fixtures of {{competitionName}} have been made again. Check your matches.', {
+      competitionName: match.competitionName,
+    }),
   ],
   'match.teams': ({ match, at, venue }, showTime) => [
-    'New pairing',
+    t('New pairing'),
     venue
-      ? `The match on ${showTime(at)} is now ${matchTitle(match)}, at ${venue}.`
-      : `The match on ${showTime(at)} is now ${matchTitle(match)}.`,
+      ? t('The match on {{time}} is now {{match}}, at {{venue}}.', {
+          time: showTime(at),
+          match: matchTitle(match),
+          venue,
+        })
+      : t('The match on {{time}} is now {{match}}.', {
+          time: showTime(at),
+          match: matchTitle(match),
+        }),
   ],
   'match.notYours': ({ match, at }, showTime) => [
-    'No longer your match',
-    `${matchTitle(match)} (${showTime(at)}) has changed, and your team is no longer in it.`,
+    t('No longer your match'),
+    t('{{match}} ({{time}}) has changed, and your team is no longer in it.', {
+      match: matchTitle(match),
+      time: showTime(at),
+    }),
   ],
 
   'match.off': ({ match, at, more }, showTime) => [
-    'Match called off',
+    t('Match called off'),
     more
-      ? `${matchTitle(match)} (${showTime(at)}) and ${more} more of your matches will no longer be played.`
-      : `${matchTitle(match)} (${showTime(at)}) will no longer be played.`,
+      ? t('{{match}} ({{time}}) and {{more}} more of your matches will no longer be played.', {
+          match: matchTitle(match),
+          time: showTime(at),
+          more,
+        })
+      : t('{{match}} ({{time}}) will no longer be played.', {
+          match: matchTitle(match),
+          time: showTime(at),
+        }),
   ],
   'match.backOn': ({ match, at, more }, showTime) => [
-    'Match back on',
+    t('Match back on'),
     more
-      ? `${matchTitle(match)} (${showTime(at)}) and ${more} more of your matches are to be played after all.`
-      : `${matchTitle(match)} (${showTime(at)}) is to be played after all.`,
+      ? t('{{match}} ({{time}}) and {{more}} more of your matches are to be played after all.', {
+          match: matchTitle(match),
+          time: showTime(at),
+          more,
+        })
+      : t('{{match}} ({{time}}) is to be played after all.', {
+          match: matchTitle(match),
+          time: showTime(at),
+        }),
   ],
   'match.venue': ({ match, at, venue }, showTime) => [
-    'New venue',
-    `${matchTitle(match)} (${showTime(at)}) is now at ${venue}.`,
+    t('New venue'),
+    t('{{match}} ({{time}}) is now at {{venue}}.', {
+      match: matchTitle(match),
+      time: showTime(at),
+      venue,
+    }),
   ],
   'match.moved': titled('New match date'),
   'match.postponed': ({ match, at }, showTime) => [
-    'Match postponed',
-    `${matchTitle(match)} (${showTime(at)}) is postponed. A new date is to be agreed.`,
+    t('Match postponed'),
+    t('{{match}} ({{time}}) is postponed. A new date is to be agreed.', {
+      match: matchTitle(match),
+      time: showTime(at),
+    }),
   ],
 };

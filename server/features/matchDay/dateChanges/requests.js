@@ -1,3 +1,4 @@
+import { messages, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { proposalErrors } from '@pelota/rules/matchWeek';
@@ -11,14 +12,14 @@ import { delegateIdsOf } from '../../competitions/teams/rosters.js';
 import { assertNotBegun } from '../matchWeek/teamSide.js';
 import { openThreads, storeLapse } from './threads.js';
 
-const CLOSED = {
+const CLOSED = messages({
   accepted: 'This request is no longer open: it was accepted.',
   rejected: 'This request is no longer open: it was rejected.',
   withdrawn: 'This request is no longer open: it was withdrawn.',
   lapsed: 'This request is no longer open: it has lapsed.',
   replaced: 'This request is no longer open: the federation has set another date.',
   teams_changed: "This request is no longer open: the match's teams have changed.",
-};
+});
 
 const withComment = ({ user, now }, comments, text) =>
   text ? [...comments, { authorId: user.id, authorName: user.fullName, text, at: now }] : comments;
@@ -38,7 +39,7 @@ async function assertPossible(call, match, proposedAt) {
   assertValid(proposalErrors(proposedAt, call.now));
   // A postponed match has no date, so its old one can be agreed again.
   if (proposedAt === match.scheduledAt && !match.postponed)
-    throw invalid({ proposedAt: 'The match already has that date and time.' });
+    throw invalid({ proposedAt: t('The match already has that date and time.') });
   const [fault] = await dateFaults(call, { ...match, scheduledAt: proposedAt });
   if (fault) throw invalid({ proposedAt: fault });
 }
@@ -49,13 +50,15 @@ export async function proposeDate(call, matchId, { proposedAt, comment }) {
   const { requests, delegated, nextOrdinal } = await openThreads(call, match);
   assertNotBegun(match, now, 'its date cannot change');
   if (!teamIdsOf(match).every(Boolean))
-    throw conflict('sides_undecided', 'A date can be proposed once both sides are known.');
+    throw conflict('sides_undecided', t('A date can be proposed once both sides are known.'));
   if (requests[0]?.status === 'open')
-    throw conflict('date_change_open', 'This match already has an open date-change request.');
+    throw conflict('date_change_open', t('This match already has an open date-change request.'));
   if (requests.length >= LIMITS.dateChanges)
     throw conflict(
       'too_many_requests',
-      `A match can have at most ${LIMITS.dateChanges} requests. Ask the federation to set its date.`,
+      t('A match can have at most {{limit}} requests. Ask the federation to set its date.', {
+        limit: LIMITS.dateChanges,
+      }),
     );
   await assertPossible(call, match, proposedAt);
 
@@ -113,7 +116,10 @@ async function update(call, request, status, comment) {
 export async function commentOn(call, id, comment) {
   const { match, request } = await lockRequest(call, id);
   if (request.comments.length >= LIMITS.comments)
-    throw conflict('too_many_comments', `A request can have at most ${LIMITS.comments} comments.`);
+    throw conflict(
+      'too_many_comments',
+      t('A request can have at most {{limit}} comments.', { limit: LIMITS.comments }),
+    );
   await tellOtherDelegates(call, match, 'commented', request.proposedAt);
   return update(call, request, 'open', comment);
 }

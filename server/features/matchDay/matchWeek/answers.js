@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { surveyErrors } from '@pelota/rules/matchWeek';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { lockMatch } from '../../competitions/matches/matches.js';
@@ -58,7 +59,7 @@ export async function confirmCallUp(call, matchId, { scheduledAt }) {
   assertNotBegun(match, now, 'its call-up is closed');
   assertNotMoved(call.settings, match, scheduledAt);
   if (!(await answerCallUp(call, match, () => 'confirmed')))
-    throw conflict('not_called_up', 'You are not called up for this match.');
+    throw conflict('not_called_up', t('You are not called up for this match.'));
   await ownRow(db, 'surveyAnswers', matchId, user.id)
     .set({ available: 1, reason: null, answeredAt: now })
     .where('available', '=', 0)

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { lineupErrors } from '@pelota/rules/matchWeek';
 import { insertAll } from '../../../db/rows.js';
 import { assertValid, invalid, noAccess } from '../../../http/errors.js';
@@ -26,9 +27,13 @@ async function assertPlayers(db, teamId, entries, stored) {
   entries.forEach(({ userId }, index) => {
     const player = roster.find(member => member.userId === userId);
     if (!player)
-      throw invalid({ [`entries.${index}`]: "This player is not on the team's roster." });
+      throw invalid({ [`entries.${index}`]: t("This player is not on the team's roster.") });
     if (stored.has(userId) && stored.get(userId).teamId !== teamId)
-      throw invalid({ [`entries.${index}`]: `${player.fullName} is in the other side's lineup.` });
+      throw invalid({
+        [`entries.${index}`]: t("{{fullName}} is in the other side's lineup.", {
+          fullName: player.fullName,
+        }),
+      });
   });
 }
 
@@ -45,7 +50,7 @@ export async function saveLineup(call, { id: matchId, teamId }, { entries, was }
   assertAsSeen(
     { stored: before, was, wanted: entries },
     ['userId', 'slot', 'position'],
-    'The lineup has changed meanwhile. Check it, then save again.',
+    t('The lineup has changed meanwhile. Check it, then save again.'),
   );
   await assertPlayers(db, teamId, entries, stored);
 

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { hasBegun } from '@pelota/rules/matchWeek';
 import { among } from '../../../db/rows.js';
@@ -28,5 +29,5 @@ export async function sidesOfCaller({ db, user }, match) {
 
 export function assertNotBegun(match, now, consequence) {
   if (hasBegun(match, now))
-    throw conflict('match_begun', `The match has started, so ${consequence}.`);
+    throw conflict('match_begun', t('The match has started, so {{consequence}}.', { consequence }));
 }

@@ -1,8 +1,9 @@
+import { t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
 
 export default {
   'receipt.issued': ({ amountCents }) => [
-    'New receipt',
-    `Sign it to be paid ${showEuros(amountCents)}.`,
+    t('New receipt'),
+    t('Sign it to be paid {{amount}}.', { amount: showEuros(amountCents) }),
   ],
 };

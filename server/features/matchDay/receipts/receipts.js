@@ -1,4 +1,5 @@
 import { isStaff } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { newId, pageOf } from '../../../db/rows.js';
 import { conflict, found, invalid, noAccess } from '../../../http/errors.js';
@@ -77,7 +78,7 @@ export function listReceipts(db, { refereeId, status, cursor }) {
 /** A receipt keeps the name that its club had when it was issued, whatever becomes of the club. */
 async function issuingClubName(db, issuer, clubId) {
   if (!clubId) return null;
-  if (issuer !== 'club') throw invalid({ clubId: "Only a club's receipt names a club." });
+  if (issuer !== 'club') throw invalid({ clubId: t("Only a club's receipt names a club.") });
   await assertClub(db, clubId);
   const club = db.selectFrom('clubs').select('name').where('id', '=', clubId);
   return (await club.executeTakeFirst()).name;
@@ -87,7 +88,7 @@ export async function issueReceipt(call, { clubId, ...receipt }) {
   const { db, now } = call;
   const { refereeId, matchId, amountCents } = receipt;
   if (!(await roleChecker(db, [refereeId]))(refereeId, 'referee'))
-    throw invalid({ refereeId: 'This person is not a validated referee.' });
+    throw invalid({ refereeId: t('This person is not a validated referee.') });
   if (matchId) await getMatch(db, matchId);
   const clubName = await issuingClubName(db, receipt.issuer, clubId);
   const id = newId();
@@ -119,7 +120,7 @@ export async function signReceipt(call, id, image) {
   const signing = call.db
     .updateTable('receipts')
     .set({ status: 'signed', signedAt: call.now, signatureImage: readSignature(image), asSigned });
-  await onlyFrom('issued', signing, id, 'This receipt is already signed.');
+  await onlyFrom('issued', signing, id, t('This receipt is already signed.'));
   return getReceipt(call, id);
 }
 
@@ -129,7 +130,7 @@ export async function markReceiptPaid(call, id) {
     'signed',
     call.db.updateTable('receipts').set({ status: 'paid' }),
     id,
-    'A receipt is paid once, after its referee has signed it.',
+    t('A receipt is paid once, after its referee has signed it.'),
   );
   return getReceipt(call, id);
 }
@@ -140,6 +141,6 @@ export async function deleteReceipt(call, id) {
     'issued',
     call.db.deleteFrom('receipts'),
     id,
-    'A signed receipt cannot be deleted.',
+    t('A signed receipt cannot be deleted.'),
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { hasBegun, liveSetsOf } from '@pelota/rules/live';
 import { scoreLine } from '@pelota/rules/matches';
 import { draftErrors } from '@pelota/rules/reportChecks';
@@ -18,10 +19,10 @@ export const LIVE_SCORES = 'live scores';
 const scoreOf = ({ sets }) => scoreLine({ sets });
 
 export const alreadySigned = current =>
-  conflict('report_signed', 'This report is signed, and cannot be changed.', { current });
+  conflict('report_signed', t('This report is signed, and cannot be changed.'), { current });
 
 export const staleRevision = current =>
-  conflict('stale_revision', 'The report has been changed since you last saw it.', { current });
+  conflict('stale_revision', t('The report has been changed since you last saw it.'), { current });
 
 /**
  * Makes `content`, in a `format`, the match's draft at `revision`. Gives its `{underway, adjourned}`.

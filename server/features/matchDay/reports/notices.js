@@ -1,21 +1,28 @@
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 
 export default {
   'report.overruled': ({ match, by }) => [
-    'Your entry was replaced',
-    `${matchTitle(match)}: ${by} changed what you had entered. You can put it back.`,
+    t('Your entry was replaced'),
+    t('{{match}}: {{by}} changed what you had entered. You can put it back.', {
+      match: matchTitle(match),
+      by,
+    }),
   ],
   'report.ended': ({ match, by }) => [
-    'Ending changed',
-    `${matchTitle(match)}: ${by} changed how the match ended.`,
+    t('Ending changed'),
+    t('{{match}}: {{by}} changed how the match ended.', { match: matchTitle(match), by }),
   ],
   'report.signed': ({ match, by }) => [
-    'Report signed',
-    `${matchTitle(match)}: ${by} has signed it.`,
+    t('Report signed'),
+    t('{{match}}: {{by}} has signed it.', { match: matchTitle(match), by }),
   ],
-  'report.reopened': ({ match, reason }) => ['Report reopened', `${matchTitle(match)}: ${reason}`],
+  'report.reopened': ({ match, reason }) => [
+    t('Report reopened'),
+    `${matchTitle(match)}: ${reason}`,
+  ],
   'report.withdrawn': ({ match, reason }) => [
-    'Result withdrawn',
+    t('Result withdrawn'),
     `${matchTitle(match)}: ${reason}`,
   ],
 };

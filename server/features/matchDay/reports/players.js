@@ -1,5 +1,6 @@
 import { holdsRole } from '@pelota/rules/accounts';
 import { eligibilityMarks, isTooOld } from '@pelota/rules/eligibility';
+import { t } from '@pelota/rules/language';
 import { isValidOn } from '@pelota/rules/licenses';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { playersIn } from '@pelota/rules/reportContent';
@@ -89,6 +90,6 @@ export async function unlistableErrors(db, content, { officials, report }) {
   return Object.fromEntries(
     named
       .filter(([, userId]) => !listable.includes(userId))
-      .map(([path]) => [path, 'This person is not a validated player.']),
+      .map(([path]) => [path, t('This person is not a validated player.')]),
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { contentOf } from '@pelota/rules/reportContent';
 import { conflict } from '../../../http/errors.js';
@@ -16,9 +17,9 @@ export async function reopenReport(call, matchId, { reason, withdrawResult }) {
   const opened = await lockReport(call, matchId);
   const { match, officials, report } = opened;
   if (!(await findSigned(db, matchId)))
-    throw conflict('not_signed', 'This match has no signed report.');
+    throw conflict('not_signed', t('This match has no signed report.'));
   if (report.status !== 'signed' && !withdrawResult)
-    throw conflict('already_reopened', 'This report is already open for correction.');
+    throw conflict('already_reopened', t('This report is already open for correction.'));
 
   await db
     .updateTable('signedReports')

@@ -1,4 +1,5 @@
 import { SIDES } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { OFFICIAL_TITLES, outcomeLine, sideOf } from '@pelota/rules/matches';
 import { whoPlayed } from '@pelota/rules/reportContent';
 import { namesFrom, reportInWords } from '@pelota/rules/reportText';
@@ -16,7 +17,7 @@ export async function reportPdf(call, matchId, revision) {
   const copy = await teamsCopy(call, matchId);
   if (copy && revision && revision !== copy.revision) throw noAccess('earlier versions');
   const signed = copy ?? (await findSigned(call.db, matchId, revision));
-  if (!signed) throw conflict('not_signed', 'Only a signed report can be downloaded.');
+  if (!signed) throw conflict('not_signed', t('Only a signed report can be downloaded.'));
 
   const { federationName, timeZone, format, category, season, officials, players } =
     signed.asSigned;
@@ -31,11 +32,11 @@ export async function reportPdf(call, matchId, revision) {
   return sendPdf(call, `report-${matchId}.pdf`, {
     federationName,
     madeAt: signed.signedAt,
-    kind: signed.stands ? 'Match report' : 'Match report (no longer stands)',
+    kind: signed.stands ? t('Match report') : t('Match report (no longer stands)'),
     title: signed.title,
     subtitle: `${match.competitionName} · ${roundTitle(match)} · ${format.discipline}, ${category}, ${season}`,
     grid: [
-      ['', ...signed.sets.map((_, index) => `Set ${index + 1}`), 'Sets'],
+      ['', ...signed.sets.map((_, index) => t('Set {{number}}', { number: index + 1 })), t('Sets')],
       ...SIDES.map(side => [
         sideOf(match, side).name,
         ...signed.sets.map(set => set[side]),
@@ -56,6 +57,11 @@ export async function reportPdf(call, matchId, revision) {
       ],
     },
     signatureImage: signed.signatureImage,
-    closing: `Signed by ${signed.signerName} on ${showTime(signed.signedAt)}. Report ${matchId}, revision ${signed.revision}.`,
+    closing: t('Signed by {{signerName}} on {{time}}. Report {{matchId}}, revision {{revision}}.', {
+      signerName: signed.signerName,
+      time: showTime(signed.signedAt),
+      matchId,
+      revision: signed.revision,
+    }),
   });
 }

@@ -1,4 +1,5 @@
 import { isStaff } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { contentOf, emptyContent } from '@pelota/rules/reportContent';
 import { followLineup } from '@pelota/rules/starters';
@@ -100,7 +101,7 @@ async function open(call, { match, competition }) {
   const officials = await officialsOf(call.db, match.id);
   if (!mayOpen(call.user, officials)) throw noAccess('this report');
   if (!match.homeTeamId || !match.awayTeamId)
-    throw conflict('sides_undecided', 'The report can begin once both sides are known.');
+    throw conflict('sides_undecided', t('The report can begin once both sides are known.'));
   return { match, competition, officials, report: await reportOf(call, { match, competition }) };
 }
 

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { isPossibleScore } from '@pelota/rules/reportChecks';
 import { entryWriters, namesFrom } from '@pelota/rules/reportText';
 import { sql } from 'kysely';
@@ -48,8 +49,8 @@ export async function reviewsOf(db, matchIds) {
     rows.map(toSigned).map(report => {
       const write = entryWriters(report, namesFrom(report.asSigned.players));
       const concerns = [
-        report.afterRulingId && 'Signed after a ruling on the match.',
-        report.impossibleScore && 'The score is impossible. Reopen the report.',
+        report.afterRulingId && t('Signed after a ruling on the match.'),
+        report.impossibleScore && t('The score is impossible. Reopen the report.'),
         ...report.incidents.map(write.incidents),
         ...report.marks.map(write.marks),
       ];
@@ -61,9 +62,12 @@ export async function reviewsOf(db, matchIds) {
 export async function markDealtWith({ db }, matchId, { revision }) {
   await lockMatch(db, matchId);
   const standing = await findSigned(db, matchId);
-  if (!standing) throw conflict('not_signed', 'This match has no signed report.');
+  if (!standing) throw conflict('not_signed', t('This match has no signed report.'));
   if (revision && revision !== standing.revision)
-    throw conflict('stale_revision', 'The report has been signed again since. Look at it first.');
+    throw conflict(
+      'stale_revision',
+      t('The report has been signed again since. Look at it first.'),
+    );
   await db
     .updateTable('signedReports')
     .set({ toReview: 0 })

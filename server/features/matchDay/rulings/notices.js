@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { RULING_TITLES, describeRuling } from '@pelota/rules/rulings';
 
 export default {
@@ -6,7 +7,10 @@ export default {
     `${describeRuling(ruling)} ${ruling.reason}`,
   ],
   'ruling.revoked': ruling => [
-    'Ruling revoked',
-    `This no longer holds: ${describeRuling(ruling)} ${ruling.reason}`,
+    t('Ruling revoked'),
+    t('This no longer holds: {{describeRuling}} {{reason}}', {
+      describeRuling: describeRuling(ruling),
+      reason: ruling.reason,
+    }),
   ],
 };

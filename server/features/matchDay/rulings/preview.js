@@ -1,4 +1,5 @@
 import { hash } from 'node:crypto';
+import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { stageTitle } from '@pelota/rules/stageText';
 import { compareText } from '@pelota/rules/text';
@@ -72,6 +73,6 @@ export async function assertAsPreviewed(call, competitionId, change, digest) {
   if (digest && digest !== (await previewChange(call, competitionId, change)).digest)
     throw conflict(
       'changed_meanwhile',
-      'The competition has changed meanwhile. Read again what this changes.',
+      t('The competition has changed meanwhile. Read again what this changes.'),
     );
 }

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { TOTALS } from '@pelota/rules/table';
 import { countOf, newId } from '../../../db/rows.js';
@@ -25,7 +26,7 @@ export async function listRulings(db, competitionId, { revokedToo = false } = {}
     .$if(!revokedToo, q => q.where('revokedAt', 'is', null))
     .orderBy('ordinal')
     .execute();
-  const nameOf = teamId => teamId && (names.get(teamId) ?? 'A deleted team');
+  const nameOf = teamId => teamId && (names.get(teamId) ?? t('A deleted team'));
   return rows.map(row => {
     const terms = JSON.parse(row.terms);
     return {
@@ -138,7 +139,7 @@ export const competitionOfRuling = async (db, id) =>
 
 export const removing = id => facts => {
   if (!facts.rulings.some(ruling => ruling.id === id))
-    throw conflict('already_revoked', 'This ruling has already been revoked.');
+    throw conflict('already_revoked', t('This ruling has already been revoked.'));
   facts.rulings = facts.rulings.filter(ruling => ruling.id !== id);
 };
 

@@ -1,6 +1,7 @@
 // A ruling's terms are its `stageId` and the fields of its kind. One on a match also has that match's
 // two teams, and a withdrawal from a knockout has `wonIds`: the ties that it had won unplayed.
 import { sanctionsOf } from '@pelota/rules/derive/sanctions';
+import { t } from '@pelota/rules/language';
 import { teamIdsOf, teamsChanged } from '@pelota/rules/matches';
 import { signingErrors } from '@pelota/rules/reportChecks';
 import { contentOf, emptyContent } from '@pelota/rules/reportContent';
@@ -15,28 +16,28 @@ import { findSigned } from '../reports/versions.js';
 
 function stageOf({ stages }, stageId) {
   const stage = stageId || stages.length > 1 ? stages.find(({ id }) => id === stageId) : stages[0];
-  if (!stage) throw invalid({ stageId: "Say which of the competition's stages this is for." });
+  if (!stage) throw invalid({ stageId: t("Say which of the competition's stages this is for.") });
   return stage;
 }
 
 async function assertInStage(db, { competition }, stage, teamIds, field) {
   const { items } = await readStandings(db, competition.id, stage.id);
   if (!teamIds.every(teamId => items.some(row => row.teamId === teamId)))
-    throw invalid({ [field]: `This team is not in ${stageTitle(stage)}.` });
+    throw invalid({ [field]: t('This team is not in {{stage}}.', { stage: stageTitle(stage) }) });
 }
 
 function assertHasTable(stage) {
-  if (stage.kind !== 'groups') throw invalid({ stageId: 'A knockout has no table points.' });
+  if (stage.kind !== 'groups') throw invalid({ stageId: t('A knockout has no table points.') });
 }
 
 function sidesToDecide({ rulings }, { id, homeTeamId, awayTeamId, annulled }) {
   if (!homeTeamId || !awayTeamId)
-    throw conflict('sides_undecided', 'A match can be ruled on once both sides are known.');
-  if (annulled) throw conflict('match_annulled', 'This match is annulled by a withdrawal.');
+    throw conflict('sides_undecided', t('A match can be ruled on once both sides are known.'));
+  if (annulled) throw conflict('match_annulled', t('This match is annulled by a withdrawal.'));
   if (rulings.some(({ kind, matchId }) => matchId === id && kind !== 'replacement'))
     throw conflict(
       'already_ruled',
-      'This match already has an award or an entered result. Revoke that first.',
+      t('This match already has an award or an entered result. Revoke that first.'),
     );
   return { homeTeamId, awayTeamId };
 }
@@ -48,7 +49,10 @@ const CHECKS = {
   async result({ db, facts, match }, terms) {
     const sides = sidesToDecide(facts, match);
     if (await findSigned(db, match.id))
-      throw conflict('report_signed', 'This match has a signed report. Reopen or withdraw that.');
+      throw conflict(
+        'report_signed',
+        t('This match has a signed report. Reopen or withdraw that.'),
+      );
     const { format } = facts.competition;
     const content = contentOf({
       ...emptyContent(),
@@ -79,7 +83,7 @@ const CHECKS = {
         facts.rulings.filter(({ stageId }) => stageId === stage.id),
       ).withdrawn
     )
-      throw conflict('already_withdrawn', 'This team has already withdrawn.');
+      throw conflict('already_withdrawn', t('This team has already withdrawn.'));
     if (stage.kind === 'groups') return { results };
     const walkedOver = ({ id, stageId, reportWaived, ...match }) =>
       stageId === stage.id &&
@@ -91,21 +95,24 @@ const CHECKS = {
 
   async replacement({ db, facts, stage, match }, { teamId, byTeamId }) {
     if (stage.kind !== 'knockout')
-      throw invalid({ matchId: 'A team can be replaced only in a knockout.' });
+      throw invalid({ matchId: t('A team can be replaced only in a knockout.') });
     if (!teamIdsOf(match).includes(teamId))
-      throw invalid({ teamId: 'This team is not in the match.' });
+      throw invalid({ teamId: t('This team is not in the match.') });
     if (!facts.teams.some(({ id }) => id === byTeamId) || teamIdsOf(match).includes(byTeamId))
       throw invalid({
-        byTeamId: 'Choose another team of the competition: a reserve, or one that is out.',
+        byTeamId: t('Choose another team of the competition: a reserve, or one that is out.'),
       });
     const { stillIn, name } = await selectRows(db, 'standings')
       .where('teamId', '=', byTeamId)
       .executeTakeFirst();
     if (sanctionsOf(byTeamId, facts.rulings).withdrawn)
-      throw invalid({ byTeamId: `${name} has withdrawn.` });
+      throw invalid({ byTeamId: t('{{name}} has withdrawn.', { name }) });
     if (stillIn)
       throw invalid({
-        byTeamId: `${name} is still in the competition. Choose a reserve, or a team that is out.`,
+        byTeamId: t(
+          '{{name}} is still in the competition. Choose a reserve, or a team that is out.',
+          { name },
+        ),
       });
   },
 
@@ -122,15 +129,16 @@ export async function termsOf({ db }, facts, request) {
   for (const field of [...needs, ...Object.keys(terms)]) {
     if (request[field] !== undefined) terms[field] = request[field];
     else if (needs.includes(field))
-      throw invalid({ [field]: `A ruling of this kind needs ${field}.` });
+      throw invalid({ [field]: t('A ruling of this kind needs {{field}}.', { field }) });
   }
   const match =
     terms.matchId && facts.matches.find(({ id, stageId }) => id === terms.matchId && stageId);
-  if (terms.matchId && !match) throw invalid({ matchId: 'This match is not in the competition.' });
+  if (terms.matchId && !match)
+    throw invalid({ matchId: t('This match is not in the competition.') });
   if (match && teamsChanged(request, match))
     throw conflict(
       'changed_meanwhile',
-      'This match has other teams now. Cancel, and look at it again.',
+      t('This match has other teams now. Cancel, and look at it again.'),
     );
   const stage = stageOf(facts, match?.stageId ?? request.stageId);
   return {

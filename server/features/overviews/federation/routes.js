@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { ANYONE } from '../../../http/access.js';
 import { Refusal } from '../../../http/errors.js';
 import * as s from '../../../http/schema.js';
@@ -13,7 +14,7 @@ export default [
       throw new Refusal(
         503,
         'unhealthy',
-        'The database cannot be written. It may be down, or its disk full.',
+        t('The database cannot be written. It may be down, or its disk full.'),
       );
     },
   },

@@ -1,4 +1,5 @@
 import { EMAIL_PATTERN, MEMBER_ROLES, birthDateErrors, roleErrors } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { readDay } from './days.js';
 import { NAME_COLUMNS, nameFault, nameIn } from './names.js';
@@ -25,7 +26,7 @@ const tidy = cell =>
 function readNumber(cell, check) {
   const whole = /^(\d+|[1-9]\d{0,2}(?:[., '’]\d{3})+)(?:[.,]00?)?$/.exec(cell);
   check(
-    'License number',
+    t('License number'),
     !whole &&
       /^\D*$|^[\d.,]+e[+-]\d+$/i.test(cell) &&
       `"${cell}" is not a license number. Write it in full, as text.`,
@@ -36,21 +37,25 @@ function readNumber(cell, check) {
 function readRoles(cell, check) {
   const named = rolesIn(cell);
   const roles = MEMBER_ROLES.filter(role => named.includes(role));
-  if (!cell) check('Role', EMPTY);
+  if (!cell) check(t('Role'), EMPTY);
   else if (!roles.length || named.includes(undefined))
-    check('Role', `"${cell}" is not a role. Use player, delegate or referee.`);
-  else check('Role', roleErrors(roles).roles);
+    check(t('Role'), `"${cell}" is not a role. Use player, delegate or referee.`);
+  else check(t('Role'), roleErrors(roles).roles);
   return roles;
 }
 
 function readClub(cell, roles, register, check) {
   const club = cell ? register.clubCalled(cell) : null;
   if (cell)
-    check('Club', !club && `There is no club called "${cell}". Add it first, or correct the name.`);
+    check(
+      t('Club'),
+      !club &&
+        t('There is no club called "{{cell}}". Add it first, or correct the name.', { cell }),
+    );
   else
     check(
-      'Club',
-      !roles.includes('referee') && 'This cell is empty. Only a referee may have no club.',
+      t('Club'),
+      !roles.includes('referee') && t('This cell is empty. Only a referee may have no club.'),
     );
   return club;
 }
@@ -64,7 +69,11 @@ export function readPerson(row, { register, assumed, today }, complain) {
   const overlong = () => Object.keys(cells).find(column => cells[column].length > mostIn(column));
   if (!overlong()) cells.Name = nameIn(cells);
   const tooLong = overlong();
-  if (tooLong) return complain(tooLong, `This can have at most ${mostIn(tooLong)} characters.`);
+  if (tooLong)
+    return complain(
+      tooLong,
+      t('This can have at most {{mostIn}} characters.', { mostIn: mostIn(tooLong) }),
+    );
 
   function dayIn(column, yearsAhead) {
     const { day = null, fault } = cells[column]
@@ -74,20 +83,20 @@ export function readPerson(row, { register, assumed, today }, complain) {
     return day;
   }
 
-  check('Name', cells.Name ? nameFault(cells.Name, row) : EMPTY);
+  check(t('Name'), cells.Name ? nameFault(cells.Name, row) : EMPTY);
   const email = cells.Email?.toLowerCase() || null;
   check(
-    'Email',
+    t('Email'),
     email && !EMAIL_PATTERN.test(email) && `"${cells.Email}" is not an e-mail address.`,
   );
-  check('Birth date', !cells['Birth date'] && EMPTY);
-  const birthDate = dayIn('Birth date', 0);
-  check('Birth date', birthDate && birthDateErrors(birthDate, today).birthDate);
+  check(t('Birth date'), !cells['Birth date'] && EMPTY);
+  const birthDate = dayIn(t('Birth date'), 0);
+  check(t('Birth date'), birthDate && birthDateErrors(birthDate, today).birthDate);
   const roles = 'Role' in cells ? readRoles(cells.Role, check) : [assumed.role];
   const club = 'Club' in cells ? readClub(cells.Club, roles, register, check) : assumed.club;
 
   const number = cells['License number'] ? readNumber(cells['License number'], check) : null;
-  check('Expiry', number && cells.Expiry === '' && 'A license needs its expiry date.');
+  check(t('Expiry'), number && cells.Expiry === '' && t('A license needs its expiry date.'));
   return {
     fullName: cells.Name,
     email,
@@ -99,7 +108,7 @@ export function readPerson(row, { register, assumed, today }, complain) {
       type: roles[0],
       number,
       category: cells.Category ? register.categoryCalled(cells.Category) : '',
-      expiresAt: dayIn('Expiry', 50),
+      expiresAt: dayIn(t('Expiry'), 50),
     },
   };
 }

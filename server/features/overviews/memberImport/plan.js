@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { Refusal } from '../../../http/errors.js';
 import { newUserRow } from '../../people/accounts/users.js';
 import { inTurns } from './inTurns.js';
@@ -59,11 +60,16 @@ export async function planImport({ query, today, now }, rows, known) {
   const fields = Object.fromEntries(
     problems.map(({ line, column, cause }) => [
       `lines.${line}.${column}`,
-      `Line ${line}, column ${column}: ${cause}`,
+      t('Line {{line}}, column {{column}}: {{cause}}', { line, column, cause }),
     ]),
   );
-  throw new Refusal(422, 'invalid', `Nothing was imported. ${Object.values(fields)[0]}`, {
-    fields,
-    problems,
-  });
+  throw new Refusal(
+    422,
+    'invalid',
+    t('Nothing was imported. {{values}}', { values: Object.values(fields)[0] }),
+    {
+      fields,
+      problems,
+    },
+  );
 }

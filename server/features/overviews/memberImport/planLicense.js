@@ -1,14 +1,20 @@
+import { t } from '@pelota/rules/language';
 import { showDay } from '../../../services/calendar.js';
 
 /** A later expiry or a new category. An older file changes nothing. */
 function updateOf(held, { number, category, expiresAt }, note) {
   if (held.decision !== 'approved')
     return note(
-      'Their license is not approved, so it stays as it is. Decide on it under Licenses.',
+      t('Their license is not approved, so it stays as it is. Decide on it under Licenses.'),
     );
-  if (number && number !== held.number) note(`Their license keeps its number, ${held.number}.`);
+  if (number && number !== held.number)
+    note(t('Their license keeps its number, {{number}}.', { number: held.number }));
   if (expiresAt && expiresAt < held.expiresAt)
-    return note(`Their license already runs to ${showDay(held.expiresAt)}, so it stays as it is.`);
+    return note(
+      t('Their license already runs to {{day}}, so it stays as it is.', {
+        day: showDay(held.expiresAt),
+      }),
+    );
   const update = {
     ...held,
     category: category || held.category,
@@ -27,12 +33,17 @@ export function planLicense(userId, listed, { register, line, complain, note }) 
     return JSON.stringify(held.listed) === JSON.stringify(listed)
       ? {}
       : complain(
-          'Name',
-          `Line ${held.line} has the same person with another license. Give each person one row.`,
+          t('Name'),
+          t('Line {{line}} has the same person with another license. Give each person one row.', {
+            line: held.line,
+          }),
         );
-  if (!held && !expiresAt) return note('No license is given, because there is no expiry date.');
+  if (!held && !expiresAt) return note(t('No license is given, because there is no expiry date.'));
   if (number && number !== held?.number && register.numberHolders.has(number))
-    return complain('License number', `Another license has the number ${number}.`);
+    return complain(
+      t('License number'),
+      t('Another license has the number {{number}}.', { number }),
+    );
 
   register.addLicense({ ...(held ?? listed), userId, line, listed });
   return held ? { licenseUpdate: updateOf(held, listed, note) ?? null } : { license: listed };

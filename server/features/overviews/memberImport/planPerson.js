@@ -1,13 +1,14 @@
 import { identityOf } from '@pelota/rules/accounts';
+import { messages, t } from '@pelota/rules/language';
 import { fold } from '@pelota/rules/text';
 import { newId } from '../../../db/rows.js';
 import { showDay } from '../../../services/calendar.js';
 
 const GENERATION_YEARS = 15;
-const STATUS_NOTES = {
+const STATUS_NOTES = messages({
   pending: 'This person has signed up, and still waits for validation.',
   rejected: 'This person was rejected, and stays so.',
-};
+});
 
 const detailsOf = ({ roles, clubId, license, ...person }) =>
   JSON.stringify([identityOf(person), roles, clubId, license]);
@@ -25,26 +26,38 @@ function isSlip(person, holder) {
 }
 
 function addressFault(holder) {
-  if (holder.roles === 'staff') return 'This address belongs to a staff account.';
+  if (holder.roles === 'staff') return t('This address belongs to a staff account.');
   return holder.addressLine
-    ? `Line ${holder.addressLine} has the same address with other details. Give each person one row, and an address of their own or none.`
-    : `This address belongs to ${holder.fullName}, born on ${showDay(holder.birthDate)}. Give each person an address of their own, or none.`;
+    ? t(
+        'Line {{addressLine}} has the same address with other details. Give each person one row, and an address of their own or none.',
+        { addressLine: holder.addressLine },
+      )
+    : t(
+        'This address belongs to {{fullName}}, born on {{day}}. Give each person an address of their own, or none.',
+        { fullName: holder.fullName, day: showDay(holder.birthDate) },
+      );
 }
 
 function planAddress(record, { email }, { register, line, complain, note }) {
   if (!email || email === record.email) return 'known';
   if (record.addressLine)
     return complain(
-      'Email',
-      `Line ${record.addressLine} has the same person with another address. Give each person one row.`,
+      t('Email'),
+      t(
+        'Line {{addressLine}} has the same person with another address. Give each person one row.',
+        { addressLine: record.addressLine },
+      ),
     );
   if (record.email && record.hasSignedIn)
     return complain(
-      'Email',
-      `${record.fullName} has signed in as ${record.email}. Put that address here, or change it under Members.`,
+      t('Email'),
+      t(
+        '{{fullName}} has signed in as {{email}}. Put that address here, or change it under Members.',
+        { fullName: record.fullName, email: record.email },
+      ),
     );
   const outcome = record.email ? 'address_changed' : 'address_added';
-  if (record.email) note(`This address replaces ${record.email}.`);
+  if (record.email) note(t('This address replaces {{email}}.', { email: record.email }));
   register.byEmail.set(email, Object.assign(record, { email, addressLine: line }));
   return outcome;
 }
@@ -56,17 +69,23 @@ export function planPerson(person, row) {
   let record = register.find(person);
   if (holder && holder !== record) {
     if (record || holder.addressLine || holder.roles === 'staff' || !isSlip(person, holder))
-      return complain('Email', addressFault(holder));
+      return complain(t('Email'), addressFault(holder));
     record = holder;
     note(
-      `By the address, "${person.fullName}" is ${holder.fullName}, born on ${showDay(holder.birthDate)}, whose name and birth date stay.`,
+      t(
+        'By the address, "{{fullName}}" is {{fullName2}}, born on {{day}}, whose name and birth date stay.',
+        { fullName: person.fullName, fullName2: holder.fullName, day: showDay(holder.birthDate) },
+      ),
     );
   }
   if (!record) {
     const lookalike = register.lookalikeOf(person);
     if (lookalike)
       note(
-        `${lookalike.fullName} was born on the same day. If they are one person, correct the name first.`,
+        t(
+          '{{fullName}} was born on the same day. If they are one person, correct the name first.',
+          { fullName: lookalike.fullName },
+        ),
       );
     const { id } = register.add({
       ...person,
@@ -78,12 +97,16 @@ export function planPerson(person, row) {
   }
   if (record.line && detailsOf(record) !== detailsOf(person))
     return complain(
-      'Name',
-      `Line ${record.line} has the same person with other details. Give each person one row.`,
+      t('Name'),
+      t('Line {{line}} has the same person with other details. Give each person one row.', {
+        line: record.line,
+      }),
     );
   if (STATUS_NOTES[record.validationStatus]) note(STATUS_NOTES[record.validationStatus]);
   if (person.clubId && person.clubId !== record.clubId)
-    note('They are not registered with this club. If they have moved, change that under Members.');
+    note(
+      t('They are not registered with this club. If they have moved, change that under Members.'),
+    );
   const outcome = planAddress(record, person, row);
   return outcome && { id: record.id, fullName: record.fullName, outcome };
 }

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
+import { t } from '@pelota/rules/language';
 import { invalid } from '../../../http/errors.js';
 
 const MOST_MEGABYTES = 48;
@@ -20,7 +21,12 @@ export async function readSheets(bytes) {
   if (sheets) return sheets;
   throw invalid({
     file: tooLarge
-      ? `The workbook is too large: it can unpack to at most ${MOST_MEGABYTES} MB. Copy the members to a new one.`
-      : 'This file cannot be read. Save it as an Excel workbook (.xlsx) with no password, or as CSV UTF-8.',
+      ? t(
+          'The workbook is too large: it can unpack to at most {{megabytes}} MB. Copy the members to a new one.',
+          { megabytes: MOST_MEGABYTES },
+        )
+      : t(
+          'This file cannot be read. Save it as an Excel workbook (.xlsx) with no password, or as CSV UTF-8.',
+        ),
   });
 }

@@ -1,4 +1,5 @@
 import { birthDateErrors, nameErrors, roleErrors } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { sql } from 'kysely';
 import { containsWords, pageOf } from '../../../db/rows.js';
 import { assertValid, conflict } from '../../../http/errors.js';
@@ -43,7 +44,7 @@ async function assertPerson({ db, today }, { id, roles, birthDate, clubId, email
   if (clubId) await assertClub(db, clubId);
   const holder = email && (await holderOfAddress(db, email));
   if (holder && holder.id !== id)
-    throw conflict('email_taken', 'Another account has that e-mail address.');
+    throw conflict('email_taken', t('Another account has that e-mail address.'));
 }
 
 export async function registerMember(call, person) {

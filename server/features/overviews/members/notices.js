@@ -1,10 +1,12 @@
+import { t } from '@pelota/rules/language';
+
 export default {
   'registration.validated': () => [
-    'Registration validated',
-    'The federation has validated your registration.',
+    t('Registration validated'),
+    t('The federation has validated your registration.'),
   ],
   'registration.rejected': () => [
-    'Registration not accepted',
-    'Ask the federation or your club what is missing.',
+    t('Registration not accepted'),
+    t('Ask the federation or your club what is missing.'),
   ],
 };

@@ -1,4 +1,5 @@
 import { MEMBER_ROLES, roleErrors } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { conflict, invalid } from '../../../http/errors.js';
 import { changeCompetition } from '../../competitions/facts/change.js';
@@ -22,7 +23,9 @@ async function refuseIfBothPlayed(db, one, other) {
   if (shared)
     throw conflict(
       'played_same_match',
-      `These records cannot be merged, because both are players of one match: ${matchTitle(await getMatch(db, shared.matchId))}.`,
+      t('These records cannot be merged, because both are players of one match: {{match}}.', {
+        match: matchTitle(await getMatch(db, shared.matchId)),
+      }),
       shared,
     );
 }
@@ -38,7 +41,7 @@ function standingOf(person, into) {
 /** Moves everything of one record to another, and leaves the first as a pointer to it. */
 export async function mergeMember(call, id, intoId) {
   const { db } = call;
-  if (id === intoId) throw invalid({ intoId: 'Choose another record to merge this one into.' });
+  if (id === intoId) throw invalid({ intoId: t('Choose another record to merge this one into.') });
   await holdRegister(db);
   const [person, into] = [await getMember(db, id), await getMember(db, intoId)];
   const competitionIds = await lockCompetitionsOf(db, [id, intoId]);

@@ -1,4 +1,5 @@
 import { ERASING_TERMS, isStaff } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { EVERYTHING } from '../../../db/editions.js';
 import { ANYONE, SIGNED_IN, STAFF } from '../../../http/access.js';
 import { noAccess } from '../../../http/errors.js';
@@ -15,7 +16,7 @@ function eraseCaller(call) {
 
 const erasingPage = ({ settings: { federationName, publicUrl, privacyUrl } }) =>
   htmlPage(
-    `Erase your ${federationName} account`,
+    t('Erase your {{federationName}} account', { federationName }),
     markup`<p>You do not need the app. Sign in here, open Profile and choose "Erase my account". If you cannot sign in, ask the federation to erase it.</p>
       <p>${ERASING_TERMS.join(' ')}</p>
       <a class="main" href="${publicUrl}/app/profile">Continue in this browser</a>

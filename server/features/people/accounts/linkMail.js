@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { LINK_MINUTES } from './links.js';
 
 /** The mail for a link, which has its owner's `fullName`. Names come after the link, since a stranger may have typed them. */
@@ -6,22 +7,30 @@ export function linkMail({ federationName, publicUrl }, { email, fullName, signU
   const newcomer = JSON.parse(signUp)?.fullName;
   const paragraphs = newcomer
     ? [
-        `Open this link to send a sign-up to ${federationName}:`,
+        t('Open this link to send a sign-up to {{federationName}}:', { federationName }),
         url,
-        `The sign-up is for "${newcomer}". This address already belongs to "${fullName}", whose account the link opens, so "${newcomer}" will be registered without an address.`,
-        'If the link has expired, fill in the sign-up again.',
+        t(
+          'The sign-up is for "{{newcomer}}". This address already belongs to "{{fullName}}", whose account the link opens, so "{{newcomer}}" will be registered without an address.',
+          { newcomer, fullName },
+        ),
+        t('If the link has expired, fill in the sign-up again.'),
       ]
     : [
-        `Open this link to sign in to ${federationName}:`,
+        t('Open this link to sign in to {{federationName}}:', { federationName }),
         url,
-        `It opens the account of "${fullName}".`,
+        t('It opens the account of "{{fullName}}".', { fullName }),
       ];
   return {
     to: { address: email },
-    subject: newcomer ? `Confirm a sign-up to ${federationName}` : `Sign in to ${federationName}`,
+    subject: newcomer
+      ? t('Confirm a sign-up to {{federationName}}', { federationName })
+      : t('Sign in to {{federationName}}', { federationName }),
     text: [
       ...paragraphs,
-      `The link works once, for ${LINK_MINUTES} minutes. If you did not ask for it, ignore this mail.`,
+      t(
+        'The link works once, for {{minutes}} minutes. If you did not ask for it, ignore this mail.',
+        { minutes: LINK_MINUTES },
+      ),
     ].join('\n\n'),
   };
 }

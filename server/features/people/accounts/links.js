@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { fold } from '@pelota/rules/text';
 import { subMinutes } from 'date-fns/subMinutes';
 import { holdName } from '../../../db/namedLocks.js';
@@ -32,7 +33,10 @@ export async function requestLink(
     throw new Refusal(
       429,
       'too_many_links',
-      `Too many links were asked for this address. Use the latest, or try again in ${LINK_MINUTES} minutes.`,
+      t(
+        'Too many links were asked for this address. Use the latest, or try again in {{minutes}} minutes.',
+        { minutes: LINK_MINUTES },
+      ),
     );
   }
   const user = await findUserByEmail(db, email);
@@ -97,7 +101,7 @@ export async function redeemLink({ db, now }, token) {
     throw new Refusal(
       401,
       'link_spent',
-      'This link has been used or has expired. Ask for a new one.',
+      t('This link has been used or has expired. Ask for a new one.'),
     );
   await db
     .updateTable('users')

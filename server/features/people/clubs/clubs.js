@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { compareNames, fold } from '@pelota/rules/text';
 import { refreshNameKeys } from '../../../db/nameKeys.js';
 import { PAGE_SIZE, newId } from '../../../db/rows.js';
@@ -19,7 +20,7 @@ export const findClub = (db, id) =>
   db.selectFrom('clubs').selectAll().where('id', '=', id).executeTakeFirst();
 
 export async function assertClub(db, clubId) {
-  if (!(await findClub(db, clubId))) throw invalid({ clubId: 'There is no such club.' });
+  if (!(await findClub(db, clubId))) throw invalid({ clubId: t('There is no such club.') });
 }
 
 async function clubRow(db, id, name) {
@@ -32,7 +33,7 @@ async function clubRow(db, id, name) {
       .where('id', '<>', id)
       .executeTakeFirst()
   ) {
-    throw conflict('club_exists', 'There is already a club of that name.');
+    throw conflict('club_exists', t('There is already a club of that name.'));
   }
   return { id, name, nameKey };
 }
@@ -61,7 +62,7 @@ export async function deleteClub({ db, emit }, id) {
     if (
       await db.selectFrom(table).select('id').where('clubId', '=', id).limit(1).executeTakeFirst()
     )
-      throw conflict('club_in_use', 'A club that has members or teams cannot be deleted.');
+      throw conflict('club_in_use', t('A club that has members or teams cannot be deleted.'));
   }
   found(
     await db.deleteFrom('clubs').where('id', '=', id).returning('id').executeTakeFirst(),

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { capitalise } from '@pelota/rules/text';
 import { containsWords, holdRow, newId, pageOf } from '../../../db/rows.js';
 import { conflict, found } from '../../../http/errors.js';
@@ -13,13 +14,18 @@ const selectInvoices = db =>
 
 /** What staff typed, or for a renewal the license and season that it buys. */
 export const conceptOf = ({ concept, licenseType, renewedSeason }) =>
-  renewedSeason ? `${capitalise(licenseType)} license ${renewedSeason}` : concept;
+  renewedSeason
+    ? t('{{capitalise}} license {{renewedSeason}}', {
+        capitalise: capitalise(licenseType),
+        renewedSeason,
+      })
+    : concept;
 
 const toInvoice = row => ({
   ...row,
   fullName: row.billedName ?? row.fullName,
   concept: conceptOf(row),
-  paymentRef: row.amountCents ? row.paymentRef : 'No fee',
+  paymentRef: row.amountCents ? row.paymentRef : t('No fee'),
   currency: 'EUR',
 });
 
@@ -29,7 +35,7 @@ export const getInvoice = async (db, id) =>
   );
 
 export const notPending = ({ status }) =>
-  conflict('invoice_not_pending', `This invoice is already ${status}.`);
+  conflict('invoice_not_pending', t('This invoice is already {{status}}.', { status }));
 
 export function listInvoices(db, { userId, status, search, cursor }) {
   const query = selectInvoices(db)

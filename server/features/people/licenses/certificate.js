@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { capitalise } from '@pelota/rules/text';
 import { conflict } from '../../../http/errors.js';
 import { showDay } from '../../../services/calendar.js';
@@ -8,10 +9,10 @@ import { getLicense } from './licenses.js';
 export async function certificatePdf(call, id) {
   const license = await getLicense(call, id);
   if (license.status !== 'active')
-    throw conflict('license_not_active', 'Only an active license has a certificate.');
+    throw conflict('license_not_active', t('Only an active license has a certificate.'));
   const { fullName, birthDate, clubName } = await getUser(call.db, license.userId);
   return sendPdf(call, `certificate-${license.id}.pdf`, {
-    kind: 'Membership certificate',
+    kind: t('Membership certificate'),
     title: fullName,
     subtitle: `is a licensed member of ${call.settings.federationName}.`,
     facts: {
@@ -23,6 +24,6 @@ export async function certificatePdf(call, id) {
       Club: [clubName],
       'Date of birth': [showDay(birthDate)],
     },
-    closing: `Issued on ${showDay(call.today)}.`,
+    closing: t('Issued on {{day}}.', { day: showDay(call.today) }),
   });
 }

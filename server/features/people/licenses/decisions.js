@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { termUntil } from '@pelota/rules/licenses';
 import { conflict } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
@@ -25,7 +26,10 @@ async function announce(call, id, key) {
 async function decide(call, id, changes) {
   const { decision } = await lockLicense(call, id);
   if (decision !== 'requested')
-    throw conflict('already_decided', `This request has already been ${decision}.`);
+    throw conflict(
+      'already_decided',
+      t('This request has already been {{decision}}.', { decision }),
+    );
   await update(call.db, id, changes);
   return announce(call, id, `license.${changes.decision}`);
 }
@@ -53,7 +57,7 @@ export async function changeLicense(call, id, { category: typed, expiresAt }) {
   const before = await lockWithRenewal(call, id);
   const category = typed && (await knownCategory(call.db, typed));
   if (expiresAt && before.decision !== 'approved')
-    throw conflict('not_approved', 'Only an approved license has an expiry.');
+    throw conflict('not_approved', t('Only an approved license has an expiry.'));
 
   if (category && category !== before.category) {
     await update(call.db, id, { category });
@@ -70,7 +74,7 @@ export async function changeLicense(call, id, { category: typed, expiresAt }) {
 /** Ends a license now. Its holder may apply again, and keeps the number. */
 export async function revokeLicense(call, id) {
   if ((await lockWithRenewal(call, id)).decision !== 'approved')
-    throw conflict('not_approved', 'Only an approved license can be revoked.');
+    throw conflict('not_approved', t('Only an approved license can be revoked.'));
   await update(call.db, id, { decision: 'rejected', revokedAt: call.now, expiresAt: null });
   await cancelRenewal(call, id);
   return announce(call, id, 'license.revoked');

@@ -1,4 +1,5 @@
 import { isStaff } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { lastDayDue, licenseSeason, licenseStatus } from '@pelota/rules/licenses';
 import { containsWords, holdRow, newId, pageOf } from '../../../db/rows.js';
 import { conflict, found, invalid, noAccess } from '../../../http/errors.js';
@@ -76,7 +77,7 @@ export async function knownCategory(db, typed) {
   const category = (await listLabels(db, 'category')).find(
     name => labelKey(name) === labelKey(typed),
   );
-  if (!category) throw invalid({ category: "Choose one of the federation's categories." });
+  if (!category) throw invalid({ category: t("Choose one of the federation's categories.") });
   return category;
 }
 
@@ -104,7 +105,7 @@ export async function applyForLicense(call, user, { type, category }) {
   if (!stored)
     throw conflict(
       'license_exists',
-      `There is already a license, or a request for one, of the type ${type}.`,
+      t('There is already a license, or a request for one, of the type {{type}}.', { type }),
     );
   return getLicense(call, stored.id);
 }

@@ -1,28 +1,29 @@
+import { t } from '@pelota/rules/language';
 import { showDay } from '../../../services/calendar.js';
 
 export default {
   'license.approved': ({ type }) => [
-    'License approved',
-    `The federation has approved your ${type} license.`,
+    t('License approved'),
+    t('The federation has approved your {{type}} license.', { type }),
   ],
   'license.rejected': ({ type }) => [
-    'License rejected',
-    `The federation has rejected your ${type} license.`,
+    t('License rejected'),
+    t('The federation has rejected your {{type}} license.', { type }),
   ],
   'license.revoked': ({ type }) => [
-    'License revoked',
-    `The federation has revoked your ${type} license.`,
+    t('License revoked'),
+    t('The federation has revoked your {{type}} license.', { type }),
   ],
   'license.newCategory': ({ type, category }) => [
-    'License changed',
-    `The category of your ${type} license is now ${category}.`,
+    t('License changed'),
+    t('The category of your {{type}} license is now {{category}}.', { type, category }),
   ],
   'license.newExpiry': ({ type, expiresAt }) => [
-    'License changed',
-    `The last day of your ${type} license is now ${showDay(expiresAt)}.`,
+    t('License changed'),
+    t('The last day of your {{type}} license is now {{day}}.', { type, day: showDay(expiresAt) }),
   ],
   'license.due': ({ type, expiresAt }) => [
-    'License renewal due',
-    `The last day of your ${type} license is ${showDay(expiresAt)}.`,
+    t('License renewal due'),
+    t('The last day of your {{type}} license is {{day}}.', { type, day: showDay(expiresAt) }),
   ],
 };

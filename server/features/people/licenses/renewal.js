@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { LICENSE_TYPES, RENEWAL_DAYS, isRenewable, renewed } from '@pelota/rules/licenses';
 import { conflict } from '../../../http/errors.js';
 import { getInvoice, issueInvoice, pendingRenewal, settleInvoice } from '../invoices/invoices.js';
@@ -25,14 +26,19 @@ export async function renewLicense(call, id) {
   if (!isRenewable(license))
     throw conflict(
       'renewal_not_due',
-      `An approved license can be renewed from ${RENEWAL_DAYS} days before it expires.`,
+      t('An approved license can be renewed from {{days}} days before it expires.', {
+        days: RENEWAL_DAYS,
+      }),
     );
   const pending = await pendingRenewal(db, id);
   if (pending) return getInvoice(db, pending.id);
 
   const { amountCents } = (await listFees(db)).find(fee => fee.type === license.type);
   if (amountCents === null)
-    throw conflict('no_fee', `The federation has not set the ${license.type} fee yet.`);
+    throw conflict(
+      'no_fee',
+      t('The federation has not set the {{type}} fee yet.', { type: license.type }),
+    );
 
   const invoice = await issueInvoice(call, {
     userId: license.userId,

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { countOf, holdRow, newId } from '../../../db/rows.js';
 import { Refusal, conflict, found, invalid, noAccess } from '../../../http/errors.js';
 import { conceptOf, getInvoice, notPending, settleInvoice } from '../invoices/invoices.js';
@@ -7,7 +8,7 @@ function assertSetUp({ paymentPageUrl }) {
   if (!paymentPageUrl)
     throw conflict(
       'payment_not_set_up',
-      'Card payment is not set up. Ask the federation how to pay.',
+      t('Card payment is not set up. Ask the federation how to pay.'),
     );
 }
 
@@ -50,7 +51,7 @@ export async function confirmPayment(call, confirmation) {
     throw new Refusal(
       403,
       'wrong_signature',
-      'The signature is wrong, so you have no access to this.',
+      t('The signature is wrong, so you have no access to this.'),
     );
 
   const attempt = db.selectFrom('paymentAttempts').selectAll().where('reference', '=', reference);
@@ -58,7 +59,7 @@ export async function confirmPayment(call, confirmation) {
   await holdRow(db, 'invoices', invoiceId);
   const invoice = await getInvoice(db, invoiceId);
   if (amountCents !== invoice.amountCents || currency !== invoice.currency)
-    throw invalid({ amountCents: "This is not the invoice's amount." });
+    throw invalid({ amountCents: t("This is not the invoice's amount.") });
   if (![null, 'failed'].includes((await attempt.executeTakeFirst()).outcome)) return;
 
   // Money taken for an invoice that was meanwhile paid or cancelled is shown to staff, to refund.

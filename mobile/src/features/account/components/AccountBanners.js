@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { isRenewable } from '@pelota/rules/licenses';
 import { useNavigation } from '@react-navigation/native';
 import { useList } from '../../../api/hooks';
@@ -16,8 +17,10 @@ export function AccountBanners({ user }) {
       <Callout
         tone="caution"
         icon="account-clock"
-        title="Pending validation"
-        detail="The federation is checking your registration. Meanwhile you can apply for a license."
+        title={t('Pending validation')}
+        detail={t(
+          'The federation is checking your registration. Meanwhile you can apply for a license.',
+        )}
         onPress={openLicense}
       />
     );
@@ -27,8 +30,8 @@ export function AccountBanners({ user }) {
       <Callout
         tone="bad"
         icon="account-cancel"
-        title="Registration not accepted"
-        detail="Ask the federation or your club what is missing."
+        title={t('Registration not accepted')}
+        detail={t('Ask the federation or your club what is missing.')}
       />
     );
   }
@@ -39,7 +42,7 @@ export function AccountBanners({ user }) {
         key={id}
         tone="caution"
         icon="card-account-details"
-        title="License renewal due"
+        title={t('License renewal due')}
         detail={`Your ${type} license ${status === 'expired' ? 'expired' : 'expires'} on ${showDay(expiresAt)}.`}
         onPress={openLicense}
       />

@@ -1,4 +1,5 @@
 import { EMAIL_PATTERN } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { string } from 'yup';
 import { FormField } from '../../../components/FormField';
@@ -11,7 +12,7 @@ export function EmailField(props) {
   return (
     <FormField
       name="email"
-      label="E-mail address"
+      label={t('E-mail address')}
       icon="email-outline"
       inputMode="email"
       autoCapitalize="none"

@@ -1,4 +1,5 @@
 import { ERASING_TERMS } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useWrite } from '../../../api/hooks';
@@ -24,17 +25,17 @@ export function EraseAccount({ onErased }) {
   }
   return (
     <>
-      <Button kind="link" title="Erase my account" onPress={() => setAsking(true)} />
+      <Button kind="link" title={t('Erase my account')} onPress={() => setAsking(true)} />
       {asking && (
         <Dialog
-          title="Erase your account?"
+          title={t('Erase your account?')}
           line={ERASING_TERMS.join('\n\n')}
-          confirm={{ kind: 'danger', title: 'Yes, erase it', busy, onPress: erase }}
+          confirm={{ kind: 'danger', title: t('Yes, erase it'), busy, onPress: erase }}
           onClose={() => setAsking(false)}
         />
       )}
       {error && !asking && (
-        <Dialog title="Your account is not erased" line={error.message} onClose={reset} />
+        <Dialog title={t('Your account is not erased')} line={error.message} onClose={reset} />
       )}
     </>
   );

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { string } from 'yup';
 import { useRead } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
@@ -15,7 +16,7 @@ const TOKEN = /token(?:=|%3D)([\w-]+)/i;
 export function PastedLink() {
   const { enter, busy, error } = useEntry(verifyLink);
   const form = useCheckedForm(
-    { link: string().matches(TOKEN, 'Paste the whole link from the mail.') },
+    { link: string().matches(TOKEN, t('Paste the whole link from the mail.')) },
     { link: '' },
   );
   const submit = form.handleSubmit(({ link }) => enter({ token: link.match(TOKEN)[1] }));
@@ -24,14 +25,14 @@ export function PastedLink() {
       <FormField
         form={form}
         name="link"
-        label="Paste the link here"
+        label={t('Paste the link here')}
         icon="link-variant"
         autoCapitalize="none"
         autoCorrect={false}
         onSubmitEditing={submit}
       />
       <Fault>{error?.message}</Fault>
-      <Button kind="quiet" title="Sign in with this link" busy={busy} onPress={submit} />
+      <Button kind="quiet" title={t('Sign in with this link')} busy={busy} onPress={submit} />
     </>
   );
 }
@@ -40,12 +41,12 @@ export function LinkSent({ line, onBack }) {
   const federation = useRead(readFederation);
   return (
     <>
-      <EmptyState icon="email-fast-outline" title="Check your mail" line={line} />
+      <EmptyState icon="email-fast-outline" title={t('Check your mail')} line={line} />
       {federation.data?.demo && (
-        <Note centred>The demo sends no mail. It prints the link where it was started.</Note>
+        <Note centred>{t('The demo sends no mail. It prints the link where it was started.')}</Note>
       )}
       <PastedLink />
-      <Button kind="link" title="Change the address, or send again" onPress={onBack} />
+      <Button kind="link" title={t('Change the address, or send again')} onPress={onBack} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { Linking } from 'react-native';
 import { useRead } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
@@ -6,6 +7,6 @@ import { readFederation } from '../../../user/endpoints';
 export function PrivacyLink() {
   const url = useRead(readFederation).data?.privacyUrl;
   return url ? (
-    <Button kind="link" title="Privacy policy" onPress={() => Linking.openURL(url)} />
+    <Button kind="link" title={t('Privacy policy')} onPress={() => Linking.openURL(url)} />
   ) : null;
 }

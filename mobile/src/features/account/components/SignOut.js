@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { plural } from '@pelota/rules/text';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
@@ -19,15 +20,15 @@ export function SignOut() {
   }
   const line = unsent
     ? `This phone will keep ${plural(unsent, 'unsent report')} until you sign in again.`
-    : 'You will need a new link, and a signal, to sign in again.';
+    : t('You will need a new link, and a signal, to sign in again.');
   return (
     <>
-      <Button kind="danger" title="Sign out" icon="logout" onPress={() => setAsking(true)} />
+      <Button kind="danger" title={t('Sign out')} icon="logout" onPress={() => setAsking(true)} />
       {asking && (
         <Dialog
-          title="Sign out?"
+          title={t('Sign out?')}
           line={line}
-          confirm={{ kind: 'danger', title: 'Yes, sign out', onPress: signOut }}
+          confirm={{ kind: 'danger', title: t('Yes, sign out'), onPress: signOut }}
           onClose={() => setAsking(false)}
         />
       )}

@@ -1,4 +1,5 @@
 import { isStaff } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRead } from '../../../api/hooks';
@@ -46,18 +47,18 @@ function Account({ user, navigation, onErased }) {
           {!isStaff(user) && (
             <RowCard
               icon="card-account-details"
-              title="License"
+              title={t('License')}
               onPress={() => navigation.navigate('License')}
             />
           )}
           {member && (
             <RowCard
               icon="credit-card"
-              title="My Payments"
+              title={t('My Payments')}
               onPress={() => navigation.navigate('Payments')}
             />
           )}
-          <Section title="Personal data">
+          <Section title={t('Personal data')}>
             <Card>
               <Facts
                 of={{
@@ -66,7 +67,7 @@ function Account({ user, navigation, onErased }) {
                   Club: user.clubName,
                 }}
               />
-              <Note tone="faint">To change these, ask the federation.</Note>
+              <Note tone="faint">{t('To change these, ask the federation.')}</Note>
             </Card>
           </Section>
           <NotificationSettings userId={user.id} />
@@ -84,26 +85,26 @@ export function ProfileScreen({ navigation }) {
   const user = useUser();
   const [erased, setErased] = useState(false);
   return (
-    <Screen tab title="Profile">
+    <Screen tab title={t('Profile')}>
       {user ? (
         <Account user={user} navigation={navigation} onErased={() => setErased(true)} />
       ) : (
         <Page>
           <EmptyState
             icon="account-outline"
-            title="You are browsing as a guest"
-            line="Sign in for your license, your matches and your reports."
+            title={t('You are browsing as a guest')}
+            line={t('Sign in for your license, your matches and your reports.')}
           />
-          <Button title="Sign in" onPress={() => navigation.navigate('SignIn')} />
-          <Button kind="quiet" title="Sign up" onPress={() => navigation.navigate('SignUp')} />
+          <Button title={t('Sign in')} onPress={() => navigation.navigate('SignIn')} />
+          <Button kind="quiet" title={t('Sign up')} onPress={() => navigation.navigate('SignUp')} />
           <LanguageChoice />
           <PrivacyLink />
         </Page>
       )}
       {erased && (
         <Dialog
-          title="Your account is erased"
-          line="You can go on browsing as a guest."
+          title={t('Your account is erased')}
+          line={t('You can go on browsing as a guest.')}
           onClose={() => setErased(false)}
         />
       )}

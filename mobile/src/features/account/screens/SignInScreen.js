@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useRead, useWrite } from '../../../api/hooks';
@@ -28,15 +29,15 @@ function OpenedLink({ token, onHome }) {
     tried.current = token;
     enter({ token });
   });
-  if (!error) return <Callout icon="login" title="Signing you in…" />;
+  if (!error) return <Callout icon="login" title={t('Signing you in…')} />;
   if (user && error.code === 'link_spent') {
     return (
       <Callout
         icon="account-check"
-        title={`You are still signed in as ${user.fullName}`}
-        detail="This link has been used or has expired."
+        title={t('You are still signed in as {{fullName}}', { fullName: user.fullName })}
+        detail={t('This link has been used or has expired.')}
       >
-        <Button small title="Go to Home" onPress={onHome} />
+        <Button small title={t('Go to Home')} onPress={onHome} />
       </Callout>
     );
   }
@@ -44,11 +45,11 @@ function OpenedLink({ token, onHome }) {
     <Callout
       tone="bad"
       icon="link-variant-off"
-      title={user ? 'This link could not be checked' : 'You are not signed in'}
+      title={user ? t('This link could not be checked') : t('You are not signed in')}
       detail={error.message}
     >
       {isOffline(error) && (
-        <Button small kind="quiet" title="Try again" onPress={() => enter({ token })} />
+        <Button small kind="quiet" title={t('Try again')} onPress={() => enter({ token })} />
       )}
     </Callout>
   );
@@ -63,17 +64,20 @@ export function SignInScreen({ navigation, route }) {
   const token = route.params?.token;
 
   return (
-    <Screen title="Sign in">
+    <Screen title={t('Sign in')}>
       <Page>
         {Boolean(token) && (
           <OpenedLink
             token={token}
-            onHome={() => navigation.reset({ routes: [{ name: 'Tabs' }] })}
+            onHome={() => navigation.reset({ routes: [{ name: t('Tabs') }] })}
           />
         )}
         {link.done ? (
           <LinkSent
-            line={`If ${form.getValues('email').trim()} is registered, a link is on its way. It works once, for 15 minutes.`}
+            line={t(
+              'If {{trim}} is registered, a link is on its way. It works once, for 15 minutes.',
+              { trim: form.getValues('email').trim() },
+            )}
             onBack={link.reset}
           />
         ) : (
@@ -83,20 +87,20 @@ export function SignInScreen({ navigation, route }) {
             <Card style={styles.card}>
               <EmailField form={form} onSubmitEditing={submit} />
               <Fault>{link.error?.message}</Fault>
-              <Button title="Send me a link" icon="send" busy={link.busy} onPress={submit} />
+              <Button title={t('Send me a link')} icon="send" busy={link.busy} onPress={submit} />
               {pasting ? (
                 <PastedLink />
               ) : (
                 <Button
                   kind="link"
-                  title="I already have a link"
+                  title={t('I already have a link')}
                   onPress={() => setPasting(true)}
                 />
               )}
             </Card>
             <Button
               kind="quiet"
-              title="New here? Sign up"
+              title={t('New here? Sign up')}
               onPress={() => navigation.navigate('SignUp')}
             />
           </>

@@ -4,6 +4,7 @@ import {
   nameErrors,
   signUpClubErrors,
 } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { subYears } from 'date-fns/subYears';
 import { string } from 'yup';
@@ -53,10 +54,12 @@ export function SignUpScreen() {
 
   if (done) {
     return (
-      <Screen title="Sign up">
+      <Screen title={t('Sign up')}>
         <Page>
           <LinkSent
-            line={`Open the link that we have sent to ${form.getValues('email').trim()} to finish signing up.`}
+            line={t('Open the link that we have sent to {{trim}} to finish signing up.', {
+              trim: form.getValues('email').trim(),
+            })}
             onBack={reset}
           />
         </Page>
@@ -64,7 +67,7 @@ export function SignUpScreen() {
     );
   }
   return (
-    <Screen title="Sign up">
+    <Screen title={t('Sign up')}>
       <LeaveGuard when={isDirty} />
       <ReadPage read={read}>
         {clubs => (
@@ -72,7 +75,7 @@ export function SignUpScreen() {
             <FormField
               form={form}
               name="fullName"
-              label="Full name"
+              label={t('Full name')}
               icon="account-outline"
               autoComplete="name"
               autoCapitalize="words"
@@ -83,7 +86,7 @@ export function SignUpScreen() {
               form={form}
               name="birthDate"
               as={DayField}
-              label="Date of birth"
+              label={t('Date of birth')}
               startAt={subYears(new Date(), 20)}
               maximumDate={new Date()}
             />
@@ -98,7 +101,7 @@ export function SignUpScreen() {
               form={form}
               name="clubId"
               as={PickerField}
-              label="Club"
+              label={t('Club')}
               icon="shield-outline"
               options={[
                 ...(needsClub ? [] : [NO_CLUB]),
@@ -108,14 +111,14 @@ export function SignUpScreen() {
             />
             <Fault>{error?.message}</Fault>
             <Button
-              title="Sign up"
+              title={t('Sign up')}
               busy={busy}
               onPress={form.handleSubmit(body =>
                 send({ body: { ...body, clubId: body.clubId || null } }),
               )}
             />
             <Note centred>
-              The federation checks each registration before it opens the members' sections.
+              {t("The federation checks each registration before it opens the members' sections.")}
             </Note>
             <PrivacyLink />
           </>

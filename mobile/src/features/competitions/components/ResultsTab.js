@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { roundLabel } from '@pelota/rules/rounds';
 import { useState } from 'react';
 import { useList } from '../../../api/hooks';
@@ -25,7 +26,7 @@ export function ResultsTab({ competition, stage, followedId }) {
   return (
     <>
       <PillStrip
-        label="Round"
+        label={t('Round')}
         options={(rounds.data ?? []).map(each => ({
           value: each.round,
           title: roundLabel(each.round),

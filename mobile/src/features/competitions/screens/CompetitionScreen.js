@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { StyleSheet } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
 import { useKeptPlace, useNewResults } from '../../../api/live';
@@ -37,7 +38,7 @@ export function CompetitionScreen({ navigation, route: { params } }) {
   const keptId = useKeptPlace(stages?.find(each => !each.finished)?.id);
   if (!competition || !stages)
     return (
-      <Screen title={competition?.name ?? 'Competition'}>
+      <Screen title={competition?.name ?? t('Competition')}>
         <ReadPage
           read={{
             ...readTogether(read, stagesRead),
@@ -61,7 +62,7 @@ export function CompetitionScreen({ navigation, route: { params } }) {
     >
       {stages.length > 1 && (
         <PillStrip
-          label="Stage"
+          label={t('Stage')}
           options={stages.map(({ id, name }) => ({ value: id, title: name }))}
           value={stage.id}
           style={styles.stages}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { plural } from '@pelota/rules/text';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -31,10 +32,10 @@ const SHORTCUTS = [
 ];
 
 function statusOf({ finished, reportedCount }, inPlay) {
-  if (finished) return { title: 'Finished', tone: 'muted' };
+  if (finished) return { title: t('Finished'), tone: 'muted' };
   return reportedCount || inPlay
-    ? { title: 'Under way', tone: 'good' }
-    : { title: 'Upcoming', tone: 'neutral' };
+    ? { title: t('Under way'), tone: 'good' }
+    : { title: t('Upcoming'), tone: 'neutral' };
 }
 
 function CompetitionCard({ competition, inPlay, onPress }) {
@@ -84,10 +85,10 @@ export function CompetitionsScreen({ navigation }) {
     Boolean(chosen.search) && filtered(all, { search: chosen.search }).length > 0;
   const noneFound = {
     icon: 'magnify',
-    title: 'No competition found',
-    line: 'Try other words, or another season or category.',
+    title: t('No competition found'),
+    line: t('Try other words, or another season or category.'),
     action: {
-      title: foundElsewhere ? 'Search all competitions' : 'Show all competitions',
+      title: foundElsewhere ? t('Search all competitions') : t('Show all competitions'),
       onPress: () => setChoices({ season: undefined, search: foundElsewhere ? chosen.search : '' }),
     },
   };
@@ -110,7 +111,7 @@ export function CompetitionsScreen({ navigation }) {
       )}
       {all.length > 0 && (
         <>
-          <SearchField label="Find a competition" {...choiceOf('search')} />
+          <SearchField label={t('Find a competition')} {...choiceOf('search')} />
           <ScrollView
             horizontal
             showsHorizontalScrollIndicator={false}
@@ -119,16 +120,16 @@ export function CompetitionsScreen({ navigation }) {
             contentContainerStyle={styles.filters}
           >
             <Filter
-              name="Season"
-              options={optionsFor('season', 'All seasons')}
+              name={t('Season')}
+              options={optionsFor('season', t('All seasons'))}
               {...choiceOf('season')}
             />
             <Filter
-              name="Category"
-              options={optionsFor('category', 'All categories')}
+              name={t('Category')}
+              options={optionsFor('category', t('All categories'))}
               {...choiceOf('category')}
             />
-            <Filter name="Kind of competition" options={FILTERS} {...choiceOf('kind')} />
+            <Filter name={t('Kind of competition')} options={FILTERS} {...choiceOf('kind')} />
           </ScrollView>
         </>
       )}
@@ -137,7 +138,7 @@ export function CompetitionsScreen({ navigation }) {
   return (
     <Screen
       tab
-      title="Competitions"
+      title={t('Competitions')}
       actions={
         narrow &&
         SHORTCUTS.map(({ screen, ...look }) => (

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
@@ -24,7 +25,7 @@ const daysAround = (day, today) =>
     const date = addDays(parseISO(day), index - DAYS_AROUND);
     return {
       value: toDay(date),
-      title: toDay(date) === today ? 'Today' : format(date, 'EEE d MMM'),
+      title: toDay(date) === today ? t('Today') : format(date, 'EEE d MMM'),
     };
   });
 
@@ -33,9 +34,9 @@ const asCard = match => <MatchCard match={match} />;
 function Live({ onToday }) {
   const empty = {
     icon: 'access-point',
-    title: 'Nothing is live now',
-    line: 'A match appears here with its first point.',
-    action: { title: "See today's matches", onPress: onToday },
+    title: t('Nothing is live now'),
+    line: t('A match appears here with its first point.'),
+    action: { title: t("See today's matches"), onPress: onToday },
   };
   return (
     <ReadList read={useLiveMatches()} empty={empty}>
@@ -49,10 +50,12 @@ function Day({ day, onChoose }) {
   const next = useList(listMatches, { from: day }, { skip: read.data?.length !== 0 }).data?.[0];
   const empty = {
     icon: 'calendar-blank-outline',
-    title: 'No matches on this day',
-    line: next ? `The next are on ${showDay(next.scheduledAt)}.` : 'Choose an earlier day.',
+    title: t('No matches on this day'),
+    line: next
+      ? t('The next are on {{day}}.', { day: showDay(next.scheduledAt) })
+      : t('Choose an earlier day.'),
     action: next && {
-      title: 'Go to that day',
+      title: t('Go to that day'),
       onPress: () => onChoose(toDay(parseISO(next.scheduledAt))),
     },
   };
@@ -72,16 +75,16 @@ export function MatchesByDayScreen({ navigation, route: { params } }) {
   const day = isDay(params?.day) ? params.day : today;
   const choose = chosen => navigation.setParams({ day: chosen });
   const options = daysAround(day, today).flatMap(option =>
-    option.value === today ? [{ value: 'live', title: 'Live' }, option] : option,
+    option.value === today ? [{ value: 'live', title: t('Live') }, option] : option,
   );
   return (
     <Screen
-      title="Matches"
-      subtitle={live ? 'In play now' : showDay(day)}
+      title={t('Matches')}
+      subtitle={live ? t('In play now') : showDay(day)}
       actions={
         <IconButton
           icon="calendar-month"
-          label="Choose a day"
+          label={t('Choose a day')}
           tone={picking ? 'brand' : 'bright'}
           onPress={() => setPicking(!picking)}
         />
@@ -89,7 +92,7 @@ export function MatchesByDayScreen({ navigation, route: { params } }) {
     >
       <PillStrip
         key={`days ${day}`}
-        label="Day"
+        label={t('Day')}
         options={options}
         value={live ? 'live' : day}
         onChange={choose}
@@ -102,7 +105,7 @@ export function MatchesByDayScreen({ navigation, route: { params } }) {
       {picking && (
         <Footer>
           <DayField
-            label="Go to"
+            label={t('Go to')}
             value={day}
             onChange={chosen => isDay(chosen) && choose(chosen)}
           />

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { compareNames } from '@pelota/rules/text';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -28,7 +29,7 @@ function TeamFollower({ teams, ownId, followedId, onFollow }) {
   return (
     <>
       <Touch
-        label={followed ? `Following ${followed.name}` : 'Follow a team'}
+        label={followed ? t('Following {{name}}', { name: followed.name }) : t('Follow a team')}
         style={styles.follower}
         onPress={() => setChoosing(true)}
       >
@@ -36,7 +37,7 @@ function TeamFollower({ teams, ownId, followedId, onFollow }) {
         <View style={layout.fill}>
           <FittedName
             oneLine
-            name={followed?.name ?? 'Follow a team'}
+            name={followed?.name ?? t('Follow a team')}
             width={Infinity}
             size={14}
             tone={followed ? 'brand' : 'bright'}
@@ -47,14 +48,14 @@ function TeamFollower({ teams, ownId, followedId, onFollow }) {
         <IconButton
           icon="shield-account"
           tone="brand"
-          label="My team"
+          label={t('My team')}
           onPress={() => onFollow(ownId)}
         />
       )}
       {choosing && (
         <Picker
-          title="Follow a team"
-          options={[{ value: null, title: 'Nobody' }, ...options()]}
+          title={t('Follow a team')}
+          options={[{ value: null, title: t('Nobody') }, ...options()]}
           value={followedId}
           onChange={onFollow}
           onClose={() => setChoosing(false)}
@@ -101,7 +102,7 @@ export function Bracket({ read, myTeamIds, followedId, onFollow }) {
     <>
       {cup.rounds.length > 1 && (
         <PillStrip
-          label="Round"
+          label={t('Round')}
           options={cup.rounds.map(({ name }, value) => ({ value, title: name }))}
           value={round}
           onChange={view.showRound}
@@ -113,7 +114,9 @@ export function Bracket({ read, myTeamIds, followedId, onFollow }) {
             data: [...cup.rounds[round].matches].sort(followedFirst).map(asMatch),
             refetch: read.refetch,
           }}
-          header={champion && <Callout icon="trophy" title={champion.name} detail="Champion" />}
+          header={
+            champion && <Callout icon="trophy" title={champion.name} detail={t('Champion')} />
+          }
         >
           {match => <MatchCard match={match} inCompetition followedId={followedId} />}
         </ReadList>
@@ -136,7 +139,7 @@ export function Bracket({ read, myTeamIds, followedId, onFollow }) {
             small
             kind="quiet"
             icon="tournament"
-            title="Show as a drawing"
+            title={t('Show as a drawing')}
             style={layout.grow}
             onPress={() => setListChosen(false)}
           />
@@ -151,7 +154,7 @@ export function Bracket({ read, myTeamIds, followedId, onFollow }) {
 
             <IconButton
               icon="format-list-bulleted"
-              label="Show as a list, round by round"
+              label={t('Show as a list, round by round')}
               onPress={() => setListChosen(true)}
             />
           </>

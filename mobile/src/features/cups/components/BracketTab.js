@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useRead } from '../../../api/hooks';
 import { EmptyState } from '../../../components/EmptyState';
 import { ReadPage } from '../../../components/ReadPage';
@@ -15,11 +16,11 @@ export function BracketTab({ competition, stage, followedId, onFollow }) {
         {() => (
           <EmptyState
             icon="tournament"
-            title={stage ? 'No match to play' : 'Not drawn yet'}
+            title={stage ? t('No match to play') : t('Not drawn yet')}
             line={
               stage
-                ? 'Too few teams reached this stage.'
-                : 'The bracket appears once the federation makes the draw.'
+                ? t('Too few teams reached this stage.')
+                : t('The bracket appears once the federation makes the draw.')
             }
           />
         )}

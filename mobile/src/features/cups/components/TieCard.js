@@ -1,4 +1,5 @@
 import { SIDES } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { ENDING_MARKS, sideOf } from '@pelota/rules/matches';
 import { rulingMark } from '@pelota/rules/rulings';
 import { memo } from 'react';
@@ -33,8 +34,8 @@ export function asMatch(tie) {
 
 function stateOf({ status, ending, ruling, scheduledAt }) {
   if (ending && ruling && ruling.kind !== 'replacement') return [rulingMark({ ruling }), 'caution'];
-  if (status === 'in_progress') return ['In progress', 'bad'];
-  if (status === 'postponed') return ['Postponed', 'caution'];
+  if (status === 'in_progress') return [t('In progress'), 'bad'];
+  if (status === 'postponed') return [t('Postponed'), 'caution'];
   return ending ? [ENDING_MARKS[ending], 'caution'] : [showTime(scheduledAt), 'muted'];
 }
 
@@ -59,7 +60,7 @@ function Side({ match, side, lit, width, scores }) {
         {team?.replaces && (
           <FittedName
             oneLine
-            name={`In place of ${team.replaces}`}
+            name={t('In place of {{replaces}}', { replaces: team.replaces })}
             width={width - taken}
             size={11}
             weight="Medium"
@@ -97,7 +98,7 @@ export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
       label={`${tie.title}, ${describeMatch(match, live)}`}
       style={[styles.card, ahead && styles.ahead, Boolean(litId) && styles.lit, boxOf(card)]}
       pictureStyle={layout.fill}
-      onPress={() => onOpen('Match', tie.matchId)}
+      onPress={() => onOpen(t('Match'), tie.matchId)}
     >
       <View style={styles.head}>
         <Text size={11} tone="faint" numberOfLines={1} style={styles.title}>
@@ -125,20 +126,20 @@ export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
 });
 
 export function ChampionCard({ place, team, decided, onOpen }) {
-  const unknown = decided ? 'Nobody' : 'To be decided';
+  const unknown = decided ? t('Nobody') : t('To be decided');
   return (
     <Touch
       role={team ? 'link' : 'none'}
       focusable={Boolean(team)}
       style={[styles.card, styles.champion, team && styles.crowned, boxOf(place)]}
       onPress={() =>
-        team && onOpen(team.playerId ? 'Player' : 'Team', team.playerId ?? team.teamId)
+        team && onOpen(team.playerId ? t('Player') : t('Team'), team.playerId ?? team.teamId)
       }
     >
       <View style={styles.crown}>
         <Icon name="trophy" size={28} tone={team ? 'onBrand' : 'faint'} />
         <Text size={12} tone={team ? 'onBrand' : 'faint'}>
-          CHAMPION
+          {t('CHAMPION')}
         </Text>
       </View>
       <FittedName

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { proposalErrors } from '@pelota/rules/matchWeek';
 import { max } from 'date-fns/max';
@@ -29,14 +30,20 @@ function Form({ match, onSent }) {
         form={form}
         name="proposedAt"
         as={TimeField}
-        label="New date and time"
+        label={t('New date and time')}
         startAt={max([match.scheduledAt, new Date()])}
         minimumDate={new Date()}
       />
-      <FormField form={form} name="comment" multiline label="Comment" maxLength={LIMITS.comment} />
+      <FormField
+        form={form}
+        name="comment"
+        multiline
+        label={t('Comment')}
+        maxLength={LIMITS.comment}
+      />
       <Fault>{error?.message}</Fault>
       <Button
-        title="Send request"
+        title={t('Send request')}
         busy={busy}
         onPress={form.handleSubmit(
           async body => (await send({ matchId: match.id, body })) && onSent(),
@@ -54,14 +61,16 @@ export function ProposalForm({ match, oneIsOpen }) {
       <Button
         small
         kind={oneIsOpen ? 'quiet' : 'main'}
-        title="Propose a new date"
+        title={t('Propose a new date')}
         icon="calendar-plus"
         onPress={() => setStage(oneIsOpen ? 'refused' : 'writing')}
       />
       <Fault>
         {stage === 'refused' &&
           oneIsOpen &&
-          'This match already has an open date-change request. It must be answered or withdrawn first.'}
+          t(
+            'This match already has an open date-change request. It must be answered or withdrawn first.',
+          )}
       </Fault>
     </>
   );

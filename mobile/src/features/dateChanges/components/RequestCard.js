@@ -1,3 +1,4 @@
+import { messages, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { teamName } from '@pelota/rules/matches';
 import { useState } from 'react';
@@ -13,12 +14,12 @@ import { corner, gap, layout, palette } from '../../../theme';
 import { showTime } from '../../../utils/dates';
 import { answerDateChange } from '../endpoints';
 
-const ENDINGS = {
+const ENDINGS = messages({
   lapsed: 'It was not answered in time.',
   replaced: 'The federation set another date.',
   teams_changed:
     "The match's teams changed, which closed this request. Propose the date again if you still need it.",
-};
+});
 
 function Answer({ request: { id, mayAnswer, mayWithdraw }, write }) {
   const [comment, setComment] = useState('');
@@ -33,16 +34,16 @@ function Answer({ request: { id, mayAnswer, mayWithdraw }, write }) {
       <LeaveGuard when={Boolean(comment.trim())} />
       <Field
         multiline
-        label="Your comment"
+        label={t('Your comment')}
         maxLength={LIMITS.comment}
         value={comment}
         onChange={setComment}
       />
       <View style={layout.wrap}>
-        {mayAnswer && <Button title="Accept" {...act('accept')} />}
-        {mayAnswer && <Button title="Reject" kind="danger" {...act('reject')} />}
-        {mayWithdraw && <Button title="Withdraw" kind="danger" {...act('withdraw')} />}
-        <Button title="Only comment" kind="quiet" {...act('comments')} />
+        {mayAnswer && <Button title={t('Accept')} {...act('accept')} />}
+        {mayAnswer && <Button title={t('Reject')} kind="danger" {...act('reject')} />}
+        {mayWithdraw && <Button title={t('Withdraw')} kind="danger" {...act('withdraw')} />}
+        <Button title={t('Only comment')} kind="quiet" {...act('comments')} />
       </View>
     </>
   );
@@ -55,7 +56,7 @@ export function RequestCard({ match, request }) {
     <RowCard
       edge={open ? 'brand' : 'outline'}
       title={showTime(request.proposedAt)}
-      detail={`Proposed by ${teamName(match, request.requestedByTeamId)}`}
+      detail={t('Proposed by {{team}}', { team: teamName(match, request.requestedByTeamId) })}
       trail={<StatusBadge status={request.endedAs ?? request.status} />}
     >
       {request.endedAs && <Note>{ENDINGS[request.endedAs]}</Note>}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { useList, useRead } from '../../../api/hooks';
 import { ReadPage, readTogether } from '../../../components/ReadPage';
@@ -18,18 +19,20 @@ function Thread({ match, requests }) {
       <RowCard
         icon="calendar"
         title={showTime(match.scheduledAt)}
-        detail={match.status === 'postponed' ? 'Postponed from this date' : 'The date as it stands'}
+        detail={
+          match.status === 'postponed' ? t('Postponed from this date') : t('The date as it stands')
+        }
       />
       {match.begun ? (
-        <Note>The match has started, so its date cannot change.</Note>
+        <Note>{t('The match has started, so its date cannot change.')}</Note>
       ) : (
         <ProposalForm
           match={match}
           oneIsOpen={requests.some(request => request.status === 'open')}
         />
       )}
-      <Section title="Requests">
-        {!requests.length && <Note>Neither side has asked for another date.</Note>}
+      <Section title={t('Requests')}>
+        {!requests.length && <Note>{t('Neither side has asked for another date.')}</Note>}
         {requests.map(request => (
           <RequestCard key={request.id} match={match} request={request} />
         ))}
@@ -41,7 +44,7 @@ function Thread({ match, requests }) {
 export function DateChangeScreen({ route }) {
   const match = useRead(readMyMatch, route.params.id);
   return (
-    <Screen title="Date change" subtitle={match.data && matchTitle(match.data)}>
+    <Screen title={t('Date change')} subtitle={match.data && matchTitle(match.data)}>
       <ReadPage read={readTogether(useList(listDateChanges, route.params.id), match)}>
         {requests =>
           match.data ? <Thread match={match.data} requests={requests} /> : <Awaiting read={match} />

@@ -1,11 +1,13 @@
+import { t } from '@pelota/rules/language';
 import { useEffect, useState } from 'react';
 import { useStore } from 'react-redux';
-import { callServer, http } from '../../../api/http';
+import { callServer } from '../../../api/http';
 import { Button } from '../../../components/Button';
 import { ReadPage } from '../../../components/ReadPage';
 import { Footer, Screen } from '../../../components/Screen';
 import { Fault, Note } from '../../../components/Text';
 import { PdfPages, discardPdf, fetchPdf, savePdf } from '../../../services/pdf';
+import { http } from '../../../services/server';
 
 /** The PDF at `path`, as a file that is kept only while the screen is open. */
 function usePdf(path, name) {
@@ -33,7 +35,7 @@ function usePdf(path, name) {
   return {
     ...outcome,
     refetch: () => setAttempt(attempt + 1),
-    fail: () => setOutcome({ error: { message: 'The document could not be shown.' } }),
+    fail: () => setOutcome({ error: { message: t('The document could not be shown.') } }),
   };
 }
 
@@ -43,7 +45,8 @@ export function DocumentScreen({ title, path, name }) {
   const save = () =>
     savePdf(pdf.data.file, name).then(
       note => setSaving({ note }),
-      error => setSaving({ fault: `It could not be saved: ${error.message}` }),
+      error =>
+        setSaving({ fault: t('It could not be saved: {{message}}', { message: error.message }) }),
     );
 
   if (!pdf.data)
@@ -62,7 +65,7 @@ export function DocumentScreen({ title, path, name }) {
           </Note>
         )}
         <Fault>{saving.fault}</Fault>
-        <Button title="Save PDF" icon="download" onPress={save} />
+        <Button title={t('Save PDF')} icon="download" onPress={save} />
       </Footer>
     </Screen>
   );

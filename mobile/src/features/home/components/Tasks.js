@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -39,12 +40,12 @@ export function Tasks({ tasks }) {
   if (!tasks && !all.length) return null;
 
   const link = all.length > SHOWN_AT_FIRST && {
-    title: expanded ? 'Show fewer' : `Show all ${all.length}`,
+    title: expanded ? t('Show fewer') : t('Show all {{total}}', { total: all.length }),
     onPress: () => setExpanded(!expanded),
   };
   return (
-    <Section title="Pending tasks" link={link}>
-      {!all.length && <Note>Nothing is waiting for you.</Note>}
+    <Section title={t('Pending tasks')} link={link}>
+      {!all.length && <Note>{t('Nothing is waiting for you.')}</Note>}
       {all
         .slice(0, expanded ? undefined : SHOWN_AT_FIRST)
         .map(({ kind, subjectId, subject, at }) => {

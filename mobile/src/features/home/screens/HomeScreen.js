@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { isToday } from 'date-fns/isToday';
 import { useSelector } from 'react-redux';
 import { useList, useRead } from '../../../api/hooks';
@@ -41,12 +42,12 @@ function HeaderKeys({ user, navigation }) {
       <IconButton
         icon={unread ? 'bell-badge' : 'bell-outline'}
         tone={unread ? 'brand' : 'bright'}
-        label={unread ? 'Notifications, some new' : 'Notifications'}
+        label={unread ? t('Notifications, some new') : t('Notifications')}
         onPress={() => navigation.navigate('Notifications')}
       />
       {!narrow && (
         <Touch
-          label={`${initialsOf(user.fullName)}, your profile`}
+          label={t('{{initialsOf}}, your profile', { initialsOf: initialsOf(user.fullName) })}
           onPress={() => navigation.navigate('Profile')}
         >
           <Avatar name={user.fullName} size={THUMB} />
@@ -61,15 +62,15 @@ function Welcome({ navigation }) {
     <>
       <Callout
         icon="account-key"
-        title="Members"
-        detail="Your license, your matches and your reports are here."
+        title={t('Members')}
+        detail={t('Your license, your matches and your reports are here.')}
       >
-        <Button small title="Sign in" onPress={() => navigation.navigate('SignIn')} />
+        <Button small title={t('Sign in')} onPress={() => navigation.navigate('SignIn')} />
       </Callout>
       <RowCard
         icon="trophy"
-        title="Standings and results"
-        detail="Leagues, cups and player rankings"
+        title={t('Standings and results')}
+        detail={t('Leagues, cups and player rankings')}
         onPress={() => navigation.navigate('Competitions')}
       />
     </>
@@ -85,7 +86,7 @@ function TodaysAssignments({ user }) {
   const matches = ofToday(useAssignments({ skip: !mayOfficiate(user) }).data);
   return (
     matches.length > 0 && (
-      <Section title="Yours to report today">
+      <Section title={t('Yours to report today')}>
         {matches.map(match => (
           <AssignmentCard key={match.id} match={match} />
         ))}
@@ -97,22 +98,25 @@ function TodaysAssignments({ user }) {
 function FavoriteMatches({ home: { hasFavorites, nextMatches }, navigation }) {
   return (
     <Section
-      title="Favorite teams"
+      title={t('Favorite teams')}
       link={
-        hasFavorites && { title: 'All favorites', onPress: () => navigation.navigate('Favorites') }
+        hasFavorites && {
+          title: t('All favorites'),
+          onPress: () => navigation.navigate('Favorites'),
+        }
       }
     >
       {nextMatches.map(match => (
         <MatchCard key={match.id} match={match} />
       ))}
       {hasFavorites && !nextMatches.length && (
-        <Note>Your favorite teams have no upcoming matches.</Note>
+        <Note>{t('Your favorite teams have no upcoming matches.')}</Note>
       )}
       {!hasFavorites && (
         <RowCard
           icon="star-outline"
-          title="No favorite teams yet"
-          detail="Tap the star on a team to see its next matches here."
+          title={t('No favorite teams yet')}
+          detail={t('Tap the star on a team to see its next matches here.')}
           onPress={() => navigation.navigate('Competitions')}
         />
       )}
@@ -126,7 +130,7 @@ const firstCards = matches =>
 function LiveMatches({ matches, navigation }) {
   const onPress = () => navigation.navigate('Matches', { day: 'live' });
   return (
-    <Section title="Live" link={{ title: 'All live', onPress }}>
+    <Section title={t('Live')} link={{ title: t('All live'), onPress }}>
       {firstCards(matches)}
     </Section>
   );
@@ -137,8 +141,8 @@ function TodaysMatches({ matches, shown, navigation }) {
   const others = without(matches, shown);
   return (
     <Section
-      title="Today"
-      link={{ title: 'All matches', onPress: () => navigation.navigate('Matches') }}
+      title={t('Today')}
+      link={{ title: t('All matches'), onPress: () => navigation.navigate('Matches') }}
     >
       {firstCards([
         ...others.filter(match => !match.ending),
@@ -146,7 +150,9 @@ function TodaysMatches({ matches, shown, navigation }) {
       ])}
       {!others.length && (
         <Note>
-          {matches.length ? 'There are no other matches today.' : 'There are no matches today.'}
+          {matches.length
+            ? t('There are no other matches today.')
+            : t('There are no matches today.')}
         </Note>
       )}
     </Section>
@@ -174,7 +180,7 @@ export function HomeScreen({ navigation }) {
   return (
     <Screen
       tab
-      title={user ? `Hello, ${user.fullName.split(' ')[0]}` : 'Welcome'}
+      title={user ? t('Hello, {{split}}', { split: user.fullName.split(' ')[0] }) : t('Welcome')}
       subtitle={federation?.name}
       actions={<HeaderKeys user={user} navigation={navigation} />}
     >
@@ -202,18 +208,20 @@ export function HomeScreen({ navigation }) {
               />
             )}
             <Section
-              title="News"
-              link={{ title: 'All news', onPress: () => navigation.navigate('News') }}
+              title={t('News')}
+              link={{ title: t('All news'), onPress: () => navigation.navigate('News') }}
             >
               {news.data
                 ?.slice(0, LATEST_NEWS)
                 .map(item => <NewsCard key={item.id} item={item} />) ??
                 (!home.error && <Awaiting read={news} />)}
-              {news.data?.length === 0 && <Note>The federation has published nothing yet.</Note>}
+              {news.data?.length === 0 && (
+                <Note>{t('The federation has published nothing yet.')}</Note>
+              )}
             </Section>
             {federation?.demo && (
               <Note tone="faint" centred>
-                This is a demo. Every club and person in it is made up.
+                {t('This is a demo. Every club and person in it is made up.')}
               </Note>
             )}
           </>

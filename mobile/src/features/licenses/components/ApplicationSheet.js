@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { string } from 'yup';
 import { useList, useWrite } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
@@ -24,7 +25,7 @@ export function ApplicationSheet({ types, onClose }) {
   });
   const { send, busy, error } = useWrite(applyForLicense);
   return (
-    <Sheet title="Apply for a license" onClose={onClose}>
+    <Sheet title={t('Apply for a license')} onClose={onClose}>
       <ReadPage read={useList(listCategories)}>
         {categories => (
           <>
@@ -32,19 +33,19 @@ export function ApplicationSheet({ types, onClose }) {
               form={form}
               name="type"
               as={ChoiceField}
-              label="Type"
+              label={t('Type')}
               options={optionsOf(types)}
             />
             <FormField
               form={form}
               name="category"
               as={ChoiceField}
-              label="Category"
+              label={t('Category')}
               options={optionsOf(categories)}
             />
             <Fault>{error?.message}</Fault>
             <Button
-              title="Send application"
+              title={t('Send application')}
               busy={busy}
               onPress={form.handleSubmit(async body => (await send({ body })) && onClose())}
             />

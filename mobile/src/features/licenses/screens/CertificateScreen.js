@@ -1,10 +1,11 @@
+import { t } from '@pelota/rules/language';
 import { DocumentScreen } from '../../documents/screens/DocumentScreen';
 
 export function CertificateScreen({ route }) {
   const id = encodeURIComponent(route.params.id);
   return (
     <DocumentScreen
-      title="Certificate"
+      title={t('Certificate')}
       path={`/licenses/${id}/certificate`}
       name={`certificate-${id}.pdf`}
     />

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { LICENSE_TYPES, isRenewable, shownStatus } from '@pelota/rules/licenses';
 import { capitalise } from '@pelota/rules/text';
 import { useState } from 'react';
@@ -22,7 +23,7 @@ function LicenseCard({ license, navigation }) {
     (await renewal.send({ id }))?.status === 'pending' && navigation.navigate('Payments');
   return (
     <RowCard
-      title={`${capitalise(type)} license`}
+      title={t('{{capitalise}} license', { capitalise: capitalise(type) })}
       trail={<StatusBadge status={shownStatus(license)} />}
     >
       <Facts
@@ -33,15 +34,15 @@ function LicenseCard({ license, navigation }) {
           Expiry: expiresAt && showDay(expiresAt),
         }}
       />
-      {status === 'requested' && <Note>The federation will review your application.</Note>}
+      {status === 'requested' && <Note>{t('The federation will review your application.')}</Note>}
       <Fault>{renewal.error?.message}</Fault>
       {member && isRenewable(license) && (
-        <Button small title="Renew" icon="autorenew" busy={renewal.busy} onPress={renew} />
+        <Button small title={t('Renew')} icon="autorenew" busy={renewal.busy} onPress={renew} />
       )}
       {member && status === 'active' && (
         <Button
           small
-          title="Download certificate"
+          title={t('Download certificate')}
           icon="file-download-outline"
           onPress={() => navigation.navigate('Certificate', { id })}
         />
@@ -57,13 +58,13 @@ export function LicenseScreen({ navigation }) {
     read.data?.every(license => license.type !== type || license.status === 'rejected'),
   );
   return (
-    <Screen title="License">
+    <Screen title={t('License')}>
       <ReadList
         read={read}
         empty={{
           icon: 'card-account-details-outline',
-          title: 'No license yet',
-          line: 'Apply for one, and the federation will review it.',
+          title: t('No license yet'),
+          line: t('Apply for one, and the federation will review it.'),
         }}
       >
         {license => <LicenseCard license={license} navigation={navigation} />}
@@ -72,7 +73,7 @@ export function LicenseScreen({ navigation }) {
         <Footer>
           <Button
             kind={read.data.length ? 'quiet' : 'main'}
-            title={read.data.length ? 'Apply for another' : 'Apply'}
+            title={read.data.length ? t('Apply for another') : t('Apply')}
             icon="plus"
             onPress={() => setApplying(true)}
           />

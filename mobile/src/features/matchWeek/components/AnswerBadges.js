@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge';
 import { layout } from '../../../theme';
@@ -9,10 +10,10 @@ const CALL_UPS = {
 };
 
 function surveyBadge(survey) {
-  if (!survey) return { title: 'Survey not answered', tone: 'muted' };
+  if (!survey) return { title: t('Survey not answered'), tone: 'muted' };
   return survey.available
-    ? { title: 'Available', tone: 'good' }
-    : { title: 'Not available', tone: 'bad' };
+    ? { title: t('Available'), tone: 'good' }
+    : { title: t('Not available'), tone: 'bad' };
 }
 
 /** One person's survey answer and call-up. */

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useWrite } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
 import { Fault } from '../../../components/Text';
@@ -12,7 +13,7 @@ export function ConfirmButton({ match: { id, callUp, begun, scheduledAt } }) {
       {callUp?.status === 'called' && !begun && (
         <Button
           small
-          title="Confirm"
+          title={t('Confirm')}
           icon="check"
           busy={busy}
           onPress={() => send({ id, body: { scheduledAt } })}

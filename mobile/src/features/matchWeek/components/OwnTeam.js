@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { capitalise } from '@pelota/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import { PlayerRow } from '../../../components/player/PlayerRow';
@@ -10,14 +11,14 @@ export function OwnTeam({ match, team: { teamId, name, delegated, lineup, player
   const navigation = useNavigation();
   const titled = title => (match.teams.length > 1 ? `${title}: ${name}` : title);
   const edit = {
-    title: 'Edit lineup',
+    title: t('Edit lineup'),
     icon: 'pencil',
     onPress: () => navigation.navigate('Lineup', { id: match.id, teamId }),
   };
   return (
     <>
-      <Section title={titled('Lineup')} link={delegated && !match.begun && edit}>
-        {!lineup.length && <Note>The delegate has not set it yet.</Note>}
+      <Section title={titled(t('Lineup'))} link={delegated && !match.begun && edit}>
+        {!lineup.length && <Note>{t('The delegate has not set it yet.')}</Note>}
         {lineup.map(entry => (
           <PlayerRow
             key={entry.userId}
@@ -27,7 +28,7 @@ export function OwnTeam({ match, team: { teamId, name, delegated, lineup, player
         ))}
       </Section>
       {delegated && (
-        <Section title={titled('Answers')}>
+        <Section title={titled(t('Answers'))}>
           {players.map(player => (
             <PlayerRow key={player.userId} player={player} detail={player.survey?.reason}>
               <AnswerBadges {...player} />

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { REASON, surveyErrors } from '@pelota/rules/matchWeek';
 import { boolean, string } from 'yup';
 import { Button } from '../../../components/Button';
@@ -28,7 +29,7 @@ export function SurveyForm({ survey, busy, onAnswer }) {
         form={form}
         name="available"
         as={ChoiceField}
-        label="Can you come to this match?"
+        label={t('Can you come to this match?')}
         options={ANSWERS}
       />
       {form.watch('available') === false && (
@@ -36,14 +37,14 @@ export function SurveyForm({ survey, busy, onAnswer }) {
           form={form}
           name="reason"
           multiline
-          label="Reason (your delegate sees it)"
+          label={t('Reason (your delegate sees it)')}
           maxLength={REASON.most}
         />
       )}
       {isDirty && (
         <Button
           small
-          title="Send answer"
+          title={t('Send answer')}
           busy={busy}
           onPress={form.handleSubmit(
             async answer => (await onAnswer(answer)) && form.reset(answer),

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { LINEUP_SLOTS, lineupErrors } from '@pelota/rules/matchWeek';
 import { useEffect, useState } from 'react';
 import { useRead, useWrite } from '../../../api/hooks';
@@ -26,14 +27,14 @@ function PlayerPlace({ player, place = {}, positions, onChange }) {
     >
       <AnswerBadges {...player} />
       <ChoiceField
-        label="Plays as"
+        label={t('Plays as')}
         options={labelled(SLOTS)}
         value={place.slot}
         onChange={slot => onChange({ ...place, slot })}
       />
       {place.slot && positions.length > 0 && (
         <ChoiceField
-          label="Position"
+          label={t('Position')}
           options={labelled(optionsOf(positions))}
           value={place.position}
           onChange={position =>
@@ -66,8 +67,8 @@ function Editor({ read, team, navigation }) {
           <>
             <Note>
               {team.players.length
-                ? 'Saving calls up the starters and substitutes.'
-                : 'The roster is empty. Ask the federation to add your players.'}
+                ? t('Saving calls up the starters and substitutes.')
+                : t('The roster is empty. Ask the federation to add your players.')}
             </Note>
             {team.players.map(player => (
               <PlayerPlace
@@ -85,7 +86,7 @@ function Editor({ read, team, navigation }) {
         <Fault>{error?.message}</Fault>
         <Fault>{fault}</Fault>
         <Button
-          title="Save lineup"
+          title={t('Save lineup')}
           busy={busy}
           disabled={Boolean(fault)}
           onPress={() => send({ id, teamId: team.teamId, body: { entries, was: team.lineup } })}
@@ -99,7 +100,7 @@ export function LineupScreen({ navigation, route }) {
   const read = useRead(readMyMatch, route.params.id);
   const team = read.data?.teams.find(each => each.teamId === route.params.teamId && each.delegated);
   return (
-    <Screen title="Lineup" subtitle={team?.name}>
+    <Screen title={t('Lineup')} subtitle={team?.name}>
       {team ? (
         <Editor read={read} team={team} navigation={navigation} />
       ) : (
@@ -107,8 +108,8 @@ export function LineupScreen({ navigation, route }) {
           {() => (
             <EmptyState
               icon="lock-outline"
-              title="For delegates"
-              line="You have no access to this team's lineup."
+              title={t('For delegates')}
+              line={t("You have no access to this team's lineup.")}
             />
           )}
         </ReadPage>

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useRead, useWrite } from '../../../api/hooks';
 import { Card } from '../../../components/Card';
 import { MatchHero } from '../../../components/match/MatchHero';
@@ -17,21 +18,21 @@ export function MyMatchScreen({ navigation, route }) {
   const { id } = route.params;
   const { send, busy, error } = useWrite(answerSurvey);
   return (
-    <Screen title="My match">
+    <Screen title={t('My match')}>
       <ReadPage read={useRead(readMyMatch, id)}>
         {match => (
           <>
             <MatchHero match={match} />
             <RulingNotice match={match} />
-            <Section title="You">
+            <Section title={t('You')}>
               <Card>
                 <AnswerBadges survey={match.survey} callUp={match.callUp?.status} />
                 <ConfirmButton match={match} />
                 {match.begun ? (
                   <Note>
                     {match.ruling
-                      ? 'The survey is closed.'
-                      : 'The survey closed when the match started.'}
+                      ? t('The survey is closed.')
+                      : t('The survey closed when the match started.')}
                   </Note>
                 ) : (
                   <SurveyForm
@@ -52,8 +53,8 @@ export function MyMatchScreen({ navigation, route }) {
             {match.teams.some(team => team.delegated) && (
               <RowCard
                 icon="calendar-sync"
-                title="Date change"
-                detail="Agree on another date with the other side"
+                title={t('Date change')}
+                detail={t('Agree on another date with the other side')}
                 onPress={() => navigation.navigate('DateChange', { id })}
               />
             )}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useList } from '../../../api/hooks';
 import { TabStrip } from '../../../components/Choices';
 import { MatchCard } from '../../../components/match/MatchCard';
@@ -32,16 +33,16 @@ export function MyMatchesScreen({ navigation, route }) {
 
   const header = delegated.data?.length > 0 && (
     <>
-      <Section title="As match delegate">
+      <Section title={t('As match delegate')}>
         {delegated.data.map(match => (
           <AssignmentCard key={match.id} match={match} />
         ))}
       </Section>
-      <Section title="Your teams" />
+      <Section title={t('Your teams')} />
     </>
   );
   return (
-    <Screen tab title="My Matches">
+    <Screen tab title={t('My Matches')}>
       {hasSigned && (
         <TabStrip
           options={PARTS}

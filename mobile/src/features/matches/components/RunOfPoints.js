@@ -1,5 +1,6 @@
 import { SIDES, otherSide } from '@pelota/rules/formats';
 import { longestRun, spellScore } from '@pelota/rules/games';
+import { t } from '@pelota/rules/language';
 import { sideOf } from '@pelota/rules/matches';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -90,7 +91,11 @@ export function RunOfPoints({ match, run: { set, scores } }) {
     SIDES.find(side => score[otherSide(side)] === before[otherSide(side)]);
   return (
     <Card>
-      {match.sets.length > 1 && <Text kind="tag" tone="brand">{`Set ${set}`}</Text>}
+      {match.sets.length > 1 && (
+        <Text kind="tag" tone="brand">
+          {t('Set {{set}}', { set })}
+        </Text>
+      )}
       {SIDES.map(side => (
         <View key={side} style={layout.row}>
           <Svg width={21} height={4} aria-hidden>
@@ -99,7 +104,9 @@ export function RunOfPoints({ match, run: { set, scores } }) {
           <View style={layout.fill}>
             <Text kind="name">{sideOf(match, side).name}</Text>
             {longestRun(scores, side) > 0 && (
-              <Note tone="faint">{`Best run: ${longestRun(scores, side)}`}</Note>
+              <Note tone="faint">
+                {t('Best run: {{longestRun}}', { longestRun: longestRun(scores, side) })}
+              </Note>
             )}
           </View>
           <Text kind="figure" tone={toneOf(winner, side)}>

@@ -1,4 +1,5 @@
 import { SIDES } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { matchTitle, sideOf, teamIdsOf } from '@pelota/rules/matches';
 import { useList, useRead } from '../../../api/hooks';
 import { useNewResults } from '../../../api/live';
@@ -26,7 +27,7 @@ function WhoPlayed({ match, side }) {
         <PlayerRow
           key={player.userId}
           player={player}
-          detail={player.started ? 'Started' : 'Came on'}
+          detail={player.started ? t('Started') : t('Came on')}
         />
       ))}
     </Section>
@@ -42,7 +43,7 @@ export function MatchScreen({ navigation, route }) {
   const delegated = useMyTeams().filter(place => place.role === 'delegate');
   return (
     <Screen
-      title="Match"
+      title={t('Match')}
       actions={read.data && <ShareButton title={matchTitle(read.data)} path={`/matches/${id}`} />}
     >
       <ReadPage read={readTogether(read, runs, meetings)}>
@@ -51,25 +52,25 @@ export function MatchScreen({ navigation, route }) {
             <MatchHero match={match} />
             <RulingNotice match={match} />
             {!match.ending && !match.annulled && (
-              <Note centred>The result counts once the report is signed.</Note>
+              <Note centred>{t('The result counts once the report is signed.')}</Note>
             )}
             <RowCard
               icon="trophy"
               title={match.competitionName}
-              detail="Standings and results"
+              detail={t('Standings and results')}
               onPress={() => navigation.push('Competition', { id: match.competitionId })}
             />
             {match.signedScore &&
               delegated.some(({ teamId }) => teamIdsOf(match).includes(teamId)) && (
                 <RowCard
                   icon="file-document-outline"
-                  title="Match report"
-                  detail="The signed PDF"
+                  title={t('Match report')}
+                  detail={t('The signed PDF')}
                   onPress={() => navigation.navigate('ReportPdf', { id: match.id })}
                 />
               )}
             {runs.data?.length > 0 && (
-              <Section title="Run of points">
+              <Section title={t('Run of points')}>
                 {runs.data.map(run => (
                   <RunOfPoints key={run.set} match={match} run={run} />
                 ))}
@@ -79,7 +80,7 @@ export function MatchScreen({ navigation, route }) {
               <WhoPlayed key={side} match={match} side={side} />
             ))}
             {meetings.data?.length > 0 && (
-              <Section title="Earlier meetings">
+              <Section title={t('Earlier meetings')}>
                 {meetings.data.map(meeting => (
                   <MatchCard key={meeting.id} match={meeting} />
                 ))}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useRead } from '../../../api/hooks';
 import { ReadPage } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
@@ -8,7 +9,7 @@ import { readNewsItem } from '../endpoints';
 
 export function NewsItemScreen({ route }) {
   return (
-    <Screen title="News">
+    <Screen title={t('News')}>
       <ReadPage read={useRead(readNewsItem, route.params.id)}>
         {({ title, body, imageUrl, publishedAt }) => (
           <>

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useList } from '../../../api/hooks';
 import { ReadList } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
@@ -6,13 +7,13 @@ import { listNews } from '../endpoints';
 
 export function NewsScreen() {
   return (
-    <Screen title="News">
+    <Screen title={t('News')}>
       <ReadList
         read={useList(listNews)}
         empty={{
           icon: 'newspaper-variant-outline',
-          title: 'No news yet',
-          line: 'What the federation publishes appears here.',
+          title: t('No news yet'),
+          line: t('What the federation publishes appears here.'),
         }}
       >
         {item => <NewsCard item={item} />}

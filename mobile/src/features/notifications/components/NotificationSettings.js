@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -28,10 +29,10 @@ function PermissionPrompt() {
     <Callout
       tone="caution"
       icon="bell-off"
-      title="Notifications are off"
-      detail="Allow them in this device's settings. Home still lists your pending tasks."
+      title={t('Notifications are off')}
+      detail={t("Allow them in this device's settings. Home still lists your pending tasks.")}
     >
-      <Button small kind="quiet" title="Allow notifications" onPress={allow} />
+      <Button small kind="quiet" title={t('Allow notifications')} onPress={allow} />
     </Callout>
   );
 }
@@ -40,7 +41,7 @@ export function NotificationSettings({ userId }) {
   const dispatch = useDispatch();
   const { muted } = useSelector(state => selectNotices(state, userId));
   return (
-    <Section title="Notifications">
+    <Section title={t('Notifications')}>
       <PermissionPrompt />
       <Card>
         {Object.entries(NOTICE_KINDS).map(([kind, { title }]) => {

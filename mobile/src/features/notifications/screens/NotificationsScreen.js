@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
 import { useList } from '../../../api/hooks';
@@ -22,13 +23,13 @@ export function NotificationsScreen() {
   }, [dispatch, userId, read.data]);
 
   return (
-    <Screen title="Notifications">
+    <Screen title={t('Notifications')}>
       <ReadList
         read={read}
         empty={{
           icon: 'bell-outline',
-          title: 'No notifications',
-          line: 'Call-ups, date changes and federation matters appear here.',
+          title: t('No notifications'),
+          line: t('Call-ups, date changes and federation matters appear here.'),
         }}
       >
         {({ kind, title, body, route, createdAt }) => (

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { useWrite } from '../../../api/hooks';
@@ -19,15 +20,15 @@ function Waiting({ busy, onPayAgain }) {
   return (
     <>
       <Text kind="name" tone="caution" role="status">
-        Waiting for confirmation
+        {t('Waiting for confirmation')}
       </Text>
-      <Note>Your bank may take a few minutes. Retry only if you did not pay.</Note>
-      <Button small kind="quiet" title="Retry" busy={busy} onPress={() => setAsking(true)} />
+      <Note>{t('Your bank may take a few minutes. Retry only if you did not pay.')}</Note>
+      <Button small kind="quiet" title={t('Retry')} busy={busy} onPress={() => setAsking(true)} />
       {asking && (
         <Dialog
-          title="Start a new payment?"
-          line="If the first one went through, you will be charged twice."
-          confirm={{ title: 'Start a new payment', onPress: payAgain }}
+          title={t('Start a new payment?')}
+          line={t('If the first one went through, you will be charged twice.')}
+          confirm={{ title: t('Start a new payment'), onPress: payAgain }}
           onClose={() => setAsking(false)}
         />
       )}
@@ -58,7 +59,7 @@ export function PayButton({ invoice: { id, payment }, refetch }) {
     <>
       <Fault>
         {error?.message ??
-          (payment === 'failed' && 'The payment failed, so this invoice is still pending.')}
+          (payment === 'failed' && t('The payment failed, so this invoice is still pending.'))}
       </Fault>
       {unconfirmed && !leftEarly ? (
         <Waiting busy={busy} onPayAgain={pay} />
@@ -66,13 +67,14 @@ export function PayButton({ invoice: { id, payment }, refetch }) {
         <>
           {unconfirmed && (
             <Note tone="caution" role="status">
-              The page closed early, so this invoice is still pending. If you did pay, wait here for
-              confirmation.
+              {t(
+                'The page closed early, so this invoice is still pending. If you did pay, wait here for confirmation.',
+              )}
             </Note>
           )}
           <Button
             small
-            title={payment ? 'Retry' : 'Pay'}
+            title={payment ? t('Retry') : t('Pay')}
             icon="credit-card-outline"
             busy={busy}
             onPress={pay}

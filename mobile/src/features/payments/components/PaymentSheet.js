@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Sheet } from '../../../components/Sheet';
@@ -9,10 +10,10 @@ import { layout } from '../../../theme';
 export function PaymentSheet({ order, onReturn, onLeave }) {
   const [appMissing, setAppMissing] = useState(false);
   return (
-    <Sheet tall title="Card payment" onClose={onLeave}>
+    <Sheet tall title={t('Card payment')} onClose={onLeave}>
       {appMissing && (
         <View style={layout.page}>
-          <Fault>Your bank's app did not open. Open it yourself, then come back here.</Fault>
+          <Fault>{t("Your bank's app did not open. Open it yourself, then come back here.")}</Fault>
         </View>
       )}
       <PaymentPage

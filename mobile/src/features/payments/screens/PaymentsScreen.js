@@ -1,3 +1,4 @@
+import { messages, t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
 import { capitalise } from '@pelota/rules/text';
 import { useList } from '../../../api/hooks';
@@ -11,7 +12,7 @@ import { showDay } from '../../../utils/dates';
 import { PayButton } from '../components/PayButton';
 import { listInvoices } from '../endpoints';
 
-const NONE = { pending: 'Nothing to pay.', paid: 'Nothing has been paid yet.' };
+const NONE = messages({ pending: 'Nothing to pay.', paid: 'Nothing has been paid yet.' });
 
 function Invoices({ status, invoices, refetch }) {
   return (
@@ -24,8 +25,8 @@ function Invoices({ status, invoices, refetch }) {
           title={invoice.concept}
           detail={
             invoice.paidAt
-              ? `Paid on ${showDay(invoice.paidAt)}`
-              : `Issued on ${showDay(invoice.issuedAt)}`
+              ? t('Paid on {{day}}', { day: showDay(invoice.paidAt) })
+              : t('Issued on {{day}}', { day: showDay(invoice.issuedAt) })
           }
           trail={<Text kind="heading">{showEuros(invoice.amountCents)}</Text>}
         >
@@ -39,7 +40,7 @@ function Invoices({ status, invoices, refetch }) {
 export function PaymentsScreen() {
   const read = useList(listInvoices, undefined, { whole: true });
   return (
-    <Screen title="My Payments">
+    <Screen title={t('My Payments')}>
       <ReadPage read={read}>
         {all =>
           all.some(invoice => invoice.status in NONE) ? (
@@ -54,8 +55,8 @@ export function PaymentsScreen() {
           ) : (
             <EmptyState
               icon="credit-card-outline"
-              title="No invoices"
-              line="License renewals and other charges appear here."
+              title={t('No invoices')}
+              line={t('License renewals and other charges appear here.')}
             />
           )
         }

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { View } from 'react-native';
 import { MatchCard } from '../../../components/match/MatchCard';
 import { Awaiting } from '../../../components/ReadStates';
@@ -16,9 +17,12 @@ export function Entry({ entry: { teamId, competitionName } }) {
       <View style={layout.row}>
         <View style={layout.fill}>
           <Text kind="name">{competitionName}</Text>
-          {read.data?.length === 0 && <Note>No match to play for now.</Note>}
+          {read.data?.length === 0 && <Note>{t('No match to play for now.')}</Note>}
         </View>
-        <FavoriteStar teamId={teamId} label={`Favorite in ${competitionName}`} />
+        <FavoriteStar
+          teamId={teamId}
+          label={t('Favorite in {{competitionName}}', { competitionName })}
+        />
       </View>
       {read.data
         ?.slice(0, MOST_MATCHES)

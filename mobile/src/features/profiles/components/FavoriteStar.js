@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useList, useWrite } from '../../../api/hooks';
@@ -30,7 +31,7 @@ function useFavorite(teamId, member) {
   return { starred, flip, change: adding.error ? adding : removing };
 }
 
-export function FavoriteStar({ teamId, label = 'Favorite' }) {
+export function FavoriteStar({ teamId, label = t('Favorite') }) {
   const navigation = useNavigation();
   const user = useUser();
   const member = useIsMember();
@@ -55,14 +56,14 @@ export function FavoriteStar({ teamId, label = 'Favorite' }) {
       />
       {explaining && (
         <Dialog
-          title="For validated members"
-          line="You can follow teams once the federation validates your registration."
+          title={t('For validated members')}
+          line={t('You can follow teams once the federation validates your registration.')}
           onClose={() => setExplaining(false)}
         />
       )}
       {change.error && (
         <Dialog
-          title="The favorite was not saved"
+          title={t('The favorite was not saved')}
           line={change.error.message}
           onClose={change.reset}
         />

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { StyleSheet, View } from 'react-native';
 import { Note, Text } from '../../../components/Text';
 import { corner, gap, layout, palette } from '../../../theme';
@@ -34,24 +35,24 @@ export function Figures({ totals }) {
     <>
       <Counters
         of={[
-          ['Played', totals.played],
-          ['Won', totals.won, 'good'],
-          ['Lost', totals.lost, 'bad'],
+          [t('Played'), totals.played],
+          [t('Won'), totals.won, 'good'],
+          [t('Lost'), totals.lost, 'bad'],
         ]}
       />
       <View style={[styles.pairs, !narrow && styles.sideBySide]}>
         <Counters
           style={!narrow && layout.fill}
           of={[
-            ['Sets won', totals.setsWon, 'brand'],
-            ['Sets lost', totals.setsLost],
+            [t('Sets won'), totals.setsWon, 'brand'],
+            [t('Sets lost'), totals.setsLost],
           ]}
         />
         <Counters
           style={!narrow && styles.wider}
           of={[
-            ['Points for', totals.pointsFor, 'brand'],
-            ['Points against', totals.pointsAgainst],
+            [t('Points for'), totals.pointsFor, 'brand'],
+            [t('Points against'), totals.pointsAgainst],
           ]}
         />
       </View>

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { View } from 'react-native';
 import { useList } from '../../../api/hooks';
 import { Avatar } from '../../../components/Avatar';
@@ -18,7 +19,7 @@ const NONE = {
 
 export function FavoritesScreen() {
   return (
-    <Screen title="Favorites">
+    <Screen title={t('Favorites')}>
       <ReadList read={useList(listFavorites)} keyOf={team => team.teamId} empty={NONE}>
         {({ teamId, playerId, name = '', competitionName, season }) => (
           <Card style={layout.row}>
@@ -31,7 +32,7 @@ export function FavoritesScreen() {
                 </Note>
               </View>
             </ProfileLink>
-            <FavoriteStar teamId={teamId} label={`Favorite: ${name}`} />
+            <FavoriteStar teamId={teamId} label={t('Favorite: {{name}}', { name })} />
           </Card>
         )}
       </ReadList>

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { scopeKey, scopeOf, scopeTitle } from '@pelota/rules/seasonRanking';
 import { sumTotals } from '@pelota/rules/table';
 import { useState } from 'react';
@@ -51,7 +52,7 @@ function SeasonPlaces({ player: { userId, seasonPlaces }, shown: { season, title
           onPress={() => navigation.push('Rankings', scopeOf(each))}
         >
           <View style={layout.fill}>
-            <Text kind="name">Season ranking</Text>
+            <Text kind="name">{t('Season ranking')}</Text>
             <Note>{scopeTitle(each)}</Note>
           </View>
           <View style={styles.place}>
@@ -77,11 +78,11 @@ function Overview({ player, navigation }) {
         <Text kind="figure" centred>
           {player.fullName}
         </Text>
-        <Badge title={['Player', player.clubName].filter(Boolean).join(' · ')} />
+        <Badge title={[t('Player'), player.clubName].filter(Boolean).join(' · ')} />
       </View>
       {seasons.length > 1 && (
         <PillStrip
-          label="Season and discipline"
+          label={t('Season and discipline')}
           options={seasons}
           value={shown.value}
           onChange={setChosen}
@@ -94,25 +95,38 @@ function Overview({ player, navigation }) {
         </Text>
       )}
       {Boolean(clubsThen) && clubsThen !== player.clubName && (
-        <Note>{`Played in ${shown.season} as a member of ${clubsThen}.`}</Note>
+        <Note>
+          {t('Played in {{season}} as a member of {{clubsThen}}.', {
+            season: shown.season,
+            clubsThen,
+          })}
+        </Note>
       )}
       <Figures totals={(shown ?? player).totals} />
       {isLatest && player.entries?.length > 0 && (
-        <Section title="Next matches">
+        <Section title={t('Next matches')}>
           {player.entries.map(entry => (
             <Entry key={entry.teamId} entry={entry} />
           ))}
         </Section>
       )}
       {shown && (
-        <Section title={isLatest ? 'Current places' : `Places in ${shown.season}`}>
+        <Section
+          title={
+            isLatest ? t('Current places') : t('Places in {{season}}', { season: shown.season })
+          }
+        >
           <SeasonPlaces player={player} shown={shown} navigation={navigation} />
           {shown.items.map(item => (
             <RowCard
               key={item.competitionId}
               icon={KINDS[item.kind].icon}
               title={item.competitionName}
-              detail={`${item.played} played, ${item.won} won, ${item.lost} lost`}
+              detail={t('{{played}} played, {{won}} won, {{lost}} lost', {
+                played: item.played,
+                won: item.won,
+                lost: item.lost,
+              })}
               trail={<Place place={item.place} />}
               onPress={() =>
                 navigation.push('Competition', { id: item.competitionId, tab: 'rankings' })
@@ -120,7 +134,12 @@ function Overview({ player, navigation }) {
             >
               <View style={layout.wrap}>
                 <Note style={[layout.grow, layout.shrink]}>
-                  Sets {item.setsWon}–{item.setsLost} · Points {item.pointsFor}–{item.pointsAgainst}
+                  {t('Sets {{setsWon}}–{{setsLost}} · Points {{pointsFor}}–{{pointsAgainst}}', {
+                    setsWon: item.setsWon,
+                    setsLost: item.setsLost,
+                    pointsFor: item.pointsFor,
+                    pointsAgainst: item.pointsAgainst,
+                  })}
                 </Note>
                 <FormCircles form={item.form} />
               </View>
@@ -139,7 +158,7 @@ export function PlayerScreen({ navigation, route }) {
   const matches = useList(listPlayerMatches, { id, competitionId });
   if (!read.data)
     return (
-      <Screen title="Player">
+      <Screen title={t('Player')}>
         <ReadPage read={read} />
       </Screen>
     );
@@ -151,11 +170,11 @@ export function PlayerScreen({ navigation, route }) {
   const header = (
     <>
       <Overview player={read.data} navigation={navigation} />
-      <Section title="Matches">
+      <Section title={t('Matches')}>
         {competitions.length > 1 && (
           <PickerField
-            label="Competition"
-            options={[{ value: undefined, title: 'All competitions' }, ...competitions]}
+            label={t('Competition')}
+            options={[{ value: undefined, title: t('All competitions') }, ...competitions]}
             value={competitionId}
             onChange={setCompetitionId}
           />
@@ -165,7 +184,7 @@ export function PlayerScreen({ navigation, route }) {
   );
   return (
     <Screen
-      title="Player"
+      title={t('Player')}
       actions={<ShareButton title={read.data.fullName} path={`/players/${id}`} />}
     >
       <ReadList
@@ -174,8 +193,8 @@ export function PlayerScreen({ navigation, route }) {
         header={header}
         empty={{
           icon: 'scoreboard-outline',
-          title: 'No matches yet',
-          line: 'A match counts here once its report is signed.',
+          title: t('No matches yet'),
+          line: t('A match counts here once its report is signed.'),
         }}
       >
         {match => <MatchCard match={match} />}

@@ -1,5 +1,6 @@
+import { ordinal, t } from '@pelota/rules/language';
 import { scopeTitle } from '@pelota/rules/seasonRanking';
-import { ordinal, plural } from '@pelota/rules/text';
+import { plural } from '@pelota/rules/text';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
@@ -42,9 +43,9 @@ const EMPTY = {
 };
 
 function standingLine({ played, place, points, stillIn, competitionKind }) {
-  if (!played) return 'No match played yet';
+  if (!played) return t('No match played yet');
   if (competitionKind !== 'cup') return `${ordinal(place)}, with ${plural(points, 'point')}`;
-  return stillIn ? 'Still in' : `Finished ${ordinal(place)}`;
+  return stillIn ? t('Still in') : t('Finished {{place}}', { place: ordinal(place) });
 }
 
 function Overview({ team, navigation }) {
@@ -64,7 +65,9 @@ function Overview({ team, navigation }) {
       </View>
       {team.played > 0 && (
         <View style={styles.winBar}>
-          <Note>{Math.round((100 * team.won) / team.played)}% of matches won</Note>
+          <Note>
+            {t('{{round}}% of matches won', { round: Math.round((100 * team.won) / team.played) })}
+          </Note>
           <Meter share={team.won / team.played} />
         </View>
       )}
@@ -78,13 +81,17 @@ function Overview({ team, navigation }) {
         detail={standingLine(team)}
         onPress={() => navigation.push('Competition', { id: team.competitionId })}
       />
-      <Section title="Roster">
+      <Section title={t('Roster')}>
         {players.map(player => (
           <PlayerRow key={player.userId} player={player} />
         ))}
-        {!players.length && <Note>No players are listed yet.</Note>}
+        {!players.length && <Note>{t('No players are listed yet.')}</Note>}
         {delegates.length > 0 && (
-          <Note>Delegate: {delegates.map(delegate => delegate.fullName).join(', ')}</Note>
+          <Note>
+            {t('Delegate: {{list}}', {
+              list: delegates.map(delegate => delegate.fullName).join(', '),
+            })}
+          </Note>
         )}
       </Section>
     </>
@@ -106,7 +113,7 @@ export function TeamScreen({ navigation, route }) {
   ];
   if (!read.data)
     return (
-      <Screen title="Team">
+      <Screen title={t('Team')}>
         <ReadPage read={read} />
       </Screen>
     );
@@ -122,7 +129,7 @@ export function TeamScreen({ navigation, route }) {
     </>
   );
   return (
-    <Screen title="Team" actions={<FavoriteStar teamId={id} />}>
+    <Screen title={t('Team')} actions={<FavoriteStar teamId={id} />}>
       <ReadList read={matches} headerRead={read} header={header} empty={EMPTY[state]}>
         {match => <MatchCard match={match} inCompetition />}
       </ReadList>

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { scopeKey, scopeOf, scopeTitle } from '@pelota/rules/seasonRanking';
 import { Avatar } from '../../../components/Avatar';
 import { RowCard } from '../../../components/RowCard';
@@ -6,7 +7,7 @@ import { Place } from './Place';
 
 /** The other rankings that a search finds players in. Each opens that ranking. */
 export const Elsewhere = ({ places, onScope }) => (
-  <Section title="In other rankings">
+  <Section title={t('In other rankings')}>
     {places.map(each => (
       <RowCard
         key={each.userId + scopeKey(each)}

@@ -1,4 +1,4 @@
-import { ordinal } from '@pelota/rules/text';
+import { ordinal } from '@pelota/rules/language';
 import { Text } from '../../../components/Text';
 
 export const Place = ({ place }) => (

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { FittedName } from '../../../components/player/FittedName';
@@ -54,14 +55,17 @@ function Step({ place, plinth, avatar, players, more }) {
       <View
         role="img"
         accessible
-        aria-label={`Place ${place}, with ${players[0].points} points`}
+        aria-label={t('Place {{place}}, with {{points}} points', {
+          place,
+          points: players[0].points,
+        })}
         style={[styles.plinth, first && styles.top, { height: plinth }]}
       >
         <Text size={first ? 32 : 20} weight="ExtraBold" tone={first ? 'onBrand' : 'bright'}>
           {place}
         </Text>
         <Text size={11} tone={first ? 'onBrand' : 'brand'}>
-          {players[0].points} pts
+          {t('{{points}} pts', { points: players[0].points })}
         </Text>
       </View>
     </View>

@@ -1,4 +1,5 @@
-import { ordinal, plural } from '@pelota/rules/text';
+import { ordinal, t } from '@pelota/rules/language';
+import { plural } from '@pelota/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Note, Text } from '../../../components/Text';
@@ -8,8 +9,13 @@ import { corner, gap, layout, palette } from '../../../theme';
 function sourceLine({ won, winPoints, finish, placePoints }) {
   const wins = plural(won, 'win');
   return finish
-    ? `${winPoints} for ${wins} · ${placePoints} for finishing ${ordinal(finish)}`
-    : `${winPoints} for ${wins} · still being played`;
+    ? t('{{winPoints}} for {{wins}} · {{placePoints}} for finishing {{place}}', {
+        winPoints,
+        wins,
+        placePoints,
+        place: ordinal(finish),
+      })
+    : t('{{winPoints}} for {{wins}} · still being played', { winPoints, wins });
 }
 
 /** Where a player's season points came from. Each line opens its competition. */

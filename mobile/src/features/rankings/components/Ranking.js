@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -63,7 +64,12 @@ export function Ranking({ scope, competition, onScope }) {
         </Note>
       )}
       {unsearched > 0 && (
-        <Note tone="caution">{`Only the players saved on this phone were searched. The ranking has ${unsearched} more.`}</Note>
+        <Note tone="caution">
+          {t(
+            'Only the players saved on this phone were searched. The ranking has {{unsearched}} more.',
+            { unsearched },
+          )}
+        </Note>
       )}
       {!search && read.data?.length > 0 && <Podium rows={read.data} total={read.firstPage.total} />}
     </>
@@ -72,11 +78,11 @@ export function Ranking({ scope, competition, onScope }) {
     <>
       <View style={styles.search}>
         <View style={layout.fill}>
-          <SearchField label="Find a player" value={typed} onChange={setTyped} />
+          <SearchField label={t('Find a player')} value={typed} onChange={setTyped} />
         </View>
         <IconButton
           icon="help"
-          label="How the order is made"
+          label={t('How the order is made')}
           aria-expanded={explaining}
           tone={explaining ? 'brand' : 'bright'}
           onPress={() => setExplaining(!explaining)}

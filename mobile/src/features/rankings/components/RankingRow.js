@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { signed } from '@pelota/rules/tableText';
 import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { memo, useState } from 'react';
@@ -21,7 +22,12 @@ function Parted({ row, format }) {
   // Those who share a place may still have been parted from others on the same points.
   if (row.tiebreak === 'level')
     return (
-      <Note tone="faint">{`Shared place: set difference ${signed(setDifference(row))}, points difference ${signed(pointDifference(row))}`}</Note>
+      <Note tone="faint">
+        {t('Shared place: set difference {{signed}}, points difference {{signed2}}', {
+          signed: signed(setDifference(row)),
+          signed2: signed(pointDifference(row)),
+        })}
+      </Note>
     );
   const figure = DIFFERENCES[row.tiebreak]?.(row);
   const line = tiebreakLine(row, format);
@@ -68,7 +74,7 @@ export const RankingRow = memo(({ row, format, own, pinned }) => {
             {!brief && (
               <View style={styles.record}>
                 <Note tone="bright">
-                  {row.won} won, {row.lost} lost
+                  {t('{{won}} won, {{lost}} lost', { won: row.won, lost: row.lost })}
                 </Note>
                 <FormCircles form={row.form} size={17} />
               </View>
@@ -78,7 +84,10 @@ export const RankingRow = memo(({ row, format, own, pinned }) => {
         </ProfileLink>
         {row.sources?.length > 0 ? (
           <TouchPicture
-            label={`Where the ${row.points} points of ${row.name} came from`}
+            label={t('Where the {{points}} points of {{name}} came from', {
+              points: row.points,
+              name: row.name,
+            })}
             aria-expanded={open}
             style={styles.points}
             pictureStyle={layout.centre}

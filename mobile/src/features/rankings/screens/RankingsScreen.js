@@ -1,4 +1,5 @@
 import { holdsRole } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { scopeTitle } from '@pelota/rules/seasonRanking';
 import { capitalise, compareNames } from '@pelota/rules/text';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -24,13 +25,13 @@ export function RankingsScreen({ navigation, route }) {
   const finding = plays && !own.data && !own.error;
   if (finding || !read.data?.length) {
     return (
-      <Screen title="Player rankings">
+      <Screen title={t('Player rankings')}>
         <ReadList
           read={finding ? { ...read, data: undefined } : read}
           empty={{
             icon: 'podium',
-            title: 'No ranking yet',
-            line: 'Rankings begin with the first competition.',
+            title: t('No ranking yet'),
+            line: t('Rankings begin with the first competition.'),
           }}
         />
       </Screen>
@@ -44,7 +45,7 @@ export function RankingsScreen({ navigation, route }) {
   const competition = competitions.find(({ id }) => id === route.params?.competitionId);
   const choose = changes => navigation.setParams({ ...chosen, ...changes });
   return (
-    <Screen title="Player rankings" subtitle={competition?.name ?? scopeTitle(chosen)}>
+    <Screen title={t('Player rankings')} subtitle={competition?.name ?? scopeTitle(chosen)}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
@@ -64,9 +65,9 @@ export function RankingsScreen({ navigation, route }) {
             />
           ))}
         <Filter
-          name="Competition"
+          name={t('Competition')}
           options={[
-            { value: undefined, title: 'All competitions' },
+            { value: undefined, title: t('All competitions') },
             ...competitions.map(({ id, name }) => ({ value: id, title: name })),
           ]}
           value={competition?.id}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
 import { useNavigation } from '@react-navigation/native';
 import { useList } from '../../../api/hooks';
@@ -14,8 +15,8 @@ export function ReceiptList() {
       read={useList(listReceipts)}
       empty={{
         icon: 'receipt-text-outline',
-        title: 'No receipts',
-        line: 'Receipts from the federation or a club appear here for you to sign.',
+        title: t('No receipts'),
+        line: t('Receipts from the federation or a club appear here for you to sign.'),
       }}
     >
       {({ id, amountCents, clubName, matchTitle, issuedAt, status }) => (

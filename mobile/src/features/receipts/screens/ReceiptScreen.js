@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
 import { capitalise } from '@pelota/rules/text';
 import { useState } from 'react';
@@ -18,10 +19,16 @@ import { readReceipt, signReceipt } from '../endpoints';
 
 function statementOf({ amountCents, issuer, clubName }) {
   const amount = showEuros(amountCents);
-  if (clubName) return `You are signing for ${amount} from ${clubName}. A receipt is signed once.`;
+  if (clubName)
+    return t('You are signing for {{amount}} from {{clubName}}. A receipt is signed once.', {
+      amount,
+      clubName,
+    });
   return issuer === 'club'
-    ? `You are signing for ${amount} from the club. A receipt is signed once.`
-    : `You are signing for ${amount} from the federation. A receipt is signed once.`;
+    ? t('You are signing for {{amount}} from the club. A receipt is signed once.', { amount })
+    : t('You are signing for {{amount}} from the federation. A receipt is signed once.', {
+        amount,
+      });
 }
 
 function Signing({ receipt }) {
@@ -29,7 +36,7 @@ function Signing({ receipt }) {
   const { send, busy, error } = useWrite(signReceipt);
   return (
     <Footer>
-      <Button title="Sign" icon="draw-pen" onPress={() => setOpen(true)} />
+      <Button title={t('Sign')} icon="draw-pen" onPress={() => setOpen(true)} />
       {open && (
         <SigningSheet
           statement={statementOf(receipt)}
@@ -46,7 +53,7 @@ function Signing({ receipt }) {
 export function ReceiptScreen({ route }) {
   const read = useRead(readReceipt, route.params.id);
   return (
-    <Screen title="Receipt">
+    <Screen title={t('Receipt')}>
       <ReadPage read={read}>
         {receipt => (
           <Card>

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
@@ -79,7 +80,7 @@ export function AvailabilityCalendar() {
           <View style={layout.row}>
             <IconButton
               icon="chevron-left"
-              label="Previous month"
+              label={t('Previous month')}
               disabled={isSameMonth(month, new Date())}
               onPress={() => setMonth(addMonths(month, -1))}
             />
@@ -88,7 +89,7 @@ export function AvailabilityCalendar() {
             </Text>
             <IconButton
               icon="chevron-right"
-              label="Next month"
+              label={t('Next month')}
               onPress={() => setMonth(addMonths(month, 1))}
             />
           </View>
@@ -107,15 +108,23 @@ export function AvailabilityCalendar() {
             ))}
           </View>
           {failures.map(([date, error]) => (
-            <Fault key={date}>{`${showDay(date)} was not saved. ${error.message}`}</Fault>
+            <Fault key={date}>
+              {t('{{day}} was not saved. {{message}}', {
+                day: showDay(date),
+                message: error.message,
+              })}
+            </Fault>
           ))}
           {doubted && (
             <Dialog
-              title="You have a match that day"
-              line={`${matchesOn(doubted).map(matchTitle).join(', ')}. The federation will see that you cannot come. You stay its referee until they name another.`}
+              title={t('You have a match that day')}
+              line={t(
+                '{{list}}. The federation will see that you cannot come. You stay its referee until they name another.',
+                { list: matchesOn(doubted).map(matchTitle).join(', ') },
+              )}
               confirm={{
                 kind: 'danger',
-                title: 'Cross out the day',
+                title: t('Cross out the day'),
                 onPress() {
                   mark(doubted, false);
                   setDoubted(null);
@@ -125,8 +134,9 @@ export function AvailabilityCalendar() {
             />
           )}
           <Note>
-            Tap a day to cross it out as unavailable, and again to undo that. A yellow dot marks a
-            match of yours.
+            {t(
+              'Tap a day to cross it out as unavailable, and again to undo that. A yellow dot marks a match of yours.',
+            )}
           </Note>
         </>
       )}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useList } from '../../../api/hooks';
 import { TabStrip } from '../../../components/Choices';
 import { ReadList } from '../../../components/ReadPage';
@@ -15,8 +16,8 @@ const Assigned = () => (
     read={useAssignments()}
     empty={{
       icon: 'whistle-outline',
-      title: 'No assigned matches',
-      line: 'They appear here when the federation names you.',
+      title: t('No assigned matches'),
+      line: t('They appear here when the federation names you.'),
     }}
   >
     {card}
@@ -28,8 +29,8 @@ const Signed = () => (
     read={useList(listAssignments, { signed: true })}
     empty={{
       icon: 'draw-pen',
-      title: 'No signed reports',
-      line: 'Each report is listed here once it is signed.',
+      title: t('No signed reports'),
+      line: t('Each report is listed here once it is signed.'),
     }}
   >
     {card}
@@ -47,7 +48,7 @@ export function RefereeScreen({ navigation, route }) {
   const part = Object.keys(PARTS).includes(route.params?.part) ? route.params.part : 'assigned';
   const Part = PARTS[part];
   return (
-    <Screen tab title="Referee">
+    <Screen tab title={t('Referee')}>
       <TabStrip
         options={optionsOf(Object.keys(PARTS))}
         value={part}

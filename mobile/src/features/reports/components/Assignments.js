@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { OFFICIAL_TITLES, teamIdsOf } from '@pelota/rules/matches';
 import { compareText } from '@pelota/rules/text';
 import { useNavigation } from '@react-navigation/native';
@@ -57,13 +58,13 @@ export function AssignmentCard({ match }) {
       <View style={layout.wrap}>
         <Note style={layout.grow}>{OFFICIAL_TITLES[match.officialRole]}</Note>
         {match.status === 'reported' && match.reportStatus === 'draft' && (
-          <Badge title="Reopened" tone="caution" />
+          <Badge title={t('Reopened')} tone="caution" />
         )}
         {match.held && <Badge title={match.held.title} tone={match.held.tone} />}
       </View>
       <Button
         small
-        title={begun ? 'Continue report' : 'Start report'}
+        title={begun ? t('Continue report') : t('Start report')}
         icon="scoreboard-outline"
         onPress={open}
       />

@@ -1,4 +1,5 @@
 import { SIDES } from '@pelota/rules/formats';
+import { messages, t } from '@pelota/rules/language';
 import { sideOf, teamName } from '@pelota/rules/matches';
 import { countsAs, namesFrom } from '@pelota/rules/reportText';
 import { lineupDifferences } from '@pelota/rules/starters';
@@ -10,7 +11,11 @@ import { Note, Text } from '../../../components/Text';
 import { corner, gap, layout, palette } from '../../../theme';
 import { playersOf } from '../players';
 
-const WINS = { played: 'Winner', retired: 'Winner by retirement', walkover: 'Winner by walkover' };
+const WINS = messages({
+  played: 'Winner',
+  retired: 'Winner by retirement',
+  walkover: 'Winner by walkover',
+});
 
 /** Who wins, each side beside its own score, and what that counts for. */
 export function Outcome({ result, format }) {
@@ -19,23 +24,23 @@ export function Outcome({ result, format }) {
   return (
     <Card style={styles.outcome}>
       <Text kind="tag" tone="muted" centred>
-        {winner ? WINS[ending] : 'No winner'}
+        {winner ? WINS[ending] : t('No winner')}
       </Text>
       <Text size={32} weight="ExtraBold" tone="brand" centred>
-        {winner ? sideOf(result, winner).name : 'Neither side came'}
+        {winner ? sideOf(result, winner).name : t('Neither side came')}
       </Text>
       {SIDES.map(side => (
         <View key={side} style={styles.side}>
           <View style={layout.fill}>
             <Text kind="name">{sideOf(result, side).name}</Text>
             {ending !== 'played' && side !== winner && (
-              <Note tone="caution">{ending === 'retired' ? 'Retired' : 'Did not come'}</Note>
+              <Note tone="caution">{ending === 'retired' ? t('Retired') : t('Did not come')}</Note>
             )}
           </View>
           <SetScores sets={sets} side={side} won={side === winner} />
         </View>
       ))}
-      {counted && <Note centred>In the tables: {counted}</Note>}
+      {counted && <Note centred>{t('In the tables: {{counted}}', { counted })}</Note>}
     </Card>
   );
 }
@@ -49,8 +54,8 @@ export function LineupDifferences({ entry, bundle: { match, lineups }, draft }) 
       key={teamId}
       tone="caution"
       icon="account-switch"
-      title={`${teamName(match, teamId)}: the starters differ from the lineup`}
-      detail={[line('Only in the report', added), line('Only in the lineup', dropped)]
+      title={t('{{team}}: the starters differ from the lineup', { team: teamName(match, teamId) })}
+      detail={[line(t('Only in the report'), added), line(t('Only in the lineup'), dropped)]
         .filter(Boolean)
         .join(' ')}
     />

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { EmptyState } from '../../../components/EmptyState';
@@ -64,7 +65,7 @@ export function ReportGate({ matchId, children }) {
   if (draftSync && bundle) return children(bundle);
   const refusal = user ? NO_ACCESS : SIGNED_OUT;
   return (
-    <Screen title="Match report">
+    <Screen title={t('Match report')}>
       {halt ? (
         <Page>
           <EmptyState {...halt} action={{ title: halt.button, onPress: reopen }} />

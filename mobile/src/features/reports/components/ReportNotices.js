@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { Button } from '../../../components/Button';
 import { RulingNotice } from '../../../components/match/RulingNotice';
 import { Callout } from '../../../components/RowCard';
@@ -11,27 +12,29 @@ import { VersionChoice } from './VersionChoice';
 function Clash({ entry, draft, edit }) {
   const { authorId, authorName, updatedAt } = draft.problem.current;
   const other = useUser().id !== authorId && authorName;
-  const theirTitle = [other || 'At the federation', updatedAt && showTime(updatedAt)];
+  const theirTitle = [other || t('At the federation'), updatedAt && showTime(updatedAt)];
   return (
     <VersionChoice
       entry={entry}
-      title="There are two versions"
+      title={t('There are two versions')}
       detail={
         other
-          ? `${other} changed the same part of the report. Compare and choose.`
-          : 'The federation holds another version of the same part. Compare and choose.'
+          ? t('{{other}} changed the same part of the report. Compare and choose.', { other })
+          : t('The federation holds another version of the same part. Compare and choose.')
       }
-      note="Only what clashes is shown. The rest of both is kept, and an official whose entry you replace is told."
+      note={t(
+        'Only what clashes is shown. The rest of both is kept, and an official whose entry you replace is told.',
+      )}
       versions={[
         {
-          title: 'On this phone',
+          title: t('On this phone'),
           content: keepMine(draft).content,
-          action: { title: "Keep this phone's", onPress: () => edit(keepMine) },
+          action: { title: t("Keep this phone's"), onPress: () => edit(keepMine) },
         },
         {
           title: theirTitle.filter(Boolean).join(' · '),
           content: takeTheirs(draft).content,
-          action: { title: 'Keep theirs', onPress: () => edit(takeTheirs) },
+          action: { title: t('Keep theirs'), onPress: () => edit(takeTheirs) },
         },
       ]}
     />
@@ -46,23 +49,23 @@ export function Overruled({ entry, draft, edit }) {
   return (
     <VersionChoice
       entry={entry}
-      title={`${loss.byName} replaced your entry`}
-      detail={signed ? 'See what you had entered.' : 'Compare them. You can put yours back.'}
+      title={t('{{byName}} replaced your entry', { byName: loss.byName })}
+      detail={signed ? t('See what you had entered.') : t('Compare them. You can put yours back.')}
       note={
         signed
-          ? 'If yours was right, ask the federation to reopen the report.'
-          : 'Only what differs is shown.'
+          ? t('If yours was right, ask the federation to reopen the report.')
+          : t('Only what differs is shown.')
       }
       versions={[
         {
-          title: 'Yours',
+          title: t('Yours'),
           content: withOwnWork(draft),
-          action: !signed && { title: 'Put mine back', onPress: () => edit(restoreOwnWork) },
+          action: !signed && { title: t('Put mine back'), onPress: () => edit(restoreOwnWork) },
         },
         {
-          title: 'As it stands',
+          title: t('As it stands'),
           content: draft.content,
-          action: { title: 'Leave it so', onPress: () => edit(acceptOverruling) },
+          action: { title: t('Leave it so'), onPress: () => edit(acceptOverruling) },
         },
       ]}
     />
@@ -75,15 +78,15 @@ export function ReportNotices(report) {
   return (
     <>
       <RulingNotice match={report.bundle.match}>
-        <Note>Your report is kept, and can still be signed.</Note>
+        <Note>{t('Your report is kept, and can still be signed.')}</Note>
       </RulingNotice>
       {Boolean(stored.reopenReason) && (
         <Callout
           tone="caution"
           title={
             stored.resultWithdrawn
-              ? 'The federation withdrew the result'
-              : 'Reopened by the federation'
+              ? t('The federation withdrew the result')
+              : t('Reopened by the federation')
           }
           detail={stored.reopenReason}
         />
@@ -93,10 +96,15 @@ export function ReportNotices(report) {
         <Callout
           tone="bad"
           icon="alert-circle"
-          title="Kept on this phone, but not sent"
+          title={t('Kept on this phone, but not sent')}
           detail={problem.message}
         >
-          <Button small kind="quiet" title="Send again" onPress={() => report.edit(tryAgain)} />
+          <Button
+            small
+            kind="quiet"
+            title={t('Send again')}
+            onPress={() => report.edit(tryAgain)}
+          />
         </Callout>
       )}
     </>
@@ -111,7 +119,7 @@ export function FaultNotice({ entry, onField }) {
     <Callout
       tone="bad"
       icon="alert-circle"
-      title="Check the full report"
+      title={t('Check the full report')}
       detail={fault[1]}
       onPress={() => onField(fault[0])}
     />

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { countedResult } from '@pelota/rules/results';
 import { useNavigation } from '@react-navigation/native';
 import { useRead } from '../../../api/hooks';
@@ -36,14 +37,14 @@ export function SignedReport({ entry, bundle, draft, edit }) {
       <Callout
         tone="good"
         icon="check-decagram"
-        title="Signed and recorded"
+        title={t('Signed and recorded')}
         detail={`${report.signerName} · ${showTime(report.signedAt)}`}
       />
       <Overruled {...{ entry, draft, edit }} />
       <RulingNotice match={ruled} />
       <MatchHero match={isSetAside ? ruled : match} />
       <WhereTheyStand match={match} format={bundle.format} />
-      <Section title="The record">
+      <Section title={t('The record')}>
         <Card>
           <ReportWords words={wordsOf(report, entry)} />
           <SignatureImage svg={report.signatureImage} />
@@ -51,12 +52,12 @@ export function SignedReport({ entry, bundle, draft, edit }) {
       </Section>
       <Button
         kind="quiet"
-        title="Download PDF"
+        title={t('Download PDF')}
         icon="file-download-outline"
         onPress={() => navigation.navigate('ReportPdf', { id: match.id })}
       />
       <Note centred>
-        A signed report cannot be changed. To correct it, ask the federation to reopen it.
+        {t('A signed report cannot be changed. To correct it, ask the federation to reopen it.')}
       </Note>
     </Page>
   );

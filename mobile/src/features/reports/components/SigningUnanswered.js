@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useEffect } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { Page } from '../../../components/Screen';
@@ -14,9 +15,11 @@ export function SigningUnanswered({ draftSync, bundle: { match } }) {
     <Page>
       <EmptyState
         icon="cloud-question"
-        title="Checking your signature"
-        line="It was sent, but no answer came. The report is safe, and opens as soon as there is a signal."
-        action={{ title: 'Check now', onPress: () => draftSync.fetchOne(match.id) }}
+        title={t('Checking your signature')}
+        line={t(
+          'It was sent, but no answer came. The report is safe, and opens as soon as there is a signal.',
+        )}
+        action={{ title: t('Check now'), onPress: () => draftSync.fetchOne(match.id) }}
       />
     </Page>
   );

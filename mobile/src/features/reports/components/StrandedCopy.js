@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -19,29 +20,29 @@ export function StrandedCopy({ entry, draftSync }) {
         icon="cloud-cancel"
         title={
           signed
-            ? `${problem.current.signerName} has signed this report`
-            : 'This draft cannot be sent'
+            ? t('{{signerName}} has signed this report', { signerName: problem.current.signerName })
+            : t('This draft cannot be sent')
         }
-        detail={`${signed ? 'Your unsent changes are not in it.' : problem.message} Your copy stays on this phone, to show to the federation.`}
+        detail={`${signed ? t('Your unsent changes are not in it.') : problem.message} Your copy stays on this phone, to show to the federation.`}
       />
       <Card>
-        <Text kind="strong">Your copy</Text>
+        <Text kind="strong">{t('Your copy')}</Text>
         <ReportWords words={wordsOf(content, entry)} />
       </Card>
       {signed && (
         <Card>
-          <Text kind="strong">As signed</Text>
+          <Text kind="strong">{t('As signed')}</Text>
           <ReportWords words={wordsOf(problem.current, entry)} />
         </Card>
       )}
-      <Button kind="danger" title="Discard my copy" onPress={() => setAsking(true)} />
+      <Button kind="danger" title={t('Discard my copy')} onPress={() => setAsking(true)} />
       {asking && (
         <Dialog
-          title="Discard your copy?"
-          line="Its unsent changes are on no other device."
+          title={t('Discard your copy?')}
+          line={t('Its unsent changes are on no other device.')}
           confirm={{
             kind: 'danger',
-            title: 'Discard',
+            title: t('Discard'),
             onPress: () => draftSync.discard(report.id),
           }}
           onClose={() => setAsking(false)}

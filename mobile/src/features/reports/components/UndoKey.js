@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -31,8 +32,8 @@ const TITLES = {
 };
 
 function titleOf({ kind, score } = {}) {
-  if (kind === 'quinze') return `Undo quinze ${score}`;
-  return score ? `Undo ${score}` : (TITLES[kind] ?? 'Undo');
+  if (kind === 'quinze') return t('Undo quinze {{score}}', { score });
+  return score ? t('Undo {{score}}', { score }) : (TITLES[kind] ?? t('Undo'));
 }
 
 /** Takes back the last thing done, and names it. */

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { contentOf } from '@pelota/rules/reportContent';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
@@ -12,7 +13,7 @@ function Versions({ entry, note, versions, onClose }) {
   const words = versions.map(({ content }) => wordsOf(contentOf(content), entry));
   const differs = ([heading]) => String(words[0][heading]) !== String(words[1][heading]);
   return (
-    <Sheet title="The two versions" onClose={onClose}>
+    <Sheet title={t('The two versions')} onClose={onClose}>
       <Page>
         <Note>{note}</Note>
         {versions.map(({ title, action }, index) => (

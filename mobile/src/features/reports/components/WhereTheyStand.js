@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { seatsFrom } from '@pelota/rules/onward';
 import { useNavigation } from '@react-navigation/native';
@@ -21,7 +22,7 @@ function Qualified({ seats, teamIds }) {
       key={stage.id}
       tone="good"
       icon="tournament"
-      title={`Qualified for ${stage.name}`}
+      title={t('Qualified for {{name}}', { name: stage.name })}
       detail={filled
         .filter(seat => seat.stage === stage)
         .map(seat => seat.name)
@@ -57,14 +58,16 @@ export function WhereTheyStand({ match, format }) {
   const { data: stages, copyFrom, error } = useList(listStages, id);
   return (
     <Section
-      title="Where they stand"
+      title={t('Where they stand')}
       link={{
-        title: bracketSlot === null ? 'Full table' : 'Bracket',
+        title: bracketSlot === null ? t('Full table') : t('Bracket'),
         onPress: () => navigation.push('Competition', { id, stageId }),
       }}
     >
       {stages && <Standing match={match} format={format} stages={stages} />}
-      {Boolean(copyFrom || error) && <Note>The table shows when there is a connection.</Note>}
+      {Boolean(copyFrom || error) && (
+        <Note>{t('The table shows when there is a connection.')}</Note>
+      )}
     </Section>
   );
 }

@@ -1,3 +1,4 @@
+import { messages } from '@pelota/rules/language';
 import { sameContent } from '@pelota/rules/reportContent';
 import { OFFLINE } from '../../../api/http';
 import { claimDrafts } from '../../../services/draftLock';
@@ -5,13 +6,13 @@ import { selectOnline } from '../../../state/deviceSlice';
 import { selectUser } from '../../../state/signInSlice';
 import { createBundleFetcher } from './bundleFetcher';
 import { draftFrom, isAnswer, isUnsent, reconcile } from './draft';
-import { syncChanged, entryChanged, selectEntries, selectUnstored } from './draftsSlice';
+import { entryChanged, selectEntries, selectUnstored, syncChanged } from './draftsSlice';
 import { openDraftStorage } from './draftStorage';
 import { createUploader } from './uploader';
 
-const NOT_AS_SHOWN = {
+const NOT_AS_SHOWN = messages({
   message: 'The report has changed, or was not accepted. Go back and check it before you sign.',
-};
+});
 
 /**
  * Where one user's reports are worked on. It keeps the store's drafts, the device and the server in

@@ -1,14 +1,15 @@
+import { messages, t } from '@pelota/rules/language';
 import { Card } from '../../../components/Card';
 import { Stepper } from '../../../components/Count';
 import { Section } from '../../../components/Section';
 import { Fault } from '../../../components/Text';
 import { type } from '../drafts/edits';
 
-const COUNTS = { ballsUsed: 'Balls used', ballsBroken: 'Balls broken' };
+const COUNTS = messages({ ballsUsed: 'Balls used', ballsBroken: 'Balls broken' });
 
 export function Balls({ report: { draft, edit }, errors }) {
   return (
-    <Section title="Balls">
+    <Section title={t('Balls')}>
       <Card>
         {Object.entries(COUNTS).map(([field, label]) => (
           <Stepper

@@ -1,4 +1,5 @@
 import { SIDES } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { sideOf } from '@pelota/rules/matches';
 import { ENDING_TITLES } from '@pelota/rules/reportText';
 import { ChoiceField } from '../../../components/Choices';
@@ -10,11 +11,11 @@ const ENDINGS = Object.entries(ENDING_TITLES).map(([value, title]) => ({ value, 
 export function Ending({ report: { bundle, draft, edit }, errors }) {
   const { ending, winner } = draft.content;
   const winners = SIDES.map(side => ({ value: side, title: sideOf(bundle.match, side).name }));
-  if (ending === 'walkover') winners.push({ value: null, title: 'Neither side came' });
+  if (ending === 'walkover') winners.push({ value: null, title: t('Neither side came') });
   return (
-    <Section title="Ending">
+    <Section title={t('Ending')}>
       <ChoiceField
-        label="How the match ended"
+        label={t('How the match ended')}
         options={ENDINGS}
         value={ending}
         error={errors.ending}
@@ -22,7 +23,7 @@ export function Ending({ report: { bundle, draft, edit }, errors }) {
       />
       {ending !== 'played' && (
         <ChoiceField
-          label="Winner"
+          label={t('Winner')}
           options={winners}
           value={winner}
           error={errors.winner}

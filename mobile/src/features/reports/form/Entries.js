@@ -1,5 +1,6 @@
 // The parts that substitutions and timeouts share.
 import { maxSets } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { teamIdsOf, teamName } from '@pelota/rules/matches';
 import { entryWriters, namesFrom } from '@pelota/rules/reportText';
 import { scoreboard } from '@pelota/rules/scoring';
@@ -22,13 +23,13 @@ export function EntryList({ report, errors, name, noun, Editor, detailOf }) {
     <Section
       title={capitalise(name)}
       link={{
-        title: 'Add',
-        label: `Add ${noun}`,
+        title: t('Add'),
+        label: t('Add {{noun}}', { noun }),
         icon: 'plus',
         onPress: () => setEditing(items.length),
       }}
     >
-      {!items.length && <Note>None.</Note>}
+      {!items.length && <Note>{t('None.')}</Note>}
       {items.map((item, index) => (
         <RowCard
           key={index}
@@ -71,7 +72,7 @@ export function useEntryForm({ report, index, onClose }, name) {
 
 export const TeamChoice = ({ match, ...props }) => (
   <ChoiceField
-    label="Side"
+    label={t('Side')}
     options={teamIdsOf(match).map(value => ({ value, title: teamName(match, value) }))}
     {...props}
   />
@@ -80,14 +81,14 @@ export const TeamChoice = ({ match, ...props }) => (
 export function SetChoice({ format, ...props }) {
   const options = Array.from({ length: maxSets(format) }, (_, index) => ({
     value: index + 1,
-    title: `Set ${index + 1}`,
+    title: t('Set {{number}}', { number: index + 1 }),
   }));
-  return options.length > 1 ? <ChoiceField label="Set" options={options} {...props} /> : null;
+  return options.length > 1 ? <ChoiceField label={t('Set')} options={options} {...props} /> : null;
 }
 
 export const EntryButtons = ({ form, complete = true }) => (
   <>
-    <Button title="Save" disabled={!complete} onPress={form.save} />
-    {form.remove && <Button small kind="danger" title="Remove" onPress={form.remove} />}
+    <Button title={t('Save')} disabled={!complete} onPress={form.save} />
+    {form.remove && <Button small kind="danger" title={t('Remove')} onPress={form.remove} />}
   </>
 );

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -21,35 +22,35 @@ export function Incidents({ report, errors }) {
   }
   return (
     <Section
-      title="Incidents"
+      title={t('Incidents')}
       link={{
-        title: 'Add',
-        label: 'Add incident',
+        title: t('Add'),
+        label: t('Add incident'),
         icon: 'plus',
         onPress: () => report.edit(addIncident(Date.now())),
       }}
     >
-      {!items.length && <Note>None.</Note>}
+      {!items.length && <Note>{t('None.')}</Note>}
       {items.map(({ minute, text }, index) => (
         <Card key={index}>
           <View style={layout.wrap}>
-            <Text kind="name">Minute</Text>
+            <Text kind="name">{t('Minute')}</Text>
             <CountBox
-              label={`Incident ${index + 1}, minute`}
+              label={t('Incident {{number}}, minute', { number: index + 1 })}
               value={minute}
               onChange={value => put(index, { minute: value })}
             />
             <View style={layout.grow} />
             <Button
               kind="link"
-              title="Remove"
-              label={`Remove incident ${index + 1}`}
+              title={t('Remove')}
+              label={t('Remove incident {{number}}', { number: index + 1 })}
               onPress={() => (text.trim() ? setRemoving : remove)(index)}
             />
           </View>
           <Field
             multiline
-            label={`Incident ${index + 1}: what happened`}
+            label={t('Incident {{number}}: what happened', { number: index + 1 })}
             maxLength={LIMITS.incidentText}
             value={text}
             error={errors[`incidents.${index}`]}
@@ -59,9 +60,9 @@ export function Incidents({ report, errors }) {
       ))}
       {removing !== null && (
         <Dialog
-          title="Remove this incident?"
-          line="Its text will be lost."
-          confirm={{ kind: 'danger', title: 'Remove', onPress: confirmRemoval }}
+          title={t('Remove this incident?')}
+          line={t('Its text will be lost.')}
+          confirm={{ kind: 'danger', title: t('Remove'), onPress: confirmRemoval }}
           onClose={() => setRemoving(null)}
         />
       )}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { fold, hasWords } from '@pelota/rules/text';
 import { useState } from 'react';
 import { useDebounce } from 'use-debounce';
@@ -39,7 +40,7 @@ export function PlayerChoice({ report, teamId, taken, onChoose }) {
   }
   return (
     <>
-      <OptionSearch label="Search all players" value={typed} onChange={setTyped} />
+      <OptionSearch label={t('Search all players')} value={typed} onChange={setTyped} />
       <OptionList
         options={offered.map(player => ({
           value: player.userId,
@@ -48,8 +49,8 @@ export function PlayerChoice({ report, teamId, taken, onChoose }) {
         }))}
         none={
           found.error
-            ? 'Players of other clubs can be found once there is a signal.'
-            : 'Nobody else is listed. Search by name.'
+            ? t('Players of other clubs can be found once there is a signal.')
+            : t('Nobody else is listed. Search by name.')
         }
         onChange={choose}
       />

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { signingErrors } from '@pelota/rules/reportChecks';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
@@ -75,16 +76,16 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
       <Footer>
         {saved === draft.content &&
           (firstFault ? (
-            <Fault>Nothing is lost, but a marked field needs correcting.</Fault>
+            <Fault>{t('Nothing is lost, but a marked field needs correcting.')}</Fault>
           ) : (
             <Note role="status" centred>
-              Draft saved.
+              {t('Draft saved.')}
             </Note>
           ))}
         {draft.steps.length > 0 && <UndoKey {...report} />}
         <View style={layout.row}>
-          <Button small kind="quiet" title="Save draft" style={layout.grow} onPress={save} />
-          <Button small title="Sign" icon="draw-pen" style={layout.grow} onPress={onSign} />
+          <Button small kind="quiet" title={t('Save draft')} style={layout.grow} onPress={save} />
+          <Button small title={t('Sign')} icon="draw-pen" style={layout.grow} onPress={onSign} />
         </View>
       </Footer>
     </>

@@ -1,4 +1,5 @@
 import { SIDES, maxSets } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { sideOf } from '@pelota/rules/matches';
 import { newSet } from '@pelota/rules/scoring';
@@ -19,21 +20,23 @@ export function Sets({ report, errors }) {
   const { items, put, remove } = listOf(report, 'sets');
   return (
     <Section
-      title="Sets and games"
+      title={t('Sets and games')}
       link={
         items.length < maxSets(format) && {
-          title: 'Add set',
+          title: t('Add set'),
           icon: 'plus',
           onPress: () => put(items.length, newSet(format)),
         }
       }
     >
-      {!items.length && <Note>Score on the scoreboard, or add each set and type its score.</Note>}
+      {!items.length && (
+        <Note>{t('Score on the scoreboard, or add each set and type its score.')}</Note>
+      )}
       {hasQuinzesInPlay(report.draft) && (
-        <Note>Correcting the games keeps the quinzes of the game in play.</Note>
+        <Note>{t('Correcting the games keeps the quinzes of the game in play.')}</Note>
       )}
       {items.map((set, index) => {
-        const name = `Set ${index + 1}`;
+        const name = t('Set {{number}}', { number: index + 1 });
         const error = errors[`sets.${index}`];
         return (
           <Card key={index}>
@@ -43,8 +46,8 @@ export function Sets({ report, errors }) {
               </Text>
               <Button
                 kind="link"
-                title="Remove"
-                label={`Remove set ${index + 1}`}
+                title={t('Remove')}
+                label={t('Remove set {{number}}', { number: index + 1 })}
                 onPress={() => remove(index)}
               />
             </View>
@@ -65,7 +68,7 @@ export function Sets({ report, errors }) {
             <Field
               slim
               multiline
-              label={`${name} games (optional)`}
+              label={t('{{name}} games (optional)', { name })}
               maxLength={LIMITS.games}
               value={set.games}
               onChange={games => put(index, { games }, { kind: 'games', key: `games.${index}` })}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { teamIdsOf, teamName } from '@pelota/rules/matches';
 import { namesFrom } from '@pelota/rules/reportText';
 import { useState } from 'react';
@@ -25,7 +26,7 @@ function Starter({ players, starter: { userId, teamId }, error, onRemove }) {
         {Boolean(marks) && <Note tone="caution">{marks}</Note>}
         <Fault>{error}</Fault>
       </View>
-      <IconButton icon="close" label={`Remove ${name}`} onPress={onRemove} />
+      <IconButton icon="close" label={t('Remove {{name}}', { name })} onPress={onRemove} />
     </View>
   );
 }
@@ -35,7 +36,7 @@ export function Starters({ report, errors }) {
   const { items, put, remove } = listOf(report, 'starters');
   const [addingTo, setAddingTo] = useState(null);
   return (
-    <Section title="Starters">
+    <Section title={t('Starters')}>
       {teamIdsOf(match).map(teamId => (
         <Card key={teamId}>
           <Text kind="tag" tone="brand">
@@ -58,8 +59,8 @@ export function Starters({ report, errors }) {
               small
               kind="quiet"
               icon="plus"
-              title="Add starter"
-              label={`Add starter for ${teamName(match, teamId)}`}
+              title={t('Add starter')}
+              label={t('Add starter for {{team}}', { team: teamName(match, teamId) })}
               onPress={() => setAddingTo(teamId)}
             />
           )}
@@ -67,7 +68,10 @@ export function Starters({ report, errors }) {
       ))}
       <Fault>{errors.starters}</Fault>
       {addingTo && (
-        <Sheet title={`Starter for ${teamName(match, addingTo)}`} onClose={() => setAddingTo(null)}>
+        <Sheet
+          title={t('Starter for {{team}}', { team: teamName(match, addingTo) })}
+          onClose={() => setAddingTo(null)}
+        >
           <PlayerChoice
             report={report}
             teamId={addingTo}

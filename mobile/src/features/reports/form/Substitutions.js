@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { onCourt, playersIn } from '@pelota/rules/reportContent';
 import { namesFrom } from '@pelota/rules/reportText';
 import { useState } from 'react';
@@ -28,7 +29,7 @@ export function SubstitutionSheet(props) {
 
   return (
     <Sheet
-      title={choosing ? 'Coming on' : 'Substitution'}
+      title={choosing ? t('Coming on') : t('Substitution')}
       onClose={choosing ? () => setChoosing(false) : onClose}
     >
       {choosing ? (
@@ -50,14 +51,14 @@ export function SubstitutionSheet(props) {
           />
           <SetChoice format={format} value={set} onChange={value => form.change({ set: value })} />
           <ChoiceField
-            label="Going off"
+            label={t('Going off')}
             options={playing.map(value => ({ value, title: nameOf(value) }))}
             value={outId}
-            error={!playing.length && "Add this side's starters first."}
+            error={!playing.length && t("Add this side's starters first.")}
             onChange={value => form.change({ outId: value })}
           />
           <ChosenField
-            label="Coming on"
+            label={t('Coming on')}
             title={inId ? nameOf(inId) : undefined}
             onPress={() => setChoosing(true)}
           />

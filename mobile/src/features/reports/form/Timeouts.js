@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { timeoutWarnings } from '@pelota/rules/timeouts';
 import { Page } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
@@ -8,7 +9,7 @@ function TimeoutSheet(props) {
   const { match, format } = props.report.bundle;
   const form = useEntryForm(props, 'timeouts');
   return (
-    <Sheet title="Timeout" onClose={props.onClose}>
+    <Sheet title={t('Timeout')} onClose={props.onClose}>
       <Page>
         <TeamChoice
           match={match}

@@ -1,12 +1,13 @@
+import { messages, t } from '@pelota/rules/language';
 import { TimeField } from '../../../components/DateFields';
 import { Section } from '../../../components/Section';
 import { type } from '../drafts/edits';
 
-const TIMES = { startedAt: 'Started (optional)', endedAt: 'Ended (optional)' };
+const TIMES = messages({ startedAt: 'Started (optional)', endedAt: 'Ended (optional)' });
 
 export function Times({ report: { bundle, draft, edit }, errors }) {
   return (
-    <Section title="Times">
+    <Section title={t('Times')}>
       {Object.entries(TIMES).map(([field, label]) => (
         <TimeField
           key={field}

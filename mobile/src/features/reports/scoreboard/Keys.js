@@ -1,4 +1,5 @@
 import { SIDES } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { sideOf } from '@pelota/rules/matches';
 import { hasQuinzes } from '@pelota/rules/quinzes';
 import { memo } from 'react';
@@ -17,7 +18,7 @@ const useKeyHeight = () => Math.max(96, Math.min(240, (useWindowDimensions().hei
 export const PointKeys = memo(({ bundle: { match, format }, redSide, onRally }) => {
   const height = useKeyHeight();
   const tall = height > 150;
-  const title = hasQuinzes(format) ? 'Quinze' : '+1';
+  const title = hasQuinzes(format) ? t('Quinze') : '+1';
   return (
     <View style={layout.row}>
       {SIDES.map(side => {
@@ -71,7 +72,7 @@ export function GameKey({ match, side, redSide, onPress }) {
         +5
       </Text>
       <Text size={11} weight="Medium" tone={tone}>
-        Game
+        {t('Game')}
       </Text>
     </Touch>
   );
@@ -83,7 +84,7 @@ export function SignKey({ onPress }) {
     <Touch style={[styles.sign, { height: useKeyHeight() }]} onPress={onPress}>
       <Icon name="draw-pen" size={36} tone="onBrand" />
       <Text size={28} weight="ExtraBold" tone="onBrand">
-        Sign
+        {t('Sign')}
       </Text>
     </Touch>
   );

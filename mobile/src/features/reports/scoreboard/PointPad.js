@@ -1,4 +1,5 @@
 import { SIDES } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { hasQuinzes } from '@pelota/rules/quinzes';
 import { hasPoint } from '@pelota/rules/reportContent';
 import { isToday } from 'date-fns/isToday';
@@ -65,9 +66,12 @@ export function PointPad({ report: { bundle, draft, edit }, over, onSign }) {
       )}
       {waiting && (
         <Dialog
-          title="This is not today's match"
-          line={`It is set for ${showTime(scheduledAt)}. A point starts it, which closes its lineups and date changes.`}
-          confirm={{ title: 'Score it now', onPress: confirm }}
+          title={t("This is not today's match")}
+          line={t(
+            'It is set for {{time}}. A point starts it, which closes its lineups and date changes.',
+            { time: showTime(scheduledAt) },
+          )}
+          confirm={{ title: t('Score it now'), onPress: confirm }}
           onClose={() => setWaiting(null)}
         />
       )}

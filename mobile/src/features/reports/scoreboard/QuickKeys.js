@@ -1,4 +1,5 @@
 import { SIDES } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { sideOf } from '@pelota/rules/matches';
 import { timeoutsTaken } from '@pelota/rules/timeouts';
 import { memo } from 'react';
@@ -17,8 +18,8 @@ function TimeoutKey({ bundle: { match, format }, side, redSide, set, timeouts, e
     <QuickKey
       icon="timer-pause-outline"
       tone={colourOf(side, redSide).tone}
-      title="Timeout"
-      label={`Timeout for ${name}`}
+      title={t('Timeout')}
+      label={t('Timeout for {{name}}', { name })}
       count={format.timeoutsPerSet === undefined ? taken : `${taken}/${format.timeoutsPerSet}`}
       onPress={() => {
         ignoreSecondTap();
@@ -37,19 +38,19 @@ export const QuickKeys = memo(
         {home}
         <QuickKey
           icon={<Ball size={20} />}
-          title="Broken ball"
+          title={t('Broken ball')}
           count={ballsBroken}
           onPress={() => edit(breakBall)}
         />
         <QuickKey
           icon="account-switch"
-          title="Substitute"
+          title={t('Substitute')}
           count={substitutions.length}
           onPress={() => onSubstitute(true)}
         />
         <QuickKey
           icon="flag-outline"
-          title="Incident"
+          title={t('Incident')}
           count={incidents.length}
           onPress={() => {
             ignoreSecondTap();

@@ -1,4 +1,5 @@
 import { SIDES, maxSets, setTarget } from '@pelota/rules/formats';
+import { messages, t } from '@pelota/rules/language';
 import { scoreLine, sideOf } from '@pelota/rules/matches';
 import { hasQuinzes, hasVal, quinzeCall } from '@pelota/rules/quinzes';
 import { scoreboard } from '@pelota/rules/scoring';
@@ -15,26 +16,26 @@ import { quinzesOf } from '../drafts/quinzes';
 import { colourOf } from './sides';
 import { TimeoutClock, runningTimeout } from './TimeoutClock';
 
-const CHANCES = { set: 'Set point', match: 'Match point' };
+const CHANCES = messages({ set: 'Set point', match: 'Match point' });
 const TALL_SCREEN = 720;
 
 function callOf({ winner, chances, over }, quinzes, match) {
-  if (winner) return `Won by ${sideOf(match, winner).name}`;
-  if (over) return 'Check the sets in the full report';
+  if (winner) return t('Won by {{name}}', { name: sideOf(match, winner).name });
+  if (over) return t('Check the sets in the full report');
   const close = SIDES.filter(side => chances[side] && (!quinzes || hasVal(quinzes, side)));
   if (close.length === 2 && chances.home === chances.away)
-    return `${CHANCES[chances.home]} for both`;
+    return t('{{chances}} for both', { chances: CHANCES[chances.home] });
   return close.map(side => `${CHANCES[chances[side]]}: ${sideOf(match, side).name}`).join(' · ');
 }
 
 /** "Sent" speaks of the report, so officials who share a match are told what it leaves out. */
 function hintOf({ format, officials }, draft) {
   if (!draft.content.sets.length && !draft.quinzes && !draft.redSide)
-    return 'Tap the side that scores';
+    return t('Tap the side that scores');
   if (officials.length < 2) return null;
   return hasQuinzes(format)
-    ? 'Quinzes and colors stay on this phone.'
-    : 'Colors stay on this phone.';
+    ? t('Quinzes and colors stay on this phone.')
+    : t('Colors stay on this phone.');
 }
 
 const Caption = memo(({ call, hint }) => (
@@ -64,7 +65,7 @@ const SideScore = memo(({ colour, points, tall }) => (
 
 function Quinzes({ quinzes, redSide, tall }) {
   const [home, away] = SIDES.map(side => quinzeCall(quinzes[side]));
-  const label = `Quinzes: ${home}-${away}`;
+  const label = t('Quinzes: {{home}}-{{away}}', { home, away });
   useAnnouncement(label, { interrupts: true });
   return (
     <View accessible role="status" aria-label={label} style={styles.quinzes}>
@@ -84,10 +85,10 @@ function Quinzes({ quinzes, redSide, tall }) {
 }
 
 const SwapKey = memo(({ edit }) => (
-  <Touch label="Swap red and blue" style={styles.swap} onPress={() => edit(swapColours)}>
+  <Touch label={t('Swap red and blue')} style={styles.swap} onPress={() => edit(swapColours)}>
     <Icon name="swap-horizontal" size={20} />
     <Text size={11} weight="Medium" tone="muted">
-      Swap
+      {t('Swap')}
     </Text>
   </Touch>
 ));
@@ -103,7 +104,7 @@ export const ScorePanel = memo(({ matchId }) => {
   const call = callOf(board, quinzes, match);
   const inSets = maxSets(format) > 1;
   const earlier = scoreLine({ sets: sets.slice(0, board.index) });
-  const score = `Score: ${board.set.home}-${board.set.away}`;
+  const score = t('Score: {{home}}-{{away}}', { home: board.set.home, away: board.set.away });
   useAnnouncement(call ? `${score}. ${call}` : score, { interrupts: true });
   const [home, away] = SIDES.map(side => (
     <SideScore key={side} colour={colourOf(side, redSide)} points={board.set[side]} tall={tall} />

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { ENDING_TITLES } from '@pelota/rules/reportText';
 import { scoreboard } from '@pelota/rules/scoring';
 import { useIsFocused } from '@react-navigation/native';
@@ -40,7 +41,9 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
           <RecentEvents steps={draft.steps} redSide={redSide} />
         ) : (
           <Note centred>
-            {ENDING_TITLES[ending]}. To score again, change the ending in the full report.
+            {t('{{titles}}. To score again, change the ending in the full report.', {
+              titles: ENDING_TITLES[ending],
+            })}
           </Note>
         )}
         <QuickKeys

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { sideOf } from '@pelota/rules/matches';
 import { timeoutWarnings, timeoutsTaken } from '@pelota/rules/timeouts';
 import { useEffect, useState } from 'react';
@@ -44,7 +45,7 @@ export function TimeoutClock({ bundle: { match, format }, draft, step, tall, chi
         {warning && shown ? (
           <Note tone="caution">{warning.message}</Note>
         ) : (
-          <Text kind="label">{shown ? `Timeout for ${name}` : 'Time is up'}</Text>
+          <Text kind="label">{shown ? t('Timeout for {{name}}', { name }) : t('Time is up')}</Text>
         )}
       </View>
       <Text role="timer" size={tall ? 30 : 20} tone={tone} style={styles.time}>

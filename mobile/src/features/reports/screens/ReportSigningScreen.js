@@ -1,4 +1,5 @@
 import { eligibilityMarks } from '@pelota/rules/eligibility';
+import { t } from '@pelota/rules/language';
 import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
 import { signingErrors } from '@pelota/rules/reportChecks';
 import { countedResult } from '@pelota/rules/results';
@@ -56,7 +57,10 @@ function Summary({ navigation, id }) {
   const begin = () =>
     setSigning({
       content,
-      statement: `${matchTitle(result)}: ${outcomeLine(result)} (${scoreLine(result)}). Once signed, it counts and cannot be changed.`,
+      statement: t(
+        '{{match}}: {{outcomeLine}} ({{score}}). Once signed, it counts and cannot be changed.',
+        { match: matchTitle(result), outcomeLine: outcomeLine(result), score: scoreLine(result) },
+      ),
     });
   return (
     <>
@@ -65,7 +69,7 @@ function Summary({ navigation, id }) {
         {result ? (
           <Outcome result={result} format={bundle.format} />
         ) : (
-          <Section title="Before you can sign">
+          <Section title={t('Before you can sign')}>
             {missing.map(([field, message]) => (
               <Callout
                 key={field}
@@ -82,8 +86,10 @@ function Summary({ navigation, id }) {
           <Callout
             tone="caution"
             icon="calendar-alert"
-            title="This is not today's match"
-            detail={`It is set for ${showTime(bundle.match.scheduledAt)}. Check that it is the right one.`}
+            title={t("This is not today's match")}
+            detail={t('It is set for {{time}}. Check that it is the right one.', {
+              time: showTime(bundle.match.scheduledAt),
+            })}
           />
         )}
         <LineupDifferences {...report} />
@@ -97,9 +103,11 @@ function Summary({ navigation, id }) {
         </Card>
       </Page>
       <Footer>
-        <Fault>{!online && 'Connection needed to sign. The report is kept on this phone.'}</Fault>
+        <Fault>
+          {!online && t('Connection needed to sign. The report is kept on this phone.')}
+        </Fault>
         <Button
-          title="Add my signature"
+          title={t('Add my signature')}
           icon="draw-pen"
           disabled={!result || !online || Boolean(draft.problem)}
           onPress={begin}
@@ -122,7 +130,7 @@ export function ReportSigningScreen({ navigation, route }) {
   return (
     <ReportGate matchId={route.params.id}>
       {({ match }) => (
-        <Screen title="Check and sign" subtitle={matchTitle(match)}>
+        <Screen title={t('Check and sign')} subtitle={matchTitle(match)}>
           <Summary navigation={navigation} id={match.id} />
         </Screen>
       )}

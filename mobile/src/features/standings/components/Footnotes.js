@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { describeRuling } from '@pelota/rules/rulings';
 import { plural } from '@pelota/rules/text';
@@ -21,9 +22,9 @@ export const footnotesOf = (rulings, teamId) =>
 /** What a row says of the rulings on its team, if there are any. */
 export function RulingMarks({ row: { withdrawn, deducted }, footnotes }) {
   const marks = [
-    withdrawn && 'Withdrawn',
+    withdrawn && t('Withdrawn'),
     deducted > 0 && `${plural(deducted, 'point')} deducted`,
-    footnotes && `Ruling ${footnotes}`,
+    footnotes && t('Ruling {{footnotes}}', { footnotes }),
   ].filter(Boolean);
   return marks.length ? <Note tone="caution">{marks.join(' · ')}</Note> : null;
 }
@@ -33,7 +34,7 @@ export function Footnotes({ rulings }) {
   return (
     <Card edge="caution">
       <Text kind="tag" tone="caution">
-        Rulings
+        {t('Rulings')}
       </Text>
       {rulings.map((ruling, index) => (
         <View key={ruling.id}>

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { signed } from '@pelota/rules/tableText';
 import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { memo, useState } from 'react';
@@ -59,13 +60,17 @@ function Row({ row, table, prospect, footnotes, followed, onFollow, striped, nar
               {row.name}
             </Text>
             {prospect?.sure === 'qualified' && (
-              <Note tone="good">Through to {prospect.stage.name}</Note>
+              <Note tone="good">{t('Through to {{name}}', { name: prospect.stage.name })}</Note>
             )}
             <RulingMarks row={row} footnotes={footnotes} />
           </ProfileLink>
         </View>
         <TouchPicture
-          label={`${row.name}: place ${row.place}, ${columns.map(column => `${column.word} ${column.of(row)}`).join(', ')}`}
+          label={t('{{name}}: place {{place}}, {{list}}', {
+            name: row.name,
+            place: row.place,
+            list: columns.map(column => `${column.word} ${column.of(row)}`).join(', '),
+          })}
           aria-expanded={open}
           pictureStyle={[styles.line, styles.figures]}
           onPress={() => setOpen(!open)}
@@ -119,7 +124,7 @@ function Row({ row, table, prospect, footnotes, followed, onFollow, striped, nar
             <Button
               small
               kind="quiet"
-              title={followed ? 'Stop following' : 'Follow in this competition'}
+              title={followed ? t('Stop following') : t('Follow in this competition')}
               onPress={() => onFollow(followed ? null : row.teamId)}
             />
           )}
@@ -157,7 +162,7 @@ export const StandingsRow = memo(({ row, table, index, count, ...marks }) => {
   return (
     <View style={[styles.table, index === 0 && styles.first, index === count - 1 && styles.last]}>
       {index === 0 && (
-        <Head table={table} entrant={row.playerId ? 'Player' : 'Team'} narrow={narrow} />
+        <Head table={table} entrant={row.playerId ? t('Player') : t('Team')} narrow={narrow} />
       )}
       <Row {...marks} row={row} table={table} striped={index % 2 === 1} narrow={narrow} />
     </View>

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { onwardLines } from '@pelota/rules/onward';
 import { groupTitle, sourceTitle } from '@pelota/rules/stageText';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +25,7 @@ const Awaited = ({ source }) => (
   <View style={styles.awaited}>
     <Icon name="timer-sand" size={16} tone="faint" />
     <Text kind="cell" tone="muted" style={layout.shrink}>
-      {source ? sourceTitle(source) : 'To be decided'}
+      {source ? sourceTitle(source) : t('To be decided')}
     </Text>
   </View>
 );
@@ -36,7 +37,13 @@ function linesOf(rows, stage, seats, marksOf) {
     const isOn = rows.some(({ row }) => row.stillIn);
     const titleLine = ({ row, count }) => [
       `title ${row.stillIn}`,
-      <Section title={row.stillIn ? `Still in (${count})` : `Out (${count})`} />,
+      <Section
+        title={
+          row.stillIn
+            ? t('Still in ({{total}})', { total: count })
+            : t('Out ({{total}})', { total: count })
+        }
+      />,
     ];
     return rows.flatMap(props =>
       isOn && !props.index ? [titleLine(props), rowLine(props)] : [rowLine(props)],
@@ -77,12 +84,12 @@ export function StandingsTab({ competition, stages, stage: shown, followedId, on
       <Footnotes rulings={rulings} />
       <Note>
         {competition.format.setsToWin > 1
-          ? "SD is set difference and PD points difference. Tap a row's figures for the rest."
-          : "PD is points difference. Tap a row's figures for the rest."}
+          ? t("SD is set difference and PD points difference. Tap a row's figures for the rest.")
+          : t("PD is points difference. Tap a row's figures for the rest.")}
       </Note>
       <Note tone="faint">
         {!stage && stages.length > 1
-          ? 'Every team, by how far it went, with its figures from all stages.'
+          ? t('Every team, by how far it went, with its figures from all stages.')
           : orderNote(competition, !stage)}
       </Note>
     </>
@@ -94,7 +101,7 @@ export function StandingsTab({ competition, stages, stage: shown, followedId, on
       keyOf={([key]) => key}
       header={
         competition.championName && (
-          <Callout icon="trophy" title={competition.championName} detail="Champion" />
+          <Callout icon="trophy" title={competition.championName} detail={t('Champion')} />
         )
       }
       footer={footer}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { explainTie } from '@pelota/rules/tableText';
 import { plural } from '@pelota/rules/text';
 import { StyleSheet, View } from 'react-native';
@@ -25,7 +26,9 @@ function Tie({ tie, teamId: ownId, table }) {
           </View>
         );
       })}
-      {teams.length > named.length && <Note>And {teams.length - named.length} more.</Note>}
+      {teams.length > named.length && (
+        <Note>{t('And {{number}} more.', { number: teams.length - named.length })}</Note>
+      )}
     </View>
   );
 }

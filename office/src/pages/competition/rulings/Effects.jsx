@@ -1,6 +1,7 @@
+import { ordinal, t } from '@pelota/rules/language';
 import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
 import { groupTitle, roundTitle } from '@pelota/rules/stageText';
-import { ordinal, plural } from '@pelota/rules/text';
+import { plural } from '@pelota/rules/text';
 import { useEffect, useRef, useState } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
@@ -8,17 +9,17 @@ import { useSend } from '../../../api.js';
 import { Rows } from '../../../parts/Table.jsx';
 
 function figures(row) {
-  if (!row) return 'Not in it';
+  if (!row) return t('Not in it');
   const line = `${ordinal(row.place)}, ${plural(row.points, 'point')} from ${row.played}`;
   return row.withdrawn ? `${line} (withdrawn)` : line;
 }
 
 function state(match) {
-  if (match.calledOff) return 'Will not be played';
-  if (match.annulled) return 'Does not count';
+  if (match.calledOff) return t('Will not be played');
+  if (match.annulled) return t('Does not count');
   return match.ending
     ? `${matchTitle(match)}: ${outcomeLine(match)}, ${scoreLine(match)}`
-    : `${matchTitle(match)}: to be played`;
+    : t('{{match}}: to be played', { match: matchTitle(match) });
 }
 
 const ROWS = {
@@ -54,25 +55,25 @@ export function Effects({ route, body }) {
   useEffect(() => setValue('digest', digest), [setValue, digest]);
 
   if (!body) return null;
-  if (answer.asked !== typed) return <p aria-busy="true">Working out what this changes</p>;
+  if (answer.asked !== typed) return <p aria-busy="true">{t('Working out what this changes')}</p>;
   if (answer.error) return <p role="alert">{answer.error.message}</p>;
   const { rows, matches, champion } = answer.effects;
   return (
     <div>
-      <h3>What this changes</h3>
+      <h3>{t('What this changes')}</h3>
       {champion && (
         <p>
           <strong>
             {champion.name
-              ? `${champion.name} becomes champion.`
-              : 'There is no longer a champion.'}
+              ? t('{{name}} becomes champion.', { name: champion.name })
+              : t('There is no longer a champion.')}
           </strong>
         </p>
       )}
       {rows.length > 0 && <Rows rows={rows} columns={ROWS} />}
       {matches.length > 0 && <Rows rows={matches} columns={MATCHES} />}
       {!rows.length && !matches.length && (
-        <p className="quiet">No place, points or match changes for now.</p>
+        <p className="quiet">{t('No place, points or match changes for now.')}</p>
       )}
     </div>
   );

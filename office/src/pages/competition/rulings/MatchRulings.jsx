@@ -1,4 +1,5 @@
 import { SIDES, maxSets } from '@pelota/rules/formats';
+import { t } from '@pelota/rules/language';
 import { matchTitle, sideOf, teamIdsOf, teamName } from '@pelota/rules/matches';
 import { ENDING_TITLES, namesFrom } from '@pelota/rules/reportText';
 import { ofTeam } from '@pelota/rules/starters';
@@ -16,18 +17,18 @@ const asSeen = ({ id, homeTeamId, awayTeamId }) => ({ matchId: id, homeTeamId, a
 
 const Award = ({ match }) => (
   <RulingAction
-    name="Award"
-    title={`Award ${matchTitle(match)}`}
+    name={t('Award')}
+    title={t('Award {{match}}', { match: matchTitle(match) })}
     competitionId={match.competitionId}
     termsOf={values =>
       values.winner && { kind: 'award', ...asSeen(match), winner: winnerIn(values) }
     }
   >
-    <p>It will count as a walkover. Any signed report stays as it is.</p>
+    <p>{t('It will count as a walkover. Any signed report stays as it is.')}</p>
     <Select
       name="winner"
-      label="Award it to"
-      options={[...sideOptions(match), [NEITHER, 'Neither side']]}
+      label={t('Award it to')}
+      options={[...sideOptions(match), [NEITHER, t('Neither side')]]}
     />
   </RulingAction>
 );
@@ -43,14 +44,14 @@ function PaperFields({ match, format }) {
   return (
     <>
       <div className="grid">
-        <Select name="ending" label="Ending" options={Object.entries(ENDING_TITLES)} />
+        <Select name="ending" label={t('Ending')} options={Object.entries(ENDING_TITLES)} />
         {ending !== 'played' && (
           <Select
             name="winner"
-            label="Winner"
+            label={t('Winner')}
             options={[
               ...sideOptions(match),
-              ...(ending === 'walkover' ? [[NEITHER, 'Neither side came']] : []),
+              ...(ending === 'walkover' ? [[NEITHER, t('Neither side came')]] : []),
             ]}
           />
         )}
@@ -60,7 +61,7 @@ function PaperFields({ match, format }) {
           <div key={side}>
             <People
               name={side}
-              label={`Starters of ${sideOf(match, side).name}`}
+              label={t('Starters of {{name}}', { name: sideOf(match, side).name })}
               memberRole="player"
             />
           </div>
@@ -72,7 +73,10 @@ function PaperFields({ match, format }) {
             <Whole
               key={side}
               name={`sets.${index}.${side}`}
-              label={`Set ${index + 1}, ${sideOf(match, side).name}`}
+              label={t('Set {{number}}, {{name}}', {
+                number: index + 1,
+                name: sideOf(match, side).name,
+              })}
               min={0}
               required={isBegun(typed?.[index])}
             />
@@ -109,9 +113,9 @@ function PaperResult({ bundle: { match, format, players, report } }) {
   }
   return (
     <RulingAction
-      name="Enter paper result"
-      title={`Result of ${matchTitle(match)}`}
-      button="Enter result"
+      name={t('Enter paper result')}
+      title={t('Result of {{match}}', { match: matchTitle(match) })}
+      button={t('Enter result')}
       competitionId={match.competitionId}
       initial={{ ending: 'played', home: startersOf('home'), away: startersOf('away') }}
       termsOf={termsOf}
@@ -130,8 +134,8 @@ function Replace({ match }) {
       .map(row => [row.teamId, row.name]);
   return (
     <RulingAction
-      name="Replace a team"
-      title={`Replace a team in ${matchTitle(match)}`}
+      name={t('Replace a team')}
+      title={t('Replace a team in {{match}}', { match: matchTitle(match) })}
       competitionId={match.competitionId}
       termsOf={({ teamId, byTeamId }) =>
         teamId && byTeamId && { kind: 'replacement', matchId: match.id, teamId, byTeamId }
@@ -139,16 +143,16 @@ function Replace({ match }) {
     >
       <Select
         name="teamId"
-        label="Team that leaves"
+        label={t('Team that leaves')}
         options={known.map(id => [id, teamName(match, id)])}
       />
       <SelectFrom
         name="byTeamId"
-        label="Team that takes its place"
+        label={t('Team that takes its place')}
         url={`/competitions/${match.competitionId}/standings`}
         toOptions={reserves}
       />
-      <p className="quiet">A reserve must first be added to the competition's teams.</p>
+      <p className="quiet">{t("A reserve must first be added to the competition's teams.")}</p>
     </RulingAction>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { useWatch } from 'react-hook-form';
 import { Input } from '../../../parts/fields.jsx';
@@ -25,7 +26,11 @@ export function RulingAction({
       {...action}
     >
       {children}
-      <Input name="reason" label="Reason, which everyone can read" maxLength={LIMITS.comment} />
+      <Input
+        name="reason"
+        label={t('Reason, which everyone can read')}
+        maxLength={LIMITS.comment}
+      />
       <Previewed route={route} termsOf={termsOf} isBegun={isBegun} />
     </Action>
   );

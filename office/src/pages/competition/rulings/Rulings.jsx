@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { RULING_TITLES, describeRuling } from '@pelota/rules/rulings';
 import { useList } from '../../../api.js';
 import { Part } from '../../../parts/Part.jsx';
@@ -7,7 +8,7 @@ import { RulingAction } from './RulingAction.jsx';
 
 export const Revoke = ({ ruling }) => (
   <RulingAction
-    name="Revoke ruling"
+    name={t('Revoke ruling')}
     route={`POST /staff/rulings/${ruling.id}/revoke`}
     termsOf={() => ({})}
   >
@@ -23,7 +24,12 @@ const COLUMNS = {
   Reason: 'reason',
   By: 'authorName',
   State: ruling =>
-    ruling.revokedAt ? `Revoked by ${ruling.revokerName}: ${ruling.revokeReason}` : 'Stands',
+    ruling.revokedAt
+      ? t('Revoked by {{revokerName}}: {{revokeReason}}', {
+          revokerName: ruling.revokerName,
+          revokeReason: ruling.revokeReason,
+        })
+      : t('Stands'),
 };
 
 const actions = ruling => !ruling.revokedAt && <Revoke ruling={ruling} />;
@@ -32,7 +38,7 @@ export function Rulings({ competitionId }) {
   const { data } = useList(`/staff/competitions/${competitionId}/rulings`);
   if (!data?.length) return null;
   return (
-    <Part title="Rulings">
+    <Part title={t('Rulings')}>
       <Rows rows={data} columns={COLUMNS} actions={actions} />
     </Part>
   );

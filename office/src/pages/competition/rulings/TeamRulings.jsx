@@ -1,4 +1,4 @@
-import { ordinal } from '@pelota/rules/text';
+import { ordinal, t } from '@pelota/rules/language';
 import { useController, useWatch } from 'react-hook-form';
 import { useList } from '../../../api.js';
 import { Select, Whole } from '../../../parts/fields.jsx';
@@ -14,9 +14,11 @@ function WithdrawalFields({ stages }) {
   const stageId = useWatch({ name: 'stageId' });
   return (
     <>
-      {stages.length > 1 && <Select name="stageId" label="Stage" options={namedOptions(stages)} />}
+      {stages.length > 1 && (
+        <Select name="stageId" label={t('Stage')} options={namedOptions(stages)} />
+      )}
       {stages.find(({ id }) => id === stageId)?.kind === 'groups' && (
-        <Select name="results" label="Its matches in the group" options={RESULTS} />
+        <Select name="results" label={t('Its matches in the group')} options={RESULTS} />
       )}
     </>
   );
@@ -32,8 +34,8 @@ export function Withdraw({ team, stages }) {
   const stage = seated.find(each => !each.finished) ?? seated.at(-1) ?? stages.at(-1);
   return (
     <RulingAction
-      name="Withdraw"
-      title={`Withdraw ${team.name}`}
+      name={t('Withdraw')}
+      title={t('Withdraw {{name}}', { name: team.name })}
       competitionId={team.competitionId}
       initial={{ stageId: stage.id, results: 'keep' }}
       termsOf={({ stageId, results }) =>
@@ -47,12 +49,12 @@ export function Withdraw({ team, stages }) {
 
 export const Deduct = ({ stage, row: { teamId, name } }) => (
   <RulingAction
-    name="Deduct"
-    title={`Deduct points from ${name}`}
+    name={t('Deduct')}
+    title={t('Deduct points from {{name}}', { name })}
     competitionId={stage.competitionId}
     termsOf={({ points }) => points && { kind: 'deduction', stageId: stage.id, teamId, points }}
   >
-    <Whole name="points" label="Points to deduct" min={1} />
+    <Whole name="points" label={t('Points to deduct')} min={1} />
   </RulingAction>
 );
 
@@ -81,8 +83,8 @@ function OrderFields({ teams }) {
 /** `teams` are all those that are level on points, as `{id, name}`, in their present order. */
 export const Order = ({ competitionId, stageId, teams }) => (
   <RulingAction
-    name="Set order"
-    title="Order the teams that are level on points"
+    name={t('Set order')}
+    title={t('Order the teams that are level on points')}
     competitionId={competitionId}
     initial={{ teamIds: teams.map(team => team.id) }}
     termsOf={({ teamIds }) => ({ kind: 'order', stageId, teamIds })}

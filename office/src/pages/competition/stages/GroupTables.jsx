@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { onwardLines, seatsFrom } from '@pelota/rules/onward';
 import { groupTitle, sourceTitle } from '@pelota/rules/stageText';
 import { signed } from '@pelota/rules/tableText';
@@ -15,7 +16,10 @@ const columnsFor = ({ format }, seats) => ({
   Lost: 'lost',
   ...(format.setsToWin > 1 && { 'Set difference': row => signed(setDifference(row)) }),
   'Points difference': row => signed(pointDifference(row)),
-  Points: row => (row.deducted ? `${row.points} (${row.deducted} deducted)` : row.points),
+  Points: row =>
+    row.deducted
+      ? t('{{points}} ({{deducted}} deducted)', { points: row.points, deducted: row.deducted })
+      : row.points,
   ...(seats.length > 0 && {
     'Through to': row => seats.find(seat => seat.teamId === row.teamId)?.stage.name,
   }),
@@ -46,7 +50,7 @@ export function GroupTables({ competition, stages, stage }) {
       .filter(seat => !seat.teamId && seat.source)
       .map(seat => sourceTitle(seat.source));
     return [
-      ...(awaited.length ? [`Waiting for: ${awaited.join('; ')}.`] : []),
+      ...(awaited.length ? [t('Waiting for: {{list}}.', { list: awaited.join('; ') })] : []),
       ...onwardLines(seats, group),
     ];
   };
@@ -62,7 +66,7 @@ export function GroupTables({ competition, stages, stage }) {
                 .map(row => ({ ...row, id: row.teamId }))}
               columns={columnsFor(competition, seats)}
               actions={competition.matchCount > 0 && (row => rulingsOn(row, stage, rows))}
-              empty="The table begins with the first entrant."
+              empty={t('The table begins with the first entrant.')}
             />
             <p className="quiet">{notesOf(own, index + 1).join(' ')}</p>
           </div>

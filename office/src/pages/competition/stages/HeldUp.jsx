@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { sourceTitle } from '@pelota/rules/stageText';
 import { Link } from 'react-router';
 import { useList } from '../../../api.js';
@@ -6,10 +7,12 @@ import { Rows } from '../../../parts/Table.jsx';
 import { Order } from '../rulings/TeamRulings.jsx';
 
 const CAUSES = {
-  level: names => `These are level, and no tiebreak parts them: ${names}.`,
-  twice: names => `${names} would be in the stage twice. Edit its entrants.`,
+  level: names => t('These are level, and no tiebreak parts them: {{names}}.', { names }),
+  twice: names => t('{{names}} would be in the stage twice. Edit its entrants.', { names }),
   open: () =>
-    'The matches that were entered have all been played. Mark their stage finished, or add the rest.',
+    t(
+      'The matches that were entered have all been played. Mark their stage finished, or add the rest.',
+    ),
 };
 
 const COLUMNS = {
@@ -31,7 +34,7 @@ export function HeldUp({ competitionId }) {
   );
   if (!rows?.length) return null;
   return (
-    <Part title="Stages held up">
+    <Part title={t('Stages held up')}>
       <Rows rows={rows} columns={COLUMNS} actions={actions} />
     </Part>
   );

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { scoreLine, sideOf } from '@pelota/rules/matches';
 import { useRead } from '../../../api.js';
 import { Loaded } from '../../../parts/Loaded.jsx';
@@ -26,7 +27,7 @@ export function Pairings({ competition, teams, stages, stage }) {
           <Rows
             rows={[...rounds.flatMap(round => round.ties), thirdPlace].filter(tie => tie?.matchId)}
             columns={COLUMNS}
-            empty="Too few teams reached this stage."
+            empty={t('Too few teams reached this stage.')}
           />
         </>
       )}

@@ -1,4 +1,5 @@
 import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/calendar';
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { stageTitle } from '@pelota/rules/stageText';
 import { plural } from '@pelota/rules/text';
@@ -81,8 +82,8 @@ function Preview({ competitionId, teams, existing, follows, latest }) {
             title={stage.typedName?.trim() || stageTitle(stage)}
             actions={
               <input
-                aria-label={`Another name for ${stageTitle(stage)}`}
-                placeholder="Another name (optional)"
+                aria-label={t('Another name for {{stage}}', { stage: stageTitle(stage) })}
+                placeholder={t('Another name (optional)')}
                 maxLength={LIMITS.label}
                 value={stage.typedName ?? ''}
                 onChange={({ target }) => edit(stage, { typedName: target.value })}
@@ -134,13 +135,13 @@ function PlanForm({ competition: { id, name }, teams, stages }) {
   }
 
   return (
-    <Part page title={follows ? 'Add a stage' : 'Plan the stages'}>
+    <Part page title={follows ? t('Add a stage') : t('Plan the stages')}>
       <p className="quiet">
         <Link to={`/competitions/${id}`}>{name}</Link> · {plural(teams.length, 'team')}. Nothing is
         stored until you save. Choosing an entrant that is in another slot swaps the two.
       </p>
       <Form
-        button="Save the plan"
+        button={t('Save the plan')}
         submit={save}
         onCancel={back}
         initial={{ ...START, lot, shape: follows ? 'knockout' : 'groups' }}

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { useWatch } from 'react-hook-form';
 import { Select, Time, Whole } from '../../../parts/fields.jsx';
 import { SeedFields, ThirdPlace } from '../Draw.jsx';
@@ -13,13 +14,17 @@ const FOLLOWING = [
   ['group', 'A further group'],
 ];
 
-const Legs = () => <Whole name="legs" label="Times that each pair meets" min={1} max={8} />;
+const Legs = () => <Whole name="legs" label={t('Times that each pair meets')} min={1} max={8} />;
 
 function Onward({ several }) {
   return (
     <>
-      <Whole name="goOn" label={several ? 'Go on from each group' : 'Teams that go on'} min={1} />
-      {several && <Whole name="best" label="Best of those placed next" min={0} />}
+      <Whole
+        name="goOn"
+        label={several ? t('Go on from each group') : t('Teams that go on')}
+        min={1}
+      />
+      {several && <Whole name="best" label={t('Best of those placed next')} min={0} />}
     </>
   );
 }
@@ -32,19 +37,23 @@ export function ShapeFields({ teams, follows }) {
   return (
     <>
       <div className="grid">
-        <Select name="shape" label="Shape" options={follows ? FOLLOWING : FROM_SCRATCH} />
-        {shape === 'groups' && <Whole name="groupCount" label="Number of groups" min={1} />}
+        <Select name="shape" label={t('Shape')} options={follows ? FOLLOWING : FROM_SCRATCH} />
+        {shape === 'groups' && <Whole name="groupCount" label={t('Number of groups')} min={1} />}
         {(follows || (hasGroups && hasKnockout)) && (
           <Onward several={shape === 'groups' || follows?.groups?.length > 1} />
         )}
       </div>
       <div className="grid">
-        <Time name="firstAt" label="First round" />
-        <Whole name="daysBetweenRounds" label="Days between rounds" min={0} max={365} />
+        <Time name="firstAt" label={t('First round')} />
+        <Whole name="daysBetweenRounds" label={t('Days between rounds')} min={0} max={365} />
         {hasGroups && <Legs />}
-        {!follows && <Whole name="preliminaries" label="Preliminary matches" min={0} />}
+        {!follows && <Whole name="preliminaries" label={t('Preliminary matches')} min={0} />}
       </div>
-      <Whole name="minutesBetweenMatches" label="Minutes between matches at one venue" min={0} />
+      <Whole
+        name="minutesBetweenMatches"
+        label={t('Minutes between matches at one venue')}
+        min={0}
+      />
       {hasKnockout && <ThirdPlace />}
       {!follows && <SeedFields teams={teams} />}
     </>

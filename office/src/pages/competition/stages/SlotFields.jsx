@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { entrantKey, entrantTitle, sourcesIn } from '@pelota/rules/stages';
 import { groupTitle } from '@pelota/rules/stageText';
 
@@ -50,8 +51,11 @@ function Groups({ value: groups, choices, onChange }) {
       {entrants.map((entrant, slot) => (
         <Slot
           key={slot}
-          label={`${groupTitle(group + 1)}, entrant ${slot + 1}`}
-          none={entrant ? 'Take out' : 'Add, or move here'}
+          label={t('{{group}}, entrant {{number}}', {
+            group: groupTitle(group + 1),
+            number: slot + 1,
+          })}
+          none={entrant ? t('Take out') : t('Add, or move here')}
           value={entrant}
           choices={choices}
           onChange={chosen =>
@@ -66,12 +70,12 @@ function Groups({ value: groups, choices, onChange }) {
 function Ties({ value: entrants, choices, onChange }) {
   return Array.from({ length: entrants.length / 2 }, (_, tie) => (
     <fieldset key={tie}>
-      <legend>Tie {tie + 1}</legend>
+      <legend>{t('Tie {{number}}', { number: tie + 1 })}</legend>
       {[2 * tie, 2 * tie + 1].map(slot => (
         <Slot
           key={slot}
-          label={`Slot ${slot + 1}`}
-          none="Bye"
+          label={t('Slot {{number}}', { number: slot + 1 })}
+          none={t('Bye')}
           value={entrants[slot]}
           choices={choices}
           onChange={chosen => onChange(withEntrant([entrants], 0, slot, chosen)[0])}

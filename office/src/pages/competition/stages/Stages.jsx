@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { isEnteredByHand, isOpenLeague } from '@pelota/rules/stages';
 import { useController } from 'react-hook-form';
@@ -16,8 +17,9 @@ function EntrantFields({ earlier, teams }) {
     <>
       {field.value.groups && field.value.legs > 0 && (
         <p className="quiet">
-          A swap keeps the calendar. A group that grows or shrinks gets new matches, without the
-          dates, venues and officials that you set.
+          {t(
+            'A swap keeps the calendar. A group that grows or shrinks gets new matches, without the dates, venues and officials that you set.',
+          )}
         </p>
       )}
       <SlotFields
@@ -47,20 +49,22 @@ function StageActions({ competition, stage, stages, teams }) {
       )}
       {isEnteredByHand(stage) && stage.begun && (
         <Action
-          name={stage.closed ? 'Open again' : 'Mark finished'}
+          name={stage.closed ? t('Open again') : t('Mark finished')}
           route={`PATCH /staff/competitions/${competition.id}`}
           initial={{ finished: !stage.closed }}
         >
           <p>
             {stage.closed
-              ? 'Its places will be undecided again, until you mark it finished.'
-              : 'Its matches were entered one by one. This says that there will be no more, so its places are final once all are played.'}
+              ? t('Its places will be undecided again, until you mark it finished.')
+              : t(
+                  'Its matches were entered one by one. This says that there will be no more, so its places are final once all are played.',
+                )}
           </p>
         </Action>
       )}
       {!isPlain && (
         <Edit
-          name="Edit stage"
+          name={t('Edit stage')}
           title={stage.name}
           path={`/staff/stages/${stage.id}`}
           initial={valuesOf(stage)}
@@ -70,13 +74,13 @@ function StageActions({ competition, stage, stages, teams }) {
             return valuesOf(items.find(({ id }) => id === stage.id));
           }}
         >
-          <Input name="name" label="Name" maxLength={LIMITS.label} />
+          <Input name="name" label={t('Name')} maxLength={LIMITS.label} />
           {!stage.begun && <EntrantFields earlier={stages.slice(0, index)} teams={teams} />}
         </Edit>
       )}
       {!isPlain && !stage.begun && index === stages.length - 1 && (
-        <Delete name="Delete stage" what={stage.name} path={`/staff/stages/${stage.id}`}>
-          Its matches go with it.
+        <Delete name={t('Delete stage')} what={stage.name} path={`/staff/stages/${stage.id}`}>
+          {t('Its matches go with it.')}
         </Delete>
       )}
     </>
@@ -91,7 +95,7 @@ export function Stages({ competition, teams, stages }) {
     return (
       <Part
         key={stage.id}
-        title={stages.length === 1 && isOpenLeague(stage) ? 'Standings' : stage.name}
+        title={stages.length === 1 && isOpenLeague(stage) ? t('Standings') : stage.name}
         actions={<StageActions {...context} />}
       >
         <Body {...context} />

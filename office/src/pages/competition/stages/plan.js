@@ -1,4 +1,5 @@
 import { seededSlots } from '@pelota/rules/draw';
+import { t } from '@pelota/rules/language';
 import { knockoutAfter, onwardFault, planFault, planStages } from '@pelota/rules/plans';
 import { completeStage, entrantLists, plannedRounds, sourcesIn } from '@pelota/rules/stages';
 
@@ -32,7 +33,7 @@ export function planFrom({ seeds = [], seedCount, ...shape }, { teams, drawn, fo
     shape.legs < 1 ||
     shape.legs > 8
   )
-    return { fault: 'Fill in each figure to see the plan.' };
+    return { fault: t('Fill in each figure to see the plan.') };
   if (follows) return nextStage(follows, teams, shape);
   const fault = planFault(teams.length, shape);
   const order = [...new Set([...seeds.slice(0, seedCount).filter(Boolean), ...drawn])];
