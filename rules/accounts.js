@@ -1,4 +1,4 @@
-import { t } from './language.js';
+import { marked, t } from './language.js';
 import { fold } from './text.js';
 
 export const MEMBER_ROLES = ['player', 'delegate', 'referee'];
@@ -59,6 +59,10 @@ export const signUpClubErrors = ({ role, clubId }) =>
 
 /** What every confirmation of an erasure says. */
 export const ERASING_TERMS = [
-  'This removes the address, birth date, sign-ins, licenses, answers, comments, notifications, unsigned receipts and future duties, and takes the name off everything public. Results still count.',
-  "Signed reports, signed receipts and invoices stay, as the federation's records. This cannot be undone.",
+  marked(
+    'This removes the address, birth date, sign-ins, licenses, answers, comments, notifications, unsigned receipts and future duties, and takes the name off everything public. Results still count.',
+  ),
+  marked(
+    "Signed reports, signed receipts and invoices stay, as the federation's records. This cannot be undone.",
+  ),
 ];

@@ -36,7 +36,7 @@ export function drawErrors(teams, { seeds, slots }) {
     if (!names.has(teamId)) return { [`${field}.${index}`]: t('This team is not in this cup.') };
     if (placed.has(teamId))
       return {
-        [`${field}.${index}`]: t('{{get}} is in the draw twice.', { get: names.get(teamId) }),
+        [`${field}.${index}`]: t('{{name}} is in the draw twice.', { name: names.get(teamId) }),
       };
     placed.add(teamId);
   }

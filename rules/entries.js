@@ -6,7 +6,7 @@ const playersOf = team => team.members.filter(member => member.role === 'player'
 /** Gives `warningsOf(team)`: what looks like a slip in an entry, beside a competition's `teams`. */
 export function entryChecker(teams) {
   const holders = new Map();
-  const nameKey = team => `name ${fold(team.name ?? '')}`;
+  const nameKey = team => `name:${fold(team.name ?? '')}`;
   for (const team of teams)
     for (const key of [nameKey(team), ...playersOf(team).map(player => player.userId)])
       holders.set(key, [...(holders.get(key) ?? []), team]);
@@ -18,7 +18,7 @@ export function entryChecker(teams) {
       ...(namesake ? [t('Another entry is also named {{name}}.', { name: namesake.name })] : []),
       ...playersOf(team).flatMap(({ userId, fullName }) =>
         others(userId).map(other =>
-          t('{{fullName}} also plays for {{name}}.', { fullName, name: other.name }),
+          t('{{player}} also plays for {{team}}.', { player: fullName, team: other.name }),
         ),
       ),
     ];

@@ -1,7 +1,10 @@
+import { marked, t } from './language.js';
+
 export const SIDES = ['home', 'away'];
 export const otherSide = side => (side === 'home' ? 'away' : 'home');
 
 export const COMPETITION_KINDS = ['league', 'cup', 'individual'];
+// not-a-message: these are stored, and shown by `categoryTitle`.
 export const USUAL_CATEGORIES = [
   'Senior',
   'Under-22',
@@ -22,15 +25,16 @@ const preset = (name, discipline, [setsToWin, pointsPerSet, decidingSetPoints], 
   format: { discipline, setsToWin, pointsPerSet, decidingSetPoints, winBy: 1, ...sides },
 });
 
+// not-a-message: a discipline is stored, and shown as it is spelt.
 export const PRESETS = [
-  preset('Mano, traditional, pairs', 'Mano', [1, 22, 22], PAIRS),
-  preset('Mano, traditional, singles', 'Mano', [1, 22, 22], SINGLES),
-  preset('Mano, sets, pairs', 'Mano', [2, 10, 5], PAIRS),
-  preset('Mano, sets, singles', 'Mano', [2, 10, 5], SINGLES),
-  preset('Paleta', 'Paleta', [2, 15, 10], PAIRS),
-  preset('Frontenis', 'Frontenis', [2, 15, 10], PAIRS),
-  preset('Raspall', 'Raspall', [1, 25, 25], TRIOS),
-  preset('Escala i corda', 'Escala i corda', [1, 60, 60], TRIOS),
+  preset(marked('Mano, traditional, pairs'), 'Mano', [1, 22, 22], PAIRS),
+  preset(marked('Mano, traditional, singles'), 'Mano', [1, 22, 22], SINGLES),
+  preset(marked('Mano, sets, pairs'), 'Mano', [2, 10, 5], PAIRS),
+  preset(marked('Mano, sets, singles'), 'Mano', [2, 10, 5], SINGLES),
+  preset(marked('Paleta'), 'Paleta', [2, 15, 10], PAIRS),
+  preset(marked('Frontenis'), 'Frontenis', [2, 15, 10], PAIRS),
+  preset(marked('Raspall'), 'Raspall', [1, 25, 25], TRIOS),
+  preset(marked('Escala i corda'), 'Escala i corda', [1, 60, 60], TRIOS),
 ];
 
 export const presetFormat = name => PRESETS.find(each => each.name === name).format;
@@ -83,13 +87,18 @@ export function winnerOnSets(format, sets) {
 export function formatErrors(format) {
   const offStep = ['pointsPerSet', 'decidingSetPoints'].filter(key => format[key] % format.step);
   const errors = Object.fromEntries(
-    offStep.map(key => [`format.${key}`, `The target must be a multiple of ${format.step}.`]),
+    offStep.map(key => [
+      `format.${key}`,
+      t('The target must be a multiple of {{step}}.', { step: format.step }),
+    ]),
   );
   const start = startScoreOf(format);
   if (start % format.step)
-    errors['format.startScore'] = `The starting score must be a multiple of ${format.step}.`;
+    errors['format.startScore'] = t('The starting score must be a multiple of {{step}}.', {
+      step: format.step,
+    });
   if (start >= Math.min(setTarget(format, 0), format.decidingSetPoints))
-    errors['format.startScore'] = 'The starting score must be below the target of every set.';
+    errors['format.startScore'] = t('The starting score must be below the target of every set.');
   return errors;
 }
 

@@ -1,5 +1,5 @@
-import { t } from './language.js';
-import { fold, plural } from './text.js';
+import { t, tn } from './language.js';
+import { fold } from './text.js';
 
 export const REASON = { least: 3, most: 200 };
 export const LINEUP_SLOTS = ['starter', 'substitute'];
@@ -25,7 +25,13 @@ export function lineupErrors(entries, { playersPerSide, positions }) {
   if (twice >= 0) return { [`entries.${twice}`]: t('This player is in the lineup twice.') };
   const starters = entries.filter(entry => entry.slot === 'starter');
   if (starters.length > playersPerSide)
-    return { entries: `A side has at most ${plural(playersPerSide, 'starter')}.` };
+    return {
+      entries: tn(
+        playersPerSide,
+        'A side has at most {{count}} starter.',
+        'A side has at most {{count}} starters.',
+      ),
+    };
 
   // Where a side has more players than the format has positions, some must share one.
   const held = starters.map(entry => fold(entry.position ?? '')).filter(Boolean);

@@ -2,7 +2,10 @@ import { spellScore } from './games.js';
 import { messages, t } from './language.js';
 import { sourceTitle } from './stageText.js';
 
-export const ENDING_MARKS = { retired: 'ret.', walkover: 'w/o' };
+export const ENDING_MARKS = messages({
+  retired: 'ret.|retirement, after a score',
+  walkover: 'w/o|walkover, in place of a score',
+});
 
 export const OFFICIAL_TITLES = messages({
   main: 'Referee',
@@ -35,14 +38,14 @@ export const teamName = (match, teamId) =>
   teamId === match.homeTeamId ? match.homeName : match.awayName;
 
 export const matchTitle = match =>
-  t('{{name}} v {{name2}}', {
-    name: sideOf(match, 'home').name,
-    name2: sideOf(match, 'away').name,
-  });
+  t('{{home}} v {{away}}', { home: sideOf(match, 'home').name, away: sideOf(match, 'away').name });
 
 /** The sets as played: "15-9, 7-3 ret." */
 export const scoreLine = ({ sets, ending }) =>
   [sets.map(spellScore).join(', '), ENDING_MARKS[ending]].filter(Boolean).join(' ');
 
+/** Stands after a colon or by itself, never inside a sentence. */
 export const outcomeLine = match =>
-  match.winner ? `won by ${sideOf(match, match.winner).name}` : 'neither side came';
+  match.winner
+    ? t('won by {{name}}', { name: sideOf(match, match.winner).name })
+    : t('neither side came');

@@ -1,6 +1,7 @@
 // Where the teams of a stage go next. `stages` are as the API lists them.
-import { ordinal, t } from './language.js';
+import { ordinal, t, tn } from './language.js';
 import { entrantLists } from './stages.js';
+import { stageTitle } from './stageText.js';
 
 /** The seats of later stages that a stage fills, each with its `entrant` and the `stage` that it is in. */
 export const seatsFrom = (stages, stageId) =>
@@ -44,14 +45,20 @@ export function onwardLines(seats, group) {
     const ranked = entrants.filter(each => each.rank).map(each => each.place);
     return [
       ...(places.length
-        ? [t('To {{name}}: {{list}}.', { name: stage.name, list: places.map(ordinal).join(', ') })]
+        ? [
+            t('To {{stage}}: {{places}}.', {
+              stage: stageTitle(stage),
+              places: places.map(ordinal).join(', '),
+            }),
+          ]
         : []),
       ...[...new Set(ranked)].map(place =>
-        t('To {{name}}: the best {{total}} of those placed {{place}}.', {
-          name: stage.name,
-          total: ranked.filter(each => each === place).length,
-          place: ordinal(place),
-        }),
+        tn(
+          ranked.filter(each => each === place).length,
+          'To {{stage}}: the best {{count}} of those placed {{place}}.',
+          'To {{stage}}: the best {{count}} of those placed {{place}}.',
+          { stage: stageTitle(stage), place: ordinal(place) },
+        ),
       ),
     ];
   });

@@ -1,10 +1,9 @@
 // The usual shapes of a championship, as stages (see stages.js). A `shape` is 'league', 'cup',
 // 'playOffs' or 'groups', and a planned stage's `id` is its key.
 import { paddedSlots, seedNumbers, seededSlots } from './draw.js';
-import { ordinal, t } from './language.js';
+import { ordinal, t, tn } from './language.js';
 import { LIMITS } from './limits.js';
 import { completeStage } from './stages.js';
-import { plural } from './text.js';
 
 /** Entrants in seed order, dealt to and fro so that the groups are even. */
 export function dealt(entrants, count) {
@@ -100,10 +99,19 @@ export function onwardFault(sizes, { goOn, best = 0 }) {
   if (!(goOn >= 1 && best >= 0 && total >= 2 && total <= LIMITS.cupTeams))
     return t('From 2 to {{limit}} teams must go on.', { limit: LIMITS.cupTeams });
   if (goOn > Math.min(...sizes))
-    return `The smallest group has only ${plural(Math.min(...sizes), 'team')}.`;
+    return tn(
+      Math.min(...sizes),
+      'The smallest group has only {{count}} team.',
+      'The smallest group has only {{count}} teams.',
+    );
   const next = sizes.filter(size => size > goOn).length;
   return sizes.length > 1 && best > next
-    ? t('Only {{next}} of the groups have a {{place}} place.', { next, place: ordinal(goOn + 1) })
+    ? tn(
+        next,
+        'Only {{count}} of the groups has a {{place}} place.',
+        'Only {{count}} of the groups have a {{place}} place.',
+        { place: ordinal(goOn + 1) },
+      )
     : null;
 }
 
@@ -111,7 +119,11 @@ export function onwardFault(sizes, { goOn, best = 0 }) {
 export function planFault(teamCount, { shape, preliminaries = 0, groupCount, ...onward }) {
   const [count, groups] = [teamCount - preliminaries, shape === 'groups' ? groupCount : 1];
   if (preliminaries < 0 || 2 * preliminaries > teamCount)
-    return `There are not enough teams for ${plural(preliminaries, 'preliminary match', 'preliminary matches')}.`;
+    return tn(
+      preliminaries,
+      'There are not enough teams for {{count}} preliminary match.',
+      'There are not enough teams for {{count}} preliminary matches.',
+    );
   if (!(groups >= 1) || count < 2 * groups) return t('Each group needs at least two teams.');
   if (shape === 'league' || shape === 'cup') return null;
   return onwardFault(

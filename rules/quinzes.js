@@ -1,6 +1,7 @@
 // A Valencian game is played in quinzes: 15, 30, val, game. Only whole games reach the report.
 import { otherSide } from './formats.js';
 
+// not-a-message: "Val" is the call in every language.
 const CALLS = ['0', '15', '30', 'Val'];
 const [THIRTY, VAL] = [2, 3];
 

@@ -9,16 +9,22 @@ import {
   winnerOnSets,
 } from './formats.js';
 import { isWithin, runOfPoints, spellScore } from './games.js';
-import { t } from './language.js';
+import { t, tn } from './language.js';
 import { LIMITS } from './limits.js';
 import { teamIdsOf } from './matches.js';
 import { hasPoint, inPlayOrder } from './reportContent.js';
-import { plural } from './text.js';
 
 const isCount = (value, most) => Number.isInteger(value) && value >= 0 && value <= most;
-const countMessage = (what, most) =>
-  t('{{what}} must be a whole number from 0 to {{most}}.', { what, most });
-const OTHER_TEAM = 'This team is not in the match.';
+
+const TOO_MANY = {
+  substitutions: limit => t('A report holds at most {{limit}} substitutions.', { limit }),
+  timeouts: limit => t('A report holds at most {{limit}} timeouts.', { limit }),
+  incidents: limit => t('A report holds at most {{limit}} incidents.', { limit }),
+};
+const IN_UNPLAYED_SET = {
+  substitutions: set => t('Set {{set}} was not played, so it has no substitutions.', { set }),
+  timeouts: set => t('Set {{set}} was not played, so it has no timeouts.', { set }),
+};
 
 /** One check made of several, which keeps the first message for each path. */
 const allOf = checks => (content, format, match) => {
@@ -30,11 +36,18 @@ const allOf = checks => (content, format, match) => {
 
 function* scoreFaults({ sets }, format) {
   if (sets.length > maxSets(format))
-    yield ['sets', `This format has at most ${plural(maxSets(format), 'set')}.`];
+    yield [
+      'sets',
+      tn(
+        maxSets(format),
+        'This format has at most {{count}} set.',
+        'This format has at most {{count}} sets.',
+      ),
+    ];
   for (const [index, set] of sets.entries()) {
     const path = `sets.${index}`;
     if (!SIDES.every(side => isCount(set[side], LIMITS.score)))
-      yield [path, countMessage('A score', LIMITS.score)];
+      yield [path, t('A score must be a whole number from 0 to {{most}}.', { most: LIMITS.score })];
     if (SIDES.some(side => set[side] % format.step))
       yield [path, t('Scores go up in steps of {{step}}.', { step: format.step })];
     if (set.games?.length > LIMITS.games)
@@ -44,9 +57,15 @@ function* scoreFaults({ sets }, format) {
 
 function* ballFaults({ ballsUsed, ballsBroken }) {
   if (!isCount(ballsUsed, LIMITS.balls))
-    yield ['ballsUsed', countMessage(t('Balls used'), LIMITS.balls)];
+    yield [
+      'ballsUsed',
+      t('Balls used must be a whole number from 0 to {{most}}.', { most: LIMITS.balls }),
+    ];
   if (!isCount(ballsBroken, LIMITS.balls))
-    yield ['ballsBroken', countMessage(t('Balls broken'), LIMITS.balls)];
+    yield [
+      'ballsBroken',
+      t('Balls broken must be a whole number from 0 to {{most}}.', { most: LIMITS.balls }),
+    ];
   if (ballsBroken > ballsUsed)
     yield ['ballsBroken', t('Balls broken cannot be more than balls used.')];
 }
@@ -54,24 +73,26 @@ function* ballFaults({ ballsUsed, ballsBroken }) {
 function* entryFaults(content, format, match) {
   for (const list of ['substitutions', 'timeouts', 'incidents']) {
     if (content[list].length > LIMITS.reportEntries)
-      yield [
-        list,
-        t('A report holds at most {{limit}} {{list}}.', { limit: LIMITS.reportEntries, list }),
-      ];
+      yield [list, TOO_MANY[list](LIMITS.reportEntries)];
   }
   for (const list of ['substitutions', 'timeouts']) {
     for (const [index, { teamId, set }] of content[list].entries()) {
-      if (!teamIdsOf(match).includes(teamId)) yield [`${list}.${index}`, OTHER_TEAM];
+      if (!teamIdsOf(match).includes(teamId))
+        yield [`${list}.${index}`, t('This team is not in the match.')];
       if (!isCount(set - 1, maxSets(format) - 1))
         yield [
           `${list}.${index}`,
-          t('The set must be from 1 to {{maxSets}}.', { maxSets: maxSets(format) }),
+          t('The set must be from 1 to {{most}}.', { most: maxSets(format) }),
         ];
     }
   }
   for (const [index, { minute, text }] of content.incidents.entries()) {
     const path = `incidents.${index}`;
-    if (!isCount(minute, LIMITS.minute)) yield [path, countMessage(t('The minute'), LIMITS.minute)];
+    if (!isCount(minute, LIMITS.minute))
+      yield [
+        path,
+        t('The minute must be a whole number from 0 to {{most}}.', { most: LIMITS.minute }),
+      ];
     if (text.length > LIMITS.incidentText)
       yield [
         path,
@@ -83,14 +104,22 @@ function* entryFaults(content, format, match) {
 function* playerFaults({ starters, substitutions }, format, match) {
   const teamOf = new Map();
   for (const [index, { teamId, userId }] of starters.entries()) {
-    if (!teamIdsOf(match).includes(teamId)) yield [`starters.${index}`, OTHER_TEAM];
+    if (!teamIdsOf(match).includes(teamId))
+      yield [`starters.${index}`, t('This team is not in the match.')];
     if (teamOf.has(userId))
       yield [`starters.${index}`, t('A player starts once, for one side only.')];
     teamOf.set(userId, teamId);
   }
   for (const teamId of teamIdsOf(match)) {
     if (starters.filter(each => each.teamId === teamId).length > format.playersPerSide) {
-      yield ['starters', `A side has at most ${plural(format.playersPerSide, 'starter')}.`];
+      yield [
+        'starters',
+        tn(
+          format.playersPerSide,
+          'A side has at most {{count}} starter.',
+          'A side has at most {{count}} starters.',
+        ),
+      ];
     }
   }
 
@@ -109,32 +138,31 @@ function* playerFaults({ starters, substitutions }, format, match) {
 }
 
 function unfinished(format, index) {
-  const lead = format.winBy > 1 ? `, with a lead of ${format.winBy * format.step}` : '';
-  return t('Set {{number}} is not finished: it is played to {{setTarget}}{{lead}}.', {
-    number: index + 1,
-    setTarget: setTarget(format, index),
-    lead,
-  });
+  const [number, target] = [index + 1, setTarget(format, index)];
+  return format.winBy > 1
+    ? t('Set {{number}} is not finished: it is played to {{target}}, with a lead of {{lead}}.', {
+        number,
+        target,
+        lead: format.winBy * format.step,
+      })
+    : t('Set {{number}} is not finished: it is played to {{target}}.', { number, target });
 }
 
 /** Scores that no run of play can reach. */
 function* impossibleSets({ sets }, format) {
   for (const [index, set] of sets.entries()) {
-    const [path, name] = [`sets.${index}`, t('Set {{number}}', { number: index + 1 })];
+    const [path, number] = [`sets.${index}`, index + 1];
     const state = setState(format, index, set);
     if (winnerOnSets(format, sets.slice(0, index)))
-      yield [path, t('{{name}} comes after the match was won.', { name })];
+      yield [path, t('Set {{number}} comes after the match was won.', { number })];
     if (Math.min(set.home, set.away) < startScoreOf(format))
-      yield [
-        path,
-        t('Each side starts a set with {{startScoreOf}}.', { startScoreOf: startScoreOf(format) }),
-      ];
+      yield [path, t('Each side starts a set with {{score}}.', { score: startScoreOf(format) })];
     if (state === 'overrun')
       yield [
         path,
-        t('{{name}} ends when a side reaches {{setEnd}}.', {
-          name,
-          setEnd: setEnd(format, index, set),
+        t('Set {{number}} ends when a side reaches {{score}}.', {
+          number,
+          score: setEnd(format, index, set),
         }),
       ];
     if (state === 'open' && hasPoint({ sets: sets.slice(index + 1) }, format))
@@ -148,9 +176,9 @@ function* contradictions({ sets, startedAt, endedAt }) {
     if (last && !isWithin(last, set))
       yield [
         `sets.${index}`,
-        t('The games end at {{spellScore}}, but the set is {{spellScore2}}.', {
-          spellScore: spellScore(last),
-          spellScore2: spellScore(set),
+        t('The games end at {{gamesScore}}, but the set is {{setScore}}.', {
+          gamesScore: spellScore(last),
+          setScore: spellScore(set),
         }),
       ];
   }
@@ -174,7 +202,10 @@ function* endingGaps({ ending, winner, sets, starters }, format, match) {
   }
   const won = winnerOnSets(format, sets);
   if (ending === 'played' && !won)
-    yield ['sets', `One side must win ${plural(format.setsToWin, 'set')}.`];
+    yield [
+      'sets',
+      tn(format.setsToWin, 'One side must win {{count}} set.', 'One side must win {{count}} sets.'),
+    ];
   if (ending === 'retired' && won)
     yield ['ending', t('The match was won on court, so it is not a retirement.')];
   if (ending === 'retired' && !winner) yield ['winner', t('Say which side wins by retirement.')];
@@ -191,10 +222,7 @@ function* entryGaps(content, format) {
   for (const list of ['substitutions', 'timeouts']) {
     for (const [index, { set }] of content[list].entries()) {
       if (set > sets.length + Number(betweenSets))
-        yield [
-          `${list}.${index}`,
-          t('Set {{set}} was not played, so it has no {{list}}.', { set, list }),
-        ];
+        yield [`${list}.${index}`, IN_UNPLAYED_SET[list](set)];
     }
   }
   for (const [index, { text }] of content.incidents.entries()) {

@@ -1,7 +1,6 @@
-import { MARK_LABELS } from './eligibility.js';
 import { maxSets } from './formats.js';
-import { messages, t } from './language.js';
-import { scoreLine, sideOf, teamIdsOf, teamName } from './matches.js';
+import { headed, messages, t, tn } from './language.js';
+import { outcomeLine, scoreLine, teamIdsOf, teamName } from './matches.js';
 import { teamCame } from './reportContent.js';
 import { countedSets } from './results.js';
 import { ofTeam } from './starters.js';
@@ -12,25 +11,33 @@ export const ENDING_TITLES = messages({
   walkover: 'Walkover',
 });
 
+const MARKS_IN_A_LIST = messages({
+  not_a_player: 'no longer a validated player',
+  not_on_roster: 'not on the roster',
+  other_roster: "on another team's roster",
+  no_license: 'no valid license',
+  too_old: 'too old for the category',
+});
+
 /** For each of a report's lists, how one entry reads. `nameOf` gives a player's name from their id. */
 export const entryWriters = (match, nameOf) => ({
   substitutions: ({ teamId, outId, inId, set }) =>
-    t('Set {{set}}, {{team}}: {{name}} for {{name2}}', {
+    t('Set {{set}}, {{team}}: {{playerIn}} for {{playerOut}}', {
       set,
       team: teamName(match, teamId),
-      name: nameOf(inId),
-      name2: nameOf(outId),
+      playerIn: nameOf(inId),
+      playerOut: nameOf(outId),
     }),
   timeouts: ({ teamId, set }) => t('Set {{set}}, {{team}}', { set, team: teamName(match, teamId) }),
   incidents: ({ minute, text }) => t('Minute {{minute}}: {{text}}', { minute, text }),
   marks: ({ userId, reasons }) =>
-    `${nameOf(userId)}: ${reasons.map(reason => MARK_LABELS[reason].toLowerCase()).join(', ')}`,
+    `${nameOf(userId)}: ${reasons.map(reason => MARKS_IN_A_LIST[reason]).join(', ')}`,
 });
 
 function endingLine({ ending, winner }, match) {
   if (ending === 'played') return ENDING_TITLES.played;
-  const nobody = ending === 'walkover' ? 'neither side came' : 'no winner named';
-  return `${ENDING_TITLES[ending]}: ${winner ? `won by ${sideOf(match, winner).name}` : nobody}`;
+  const nobody = ending === 'walkover' ? t('neither side came') : t('no winner named');
+  return `${ENDING_TITLES[ending]}: ${winner ? outcomeLine({ ...match, winner }) : nobody}`;
 }
 
 /** Sets with each side's name by its own figures: "Aldapa 15-9, 7-3 Ribalta". */
@@ -45,7 +52,7 @@ export function countsAs(report, match, format) {
 }
 
 function timeoutsOf({ timeouts }, teamId, format) {
-  const sets = ofTeam(timeouts, teamId).map(({ set }) => `set ${set}`);
+  const sets = ofTeam(timeouts, teamId).map(({ set }) => t('set {{set}}', { set }));
   return sets.length && maxSets(format) > 1 ? `${sets.length} (${sets.join(', ')})` : sets.length;
 }
 
@@ -58,20 +65,23 @@ export function reportInWords(report, { match, format, nameOf, showTime }) {
   const bySide = describe =>
     teamIdsOf(match).map(teamId => `${teamName(match, teamId)}: ${describe(teamId)}`);
   function startersOf(teamId) {
-    if (!teamCame(report, match, teamId)) return 'did not come';
+    if (!teamCame(report, match, teamId)) return t('did not come|a side');
     const names = ofTeam(report.starters, teamId).map(each => nameOf(each.userId));
-    return names.join(', ') || 'nobody';
+    return names.join(', ') || t('nobody');
   }
   const orNone = lines => (lines.length ? lines : [t('None')]);
-  const timeOf = instant => (instant ? showTime(instant) : 'not recorded');
   const counted = countsAs(report, match, format);
-  return {
+  return headed({
     Score: [report.sets.length ? scoreBetween(match, report.sets) : t('None')],
     Ending: [endingLine(report, match)],
-    ...(counted && { 'Counts as': [counted] }),
+    ...(counted && headed({ 'Counts as': [counted] })),
     Times: [
-      t('Started: {{timeOf}}', { timeOf: timeOf(report.startedAt) }),
-      t('Ended: {{timeOf}}', { timeOf: timeOf(report.endedAt) }),
+      report.startedAt
+        ? t('Started: {{time}}', { time: showTime(report.startedAt) })
+        : t('Started: not recorded'),
+      report.endedAt
+        ? t('Ended: {{time}}', { time: showTime(report.endedAt) })
+        : t('Ended: not recorded'),
     ],
     Starters: bySide(startersOf),
     Games: orNone(
@@ -84,22 +94,23 @@ export function reportInWords(report, { match, format, nameOf, showTime }) {
       ? bySide(teamId => timeoutsOf(report, teamId, format))
       : [t('None')],
     Balls: [
-      t('{{ballsUsed}} used, {{ballsBroken}} broken', {
-        ballsUsed: report.ballsUsed,
-        ballsBroken: report.ballsBroken,
-      }),
+      [
+        tn(report.ballsUsed, '{{count}} used', '{{count}} used|balls'),
+        tn(report.ballsBroken, '{{count}} broken', '{{count}} broken|balls'),
+      ].join(', '),
     ],
     Incidents: orNone(report.incidents.map(write.incidents)),
-    ...(report.marks?.length > 0 && { Eligibility: report.marks.map(write.marks) }),
-    ...(report.asSigned?.filledInAt && {
-      Note: [
-        t(
-          'The names, date, venue, officials and licenses were filled in after signing, as they stood on {{time}}.',
-          { time: showTime(report.asSigned.filledInAt) },
-        ),
-      ],
-    }),
-  };
+    ...(report.marks?.length > 0 && headed({ Eligibility: report.marks.map(write.marks) })),
+    ...(report.asSigned?.filledInAt &&
+      headed({
+        Note: [
+          t(
+            'The names, date, venue, officials and licenses were filled in after signing, as they stood on {{time}}.',
+            { time: showTime(report.asSigned.filledInAt) },
+          ),
+        ],
+      })),
+  });
 }
 
 /** The `match`, `format` and `nameOf` to read a report by: as they were signed, or else as they are. */

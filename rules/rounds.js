@@ -4,7 +4,8 @@ import { compareText } from './text.js';
 
 const isNumber = round => /^\d+$/.test(round);
 
-export const roundLabel = round => (isNumber(round) ? t('Round {{round}}', { round }) : round);
+export const roundLabel = round =>
+  isNumber(round) ? t('Round {{number}}|of a league', { number: round }) : round;
 
 /** Each round with the `time` of its middle match, so that one moved match does not move its round. */
 function summarise(matches) {

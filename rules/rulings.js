@@ -1,6 +1,5 @@
-import { messages, t } from './language.js';
+import { messages, t, tn } from './language.js';
 import { matchTitle, scoreLine, sideOf } from './matches.js';
-import { plural } from './text.js';
 
 /** The fields that each kind of ruling needs, and those that it may have, with their defaults. */
 export const RULING_KINDS = {
@@ -37,13 +36,16 @@ const SENTENCES = {
       match: matchTitle(ruling),
       score: scoreLine(ruling),
     }),
-  deduction: ({ teamName: name, points }) => `${name} loses ${plural(points, 'point')}.`,
+  deduction: ({ teamName: name, points }) =>
+    tn(points, '{{name}} loses {{count}} point.', '{{name}} loses {{count}} points.|in a table', {
+      name,
+    }),
   withdrawal: ({ teamName: name, results }) =>
     results === 'annul'
       ? t('{{name}} has withdrawn, and its matches in the group do not count.', { name })
       : t('{{name}} has withdrawn, and loses what it had left to play by walkover.', { name }),
   replacement: ({ teamName: name, byTeamName }) =>
-    t('{{byTeamName}} takes the place of {{name}}.', { byTeamName, name }),
+    t('{{replacement}} takes the place of {{name}}.', { replacement: byTeamName, name }),
   order: ({ teamNames }) =>
     t('While level on points, the order is: {{list}}.', { list: teamNames.join(', ') }),
 };
@@ -52,11 +54,12 @@ const SENTENCES = {
 export const describeRuling = ruling => SENTENCES[ruling.kind](ruling);
 
 const MARKS = messages({
-  award: 'Awarded',
+  award: 'Awarded|match',
   result: 'Paper result',
-  withdrawal: 'Withdrawal',
-  replacement: 'Replacement',
+  withdrawal: 'Withdrawal|of a team',
+  replacement: 'Replacement|of a team',
 });
 
 /** A word for the ruling that applies to a match. */
-export const rulingMark = ({ ruling, annulled }) => (annulled ? t('Annulled') : MARKS[ruling.kind]);
+export const rulingMark = ({ ruling, annulled }) =>
+  annulled ? t('Annulled|match') : MARKS[ruling.kind];

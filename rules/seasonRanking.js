@@ -1,10 +1,11 @@
 // A competition's `ranking` says what it gives to the season's: `win` for each match won, and
 // `places` for a finish of 1, 2, 3 and so on. A player's row in one competition is a `source` of
 // their season's row, and has its `winPoints` and `placePoints`.
-import { t } from './language.js';
+import { marked, t } from './language.js';
 import { FORM_LENGTH, sumTotals } from './table.js';
 import { compareNames, compareText } from './text.js';
 import { pointDifference, setDifference } from './tiebreaks.js';
+import { categoryTitle } from './terms.js';
 
 export const GENDERS = ['open', 'men', 'women', 'mixed'];
 
@@ -15,7 +16,12 @@ export const scopeKey = record => FACETS.map(facet => record[facet]).join('\n');
 
 /** "Mano · Senior · Women · 2027". An open one names no gender. */
 export const scopeTitle = ({ discipline, category, gender, season }) =>
-  [discipline, category, { men: t('Men'), women: t('Women'), mixed: t('Mixed') }[gender], season]
+  [
+    discipline,
+    categoryTitle(category),
+    { men: t('Men'), women: t('Women'), mixed: t('Mixed') }[gender],
+    season,
+  ]
     .filter(Boolean)
     .join(' · ');
 
@@ -24,12 +30,12 @@ export const DEFAULT_RANKING = completeRanking();
 export const isRanked = ({ win, places }) => win > 0 || places.length > 0;
 
 export const GRADES = [
-  { name: 'Championship', ranking: { win: 6, places: [100, 70, 45, 40, 25, 20, 15, 10] } },
-  { name: 'First tier', ranking: { win: 4, places: [60, 40, 25, 20, 12, 10, 8, 6] } },
-  { name: 'Second tier', ranking: { win: 3, places: [30, 20, 12, 10] } },
-  { name: 'Ordinary', ranking: DEFAULT_RANKING },
-  { name: 'Minor', ranking: { win: 1, places: [] } },
-  { name: 'Not ranked', ranking: { win: 0, places: [] } },
+  { name: marked('Championship'), ranking: { win: 6, places: [100, 70, 45, 40, 25, 20, 15, 10] } },
+  { name: marked('First tier'), ranking: { win: 4, places: [60, 40, 25, 20, 12, 10, 8, 6] } },
+  { name: marked('Second tier'), ranking: { win: 3, places: [30, 20, 12, 10] } },
+  { name: marked('Ordinary'), ranking: DEFAULT_RANKING },
+  { name: marked('Minor'), ranking: { win: 1, places: [] } },
+  { name: marked('Not ranked'), ranking: { win: 0, places: [] } },
 ];
 
 /** What a player's row in a competition is worth to their season. */

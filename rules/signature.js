@@ -1,4 +1,5 @@
 // A signature is `{viewBox: [x, y, width, height], paths: [d]}`, drawn with M, L and Q only.
+import { marked } from './language.js';
 
 const ARITY = { M: 2, L: 2, Q: 4 };
 const TOKEN = /[-+]?(?:\d+(?:\.\d*)?|\.\d+)(?:e[-+]?\d+)?|[^\s,]/gi;
@@ -7,7 +8,7 @@ const MAX_COORDINATE = 1e5;
 /** The share of the pad's shorter edge that one stroke must span to be more than a tap. */
 const LEAST_SPAN = 0.1;
 
-export const NOT_A_SIGNATURE = 'Draw your signature: a tap or an empty pad is not one.';
+export const NOT_A_SIGNATURE = marked('Draw your signature: a tap or an empty pad is not one.');
 
 export const isCoordinate = value => Math.abs(value) <= MAX_COORDINATE;
 
@@ -57,6 +58,7 @@ export function strokePath(points) {
 }
 
 export const signatureSvg = ({ viewBox, paths }) =>
+  // not-a-message: markup.
   `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${viewBox.join(' ')}">${paths.map(d => `<path d="${d}"/>`).join('')}</svg>`;
 
 /** The inverse of `signatureSvg`, for images that the server has stored. */

@@ -45,7 +45,7 @@ const letters = number =>
     ? letters(Math.floor((number - 1) / 26)) + String.fromCharCode(65 + ((number - 1) % 26))
     : '';
 
-export const groupTitle = number => t('Group {{letters}}', { letters: letters(number) });
+export const groupTitle = number => t('Group {{letter}}', { letter: letters(number) });
 
 /** The key of each of a knockout's rounds. */
 export function roundKeys({ entrants, rounds }) {
@@ -69,7 +69,7 @@ export function tieTitle({ round, number, stage }) {
   if (!number) return roundName(round, stage?.name);
   if (round === 'semi_finals') return t('Semi-final {{number}}', { number });
   if (round === 'quarter_finals') return t('Quarter-final {{number}}', { number });
-  return t('{{roundName}}, match {{number}}', { roundName: roundName(round, stage?.name), number });
+  return t('{{round}}, match {{number}}', { round: roundName(round, stage?.name), number });
 }
 
 const inStage = (words, stage) => (stage ? `${words} (${stageTitle(stage)})` : words);
@@ -89,8 +89,8 @@ const SOURCE_TITLES = {
         : t('{{rank}} best {{place}}', { rank: ordinal(rank), place: ordinal(place) }),
       stage,
     ),
-  winner: source => t('Winner of {{tieTitle}}', { tieTitle: tieTitle(source) }),
-  loser: source => t('Loser of {{tieTitle}}', { tieTitle: tieTitle(source) }),
+  winner: source => t('Winner of {{tie}}', { tie: tieTitle(source) }),
+  loser: source => t('Loser of {{tie}}', { tie: tieTitle(source) }),
 };
 
 export const sourceTitle = source => SOURCE_TITLES[source.kind](source);

@@ -10,10 +10,9 @@
 import { BYE, UNDECIDED, buildBracket, isMatch, thirdPlaceTie } from './bracket.js';
 import { paddedSlots } from './draw.js';
 import { roundRobin } from './fixtures.js';
-import { t } from './language.js';
+import { t, tn } from './language.js';
 import { LIMITS } from './limits.js';
 import { groupTitle, roundKeys, sourceTitle, stageTitle } from './stageText.js';
-import { plural } from './text.js';
 
 export const STAGE_KINDS = ['groups', 'knockout'];
 
@@ -107,7 +106,14 @@ function shapeErrors({ kind, groups, entrants, rounds, thirdPlace }) {
         total: count,
       }),
     };
-  if (rounds > depth) return { rounds: `This knockout has only ${plural(depth, 'round')}.` };
+  if (rounds > depth)
+    return {
+      rounds: tn(
+        depth,
+        'This knockout has only {{count}} round.',
+        'This knockout has only {{count}} rounds.',
+      ),
+    };
   if (thirdPlace && (depth < 2 || rounds))
     return { thirdPlace: t('A match for third place needs semi-finals and a final.') };
   return null;
@@ -134,7 +140,10 @@ export function stageErrors(stage, earlier, teams) {
         };
       if (seen.has(key))
         return {
-          [path]: `${names.get(key) ?? entrantTitle(entrant, earlier, teams)} is in ${stageTitle(stage)} twice.`,
+          [path]: t('{{entrant}} is in {{stage}} twice.', {
+            entrant: names.get(key) ?? entrantTitle(entrant, earlier, teams),
+            stage: stageTitle(stage),
+          }),
         };
       seen.add(key);
     }

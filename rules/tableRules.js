@@ -1,5 +1,6 @@
 // A competition's `table` is `{points, tiebreaks}`: see docs/rules.md.
 import { otherSide } from './formats.js';
+import { marked } from './language.js';
 
 export const DEFAULT_TABLE = {
   points: {
@@ -23,16 +24,20 @@ export const completeTable = ({ points, tiebreaks = DEFAULT_TABLE.tiebreaks } = 
 const preset = (name, points, tiebreaks) => ({ name, table: completeTable({ points, tiebreaks }) });
 
 export const TABLE_PRESETS = [
-  preset('Standard'),
-  preset('Professional mano', { win: 1 }, ['headToHead', 'headToHeadPoints', 'pointDifference']),
-  preset('A point for playing (Bizkaia, La Rioja)', { loss: 1 }, [
+  preset(marked('Standard')),
+  preset(marked('Professional mano'), { win: 1 }, [
+    'headToHead',
+    'headToHeadPoints',
+    'pointDifference',
+  ]),
+  preset(marked('A point for playing (Bizkaia, La Rioja)'), { loss: 1 }, [
     'headToHead',
     'setDifference',
     'pointDifference',
   ]),
-  preset('French Basque committee', { win: 3, loss: 1 }, ['pointDifference', 'headToHead']),
-  preset('Valencian', { narrowLoss: 1, narrowFrom: 50 }, ['headToHead', 'pointDifference']),
-  preset('A point a set (pala)', { win: 0, perSet: 1 }, ['headToHead', 'pointDifference']),
+  preset(marked('French Basque committee'), { win: 3, loss: 1 }, ['pointDifference', 'headToHead']),
+  preset(marked('Valencian'), { narrowLoss: 1, narrowFrom: 50 }, ['headToHead', 'pointDifference']),
+  preset(marked('A point a set (pala)'), { win: 0, perSet: 1 }, ['headToHead', 'pointDifference']),
 ];
 
 function isNarrow(result, { narrowFrom }) {
