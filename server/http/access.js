@@ -3,6 +3,7 @@ import { noAccess, signInNeeded } from './errors.js';
 
 // A route's `access` is one of these, or any other list of roles. Roles need a validated account.
 export const ANYONE = 'anyone';
+// not-a-message: only the API's description shows it.
 export const SIGNED_IN = 'signed in';
 export const MEMBERS = MEMBER_ROLES;
 export const STAFF = ['staff'];

@@ -1,39 +1,85 @@
 import { showEuros } from '@pelota/rules/money';
 import { capitalise } from '@pelota/rules/text';
 import { Refusal, conflict, invalid, notFound } from './errors.js';
+import { t } from '@pelota/rules/language';
 
 const MOST_FIELDS = 20;
 
+// Each fault has two sentences: one that names the API's field, and a hint that names none.
 const TYPES = {
-  string: 'text',
-  integer: 'a whole number',
-  boolean: 'true or false',
-  array: 'a list',
-  object: 'an object',
+  string: values => [t('{{field}} must be text.', values), t('This must be text.')],
+  integer: values => [
+    t('{{field}} must be a whole number.', values),
+    t('This must be a whole number.'),
+  ],
+  number: values => [t('{{field}} must be a number.', values), t('This must be a number.')],
+  boolean: values => [
+    t('{{field}} must be true or false.', values),
+    t('This must be true or false.'),
+  ],
+  array: values => [t('{{field}} must be a list.', values), t('This must be a list.')],
+  object: values => [t('{{field}} must be an object.', values), t('This must be an object.')],
 };
 const FORMATS = {
-  email: 'an e-mail address',
-  date: 'a real day, written YYYY-MM-DD',
-  'date-time': 'a date and time with its zone, such as 2027-03-14T17:00:00Z',
+  email: values => [
+    t('{{field}} must be an e-mail address.', values),
+    t('This must be an e-mail address.'),
+  ],
+  date: values => [
+    t('{{field}} must be a real day, written YYYY-MM-DD.', values),
+    t('This must be a real day, written YYYY-MM-DD.'),
+  ],
+  'date-time': values => [
+    t('{{field}} must be a date and time with its zone, such as 2027-03-14T17:00:00Z.', values),
+    t('This must be a date and time with its zone, such as 2027-03-14T17:00:00Z.'),
+  ],
 };
+const KEYWORDS = {
+  required: values => [t('{{field}} is required.', values), t('This is required.')],
+  enum: values => [
+    t('{{field}} must be one of: {{choices}}.', values),
+    t('This must be one of: {{choices}}.', values),
+  ],
+  minLength: values => [
+    t('{{field}} needs at least {{limit}} characters.', values),
+    t('This needs at least {{limit}} characters.', values),
+  ],
+  maxLength: values => [
+    t('{{field}} can have at most {{limit}} characters.', values),
+    t('This can have at most {{limit}} characters.', values),
+  ],
+  minItems: values => [
+    t('{{field}} must list at least {{limit}}.', values),
+    t('This must list at least {{limit}}.', values),
+  ],
+  maxItems: values => [
+    t('{{field}} can list at most {{limit}}.', values),
+    t('This can list at most {{limit}}.', values),
+  ],
+  minimum: values => [
+    t('{{field}} must be at least {{limit}}.', values),
+    t('This must be at least {{limit}}.', values),
+  ],
+  maximum: values => [
+    t('{{field}} must be at most {{limit}}.', values),
+    t('This must be at most {{limit}}.', values),
+  ],
+  uniqueItems: values => [
+    t('{{field}} lists something twice.', values),
+    t('This lists something twice.'),
+  ],
+  toUtc: values => [
+    t('{{field}} must be a real time between the years 1900 and 2200.', values),
+    t('This must be a real time between the years 1900 and 2200.'),
+  ],
+};
+const notValid = values => [t('{{field}} is not valid.', values), t('This is not valid.')];
 
-const WORDING = {
-  required: ({ name }) => `${name} is required.`,
-  type: ({ name, type }) => `${name} must be ${TYPES[[type].flat()[0]] ?? type}.`,
-  format: ({ name, format }) => `${name} must be ${FORMATS[format] ?? format}.`,
-  enum: ({ name, allowedValues }) =>
-    `${name} must be one of: ${allowedValues.map(String).join(', ')}.`,
-  minLength: ({ name, limit }) =>
-    limit === 1 ? `${name} is required.` : `${name} needs at least ${limit} characters.`,
-  maxLength: ({ name, limit }) => `${name} can have at most ${limit} characters.`,
-  minItems: ({ name, limit }) => `${name} must list at least ${limit}.`,
-  maxItems: ({ name, limit }) => `${name} can list at most ${limit}.`,
-  minimum: ({ name, limit }) => `${name} must be at least ${limit}.`,
-  maximum: ({ name, limit }) => `${name} must be at most ${limit}.`,
-  uniqueItems: ({ name }) => `${name} lists something twice.`,
-  toUtc: ({ name }) => `${name} must be a real time between the years 1900 and 2200.`,
-};
-const notValid = ({ name }) => `${name} is not valid.`;
+function sentencesFor(keyword, { type, format, limit }) {
+  if (keyword === 'type') return TYPES[[type].flat()[0]];
+  if (keyword === 'format') return FORMATS[format];
+  return KEYWORDS[keyword === 'minLength' && limit === 1 ? 'required' : keyword];
+}
 
 /** `fields` name each field after the API. `hints` name none, for a form to show under its own label. */
 function schemaRefusal(faults) {
@@ -41,12 +87,16 @@ function schemaRefusal(faults) {
   for (const { instancePath, keyword, params } of faults.slice(0, MOST_FIELDS)) {
     const steps = [...instancePath.split('/'), params.missingProperty].filter(Boolean);
     const path = steps.join('.') || 'body';
-    const field = steps.findLast(step => /\D/.test(step)) ?? 'the body';
-    const words = field.replace(/(Id|Cents)$/, '').replace(/[A-Z]/g, ' $&');
-    const limit = field.endsWith('Cents') ? showEuros(params.limit) : params.limit;
-    const sentence = name => (WORDING[keyword] ?? notValid)({ ...params, limit, name });
-    fields[path] ??= sentence(capitalise(words.toLowerCase()));
-    hints[path] ??= sentence('This');
+    const name = steps.findLast(step => /\D/.test(step)) ?? '';
+    const words = name.replace(/(Id|Cents)$/, '').replace(/[A-Z]/g, ' $&');
+    const values = {
+      field: words ? capitalise(words.toLowerCase()) : t('The body|of a request'),
+      limit: /Cents$/.test(name) ? showEuros(params.limit) : params.limit,
+      choices: params.allowedValues?.map(String).join(', '),
+    };
+    const [named, hint] = (sentencesFor(keyword, params) ?? notValid)(values);
+    fields[path] ??= named;
+    hints[path] ??= hint;
   }
   const refusal = invalid(fields);
   refusal.body.hints = hints;
@@ -58,17 +108,21 @@ function toRefusal(error, request) {
   if (error.validation) return schemaRefusal(error.validation);
   // Constraints catch what two calls at one instant slip past the handlers' own checks.
   if (['SQLITE_CONSTRAINT_UNIQUE', 'SQLITE_CONSTRAINT_PRIMARYKEY', '23505'].includes(error.code))
-    return conflict('duplicate', 'That already exists.');
+    return conflict('duplicate', t('That already exists.'));
   if (['SQLITE_CONSTRAINT_FOREIGNKEY', '23503'].includes(error.code))
-    return conflict('in_use', 'Other records depend on this one.');
+    return conflict('in_use', t('Other records depend on this one.'));
   if (error.statusCode === 413)
     return new Refusal(
       413,
       'too_large',
-      `The body is larger than ${Math.floor(request.routeOptions.bodyLimit / 1024)} KB.`,
+      t('The body is larger than {{limit}} KB.', {
+        limit: Math.floor(request.routeOptions.bodyLimit / 1024),
+      }),
     );
   if (error.statusCode === 400 || error.statusCode === 415)
-    return invalid({ body: `The request cannot be read: ${error.message}` });
+    return invalid({
+      body: t('The request cannot be read: {{reason}}', { reason: error.message }),
+    });
   if (error.statusCode > 400 && error.statusCode < 500)
     return new Refusal(error.statusCode, 'refused', error.message);
   return null;
@@ -88,7 +142,7 @@ export function handleErrors(app) {
     reply.send(
       refusal?.body ?? {
         code: 'server_error',
-        message: 'The server could not do that. Try again.',
+        message: t('The server could not do that. Try again.'),
       },
     );
   });

@@ -19,8 +19,8 @@ export async function onceForKey({ db, user, now, body, request, reply }, work) 
   if (!key || !user || request.method !== 'POST') return work();
   if (key.length > LONGEST_KEY)
     throw invalid({
-      'Idempotency-Key': t('An Idempotency-Key can have at most {{key}} characters.', {
-        key: LONGEST_KEY,
+      'Idempotency-Key': t('An Idempotency-Key can have at most {{limit}} characters.', {
+        limit: LONGEST_KEY,
       }),
     });
 

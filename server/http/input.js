@@ -21,7 +21,7 @@ function tidy(value, path) {
     throw refuse(t('Values can be nested at most {{depth}} deep.', { depth: MAX_DEPTH }));
   if (Array.isArray(value)) {
     if (value.length > MAX_LIST)
-      throw refuse(t('A list can have at most {{list}} entries.', { list: MAX_LIST }));
+      throw refuse(t('A list can have at most {{limit}} entries.', { limit: MAX_LIST }));
     return value.map((each, index) => tidy(each, [...path, index]));
   }
   return Object.fromEntries(

@@ -1,10 +1,10 @@
 import { IncomingMessage, ServerResponse } from 'node:http';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import { t } from '@pelota/rules/language';
 import helmet from 'helmet';
 import { LRUCache } from 'lru-cache';
 import { bearerToken } from './access.js';
 import { Refusal } from './errors.js';
+import { tn } from '@pelota/rules/language';
 
 const WINDOW_MS = 60000;
 const MOST_CALLERS = 20000;
@@ -69,11 +69,15 @@ export async function protect(app, services) {
     timeWindow: WINDOW_MS,
     cache: MOST_CALLERS,
     keyGenerator: callerFinder(services),
-    errorResponseBuilder: (_, { after }) =>
+    errorResponseBuilder: (_, { ttl }) =>
       new Refusal(
         429,
         'too_many_requests',
-        t('Too many requests. Try again in {{after}}.', { after }),
+        tn(
+          Math.ceil(ttl / 1000),
+          'Too many requests. Try again in {{count}} second.',
+          'Too many requests. Try again in {{count}} seconds.',
+        ),
       ),
   });
   app.addHook('onRequest', app.rateLimit());

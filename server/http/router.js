@@ -1,4 +1,3 @@
-import { t } from '@pelota/rules/language';
 import buildSerializer from 'fast-json-stringify';
 import { ANYONE, STAFF, accessHooks } from './access.js';
 import { reading, writing } from './call.js';
@@ -22,7 +21,8 @@ function schemaOf({
   const params = [...route.matchAll(/:(\w+)/g)].map(([, name]) => [name, special?.[name] ?? s.id]);
   return {
     summary,
-    description: t('Access: {{list}}.', { list: [access].flat().join(', ') }),
+    // not-a-message: the API's description is for programmers.
+    description: `Access: ${[access].flat().join(', ')}.`,
     ...(access !== ANYONE && { security: [{ bearer: [] }] }),
     ...(params.length && { params: s.object(Object.fromEntries(params)) }),
     ...(query && { querystring: query }),

@@ -1,7 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { t } from '@pelota/rules/language';
 import { ANYONE } from './access.js';
 import { Refusal } from './errors.js';
 
@@ -22,7 +21,8 @@ export async function serveWebBuilds(app) {
         throw new Refusal(
           404,
           'not_built',
-          t('The {{name}} is not built. Run "npm run build".', { name }),
+          // not-a-message: for whoever runs the server.
+          `The ${name} is not built. Run "npm run build".`,
         );
       const caching = file.startsWith('assets/') ? { maxAge: '1y', immutable: true } : {};
       return reply.sendFile(path.extname(file) ? file : 'index.html', root, caching);
