@@ -1,7 +1,7 @@
-import { t } from '@pelota/rules/language';
 import { transact } from '../../../transact.js';
 import { changeCompetition } from './change.js';
 
+// not-a-message: tables and columns, for whoever runs the server.
 function describe({ table, key }, { before, after }) {
   const name = [
     table,
@@ -9,7 +9,7 @@ function describe({ table, key }, { before, after }) {
   ].join(' ');
   if (!before || !after) return `${name}: ${after ? 'added' : 'removed'}`;
   const changed = Object.keys(after).filter(column => before[column] !== after[column]);
-  return `${name}: ${changed.map(column => t('{{column}} was {{before}}, is {{after}}', { column, before: before[column], after: after[column] })).join('; ')}`;
+  return `${name}: ${changed.map(column => `${column} was ${before[column]}, is ${after[column]}`).join('; ')}`;
 }
 
 /** A competition that was right is not published, so that what the servers have cached stays good. */

@@ -3,11 +3,7 @@ import { conflict } from '../../../http/errors.js';
 import { changeMatch, getMatch, moveTo } from './matches.js';
 import { needsDraw, pairingOf } from './scheduling.js';
 
-const played = what =>
-  conflict(
-    'match_reported',
-    t('This match has a result, so {{what}}. Withdraw the result first.', { what }),
-  );
+const played = message => conflict('match_reported', message);
 
 export async function editMatch(call, id, changes) {
   await changeMatch(call, id, async (match, facts) => {
@@ -16,14 +12,20 @@ export async function editMatch(call, id, changes) {
     if (differs('homeTeamId') || differs('awayTeamId')) {
       const stage = facts.stages.find(each => each.id === match.stageId);
       Object.assign(match, await pairingOf(call.db, facts, stage, { ...match, ...changes }));
-      if (facts.hasResult(id)) throw played('its teams cannot change');
+      if (facts.hasResult(id))
+        throw played(
+          t('This match has a result, so its teams cannot change. Withdraw the result first.'),
+        );
     }
     if (differs('round') && !match.groupNumber) throw needsDraw();
     for (const field of ['round', 'venue'].filter(differs)) match[field] = changes[field];
     // Whoever chooses a court for a match has seen its time, and means it to stay.
     if (changes.scheduledAt || differs('venue')) match.turns = null;
     if (differs('scheduledAt')) moveTo(changes.scheduledAt)(match);
-    if (changes.postponed && facts.hasResult(id)) throw played('it cannot be postponed');
+    if (changes.postponed && facts.hasResult(id))
+      throw played(
+        t('This match has a result, so it cannot be postponed. Withdraw the result first.'),
+      );
     match.postponed = changes.postponed ?? match.postponed;
   });
   return getMatch(call.db, id);

@@ -19,9 +19,9 @@ export function assertNotMoved({ timeZone }, match, seenAt) {
   if (seenAt && seenAt !== match.scheduledAt)
     throw conflict(
       'match_moved',
-      t('{{match}} has moved to {{timeIn}}, so nothing was saved. Check the new date first.', {
+      t('{{match}} has moved to {{when}}, so nothing was saved. Check the new date first.', {
         match: matchTitle(match),
-        timeIn: timeIn(timeZone, match.scheduledAt),
+        when: timeIn(timeZone, match.scheduledAt),
       }),
     );
 }

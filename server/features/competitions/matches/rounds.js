@@ -1,6 +1,7 @@
 import { roundsOf } from '@pelota/rules/rounds';
 import { roundName } from '@pelota/rules/stageText';
 import { getCompetition, selectStages } from '../facts/competition.js';
+import { inEnglish } from '@pelota/rules/language';
 
 /** The rounds of each stage, or of one. The current round is that of the last stage to have begun. */
 export async function listRounds(db, competitionId, stageId) {
@@ -22,7 +23,7 @@ export async function listRounds(db, competitionId, stageId) {
   return stages.flatMap(stage =>
     roundsOf(matchesOf(stage)).map(({ round, current }) => ({
       stageId: stage.id,
-      round: stage.kind === 'knockout' ? roundName(round, stage.name) : round,
+      round: stage.kind === 'knockout' ? inEnglish(() => roundName(round, stage.name)) : round,
       roundKey: stage.kind === 'knockout' ? round : null,
       stageKey: stage.name,
       current: current && stage === inPlay,

@@ -39,10 +39,10 @@ function courtWarning({ timeZone }, planned, booked) {
   );
   return (
     holder &&
-    t('{{venue}} would be booked twice: {{match}} is played there ({{timeIn}}).', {
+    t('{{venue}} would be booked twice: {{match}} is played there ({{when}}).', {
       venue: holder.venue,
       match: matchTitle(holder),
-      timeIn: timeIn(timeZone, holder.scheduledAt),
+      when: timeIn(timeZone, holder.scheduledAt),
     })
   );
 }
@@ -95,10 +95,10 @@ function teamWarning({ timeZone }, planned, booked) {
   const busy = booked.find(clashOf);
   return (
     busy &&
-    t('{{team}} would be booked twice: it already plays {{match}} ({{timeIn}}).', {
+    t('{{team}} would be booked twice: it already plays {{match}} ({{when}}).', {
       team: teamName(busy, sharedTeam(busy, clashOf(busy))),
       match: matchTitle(busy),
-      timeIn: timeIn(timeZone, busy.scheduledAt),
+      when: timeIn(timeZone, busy.scheduledAt),
     })
   );
 }

@@ -10,7 +10,7 @@ import { published, selectPlayerRows } from './season.js';
 export async function competitionRanking({ db, remember }, competitionId, { asStandings }) {
   const { id, kind } = await getCompetition(db, competitionId);
   const rows = await remember(
-    `ranking ${id}`,
+    `ranking:${id}`,
     () => selectPlayerRows(db, [id]).orderBy('position').execute(),
     [competitionScope(id)],
   );

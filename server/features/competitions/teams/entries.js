@@ -1,5 +1,5 @@
 import { isSingles } from '@pelota/rules/formats';
-import { t } from '@pelota/rules/language';
+import { messages, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { entrantLists } from '@pelota/rules/stages';
@@ -13,6 +13,11 @@ import { deleteMatches, referredTo } from '../matches/changes.js';
 import { discardDraw, isPlainCup } from '../stages/draw.js';
 import { getTeam, listTeams } from './teams.js';
 
+const NOT_VALIDATED = messages({
+  player: 'This person is not a validated player.',
+  delegate: 'This person is not a validated delegate.',
+});
+
 const samePlace = one => other => other.userId === one.userId && other.role === one.role;
 
 /** Whoever is new to the roster must hold the role. */
@@ -24,7 +29,7 @@ async function assertRoster(db, members, before) {
   members.forEach((member, index) => {
     if (!before.some(samePlace(member)) && !holds(member.userId, member.role))
       throw invalid({
-        [`members.${index}`]: t('This person is not a validated {{role}}.', { role: member.role }),
+        [`members.${index}`]: NOT_VALIDATED[member.role],
       });
     if (members.findIndex(samePlace(member)) < index)
       throw invalid({ [`members.${index}`]: t('This person is listed twice.') });
