@@ -110,8 +110,9 @@ test('no public reply holds a private field or value', async t => {
   for (const { name, players } of [f.home, f.away]) await f.team(cup, name, { players });
   await f.draw(cup, { lot: 1 });
   const news = await f.staff.post('/staff/news', { title: 'Title', body: 'Text' });
+  // A license's `number` is text. A tie's is a count, and public.
   const secrets = new RegExp(
-    `@example|1994-05-17|"${number}"|Secret|<svg|"(email|birthDate|number|reason|incidents|signatureImage)"`,
+    `@example|1994-05-17|"${number}"|Secret|<svg|"number":"|"(email|birthDate|reason|incidents|signatureImage)"`,
   );
 
   const publicReads = ROUTES.filter(
