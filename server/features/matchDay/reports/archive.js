@@ -3,6 +3,7 @@ import { contentOf } from '@pelota/rules/reportContent';
 import { changeMatch } from '../../competitions/matches/matches.js';
 import { writeDraft } from './drafts.js';
 import { storedReport } from './reports.js';
+import { getCompetition } from '../../competitions/facts/competition.js';
 
 /**
  * Leaves a match with an empty draft at a higher revision. A draft that had content is archived:
@@ -47,6 +48,7 @@ export async function bringDraftBack(call, match) {
   if (!archived) return;
   const state = await writeDraft(call, match, {
     content: contentOf(JSON.parse(archived.content)),
+    format: (await getCompetition(db, match.competitionId)).format,
     revision: (await storedReport(db, match.id)).revision + 1,
     authorId: null,
   });
