@@ -3,18 +3,17 @@ import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
-
-/** An instant as the federation's clocks show it, in a date-fns pattern. */
-const formatIn = (timeZone, instant, pattern) => format(new TZDate(instant, timeZone), pattern);
+import { spellDate } from '@pelota/rules/language';
 
 /** The federation's calendar day at an instant. */
-export const dayIn = (timeZone, instant) => formatIn(timeZone, instant, 'yyyy-MM-dd');
+export const dayIn = (timeZone, instant) => format(new TZDate(instant, timeZone), 'yyyy-MM-dd');
 
 /** An instant for people to read: "Sat 13 Mar 2027, 18:00". */
-export const timeIn = (timeZone, instant) => formatIn(timeZone, instant, 'EEE d MMM yyyy, HH:mm');
+export const timeIn = (timeZone, instant) =>
+  spellDate(new TZDate(instant, timeZone), 'EEE d MMM yyyy, HH:mm');
 
 /** A calendar day for people to read: "4 March 1998". */
-export const showDay = day => format(parseISO(day), 'd MMMM yyyy');
+export const showDay = day => spellDate(parseISO(day), 'd MMMM yyyy');
 
 /** When the federation's day around an instant begins, and when the next does. */
 export const daySpan = (timeZone, instant) =>

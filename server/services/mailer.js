@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
-import { t } from '@pelota/rules/language';
 import nodemailer from 'nodemailer';
 
 const SMTP_TIMEOUTS = { connectionTimeout: 10000, greetingTimeout: 10000, socketTimeout: 20000 };
@@ -12,10 +11,11 @@ export const isRefusedForGood = ({ responseCode, command }) =>
 
 /** A mail in plain UTF-8, so that its link can be copied from the file. Nodemailer would encode and fold it. */
 const readableMail = ({ to, subject, text }) =>
+  // not-a-message
   [
-    t('To: {{address}}', { address: to.address }),
-    t('Subject: {{subject}}', { subject }),
-    t('Date: {{toUTCString}}', { toUTCString: new Date().toUTCString() }),
+    `To: ${to.address}`,
+    `Subject: ${subject}`,
+    `Date: ${new Date().toUTCString()}`,
     'MIME-Version: 1.0',
     'Content-Type: text/plain; charset=utf-8',
     'Content-Transfer-Encoding: 8bit',

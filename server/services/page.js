@@ -1,4 +1,5 @@
 import escapeHtml from 'escape-html';
+import { currentLanguage } from '@pelota/rules/language';
 
 class Markup {
   constructor(text) {
@@ -18,7 +19,7 @@ export const markup = (parts, ...values) =>
 /** A small page in the app's colours. Links and buttons of class "main" are yellow. */
 export const htmlPage = (title, body) =>
   markup`<!doctype html>
-<html lang="en">
+<html lang="${currentLanguage()}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${title}</title>

@@ -2,6 +2,7 @@ import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { storedSignature } from '@pelota/rules/signature';
 import { breakable } from './breakable.js';
+import { inLanguage, t } from '@pelota/rules/language';
 
 // The app's own typeface lacks letters that members' names may have, such as Cyrillic ones.
 const font = name => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
@@ -10,8 +11,9 @@ const [INK, GREY, RULE, YELLOW] = ['#000000', '#555555', '#DDDDDD', '#FFCC00'];
 
 const MARGIN = 48;
 const WIDTH = 499;
-const LABEL_WIDTH = 96;
-const CELL_WIDTH = 36;
+const LEAST_LABEL_WIDTH = 96;
+const LEAST_CELL_WIDTH = 36;
+const LABEL_GAP = 6;
 const SIGNATURE_BOX = { width: 220, height: 80 };
 const FOOT_HEIGHT = SIGNATURE_BOX.height + 48;
 const TEXT_SIZES = [11, 10, 9, 8, 7, 6];
@@ -31,14 +33,19 @@ function drawHead(doc, { federationName, kind, title, subtitle }) {
   doc.font(REGULAR, 11).fillColor(GREY).text(breakable(subtitle)).moveDown();
 }
 
+/** A column widens to fit its labels, in the current font. */
+const widthFor = (doc, labels, least) =>
+  Math.max(least, ...labels.map(label => doc.widthOfString(label) + LABEL_GAP));
+
 function drawGrid(doc, rows) {
+  const cellWidth = widthFor(doc.font(REGULAR, 9), rows[0], LEAST_CELL_WIDTH);
   rows.forEach(([name, ...cells], index) => {
     const top = doc.y + 5;
-    const nameWidth = WIDTH - cells.length * CELL_WIDTH;
+    const nameWidth = WIDTH - cells.length * cellWidth;
     doc.font(index ? BOLD : REGULAR, index ? 13 : 9).fillColor(index ? INK : GREY);
     cells.forEach((cell, column) =>
-      doc.text(cell, MARGIN + nameWidth + column * CELL_WIDTH, top, {
-        width: CELL_WIDTH,
+      doc.text(cell, MARGIN + nameWidth + column * cellWidth, top, {
+        width: cellWidth,
         align: 'center',
       }),
     );
@@ -53,8 +60,10 @@ function drawGrid(doc, rows) {
 function drawFacts(doc, given) {
   const facts = Object.entries(given)
     .filter(([, lines]) => lines.some(Boolean))
-    .map(([label, lines]) => [label, lines.map(breakable)]);
-  const width = WIDTH - LABEL_WIDTH;
+    .map(([label, lines]) => [t(label), lines.map(breakable)]);
+  const labels = facts.map(([label]) => label);
+  const labelWidth = widthFor(doc.font(REGULAR, TEXT_SIZES[0]), labels, LEAST_LABEL_WIDTH);
+  const width = WIDTH - labelWidth;
   const room = doc.page.maxY() - doc.y - FOOT_HEIGHT;
   const settings = ['\n', '  ·  ']
     .flatMap(joint => TEXT_SIZES.map(size => ({ joint, size })))
@@ -74,7 +83,7 @@ function drawFacts(doc, given) {
     if (doc.y + 2 * size > doc.page.maxY()) doc.addPage();
     const top = doc.y + size / 2;
     doc.fillColor(GREY).text(label, MARGIN, top);
-    doc.fillColor(INK).text(lines.join(joint), MARGIN + LABEL_WIDTH, top, { width });
+    doc.fillColor(INK).text(lines.join(joint), MARGIN + labelWidth, top, { width });
     doc.y += size / 2;
     rule(doc);
   }
@@ -101,15 +110,7 @@ function drawSignature(doc, image) {
   doc.y += SIGNATURE_BOX.height;
 }
 
-/**
- * Answers with an A4 document: its `kind`, `title` and `subtitle`, any `grid` of rows, `facts` as
- * `{label: lines}`, any `signatureImage`, and a `closing` line. With a `federationName` and the
- * time that it was `madeAt`, the same content always gives the same file.
- */
-export async function sendPdf({ reply, settings, now }, fileName, given) {
-  const content = { federationName: settings.federationName, madeAt: now, ...given };
-  // Loaded on first use: it is the largest library here, and most calls never need it.
-  const { default: PDFDocument } = await import('pdfkit');
+function draw(PDFDocument, content) {
   const doc = new PDFDocument({
     size: 'A4',
     margin: MARGIN,
@@ -125,6 +126,21 @@ export async function sendPdf({ reply, settings, now }, fileName, given) {
     .fillColor(GREY)
     .text(content.closing, MARGIN, doc.y + 14);
   doc.end();
+  return doc;
+}
+
+/**
+ * Answers with an A4 document in `language`, whoever asks. `describe` words it: its `kind`, `title` and
+ * `subtitle`, any `grid` of rows, `facts` as `headed({label: lines})`, any `signatureImage`, and a
+ * `closing` line. With a `federationName` and the time that it was `madeAt`, the same content always
+ * gives the same file.
+ */
+export async function sendPdf({ reply, settings, now }, fileName, language, describe) {
+  // Loaded on first use: it is the largest library here, and most calls never need it.
+  const { default: PDFDocument } = await import('pdfkit');
+  const doc = inLanguage(language, () =>
+    draw(PDFDocument, { federationName: settings.federationName, madeAt: now, ...describe() }),
+  );
   reply.header('content-disposition', `attachment; filename="${fileName}"`);
   return buffer(doc);
 }

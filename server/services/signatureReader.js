@@ -9,6 +9,7 @@ import {
 import { XMLParser } from 'fast-xml-parser';
 import { invalid } from '../http/errors.js';
 import * as s from '../http/schema.js';
+import { marked, t } from '@pelota/rules/language';
 
 export const signatureField = s.text(LIMITS.signatureCharacters);
 
@@ -20,8 +21,10 @@ const parser = new XMLParser({
   isArray: name => name === 'path',
 });
 
-const refuse = message => invalid({ signatureImage: message });
-const MALFORMED = 'A signature is one <svg> with a viewBox and paths drawn with M, L and Q.';
+const refuse = key => invalid({ signatureImage: t(key) });
+const MALFORMED = marked(
+  'A signature is one <svg> with a viewBox and paths drawn with M, L and Q.',
+);
 
 function parseSvg(image) {
   try {

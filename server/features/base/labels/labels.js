@@ -1,6 +1,8 @@
 import { PRESETS, USUAL_CATEGORIES } from '@pelota/rules/formats';
 import { fold } from '@pelota/rules/text';
 import { refreshNameKeys } from '../../../db/nameKeys.js';
+import { LANGUAGES, inLanguage } from '@pelota/rules/language';
+import { categoryTitle } from '@pelota/rules/terms';
 
 const USUAL = {
   category: USUAL_CATEGORIES,
@@ -10,6 +12,17 @@ const USUAL = {
 export const labelKey = name => fold(name).replaceAll(' ', '');
 
 export const refreshLabelKeys = db => refreshNameKeys(db, 'labels', labelKey);
+
+/** Maps a `labelKey` to its category: one of `names`, or else a usual one by its title in any language. */
+export const categoriesByKey = names =>
+  new Map([
+    ...Object.keys(LANGUAGES).flatMap(language =>
+      inLanguage(language, () =>
+        USUAL_CATEGORIES.map(name => [labelKey(categoryTitle(name)), name]),
+      ),
+    ),
+    ...names.map(name => [labelKey(name), name]),
+  ]);
 
 /** The known categories or disciplines: the usual ones, then those that staff have used. */
 export async function listLabels(db, kind) {
@@ -24,10 +37,14 @@ export async function listLabels(db, kind) {
 
 /** The known spelling of a category or discipline. A new one becomes known as typed. */
 export async function adoptLabel(db, kind, name) {
-  if ((await listLabels(db, kind)).includes(name)) return name;
+  const names = await listLabels(db, kind);
+  if (names.includes(name)) return name;
   const nameKey = labelKey(name);
-  const usual = USUAL[kind].find(each => labelKey(each) === nameKey);
-  if (usual) return usual;
+  const known =
+    kind === 'category'
+      ? categoriesByKey(names).get(nameKey)
+      : USUAL[kind].find(each => labelKey(each) === nameKey);
+  if (known) return known;
   await db
     .insertInto('labels')
     .values({ kind, nameKey, name })

@@ -18,7 +18,11 @@ const newsReader =
 
 export const getNews = async ({ db, settings }, id) =>
   newsReader(settings)(
-    found(await selectNews(db).where('news.id', '=', id).executeTakeFirst(), 'news item'),
+    found(
+      await selectNews(db).where('news.id', '=', id).executeTakeFirst(),
+      // not-a-message
+      'news item',
+    ),
   );
 
 export const listNews = ({ db, settings }, cursor) =>
@@ -55,6 +59,7 @@ export async function changeNews(call, id, { image, ...changes }) {
 export async function deleteNews(db, id) {
   found(
     await db.deleteFrom('news').where('id', '=', id).returning('id').executeTakeFirst(),
+    // not-a-message
     'news item',
   );
 }

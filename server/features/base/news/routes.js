@@ -42,6 +42,7 @@ export default [
     async handler({ db, params, reply }) {
       const { type, bytes } = await readImage(db, params.id);
       reply.type(type).headers({
+        // not-a-message
         'cache-control': 'public, max-age=31536000, immutable',
         'cross-origin-resource-policy': 'cross-origin',
       });

@@ -1,5 +1,6 @@
 import { newId, pageOf } from '../../../db/rows.js';
 import { findSubject, subjectInWords } from './subjects.js';
+import { SUMMARIES } from './summaries.js';
 
 const subjectsBefore = new WeakMap();
 
@@ -35,7 +36,7 @@ export async function logStaffAction(call, result) {
     .execute();
 }
 
-export const listStaffActions = ({ db, routes }, cursor) =>
+export const listStaffActions = ({ db }, cursor) =>
   pageOf(
     db
       .selectFrom('staffLog')
@@ -49,6 +50,6 @@ export const listStaffActions = ({ db, routes }, cursor) =>
     row => ({
       ...row,
       subject: row.subject && subjectInWords(JSON.parse(row.subject), row.memberName),
-      summary: routes.find(({ route }) => route === row.route)?.summary ?? row.summary,
+      summary: SUMMARIES[row.route] ?? row.summary,
     }),
   );

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openLeague } from '../../../testing/checks.js';
+import { importDefaults } from '../../../modules.js';
+import { SUMMARIES } from './summaries.js';
 
 test('the log names who or what was changed, also once it is deleted', async t => {
   const f = await openLeague(t);
@@ -28,4 +30,10 @@ test('the log names who or what was changed, also once it is deleted', async t =
     await change();
     assert.equal((await f.staff.get('/staff/log')).items[0].subject, subject);
   }
+});
+
+test('every audited route, and no other, has its words for the log', async () => {
+  const routes = await importDefaults(new URL('../../', import.meta.url), /routes\.js$/i);
+  const audited = routes.flat().filter(route => route.audited);
+  assert.deepEqual(Object.keys(SUMMARIES).sort(), audited.map(({ route }) => route).sort());
 });

@@ -3,7 +3,7 @@
 // record stands when the log is read.
 import { matchTitle } from '@pelota/rules/matches';
 import { showEuros } from '@pelota/rules/money';
-import { capitalise } from '@pelota/rules/text';
+import { ROLE_TITLES } from '@pelota/rules/terms';
 
 const ownColumns =
   (table, ...columns) =>
@@ -23,10 +23,12 @@ const match = (db, id) =>
     .leftJoin('teams as away', 'away.id', 'matches.awayTeamId')
     .select(['home.name as homeName', 'away.name as awayName']);
 
+// not-a-message
 const invoice = ownColumns('invoices', 'userId as memberId', 'concept as name', 'amountCents');
 
 /** The query for a record, by the collection that its route's address names. */
 const QUERIES = {
+  // not-a-message
   users: ownColumns('users', 'id as memberId'),
   clubs: ownColumns('clubs', 'name'),
   licenses: ownColumns('licenses', 'userId as memberId', 'type'),
@@ -34,6 +36,7 @@ const QUERIES = {
   refunds: (db, id) =>
     invoice(db, db.selectFrom('paymentAttempts').select('invoiceId').where('reference', '=', id)),
   receipts: ownColumns('receipts', 'refereeId as memberId', 'amountCents'),
+  // not-a-message
   news: ownColumns('news', 'title as name'),
   competitions: ownColumns('competitions', 'name'),
   stages: inCompetition('stages'),
@@ -55,7 +58,7 @@ export function subjectInWords(subject, memberName) {
     memberName,
     (homeName || awayName) && matchTitle(subject),
     name,
-    type && capitalise(type),
+    ROLE_TITLES[type],
     Number.isInteger(amountCents) && showEuros(amountCents),
   ];
   return parts.filter(Boolean).join(' · ') || null;

@@ -1,11 +1,11 @@
-import { t } from '@pelota/rules/language';
+import { marked, t, tn } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { roundTitle } from '@pelota/rules/stageText';
 
 /** A notice that names a match and a time. */
 export const titled =
   title =>
-  ({ match, at }, showTime) => [title, `${matchTitle(match)}: ${showTime(at)}`];
+  ({ match, at }, showTime) => [t(title), `${matchTitle(match)}: ${showTime(at)}`];
 
 const dutyTitle = match =>
   match.homeName && match.awayName
@@ -13,21 +13,21 @@ const dutyTitle = match =>
     : `${match.competitionName}, ${roundTitle(match)}`;
 
 export default {
-  'lineup.called': titled('You are called up'),
-  'lineup.starter': titled('You are now a starter'),
-  'lineup.substitute': titled('You are now a substitute'),
-  'lineup.dropped': titled('You are no longer called up'),
-  'callUp.starterDeclined': titled('A starter cannot come'),
-  'callUp.substituteDeclined': titled('A substitute cannot come'),
-  'callUp.back': titled('A called-up player can come after all'),
+  'lineup.called': titled(marked('You are called up')),
+  'lineup.starter': titled(marked('You are now a starter')),
+  'lineup.substitute': titled(marked('You are now a substitute')),
+  'lineup.dropped': titled(marked('You are no longer called up')),
+  'callUp.starterDeclined': titled(marked('A starter cannot come')),
+  'callUp.substituteDeclined': titled(marked('A substitute cannot come')),
+  'callUp.back': titled(marked('A called-up player can come after all')),
   'official.appointed': ({ match, at }, showTime) => [
     t('New assignment'),
     `${dutyTitle(match)}: ${showTime(at)}`,
   ],
   'official.stoodDown': ({ match, at }, showTime) => [
     t('Assignment cancelled'),
-    t('You are no longer needed at {{dutyTitle}} ({{time}}).', {
-      dutyTitle: dutyTitle(match),
+    t('You are no longer needed at {{match}} ({{time}}).', {
+      match: dutyTitle(match),
       time: showTime(at),
     }),
   ],
@@ -79,11 +79,15 @@ export default {
   'match.off': ({ match, at, more }, showTime) => [
     t('Match called off'),
     more
-      ? t('{{match}} ({{time}}) and {{more}} more of your matches will no longer be played.', {
-          match: matchTitle(match),
-          time: showTime(at),
+      ? tn(
           more,
-        })
+          '{{match}} ({{time}}) and {{count}} more of your matches will no longer be played.',
+          '{{match}} ({{time}}) and {{count}} more of your matches will no longer be played.',
+          {
+            match: matchTitle(match),
+            time: showTime(at),
+          },
+        )
       : t('{{match}} ({{time}}) will no longer be played.', {
           match: matchTitle(match),
           time: showTime(at),
@@ -92,11 +96,15 @@ export default {
   'match.backOn': ({ match, at, more }, showTime) => [
     t('Match back on'),
     more
-      ? t('{{match}} ({{time}}) and {{more}} more of your matches are to be played after all.', {
-          match: matchTitle(match),
-          time: showTime(at),
+      ? tn(
           more,
-        })
+          '{{match}} ({{time}}) and {{count}} more of your matches are to be played after all.',
+          '{{match}} ({{time}}) and {{count}} more of your matches are to be played after all.',
+          {
+            match: matchTitle(match),
+            time: showTime(at),
+          },
+        )
       : t('{{match}} ({{time}}) is to be played after all.', {
           match: matchTitle(match),
           time: showTime(at),
@@ -110,7 +118,7 @@ export default {
       venue,
     }),
   ],
-  'match.moved': titled('New match date'),
+  'match.moved': titled(marked('New match date')),
   'match.postponed': ({ match, at }, showTime) => [
     t('Match postponed'),
     t('{{match}} ({{time}}) is postponed. A new date is to be agreed.', {

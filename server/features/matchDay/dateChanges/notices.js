@@ -1,8 +1,9 @@
 import { titled } from '../announcements/notices.js';
+import { marked } from '@pelota/rules/language';
 
 export default {
-  'dateChange.requested': titled('Date change requested'),
-  'dateChange.commented': titled('New comment on a date change'),
-  'dateChange.rejected': titled('Date change rejected'),
-  'dateChange.withdrawn': titled('Date change withdrawn'),
+  'dateChange.requested': titled(marked('Date change requested')),
+  'dateChange.commented': titled(marked('New comment on a date change')),
+  'dateChange.rejected': titled(marked('Date change rejected')),
+  'dateChange.withdrawn': titled(marked('Date change withdrawn')),
 };

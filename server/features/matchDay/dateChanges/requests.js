@@ -48,7 +48,7 @@ export async function proposeDate(call, matchId, { proposedAt, comment }) {
   const { db, user, now } = call;
   const { match } = await lockMatch(db, matchId);
   const { requests, delegated, nextOrdinal } = await openThreads(call, match);
-  assertNotBegun(match, now, 'its date cannot change');
+  assertNotBegun(match, now, t('The match has started, so its date cannot change.'));
   if (!teamIdsOf(match).every(Boolean))
     throw conflict('sides_undecided', t('A date can be proposed once both sides are known.'));
   if (requests[0]?.status === 'open')
@@ -88,6 +88,7 @@ async function lockRequest(call, id) {
       .select('matchId')
       .where('id', '=', id)
       .executeTakeFirst(),
+    // not-a-message
     'date change',
   );
   const locked = await lockMatch(call.db, matchId);
@@ -96,6 +97,7 @@ async function lockRequest(call, id) {
     ...locked,
     request: found(
       requests.find(request => request.id === id),
+      // not-a-message
       'date change',
     ),
   };
@@ -128,8 +130,9 @@ export async function commentOn(call, id, comment) {
 export async function closeRequest(call, id, status, comment) {
   const { match, request } = await lockRequest(call, id);
   if (status === 'withdrawn' && !request.mayWithdraw)
-    throw noAccess("withdrawing the other side's request");
-  if (status !== 'withdrawn' && !request.mayAnswer) throw noAccess('answering your own request');
+    throw noAccess(t("You have no access to withdrawing the other side's request."));
+  if (status !== 'withdrawn' && !request.mayAnswer)
+    throw noAccess(t('You have no access to answering your own request.'));
 
   const closed = await update(call, request, status, comment);
   if (status === 'accepted') {

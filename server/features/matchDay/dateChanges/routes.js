@@ -23,9 +23,8 @@ const requestSchema = s.object({
   mayWithdraw: s.boolean,
 });
 
-const closing = (verb, status, summary) => ({
+const closing = (verb, status) => ({
   route: `POST /date-changes/:id/${verb}`,
-  summary,
   access: DELEGATES,
   body: s.object({}, anyComment),
   reply: requestSchema,
@@ -50,9 +49,12 @@ export default [
     reply: requestSchema,
     handler: call => proposeDate(call, call.params.id, call.body),
   },
-  closing('accept', 'accepted', "Accept the other side's date, which moves the match"),
-  closing('reject', 'rejected', "Reject the other side's date"),
-  closing('withdraw', 'withdrawn', "Withdraw one's own side's request"),
+  {
+    ...closing('accept', 'accepted'),
+    summary: "Accept the other side's date, which moves the match",
+  },
+  { ...closing('reject', 'rejected'), summary: "Reject the other side's date" },
+  { ...closing('withdraw', 'withdrawn'), summary: "Withdraw one's own side's request" },
   {
     route: 'POST /date-changes/:id/comments',
     summary: 'Comment on an open request',

@@ -1,6 +1,7 @@
 import { hasLapsed } from '@pelota/rules/matchWeek';
 import { noAccess } from '../../../http/errors.js';
 import { sidesOfCaller } from '../matchWeek/teamSide.js';
+import { t } from '@pelota/rules/language';
 
 /** Closes a request that no delegate closed. It `endedAs` 'lapsed', 'replaced' by a date from the federation, or 'teams_changed'. */
 export const endOpenRequest = (db, matchId, endedAs) =>
@@ -30,7 +31,7 @@ export async function storeLapse({ db, now }, match) {
 export async function openThreads(call, match) {
   const { db, user, now } = call;
   const { delegated } = await sidesOfCaller(call, match);
-  if (!delegated.length) throw noAccess("this match's date changes");
+  if (!delegated.length) throw noAccess(t("You have no access to this match's date changes."));
   const rows = await db
     .selectFrom('dateChanges')
     .selectAll()

@@ -30,7 +30,7 @@ export async function answerSurvey(call, matchId, { available, reason, scheduled
   const { db, user, now } = call;
   const { match } = await lockMatch(db, matchId);
   await sidesOfCaller(call, match);
-  assertNotBegun(match, now, 'its survey is closed');
+  assertNotBegun(match, now, t('The match has started, so its survey is closed.'));
   assertNotMoved(call.settings, match, scheduledAt);
   assertValid(surveyErrors({ available, reason }));
 
@@ -56,7 +56,7 @@ export async function confirmCallUp(call, matchId, { scheduledAt }) {
   const { db, user, now } = call;
   const { match } = await lockMatch(db, matchId);
   await sidesOfCaller(call, match);
-  assertNotBegun(match, now, 'its call-up is closed');
+  assertNotBegun(match, now, t('The match has started, so its call-up is closed.'));
   assertNotMoved(call.settings, match, scheduledAt);
   if (!(await answerCallUp(call, match, () => 'confirmed')))
     throw conflict('not_called_up', t('You are not called up for this match.'));

@@ -42,8 +42,8 @@ export async function saveLineup(call, { id: matchId, teamId }, { entries, was }
   const { db, now } = call;
   const { match, competition } = await lockMatch(db, matchId);
   if (!(await sidesOfCaller(call, match)).delegated.includes(teamId))
-    throw noAccess("this team's lineup");
-  assertNotBegun(match, now, 'its lineup cannot change');
+    throw noAccess(t("You have no access to this team's lineup."));
+  assertNotBegun(match, now, t('The match has started, so its lineup cannot change.'));
   assertValid(lineupErrors(entries, competition.format));
   const stored = new Map((await lineupsOf(db, matchId)).map(entry => [entry.userId, entry]));
   const before = [...stored.values()].filter(entry => entry.teamId === teamId);

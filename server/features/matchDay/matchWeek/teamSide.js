@@ -18,7 +18,7 @@ export async function sidesOfCaller({ db, user }, match) {
     .select('role')
     .where(among('teamId', teamIdsOf(match).filter(Boolean)))
     .execute();
-  if (!places.length) throw noAccess('this match');
+  if (!places.length) throw noAccess(t('You have no access to this match.'));
   const teamsOf = rows =>
     teamIdsOf(match).filter(teamId => rows.some(row => row.teamId === teamId));
   return {
@@ -27,7 +27,6 @@ export async function sidesOfCaller({ db, user }, match) {
   };
 }
 
-export function assertNotBegun(match, now, consequence) {
-  if (hasBegun(match, now))
-    throw conflict('match_begun', t('The match has started, so {{consequence}}.', { consequence }));
+export function assertNotBegun(match, now, refusal) {
+  if (hasBegun(match, now)) throw conflict('match_begun', refusal);
 }

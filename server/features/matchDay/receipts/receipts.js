@@ -62,7 +62,8 @@ export async function getReceipt({ db, user }, id) {
     await selectReceipts(db).where('receipts.id', '=', id).executeTakeFirst(),
     'receipt',
   );
-  if (row.refereeId !== user.id && !isStaff(user)) throw noAccess('this receipt');
+  if (row.refereeId !== user.id && !isStaff(user))
+    throw noAccess(t('You have no access to this receipt.'));
   return toReceipt(row);
 }
 

@@ -1,6 +1,6 @@
 // All that a signed report shows beside its content is stored with it, as its `asSigned`:
 //
-// - `federationName`, `timeZone` and `signerName`
+// - `federationName`, `timeZone`, `language` (English where there is none) and `signerName`
 // - `match`: its names, round, date and venue; and the competition's `format`, `category` and `season`
 // - `officials` and `players`, each with `userId`, `fullName` and `licenseNumber`
 // - `filledInAt`: null, or when this was taken for a report that was signed without it
@@ -42,6 +42,7 @@ export async function takeAsSigned({ db, settings }, { match, competition, conte
   return {
     federationName: settings.federationName,
     timeZone: settings.timeZone,
+    language: settings.language,
     signerName: person(signerId).fullName,
     match: { ...namesOf(match), scheduledAt, venue },
     format,
@@ -69,7 +70,7 @@ async function fillIn(call, row) {
   await db
     .updateTable('signedReports')
     .set({
-      asSigned: JSON.stringify({ ...asSigned, filledInAt: now }),
+      asSigned: JSON.stringify({ ...asSigned, language: 'en', filledInAt: now }),
       ...reviewColumns({
         content,
         format: competition.format,

@@ -13,6 +13,7 @@ import { unlistableErrors } from './players.js';
 import { prefillOf } from './prefill.js';
 import { lockReport, reportOf, storedReport } from './reports.js';
 
+// not-a-message
 /** The scope (see db/editions.js) of the scores in play. No other reply depends on it. */
 export const LIVE_SCORES = 'live scores';
 

@@ -4,18 +4,21 @@ import { matchTitle } from '@pelota/rules/matches';
 export default {
   'report.overruled': ({ match, by }) => [
     t('Your entry was replaced'),
-    t('{{match}}: {{by}} changed what you had entered. You can put it back.', {
+    t('{{match}}: {{officialName}} changed what you had entered. You can put it back.', {
       match: matchTitle(match),
-      by,
+      officialName: by,
     }),
   ],
   'report.ended': ({ match, by }) => [
     t('Ending changed'),
-    t('{{match}}: {{by}} changed how the match ended.', { match: matchTitle(match), by }),
+    t('{{match}}: {{officialName}} changed how the match ended.', {
+      match: matchTitle(match),
+      officialName: by,
+    }),
   ],
   'report.signed': ({ match, by }) => [
     t('Report signed'),
-    t('{{match}}: {{by}} has signed it.', { match: matchTitle(match), by }),
+    t('{{match}}: {{officialName}} has signed it.', { match: matchTitle(match), officialName: by }),
   ],
   'report.reopened': ({ match, reason }) => [
     t('Report reopened'),

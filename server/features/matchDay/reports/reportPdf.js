@@ -1,6 +1,6 @@
 import { SIDES } from '@pelota/rules/formats';
-import { t } from '@pelota/rules/language';
-import { OFFICIAL_TITLES, outcomeLine, sideOf } from '@pelota/rules/matches';
+import { headed, t } from '@pelota/rules/language';
+import { matchTitle, outcomeLine, sideOf } from '@pelota/rules/matches';
 import { whoPlayed } from '@pelota/rules/reportContent';
 import { namesFrom, reportInWords } from '@pelota/rules/reportText';
 import { countedResult } from '@pelota/rules/results';
@@ -11,14 +11,15 @@ import { timeIn } from '../../../services/calendar.js';
 import { sendPdf } from '../../../services/pdf.js';
 import { teamsCopy } from './reports.js';
 import { findSigned } from './versions.js';
+import { categoryTitle } from '@pelota/rules/terms';
 
-/** The PDF of the signed version that stands, or of the one at `revision`. It is made of that version alone. */
-export async function reportPdf(call, matchId, revision) {
-  const copy = await teamsCopy(call, matchId);
-  if (copy && revision && revision !== copy.revision) throw noAccess('earlier versions');
-  const signed = copy ?? (await findSigned(call.db, matchId, revision));
-  if (!signed) throw conflict('not_signed', t('Only a signed report can be downloaded.'));
+const WITH_DUTY = {
+  main: fullName => t('{{fullName}} (referee)', { fullName }),
+  assistant: fullName => t('{{fullName}} (assistant referee)', { fullName }),
+  delegate: fullName => t('{{fullName}} (match delegate)', { fullName }),
+};
 
+function describe(signed) {
   const { federationName, timeZone, format, category, season, officials, players } =
     signed.asSigned;
   const match = { ...signed, ...signed.asSigned.match };
@@ -29,12 +30,12 @@ export async function reportPdf(call, matchId, revision) {
     ...officials,
   ];
 
-  return sendPdf(call, `report-${matchId}.pdf`, {
+  return {
     federationName,
     madeAt: signed.signedAt,
     kind: signed.stands ? t('Match report') : t('Match report (no longer stands)'),
-    title: signed.title,
-    subtitle: `${match.competitionName} · ${roundTitle(match)} · ${format.discipline}, ${category}, ${season}`,
+    title: matchTitle(signed.asSigned.match),
+    subtitle: `${match.competitionName} · ${roundTitle(match)} · ${format.discipline}, ${categoryTitle(category)}, ${season}`,
     grid: [
       ['', ...signed.sets.map((_, index) => t('Set {{number}}', { number: index + 1 })), t('Sets')],
       ...SIDES.map(side => [
@@ -43,25 +44,37 @@ export async function reportPdf(call, matchId, revision) {
         result[`${side}Sets`],
       ]),
     ],
-    facts: {
+    facts: headed({
       Result: [capitalise(outcomeLine({ ...match, winner: result.winner }))],
       Date: [[showTime(match.scheduledAt), match.venue].filter(Boolean).join(', ')],
       ...reportInWords(signed, { match, format, nameOf: namesFrom(players), showTime }),
-      Officials: officials.map(
-        ({ fullName, role }) => `${fullName} (${OFFICIAL_TITLES[role].toLowerCase()})`,
-      ),
+      Officials: officials.map(({ fullName, role }) => WITH_DUTY[role](fullName)),
       Licenses: [
         licensed
-          .map(({ fullName, licenseNumber }) => `${fullName}: ${licenseNumber ?? 'none'}`)
+          .map(
+            ({ fullName, licenseNumber }) => `${fullName}: ${licenseNumber ?? t('none|license')}`,
+          )
           .join(' · '),
       ],
-    },
+    }),
     signatureImage: signed.signatureImage,
     closing: t('Signed by {{signerName}} on {{time}}. Report {{matchId}}, revision {{revision}}.', {
       signerName: signed.signerName,
       time: showTime(signed.signedAt),
-      matchId,
+      matchId: signed.matchId,
       revision: signed.revision,
     }),
-  });
+  };
+}
+
+/** The PDF of the signed version that stands, or of the one at `revision`. It is made of that version alone. */
+export async function reportPdf(call, matchId, revision) {
+  const copy = await teamsCopy(call, matchId);
+  if (copy && revision && revision !== copy.revision)
+    throw noAccess(t('You have no access to earlier versions.'));
+  const signed = copy ?? (await findSigned(call.db, matchId, revision));
+  if (!signed) throw conflict('not_signed', t('Only a signed report can be downloaded.'));
+
+  const { language = 'en' } = signed.asSigned;
+  return sendPdf(call, `report-${matchId}.pdf`, language, () => describe(signed));
 }

@@ -99,7 +99,7 @@ const mayOpen = (user, officials) =>
 
 async function open(call, { match, competition }) {
   const officials = await officialsOf(call.db, match.id);
-  if (!mayOpen(call.user, officials)) throw noAccess('this report');
+  if (!mayOpen(call.user, officials)) throw noAccess(t('You have no access to this report.'));
   if (!match.homeTeamId || !match.awayTeamId)
     throw conflict('sides_undecided', t('The report can begin once both sides are known.'));
   return { match, competition, officials, report: await reportOf(call, { match, competition }) };
@@ -125,7 +125,7 @@ export async function teamsCopy({ db, user }, matchId) {
     user.roles.includes('delegate') &&
     (await delegateIdsOf(db, teamIdsOf(match))).includes(user.id);
   const signed = isDelegate && (await findSigned(db, matchId));
-  if (!signed) throw noAccess('this report');
+  if (!signed) throw noAccess(t('You have no access to this report.'));
   return { ...NOT_BEGUN, ...signed, ...NO_DRAFT, authorName: null, overruled: [] };
 }
 

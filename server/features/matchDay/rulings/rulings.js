@@ -11,9 +11,10 @@ import { teamNames } from '../../competitions/stages/stages.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
 import { assertAsPreviewed } from './preview.js';
 import { termsOf } from './terms.js';
+import { nameDeletedTeams } from './deletedTeams.js';
 
 /** A competition's rulings, oldest first, with the names of their teams. */
-export async function listRulings(db, competitionId, { revokedToo = false } = {}) {
+async function readRulings(db, competitionId, { revokedToo = false } = {}) {
   await getCompetition(db, competitionId);
   const names = new Map((await teamNames(db, competitionId)).map(({ id, name }) => [id, name]));
   const rows = await db
@@ -26,7 +27,7 @@ export async function listRulings(db, competitionId, { revokedToo = false } = {}
     .$if(!revokedToo, q => q.where('revokedAt', 'is', null))
     .orderBy('ordinal')
     .execute();
-  const nameOf = teamId => teamId && (names.get(teamId) ?? t('A deleted team'));
+  const nameOf = teamId => teamId && (names.get(teamId) ?? null);
   return rows.map(row => {
     const terms = JSON.parse(row.terms);
     return {
@@ -41,10 +42,13 @@ export async function listRulings(db, competitionId, { revokedToo = false } = {}
   });
 }
 
+export const listRulings = async (db, competitionId, options) =>
+  (await readRulings(db, competitionId, options)).map(nameDeletedTeams);
+
 /** Tells the teams that a ruling names or whose figures or matches it changes, and the officials of its match. Gives the ruling. */
 async function announce(call, key, { id, competitionId }, { standings, matches }) {
   const { db } = call;
-  const ruling = (await listRulings(db, competitionId, { revokedToo: true })).find(
+  const ruling = (await readRulings(db, competitionId, { revokedToo: true })).find(
     each => each.id === id,
   );
   const {
@@ -97,7 +101,7 @@ async function announce(call, key, { id, competitionId }, { standings, matches }
       route: matchId ? `/matches/${matchId}` : `/competitions/${competitionId}?stageId=${stageId}`,
     },
   );
-  return ruling;
+  return nameDeletedTeams(ruling);
 }
 
 export const adding =

@@ -109,6 +109,7 @@ export async function pendingTasks(call) {
     .where('reports.status', '=', 'draft')
     .where(eb =>
       eb.or([
+        // not-a-message
         eb('reports.authorId', 'is not', null),
         eb.exists(
           eb

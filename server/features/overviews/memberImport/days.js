@@ -1,5 +1,6 @@
 import { fold } from '@pelota/rules/text';
 import { isExists } from 'date-fns/isExists';
+import { t } from '@pelota/rules/language';
 
 const TIME_OF_DAY = /[ T]\d{1,2}:\d\d.*$/;
 // As in "1er", "4th", "1998ko martxoaren 4a", "4 de març del 1998" and "1 d'agost".
@@ -43,7 +44,10 @@ export function readDay(typed, latestYear) {
     !isExists(Number(year), monthNumber(month) - 1, Number(date))
   ) {
     return {
-      fault: `"${typed}" is not a real date. Write the day first, as in 04/03/1998 for 4 March.`,
+      fault: t(
+        '"{{typed}}" is not a real date. Write the day first, as in 04/03/1998 for 4 March.',
+        { typed },
+      ),
     };
   }
   return {

@@ -1,6 +1,8 @@
 import { invalid } from '../../../http/errors.js';
 import { hasWholeName } from './names.js';
 import { columnOf } from './vocabulary.js';
+import { COLUMNS, columnTitle } from './columns.js';
+import { t } from '@pelota/rules/language';
 
 export const HEADER_WITHIN = 30;
 const MOST_COLUMNS = 200;
@@ -10,8 +12,8 @@ export const refuse = message => invalid({ file: message });
 function asHeader(table, headings, index) {
   const columns = headings.slice(0, MOST_COLUMNS).map(columnOf);
   const missing = [
-    !hasWholeName(columns) && 'Name',
-    !columns.includes('Birth date') && 'Birth date',
+    !hasWholeName(columns) && COLUMNS.name,
+    !columns.includes(COLUMNS.birthDate) && COLUMNS.birthDate,
   ].filter(Boolean);
   const ignored = columns.flatMap((column, at) => (!column && headings[at].trim()) || []);
   return {
@@ -37,13 +39,22 @@ export const likeliestHeader = table =>
 /** The best of these, which must name a name and a birth date, and no column twice. */
 export function chooseHeader(headers) {
   const [header] = headers.filter(Boolean).sort(bestFirst);
-  if (!header) throw refuse('The file is empty.');
+  if (!header) throw refuse(t('The file is empty.'));
   if (header.missing.length > 1)
-    throw refuse('No header was found. The file needs the columns Name and Birth date.');
-  if (header.missing.length) throw refuse(`The header lacks a column: ${header.missing[0]}.`);
+    throw refuse(
+      t('No header was found. The file needs the columns {{nameColumn}} and {{birthDateColumn}}.', {
+        nameColumn: columnTitle(COLUMNS.name),
+        birthDateColumn: columnTitle(COLUMNS.birthDate),
+      }),
+    );
+  if (header.missing.length)
+    throw refuse(
+      t('The header lacks a column: {{column}}.', { column: columnTitle(header.missing[0]) }),
+    );
   const twice = header.columns.find(
     (column, index) => column && header.columns.indexOf(column) < index,
   );
-  if (twice) throw refuse(`The header has the column ${twice} twice.`);
+  if (twice)
+    throw refuse(t('The header has the column {{column}} twice.', { column: columnTitle(twice) }));
   return header;
 }

@@ -1,6 +1,6 @@
 import { identityOf, mayBeSamePerson } from '@pelota/rules/accounts';
 import { fold } from '@pelota/rules/text';
-import { labelKey, listLabels } from '../../base/labels/labels.js';
+import { categoriesByKey, labelKey, listLabels } from '../../base/labels/labels.js';
 import { unconfirmedSignUp } from '../../people/accounts/users.js';
 import { allClubs } from '../../people/clubs/clubs.js';
 import { inTurns } from './inTurns.js';
@@ -9,6 +9,7 @@ const MOST_COMPARED = 50;
 
 /** All that the federation holds that a plan depends on. */
 export async function loadKnown(db) {
+  // not-a-message
   const hasSignedIn = eb =>
     eb.or([
       eb.and([eb('email', 'is not', null), eb('emailConfirmedAt', 'is not', null)]),
@@ -49,7 +50,7 @@ export class Register {
         [club.name, club],
       ]),
     );
-    register.categories = new Map(categories.map(name => [labelKey(name), name]));
+    register.categories = categoriesByKey(categories);
     await inTurns(users, user => register.add({ ...user }));
     await inTurns(licenses, license => register.addLicense(license));
     return register;

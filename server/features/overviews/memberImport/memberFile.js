@@ -5,6 +5,8 @@ import Papa from 'papaparse';
 import { HEADER_WITHIN, chooseHeader, likeliestHeader, refuse } from './header.js';
 import { namesTotal } from './vocabulary.js';
 import { readSheets } from './workbook.js';
+import { COLUMNS } from './columns.js';
+import { currentLanguage, t } from '@pelota/rules/language';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 /** How a zip archive begins, and how an .xls or a workbook with a password does. */
@@ -15,7 +17,7 @@ const isBlank = cells => cells.every(cell => !cell.trim());
 /** Collects the `rows` under a header, but for empty ones, totals and the header said again. */
 function rowCollector({ headings, columns }, guessedEncoding = false) {
   const rows = [];
-  const birth = columns.indexOf('Birth date');
+  const birth = columns.indexOf(COLUMNS.birthDate);
   function add(line, cells) {
     if (isBlank(cells) || cells[birth] === headings[birth]) return;
     if (
@@ -25,7 +27,9 @@ function rowCollector({ headings, columns }, guessedEncoding = false) {
       return;
     if (rows.length === LIMITS.importRows)
       throw refuse(
-        `A file can have at most ${LIMITS.importRows.toLocaleString('en')} rows. Split it in parts.`,
+        t('A file can have at most {{limit}} rows. Split it in parts.', {
+          limit: LIMITS.importRows.toLocaleString(currentLanguage()),
+        }),
       );
     const typed = {};
     for (const [at, column] of columns.entries()) if (column) typed[column] = cells[at] ?? '';
@@ -56,10 +60,14 @@ function readCsv(bytes) {
     const line = nextLine;
     for (; read < meta.cursor; read++) if (text[read] === '\n') nextLine++;
     if (index++ <= header.index) return;
-    if (errors.length) throw refuse(`Line ${line} has a quotation mark that is not closed.`);
+    if (errors.length)
+      throw refuse(t('Line {{line}} has a quotation mark that is not closed.', { line }));
     if (!isBlank(data.slice(header.headings.length)))
       throw refuse(
-        `Line ${line} has more cells than the header. Put a cell that holds "${delimiter}" in quotation marks.`,
+        t(
+          'Line {{line}} has more cells than the header. Put a cell that holds "{{delimiter}}" in quotation marks.',
+          { line, delimiter },
+        ),
       );
     add(line, data);
   }

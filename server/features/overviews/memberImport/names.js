@@ -1,8 +1,11 @@
 import { nameErrors } from '@pelota/rules/accounts';
 import { fold } from '@pelota/rules/text';
+import { t } from '@pelota/rules/language';
 
+// not-a-message
 export const NAME_COLUMNS = ['Full name', 'Given name', 'Name', 'Surname', 'Second surname'];
 
+// not-a-message
 export const hasWholeName = columns =>
   ['Full name', 'Name'].some(column => columns.includes(column)) ||
   ['Given name', 'Surname'].every(column => columns.includes(column));
@@ -31,6 +34,9 @@ export function nameFault(fullName, { typed, guessedEncoding }) {
   const misread = guessedEncoding && NAME_COLUMNS.some(column => MISREAD.test(typed[column] ?? ''));
   const fault = nameErrors(fullName).fullName;
   return misread || LOST_LETTER.test(fullName) || (fault && /\w/.test(fullName))
-    ? `"${fullName}" has garbled letters. Check the name, and save the file as a workbook or as CSV UTF-8.`
+    ? t(
+        '"{{fullName}}" has garbled letters. Check the name, and save the file as a workbook or as CSV UTF-8.',
+        { fullName },
+      )
     : fault;
 }

@@ -1,11 +1,12 @@
 import { EMAIL_PATTERN, MEMBER_ROLES, birthDateErrors, roleErrors } from '@pelota/rules/accounts';
-import { t } from '@pelota/rules/language';
+import { marked, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { readDay } from './days.js';
 import { NAME_COLUMNS, nameFault, nameIn } from './names.js';
 import { rolesIn } from './vocabulary.js';
+import { COLUMNS } from './columns.js';
 
-const EMPTY = 'This cell is empty.';
+const EMPTY = marked('This cell is empty.');
 const MOST = {
   ...Object.fromEntries(NAME_COLUMNS.map(column => [column, LIMITS.name])),
   Email: LIMITS.email,
@@ -26,10 +27,10 @@ const tidy = cell =>
 function readNumber(cell, check) {
   const whole = /^(\d+|[1-9]\d{0,2}(?:[., '’]\d{3})+)(?:[.,]00?)?$/.exec(cell);
   check(
-    t('License number'),
+    COLUMNS.licenseNumber,
     !whole &&
       /^\D*$|^[\d.,]+e[+-]\d+$/i.test(cell) &&
-      `"${cell}" is not a license number. Write it in full, as text.`,
+      t('"{{cell}}" is not a license number. Write it in full, as text.', { cell }),
   );
   return whole ? whole[1].replace(/\D/g, '') : cell;
 }
@@ -37,10 +38,10 @@ function readNumber(cell, check) {
 function readRoles(cell, check) {
   const named = rolesIn(cell);
   const roles = MEMBER_ROLES.filter(role => named.includes(role));
-  if (!cell) check(t('Role'), EMPTY);
+  if (!cell) check(COLUMNS.role, t(EMPTY));
   else if (!roles.length || named.includes(undefined))
-    check(t('Role'), `"${cell}" is not a role. Use player, delegate or referee.`);
-  else check(t('Role'), roleErrors(roles).roles);
+    check(COLUMNS.role, t('"{{cell}}" is not a role. Use player, delegate or referee.', { cell }));
+  else check(COLUMNS.role, roleErrors(roles).roles);
   return roles;
 }
 
@@ -48,13 +49,13 @@ function readClub(cell, roles, register, check) {
   const club = cell ? register.clubCalled(cell) : null;
   if (cell)
     check(
-      t('Club'),
+      COLUMNS.club,
       !club &&
         t('There is no club called "{{cell}}". Add it first, or correct the name.', { cell }),
     );
   else
     check(
-      t('Club'),
+      COLUMNS.club,
       !roles.includes('referee') && t('This cell is empty. Only a referee may have no club.'),
     );
   return club;
@@ -72,7 +73,7 @@ export function readPerson(row, { register, assumed, today }, complain) {
   if (tooLong)
     return complain(
       tooLong,
-      t('This can have at most {{mostIn}} characters.', { mostIn: mostIn(tooLong) }),
+      t('This can have at most {{limit}} characters.', { limit: mostIn(tooLong) }),
     );
 
   function dayIn(column, yearsAhead) {
@@ -83,20 +84,24 @@ export function readPerson(row, { register, assumed, today }, complain) {
     return day;
   }
 
-  check(t('Name'), cells.Name ? nameFault(cells.Name, row) : EMPTY);
+  check(COLUMNS.name, cells.Name ? nameFault(cells.Name, row) : t(EMPTY));
   const email = cells.Email?.toLowerCase() || null;
   check(
-    t('Email'),
-    email && !EMAIL_PATTERN.test(email) && `"${cells.Email}" is not an e-mail address.`,
+    COLUMNS.email,
+    email &&
+      !EMAIL_PATTERN.test(email) &&
+      t('"{{cell}}" is not an e-mail address.', { cell: cells.Email }),
   );
-  check(t('Birth date'), !cells['Birth date'] && EMPTY);
-  const birthDate = dayIn(t('Birth date'), 0);
-  check(t('Birth date'), birthDate && birthDateErrors(birthDate, today).birthDate);
-  const roles = 'Role' in cells ? readRoles(cells.Role, check) : [assumed.role];
-  const club = 'Club' in cells ? readClub(cells.Club, roles, register, check) : assumed.club;
+  check(COLUMNS.birthDate, !cells[COLUMNS.birthDate] && t(EMPTY));
+  const birthDate = dayIn(COLUMNS.birthDate, 0);
+  check(COLUMNS.birthDate, birthDate && birthDateErrors(birthDate, today).birthDate);
+  const roles = COLUMNS.role in cells ? readRoles(cells.Role, check) : [assumed.role];
+  const club = COLUMNS.club in cells ? readClub(cells.Club, roles, register, check) : assumed.club;
 
-  const number = cells['License number'] ? readNumber(cells['License number'], check) : null;
-  check(t('Expiry'), number && cells.Expiry === '' && t('A license needs its expiry date.'));
+  const number = cells[COLUMNS.licenseNumber]
+    ? readNumber(cells[COLUMNS.licenseNumber], check)
+    : null;
+  check(COLUMNS.expiry, number && cells.Expiry === '' && t('A license needs its expiry date.'));
   return {
     fullName: cells.Name,
     email,
@@ -108,7 +113,7 @@ export function readPerson(row, { register, assumed, today }, complain) {
       type: roles[0],
       number,
       category: cells.Category ? register.categoryCalled(cells.Category) : '',
-      expiresAt: dayIn(t('Expiry'), 50),
+      expiresAt: dayIn(COLUMNS.expiry, 50),
     },
   };
 }

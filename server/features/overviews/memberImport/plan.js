@@ -6,6 +6,7 @@ import { Register } from './known.js';
 import { readPerson } from './person.js';
 import { planLicense } from './planLicense.js';
 import { planPerson } from './planPerson.js';
+import { columnTitle } from './columns.js';
 
 const MOST_PROBLEMS = 100;
 
@@ -29,7 +30,10 @@ function planRow(row, context) {
   const { license = null, licenseUpdate = null } = planLicense(who.id, person.license, tools) ?? {};
   const category = (license ?? licenseUpdate)?.category;
   const newCategory = category && !context.categories.includes(category) ? category : null;
-  if (newCategory) notes.push(`"${newCategory}" is a new category. Check its spelling.`);
+  if (newCategory)
+    notes.push(
+      t('"{{category}}" is a new category. Check its spelling.', { category: newCategory }),
+    );
 
   const item = { ...person, ...who, line, license, licenseUpdate, newCategory, notes };
   if (who.outcome === 'new') item.userRow = newUserRow(context.now, item);
@@ -60,16 +64,20 @@ export async function planImport({ query, today, now }, rows, known) {
   const fields = Object.fromEntries(
     problems.map(({ line, column, cause }) => [
       `lines.${line}.${column}`,
-      t('Line {{line}}, column {{column}}: {{cause}}', { line, column, cause }),
+      t('Line {{line}}, column {{column}}: {{cause}}', {
+        line,
+        column: columnTitle(column),
+        cause,
+      }),
     ]),
   );
   throw new Refusal(
     422,
     'invalid',
-    t('Nothing was imported. {{values}}', { values: Object.values(fields)[0] }),
+    t('Nothing was imported. {{firstProblem}}', { firstProblem: Object.values(fields)[0] }),
     {
       fields,
-      problems,
+      problems: problems.map(problem => ({ ...problem, column: columnTitle(problem.column) })),
     },
   );
 }

@@ -1,5 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { showDay } from '../../../services/calendar.js';
+import { COLUMNS } from './columns.js';
 
 /** A later expiry or a new category. An older file changes nothing. */
 function updateOf(held, { number, category, expiresAt }, note) {
@@ -33,7 +34,7 @@ export function planLicense(userId, listed, { register, line, complain, note }) 
     return JSON.stringify(held.listed) === JSON.stringify(listed)
       ? {}
       : complain(
-          t('Name'),
+          COLUMNS.name,
           t('Line {{line}} has the same person with another license. Give each person one row.', {
             line: held.line,
           }),
@@ -41,7 +42,7 @@ export function planLicense(userId, listed, { register, line, complain, note }) 
   if (!held && !expiresAt) return note(t('No license is given, because there is no expiry date.'));
   if (number && number !== held?.number && register.numberHolders.has(number))
     return complain(
-      t('License number'),
+      COLUMNS.licenseNumber,
       t('Another license has the number {{number}}.', { number }),
     );
 

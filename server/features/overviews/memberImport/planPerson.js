@@ -3,6 +3,7 @@ import { messages, t } from '@pelota/rules/language';
 import { fold } from '@pelota/rules/text';
 import { newId } from '../../../db/rows.js';
 import { showDay } from '../../../services/calendar.js';
+import { COLUMNS } from './columns.js';
 
 const GENERATION_YEARS = 15;
 const STATUS_NOTES = messages({
@@ -29,8 +30,8 @@ function addressFault(holder) {
   if (holder.roles === 'staff') return t('This address belongs to a staff account.');
   return holder.addressLine
     ? t(
-        'Line {{addressLine}} has the same address with other details. Give each person one row, and an address of their own or none.',
-        { addressLine: holder.addressLine },
+        'Line {{line}} has the same address with other details. Give each person one row, and an address of their own or none.',
+        { line: holder.addressLine },
       )
     : t(
         'This address belongs to {{fullName}}, born on {{day}}. Give each person an address of their own, or none.',
@@ -42,15 +43,14 @@ function planAddress(record, { email }, { register, line, complain, note }) {
   if (!email || email === record.email) return 'known';
   if (record.addressLine)
     return complain(
-      t('Email'),
-      t(
-        'Line {{addressLine}} has the same person with another address. Give each person one row.',
-        { addressLine: record.addressLine },
-      ),
+      COLUMNS.email,
+      t('Line {{line}} has the same person with another address. Give each person one row.', {
+        line: record.addressLine,
+      }),
     );
   if (record.email && record.hasSignedIn)
     return complain(
-      t('Email'),
+      COLUMNS.email,
       t(
         '{{fullName}} has signed in as {{email}}. Put that address here, or change it under Members.',
         { fullName: record.fullName, email: record.email },
@@ -69,12 +69,16 @@ export function planPerson(person, row) {
   let record = register.find(person);
   if (holder && holder !== record) {
     if (record || holder.addressLine || holder.roles === 'staff' || !isSlip(person, holder))
-      return complain(t('Email'), addressFault(holder));
+      return complain(COLUMNS.email, addressFault(holder));
     record = holder;
     note(
       t(
-        'By the address, "{{fullName}}" is {{fullName2}}, born on {{day}}, whose name and birth date stay.',
-        { fullName: person.fullName, fullName2: holder.fullName, day: showDay(holder.birthDate) },
+        'By the address, "{{fullName}}" is {{registeredName}}, born on {{day}}, whose name and birth date stay.',
+        {
+          fullName: person.fullName,
+          registeredName: holder.fullName,
+          day: showDay(holder.birthDate),
+        },
       ),
     );
   }
@@ -97,7 +101,7 @@ export function planPerson(person, row) {
   }
   if (record.line && detailsOf(record) !== detailsOf(person))
     return complain(
-      t('Name'),
+      COLUMNS.name,
       t('Line {{line}} has the same person with other details. Give each person one row.', {
         line: record.line,
       }),

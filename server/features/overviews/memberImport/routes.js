@@ -5,8 +5,7 @@ import { ALL_COMPETITIONS } from '../../../db/editions.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { importMembers, prepareImport } from './importing.js';
-
-const TEMPLATE = 'Name;Email;Birth date;Club;Role;License number;Category;Expiry';
+import { templateCsv } from './columns.js';
 
 const licenseSchema = s.nullable(
   s.object({ type: s.string, number: s.maybeString, category: s.string, expiresAt: s.string }),
@@ -53,6 +52,6 @@ export default [
     summary: 'An empty CSV file with the columns of the import',
     access: STAFF,
     produces: 'text/csv',
-    handler: () => `\ufeff${TEMPLATE}\r\n`,
+    handler: templateCsv,
   },
 ];

@@ -1,5 +1,8 @@
+// not-a-message: these words are read, and never shown.
 // How clubs word their lists, in English, Spanish, French, Basque and Valencian.
 import { fold } from '@pelota/rules/text';
+import { LANGUAGES, inLanguage } from '@pelota/rules/language';
+import { COLUMNS, columnTitle } from './columns.js';
 
 const FILLERS = new Set('of the and de del la el y e i du des et eta'.split(' '));
 
@@ -52,9 +55,23 @@ const HEADINGS = Object.entries({
   ),
 });
 
+const keyOf = heading => wordsOf(heading).join('');
+
+const readTemplates = () =>
+  new Map(
+    Object.keys(LANGUAGES).flatMap(language =>
+      inLanguage(language, () =>
+        Object.values(COLUMNS).map(column => [keyOf(columnTitle(column)), column]),
+      ),
+    ),
+  );
+/** The template's own headings in every language, read on first use, when the catalogues are loaded. */
+let templateHeadings;
+
 export function columnOf(heading) {
-  const key = wordsOf(heading).join('');
-  return HEADINGS.find(([, pattern]) => pattern.test(key))?.[0];
+  const key = keyOf(heading);
+  templateHeadings ??= readTemplates();
+  return templateHeadings.get(key) ?? HEADINGS.find(([, pattern]) => pattern.test(key))?.[0];
 }
 
 const ROLES = Object.entries({

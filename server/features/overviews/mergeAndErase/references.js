@@ -13,8 +13,10 @@ import {
   removeWhere,
 } from './steps.js';
 
+// not-a-message
 const unplayed = eb => eb('matchId', 'not in', eb.selectFrom('results').select('results.matchId'));
 const unsigned = eb => eb('status', '=', 'issued');
+// not-a-message
 const notOwnEntry = (eb, { person }) =>
   eb('teamId', 'not in', eb.selectFrom('teams').select('id').where('playerId', '=', person.id));
 

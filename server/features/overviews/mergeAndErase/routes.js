@@ -10,17 +10,17 @@ import { eraseMember } from './erasing.js';
 import { mergeMember } from './merging.js';
 
 function eraseCaller(call) {
-  if (isStaff(call.user)) throw noAccess('erasing a staff account');
+  if (isStaff(call.user)) throw noAccess(t('You have no access to erasing a staff account.'));
   return eraseMember(call, call.user.id);
 }
 
 const erasingPage = ({ settings: { federationName, publicUrl, privacyUrl } }) =>
   htmlPage(
     t('Erase your {{federationName}} account', { federationName }),
-    markup`<p>You do not need the app. Sign in here, open Profile and choose "Erase my account". If you cannot sign in, ask the federation to erase it.</p>
-      <p>${ERASING_TERMS.join(' ')}</p>
-      <a class="main" href="${publicUrl}/app/profile">Continue in this browser</a>
-      ${privacyUrl ? markup`<a href="${privacyUrl}">Privacy policy</a>` : ''}`,
+    markup`<p>${t('You do not need the app. Sign in here, open Profile and choose "Erase my account". If you cannot sign in, ask the federation to erase it.')}</p>
+      <p>${ERASING_TERMS.map(term => t(term)).join(' ')}</p>
+      <a class="main" href="${publicUrl}/app/profile">${t('Continue in this browser')}</a>
+      ${privacyUrl ? markup`<a href="${privacyUrl}">${t('Privacy policy')}</a>` : ''}`,
   );
 
 export default [

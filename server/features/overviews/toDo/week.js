@@ -38,6 +38,7 @@ async function marker(db, booked, referees) {
   const needsOfTeam = new Map(booked.flatMap(teamsOf).map(id => [id, [id]]));
   for (const { teamId, userId, role } of await membersOfTeams(db, [...needsOfTeam.keys()]))
     if (role === 'player') needsOfTeam.get(teamId).push(userId);
+  // not-a-message
   const courtOf = match => `court ${fold(match.venue)}`;
   const isDoubled = doubleBookings(booked, match => [
     ...(match.venue ? [courtOf(match)] : []),

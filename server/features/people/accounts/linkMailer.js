@@ -3,6 +3,7 @@ import { isRefusedForGood } from '../../../services/mailer.js';
 import { linkMail } from './linkMail.js';
 import { LINK_MINUTES } from './links.js';
 import { hashToken, newToken } from './tokens.js';
+import { inLanguage } from '@pelota/rules/language';
 
 const MINUTE_MS = 60000;
 const LONGEST_PAUSE_MS = 15 * MINUTE_MS;
@@ -44,7 +45,8 @@ export function startLinkMailer({ db, settings, clock, sendMail, log }) {
       .executeTakeFirst();
     if (!claimed) return;
     try {
-      await sendMail(linkMail(settings, due, token));
+      const language = due.language ?? settings.language;
+      await sendMail(inLanguage(language, () => linkMail(settings, due, token)));
     } catch (error) {
       if (!isRefusedForGood(error)) throw error;
       log.warn(`A sign-in mail was refused, and will not be tried again: ${error.message}`);

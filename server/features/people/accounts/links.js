@@ -12,8 +12,12 @@ import { findUserByEmail, insertUser } from './users.js';
 export const LINK_MINUTES = 15;
 const LINKS_PER_ADDRESS = 5;
 
+const namesLanguage = ({ headers }) => (headers['accept-language'] || '*') !== '*';
+
 /** Makes calls about one address run one after the other. Addresses share 4,096 locks. */
-export const holdAddress = (db, email) => holdName(db, `address ${hashToken(email).slice(0, 2)}`);
+export const holdAddress = (db, email) =>
+  // not-a-message
+  holdName(db, `address ${hashToken(email).slice(0, 2)}`);
 
 /**
  * Queues a link for the address's owner, which may carry the `signUp` of another person. An unknown
@@ -49,6 +53,7 @@ export async function requestLink(
       requestedAt: now,
       sendAt: user ? now : null,
       signUp: signUp && JSON.stringify(signUp),
+      language: namesLanguage(request) ? request.language : null,
       client,
       turn: await countOf(recent.where('client', '=', client)),
     })

@@ -6,6 +6,7 @@ import { peekLink, redeemLink, requestLink } from './links.js';
 import { signInSchema, userSchema } from './schemas.js';
 import { endSignIn } from './signIns.js';
 import { signUp } from './signUp.js';
+import { t } from '@pelota/rules/language';
 
 const linkToken = s.object({ token: s.text(200) });
 
@@ -16,9 +17,9 @@ async function linkPage({ db, query, settings, reply }) {
   reply.header('cache-control', 'no-store');
   return htmlPage(
     settings.federationName,
-    markup`<p>Where would you like to sign in?</p>
-      <a class="${site === 'app' ? 'main' : ''}" href="pelota://${ending}">Open the app</a>
-      <a class="${site === 'app' ? '' : 'main'}" href="${settings.publicUrl}/${site}/${ending}">Continue in this browser</a>`,
+    markup`<p>${t('Where would you like to sign in?')}</p>
+      <a class="${site === 'app' ? 'main' : ''}" href="pelota://${ending}">${t('Open the app')}</a>
+      <a class="${site === 'app' ? '' : 'main'}" href="${settings.publicUrl}/${site}/${ending}">${t('Continue in this browser')}</a>`,
   );
 }
 

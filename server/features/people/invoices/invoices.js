@@ -1,8 +1,19 @@
-import { t } from '@pelota/rules/language';
-import { capitalise } from '@pelota/rules/text';
+import { messages, t } from '@pelota/rules/language';
 import { containsWords, holdRow, newId, pageOf } from '../../../db/rows.js';
 import { conflict, found } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
+
+const RENEWAL_CONCEPTS = {
+  player: season => t('Player license {{season}}', { season }),
+  referee: season => t('Referee license {{season}}', { season }),
+  delegate: season => t('Delegate license {{season}}', { season }),
+  athlete: season => t('Athlete license {{season}}', { season }),
+};
+
+const ALREADY = messages({
+  paid: 'This invoice is already paid.',
+  cancelled: 'This invoice is already cancelled.',
+});
 
 const selectInvoices = db =>
   db
@@ -14,12 +25,7 @@ const selectInvoices = db =>
 
 /** What staff typed, or for a renewal the license and season that it buys. */
 export const conceptOf = ({ concept, licenseType, renewedSeason }) =>
-  renewedSeason
-    ? t('{{capitalise}} license {{renewedSeason}}', {
-        capitalise: capitalise(licenseType),
-        renewedSeason,
-      })
-    : concept;
+  renewedSeason ? RENEWAL_CONCEPTS[licenseType](renewedSeason) : concept;
 
 const toInvoice = row => ({
   ...row,
@@ -34,8 +40,7 @@ export const getInvoice = async (db, id) =>
     found(await selectInvoices(db).where('invoices.id', '=', id).executeTakeFirst(), 'invoice'),
   );
 
-export const notPending = ({ status }) =>
-  conflict('invoice_not_pending', t('This invoice is already {{status}}.', { status }));
+export const notPending = ({ status }) => conflict('invoice_not_pending', ALREADY[status]);
 
 export function listInvoices(db, { userId, status, search, cursor }) {
   const query = selectInvoices(db)

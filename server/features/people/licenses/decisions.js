@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { messages, t } from '@pelota/rules/language';
 import { termUntil } from '@pelota/rules/licenses';
 import { conflict } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
@@ -6,6 +6,11 @@ import { getMember } from '../accounts/users.js';
 import { cancelRenewal, holdRenewal } from '../invoices/invoices.js';
 import { applyForLicense, getLicense, knownCategory, lockLicense } from './licenses.js';
 import { takeNumbers } from './numbers.js';
+
+const ALREADY = messages({
+  approved: 'This request has already been approved.',
+  rejected: 'This request has already been rejected.',
+});
 
 const update = (db, id, changes) =>
   db.updateTable('licenses').set(changes).where('id', '=', id).execute();
@@ -25,11 +30,7 @@ async function announce(call, id, key) {
 
 async function decide(call, id, changes) {
   const { decision } = await lockLicense(call, id);
-  if (decision !== 'requested')
-    throw conflict(
-      'already_decided',
-      t('This request has already been {{decision}}.', { decision }),
-    );
+  if (decision !== 'requested') throw conflict('already_decided', ALREADY[decision]);
   await update(call.db, id, changes);
   return announce(call, id, `license.${changes.decision}`);
 }

@@ -3,7 +3,8 @@ import { t } from '@pelota/rules/language';
 import { lastDayDue, licenseSeason, licenseStatus } from '@pelota/rules/licenses';
 import { containsWords, holdRow, newId, pageOf } from '../../../db/rows.js';
 import { conflict, found, invalid, noAccess } from '../../../http/errors.js';
-import { labelKey, listLabels } from '../../base/labels/labels.js';
+import { categoriesByKey, labelKey, listLabels } from '../../base/labels/labels.js';
+import { ROLE_TITLES } from '@pelota/rules/terms';
 
 const selectLicenses = db =>
   db
@@ -31,7 +32,8 @@ export async function getLicense(call, id) {
     await selectLicenses(call.db).where('licenses.id', '=', id).executeTakeFirst(),
     'license',
   );
-  if (row.userId !== call.user.id && !isStaff(call.user)) throw noAccess('this license');
+  if (row.userId !== call.user.id && !isStaff(call.user))
+    throw noAccess(t('You have no access to this license.'));
   return licenseReader(call)(row);
 }
 
@@ -74,16 +76,14 @@ export function listLicenses(call, { decision, status, userId, search, cursor })
 }
 
 export async function knownCategory(db, typed) {
-  const category = (await listLabels(db, 'category')).find(
-    name => labelKey(name) === labelKey(typed),
-  );
+  const category = categoriesByKey(await listLabels(db, 'category')).get(labelKey(typed));
   if (!category) throw invalid({ category: t("Choose one of the federation's categories.") });
   return category;
 }
 
 export async function applyForLicense(call, user, { type, category }) {
   const { db, now, today } = call;
-  if (isStaff(user)) throw noAccess('licenses');
+  if (isStaff(user)) throw noAccess(t('You have no access to licenses.'));
   const request = {
     category: await knownCategory(db, category),
     season: licenseSeason(today),
@@ -105,7 +105,9 @@ export async function applyForLicense(call, user, { type, category }) {
   if (!stored)
     throw conflict(
       'license_exists',
-      t('There is already a license, or a request for one, of the type {{type}}.', { type }),
+      t('There is already a license, or a request for one, of this type: {{type}}.', {
+        type: ROLE_TITLES[type],
+      }),
     );
   return getLicense(call, stored.id);
 }

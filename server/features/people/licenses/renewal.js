@@ -1,8 +1,15 @@
-import { t } from '@pelota/rules/language';
+import { messages, t } from '@pelota/rules/language';
 import { LICENSE_TYPES, RENEWAL_DAYS, isRenewable, renewed } from '@pelota/rules/licenses';
 import { conflict } from '../../../http/errors.js';
 import { getInvoice, issueInvoice, pendingRenewal, settleInvoice } from '../invoices/invoices.js';
 import { lockLicense } from './licenses.js';
+
+const NO_FEE = messages({
+  player: 'The federation has not set the player fee yet.',
+  referee: 'The federation has not set the referee fee yet.',
+  delegate: 'The federation has not set the delegate fee yet.',
+  athlete: 'The federation has not set the athlete fee yet.',
+});
 
 export async function listFees(db) {
   const fees = await db.selectFrom('fees').selectAll().execute();
@@ -34,11 +41,7 @@ export async function renewLicense(call, id) {
   if (pending) return getInvoice(db, pending.id);
 
   const { amountCents } = (await listFees(db)).find(fee => fee.type === license.type);
-  if (amountCents === null)
-    throw conflict(
-      'no_fee',
-      t('The federation has not set the {{type}} fee yet.', { type: license.type }),
-    );
+  if (amountCents === null) throw conflict('no_fee', NO_FEE[license.type]);
 
   const invoice = await issueInvoice(call, {
     userId: license.userId,

@@ -94,6 +94,7 @@ export default [
         ...body,
         type: found(
           LICENSE_TYPES.find(type => type === params.type),
+          // not-a-message
           'type of license',
         ),
       }),

@@ -14,7 +14,7 @@ function assertSetUp({ paymentPageUrl }) {
 
 export async function startPayment({ db, user, now, settings }, invoiceId) {
   const invoice = await getInvoice(db, invoiceId);
-  if (invoice.userId !== user.id) throw noAccess('this invoice');
+  if (invoice.userId !== user.id) throw noAccess(t('You have no access to this invoice.'));
   if (invoice.status !== 'pending') throw notPending(invoice);
   assertSetUp(settings);
 
@@ -97,5 +97,9 @@ export async function markRefunded(db, reference) {
     .set({ outcome: 'refunded' })
     .where('reference', '=', reference)
     .where('outcome', '=', 'surplus');
-  found(await update.returning('reference').executeTakeFirst(), 'payment to refund');
+  found(
+    await update.returning('reference').executeTakeFirst(),
+    // not-a-message
+    'payment to refund',
+  );
 }

@@ -4,6 +4,7 @@ import { allowFraming } from '../../../http/protections.js';
 import * as s from '../../../http/schema.js';
 import { htmlPage, markup } from '../../../services/page.js';
 import { confirmPayment, listSurplus, markRefunded, startPayment } from './payments.js';
+import { t } from '@pelota/rules/language';
 
 export default [
   {
@@ -36,7 +37,7 @@ export default [
       allowFraming(reply);
       return htmlPage(
         settings.federationName,
-        markup`<p>Close this page to go back to your payments.</p>`,
+        markup`<p>${t('Close this page to go back to your payments.')}</p>`,
       );
     },
   },
