@@ -1,5 +1,5 @@
 import { isStaff } from '@pelota/rules/accounts';
-import { t } from '@pelota/rules/language';
+import { marked, t } from '@pelota/rules/language';
 import { useDispatch, useSelector } from 'react-redux';
 import { NavLink, Route, Routes, useMatch } from 'react-router';
 import { useRead, useSend } from './api.js';
@@ -24,17 +24,17 @@ import { TimeZone } from './time.js';
 import { tokenChanged } from './tokenSlice.js';
 
 const MENU = [
-  ['/', 'To do', ToDo],
-  ['/matches', 'Matches', Matches],
-  ['/competitions', 'Competitions', Competitions],
-  ['/clubs', 'Clubs', Clubs],
-  ['/members', 'Members', Members],
-  ['/import', 'Import members', Import],
-  ['/licenses', 'Licenses and fees', Licenses],
-  ['/invoices', 'Invoices', Invoices],
-  ['/receipts', 'Receipts', Receipts],
-  ['/news', 'News', News],
-  ['/log', 'Staff log', Log],
+  ['/', marked('To do'), ToDo],
+  ['/matches', marked('Matches'), Matches],
+  ['/competitions', marked('Competitions'), Competitions],
+  ['/clubs', marked('Clubs'), Clubs],
+  ['/members', marked('Members'), Members],
+  ['/import', marked('Import members'), Import],
+  ['/licenses', marked('Licenses and fees'), Licenses],
+  ['/invoices', marked('Invoices'), Invoices],
+  ['/receipts', marked('Receipts'), Receipts],
+  ['/news', marked('News'), News],
+  ['/log', marked('Staff log'), Log],
 ];
 
 function SignOut() {
@@ -43,6 +43,7 @@ function SignOut() {
   const forget = () => dispatch(tokenChanged(''));
   return (
     <button
+      // not-a-message
       className="outline secondary"
       onClick={() => send('POST /auth/sign-out').then(forget, forget)}
     >
@@ -56,8 +57,9 @@ function Pages({ federation, user }) {
     return (
       <main className="gate">
         <h1>{t('For staff')}</h1>
+        <p>{t('You have no access to the back office. Members use the app.')}</p>
         <p>
-          You have no access to the back office. Members use <a href="/app/">the app</a>.
+          <a href="/app/">{t('Open the app')}</a>
         </p>
         <SignOut />
       </main>
@@ -74,7 +76,7 @@ function Pages({ federation, user }) {
             {MENU.map(([path, title]) => (
               <li key={path}>
                 <NavLink to={path} end={path === '/'}>
-                  {title}
+                  {t(title)}
                 </NavLink>
               </li>
             ))}
@@ -82,8 +84,9 @@ function Pages({ federation, user }) {
         </nav>
         <hr />
         <p className="quiet">
-          {user.fullName}
-          {federation.demo && ' (made up, like all in this demo)'}
+          {federation.demo
+            ? t('{{fullName}} (made up, like all in this demo)', { fullName: user.fullName })
+            : user.fullName}
         </p>
         <LanguageChoice />
         <SignOut />

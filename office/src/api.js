@@ -6,7 +6,7 @@ import axios from 'axios';
 import { useEffect } from 'react';
 import { tokenChanged } from './tokenSlice.js';
 
-const EVERYTHING = ['Server'];
+const EVERYTHING = ['server'];
 const UNREACHABLE = messages({
   message: 'The server cannot be reached. Check the connection and try again.',
 });

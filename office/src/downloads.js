@@ -1,81 +1,88 @@
 // What a Table takes as `csv`: the file's `name`, and `columns` that map a heading to a field's name
 // or to a function of `(row, clock)`. Values are numbers or plain text, and days are YYYY-MM-DD.
+import { headed } from '@pelota/rules/language';
 import { shownStatus } from '@pelota/rules/licenses';
 import { scoreLine, sideOf } from '@pelota/rules/matches';
 import { groupTitle, roundTitle } from '@pelota/rules/stageText';
-import { inWords } from './parts/options.js';
+import { LICENSE_STATUS_TITLES, ROLE_TITLES, categoryTitle } from '@pelota/rules/terms';
+import {
+  INVOICE_STATUS_TITLES,
+  MATCH_STATUS_TITLES,
+  VALIDATION_TITLES,
+  roleList,
+} from './titles.js';
 
-const timeOf = field => (row, clock) => clock.show(row[field], 'yyyy-MM-dd HH:mm');
+const timeOf = field => (row, clock) => clock.format(row[field], 'yyyy-MM-dd HH:mm');
 
 export const MEMBERS_CSV = {
   name: 'members',
-  columns: {
+  columns: headed({
     Name: 'fullName',
     'E-mail': 'email',
     'Birth date': 'birthDate',
     Club: 'clubName',
-    Roles: member => member.roles.join(', '),
-    Status: member => inWords(member.validationStatus),
-  },
+    Roles: roleList,
+    Status: member => VALIDATION_TITLES[member.validationStatus],
+  }),
 };
 
 export const LICENSES_CSV = {
   name: 'licenses',
-  columns: {
+  columns: headed({
     Member: 'fullName',
     Club: 'clubName',
-    Type: license => inWords(license.type),
-    Category: 'category',
+    Type: license => ROLE_TITLES[license.type],
+    Category: row => categoryTitle(row.category),
     Number: 'number',
     Season: 'season',
     Expiry: 'expiresAt',
-    Status: license => inWords(shownStatus(license)),
-  },
+    Status: license => LICENSE_STATUS_TITLES[shownStatus(license)],
+  }),
 };
 
 export const INVOICES_CSV = {
   name: 'invoices',
-  columns: {
-    Issued: 'issuedAt',
+  columns: headed({
+    'Issued|on a date': 'issuedAt',
     Member: 'fullName',
     Concept: 'concept',
     'Amount in euros': invoice => invoice.amountCents / 100,
-    Status: invoice => inWords(invoice.status),
-    Paid: timeOf('paidAt'),
+    Status: invoice => INVOICE_STATUS_TITLES[invoice.status],
+    'Paid|on a date': timeOf('paidAt'),
     Reference: 'paymentRef',
-  },
+  }),
 };
 
 export const MATCHES_CSV = {
   name: 'matches',
-  columns: {
+  columns: headed({
     Competition: 'competitionName',
     Round: match => roundTitle(match),
     When: timeOf('scheduledAt'),
     Venue: 'venue',
-    Home: match => sideOf(match, 'home').name,
-    Away: match => sideOf(match, 'away').name,
-    State: match => inWords(match.status),
+    'Home|side': match => sideOf(match, 'home').name,
+    'Away|side': match => sideOf(match, 'away').name,
+    State: match => MATCH_STATUS_TITLES[match.status],
     Score: match => match.ending && scoreLine(match),
     Winner: match => match.winner && sideOf(match, match.winner).name,
     Officials: match => match.officials.map(official => official.fullName).join(', '),
-  },
+  }),
 };
 
 export const STANDINGS_CSV = {
   name: 'standings',
-  columns: {
+  columns: headed({
     Group: row => row.group && groupTitle(row.group),
-    Place: 'place',
+    'Place|in a table': 'place',
     Name: 'name',
-    Played: 'played',
-    Won: 'won',
-    Lost: 'lost',
+    'Played|matches': 'played',
+    'Won|matches': 'won',
+    'Lost|matches': 'lost',
     'Sets won': 'setsWon',
     'Sets lost': 'setsLost',
-    'Points for': 'pointsFor',
-    'Points against': 'pointsAgainst',
+    'Points for|scored': 'pointsFor',
+    'Points against|scored': 'pointsAgainst',
     Deducted: 'deducted',
-    Points: 'points',
-  },
+    'Points|in a table': 'points',
+  }),
 };

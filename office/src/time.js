@@ -1,4 +1,5 @@
 import { TZDate, tz } from '@date-fns/tz';
+import { spellDate } from '@pelota/rules/language';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -7,13 +8,16 @@ import { createContext, useContext } from 'react';
 /** The federation's time zone. The office shows and takes every time in it, wherever its user is. */
 export const TimeZone = createContext();
 
-export const showDay = day => day && format(parseISO(day), 'd\u00a0MMM\u00a0yyyy');
+export const showDay = day =>
+  day && spellDate(parseISO(day), 'd MMM yyyy').replaceAll(' ', '\u00a0');
 
 export function useClock() {
   const zone = useContext(TimeZone);
   return {
-    show: (instant, pattern = 'EEE d MMM yyyy, HH:mm') =>
-      instant && format(new TZDate(instant, zone), pattern),
+    show: instant => instant && spellDate(new TZDate(instant, zone), 'EEE d MMM yyyy, HH:mm'),
+    showHour: instant => spellDate(new TZDate(instant, zone), 'HH:mm'),
+    /** For inputs and files: the same in every language. */
+    format: (instant, pattern) => instant && format(new TZDate(instant, zone), pattern),
     daysLater: (instant, days) =>
       new Date(addDays(new TZDate(instant, zone), days).getTime()).toJSON(),
     read: typed => new Date(parseISO(typed, { in: tz(zone) }).getTime()).toISOString(),

@@ -1,36 +1,37 @@
-import { COMPETITION_KINDS, PRESETS } from '@pelota/rules/formats';
-import { t } from '@pelota/rules/language';
+import { PRESETS, USUAL_CATEGORIES } from '@pelota/rules/formats';
+import { headed, t } from '@pelota/rules/language';
 import { DEFAULT_RANKING } from '@pelota/rules/seasonRanking';
 import { DEFAULT_TABLE } from '@pelota/rules/tableRules';
+import { KIND_TITLES, categoryTitle } from '@pelota/rules/terms';
 import { Link, useNavigate } from 'react-router';
 import { Select } from '../parts/fields.jsx';
 import { Action } from '../parts/Form.jsx';
-import { inWords, wordOptions } from '../parts/options.js';
 import { Part } from '../parts/Part.jsx';
 import { Table } from '../parts/Table.jsx';
+import { GENDER_TITLES } from '../titles.js';
 import { CompetitionFields, competitionBody } from './competition/CompetitionFields.jsx';
 
-const COLUMNS = {
+const COLUMNS = headed({
   Name: ({ id, name }) => <Link to={`/competitions/${id}`}>{name}</Link>,
-  Kind: row => inWords(row.kind),
+  Kind: row => KIND_TITLES[row.kind],
   Season: 'season',
-  Category: 'category',
+  Category: row => categoryTitle(row.category),
   Discipline: row => row.format.discipline,
-  Gender: row => inWords(row.gender),
+  Gender: row => GENDER_TITLES[row.gender],
   Entrants: 'teamCount',
-  Played: row =>
+  'Played|matches': row =>
     t('{{reportedCount}} of {{matchCount}}', {
       reportedCount: row.reportedCount,
       matchCount: row.matchCount,
     }),
-};
+});
 
 export function Competitions() {
   const navigate = useNavigate();
   const initial = {
     kind: 'league',
     season: new Date().getFullYear(),
-    category: t('Senior'),
+    category: USUAL_CATEGORIES[0],
     format: PRESETS[0].format,
     table: DEFAULT_TABLE,
     gender: 'open',
@@ -45,7 +46,7 @@ export function Competitions() {
       toBody={competitionBody}
       onDone={({ id }) => navigate(`/competitions/${id}`)}
     >
-      <Select name="kind" label={t('Kind')} options={wordOptions(COMPETITION_KINDS)} />
+      <Select name="kind" label={t('Kind')} options={Object.entries(KIND_TITLES)} />
       <CompetitionFields />
     </Action>
   );

@@ -1,13 +1,13 @@
 import { MEMBER_ROLES } from '@pelota/rules/accounts';
-import { messages, t } from '@pelota/rules/language';
+import { headed, messages, t, tn } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { WORKBOOK_TYPE } from '@pelota/rules/memberFiles';
-import { plural } from '@pelota/rules/text';
+import { categoryTitle } from '@pelota/rules/terms';
 import { useState } from 'react';
 import { Download } from '../parts/Download.jsx';
 import { FileChoice, Select, SelectFrom } from '../parts/fields.jsx';
 import { Form } from '../parts/Form.jsx';
-import { wordOptions } from '../parts/options.js';
+import { roleOptions } from '../parts/options.js';
 import { Part } from '../parts/Part.jsx';
 import { Rows } from '../parts/Table.jsx';
 import { showDay } from '../time.js';
@@ -16,21 +16,27 @@ import { Remark } from './members/Remark.jsx';
 
 const ROWS_AT_ONCE = 200;
 const OUTCOMES = messages({
-  new: 'New',
+  new: 'New|member',
   known: 'Already registered',
   address_added: 'Gets this address',
   address_changed: 'Changes address',
 });
 
 const describeLicense = ({ number, category, expiresAt }) =>
-  [number ?? t('New number'), category, `to ${showDay(expiresAt)}`].filter(Boolean).join(', ');
+  [
+    number ?? t('New number'),
+    categoryTitle(category),
+    t('to {{day}}|valid until', { day: showDay(expiresAt) }),
+  ]
+    .filter(Boolean)
+    .join(', ');
 
-const COLUMNS = {
-  Line: 'line',
+const COLUMNS = headed({
+  'Line|of a file': 'line',
   ...PERSON_COLUMNS,
   License: ({ license, licenseUpdate }) =>
     licenseUpdate
-      ? t('Updated: {{describeLicense}}', { describeLicense: describeLicense(licenseUpdate) })
+      ? t('Updated: {{license}}', { license: describeLicense(licenseUpdate) })
       : license && describeLicense(license),
   Outcome: ({ outcome, notes }) => (
     <>
@@ -40,7 +46,7 @@ const COLUMNS = {
       ))}
     </>
   ),
-};
+});
 
 const notedFirst = rows => [
   ...rows.filter(row => row.notes.length),
@@ -49,11 +55,24 @@ const notedFirst = rows => [
 
 function Preview({ result, onImport }) {
   const [shown, setShown] = useState(ROWS_AT_ONCE);
-  const counts = `${plural(result.added, 'new member')}, ${plural(result.licenses, 'new license')} and ${plural(result.licensesUpdated, 'updated license')}; ${result.known} already registered.`;
-  if (!result.preview) return <p role="status">{t('Imported {{counts}}', { counts })}</p>;
+  const { added, licenses, licensesUpdated, known } = result;
+  const counts = t(
+    'New licenses: {{licenses}}. Updated licenses: {{licensesUpdated}}. Already registered: {{known}}.',
+    { licenses, licensesUpdated, known },
+  );
+  if (!result.preview)
+    return (
+      <p role="status">
+        {tn(added, 'Imported {{count}} new member.', 'Imported {{count}} new members.')} {counts}
+      </p>
+    );
   return (
-    <Part title={t('Preview')} actions={<Form button={t('Import')} submit={onImport} />}>
-      <p>{t('Nothing is stored yet. The file has {{counts}}', { counts })}</p>
+    <Part title={t('Preview')} actions={<Form button={t('Import|verb')} submit={onImport} />}>
+      <p>
+        {t('Nothing is stored yet.')}{' '}
+        {tn(added, 'The file has {{count}} new member.', 'The file has {{count}} new members.')}{' '}
+        {counts}
+      </p>
       {result.ignoredColumns.length > 0 && (
         <p role="alert">
           {t('These columns are not read: {{list}}.', { list: result.ignoredColumns.join(', ') })}
@@ -118,7 +137,7 @@ export function Import() {
       </p>
       <section onChange={() => setState({})}>
         <Form
-          button={t('Preview')}
+          button={t('Preview|verb')}
           initial={{ role: 'player' }}
           submit={(chosen, send) => upload(send, chosen, true)}
         >
@@ -138,7 +157,7 @@ export function Import() {
             <Select
               name="role"
               label={t('Role, if the file has no such column')}
-              options={wordOptions(MEMBER_ROLES)}
+              options={roleOptions(MEMBER_ROLES)}
             />
           </div>
         </Form>
@@ -146,7 +165,10 @@ export function Import() {
       {problems && (
         <>
           <p>{t('Mend these in the file, save it, and choose it again.')}</p>
-          <Rows rows={problems} columns={{ Line: 'line', Column: 'column', Cause: 'cause' }} />
+          <Rows
+            rows={problems}
+            columns={headed({ 'Line|of a file': 'line', Column: 'column', Cause: 'cause' })}
+          />
         </>
       )}
       {result && <Preview result={result} onImport={(_, send) => upload(send, asked, false)} />}

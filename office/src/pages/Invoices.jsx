@@ -1,22 +1,22 @@
-import { t } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
 import { INVOICES_CSV } from '../downloads.js';
 import { Euros, Input } from '../parts/fields.jsx';
 import { Action } from '../parts/Form.jsx';
-import { inWords, wordOptions } from '../parts/options.js';
 import { Part } from '../parts/Part.jsx';
 import { People } from '../parts/People.jsx';
 import { Table } from '../parts/Table.jsx';
 import { showDay } from '../time.js';
+import { INVOICE_STATUS_TITLES } from '../titles.js';
 
-const COLUMNS = {
-  Issued: row => showDay(row.issuedAt),
+const COLUMNS = headed({
+  'Issued|on a date': row => showDay(row.issuedAt),
   Member: 'fullName',
   Concept: 'concept',
   Amount: row => showEuros(row.amountCents),
-  Status: row => inWords(row.status),
+  Status: row => INVOICE_STATUS_TITLES[row.status],
   Reference: 'paymentRef',
-};
+});
 
 const actions = ({ id, status, concept, fullName }) =>
   status === 'pending' && (
@@ -31,26 +31,26 @@ const actions = ({ id, status, concept, fullName }) =>
     </>
   );
 
-const ISSUE = (
+const IssueInvoice = () => (
   <Action
     main
-    name="Issue invoice"
+    name={t('Issue invoice')}
     route="POST /staff/invoices"
     toBody={({ people: [{ userId }], ...invoice }) => ({ ...invoice, userId })}
   >
-    <People one name="people" label="Member" />
-    <Input name="concept" label="Concept" />
+    <People one name="people" label={t('Member')} />
+    <Input name="concept" label={t('Concept')} />
     <Euros />
   </Action>
 );
 
 export function Invoices() {
   return (
-    <Part page title={t('Invoices')} actions={ISSUE}>
+    <Part page title={t('Invoices')} actions={<IssueInvoice />}>
       <Table
         url="/staff/invoices"
         search={t("Member's name")}
-        filters={{ status: [t('Status'), wordOptions(['pending', 'paid', 'cancelled'])] }}
+        filters={{ status: [t('Status'), Object.entries(INVOICE_STATUS_TITLES)] }}
         columns={COLUMNS}
         csv={INVOICES_CSV}
         actions={actions}

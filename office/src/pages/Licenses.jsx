@@ -1,29 +1,36 @@
-import { t } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
 import { LICENSE_STATUSES, LICENSE_TYPES, shownStatus } from '@pelota/rules/licenses';
 import { showEuros } from '@pelota/rules/money';
+import { LICENSE_STATUS_TITLES, ROLE_TITLES, categoryTitle } from '@pelota/rules/terms';
 import { useWatch } from 'react-hook-form';
 import { LICENSES_CSV } from '../downloads.js';
 import { Download } from '../parts/Download.jsx';
 import { Day, Euros, Select, SelectFrom } from '../parts/fields.jsx';
 import { Action, Edit } from '../parts/Form.jsx';
-import { inWords, wordOptions } from '../parts/options.js';
+import { roleOptions } from '../parts/options.js';
 import { Part } from '../parts/Part.jsx';
 import { People } from '../parts/People.jsx';
 import { Table } from '../parts/Table.jsx';
 import { showDay, useClock } from '../time.js';
 
-const CATEGORY = (
-  <SelectFrom name="category" label="Category" url="/categories" toOptions={wordOptions} />
+const Category = () => (
+  <SelectFrom
+    name="category"
+    label={t('Category')}
+    url="/categories"
+    toOptions={names => names.map(name => [name, categoryTitle(name)])}
+  />
 );
 
-const STATUS_OPTIONS = LICENSE_STATUSES.map(status => [
-  status,
-  status === 'rejected' ? t('Rejected or revoked') : inWords(status),
-]);
+const statusOptions = () =>
+  LICENSE_STATUSES.map(status => [
+    status,
+    status === 'rejected' ? t('Rejected or revoked') : LICENSE_STATUS_TITLES[status],
+  ]);
 
 function Expiry() {
   const expiresAt = useWatch({ name: 'expiresAt' });
-  const today = useClock().show(Date.now(), 'yyyy-MM-dd');
+  const today = useClock().format(Date.now(), 'yyyy-MM-dd');
   return (
     <>
       <Day name="expiresAt" label={t('Last valid day')} />
@@ -34,15 +41,15 @@ function Expiry() {
   );
 }
 
-const COLUMNS = {
+const COLUMNS = headed({
   Member: 'fullName',
   Club: 'clubName',
-  Type: row => inWords(row.type),
-  Category: 'category',
+  Type: row => ROLE_TITLES[row.type],
+  Category: row => categoryTitle(row.category),
   Number: 'number',
   Expiry: row => showDay(row.expiresAt),
-  Status: row => inWords(shownStatus(row)),
-};
+  Status: row => LICENSE_STATUS_TITLES[shownStatus(row)],
+});
 
 const licenseActions = ({ id, fullName, validationStatus, status, category, expiresAt }) => (
   <>
@@ -74,13 +81,13 @@ const licenseActions = ({ id, fullName, validationStatus, status, category, expi
     )}
     {expiresAt && (
       <Edit
-        name={t('Change')}
+        name={t('Change|verb')}
         title={t("Change {{fullName}}'s license", { fullName })}
 
         initial={{ category, expiresAt }}
         path={`/staff/licenses/${id}`}
       >
-        {CATEGORY}
+        <Category />
         <Expiry />
         <p className="quiet">{t('A later day cancels any unpaid invoice for its renewal.')}</p>
       </Edit>
@@ -105,7 +112,7 @@ const licenseActions = ({ id, fullName, validationStatus, status, category, expi
 const feeAction = fee => (
   <Action
     name={t('Set fee')}
-    title={t('Renewal fee: {{type}}', { type: fee.type })}
+    title={t('Renewal fee: {{type}}', { type: ROLE_TITLES[fee.type] })}
     route={`PUT /staff/fees/${fee.type}`}
     initial={fee}
   >
@@ -117,16 +124,16 @@ export const LicenseTable = props => (
   <Table url="/staff/licenses" columns={COLUMNS} actions={licenseActions} {...props} />
 );
 
-const GRANT = (
+const GiveLicense = () => (
   <Action
     main
-    name="Give a license"
+    name={t('Give a license')}
     route="POST /staff/licenses"
     toBody={({ people: [{ userId }], ...license }) => ({ ...license, userId })}
   >
-    <People one name="people" label="Member" />
-    <Select name="type" label="Type" options={wordOptions(LICENSE_TYPES)} />
-    {CATEGORY}
+    <People one name="people" label={t('Member')} />
+    <Select name="type" label={t('Type')} options={roleOptions(LICENSE_TYPES)} />
+    <Category />
     <Expiry />
   </Action>
 );
@@ -137,20 +144,20 @@ export function Licenses() {
       <Part title={t('Renewal fees')}>
         <Table
           url="/staff/fees"
-          columns={{
+          columns={headed({
             Type: COLUMNS.Type,
             Fee: row =>
               row.amountCents === null
                 ? t('Not set, so nobody can renew')
                 : showEuros(row.amountCents),
-          }}
+          })}
           actions={feeAction}
         />
       </Part>
-      <Part title={t('Licenses')} actions={GRANT}>
+      <Part title={t('Licenses')} actions={<GiveLicense />}>
         <LicenseTable
           search={t('Name or number')}
-          filters={{ status: [t('Status'), STATUS_OPTIONS] }}
+          filters={{ status: [t('Status'), statusOptions()] }}
           csv={LICENSES_CSV}
           empty={t('No licenses found.')}
         />

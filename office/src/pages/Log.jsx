@@ -1,14 +1,14 @@
-import { t } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
 import { Part } from '../parts/Part.jsx';
 import { Table } from '../parts/Table.jsx';
 import { When } from '../parts/When.jsx';
 
-const COLUMNS = {
+const COLUMNS = headed({
   When: row => <When at={row.at} />,
   Who: 'fullName',
   What: 'summary',
   'Who or what was changed': row => row.subject ?? <span className="quiet">{row.action}</span>,
-};
+});
 
 export function Log() {
   return (

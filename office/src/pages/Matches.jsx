@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { headed, spellDate, t } from '@pelota/rules/language';
 import { matchTitle, scoreLine } from '@pelota/rules/matches';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
@@ -8,11 +8,11 @@ import { useState } from 'react';
 import { useSearchParams } from 'react-router';
 import { useRead } from '../api.js';
 import { Loaded } from '../parts/Loaded.jsx';
-import { inWords } from '../parts/options.js';
 import { Part } from '../parts/Part.jsx';
 import { Rows } from '../parts/Table.jsx';
 import { Warnings } from '../parts/Warnings.jsx';
 import { useClock } from '../time.js';
+import { MATCH_STATUS_TITLES } from '../titles.js';
 import { ChangeMatch, matchCell } from './competition/MatchTable.jsx';
 import { Officials } from './competition/Officials.jsx';
 import { markLine } from './matches/marks.js';
@@ -22,7 +22,7 @@ const DAY = 'yyyy-MM-dd';
 
 const isDay = text => /^(19|2[01])\d\d-\d\d-\d\d$/.test(text) && isMatch(text, DAY);
 
-const marked = (content, { marks }, ...kinds) => (
+const withMarks = (content, { marks }, ...kinds) => (
   <>
     {content}
     <Warnings lines={marks.filter(({ kind }) => kinds.includes(kind)).map(markLine)} />
@@ -32,7 +32,9 @@ const marked = (content, { marks }, ...kinds) => (
 const matchAndState = match => (
   <>
     {matchCell(match)}
-    {!match.booked && <div>{match.ending ? scoreLine(match) : inWords(match.status)}</div>}
+    {!match.booked && (
+      <div>{match.ending ? scoreLine(match) : MATCH_STATUS_TITLES[match.status]}</div>
+    )}
   </>
 );
 
@@ -55,15 +57,15 @@ function Days({ matches, referees, onRefusal }) {
         {match.officials.find(({ role }) => role === 'main')?.fullName ?? t('Nobody')}
       </span>
     );
-  const columns = {
+  const columns = headed({
     Venue: match =>
-      marked(match.venue || <span className="quiet">{t('No venue')}</span>, match, 'court'),
-    Time: match => clock.show(match.scheduledAt, 'HH:mm'),
-    Match: match => marked(matchAndState(match), match, 'team'),
-    Referee: match => marked(refereeCell(match), match, 'official', 'unavailable', 'noReferee'),
-  };
+      withMarks(match.venue || <span className="quiet">{t('No venue')}</span>, match, 'court'),
+    Time: match => clock.showHour(match.scheduledAt),
+    Match: match => withMarks(matchAndState(match), match, 'team'),
+    Referee: match => withMarks(refereeCell(match), match, 'official', 'unavailable', 'noReferee'),
+  });
   return [...new Set(matches.map(match => match.day))].map(day => (
-    <Part key={day} title={format(parseISO(day), 'EEEE d MMMM')}>
+    <Part key={day} title={spellDate(parseISO(day), 'EEEE d MMMM')}>
       <div className="day">
         <Rows
           rows={matches.filter(match => match.day === day)}
@@ -77,7 +79,7 @@ function Days({ matches, referees, onRefusal }) {
 
 export function Matches() {
   const [params, setParams] = useSearchParams();
-  const today = useClock().show(Date.now(), DAY);
+  const today = useClock().format(Date.now(), DAY);
   const from = isDay(params.get('from')) ? params.get('from') : today;
   const [typed, setTyped] = useState(null);
   // Kept here, since the row that was refused may have left the page.
@@ -112,7 +114,10 @@ export function Matches() {
         {week => <Days {...week} onRefusal={setRefusal} />}
       </Loaded>
       {refusal && (
-        <div className="bar pinned">
+        <div
+          // not-a-message
+          className="bar pinned"
+        >
           <p role="alert">
             <strong>
               {t('The referee of {{match}} was not changed.', { match: matchTitle(refusal.match) })}
@@ -121,7 +126,7 @@ export function Matches() {
             {refusal.message}
           </p>
           <button className="outline" onClick={() => setRefusal(null)}>
-            {t('Close')}
+            {t('Close|verb')}
           </button>
         </div>
       )}

@@ -1,44 +1,50 @@
 import { ERASING_TERMS, MEMBER_ROLES } from '@pelota/rules/accounts';
-import { t } from '@pelota/rules/language';
+import { headed, t, tn } from '@pelota/rules/language';
 import { MEMBERS_CSV } from '../downloads.js';
 import { Checks, Day, Input, SelectFrom } from '../parts/fields.jsx';
 import { Action, Edit } from '../parts/Form.jsx';
-import { inWords, wordOptions } from '../parts/options.js';
+import { roleOptions } from '../parts/options.js';
 import { Part } from '../parts/Part.jsx';
 import { Table } from '../parts/Table.jsx';
 import { showDay } from '../time.js';
+import { VALIDATION_TITLES, roleList } from '../titles.js';
 import { AlreadyRegistered } from './members/AlreadyRegistered.jsx';
 import { describeRecord } from './members/describeRecord.js';
 import { Merge } from './members/Merge.jsx';
 import { Remark } from './members/Remark.jsx';
 
-const FIELDS = (
+const MemberFields = () => (
   <>
-    <Input name="fullName" label="Name" />
-    <Input name="email" type="email" label="E-mail address" optional empty={null} />
-    <Day name="birthDate" label="Birth date" />
-    <SelectFrom name="clubId" label="Club" url="/clubs" optional />
-    <Checks name="roles" label="Roles" options={wordOptions(MEMBER_ROLES)} />
+    <Input name="fullName" label={t('Name')} />
+    <Input name="email" type="email" label={t('E-mail address')} optional empty={null} />
+    <Day name="birthDate" label={t('Birth date')} />
+    <SelectFrom name="clubId" label={t('Club')} url="/clubs" optional />
+    <Checks name="roles" label={t('Roles')} options={roleOptions(MEMBER_ROLES)} />
   </>
 );
 
-export const PERSON_COLUMNS = {
+export const PERSON_COLUMNS = headed({
   Name: 'fullName',
   'E-mail': 'email',
   'Birth date': row => showDay(row.birthDate),
   Club: 'clubName',
-  Roles: row => row.roles.join(', '),
-};
+  Roles: roleList,
+});
 
 const actions = ({ id, ...member }) => (
   <>
     {member.validationStatus !== 'validated' && (
       <Action name={t('Validate')} route={`POST /staff/users/${id}/validate`}>
         <p>
-          {t('{{fullName}} will get the sections of a {{list}}.', {
-            fullName: member.fullName,
-            list: member.roles.join(' and '),
-          })}
+          {tn(
+            member.roles.length,
+            '{{fullName}} will get the sections of this role: {{roles}}.',
+            '{{fullName}} will get the sections of these roles: {{roles}}.',
+            {
+              fullName: member.fullName,
+              roles: roleList(member),
+            },
+          )}
         </p>
       </Action>
     )}
@@ -57,7 +63,7 @@ const actions = ({ id, ...member }) => (
       initial={member}
       reread={send => send(`GET /staff/users/${id}`)}
     >
-      {FIELDS}
+      <MemberFields />
     </Edit>
     <Merge member={{ id, ...member }} />
     <Action
@@ -66,7 +72,7 @@ const actions = ({ id, ...member }) => (
       route={`DELETE /staff/users/${id}`}
     >
       {ERASING_TERMS.map(terms => (
-        <p key={terms}>{terms}</p>
+        <p key={terms}>{t(terms)}</p>
       ))}
     </Action>
   </>
@@ -77,8 +83,8 @@ const nameCell = ({ fullName, likelyRecord }) => (
     {fullName}
     {likelyRecord && (
       <Remark>
-        {t('May be the same person as {{describeRecord}}.', {
-          describeRecord: describeRecord(likelyRecord),
+        {t('May be the same person as {{member}}.', {
+          member: describeRecord(likelyRecord),
         })}
       </Remark>
     )}
@@ -88,7 +94,11 @@ const nameCell = ({ fullName, likelyRecord }) => (
 export const MemberTable = props => (
   <Table
     url="/staff/users"
-    columns={{ ...PERSON_COLUMNS, Name: nameCell, Status: row => inWords(row.validationStatus) }}
+    columns={headed({
+      ...PERSON_COLUMNS,
+      Name: nameCell,
+      Status: row => VALIDATION_TITLES[row.validationStatus],
+    })}
     actions={actions}
     {...props}
   />
@@ -106,7 +116,7 @@ export function Members() {
           route="POST /staff/users"
           initial={{ roles: ['player'] }}
         >
-          {FIELDS}
+          <MemberFields />
           <AlreadyRegistered />
         </Action>
       }
@@ -115,8 +125,8 @@ export function Members() {
         search={t('Name or e-mail')}
         csv={MEMBERS_CSV}
         filters={{
-          role: [t('Role'), wordOptions(MEMBER_ROLES)],
-          validationStatus: [t('Status'), wordOptions(['pending', 'validated', 'rejected'])],
+          role: [t('Role'), roleOptions(MEMBER_ROLES)],
+          validationStatus: [t('Status'), Object.entries(VALIDATION_TITLES)],
         }}
         empty={t('No members found. Add one, or import them from a spreadsheet.')}
       />

@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { FileChoice, Input } from '../parts/fields.jsx';
 import { Action, Delete, Edit } from '../parts/Form.jsx';
@@ -10,7 +10,7 @@ const inBase64 = file =>
   new Promise((resolve, reject) => {
     const reader = new FileReader();
     reader.onload = () => resolve(reader.result.split(',')[1] ?? '');
-    reader.onerror = () => reject(new Error('The image cannot be read. Choose it again.'));
+    reader.onerror = () => reject(new Error(t('The image cannot be read. Choose it again.')));
     reader.readAsDataURL(file);
   });
 
@@ -23,13 +23,13 @@ const toBody = async ({ title, body, picture }) => ({
 
 const publish = async (values, send) => send('POST /staff/news', await toBody(values));
 
-const FIELDS = (
+const NewsFields = () => (
   <>
-    <Input name="title" label="Title" />
-    <Input name="body" as="textarea" rows={8} label="Text" />
+    <Input name="title" label={t('Title')} />
+    <Input name="body" as="textarea" rows={8} label={t('Text')} />
     <FileChoice
       name="picture"
-      label="Image"
+      label={t('Image')}
       optional
       accept="image/jpeg,image/png,image/webp"
       mostBytes={LIMITS.imageBytes}
@@ -37,11 +37,11 @@ const FIELDS = (
   </>
 );
 
-const COLUMNS = {
-  Published: row => <When at={row.publishedAt} />,
+const COLUMNS = headed({
+  'Published|on a date': row => <When at={row.publishedAt} />,
   Title: 'title',
   Image: row => row.imageUrl && <img alt="" src={row.imageUrl} width={80} />,
-};
+});
 
 const actions = item => (
   <>
@@ -51,9 +51,9 @@ const actions = item => (
       toBody={toBody}
       reread={send => send(`GET /news/${item.id}`)}
     >
-      {FIELDS}
+      <NewsFields />
     </Edit>
-    <Delete what="this news item" path={`/staff/news/${item.id}`} />
+    <Delete title={t('Delete this news item?')} path={`/staff/news/${item.id}`} />
   </>
 );
 
@@ -64,7 +64,7 @@ export function News() {
       title={t('News')}
       actions={
         <Action main name={t('Write news')} button={t('Publish')} submit={publish}>
-          {FIELDS}
+          <NewsFields />
         </Action>
       }
     >

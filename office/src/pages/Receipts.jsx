@@ -1,25 +1,34 @@
-import { t } from '@pelota/rules/language';
+import { headed, messages, t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
 import { useWatch } from 'react-hook-form';
 import { Euros, Select, SelectFrom } from '../parts/fields.jsx';
 import { Action, Delete } from '../parts/Form.jsx';
-import { inWords, wordOptions } from '../parts/options.js';
 import { Part } from '../parts/Part.jsx';
 import { Signature } from '../parts/Signature.jsx';
 import { Table } from '../parts/Table.jsx';
 import { showDay } from '../time.js';
 
-const COLUMNS = {
+const STATUS_TITLES = messages({
+  issued: 'Issued|receipt',
+  signed: 'Signed|receipt',
+  paid: 'Paid|receipt',
+});
+const ISSUER_TITLES = messages({ federation: 'Federation', club: 'Club' });
+
+const COLUMNS = headed({
   Referee: 'fullName',
   Match: row =>
-    [row.matchTitle, row.filledInAt && `(names filled in on ${showDay(row.filledInAt)})`]
+    [
+      row.matchTitle,
+      row.filledInAt && t('(names filled in on {{day}})', { day: showDay(row.filledInAt) }),
+    ]
       .filter(Boolean)
       .join(' '),
-  Issuer: row => row.clubName ?? inWords(row.issuer),
+  Issuer: row => row.clubName ?? ISSUER_TITLES[row.issuer],
   Amount: row => showEuros(row.amountCents),
-  Status: row => inWords(row.status),
+  Status: row => STATUS_TITLES[row.status],
   Signature: row => <Signature svg={row.signatureImage} height={36} />,
-};
+});
 
 const actions = ({ id, status, fullName, amountCents }) => (
   <>
@@ -33,7 +42,9 @@ const actions = ({ id, status, fullName, amountCents }) => (
         </p>
       </Action>
     )}
-    {status === 'issued' && <Delete what="this receipt" path={`/staff/receipts/${id}`} />}
+    {status === 'issued' && (
+      <Delete title={t('Delete this receipt?')} path={`/staff/receipts/${id}`} />
+    )}
   </>
 );
 
@@ -58,7 +69,7 @@ export const IssueReceipt = ({ main, initial }) => (
       params={{ role: 'referee', validationStatus: 'validated' }}
       toOptions={referees => referees.map(({ id, fullName }) => [id, fullName])}
     />
-    <Select name="issuer" label={t('Issuer')} options={wordOptions(['federation', 'club'])} />
+    <Select name="issuer" label={t('Issuer')} options={Object.entries(ISSUER_TITLES)} />
     <IssuingClub />
     <Euros />
   </Action>
@@ -69,7 +80,7 @@ export function Receipts() {
     <Part page title={t('Receipts')} actions={<IssueReceipt main />}>
       <Table
         url="/staff/receipts"
-        filters={{ status: [t('Status'), wordOptions(['issued', 'signed', 'paid'])] }}
+        filters={{ status: [t('Status'), Object.entries(STATUS_TITLES)] }}
         columns={COLUMNS}
         actions={actions}
         empty={t("No receipts. To tie one to a match, issue it from that match's report.")}

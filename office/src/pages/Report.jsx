@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { OFFICIAL_TITLES, matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
 import { reportInWords, settingOf } from '@pelota/rules/reportText';
@@ -18,14 +18,16 @@ import { useClock } from '../time.js';
 import { MatchRulings } from './competition/rulings/MatchRulings.jsx';
 import { IssueReceipt } from './Receipts.jsx';
 
-const REASON = <Input name="reason" as="textarea" label="Reason" maxLength={LIMITS.comment} />;
+const Reason = () => (
+  <Input name="reason" as="textarea" label={t('Reason')} maxLength={LIMITS.comment} />
+);
 
 function versionState({ status, stands }) {
   if (status === 'archived') return t('Archived draft');
-  return stands ? t('Stands') : t('No longer stands');
+  return stands ? t('Stands|is in force') : t('No longer stands');
 }
 
-const VERSIONS = {
+const VERSIONS = headed({
   Revision: 'revision',
   Match: 'title',
   Score: scoreLine,
@@ -33,7 +35,7 @@ const VERSIONS = {
   When: row => <When at={row.signedAt ?? row.archivedAt} />,
   State: versionState,
   'Reopened because': 'reopenReason',
-};
+});
 
 /** Whether a signed version stands, though it may have been reopened. */
 const isSigned = report =>
@@ -43,7 +45,7 @@ function stateOf({ report }) {
   if (report.status === 'signed')
     return t('Signed by {{signerName}}', { signerName: report.signerName });
   if (isSigned(report)) return t('Reopened. The old result stands until this draft is signed.');
-  return report.authorId ? t('Draft') : t('Not begun');
+  return report.authorId ? t('Draft') : t('Not begun|report');
 }
 
 function Actions({ bundle }) {
@@ -68,7 +70,7 @@ function Actions({ bundle }) {
           <p>
             {t('Its officials can correct it and sign again. Until they do, this result stands.')}
           </p>
-          {REASON}
+          <Reason />
         </Action>
       )}
       {isSigned(report) && (
@@ -78,7 +80,7 @@ function Actions({ bundle }) {
               'For a report signed on the wrong match. The result leaves the tables at once, and this cannot be undone.',
             )}
           </p>
-          {REASON}
+          <Reason />
         </Action>
       )}
     </>
@@ -90,22 +92,23 @@ function Details({ bundle }) {
   const setting = { ...settingOf(report, bundle), showTime: useClock().show };
   const { match } = setting;
   const { officials } = report.asSigned ?? bundle;
-  const words = {
-    ...(match.ruling && {
-      Ruling: [
-        `${RULING_TITLES[match.ruling.kind]}: ${match.ruling.reason}`,
-        match.ending &&
-          !match.annulled &&
-          t('It counts as {{outcomeLine}}, {{score}}.', {
-            outcomeLine: outcomeLine(match),
-            score: scoreLine(match),
-          }),
-      ].filter(Boolean),
-    }),
+  const words = headed({
+    ...(match.ruling &&
+      headed({
+        Ruling: [
+          `${RULING_TITLES[match.ruling.kind]}: ${match.ruling.reason}`,
+          match.ending &&
+            !match.annulled &&
+            t('It counts as: {{outcome}}, {{score}}.', {
+              outcome: outcomeLine(match),
+              score: scoreLine(match),
+            }),
+        ].filter(Boolean),
+      })),
     State: [stateOf(bundle)],
     Officials: officials.map(({ fullName, role }) => `${OFFICIAL_TITLES[role]}: ${fullName}`),
     ...reportInWords(report, setting),
-  };
+  });
   return (
     <Part page title={matchTitle(match)} actions={<Actions bundle={bundle} />}>
       <p className="quiet">
@@ -117,7 +120,7 @@ function Details({ bundle }) {
           {Object.entries(words).map(([heading, lines]) => (
             <tr key={heading}>
               <th scope="row" className="quiet">
-                {heading}
+                {t(heading)}
               </th>
               <td className="lines">{lines.join('\n')}</td>
             </tr>

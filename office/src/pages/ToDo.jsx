@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
 import { useList } from '../api.js';
 import { Action } from '../parts/Form.jsx';
@@ -25,12 +25,12 @@ function Refunds() {
       </p>
       <Rows
         rows={data}
-        columns={{
+        columns={headed({
           Member: 'fullName',
           Invoice: 'concept',
           Amount: row => showEuros(row.amountCents),
           Reference: 'id',
-        }}
+        })}
         actions={refundAction}
       />
     </Part>

@@ -22,7 +22,7 @@ export function Form({ initial, submit, button, onCancel, children }) {
     marked?.focus();
     setRefusal(
       marked
-        ? t('Check “{{textContent}}”.', { textContent: marked.labels[0].textContent })
+        ? t('Check “{{label}}”.', { label: marked.labels[0].textContent })
         : errors.root?.message,
     );
   }, [errors.root, isSubmitting]);
@@ -53,7 +53,12 @@ export function Form({ initial, submit, button, onCancel, children }) {
         {refusal && !isSubmitting && <p role="alert">{refusal}</p>}
         <div className="actions">
           {onCancel && (
-            <button type="button" className="outline secondary" onClick={onCancel}>
+            <button
+              type="button"
+              // not-a-message
+              className="outline secondary"
+              onClick={onCancel}
+            >
               {t('Cancel')}
             </button>
           )}
@@ -120,7 +125,7 @@ const differ = (one, other) => JSON.stringify(one) !== JSON.stringify(other);
 
 const changedMeanwhile = () =>
   Object.assign(
-    new Error('This has changed meanwhile, so nothing was saved. Cancel, and open it again.'),
+    new Error(t('This has changed meanwhile, so nothing was saved. Cancel, and open it again.')),
     { code: 'changed_meanwhile' },
   );
 
@@ -144,13 +149,17 @@ export function Edit({ path, toBody = values => values, reread, ...action }) {
   return <Action name={t('Edit')} button={t('Save')} submit={submit} {...action} />;
 }
 
-export const Delete = ({ what, path, children, ...props }) => (
-  <Action
-    name={t('Delete')}
-    title={t('Delete {{what}}?', { what })}
-    route={`DELETE ${path}`}
-    {...props}
-  >
-    <p>{t('{{children}} This cannot be undone.', { children })}</p>
+/** `what` is the record's own name. One that has none is given a whole `title` instead. */
+export const Delete = ({
+  what,
+  title = t('Delete {{name}}?', { name: what }),
+  path,
+  children,
+  ...props
+}) => (
+  <Action name={t('Delete')} title={title} route={`DELETE ${path}`} {...props}>
+    <p>
+      {children} {t('This cannot be undone.')}
+    </p>
   </Action>
 );

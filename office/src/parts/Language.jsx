@@ -26,6 +26,7 @@ export function LanguageGate({ children }) {
     followLanguage(() => language);
     localStorage.setItem(STORED_AS, chosen);
     document.documentElement.lang = language;
+    document.title = t('Pelota back office');
     setState({ chosen, language });
   }
   useEffect(() => {

@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { messages, t } from '@pelota/rules/language';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
@@ -7,6 +7,11 @@ import { showDay } from '../time.js';
 import { Loaded } from './Loaded.jsx';
 
 const MOST_OFFERED = 8;
+const NOBODY_FOUND = messages({
+  member: 'No validated member has that name.',
+  player: 'No validated player has that name.',
+  delegate: 'No validated delegate has that name.',
+});
 
 /** Members found by name, as a list of `{userId, fullName}`. With `one` it holds one, unless `optional`. */
 export function People({ name, label, memberRole, one, optional }) {
@@ -24,6 +29,7 @@ export function People({ name, label, memberRole, one, optional }) {
   }
   // Enter takes the one person who fits, even before the list has caught up with the typing.
   async function onKeyDown(event) {
+    // not-a-message
     if (event.key !== 'Enter' || !typed.trim()) return;
     event.preventDefault();
     const params = { ...among, search: typed.trim() };
@@ -36,9 +42,9 @@ export function People({ name, label, memberRole, one, optional }) {
     : one && !optional && !field.value.length && t('Type a name, then choose the person.');
   const offer = member => (
     <button key={member.id} type="button" className="outline" onClick={() => add(member)}>
-      {t('Add {{fullName}} ({{list}})', {
+      {t('Add {{fullName}} ({{clubAndBirthDate}})', {
         fullName: member.fullName,
-        list: [member.clubName, showDay(member.birthDate)].filter(Boolean).join(', '),
+        clubAndBirthDate: [member.clubName, showDay(member.birthDate)].filter(Boolean).join(', '),
       })}
     </button>
   );
@@ -55,13 +61,16 @@ export function People({ name, label, memberRole, one, optional }) {
           onChange={event => setTyped(event.target.value)}
         />
       </label>
-      <div className="actions chosen">
+      <div
+        // not-a-message
+        className="actions chosen"
+      >
         {typed && search && (
           <Loaded read={read}>
             {found =>
               found.length
                 ? found.slice(0, MOST_OFFERED).map(offer)
-                : `No validated ${memberRole ?? 'member'} has that name.`
+                : NOBODY_FOUND[memberRole ?? 'member']
             }
           </Loaded>
         )}

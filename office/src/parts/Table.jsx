@@ -9,7 +9,7 @@ import { Loaded } from './Loaded.jsx';
 
 const valueOf = (cell, row, clock) => (typeof cell === 'string' ? row[cell] : cell(row, clock));
 
-/** `columns` maps a heading to a field's name or a function of the row. `actions(row)` gives its buttons. */
+/** `columns`, made by `headed`, maps a heading to a field's name or a function of the row. `actions(row)` gives its buttons. */
 export function Rows({ rows, columns, actions, empty }) {
   if (!rows.length) return <p className="quiet">{empty}</p>;
   return (
@@ -18,7 +18,7 @@ export function Rows({ rows, columns, actions, empty }) {
         <tr>
           {Object.keys(columns).map(heading => (
             <th key={heading} scope="col">
-              {heading}
+              {t(heading)}
             </th>
           ))}
           {actions && <td />}
@@ -47,7 +47,7 @@ export function CsvDownload({ url, params, name, columns }) {
   async function make(send) {
     const rows = await fetchWholeList(send, url, params);
     return csvFile([
-      Object.keys(columns),
+      Object.keys(columns).map(heading => t(heading)),
       ...rows.map(row => Object.values(columns).map(cell => valueOf(cell, row, clock))),
     ]);
   }
@@ -85,7 +85,7 @@ export function Table({ url, params, search, filters = {}, csv, ...table }) {
         )}
         {Object.entries(filters).map(([name, [label, options]]) => (
           <select key={name} aria-label={label} {...control(name)}>
-            <option value="">{t('{{label}}: all', { label })}</option>
+            <option value="">{t('{{label}}: all|a filter left open', { label })}</option>
             {options.map(([value, title]) => (
               <option key={value} value={value}>
                 {title}

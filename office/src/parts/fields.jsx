@@ -11,10 +11,7 @@ function Labelled({ label, optional, required = !optional, error, children }) {
   const id = useId();
   return (
     <div>
-      <label htmlFor={id}>
-        {label}
-        {optional && ' (optional)'}
-      </label>
+      <label htmlFor={id}>{optional ? t('{{label}} (optional)', { label }) : label}</label>
       {children({ id, required, 'aria-invalid': error ? true : undefined })}
       {error && <small>{error.message}</small>}
     </div>
@@ -66,7 +63,7 @@ export function Time(props) {
     <Input
       type="datetime-local"
       max="2199-12-31T23:59"
-      show={instant => clock.show(instant, "yyyy-MM-dd'T'HH:mm")}
+      show={instant => clock.format(instant, "yyyy-MM-dd'T'HH:mm")}
       read={clock.read}
       {...props}
     />

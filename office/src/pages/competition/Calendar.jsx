@@ -1,14 +1,14 @@
 import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/calendar';
 import { t } from '@pelota/rules/language';
-import { roundLabel } from '@pelota/rules/rounds';
 import { isOpenLeague, plannedCount } from '@pelota/rules/stages';
+import { shortRoundTitle } from '@pelota/rules/stageText';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useParams } from 'react-router';
 import { useList } from '../../api.js';
 import { MATCHES_CSV } from '../../downloads.js';
 import { Select, Time, Whole } from '../../parts/fields.jsx';
 import { Action } from '../../parts/Form.jsx';
-import { namedOptions } from '../../parts/options.js';
+import { stageOptions } from '../../parts/options.js';
 import { Part } from '../../parts/Part.jsx';
 import { AskedWarnings } from '../../parts/Warnings.jsx';
 import { DrawFields, drawBody } from './Draw.jsx';
@@ -28,13 +28,13 @@ function RoundWarnings() {
   );
 }
 
-const DATES = (
+const DateFields = () => (
   <>
     <div className="grid">
-      <Time name="firstAt" label="First round" />
-      <Whole name="daysBetweenRounds" label="Days between rounds" />
+      <Time name="firstAt" label={t('First round')} />
+      <Whole name="daysBetweenRounds" label={t('Days between rounds')} />
     </div>
-    <Whole name="minutesBetweenMatches" label="Minutes between matches at one venue" />
+    <Whole name="minutesBetweenMatches" label={t('Minutes between matches at one venue')} />
     <RoundWarnings />
   </>
 );
@@ -49,7 +49,7 @@ function Fixtures({ competition: { id, matchCount, reportedCount }, teams, stage
     >
       <p>{words}</p>
       <Whole name="legs" label={t('Times that each pair meets')} />
-      {DATES}
+      <DateFields />
     </Action>
   );
   if (!matchCount)
@@ -107,7 +107,7 @@ function Actions({ competition, teams, stages, was }) {
               )}
             </p>
           )}
-          {DATES}
+          <DateFields />
           <DrawFields teams={teams} />
         </Action>
       )
@@ -122,7 +122,7 @@ function Actions({ competition, teams, stages, was }) {
         initial={{ competitionId: id, stageId: ofGroups[0].id }}
       >
         {ofGroups.length > 1 && (
-          <Select name="stageId" label={t('Stage')} options={namedOptions(ofGroups)} />
+          <Select name="stageId" label={t('Stage')} options={stageOptions(ofGroups)} />
         )}
         <MatchFields competitionId={id} />
       </Action>
@@ -133,7 +133,7 @@ function Actions({ competition, teams, stages, was }) {
 export function Calendar({ competition, teams, stages }) {
   const navigate = useNavigate();
   const rounds = useList(`/competitions/${competition.id}/rounds`).data ?? [];
-  const names = [...new Set(rounds.map(({ round }) => round))];
+  const roundOptions = [...new Map(rounds.map(each => [each.round, shortRoundTitle(each)]))];
   // A dialog keeps this from when it was opened, so that it cannot replace a colleague's work unseen.
   const matches = useList('/staff/matches', { competitionId: competition.id }).data;
   const was = { matchCount: competition.matchCount, matchId: matches?.[0]?.id };
@@ -151,9 +151,9 @@ export function Calendar({ competition, teams, stages }) {
         csv={MATCHES_CSV}
         params={{ competitionId: competition.id }}
         filters={{
-          ...(stages.length > 1 && { stageId: [t('Stage'), namedOptions(stages)] }),
-          ...(names.length > 1 && {
-            round: [t('Round'), names.map(round => [round, roundLabel(round)])],
+          ...(stages.length > 1 && { stageId: [t('Stage'), stageOptions(stages)] }),
+          ...(roundOptions.length > 1 && {
+            round: [t('Round'), roundOptions],
           }),
         }}
         empty={t('No matches yet. They need at least two entrants.')}

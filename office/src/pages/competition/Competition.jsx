@@ -1,9 +1,9 @@
 import { t } from '@pelota/rules/language';
+import { KIND_TITLES, categoryTitle } from '@pelota/rules/terms';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useParams } from 'react-router';
 import { Input, Whole } from '../../parts/fields.jsx';
 import { Action, Delete, Edit } from '../../parts/Form.jsx';
-import { inWords } from '../../parts/options.js';
 import { Part } from '../../parts/Part.jsx';
 import { Calendar } from './Calendar.jsx';
 import { CompetitionFields, competitionBody } from './CompetitionFields.jsx';
@@ -41,7 +41,7 @@ function Details({ competition, teams, stages }) {
         {competition.reportedCount > 0 && <TableEffects competition={competition} />}
       </Edit>
       <Action
-        name={t('Copy')}
+        name={t('Copy|verb')}
         title={t('Copy {{name}}', { name })}
         route={`POST /staff/competitions/${id}/copy`}
         initial={{ name, season: season + 1 }}
@@ -69,7 +69,7 @@ function Details({ competition, teams, stages }) {
   return (
     <Part page title={name} actions={actions}>
       <p className="quiet">
-        {inWords(kind)} · {format.discipline} · {category} · {season} ·{' '}
+        {KIND_TITLES[kind]} · {format.discipline} · {categoryTitle(category)} · {season} ·{' '}
         <a href={`/app/competitions/${id}`} target="_blank" rel="noreferrer">
           {t('See it in the app')}
         </a>

@@ -1,5 +1,6 @@
 import { PRESETS, presetFormat } from '@pelota/rules/formats';
 import { t } from '@pelota/rules/language';
+import { categoryTitle, positionNamed, positionTitle } from '@pelota/rules/terms';
 import { useFormContext } from 'react-hook-form';
 import { useList } from '../../api.js';
 import { Input, Select, Whole } from '../../parts/fields.jsx';
@@ -54,20 +55,22 @@ export function CompetitionFields() {
       <Input name="name" label={t('Name')} />
       <div className="grid">
         <Whole name="season" label={t('Season')} />
-        <Input name="category" label={t('Category')} list="categories" />
+        <Input name="category" label={t('Category')} list="categories" show={categoryTitle} />
       </div>
       <datalist id="categories">
         {useList('/categories').data?.map(name => (
-          <option key={name} value={name} />
+          <option key={name} value={categoryTitle(name)} />
         ))}
       </datalist>
       <label htmlFor="preset">{t('Format preset')}</label>
       <select id="preset" value={preset?.name ?? ''} onChange={applyPreset}>
         <option value="" disabled>
-          {t('Our own')}
+          {t('Our own|rules, not a preset')}
         </option>
         {PRESETS.map(({ name }) => (
-          <option key={name}>{name}</option>
+          <option key={name} value={name}>
+            {t(name)}
+          </option>
         ))}
       </select>
       <div className="grid">
@@ -75,19 +78,25 @@ export function CompetitionFields() {
         <Whole name="format.playersPerSide" label={t('Players a side')} />
         <Select
           name="format.step"
-          label={t('Counted in')}
+          label={t('Counted in|ones or fives')}
           options={[
-            [1, t('Ones')],
-            [5, t('Fives')],
+            [1, t('Ones|points counted one by one')],
+            [5, t('Fives|points counted five by five')],
           ]}
         />
       </div>
       <div className="grid">
         <Whole name="format.setsToWin" label={t('Sets to win')} />
-        {inSets && <Whole name="format.pointsPerSet" label={t('A set is to')} />}
+        {inSets && (
+          <Whole name="format.pointsPerSet" label={t('A set is to|so many points scored')} />
+        )}
         <Whole
           name="format.decidingSetPoints"
-          label={inSets ? t('The last set is to') : t('The match is to')}
+          label={
+            inSets
+              ? t('The last set is to|so many points scored')
+              : t('The match is to|so many points scored')
+          }
         />
         <Select
           name="format.winBy"
@@ -112,8 +121,8 @@ export function CompetitionFields() {
         label={t('Positions, parted by commas')}
         optional
         empty={[]}
-        show={names => names.join(', ')}
-        read={splitNames}
+        show={names => names.map(positionTitle).join(', ')}
+        read={typed => splitNames(typed).map(positionNamed)}
       />
       <TableRuleFields />
       <GradeFields />

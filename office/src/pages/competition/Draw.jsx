@@ -1,7 +1,6 @@
-import { t } from '@pelota/rules/language';
+import { t, tn } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { scopeTitle } from '@pelota/rules/seasonRanking';
-import { plural } from '@pelota/rules/text';
 import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useParams } from 'react-router';
@@ -39,7 +38,7 @@ export function ThirdPlace() {
           checked={field.value}
           onChange={() => field.onChange(!field.value)}
         />
-        A match for third place
+        {t('A match for third place')}
       </label>
     </p>
   );
@@ -70,7 +69,14 @@ export function SeedFields({ teams }) {
   const points = new Map(items?.map(team => [team.teamId, team.points]));
   const options = teams.map(({ id, name }) => [
     id,
-    points.has(id) ? `${name} (${plural(points.get(id), 'point')})` : name,
+    points.has(id)
+      ? tn(
+          points.get(id),
+          '{{name}} ({{count}} point)',
+          '{{name}} ({{count}} points)|in a ranking',
+          { name },
+        )
+      : name,
   ]);
   return (
     <>
@@ -87,8 +93,8 @@ export function SeedFields({ teams }) {
       {items && (
         <p role="status" className="quiet">
           {ranking
-            ? t('Seeded from {{scopeTitle}}. Lower the number of seeds to leave more to the lot.', {
-                scopeTitle: scopeTitle(ranking),
+            ? t('Seeded from {{ranking}}. Lower the number of seeds to leave more to the lot.', {
+                ranking: scopeTitle(ranking),
               })
             : t(
                 'None of these players has ranking points in this category and discipline, this season or last.',

@@ -1,19 +1,23 @@
-import { t } from '@pelota/rules/language';
-import { GENDERS, GRADES, isRanked } from '@pelota/rules/seasonRanking';
-import { plural } from '@pelota/rules/text';
+import { t, tn } from '@pelota/rules/language';
+import { GRADES, isRanked } from '@pelota/rules/seasonRanking';
 import { useFormContext } from 'react-hook-form';
 import { Input, Select, Whole } from '../../parts/fields.jsx';
-import { wordOptions } from '../../parts/options.js';
+import { GENDER_TITLES } from '../../titles.js';
 
 function gradeNote({ win, places }) {
   if (!isRanked({ win, places })) return t('It is left out of the season ranking.');
-  const points = plural(win ?? 0, 'point');
   return places.length
-    ? t(
-        'In the season ranking a win is {{points}}. Once it is finished, its first places add {{list}}.',
-        { points, list: places.join(', ') },
+    ? tn(
+        win ?? 0,
+        'In the season ranking a win is {{count}} point. Once it is finished, its first places add {{list}}.',
+        'In the season ranking a win is {{count}} points. Once it is finished, its first places add {{list}}.',
+        { list: places.join(', ') },
       )
-    : t('In the season ranking a win is {{points}}.', { points });
+    : tn(
+        win ?? 0,
+        'In the season ranking a win is {{count}} point.',
+        'In the season ranking a win is {{count}} points.',
+      );
 }
 
 /** Which season ranking a competition counts for, and for how much. */
@@ -33,15 +37,17 @@ export function GradeFields() {
   return (
     <>
       <div className="grid">
-        <Select name="gender" label={t('Gender')} options={wordOptions(GENDERS)} />
+        <Select name="gender" label={t('Gender')} options={Object.entries(GENDER_TITLES)} />
         <div>
           <label htmlFor="grade">{t('Ranking grade')}</label>
           <select id="grade" value={grade?.name ?? ''} onChange={applyGrade}>
             <option value="" disabled>
-              {t('Our own')}
+              {t('Our own|rules, not a preset')}
             </option>
             {GRADES.map(({ name }) => (
-              <option key={name}>{name}</option>
+              <option key={name} value={name}>
+                {t(name)}
+              </option>
             ))}
           </select>
         </div>
@@ -53,7 +59,7 @@ export function GradeFields() {
           <Whole name="ranking.win" label={t('Each match won')} min={0} max={1000} />
           <Input
             name="ranking.places"
-            label="1st, 2nd, 3rd and so on"
+            label={t('1st, 2nd, 3rd and so on')}
             optional
             empty={[]}
             pattern=" *\d{1,5}([ ,;]+\d{1,5})*[ ,;]*"

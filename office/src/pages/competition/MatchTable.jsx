@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
 import { matchTitle, scoreLine, teamIdsOf } from '@pelota/rules/matches';
 import { rulingMark } from '@pelota/rules/rulings';
 import { roundTitle } from '@pelota/rules/stageText';
@@ -6,10 +6,10 @@ import { useWatch } from 'react-hook-form';
 import { Link } from 'react-router';
 import { Input, SelectFrom, Time } from '../../parts/fields.jsx';
 import { Action, Delete, Edit } from '../../parts/Form.jsx';
-import { inWords } from '../../parts/options.js';
 import { Table } from '../../parts/Table.jsx';
 import { AskedWarnings, Warnings } from '../../parts/Warnings.jsx';
 import { When } from '../../parts/When.jsx';
+import { MATCH_STATUS_TITLES } from '../../titles.js';
 import { markLine } from '../matches/marks.js';
 import { Officials } from './Officials.jsx';
 import { ReplaceTeam } from './rulings/MatchRulings.jsx';
@@ -33,12 +33,12 @@ export const MatchFields = ({ competitionId }) => (
         <Input name="round" label={t('Round')} />
         <SelectFrom
           name="homeTeamId"
-          label={t('Home')}
+          label={t('Home|side')}
           url={`/competitions/${competitionId}/teams`}
         />
         <SelectFrom
           name="awayTeamId"
-          label={t('Away')}
+          label={t('Away|side')}
           url={`/competitions/${competitionId}/teams`}
         />
       </div>
@@ -67,27 +67,29 @@ export const matchCell = match =>
     `${match.competitionName}, ${roundTitle(match)}`,
   );
 
-const COLUMNS = {
+const COLUMNS = headed({
   Match: matchCell,
   When: match => twoLines(<When at={match.scheduledAt} />, match.venue),
   State: match =>
     twoLines(
-      match.ending ? scoreLine(match) : inWords(match.status),
+      match.ending ? scoreLine(match) : MATCH_STATUS_TITLES[match.status],
       match.ruling
         ? rulingMark(match)
-        : match.ending && match.reportStatus === 'draft' && t('Reopened'),
+        : match.ending && match.reportStatus === 'draft' && t('Reopened|report'),
     ),
   Officials: match =>
     match.officials
-      .map(({ fullName, unavailable }) => (unavailable ? `${fullName} (unavailable)` : fullName))
+      .map(({ fullName, unavailable }) =>
+        unavailable ? t('{{fullName}} (unavailable)', { fullName }) : fullName,
+      )
       .join(', '),
-};
+});
 
 export function ChangeMatch({ match }) {
   const isPaired = match.bracketSlot === null && teamIdsOf(match).every(Boolean);
   return (
     <Edit
-      name={t('Change')}
+      name={t('Change|verb')}
       title={matchTitle(match)}
       path={`/staff/matches/${match.id}`}
       initial={match}
@@ -119,10 +121,14 @@ function actions(match) {
           initial={{ postponed: !postponed }}
         >
           <p>
-            {matchTitle(match)}{' '}
             {postponed
-              ? 'will be played on its old date. Its teams and officials will be told.'
-              : 'will wait for a new date. Its teams and officials will be told.'}
+              ? t(
+                  '{{match}} will be played on its old date. Its teams and officials will be told.',
+                  { match: matchTitle(match) },
+                )
+              : t('{{match}} will wait for a new date. Its teams and officials will be told.', {
+                  match: matchTitle(match),
+                })}
           </p>
         </Action>
       )}
@@ -151,11 +157,11 @@ const dealtWith = ({ id: matchId, review }) => (
   </Action>
 );
 
-const REVIEW_COLUMNS = {
+const REVIEW_COLUMNS = headed({
   Match: COLUMNS.Match,
   State: COLUMNS.State,
   'To look at': match => <span className="lines">{match.review?.concerns.join('\n')}</span>,
-};
+});
 
 export const ReviewTable = () => (
   <MatchTable
@@ -166,11 +172,11 @@ export const ReviewTable = () => (
   />
 );
 
-const CLASH_COLUMNS = {
+const CLASH_COLUMNS = headed({
   Match: COLUMNS.Match,
   When: COLUMNS.When,
   Clash: match => <Warnings lines={match.marks.map(markLine)} />,
-};
+});
 
 export const ClashTable = () => (
   <MatchTable

@@ -10,11 +10,13 @@ import { useClock } from '../../time.js';
 function RefereeChoices({ matchId, assistants }) {
   const clock = useClock();
   function option({ id, fullName, unavailable, sameDay }) {
-    const clashes = sameDay.map(
-      ({ scheduledAt, venue }) =>
-        `also at ${[clock.show(scheduledAt, 'HH:mm'), venue].filter(Boolean).join(', ')}`,
-    );
-    const notes = [...(unavailable ? ['unavailable that day'] : []), ...clashes];
+    const clashes = sameDay.map(({ scheduledAt, venue }) => {
+      const time = clock.showHour(scheduledAt);
+      return venue
+        ? t('also at {{time}}, {{venue}}', { time, venue })
+        : t('also at {{time}}', { time });
+    });
+    const notes = [...(unavailable ? [t('unavailable that day')] : []), ...clashes];
     return [id, notes.length ? `${fullName} (${notes.join('; ')})` : fullName];
   }
   const labels = [

@@ -6,11 +6,16 @@ import { TIEBREAKS } from '@pelota/rules/tiebreaks';
 import { useController, useFormContext } from 'react-hook-form';
 import { Whole } from '../../parts/fields.jsx';
 
-const POINTS = { win: 'A win', loss: 'A loss', noShow: 'Not coming', perSet: 'Each set won' };
+const POINTS = messages({
+  win: 'A win',
+  loss: 'A loss',
+  noShow: 'Not coming',
+  perSet: 'Each set won',
+});
 const NARROW = messages({
   narrowWin: 'A narrow win',
   narrowLoss: 'A narrow loss',
-  narrowFrom: 'Narrow from',
+  narrowFrom: 'Narrow from|so many points scored by the loser',
 });
 
 function Tiebreaks() {
@@ -19,7 +24,7 @@ function Tiebreaks() {
     field.onChange([...new Set(field.value.toSpliced(index, 1, name))].filter(Boolean));
   return [...field.value, ''].slice(0, Object.keys(TIEBREAKS).length).map((chosen, index) => (
     <label key={index}>
-      Tiebreak {index + 1}
+      {t('Tiebreak {{number}}', { number: index + 1 })}
       <select value={chosen} onChange={({ target }) => choose(index, target.value)}>
         <option value="">{t('None')}</option>
         {Object.keys(TIEBREAKS).map(name => (
@@ -58,15 +63,17 @@ export function TableRuleFields() {
       <label htmlFor="table-preset">{t('Table rules')}</label>
       <select id="table-preset" value={preset?.name ?? ''} onChange={applyPreset}>
         <option value="" disabled>
-          {t('Our own')}
+          {t('Our own|rules, not a preset')}
         </option>
         {TABLE_PRESETS.map(({ name }) => (
-          <option key={name}>{name}</option>
+          <option key={name} value={name}>
+            {t(name)}
+          </option>
         ))}
       </select>
       <p className="quiet">{tableNote(table, format)}</p>
       <details>
-        <summary>{t('Change the points and tiebreaks')}</summary>
+        <summary>{t('Change the points and tiebreaks|in a table')}</summary>
         {figures(POINTS)}
         {figures(NARROW, true)}
         <Tiebreaks />

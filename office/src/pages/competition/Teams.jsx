@@ -1,7 +1,7 @@
 import { TEAM_ROLES } from '@pelota/rules/accounts';
 import { entryChecker } from '@pelota/rules/entries';
 import { isSingles } from '@pelota/rules/formats';
-import { t } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
 import { useWatch } from 'react-hook-form';
 import { Input, SelectFrom } from '../../parts/fields.jsx';
 import { Action, Delete, Edit } from '../../parts/Form.jsx';
@@ -40,12 +40,12 @@ function EntryWarnings({ warningsOf }) {
   );
 }
 
-const COLUMNS = {
+const COLUMNS = headed({
   Club: 'clubName',
   Venue: 'venue',
   Players: names('player'),
   Delegates: names('delegate'),
-};
+});
 
 export function Teams({ competition: { id, kind, format, matchCount }, teams, stages }) {
   const singles = isSingles({ kind, format });
@@ -110,7 +110,7 @@ export function Teams({ competition: { id, kind, format, matchCount }, teams, st
     >
       <Rows
         rows={teams}
-        columns={{ Name: nameCell, ...COLUMNS }}
+        columns={headed({ Name: nameCell, ...COLUMNS })}
         actions={actions}
         empty={t('Nobody is entered yet.')}
       />

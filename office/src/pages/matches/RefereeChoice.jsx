@@ -5,6 +5,9 @@ import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { readAgain, useSend } from '../../api.js';
 
+// not-a-message
+const ENTER = 'Enter';
+
 /** The match's officials with another main referee, or with none. */
 const withMain = (officials, main, refereeId) => ({
   was: officials,
@@ -62,7 +65,7 @@ export function RefereeChoice({ match, matches, referees, onRefusal }) {
   );
   function titleOf({ id, fullName, daysOff }) {
     if (id === main?.userId) return fullName;
-    if (daysOff.includes(match.day)) return `${fullName} (unavailable)`;
+    if (daysOff.includes(match.day)) return t('{{fullName}} (unavailable)', { fullName });
     return busy.has(id) ? t('{{fullName}} (busy then)', { fullName }) : fullName;
   }
   const others = officials.filter(official => official !== main);
@@ -72,8 +75,8 @@ export function RefereeChoice({ match, matches, referees, onRefusal }) {
         aria-label={t('Referee of {{match}}', { match: matchTitle(match) })}
         value={chosen ?? main?.userId ?? ''}
         onChange={onChange}
-        onKeyDown={({ key }) => (key === 'Enter' ? settle() : (keys.current.down = true))}
-        onKeyUp={({ key }) => (key === 'Enter' ? settle() : (keys.current.down = false))}
+        onKeyDown={({ key }) => (key === ENTER ? settle() : (keys.current.down = true))}
+        onKeyUp={({ key }) => (key === ENTER ? settle() : (keys.current.down = false))}
         onPointerDown={() => (keys.current.down = false)}
         onBlur={settle}
       >

@@ -16,10 +16,9 @@ export function AlreadyRegistered() {
   return (
     likely && (
       <p role="alert">
-        {t(
-          '{{describeRecord}} is already registered. Add this member only if they are someone else.',
-          { describeRecord: describeRecord(likely) },
-        )}
+        {t('{{member}} is already registered. Add this member only if they are someone else.', {
+          member: describeRecord(likely),
+        })}
       </p>
     )
   );

@@ -12,9 +12,9 @@ const MOST_OFFERED = 8;
 function addressLine(member, into) {
   if (!member.email) return null;
   return into.email
-    ? t('They will sign in as {{email}}, and {{email2}} will no longer work.', {
+    ? t('They will sign in as {{email}}, and {{oldEmail}} will no longer work.', {
         email: into.email,
-        email2: member.email,
+        oldEmail: member.email,
       })
     : t('They will go on signing in as {{email}}.', { email: member.email });
 }
@@ -46,11 +46,11 @@ function SurvivorChoice({ member }) {
   return (
     <>
       <p>
-        <strong>{t('Goes:')}</strong> {describeRecord(member)}
+        <strong>{t('Goes:|a record, in a merge')}</strong> {describeRecord(member)}
       </p>
       {into && (
         <p>
-          <strong>{t('Stays:')}</strong> {describeRecord(into)}
+          <strong>{t('Stays:|a record, in a merge')}</strong> {describeRecord(into)}
         </p>
       )}
       <label>
@@ -63,17 +63,23 @@ function SurvivorChoice({ member }) {
           maxLength={100}
           value={typed}
           onChange={event => setTyped(event.target.value)}
+          // not-a-message
           onKeyDown={event => event.key === 'Enter' && event.preventDefault()}
         />
       </label>
       {typed && search && (
-        <div className="actions chosen">
+        <div
+          // not-a-message
+          className="actions chosen"
+        >
           <Loaded read={read}>{offer}</Loaded>
         </div>
       )}
       <p className="quiet">
-        Licenses, invoices, teams and results move to the record that stays, which keeps its name
-        and birth date. {into && addressLine(member, into)} This cannot be undone.
+        {t(
+          'Licenses, invoices, teams and results move to the record that stays, which keeps its name and birth date.',
+        )}{' '}
+        {into && addressLine(member, into)} {t('This cannot be undone.')}
       </p>
     </>
   );
@@ -87,7 +93,7 @@ const suggestedFor = ({ validationStatus, likelyRecord }) =>
 
 export const Merge = ({ member }) => (
   <Action
-    name={t('Merge')}
+    name={t('Merge|verb')}
     title={t('Merge two records of one person')}
     route={`POST /staff/users/${member.id}/merge`}
     initial={{ into: suggestedFor(member) }}

@@ -1,7 +1,6 @@
-import { ordinal, t } from '@pelota/rules/language';
+import { headed, ordinal, t, tn } from '@pelota/rules/language';
 import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
 import { groupTitle, roundTitle } from '@pelota/rules/stageText';
-import { plural } from '@pelota/rules/text';
 import { useEffect, useRef, useState } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
@@ -10,8 +9,20 @@ import { Rows } from '../../../parts/Table.jsx';
 
 function figures(row) {
   if (!row) return t('Not in it');
-  const line = `${ordinal(row.place)}, ${plural(row.points, 'point')} from ${row.played}`;
-  return row.withdrawn ? `${line} (withdrawn)` : line;
+  const values = { place: ordinal(row.place), played: row.played };
+  return row.withdrawn
+    ? tn(
+        row.points,
+        '{{place}}, {{count}} point from {{played}} (withdrawn)',
+        '{{place}}, {{count}} points from {{played}} (withdrawn)|in a table, from so many matches',
+        values,
+      )
+    : tn(
+        row.points,
+        '{{place}}, {{count}} point from {{played}}',
+        '{{place}}, {{count}} points from {{played}}|in a table, from so many matches',
+        values,
+      );
 }
 
 function state(match) {
@@ -22,16 +33,16 @@ function state(match) {
     : t('{{match}}: to be played', { match: matchTitle(match) });
 }
 
-const ROWS = {
+const ROWS = headed({
   Team: row => (row.group ? `${row.name} (${groupTitle(row.group)})` : row.name),
   Now: row => figures(row.before),
   Afterwards: row => figures(row.after),
-};
-const MATCHES = {
+});
+const MATCHES = headed({
   Match: ({ after }) => roundTitle(after),
   Now: ({ before }) => state(before),
   Afterwards: ({ after }) => state(after),
-};
+});
 
 /** What sending `body` to `route` would change, asked again whenever it does. With no body, the form is not complete. The form is given the `digest` of what is shown. */
 export function Effects({ route, body }) {

@@ -17,7 +17,7 @@ const asSeen = ({ id, homeTeamId, awayTeamId }) => ({ matchId: id, homeTeamId, a
 
 const Award = ({ match }) => (
   <RulingAction
-    name={t('Award')}
+    name={t('Award|verb')}
     title={t('Award {{match}}', { match: matchTitle(match) })}
     competitionId={match.competitionId}
     termsOf={values =>

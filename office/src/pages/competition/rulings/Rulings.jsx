@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
 import { RULING_TITLES, describeRuling } from '@pelota/rules/rulings';
 import { useList } from '../../../api.js';
 import { Part } from '../../../parts/Part.jsx';
@@ -18,19 +18,19 @@ export const Revoke = ({ ruling }) => (
   </RulingAction>
 );
 
-const COLUMNS = {
+const COLUMNS = headed({
   When: ruling => <When at={ruling.madeAt} />,
   Ruling: describeRuling,
   Reason: 'reason',
-  By: 'authorName',
+  'By|author': 'authorName',
   State: ruling =>
     ruling.revokedAt
       ? t('Revoked by {{revokerName}}: {{revokeReason}}', {
           revokerName: ruling.revokerName,
           revokeReason: ruling.revokeReason,
         })
-      : t('Stands'),
-};
+      : t('Stands|is in force'),
+});
 
 const actions = ruling => !ruling.revokedAt && <Revoke ruling={ruling} />;
 

@@ -1,24 +1,28 @@
-import { ordinal, t } from '@pelota/rules/language';
+import { messages, ordinal, t } from '@pelota/rules/language';
 import { useController, useWatch } from 'react-hook-form';
 import { useList } from '../../../api.js';
 import { Select, Whole } from '../../../parts/fields.jsx';
-import { namedOptions } from '../../../parts/options.js';
+import { stageOptions } from '../../../parts/options.js';
 import { RulingAction } from './RulingAction.jsx';
 
-const RESULTS = [
-  ['keep', 'Keep those played; the rest are walkovers'],
-  ['annul', 'Annul them all'],
-];
+const RESULTS = messages({
+  keep: 'Keep those played; the rest are walkovers',
+  annul: 'Annul them all',
+});
 
 function WithdrawalFields({ stages }) {
   const stageId = useWatch({ name: 'stageId' });
   return (
     <>
       {stages.length > 1 && (
-        <Select name="stageId" label={t('Stage')} options={namedOptions(stages)} />
+        <Select name="stageId" label={t('Stage')} options={stageOptions(stages)} />
       )}
       {stages.find(({ id }) => id === stageId)?.kind === 'groups' && (
-        <Select name="results" label={t('Its matches in the group')} options={RESULTS} />
+        <Select
+          name="results"
+          label={t('Its matches in the group')}
+          options={Object.entries(RESULTS)}
+        />
       )}
     </>
   );
@@ -34,7 +38,7 @@ export function Withdraw({ team, stages }) {
   const stage = seated.find(each => !each.finished) ?? seated.at(-1) ?? stages.at(-1);
   return (
     <RulingAction
-      name={t('Withdraw')}
+      name={t('Withdraw|verb')}
       title={t('Withdraw {{name}}', { name: team.name })}
       competitionId={team.competitionId}
       initial={{ stageId: stage.id, results: 'keep' }}
@@ -50,11 +54,11 @@ export function Withdraw({ team, stages }) {
 export const Deduct = ({ stage, row: { teamId, name } }) => (
   <RulingAction
     name={t('Deduct')}
-    title={t('Deduct points from {{name}}', { name })}
+    title={t('Deduct points from {{name}}|in a table', { name })}
     competitionId={stage.competitionId}
     termsOf={({ points }) => points && { kind: 'deduction', stageId: stage.id, teamId, points }}
   >
-    <Whole name="points" label={t('Points to deduct')} min={1} />
+    <Whole name="points" label={t('Points to deduct|in a table')} min={1} />
   </RulingAction>
 );
 

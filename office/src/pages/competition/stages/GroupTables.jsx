@@ -1,6 +1,6 @@
-import { t } from '@pelota/rules/language';
+import { headed, t, tn } from '@pelota/rules/language';
 import { onwardLines, seatsFrom } from '@pelota/rules/onward';
-import { groupTitle, sourceTitle } from '@pelota/rules/stageText';
+import { groupTitle, sourceTitle, stageTitle } from '@pelota/rules/stageText';
 import { signed } from '@pelota/rules/tableText';
 import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { useList } from '../../../api.js';
@@ -8,22 +8,32 @@ import { Loaded } from '../../../parts/Loaded.jsx';
 import { Rows } from '../../../parts/Table.jsx';
 import { Deduct, Order } from '../rulings/TeamRulings.jsx';
 
-const columnsFor = ({ format }, seats) => ({
-  Place: row => (row.played ? row.place : '–'),
-  Name: row => (row.withdrawn ? `${row.name} (withdrawn)` : row.name),
-  Played: 'played',
-  Won: 'won',
-  Lost: 'lost',
-  ...(format.setsToWin > 1 && { 'Set difference': row => signed(setDifference(row)) }),
-  'Points difference': row => signed(pointDifference(row)),
-  Points: row =>
-    row.deducted
-      ? t('{{points}} ({{deducted}} deducted)', { points: row.points, deducted: row.deducted })
-      : row.points,
-  ...(seats.length > 0 && {
-    'Through to': row => seats.find(seat => seat.teamId === row.teamId)?.stage.name,
-  }),
-});
+const columnsFor = ({ format }, seats) =>
+  headed({
+    'Place|in a table': row => (row.played ? row.place : '–'),
+    Name: row => (row.withdrawn ? t('{{name}} (withdrawn)', { name: row.name }) : row.name),
+    'Played|matches': 'played',
+    'Won|matches': 'won',
+    'Lost|matches': 'lost',
+    ...(format.setsToWin > 1 && headed({ 'Set difference': row => signed(setDifference(row)) })),
+    'Points difference|scored': row => signed(pointDifference(row)),
+    'Points|in a table': row =>
+      row.deducted
+        ? tn(
+            row.deducted,
+            '{{points}} ({{count}} deducted)',
+            '{{points}} ({{count}} deducted)|points in a table',
+            { points: row.points },
+          )
+        : row.points,
+    ...(seats.length > 0 &&
+      headed({
+        'Through to|a later stage': row => {
+          const seat = seats.find(({ teamId }) => teamId === row.teamId);
+          return seat && stageTitle(seat.stage);
+        },
+      })),
+  });
 
 function rulingsOn(row, stage, rows) {
   const level = rows.filter(

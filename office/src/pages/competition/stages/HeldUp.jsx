@@ -1,5 +1,5 @@
-import { t } from '@pelota/rules/language';
-import { sourceTitle } from '@pelota/rules/stageText';
+import { headed, t } from '@pelota/rules/language';
+import { sourceTitle, stageTitle } from '@pelota/rules/stageText';
 import { Link } from 'react-router';
 import { useList } from '../../../api.js';
 import { Part } from '../../../parts/Part.jsx';
@@ -15,12 +15,12 @@ const CAUSES = {
     ),
 };
 
-const COLUMNS = {
+const COLUMNS = headed({
   Competition: row => <Link to={`/competitions/${row.competitionId}`}>{row.competitionName}</Link>,
-  Stage: 'stageName',
+  Stage: ({ stageName, stageKey }) => stageTitle({ stageKey }) ?? stageName,
   'Waiting for': row => row.source && sourceTitle(row.source),
   Because: ({ heldUp }) => CAUSES[heldUp.why](heldUp.teams.map(team => team.name).join(', ')),
-};
+});
 
 const actions = ({ competitionId, fromStageId, heldUp }) =>
   heldUp.why === 'level' && (

@@ -1,5 +1,6 @@
-import { t } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
 import { scoreLine, sideOf } from '@pelota/rules/matches';
+import { bracketTieTitle } from '@pelota/rules/stageText';
 import { useRead } from '../../../api.js';
 import { Loaded } from '../../../parts/Loaded.jsx';
 import { Rows } from '../../../parts/Table.jsx';
@@ -11,12 +12,12 @@ function sideCell(tie, side) {
   return team.teamId === tie.winnerId ? <strong>{team.name}</strong> : team.name;
 }
 
-const COLUMNS = {
-  Tie: 'title',
-  Home: tie => sideCell(tie, 'home'),
-  Away: tie => sideCell(tie, 'away'),
+const COLUMNS = headed({
+  'Tie|of a knockout': bracketTieTitle,
+  'Home|side': tie => sideCell(tie, 'home'),
+  'Away|side': tie => sideCell(tie, 'away'),
   Result: tie => tie.ending && scoreLine(tie),
-};
+});
 
 export function Pairings({ competition, teams, stages, stage }) {
   return (

@@ -1,8 +1,7 @@
 import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/calendar';
-import { t } from '@pelota/rules/language';
+import { t, tn } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { stageTitle } from '@pelota/rules/stageText';
-import { plural } from '@pelota/rules/text';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Link, useNavigate, useParams } from 'react-router';
@@ -10,7 +9,6 @@ import { useList } from '../../../api.js';
 import { Form } from '../../../parts/Form.jsx';
 import { Loaded } from '../../../parts/Loaded.jsx';
 import { Part } from '../../../parts/Part.jsx';
-import { When } from '../../../parts/When.jsx';
 import { useClock } from '../../../time.js';
 import { WithCompetition } from '../WithCompetition.jsx';
 import { planFrom, roundCount, withSwaps } from './plan.js';
@@ -67,6 +65,15 @@ const toRequest = ({ id, name, typedName, groups, entrants, legs, ...stage }) =>
   ...(groups ? { groups, legs } : { entrants }),
 });
 
+function Duration({ stage }) {
+  const date = useClock().show(stage.firstAt);
+  return date
+    ? tn(roundCount(stage), '{{count}} round, from {{date}}.', '{{count}} rounds, from {{date}}.', {
+        date,
+      })
+    : tn(roundCount(stage), '{{count}} round.', '{{count}} rounds.');
+}
+
 function Preview({ competitionId, teams, existing, follows, latest }) {
   const { lot, fault, stages, edit } = usePlan(competitionId, teams, follows);
   useEffect(() => {
@@ -91,16 +98,10 @@ function Preview({ competitionId, teams, existing, follows, latest }) {
             }
           >
             <p className="quiet">
-              {plural(roundCount(stage), 'round')}
-              {stage.firstAt && (
-                <>
-                  , from <When at={stage.firstAt} />
-                </>
-              )}
-              .
+              <Duration stage={stage} />{' '}
               {stage.keepApart &&
                 stage.entrants.some(entrant => entrant?.rank) &&
-                ' A best-placed team that would meet its own group changes places with another.'}
+                t('A best-placed team that would meet its own group changes places with another.')}
             </p>
             <SlotFields
               stage={stage}
@@ -137,8 +138,11 @@ function PlanForm({ competition: { id, name }, teams, stages }) {
   return (
     <Part page title={follows ? t('Add a stage') : t('Plan the stages')}>
       <p className="quiet">
-        <Link to={`/competitions/${id}`}>{name}</Link> · {plural(teams.length, 'team')}. Nothing is
-        stored until you save. Choosing an entrant that is in another slot swaps the two.
+        <Link to={`/competitions/${id}`}>{name}</Link> ·{' '}
+        {tn(teams.length, '{{count}} team', '{{count}} teams')}.{' '}
+        {t(
+          'Nothing is stored until you save. Choosing an entrant that is in another slot swaps the two.',
+        )}
       </p>
       <Form
         button={t('Save the plan')}

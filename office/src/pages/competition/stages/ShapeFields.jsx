@@ -1,18 +1,18 @@
-import { t } from '@pelota/rules/language';
+import { messages, t } from '@pelota/rules/language';
 import { useWatch } from 'react-hook-form';
 import { Select, Time, Whole } from '../../../parts/fields.jsx';
 import { SeedFields, ThirdPlace } from '../Draw.jsx';
 
-const FROM_SCRATCH = [
-  ['league', 'League'],
-  ['cup', 'Cup'],
-  ['playOffs', 'League and play-offs'],
-  ['groups', 'Groups and knockout'],
-];
-const FOLLOWING = [
-  ['knockout', 'A knockout'],
-  ['group', 'A further group'],
-];
+const FROM_SCRATCH = messages({
+  league: 'League',
+  cup: 'Cup',
+  playOffs: 'League and play-offs',
+  groups: 'Groups and knockout',
+});
+const FOLLOWING = messages({
+  knockout: 'A knockout',
+  group: 'A further group',
+});
 
 const Legs = () => <Whole name="legs" label={t('Times that each pair meets')} min={1} max={8} />;
 
@@ -37,7 +37,11 @@ export function ShapeFields({ teams, follows }) {
   return (
     <>
       <div className="grid">
-        <Select name="shape" label={t('Shape')} options={follows ? FOLLOWING : FROM_SCRATCH} />
+        <Select
+          name="shape"
+          label={t('Shape|of a competition')}
+          options={Object.entries(follows ? FOLLOWING : FROM_SCRATCH)}
+        />
         {shape === 'groups' && <Whole name="groupCount" label={t('Number of groups')} min={1} />}
         {(follows || (hasGroups && hasKnockout)) && (
           <Onward several={shape === 'groups' || follows?.groups?.length > 1} />

@@ -70,7 +70,7 @@ function Groups({ value: groups, choices, onChange }) {
 function Ties({ value: entrants, choices, onChange }) {
   return Array.from({ length: entrants.length / 2 }, (_, tie) => (
     <fieldset key={tie}>
-      <legend>{t('Tie {{number}}', { number: tie + 1 })}</legend>
+      <legend>{t('Tie {{number}}|of a knockout', { number: tie + 1 })}</legend>
       {[2 * tie, 2 * tie + 1].map(slot => (
         <Slot
           key={slot}

@@ -1,6 +1,7 @@
 import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { isEnteredByHand, isOpenLeague } from '@pelota/rules/stages';
+import { stageTitle } from '@pelota/rules/stageText';
 import { useController } from 'react-hook-form';
 import { STANDINGS_CSV } from '../../../downloads.js';
 import { Input } from '../../../parts/fields.jsx';
@@ -32,7 +33,7 @@ function EntrantFields({ earlier, teams }) {
   );
 }
 
-const valuesOf = stage => stage && { name: stage.name, stage };
+const valuesOf = stage => stage && { name: stageTitle(stage), stage };
 
 function StageActions({ competition, stage, stages, teams }) {
   const index = stages.indexOf(stage);
@@ -65,7 +66,7 @@ function StageActions({ competition, stage, stages, teams }) {
       {!isPlain && (
         <Edit
           name={t('Edit stage')}
-          title={stage.name}
+          title={stageTitle(stage)}
           path={`/staff/stages/${stage.id}`}
           initial={valuesOf(stage)}
           toBody={values => ({ name: values.name, [field]: values.stage[field] })}
@@ -79,7 +80,11 @@ function StageActions({ competition, stage, stages, teams }) {
         </Edit>
       )}
       {!isPlain && !stage.begun && index === stages.length - 1 && (
-        <Delete name={t('Delete stage')} what={stage.name} path={`/staff/stages/${stage.id}`}>
+        <Delete
+          name={t('Delete stage')}
+          what={stageTitle(stage)}
+          path={`/staff/stages/${stage.id}`}
+        >
           {t('Its matches go with it.')}
         </Delete>
       )}
@@ -95,7 +100,7 @@ export function Stages({ competition, teams, stages }) {
     return (
       <Part
         key={stage.id}
-        title={stages.length === 1 && isOpenLeague(stage) ? t('Standings') : stage.name}
+        title={stages.length === 1 && isOpenLeague(stage) ? t('Standings') : stageTitle(stage)}
         actions={<StageActions {...context} />}
       >
         <Body {...context} />

@@ -1,0 +1,32 @@
+// The words for values that several of the office's pages and files show.
+import { messages } from '@pelota/rules/language';
+import { ROLE_TITLES } from '@pelota/rules/terms';
+
+export const VALIDATION_TITLES = messages({
+  pending: 'Pending|member',
+  validated: 'Validated|member',
+  rejected: 'Rejected|member',
+});
+
+export const INVOICE_STATUS_TITLES = messages({
+  pending: 'Pending|invoice',
+  paid: 'Paid|invoice',
+  cancelled: 'Cancelled|invoice',
+});
+
+export const MATCH_STATUS_TITLES = messages({
+  scheduled: 'Scheduled|match',
+  in_progress: 'In progress',
+  reported: 'Reported|match',
+  postponed: 'Postponed|match',
+  annulled: 'Annulled|match',
+});
+
+export const GENDER_TITLES = messages({
+  open: 'Open|to any gender',
+  men: 'Men',
+  women: 'Women',
+  mixed: 'Mixed',
+});
+
+export const roleList = ({ roles }) => roles.map(role => ROLE_TITLES[role]).join(', ');
