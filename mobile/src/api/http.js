@@ -1,5 +1,5 @@
 import { idempotencyKeys } from '@pelota/rules/idempotency';
-import { currentLanguage } from '@pelota/rules/language';
+import { currentLanguage, t } from '@pelota/rules/language';
 import { nanoid } from '@reduxjs/toolkit';
 import { isFromServer, sendRequest } from '../services/server';
 import { findConnection } from '../state/deviceSlice';
@@ -9,7 +9,9 @@ export { http } from '../services/server';
 
 export const OFFLINE = {
   code: 'offline',
-  message: 'Connection needed. Try again when you have a signal.',
+  get message() {
+    return t('Connection needed. Try again when you have a signal.');
+  },
 };
 
 export const isOffline = error => error?.code === OFFLINE.code;

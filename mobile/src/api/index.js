@@ -1,6 +1,7 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { callServer } from './http';
 
+// not-a-message: a cache tag.
 const EVERYTHING = ['Server'];
 
 export const api = createApi({

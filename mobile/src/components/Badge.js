@@ -1,8 +1,9 @@
-import { capitalise } from '@pelota/rules/text';
 import { StyleSheet, View } from 'react-native';
 import { corner, gap, layout, tint } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { messages } from '@pelota/rules/language';
+import { LICENSE_STATUS_TITLES } from '@pelota/rules/terms';
 
 export function Badge({ title, icon, tone = 'brand' }) {
   return (
@@ -33,9 +34,24 @@ const STATUS_TONES = {
   teams_changed: 'muted',
 };
 
+const STATUS_TITLES = messages({
+  issued: 'Issued|receipt',
+  signed: 'Signed|receipt',
+  paid: 'Paid|receipt',
+  open: 'Open|request',
+  accepted: 'Accepted|request',
+  withdrawn: 'Withdrawn|request',
+  lapsed: 'Lapsed|request',
+  replaced: 'Replaced|request',
+  teams_changed: 'Teams changed',
+});
+
 /** The status of a license, a receipt or a date change. */
 export const StatusBadge = ({ status }) => (
-  <Badge title={capitalise(status.replace('_', ' '))} tone={STATUS_TONES[status]} />
+  <Badge
+    title={STATUS_TITLES[status] ?? LICENSE_STATUS_TITLES[status]}
+    tone={STATUS_TONES[status]}
+  />
 );
 
 const styles = StyleSheet.create({

@@ -20,7 +20,7 @@ export function Dialog({ title, line, confirm, onClose }) {
               {line}
             </Text>
             {confirm && <Button small {...confirm} />}
-            <Button small kind="quiet" title={confirm ? t('Cancel') : 'OK'} onPress={onClose} />
+            <Button small kind="quiet" title={confirm ? t('Cancel') : t('OK')} onPress={onClose} />
           </Page>
         </View>
       </View>

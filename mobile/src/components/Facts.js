@@ -1,15 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { gap, layout } from '../theme';
 import { Text } from './Text';
+import { t } from '@pelota/rules/language';
 
-/** Labels beside their values, from `{label: value}`. An empty value is left out. */
+/** Labels beside their values, from `headed({Label: value})`. An empty value is left out. */
 export function Facts({ of }) {
   return Object.entries(of)
     .filter(([, value]) => value || value === 0)
     .map(([label, value]) => (
       <View key={label} style={styles.fact}>
         <Text kind="cell" tone="muted">
-          {label}
+          {t(label)}
         </Text>
         <Text kind="name" style={layout.shrink}>
           {value}

@@ -13,7 +13,11 @@ export function LeaveGuard({ when }) {
     <Dialog
       title={t('Leave without saving?')}
       line={t('What you entered here will be lost.')}
-      confirm={{ kind: 'danger', title: t('Leave'), onPress: () => navigation.dispatch(leaving) }}
+      confirm={{
+        kind: 'danger',
+        title: t('Leave|a screen'),
+        onPress: () => navigation.dispatch(leaving),
+      }}
       onClose={() => setLeaving(null)}
     />
   );

@@ -69,7 +69,11 @@ export function Picker({ title, options, value, onChange, onClose }) {
 export function ChosenField({ label, icon, error, title, onPress }) {
   return (
     <FieldFrame label={label} icon={icon} error={error}>
-      <Touch label={`${label}: ${title ?? 'choose'}`} style={styles.chosen} onPress={onPress}>
+      <Touch
+        label={title ? `${label}: ${title}` : t('{{label}}: choose', { label })}
+        style={styles.chosen}
+        onPress={onPress}
+      >
         <Text tone={title ? 'bright' : 'faint'} style={layout.fill}>
           {title ?? t('Choose')}
         </Text>

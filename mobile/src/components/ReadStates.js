@@ -1,6 +1,5 @@
-import { t } from '@pelota/rules/language';
+import { t, tn } from '@pelota/rules/language';
 import { useNavigation } from '@react-navigation/native';
-import { formatDistanceToNow } from 'date-fns/formatDistanceToNow';
 import { StyleSheet, View } from 'react-native';
 import { useAnnouncement } from '../services/screenReader';
 import { corner, gap, layout, palette, tint } from '../theme';
@@ -9,22 +8,23 @@ import { EmptyState } from './EmptyState';
 import { Icon } from './Icon';
 import { Note } from './Text';
 
-const FAILURES = {
-  offline: { icon: 'cloud-off-outline', title: 'You are offline' },
-  no_access: { icon: 'lock-outline', title: 'Not for this account' },
+const failures = () => ({
+  offline: { icon: 'cloud-off-outline', title: t('You are offline') },
+  no_access: { icon: 'lock-outline', title: t('Not for this account') },
   not_found: {
     icon: 'help-circle-outline',
-    title: 'Not found',
-    line: 'The federation has deleted or replaced this, or the link is wrong.',
+    title: t('Not found'),
+    line: t('The federation has deleted or replaced this, or the link is wrong.'),
     action: null,
   },
-  sign_in_needed: { icon: 'account-lock-outline', title: 'For members' },
-  sides_undecided: { icon: 'timer-sand', title: 'Not yet' },
-};
+  sign_in_needed: { icon: 'account-lock-outline', title: t('For members') },
+  sides_undecided: { icon: 'timer-sand', title: t('Not yet') },
+});
 
 function Failure({ error, onRetry }) {
   const navigation = useNavigation();
-  useAnnouncement(FAILURES[error.code]?.line ?? error.message);
+  const failure = failures()[error.code];
+  useAnnouncement(failure?.line ?? error.message);
   const action =
     error.status === 401
       ? { title: t('Sign in'), onPress: () => navigation.navigate('SignIn') }
@@ -35,7 +35,7 @@ function Failure({ error, onRetry }) {
       title={t('That did not load')}
       line={error.message}
       action={action}
-      {...FAILURES[error.code]}
+      {...failure}
     />
   );
 }
@@ -58,15 +58,36 @@ function Skeleton() {
 export const Awaiting = ({ read }) =>
   read.error ? <Failure error={read.error} onRetry={read.refetch} /> : <Skeleton />;
 
+function copyLine(savedAt) {
+  const minutes = Math.round((Date.now() - savedAt) / 60000);
+  const hours = Math.round(minutes / 60);
+  if (minutes < 1) return t('Offline copy, from less than a minute ago');
+  if (minutes < 45)
+    return tn(
+      minutes,
+      'Offline copy, from {{count}} minute ago',
+      'Offline copy, from {{count}} minutes ago',
+    );
+  if (hours < 24)
+    return tn(
+      hours,
+      'Offline copy, from about {{count}} hour ago',
+      'Offline copy, from about {{count}} hours ago',
+    );
+  return tn(
+    Math.round(hours / 24),
+    'Offline copy, from {{count}} day ago',
+    'Offline copy, from {{count}} days ago',
+  );
+}
+
 export function OfflineCopyNotice({ read }) {
   if (!read.copyFrom) return null;
   return (
     <View role="status" style={styles.notice}>
       <Icon name="cloud-off-outline" size={16} tone="caution" />
       <Note tone="caution" style={layout.shrink}>
-        {t('Offline copy, from {{formatDistanceToNow}} ago', {
-          formatDistanceToNow: formatDistanceToNow(read.copyFrom),
-        })}
+        {copyLine(read.copyFrom)}
       </Note>
     </View>
   );

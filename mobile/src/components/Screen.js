@@ -8,7 +8,13 @@ import { Note, Text } from './Text';
 
 function BackButton() {
   const navigation = useNavigation();
-  return <IconButton icon="arrow-left" label={t('Back')} onPress={() => navigation.goBack()} />;
+  return (
+    <IconButton
+      icon="arrow-left"
+      label={t('Back|to the last screen')}
+      onPress={() => navigation.goBack()}
+    />
+  );
 }
 
 /** A screen's frame. A `tab` has a large title; any other has a way back. */

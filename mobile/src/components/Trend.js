@@ -1,11 +1,12 @@
-import { t } from '@pelota/rules/language';
-import { plural } from '@pelota/rules/text';
+import { messages, t, tn } from '@pelota/rules/language';
 import { StyleSheet, View } from 'react-native';
 import { circle, tint } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const RESULTS = { W: { tone: 'good', word: 'won' }, L: { tone: 'bad', word: 'lost' } };
+const TONES = { W: 'good', L: 'bad' };
+const WORDS = messages({ W: 'won|a match', L: 'lost|a match' });
+const LETTERS = messages({ W: 'W|won, in a table', L: 'L|lost, in a table' });
 
 /** The latest results, such as "WLW", newest last. */
 export function FormCircles({ form, size = 18 }) {
@@ -16,17 +17,14 @@ export function FormCircles({ form, size = 18 }) {
       role="img"
       accessible
       aria-label={t('Latest results: {{list}}', {
-        list: letters.map(letter => RESULTS[letter].word).join(', '),
+        list: letters.map(letter => WORDS[letter]).join(', '),
       })}
       style={styles.form}
     >
       {letters.map((letter, index) => (
-        <View
-          key={index}
-          style={[circle(size), { backgroundColor: tint(RESULTS[letter].tone, 0.15) }]}
-        >
-          <Text size={Math.max(11, size / 2)} tone={RESULTS[letter].tone}>
-            {letter}
+        <View key={index} style={[circle(size), { backgroundColor: tint(TONES[letter], 0.15) }]}>
+          <Text size={Math.max(11, size / 2)} tone={TONES[letter]}>
+            {LETTERS[letter]}
           </Text>
         </View>
       ))}
@@ -35,7 +33,9 @@ export function FormCircles({ form, size = 18 }) {
 }
 
 export const describeMovement = places =>
-  `${places > 0 ? t('Up') : t('Down')} ${plural(Math.abs(places), 'place')}`;
+  places > 0
+    ? tn(places, 'Up {{count}} place', 'Up {{count}} places')
+    : tn(Math.abs(places), 'Down {{count}} place', 'Down {{count}} places');
 
 /** The places gained or lost since the previous round. */
 export function Movement({ places }) {

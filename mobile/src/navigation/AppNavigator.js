@@ -3,7 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { palette } from '../theme';
 import { linking } from './linking';
 import { RoleTabs } from './RoleTabs';
-import { DETAILS } from './screens';
+import { DETAILS, TABS_ROUTE } from './screens';
 import { Worded } from './Worded';
 
 const Stack = createNativeStackNavigator();
@@ -15,13 +15,13 @@ const theme = {
 
 // A link or a notification may turn the open screen to another match, which must start afresh.
 const keyedById = ({ route, children }) =>
-  route.name === 'Tabs' ? children : <Worded key={route.params?.id}>{children}</Worded>;
+  route.name === TABS_ROUTE ? children : <Worded key={route.params?.id}>{children}</Worded>;
 
 export function AppNavigator() {
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator screenLayout={keyedById} screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="Tabs" component={RoleTabs} />
+        <Stack.Screen name={TABS_ROUTE} component={RoleTabs} />
         {DETAILS.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />
         ))}

@@ -4,6 +4,7 @@ import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touch } from '../components/Touch';
 import { corner, gap, palette } from '../theme';
+import { t } from '@pelota/rules/language';
 
 function TabKey({ title, icon, active, onPress }) {
   const lift = useAnimatedStyle(() => ({
@@ -15,7 +16,7 @@ function TabKey({ title, icon, active, onPress }) {
       <Animated.View style={lift}>
         <Icon name={active ? icon : `${icon}-outline`} tone={tone} />
       </Animated.View>
-      <Text size={11} weight={active ? 'Bold' : 'Medium'} tone={tone}>
+      <Text size={11} weight={active ? 'Bold' : 'Medium'} tone={tone} centred>
         {title}
       </Text>
       <View style={[styles.dash, active && styles.lit]} />
@@ -23,6 +24,7 @@ function TabKey({ title, icon, active, onPress }) {
   );
 }
 
+/** A tab's `title` is a message's key, since the navigator outlasts a change of language. */
 export function BottomBar({ state, descriptors, navigation, insets }) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
@@ -31,7 +33,7 @@ export function BottomBar({ state, descriptors, navigation, insets }) {
         return (
           <TabKey
             key={key}
-            title={title}
+            title={t(title)}
             icon={icon}
             active={index === state.index}
             onPress={() => navigation.navigate(name)}

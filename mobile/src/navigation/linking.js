@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 import { LINK_ROOT } from '../services/addresses';
-import { DETAILS, TABS } from './screens';
+import { DETAILS, TABS, TABS_ROUTE } from './screens';
 
 const pathsOf = screens => Object.fromEntries(screens.map(({ name, path }) => [name, path]));
 
@@ -10,7 +10,7 @@ export const linking = {
   getInitialURL: () => Linking.getInitialURL().catch(() => null),
   config: {
     path: LINK_ROOT,
-    initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: pathsOf(TABS) }, ...pathsOf(DETAILS) },
+    initialRouteName: TABS_ROUTE,
+    screens: { [TABS_ROUTE]: { screens: pathsOf(TABS) }, ...pathsOf(DETAILS) },
   },
 };

@@ -26,22 +26,27 @@ import { RefereeScreen } from '../features/referee/screens/RefereeScreen';
 import { ReportPdfScreen } from '../features/reports/screens/ReportPdfScreen';
 import { ReportScreen } from '../features/reports/screens/ReportScreen';
 import { ReportSigningScreen } from '../features/reports/screens/ReportSigningScreen';
+import { marked } from '@pelota/rules/language';
 
+// not-a-message: a route's name.
+export const TABS_ROUTE = 'Tabs';
+
+// not-a-message: each `name` is a route's.
 /** A tab with `roles` is shown only to validated members who have one of them. */
 export const TABS = [
-  { name: 'Home', path: '', component: HomeScreen, title: 'Home', icon: 'home' },
+  { name: 'Home', path: '', component: HomeScreen, title: marked('Home|tab'), icon: 'home' },
   {
     name: 'Competitions',
     path: 'competitions',
     component: CompetitionsScreen,
-    title: 'Competitions',
+    title: marked('Competitions'),
     icon: 'trophy',
   },
   {
     name: 'MyMatches',
     path: 'my-matches',
     component: MyMatchesScreen,
-    title: 'My Matches',
+    title: marked('My Matches'),
     icon: 'calendar-check',
     roles: TEAM_ROLES,
   },
@@ -49,13 +54,20 @@ export const TABS = [
     name: 'Referee',
     path: 'referee',
     component: RefereeScreen,
-    title: 'Referee',
+    title: marked('Referee'),
     icon: 'whistle',
     roles: ['referee'],
   },
-  { name: 'Profile', path: 'profile', component: ProfileScreen, title: 'Profile', icon: 'account' },
+  {
+    name: 'Profile',
+    path: 'profile',
+    component: ProfileScreen,
+    title: marked('Profile'),
+    icon: 'account',
+  },
 ];
 
+// not-a-message: each `name` is a route's.
 export const DETAILS = [
   { name: 'SignIn', path: 'sign-in', component: SignInScreen },
   { name: 'SignUp', path: 'sign-up', component: SignUpScreen },

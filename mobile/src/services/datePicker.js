@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { currentLanguage, t } from '@pelota/rules/language';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState } from 'react';
 import { Platform, View } from 'react-native';
@@ -9,17 +9,21 @@ import { layout } from '../theme';
 
 /** Android's picker has no mode for both, so it asks for the day and then the time. */
 function askOnAndroid({ withTime, value, onPick, ...bounds }) {
+  // Its calendar is always in the device's language. Only the buttons can be worded.
+  const buttons = { positiveButton: { label: t('OK') }, negativeButton: { label: t('Cancel') } };
   const askTime = day =>
     DateTimePickerAndroid.open({
       mode: 'time',
       is24Hour: true,
       value: day,
+      ...buttons,
       onValueChange: (_, time) => onPick(time),
     });
   DateTimePickerAndroid.open({
     mode: 'date',
     value,
     ...bounds,
+    ...buttons,
     onValueChange: (_, day) => (withTime ? askTime : onPick)(day),
   });
 }
@@ -53,6 +57,7 @@ export function DatePicker({
             <DateTimePicker
               mode={withTime ? 'datetime' : 'date'}
               display="spinner"
+              locale={currentLanguage()}
               themeVariant="dark"
               value={turning}
               minimumDate={minimumDate}

@@ -1,7 +1,8 @@
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
+import { t } from '@pelota/rules/language';
 
-const CHANNEL = { id: 'federation', name: 'Federation', importance: AndroidImportance.HIGH };
+const CHANNEL = { id: 'federation', importance: AndroidImportance.HIGH };
 
 const isAllowed = settings => settings.authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 
@@ -16,7 +17,7 @@ export async function showNotification(title, body, route) {
   const plain = text =>
     Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
   const android = {
-    channelId: await notifee.createChannel(CHANNEL),
+    channelId: await notifee.createChannel({ ...CHANNEL, name: t('Federation') }),
     smallIcon: 'ic_notification',
     pressAction: { id: 'default' },
   };

@@ -42,7 +42,8 @@ export async function savePdf(file, name) {
   }
   await BlobUtil.MediaCollection.copyToMediaStore(
     { name, parentFolder: '', mimeType: 'application/pdf' },
-    t('Download'),
+    // not-a-message: Android's name for the collection.
+    'Download',
     file,
   );
   return t('Saved to Downloads.');

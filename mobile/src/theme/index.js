@@ -59,6 +59,7 @@ const face = (weight, size, more) => ({
   ...more,
 });
 
+// not-a-message: font weights.
 export const lettering = {
   hero: face('ExtraBold', 32),
   title: face('Bold', 24),
@@ -75,6 +76,7 @@ export const lettering = {
   tag: face('Bold', 11, { textTransform: 'uppercase', letterSpacing: 0.6 }),
 };
 
+// not-a-message: a font weight.
 /** Lettering that is part of a drawing, and keeps its size: pass it as a Text's `size`. */
 export const fixedLettering = (fontSize, weight = 'Bold') => ({
   fontFamily: `Outfit-${weight}`,

@@ -26,8 +26,8 @@ export function MatchBadge({ match, live }) {
   if (match.ruling && !['in_progress', 'postponed'].includes(match.status))
     return <Badge title={rulingMark(match)} tone="caution" />;
   if (match.status === 'in_progress')
-    return <Badge title={match.adjourned ? t('Unfinished') : t('In progress')} tone="bad" />;
-  if (match.status === 'postponed') return <Badge title={t('Postponed')} tone="caution" />;
+    return <Badge title={match.adjourned ? t('Unfinished|match') : t('In progress')} tone="bad" />;
+  if (match.status === 'postponed') return <Badge title={t('Postponed|match')} tone="caution" />;
   return ENDING_MARKS[match.ending] ? (
     <Badge title={ENDING_MARKS[match.ending]} tone="caution" />
   ) : null;

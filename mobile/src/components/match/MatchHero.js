@@ -20,9 +20,9 @@ function Headline({ match: { ending, sets, homeSets, awaySets } }) {
   return (
     <>
       <Text size={30} weight="ExtraBold" tone={ending ? 'bright' : 'faint'} centred>
-        {ending ? score : 'v'}
+        {ending ? score : t('v|versus')}
       </Text>
-      {ending && <Unit>{inPoints ? t('Points') : t('Sets')}</Unit>}
+      {ending && <Unit>{inPoints ? t('Points|scored') : t('Sets')}</Unit>}
     </>
   );
 }
@@ -52,7 +52,9 @@ function LiveScore({ match, live }) {
         </Text>
       </View>
       <Unit>
-        {sets.length > 1 ? t('Points in set {{total}}', { total: sets.length }) : t('Points')}
+        {sets.length > 1
+          ? t('Points in set {{number}}', { number: sets.length })
+          : t('Points|scored')}
       </Unit>
       {sets.slice(0, -1).map(({ home, away }, index) => (
         <Text key={index} kind="cell" centred>

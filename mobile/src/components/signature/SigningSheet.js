@@ -51,9 +51,14 @@ export function SigningSheet({ statement, busy, error, onSign, onClose }) {
     <Sheet title={t('Sign with your finger')} onClose={onClose}>
       <View style={layout.page}>
         <SignaturePad paths={signature.paths} onChange={draw} />
-        <Fault>{step === 'refused' && NOT_A_SIGNATURE}</Fault>
+        <Fault>{step === 'refused' && t(NOT_A_SIGNATURE)}</Fault>
         <View style={layout.wrap}>
-          <Button kind="quiet" title={t('Clear')} style={layout.grow} onPress={() => draw(BLANK)} />
+          <Button
+            kind="quiet"
+            title={t('Clear|erase a drawing')}
+            style={layout.grow}
+            onPress={() => draw(BLANK)}
+          />
           <Button
             title={t('Continue')}
             style={layout.grow}
