@@ -58,7 +58,7 @@ export function AssignmentCard({ match }) {
       <View style={layout.wrap}>
         <Note style={layout.grow}>{OFFICIAL_TITLES[match.officialRole]}</Note>
         {match.status === 'reported' && match.reportStatus === 'draft' && (
-          <Badge title={t('Reopened')} tone="caution" />
+          <Badge title={t('Reopened|report')} tone="caution" />
         )}
         {match.held && <Badge title={match.held.title} tone={match.held.tone} />}
       </View>

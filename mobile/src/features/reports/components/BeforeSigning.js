@@ -34,13 +34,17 @@ export function Outcome({ result, format }) {
           <View style={layout.fill}>
             <Text kind="name">{sideOf(result, side).name}</Text>
             {ending !== 'played' && side !== winner && (
-              <Note tone="caution">{ending === 'retired' ? t('Retired') : t('Did not come')}</Note>
+              <Note tone="caution">
+                {ending === 'retired'
+                  ? t('Retired|a side that gave up the match')
+                  : t('Did not come')}
+              </Note>
             )}
           </View>
           <SetScores sets={sets} side={side} won={side === winner} />
         </View>
       ))}
-      {counted && <Note centred>{t('In the tables: {{counted}}', { counted })}</Note>}
+      {counted && <Note centred>{t('In the tables: {{result}}', { result: counted })}</Note>}
     </Card>
   );
 }

@@ -9,27 +9,27 @@ import { useUser } from '../../../user/useUser';
 import { selectEntries, selectPhase } from '../drafts/draftsSlice';
 import { mayOfficiate, useDraftSync } from '../drafts/DraftSyncProvider';
 
-const NO_ACCESS = { code: 'no_access', message: 'You have no access to this report.' };
-const SIGNED_OUT = {
+const noAccess = () => ({ code: 'no_access', message: t('You have no access to this report.') });
+const signInNeeded = () => ({
   code: 'sign_in_needed',
   status: 401,
-  message: 'Sign in to continue. Any draft of yours is kept on this phone.',
-};
+  message: t('Sign in to continue. Any draft of yours is kept on this phone.'),
+});
 
-const HALTS = {
+const halts = () => ({
   elsewhere: {
     icon: 'tab',
-    title: 'Open in another tab',
-    line: 'Reports are edited in one tab at a time, so that none is overwritten.',
-    button: 'Continue here',
+    title: t('Open in another tab'),
+    line: t('Reports are edited in one tab at a time, so that none is overwritten.'),
+    button: t('Continue here'),
   },
   unreadable: {
     icon: 'database-alert-outline',
-    title: 'Drafts could not be read',
-    line: "This phone's storage did not answer. Nothing has been changed.",
-    button: 'Try again',
+    title: t('Drafts could not be read'),
+    line: t("This phone's storage did not answer. Nothing has been changed."),
+    button: t('Try again'),
   },
-};
+});
 
 /** Within a ReportGate: the report's `entry` with its `bundle` and `draft`, `edit(change)` and the `draftSync`. */
 export function useReport(matchId) {
@@ -43,7 +43,7 @@ export function useReport(matchId) {
 export function ReportGate({ matchId, children }) {
   const user = useUser();
   const { draftSync, reopen } = useDraftSync();
-  const halt = HALTS[useSelector(selectPhase)];
+  const halt = halts()[useSelector(selectPhase)];
   const online = useSelector(selectOnline);
   const bundle = useSelector(state => selectEntries(state)[matchId]?.bundle);
   const [error, setError] = useState();
@@ -63,7 +63,7 @@ export function ReportGate({ matchId, children }) {
   }, [refetch, online, taken]);
 
   if (draftSync && bundle) return children(bundle);
-  const refusal = user ? NO_ACCESS : SIGNED_OUT;
+  const refusal = user ? noAccess() : signInNeeded();
   return (
     <Screen title={t('Match report')}>
       {halt ? (

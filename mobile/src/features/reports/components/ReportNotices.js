@@ -1,3 +1,4 @@
+import { errorsOf, keepMine, overruledIn, reasonOf, takeTheirs, tryAgain } from '../drafts/draft';
 import { t } from '@pelota/rules/language';
 import { Button } from '../../../components/Button';
 import { RulingNotice } from '../../../components/match/RulingNotice';
@@ -5,7 +6,6 @@ import { Callout } from '../../../components/RowCard';
 import { Note } from '../../../components/Text';
 import { useUser } from '../../../user/useUser';
 import { showTime } from '../../../utils/dates';
-import { errorsOf, keepMine, overruledIn, takeTheirs, tryAgain } from '../drafts/draft';
 import { acceptOverruling, restoreOwnWork, withOwnWork } from '../drafts/edits';
 import { VersionChoice } from './VersionChoice';
 
@@ -19,7 +19,7 @@ function Clash({ entry, draft, edit }) {
       title={t('There are two versions')}
       detail={
         other
-          ? t('{{other}} changed the same part of the report. Compare and choose.', { other })
+          ? t('{{name}} changed the same part of the report. Compare and choose.', { name: other })
           : t('The federation holds another version of the same part. Compare and choose.')
       }
       note={t(
@@ -29,12 +29,12 @@ function Clash({ entry, draft, edit }) {
         {
           title: t('On this phone'),
           content: keepMine(draft).content,
-          action: { title: t("Keep this phone's"), onPress: () => edit(keepMine) },
+          action: { title: t("Keep this phone's|version"), onPress: () => edit(keepMine) },
         },
         {
           title: theirTitle.filter(Boolean).join(' · '),
           content: takeTheirs(draft).content,
-          action: { title: t('Keep theirs'), onPress: () => edit(takeTheirs) },
+          action: { title: t('Keep theirs|version'), onPress: () => edit(takeTheirs) },
         },
       ]}
     />
@@ -58,9 +58,12 @@ export function Overruled({ entry, draft, edit }) {
       }
       versions={[
         {
-          title: t('Yours'),
+          title: t('Yours|version'),
           content: withOwnWork(draft),
-          action: !signed && { title: t('Put mine back'), onPress: () => edit(restoreOwnWork) },
+          action: !signed && {
+            title: t('Put mine back|version'),
+            onPress: () => edit(restoreOwnWork),
+          },
         },
         {
           title: t('As it stands'),
@@ -97,7 +100,7 @@ export function ReportNotices(report) {
           tone="bad"
           icon="alert-circle"
           title={t('Kept on this phone, but not sent')}
-          detail={problem.message}
+          detail={reasonOf(problem)}
         >
           <Button
             small

@@ -4,6 +4,7 @@ import { Text } from '../../../components/Text';
 import { gap } from '../../../theme';
 import { showTime } from '../../../utils/dates';
 import { playersOf } from '../players';
+import { t } from '@pelota/rules/language';
 
 export const wordsOf = (report, entry) =>
   reportInWords(report, {
@@ -11,12 +12,12 @@ export const wordsOf = (report, entry) =>
     showTime,
   });
 
-/** A report to read, from `{heading: lines}`. */
+/** A report to read, from `headed({Heading: lines})`. */
 export function ReportWords({ words }) {
   return Object.entries(words).map(([heading, lines]) => (
     <View key={heading} style={styles.part}>
       <Text kind="tag" tone="muted">
-        {heading}
+        {t(heading)}
       </Text>
       {lines.map((line, index) => (
         <Text key={index} kind="cell">

@@ -1,3 +1,4 @@
+import { reasonOf } from '../drafts/draft';
 import { t } from '@pelota/rules/language';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
@@ -23,7 +24,10 @@ export function StrandedCopy({ entry, draftSync }) {
             ? t('{{signerName}} has signed this report', { signerName: problem.current.signerName })
             : t('This draft cannot be sent')
         }
-        detail={`${signed ? t('Your unsent changes are not in it.') : problem.message} Your copy stays on this phone, to show to the federation.`}
+        detail={[
+          signed ? t('Your unsent changes are not in it.') : reasonOf(problem),
+          t('Your copy stays on this phone, to show to the federation.'),
+        ].join(' ')}
       />
       <Card>
         <Text kind="strong">{t('Your copy')}</Text>

@@ -7,26 +7,27 @@ import { selectOnline } from '../../../state/deviceSlice';
 import { gap, layout } from '../../../theme';
 import { selectUnstored } from '../drafts/draftsSlice';
 import { isOnlyHere, summaryOf } from '../drafts/useDeviceDrafts';
+import { t } from '@pelota/rules/language';
 
-const UNSTORED = {
+const unstored = () => ({
   tone: 'bad',
   icon: 'alert-circle',
-  title: 'Needs attention: this phone could not save. Keep the app open.',
-};
+  title: t('Needs attention: this phone could not save. Keep the app open.'),
+});
 
 /** Says where the report is: on this phone, sent, or in need of attention. */
 export const SyncLine = memo(({ entry }) => {
   const online = useSelector(selectOnline);
   const summary = summaryOf(entry);
   const { title, tone, icon } =
-    useSelector(selectUnstored) && isOnlyHere(summary) ? UNSTORED : summary;
+    useSelector(selectUnstored) && isOnlyHere(summary) ? unstored() : summary;
   return (
     <View style={styles.line}>
       <Icon name={icon} size={16} tone={tone} />
       <Note tone={tone} style={layout.shrink}>
         {title}
       </Note>
-      {!online && <Note>· No signal</Note>}
+      {!online && <Note>· {t('No signal')}</Note>}
     </View>
   );
 });

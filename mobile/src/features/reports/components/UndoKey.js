@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { messages, t } from '@pelota/rules/language';
 import { StyleSheet } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -7,7 +7,7 @@ import { corner, gap, layout, palette } from '../../../theme';
 import { undo } from '../drafts/edits';
 import { lastStep } from '../drafts/steps';
 
-const TITLES = {
+const TITLES = messages({
   timeout: 'Undo timeout',
   ball: 'Undo broken ball',
   balls: 'Undo ball count',
@@ -29,7 +29,7 @@ const TITLES = {
   'incidents.added': 'Undo incident',
   'incidents.changed': 'Undo changed incident',
   'incidents.removed': 'Undo removed incident',
-};
+});
 
 function titleOf({ kind, score } = {}) {
   if (kind === 'quinze') return t('Undo quinze {{score}}', { score });

@@ -10,6 +10,7 @@ import { Note } from '../../../components/Text';
 import { StandingsRow } from '../../standings/components/StandingsRow';
 import { listStages } from '../../standings/endpoints';
 import { useTable } from '../../standings/useTable';
+import { stageTitle } from '@pelota/rules/stageText';
 
 /** Who has gone on from this match's group, or from its tie, to each later stage. */
 function Qualified({ seats, teamIds }) {
@@ -22,7 +23,7 @@ function Qualified({ seats, teamIds }) {
       key={stage.id}
       tone="good"
       icon="tournament"
-      title={t('Qualified for {{name}}', { name: stage.name })}
+      title={t('Qualified for {{stage}}', { stage: stageTitle(stage) })}
       detail={filled
         .filter(seat => seat.stage === stage)
         .map(seat => seat.name)

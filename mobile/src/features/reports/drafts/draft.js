@@ -6,7 +6,8 @@
 // - `standIns`: players found by a search, whom the match's bundle may not list yet
 // - `unanswered`: a save that may or may not have arrived, to be sent again unchanged
 // - `problem`: why nothing is being sent: `{kind}` is 'conflict' or 'signed' (with the server's
-//   `current` version), 'refused' (with its `message` and any `fields`), or 'unsendable'
+//   `current` version), 'refused' (with its `message` and any `fields`, which are not stored),
+//   or 'unsendable' (with a `code`)
 // - `signing`: 'sent' while a signature is on its way, 'unanswered' until its fate is known, else unset
 // - `dayConfirmed`: the official has said that this is the match, though it is not today's
 // - `redSide` (home if unset) and `quinzes` (see quinzes.js): the scoreboard's own, and never sent
@@ -17,8 +18,7 @@ import { contentOf, emptyContent, sameContent } from '@pelota/rules/reportConten
 import { combine, isStillLost, withSections } from '@pelota/rules/reportSections';
 import { followLineup } from '@pelota/rules/starters';
 import { withOthersChanges, withStep } from './steps';
-
-const TEAMS_CHANGED = 'The teams of this match have changed.';
+import { messages, t } from '@pelota/rules/language';
 
 export const draftFrom = report => ({
   report,
@@ -77,7 +77,7 @@ const holdsMore = (draft, report) => isUnsent(draft) || wasRestored(draft, repor
 
 const withOtherTeams = (draft, report) =>
   holdsMore(draft, report)
-    ? stuck(draft, 'unsendable', { message: TEAMS_CHANGED })
+    ? stuck(draft, 'unsendable', { code: 'sides_undecided' })
     : draftFrom(report);
 
 const onceSigned = (draft, report) =>
@@ -104,16 +104,21 @@ export function reconcile(draft, report, sent = draft.problem?.sent) {
 export const isAnswer = ({ error }) =>
   !error || (error.status < 500 && ![401, 408, 429].includes(error.status));
 
-const SHUT_OUT = {
+const SHUT_OUT = messages({
   no_access: 'You are no longer an official of this match.',
   not_found: 'This match is no longer on the calendar.',
-  sides_undecided: TEAMS_CHANGED,
-};
+  sides_undecided: 'The teams of this match have changed.',
+});
 
 export const isShutOut = error => error.code in SHUT_OUT;
 
-export const shutOut = (draft, error) =>
-  stuck(draft, 'unsendable', { message: SHUT_OUT[error.code] });
+export const shutOut = (draft, error) => stuck(draft, 'unsendable', { code: error.code });
+
+/** Why a draft was refused, or cannot be sent. */
+export const reasonOf = ({ code, message }) =>
+  SHUT_OUT[code] ??
+  message ??
+  t('The federation did not accept the report. Send it again to see why.');
 
 /** The draft once its unanswered save has an answer. */
 export function afterSave(sent, { data, error }) {
@@ -124,7 +129,7 @@ export function afterSave(sent, { data, error }) {
   if (data) return rebased({ ...draft, report: { ...draft.report, ...sent.unanswered } }, data);
   if (error.current) return reconcile(draft, error.current, sent.unanswered);
   return sameContent(draft.content, sent.unanswered)
-    ? stuck(draft, 'refused', { message: error.message, fields: error.fields })
+    ? stuck(draft, 'refused', { message: error.message, fields: error.hints ?? error.fields })
     : draft;
 }
 

@@ -25,6 +25,10 @@ const UPGRADES = [
 ];
 const VERSION = UPGRADES.length + 1;
 
+/** A refusal's words are in the language of the moment, so only the fact of it is stored. */
+const unworded = value =>
+  value.problem?.kind === 'refused' ? { ...value, problem: { kind: 'refused' } } : value;
+
 function parse(part, text) {
   try {
     const { version, value } = JSON.parse(text);
@@ -51,7 +55,7 @@ export function openDraftStorage(storage, userId, mayWrite) {
       try {
         if (mayWrite())
           await (value
-            ? storage.setItem(key, JSON.stringify({ version: VERSION, value }))
+            ? storage.setItem(key, JSON.stringify({ version: VERSION, value: unworded(value) }))
             : storage.removeItem(key));
         if (waiting.get(key) === value) waiting.delete(key);
       } catch {

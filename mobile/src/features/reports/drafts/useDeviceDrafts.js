@@ -1,15 +1,16 @@
 import { useSelector } from 'react-redux';
 import { errorsOf, isUnsent, overruledIn } from './draft';
 import { selectEntries } from './draftsSlice';
+import { marked, t } from '@pelota/rules/language';
 
 const STATES = {
-  attention: { title: 'Needs attention', tone: 'bad', icon: 'alert-circle' },
-  unsent: { title: 'On this phone', tone: 'caution', icon: 'cellphone' },
-  sent: { title: 'Sent', tone: 'good', icon: 'cloud-check' },
-  signing: { title: 'Checking the signature', tone: 'caution', icon: 'cloud-question' },
-  sentBack: { title: 'Ready offline', tone: 'muted', icon: 'cloud-download' },
-  ready: { title: 'Ready offline', tone: 'muted', icon: 'cloud-download' },
-  signed: { title: 'Signed', tone: 'good', icon: 'check-decagram' },
+  attention: { title: marked('Needs attention'), tone: 'bad', icon: 'alert-circle' },
+  unsent: { title: marked('On this phone'), tone: 'caution', icon: 'cellphone' },
+  sent: { title: marked('Sent|report'), tone: 'good', icon: 'cloud-check' },
+  signing: { title: marked('Checking the signature'), tone: 'caution', icon: 'cloud-question' },
+  sentBack: { title: marked('Ready offline'), tone: 'muted', icon: 'cloud-download' },
+  ready: { title: marked('Ready offline'), tone: 'muted', icon: 'cloud-download' },
+  signed: { title: marked('Signed|report'), tone: 'good', icon: 'check-decagram' },
 };
 
 function stateName(entry) {
@@ -29,11 +30,17 @@ const summaries = new WeakMap();
 export function summaryOf(entry) {
   if (!summaries.has(entry)) {
     const name = stateName(entry);
+    const { title, tone, icon } = STATES[name];
     summaries.set(entry, {
       match: entry.bundle.match,
       revision: entry.draft.report.revision,
       name,
-      ...STATES[name],
+      tone,
+      icon,
+      // A summary outlasts a change of language.
+      get title() {
+        return t(title);
+      },
     });
   }
   return summaries.get(entry);

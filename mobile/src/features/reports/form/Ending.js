@@ -6,17 +6,16 @@ import { ChoiceField } from '../../../components/Choices';
 import { Section } from '../../../components/Section';
 import { chooseEnding, type } from '../drafts/edits';
 
-const ENDINGS = Object.entries(ENDING_TITLES).map(([value, title]) => ({ value, title }));
-
 export function Ending({ report: { bundle, draft, edit }, errors }) {
   const { ending, winner } = draft.content;
+  const endings = Object.entries(ENDING_TITLES).map(([value, title]) => ({ value, title }));
   const winners = SIDES.map(side => ({ value: side, title: sideOf(bundle.match, side).name }));
   if (ending === 'walkover') winners.push({ value: null, title: t('Neither side came') });
   return (
     <Section title={t('Ending')}>
       <ChoiceField
         label={t('How the match ended')}
-        options={ENDINGS}
+        options={endings}
         value={ending}
         error={errors.ending}
         onChange={value => edit(chooseEnding(value))}

@@ -4,7 +4,6 @@ import { t } from '@pelota/rules/language';
 import { teamIdsOf, teamName } from '@pelota/rules/matches';
 import { entryWriters, namesFrom } from '@pelota/rules/reportText';
 import { scoreboard } from '@pelota/rules/scoring';
-import { capitalise } from '@pelota/rules/text';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/Choices';
@@ -15,16 +14,16 @@ import { playersOf } from '../players';
 import { listOf } from './lists';
 
 /** A list whose entries are added and changed in an `Editor` sheet. */
-export function EntryList({ report, errors, name, noun, Editor, detailOf }) {
+export function EntryList({ report, errors, name, title, addLabel, Editor, detailOf }) {
   const { items } = listOf(report, name);
   const [editing, setEditing] = useState(null);
   const write = entryWriters(report.bundle.match, namesFrom(playersOf(report)))[name];
   return (
     <Section
-      title={capitalise(name)}
+      title={title}
       link={{
         title: t('Add'),
-        label: t('Add {{noun}}', { noun }),
+        label: addLabel,
         icon: 'plus',
         onPress: () => setEditing(items.length),
       }}

@@ -83,9 +83,15 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
             </Note>
           ))}
         {draft.steps.length > 0 && <UndoKey {...report} />}
-        <View style={layout.row}>
+        <View style={layout.wrap}>
           <Button small kind="quiet" title={t('Save draft')} style={layout.grow} onPress={save} />
-          <Button small title={t('Sign')} icon="draw-pen" style={layout.grow} onPress={onSign} />
+          <Button
+            small
+            title={t('Sign|verb')}
+            icon="draw-pen"
+            style={layout.grow}
+            onPress={onSign}
+          />
         </View>
       </Footer>
     </>

@@ -68,7 +68,7 @@ export function Sets({ report, errors }) {
             <Field
               slim
               multiline
-              label={t('{{name}} games (optional)', { name })}
+              label={t('Set {{number}} games (optional)', { number: index + 1 })}
               maxLength={LIMITS.games}
               value={set.games}
               onChange={games => put(index, { games }, { kind: 'games', key: `games.${index}` })}

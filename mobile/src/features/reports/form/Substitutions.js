@@ -78,7 +78,8 @@ export function Substitutions(props) {
   return (
     <EntryList
       name="substitutions"
-      noun="substitution"
+      title={t('Substitutions')}
+      addLabel={t('Add substitution')}
       Editor={SubstitutionSheet}
       detailOf={detailOf}
       {...props}

@@ -27,7 +27,13 @@ export function Timeouts(props) {
   const { bundle, draft } = props.report;
   return (
     <>
-      <EntryList name="timeouts" noun="timeout" Editor={TimeoutSheet} {...props} />
+      <EntryList
+        name="timeouts"
+        title={t('Timeouts')}
+        addLabel={t('Add timeout')}
+        Editor={TimeoutSheet}
+        {...props}
+      />
       {timeoutWarnings(draft.content.timeouts, bundle.format, bundle.match).map(({ message }) => (
         <Note key={message} tone="caution">
           {message}

@@ -3,7 +3,10 @@ import { TimeField } from '../../../components/DateFields';
 import { Section } from '../../../components/Section';
 import { type } from '../drafts/edits';
 
-const TIMES = messages({ startedAt: 'Started (optional)', endedAt: 'Ended (optional)' });
+const TIMES = messages({
+  startedAt: 'Started (optional)|time of a match',
+  endedAt: 'Ended (optional)|time of a match',
+});
 
 export function Times({ report: { bundle, draft, edit }, errors }) {
   return (

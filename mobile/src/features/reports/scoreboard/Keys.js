@@ -64,7 +64,7 @@ export function GameKey({ match, side, redSide, onPress }) {
   const { tone } = colourOf(side, redSide);
   return (
     <Touch
-      label={`+5 Game ${sideOf(match, side).name}`}
+      label={t('+5 Game {{name}}', { name: sideOf(match, side).name })}
       style={[styles.game, { borderColor: palette[tone] }]}
       onPress={onPress}
     >
@@ -84,7 +84,7 @@ export function SignKey({ onPress }) {
     <Touch style={[styles.sign, { height: useKeyHeight() }]} onPress={onPress}>
       <Icon name="draw-pen" size={36} tone="onBrand" />
       <Text size={28} weight="ExtraBold" tone="onBrand">
-        {t('Sign')}
+        {t('Sign|verb')}
       </Text>
     </Touch>
   );
@@ -102,7 +102,7 @@ export function QuickKey({ icon, tone, title, label = title, count, onPress }) {
         {typeof icon === 'string' ? <Icon name={icon} size={20} tone={tone ?? 'brand'} /> : icon}
         {Boolean(count) && <Text size={14}>{count}</Text>}
       </View>
-      <Text size={11} weight="Medium" tone={tone ?? 'muted'}>
+      <Text size={11} weight="Medium" tone={tone ?? 'muted'} centred>
         {title}
       </Text>
     </Touch>
@@ -124,10 +124,11 @@ const styles = StyleSheet.create({
     borderRadius: corner.badge,
     backgroundColor: palette.bright,
   },
-  game: { width: 56, alignItems: 'center', borderRadius: corner.key, borderWidth: 1 },
+  game: { minWidth: 56, alignItems: 'center', borderRadius: corner.key, borderWidth: 1 },
   sign: { ...layout.row, borderRadius: corner.key, backgroundColor: palette.brand },
   quick: {
     ...layout.grow,
+    ...layout.shrink,
     alignItems: 'center',
     minHeight: 52,
     gap: 2,

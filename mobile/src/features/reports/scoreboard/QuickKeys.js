@@ -44,7 +44,7 @@ export const QuickKeys = memo(
         />
         <QuickKey
           icon="account-switch"
-          title={t('Substitute')}
+          title={t('Substitute|verb')}
           count={substitutions.length}
           onPress={() => onSubstitute(true)}
         />

@@ -2,15 +2,16 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { corner, gap, palette } from '../../../theme';
 import { colourOf } from './sides';
+import { messages } from '@pelota/rules/language';
 
 const SHOWN = 7;
-const WORDS = {
+const WORDS = messages({
   timeout: 'Timeout',
   ball: 'Ball',
-  typed: 'Typed',
-  'substitutions.added': 'Sub',
+  typed: 'Typed|score',
+  'substitutions.added': 'Sub|short for substitution',
   'incidents.added': 'Incident',
-};
+});
 
 function Event({ step, colour }) {
   const counts = step.kind === 'point';

@@ -17,14 +17,14 @@ import { colourOf } from './sides';
 import { TimeoutClock, runningTimeout } from './TimeoutClock';
 
 const CHANCES = messages({ set: 'Set point', match: 'Match point' });
+const SHARED_CHANCES = messages({ set: 'Set point for both', match: 'Match point for both' });
 const TALL_SCREEN = 720;
 
 function callOf({ winner, chances, over }, quinzes, match) {
   if (winner) return t('Won by {{name}}', { name: sideOf(match, winner).name });
   if (over) return t('Check the sets in the full report');
   const close = SIDES.filter(side => chances[side] && (!quinzes || hasVal(quinzes, side)));
-  if (close.length === 2 && chances.home === chances.away)
-    return t('{{chances}} for both', { chances: CHANCES[chances.home] });
+  if (close.length === 2 && chances.home === chances.away) return SHARED_CHANCES[chances.home];
   return close.map(side => `${CHANCES[chances[side]]}: ${sideOf(match, side).name}`).join(' · ');
 }
 
@@ -54,7 +54,7 @@ const SideScore = memo(({ colour, points, tall }) => (
   <View style={styles.side}>
     {tall && (
       <Text size={12} tone={colour.tone} style={styles.heading}>
-        {colour.title}
+        {t(colour.title)}
       </Text>
     )}
     <Text size={tall ? 88 : 56} tone={colour.tone} numberOfLines={1} style={!tall && styles.tight}>
@@ -103,6 +103,7 @@ export const ScorePanel = memo(({ matchId }) => {
   const quinzes = hasQuinzes(format) && !board.over && quinzesOf(draft);
   const call = callOf(board, quinzes, match);
   const inSets = maxSets(format) > 1;
+  const target = setTarget(format, board.index);
   const earlier = scoreLine({ sets: sets.slice(0, board.index) });
   const score = t('Score: {{home}}-{{away}}', { home: board.set.home, away: board.set.away });
   useAnnouncement(call ? `${score}. ${call}` : score, { interrupts: true });
@@ -114,8 +115,13 @@ export const ScorePanel = memo(({ matchId }) => {
   return (
     <View style={styles.panel}>
       <Text size={12} tone="muted" centred style={[styles.heading, styles.besideSwap]}>
-        {inSets && `Set ${board.index + 1}, `}to {setTarget(format, board.index)}
-        {Boolean(earlier) && `  ·  after ${earlier}`}
+        {inSets
+          ? t('Set {{number}}, to {{target}}|the score that wins', {
+              number: board.index + 1,
+              target,
+            })
+          : t('to {{target}}|the score that wins', { target })}
+        {Boolean(earlier) && `  ·  ${t('after {{scores}}|of earlier sets', { scores: earlier })}`}
       </Text>
       <View>
         <View accessible role="status" aria-label={score} style={styles.score}>
@@ -124,7 +130,7 @@ export const ScorePanel = memo(({ matchId }) => {
             <Text size={20}>{inSets ? `${board.won.home}–${board.won.away}` : '–'}</Text>
             {inSets && (
               <Text size={11} weight="Medium" tone="faint">
-                sets
+                {t('sets')}
               </Text>
             )}
           </View>

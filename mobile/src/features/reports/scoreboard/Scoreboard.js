@@ -41,8 +41,8 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
           <RecentEvents steps={draft.steps} redSide={redSide} />
         ) : (
           <Note centred>
-            {t('{{titles}}. To score again, change the ending in the full report.', {
-              titles: ENDING_TITLES[ending],
+            {t('{{ending}}. To score again, change the ending in the full report.', {
+              ending: ENDING_TITLES[ending],
             })}
           </Note>
         )}

@@ -1,10 +1,11 @@
 import { otherSide } from '@pelota/rules/formats';
 import { sideOf } from '@pelota/rules/matches';
+import { marked } from '@pelota/rules/language';
 
-const RED = { title: 'Red', tone: 'redSide', fill: 'redKey' };
-const BLUE = { title: 'Blue', tone: 'blueSide', fill: 'blueKey' };
+const RED = { title: marked('Red|side'), tone: 'redSide', fill: 'redKey' };
+const BLUE = { title: marked('Blue|side'), tone: 'blueSide', fill: 'blueKey' };
 
-/** The colour that a side wears: its `title`, the `tone` of its figures and the `fill` of its key. */
+/** The colour that a side wears: the key of its `title`, the `tone` of its figures and the `fill` of its button. */
 export const colourOf = (side, redSide) => (side === redSide ? RED : BLUE);
 
 /**

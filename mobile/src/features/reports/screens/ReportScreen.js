@@ -14,10 +14,11 @@ import { isStranded } from '../drafts/draft';
 import { selectEntries } from '../drafts/draftsSlice';
 import { ReportForm } from '../form/ReportForm';
 import { Scoreboard } from '../scoreboard/Scoreboard';
+import { t } from '@pelota/rules/language';
 
-const VIEWS = [
-  { value: 'score', title: 'Scoreboard' },
-  { value: 'form', title: 'Full report' },
+const views = () => [
+  { value: 'score', title: t('Scoreboard') },
+  { value: 'form', title: t('Full report') },
 ];
 
 function OpenReport({ navigation, route, tabs }) {
@@ -61,7 +62,7 @@ export function ReportScreen({ navigation, route }) {
   // Made here, so that a point does not draw the tabs again.
   const tabs = (
     <TabStrip
-      options={VIEWS}
+      options={views()}
       value={route.params.view ?? 'score'}
       onChange={view => navigation.setParams({ view })}
     />

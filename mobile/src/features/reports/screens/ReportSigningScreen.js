@@ -1,6 +1,6 @@
 import { eligibilityMarks } from '@pelota/rules/eligibility';
 import { t } from '@pelota/rules/language';
-import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
+import { matchTitle, scoreLine, sideOf } from '@pelota/rules/matches';
 import { signingErrors } from '@pelota/rules/reportChecks';
 import { countedResult } from '@pelota/rules/results';
 import { isToday } from 'date-fns/isToday';
@@ -22,6 +22,20 @@ import { ReportNotices } from '../components/ReportNotices';
 import { ReportWords, wordsOf } from '../components/ReportWords';
 import { isStranded } from '../drafts/draft';
 import { playersOf } from '../players';
+
+function statementOf(result) {
+  const [match, score] = [matchTitle(result), scoreLine(result)];
+  return result.winner
+    ? t('{{match}}: won by {{name}} ({{score}}). Once signed, it counts and cannot be changed.', {
+        match,
+        name: sideOf(result, result.winner).name,
+        score,
+      })
+    : t('{{match}}: neither side came ({{score}}). Once signed, it counts and cannot be changed.', {
+        match,
+        score,
+      });
+}
 
 function Summary({ navigation, id }) {
   const dispatch = useDispatch();
@@ -54,14 +68,8 @@ function Summary({ navigation, id }) {
     ...content,
     winner: countedResult(content, bundle.format).winner,
   };
-  const begin = () =>
-    setSigning({
-      content,
-      statement: t(
-        '{{match}}: {{outcomeLine}} ({{score}}). Once signed, it counts and cannot be changed.',
-        { match: matchTitle(result), outcomeLine: outcomeLine(result), score: scoreLine(result) },
-      ),
-    });
+  const begin = () => setSigning({ content, statement: statementOf(result) });
+
   return (
     <>
       <Page>
