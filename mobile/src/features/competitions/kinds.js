@@ -1,9 +1,10 @@
 import { scopeTitle } from '@pelota/rules/seasonRanking';
+import { marked } from '@pelota/rules/language';
 
 export const KINDS = {
-  league: { title: 'Leagues', icon: 'trophy' },
-  cup: { title: 'Cups', icon: 'tournament' },
-  individual: { title: 'Individual', icon: 'medal' },
+  league: { title: marked('Leagues'), icon: 'trophy' },
+  cup: { title: marked('Cups'), icon: 'tournament' },
+  individual: { title: marked('Individual'), icon: 'medal' },
 };
 
 export const describeCompetition = competition =>

@@ -44,7 +44,12 @@ export function roomIn(frame, { textScale = 1, needed = 2 } = {}) {
  * One that `isLadder` has a match a round, each for the winner of the last.
  */
 export function matchesOf({ rounds, thirdPlace }) {
-  const played = rounds.map(({ name }) => ({ name, matches: [] }));
+  const played = rounds.map(({ name, ties: [{ roundKey, stageKey }] }) => ({
+    name,
+    roundKey,
+    stageKey,
+    matches: [],
+  }));
   const treeOrder = [];
 
   function visit(round, index) {

@@ -1,19 +1,29 @@
-import { t } from '@pelota/rules/language';
+import { marked, messages, t } from '@pelota/rules/language';
 import { DEFAULT_TABLE } from '@pelota/rules/tableRules';
-import { tableNote, tiebreakWords } from '@pelota/rules/tableText';
+import { tableNote } from '@pelota/rules/tableText';
 import { isHeadToHead } from '@pelota/rules/tiebreaks';
 
-const FURTHEST_FIRST = 'Whoever went furthest comes first.';
+const FURTHEST_FIRST = marked('Whoever went furthest comes first.');
+const PARTED_ON = messages({
+  wins: 'On matches won',
+  winsLessLosses: 'On wins less losses',
+  setDifference: 'On set difference',
+  pointDifference: 'On points difference|points scored',
+  setRatio: 'On set ratio',
+  pointRatio: 'On points ratio|points scored',
+  pointsFor: 'On points scored',
+  ruling: "On the federation's ruling",
+});
 
 /** How a table is ordered. One `byProgress` spans a knockout or several stages. */
 export const orderNote = ({ table = DEFAULT_TABLE, format }, byProgress) =>
-  [byProgress && FURTHEST_FIRST, tableNote(table, format)].filter(Boolean).join(' ');
+  [byProgress && t(FURTHEST_FIRST), tableNote(table, format)].filter(Boolean).join(' ');
 
 /** What parted a row from those on the same points. */
 export function tiebreakLine({ tiebreak }, format) {
   const name = { sets: 'setDifference', points: 'pointDifference' }[tiebreak] ?? tiebreak;
   if (name === 'level') return t('Shares this place');
-  return isHeadToHead(name)
-    ? t('On head-to-head')
-    : t('On {{tiebreakWords}}', { tiebreakWords: tiebreakWords(name, format) });
+  if (isHeadToHead(name)) return t('On head-to-head');
+  // Where a match is one set, a set is a match.
+  return PARTED_ON[name === 'setDifference' && format?.setsToWin === 1 ? 'winsLessLosses' : name];
 }

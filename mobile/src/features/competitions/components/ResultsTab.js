@@ -1,5 +1,4 @@
 import { t } from '@pelota/rules/language';
-import { roundLabel } from '@pelota/rules/rounds';
 import { useState } from 'react';
 import { useList } from '../../../api/hooks';
 import { useKeptPlace } from '../../../api/live';
@@ -8,12 +7,13 @@ import { MatchCard } from '../../../components/match/MatchCard';
 import { ReadList } from '../../../components/ReadPage';
 import { listMatches } from '../../matches/endpoints';
 import { listRounds } from '../endpoints';
+import { shortRoundTitle } from '@pelota/rules/stageText';
 
-const EMPTY = {
+const noMatches = () => ({
   icon: 'calendar-blank-outline',
-  title: 'No matches yet',
-  line: 'They appear here once the calendar is made.',
-};
+  title: t('No matches yet'),
+  line: t('They appear here once the calendar is made.'),
+});
 
 export function ResultsTab({ competition, stage, followedId }) {
   const rounds = useList(listRounds, { id: competition.id, stageId: stage?.id });
@@ -22,14 +22,14 @@ export function ResultsTab({ competition, stage, followedId }) {
   const round = chosen ?? current;
   const matches = useList(listMatches, { stageId: stage?.id, round }, { skip: !round });
 
-  if (!round) return <ReadList read={rounds} empty={EMPTY} />;
+  if (!round) return <ReadList read={rounds} empty={noMatches()} />;
   return (
     <>
       <PillStrip
         label={t('Round')}
         options={(rounds.data ?? []).map(each => ({
           value: each.round,
-          title: roundLabel(each.round),
+          title: shortRoundTitle(each),
         }))}
         value={round}
         onChange={setChosen}
@@ -40,7 +40,7 @@ export function ResultsTab({ competition, stage, followedId }) {
           ...matches,
           data: matches.data && [...matches.data].sort((a, b) => a.group - b.group),
         }}
-        empty={EMPTY}
+        empty={noMatches()}
       >
         {match => <MatchCard match={match} inCompetition followedId={followedId} />}
       </ReadList>

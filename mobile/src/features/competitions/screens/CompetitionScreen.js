@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { messages, t } from '@pelota/rules/language';
 import { StyleSheet } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
 import { useKeptPlace, useNewResults } from '../../../api/live';
@@ -7,7 +7,6 @@ import { ReadPage, readTogether } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
 import { ShareButton } from '../../../components/ShareButton';
 import { gap } from '../../../theme';
-import { optionsOf } from '../../../utils/options';
 import { BracketTab } from '../../cups/components/BracketTab';
 import { RankingsTab } from '../../rankings/components/Ranking';
 import { StandingsTab } from '../../standings/components/StandingsTab';
@@ -15,6 +14,8 @@ import { listStages } from '../../standings/endpoints';
 import { ResultsTab } from '../components/ResultsTab';
 import { readCompetition } from '../endpoints';
 import { describeCompetition } from '../kinds';
+import { stageTitle } from '@pelota/rules/stageText';
+import { optionsFrom } from '../../options';
 
 const TABS = {
   standings: StandingsTab,
@@ -22,6 +23,12 @@ const TABS = {
   bracket: BracketTab,
   rankings: RankingsTab,
 };
+const TAB_TITLES = messages({
+  standings: 'Standings',
+  results: 'Results',
+  bracket: 'Bracket',
+  rankings: 'Rankings',
+});
 
 /** A cup that is not drawn yet has no stage. */
 function tabsOf({ kind }, stage, stages) {
@@ -63,7 +70,7 @@ export function CompetitionScreen({ navigation, route: { params } }) {
       {stages.length > 1 && (
         <PillStrip
           label={t('Stage')}
-          options={stages.map(({ id, name }) => ({ value: id, title: name }))}
+          options={stages.map(each => ({ value: each.id, title: stageTitle(each) }))}
           value={stage.id}
           style={styles.stages}
           onChange={stageId =>
@@ -72,7 +79,7 @@ export function CompetitionScreen({ navigation, route: { params } }) {
         />
       )}
       <TabStrip
-        options={optionsOf(tabs)}
+        options={optionsFrom(TAB_TITLES, tabs)}
         value={tab}
         onChange={value => navigation.setParams({ tab: value })}
       />

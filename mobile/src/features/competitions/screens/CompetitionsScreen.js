@@ -1,5 +1,4 @@
-import { t } from '@pelota/rules/language';
-import { plural } from '@pelota/rules/text';
+import { marked, t, tn } from '@pelota/rules/language';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useList } from '../../../api/hooks';
@@ -15,27 +14,28 @@ import { RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
 import { Note } from '../../../components/Text';
 import { gap, layout } from '../../../theme';
-import { optionsOf } from '../../../utils/options';
 import { useNarrow } from '../../../utils/useNarrow';
 import { listMatchesInProgress } from '../../matches/endpoints';
 import { currentSeason, filtered, valuesOf } from '../filters';
 import { KINDS, describeCompetition } from '../kinds';
+import { capitalise } from '@pelota/rules/text';
+import { categoryTitle } from '@pelota/rules/terms';
 
-const FILTERS = [
-  { value: undefined, title: 'All kinds' },
-  ...Object.entries(KINDS).map(([value, { title }]) => ({ value, title })),
+const kindOptions = () => [
+  { value: undefined, title: t('All kinds') },
+  ...Object.entries(KINDS).map(([value, { title }]) => ({ value, title: t(title) })),
 ];
 
 const SHORTCUTS = [
-  { screen: 'Matches', label: 'Matches by day', icon: 'calendar-month' },
-  { screen: 'Rankings', label: 'Player rankings', icon: 'podium' },
+  { screen: 'Matches', label: marked('Matches by day'), icon: 'calendar-month' },
+  { screen: 'Rankings', label: marked('Player rankings'), icon: 'podium' },
 ];
 
 function statusOf({ finished, reportedCount }, inPlay) {
-  if (finished) return { title: t('Finished'), tone: 'muted' };
+  if (finished) return { title: t('Finished|competition'), tone: 'muted' };
   return reportedCount || inPlay
     ? { title: t('Under way'), tone: 'good' }
-    : { title: t('Upcoming'), tone: 'neutral' };
+    : { title: t('Upcoming|competition'), tone: 'neutral' };
 }
 
 function CompetitionCard({ competition, inPlay, onPress }) {
@@ -49,8 +49,11 @@ function CompetitionCard({ competition, inPlay, onPress }) {
     >
       <View style={styles.progress}>
         <Note style={layout.shrink}>
-          {plural(teamCount, format.playersPerSide === 1 ? 'player' : 'team')}
-          {matchCount > 0 && ` · ${reportedCount} of ${matchCount} played`}
+          {format.playersPerSide === 1
+            ? tn(teamCount, '{{count}} player', '{{count}} players')
+            : tn(teamCount, '{{count}} team', '{{count}} teams')}
+          {matchCount > 0 &&
+            ` · ${tn(matchCount, '{{played}} of {{count}} played', '{{played}} of {{count}} played|matches', { played: reportedCount })}`}
         </Note>
         <Badge {...statusOf(competition, inPlay)} />
       </View>
@@ -59,11 +62,11 @@ function CompetitionCard({ competition, inPlay, onPress }) {
   );
 }
 
-const NONE_YET = {
+const noneYet = () => ({
   icon: 'trophy-outline',
-  title: 'No competitions yet',
-  line: 'They appear here once the federation sets them up.',
-};
+  title: t('No competitions yet'),
+  line: t('They appear here once the federation sets them up.'),
+});
 
 export function CompetitionsScreen({ navigation }) {
   const read = useList(listCompetitions, {}, { whole: true });
@@ -77,9 +80,11 @@ export function CompetitionsScreen({ navigation }) {
     value: chosen[field],
     onChange: value => setChoices({ ...choices, [field]: value }),
   });
-  const optionsFor = (field, title) => [
+  const optionsFor = (field, title, titleOf = String) => [
     { value: undefined, title },
-    ...optionsOf(valuesOf([...all, chosen], field).filter(Boolean)),
+    ...valuesOf([...all, chosen], field)
+      .filter(Boolean)
+      .map(value => ({ value, title: capitalise(titleOf(value)) })),
   ];
   const foundElsewhere =
     Boolean(chosen.search) && filtered(all, { search: chosen.search }).length > 0;
@@ -99,7 +104,7 @@ export function CompetitionsScreen({ navigation }) {
           {SHORTCUTS.map(({ screen, label, icon }) => (
             <Button
               key={screen}
-              title={label}
+              title={t(label)}
               icon={icon}
               small
               kind="quiet"
@@ -126,10 +131,10 @@ export function CompetitionsScreen({ navigation }) {
             />
             <Filter
               name={t('Category')}
-              options={optionsFor('category', t('All categories'))}
+              options={optionsFor('category', t('All categories'), categoryTitle)}
               {...choiceOf('category')}
             />
-            <Filter name={t('Kind of competition')} options={FILTERS} {...choiceOf('kind')} />
+            <Filter name={t('Kind of competition')} options={kindOptions()} {...choiceOf('kind')} />
           </ScrollView>
         </>
       )}
@@ -141,15 +146,20 @@ export function CompetitionsScreen({ navigation }) {
       title={t('Competitions')}
       actions={
         narrow &&
-        SHORTCUTS.map(({ screen, ...look }) => (
-          <IconButton key={screen} {...look} onPress={() => navigation.navigate(screen)} />
+        SHORTCUTS.map(({ screen, label, icon }) => (
+          <IconButton
+            key={screen}
+            label={t(label)}
+            icon={icon}
+            onPress={() => navigation.navigate(screen)}
+          />
         ))
       }
     >
       <ReadList
         read={{ ...read, data: read.data && filtered(all, chosen) }}
         header={header}
-        empty={all.length ? noneFound : NONE_YET}
+        empty={all.length ? noneFound : noneYet()}
       >
         {competition => (
           <CompetitionCard

@@ -1,6 +1,5 @@
-import { t } from '@pelota/rules/language';
+import { spellDate, t } from '@pelota/rules/language';
 import { addDays } from 'date-fns/addDays';
-import { format } from 'date-fns/format';
 import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
@@ -25,7 +24,7 @@ const daysAround = (day, today) =>
     const date = addDays(parseISO(day), index - DAYS_AROUND);
     return {
       value: toDay(date),
-      title: toDay(date) === today ? t('Today') : format(date, 'EEE d MMM'),
+      title: toDay(date) === today ? t('Today') : spellDate(date, 'EEE d MMM'),
     };
   });
 
@@ -91,7 +90,7 @@ export function MatchesByDayScreen({ navigation, route: { params } }) {
       }
     >
       <PillStrip
-        key={`days ${day}`}
+        key={`days-${day}`}
         label={t('Day')}
         options={options}
         value={live ? 'live' : day}
@@ -105,7 +104,7 @@ export function MatchesByDayScreen({ navigation, route: { params } }) {
       {picking && (
         <Footer>
           <DayField
-            label={t('Go to')}
+            label={t('Go to|a day')}
             value={day}
             onChange={chosen => isDay(chosen) && choose(chosen)}
           />

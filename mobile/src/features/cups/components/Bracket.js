@@ -18,6 +18,7 @@ import { matchesOf, playsIn } from '../geometry';
 import { useBracketView } from '../useBracketView';
 import { BracketCanvas } from './BracketCanvas';
 import { asMatch } from './TieCard';
+import { shortRoundTitle } from '@pelota/rules/stageText';
 
 function TeamFollower({ teams, ownId, followedId, onFollow }) {
   const [choosing, setChoosing] = useState(false);
@@ -103,7 +104,7 @@ export function Bracket({ read, myTeamIds, followedId, onFollow }) {
       {cup.rounds.length > 1 && (
         <PillStrip
           label={t('Round')}
-          options={cup.rounds.map(({ name }, value) => ({ value, title: name }))}
+          options={cup.rounds.map((each, value) => ({ value, title: shortRoundTitle(each) }))}
           value={round}
           onChange={view.showRound}
         />

@@ -9,6 +9,7 @@ import { MARGIN, mayReach, playsIn } from '../geometry';
 import { usePan } from '../usePan';
 import { BracketLines } from './BracketLines';
 import { ChampionCard, TieCard } from './TieCard';
+import { shortRoundTitle } from '@pelota/rules/stageText';
 
 /** The drawing itself, as a `view` from `useBracketView` has it. */
 export function BracketCanvas({ view, rounds, frame, litId, champion }) {
@@ -31,7 +32,7 @@ export function BracketCanvas({ view, rounds, frame, litId, champion }) {
         <View style={[styles.scaled, { width: room.width, transform: [{ scale: room.scale }] }]}>
           {room.headings > 0 && (
             <Animated.View aria-hidden style={[{ width, height: room.headings }, across]}>
-              {rounds.map(({ name }, column) => (
+              {rounds.map((round, column) => (
                 <Text
                   key={column}
                   size={11}
@@ -42,7 +43,7 @@ export function BracketCanvas({ view, rounds, frame, litId, champion }) {
                     { left: MARGIN + column * room.stride, width: room.cardWidth },
                   ]}
                 >
-                  {name.toUpperCase()}
+                  {shortRoundTitle(round).toUpperCase()}
                 </Text>
               ))}
             </Animated.View>
@@ -83,6 +84,7 @@ export function BracketCanvas({ view, rounds, frame, litId, champion }) {
 }
 
 const styles = StyleSheet.create({
+  // not-a-message
   scaled: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
   window: { overflow: 'hidden' },
   heading: {

@@ -15,9 +15,12 @@ import { corner, gap, layout, palette, tint } from '../../../theme';
 import { showTime } from '../../../utils/dates';
 import { useToday } from '../../../utils/useToday';
 import { CARD_HEAD } from '../geometry';
+import { bracketTieTitle } from '@pelota/rules/stageText';
 
 /** A narrower card gives each side its sets won, and has their scores in its head. */
 const WIDE_FROM = 220;
+// not-a-message
+const SCREENS = { match: 'Match', player: 'Player', team: 'Team' };
 
 const boxOf = ({ x, y, width, height }) => ({ left: x, top: y, width, height });
 
@@ -29,13 +32,15 @@ export function asMatch(tie) {
     [`${side}Name`, tie[side]?.name],
   ]);
   const winner = SIDES.find(side => tie[side] && tie[side].teamId === tie.winnerId);
-  return { ...tie, ...Object.fromEntries(sides), id: tie.matchId, round: tie.title, winner };
+  // Without its keys, a match card shows the tie's own title in place of its round's.
+  const title = { round: bracketTieTitle(tie), roundKey: null, stageKey: null };
+  return { ...tie, ...Object.fromEntries(sides), ...title, id: tie.matchId, winner };
 }
 
 function stateOf({ status, ending, ruling, scheduledAt }) {
   if (ending && ruling && ruling.kind !== 'replacement') return [rulingMark({ ruling }), 'caution'];
   if (status === 'in_progress') return [t('In progress'), 'bad'];
-  if (status === 'postponed') return [t('Postponed'), 'caution'];
+  if (status === 'postponed') return [t('Postponed|match'), 'caution'];
   return ending ? [ENDING_MARKS[ending], 'caution'] : [showTime(scheduledAt), 'muted'];
 }
 
@@ -81,7 +86,7 @@ function setsWonIn(sets) {
 }
 
 /** Under its round's heading, a narrow card needs only its number. */
-const shortTitle = ({ title }) => title.match(/\d+$/)?.[0] ?? title;
+const shortTitle = tie => tie.number || bracketTieTitle(tie);
 
 /** `litId` is the followed team's id, if it plays in this tie. One that it may yet reach is `ahead`. */
 export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
@@ -95,14 +100,14 @@ export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
   const scores = summed ? [setsWonIn(match.sets)] : match.sets;
   return (
     <TouchPicture
-      label={`${tie.title}, ${describeMatch(match, live)}`}
+      label={`${bracketTieTitle(tie)}, ${describeMatch(match, live)}`}
       style={[styles.card, ahead && styles.ahead, Boolean(litId) && styles.lit, boxOf(card)]}
       pictureStyle={layout.fill}
-      onPress={() => onOpen(t('Match'), tie.matchId)}
+      onPress={() => onOpen(SCREENS.match, tie.matchId)}
     >
       <View style={styles.head}>
         <Text size={11} tone="faint" numberOfLines={1} style={styles.title}>
-          {narrow ? shortTitle(tie) : tie.title}
+          {narrow ? shortTitle(tie) : bracketTieTitle(tie)}
         </Text>
         <Text
           size={11}
@@ -133,7 +138,7 @@ export function ChampionCard({ place, team, decided, onOpen }) {
       focusable={Boolean(team)}
       style={[styles.card, styles.champion, team && styles.crowned, boxOf(place)]}
       onPress={() =>
-        team && onOpen(team.playerId ? t('Player') : t('Team'), team.playerId ?? team.teamId)
+        team && onOpen(team.playerId ? SCREENS.player : SCREENS.team, team.playerId ?? team.teamId)
       }
     >
       <View style={styles.crown}>

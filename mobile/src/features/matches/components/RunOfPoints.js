@@ -93,7 +93,7 @@ export function RunOfPoints({ match, run: { set, scores } }) {
     <Card>
       {match.sets.length > 1 && (
         <Text kind="tag" tone="brand">
-          {t('Set {{set}}', { set })}
+          {t('Set {{number}}', { number: set })}
         </Text>
       )}
       {SIDES.map(side => (
@@ -105,7 +105,9 @@ export function RunOfPoints({ match, run: { set, scores } }) {
             <Text kind="name">{sideOf(match, side).name}</Text>
             {longestRun(scores, side) > 0 && (
               <Note tone="faint">
-                {t('Best run: {{longestRun}}', { longestRun: longestRun(scores, side) })}
+                {t('Best run: {{points}}|points scored in a row', {
+                  points: longestRun(scores, side),
+                })}
               </Note>
             )}
           </View>

@@ -27,7 +27,11 @@ function WhoPlayed({ match, side }) {
         <PlayerRow
           key={player.userId}
           player={player}
-          detail={player.started ? t('Started') : t('Came on')}
+          detail={
+            player.started
+              ? t('Started|player, as a starter')
+              : t('Came on|player, as a substitute')
+          }
         />
       ))}
     </Section>

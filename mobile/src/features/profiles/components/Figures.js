@@ -35,9 +35,9 @@ export function Figures({ totals }) {
     <>
       <Counters
         of={[
-          [t('Played'), totals.played],
-          [t('Won'), totals.won, 'good'],
-          [t('Lost'), totals.lost, 'bad'],
+          [t('Played|matches'), totals.played],
+          [t('Won|matches'), totals.won, 'good'],
+          [t('Lost|matches'), totals.lost, 'bad'],
         ]}
       />
       <View style={[styles.pairs, !narrow && styles.sideBySide]}>

@@ -11,16 +11,16 @@ import { layout } from '../../../theme';
 import { FavoriteStar } from '../components/FavoriteStar';
 import { listFavorites } from '../endpoints';
 
-const NONE = {
+const noFavorites = () => ({
   icon: 'star-outline',
-  title: 'No favorite teams yet',
-  line: 'Tap the star on a team to see its next matches on Home.',
-};
+  title: t('No favorite teams yet'),
+  line: t('Tap the star on a team to see its next matches on Home.'),
+});
 
 export function FavoritesScreen() {
   return (
     <Screen title={t('Favorites')}>
-      <ReadList read={useList(listFavorites)} keyOf={team => team.teamId} empty={NONE}>
+      <ReadList read={useList(listFavorites)} keyOf={team => team.teamId} empty={noFavorites()}>
         {({ teamId, playerId, name = '', competitionName, season }) => (
           <Card style={layout.row}>
             <ProfileLink teamId={teamId} playerId={playerId} style={[layout.row, layout.fill]}>

@@ -57,7 +57,14 @@ function SeasonPlaces({ player: { userId, seasonPlaces }, shown: { season, title
           </View>
           <View style={styles.place}>
             <Place place={each.place} />
-            {sources && <Note>{`of ${each.total} · ${each.points} pts`}</Note>}
+            {sources && (
+              <Note>
+                {t('of {{players}} · {{points}} pts|under a place in a ranking', {
+                  players: each.total,
+                  points: each.points,
+                })}
+              </Note>
+            )}
           </View>
         </Touch>
         {sources && <PointSources sources={sources} />}
@@ -96,9 +103,9 @@ function Overview({ player, navigation }) {
       )}
       {Boolean(clubsThen) && clubsThen !== player.clubName && (
         <Note>
-          {t('Played in {{season}} as a member of {{clubsThen}}.', {
+          {t('Played in {{season}} as a member of {{clubs}}.', {
             season: shown.season,
-            clubsThen,
+            clubs: clubsThen,
           })}
         </Note>
       )}
@@ -122,7 +129,7 @@ function Overview({ player, navigation }) {
               key={item.competitionId}
               icon={KINDS[item.kind].icon}
               title={item.competitionName}
-              detail={t('{{played}} played, {{won}} won, {{lost}} lost', {
+              detail={t('{{played}} played, {{won}} won, {{lost}} lost|matches', {
                 played: item.played,
                 won: item.won,
                 lost: item.lost,

@@ -1,6 +1,5 @@
-import { ordinal, t } from '@pelota/rules/language';
+import { messages, ordinal, t, tn } from '@pelota/rules/language';
 import { scopeTitle } from '@pelota/rules/seasonRanking';
-import { plural } from '@pelota/rules/text';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
@@ -22,29 +21,36 @@ import { FavoriteStar } from '../components/FavoriteStar';
 import { Figures } from '../components/Figures';
 import { readTeam } from '../endpoints';
 import { useNextMatches } from '../useNextMatches';
+import { optionsFrom } from '../../options';
 
-const STATES = [
-  { value: 'open', title: 'Next matches' },
-  { value: 'reported', title: 'Results' },
-];
-const OVERDUE = { value: 'overdue', title: 'No result yet' };
+const STATES = messages({ open: 'Next matches', reported: 'Results', overdue: 'No result yet' });
 const EMPTY = {
-  overdue: { icon: 'check', title: 'Every result is in', line: 'They are under Results.' },
-  open: {
+  overdue: () => ({
+    icon: 'check',
+    title: t('Every result is in'),
+    line: t('They are under Results.'),
+  }),
+  open: () => ({
     icon: 'calendar-blank-outline',
-    title: 'No matches to play',
-    line: 'Any new match appears here.',
-  },
-  reported: {
+    title: t('No matches to play'),
+    line: t('Any new match appears here.'),
+  }),
+  reported: () => ({
     icon: 'scoreboard-outline',
-    title: 'No results yet',
-    line: 'A match appears here once its report is signed.',
-  },
+    title: t('No results yet'),
+    line: t('A match appears here once its report is signed.'),
+  }),
 };
 
 function standingLine({ played, place, points, stillIn, competitionKind }) {
   if (!played) return t('No match played yet');
-  if (competitionKind !== 'cup') return `${ordinal(place)}, with ${plural(points, 'point')}`;
+  if (competitionKind !== 'cup')
+    return tn(
+      points,
+      '{{place}}, with {{count}} point',
+      '{{place}}, with {{count}} points|in a table',
+      { place: ordinal(place) },
+    );
   return stillIn ? t('Still in') : t('Finished {{place}}', { place: ordinal(place) });
 }
 
@@ -66,7 +72,9 @@ function Overview({ team, navigation }) {
       {team.played > 0 && (
         <View style={styles.winBar}>
           <Note>
-            {t('{{round}}% of matches won', { round: Math.round((100 * team.won) / team.played) })}
+            {t('{{percent}}% of matches won', {
+              percent: Math.round((100 * team.won) / team.played),
+            })}
           </Note>
           <Meter share={team.won / team.played} />
         </View>
@@ -88,8 +96,8 @@ function Overview({ team, navigation }) {
         {!players.length && <Note>{t('No players are listed yet.')}</Note>}
         {delegates.length > 0 && (
           <Note>
-            {t('Delegate: {{list}}', {
-              list: delegates.map(delegate => delegate.fullName).join(', '),
+            {t('Delegate: {{names}}', {
+              names: delegates.map(delegate => delegate.fullName).join(', '),
             })}
           </Note>
         )}
@@ -122,7 +130,11 @@ export function TeamScreen({ navigation, route }) {
     <>
       <Overview team={read.data} navigation={navigation} />
       <TabStrip
-        options={next.overdue.length || state === 'overdue' ? [...STATES, OVERDUE] : STATES}
+        options={
+          next.overdue.length || state === 'overdue'
+            ? optionsFrom(STATES)
+            : optionsFrom(STATES, ['open', 'reported'])
+        }
         value={state}
         onChange={setState}
       />
@@ -130,7 +142,7 @@ export function TeamScreen({ navigation, route }) {
   );
   return (
     <Screen title={t('Team')} actions={<FavoriteStar teamId={id} />}>
-      <ReadList read={matches} headerRead={read} header={header} empty={EMPTY[state]}>
+      <ReadList read={matches} headerRead={read} header={header} empty={EMPTY[state]()}>
         {match => <MatchCard match={match} inCompetition />}
       </ReadList>
     </Screen>

@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { t, tn } from '@pelota/rules/language';
 import { StyleSheet, View, useWindowDimensions } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { FittedName } from '../../../components/player/FittedName';
@@ -46,8 +46,9 @@ function Step({ place, plinth, avatar, players, more }) {
       </View>
       {players.length > MOST_NAMED ? (
         <Text size={13} centred style={styles.crowd}>
-          {players.length}
-          {more && '+'} players level
+          {more
+            ? t('{{number}}+ players level', { number: players.length })
+            : t('{{number}} players level', { number: players.length })}
         </Text>
       ) : (
         <Names players={players} width={width} />
@@ -55,17 +56,19 @@ function Step({ place, plinth, avatar, players, more }) {
       <View
         role="img"
         accessible
-        aria-label={t('Place {{place}}, with {{points}} points', {
-          place,
-          points: players[0].points,
-        })}
+        aria-label={tn(
+          players[0].points,
+          'Place {{place}}, with {{count}} point',
+          'Place {{place}}, with {{count}} points|in a ranking',
+          { place },
+        )}
         style={[styles.plinth, first && styles.top, { height: plinth }]}
       >
         <Text size={first ? 32 : 20} weight="ExtraBold" tone={first ? 'onBrand' : 'bright'}>
           {place}
         </Text>
         <Text size={11} tone={first ? 'onBrand' : 'brand'}>
-          {t('{{points}} pts', { points: players[0].points })}
+          {t('{{points}} pts|in a ranking', { points: players[0].points })}
         </Text>
       </View>
     </View>

@@ -1,5 +1,4 @@
-import { ordinal, t } from '@pelota/rules/language';
-import { plural } from '@pelota/rules/text';
+import { ordinal, tn } from '@pelota/rules/language';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { Note, Text } from '../../../components/Text';
@@ -7,15 +6,19 @@ import { Touch } from '../../../components/Touch';
 import { corner, gap, layout, palette } from '../../../theme';
 
 function sourceLine({ won, winPoints, finish, placePoints }) {
-  const wins = plural(won, 'win');
   return finish
-    ? t('{{winPoints}} for {{wins}} · {{placePoints}} for finishing {{place}}', {
-        winPoints,
-        wins,
-        placePoints,
-        place: ordinal(finish),
-      })
-    : t('{{winPoints}} for {{wins}} · still being played', { winPoints, wins });
+    ? tn(
+        won,
+        '{{winPoints}} for {{count}} win · {{placePoints}} for finishing {{place}}',
+        '{{winPoints}} for {{count}} wins · {{placePoints}} for finishing {{place}}',
+        { winPoints, placePoints, place: ordinal(finish) },
+      )
+    : tn(
+        won,
+        '{{winPoints}} for {{count}} win · still being played',
+        '{{winPoints}} for {{count}} wins · still being played',
+        { winPoints },
+      );
 }
 
 /** Where a player's season points came from. Each line opens its competition. */

@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { marked, t, tn } from '@pelota/rules/language';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,24 +18,25 @@ import { Elsewhere } from './Elsewhere';
 import { Podium } from './Podium';
 import { RankingRow } from './RankingRow';
 
-const NOBODY_YET = {
+const nobodyYet = () => ({
   icon: 'podium',
-  title: 'No ranking yet',
-  line: 'Players appear here with their first signed match.',
-};
-const NOBODY_FOUND = {
+  title: t('No ranking yet'),
+  line: t('Players appear here with their first signed match.'),
+});
+const nobodyFound = () => ({
   icon: 'account-search-outline',
-  title: 'Nobody by that name',
-  line: 'Only players with a signed match in this ranking are listed.',
-};
+  title: t('Nobody by that name'),
+  line: t('Only players with a signed match in this ranking are listed.'),
+});
 
-const NOBODY_SAVED = {
+const nobodySaved = () => ({
   icon: 'cloud-off-outline',
-  title: 'Not among the saved players',
-  line: 'Search again when you have a signal.',
-};
-const SEASON_NOTE =
-  "Each competition gives points by its grade: for every match won and, once it is finished, for the first places. Players on the same points are parted by set difference, then points difference. Tap a player's points to see where they came from.";
+  title: t('Not among the saved players'),
+  line: t('Search again when you have a signal.'),
+});
+const SEASON_NOTE = marked(
+  "Each competition gives points by its grade: for every match won and, once it is finished, for the first places. Players on the same points are parted by set difference, then points difference. Tap a player's points to see where they came from.",
+);
 
 /** The last item of a search's list. */
 const ELSEWHERE = { userId: 'elsewhere' };
@@ -59,15 +60,18 @@ export function Ranking({ scope, competition, onScope }) {
                 competition.kind === 'individual' ? competition : {},
                 competition.kind === 'cup' || competition.stageCount > 1,
               )
-            : SEASON_NOTE}{' '}
-          A player counts their side's whole score in each match that they started or came on in.
+            : t(SEASON_NOTE)}{' '}
+          {t(
+            "A player counts their side's whole score in each match that they started or came on in.",
+          )}
         </Note>
       )}
       {unsearched > 0 && (
         <Note tone="caution">
-          {t(
-            'Only the players saved on this phone were searched. The ranking has {{unsearched}} more.',
-            { unsearched },
+          {tn(
+            unsearched,
+            'Only the players saved on this phone were searched. The ranking has {{count}} more.',
+            'Only the players saved on this phone were searched. The ranking has {{count}} more.',
           )}
         </Note>
       )}
@@ -93,7 +97,7 @@ export function Ranking({ scope, competition, onScope }) {
         read={showsElsewhere ? { ...read, data: [...read.data, ELSEWHERE] } : read}
         header={header}
         keyOf={row => row.userId}
-        empty={search ? (unsearched ? NOBODY_SAVED : NOBODY_FOUND) : NOBODY_YET}
+        empty={search ? (unsearched ? nobodySaved() : nobodyFound()) : nobodyYet()}
       >
         {row =>
           row === ELSEWHERE ? (

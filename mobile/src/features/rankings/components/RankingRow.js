@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { t, tn } from '@pelota/rules/language';
 import { signed } from '@pelota/rules/tableText';
 import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { memo, useState } from 'react';
@@ -23,9 +23,9 @@ function Parted({ row, format }) {
   if (row.tiebreak === 'level')
     return (
       <Note tone="faint">
-        {t('Shared place: set difference {{signed}}, points difference {{signed2}}', {
-          signed: signed(setDifference(row)),
-          signed2: signed(pointDifference(row)),
+        {t('Shared place: set difference {{sets}}, points difference {{points}}', {
+          sets: signed(setDifference(row)),
+          points: signed(pointDifference(row)),
         })}
       </Note>
     );
@@ -41,7 +41,7 @@ const Points = ({ points, chevron }) => (
     </Text>
     <View style={styles.unit}>
       <Text size={11} weight="Medium" tone="faint">
-        pts
+        {t('pts|in a ranking')}{' '}
       </Text>
       {chevron && <Icon name={chevron} size={14} tone="faint" />}
     </View>
@@ -66,15 +66,12 @@ export const RankingRow = memo(({ row, format, own, pinned }) => {
           </View>
           {wide && <Avatar name={row.name} />}
           <View style={styles.words}>
-            <Text kind="name">
-              {row.name}
-              {own && ' (you)'}
-            </Text>
+            <Text kind="name">{own ? t('{{name}} (you)', { name: row.name }) : row.name}</Text>
             {Boolean(row.clubName) && !pinned && <Note numberOfLines={1}>{row.clubName}</Note>}
             {!brief && (
               <View style={styles.record}>
                 <Note tone="bright">
-                  {t('{{won}} won, {{lost}} lost', { won: row.won, lost: row.lost })}
+                  {t('{{won}} won, {{lost}} lost|matches', { won: row.won, lost: row.lost })}
                 </Note>
                 <FormCircles form={row.form} size={17} />
               </View>
@@ -84,10 +81,14 @@ export const RankingRow = memo(({ row, format, own, pinned }) => {
         </ProfileLink>
         {row.sources?.length > 0 ? (
           <TouchPicture
-            label={t('Where the {{points}} points of {{name}} came from', {
-              points: row.points,
-              name: row.name,
-            })}
+            label={tn(
+              row.points,
+              'Where the {{count}} point of {{name}} came from',
+              'Where the {{count}} points of {{name}} came from|in a ranking',
+              {
+                name: row.name,
+              },
+            )}
             aria-expanded={open}
             style={styles.points}
             pictureStyle={layout.centre}

@@ -1,5 +1,5 @@
 import { holdsRole } from '@pelota/rules/accounts';
-import { t } from '@pelota/rules/language';
+import { messages, t } from '@pelota/rules/language';
 import { scopeTitle } from '@pelota/rules/seasonRanking';
 import { capitalise, compareNames } from '@pelota/rules/text';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -11,10 +11,23 @@ import { ReadList } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
 import { gap } from '../../../theme';
 import { useUser } from '../../../user/useUser';
-import { optionsOf } from '../../../utils/options';
 import { Ranking } from '../components/Ranking';
 import { listPlaces } from '../endpoints';
 import { narrow } from '../filters';
+import { categoryTitle } from '@pelota/rules/terms';
+
+const FACET_TITLES = messages({
+  season: 'Season',
+  category: 'Category',
+  discipline: 'Discipline',
+  gender: 'Gender',
+});
+const GENDER_TITLES = messages({ open: 'Open|gender', men: 'Men', women: 'Women', mixed: 'Mixed' });
+
+function choiceTitle(facet, value) {
+  if (facet === 'gender') return GENDER_TITLES[value];
+  return capitalise(facet === 'category' ? categoryTitle(value) : value);
+}
 
 export function RankingsScreen({ navigation, route }) {
   useNewResults();
@@ -58,8 +71,10 @@ export function RankingsScreen({ navigation, route }) {
           .map(facet => (
             <Filter
               key={facet}
-              name={capitalise(facet)}
-              options={optionsOf([...offered[facet]].sort(compareNames))}
+              name={FACET_TITLES[facet]}
+              options={[...offered[facet]]
+                .sort(compareNames)
+                .map(value => ({ value, title: choiceTitle(facet, value) }))}
               value={chosen[facet]}
               onChange={value => choose({ [facet]: value })}
             />

@@ -1,7 +1,6 @@
-import { t } from '@pelota/rules/language';
+import { t, tn } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { describeRuling } from '@pelota/rules/rulings';
-import { plural } from '@pelota/rules/text';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Note, Text } from '../../../components/Text';
@@ -22,8 +21,9 @@ export const footnotesOf = (rulings, teamId) =>
 /** What a row says of the rulings on its team, if there are any. */
 export function RulingMarks({ row: { withdrawn, deducted }, footnotes }) {
   const marks = [
-    withdrawn && t('Withdrawn'),
-    deducted > 0 && `${plural(deducted, 'point')} deducted`,
+    withdrawn && t('Withdrawn|team'),
+    deducted > 0 &&
+      tn(deducted, '{{count}} point deducted', '{{count}} points deducted|in a table'),
     footnotes && t('Ruling {{footnotes}}', { footnotes }),
   ].filter(Boolean);
   return marks.length ? <Note tone="caution">{marks.join(' · ')}</Note> : null;

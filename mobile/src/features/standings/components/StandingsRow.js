@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { headed, marked, t } from '@pelota/rules/language';
 import { signed } from '@pelota/rules/tableText';
 import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { memo, useState } from 'react';
@@ -16,30 +16,57 @@ import { useNarrow } from '../../../utils/useNarrow';
 import { tiebreakLine } from '../orderNote';
 import { RulingMarks } from './Footnotes';
 import { TieExplanation } from './TieExplanation';
+import { stageTitle } from '@pelota/rules/stageText';
 
 const COLUMNS = [
-  { head: 'P', word: 'played', width: 22, tone: 'bright', of: row => row.played },
-  { head: 'W', word: 'won', width: 22, tone: 'good', of: row => row.won },
-  { head: 'L', word: 'lost', width: 22, tone: 'bad', of: row => row.lost },
   {
-    head: 'SD',
-    word: 'set difference',
+    head: marked('P|played, in a table'),
+    spoken: number => t('played {{number}}|matches', { number }),
+    width: 22,
+    tone: 'bright',
+    of: row => row.played,
+  },
+  {
+    head: marked('W|won, in a table'),
+    spoken: number => t('won {{number}}|matches', { number }),
+    width: 22,
+    tone: 'good',
+    of: row => row.won,
+  },
+  {
+    head: marked('L|lost, in a table'),
+    spoken: number => t('lost {{number}}|matches', { number }),
+    width: 22,
+    tone: 'bad',
+    of: row => row.lost,
+  },
+  {
+    head: marked('SD|set difference, in a table'),
+    spoken: number => t('set difference {{number}}', { number }),
+    needsSets: true,
     width: 28,
     tone: 'muted',
     of: row => signed(setDifference(row)),
   },
   {
-    head: 'PD',
-    word: 'points difference',
+    head: marked('PD|points difference, in a table'),
+    spoken: number => t('points difference {{number}}|points scored', { number }),
     width: 35,
     tone: 'muted',
     of: row => signed(pointDifference(row)),
   },
-  { head: 'Pts', word: 'points', width: 29, tone: 'brand', kind: 'strong', of: row => row.points },
+  {
+    head: marked('Pts|points, in a table'),
+    spoken: number => t('points {{number}}|in a table', { number }),
+    width: 29,
+    tone: 'brand',
+    kind: 'strong',
+    of: row => row.points,
+  },
 ];
 
 const hasSets = ({ format }) => format.setsToWin > 1;
-const columnsOf = table => COLUMNS.filter(column => column.head !== 'SD' || hasSets(table));
+const columnsOf = table => COLUMNS.filter(column => !column.needsSets || hasSets(table));
 
 const cellStyle = ({ width }, narrow) =>
   narrow ? { flexGrow: width } : { width: width * textScale };
@@ -60,16 +87,18 @@ function Row({ row, table, prospect, footnotes, followed, onFollow, striped, nar
               {row.name}
             </Text>
             {prospect?.sure === 'qualified' && (
-              <Note tone="good">{t('Through to {{name}}', { name: prospect.stage.name })}</Note>
+              <Note tone="good">
+                {t('Through to {{stage}}', { stage: stageTitle(prospect.stage) })}
+              </Note>
             )}
             <RulingMarks row={row} footnotes={footnotes} />
           </ProfileLink>
         </View>
         <TouchPicture
-          label={t('{{name}}: place {{place}}, {{list}}', {
+          label={t('{{name}}: place {{place}}, {{figures}}', {
             name: row.name,
             place: row.place,
-            list: columns.map(column => `${column.word} ${column.of(row)}`).join(', '),
+            figures: columns.map(column => column.spoken(column.of(row))).join(', '),
           })}
           aria-expanded={open}
           pictureStyle={[styles.line, styles.figures]}
@@ -113,12 +142,12 @@ function Row({ row, table, prospect, footnotes, followed, onFollow, striped, nar
         <View style={styles.more}>
           <TieExplanation row={row} table={table} />
           <Facts
-            of={{
-              ...(hasSets(table) && { 'Sets won': row.setsWon, 'Sets lost': row.setsLost }),
+            of={headed({
+              ...(hasSets(table) && headed({ 'Sets won': row.setsWon, 'Sets lost': row.setsLost })),
               'Points for': row.pointsFor,
               'Points against': row.pointsAgainst,
               'Since the last round': row.movement ? describeMovement(row.movement) : null,
-            }}
+            })}
           />
           {onFollow && (
             <Button
@@ -149,7 +178,7 @@ function Head({ table, entrant, narrow }) {
       )}
       {columnsOf(table).map(column => (
         <Text key={column.head} kind="tag" tone="onBrand" centred style={cellStyle(column, narrow)}>
-          {column.head}
+          {t(column.head)}
         </Text>
       ))}
     </View>

@@ -15,11 +15,11 @@ import { useTable } from '../useTable';
 import { Footnotes, footnotesOf } from './Footnotes';
 import { StandingsRow } from './StandingsRow';
 
-const NOBODY = {
+const nobody = () => ({
   icon: 'format-list-numbered',
-  title: 'Nobody is entered yet',
-  line: 'The table appears with the first entrant.',
-};
+  title: t('Nobody is entered yet'),
+  line: t('The table appears with the first entrant.'),
+});
 
 const Awaited = ({ source }) => (
   <View style={styles.awaited}>
@@ -36,12 +36,12 @@ function linesOf(rows, stage, seats, marksOf) {
   if (!stage) {
     const isOn = rows.some(({ row }) => row.stillIn);
     const titleLine = ({ row, count }) => [
-      `title ${row.stillIn}`,
+      `title-${row.stillIn}`,
       <Section
         title={
           row.stillIn
-            ? t('Still in ({{total}})', { total: count })
-            : t('Out ({{total}})', { total: count })
+            ? t('Still in ({{number}})|teams in a cup', { number: count })
+            : t('Out ({{number}})|teams in a cup', { number: count })
         }
       />,
     ];
@@ -54,12 +54,12 @@ function linesOf(rows, stage, seats, marksOf) {
     const awaited = own.filter(seat => !seat.teamId && !seat.bye);
     return [
       ...(stage.seats.length > 1
-        ? [[`title ${group}`, <Section title={groupTitle(group)} />]]
+        ? [[`title-${group}`, <Section title={groupTitle(group)} />]]
         : []),
       ...rows.filter(({ row }) => row.group === group).map(rowLine),
-      ...awaited.map(({ source }, seat) => [`seat ${group} ${seat}`, <Awaited source={source} />]),
-      ...onwardLines(seats, group).map(line => [
-        `${group} ${line}`,
+      ...awaited.map(({ source }, seat) => [`seat-${group}-${seat}`, <Awaited source={source} />]),
+      ...onwardLines(seats, group).map((line, position) => [
+        `onward-${group}-${position}`,
         <Note tone="good" style={styles.onward}>
           {line}
         </Note>,
@@ -105,7 +105,7 @@ export function StandingsTab({ competition, stages, stage: shown, followedId, on
         )
       }
       footer={footer}
-      empty={NOBODY}
+      empty={nobody()}
     >
       {([, line]) => line}
     </ReadList>

@@ -1,6 +1,5 @@
-import { t } from '@pelota/rules/language';
+import { t, tn } from '@pelota/rules/language';
 import { explainTie } from '@pelota/rules/tableText';
-import { plural } from '@pelota/rules/text';
 import { StyleSheet, View } from 'react-native';
 import { Note, Text } from '../../../components/Text';
 import { corner, gap, layout, palette } from '../../../theme';
@@ -39,7 +38,9 @@ export function TieExplanation({ row, table }) {
   if (!ties.length) return null;
   return (
     <View style={styles.explanation}>
-      <Text kind="label">Level on {plural(row.points, 'point')}</Text>
+      <Text kind="label">
+        {tn(row.points, 'Level on {{count}} point', 'Level on {{count}} points|in a table')}
+      </Text>
       {ties.map((tie, index) => (
         <Tie key={index} tie={tie} teamId={row.teamId} table={table} />
       ))}
