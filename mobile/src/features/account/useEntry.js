@@ -1,8 +1,10 @@
-import { t } from '@pelota/rules/language';
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch } from 'react-redux';
 import { useWrite } from '../../api/hooks';
 import { signedIn, signedOut } from '../../state/signInSlice';
+
+// not-a-message
+export const AT_HOME = { routes: [{ name: 'Tabs' }] };
 
 /** A write that answers with a sign-in. `enter(body)` makes it the app's, and goes to Home. */
 export function useEntry(endpoint) {
@@ -15,7 +17,7 @@ export function useEntry(endpoint) {
     if (!signIn) return;
     dispatch(signedOut());
     dispatch(signedIn(signIn));
-    navigation.reset({ routes: [{ name: t('Tabs') }] });
+    navigation.reset(AT_HOME);
   }
   return { enter, busy, error };
 }

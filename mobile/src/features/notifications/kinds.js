@@ -1,5 +1,7 @@
+import { marked } from '@pelota/rules/language';
+
 export const NOTICE_KINDS = {
-  call_up: { title: 'Call-ups', icon: 'bullhorn' },
-  date_change: { title: 'Date changes', icon: 'calendar-sync' },
-  federation: { title: 'Federation matters', icon: 'bank' },
+  call_up: { title: marked('Call-ups'), icon: 'bullhorn' },
+  date_change: { title: marked('Date changes'), icon: 'calendar-sync' },
+  federation: { title: marked('Federation matters'), icon: 'bank' },
 };

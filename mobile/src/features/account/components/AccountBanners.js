@@ -6,6 +6,19 @@ import { Callout } from '../../../components/RowCard';
 import { showDay } from '../../../utils/dates';
 import { listLicenses } from '../../licenses/endpoints';
 
+const EXPIRING = {
+  player: day => t('Your player license expires on {{day}}.', { day }),
+  referee: day => t('Your referee license expires on {{day}}.', { day }),
+  delegate: day => t('Your delegate license expires on {{day}}.', { day }),
+  athlete: day => t('Your athlete license expires on {{day}}.', { day }),
+};
+const EXPIRED = {
+  player: day => t('Your player license expired on {{day}}.', { day }),
+  referee: day => t('Your referee license expired on {{day}}.', { day }),
+  delegate: day => t('Your delegate license expired on {{day}}.', { day }),
+  athlete: day => t('Your athlete license expired on {{day}}.', { day }),
+};
+
 /** What the user should know about their registration and their licenses. */
 export function AccountBanners({ user }) {
   const navigation = useNavigation();
@@ -43,7 +56,7 @@ export function AccountBanners({ user }) {
         tone="caution"
         icon="card-account-details"
         title={t('License renewal due')}
-        detail={`Your ${type} license ${status === 'expired' ? 'expired' : 'expires'} on ${showDay(expiresAt)}.`}
+        detail={(status === 'expired' ? EXPIRED : EXPIRING)[type](showDay(expiresAt))}
         onPress={openLicense}
       />
     ));

@@ -6,7 +6,7 @@ import { FormField } from '../../../components/FormField';
 
 export const emailRule = string()
   .trim()
-  .matches(EMAIL_PATTERN, 'Enter an e-mail address, such as name@example.org.');
+  .matches(EMAIL_PATTERN, () => t('Enter an e-mail address, such as name@example.org.'));
 
 export function EmailField(props) {
   return (

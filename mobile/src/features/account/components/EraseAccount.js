@@ -29,7 +29,7 @@ export function EraseAccount({ onErased }) {
       {asking && (
         <Dialog
           title={t('Erase your account?')}
-          line={ERASING_TERMS.join('\n\n')}
+          line={ERASING_TERMS.map(term => t(term)).join('\n\n')}
           confirm={{ kind: 'danger', title: t('Yes, erase it'), busy, onPress: erase }}
           onClose={() => setAsking(false)}
         />

@@ -1,5 +1,4 @@
-import { t } from '@pelota/rules/language';
-import { plural } from '@pelota/rules/text';
+import { t, tn } from '@pelota/rules/language';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button } from '../../../components/Button';
@@ -19,7 +18,11 @@ export function SignOut() {
     dispatch(signedOut());
   }
   const line = unsent
-    ? `This phone will keep ${plural(unsent, 'unsent report')} until you sign in again.`
+    ? tn(
+        unsent,
+        'This phone will keep {{count}} unsent report until you sign in again.',
+        'This phone will keep {{count}} unsent reports until you sign in again.',
+      )
     : t('You will need a new link, and a signal, to sign in again.');
   return (
     <>

@@ -1,3 +1,4 @@
+// not-a-message: the product's name is the same in every language.
 import { StyleSheet, View } from 'react-native';
 import { Ball } from '../../../components/Ball';
 import { Text } from '../../../components/Text';

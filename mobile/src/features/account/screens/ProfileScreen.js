@@ -1,5 +1,5 @@
 import { isStaff } from '@pelota/rules/accounts';
-import { t } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRead } from '../../../api/hooks';
@@ -25,6 +25,7 @@ import { EraseAccount } from '../components/EraseAccount';
 import { LanguageChoice } from '../components/LanguageChoice';
 import { PrivacyLink } from '../components/PrivacyLink';
 import { SignOut } from '../components/SignOut';
+import { ROLE_TITLES } from '@pelota/rules/terms';
 
 function Account({ user, navigation, onErased }) {
   const member = useIsMember();
@@ -39,7 +40,7 @@ function Account({ user, navigation, onErased }) {
             </Text>
             <View style={layout.wrap}>
               {user.roles.map(role => (
-                <Badge key={role} title={role} />
+                <Badge key={role} title={ROLE_TITLES[role]} />
               ))}
             </View>
           </View>
@@ -61,11 +62,11 @@ function Account({ user, navigation, onErased }) {
           <Section title={t('Personal data')}>
             <Card>
               <Facts
-                of={{
+                of={headed({
                   'E-mail': user.email,
                   'Date of birth': user.birthDate && showDay(user.birthDate),
                   Club: user.clubName,
-                }}
+                })}
               />
               <Note tone="faint">{t('To change these, ask the federation.')}</Note>
             </Card>

@@ -17,7 +17,7 @@ import { EmailField, emailRule } from '../components/EmailField';
 import { LinkSent, PastedLink } from '../components/LinkSent';
 import { Wordmark } from '../components/Wordmark';
 import { askForLink, verifyLink } from '../endpoints';
-import { useEntry } from '../useEntry';
+import { AT_HOME, useEntry } from '../useEntry';
 
 /** Signs in with the link that opened the app. */
 function OpenedLink({ token, onHome }) {
@@ -66,17 +66,12 @@ export function SignInScreen({ navigation, route }) {
   return (
     <Screen title={t('Sign in')}>
       <Page>
-        {Boolean(token) && (
-          <OpenedLink
-            token={token}
-            onHome={() => navigation.reset({ routes: [{ name: t('Tabs') }] })}
-          />
-        )}
+        {Boolean(token) && <OpenedLink token={token} onHome={() => navigation.reset(AT_HOME)} />}
         {link.done ? (
           <LinkSent
             line={t(
-              'If {{trim}} is registered, a link is on its way. It works once, for 15 minutes.',
-              { trim: form.getValues('email').trim() },
+              'If {{email}} is registered, a link is on its way. It works once, for 15 minutes.',
+              { email: form.getValues('email').trim() },
             )}
             onBack={link.reset}
           />

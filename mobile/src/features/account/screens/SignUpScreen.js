@@ -19,25 +19,25 @@ import { ReadPage } from '../../../components/ReadPage';
 import { Page, Screen } from '../../../components/Screen';
 import { Fault, Note } from '../../../components/Text';
 import { toDay } from '../../../utils/dates';
-import { optionsOf } from '../../../utils/options';
 import { byRule, useCheckedForm } from '../../../utils/useCheckedForm';
 import { EmailField, emailRule } from '../components/EmailField';
 import { LinkSent } from '../components/LinkSent';
 import { PrivacyLink } from '../components/PrivacyLink';
 import { listClubs, signUp } from '../endpoints';
+import { optionsFrom } from '../../options';
+import { ROLE_TITLES } from '@pelota/rules/terms';
 
 const RULES = {
   fullName: string()
     .trim()
-    .required('Enter your name.')
+    .required(() => t('Enter your name.'))
     .test(byRule(({ fullName }) => (fullName ? nameErrors(fullName) : {}))),
   email: emailRule,
   birthDate: string()
-    .required('Choose your date of birth.')
+    .required(() => t('Choose your date of birth.'))
     .test(byRule(({ birthDate }) => birthDateErrors(birthDate, toDay(new Date())))),
   clubId: string().test(byRule(signUpClubErrors)),
 };
-const NO_CLUB = { value: '', title: 'No club' };
 
 export function SignUpScreen() {
   const read = useList(listClubs, undefined, { whole: true });
@@ -57,8 +57,8 @@ export function SignUpScreen() {
       <Screen title={t('Sign up')}>
         <Page>
           <LinkSent
-            line={t('Open the link that we have sent to {{trim}} to finish signing up.', {
-              trim: form.getValues('email').trim(),
+            line={t('Open the link that we have sent to {{email}} to finish signing up.', {
+              email: form.getValues('email').trim(),
             })}
             onBack={reset}
           />
@@ -94,8 +94,8 @@ export function SignUpScreen() {
               form={form}
               name="role"
               as={ChoiceField}
-              label="I am a"
-              options={optionsOf(MEMBER_ROLES)}
+              label={t('I am a|before a choice of roles')}
+              options={optionsFrom(ROLE_TITLES, MEMBER_ROLES)}
             />
             <FormField
               form={form}
@@ -104,7 +104,7 @@ export function SignUpScreen() {
               label={t('Club')}
               icon="shield-outline"
               options={[
-                ...(needsClub ? [] : [NO_CLUB]),
+                ...(needsClub ? [] : [{ value: '', title: t('No club') }]),
                 ...clubs.map(({ id, name }) => ({ value: id, title: name })),
               ]}
               {...(!needsClub && { error: undefined })}

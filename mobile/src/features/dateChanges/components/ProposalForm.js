@@ -38,7 +38,7 @@ function Form({ match, onSent }) {
         form={form}
         name="comment"
         multiline
-        label={t('Comment')}
+        label={t('Comment|noun')}
         maxLength={LIMITS.comment}
       />
       <Fault>{error?.message}</Fault>

@@ -42,7 +42,9 @@ function Answer({ request: { id, mayAnswer, mayWithdraw }, write }) {
       <View style={layout.wrap}>
         {mayAnswer && <Button title={t('Accept')} {...act('accept')} />}
         {mayAnswer && <Button title={t('Reject')} kind="danger" {...act('reject')} />}
-        {mayWithdraw && <Button title={t('Withdraw')} kind="danger" {...act('withdraw')} />}
+        {mayWithdraw && (
+          <Button title={t('Withdraw|a request')} kind="danger" {...act('withdraw')} />
+        )}
         <Button title={t('Only comment')} kind="quiet" {...act('comments')} />
       </View>
     </>

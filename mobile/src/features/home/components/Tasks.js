@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { marked, t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
@@ -9,13 +9,21 @@ import { showTime } from '../../../utils/dates';
 import { useDeviceDrafts } from '../../reports/drafts/useDeviceDrafts';
 
 const KINDS = {
-  report: { title: 'Finish the report', icon: 'scoreboard', screen: 'Report' },
-  date_change: { title: 'Answer a date change', icon: 'calendar-sync', screen: 'DateChange' },
-  lineup: { title: 'Replace a starter who cannot come', icon: 'bullhorn', screen: 'MyMatch' },
-  call_up: { title: 'Confirm your call-up', icon: 'bullhorn', screen: 'MyMatch' },
-  survey: { title: 'Answer the survey', icon: 'calendar-question', screen: 'MyMatch' },
-  receipt: { title: 'Sign a receipt', icon: 'receipt-text', screen: 'Receipt' },
-  invoice: { title: 'Pay an invoice', icon: 'credit-card-outline', screen: 'Payments' },
+  report: { title: marked('Finish the report'), icon: 'scoreboard', screen: 'Report' },
+  date_change: {
+    title: marked('Answer a date change'),
+    icon: 'calendar-sync',
+    screen: 'DateChange',
+  },
+  lineup: {
+    title: marked('Replace a starter who cannot come'),
+    icon: 'bullhorn',
+    screen: 'MyMatch',
+  },
+  call_up: { title: marked('Confirm your call-up'), icon: 'bullhorn', screen: 'MyMatch' },
+  survey: { title: marked('Answer the survey'), icon: 'calendar-question', screen: 'MyMatch' },
+  receipt: { title: marked('Sign a receipt'), icon: 'receipt-text', screen: 'Receipt' },
+  invoice: { title: marked('Pay an invoice'), icon: 'credit-card-outline', screen: 'Payments' },
 };
 const SHOWN_AT_FIRST = 4;
 
@@ -40,7 +48,7 @@ export function Tasks({ tasks }) {
   if (!tasks && !all.length) return null;
 
   const link = all.length > SHOWN_AT_FIRST && {
-    title: expanded ? t('Show fewer') : t('Show all {{total}}', { total: all.length }),
+    title: expanded ? t('Show fewer') : t('Show all {{number}}|tasks', { number: all.length }),
     onPress: () => setExpanded(!expanded),
   };
   return (
@@ -54,7 +62,7 @@ export function Tasks({ tasks }) {
             <RowCard
               key={kind + subjectId}
               icon={icon}
-              title={title}
+              title={t(title)}
               detail={at ? `${subject} · ${showTime(at)}` : subject}
               onPress={() => navigation.navigate(screen, { id: subjectId })}
             />

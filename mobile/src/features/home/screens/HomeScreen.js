@@ -47,7 +47,7 @@ function HeaderKeys({ user, navigation }) {
       />
       {!narrow && (
         <Touch
-          label={t('{{initialsOf}}, your profile', { initialsOf: initialsOf(user.fullName) })}
+          label={t('{{initials}}, your profile', { initials: initialsOf(user.fullName) })}
           onPress={() => navigation.navigate('Profile')}
         >
           <Avatar name={user.fullName} size={THUMB} />
@@ -180,7 +180,9 @@ export function HomeScreen({ navigation }) {
   return (
     <Screen
       tab
-      title={user ? t('Hello, {{split}}', { split: user.fullName.split(' ')[0] }) : t('Welcome')}
+      title={
+        user ? t('Hello, {{firstName}}', { firstName: user.fullName.split(' ')[0] }) : t('Welcome')
+      }
       subtitle={federation?.name}
       actions={<HeaderKeys user={user} navigation={navigation} />}
     >

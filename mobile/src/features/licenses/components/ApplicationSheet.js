@@ -8,13 +8,15 @@ import { ReadPage } from '../../../components/ReadPage';
 import { Sheet } from '../../../components/Sheet';
 import { Fault } from '../../../components/Text';
 import { useUser } from '../../../user/useUser';
-import { optionsOf } from '../../../utils/options';
 import { useCheckedForm } from '../../../utils/useCheckedForm';
 import { applyForLicense, listCategories } from '../endpoints';
+import { optionsFrom } from '../../options';
+import { ROLE_TITLES, categoryTitle } from '@pelota/rules/terms';
+import { capitalise } from '@pelota/rules/text';
 
 const RULES = {
-  type: string().required('Choose a type.'),
-  category: string().required('Choose a category.'),
+  type: string().required(() => t('Choose a type.')),
+  category: string().required(() => t('Choose a category.')),
 };
 
 export function ApplicationSheet({ types, onClose }) {
@@ -34,14 +36,17 @@ export function ApplicationSheet({ types, onClose }) {
               name="type"
               as={ChoiceField}
               label={t('Type')}
-              options={optionsOf(types)}
+              options={optionsFrom(ROLE_TITLES, types)}
             />
             <FormField
               form={form}
               name="category"
               as={ChoiceField}
               label={t('Category')}
-              options={optionsOf(categories)}
+              options={categories.map(value => ({
+                value,
+                title: capitalise(categoryTitle(value)),
+              }))}
             />
             <Fault>{error?.message}</Fault>
             <Button

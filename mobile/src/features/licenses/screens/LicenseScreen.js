@@ -1,6 +1,5 @@
-import { t } from '@pelota/rules/language';
+import { headed, messages, t } from '@pelota/rules/language';
 import { LICENSE_TYPES, isRenewable, shownStatus } from '@pelota/rules/licenses';
-import { capitalise } from '@pelota/rules/text';
 import { useState } from 'react';
 import { useList, useWrite } from '../../../api/hooks';
 import { StatusBadge } from '../../../components/Badge';
@@ -14,6 +13,14 @@ import { useIsMember } from '../../../user/useUser';
 import { showDay } from '../../../utils/dates';
 import { ApplicationSheet } from '../components/ApplicationSheet';
 import { listLicenses, renewLicense } from '../endpoints';
+import { categoryTitle } from '@pelota/rules/terms';
+
+const TITLES = messages({
+  player: 'Player license',
+  referee: 'Referee license',
+  delegate: 'Delegate license',
+  athlete: 'Athlete license',
+});
 
 function LicenseCard({ license, navigation }) {
   const { id, type, status, number, category, season, expiresAt } = license;
@@ -22,17 +29,14 @@ function LicenseCard({ license, navigation }) {
   const renew = async () =>
     (await renewal.send({ id }))?.status === 'pending' && navigation.navigate('Payments');
   return (
-    <RowCard
-      title={t('{{capitalise}} license', { capitalise: capitalise(type) })}
-      trail={<StatusBadge status={shownStatus(license)} />}
-    >
+    <RowCard title={TITLES[type]} trail={<StatusBadge status={shownStatus(license)} />}>
       <Facts
-        of={{
+        of={headed({
           Number: number,
-          Category: category,
+          Category: categoryTitle(category),
           Season: season,
           Expiry: expiresAt && showDay(expiresAt),
-        }}
+        })}
       />
       {status === 'requested' && <Note>{t('The federation will review your application.')}</Note>}
       <Fault>{renewal.error?.message}</Fault>
@@ -73,7 +77,7 @@ export function LicenseScreen({ navigation }) {
         <Footer>
           <Button
             kind={read.data.length ? 'quiet' : 'main'}
-            title={read.data.length ? t('Apply for another') : t('Apply')}
+            title={read.data.length ? t('Apply for another') : t('Apply|for a license')}
             icon="plus"
             onPress={() => setApplying(true)}
           />

@@ -1,10 +1,11 @@
 import { t } from '@pelota/rules/language';
-import { capitalise } from '@pelota/rules/text';
 import { useNavigation } from '@react-navigation/native';
 import { PlayerRow } from '../../../components/player/PlayerRow';
 import { Section } from '../../../components/Section';
 import { Note } from '../../../components/Text';
 import { AnswerBadges } from './AnswerBadges';
+import { SLOT_TITLES } from '../slots';
+import { positionTitle } from '@pelota/rules/terms';
 
 /** A team's lineup and, for its delegate, each player's answers. */
 export function OwnTeam({ match, team: { teamId, name, delegated, lineup, players } }) {
@@ -23,7 +24,9 @@ export function OwnTeam({ match, team: { teamId, name, delegated, lineup, player
           <PlayerRow
             key={entry.userId}
             player={entry}
-            detail={[capitalise(entry.slot), entry.position].filter(Boolean).join(' · ')}
+            detail={[SLOT_TITLES[entry.slot], positionTitle(entry.position)]
+              .filter(Boolean)
+              .join(' · ')}
           />
         ))}
       </Section>

@@ -8,12 +8,12 @@ import { LeaveGuard } from '../../../components/LeaveGuard';
 import { byRule, useCheckedForm } from '../../../utils/useCheckedForm';
 
 const RULES = {
-  available: boolean().required('Choose yes or no.'),
+  available: boolean().required(() => t('Choose yes or no.')),
   reason: string().test(byRule(surveyErrors)),
 };
-const ANSWERS = [
-  { value: true, title: 'Yes' },
-  { value: false, title: 'No' },
+const answers = () => [
+  { value: true, title: t('Yes') },
+  { value: false, title: t('No') },
 ];
 
 export function SurveyForm({ survey, busy, onAnswer }) {
@@ -30,7 +30,7 @@ export function SurveyForm({ survey, busy, onAnswer }) {
         name="available"
         as={ChoiceField}
         label={t('Can you come to this match?')}
-        options={ANSWERS}
+        options={answers()}
       />
       {form.watch('available') === false && (
         <FormField

@@ -10,11 +10,17 @@ import { ReadPage } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
 import { Footer, Screen } from '../../../components/Screen';
 import { Fault, Note } from '../../../components/Text';
-import { optionsOf } from '../../../utils/options';
 import { AnswerBadges } from '../components/AnswerBadges';
 import { readMyMatch, saveLineup } from '../endpoints';
+import { optionsFrom } from '../../options';
+import { SLOT_TITLES } from '../slots';
+import { capitalise } from '@pelota/rules/text';
+import { positionTitle } from '@pelota/rules/terms';
 
-const SLOTS = [...optionsOf(LINEUP_SLOTS), { value: undefined, title: 'Out' }];
+const slotOptions = () => [
+  ...optionsFrom(SLOT_TITLES, LINEUP_SLOTS),
+  { value: undefined, title: t('Out|of the lineup') },
+];
 
 function PlayerPlace({ player, place = {}, positions, onChange }) {
   const labelled = options =>
@@ -28,14 +34,16 @@ function PlayerPlace({ player, place = {}, positions, onChange }) {
       <AnswerBadges {...player} />
       <ChoiceField
         label={t('Plays as')}
-        options={labelled(SLOTS)}
+        options={labelled(slotOptions())}
         value={place.slot}
         onChange={slot => onChange({ ...place, slot })}
       />
       {place.slot && positions.length > 0 && (
         <ChoiceField
           label={t('Position')}
-          options={labelled(optionsOf(positions))}
+          options={labelled(
+            positions.map(value => ({ value, title: capitalise(positionTitle(value)) })),
+          )}
           value={place.position}
           onChange={position =>
             onChange({ ...place, position: position === place.position ? '' : position })

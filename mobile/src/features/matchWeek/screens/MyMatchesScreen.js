@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { messages, t } from '@pelota/rules/language';
 import { useList } from '../../../api/hooks';
 import { TabStrip } from '../../../components/Choices';
 import { MatchCard } from '../../../components/match/MatchCard';
@@ -12,16 +12,14 @@ import { listAssignments } from '../../reports/endpoints';
 import { AnswerBadges } from '../components/AnswerBadges';
 import { ConfirmButton } from '../components/ConfirmButton';
 import { listMyMatches } from '../endpoints';
+import { optionsFrom } from '../../options';
 
-const PARTS = [
-  { value: 'upcoming', title: 'Upcoming' },
-  { value: 'signed', title: 'Signed reports' },
-];
-const EMPTY = {
+const PARTS = messages({ upcoming: 'Upcoming|matches', signed: 'Signed reports' });
+const noMatches = () => ({
   icon: 'calendar-blank-outline',
-  title: 'No assigned matches',
-  line: 'The matches of your teams appear here once the calendar is made.',
-};
+  title: t('No assigned matches'),
+  line: t('The matches of your teams appear here once the calendar is made.'),
+});
 
 export function MyMatchesScreen({ navigation, route }) {
   const read = useList(listMyMatches);
@@ -45,7 +43,7 @@ export function MyMatchesScreen({ navigation, route }) {
     <Screen tab title={t('My Matches')}>
       {hasSigned && (
         <TabStrip
-          options={PARTS}
+          options={optionsFrom(PARTS)}
           value={part}
           onChange={value => navigation.setParams({ part: value })}
         />
@@ -55,7 +53,12 @@ export function MyMatchesScreen({ navigation, route }) {
           {match => <AssignmentCard match={match} />}
         </ReadList>
       ) : (
-        <ReadList read={read} header={header} headerRead={!options.skip && delegated} empty={EMPTY}>
+        <ReadList
+          read={read}
+          header={header}
+          headerRead={!options.skip && delegated}
+          empty={noMatches()}
+        >
           {match => (
             <MatchCard
               match={match}

@@ -51,7 +51,7 @@ export function NotificationSettings({ userId }) {
               key={kind}
               role="switch"
               aria-checked={on}
-              label={title}
+              label={t(title)}
               style={layout.row}
               onPress={() =>
                 dispatch(
@@ -63,7 +63,7 @@ export function NotificationSettings({ userId }) {
               }
             >
               <Text kind="name" style={layout.fill}>
-                {title}
+                {t(title)}
               </Text>
               <Icon
                 name={on ? 'toggle-switch' : 'toggle-switch-off-outline'}

@@ -1,6 +1,5 @@
 import { messages, t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
-import { capitalise } from '@pelota/rules/text';
 import { useList } from '../../../api/hooks';
 import { EmptyState } from '../../../components/EmptyState';
 import { ReadPage } from '../../../components/ReadPage';
@@ -12,11 +11,12 @@ import { showDay } from '../../../utils/dates';
 import { PayButton } from '../components/PayButton';
 import { listInvoices } from '../endpoints';
 
+const HEADINGS = messages({ pending: 'Pending|invoices', paid: 'Paid|invoices' });
 const NONE = messages({ pending: 'Nothing to pay.', paid: 'Nothing has been paid yet.' });
 
 function Invoices({ status, invoices, refetch }) {
   return (
-    <Section title={capitalise(status)} testID={`${status}-invoices`}>
+    <Section title={HEADINGS[status]} testID={`${status}-invoices`}>
       {!invoices.length && <Note>{NONE[status]}</Note>}
       {invoices.map(invoice => (
         <RowCard

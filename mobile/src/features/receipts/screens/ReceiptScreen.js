@@ -1,6 +1,5 @@
-import { t } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
-import { capitalise } from '@pelota/rules/text';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useRead, useWrite } from '../../../api/hooks';
@@ -36,7 +35,7 @@ function Signing({ receipt }) {
   const { send, busy, error } = useWrite(signReceipt);
   return (
     <Footer>
-      <Button title={t('Sign')} icon="draw-pen" onPress={() => setOpen(true)} />
+      <Button title={t('Sign|verb')} icon="draw-pen" onPress={() => setOpen(true)} />
       {open && (
         <SigningSheet
           statement={statementOf(receipt)}
@@ -64,13 +63,14 @@ export function ReceiptScreen({ route }) {
               <StatusBadge status={receipt.status} />
             </View>
             <Facts
-              of={{
-                'Issued by': receipt.clubName ?? capitalise(receipt.issuer),
+              of={headed({
+                'Issued by':
+                  receipt.clubName ?? (receipt.issuer === 'club' ? t('Club') : t('Federation')),
                 'Issued on': showDay(receipt.issuedAt),
                 Match: receipt.matchTitle,
                 'Signed on': receipt.signedAt && showTime(receipt.signedAt),
                 'Names filled in on': receipt.filledInAt && showDay(receipt.filledInAt),
-              }}
+              })}
             />
             {receipt.signatureImage && <SignatureImage svg={receipt.signatureImage} />}
           </Card>

@@ -1,10 +1,9 @@
-import { t } from '@pelota/rules/language';
+import { spellDate, t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
 import { endOfMonth } from 'date-fns/endOfMonth';
-import { format } from 'date-fns/format';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { startOfMonth } from 'date-fns/startOfMonth';
 import { useState } from 'react';
@@ -23,12 +22,17 @@ import { useAvailability } from '../useAvailability';
 const daysOf = week => Array.from({ length: 7 }, (_, index) => addDays(week, index));
 
 function Day({ date, available, assigned, onToggle }) {
+  const day = spellDate(date, 'd MMMM');
   const past = toDay(date) < toDay(new Date());
   return (
     <Touch
       role="switch"
       aria-checked={available}
-      label={`Available on ${format(date, 'd MMMM')}${assigned ? ', a match day' : ''}`}
+      label={
+        assigned
+          ? t('Available on {{day}}, a match day', { day })
+          : t('Available on {{day}}', { day })
+      }
       disabled={past}
       style={[styles.day, !past && (available ? styles.free : styles.away)]}
       onPress={onToggle}
@@ -85,7 +89,7 @@ export function AvailabilityCalendar() {
               onPress={() => setMonth(addMonths(month, -1))}
             />
             <Text kind="heading" centred style={layout.fill}>
-              {format(month, 'MMMM yyyy')}
+              {spellDate(month, 'MMMM yyyy')}
             </Text>
             <IconButton
               icon="chevron-right"
@@ -97,7 +101,7 @@ export function AvailabilityCalendar() {
             <View aria-hidden style={styles.week}>
               {weeks[0].map(day => (
                 <Text key={day} size={12} tone="muted" centred style={styles.weekday}>
-                  {format(day, 'EEE')}
+                  {spellDate(day, 'EEE')}
                 </Text>
               ))}
             </View>
@@ -119,8 +123,8 @@ export function AvailabilityCalendar() {
             <Dialog
               title={t('You have a match that day')}
               line={t(
-                '{{list}}. The federation will see that you cannot come. You stay its referee until they name another.',
-                { list: matchesOn(doubted).map(matchTitle).join(', ') },
+                '{{matches}}. The federation will see that you cannot come. You stay its referee until they name another.',
+                { matches: matchesOn(doubted).map(matchTitle).join(', ') },
               )}
               confirm={{
                 kind: 'danger',
