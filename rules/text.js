@@ -34,6 +34,4 @@ export const sortKey = name => fold(name).replace(/\d+/g, digits => digits.padSt
 /** Orders names as people expect: "Harri 2" comes before "Harri 10". */
 export const compareNames = (a, b) => compareText(sortKey(a), sortKey(b));
 
-export const plural = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
-
 export const capitalise = text => text[0].toUpperCase() + text.slice(1);

@@ -52,7 +52,7 @@ export async function buildApp({
     clock,
     linkMailer,
     userOfToken,
-    routes: ROUTES,
+
     remember: publicMemory(db),
     canWrite: writeProbe(db, app.log),
   };

@@ -43,7 +43,6 @@ function SignOut() {
   const forget = () => dispatch(tokenChanged(''));
   return (
     <button
-      // not-a-message
       className="outline secondary"
       onClick={() => send('POST /auth/sign-out').then(forget, forget)}
     >

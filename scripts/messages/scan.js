@@ -35,7 +35,7 @@ const LOOKS_ENGLISH =
 /** Text for programs and their makers. */
 const CODE_CALLS =
   /^(navigate|push|replace|popTo|Error|StartError|warn|error|select|selectFrom|\w+Join|orderBy|where|header)$/;
-const CODE_FIELDS = /^(route|summary|screen|Authorization|fontFamily|weight|testID)$/;
+const CODE_FIELDS = /^(route|summary|screen|Authorization|className|fontFamily|weight|testID)$/;
 const CODE_TEXT = /^(GET|POST|PUT|PATCH|DELETE|Bearer) /;
 const EXCUSE = 'not-a-message';
 

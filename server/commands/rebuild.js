@@ -1,5 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
-import { plural } from '@pelota/rules/text';
+import { tn } from '@pelota/rules/language';
 import { assertDatabase, openDatabase } from '../db/open.js';
 import { LOCK_RETRY_MS } from '../db/sqlite.js';
 import { rebuildAll } from '../features/competitions/facts/rebuild.js';
@@ -21,7 +21,7 @@ export default {
     for (const line of differences) console.log(line);
     console.log(
       differences.length
-        ? `Mended ${plural(differences.length, 'difference')}.`
+        ? tn(differences.length, 'Mended {{count}} difference.', 'Mended {{count}} differences.')
         : 'No differences: every table agrees with the signed reports.',
     );
   },

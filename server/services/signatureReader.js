@@ -1,3 +1,4 @@
+import { marked, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import {
   NOT_A_SIGNATURE,
@@ -9,7 +10,6 @@ import {
 import { XMLParser } from 'fast-xml-parser';
 import { invalid } from '../http/errors.js';
 import * as s from '../http/schema.js';
-import { marked, t } from '@pelota/rules/language';
 
 export const signatureField = s.text(LIMITS.signatureCharacters);
 
@@ -37,7 +37,7 @@ function parseSvg(image) {
 /** The image rewritten from its viewBox and lines alone. Anything but a real signature gets 422. */
 export function readSignature(image) {
   const svg = parseSvg(image);
-  if (!svg?.path) throw refuse(NOT_A_SIGNATURE);
+  if (!svg?.path) throw refuse(t(NOT_A_SIGNATURE));
 
   const viewBox = String(svg['@viewBox'])
     .split(/[\s,]+/)
@@ -50,6 +50,6 @@ export function readSignature(image) {
   const paths = strokes.map(commands =>
     commands.map(({ letter, numbers }) => `${letter} ${numbers.join(' ')}`).join(' '),
   );
-  if (!isRealSignature({ viewBox, paths })) throw refuse(NOT_A_SIGNATURE);
+  if (!isRealSignature({ viewBox, paths })) throw refuse(t(NOT_A_SIGNATURE));
   return signatureSvg({ viewBox, paths });
 }

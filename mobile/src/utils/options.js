@@ -1,5 +1,3 @@
-import { capitalise } from '@pelota/rules/text';
-
-/** Options for a choice among words, each titled by its own word. */
-export const optionsOf = values =>
-  values.map(value => ({ value, title: capitalise(String(value)) }));
+/** Options for a choice, from a table of titles. Call it while drawing, so that it follows the language. */
+export const optionsFrom = (titles, values = Object.keys(titles)) =>
+  values.map(value => ({ value, title: titles[value] }));

@@ -114,10 +114,7 @@ export function Matches() {
         {week => <Days {...week} onRefusal={setRefusal} />}
       </Loaded>
       {refusal && (
-        <div
-          // not-a-message
-          className="bar pinned"
-        >
+        <div className="bar pinned">
           <p role="alert">
             <strong>
               {t('The referee of {{match}} was not changed.', { match: matchTitle(refusal.match) })}

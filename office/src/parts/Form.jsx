@@ -53,12 +53,7 @@ export function Form({ initial, submit, button, onCancel, children }) {
         {refusal && !isSubmitting && <p role="alert">{refusal}</p>}
         <div className="actions">
           {onCancel && (
-            <button
-              type="button"
-              // not-a-message
-              className="outline secondary"
-              onClick={onCancel}
-            >
+            <button type="button" className="outline secondary" onClick={onCancel}>
               {t('Cancel')}
             </button>
           )}

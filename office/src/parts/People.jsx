@@ -61,10 +61,7 @@ export function People({ name, label, memberRole, one, optional }) {
           onChange={event => setTyped(event.target.value)}
         />
       </label>
-      <div
-        // not-a-message
-        className="actions chosen"
-      >
+      <div className="actions chosen">
         {typed && search && (
           <Loaded read={read}>
             {found =>

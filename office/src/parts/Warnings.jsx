@@ -3,14 +3,7 @@ import { useList } from '../api.js';
 
 /** Sentences about what looks wrong but stops nothing. */
 export const Warnings = ({ lines }) =>
-  lines.length > 0 && (
-    <small
-      // not-a-message
-      className="warning lines"
-    >
-      {lines.join('\n')}
-    </small>
-  );
+  lines.length > 0 && <small className="warning lines">{lines.join('\n')}</small>;
 
 /** What the server at `url` has against a form's values, once they are `ready`. */
 export function AskedWarnings({ url, params, ready }) {

@@ -68,10 +68,7 @@ function SurvivorChoice({ member }) {
         />
       </label>
       {typed && search && (
-        <div
-          // not-a-message
-          className="actions chosen"
-        >
+        <div className="actions chosen">
           <Loaded read={read}>{offer}</Loaded>
         </div>
       )}

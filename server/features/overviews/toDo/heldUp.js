@@ -36,6 +36,7 @@ export async function listHeldUp(db) {
             competitionName,
             fromStageId: from.id,
             stageName: seat.stage.name,
+            stageKey: seat.stage.stageKey,
           });
       }
     }

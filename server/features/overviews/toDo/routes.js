@@ -41,6 +41,7 @@ export default [
         competitionName: s.string,
         fromStageId: s.string,
         stageName: s.string,
+        stageKey: s.maybeString,
       }),
     ),
     handler: async ({ db }) => wholeList(await listHeldUp(db)),

@@ -6,6 +6,7 @@ import {
 } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
+import { ROLE_TITLES } from '@pelota/rules/terms';
 import { subYears } from 'date-fns/subYears';
 import { string } from 'yup';
 import { useList, useWrite } from '../../../api/hooks';
@@ -19,13 +20,12 @@ import { ReadPage } from '../../../components/ReadPage';
 import { Page, Screen } from '../../../components/Screen';
 import { Fault, Note } from '../../../components/Text';
 import { toDay } from '../../../utils/dates';
+import { optionsFrom } from '../../../utils/options';
 import { byRule, useCheckedForm } from '../../../utils/useCheckedForm';
 import { EmailField, emailRule } from '../components/EmailField';
 import { LinkSent } from '../components/LinkSent';
 import { PrivacyLink } from '../components/PrivacyLink';
 import { listClubs, signUp } from '../endpoints';
-import { optionsFrom } from '../../options';
-import { ROLE_TITLES } from '@pelota/rules/terms';
 
 const RULES = {
   fullName: string()

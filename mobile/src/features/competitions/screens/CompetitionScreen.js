@@ -1,4 +1,5 @@
 import { messages, t } from '@pelota/rules/language';
+import { stageTitle } from '@pelota/rules/stageText';
 import { StyleSheet } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
 import { useKeptPlace, useNewResults } from '../../../api/live';
@@ -7,6 +8,7 @@ import { ReadPage, readTogether } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
 import { ShareButton } from '../../../components/ShareButton';
 import { gap } from '../../../theme';
+import { optionsFrom } from '../../../utils/options';
 import { BracketTab } from '../../cups/components/BracketTab';
 import { RankingsTab } from '../../rankings/components/Ranking';
 import { StandingsTab } from '../../standings/components/StandingsTab';
@@ -14,8 +16,6 @@ import { listStages } from '../../standings/endpoints';
 import { ResultsTab } from '../components/ResultsTab';
 import { readCompetition } from '../endpoints';
 import { describeCompetition } from '../kinds';
-import { stageTitle } from '@pelota/rules/stageText';
-import { optionsFrom } from '../../options';
 
 const TABS = {
   standings: StandingsTab,

@@ -1,4 +1,6 @@
 import { t } from '@pelota/rules/language';
+import { ROLE_TITLES, categoryTitle } from '@pelota/rules/terms';
+import { capitalise } from '@pelota/rules/text';
 import { string } from 'yup';
 import { useList, useWrite } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
@@ -8,11 +10,9 @@ import { ReadPage } from '../../../components/ReadPage';
 import { Sheet } from '../../../components/Sheet';
 import { Fault } from '../../../components/Text';
 import { useUser } from '../../../user/useUser';
+import { optionsFrom } from '../../../utils/options';
 import { useCheckedForm } from '../../../utils/useCheckedForm';
 import { applyForLicense, listCategories } from '../endpoints';
-import { optionsFrom } from '../../options';
-import { ROLE_TITLES, categoryTitle } from '@pelota/rules/terms';
-import { capitalise } from '@pelota/rules/text';
 
 const RULES = {
   type: string().required(() => t('Choose a type.')),

@@ -1,5 +1,7 @@
 import { t } from '@pelota/rules/language';
 import { LINEUP_SLOTS, lineupErrors } from '@pelota/rules/matchWeek';
+import { positionTitle } from '@pelota/rules/terms';
+import { capitalise } from '@pelota/rules/text';
 import { useEffect, useState } from 'react';
 import { useRead, useWrite } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
@@ -10,12 +12,10 @@ import { ReadPage } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
 import { Footer, Screen } from '../../../components/Screen';
 import { Fault, Note } from '../../../components/Text';
+import { optionsFrom } from '../../../utils/options';
 import { AnswerBadges } from '../components/AnswerBadges';
 import { readMyMatch, saveLineup } from '../endpoints';
-import { optionsFrom } from '../../options';
 import { SLOT_TITLES } from '../slots';
-import { capitalise } from '@pelota/rules/text';
-import { positionTitle } from '@pelota/rules/terms';
 
 const slotOptions = () => [
   ...optionsFrom(SLOT_TITLES, LINEUP_SLOTS),

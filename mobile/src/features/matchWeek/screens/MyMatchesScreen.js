@@ -6,13 +6,13 @@ import { ReadList } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { useUser } from '../../../user/useUser';
+import { optionsFrom } from '../../../utils/options';
 import { AssignmentCard, useAssignments } from '../../reports/components/Assignments';
 import { mayOfficiate } from '../../reports/drafts/DraftSyncProvider';
 import { listAssignments } from '../../reports/endpoints';
 import { AnswerBadges } from '../components/AnswerBadges';
 import { ConfirmButton } from '../components/ConfirmButton';
 import { listMyMatches } from '../endpoints';
-import { optionsFrom } from '../../options';
 
 const PARTS = messages({ upcoming: 'Upcoming|matches', signed: 'Signed reports' });
 const noMatches = () => ({

@@ -15,13 +15,13 @@ import { Section } from '../../../components/Section';
 import { Note, Text } from '../../../components/Text';
 import { FormCircles } from '../../../components/Trend';
 import { gap, layout } from '../../../theme';
+import { optionsFrom } from '../../../utils/options';
 import { useNarrow } from '../../../utils/useNarrow';
 import { listMatches } from '../../matches/endpoints';
 import { FavoriteStar } from '../components/FavoriteStar';
 import { Figures } from '../components/Figures';
 import { readTeam } from '../endpoints';
 import { useNextMatches } from '../useNextMatches';
-import { optionsFrom } from '../../options';
 
 const STATES = messages({ open: 'Next matches', reported: 'Results', overdue: 'No result yet' });
 const EMPTY = {

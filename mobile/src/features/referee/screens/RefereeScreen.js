@@ -1,9 +1,9 @@
-import { t } from '@pelota/rules/language';
+import { messages, t } from '@pelota/rules/language';
 import { useList } from '../../../api/hooks';
 import { TabStrip } from '../../../components/Choices';
 import { ReadList } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
-import { optionsOf } from '../../../utils/options';
+import { optionsFrom } from '../../../utils/options';
 import { ReceiptList } from '../../receipts/components/ReceiptList';
 import { AssignmentCard, useAssignments } from '../../reports/components/Assignments';
 import { listAssignments } from '../../reports/endpoints';
@@ -44,13 +44,20 @@ const PARTS = {
   receipts: ReceiptList,
 };
 
+const PART_TITLES = messages({
+  assigned: 'Assigned|matches, a tab',
+  signed: 'Signed|reports, a tab',
+  availability: 'Availability',
+  receipts: 'Receipts',
+});
+
 export function RefereeScreen({ navigation, route }) {
   const part = Object.keys(PARTS).includes(route.params?.part) ? route.params.part : 'assigned';
   const Part = PARTS[part];
   return (
     <Screen tab title={t('Referee')}>
       <TabStrip
-        options={optionsOf(Object.keys(PARTS))}
+        options={optionsFrom(PART_TITLES)}
         value={part}
         onChange={value => navigation.setParams({ part: value })}
       />
