@@ -17,11 +17,18 @@ async function missingFrom([font, text]) {
   return [...text].filter(each => width(each, `${font}, serif`) === width(each, 'serif'));
 }
 
-test("a new visitor's first table takes under 570 KB, with its icons and the letters of any name", async t => {
+test("a new visitor's first table takes under 570 KB, with its own language, its icons and the letters of any name", async t => {
   const { phone, bytes } = await firstTable(t);
   assert.ok(bytes < 570000, `${bytes} bytes`);
-  await phone.tap('Back');
-  await phone.sees('Welcome');
+  const fetched = await phone.page.evaluate(() =>
+    performance.getEntriesByType('resource').map(({ name }) => name),
+  );
+  assert.deepEqual(
+    [...new Set(fetched.flatMap(name => name.match(/assets\/(\w\w)-.*json$/)?.[1] ?? []))],
+    ['fr'],
+  );
+  await phone.tap('Retour');
+  await phone.sees('Bienvenue');
   const icons = (await phone.page.textContent('body')).match(/\p{Private_Use}/gu);
   const tabs = await phone.page.getByRole('tab').allTextContents();
   assert.deepEqual(
@@ -66,4 +73,18 @@ test('an open tab takes up a new build, but not while it would lose typed text',
   assert.equal(await phone.field('E-mail address').inputValue(), 'ane@');
   await phone.tap('Back');
   await page.waitForFunction(() => document.title === 'Newer');
+});
+
+test('a browser keeps its language with no signal, and can change it once it has shown the choice', async t => {
+  const { phone } = await firstTable(t, { locale: 'es-MX' });
+  await phone.go('/profile');
+  await phone.sees('Idioma');
+  await phone.page.waitForLoadState('networkidle');
+  await phone.context.setOffline(true);
+  await phone.page.reload();
+  await phone.tap(/^Idioma/, 'Euskara');
+  await phone.sees('Hizkuntza');
+  await phone.page.reload();
+  await phone.sees('Hizkuntza');
+  assert.equal(await phone.page.getAttribute('html', 'lang'), 'eu');
 });

@@ -3,11 +3,11 @@ import { freePort } from '../../server/testing/freePort.js';
 import { phoneShop } from './scene.js';
 
 /** A new visitor opens a league's table. `bytes` is all that the server sent, until the app would work offline. */
-export async function firstTable(t) {
+export async function firstTable(t, device = { locale: 'fr' }) {
   const f = await openLeague(t, { port: await freePort() });
   const sockets = [];
   f.app.server.on('connection', socket => sockets.push(socket));
-  const phone = await (await phoneShop(t, f.url))();
+  const phone = await (await phoneShop(t, f.url))(device);
   await phone.go(`/competitions/${f.league.id}`);
   await phone.sees('Haizpe');
   await phone.page.waitForFunction(() => navigator.serviceWorker.controller);

@@ -1,50 +1,53 @@
 // Every screen of the app, as the demo's people reach it.
 import { line } from './phone.js';
+import { speaker } from './words.js';
 
-const openCard = (phone, name) =>
-  phone
-    .control(name)
-    .first()
-    .tap({ position: { x: 120, y: 8 } });
+// A step names a control by its English message, and a list adds what may come around that.
+const starting = message => [message, ['^', '']];
+const within = (message, before = '') => [message, [before, '']];
 
-async function enterAs(phone, role) {
+async function enterAs({ phone, tap, sees }, role) {
   await phone.go('/sign-in');
-  await phone.tap(new RegExp(`^${role}`));
-  await phone.sees(/^Hello/);
+  await tap(starting(role));
+  await sees('Hello, {{firstName}}');
 }
 
-async function guest(phone, visit) {
+async function guest({ phone, visit, tapFirst }) {
   await phone.go();
   await visit('home-guest');
-  await visit('news', 'All news');
+  await visit('matches-by-day', 'All matches');
+  await visit('news', 'Back', 'All news');
   await visit('news-item', /^Frontón Aldapa reopens/);
   await visit('profile-guest', 'Back', 'Back', 'Profile');
-  await visit('sign-in', 'Sign in');
-  await visit('sign-up', /Sign up$/, 'Sign up');
+  await visit('language', starting('Language'));
+  await visit('sign-in', 'Close', 'Sign in');
+  await visit('sign-up', 'New here? Sign up', 'Sign up');
   await phone.go('/competitions');
   await visit('competitions');
-  await visit('standings', /^Frontenis First/, /^Torreluna: place/);
+  await visit('standings', /^Frontenis First/, /^Torreluna\s?:/);
   await visit('team', 'Aldapa');
   await visit('results', 'Back', 'Results');
-  await openCard(phone, /: won by/);
+  await tapFirst(within('won by {{name}}', ': '));
   await visit('match');
   await visit('bracket-finished', 'Back', 'Back', /^Winter Singles/);
   await visit('groups', 'Back', /^Cuatro y Medio/);
-  await visit('tie-explained', /^Aitor Larrañaga: place/);
+  await visit('tie-explained', /^Aitor Larrañaga\s?:/);
   await visit('bracket-awaited', 'Finals');
 }
 
-async function player(phone, visit) {
-  await enterAs(phone, 'Player');
+async function player(guide) {
+  const { phone, visit, sees, said } = guide;
+  await enterAs(guide, 'Player');
   await visit('home-player');
-  await visit('notifications', /^Notifications/);
+  await visit('notifications', starting('Notifications'));
+  await visit('favorites', 'Back', 'All favorites');
   await visit('my-matches', 'Back', 'My Matches');
   await visit('bracket', 'Competitions', /^Federation Cup/);
   await visit('bracket-followed', 'Follow a team', 'Ferrer / Benlloch');
-  await visit('bracket-list', /^Show as a list/);
-  await visit('rankings', 'Back', /^Player rankings/, /^Discipline/, 'Mano');
+  await visit('bracket-list', 'Show as a list, round by round');
+  await visit('rankings', 'Back', starting('Player rankings'), starting('Discipline'), 'Mano');
   await phone
-    .control(/\(you\)/)
+    .control(said(within('{{name}} (you)')))
     .first()
     .tap();
   await visit('player');
@@ -52,36 +55,38 @@ async function player(phone, visit) {
   await visit('license', 'License');
   await visit('payments', 'Renew');
   await visit('payment-page', 'Pay');
-  await phone.page.frameLocator('iframe').getByText('Pretend to pay').tap();
-  await phone.sees('Nothing to pay.');
+  await phone.page.frameLocator('iframe').getByText(said('Pretend to pay')).tap();
+  await sees('Nothing to pay.');
   await visit('certificate', 'Back', 'Download certificate');
   await visit('sign-out', 'Back', 'Back', 'Sign out');
-  await visit('my-match', 'Cancel', 'Home', /^Confirm your call-up/, 'No', 'Send answer');
+  await visit('my-match', 'Cancel', 'Home', starting('Confirm your call-up'), 'No', 'Send answer');
 }
 
-async function delegate(phone, visit) {
-  await enterAs(phone, 'Delegate');
-  await visit('date-change', /^Answer a date change/);
-  await phone.tap('Reject');
-  await phone.sees('Rejected');
+async function delegate(guide) {
+  const { visit, tap, sees, tapFirst } = guide;
+  await enterAs(guide, 'Delegate');
+  await visit('date-change', starting('Answer a date change'));
+  await tap('Reject');
+  await sees('Rejected');
   await visit('date-proposal', 'Propose a new date');
-  await phone.tap('Back', 'My Matches');
-  await openCard(phone, /^Zubiondo v Aldapa/);
+  await tap('Back', 'My Matches');
+  await tapFirst(/^Zubiondo . Aldapa/);
   await visit('my-match-delegate');
   await visit('lineup', 'Edit lineup');
-  await enterAs(phone, 'Newcomer');
+  await enterAs(guide, 'Newcomer');
   await visit('home-newcomer');
-  await visit('application', /^Pending validation/, 'Apply');
+  await visit('application', starting('Pending validation'), 'Apply');
 }
 
-async function referee(phone, visit) {
-  await enterAs(phone, 'Referee');
+async function referee(guide) {
+  const { phone, visit, tap, sees } = guide;
+  await enterAs(guide, 'Referee');
   await visit('home-referee');
   await visit('assigned', 'Referee');
   await visit('availability', 'Availability');
   await visit('receipts', 'Receipts');
-  await visit('receipt', /Issued$/i);
-  await phone.tap('Back', 'Home', 'Start report');
+  await visit('receipt', ['Issued', ['', '$']]);
+  await tap('Back', 'Home', 'Start report');
   for (let point = 1; point <= 20; point++)
     await phone
       .control(/^\+1 /)
@@ -89,26 +94,47 @@ async function referee(phone, visit) {
       .tap();
   await visit('scoreboard');
   await visit('substitution', 'Substitute');
-  await visit('stand-ins', /^Coming on/);
+  await visit('stand-ins', starting('Coming on'));
   await visit('full-report', 'Close', 'Close', 'Full report');
   await visit('missing', 'Sign');
-  await visit('summary', /^One side must win/, 'Retirement', 'Aldapa', 'Sign');
+  await visit(
+    'summary',
+    starting('One side must win {{count}} sets.'),
+    'Retirement',
+    'Aldapa',
+    'Sign',
+  );
   await visit('pad', 'Add my signature');
   await phone.draw(line([30, 40], [200, 150]));
   await visit('confirmation', 'Continue');
-  await phone.tap('Confirm and sign');
-  await phone.sees('Signed and recorded');
+  await tap('Confirm and sign');
+  await sees('Signed and recorded');
   await visit('signed');
 }
 
 /** Calls `look(name)` on each screen, once it has loaded. */
-export async function tour(phone, look) {
-  async function visit(name, ...taps) {
-    await phone.tap(...taps);
-    await phone.page.waitForTimeout(300);
-    await phone.page.getByRole('heading').first().waitFor();
-    await phone.page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
-    await look(name);
-  }
-  for (const part of [guest, player, delegate, referee]) await part(phone, visit);
+export async function tour(phone, look, language = 'en') {
+  const say = speaker(language);
+  const said = step =>
+    step instanceof RegExp ? step : say(...(Array.isArray(step) ? step : [step]));
+  const tap = (...steps) => phone.tap(...steps.map(said));
+  const guide = {
+    phone,
+    said,
+    tap,
+    tapFirst: step =>
+      phone
+        .control(said(step))
+        .first()
+        .tap({ position: { x: 120, y: 8 } }),
+    sees: step => phone.sees(said(step)),
+    async visit(name, ...steps) {
+      await tap(...steps);
+      await phone.page.waitForTimeout(300);
+      await phone.page.getByRole('heading').first().waitFor();
+      await phone.page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
+      await look(name);
+    },
+  };
+  for (const part of [guest, player, delegate, referee]) await part(guide);
 }

@@ -1,0 +1,55 @@
+import fs from 'node:fs';
+import { readCatalogue } from '../../scripts/messages/scan.js';
+
+const CHAPTERS = new URL('../../server/demo/chapters/', import.meta.url);
+const DEMO_NAME = 'Valdeora Pelota Federation';
+const ENGLISH_DATES =
+  'mon tue wed thu fri sat sun jan feb apr aug dec january february march april june july';
+
+const english = key => key.split('|')[0];
+const wordsIn = text =>
+  text
+    .toLowerCase()
+    .replace(/{{\w+}}/g, ' ')
+    .match(/\p{L}{3,}/gu) ?? [];
+
+/** Gives `said(message, [before, after])`: a pattern for an English message as a language has it, with any values. */
+export function speaker(language) {
+  const entries = language === 'en' ? [] : Object.entries(readCatalogue(language));
+  return (message, [before, after] = ['^', '$']) => {
+    const senses = entries.filter(([key]) => english(key) === message).map(([, text]) => text);
+    const patterns = (senses.length ? senses : [message]).map(text =>
+      text
+        .replace(/[.*+?^$()|[\]\\]/g, '\\$&')
+        .replace(/\s/g, '\\s')
+        .replace(/['"/]/g, '.')
+        .replace(/{{\w+}}/g, '.*'),
+    );
+    return new RegExp(`${before}(?:${patterns.join('|')})${after}`, 'i');
+  };
+}
+
+/** Gives a function that finds the English words in a text, other than in what the demo's people typed. */
+export function englishFinder(language) {
+  const catalogue = readCatalogue(language);
+  const own = new Set(Object.values(catalogue).flatMap(wordsIn));
+  const foreign = new Set(
+    [ENGLISH_DATES, ...Object.keys(catalogue).map(english)]
+      .flatMap(wordsIn)
+      .filter(word => !own.has(word)),
+  );
+  const typed = fs
+    .readdirSync(CHAPTERS)
+    .flatMap(file => [
+      ...fs.readFileSync(new URL(file, CHAPTERS), 'utf8').matchAll(/(['"`])(\p{Lu}.*?)\1/gu),
+    ])
+    .flatMap(([, , text]) => text.split(/\\n|\${.*?}/))
+    .filter(text => text.trim().includes(' '))
+    .sort((a, b) => b.length - a.length);
+  return text =>
+    wordsIn(
+      [...typed, DEMO_NAME]
+        .reduce((rest, each) => rest.replaceAll(each, ''), text)
+        .replace(/\S+@\S+/g, ''),
+    ).filter(word => foreign.has(word));
+}
