@@ -104,7 +104,9 @@ export function Select({ name, label, optional, options, none }) {
           onChange={({ target }) => field.onChange(options[target.selectedIndex - 1]?.[0] ?? null)}
           {...frame}
         >
-          <option value="">{none ?? (optional ? t('None') : t('Choose'))}</option>
+          <option value="">
+            {none ?? (optional ? t('None|in a list of choices') : t('Choose'))}
+          </option>
           {options.map(([value, title]) => (
             <option key={value} value={value}>
               {title}

@@ -26,7 +26,7 @@ function Tiebreaks() {
     <label key={index}>
       {t('Tiebreak {{number}}', { number: index + 1 })}
       <select value={chosen} onChange={({ target }) => choose(index, target.value)}>
-        <option value="">{t('None')}</option>
+        <option value="">{t('None|in a list of choices')}</option>
         {Object.keys(TIEBREAKS).map(name => (
           <option key={name} value={name}>
             {capitalise(tiebreakWords(name))}

@@ -1,7 +1,7 @@
 // not-a-message: these words are read, and never shown.
 // How clubs word their lists, in English, Spanish, French, Basque and Valencian.
-import { fold } from '@pelota/rules/text';
 import { LANGUAGES, inLanguage } from '@pelota/rules/language';
+import { fold } from '@pelota/rules/text';
 import { COLUMNS, columnTitle } from './columns.js';
 
 const FILLERS = new Set('of the and de del la el y e i du des et eta'.split(' '));
@@ -71,7 +71,7 @@ let templateHeadings;
 export function columnOf(heading) {
   const key = keyOf(heading);
   templateHeadings ??= readTemplates();
-  return templateHeadings.get(key) ?? HEADINGS.find(([, pattern]) => pattern.test(key))?.[0];
+  return HEADINGS.find(([, pattern]) => pattern.test(key))?.[0] ?? templateHeadings.get(key);
 }
 
 const ROLES = Object.entries({

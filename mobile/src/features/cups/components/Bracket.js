@@ -1,4 +1,5 @@
 import { t } from '@pelota/rules/language';
+import { shortRoundTitle } from '@pelota/rules/stageText';
 import { compareNames } from '@pelota/rules/text';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -18,7 +19,6 @@ import { matchesOf, playsIn } from '../geometry';
 import { useBracketView } from '../useBracketView';
 import { BracketCanvas } from './BracketCanvas';
 import { asMatch } from './TieCard';
-import { shortRoundTitle } from '@pelota/rules/stageText';
 
 function TeamFollower({ teams, ownId, followedId, onFollow }) {
   const [choosing, setChoosing] = useState(false);
@@ -103,7 +103,7 @@ export function Bracket({ read, myTeamIds, followedId, onFollow }) {
     <>
       {cup.rounds.length > 1 && (
         <PillStrip
-          label={t('Round')}
+          label={t('Round|of a knockout')}
           options={cup.rounds.map((each, value) => ({ value, title: shortRoundTitle(each) }))}
           value={round}
           onChange={view.showRound}
