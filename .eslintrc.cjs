@@ -63,7 +63,15 @@ module.exports = {
       env: { node: true },
     },
     {
-      files: ['office/**', 'mobile/web/**', '*.web.js', 'scripts/**', 'e2e/**', 'bench/**'],
+      files: [
+        'office/**',
+        'mobile/web/**',
+        '*.web.js',
+        'rules/languages/browser.js',
+        'scripts/**',
+        'e2e/**',
+        'bench/**',
+      ],
       env: { browser: true },
     },
     {

@@ -24,7 +24,7 @@ test("a new visitor's first table takes under 570 KB, with its own language, its
     performance.getEntriesByType('resource').map(({ name }) => name),
   );
   assert.deepEqual(
-    [...new Set(fetched.flatMap(name => name.match(/assets\/(\w\w)-.*json$/)?.[1] ?? []))],
+    [...new Set(fetched.flatMap(name => name.match(/language-(\w\w)-/)?.[1] ?? []))],
     ['fr'],
   );
   await phone.tap('Retour');

@@ -64,7 +64,7 @@ test(
             async name => faults.push(...(await inspect(phone.page, `${kind}/${name}`, check))),
             screen.locale,
           );
-          assert.deepEqual(faults, []);
+          assert.ok(!faults.length, faults.join('\n'));
         }),
       ),
     ),
@@ -106,6 +106,6 @@ for (const locale of ['en', 'es']) {
       await office.page.waitForTimeout(300);
       faults.push(...(await inspect(office.page, `office-${locale}/${index}`, check)));
     }
-    assert.deepEqual(faults, []);
+    assert.ok(!faults.length, faults.join('\n'));
   });
 }

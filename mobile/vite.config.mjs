@@ -51,9 +51,11 @@ export default defineConfig({
       injectRegister: false,
       workbox: {
         globPatterns: ['**/*.{js,css,html,woff2,svg}'],
+        globIgnores: ['**/language-*'],
+        inlineWorkboxRuntime: true,
         maximumFileSizeToCacheInBytes: 4e6,
         importScripts: ['notificationTaps.js'],
-        runtimeCaching: [{ urlPattern: /\/app\/assets\/.*\.json$/, handler: 'CacheFirst' }],
+        runtimeCaching: [{ urlPattern: /\/assets\/language-/, handler: 'CacheFirst' }],
         clientsClaim: true,
         skipWaiting: true,
       },

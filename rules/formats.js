@@ -25,7 +25,7 @@ const preset = (name, discipline, [setsToWin, pointsPerSet, decidingSetPoints], 
   format: { discipline, setsToWin, pointsPerSet, decidingSetPoints, winBy: 1, ...sides },
 });
 
-// not-a-message: a discipline is stored, and shown as it is spelt.
+// not-a-message: a discipline is stored by this name.
 export const PRESETS = [
   preset(marked('Mano, traditional, pairs'), 'Mano', [1, 22, 22], PAIRS),
   preset(marked('Mano, traditional, singles'), 'Mano', [1, 22, 22], SINGLES),

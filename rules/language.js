@@ -2,10 +2,6 @@
 // Every word that people read passes through here. A message's key is its English: see docs/languages.md.
 
 import { format } from 'date-fns/format';
-import { ca } from 'date-fns/locale/ca';
-import { es } from 'date-fns/locale/es';
-import { eu } from 'date-fns/locale/eu';
-import { fr } from 'date-fns/locale/fr';
 import { createInstance } from 'i18next';
 
 /** Each by its own name. */
@@ -28,12 +24,15 @@ i18n.init({
   interpolation: { escapeValue: false },
 });
 
-const DATE_LOCALES = { ca, es, eu, fr };
+const dateLocales = {};
 let readerLanguage = () => 'en';
 let fixed = null;
 
-export const addCatalogue = (language, catalogue) =>
+/** `dates` is the language's date-fns locale. */
+export function addCatalogue(language, catalogue, dates = dateLocales[language]) {
   i18n.addResourceBundle(language, 'translation', catalogue);
+  dateLocales[language] = dates;
+}
 
 export const hasCatalogue = language =>
   language === 'en' || i18n.hasResourceBundle(language, 'translation');
@@ -106,4 +105,4 @@ export const ordinal = count =>
 
 /** A date in a date-fns pattern, which each catalogue spells its own way. */
 export const spellDate = (date, pattern) =>
-  format(date, t(`${pattern}|date pattern`), { locale: DATE_LOCALES[currentLanguage()] });
+  format(date, t(`${pattern}|date pattern`), { locale: dateLocales[currentLanguage()] });

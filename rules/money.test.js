@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { LANGUAGES, inLanguage } from './language.js';
+
 import './languages/all.js';
 import { parseEuros, showEuros } from './money.js';
 

@@ -3,9 +3,9 @@
 // their season's row, and has its `winPoints` and `placePoints`.
 import { marked, t } from './language.js';
 import { FORM_LENGTH, sumTotals } from './table.js';
+import { categoryTitle, disciplineTitle } from './terms.js';
 import { compareNames, compareText } from './text.js';
 import { pointDifference, setDifference } from './tiebreaks.js';
-import { categoryTitle } from './terms.js';
 
 export const GENDERS = ['open', 'men', 'women', 'mixed'];
 
@@ -17,7 +17,7 @@ export const scopeKey = record => FACETS.map(facet => record[facet]).join('\n');
 /** "Mano · Senior · Women · 2027". An open one names no gender. */
 export const scopeTitle = ({ discipline, category, gender, season }) =>
   [
-    discipline,
+    disciplineTitle(discipline),
     categoryTitle(category),
     { men: t('Men'), women: t('Women'), mixed: t('Mixed') }[gender],
     season,

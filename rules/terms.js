@@ -1,6 +1,7 @@
 // The words for values that the app, the office and the PDFs all show.
 import { USUAL_CATEGORIES } from './formats.js';
 import { marked, messages, t } from './language.js';
+import { fold } from './text.js';
 
 /** Roles, and the types of license. */
 export const ROLE_TITLES = messages({
@@ -28,7 +29,7 @@ const POSITIONS = new Map([
 ]);
 const CATEGORIES = [marked('Senior'), marked('Veteran')];
 
-/** The usual categories and positions are translated. Any other stays as it was typed. */
+/** The usual categories, positions and disciplines are translated. Any other stays as it was typed. */
 export function categoryTitle(name) {
   if (CATEGORIES.includes(name)) return t(name);
   return USUAL_CATEGORIES.includes(name) ? t('Under-{{age}}', { age: name.split('-')[1] }) : name;
@@ -39,3 +40,10 @@ export const positionTitle = name => (POSITIONS.has(name) ? t(POSITIONS.get(name
 /** The stored name of a position, from its title in the reader's language. */
 export const positionNamed = title =>
   [...POSITIONS.keys()].find(name => positionTitle(name) === title) ?? title;
+
+const DISCIPLINES = [marked('Mano'), marked('Frontenis')];
+
+export const disciplineTitle = name => (DISCIPLINES.includes(name) ? t(name) : name);
+
+export const disciplineNamed = title =>
+  DISCIPLINES.find(name => fold(t(name)) === fold(title)) ?? title;

@@ -75,27 +75,34 @@ export function webFontsWithIcons(folder) {
   ];
 }
 
-/** The module "virtual:catalogues": by language, the address of a file of the messages that these sources use. */
+/** The module "virtual:catalogues": by language, the address of a module with its dates and the messages that these sources use. */
 export function catalogues(sources) {
   const id = 'virtual:catalogues';
+  let keys;
   return {
     name: 'catalogues',
-    resolveId: source => (source === id ? `\0${id}` : null),
+    resolveId: source => (source.startsWith(id) ? `\0${source}` : null),
     load(source) {
-      if (source !== `\0${id}`) return null;
-      const { keys } = scan(sources);
+      const [name, language] = source.split('/');
+      if (name !== `\0${id}`) return null;
+      if (language) {
+        keys ??= scan(sources).keys;
+        const used = Object.entries(readCatalogue(language)).filter(([entry]) =>
+          keys.has(keyOfEntry(entry)),
+        );
+        return `export { ${language} as dates } from 'date-fns/locale/${language}';
+          export const catalogue = ${JSON.stringify(Object.fromEntries(used))};`;
+      }
       const addresses = Object.keys(LANGUAGES)
-        .filter(language => language !== 'en')
-        .map(language => {
-          const used = Object.entries(readCatalogue(language)).filter(([entry]) =>
-            keys.has(keyOfEntry(entry)),
-          );
+        .filter(code => code !== 'en')
+        .map(code => {
           const file = this.emitFile({
-            type: 'asset',
-            name: `${language}.json`,
-            source: JSON.stringify(Object.fromEntries(used)),
+            type: 'chunk',
+            id: `${id}/${code}`,
+            name: `language-${code}`,
+            preserveSignature: 'strict',
           });
-          return `${language}: import.meta.ROLLUP_FILE_URL_${file}`;
+          return `${code}: import.meta.ROLLUP_FILE_URL_${file}`;
         });
       return `export default {${addresses}};`;
     },

@@ -86,8 +86,8 @@ export class Phone {
     await send('touchEnd');
   }
 
-  draw(stroke) {
-    return this.touch(this.page.getByRole('img', { name: 'Signature pad' }), stroke);
+  draw(stroke, name = 'Signature pad') {
+    return this.touch(this.page.getByRole('img', { name }), stroke);
   }
 
   async signAndConfirm() {

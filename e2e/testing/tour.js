@@ -24,14 +24,14 @@ async function guest({ phone, visit, tapFirst }) {
   await visit('sign-up', 'New here? Sign up', 'Sign up');
   await phone.go('/competitions');
   await visit('competitions');
-  await visit('standings', /^Frontenis First/, /^Torreluna\s?:/);
+  await visit('standings', /^Frontenis First/, /^Torreluna\s?[:.]/);
   await visit('team', 'Aldapa');
   await visit('results', 'Back', 'Results');
   await tapFirst(within('won by {{name}}', ': '));
   await visit('match');
   await visit('bracket-finished', 'Back', 'Back', /^Winter Singles/);
   await visit('groups', 'Back', /^Cuatro y Medio/);
-  await visit('tie-explained', /^Aitor Larrañaga\s?:/);
+  await visit('tie-explained', /^Aitor Larrañaga\s?[:.]/);
   await visit('bracket-awaited', 'Finals');
 }
 
@@ -79,7 +79,7 @@ async function delegate(guide) {
 }
 
 async function referee(guide) {
-  const { phone, visit, tap, sees } = guide;
+  const { phone, said, visit, tap, sees } = guide;
   await enterAs(guide, 'Referee');
   await visit('home-referee');
   await visit('assigned', 'Referee');
@@ -105,7 +105,7 @@ async function referee(guide) {
     'Sign',
   );
   await visit('pad', 'Add my signature');
-  await phone.draw(line([30, 40], [200, 150]));
+  await phone.draw(line([30, 40], [200, 150]), said('Signature pad'));
   await visit('confirmation', 'Continue');
   await tap('Confirm and sign');
   await sees('Signed and recorded');

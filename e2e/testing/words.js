@@ -1,4 +1,5 @@
 import fs from 'node:fs';
+import { LANGUAGES, inLanguage, spellDate } from '@pelota/rules/language';
 import { readCatalogue } from '../../scripts/messages/scan.js';
 
 const CHAPTERS = new URL('../../server/demo/chapters/', import.meta.url);
@@ -32,7 +33,12 @@ export function speaker(language) {
 /** Gives a function that finds the English words in a text, other than in what the demo's people typed. */
 export function englishFinder(language) {
   const catalogue = readCatalogue(language);
-  const own = new Set(Object.values(catalogue).flatMap(wordsIn));
+  const dates = Array.from({ length: 12 }, (_, month) =>
+    inLanguage(language, () => spellDate(new Date(2027, month, month + 1), 'EEE MMM MMMM')),
+  );
+  const own = new Set(
+    [...Object.values(catalogue), ...Object.values(LANGUAGES), ...dates].flatMap(wordsIn),
+  );
   const foreign = new Set(
     [ENGLISH_DATES, ...Object.keys(catalogue).map(english)]
       .flatMap(wordsIn)
@@ -41,7 +47,7 @@ export function englishFinder(language) {
   const typed = fs
     .readdirSync(CHAPTERS)
     .flatMap(file => [
-      ...fs.readFileSync(new URL(file, CHAPTERS), 'utf8').matchAll(/(['"`])(\p{Lu}.*?)\1/gu),
+      ...fs.readFileSync(new URL(file, CHAPTERS), 'utf8').matchAll(/(['"`])([\p{Lu}$].*?)\1/gu),
     ])
     .flatMap(([, , text]) => text.split(/\\n|\${.*?}/))
     .filter(text => text.trim().includes(' '))

@@ -1,7 +1,7 @@
+import { t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
 import { capitalise } from '@pelota/rules/text';
 import { Refusal, conflict, invalid, notFound } from './errors.js';
-import { t } from '@pelota/rules/language';
 
 const MOST_FIELDS = 20;
 

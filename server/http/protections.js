@@ -1,13 +1,21 @@
 import { IncomingMessage, ServerResponse } from 'node:http';
 import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import { tn } from '@pelota/rules/language';
 import helmet from 'helmet';
 import { LRUCache } from 'lru-cache';
 import { bearerToken } from './access.js';
 import { Refusal } from './errors.js';
-import { tn } from '@pelota/rules/language';
 
 const WINDOW_MS = 60000;
 const MOST_CALLERS = 20000;
+
+/** A build's scripts, styles and fonts. The other security headers speak of pages, and would only add weight. */
+const ASSET = /^\/(app|office)\/assets\/[\w.-]+\.(js|css|woff2)$/;
+const ASSET_HEADERS = [
+  'x-content-type-options',
+  'cross-origin-resource-policy',
+  'strict-transport-security',
+];
 
 /** Lets a page that holds no script and acts for nobody be shown in the app's payment frame. */
 export function allowFraming(reply) {
@@ -58,8 +66,11 @@ function callerFinder({ db, clock, userOfToken }) {
 /** Security headers and the limit on calls from one caller. */
 export async function protect(app, services) {
   const headers = securityHeaders(services.settings);
-  app.addHook('onRequest', (_, reply, done) => {
-    reply.headers(headers);
+  const ofAssets = Object.fromEntries(
+    Object.entries(headers).filter(([name]) => ASSET_HEADERS.includes(name)),
+  );
+  app.addHook('onRequest', ({ url }, reply, done) => {
+    reply.headers(ASSET.test(url) ? ofAssets : headers);
     done();
   });
   await app.register(rateLimit, {

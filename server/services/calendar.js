@@ -1,9 +1,9 @@
 import { TZDate, tz } from '@date-fns/tz';
+import { spellDate } from '@pelota/rules/language';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfDay } from 'date-fns/startOfDay';
-import { spellDate } from '@pelota/rules/language';
 
 /** The federation's calendar day at an instant. */
 export const dayIn = (timeZone, instant) => format(new TZDate(instant, timeZone), 'yyyy-MM-dd');

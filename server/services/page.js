@@ -1,5 +1,5 @@
-import escapeHtml from 'escape-html';
 import { currentLanguage } from '@pelota/rules/language';
+import escapeHtml from 'escape-html';
 
 class Markup {
   constructor(text) {

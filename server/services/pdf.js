@@ -1,8 +1,8 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import { inLanguage, t } from '@pelota/rules/language';
 import { storedSignature } from '@pelota/rules/signature';
 import { breakable } from './breakable.js';
-import { inLanguage, t } from '@pelota/rules/language';
 
 // The app's own typeface lacks letters that members' names may have, such as Cyrillic ones.
 const font = name => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);

@@ -1,9 +1,9 @@
+import { messages } from '@pelota/rules/language';
+import { LICENSE_STATUS_TITLES } from '@pelota/rules/terms';
 import { StyleSheet, View } from 'react-native';
 import { corner, gap, layout, tint } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { messages } from '@pelota/rules/language';
-import { LICENSE_STATUS_TITLES } from '@pelota/rules/terms';
 
 export function Badge({ title, icon, tone = 'brand' }) {
   return (

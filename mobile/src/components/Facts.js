@@ -1,7 +1,7 @@
+import { t } from '@pelota/rules/language';
 import { StyleSheet, View } from 'react-native';
 import { gap, layout } from '../theme';
 import { Text } from './Text';
-import { t } from '@pelota/rules/language';
 
 /** Labels beside their values, from `headed({Label: value})`. An empty value is left out. */
 export function Facts({ of }) {

@@ -1,10 +1,10 @@
+import { t } from '@pelota/rules/language';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touch } from '../components/Touch';
 import { corner, gap, palette } from '../theme';
-import { t } from '@pelota/rules/language';
 
 function TabKey({ title, icon, active, onPress }) {
   const lift = useAnimatedStyle(() => ({

@@ -1,4 +1,5 @@
 import { TEAM_ROLES } from '@pelota/rules/accounts';
+import { marked } from '@pelota/rules/language';
 import { ProfileScreen } from '../features/account/screens/ProfileScreen';
 import { SignInScreen } from '../features/account/screens/SignInScreen';
 import { SignUpScreen } from '../features/account/screens/SignUpScreen';
@@ -26,7 +27,6 @@ import { RefereeScreen } from '../features/referee/screens/RefereeScreen';
 import { ReportPdfScreen } from '../features/reports/screens/ReportPdfScreen';
 import { ReportScreen } from '../features/reports/screens/ReportScreen';
 import { ReportSigningScreen } from '../features/reports/screens/ReportSigningScreen';
-import { marked } from '@pelota/rules/language';
 
 // not-a-message: a route's name.
 export const TABS_ROUTE = 'Tabs';

@@ -1,6 +1,6 @@
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
-import { Linking, Platform } from 'react-native';
 import { t } from '@pelota/rules/language';
+import { Linking, Platform } from 'react-native';
 
 const CHANNEL = { id: 'federation', importance: AndroidImportance.HIGH };
 

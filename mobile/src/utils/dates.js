@@ -1,9 +1,9 @@
+import { spellDate, t } from '@pelota/rules/language';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { isToday } from 'date-fns/isToday';
 import { isTomorrow } from 'date-fns/isTomorrow';
 import { parseISO } from 'date-fns/parseISO';
-import { spellDate, t } from '@pelota/rules/language';
 
 /** The calendar day that the device shows for a Date. It never passes through UTC. */
 export const toDay = date => format(date, 'yyyy-MM-dd');

@@ -2,7 +2,7 @@ import { PRESETS, USUAL_CATEGORIES } from '@pelota/rules/formats';
 import { headed, t } from '@pelota/rules/language';
 import { DEFAULT_RANKING } from '@pelota/rules/seasonRanking';
 import { DEFAULT_TABLE } from '@pelota/rules/tableRules';
-import { KIND_TITLES, categoryTitle } from '@pelota/rules/terms';
+import { KIND_TITLES, categoryTitle, disciplineTitle } from '@pelota/rules/terms';
 import { Link, useNavigate } from 'react-router';
 import { Select } from '../parts/fields.jsx';
 import { Action } from '../parts/Form.jsx';
@@ -16,7 +16,7 @@ const COLUMNS = headed({
   Kind: row => KIND_TITLES[row.kind],
   Season: 'season',
   Category: row => categoryTitle(row.category),
-  Discipline: row => row.format.discipline,
+  Discipline: row => disciplineTitle(row.format.discipline),
   Gender: row => GENDER_TITLES[row.gender],
   Entrants: 'teamCount',
   'Played|matches': row =>

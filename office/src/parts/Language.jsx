@@ -1,14 +1,6 @@
-import {
-  LANGUAGES,
-  addCatalogue,
-  bestLanguage,
-  followLanguage,
-  hasCatalogue,
-  t,
-} from '@pelota/rules/language';
-import axios from 'axios';
+import { LANGUAGES, bestLanguage, followLanguage, t } from '@pelota/rules/language';
+import { loadCatalogue } from '@pelota/rules/languages/browser';
 import { createContext, useContext, useEffect, useState } from 'react';
-import ADDRESSES from 'virtual:catalogues';
 
 const STORED_AS = 'office-language';
 const Choice = createContext();
@@ -18,10 +10,7 @@ export function LanguageGate({ children }) {
   const [state, setState] = useState({});
   async function choose(chosen) {
     const language = bestLanguage([chosen, ...navigator.languages]);
-    const reply =
-      !hasCatalogue(language) && (await axios.get(ADDRESSES[language]).catch(() => null));
-    if (reply) addCatalogue(language, reply.data);
-    if (!hasCatalogue(language))
+    if (!(await loadCatalogue(language)))
       return setState(before => ({ language: 'en', chosen: '', ...before, failed: true }));
     followLanguage(() => language);
     localStorage.setItem(STORED_AS, chosen);

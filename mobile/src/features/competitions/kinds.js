@@ -1,5 +1,5 @@
-import { scopeTitle } from '@pelota/rules/seasonRanking';
 import { marked } from '@pelota/rules/language';
+import { scopeTitle } from '@pelota/rules/seasonRanking';
 
 export const KINDS = {
   league: { title: marked('Leagues'), icon: 'trophy' },

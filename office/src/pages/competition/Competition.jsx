@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { KIND_TITLES, categoryTitle } from '@pelota/rules/terms';
+import { KIND_TITLES, categoryTitle, disciplineTitle } from '@pelota/rules/terms';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useParams } from 'react-router';
 import { Input, Whole } from '../../parts/fields.jsx';
@@ -69,7 +69,8 @@ function Details({ competition, teams, stages }) {
   return (
     <Part page title={name} actions={actions}>
       <p className="quiet">
-        {KIND_TITLES[kind]} · {format.discipline} · {categoryTitle(category)} · {season} ·{' '}
+        {KIND_TITLES[kind]} · {disciplineTitle(format.discipline)} · {categoryTitle(category)} ·{' '}
+        {season} ·{' '}
         <a href={`/app/competitions/${id}`} target="_blank" rel="noreferrer">
           {t('See it in the app')}
         </a>

@@ -1,6 +1,12 @@
 import { PRESETS, presetFormat } from '@pelota/rules/formats';
 import { t } from '@pelota/rules/language';
-import { categoryTitle, positionNamed, positionTitle } from '@pelota/rules/terms';
+import {
+  categoryTitle,
+  disciplineNamed,
+  disciplineTitle,
+  positionNamed,
+  positionTitle,
+} from '@pelota/rules/terms';
 import { useFormContext } from 'react-hook-form';
 import { useList } from '../../api.js';
 import { Input, Select, Whole } from '../../parts/fields.jsx';
@@ -74,7 +80,12 @@ export function CompetitionFields() {
         ))}
       </select>
       <div className="grid">
-        <Input name="format.discipline" label={t('Discipline')} />
+        <Input
+          name="format.discipline"
+          label={t('Discipline')}
+          show={disciplineTitle}
+          read={disciplineNamed}
+        />
         <Whole name="format.playersPerSide" label={t('Players a side')} />
         <Select
           name="format.step"

@@ -1,8 +1,8 @@
 import { PRESETS, USUAL_CATEGORIES } from '@pelota/rules/formats';
-import { fold } from '@pelota/rules/text';
-import { refreshNameKeys } from '../../../db/nameKeys.js';
 import { LANGUAGES, inLanguage } from '@pelota/rules/language';
 import { categoryTitle } from '@pelota/rules/terms';
+import { fold } from '@pelota/rules/text';
+import { refreshNameKeys } from '../../../db/nameKeys.js';
 
 const USUAL = {
   category: USUAL_CATEGORIES,

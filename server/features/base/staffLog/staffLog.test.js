@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { openLeague } from '../../../testing/checks.js';
 import { importDefaults } from '../../../modules.js';
+import { openLeague } from '../../../testing/checks.js';
 import { SUMMARIES } from './summaries.js';
 
 test('the log names who or what was changed, also once it is deleted', async t => {

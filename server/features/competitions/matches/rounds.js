@@ -1,7 +1,7 @@
+import { inEnglish } from '@pelota/rules/language';
 import { roundsOf } from '@pelota/rules/rounds';
 import { roundName } from '@pelota/rules/stageText';
 import { getCompetition, selectStages } from '../facts/competition.js';
-import { inEnglish } from '@pelota/rules/language';
 
 /** The rounds of each stage, or of one. The current round is that of the last stage to have begun. */
 export async function listRounds(db, competitionId, stageId) {

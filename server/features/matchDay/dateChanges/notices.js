@@ -1,5 +1,5 @@
-import { titled } from '../announcements/notices.js';
 import { marked } from '@pelota/rules/language';
+import { titled } from '../announcements/notices.js';
 
 export default {
   'dateChange.requested': titled(marked('Date change requested')),

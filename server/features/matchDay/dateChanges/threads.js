@@ -1,7 +1,7 @@
+import { t } from '@pelota/rules/language';
 import { hasLapsed } from '@pelota/rules/matchWeek';
 import { noAccess } from '../../../http/errors.js';
 import { sidesOfCaller } from '../matchWeek/teamSide.js';
-import { t } from '@pelota/rules/language';
 
 /** Closes a request that no delegate closed. It `endedAs` 'lapsed', 'replaced' by a date from the federation, or 'teams_changed'. */
 export const endOpenRequest = (db, matchId, endedAs) =>

@@ -1,9 +1,9 @@
 import { teamIdsOf } from '@pelota/rules/matches';
 import { contentOf } from '@pelota/rules/reportContent';
+import { getCompetition } from '../../competitions/facts/competition.js';
 import { changeMatch } from '../../competitions/matches/matches.js';
 import { writeDraft } from './drafts.js';
 import { storedReport } from './reports.js';
-import { getCompetition } from '../../competitions/facts/competition.js';
 
 /**
  * Leaves a match with an empty draft at a higher revision. A draft that had content is archived:

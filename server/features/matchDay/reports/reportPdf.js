@@ -5,13 +5,13 @@ import { whoPlayed } from '@pelota/rules/reportContent';
 import { namesFrom, reportInWords } from '@pelota/rules/reportText';
 import { countedResult } from '@pelota/rules/results';
 import { roundTitle } from '@pelota/rules/stageText';
+import { categoryTitle, disciplineTitle } from '@pelota/rules/terms';
 import { capitalise } from '@pelota/rules/text';
 import { conflict, noAccess } from '../../../http/errors.js';
 import { timeIn } from '../../../services/calendar.js';
 import { sendPdf } from '../../../services/pdf.js';
 import { teamsCopy } from './reports.js';
 import { findSigned } from './versions.js';
-import { categoryTitle } from '@pelota/rules/terms';
 
 const WITH_DUTY = {
   main: fullName => t('{{fullName}} (referee)', { fullName }),
@@ -35,7 +35,7 @@ function describe(signed) {
     madeAt: signed.signedAt,
     kind: signed.stands ? t('Match report') : t('Match report (no longer stands)'),
     title: matchTitle(signed.asSigned.match),
-    subtitle: `${match.competitionName} · ${roundTitle(match)} · ${format.discipline}, ${categoryTitle(category)}, ${season}`,
+    subtitle: `${match.competitionName} · ${roundTitle(match)} · ${disciplineTitle(format.discipline)}, ${categoryTitle(category)}, ${season}`,
     grid: [
       ['', ...signed.sets.map((_, index) => t('Set {{number}}', { number: index + 1 })), t('Sets')],
       ...SIDES.map(side => [

@@ -9,9 +9,9 @@ import { getCompetition } from '../../competitions/facts/competition.js';
 import { officialsOf } from '../../competitions/officials/officials.js';
 import { teamNames } from '../../competitions/stages/stages.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
+import { nameDeletedTeams } from './deletedTeams.js';
 import { assertAsPreviewed } from './preview.js';
 import { termsOf } from './terms.js';
-import { nameDeletedTeams } from './deletedTeams.js';
 
 /** A competition's rulings, oldest first, with the names of their teams. */
 async function readRulings(db, competitionId, { revokedToo = false } = {}) {

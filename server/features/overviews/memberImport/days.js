@@ -1,6 +1,6 @@
+import { t } from '@pelota/rules/language';
 import { fold } from '@pelota/rules/text';
 import { isExists } from 'date-fns/isExists';
-import { t } from '@pelota/rules/language';
 
 const TIME_OF_DAY = /[ T]\d{1,2}:\d\d.*$/;
 // As in "1er", "4th", "1998ko martxoaren 4a", "4 de març del 1998" and "1 d'agost".

@@ -1,8 +1,8 @@
+import { t } from '@pelota/rules/language';
 import { invalid } from '../../../http/errors.js';
+import { COLUMNS, columnTitle } from './columns.js';
 import { hasWholeName } from './names.js';
 import { columnOf } from './vocabulary.js';
-import { COLUMNS, columnTitle } from './columns.js';
-import { t } from '@pelota/rules/language';
 
 export const HEADER_WITHIN = 30;
 const MOST_COLUMNS = 200;

@@ -1,12 +1,12 @@
 import { isUtf8 } from 'node:buffer';
 import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+import { currentLanguage, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import Papa from 'papaparse';
+import { COLUMNS } from './columns.js';
 import { HEADER_WITHIN, chooseHeader, likeliestHeader, refuse } from './header.js';
 import { namesTotal } from './vocabulary.js';
 import { readSheets } from './workbook.js';
-import { COLUMNS } from './columns.js';
-import { currentLanguage, t } from '@pelota/rules/language';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 /** How a zip archive begins, and how an .xls or a workbook with a password does. */

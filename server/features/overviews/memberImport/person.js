@@ -1,10 +1,10 @@
 import { EMAIL_PATTERN, MEMBER_ROLES, birthDateErrors, roleErrors } from '@pelota/rules/accounts';
 import { marked, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
+import { COLUMNS } from './columns.js';
 import { readDay } from './days.js';
 import { NAME_COLUMNS, nameFault, nameIn } from './names.js';
 import { rolesIn } from './vocabulary.js';
-import { COLUMNS } from './columns.js';
 
 const EMPTY = marked('This cell is empty.');
 const MOST = {

@@ -1,12 +1,12 @@
 import { t } from '@pelota/rules/language';
 import { Refusal } from '../../../http/errors.js';
 import { newUserRow } from '../../people/accounts/users.js';
+import { columnTitle } from './columns.js';
 import { inTurns } from './inTurns.js';
 import { Register } from './known.js';
 import { readPerson } from './person.js';
 import { planLicense } from './planLicense.js';
 import { planPerson } from './planPerson.js';
-import { columnTitle } from './columns.js';
 
 const MOST_PROBLEMS = 100;
 

@@ -4,8 +4,8 @@ import { WORKBOOK_TYPE } from '@pelota/rules/memberFiles';
 import { ALL_COMPETITIONS } from '../../../db/editions.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
-import { importMembers, prepareImport } from './importing.js';
 import { templateCsv } from './columns.js';
+import { importMembers, prepareImport } from './importing.js';
 
 const licenseSchema = s.nullable(
   s.object({ type: s.string, number: s.maybeString, category: s.string, expiresAt: s.string }),

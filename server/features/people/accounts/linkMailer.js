@@ -1,9 +1,9 @@
+import { inLanguage } from '@pelota/rules/language';
 import PQueue from 'p-queue';
 import { isRefusedForGood } from '../../../services/mailer.js';
 import { linkMail } from './linkMail.js';
 import { LINK_MINUTES } from './links.js';
 import { hashToken, newToken } from './tokens.js';
-import { inLanguage } from '@pelota/rules/language';
 
 const MINUTE_MS = 60000;
 const LONGEST_PAUSE_MS = 15 * MINUTE_MS;

@@ -1,4 +1,5 @@
 import { MEMBER_ROLES, isStaff } from '@pelota/rules/accounts';
+import { t } from '@pelota/rules/language';
 import { ANYONE, SIGNED_IN, bearerToken } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { htmlPage, markup } from '../../../services/page.js';
@@ -6,7 +7,6 @@ import { peekLink, redeemLink, requestLink } from './links.js';
 import { signInSchema, userSchema } from './schemas.js';
 import { endSignIn } from './signIns.js';
 import { signUp } from './signUp.js';
-import { t } from '@pelota/rules/language';
 
 const linkToken = s.object({ token: s.text(200) });
 

@@ -1,10 +1,10 @@
 import { headed, t } from '@pelota/rules/language';
+import { ROLE_TITLES, categoryTitle } from '@pelota/rules/terms';
 import { conflict } from '../../../http/errors.js';
 import { showDay } from '../../../services/calendar.js';
 import { sendPdf } from '../../../services/pdf.js';
 import { getUser } from '../accounts/users.js';
 import { getLicense } from './licenses.js';
-import { ROLE_TITLES, categoryTitle } from '@pelota/rules/terms';
 
 export async function certificatePdf(call, id) {
   const license = await getLicense(call, id);

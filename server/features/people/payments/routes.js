@@ -1,10 +1,10 @@
+import { t } from '@pelota/rules/language';
 import { wholeList } from '../../../db/rows.js';
 import { ANYONE, MEMBERS, STAFF } from '../../../http/access.js';
 import { allowFraming } from '../../../http/protections.js';
 import * as s from '../../../http/schema.js';
 import { htmlPage, markup } from '../../../services/page.js';
 import { confirmPayment, listSurplus, markRefunded, startPayment } from './payments.js';
-import { t } from '@pelota/rules/language';
 
 export default [
   {

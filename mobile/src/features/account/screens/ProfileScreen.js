@@ -1,5 +1,6 @@
 import { isStaff } from '@pelota/rules/accounts';
 import { headed, t } from '@pelota/rules/language';
+import { ROLE_TITLES } from '@pelota/rules/terms';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRead } from '../../../api/hooks';
@@ -25,7 +26,6 @@ import { EraseAccount } from '../components/EraseAccount';
 import { LanguageChoice } from '../components/LanguageChoice';
 import { PrivacyLink } from '../components/PrivacyLink';
 import { SignOut } from '../components/SignOut';
-import { ROLE_TITLES } from '@pelota/rules/terms';
 
 function Account({ user, navigation, onErased }) {
   const member = useIsMember();

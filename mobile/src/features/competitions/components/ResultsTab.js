@@ -1,4 +1,5 @@
 import { t } from '@pelota/rules/language';
+import { shortRoundTitle } from '@pelota/rules/stageText';
 import { useState } from 'react';
 import { useList } from '../../../api/hooks';
 import { useKeptPlace } from '../../../api/live';
@@ -7,7 +8,6 @@ import { MatchCard } from '../../../components/match/MatchCard';
 import { ReadList } from '../../../components/ReadPage';
 import { listMatches } from '../../matches/endpoints';
 import { listRounds } from '../endpoints';
-import { shortRoundTitle } from '@pelota/rules/stageText';
 
 const noMatches = () => ({
   icon: 'calendar-blank-outline',

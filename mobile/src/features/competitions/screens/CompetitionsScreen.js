@@ -1,4 +1,6 @@
 import { marked, t, tn } from '@pelota/rules/language';
+import { categoryTitle } from '@pelota/rules/terms';
+import { capitalise } from '@pelota/rules/text';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useList } from '../../../api/hooks';
@@ -18,8 +20,6 @@ import { useNarrow } from '../../../utils/useNarrow';
 import { listMatchesInProgress } from '../../matches/endpoints';
 import { currentSeason, filtered, valuesOf } from '../filters';
 import { KINDS, describeCompetition } from '../kinds';
-import { capitalise } from '@pelota/rules/text';
-import { categoryTitle } from '@pelota/rules/terms';
 
 const kindOptions = () => [
   { value: undefined, title: t('All kinds') },

@@ -1,3 +1,4 @@
+import { shortRoundTitle } from '@pelota/rules/stageText';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -9,7 +10,6 @@ import { MARGIN, mayReach, playsIn } from '../geometry';
 import { usePan } from '../usePan';
 import { BracketLines } from './BracketLines';
 import { ChampionCard, TieCard } from './TieCard';
-import { shortRoundTitle } from '@pelota/rules/stageText';
 
 /** The drawing itself, as a `view` from `useBracketView` has it. */
 export function BracketCanvas({ view, rounds, frame, litId, champion }) {

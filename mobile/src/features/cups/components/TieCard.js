@@ -2,6 +2,7 @@ import { SIDES } from '@pelota/rules/formats';
 import { t } from '@pelota/rules/language';
 import { ENDING_MARKS, sideOf } from '@pelota/rules/matches';
 import { rulingMark } from '@pelota/rules/rulings';
+import { bracketTieTitle } from '@pelota/rules/stageText';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLiveScore } from '../../../api/live';
@@ -15,7 +16,6 @@ import { corner, gap, layout, palette, tint } from '../../../theme';
 import { showTime } from '../../../utils/dates';
 import { useToday } from '../../../utils/useToday';
 import { CARD_HEAD } from '../geometry';
-import { bracketTieTitle } from '@pelota/rules/stageText';
 
 /** A narrower card gives each side its sets won, and has their scores in its head. */
 const WIDE_FROM = 220;

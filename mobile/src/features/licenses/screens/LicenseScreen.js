@@ -1,5 +1,6 @@
 import { headed, messages, t } from '@pelota/rules/language';
 import { LICENSE_TYPES, isRenewable, shownStatus } from '@pelota/rules/licenses';
+import { categoryTitle } from '@pelota/rules/terms';
 import { useState } from 'react';
 import { useList, useWrite } from '../../../api/hooks';
 import { StatusBadge } from '../../../components/Badge';
@@ -13,7 +14,6 @@ import { useIsMember } from '../../../user/useUser';
 import { showDay } from '../../../utils/dates';
 import { ApplicationSheet } from '../components/ApplicationSheet';
 import { listLicenses, renewLicense } from '../endpoints';
-import { categoryTitle } from '@pelota/rules/terms';
 
 const TITLES = messages({
   player: 'Player license',

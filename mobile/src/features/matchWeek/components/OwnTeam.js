@@ -1,11 +1,11 @@
 import { t } from '@pelota/rules/language';
+import { positionTitle } from '@pelota/rules/terms';
 import { useNavigation } from '@react-navigation/native';
 import { PlayerRow } from '../../../components/player/PlayerRow';
 import { Section } from '../../../components/Section';
 import { Note } from '../../../components/Text';
-import { AnswerBadges } from './AnswerBadges';
 import { SLOT_TITLES } from '../slots';
-import { positionTitle } from '@pelota/rules/terms';
+import { AnswerBadges } from './AnswerBadges';
 
 /** A team's lineup and, for its delegate, each player's answers. */
 export function OwnTeam({ match, team: { teamId, name, delegated, lineup, players } }) {

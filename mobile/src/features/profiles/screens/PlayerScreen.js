@@ -1,6 +1,7 @@
 import { t } from '@pelota/rules/language';
 import { scopeKey, scopeOf, scopeTitle } from '@pelota/rules/seasonRanking';
 import { sumTotals } from '@pelota/rules/table';
+import { disciplineTitle } from '@pelota/rules/terms';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
@@ -27,7 +28,7 @@ import { Entry } from '../components/Entry';
 import { Figures } from '../components/Figures';
 import { listPlayerMatches, readPlayer } from '../endpoints';
 
-const seasonTitle = ({ discipline, season }) => `${discipline} ${season}`;
+const seasonTitle = ({ discipline, season }) => `${disciplineTitle(discipline)}  ${season}`;
 
 /** A player's competitions by season and discipline, latest and busiest first, each with its `totals`. */
 function seasonsOf(all) {

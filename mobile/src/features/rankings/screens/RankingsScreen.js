@@ -1,6 +1,7 @@
 import { holdsRole } from '@pelota/rules/accounts';
 import { messages, t } from '@pelota/rules/language';
 import { scopeTitle } from '@pelota/rules/seasonRanking';
+import { categoryTitle, disciplineTitle } from '@pelota/rules/terms';
 import { capitalise, compareNames } from '@pelota/rules/text';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useList } from '../../../api/hooks';
@@ -14,7 +15,6 @@ import { useUser } from '../../../user/useUser';
 import { Ranking } from '../components/Ranking';
 import { listPlaces } from '../endpoints';
 import { narrow } from '../filters';
-import { categoryTitle } from '@pelota/rules/terms';
 
 const FACET_TITLES = messages({
   season: 'Season',
@@ -26,7 +26,9 @@ const GENDER_TITLES = messages({ open: 'Open|gender', men: 'Men', women: 'Women'
 
 function choiceTitle(facet, value) {
   if (facet === 'gender') return GENDER_TITLES[value];
-  return capitalise(facet === 'category' ? categoryTitle(value) : value);
+  return capitalise(
+    { category: categoryTitle, discipline: disciplineTitle }[facet]?.(value) ?? value,
+  );
 }
 
 export function RankingsScreen({ navigation, route }) {

@@ -1,4 +1,3 @@
-import { errorsOf, keepMine, overruledIn, reasonOf, takeTheirs, tryAgain } from '../drafts/draft';
 import { t } from '@pelota/rules/language';
 import { Button } from '../../../components/Button';
 import { RulingNotice } from '../../../components/match/RulingNotice';
@@ -6,6 +5,7 @@ import { Callout } from '../../../components/RowCard';
 import { Note } from '../../../components/Text';
 import { useUser } from '../../../user/useUser';
 import { showTime } from '../../../utils/dates';
+import { errorsOf, keepMine, overruledIn, reasonOf, takeTheirs, tryAgain } from '../drafts/draft';
 import { acceptOverruling, restoreOwnWork, withOwnWork } from '../drafts/edits';
 import { VersionChoice } from './VersionChoice';
 

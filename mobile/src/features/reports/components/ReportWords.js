@@ -1,10 +1,10 @@
+import { t } from '@pelota/rules/language';
 import { reportInWords, settingOf } from '@pelota/rules/reportText';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { gap } from '../../../theme';
 import { showTime } from '../../../utils/dates';
 import { playersOf } from '../players';
-import { t } from '@pelota/rules/language';
 
 export const wordsOf = (report, entry) =>
   reportInWords(report, {

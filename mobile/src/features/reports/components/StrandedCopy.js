@@ -1,4 +1,3 @@
-import { reasonOf } from '../drafts/draft';
 import { t } from '@pelota/rules/language';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
@@ -7,6 +6,7 @@ import { Dialog } from '../../../components/Dialog';
 import { Callout } from '../../../components/RowCard';
 import { Page } from '../../../components/Screen';
 import { Text } from '../../../components/Text';
+import { reasonOf } from '../drafts/draft';
 import { ReportWords, wordsOf } from './ReportWords';
 
 /** This phone's copy of a report that can no longer be sent. */

@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
@@ -7,7 +8,6 @@ import { selectOnline } from '../../../state/deviceSlice';
 import { gap, layout } from '../../../theme';
 import { selectUnstored } from '../drafts/draftsSlice';
 import { isOnlyHere, summaryOf } from '../drafts/useDeviceDrafts';
-import { t } from '@pelota/rules/language';
 
 const unstored = () => ({
   tone: 'bad',

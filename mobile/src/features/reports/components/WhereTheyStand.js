@@ -1,6 +1,7 @@
 import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { seatsFrom } from '@pelota/rules/onward';
+import { stageTitle } from '@pelota/rules/stageText';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useList } from '../../../api/hooks';
@@ -10,7 +11,6 @@ import { Note } from '../../../components/Text';
 import { StandingsRow } from '../../standings/components/StandingsRow';
 import { listStages } from '../../standings/endpoints';
 import { useTable } from '../../standings/useTable';
-import { stageTitle } from '@pelota/rules/stageText';
 
 /** Who has gone on from this match's group, or from its tie, to each later stage. */
 function Qualified({ seats, teamIds }) {

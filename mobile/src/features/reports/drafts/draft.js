@@ -12,13 +12,13 @@
 // - `dayConfirmed`: the official has said that this is the match, though it is not today's
 // - `redSide` (home if unset) and `quinzes` (see quinzes.js): the scoreboard's own, and never sent
 // - `overruledSeen`: the revision up to which they have accepted another official's replacements
+import { messages, t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { draftErrors, typingErrors } from '@pelota/rules/reportChecks';
 import { contentOf, emptyContent, sameContent } from '@pelota/rules/reportContent';
 import { combine, isStillLost, withSections } from '@pelota/rules/reportSections';
 import { followLineup } from '@pelota/rules/starters';
 import { withOthersChanges, withStep } from './steps';
-import { messages, t } from '@pelota/rules/language';
 
 export const draftFrom = report => ({
   report,

@@ -1,7 +1,7 @@
+import { marked, t } from '@pelota/rules/language';
 import { useSelector } from 'react-redux';
 import { errorsOf, isUnsent, overruledIn } from './draft';
 import { selectEntries } from './draftsSlice';
-import { marked, t } from '@pelota/rules/language';
 
 const STATES = {
   attention: { title: marked('Needs attention'), tone: 'bad', icon: 'alert-circle' },

@@ -131,6 +131,7 @@ const styles = StyleSheet.create({
     ...layout.shrink,
     alignItems: 'center',
     minHeight: 52,
+    paddingHorizontal: 2,
     gap: 2,
     borderRadius: corner.key,
     backgroundColor: palette.raised,

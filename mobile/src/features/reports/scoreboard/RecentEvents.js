@@ -1,8 +1,8 @@
+import { messages } from '@pelota/rules/language';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { corner, gap, palette } from '../../../theme';
 import { colourOf } from './sides';
-import { messages } from '@pelota/rules/language';
 
 const SHOWN = 7;
 const WORDS = messages({

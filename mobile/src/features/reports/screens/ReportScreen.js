@@ -1,3 +1,4 @@
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
@@ -14,7 +15,6 @@ import { isStranded } from '../drafts/draft';
 import { selectEntries } from '../drafts/draftsSlice';
 import { ReportForm } from '../form/ReportForm';
 import { Scoreboard } from '../scoreboard/Scoreboard';
-import { t } from '@pelota/rules/language';
 
 const views = () => [
   { value: 'score', title: t('Scoreboard') },

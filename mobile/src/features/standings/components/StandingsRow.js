@@ -1,4 +1,5 @@
 import { headed, marked, t } from '@pelota/rules/language';
+import { stageTitle } from '@pelota/rules/stageText';
 import { signed } from '@pelota/rules/tableText';
 import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { memo, useState } from 'react';
@@ -16,7 +17,6 @@ import { useNarrow } from '../../../utils/useNarrow';
 import { tiebreakLine } from '../orderNote';
 import { RulingMarks } from './Footnotes';
 import { TieExplanation } from './TieExplanation';
-import { stageTitle } from '@pelota/rules/stageText';
 
 const COLUMNS = [
   {
