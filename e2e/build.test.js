@@ -88,3 +88,15 @@ test('a browser keeps its language with no signal, and can change it once it has
   await phone.sees('Hizkuntza');
   assert.equal(await phone.page.getAttribute('html', 'lang'), 'eu');
 });
+
+test('the office changes its language and keeps what was typed', async t => {
+  const { f, phone } = await firstTable(t, { locale: 'en' });
+  await phone.page.goto(`${f.url}/office/`);
+  await phone.field('E-mail address').fill('ane@');
+  await phone.field('Language').selectOption('Español');
+  await phone.sees('Idioma');
+  assert.deepEqual(
+    [await phone.page.inputValue('input'), await phone.text('Send me a link').count()],
+    ['ane@', 0],
+  );
+});

@@ -104,5 +104,10 @@ export const ordinal = count =>
   });
 
 /** A date in a date-fns pattern, which each catalogue spells its own way. */
-export const spellDate = (date, pattern) =>
-  format(date, t(`${pattern}|date pattern`), { locale: dateLocales[currentLanguage()] });
+export function spellDate(date, pattern) {
+  // The library's short weekdays are ambiguous in Basque and Valencian.
+  const weekday = () => `'${t('Sun Mon Tue Wed Thu Fri Sat').split(' ')[date.getDay()]}'`;
+  return format(date, t(`${pattern}|date pattern`).replace(/\bEEE\b/, weekday), {
+    locale: dateLocales[currentLanguage()],
+  });
+}

@@ -28,6 +28,10 @@ test('ordinals, money and dates follow the language', () => {
     inLanguage('es', () => spellDate(new Date(2027, 3, 3), 'd MMMM yyyy')),
     '3 de abril de 2027',
   );
+  assert.deepEqual(
+    inEach(() => spellDate(new Date(2027, 2, 10), 'EEE')),
+    ['Wed', 'mié', 'az.', 'mer.', 'dc.'],
+  );
 });
 
 test('a count takes the singular as its language does', () => {

@@ -5,6 +5,7 @@ import { gzipSync } from 'node:zlib';
 import { sql } from 'kysely';
 import { openScene } from '../e2e/testing/scene.js';
 import { SIGNATURE } from '../server/demo/driver.js';
+import { openGroupsAndFinals } from '../server/testing/championship.js';
 import { AWAY_WIN, HOME_WIN, competitionOf } from '../server/testing/checks.js';
 import { scratchFolder } from '../server/testing/served.js';
 import { version } from '../server/version.js';
@@ -21,6 +22,18 @@ async function fill(f) {
   await f.sign(semi, HOME_WIN);
   await staff.post(`/staff/reports/${semi.id}/reopen`, { reason: 'Columns swapped' });
   await f.sign(semi, AWAY_WIN);
+
+  const championship = await openGroupsAndFinals(
+    null,
+    { name: 'Championship', gender: 'women' },
+    f,
+  );
+  await championship.play('AB DE', championship.groups);
+  await championship.rule({
+    kind: 'withdrawal',
+    stageId: championship.groups.id,
+    teamId: championship.idOf('C'),
+  });
 
   await staff.put('/staff/fees/player', { amountCents: 4500 });
   await player.post(`/licenses/${(await f.license(player, 10)).id}/renew`);
@@ -47,6 +60,7 @@ async function fill(f) {
     ...[
       `/competitions/${f.league.id}/standings`,
       `/competitions/${cup.id}/bracket`,
+      ...['stages', 'standings', 'rulings'].map(part => `/competitions/${championship.id}/${part}`),
       '/rankings',
       '/news',
       '/staff/users',

@@ -4,8 +4,7 @@ import { readCatalogue } from '../../scripts/messages/scan.js';
 
 const CHAPTERS = new URL('../../server/demo/chapters/', import.meta.url);
 const DEMO_NAME = 'Valdeora Pelota Federation';
-const ENGLISH_DATES =
-  'mon tue wed thu fri sat sun jan feb apr aug dec january february march april june july';
+const ENGLISH_DATES = 'jan feb apr aug dec january february march april june july';
 
 const english = key => key.split('|')[0];
 const wordsIn = text =>

@@ -10,9 +10,7 @@ import './office.css';
 createRoot(document.getElementById('office')).render(
   <Provider store={store}>
     <BrowserRouter basename="/office">
-      <LanguageGate>
-        <Office />
-      </LanguageGate>
+      <LanguageGate Page={Office} />
     </BrowserRouter>
   </Provider>,
 );

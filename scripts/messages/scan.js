@@ -28,6 +28,7 @@ const MESSAGES_IN = {
   headed: ([{ properties }]) =>
     properties.filter(each => each.key && !each.computed).map(({ key }) => [key, { bare: true }]),
 };
+const BUILT_IN = ['{{count}}th', 'Sun Mon Tue Wed Thu Fri Sat'];
 const AT_ONCE = ['t', 'tn', 'spellDate', 'ordinal'];
 
 const LOOKS_ENGLISH =
@@ -106,7 +107,10 @@ function scanFile(file, { keys, faults }) {
 
 /** Gives the `keys`, each mapped to a `file` that uses it and any singular form `one`, and the `faults`. */
 export function scan(folders) {
-  const found = { keys: new Map([['{{count}}th', { file: 'rules/language.js' }]]), faults: [] };
+  const found = {
+    keys: new Map(BUILT_IN.map(key => [key, { file: 'rules/language.js' }])),
+    faults: [],
+  };
   for (const folder of folders)
     for (const name of fs.readdirSync(path.join(ROOT, folder), { recursive: true }).sort()) {
       const file = path.posix.join(folder, ...name.split(path.sep));

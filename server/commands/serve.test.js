@@ -83,7 +83,14 @@ test("the demo ignores the real federation's settings, and has each part to show
   const { items } = (await served.send({ url: '/competitions' })).body;
   assert.deepEqual(
     items.map(each => `${each.kind} ${each.teamCount} ${each.reportedCount}/${each.matchCount}`),
-    ['cup 8 11/16', 'cup 13 7/12', 'league 8 24/56', 'individual 8 22/28', 'cup 8 7/7'],
+    [
+      'cup 8 11/16',
+      'cup 13 7/12',
+      'league 8 24/56',
+      'individual 8 22/28',
+      'league 2 2/3',
+      'cup 8 7/7',
+    ],
   );
   assert.deepEqual(fs.readdirSync(served.env.DATA_DIR), []);
 });

@@ -1,12 +1,14 @@
 import { LANGUAGES, bestLanguage, followLanguage, t } from '@pelota/rules/language';
 import { loadCatalogue } from '@pelota/rules/languages/browser';
 import { createContext, useContext, useEffect, useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { readAgain } from '../api.js';
 
 const STORED_AS = 'office-language';
 const Choice = createContext();
 
-/** Draws its children in the chosen language or else the browser's, and afresh when that changes. */
-export function LanguageGate({ children }) {
+/** Draws a `Page` in the chosen language or else the browser's. A change keeps what has been typed. */
+export function LanguageGate({ Page }) {
   const [state, setState] = useState({});
   async function choose(chosen) {
     const language = bestLanguage([chosen, ...navigator.languages]);
@@ -23,19 +25,24 @@ export function LanguageGate({ children }) {
   }, []);
   return (
     state.language && (
-      <Choice key={state.language} value={{ ...state, choose }}>
-        {children}
+      <Choice value={{ ...state, choose }}>
+        <Page />
       </Choice>
     )
   );
 }
 
 export function LanguageChoice() {
+  const dispatch = useDispatch();
   const { chosen, failed, choose } = useContext(Choice);
   return (
     <>
       <label htmlFor="language">{t('Language')}</label>
-      <select id="language" value={chosen} onChange={({ target }) => choose(target.value)}>
+      <select
+        id="language"
+        value={chosen}
+        onChange={({ target }) => choose(target.value).then(() => dispatch(readAgain()))}
+      >
         <option value="">{t('As on this device')}</option>
         {Object.entries(LANGUAGES).map(([language, name]) => (
           <option key={language} value={language} lang={language}>

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { parseEuros } from '@pelota/rules/money';
+import { parseEuros, showEuros } from '@pelota/rules/money';
 import { useId, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useList } from '../api.js';
@@ -76,7 +76,7 @@ export const Euros = () => (
     label={t('Amount in euros')}
     inputMode="decimal"
     empty={null}
-    show={cents => (cents / 100).toFixed(2)}
+    show={cents => showEuros(cents).replace('€', '').trim()}
     read={parseEuros}
     onInput={({ target }) =>
       target.setCustomValidity(

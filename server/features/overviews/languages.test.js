@@ -1,9 +1,12 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addCatalogue } from '@pelota/rules/language';
+import { MEMBER_ROLES } from '@pelota/rules/accounts';
+import { LANGUAGES, addCatalogue, inLanguage, t as word } from '@pelota/rules/language';
+import { ROLE_TITLES } from '@pelota/rules/terms';
 import { HOME_WIN, column, openLeague, readPdf } from '../../testing/checks.js';
 import { openFederation } from '../../testing/standIn.js';
 import { startLinkMailer } from '../people/accounts/linkMailer.js';
+import { columnOf, rolesIn } from './memberImport/vocabulary.js';
 
 // These replace the real entries, so that a translator's change breaks no test.
 addCatalogue('es', {
@@ -75,4 +78,15 @@ test('the import reads its template and the usual categories in any language', a
   assert.deepEqual([body.ignoredColumns, body.newCategories], [[], []]);
   assert.equal(body.items[0].license.category, 'Under-22');
   assert.equal((await f.competition('league', { category: 'Sub-22' })).category, 'Under-22');
+});
+
+test("the import reads the office's own list of members in every language", () => {
+  for (const language of Object.keys(LANGUAGES))
+    inLanguage(language, () => {
+      assert.equal(columnOf(word('Roles')), 'Role', language);
+      assert.deepEqual(
+        MEMBER_ROLES.map(role => [...new Set(rolesIn(ROLE_TITLES[role]))].join()),
+        MEMBER_ROLES,
+      );
+    });
 });

@@ -45,26 +45,28 @@ async function readRulings(db, competitionId, { revokedToo = false } = {}) {
 export const listRulings = async (db, competitionId, options) =>
   (await readRulings(db, competitionId, options)).map(nameDeletedTeams);
 
+/** What it takes to word a ruling later. */
+const TOLD = [
+  'kind',
+  'winner',
+  'ending',
+  'sets',
+  'points',
+  'results',
+  'homeName',
+  'awayName',
+  'teamName',
+  'byTeamName',
+  'teamNames',
+];
+
 /** Tells the teams that a ruling names or whose figures or matches it changes, and the officials of its match. Gives the ruling. */
 async function announce(call, key, { id, competitionId }, { standings, matches }) {
   const { db } = call;
   const ruling = (await readRulings(db, competitionId, { revokedToo: true })).find(
     each => each.id === id,
   );
-  const {
-    kind,
-    matchId,
-    stageId,
-    winner,
-    ending,
-    sets,
-    points,
-    results,
-    homeName,
-    awayName,
-    teamName,
-    byTeamName,
-  } = ruling;
+  const { matchId, stageId } = ruling;
   const teamIds = new Set([
     ...[ruling.teamId, ruling.byTeamId, ...teamIdsOf(ruling), ...(ruling.teamIds ?? [])],
     ...standings.changes
@@ -85,17 +87,7 @@ async function announce(call, key, { id, competitionId }, { standings, matches }
       kind: 'federation',
       key,
       values: {
-        kind,
-        winner,
-        ending,
-        sets,
-        points,
-        results,
-        homeName,
-        awayName,
-        teamName,
-        byTeamName,
-        teamNames: ruling.teamNames,
+        ...Object.fromEntries(TOLD.map(field => [field, ruling[field]])),
         reason: ruling.revokeReason ?? ruling.reason,
       },
       route: matchId ? `/matches/${matchId}` : `/competitions/${competitionId}?stageId=${stageId}`,

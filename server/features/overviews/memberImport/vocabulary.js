@@ -46,7 +46,7 @@ const HEADINGS = Object.entries({
     'dob ddn nee?le',
   ),
   Club: anyOf(`${NAME}?(club|[ck]luba(ren)?|sociedad|societe|association|elkartea)${NAME}?`),
-  Role: anyOf('roles? rols? rola funcion? fonction funtzioa estamento? estamentua'),
+  Role: anyOf('roles? rols? rolak? funcion? fonction funtzioa estamento? estamentua'),
   'License number': anyOf(`${NUMBER}?${LICENSE}(federativa)?${NUMBER}?`),
   Category: anyOf(`(category|categoria|categorie|kategoria|maila|cat)${LICENSE}?`),
   Expiry: anyOf(

@@ -92,10 +92,12 @@ export function SignKey({ onPress }) {
 
 /** `icon` is a glyph's name or a drawing. A key that belongs to a side has its `tone`. */
 export function QuickKey({ icon, tone, title, label = title, count, onPress }) {
+  // Each key is as wide as its longest word needs, in any language.
+  const flex = 1 + Math.max(...title.split(' ').map(word => word.length));
   return (
     <Touch
       label={label}
-      style={[styles.quick, tone && { backgroundColor: tint(tone, 0.15) }]}
+      style={[styles.quick, { flex }, tone && { backgroundColor: tint(tone, 0.15) }]}
       onPress={onPress}
     >
       <View style={styles.counted}>
@@ -127,8 +129,6 @@ const styles = StyleSheet.create({
   game: { minWidth: 56, alignItems: 'center', borderRadius: corner.key, borderWidth: 1 },
   sign: { ...layout.row, borderRadius: corner.key, backgroundColor: palette.brand },
   quick: {
-    ...layout.grow,
-    ...layout.shrink,
     alignItems: 'center',
     minHeight: 52,
     paddingHorizontal: 2,
