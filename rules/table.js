@@ -123,9 +123,9 @@ export function buildTable(entrants, results, table = DEFAULT_TABLE, orders = []
     const awayWon = winner === 'away';
     const forHome = tablePoints(table.points, result, homeWon, homeSets);
     const forAway = tablePoints(table.points, result, awayWon, awaySets);
-    for (const id of home)
+    for (let at = 0; at < home.length; at++)
       credit(
-        rows.get(id),
+        rows.get(home[at]),
         homeWon,
         forHome,
         homeSets,
@@ -134,9 +134,9 @@ export function buildTable(entrants, results, table = DEFAULT_TABLE, orders = []
         awayPoints,
         needsMeetings && away[0],
       );
-    for (const id of away)
+    for (let at = 0; at < away.length; at++)
       credit(
-        rows.get(id),
+        rows.get(away[at]),
         awayWon,
         forAway,
         awaySets,

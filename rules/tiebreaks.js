@@ -60,13 +60,19 @@ export function part(rows, tiebreaks, onTie) {
     if (!figures || figures.every(figure => figure === figures[0])) continue;
     onTie?.(name, rows, figures, skipped);
     const higherFirst = (a, b) => Number(figures[b] > figures[a]) - Number(figures[b] < figures[a]);
-    return runsBy([...rows.keys()], higherFirst).flatMap(run =>
-      part(
-        run.map(index => rows[index]),
-        tiebreaks,
-        onTie,
-      ),
-    );
+    const parts = [];
+    for (const run of runsBy(
+      rows.map((_, index) => index),
+      higherFirst,
+    ))
+      parts.push(
+        ...part(
+          run.map(index => rows[index]),
+          tiebreaks,
+          onTie,
+        ),
+      );
+    return parts;
   }
   onTie?.('level', rows, [], skipped);
   return [rows];
