@@ -63,8 +63,7 @@ export async function withEnds(db, rows) {
     .where(among('id', [...new Set(rows.map(row => row.stageId))]))
     .execute();
   const stageOf = byId(stages.map(toStage));
-  return rows.map(row => ({
-    ...toMatch(row),
-    endsAt: endOf(row.scheduledAt, stageOf.get(row.stageId)),
-  }));
+  return rows.map(row =>
+    Object.assign(toMatch(row), { endsAt: endOf(row.scheduledAt, stageOf.get(row.stageId)) }),
+  );
 }

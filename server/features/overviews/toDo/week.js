@@ -1,6 +1,6 @@
 import { doubleBookings } from '@pelota/rules/calendar';
 import { teamIdsOf, teamName } from '@pelota/rules/matches';
-import { compareNames, compareText, fold } from '@pelota/rules/text';
+import { compareText, fold, sortKey } from '@pelota/rules/text';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -12,20 +12,19 @@ import { refereesBetween } from '../../competitions/officials/candidates.js';
 import { officialsOfAll } from '../../competitions/officials/officials.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
 
-const CLASH_DAYS = 90;
+const CLASH_DAYS = 30;
 const CLASHES = ['court', 'team', 'official'];
 export const MARKS = [...CLASHES, 'unavailable', 'noReferee'];
 
-async function matchesBetween({ db, settings }, days) {
-  const rows = await inState(selectMatches(db).where(betweenDays(settings, days))).execute();
-  const matches = byId(
-    (await withEnds(db, rows)).map(row => ({
-      ...row,
-      day: dayIn(settings.timeZone, row.scheduledAt),
-      booked: !row.ending && !row.postponed,
-      officials: [],
-    })),
-  );
+/** Thousands of matches share a few times and venues. */
+function memoise(compute) {
+  const known = new Map();
+  return key => known.get(key) ?? known.set(key, compute(key)).get(key);
+}
+
+async function withOfficials(db, query) {
+  const matches = byId(await withEnds(db, await query.execute()));
+  for (const match of matches.values()) match.officials = [];
   for (const official of await officialsOfAll(db, [...matches.keys()]))
     matches.get(official.matchId).officials.push(official);
   return [...matches.values()];
@@ -39,7 +38,8 @@ async function marker(db, booked, referees) {
   for (const { teamId, userId, role } of await membersOfTeams(db, [...needsOfTeam.keys()]))
     if (role === 'player') needsOfTeam.get(teamId).push(userId);
   // not-a-message
-  const courtOf = match => `court ${fold(match.venue)}`;
+  const courtAt = memoise(venue => `court ${fold(venue)}`);
+  const courtOf = match => courtAt(match.venue);
   const isDoubled = doubleBookings(booked, match => [
     ...(match.venue ? [courtOf(match)] : []),
     ...teamsOf(match).flatMap(id => needsOfTeam.get(id)),
@@ -71,30 +71,48 @@ async function marker(db, booked, referees) {
 /** Seven days of every competition's matches by day, venue and time, and the referees to choose from. */
 export async function readWeek(call, from) {
   const days = { from, to: format(addDays(parseISO(from), 6), 'yyyy-MM-dd') };
-  const matches = await matchesBetween(call, days);
+  const { db, settings } = call;
+  const matches = await withOfficials(
+    db,
+    inState(selectMatches(db).where(betweenDays(settings, days))),
+  );
+  const dayOf = memoise(instant => dayIn(settings.timeZone, instant));
+  for (const match of matches)
+    Object.assign(match, {
+      day: dayOf(match.scheduledAt),
+      booked: !match.ending && !match.postponed,
+    });
   const referees = await refereesBetween(call.db, days);
   const marksOf = await marker(
     call.db,
     matches.filter(match => match.booked),
     referees,
   );
+  const venueKey = memoise(sortKey);
   return {
     referees,
     matches: matches
-      .map(match => ({ ...match, marks: match.booked ? marksOf(match) : [] }))
+      .map(match => Object.assign(match, { marks: match.booked ? marksOf(match) : [] }))
       .sort(
         (a, b) =>
-          compareText(a.day, b.day) || !a.venue - !b.venue || compareNames(a.venue, b.venue),
+          compareText(a.day, b.day) ||
+          !a.venue - !b.venue ||
+          compareText(venueKey(a.venue), venueKey(b.venue)),
       ),
   };
 }
 
-/** The marks of what is booked twice in the coming months, by the id of each match that has any. */
+/** The marks of what is booked twice in the coming month, by the id of each match that has any. */
 export async function clashesAhead(call) {
   const [from, to] = [0, CLASH_DAYS].map(days =>
     dayIn(call.settings.timeZone, addDays(call.now, days)),
   );
-  const booked = (await matchesBetween(call, { from, to })).filter(match => match.booked);
+  const booked = await withOfficials(
+    call.db,
+    inState(selectMatches(call.db), 'open')
+      .where(betweenDays(call.settings, { from, to }))
+      .where('postponed', '=', 0),
+  );
   const marksOf = await marker(call.db, booked, []);
   return new Map(
     booked
