@@ -1,5 +1,6 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { bestLanguage, currentLanguage, followLanguage } from '@pelota/rules/language';
+import { LRUCache } from 'lru-cache';
 import Negotiator from 'negotiator';
 
 import '@pelota/rules/languages/all';
@@ -10,11 +11,17 @@ followLanguage(() => ofCall.getStore() ?? 'en');
 /** Runs work whose outcome is shared between callers. */
 export const forEveryone = work => (currentLanguage() === 'en' ? work() : ofCall.run('en', work));
 
+const byHeader = new LRUCache({
+  max: 100,
+  memoMethod: header =>
+    bestLanguage(new Negotiator({ headers: { 'accept-language': header } }).languages()),
+});
+
 /** Whatever is worded during a call is in the language that the call accepts. */
 export function speakAsAsked(app) {
   app.decorateRequest('language', null);
   function enter(request, _, done) {
-    request.language ??= bestLanguage(new Negotiator(request).languages());
+    request.language ??= byHeader.memo(request.headers['accept-language'] ?? '');
     if (request.language === currentLanguage()) done();
     else ofCall.run(request.language, done);
   }

@@ -49,7 +49,7 @@ test('officials named from an old page do not replace those named since', async 
 
 test('To do lists what delegates booked twice by agreeing a date', async t => {
   const f = await openLeague(t);
-  const proposedAt = f.inDays(40);
+  const proposedAt = f.inDays(25);
   await f.schedule(f.league, f.third, await f.team(f.league, 'Guests'), {
     scheduledAt: proposedAt,
   });
