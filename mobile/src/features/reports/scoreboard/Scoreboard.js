@@ -10,6 +10,7 @@ import { Note } from '../../../components/Text';
 import { stayAwake } from '../../../services/stayAwake';
 import { selectInFront } from '../../../state/deviceSlice';
 import { gap } from '../../../theme';
+import { useReport } from '../components/ReportGate';
 import { FaultNotice, ReportNotices } from '../components/ReportNotices';
 import { redSideOf } from '../drafts/edits';
 import { SubstitutionSheet } from '../form/Substitutions';
@@ -22,6 +23,18 @@ import { ScorePanel } from './ScorePanel';
 function useScreenOn() {
   const [focused, inFront] = [useIsFocused(), useSelector(selectInFront)];
   useEffect(() => (focused && inFront ? stayAwake() : undefined), [focused, inFront]);
+}
+
+/** The scoreboard's own report trails the last tap, so what starts an entry reads the latest. */
+function NewSubstitution({ matchId, onClose }) {
+  const report = useReport(matchId);
+  return (
+    <SubstitutionSheet
+      report={report}
+      index={report.draft.content.substitutions.length}
+      onClose={onClose}
+    />
+  );
 }
 
 export const Scoreboard = memo(({ report, onSign, onField }) => {
@@ -56,11 +69,7 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
         <PointPad report={report} over={board.over || ending !== 'played'} onSign={onSign} />
       </View>
       {substituting && (
-        <SubstitutionSheet
-          report={report}
-          index={substitutions.length}
-          onClose={() => setSubstituting(false)}
-        />
+        <NewSubstitution matchId={bundle.match.id} onClose={() => setSubstituting(false)} />
       )}
     </>
   );

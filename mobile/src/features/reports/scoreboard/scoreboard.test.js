@@ -1,5 +1,5 @@
 import { presetFormat } from '@pelota/rules/formats';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { controls, enter, restart, sees, seesNo, signIn, tap } from '../../../../testing/phone';
 import { openLeague } from '../../../../testing/standIn';
 import { palette } from '../../../theme';
@@ -115,4 +115,14 @@ test('a shared scoreboard takes in games and an award from elsewhere, and says w
     reason: 'By the committee',
   });
   await sees(/By the committee/);
+});
+
+test("a substitution opened straight after a set's last point is for the next set", async () => {
+  const f = await openLeague();
+  await f.save(f.match, [[14, 3]]);
+  await signIn(f, f.referee);
+  await tap('Continue report');
+  const keys = [await screen.findByLabelText('+1 Aldapa'), screen.getByLabelText('Substitute')];
+  await act(() => keys.forEach(key => fireEvent.press(key)));
+  expect(await screen.findByRole('radio', { name: 'Set 2' })).toBeChecked();
 });
