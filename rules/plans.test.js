@@ -6,24 +6,16 @@ import { deriveCompetition } from './derive/competition.js';
 import { presetFormat } from './formats.js';
 import { teamIdsOf } from './matches.js';
 import { planFault, planStages } from './plans.js';
-import { plannedRounds, stageErrors } from './stages.js';
+import { stageErrors } from './stages.js';
 import { DEFAULT_TABLE } from './tableRules.js';
 import { holds, setsOf } from './testing/arbitraries.js';
+import { plannedMatches } from './testing/plannedMatches.js';
 
 const FORMAT = presetFormat('Mano, traditional, pairs');
 
 /** Plays a plan stage by stage, with winners and margins from `luck`. Gives the last derivation. */
 function playThrough(teams, stages, luck) {
-  const matches = stages.flatMap(stage =>
-    plannedRounds(stage)
-      .flat()
-      .map((match, index) => ({
-        ...match,
-        id: `${stage.id} ${index}`,
-        stageId: stage.id,
-        scheduledAt: '2027-01-01',
-      })),
-  );
+  const matches = plannedMatches(stages);
   const facts = {
     format: FORMAT,
     table: DEFAULT_TABLE,

@@ -1,6 +1,6 @@
 import { SIDES } from '@pelota/rules/formats';
 import { t } from '@pelota/rules/language';
-import { ENDING_MARKS, sideOf } from '@pelota/rules/matches';
+import { ENDING_MARKS, scoreLine, sideOf } from '@pelota/rules/matches';
 import { rulingMark } from '@pelota/rules/rulings';
 import { bracketTieTitle } from '@pelota/rules/stageText';
 import { memo } from 'react';
@@ -85,29 +85,30 @@ function setsWonIn(sets) {
   return { home, away: sets.length - home };
 }
 
-/** Under its round's heading, a narrow card needs only its number. */
-const shortTitle = tie => tie.number || bracketTieTitle(tie);
-
 /** `litId` is the followed team's id, if it plays in this tie. One that it may yet reach is `ahead`. */
 export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
   useToday();
   const { match: tie, width } = card;
-  const live = useLiveScore(asMatch(tie));
-  const match = { ...asMatch(tie), ...(live && { sets: live.sets }) };
-  const [state, tone] = live ? [liveMark(live).title, liveMark(live).tone] : stateOf(tie);
+  const stored = asMatch(tie);
+  const live = useLiveScore(stored);
+  const match = { ...stored, ...(live && { sets: live.sets }) };
+  const mark = live && liveMark(live);
+  const [state, tone] = mark ? [mark.title, mark.tone] : stateOf(tie);
   const narrow = width < WIDE_FROM;
+  // Under its round's heading, a narrow card needs only its number.
+  const title = (narrow && tie.number) || match.round;
   const summed = narrow && tie.ending === 'played' && match.sets.length > 1;
   const scores = summed ? [setsWonIn(match.sets)] : match.sets;
   return (
     <TouchPicture
-      label={`${bracketTieTitle(tie)}, ${describeMatch(match, live)}`}
+      label={`${match.round}, ${describeMatch(match, live)}`}
       style={[styles.card, ahead && styles.ahead, Boolean(litId) && styles.lit, boxOf(card)]}
       pictureStyle={layout.fill}
       onPress={() => onOpen(SCREENS.match, tie.matchId)}
     >
       <View style={styles.head}>
         <Text size={11} tone="faint" numberOfLines={1} style={styles.title}>
-          {narrow ? shortTitle(tie) : bracketTieTitle(tie)}
+          {title}
         </Text>
         <Text
           size={11}
@@ -116,7 +117,7 @@ export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
           numberOfLines={1}
           style={layout.shrink}
         >
-          {state || (summed && match.sets.map(set => `${set.home}-${set.away}`).join(', '))}
+          {state || (summed && scoreLine(match))}
         </Text>
       </View>
       {SIDES.map(side => (
