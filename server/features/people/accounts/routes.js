@@ -2,6 +2,7 @@ import { MEMBER_ROLES, isStaff } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
 import { ANYONE, SIGNED_IN, bearerToken } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
+import { appScheme } from '../../../phoneApp.js';
 import { htmlPage, markup } from '../../../services/page.js';
 import { peekLink, redeemLink, requestLink } from './links.js';
 import { signInSchema, userSchema } from './schemas.js';
@@ -18,7 +19,7 @@ async function linkPage({ db, query, settings, reply }) {
   return htmlPage(
     settings.federationName,
     markup`<p>${t('Where would you like to sign in?')}</p>
-      <a class="${site === 'app' ? 'main' : ''}" href="pelota://${ending}">${t('Open the app')}</a>
+      <a class="${site === 'app' ? 'main' : ''}" href="${appScheme}://${ending}">${t('Open the app')}</a>
       <a class="${site === 'app' ? '' : 'main'}" href="${settings.publicUrl}/${site}/${ending}">${t('Continue in this browser')}</a>`,
   );
 }
