@@ -5,9 +5,20 @@ import nodemailer from 'nodemailer';
 
 const SMTP_TIMEOUTS = { connectionTimeout: 10000, greetingTimeout: 10000, socketTimeout: 20000 };
 
-/** A 5xx for the recipient or the message. One for our password or sender is mended in the settings. */
-export const isRefusedForGood = ({ responseCode, command }) =>
-  responseCode >= 500 && ['RCPT TO', 'DATA'].includes(command);
+/**
+ * The enhanced status codes (RFC 3463, RFC 7505) that blame the recipient's address: no such mailbox,
+ * no such domain, bad syntax, moved away, a domain that takes no mail, and a disabled mailbox.
+ */
+const BAD_RECIPIENT = ['5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1'];
+
+/**
+ * Whether the mail server says that this recipient can never be reached. The three-digit code cannot
+ * tell: servers put off refusing our sender, password or relaying until RCPT or DATA, and use the
+ * same 550 and 553 for it. All that is not known to be the recipient's fault may yet be mended.
+ */
+export const isRefusedForGood = ({ response = '', command }) =>
+  ['RCPT TO', 'DATA'].includes(command) &&
+  BAD_RECIPIENT.includes(response.match(/^5\d\d[ -]#?(5\.\d+\.\d+)/)?.[1]);
 
 /** A mail in plain UTF-8, so that its link can be copied from the file. Nodemailer would encode and fold it. */
 const readableMail = ({ to, subject, text }) =>

@@ -19,8 +19,8 @@ function priorityOf({ tokenHash, validationStatus, signUp, turn }) {
 }
 
 /**
- * Mails the queued sign-in links, and tries again while the mail server is down. A token is made
- * at the moment of sending, so none is ever stored in the clear and a late mail is still good.
+ * Mails the queued sign-in links, and tries again unless the recipient's address is refused. A token
+ * is made at the moment of sending, so none is ever stored in the clear and a late mail is still good.
  */
 export function startLinkMailer({ db, settings, clock, sendMail, log }) {
   const fromNow = ms => new Date(clock().getTime() + ms).toISOString();
