@@ -6,6 +6,7 @@ import { writeProbe } from './db/health.js';
 import { startLinkMailer } from './features/people/accounts/linkMailer.js';
 import { userOfToken } from './features/people/accounts/signIns.js';
 import { requireDeclaredAccess } from './http/access.js';
+import { forbidCachingByDefault, refuseUncached } from './http/cacheHeaders.js';
 import { handleErrors } from './http/errorHandler.js';
 import { BODY_LIMIT, readInput } from './http/input.js';
 import { speakAsAsked } from './http/language.js';
@@ -35,6 +36,7 @@ export async function buildApp({
     bodyLimit: BODY_LIMIT,
     trustProxy: settings.trustProxy,
     requestTimeout: 60000,
+    frameworkErrors: refuseUncached,
     logger: { level: 'warn', stream: process.stderr },
   });
   await finishUpgrade({ db, settings, now: clock().toISOString() });
@@ -61,6 +63,7 @@ export async function buildApp({
   speakAsAsked(app);
   requireDeclaredAccess(app);
   handleErrors(app);
+  forbidCachingByDefault(app);
   readInput(app);
   await protect(app, services);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });

@@ -21,8 +21,7 @@ export function requireDeclaredAccess(app) {
 export function accessHooks(access, { db, clock, userOfToken }) {
   if (access === ANYONE) return [];
   return [
-    async (request, reply) => {
-      reply.header('cache-control', 'no-store');
+    async request => {
       const token = bearerToken(request);
       request.user = token && (await userOfToken(db, token, clock()));
       if (!request.user) throw signInNeeded();

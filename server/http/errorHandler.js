@@ -98,9 +98,7 @@ function schemaRefusal(faults) {
     fields[path] ??= named;
     hints[path] ??= hint;
   }
-  const refusal = invalid(fields);
-  refusal.body.hints = hints;
-  return refusal;
+  return invalid(fields, { hints });
 }
 
 function toRefusal(error, request) {
@@ -138,7 +136,8 @@ export function handleErrors(app) {
     reply
       .code(refusal?.statusCode ?? 500)
       .type('application/json')
-      .removeHeader('etag');
+      .removeHeader('etag')
+      .removeHeader('cache-control');
     reply.send(
       refusal?.body ?? {
         code: 'server_error',

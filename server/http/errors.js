@@ -1,11 +1,21 @@
 import { messages, t } from '@pelota/rules/language';
 
-/** A call turned down, with the `{code, message, fields?}` that the caller gets. */
+/**
+ * A call turned down, with the `{code, message, fields?}` that the caller gets. A refusal that callers
+ * share takes its `message` as a function, which words it for each of them.
+ */
 export class Refusal extends Error {
+  #body;
+
   constructor(statusCode, code, message, details = {}) {
-    super(message);
+    const word = typeof message === 'function' ? message : () => message;
+    super(word());
     this.statusCode = statusCode;
-    this.body = { code, message, ...details };
+    this.#body = () => ({ code, message: word(), ...details });
+  }
+
+  get body() {
+    return this.#body();
   }
 }
 
@@ -40,13 +50,14 @@ const NO_SUCH = messages({
 });
 
 export const notFound = kind =>
-  new Refusal(404, 'not_found', NO_SUCH[kind] ?? t('That does not exist.'));
+  new Refusal(404, 'not_found', () => NO_SUCH[kind] ?? t('That does not exist.'));
 
 /** The state forbids it. `code` names the reason. */
 export const conflict = (code, message, details) => new Refusal(409, code, message, details);
 
 /** Bad content. `fields` maps a path to its message. */
-export const invalid = fields => new Refusal(422, 'invalid', Object.values(fields)[0], { fields });
+export const invalid = (fields, details) =>
+  new Refusal(422, 'invalid', Object.values(fields)[0], { fields, ...details });
 
 export function assertValid(fields) {
   if (Object.keys(fields).length) throw invalid(fields);

@@ -30,7 +30,7 @@ export function publicMemory(db) {
  * Gives a wrapper for handlers whose reply depends only on the address and on public data: not on
  * the caller, nor on the clock. Its scope's edition is read for every call, so no server that
  * shares the database gives a stale reply. Replies are kept compressed too, and calls that miss
- * at the same time share one computation.
+ * at the same time share one computation, and its failure too: see `Refusal` for its language.
  */
 export function publicCache(db) {
   const readEdition = editionReader(db);
@@ -65,9 +65,7 @@ export function publicCache(db) {
     if (kept?.etag !== etag)
       kept = await forEveryone(() =>
         refresh(request.url, etag, async () => reply.serialize(await handler(request, reply))),
-      ).catch(() => null);
-    // A refusal is not shared, since it is in its caller's language.
-    if (!kept) return handler(request, reply);
+      );
     reply
       .header('etag', etag)
       .header('cache-control', 'no-cache')

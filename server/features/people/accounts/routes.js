@@ -11,11 +11,10 @@ import { signUp } from './signUp.js';
 
 const linkToken = s.object({ token: s.text(200) });
 
-async function linkPage({ db, query, settings, reply }) {
+async function linkPage({ db, query, settings }) {
   const owner = await peekLink(db, query.token);
   const ending = `sign-in?token=${encodeURIComponent(query.token)}`;
   const site = isStaff(owner) ? 'office' : 'app';
-  reply.header('cache-control', 'no-store');
   return htmlPage(
     settings.federationName,
     markup`<p>${t('Where would you like to sign in?')}</p>
