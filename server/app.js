@@ -6,11 +6,12 @@ import { writeProbe } from './db/health.js';
 import { startLinkMailer } from './features/people/accounts/linkMailer.js';
 import { userOfToken } from './features/people/accounts/signIns.js';
 import { requireDeclaredAccess } from './http/access.js';
+import { limitRequests } from './http/allowances.js';
 import { forbidCachingByDefault, refuseUncached } from './http/cacheHeaders.js';
 import { handleErrors } from './http/errorHandler.js';
 import { BODY_LIMIT, readInput } from './http/input.js';
 import { speakAsAsked } from './http/language.js';
-import { protect } from './http/protections.js';
+import { addSecurityHeaders } from './http/protections.js';
 import { publicMemory } from './http/publicCache.js';
 import { addRoutes } from './http/router.js';
 import { serveWebBuilds } from './http/webBuilds.js';
@@ -65,7 +66,8 @@ export async function buildApp({
   handleErrors(app);
   forbidCachingByDefault(app);
   readInput(app);
-  await protect(app, services);
+  addSecurityHeaders(app, settings);
+  const countMiss = await limitRequests(app, services);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await app.register(swagger, {
     openapi: {
@@ -74,7 +76,7 @@ export async function buildApp({
       components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
     },
   });
-  addRoutes(app, [...ROUTES, ...extraRoutes], services);
+  addRoutes(app, [...ROUTES, ...extraRoutes], services, countMiss);
   await serveWebBuilds(app);
   return app;
 }

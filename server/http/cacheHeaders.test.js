@@ -55,7 +55,7 @@ test('a failure runs a cached handler once for all who wait, each in their langu
   const app = Fastify();
   speakAsAsked(app);
   handleErrors(app);
-  await app.get('/', publicCache(db)(handler, NEWS)).ready();
+  await app.get('/', publicCache(db, () => {})(handler, NEWS)).ready();
   const read = language => app.inject({ url: '/', headers: { 'accept-language': language } });
 
   for (const [status, make] of [

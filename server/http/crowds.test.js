@@ -18,7 +18,7 @@ const times = (length, make) => Array.from({ length }, (_, index) => make(index)
 /** How many are refused, of five calls more than the limit. None of them uses a socket. */
 async function refusals(f, requestOf) {
   const replies = await Promise.all(
-    times(LIMIT + 5, index => f.transport.send({ url: '/clubs', ...requestOf(index) })),
+    times(LIMIT + 5, index => f.transport.send({ url: '/me', ...requestOf(index) })),
   );
   return replies.filter(reply => reply.status === 429).length;
 }
@@ -39,14 +39,17 @@ test('a crowd on one address does not stop its referee, and made-up tokens gain 
   assert.equal(await refusals(f, n => ({ headers: { authorization: `Bearer made-up-${n}` } })), 5);
   assert.equal((await f.sign(f.match, HOME_WIN)).status, 'signed');
   assert.equal((await f.referee.list(`/competitions/${f.league.id}/standings`)).length, 3);
-  await refused(f.guest.get('/clubs'), 429);
+  await refused(f.guest.get('/me'), 429);
 });
 
 test("an account's sign-ins share one allowance", async t => {
   const f = await openFederation(t, LIMITED);
   const tokens = [f.referee.token, (await f.as(f.referee)).token];
   assert.equal(
-    await refusals(f, n => ({ headers: { authorization: `Bearer ${tokens[n % 2]}` } })),
+    await refusals(f, n => ({
+      url: '/live',
+      headers: { authorization: `Bearer ${tokens[n % 2]}` },
+    })),
     5,
   );
   assert.equal((await f.guest.list('/clubs')).length, 1);
@@ -60,7 +63,7 @@ test('simultaneous misses are computed once, but a call after a change joins no 
     await until(() => !held);
     return { serial };
   }
-  const app = Fastify().get('/', publicCache(db)(slowly, NEWS));
+  const app = Fastify().get('/', publicCache(db, () => {})(slowly, NEWS));
   const read = async () => (await app.inject('/')).json().serial;
   await app.ready();
 

@@ -200,10 +200,10 @@ test('each limit is refused with its figure', async t => {
   await refused(f.staff.post('/staff/clubs', RAW_BODIES[6], JSON_TYPE), 422, /8 deep/);
 });
 
-test('a client past RATE_LIMIT gets 429, whatever it calls or says its address is', async t => {
+test('a client past RATE_LIMIT gets 429, whatever it says its address is', async t => {
   const f = await openFederation(t, { env: { RATE_LIMIT: '20', TRUST_PROXY: 'off' } });
   for (let call = 0; call < 20; call++)
-    await f.guest.send('GET', '/clubs', undefined, { 'x-forwarded-for': `192.0.2.${call}` });
-  for (const url of ['/clubs', '/me', '/no-such-route'])
+    await f.guest.send('GET', '/me', undefined, { 'x-forwarded-for': `192.0.2.${call}` });
+  for (const url of ['/openapi.json', '/me', '/no-such-route'])
     await refused(f.guest.get(url), 429, /Too many requests/);
 });

@@ -1,13 +1,5 @@
 import { IncomingMessage, ServerResponse } from 'node:http';
-import rateLimit, { normalizeIP } from '@fastify/rate-limit';
-import { tn } from '@pelota/rules/language';
 import helmet from 'helmet';
-import { LRUCache } from 'lru-cache';
-import { bearerToken } from './access.js';
-import { Refusal } from './errors.js';
-
-const WINDOW_MS = 60000;
-const MOST_CALLERS = 20000;
 
 /** A build's scripts, styles and fonts. The other security headers speak of pages, and would only add weight. */
 const ASSET = /^\/(app|office)\/assets\/[\w.-]+\.(js|css|woff2)$/;
@@ -47,25 +39,8 @@ function securityHeaders({ publicUrl, paymentPageUrl }) {
   return { ...sample.getHeaders() };
 }
 
-/**
- * Gives a function that says whose allowance a request uses: its account's, or else its address's,
- * so that a made-up token gains nothing. What it remembers is never used to grant access.
- */
-function callerFinder({ db, clock, userOfToken }) {
-  const accounts = new LRUCache({
-    max: MOST_CALLERS,
-    ttl: WINDOW_MS,
-    fetchMethod: async token => (await userOfToken(db, token, clock()))?.id,
-  });
-  return async request => {
-    const token = bearerToken(request);
-    return (token && (await accounts.fetch(token))) ?? normalizeIP(request.ip);
-  };
-}
-
-/** Security headers and the limit on calls from one caller. */
-export async function protect(app, services) {
-  const headers = securityHeaders(services.settings);
+export function addSecurityHeaders(app, settings) {
+  const headers = securityHeaders(settings);
   const ofAssets = Object.fromEntries(
     Object.entries(headers).filter(([name]) => ASSET_HEADERS.includes(name)),
   );
@@ -73,23 +48,4 @@ export async function protect(app, services) {
     reply.headers(ASSET.test(url) ? ofAssets : headers);
     done();
   });
-  await app.register(rateLimit, {
-    // As a hook of the whole server it runs before the access check, and for unknown routes too.
-    global: false,
-    max: services.settings.rateLimit,
-    timeWindow: WINDOW_MS,
-    cache: MOST_CALLERS,
-    keyGenerator: callerFinder(services),
-    errorResponseBuilder: (_, { ttl }) =>
-      new Refusal(
-        429,
-        'too_many_requests',
-        tn(
-          Math.ceil(ttl / 1000),
-          'Too many requests. Try again in {{count}} second.',
-          'Too many requests. Try again in {{count}} seconds.',
-        ),
-      ),
-  });
-  app.addHook('onRequest', app.rateLimit());
 }

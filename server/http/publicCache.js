@@ -31,8 +31,9 @@ export function publicMemory(db) {
  * the caller, nor on the clock. Its scope's edition is read for every call, so no server that
  * shares the database gives a stale reply. Replies are kept compressed too, and calls that miss
  * at the same time share one computation, and its failure too: see `Refusal` for its language.
+ * `countMiss(request, reply)` may refuse a call that would start one.
  */
-export function publicCache(db) {
+export function publicCache(db, countMiss) {
   const readEdition = editionReader(db);
   const replies = new LRUCache({
     maxSize: CACHE_BYTES,
@@ -41,18 +42,20 @@ export function publicCache(db) {
   });
   const underWay = new Map();
 
-  function refresh(url, etag, serialized) {
+  async function refresh(request, reply, etag, handler) {
+    const { url } = request;
     const key = `${etag} ${url}`;
     async function compute() {
-      const plain = Buffer.from(await serialized());
+      const plain = Buffer.from(reply.serialize(await handler(request, reply)));
       const fresh = { etag, plain, gzip: gzipSync(plain, { chunkSize: 4096 }) };
       replies.set(url, fresh);
       return fresh;
     }
+    if (!underWay.has(key)) await countMiss(request, reply);
     if (!underWay.has(key))
       underWay.set(
         key,
-        compute().finally(() => underWay.delete(key)),
+        forEveryone(compute).finally(() => underWay.delete(key)),
       );
     return underWay.get(key);
   }
@@ -62,10 +65,7 @@ export function publicCache(db) {
     const scope = typeof cached === 'string' ? cached : await cached({ db, params, query });
     const etag = `W/"${await readEdition(scope)}"`;
     let kept = replies.get(request.url);
-    if (kept?.etag !== etag)
-      kept = await forEveryone(() =>
-        refresh(request.url, etag, async () => reply.serialize(await handler(request, reply))),
-      );
+    if (kept?.etag !== etag) kept = await refresh(request, reply, etag, handler);
     reply
       .header('etag', etag)
       .header('cache-control', 'no-cache')

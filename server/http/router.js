@@ -1,5 +1,6 @@
 import buildSerializer from 'fast-json-stringify';
 import { ANYONE, STAFF, accessHooks } from './access.js';
+import { FOLLOWING } from './allowances.js';
 import { reading, writing } from './call.js';
 import { tidyRequest } from './input.js';
 import { publicCache } from './publicCache.js';
@@ -50,13 +51,14 @@ function serializerOnFirstUse({ schema }) {
  * - `reply`: the schema of its answer, with `status` if not 200; or `produces`, a media type
  * - `cached`: for a public read, the scope that it depends on (see db/editions.js), or a function that
  *   finds it from `{db, params, query}`
+ * - `allowance`: for a route that is not `cached`, where its requests are counted (see allowances.js)
  * - `prepare(call)`: a write's slow reading, done before its transaction and given to its handler
  * - `publishes`: the scopes that a write always changes
  * - `audited`: true for a write that goes in the staff log
  */
-export function addRoutes(app, routes, services) {
+export function addRoutes(app, routes, services, countMiss) {
   app.setSerializerCompiler(serializerOnFirstUse);
-  const cache = publicCache(services.db);
+  const cache = publicCache(services.db, countMiss);
   for (const definition of routes) {
     const { route, access, cached, produces, consumes, bodyLimit, status = 200 } = definition;
     const [method, url] = route.split(' ');
@@ -75,7 +77,7 @@ export function addRoutes(app, routes, services) {
       url,
       bodyLimit,
       ...(cached && { compress: false }),
-      config: { access },
+      config: { access, allowance: cached ? FOLLOWING : definition.allowance },
       schema: schemaOf(definition),
       onRequest: accessHooks(access, services),
       preValidation: tidyRequest,

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import { ANYONE } from './access.js';
+import { OPENING } from './allowances.js';
 import { Refusal } from './errors.js';
 
 const BUILDS = { app: '../../mobile/dist', office: '../../office/dist' };
@@ -10,7 +11,11 @@ const BUILDS = { app: '../../mobile/dist', office: '../../office/dist' };
 export async function serveWebBuilds(app) {
   await app.register(fastifyStatic, { serve: false, preCompressed: true });
   const get = (url, handler) =>
-    app.get(url, { config: { access: ANYONE }, schema: { hide: true } }, handler);
+    app.get(
+      url,
+      { config: { access: ANYONE, allowance: OPENING }, schema: { hide: true } },
+      handler,
+    );
 
   get('/', (_, reply) => reply.redirect('/app/'));
   for (const [name, folder] of Object.entries(BUILDS)) {

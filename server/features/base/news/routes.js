@@ -1,6 +1,7 @@
 import { LIMITS } from '@pelota/rules/limits';
 import { NEWS } from '../../../db/editions.js';
 import { ANYONE, STAFF } from '../../../http/access.js';
+import { FOLLOWING } from '../../../http/allowances.js';
 import { BODY_LIMIT } from '../../../http/input.js';
 import * as s from '../../../http/schema.js';
 import { IMAGE_TYPES, readImage } from './images.js';
@@ -38,6 +39,7 @@ export default [
     route: 'GET /news/images/:id',
     summary: "A news item's image",
     access: ANYONE,
+    allowance: FOLLOWING,
     produces: 'image/*',
     async handler({ db, params, reply }) {
       const { type, bytes } = await readImage(db, params.id);

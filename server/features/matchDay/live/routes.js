@@ -1,5 +1,6 @@
 import { ALL_COMPETITIONS } from '../../../db/editions.js';
 import { ANYONE } from '../../../http/access.js';
+import { FOLLOWING } from '../../../http/allowances.js';
 import * as s from '../../../http/schema.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
 import { sendLiveScores } from './replies.js';
@@ -16,6 +17,7 @@ export default [
     route: 'GET /live',
     summary: 'The unofficial scores in play, and an edition that changes with any result',
     access: ANYONE,
+    allowance: FOLLOWING,
     query: s.object({}, { competitionId: s.id }),
     reply: s.extend(s.list(scoreSchema), { edition: s.string }),
     handler: sendLiveScores,

@@ -1,5 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { ANYONE } from '../../../http/access.js';
+import { OPENING } from '../../../http/allowances.js';
 import { Refusal } from '../../../http/errors.js';
 import * as s from '../../../http/schema.js';
 
@@ -8,6 +9,7 @@ export default [
     route: 'GET /health',
     summary: 'Answers 200 while the database takes writes, and 503 while it does not',
     access: ANYONE,
+    allowance: OPENING,
     reply: s.done,
     async handler({ canWrite }) {
       if (await canWrite()) return { ok: true };
@@ -22,6 +24,7 @@ export default [
     route: 'GET /federation',
     summary: "The federation's name and time zone",
     access: ANYONE,
+    allowance: OPENING,
     reply: s.object({
       name: s.string,
       timeZone: s.string,

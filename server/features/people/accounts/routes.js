@@ -1,6 +1,7 @@
 import { MEMBER_ROLES, isStaff } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
 import { ANYONE, SIGNED_IN, bearerToken } from '../../../http/access.js';
+import { SIGNING_IN } from '../../../http/allowances.js';
 import * as s from '../../../http/schema.js';
 import { appScheme } from '../../../phoneApp.js';
 import { htmlPage, markup } from '../../../services/page.js';
@@ -28,6 +29,7 @@ export default [
     route: 'POST /users',
     summary: 'Sign up, and be mailed a link',
     access: ANYONE,
+    allowance: SIGNING_IN,
     body: s.object(
       {
         email: s.email,
@@ -45,6 +47,7 @@ export default [
     route: 'POST /auth/link',
     summary: 'Mail a one-time sign-in link',
     access: ANYONE,
+    allowance: SIGNING_IN,
     body: s.object({ email: s.email }),
     reply: s.done,
     handler: call => requestLink(call, call.body.email),
@@ -53,6 +56,7 @@ export default [
     route: 'GET /auth/open',
     summary: "The link's page, which uses nothing up",
     access: ANYONE,
+    allowance: SIGNING_IN,
     query: linkToken,
     produces: 'text/html',
     handler: linkPage,
@@ -61,6 +65,7 @@ export default [
     route: 'POST /auth/verify',
     summary: "Exchange a link's token for a sign-in",
     access: ANYONE,
+    allowance: SIGNING_IN,
     body: linkToken,
     reply: signInSchema,
     handler: call => redeemLink(call, call.body.token),
