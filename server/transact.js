@@ -1,8 +1,9 @@
 import { raiseEditions } from './db/editions.js';
-import { isDeadlock } from './db/postgres.js';
+import { lostLock } from './db/postgres.js';
 import { dispatchEvent } from './events.js';
 
-const MOST_ATTEMPTS = 4;
+/** A minute of waiting for a lock. */
+const MOST_ATTEMPTS = 20;
 
 const attempt = (context, work) =>
   context.db.transaction().execute(async db => {
@@ -22,7 +23,7 @@ const attempt = (context, work) =>
 
 const commit = (context, work, attemptsLeft) =>
   attempt(context, work).catch(error => {
-    if (!isDeadlock(error) || attemptsLeft === 1) throw error;
+    if (!lostLock(error) || attemptsLeft === 1) throw error;
     return commit(context, work, attemptsLeft - 1);
   });
 
@@ -31,7 +32,8 @@ const commit = (context, work, attemptsLeft) =>
  * (see events.js), `publish(...scopes)` if it changed what the public reads (see db/editions.js), and
  * leave `afterCommit(task)` what must wait until its work is safe.
  *
- * Work that loses a deadlock is run again, so it must change nothing outside the database.
+ * Work that loses a deadlock, or waits long for a lock, is run again, so it must change nothing
+ * outside the database.
  */
 export async function transact(context, work) {
   const { answer, tasks } = await commit(context, work, MOST_ATTEMPTS);

@@ -11,17 +11,35 @@ export function assertDatabase({ databaseUrl, sqliteFile }) {
     throw new StartError(`There is no database at ${sqliteFile}. Check DATA_DIR.`);
 }
 
-/** The migrated database: PostgreSQL if there is a `databaseUrl`, else the SQLite file. */
-export async function openDatabase({ databaseUrl, sqliteFile }, migrations = MIGRATIONS) {
-  let db;
+/** Gives what `work(db)` gives, on PostgreSQL with no deadlines: for work as large as the database. */
+export function withoutDeadlines(databaseUrl, work) {
+  const db = new Kysely({ dialect: postgresDialect(databaseUrl, { deadlines: false }) });
+  return work(db).finally(() => db.destroy());
+}
+
+async function openPostgres(databaseUrl, migrations) {
+  await withoutDeadlines(databaseUrl, db => migratePostgres(db, migrations));
+  return new Kysely({ dialect: postgresDialect(databaseUrl, { deadlines: true }) });
+}
+
+async function openSqlite(file, migrations) {
+  const db = new Kysely({ dialect: sqliteDialect(file) });
   try {
-    db = new Kysely({
-      dialect: databaseUrl ? postgresDialect(databaseUrl) : sqliteDialect(sqliteFile),
-    });
-    await (databaseUrl ? migratePostgres : migrateSqlite)(db, migrations);
+    await migrateSqlite(db, migrations);
     return db;
   } catch (error) {
-    await db?.destroy();
+    await db.destroy();
+    throw error;
+  }
+}
+
+/** The migrated database: PostgreSQL if there is a `databaseUrl`, else the SQLite file. */
+export async function openDatabase({ databaseUrl, sqliteFile }, migrations = MIGRATIONS) {
+  try {
+    return await (databaseUrl
+      ? openPostgres(databaseUrl, migrations)
+      : openSqlite(sqliteFile, migrations));
+  } catch (error) {
     throw new StartError(`The database cannot be opened: ${error.message || error.code}.`, {
       cause: error,
     });

@@ -43,18 +43,17 @@ const asSignedOf = ({ fullName, homeName, awayName }, filledInAt = null) =>
   JSON.stringify({ fullName, homeName, awayName, filledInAt });
 
 /** Fixes the names of each receipt that was signed without them, once, as they are today. */
-export const fillInReceipts = ({ db: database, now }) =>
-  database.transaction().execute(async db => {
-    const lacking = selectReceipts(db)
-      .where('signedAt', 'is not', null)
-      .where('asSigned', 'is', null);
-    for (const row of await lacking.execute())
-      await db
-        .updateTable('receipts')
-        .set({ asSigned: asSignedOf(toReceipt(row), now) })
-        .where('id', '=', row.id)
-        .execute();
-  });
+export async function fillInReceipts({ db, now }) {
+  const lacking = selectReceipts(db)
+    .where('signedAt', 'is not', null)
+    .where('asSigned', 'is', null);
+  for (const row of await lacking.execute())
+    await db
+      .updateTable('receipts')
+      .set({ asSigned: asSignedOf(toReceipt(row), now) })
+      .where('id', '=', row.id)
+      .execute();
+}
 
 /** A receipt, for its referee and for staff. */
 export async function getReceipt({ db, user }, id) {

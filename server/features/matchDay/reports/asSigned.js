@@ -82,9 +82,9 @@ async function fillIn(call, row) {
     .execute();
 }
 
-/** Gives each version that was signed without an `asSigned` one from today's records, once. */
+/** Gives some versions that were signed without an `asSigned` one from today's records. Says how many. */
 export async function fillInReports(call) {
-  const lacking = call.db
+  const lacking = await call.db
     .selectFrom('signedReports')
     .innerJoin('matches', 'matches.id', 'signedReports.matchId')
     .innerJoin('teams as home', 'home.id', 'signedReports.homeTeamId')
@@ -95,10 +95,8 @@ export async function fillInReports(call) {
     .select(['home.id as homeTeamId', 'home.name as homeName'])
     .select(['away.id as awayTeamId', 'away.name as awayName'])
     .where('asSigned', 'is', null)
-    .limit(FILLED_AT_ONCE);
-  for (let rows; (rows = await lacking.execute()).length;) {
-    await call.db.transaction().execute(async db => {
-      for (const row of rows) await fillIn({ ...call, db }, row);
-    });
-  }
+    .limit(FILLED_AT_ONCE)
+    .execute();
+  for (const row of lacking) await fillIn(call, row);
+  return lacking.length;
 }

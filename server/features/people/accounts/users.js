@@ -52,16 +52,14 @@ export const nameColumns = fullName => ({
   sortKey: sortKey(fullName),
 });
 
-export const refreshUserKeys = database =>
-  database.transaction().execute(async db => {
-    const stale = db
-      .selectFrom('users')
-      .select(['id', 'fullName'])
-      .where('sortKey', 'is', null)
-      .orderBy('id');
-    for (const user of await stale.execute())
-      await updateUser(db, user, nameColumns(user.fullName));
-  });
+export async function refreshUserKeys({ db }) {
+  const stale = db
+    .selectFrom('users')
+    .select(['id', 'fullName'])
+    .where('sortKey', 'is', null)
+    .orderBy('id');
+  for (const user of await stale.execute()) await updateUser(db, user, nameColumns(user.fullName));
+}
 
 /** Makes imports, merges, erasures and staff's changes of members run one after the other. */
 export const holdRegister = db => holdName(db, 'register');
