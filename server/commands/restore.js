@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { assertDatabase, openDatabase } from '../db/open.js';
+import { loadPostgres } from '../db/loadPostgres.js';
+import { assertDatabase, openDatabase, withoutDeadlines } from '../db/open.js';
 import { NUMBERS_SKIPPED, readReplaced, secureRestored } from '../db/restored.js';
 import {
   copyDatabase,
@@ -21,7 +22,10 @@ function readNumber(text) {
 
 async function secure(database, known) {
   const db = await openDatabase(database);
-  return secureRestored(db, known).finally(() => db.destroy());
+  return db
+    .transaction()
+    .execute(inner => secureRestored(inner, known))
+    .finally(() => db.destroy());
 }
 
 function copyBackup(backup, target) {
@@ -33,27 +37,61 @@ function copyBackup(backup, target) {
   }
 }
 
-/** Nothing is replaced until the copy is whole, migrated and safe. */
-async function replaceWith(backup, { databaseUrl, sqliteFile }, lastLicense) {
-  if (databaseUrl)
-    throw new StartError(
-      'DATABASE_URL is set. Load the dump into PostgreSQL, then run restore with no file.',
-    );
+/** Gives what `work(copy)` gives, on a copy of the backup, so that migrating leaves the backup as it is. */
+async function withCopy(backup, sqliteFile, work) {
   if (isInUse(sqliteFile)) throw new StartError('The database is in use. Stop the server first.');
   const copy = `${sqliteFile}.restoring`;
-  const kept = `${sqliteFile}.replaced-${new Date().toISOString().replace(/\W/g, '')}`;
   try {
     removeDatabase(copy);
     copyBackup(backup, copy);
-    const replaced = readReplaced(sqliteFile);
-    const outcome = await secure({ sqliteFile: copy }, { replaced, lastLicense });
-    moveDatabase(sqliteFile, kept);
-    moveDatabase(copy, sqliteFile);
-    if (fs.existsSync(kept)) console.log(`The replaced database is kept as ${kept}`);
-    return outcome;
+    return await work(copy);
   } finally {
     removeDatabase(copy);
   }
+}
+
+/** Nothing is replaced until the copy is whole, migrated and safe. */
+async function replaceEmbedded(copy, sqliteFile, known) {
+  const kept = `${sqliteFile}.replaced-${new Date().toISOString().replace(/\W/g, '')}`;
+  const outcome = await secure({ sqliteFile: copy }, known);
+  moveDatabase(sqliteFile, kept);
+  moveDatabase(copy, sqliteFile);
+  if (fs.existsSync(kept)) console.log(`The replaced database is kept as ${kept}`);
+  return outcome;
+}
+
+/** Loads the copy and gives what `finish(db)` gives, all or nothing. */
+async function fillPostgres(copy, databaseUrl, finish) {
+  const source = await openDatabase({ sqliteFile: copy });
+  try {
+    return await withoutDeadlines(databaseUrl, database =>
+      database.transaction().execute(async db => {
+        await loadPostgres(db, source);
+        return finish?.(db);
+      }),
+    );
+  } catch (error) {
+    throw new StartError(`Nothing was loaded into PostgreSQL: ${error.message || error.code}.`);
+  } finally {
+    await source.destroy();
+  }
+}
+
+const restore = (backup, { databaseUrl, sqliteFile }, lastLicense) =>
+  withCopy(backup, sqliteFile, copy => {
+    const known = { replaced: readReplaced(sqliteFile), lastLicense };
+    return databaseUrl
+      ? fillPostgres(copy, databaseUrl, db => secureRestored(db, known))
+      : replaceEmbedded(copy, sqliteFile, known);
+  });
+
+/** Nothing has happened since the file was written, so nothing needs to be made safe. */
+async function move(file, { databaseUrl, sqliteFile }, lastLicense) {
+  if (!file || !databaseUrl || lastLicense !== undefined)
+    throw new StartError('--move needs a file and DATABASE_URL, and takes no --last-license.');
+  if (isInUse(file)) throw new StartError(`${file} is in use. Stop the server first.`);
+  await withCopy(path.resolve(file), sqliteFile, copy => fillPostgres(copy, databaseUrl));
+  console.log('Moved, with every sign-in and license number. Keep DATABASE_URL set from now on.');
 }
 
 const checklist = ({ staff, lastNumber, guessed }) => [
@@ -69,13 +107,17 @@ const checklist = ({ staff, lastNumber, guessed }) => [
 export default {
   usage: 'restore [file]',
   description: 'put a backup in place, or with no file make safe one that is already loaded',
-  options: { '--last-license <number>': 'the highest license number that was ever given' },
+  options: {
+    '--last-license <number>': 'the highest license number that was ever given',
+    '--move': 'the file is the latest state: load it into PostgreSQL exactly as it is',
+  },
   async run(file, options) {
     const settings = readSettings(process.env);
     const lastLicense = readNumber(options.lastLicense);
+    if (options.move) return move(file, settings, lastLicense);
     if (!file) assertDatabase(settings);
     const outcome = await (file
-      ? replaceWith(path.resolve(file), settings, lastLicense)
+      ? restore(path.resolve(file), settings, lastLicense)
       : secure(settings, { lastLicense }));
     console.log('Restored. Staff must sign in again, and no earlier sign-in link works. To check:');
     for (const line of checklist(outcome)) console.log(`- ${line}`);

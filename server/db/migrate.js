@@ -14,8 +14,8 @@ export const MIGRATIONS = fs
     up: async (...given) => (await import(new URL(name, FOLDER))).up(...given),
   }));
 
-/** Gives whether any was missing. */
-async function runMissing(db, dialect, migrations) {
+/** Runs the migrations that are missing, in the caller's transaction. Gives whether any was. */
+export async function runMissing(db, dialect, migrations) {
   await sql`create table if not exists migrations (name text primary key)`.execute(db);
   const done = (await db.selectFrom('migrations').select('name').execute()).map(row => row.name);
   if (done.some(name => !migrations.some(known => known.name === name)))
@@ -29,10 +29,13 @@ async function runMissing(db, dialect, migrations) {
   return missing.length > 0;
 }
 
+export const holdMigrationLock = db =>
+  sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(db);
+
 /** Runs the migrations that are missing, all or none, while other servers wait their turn. */
 export const migratePostgres = (database, migrations) =>
   database.transaction().execute(async db => {
-    await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(db);
+    await holdMigrationLock(db);
     await runMissing(db, 'postgres', migrations);
   });
 

@@ -52,21 +52,20 @@ async function passGivenNumbers(db, replaced, stated) {
 }
 
 /**
- * Makes a restored database safe to serve. Gives the addresses of the `staff` who can sign in, the
- * `lastNumber` that new licenses follow, and whether that was `guessed`.
+ * Makes a restored database safe to serve, in the transaction `db`. Gives the addresses of the `staff`
+ * who can sign in, the `lastNumber` that new licenses follow, and whether that was `guessed`.
  */
-export const secureRestored = (database, { replaced = NOTHING_KNOWN, lastLicense }) =>
-  database.transaction().execute(async db => {
-    await endAccess(db, replaced);
-    const staff = await db
-      .selectFrom('users')
-      .select('email')
-      .where('roles', '=', 'staff')
-      .where('email', 'is not', null)
-      .orderBy('email')
-      .execute();
-    return {
-      staff: staff.map(row => row.email),
-      ...(await passGivenNumbers(db, replaced, lastLicense)),
-    };
-  });
+export async function secureRestored(db, { replaced = NOTHING_KNOWN, lastLicense }) {
+  await endAccess(db, replaced);
+  const staff = await db
+    .selectFrom('users')
+    .select('email')
+    .where('roles', '=', 'staff')
+    .where('email', 'is not', null)
+    .orderBy('email')
+    .execute();
+  return {
+    staff: staff.map(row => row.email),
+    ...(await passGivenNumbers(db, replaced, lastLicense)),
+  };
+}

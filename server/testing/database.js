@@ -27,7 +27,8 @@ export async function scratchDatabase() {
   return { databaseUrl: url.href, drop: () => administer(`drop schema ${schema} cascade`) };
 }
 
-function unpack(release) {
+/** The database that was kept from a release, as a file of its own. */
+export function unpack(release) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'pelota-'));
   const sqliteFile = path.join(folder, 'pelota.sqlite');
   fs.writeFileSync(
