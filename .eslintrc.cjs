@@ -40,7 +40,14 @@ module.exports = {
   extends: ['eslint:recommended', '@react-native'],
   plugins: ['import'],
   env: { es2024: true },
-  ignorePatterns: ['dist', 'mobile/android', 'mobile/ios', '!.ci', '!.eslintrc.cjs'],
+  ignorePatterns: [
+    'dist',
+    'mobile/build',
+    'mobile/android',
+    'mobile/ios',
+    '!.ci',
+    '!.eslintrc.cjs',
+  ],
   parserOptions: {
     requireConfigFile: false,
     babelOptions: { configFile: false, parserOpts: { plugins: ['jsx'] } },
@@ -59,7 +66,16 @@ module.exports = {
       env: { node: true },
     },
     {
-      files: ['server/**', 'e2e/**', 'bench/**', 'scripts/**', '.ci/**', 'mobile/*.js', ...TESTS],
+      files: [
+        'server/**',
+        'e2e/**',
+        'bundles/**',
+        'bench/**',
+        'scripts/**',
+        '.ci/**',
+        'mobile/*.js',
+        ...TESTS,
+      ],
       env: { node: true },
     },
     {

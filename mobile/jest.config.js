@@ -3,7 +3,7 @@ const UNTRANSPILED = [
   'react-native',
   '@react-navigation',
   '@notifee',
-
+  '@formatjs',
   'react-redux',
   '@reduxjs',
   'immer',

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { openLeague } from '../../server/testing/checks.js';
-import { FIXED_TIME } from '../../server/testing/fixedTime.js';
+import { FIXED_TIME, shiftDate } from '../../server/testing/fixedTime.js';
 import { freePort } from '../../server/testing/freePort.js';
 import { launchBrowser } from './browser.js';
 import { Phone } from './phone.js';
@@ -17,18 +17,6 @@ export async function phoneShop(t, url, browserOptions) {
     ),
   );
   return async options => phones[phones.push(await Phone.open(browser, url, options)) - 1];
-}
-
-/** Sets a page's Date to run on from `time`, and leaves its timers alone. */
-function shiftDate(time) {
-  const RealDate = Date;
-  const shift = RealDate.parse(time) - RealDate.now();
-  const now = () => RealDate.now() + shift;
-  window.Date = new Proxy(RealDate, {
-    construct: (_, given, kind) =>
-      Reflect.construct(RealDate, given.length ? given : [now()], kind),
-    get: (_, key) => (key === 'now' ? now : RealDate[key]),
-  });
 }
 
 export async function followLink(phone, link) {

@@ -17,8 +17,15 @@ global.fakeDevice = {
   },
 };
 
-// As on Hermes.
-delete Intl.PluralRules;
+/** Of Node's globals, those that React Native has too, and Buffer for the tests' own HTTP client. */
+const ON_A_PHONE = `AbortController AbortSignal Blob Buffer Event EventTarget File FormData Headers
+  Request Response URL URLSearchParams clearImmediate clearInterval clearTimeout console fetch global
+  navigator performance process queueMicrotask setImmediate setInterval setTimeout`.split(/\s+/);
+const ofNode = Object.getOwnPropertyNames(require('node:vm').runInThisContext('globalThis'));
+require('./hermes').keepOnlyHermes(global, [
+  ...ON_A_PHONE,
+  ...Object.getOwnPropertyNames(global).filter(name => !ofNode.includes(name)),
+]);
 
 const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
 require('react-native').Dimensions.set({ window: SCREEN, screen: SCREEN });
