@@ -3,7 +3,7 @@ import { t } from '@pelota/rules/language';
 import { sideOf } from '@pelota/rules/matches';
 import { hasQuinzes } from '@pelota/rules/quinzes';
 import { memo } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { unlessSecondTap } from '../../../components/doubleTap';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -11,13 +11,12 @@ import { Touch } from '../../../components/Touch';
 import { pressOnLift } from '../../../services/pressOnLift';
 import { corner, gap, layout, palette, tint } from '../../../theme';
 import { colourOf, splitName } from './sides';
-
-const useKeyHeight = () => Math.max(96, Math.min(240, (useWindowDimensions().height - 380) / 2));
+import { useRoom } from './useRoom';
 
 /** The two large keys, under the thumb. */
 export const PointKeys = memo(({ bundle: { match, format }, redSide, onRally }) => {
-  const height = useKeyHeight();
-  const tall = height > 150;
+  const height = useRoom().keyHeight;
+  const tall = height > 180;
   const title = hasQuinzes(format) ? t('Quinze') : '+1';
   return (
     <View style={layout.row}>
@@ -81,7 +80,7 @@ export function GameKey({ match, side, redSide, onPress }) {
 /** Takes the place of both keys once the match is over, so that Undo does not move under the thumb. */
 export function SignKey({ onPress }) {
   return (
-    <Touch style={[styles.sign, { height: useKeyHeight() }]} onPress={onPress}>
+    <Touch style={[styles.sign, { height: useRoom().keyHeight }]} onPress={onPress}>
       <Icon name="draw-pen" size={36} tone="onBrand" />
       <Text size={28} weight="ExtraBold" tone="onBrand">
         {t('Sign|verb')}

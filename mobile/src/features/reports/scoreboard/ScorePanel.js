@@ -3,8 +3,8 @@ import { messages, t } from '@pelota/rules/language';
 import { scoreLine, sideOf } from '@pelota/rules/matches';
 import { hasQuinzes, hasVal, quinzeCall } from '@pelota/rules/quinzes';
 import { scoreboard } from '@pelota/rules/scoring';
-import { memo } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Note, Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
@@ -15,10 +15,11 @@ import { redSideOf, swapColours } from '../drafts/edits';
 import { quinzesOf } from '../drafts/quinzes';
 import { colourOf } from './sides';
 import { TimeoutClock, runningTimeout } from './TimeoutClock';
+import { useRoom } from './useRoom';
 
 const CHANCES = messages({ set: 'Set point', match: 'Match point' });
 const SHARED_CHANCES = messages({ set: 'Set point for both', match: 'Match point for both' });
-const TALL_SCREEN = 720;
+const FIGURES = { least: 36, leading: 1.1 };
 
 function callOf({ winner, chances, over }, quinzes, match) {
   if (winner) return t('Won by {{name}}', { name: sideOf(match, winner).name });
@@ -50,25 +51,63 @@ const Caption = memo(({ call, hint }) => (
   </View>
 ));
 
-const SideScore = memo(({ colour, points, tall }) => (
-  <View style={styles.side}>
-    {tall && (
-      <Text size={12} tone={colour.tone} style={styles.heading}>
-        {t(colour.title)}
+const SideTitles = memo(({ redSide }) => (
+  <View aria-hidden style={styles.pair}>
+    {SIDES.map(side => colourOf(side, redSide)).map(({ title, tone }) => (
+      <Text key={title} size={12} tone={tone} centred style={[styles.heading, layout.fill]}>
+        {t(title)}
       </Text>
-    )}
-    <Text size={tall ? 88 : 56} tone={colour.tone} numberOfLines={1} style={!tall && styles.tight}>
+    ))}
+  </View>
+));
+
+const Points = memo(({ tone, points, size }) => (
+  <View style={styles.side}>
+    <Text size={size} tone={tone} numberOfLines={1} style={{ lineHeight: size * FIGURES.leading }}>
       {points}
     </Text>
   </View>
 ));
+
+/** The score, in figures as large as the room that the rest of the panel leaves. */
+function Score({ board, label, inSets, redSide, tall }) {
+  const most = tall ? 88 : 64;
+  const [size, setSize] = useState(FIGURES.least);
+  const fit = ({ nativeEvent: { layout: room } }) =>
+    room.height && setSize(Math.min(most, Math.floor(room.height / FIGURES.leading)));
+  const [home, away] = SIDES.map(side => (
+    <Points key={side} tone={colourOf(side, redSide).tone} points={board.set[side]} size={size} />
+  ));
+  return (
+    <View
+      accessible
+      role="status"
+      aria-label={label}
+      style={[styles.room, { maxHeight: most * FIGURES.leading + gap.x2 }]}
+      onLayout={fit}
+    >
+      <View style={styles.score}>
+        {home}
+        <View style={styles.sets}>
+          <Text size={20}>{inSets ? `${board.won.home}–${board.won.away}` : '–'}</Text>
+          {inSets && (
+            <Text size={11} weight="Medium" tone="faint">
+              {t('sets')}
+            </Text>
+          )}
+        </View>
+        {away}
+      </View>
+    </View>
+  );
+}
 
 function Quinzes({ quinzes, redSide, tall }) {
   const [home, away] = SIDES.map(side => quinzeCall(quinzes[side]));
   const label = t('Quinzes: {{home}}-{{away}}', { home, away });
   useAnnouncement(label, { interrupts: true });
   return (
-    <View accessible role="status" aria-label={label} style={styles.quinzes}>
+    <View accessible role="status" aria-label={label} style={styles.pair}>
       {SIDES.map(side => (
         <View key={side} style={styles.side}>
           <Text
@@ -98,7 +137,7 @@ export const ScorePanel = memo(({ matchId }) => {
   const { match, format } = bundle;
   const { sets } = draft.content;
   const board = scoreboard(format, sets);
-  const tall = useWindowDimensions().height >= TALL_SCREEN;
+  const { tall } = useRoom();
   const redSide = redSideOf(draft);
   const quinzes = hasQuinzes(format) && !board.over && quinzesOf(draft);
   const call = callOf(board, quinzes, match);
@@ -107,13 +146,10 @@ export const ScorePanel = memo(({ matchId }) => {
   const earlier = scoreLine({ sets: sets.slice(0, board.index) });
   const score = t('Score: {{home}}-{{away}}', { home: board.set.home, away: board.set.away });
   useAnnouncement(call ? `${score}. ${call}` : score, { interrupts: true });
-  const [home, away] = SIDES.map(side => (
-    <SideScore key={side} colour={colourOf(side, redSide)} points={board.set[side]} tall={tall} />
-  ));
   const timeout = runningTimeout(draft);
   const caption = <Caption call={call} hint={hintOf(bundle, draft)} />;
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, tall && styles.roomy]}>
       <Text size={12} tone="muted" centred style={[styles.heading, styles.besideSwap]}>
         {inSets
           ? t('Set {{number}}, to {{target}}|the score that wins', {
@@ -123,19 +159,9 @@ export const ScorePanel = memo(({ matchId }) => {
           : t('to {{target}}|the score that wins', { target })}
         {Boolean(earlier) && `  ·  ${t('after {{scores}}|of earlier sets', { scores: earlier })}`}
       </Text>
-      <View>
-        <View accessible role="status" aria-label={score} style={styles.score}>
-          {home}
-          <View style={styles.sets}>
-            <Text size={20}>{inSets ? `${board.won.home}–${board.won.away}` : '–'}</Text>
-            {inSets && (
-              <Text size={11} weight="Medium" tone="faint">
-                {t('sets')}
-              </Text>
-            )}
-          </View>
-          {away}
-        </View>
+      <View style={styles.middle}>
+        {tall && <SideTitles redSide={redSide} />}
+        <Score label={score} {...{ board, inSets, redSide, tall }} />
         {quinzes && <Quinzes {...{ quinzes, redSide, tall }} />}
       </View>
       <SwapKey edit={edit} />
@@ -156,17 +182,22 @@ export const ScorePanel = memo(({ matchId }) => {
 const styles = StyleSheet.create({
   panel: {
     flexGrow: 1,
-    justifyContent: 'space-between',
-    padding: gap.x2,
+    paddingHorizontal: gap.x2,
+    paddingVertical: gap.x1,
     borderRadius: corner.card,
     backgroundColor: palette.card,
   },
+  roomy: { paddingVertical: gap.x2, gap: gap.x1 },
   heading: { paddingTop: gap.x1, textTransform: 'uppercase', letterSpacing: 0.6 },
-  score: { flexDirection: 'row' },
-  tight: { lineHeight: 62 },
+  middle: { flexGrow: 1, justifyContent: 'center', paddingBottom: gap.x1 },
+  room: {
+    flexGrow: 1,
+    minHeight: FIGURES.least * FIGURES.leading,
+  },
+  score: { ...layout.cover, flexDirection: 'row', alignItems: 'center' },
   side: { ...layout.fill, alignItems: 'center' },
   sets: { ...layout.centre, width: THUMB },
-  quinzes: { flexDirection: 'row', gap: THUMB },
+  pair: { flexDirection: 'row', gap: THUMB },
   quinze: { width: 80, borderRadius: corner.key },
   swap: { position: 'absolute', top: 0, right: gap.x1, alignItems: 'center' },
   besideSwap: { paddingHorizontal: THUMB - gap.x1 },

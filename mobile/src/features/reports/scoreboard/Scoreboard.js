@@ -18,6 +18,7 @@ import { PointPad } from './PointPad';
 import { QuickKeys } from './QuickKeys';
 import { RecentEvents } from './RecentEvents';
 import { ScorePanel } from './ScorePanel';
+import { useRoom } from './useRoom';
 
 /** A rally can outlast the time that a phone waits before it locks. */
 function useScreenOn() {
@@ -42,6 +43,7 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
   const { sets, ending, timeouts, ballsBroken, substitutions, incidents } = draft.content;
   const [substituting, setSubstituting] = useState(false);
   useScreenOn();
+  const { showsEvents } = useRoom();
   const board = scoreboard(bundle.format, sets);
   const redSide = redSideOf(draft);
   return (
@@ -51,7 +53,7 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
         <FaultNotice {...report} onField={onField} />
         <ScorePanel matchId={bundle.match.id} />
         {ending === 'played' ? (
-          <RecentEvents steps={draft.steps} redSide={redSide} />
+          showsEvents && <RecentEvents steps={draft.steps} redSide={redSide} />
         ) : (
           <Note centred>
             {t('{{ending}}. To score again, change the ending in the full report.', {
@@ -59,13 +61,13 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
             })}
           </Note>
         )}
+      </Page>
+      <View style={styles.keys}>
         <QuickKeys
           {...{ bundle, redSide, timeouts, ballsBroken, substitutions, incidents, edit, onField }}
           set={board.index + 1}
           onSubstitute={setSubstituting}
         />
-      </Page>
-      <View style={styles.keys}>
         <PointPad report={report} over={board.over || ending !== 'played'} onSign={onSign} />
       </View>
       {substituting && (
@@ -77,5 +79,5 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
 
 const styles = StyleSheet.create({
   top: { flexGrow: 1, paddingHorizontal: gap.x3, gap: gap.x2 },
-  keys: { padding: gap.x3, paddingTop: gap.x2, gap: gap.x2 },
+  keys: { paddingHorizontal: gap.x3, paddingVertical: 6, gap: 6 },
 });
