@@ -13,6 +13,9 @@ const theme = {
   colors: { ...DarkTheme.colors, background: palette.page, primary: palette.brand },
 };
 
+// From iOS 26 a swipe anywhere goes back, and would take touches from the point keys and the bracket.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 // A link or a notification may turn the open screen to another match, which must start afresh.
 const keyedById = ({ route, children }) =>
   route.name === TABS_ROUTE ? children : <Worded key={route.params?.id}>{children}</Worded>;
@@ -20,7 +23,7 @@ const keyedById = ({ route, children }) =>
 export function AppNavigator() {
   return (
     <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenLayout={keyedById} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={keyedById} screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name={TABS_ROUTE} component={RoleTabs} />
         {DETAILS.map(({ name, component }) => (
           <Stack.Screen key={name} name={name} component={component} />

@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 import { WebView } from 'react-native-webview';
+import { scheme as ownScheme } from '../../app.json';
 
 const WEB_ADDRESS = /^https?:/i;
 const PAGE_CONTENT = /^(https?|about|blob|data):/i;
-const NO_BANK_APP = /^(file|content|javascript|intent|pelota):/i;
+const NO_BANK_APP = ['file', 'content', 'javascript', 'intent', ownScheme];
 
 /** Linking cannot open Android's `intent://pay#Intent;scheme=bank;end`, but can its `bank://pay`. */
 function appLinkOf(url) {
@@ -23,7 +24,7 @@ export function PaymentPage({ url, returnUrl, onReturn, onFail, onNoApp }) {
   function staysInPage(target) {
     if (PAGE_CONTENT.test(target)) return true;
     const link = appLinkOf(target);
-    if (NO_BANK_APP.test(link)) onNoApp();
+    if (NO_BANK_APP.includes(link.split(':')[0].toLowerCase())) onNoApp();
     else Linking.openURL(link).catch(onNoApp);
     return false;
   }

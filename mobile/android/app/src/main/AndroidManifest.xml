@@ -6,6 +6,9 @@
     <!-- react-native-blob-util asks for these. Saving through the media store needs neither. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
+    <!-- Notifee asks for these to schedule notifications and to run in the foreground. Ours are shown at once. -->
+    <uses-permission android:name="android.permission.SCHEDULE_EXACT_ALARM" tools:node="remove" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE" tools:node="remove" />
 
     <application
       android:name=".MainApplication"
@@ -31,8 +34,9 @@
             <action android:name="android.intent.action.VIEW" />
             <category android:name="android.intent.category.DEFAULT" />
             <category android:name="android.intent.category.BROWSABLE" />
-            <data android:scheme="pelota" />
+            <data android:scheme="${linkScheme}" />
         </intent-filter>
       </activity>
+      <service android:name="app.notifee.core.ForegroundService" tools:node="remove" />
     </application>
 </manifest>

@@ -39,6 +39,11 @@ export function DraftSyncProvider({ children }) {
   }, [inFront, store]);
 
   const draftSync = useSelector(selectPhase) === 'ready' && officialId ? opened : null;
+  // Android runs no timer in the background, so a save that waited would wait for the unlocking.
+  useEffect(() => {
+    if (!inFront) draftSync?.sendAll();
+  }, [draftSync, inFront]);
+
   const awake = useSelector(selectAwake);
   useEffect(() => {
     if (!draftSync || !awake) return undefined;

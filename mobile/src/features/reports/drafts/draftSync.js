@@ -89,14 +89,16 @@ export function createDraftSync({ store, storage, callServer }) {
   }
 
   const bundles = createBundleFetcher({ entries, entryOf, put, request, uploader });
+  const sendAll = () => Promise.all(Object.keys(entries()).map(uploader.sendNow));
   return {
     ...bundles,
     load,
     change,
     sign,
     sendNow: uploader.sendNow,
+    sendAll,
     async sync() {
-      await Promise.all(Object.keys(entries()).map(uploader.sendNow));
+      await sendAll();
       await bundles.fetchAll();
     },
     /** Gives up this phone's copy of a draft that cannot be sent. */
