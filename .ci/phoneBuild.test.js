@@ -1,17 +1,14 @@
 // All of a phone build that can be checked without Apple's or Google's tools.
 import assert from 'node:assert/strict';
-import { execFile } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { promisify } from 'node:util';
 import { ESLint } from 'eslint';
 import { XMLValidator } from 'fast-xml-parser';
+import { APP, MOBILE, MODULES, makeBundle, reactNative } from '../bundles/metro.js';
 import { scratchFolder } from '../server/testing/served.js';
 
-const MOBILE = path.join(import.meta.dirname, '../mobile');
-const MODULES = path.join(MOBILE, '../node_modules');
-const SERVER = 'https://pelota.example.org';
+const MANIFEST = 'android/app/src/main/AndroidManifest.xml';
 
 const read = file => fs.readFileSync(path.resolve(MOBILE, file), 'utf8');
 const filesIn = (folder, pattern) =>
@@ -20,50 +17,10 @@ const filesIn = (folder, pattern) =>
     .filter(file => pattern.test(file))
     .map(file => path.join(folder, file));
 const matchesIn = (file, pattern) => [...read(file).matchAll(pattern)].map(([, found]) => found);
-const run = (command, words, env) =>
-  promisify(execFile)(command, words, {
-    cwd: MOBILE,
-    env: { ...process.env, ...env },
-    maxBuffer: 1e8,
-  });
-const reactNative = (words, env) =>
-  run(process.execPath, [path.join(MODULES, 'react-native/cli.js'), ...words], env);
-const bundle = (platform, file, PELOTA_SERVER_URL) =>
-  reactNative(
-    [
-      'bundle',
-      '--platform',
-      platform,
-      '--dev',
-      'false',
-      '--minify',
-      'false',
-      '--entry-file',
-      'index.js',
-      '--bundle-output',
-      file,
-    ],
-    { PELOTA_SERVER_URL },
-  );
-
-for (const platform of ['android', 'ios']) {
-  test(`the ${platform} release bundle holds the server's address, and Hermes compiles it`, async t => {
-    const file = path.join(scratchFolder(t), 'index.bundle');
-    await bundle(platform, file, SERVER);
-    assert.ok(read(file).includes(SERVER));
-    // The Linux compiler is built for x86 only.
-    const [hermesc, ...words] = [
-      ...(process.arch === 'x64' ? [] : ['qemu-x86_64']),
-      path.join(MODULES, 'hermes-compiler/hermesc/linux64-bin/hermesc'),
-    ];
-    await run(hermesc, [...words, '-w', '-emit-binary', '-out', `${file}.hbc`, file]);
-    assert.ok(fs.statSync(`${file}.hbc`).size > 1e6);
-  });
-}
 
 test('a release bundle is refused without an HTTPS address', async t => {
   await assert.rejects(
-    bundle('ios', path.join(scratchFolder(t), 'index.bundle'), 'http://pelota.example.org'),
+    makeBundle('ios', path.join(scratchFolder(t), 'index.bundle'), 'http://pelota.example.org'),
     /starting with https/,
   );
 });
@@ -108,7 +65,7 @@ test('every path that the two projects name exists', () => {
   );
 });
 
-test('both projects are well formed, and register the fonts, the link scheme and notifications', () => {
+test('both projects are well formed, and register the fonts and notifications', () => {
   for (const file of [...filesIn('android', /\.xml$/), ...filesIn('ios', /\.(plist|storyboard)$/)])
     assert.equal(XMLValidator.validate(read(file)), true, file);
   const fonts = filesIn('src/assets', /\.ttf$/).map(file => path.relative('src/assets', file));
@@ -116,16 +73,49 @@ test('both projects are well formed, and register the fonts, the link scheme and
     matchesIn('ios/Pelota/Info.plist', />(\S+\.ttf)</g).sort(),
     [...fonts, 'MaterialDesignIcons.ttf'].sort(),
   );
-  assert.match(
-    read('ios/Pelota/Info.plist'),
-    /CFBundleURLSchemes<\/key>\s*<array>\s*<string>pelota</,
-  );
-  assert.match(
-    read('android/app/src/main/AndroidManifest.xml'),
-    /POST_NOTIFICATIONS[^]*android:scheme="pelota"/,
-  );
+  assert.match(read(MANIFEST), /POST_NOTIFICATIONS/);
   const [smallIcon] = matchesIn('src/services/notifier.js', /smallIcon: '(\w+)'/g);
   assert.match(read(`android/app/src/main/res/drawable/${smallIcon}.xml`), /^<vector/);
+});
+
+test('both projects take the id and the link scheme from app.json', () => {
+  assert.match(APP.scheme, /^[a-z][a-z\d.-]*$/);
+  assert.match(
+    read('android/app/build.gradle'),
+    /applicationId app\.id\s+\S+\.linkScheme = app\.scheme/,
+  );
+  assert.deepEqual(matchesIn(MANIFEST, /android:scheme="(.*?)"/g), ['${linkScheme}']);
+  assert.match(read('ios/Podfile'), /'APP_ID' => app\['id'\], 'LINK_SCHEME' => app\['scheme'\]/);
+  assert.deepEqual(
+    matchesIn('ios/Pelota.xcodeproj/project.pbxproj', /PRODUCT_BUNDLE_IDENTIFIER = (.*);/g),
+    ['"$(APP_ID)"', '"$(APP_ID)"'],
+  );
+  assert.deepEqual(
+    matchesIn('ios/Pelota/Info.plist', /CFBundleURLSchemes<\/key>\s*<array>\s*<string>(.*?)</g),
+    ['$(LINK_SCHEME)'],
+  );
+});
+
+test('Gradle makes the bundle afresh, by the name that the plugin gives that task', () => {
+  const plugin = '../node_modules/@react-native/gradle-plugin/react-native-gradle-plugin';
+  assert.match(
+    read(`${plugin}/src/main/kotlin/com/facebook/react/TaskConfiguration.kt`),
+    /"createBundle\${targetName}JsAndAssets"/,
+  );
+  assert.match(
+    read('android/app/build.gradle'),
+    /createBundle\.\*JsAndAssets[^}]*}[^}]*doNotTrackState/,
+  );
+});
+
+test("the libraries' needless permissions are removed, and Photos has its usage text", () => {
+  assert.deepEqual(matchesIn(MANIFEST, /permission\.(\w+)" tools:node="remove"/g), [
+    'READ_EXTERNAL_STORAGE',
+    'WRITE_EXTERNAL_STORAGE',
+    'SCHEDULE_EXACT_ALARM',
+    'FOREGROUND_SERVICE',
+  ]);
+  assert.match(read('ios/Pelota/Info.plist'), /NSPhotoLibraryUsageDescription<\/key>\s*<string>\w/);
 });
 
 test('every icon that a screen names is in the icon font', () => {
