@@ -19,7 +19,7 @@ global.fakeDevice = {
 
 /** Of Node's globals, those that React Native has too, and Buffer for the tests' own HTTP client. */
 const ON_A_PHONE = `AbortController AbortSignal Blob Buffer Event EventTarget File FormData Headers
-  Request Response URL URLSearchParams clearImmediate clearInterval clearTimeout console fetch global
+  Performance Request Response URL URLSearchParams clearImmediate clearInterval clearTimeout console fetch global
   navigator performance process queueMicrotask setImmediate setInterval setTimeout`.split(/\s+/);
 const ofNode = Object.getOwnPropertyNames(require('node:vm').runInThisContext('globalThis'));
 require('./hermes').keepOnlyHermes(global, [
