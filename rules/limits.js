@@ -11,6 +11,7 @@ export const LIMITS = {
   incidentText: 500,
   reportEntries: 60,
   playersPerSide: 12,
+  peopleAtAddress: 8,
   rosterSize: 60,
   teamsPerCompetition: 1024,
   stages: 16,

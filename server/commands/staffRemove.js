@@ -1,12 +1,13 @@
 import { isStaff } from '@pelota/rules/accounts';
 import { openDatabase } from '../db/open.js';
-import { findUserByEmail, updateUser } from '../features/people/accounts/users.js';
+import { peopleAt } from '../features/people/accounts/addresses.js';
+import { updateUser } from '../features/people/accounts/users.js';
 import { readSettings } from '../settings.js';
 import { StartError } from '../startError.js';
 
 /** The account stays, without its address, so that the staff log still has the name. */
 async function closeAccount(db, email) {
-  const user = await findUserByEmail(db, email);
+  const [user] = await peopleAt(db, email);
   if (!isStaff(user)) throw new StartError(`No staff account has the address ${email}.`);
   await updateUser(db, user, { email: null });
 }

@@ -29,16 +29,17 @@ export const reading =
 
 /** Runs a route's handler in one transaction, with what the route declares: see router.js. */
 export const writing =
-  ({ prepare, handler, audited, publishes = [], reply: shape }, services) =>
+  ({ prepare, handler, audited, secret, publishes = [], reply: shape }, services) =>
   async (request, reply) => {
     const prepared = await prepare?.(callOf(request, reply, services));
+    async function work(call) {
+      if (audited) await call.emit('staffActing');
+      const answer = await handler(call, prepared);
+      call.publish(...publishes);
+      if (audited) await call.emit('staffActed', answer);
+      return shape === s.done ? { ok: true } : answer;
+    }
     return transact(callOf(request, reply, services), call =>
-      onceForKey(call, async () => {
-        if (audited) await call.emit('staffActing');
-        const answer = await handler(call, prepared);
-        call.publish(...publishes);
-        if (audited) await call.emit('staffActed', answer);
-        return shape === s.done ? { ok: true } : answer;
-      }),
+      secret ? work(call) : onceForKey(call, () => work(call)),
     );
   };

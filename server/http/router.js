@@ -54,6 +54,7 @@ function serializerOnFirstUse({ schema }) {
  * - `allowance`: for a route that is not `cached`, where its requests are counted (see allowances.js)
  * - `prepare(call)`: a write's slow reading, done before its transaction and given to its handler
  * - `publishes`: the scopes that a write always changes
+ * - `secret`: true for a write whose answer must never be stored, so that it takes no Idempotency-Key
  * - `audited`: true for a write that goes in the staff log
  */
 export function addRoutes(app, routes, services, countMiss) {

@@ -167,14 +167,11 @@ test('the pause between tries grows from one minute to fifteen, and they end aft
   assert.deepEqual(triedAt, [1, 2, 20, 25, 600, 615, 72 * 60 - 20]);
 });
 
-test("the mail for a second person's sign-up says whom it is for, and whose account it opens", async t => {
+test("the mail for a second person's sign-up says whom it is for", async t => {
   const { f, received, signUp, deliver } = await openWithMail(t, (_, answer) => answer());
   await signUp(f.referee.email, 'Jon Etxarri');
   await deliver();
-  assert.match(
-    received[0].text,
-    /is for "Jon Etxarri".*"Maite Etxarri", whose account the link opens/,
-  );
+  assert.match(received[0].text, /is for "Jon Etxarri"/);
 });
 
 test('the link in an outbox file works as it is copied from there', async t => {

@@ -4,6 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { pageOf } from '../../../db/rows.js';
 import { importDefaults } from '../../../modules.js';
 import { timeIn } from '../../../services/calendar.js';
+import { familyOf } from '../../people/accounts/addresses.js';
 import { licensesOf } from '../../people/licenses/licenses.js';
 
 const DAYS_LISTED = 30;
@@ -23,8 +24,9 @@ const inWords =
   };
 
 /** A renewal falls due by the calendar alone, so its notice is made when the list is read. */
-const renewalNotice = ({ id, type, expiresAt }) => ({
+const renewalNotice = ({ id, userId, type, expiresAt }) => ({
   id: `renewal-${id}-${expiresAt}`,
+  userId,
   kind: 'federation',
   key: 'license.due',
   values: JSON.stringify({ type, expiresAt }),
@@ -32,18 +34,23 @@ const renewalNotice = ({ id, type, expiresAt }) => ({
   createdAt: subDays(`${expiresAt}T08:00:00Z`, RENEWAL_DAYS).toISOString(),
 });
 
-export async function listNotifications(call, cursor) {
+export async function listNotifications(call, { everyone, cursor }) {
   const { db, user, now } = call;
+  const people = everyone ? await familyOf(db, user) : [user];
   const recent = db
     .selectFrom('notifications')
     .selectAll()
-    .where('userId', '=', user.id)
+    .where(
+      'userId',
+      'in',
+      people.map(({ id }) => id),
+    )
     .where('createdAt', '>', subDays(now, DAYS_LISTED).toISOString());
   const page = await pageOf(recent.orderBy('createdAt', 'desc').orderBy('id'), cursor);
-  const due =
-    cursor || user.validationStatus === 'rejected'
-      ? []
-      : (await licensesOf(call, user.id)).filter(isRenewable).map(renewalNotice);
+  const due = [];
+  for (const { id, validationStatus } of cursor ? [] : people)
+    if (validationStatus !== 'rejected')
+      due.push(...(await licensesOf(call, id)).filter(isRenewable).map(renewalNotice));
   return {
     ...page,
     items: [...due, ...page.items]

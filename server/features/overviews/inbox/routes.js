@@ -6,12 +6,14 @@ import { listNotifications } from './inbox.js';
 export default [
   {
     route: 'GET /me/notifications',
-    summary: "The caller's notifications of the last 30 days, newest first",
+    summary:
+      "The caller's notifications of the last 30 days, newest first, or with `everyone` those of all at their address",
     access: SIGNED_IN,
-    query: s.paged(),
+    query: s.paged({ everyone: s.boolean }),
     reply: s.list(
       s.object({
         id: s.string,
+        userId: s.string,
         kind: s.choice(NOTIFICATION_KINDS),
         title: s.string,
         body: s.string,
@@ -19,6 +21,6 @@ export default [
         createdAt: s.string,
       }),
     ),
-    handler: call => listNotifications(call, call.query.cursor),
+    handler: call => listNotifications(call, call.query),
   },
 ];

@@ -1,31 +1,13 @@
-import { inBatches } from '../../../db/rows.js';
-import {
-  dropUnconfirmed,
-  holdRegister,
-  insertUserRows,
-  unconfirmedSignUp,
-  updateUser,
-} from '../../people/accounts/users.js';
+import { holdRegister, insertUserRows, updateUser } from '../../people/accounts/users.js';
 import { assertClub } from '../../people/clubs/clubs.js';
 import { storeLicenses, updateLicenses } from '../../people/licenses/imported.js';
 import { loadKnown } from './known.js';
 import { readMemberFile } from './memberFile.js';
 import { planImport } from './plan.js';
 
-/** A sign-up whose link has not been used gives way to a row with its address. */
-async function freeAddresses(db, rows) {
-  const wanted = new Set(rows.map(row => row.email));
-  const signUps = await db.selectFrom('users').select('email').where(unconfirmedSignUp).execute();
-  await inBatches(
-    signUps.map(({ email }) => email).filter(email => wanted.has(email)),
-    some => dropUnconfirmed(db, eb => eb('email', 'in', some)),
-  );
-}
-
 async function store(call, plan) {
   const { db } = call;
   const changed = plan.filter(row => row.outcome !== 'known');
-  await freeAddresses(db, changed);
   await insertUserRows(
     db,
     changed.flatMap(row => row.userRow ?? []),

@@ -1,7 +1,6 @@
 import { identityOf, mayBeSamePerson } from '@pelota/rules/accounts';
 import { fold } from '@pelota/rules/text';
 import { categoriesByKey, labelKey, listLabels } from '../../base/labels/labels.js';
-import { unconfirmedSignUp } from '../../people/accounts/users.js';
 import { allClubs } from '../../people/clubs/clubs.js';
 import { inTurns } from './inTurns.js';
 
@@ -21,7 +20,6 @@ export async function loadKnown(db) {
       .select(['id', 'email', 'fullName', 'birthDate', 'clubId', 'roles', 'validationStatus'])
       .select(eb => hasSignedIn(eb).as('hasSignedIn'))
       .where('closedAt', 'is', null)
-      .where(eb => eb.not(unconfirmedSignUp(eb)))
       .execute(),
     licenses: await db
       .selectFrom('licenses')

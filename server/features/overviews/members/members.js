@@ -1,13 +1,12 @@
 import { birthDateErrors, nameErrors, roleErrors } from '@pelota/rules/accounts';
-import { t } from '@pelota/rules/language';
 import { sql } from 'kysely';
 import { containsWords, pageOf } from '../../../db/rows.js';
-import { assertValid, conflict } from '../../../http/errors.js';
+import { assertValid } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
+import { assertAddress } from '../../people/accounts/addresses.js';
 import {
   getMember,
   holdRegister,
-  holderOfAddress,
   insertUser,
   nameColumns,
   selectMembers,
@@ -39,16 +38,15 @@ export async function listMembers(
   return { ...page, items: await withLikelyRecords(db, page.items) };
 }
 
-async function assertPerson({ db, today }, { id, roles, birthDate, clubId, email }) {
-  assertValid({ ...roleErrors(roles), ...birthDateErrors(birthDate, today) });
-  if (clubId) await assertClub(db, clubId);
-  const holder = email && (await holderOfAddress(db, email));
-  if (holder && holder.id !== id)
-    throw conflict('email_taken', t('Another account has that e-mail address.'));
+async function assertPerson({ db, today }, person) {
+  assertValid({ ...roleErrors(person.roles), ...birthDateErrors(person.birthDate, today) });
+  if (person.clubId) await assertClub(db, person.clubId);
+  if (person.email) await assertAddress(db, person);
 }
 
 export async function registerMember(call, person) {
   assertValid(nameErrors(person.fullName));
+  await holdRegister(call.db);
   await assertPerson(call, person);
   const [member] = await withLikelyRecords(call.db, [await insertUser(call, person)]);
   return member;

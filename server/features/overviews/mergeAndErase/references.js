@@ -29,7 +29,6 @@ const DERIVED = { merge: keep, erase: keep };
 export const REFERENCES = {
   'users.mergedIntoId': { merge: move, erase: keep },
   'signIns.userId': { merge: followAddress, erase: remove },
-  'signInLinks.userId': { merge: followAddress, erase: remove },
   'staffLog.userId': { merge: keep, erase: keep },
   'staffLog.subjectId': { merge: keep, erase: keep },
   'staffLog.action': { merge: keep, erase: keep },

@@ -1,24 +1,21 @@
 import { t } from '@pelota/rules/language';
 import { LINK_MINUTES } from './links.js';
 
-/** The mail for a link, which has its owner's `fullName`. Names come after the link, since a stranger may have typed them. */
-export function linkMail({ federationName, publicUrl }, { email, fullName, signUp }, token) {
+/** The mail for a link, with the `people` at its address. Names come after the link, since a stranger may have typed them. */
+export function linkMail({ federationName, publicUrl }, { email, people, signUp }, token) {
   const url = `${publicUrl}/auth/open?token=${token}`;
   const newcomer = JSON.parse(signUp)?.fullName;
   const paragraphs = newcomer
     ? [
         t('Open this link to send a sign-up to {{federationName}}:', { federationName }),
         url,
-        t(
-          'The sign-up is for "{{newcomer}}". This address already belongs to "{{fullName}}", whose account the link opens, so "{{newcomer}}" will be registered without an address.',
-          { newcomer, fullName },
-        ),
+        t('The sign-up is for "{{newcomer}}".', { newcomer }),
         t('If the link has expired, fill in the sign-up again.'),
       ]
     : [
         t('Open this link to sign in to {{federationName}}:', { federationName }),
         url,
-        t('It opens the account of "{{fullName}}".', { fullName }),
+        ...people.map(({ fullName }) => t('It opens the account of "{{fullName}}".', { fullName })),
       ];
   return {
     to: { address: email },

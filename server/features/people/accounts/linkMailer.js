@@ -1,6 +1,7 @@
 import { inLanguage } from '@pelota/rules/language';
 import PQueue from 'p-queue';
 import { isRefusedForGood } from '../../../services/mailer.js';
+import { peopleAt } from './addresses.js';
 import { linkMail } from './linkMail.js';
 import { LINK_MINUTES } from './links.js';
 import { hashToken, newToken } from './tokens.js';
@@ -13,10 +14,8 @@ const GIVE_UP_MS = 3 * 24 * 3600000;
 const SENDING = { concurrency: 4, timeout: 1000, throwOnTimeout: false };
 
 /** First tries go before retries, members before sign-ups, and a client's first link before another's tenth. */
-function priorityOf({ tokenHash, validationStatus, signUp, turn }) {
-  const isSignUp = validationStatus === 'pending' || Boolean(signUp);
-  return 1 / (turn + 2) - (tokenHash ? 2 : Number(isSignUp));
-}
+const priorityOf = ({ tokenHash, signUp, turn }) =>
+  1 / (turn + 2) - (tokenHash ? 2 : Number(Boolean(signUp)));
 
 /**
  * Mails the queued sign-in links, and tries again unless the recipient's address is refused. A token
@@ -46,7 +45,9 @@ export function startLinkMailer({ db, settings, clock, sendMail, log }) {
     if (!claimed) return;
     try {
       const language = due.language ?? settings.language;
-      await sendMail(inLanguage(language, () => linkMail(settings, due, token)));
+      const people = await peopleAt(db, due.email);
+      if (people.length || due.signUp)
+        await sendMail(inLanguage(language, () => linkMail(settings, { ...due, people }, token)));
     } catch (error) {
       if (!isRefusedForGood(error)) throw error;
       log.warn(`A sign-in mail was refused, and will not be tried again: ${error.message}`);
@@ -70,9 +71,7 @@ export function startLinkMailer({ db, settings, clock, sendMail, log }) {
     await db.deleteFrom('signInLinks').where('requestedAt', '<', fromNow(-GIVE_UP_MS)).execute();
     const due = await db
       .selectFrom('signInLinks')
-      .innerJoin('users', 'users.id', 'signInLinks.userId')
-      .selectAll('signInLinks')
-      .select(['fullName', 'validationStatus'])
+      .selectAll()
       .where('sendAt', '<=', fromNow(0))
       .orderBy('sendAt')
       .orderBy('turn')

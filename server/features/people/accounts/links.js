@@ -1,13 +1,12 @@
 import { t } from '@pelota/rules/language';
-import { fold } from '@pelota/rules/text';
 import { subMinutes } from 'date-fns/subMinutes';
 import { holdName } from '../../../db/namedLocks.js';
 import { countOf, newId } from '../../../db/rows.js';
 import { Refusal } from '../../../http/errors.js';
-import { findClub } from '../clubs/clubs.js';
+import { peopleAt } from './addresses.js';
 import { startSignIn } from './signIns.js';
+import { admitSignUp } from './signUp.js';
 import { hashToken } from './tokens.js';
-import { findUserByEmail, insertUser } from './users.js';
 
 export const LINK_MINUTES = 15;
 const LINKS_PER_ADDRESS = 5;
@@ -15,18 +14,31 @@ const LINKS_PER_ADDRESS = 5;
 const namesLanguage = ({ headers }) => (headers['accept-language'] || '*') !== '*';
 
 /** Makes calls about one address run one after the other. Addresses share 4,096 locks. */
-export const holdAddress = (db, email) =>
+const holdAddress = (db, email) =>
   // not-a-message
   holdName(db, `address ${hashToken(email).slice(0, 2)}`);
 
+/** Someone whose sign-up link has expired asks for another, which must carry the sign-up again. */
+async function waitingSignUp(db, email) {
+  const link = await db
+    .selectFrom('signInLinks')
+    .select('signUp')
+    .where('email', '=', email)
+    .where('signUp', 'is not', null)
+    .orderBy('requestedAt', 'desc')
+    .orderBy('turn', 'desc')
+    .executeTakeFirst();
+  return link?.signUp ?? null;
+}
+
 /**
- * Queues a link for the address's owner, which may carry the `signUp` of another person. An unknown
- * address is counted alike, and gets no mail. Its `turn` is how many its client has lately asked for.
+ * Queues a link for an address, which may carry a `newcomer`'s sign-up. An unknown address is counted
+ * alike, and gets no mail. Its `turn` is how many its client has lately asked for.
  */
 export async function requestLink(
   { db, now, request, afterCommit, linkMailer },
   email,
-  signUp = null,
+  newcomer = null,
 ) {
   await holdAddress(db, email);
   const client = hashToken(request.ip);
@@ -43,16 +55,20 @@ export async function requestLink(
       ),
     );
   }
-  const user = await findUserByEmail(db, email);
+  const isKnown = (await peopleAt(db, email)).length > 0;
+  const signUp = newcomer
+    ? JSON.stringify(newcomer)
+    : isKnown
+      ? null
+      : await waitingSignUp(db, email);
   await db
     .insertInto('signInLinks')
     .values({
       id: newId(),
       email,
-      userId: user?.id ?? null,
       requestedAt: now,
-      sendAt: user ? now : null,
-      signUp: signUp && JSON.stringify(signUp),
+      sendAt: isKnown || signUp ? now : null,
+      signUp,
       language: namesLanguage(request) ? request.language : null,
       client,
       turn: await countOf(recent.where('client', '=', client)),
@@ -61,39 +77,24 @@ export async function requestLink(
   afterCommit(linkMailer.deliver);
 }
 
-/** A link is void once its address has left the account that it was sent for. */
-async function ownerOf(db, link) {
-  const user = link && (await findUserByEmail(db, link.email));
-  return user && user.id === link.userId ? user : null;
+/** The people at a link's address, without using it up. */
+export async function peekLink(db, token) {
+  const link = await db
+    .selectFrom('signInLinks')
+    .select('email')
+    .where('tokenHash', '=', hashToken(token))
+    .executeTakeFirst();
+  return link ? peopleAt(db, link.email) : [];
 }
 
-/** Whose link this is, without using it up. */
-export const peekLink = async (db, token) =>
-  ownerOf(
-    db,
-    await db
-      .selectFrom('signInLinks')
-      .selectAll()
-      .where('tokenHash', '=', hashToken(token))
-      .executeTakeFirst(),
-  );
-
-/** Sends staff the sign-up that a link carried, as a member without an address, unless it waits there already. */
-async function admitSignUp({ db, now }, link) {
-  const person = JSON.parse(link.signUp);
-  await db.updateTable('signInLinks').set({ signUp: null }).where('id', '=', link.id).execute();
-  const waiting = db
-    .selectFrom('users')
-    .where('nameKey', '=', fold(person.fullName))
-    .where('birthDate', '=', person.birthDate)
-    .where('validationStatus', '=', 'pending')
-    .where('email', 'is', null);
-  if (await countOf(waiting)) return;
-  const club = person.clubId && (await findClub(db, person.clubId));
-  await insertUser({ db, now }, { ...person, clubId: club?.id, emailConfirmedAt: now });
+async function personOpenedBy(call, { id, email, signUp }) {
+  if (!signUp) return (await peopleAt(call.db, email))[0];
+  await call.db.updateTable('signInLinks').set({ signUp: null }).where('id', '=', id).execute();
+  return admitSignUp(call, email, JSON.parse(signUp));
 }
 
-export async function redeemLink({ db, now }, token) {
+export async function redeemLink(call, token) {
+  const { db, now } = call;
   const link = await db
     .updateTable('signInLinks')
     .set({ tokenHash: null, sendAt: null })
@@ -101,7 +102,7 @@ export async function redeemLink({ db, now }, token) {
     .where('expiresAt', '>', now)
     .returningAll()
     .executeTakeFirst();
-  const user = await ownerOf(db, link);
+  const user = link && (await personOpenedBy(call, link));
   if (!user)
     throw new Refusal(
       401,
@@ -111,9 +112,8 @@ export async function redeemLink({ db, now }, token) {
   await db
     .updateTable('users')
     .set({ emailConfirmedAt: now })
-    .where('id', '=', user.id)
+    .where('email', '=', link.email)
     .where('emailConfirmedAt', 'is', null)
     .execute();
-  if (link.signUp) await admitSignUp({ db, now }, link);
-  return startSignIn({ db, now }, user.id);
+  return startSignIn(call, user.id);
 }

@@ -1,21 +1,21 @@
 import { MEMBER_ROLES, isStaff } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
-import { ANYONE, SIGNED_IN, bearerToken } from '../../../http/access.js';
+import { ANYONE, SIGNED_IN } from '../../../http/access.js';
 import { SIGNING_IN } from '../../../http/allowances.js';
 import * as s from '../../../http/schema.js';
 import { appScheme } from '../../../phoneApp.js';
 import { htmlPage, markup } from '../../../services/page.js';
 import { peekLink, redeemLink, requestLink } from './links.js';
 import { signInSchema, userSchema } from './schemas.js';
-import { endSignIn } from './signIns.js';
-import { signUp } from './signUp.js';
+import { endSignIns } from './signIns.js';
+import { checkSignUp } from './signUp.js';
 
 const linkToken = s.object({ token: s.text(200) });
 
 async function linkPage({ db, query, settings }) {
-  const owner = await peekLink(db, query.token);
+  const people = await peekLink(db, query.token);
   const ending = `sign-in?token=${encodeURIComponent(query.token)}`;
-  const site = isStaff(owner) ? 'office' : 'app';
+  const site = people.some(isStaff) ? 'office' : 'app';
   return htmlPage(
     settings.federationName,
     markup`<p>${t('Where would you like to sign in?')}</p>
@@ -41,7 +41,10 @@ export default [
     ),
     status: 201,
     reply: s.object({ validationStatus: s.string }),
-    handler: call => signUp(call, call.body),
+    async handler(call) {
+      await requestLink(call, call.body.email, await checkSignUp(call, call.body));
+      return { validationStatus: 'pending' };
+    },
   },
   {
     route: 'POST /auth/link',
@@ -72,10 +75,10 @@ export default [
   },
   {
     route: 'POST /auth/sign-out',
-    summary: 'End this sign-in',
+    summary: 'End this sign-in, and those that it shares a link with',
     access: SIGNED_IN,
     reply: s.done,
-    handler: ({ db, request }) => endSignIn(db, bearerToken(request)),
+    handler: endSignIns,
   },
   {
     route: 'GET /me',

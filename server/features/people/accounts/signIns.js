@@ -1,3 +1,4 @@
+import { newId } from '../../../db/rows.js';
 import { hashToken, newToken } from './tokens.js';
 import { getUser, selectUsers, toUser } from './users.js';
 
@@ -5,7 +6,8 @@ const LIFE_MS = 90 * 24 * 3600000;
 /** The last use is written at most this often, so that reading stays reading. */
 const TOUCH_MS = 60000;
 
-export async function startSignIn({ db, now }, userId) {
+/** The sign-ins that one link has led to share an `originId`, and lapse and end together. */
+export async function startSignIn({ db, now }, userId, originId = newId()) {
   const token = newToken();
   const user = await getUser(db, userId);
   const lapsed = new Date(Date.parse(now) - LIFE_MS).toISOString();
@@ -16,21 +18,21 @@ export async function startSignIn({ db, now }, userId) {
     .execute();
   await db
     .insertInto('signIns')
-    .values({ tokenHash: hashToken(token), userId, usedAt: now })
+    .values({ tokenHash: hashToken(token), userId, originId, usedAt: now })
     .execute();
   return { token, user };
 }
 
-export async function endSignIn(db, token) {
-  await db.deleteFrom('signIns').where('tokenHash', '=', hashToken(token)).execute();
+export async function endSignIns({ db, user }) {
+  await db.deleteFrom('signIns').where('originId', '=', user.originId).execute();
 }
 
+/** A token's user, with the `originId` of its sign-in. */
 export async function userOfToken(db, token, time) {
-  const tokenHash = hashToken(token);
   const row = await selectUsers(db)
     .innerJoin('signIns', 'signIns.userId', 'users.id')
-    .select('usedAt')
-    .where('tokenHash', '=', tokenHash)
+    .select(['usedAt', 'originId'])
+    .where('tokenHash', '=', hashToken(token))
     .executeTakeFirst();
   if (!row) return null;
   const idle = time - Date.parse(row.usedAt);
@@ -39,7 +41,7 @@ export async function userOfToken(db, token, time) {
     await db
       .updateTable('signIns')
       .set({ usedAt: time.toISOString() })
-      .where('tokenHash', '=', tokenHash)
+      .where('originId', '=', row.originId)
       .execute()
       // On a full disk the caller can still read. The next call tries again.
       .catch(() => {});

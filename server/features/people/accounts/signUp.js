@@ -1,34 +1,28 @@
-import { birthDateErrors, identityOf, nameErrors, signUpClubErrors } from '@pelota/rules/accounts';
+import { birthDateErrors, nameErrors, signUpClubErrors } from '@pelota/rules/accounts';
 import { assertValid } from '../../../http/errors.js';
-import { assertClub } from '../clubs/clubs.js';
-import { holdAddress, requestLink } from './links.js';
-import { findUserByEmail, insertUser, unconfirmedSignUp } from './users.js';
+import { assertClub, findClub } from '../clubs/clubs.js';
+import { findAmong, peopleAt, refusalToJoin } from './addresses.js';
+import { holdRegister, insertUser } from './users.js';
 
-/**
- * A known address gets the same answer, and a link to the account that it already has. If the
- * sign-up is for someone else, such as a second child, it waits in that link and replaces nobody.
- */
-export async function signUp(call, { email, fullName, birthDate, role, clubId = null }) {
-  const { db } = call;
+/** The person that a sign-up's link will carry. Nothing else is stored until that link is used. */
+export async function checkSignUp({ db, today }, { fullName, birthDate, role, clubId = null }) {
   assertValid({
     ...nameErrors(fullName),
-    ...birthDateErrors(birthDate, call.today),
+    ...birthDateErrors(birthDate, today),
     ...signUpClubErrors({ role, clubId }),
   });
   if (clubId) await assertClub(db, clubId);
+  return { fullName, birthDate, clubId, roles: [role] };
+}
 
-  await holdAddress(db, email);
-  const person = { fullName, birthDate, clubId, roles: [role], validationStatus: 'pending' };
-  const holder =
-    (await findUserByEmail(db, email)) ?? (await insertUser(call, { ...person, email }));
-  const isHolder = identityOf(holder) === identityOf(person);
-  if (isHolder)
-    await db
-      .updateTable('users')
-      .set({ fullName, clubId, roles: role })
-      .where('id', '=', holder.id)
-      .where(unconfirmedSignUp)
-      .execute();
-  await requestLink(call, email, isHolder ? null : person);
-  return { validationStatus: 'pending' };
+/** Gives the person that a used link carried, who is new unless they are already at its address. */
+export async function admitSignUp(call, email, person) {
+  await holdRegister(call.db);
+  const people = await peopleAt(call.db, email);
+  const known = findAmong(people, person);
+  if (known) return known;
+  const refusal = refusalToJoin(people);
+  if (refusal) throw refusal;
+  const club = person.clubId && (await findClub(call.db, person.clubId));
+  return insertUser(call, { ...person, email, clubId: club?.id, validationStatus: 'pending' });
 }

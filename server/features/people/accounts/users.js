@@ -21,19 +21,6 @@ export const validatedAs = role => eb =>
 export const getUser = async (db, id) =>
   toUser(found(await selectUsers(db).where('users.id', '=', id).executeTakeFirst(), 'member'));
 
-export const findUserByEmail = async (db, email) =>
-  toUser(await selectUsers(db).where('email', '=', email).executeTakeFirst());
-
-/** A condition on `users`: a sign-up whose link has not been used, which anyone could have made. */
-export const unconfirmedSignUp = eb =>
-  eb.and([eb('validationStatus', '=', 'pending'), eb('emailConfirmedAt', 'is', null)]);
-
-/** The account that holds an address. An unconfirmed sign-up does not: it is dropped, with its link. */
-export async function holderOfAddress(db, email) {
-  await dropUnconfirmed(db, eb => eb('email', '=', email));
-  return findUserByEmail(db, email);
-}
-
 /** Gives `(userId, role) => boolean` for the given people. */
 export async function roleChecker(db, userIds) {
   const rows = await db
@@ -61,7 +48,7 @@ export async function refreshUserKeys({ db }) {
   for (const user of await stale.execute()) await updateUser(db, user, nameColumns(user.fullName));
 }
 
-/** Makes imports, merges, erasures and staff's changes of members run one after the other. */
+/** Makes sign-ups, imports, merges, erasures and staff's changes of members run one after the other. */
 export const holdRegister = db => holdName(db, 'register');
 
 export const newUserRow = (
@@ -96,16 +83,10 @@ export async function insertUser({ db, now }, person) {
 
 /** A record that was merged or erased has a `closedAt`. It counts as rejected, and is no longer a member. */
 export const selectMembers = db =>
-  selectUsers(db)
-    .where('roles', '<>', 'staff')
-    .where('closedAt', 'is', null)
-    .where(eb => eb.not(unconfirmedSignUp(eb)));
+  selectUsers(db).where('roles', '<>', 'staff').where('closedAt', 'is', null);
 
 export const getMember = async (db, id) =>
   toUser(found(await selectMembers(db).where('users.id', '=', id).executeTakeFirst(), 'member'));
-
-export const dropUnconfirmed = (db, condition) =>
-  db.deleteFrom('users').where(condition).where(unconfirmedSignUp).execute();
 
 export const insertUserRows = (db, rows) => insertAlike(db, 'users', rows);
 

@@ -56,8 +56,7 @@ export const renameClub = async (db, id, name) =>
     'club',
   );
 
-export async function deleteClub({ db, emit }, id) {
-  await emit('deletingClub', id);
+export async function deleteClub({ db }, id) {
   for (const table of ['users', 'teams']) {
     if (
       await db.selectFrom(table).select('id').where('clubId', '=', id).limit(1).executeTakeFirst()
