@@ -3,7 +3,7 @@ const within = (folder, names) => names.split(' ').map(name => `${folder}/${name
 
 const server = [
   ...within('server', 'db http'),
-  ...within('server/features/base', 'notifications news labels staffLog'),
+  ...within('server/features/base', 'names notifications news labels staffLog'),
   ...within('server/features/people', 'clubs accounts invoices licenses payments'),
   ...within(
     'server/features/competitions',
@@ -15,7 +15,7 @@ const server = [
   ),
   ...within(
     'server/features/overviews',
-    'favorites home inbox profiles toDo members mergeAndErase memberImport federation',
+    'favorites home family inbox profiles toDo members mergeAndErase memberImport federation',
   ),
 ];
 

@@ -54,6 +54,16 @@ export const roleErrors = roles =>
     ? { roles: t('A referee cannot also be a player or a delegate.') }
     : {};
 
+/** The roles that staff have validated in either record, or else the survivor's, are `held`. Others that a sign-up wants are only `asked`. */
+export function rolesAfterMerge(person, into) {
+  const rolesWhere = status =>
+    MEMBER_ROLES.filter(role =>
+      [person, into].some(each => each.validationStatus === status && each.roles.includes(role)),
+    );
+  const held = rolesWhere('validated').length ? rolesWhere('validated') : into.roles;
+  return { held, asked: rolesWhere('pending').filter(role => !held.includes(role)) };
+}
+
 export const signUpClubErrors = ({ role, clubId }) =>
   clubId || role === 'referee' ? {} : { clubId: t('Choose your club.') };
 

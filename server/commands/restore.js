@@ -10,8 +10,11 @@ import {
   removeDatabase,
   withFile,
 } from '../db/sqliteFiles.js';
+import { eraseMember } from '../features/overviews/mergeAndErase/erasing.js';
 import { readSettings } from '../settings.js';
 import { StartError } from '../startError.js';
+import { transact } from '../transact.js';
+import { finishUpgrade } from '../upgrade.js';
 
 function readNumber(text) {
   if (text === undefined) return undefined;
@@ -20,12 +23,18 @@ function readNumber(text) {
   return Number(text);
 }
 
-async function secure(database, known) {
+async function secure(database, settings, known) {
   const db = await openDatabase(database);
-  return db
-    .transaction()
-    .execute(inner => secureRestored(inner, known))
-    .finally(() => db.destroy());
+  try {
+    const outcome = await db.transaction().execute(inner => secureRestored(inner, known));
+    const call = { db, settings, now: new Date().toISOString() };
+    // An old backup's signed reports must take their names before anyone's is gone.
+    if (outcome.erasedIds.length) await finishUpgrade(call);
+    for (const id of outcome.erasedIds) await transact(call, inner => eraseMember(inner, id));
+    return outcome;
+  } finally {
+    await db.destroy();
+  }
 }
 
 function copyBackup(backup, target) {
@@ -50,25 +59,19 @@ async function withCopy(backup, sqliteFile, work) {
   }
 }
 
-/** Nothing is replaced until the copy is whole, migrated and safe. */
-async function replaceEmbedded(copy, sqliteFile, known) {
+function replaceEmbedded(copy, sqliteFile) {
   const kept = `${sqliteFile}.replaced-${new Date().toISOString().replace(/\W/g, '')}`;
-  const outcome = await secure({ sqliteFile: copy }, known);
   moveDatabase(sqliteFile, kept);
   moveDatabase(copy, sqliteFile);
   if (fs.existsSync(kept)) console.log(`The replaced database is kept as ${kept}`);
-  return outcome;
 }
 
-/** Loads the copy and gives what `finish(db)` gives, all or nothing. */
-async function fillPostgres(copy, databaseUrl, finish) {
+/** Loads the copy, all or nothing. */
+async function fillPostgres(copy, databaseUrl) {
   const source = await openDatabase({ sqliteFile: copy });
   try {
-    return await withoutDeadlines(databaseUrl, database =>
-      database.transaction().execute(async db => {
-        await loadPostgres(db, source);
-        return finish?.(db);
-      }),
+    await withoutDeadlines(databaseUrl, database =>
+      database.transaction().execute(db => loadPostgres(db, source)),
     );
   } catch (error) {
     throw new StartError(`Nothing was loaded into PostgreSQL: ${error.message || error.code}.`);
@@ -77,13 +80,16 @@ async function fillPostgres(copy, databaseUrl, finish) {
   }
 }
 
-const restore = (backup, { databaseUrl, sqliteFile }, lastLicense) =>
-  withCopy(backup, sqliteFile, copy => {
+/** Nothing is replaced until the copy is whole, migrated and safe. */
+function restore(backup, settings, lastLicense) {
+  const { databaseUrl, sqliteFile } = settings;
+  return withCopy(backup, sqliteFile, async copy => {
     const known = { replaced: readReplaced(sqliteFile), lastLicense };
-    return databaseUrl
-      ? fillPostgres(copy, databaseUrl, db => secureRestored(db, known))
-      : replaceEmbedded(copy, sqliteFile, known);
+    const outcome = await secure({ sqliteFile: copy }, settings, known);
+    await (databaseUrl ? fillPostgres(copy, databaseUrl) : replaceEmbedded(copy, sqliteFile));
+    return outcome;
   });
+}
 
 /** Nothing has happened since the file was written, so nothing needs to be made safe. */
 async function move(file, { databaseUrl, sqliteFile }, lastLicense) {
@@ -94,8 +100,11 @@ async function move(file, { databaseUrl, sqliteFile }, lastLicense) {
   console.log('Moved, with every sign-in and license number. Keep DATABASE_URL set from now on.');
 }
 
-const checklist = ({ staff, lastNumber, guessed }) => [
+const checklist = ({ staff, lastNumber, guessed, erasedIds, knewEveryone }) => [
   `Staff accounts: ${staff.join(', ') || 'none'}. Run staff-remove for anyone who has left, before you start the server.`,
+  knewEveryone
+    ? `Members erased since the backup, and now erased again: ${erasedIds.length}.`
+    : 'It could not be told who was erased since the backup. Erase them again. Members must sign in again too.',
   guessed
     ? `License numbers go on from ${lastNumber + 1}, skipping ${NUMBERS_SKIPPED} that may have been given since the backup. If more were, run: pelota restore --last-license NUMBER`
     : `License numbers go on from ${lastNumber + 1}.`,
@@ -118,7 +127,7 @@ export default {
     if (!file) assertDatabase(settings);
     const outcome = await (file
       ? restore(path.resolve(file), settings, lastLicense)
-      : secure(settings, { lastLicense }));
+      : secure(settings, settings, { lastLicense }));
     console.log('Restored. Staff must sign in again, and no earlier sign-in link works. To check:');
     for (const line of checklist(outcome)) console.log(`- ${line}`);
   },

@@ -1,19 +1,27 @@
-// A backup knows nothing of what came after it: who lost their access, and which numbers were given.
+// A backup knows nothing of what came after it: who lost their access or was erased, and which numbers were given.
+import { ERASED_NAME } from '@pelota/rules/accounts';
 import { inBatches } from './rows.js';
 import { withFile } from './sqliteFiles.js';
 
 export const NUMBERS_SKIPPED = 1000;
 
-const NOTHING_KNOWN = { lastNumber: 0, removedStaff: [], userIds: new Set(), tokens: new Set() };
+const NOTHING_KNOWN = {
+  lastNumber: 0,
+  removedStaff: [],
+  erasedIds: [],
+  userIds: new Set(),
+  tokens: new Set(),
+};
 
 /** What the database that is being replaced can still tell. It may be damaged, or gone. */
 export function readReplaced(file) {
   try {
     return withFile(file, sqlite => {
-      const all = query => sqlite.prepare(query).pluck().all();
+      const all = (query, ...values) => sqlite.prepare(query).pluck().all(values);
       return {
         lastNumber: all('select value from "lastLicenseNumber"')[0],
         removedStaff: all("select id from users where roles = 'staff' and email is null"),
+        erasedIds: all('select id from users where "fullName" = ?', ERASED_NAME),
         userIds: new Set(all('select id from users')),
         tokens: new Set(all('select "tokenHash" from "signIns"')),
       };
@@ -23,14 +31,14 @@ export function readReplaced(file) {
   }
 }
 
-async function endAccess(db, { removedStaff, userIds, tokens }) {
+async function endAccess(db, { removedStaff, tokens }) {
   const signIns = await db
     .selectFrom('signIns')
     .innerJoin('users', 'users.id', 'userId')
-    .select(['tokenHash', 'userId', 'roles'])
+    .select(['tokenHash', 'roles'])
     .execute();
   const ended = signIns
-    .filter(row => row.roles === 'staff' || (userIds.has(row.userId) && !tokens.has(row.tokenHash)))
+    .filter(row => row.roles === 'staff' || !tokens.has(row.tokenHash))
     .map(row => row.tokenHash);
   await inBatches(ended, some => db.deleteFrom('signIns').where('tokenHash', 'in', some).execute());
   await db.deleteFrom('signInLinks').execute();
@@ -53,7 +61,8 @@ async function passGivenNumbers(db, replaced, stated) {
 
 /**
  * Makes a restored database safe to serve, in the transaction `db`. Gives the addresses of the `staff`
- * who can sign in, the `lastNumber` that new licenses follow, and whether that was `guessed`.
+ * who can sign in, the `lastNumber` that new licenses follow, whether that was `guessed`, the
+ * `erasedIds` to erase again, and whether the replaced database `knewEveryone`, so that they are all.
  */
 export async function secureRestored(db, { replaced = NOTHING_KNOWN, lastLicense }) {
   await endAccess(db, replaced);
@@ -64,7 +73,11 @@ export async function secureRestored(db, { replaced = NOTHING_KNOWN, lastLicense
     .where('email', 'is not', null)
     .orderBy('email')
     .execute();
+  const members = await db.selectFrom('users').select('id').where('closedAt', 'is', null).execute();
+  const erased = new Set(replaced.erasedIds);
   return {
+    erasedIds: members.map(({ id }) => id).filter(id => erased.has(id)),
+    knewEveryone: members.every(({ id }) => replaced.userIds.has(id)),
     staff: staff.map(row => row.email),
     ...(await passGivenNumbers(db, replaced, lastLicense)),
   };

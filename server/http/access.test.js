@@ -46,7 +46,7 @@ const LET_IN = {
     POST /staff/competitions, PATCH /staff/competitions/:id, DELETE /staff/competitions/:id,
     POST /staff/competitions/:id/stages, POST /staff/competitions/:id/plan, PATCH /staff/stages/:id,
     DELETE /staff/stages/:id, GET /staff/competitions/:id/lot, GET /staff/held-up,
-    GET /staff/competitions/:id/seeds,
+    GET /staff/competitions/:id/seeds, GET /staff/to-reword, GET /staff/left-short, PATCH /staff/rulings/:id,
     GET /staff/competitions/:id/rulings, POST /staff/competitions/:id/rulings,
     POST /staff/competitions/:id/rulings/preview, POST /staff/competitions/:id/table/preview, POST /staff/rulings/:id/revoke,
     POST /staff/rulings/:id/revoke/preview, POST /staff/reports/:id/dealt-with,

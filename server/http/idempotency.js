@@ -1,10 +1,13 @@
 import { createHash } from 'node:crypto';
 import { t } from '@pelota/rules/language';
 import { subHours } from 'date-fns/subHours';
-import { Refusal, invalid } from './errors.js';
+import { refersTo } from '../db/references.js';
+import { inBatches } from '../db/rows.js';
+import { Refusal, conflict, invalid } from './errors.js';
 
 const HOURS_KEPT = 24;
 const LONGEST_KEY = 255;
+const FORGOTTEN = '';
 
 const hashOf = (scope, content) =>
   createHash('sha256').update(`${scope}\n`).update(content).digest('hex');
@@ -38,6 +41,8 @@ export async function onceForKey({ db, user, now, body, request, reply }, work) 
     .executeTakeFirst();
   if (first.requestHash !== requestHash)
     throw new Refusal(422, 'key_reused', t('This Idempotency-Key was used for another request.'));
+  if (first.answer === FORGOTTEN)
+    throw conflict('already_done', t('This has already been done. Look at it as it is now.'));
   if (first.answer !== null) return JSON.parse(first.answer);
 
   const answer = await work();
@@ -47,4 +52,20 @@ export async function onceForKey({ db, user, now, body, request, reply }, work) 
     .where('keyHash', '=', keyHash)
     .execute();
   return answer;
+}
+
+/** Drops the kept answers that hold one of a set of `ids`, or that `alsoIf` picks. Their keys stay used, so that no retry acts twice. */
+export async function forgetAnswers(db, ids, alsoIf = () => false) {
+  const kept = await db.selectFrom('idempotencyKeys').select(['keyHash', 'answer']).execute();
+  await inBatches(
+    kept
+      .filter(({ answer }) => answer && (refersTo(ids, answer) || alsoIf(answer)))
+      .map(row => row.keyHash),
+    some =>
+      db
+        .updateTable('idempotencyKeys')
+        .set({ answer: FORGOTTEN })
+        .where('keyHash', 'in', some)
+        .execute(),
+  );
 }

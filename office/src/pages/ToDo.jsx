@@ -7,6 +7,7 @@ import { Rows } from '../parts/Table.jsx';
 import { ClashTable, MatchTable, ReviewTable } from './competition/MatchTable.jsx';
 import { HeldUp } from './competition/stages/HeldUp.jsx';
 import { LicenseTable } from './Licenses.jsx';
+import { LeftShort, ToReword } from './members/AfterErasure.jsx';
 import { MemberTable } from './Members.jsx';
 
 const refundAction = ({ id, fullName }) => (
@@ -41,6 +42,8 @@ export function ToDo() {
   return (
     <Part page title={t('To do')}>
       <HeldUp />
+      <ToReword />
+      <LeftShort />
       <Refunds />
       <Part title={t('Sign-ups waiting')}>
         <MemberTable params={{ validationStatus: 'pending' }} empty={t('Nobody is waiting.')} />

@@ -1,4 +1,6 @@
+import { rolesAfterMerge } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
+import { ROLE_TITLES } from '@pelota/rules/terms';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
@@ -10,13 +12,36 @@ import { describeRecord } from './describeRecord.js';
 const MOST_OFFERED = 8;
 
 function addressLine(member, into) {
-  if (!member.email) return null;
+  if (!member.email || member.email === into.email) return null;
+  if (member.validationStatus === 'rejected')
+    return t('This record was rejected, so {{email}} gets no access to the one that stays.', {
+      email: member.email,
+    });
   return into.email
     ? t('They will sign in as {{email}}, and {{oldEmail}} will no longer work.', {
         email: into.email,
         oldEmail: member.email,
       })
     : t('They will go on signing in as {{email}}.', { email: member.email });
+}
+
+/** A role that only a sign-up asks for is given if staff leave it ticked. If not, the person is told. */
+function AskedRoles({ member, into }) {
+  const { field } = useController({ name: 'grantRoles' });
+  const { asked } = rolesAfterMerge(member, into);
+  if (!asked.length) return null;
+  return (
+    <label>
+      <input
+        type="checkbox"
+        checked={field.value}
+        onChange={event => field.onChange(event.target.checked)}
+      />
+      {t('Also give the role that the sign-up asks for: {{roles}}', {
+        roles: asked.map(role => ROLE_TITLES[role]).join(', '),
+      })}
+    </label>
+  );
 }
 
 function SurvivorChoice({ member }) {
@@ -72,6 +97,7 @@ function SurvivorChoice({ member }) {
           <Loaded read={read}>{offer}</Loaded>
         </div>
       )}
+      {into && <AskedRoles member={member} into={into} />}
       <p className="quiet">
         {t(
           'Licenses, invoices, teams and results move to the record that stays, which keeps its name and birth date.',
@@ -93,8 +119,8 @@ export const Merge = ({ member }) => (
     name={t('Merge|verb')}
     title={t('Merge two records of one person')}
     route={`POST /staff/users/${member.id}/merge`}
-    initial={{ into: suggestedFor(member) }}
-    toBody={({ into }) => ({ intoId: into.id })}
+    initial={{ into: suggestedFor(member), grantRoles: true }}
+    toBody={({ into, grantRoles }) => ({ intoId: into.id, grantRoles })}
   >
     <SurvivorChoice member={member} />
   </Action>

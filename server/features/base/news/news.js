@@ -51,8 +51,13 @@ export async function publishNews(call, { image, ...item }) {
 }
 
 export async function changeNews(call, id, { image, ...changes }) {
-  const { title, body } = { ...(await getNews(call, id)), ...changes };
-  await call.db.updateTable('news').set({ title, body }).where('id', '=', id).execute();
+  await getNews(call, id);
+  if (changes.title || changes.body)
+    await call.db
+      .updateTable('news')
+      .set({ ...changes, mentions: null })
+      .where('id', '=', id)
+      .execute();
   return withImage(call, id, image);
 }
 

@@ -1,4 +1,5 @@
 import { newId, pageOf } from '../../../db/rows.js';
+import { nameParser } from '../names/names.js';
 import { findSubject, subjectInWords } from './subjects.js';
 import { SUMMARIES } from './summaries.js';
 
@@ -36,20 +37,48 @@ export async function logStaffAction(call, result) {
     .execute();
 }
 
-export const listStaffActions = ({ db }, cursor) =>
-  pageOf(
+/** A line copies the concept of an invoice and the title of a news item. One that loses its title shows the present one. */
+export async function forgetTypedNames({ db }, { id, mentionsIn }) {
+  const lines = await db
+    .selectFrom('staffLog')
+    .select(['id', 'subject'])
+    .where(eb => eb('memberId', '=', id).or('route', 'like', '% /staff/news%'))
+    .execute();
+  for (const line of lines) {
+    const { name = '', ...subject } = JSON.parse(line.subject) ?? {};
+    if (mentionsIn(name).length)
+      await db
+        .updateTable('staffLog')
+        .set({ subject: JSON.stringify(subject) })
+        .where('id', '=', line.id)
+        .execute();
+  }
+}
+
+export async function listStaffActions({ db }, cursor) {
+  const page = await pageOf(
     db
       .selectFrom('staffLog')
       .innerJoin('users', 'users.id', 'staffLog.userId')
       .leftJoin('users as member', 'member.id', 'staffLog.memberId')
+      .leftJoin('news', 'news.id', 'staffLog.subjectId')
       .selectAll('staffLog')
-      .select(['users.fullName', 'member.fullName as memberName'])
+      .select(['users.fullName', 'member.fullName as memberName', 'news.title'])
       .orderBy('at', 'desc')
       .orderBy('staffLog.id'),
     cursor,
-    row => ({
-      ...row,
-      subject: row.subject && subjectInWords(JSON.parse(row.subject), row.memberName),
-      summary: SUMMARIES[row.route] ?? row.summary,
-    }),
   );
+  const parse = await nameParser(
+    db,
+    page.items.map(row => row.subject),
+  );
+  return {
+    ...page,
+    items: page.items.map(row => ({
+      ...row,
+      subject:
+        row.subject && subjectInWords({ name: row.title, ...parse(row.subject) }, row.memberName),
+      summary: SUMMARIES[row.route] ?? row.summary,
+    })),
+  };
+}

@@ -1,9 +1,10 @@
 // A subject is what a log entry is about, as it then stood. It has any of `name`, `type`,
-// `amountCents`, `homeName` and `awayName`. A member is kept as `memberId`, and is named as their
-// record stands when the log is read.
+// `amountCents`, `homeName` and `awayName`. A member is kept as `memberId` and a team's name as a
+// reference, and both are named as they stand when the log is read.
 import { matchTitle } from '@pelota/rules/matches';
 import { showEuros } from '@pelota/rules/money';
 import { ROLE_TITLES } from '@pelota/rules/terms';
+import { nameOfTeam, namesOfSides } from '../names/names.js';
 
 const ownColumns =
   (table, ...columns) =>
@@ -17,11 +18,7 @@ const inCompetition = table => (db, id) =>
     `${table}.competitionId`,
   );
 
-const match = (db, id) =>
-  inCompetition('matches')(db, id)
-    .leftJoin('teams as home', 'home.id', 'matches.homeTeamId')
-    .leftJoin('teams as away', 'away.id', 'matches.awayTeamId')
-    .select(['home.name as homeName', 'away.name as awayName']);
+const match = (db, id) => inCompetition('matches')(db, id).select(['homeTeamId', 'awayTeamId']);
 
 // not-a-message
 const invoice = ownColumns('invoices', 'userId as memberId', 'concept as name', 'amountCents');
@@ -41,15 +38,19 @@ const QUERIES = {
   competitions: ownColumns('competitions', 'name'),
   stages: inCompetition('stages'),
   rulings: inCompetition('rulings'),
-  teams: ownColumns('teams', 'name'),
+  // not-a-message
+  teams: ownColumns('teams', 'id as teamId'),
   matches: match,
   reports: match,
 };
 
 /** The subject that has this id in the call's collection, if there is one. */
-export function findSubject({ db, request }, id) {
+export async function findSubject({ db, request }, id) {
   const collection = request.routeOptions.url.split('/').find(part => part in QUERIES);
-  return id && collection && QUERIES[collection](db, id).executeTakeFirst();
+  const row = id && collection && (await QUERIES[collection](db, id).executeTakeFirst());
+  if (!row) return undefined;
+  const { teamId, homeTeamId, awayTeamId, ...subject } = row;
+  return { name: nameOfTeam(teamId), ...subject, ...namesOfSides({ homeTeamId, awayTeamId }) };
 }
 
 export function subjectInWords(subject, memberName) {

@@ -32,6 +32,7 @@ export const SUMMARIES = messages({
   'POST /staff/reports/:id/reopen': 'Reopen a signed report for correction, or withdraw its result',
   'POST /staff/reports/:id/dealt-with': 'Take a signed report off the list of those to look at',
   'POST /staff/competitions/:id/rulings': 'Make a ruling',
+  'PATCH /staff/rulings/:id': "Reword a ruling's reason",
   'POST /staff/rulings/:id/revoke': 'Revoke a ruling',
   'POST /staff/users/import': 'Import members from a workbook or a CSV file, all or none',
   'POST /staff/users': 'Register a validated member',

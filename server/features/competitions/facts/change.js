@@ -70,7 +70,7 @@ export async function tryChange({ db, now }, id, change) {
 
 /**
  * The same, stored and published. The event 'matchesChanged' lists each match that differs, as
- * `{before, after}`. 'competitionChanged' lists them again at the end, for listeners that make a
+ * `{before, after}`, and 'teamsChanged' each team. 'competitionChanged' lists the matches again at the end, for listeners that make a
  * further change. Gives each table's changes: see `rowChanges`.
  */
 export async function changeCompetition(call, id, change = () => {}) {
@@ -88,6 +88,7 @@ export async function changeCompetition(call, id, change = () => {}) {
     after: is(after),
   }));
   await call.emit('matchesChanged', changes);
+  await call.emit('teamsChanged', tables.teams.changes);
   for (const each of Object.values(tables).reverse()) await each.prune(db);
   await call.emit('competitionChanged', changes);
   call.publish(competitionScope(id), ALL_COMPETITIONS);

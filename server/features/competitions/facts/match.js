@@ -2,6 +2,7 @@ import { inEnglish } from '@pelota/rules/language';
 import { matchStatus } from '@pelota/rules/matches';
 import { roundName, stageTitle } from '@pelota/rules/stageText';
 import { newId } from '../../../db/rows.js';
+import { namesOfSides } from '../../base/names/names.js';
 
 /** A match among a competition's facts, with nothing yet derived for it. */
 export const newMatch = fields => ({
@@ -27,20 +28,27 @@ export function toMatch(row) {
     awaySource: JSON.parse(row.awaySource),
     status: matchStatus(row),
     adjourned: Boolean(row.adjourned),
-    ruling: row.rulingId && { id: row.rulingId, kind: row.rulingKind, reason: row.rulingReason },
+    ruling: row.rulingId && {
+      id: row.rulingId,
+      kind: row.rulingKind,
+      reason: row.reasonWithheld ? '' : row.rulingReason,
+    },
     sets: JSON.parse(row.sets ?? '[]'),
   };
 }
 
 const NAMING = ['competitionName', 'group', 'homeName', 'awayName', 'homeSource', 'awaySource'];
 
-/** What it takes to name a match later, for storing with a message or a signed document. */
+/** What it takes to name a match later, for storing with a signed document. */
 export const namesOf = match => ({
   ...Object.fromEntries(
     [...NAMING, match.roundKey ? 'roundKey' : 'round'].map(field => [field, match[field]]),
   ),
   stageName: match.stageKey,
 });
+
+/** The same for a notification, which holds the teams' names by reference. */
+export const noticeNamesOf = match => ({ ...namesOf(match), ...namesOfSides(match) });
 
 export const byId = rows => new Map(rows.map(row => [row.id, row]));
 

@@ -19,7 +19,7 @@ export const TABLES = {
       ...['gender', 'ranking', 'ranked', 'finished', 'championId', 'outdated'],
     ],
   ),
-  teams: table(['id'], ['competitionId', 'clubId', 'name', 'venue', 'playerId']),
+  teams: table(['id'], ['competitionId', 'clubId', 'name', 'withheldName', 'venue', 'playerId']),
   stages: table(
     ['id'],
     [

@@ -11,7 +11,7 @@ import { toMatch } from '../facts/match.js';
 /** How long after its start a match with no result still counts as upcoming. */
 const LINGER_HOURS = 12;
 
-const selectAnyMatches = db =>
+export const selectAnyMatches = db =>
   db
     .selectFrom('matches')
     .innerJoin('competitions', 'competitions.id', 'matches.competitionId')
@@ -37,6 +37,7 @@ const selectAnyMatches = db =>
       'results.awaySets',
       'rulings.kind as rulingKind',
       'rulings.reason as rulingReason',
+      'rulings.reasonWithheld',
     ]);
 
 /** Matches with their names and any standing result. Pass each row through `toMatch`. */

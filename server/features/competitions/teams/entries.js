@@ -11,6 +11,7 @@ import { assertClub } from '../../people/clubs/clubs.js';
 import { changeCompetition } from '../facts/change.js';
 import { deleteMatches, referredTo } from '../matches/changes.js';
 import { discardDraw, isPlainCup } from '../stages/draw.js';
+import { listedIn, noteListed } from './history.js';
 import { getTeam, listTeams } from './teams.js';
 
 const NOT_VALIDATED = messages({
@@ -48,7 +49,7 @@ async function soloPlayer(db, competition, members) {
 async function entered(
   db,
   { competition, teams, stages },
-  { id, clubId, name, members, venue },
+  { id, clubId, name, withheldName, members, venue },
   before = [],
 ) {
   await assertClub(db, clubId);
@@ -81,6 +82,7 @@ async function entered(
     id,
     clubId,
     name: player?.fullName ?? name,
+    withheldName,
     venue: venue ?? '',
     playerId: player?.id ?? null,
   };
@@ -93,6 +95,7 @@ async function storeRoster(call, teamId, members) {
     'teamMembers',
     members.map(({ userId, role }) => ({ teamId, userId, role })),
   );
+  await noteListed(call.db, teamId, members);
   await call.emit('rosterChanged', teamId);
   return getTeam(call.db, teamId);
 }
@@ -119,6 +122,8 @@ export async function copyTeams(call, fromId, competitionId) {
       const copy = { ...team, id: newId(), members };
       facts.teams.push(await entered(call.db, facts, copy, members));
       copies.push(copy);
+      // Its name may still hold that of someone who is left out.
+      await noteListed(call.db, copy.id, await listedIn(call.db, team.id));
     }
   });
   for (const { id, members } of copies) await storeRoster(call, id, members);
@@ -150,7 +155,8 @@ async function withTeam(call, id, change) {
 
 export async function changeTeam(call, id, changes) {
   await withTeam(call, id, async (team, facts) => {
-    const changed = await entered(call.db, facts, { ...team, ...changes }, team.members);
+    const wanted = { ...team, ...changes, ...(changes.name && { withheldName: null }) };
+    const changed = await entered(call.db, facts, wanted, team.members);
     if (team.playerId && changed.playerId !== team.playerId)
       throw invalid({
         members: t('An entrant stays the same player. Enter the other player separately.'),

@@ -2,11 +2,15 @@
 import { teamIdsOf } from '@pelota/rules/matches';
 import { compareText } from '@pelota/rules/text';
 import { notify } from '../../base/notifications/notify.js';
-import { namesOf } from '../../competitions/facts/match.js';
+import { noticeNamesOf } from '../../competitions/facts/match.js';
 import { delegateIdsOf, membersOfTeams } from '../../competitions/teams/rosters.js';
 import { answerNews, lineupNews, matchNews, officialNews, wentOff } from './news.js';
 
-const valuesOf = match => ({ match: namesOf(match), at: match.scheduledAt, venue: match.venue });
+const valuesOf = match => ({
+  match: noticeNamesOf(match),
+  at: match.scheduledAt,
+  venue: match.venue,
+});
 
 /** The screen where a team's member or an official finds a match, or with none their list. */
 function routeFor({ teamId, role }, match) {

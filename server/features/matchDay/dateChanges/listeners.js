@@ -1,4 +1,5 @@
 import { teamIdsOf, teamsChanged } from '@pelota/rules/matches';
+import { holdsId, moveInJson, moveOwn } from '../../../db/references.js';
 import { among } from '../../../db/rows.js';
 import { endOpenRequest, storeLapse } from './threads.js';
 
@@ -23,6 +24,27 @@ async function closePairing(call, before, after) {
 }
 
 export default {
+  async mergingMember({ db }, merge) {
+    await moveOwn(db, 'dateChanges', 'requesterId', merge);
+    await moveInJson(db, 'dateChanges', 'comments', merge);
+  },
+
+  async erasingMember({ db }, { id }) {
+    const threads = await db
+      .selectFrom('dateChanges')
+      .select(['id', 'comments'])
+      .where(holdsId('comments', id))
+      .execute();
+    for (const thread of threads) {
+      const others = JSON.parse(thread.comments).filter(({ authorId }) => authorId !== id);
+      await db
+        .updateTable('dateChanges')
+        .set({ comments: JSON.stringify(others) })
+        .where('id', '=', thread.id)
+        .execute();
+    }
+  },
+
   async matchesChanged(call, changes) {
     for (const { before, after } of changes.filter(change => change.before && change.after)) {
       if (teamsChanged(before, after)) await closePairing(call, before, after);

@@ -5,7 +5,7 @@ import { proposalErrors } from '@pelota/rules/matchWeek';
 import { newId } from '../../../db/rows.js';
 import { assertValid, conflict, found, invalid, noAccess } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
-import { namesOf } from '../../competitions/facts/match.js';
+import { noticeNamesOf } from '../../competitions/facts/match.js';
 import { dateFaults } from '../../competitions/matches/dates.js';
 import { changeMatch, lockMatch, moveTo } from '../../competitions/matches/matches.js';
 import { delegateIdsOf } from '../../competitions/teams/rosters.js';
@@ -30,7 +30,7 @@ async function tellOtherDelegates(call, match, what, proposedAt) {
   await notify(call, others, {
     kind: 'date_change',
     key: `dateChange.${what}`,
-    values: { match: namesOf(match), at: proposedAt },
+    values: { match: noticeNamesOf(match), at: proposedAt },
     route: `/my-matches/${match.id}/date-change`,
   });
 }

@@ -1,4 +1,5 @@
 import { teamIdsOf, teamsChanged } from '@pelota/rules/matches';
+import { deleteOwn, moveOnePer } from '../../../db/references.js';
 import { among } from '../../../db/rows.js';
 import { toMatch } from '../../competitions/facts/match.js';
 import { selectMatches, upcoming } from '../../competitions/matches/matches.js';
@@ -28,7 +29,39 @@ async function askAgain(db, match) {
     .execute();
 }
 
+/** Deletes lineup entries, and tells the delegates of the matches to come as if each player had said no. */
+async function leaveLineups(call, entries) {
+  for (const before of await entries.returningAll().execute()) {
+    const theirs = selectMatches(call.db).where('matches.id', '=', before.matchId);
+    const row = await upcoming(theirs, call.now).executeTakeFirst();
+    const after = { ...before, callUp: 'declined' };
+    if (row) await call.emit('callUpAnswered', { match: toMatch(row), before, after });
+  }
+}
+
 export default {
+  async mergingMember(call, merge) {
+    const { db } = call;
+    const taken = db
+      .selectFrom('lineupEntries')
+      .select('matchId')
+      .where('userId', '=', merge.intoId);
+    await leaveLineups(
+      call,
+      db
+        .deleteFrom('lineupEntries')
+        .where('userId', '=', merge.fromId)
+        .where('matchId', 'in', taken),
+    );
+    for (const table of ['lineupEntries', 'surveyAnswers'])
+      await moveOnePer(['matchId'], db, table, 'userId', merge);
+  },
+
+  async erasingMember(call, { id }) {
+    await leaveLineups(call, call.db.deleteFrom('lineupEntries').where('userId', '=', id));
+    await deleteOwn(call.db, 'surveyAnswers', 'userId', id);
+  },
+
   async matchesChanged({ db }, changes) {
     for (const { before, after } of changes.filter(change => change.before && change.after)) {
       if (teamsChanged(before, after)) await forgetOtherTeams(db, after);

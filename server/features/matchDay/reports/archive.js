@@ -1,5 +1,6 @@
 import { teamIdsOf } from '@pelota/rules/matches';
 import { contentOf } from '@pelota/rules/reportContent';
+import { namesOfSides } from '../../base/names/names.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
 import { changeMatch } from '../../competitions/matches/matches.js';
 import { writeDraft } from './drafts.js';
@@ -11,7 +12,7 @@ import { storedReport } from './reports.js';
  */
 export async function startAfresh(call, match, setAsideFor = null) {
   const { db, now } = call;
-  const { id: matchId, homeName, awayName } = match;
+  const matchId = match.id;
   const { revision, status, content } = await storedReport(db, matchId);
   if (status === 'draft' && content) {
     await db
@@ -19,9 +20,7 @@ export async function startAfresh(call, match, setAsideFor = null) {
       .values({
         matchId,
         revision,
-        title: '',
-        homeName,
-        awayName,
+        sides: JSON.stringify(namesOfSides(match)),
         content,
         setAsideFor,
         archivedAt: now,

@@ -6,8 +6,9 @@ import { contentOf, emptyContent, hasPoint, sameContent } from '@pelota/rules/re
 import { recordSave } from '@pelota/rules/reportSections';
 import { followLineup } from '@pelota/rules/starters';
 import { assertValid, conflict } from '../../../http/errors.js';
+import { nameOfUser } from '../../base/names/names.js';
 import { notify } from '../../base/notifications/notify.js';
-import { namesOf } from '../../competitions/facts/match.js';
+import { noticeNamesOf } from '../../competitions/facts/match.js';
 import { changeMatch } from '../../competitions/matches/matches.js';
 import { unlistableErrors } from './players.js';
 import { prefillOf } from './prefill.js';
@@ -74,7 +75,7 @@ export const tellOtherOfficials = (call, { match, officials }, key, concerns = (
     {
       kind: 'federation',
       key,
-      values: { match: namesOf(match), by: call.user.fullName },
+      values: { match: noticeNamesOf(match), by: nameOfUser(call.user.id) },
       route: `/reports/${match.id}`,
     },
   );

@@ -1,9 +1,18 @@
 import { teamIdsOf, teamsChanged } from '@pelota/rules/matches';
+import { moveInJson, moveOwn } from '../../../db/references.js';
 import { bringDraftBack, setDraftAside } from './archive.js';
 
 const hasBothTeams = match => Boolean(match) && teamIdsOf(match).every(Boolean);
 
 export default {
+  /** What was signed is never rewritten: see accounts/survivors.js. */
+  async mergingMember({ db }, merge) {
+    await moveOwn(db, 'reports', 'authorId', merge);
+    for (const column of ['content', 'prefill', 'ledger'])
+      await moveInJson(db, 'reports', column, merge);
+    await moveInJson(db, 'archivedDrafts', 'content', merge);
+  },
+
   async matchesChanged(call, changes) {
     for (const { before, after } of changes)
       if (after && hasBothTeams(before) && teamsChanged(before, after))

@@ -3,7 +3,7 @@ import { teamIdsOf } from '@pelota/rules/matches';
 import { contentOf } from '@pelota/rules/reportContent';
 import { conflict } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
-import { namesOf } from '../../competitions/facts/match.js';
+import { noticeNamesOf } from '../../competitions/facts/match.js';
 import { changeMatch } from '../../competitions/matches/matches.js';
 import { delegateIdsOf } from '../../competitions/teams/rosters.js';
 import { survivorParser } from '../../people/accounts/survivors.js';
@@ -41,7 +41,7 @@ export async function reopenReport(call, matchId, { reason, withdrawResult }) {
   const message = {
     kind: 'federation',
     key: withdrawResult ? 'report.withdrawn' : 'report.reopened',
-    values: { match: namesOf(match), reason },
+    values: { match: noticeNamesOf(match), reason },
   };
   const officialIds = officials.map(official => official.userId);
   const delegateIds = await delegateIdsOf(db, teamIdsOf(match));

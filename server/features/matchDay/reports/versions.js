@@ -1,5 +1,6 @@
 import { matchTitle } from '@pelota/rules/matches';
 import { contentOf } from '@pelota/rules/reportContent';
+import { nameParser } from '../../base/names/names.js';
 import { getMatch } from '../../competitions/matches/matches.js';
 
 export const selectSigned = (db, matchId) =>
@@ -38,13 +39,17 @@ export async function listVersions(db, matchId) {
     .selectAll()
     .where('matchId', '=', matchId)
     .execute();
+  const parse = await nameParser(
+    db,
+    archived.map(row => row.sides),
+  );
   return [
     ...signed.map(toSigned),
     ...archived.map(row => ({
       ...row,
       ...contentOf(JSON.parse(row.content)),
       status: 'archived',
-      title: row.title || matchTitle(row),
+      title: matchTitle(parse(row.sides)),
       stands: false,
     })),
   ].sort((a, b) => b.revision - a.revision);

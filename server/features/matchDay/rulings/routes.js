@@ -14,10 +14,12 @@ import { previewChange } from './preview.js';
 import {
   adding,
   competitionOfRuling,
+  forThePublic,
   listRulings,
   makeRuling,
   removing,
   revokeRuling,
+  rewordRuling,
 } from './rulings.js';
 
 const kind = s.choice(Object.keys(RULING_KINDS));
@@ -54,6 +56,7 @@ const rulingSchema = s.object(
   },
 );
 const staffRulingSchema = s.extend(rulingSchema, {
+  reasonWithheld: s.boolean,
   authorName: s.string,
   revokedAt: s.maybeString,
   revokerName: s.maybeString,
@@ -89,7 +92,8 @@ export default [
     access: ANYONE,
     cached: byCompetition,
     reply: s.list(rulingSchema),
-    handler: async ({ db, params }) => wholeList(await listRulings(db, params.id)),
+    handler: async ({ db, params }) =>
+      wholeList((await listRulings(db, params.id)).map(forThePublic)),
   },
   {
     route: 'GET /staff/competitions/:id/rulings',
@@ -129,6 +133,15 @@ export default [
       previewChange(call, call.params.id, ({ competition }) => {
         competition.table = completeTable(call.body);
       }),
+  },
+  {
+    route: 'PATCH /staff/rulings/:id',
+    summary: "Reword a ruling's reason, which makes it public if it was withheld",
+    access: STAFF,
+    audited: true,
+    body: s.object({ reason }, { revokeReason: reason }),
+    reply: staffRulingSchema,
+    handler: call => rewordRuling(call, call.params.id, call.body),
   },
   {
     route: 'POST /staff/rulings/:id/revoke',

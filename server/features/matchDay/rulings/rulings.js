@@ -1,20 +1,21 @@
 import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/matches';
 import { TOTALS } from '@pelota/rules/table';
+import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
 import { countOf, newId } from '../../../db/rows.js';
 import { conflict, found } from '../../../http/errors.js';
+import { nameOfTeam, namesOfSides } from '../../base/names/names.js';
 import { notify } from '../../base/notifications/notify.js';
 import { changeCompetition } from '../../competitions/facts/change.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
 import { officialsOf } from '../../competitions/officials/officials.js';
 import { teamNames } from '../../competitions/stages/stages.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
-import { nameDeletedTeams } from './deletedTeams.js';
 import { assertAsPreviewed } from './preview.js';
 import { termsOf } from './terms.js';
 
 /** A competition's rulings, oldest first, with the names of their teams. */
-async function readRulings(db, competitionId, { revokedToo = false } = {}) {
+export async function listRulings(db, competitionId, { revokedToo = false } = {}) {
   await getCompetition(db, competitionId);
   const names = new Map((await teamNames(db, competitionId)).map(({ id, name }) => [id, name]));
   const rows = await db
@@ -27,12 +28,13 @@ async function readRulings(db, competitionId, { revokedToo = false } = {}) {
     .$if(!revokedToo, q => q.where('revokedAt', 'is', null))
     .orderBy('ordinal')
     .execute();
-  const nameOf = teamId => teamId && (names.get(teamId) ?? null);
+  const nameOf = teamId => teamId && (names.get(teamId) ?? t('A deleted team'));
   return rows.map(row => {
     const terms = JSON.parse(row.terms);
     return {
       ...row,
       ...terms,
+      reasonWithheld: Boolean(row.reasonWithheld),
       homeName: nameOf(terms.homeTeamId),
       awayName: nameOf(terms.awayTeamId),
       teamName: nameOf(terms.teamId),
@@ -42,30 +44,25 @@ async function readRulings(db, competitionId, { revokedToo = false } = {}) {
   });
 }
 
-export const listRulings = async (db, competitionId, options) =>
-  (await readRulings(db, competitionId, options)).map(nameDeletedTeams);
+export const forThePublic = ruling => (ruling.reasonWithheld ? { ...ruling, reason: '' } : ruling);
+
+const getRuling = async (db, { id, competitionId }) =>
+  (await listRulings(db, competitionId, { revokedToo: true })).find(each => each.id === id);
 
 /** What it takes to word a ruling later. */
-const TOLD = [
-  'kind',
-  'winner',
-  'ending',
-  'sets',
-  'points',
-  'results',
-  'homeName',
-  'awayName',
-  'teamName',
-  'byTeamName',
-  'teamNames',
-];
+const toldOf = ({ kind, winner, ending, sets, points, results, ...ruling }) => ({
+  ...{ kind, winner, ending, sets, points, results },
+  ...namesOfSides(ruling),
+  teamName: nameOfTeam(ruling.teamId),
+  byTeamName: nameOfTeam(ruling.byTeamId),
+  teamNames: ruling.teamIds?.map(nameOfTeam),
+  reason: ruling.revokeReason ?? ruling.reason,
+});
 
 /** Tells the teams that a ruling names or whose figures or matches it changes, and the officials of its match. Gives the ruling. */
 async function announce(call, key, { id, competitionId }, { standings, matches }) {
   const { db } = call;
-  const ruling = (await readRulings(db, competitionId, { revokedToo: true })).find(
-    each => each.id === id,
-  );
+  const ruling = await getRuling(db, { id, competitionId });
   const { matchId, stageId } = ruling;
   const teamIds = new Set([
     ...[ruling.teamId, ruling.byTeamId, ...teamIdsOf(ruling), ...(ruling.teamIds ?? [])],
@@ -86,14 +83,11 @@ async function announce(call, key, { id, competitionId }, { standings, matches }
     {
       kind: 'federation',
       key,
-      values: {
-        ...Object.fromEntries(TOLD.map(field => [field, ruling[field]])),
-        reason: ruling.revokeReason ?? ruling.reason,
-      },
+      values: toldOf(ruling),
       route: matchId ? `/matches/${matchId}` : `/competitions/${competitionId}?stageId=${stageId}`,
     },
   );
-  return nameDeletedTeams(ruling);
+  return ruling;
 }
 
 export const adding =
@@ -152,4 +146,16 @@ export async function revokeRuling(call, id, { reason, digest }) {
       .execute();
   });
   return announce(call, 'ruling.revoked', { id, competitionId }, changes);
+}
+
+export async function rewordRuling({ db, publish }, id, { reason, revokeReason }) {
+  const competitionId = await competitionOfRuling(db, id);
+  const { revokedAt } = await getRuling(db, { id, competitionId });
+  await db
+    .updateTable('rulings')
+    .set({ reason, ...(revokedAt && { revokeReason }), reasonWithheld: 0 })
+    .where('id', '=', id)
+    .execute();
+  publish(competitionScope(competitionId), ALL_COMPETITIONS);
+  return getRuling(db, { id, competitionId });
 }

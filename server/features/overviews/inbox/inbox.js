@@ -4,6 +4,7 @@ import { subDays } from 'date-fns/subDays';
 import { pageOf } from '../../../db/rows.js';
 import { importDefaults } from '../../../modules.js';
 import { timeIn } from '../../../services/calendar.js';
+import { nameParser } from '../../base/names/names.js';
 import { familyOf } from '../../people/accounts/addresses.js';
 import { licensesOf } from '../../people/licenses/licenses.js';
 
@@ -14,10 +15,10 @@ const NOTICES = Object.assign(
 );
 
 const inWords =
-  ({ timeZone }) =>
+  ({ timeZone }, parse) =>
   notice => {
     if (!notice.key) return notice;
-    const [title, body] = NOTICES[notice.key](JSON.parse(notice.values), instant =>
+    const [title, body] = NOTICES[notice.key](parse(notice.values), instant =>
       timeIn(timeZone, instant),
     );
     return { ...notice, title, body };
@@ -51,10 +52,14 @@ export async function listNotifications(call, { everyone, cursor }) {
   for (const { id, validationStatus } of cursor ? [] : people)
     if (validationStatus !== 'rejected')
       due.push(...(await licensesOf(call, id)).filter(isRenewable).map(renewalNotice));
+  const parse = await nameParser(
+    db,
+    page.items.map(notice => notice.values),
+  );
   return {
     ...page,
     items: [...due, ...page.items]
-      .map(inWords(call.settings))
+      .map(inWords(call.settings, parse))
       .sort((a, b) => compareText(b.createdAt, a.createdAt)),
   };
 }

@@ -1,39 +1,44 @@
-import { ERASED_NAME } from '@pelota/rules/accounts';
+import { mentionFinder } from '@pelota/rules/mentions';
 import { countOf } from '../../../db/rows.js';
-import { changeCompetition } from '../../competitions/facts/change.js';
-import { getMember, holdRegister, nameColumns } from '../../people/accounts/users.js';
-import { closeRecord } from './closing.js';
-import { lockCompetitionsOf, teamsOf } from './competitions.js';
-import { applyToReferences } from './references.js';
-import { nameWithout } from './teamNames.js';
+import { forgetAnswers } from '../../../http/idempotency.js';
+import { closeErased } from '../../people/accounts/closing.js';
+import { getMember, holdRegister } from '../../people/accounts/users.js';
+import { eraseLicenses } from './licenses.js';
+import { lockTeamsOf, matchIdsOf, mergedInto } from './ties.js';
 
-/** Erases a person, with any records merged into theirs. A nameless row stays, so that results add up. */
+/**
+ * Erases a person, with any records merged into theirs. Each feature erases its own rows, on the event
+ * 'erasingMember', and what is derived follows on 'memberErased'. Both are given:
+ *
+ * - the person's `id`, and their `teamIds` and `competitionIds`
+ * - `tiedIds`: a set of their own ids, their teams' and their matches'
+ * - `mentionsIn(text)`: see rules/mentions.js. It finds nothing for someone who was never validated.
+ */
 export async function eraseMember(call, id) {
   const { db } = call;
   await holdRegister(db);
   const person = await getMember(db, id);
-  const competitionIds = await lockCompetitionsOf(db, [id]);
-  const merged = await db.selectFrom('users').selectAll().where('mergedIntoId', '=', id).execute();
-  const fullNames = [person, ...merged].map(record => record.fullName);
-  const teams = (await teamsOf(db, [id]))
-    .map(team => ({
-      ...team,
-      newName: team.playerId === id ? ERASED_NAME : nameWithout(team, fullNames),
-    }))
-    .filter(team => team.newName !== team.name && [null, id].includes(team.playerId));
-  const renames = [
-    ...teams.map(team => [team.name, team.newName]),
-    ...fullNames.map(fullName => [fullName, ERASED_NAME]),
-  ];
-  await applyToReferences('erase', { db, person, renames });
+  const { teamIds, competitionIds } = await lockTeamsOf(db, [id]);
+  const matchIds = await matchIdsOf(db, id, teamIds);
+  const merged = await mergedInto(db, id);
+  const records = [person, ...merged];
+  const wasValidated =
+    person.validationStatus === 'validated' || teamIds.length + matchIds.length > 0;
+  const erased = {
+    id,
+    teamIds,
+    competitionIds,
+    tiedIds: new Set([...records.map(record => record.id), ...teamIds, ...matchIds]),
+    mentionsIn: mentionFinder(wasValidated ? records.map(record => record.fullName) : []),
+  };
 
+  await call.emit('erasingMember', erased);
+  await eraseLicenses({ db, person }, 'licenses', 'userId');
+  // An import's preview gives people who have no id yet.
+  const isDescribedIn = answer =>
+    [person.fullName, person.birthDate].every(value => answer.includes(JSON.stringify(value)));
+  await forgetAnswers(db, erased.tiedIds, isDescribedIn);
   const invoiced = await countOf(db.selectFrom('invoices').where('userId', '=', id));
-  const nameless = nameColumns(ERASED_NAME);
-  await closeRecord(call, person, { ...nameless, billedName: invoiced ? person.fullName : null });
-  for (const record of merged) await closeRecord(call, record, nameless);
-  for (const competitionId of competitionIds)
-    await changeCompetition(call, competitionId, facts => {
-      for (const team of facts.teams)
-        team.name = teams.find(renamed => renamed.id === team.id)?.newName ?? team.name;
-    });
+  await closeErased(call, person, merged, invoiced ? person.fullName : null);
+  await call.emit('memberErased', erased);
 }

@@ -26,13 +26,14 @@ const erasingPage = ({ settings: { federationName, publicUrl, privacyUrl } }) =>
 export default [
   {
     route: 'POST /staff/users/:id/merge',
-    summary: 'Merge a record into another of the same person',
+    summary:
+      'Merge a record into another of the same person. A role that a sign-up asked for needs `grantRoles`.',
     access: STAFF,
     audited: true,
     publishes: [EVERYTHING],
-    body: s.object({ intoId: s.id }),
-    reply: userSchema,
-    handler: call => mergeMember(call, call.params.id, call.body.intoId),
+    body: s.object({ intoId: s.id }, { grantRoles: s.boolean }),
+    reply: s.extend(userSchema, { rolesLeftOut: s.array(s.string) }),
+    handler: call => mergeMember(call, call.params.id, call.body),
   },
   {
     route: 'DELETE /staff/users/:id',

@@ -4,13 +4,42 @@ import * as s from '../../../http/schema.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
 import { officialSchema } from '../../competitions/officials/schemas.js';
 import { seatSchema } from '../../competitions/stages/schemas.js';
+import { listLeftShort, listToReword } from './afterErasure.js';
 import { listHeldUp } from './heldUp.js';
 import { NEEDS, listForStaff } from './matches.js';
 import { MARKS, readWeek } from './week.js';
 
 const marks = s.array(s.object({ kind: s.choice(MARKS), name: s.maybeString }));
 
+const inCompetition = { competitionId: s.string, competitionName: s.string };
+
 export default [
+  {
+    route: 'GET /staff/to-reword',
+    summary: 'The team names, reasons and news that may name someone who was erased',
+    access: STAFF,
+    reply: s.list(
+      s.object(
+        { id: s.string, kind: s.choice(['team', 'ruling', 'news']), text: s.string },
+        {
+          ...inCompetition,
+          revokeReason: s.maybeString,
+          title: s.string,
+          passages: s.array(s.string),
+        },
+      ),
+    ),
+    handler: async ({ db }) => wholeList(await listToReword(db)),
+  },
+  {
+    route: 'GET /staff/left-short',
+    summary: 'The teams that an erasure has left with too few players for their matches to come',
+    access: STAFF,
+    reply: s.list(
+      s.object({ id: s.string, name: s.string, playerId: s.maybeString, ...inCompetition }),
+    ),
+    handler: async ({ db }) => wholeList(await listLeftShort(db)),
+  },
   {
     route: 'GET /staff/calendar',
     summary: 'Seven days of matches by day and venue, with what is booked twice, and the referees',

@@ -39,7 +39,7 @@ export function Footnotes({ rulings }) {
       {rulings.map((ruling, index) => (
         <View key={ruling.id}>
           <Text kind="cell">{`${index + 1}. ${describeRuling(ruling)}`}</Text>
-          <Note>{`${ruling.reason} (${showDay(ruling.madeAt)})`}</Note>
+          <Note>{`${ruling.reason} (${showDay(ruling.madeAt)})`.trim()}</Note>
         </View>
       ))}
     </Card>

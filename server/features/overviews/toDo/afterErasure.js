@@ -1,0 +1,52 @@
+import { listMentioning } from '../../base/news/mentions.js';
+
+const inCompetition = (db, table) =>
+  db
+    .selectFrom(table)
+    .innerJoin('competitions', 'competitions.id', `${table}.competitionId`)
+    .selectAll(table)
+    .select('competitions.name as competitionName')
+    .orderBy('competitions.name')
+    .orderBy(`${table}.id`);
+
+/** The typed text that may name someone who was erased. */
+export async function listToReword(db) {
+  const teams = await inCompetition(db, 'teams').where('withheldName', 'is not', null).execute();
+  const rulings = await inCompetition(db, 'rulings').where('reasonWithheld', '=', 1).execute();
+  return [
+    ...teams.map(team => ({ ...team, kind: 'team', text: team.withheldName })),
+    ...rulings.map(ruling => ({ ...ruling, kind: 'ruling', text: ruling.reason })),
+    ...(await listMentioning(db)).map(item => ({ ...item, kind: 'news', text: item.body })),
+  ];
+}
+
+/** The teams that an erasure has left with too few players for the matches that they still have. */
+export async function listLeftShort(db) {
+  const players = (table, closed) =>
+    db
+      .selectFrom(table)
+      .innerJoin('users', 'users.id', `${table}.userId`)
+      .where('role', '=', 'player')
+      .where('closedAt', closed ? 'is not' : 'is', null);
+  const open = db
+    .selectFrom('matches')
+    .leftJoin('results', 'results.matchId', 'matches.id')
+    .select('matches.id')
+    .where('results.matchId', 'is', null)
+    .where('calledOff', '=', 0)
+    .where(eb =>
+      eb('homeTeamId', '=', eb.ref('teams.id')).or('awayTeamId', '=', eb.ref('teams.id')),
+    );
+  const teams = await inCompetition(db, 'teams')
+    .select('format')
+    .select(
+      players('teamMembers', false)
+        .select(eb => eb.fn.countAll().as('count'))
+        .whereRef('teamId', '=', 'teams.id')
+        .as('players'),
+    )
+    .where('teams.id', 'in', players('rosterHistory', true).select('teamId'))
+    .where(eb => eb.exists(open))
+    .execute();
+  return teams.filter(team => team.players < JSON.parse(team.format).playersPerSide);
+}
