@@ -9,7 +9,7 @@ import { answersRequest } from '../../matchDay/dateChanges/threads.js';
 import { listMyMatches } from '../../matchDay/matchWeek/myMatches.js';
 import { selectMemberships } from '../../matchDay/matchWeek/teamSide.js';
 import { listReceipts } from '../../matchDay/receipts/receipts.js';
-import { listOwnInvoices } from '../../people/invoices/ownInvoices.js';
+import { ownPendingInvoices } from '../../people/invoices/paymentStates.js';
 
 /** Surveys further off than this, but for the very next, wait in My Matches. */
 const SURVEY_DAYS = 14;
@@ -94,8 +94,8 @@ async function receiptTasks({ db, user }) {
 }
 
 async function invoiceTasks(call) {
-  const { items } = await listOwnInvoices(call, { status: 'pending' });
-  return items.map(({ id, amountCents, concept }) => ({
+  const owed = (await ownPendingInvoices(call)).filter(({ payment }) => payment !== 'unconfirmed');
+  return owed.map(({ id, amountCents, concept }) => ({
     kind: 'invoice',
     subjectId: id,
     subject: `${showEuros(amountCents)} · ${concept}`,

@@ -87,6 +87,7 @@ export async function decideMember(call, id, validationStatus) {
     if (validationStatus === 'rejected') await tell();
     await updateUser(call.db, member, { validationStatus });
     if (validationStatus === 'validated') await tell();
+    if (validationStatus === 'validated') await call.emit('memberValidated', id);
   }
   return { ...member, validationStatus };
 }

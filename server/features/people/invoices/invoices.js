@@ -2,6 +2,7 @@ import { messages, t } from '@pelota/rules/language';
 import { containsWords, holdRow, newId, pageOf } from '../../../db/rows.js';
 import { conflict, found } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
+import { getUser } from '../accounts/users.js';
 
 const RENEWAL_CONCEPTS = {
   player: season => t('Player license {{season}}', { season }),
@@ -52,15 +53,40 @@ export function listInvoices(db, { userId, status, search, cursor }) {
   return pageOf(query, cursor, toInvoice);
 }
 
-async function announce(call, invoice, key) {
+/** Only a validated member can open an invoice, so nobody else is told of one. */
+export const readsInvoices = async (db, userId) =>
+  (await getUser(db, userId)).validationStatus === 'validated';
+
+export function tellPayer(call, invoice, key) {
   const { userId, concept, renewedSeason, amountCents, licenseType } = invoice;
-  await notify(call, [userId], {
+  return notify(call, [userId], {
     kind: 'federation',
     key,
     values: { amountCents, ...(renewedSeason ? { renewedSeason, licenseType } : { concept }) },
     route: '/payments',
   });
-  return invoice;
+}
+
+/** Tells a member of each pending invoice that is new to them, and of each that they knew and is now cancelled. */
+export async function announceInvoices(call, userId) {
+  const { db } = call;
+  if (!(await readsInvoices(db, userId))) return;
+  const untold = await db
+    .updateTable('invoices')
+    .set(eb => ({ told: eb.ref('status') }))
+    .where('userId', '=', userId)
+    .where(eb =>
+      eb.or([
+        eb('status', '=', 'pending').and('told', 'is', null),
+        eb('status', '=', 'cancelled').and('told', '=', 'pending'),
+      ]),
+    )
+    .returning(['id', 'status'])
+    .execute();
+  for (const { id, status } of untold) {
+    const key = status === 'pending' ? 'invoice.issued' : 'invoice.cancelled';
+    await tellPayer(call, await getInvoice(db, id), key);
+  }
 }
 
 export async function issueInvoice(call, invoice) {
@@ -69,7 +95,8 @@ export async function issueInvoice(call, invoice) {
     .insertInto('invoices')
     .values({ ...invoice, id, status: 'pending', issuedAt: call.today })
     .execute();
-  return announce(call, await getInvoice(call.db, id), 'invoice.issued');
+  await announceInvoices(call, invoice.userId);
+  return getInvoice(call.db, id);
 }
 
 async function closeInvoice(db, id, changes) {
@@ -85,8 +112,11 @@ async function closeInvoice(db, id, changes) {
   return invoice;
 }
 
-export const cancelInvoice = async (call, id) =>
-  announce(call, await closeInvoice(call.db, id, { status: 'cancelled' }), 'invoice.cancelled');
+export async function cancelInvoice(call, id) {
+  const invoice = await closeInvoice(call.db, id, { status: 'cancelled' });
+  await announceInvoices(call, invoice.userId);
+  return invoice;
+}
 
 /** The `{id}` of the unpaid invoice that would renew a license, if there is one. */
 export const pendingRenewal = (db, licenseId) =>

@@ -2,9 +2,10 @@ import { t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
 import { conceptOf } from './invoices.js';
 
-const describe = invoice => `${conceptOf(invoice)}: ${showEuros(invoice.amountCents)}`;
+export const describeInvoice = invoice =>
+  `${conceptOf(invoice)}: ${showEuros(invoice.amountCents)}`;
 
 export default {
-  'invoice.issued': invoice => [t('New invoice'), describe(invoice)],
-  'invoice.cancelled': invoice => [t('Invoice cancelled'), describe(invoice)],
+  'invoice.issued': invoice => [t('New invoice'), describeInvoice(invoice)],
+  'invoice.cancelled': invoice => [t('Invoice cancelled'), describeInvoice(invoice)],
 };

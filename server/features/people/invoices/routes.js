@@ -1,12 +1,11 @@
 import { MEMBERS, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
-import { getMember } from '../accounts/users.js';
-import { cancelInvoice, issueInvoice, listInvoices, settleInvoice } from './invoices.js';
-import { listOwnInvoices } from './ownInvoices.js';
-import { invoiceSchema } from './schemas.js';
+import { getMember, holdRegister } from '../accounts/users.js';
+import { cancelInvoice, issueInvoice, settleInvoice } from './invoices.js';
+import { listWithPayments } from './paymentStates.js';
+import { invoiceSchema, invoiceWithPaymentsSchema } from './schemas.js';
 
 const { status } = invoiceSchema.properties;
-const payment = s.nullable(s.choice(['unconfirmed', 'failed']));
 
 export default [
   {
@@ -14,16 +13,16 @@ export default [
     summary: "The caller's invoices, newest first",
     access: MEMBERS,
     query: s.paged({ status }),
-    reply: s.list(s.extend(invoiceSchema, { payment })),
-    handler: call => listOwnInvoices(call, call.query),
+    reply: s.list(invoiceWithPaymentsSchema),
+    handler: call => listWithPayments(call, { ...call.query, userId: call.user.id }),
   },
   {
     route: 'GET /staff/invoices',
     summary: 'Invoices, newest first',
     access: STAFF,
     query: s.paged({ status, userId: s.id, search: s.search }),
-    reply: s.list(invoiceSchema),
-    handler: ({ db, query }) => listInvoices(db, query),
+    reply: s.list(invoiceWithPaymentsSchema),
+    handler: call => listWithPayments(call, call.query),
   },
   {
     route: 'POST /staff/invoices',
@@ -34,6 +33,8 @@ export default [
     status: 201,
     reply: invoiceSchema,
     async handler(call) {
+      // A member who is being validated meanwhile must not miss it.
+      await holdRegister(call.db);
       await getMember(call.db, call.body.userId);
       return issueInvoice(call, call.body);
     },

@@ -2,7 +2,8 @@ import { messages, t } from '@pelota/rules/language';
 import { LICENSE_TYPES, RENEWAL_DAYS, isRenewable, renewed } from '@pelota/rules/licenses';
 import { conflict } from '../../../http/errors.js';
 import { getInvoice, issueInvoice, pendingRenewal, settleInvoice } from '../invoices/invoices.js';
-import { lockLicense } from './licenses.js';
+import { ownPendingInvoices } from '../invoices/paymentStates.js';
+import { licensesOf, lockLicense } from './licenses.js';
 
 const NO_FEE = messages({
   player: 'The federation has not set the player fee yet.',
@@ -25,6 +26,16 @@ export const setFee = (db, fee) =>
     .onConflict(on => on.column('type').doUpdateSet(fee))
     .returningAll()
     .executeTakeFirst();
+
+/** The caller's licenses, each with how the card payment of its renewal stands. */
+export async function ownLicenses(call) {
+  const invoices = await ownPendingInvoices(call);
+  return (await licensesOf(call, call.user.id)).map(license => {
+    const { payment = null, paymentOverdue = false } =
+      invoices.find(({ licenseId }) => licenseId === license.id) ?? {};
+    return { ...license, payment, paymentOverdue };
+  });
+}
 
 /** The invoice whose payment renews the license. A renewal that is free is paid at once. */
 export async function renewLicense(call, id) {

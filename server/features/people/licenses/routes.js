@@ -1,19 +1,19 @@
 import { wholeList } from '../../../db/rows.js';
 import { MEMBERS, SIGNED_IN, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
-import { invoiceSchema } from '../invoices/schemas.js';
+import { invoiceSchema, paymentFields } from '../invoices/schemas.js';
 import { certificatePdf } from './certificate.js';
-import { applyForLicense, licensesOf } from './licenses.js';
-import { renewLicense } from './renewal.js';
+import { applyForLicense } from './licenses.js';
+import { ownLicenses, renewLicense } from './renewal.js';
 import { applicationSchema, licenseSchema } from './schemas.js';
 
 export default [
   {
     route: 'GET /me/licenses',
-    summary: "The caller's licenses",
+    summary: "The caller's licenses, each with how the payment of its renewal stands",
     access: SIGNED_IN,
-    reply: s.list(licenseSchema),
-    handler: async call => wholeList(await licensesOf(call, call.user.id)),
+    reply: s.list(s.extend(licenseSchema, paymentFields)),
+    handler: async call => wholeList(await ownLicenses(call)),
   },
   {
     route: 'POST /licenses',

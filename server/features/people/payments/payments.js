@@ -1,8 +1,10 @@
 import { t } from '@pelota/rules/language';
 import { countOf, holdRow, newId } from '../../../db/rows.js';
 import { Refusal, conflict, found, invalid, noAccess } from '../../../http/errors.js';
-import { conceptOf, getInvoice, notPending, settleInvoice } from '../invoices/invoices.js';
+import { getInvoice, notPending, settleInvoice } from '../invoices/invoices.js';
+import { withPayments } from '../invoices/paymentStates.js';
 import { isSigned, signMessage } from './protocol.js';
+import { announceRefunds } from './refunds.js';
 
 function assertSetUp({ paymentPageUrl }) {
   if (!paymentPageUrl)
@@ -12,11 +14,32 @@ function assertSetUp({ paymentPageUrl }) {
     );
 }
 
-export async function startPayment({ db, user, now, settings }, invoiceId) {
-  const invoice = await getInvoice(db, invoiceId);
-  if (invoice.userId !== user.id) throw noAccess(t('You have no access to this invoice.'));
+/**
+ * The invoice, if the caller may pay it now. `despite` lists the unanswered attempts that its payer
+ * has been warned of, and any other one refuses. A caller that sends no list is not questioned.
+ */
+export async function payableInvoice(call, invoiceId, despite) {
+  const invoice = await getInvoice(call.db, invoiceId);
+  if (invoice.userId !== call.user.id) throw noAccess(t('You have no access to this invoice.'));
   if (invoice.status !== 'pending') throw notPending(invoice);
-  assertSetUp(settings);
+  assertSetUp(call.settings);
+
+  const [{ unanswered }] = await withPayments(call, [invoice]);
+  if (despite && unanswered.some(reference => !despite.includes(reference)))
+    throw conflict(
+      'payment_unanswered',
+      t(
+        'Another payment of this invoice has no answer yet. If it went through, you will be charged twice.',
+      ),
+      { unanswered },
+    );
+  return invoice;
+}
+
+export async function startPayment(call, invoiceId, despite) {
+  const { db, now, settings } = call;
+  await holdRow(db, 'invoices', invoiceId);
+  const invoice = await payableInvoice(call, invoiceId, despite);
 
   const reference = newId();
   const ordinal = await countOf(
@@ -62,44 +85,14 @@ export async function confirmPayment(call, confirmation) {
     throw invalid({ amountCents: t("This is not the invoice's amount.") });
   if (![null, 'failed'].includes((await attempt.executeTakeFirst()).outcome)) return;
 
-  // Money taken for an invoice that was meanwhile paid or cancelled is shown to staff, to refund.
-  const outcome = result === 'paid' && invoice.status !== 'pending' ? 'surplus' : result;
+  // Money taken for an invoice that was meanwhile paid another way, or cancelled, is to be refunded.
+  const isPending = invoice.status === 'pending';
+  const isSurplus = result === 'paid' && !isPending && invoice.paymentRef !== reference;
   await db
     .updateTable('paymentAttempts')
-    .set({ outcome })
+    .set({ outcome: isSurplus ? 'surplus' : result })
     .where('reference', '=', reference)
     .execute();
-  if (outcome === 'paid') await settleInvoice(call, invoiceId, reference);
-}
-
-export const listSurplus = db =>
-  db
-    .selectFrom('paymentAttempts')
-    .innerJoin('invoices', 'invoices.id', 'paymentAttempts.invoiceId')
-    .innerJoin('users', 'users.id', 'invoices.userId')
-    .leftJoin('licenses', 'licenses.id', 'invoices.licenseId')
-    .select([
-      'reference as id',
-      eb => eb.fn.coalesce('billedName', 'fullName').as('fullName'),
-      'concept',
-      'amountCents',
-      'renewedSeason',
-      'type as licenseType',
-    ])
-    .where('outcome', '=', 'surplus')
-    .orderBy('startedAt')
-    .execute()
-    .then(rows => rows.map(row => ({ ...row, concept: conceptOf(row) })));
-
-export async function markRefunded(db, reference) {
-  const update = db
-    .updateTable('paymentAttempts')
-    .set({ outcome: 'refunded' })
-    .where('reference', '=', reference)
-    .where('outcome', '=', 'surplus');
-  found(
-    await update.returning('reference').executeTakeFirst(),
-    // not-a-message
-    'payment to refund',
-  );
+  if (isSurplus) await announceRefunds(call, invoice.userId);
+  if (result === 'paid' && isPending) await settleInvoice(call, invoiceId, reference);
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { createHmac } from 'node:crypto';
 import { test } from 'node:test';
-import { column, refused } from '../../../testing/checks.js';
+import { column, refused, titlesFor } from '../../../testing/checks.js';
 import { openFederation } from '../../../testing/standIn.js';
 
 const PAGE = {
@@ -23,6 +23,7 @@ async function openInvoice(t, env = PAGE) {
   return {
     f,
     id,
+    pay: (despite, headers) => f.referee.post(`/invoices/${id}/pay`, { despite }, headers),
     order: async (payer = f.referee) =>
       Object.fromEntries(new URL((await payer.post(`/invoices/${id}/pay`)).url).searchParams),
     confirm: ({ reference }, { amountCents = 4500, result = 'paid', secret } = {}) =>
@@ -76,9 +77,37 @@ test('a repeated confirmation changes nothing, and a second payment is listed fo
   f.setClock(f.inDays(1));
   await confirm(first, { result: 'failed' });
   await confirm(second);
-  assert.deepEqual(await invoice(), paid);
-  assert.deepEqual(column(await f.staff.list('/staff/refunds'), 'id'), [second.reference]);
+  await confirm(second);
+  const refund = { id: second.reference, status: 'due', refundedAt: null };
+  assert.deepEqual(await invoice(), { ...paid, refunds: [refund] });
+  const [listed, ...others] = await f.staff.list('/staff/refunds');
+  assert.deepEqual([listed.id, listed.reason, others], [second.reference, 'paid_twice', []]);
+  assert.deepEqual(await titlesFor(f.referee), ['Refund due', 'New invoice']);
+
+  f.setClock(f.inDays(2));
   await f.staff.post(`/staff/refunds/${second.reference}/done`);
+  await refused(f.staff.post(`/staff/refunds/${second.reference}/done`), 404);
+  assert.deepEqual(await f.staff.list('/staff/refunds'), []);
+  assert.deepEqual((await invoice()).refunds, [
+    { ...refund, status: 'refunded', refundedAt: f.inDays(2) },
+  ]);
+  assert.deepEqual(await titlesFor(f.referee), ['Payment refunded', 'Refund due', 'New invoice']);
+});
+
+test('a payment for a cancelled invoice is refunded', async t => {
+  const { f, id, order, confirm, invoice } = await openInvoice(t);
+  const attempt = await order();
+  await f.staff.post(`/staff/invoices/${id}/cancel`);
+  await confirm(attempt);
+  assert.deepEqual(column(await f.staff.list('/staff/refunds'), 'reason'), ['cancelled']);
+  assert.deepEqual(column((await invoice()).refunds, 'status'), ['due']);
+});
+
+test('a payment that staff recorded by its own reference is not refunded when it is confirmed', async t => {
+  const { f, id, order, confirm } = await openInvoice(t);
+  const attempt = await order();
+  await f.staff.post(`/staff/invoices/${id}/mark-paid`, { paymentRef: attempt.reference });
+  await confirm(attempt);
   assert.deepEqual(await f.staff.list('/staff/refunds'), []);
 });
 
@@ -96,17 +125,53 @@ test('with no payment page, Pay says so', async t => {
   await refused(order(), 409, /not set up/);
 });
 
-test('a pending invoice says how its latest card payment stands', async t => {
+test('an invoice is unconfirmed, and no task, while any attempt has no answer, however old', async t => {
   const { f, order, confirm, invoice } = await openInvoice(t);
-  const payment = async () => (await invoice()).payment;
-  assert.equal(await payment(), null);
-  await order();
-  await confirm(await order(), { result: 'failed' });
-  assert.equal(await payment(), 'failed');
+  async function state() {
+    const { payment, paymentOverdue } = await invoice();
+    return [payment, paymentOverdue, column((await f.referee.get('/me/home')).tasks, 'kind')];
+  }
+  assert.deepEqual(await state(), [null, false, ['invoice']]);
   const slow = await order();
-  assert.equal(await payment(), 'unconfirmed');
-  f.setClock(f.inDays(31 / 1440));
-  assert.equal(await payment(), null);
-  await confirm(slow);
-  assert.equal((await invoice()).status, 'paid');
+  await confirm(await order(), { result: 'failed' });
+  assert.deepEqual(await state(), ['unconfirmed', false, []]);
+  f.setClock(f.inDays(20));
+  assert.deepEqual(await state(), ['unconfirmed', true, []]);
+  await confirm(slow, { result: 'failed' });
+  assert.deepEqual(await state(), ['failed', false, ['invoice']]);
+});
+
+test('paying again is refused until the payer has been warned of every unanswered attempt', async t => {
+  const { f, pay, confirm } = await openInvoice(t);
+  const first = await pay([]);
+  f.setClock(f.inDays(20));
+  await assert.rejects(pay([]), ({ status, body }) => {
+    assert.deepEqual(
+      [status, body.code, body.unanswered],
+      [409, 'payment_unanswered', [first.reference]],
+    );
+    return true;
+  });
+  const second = await pay([first.reference]);
+  await refused(pay([first.reference]), 409, /charged twice/);
+
+  for (const attempt of [first, second]) await confirm(attempt, { result: 'failed' });
+  assert.ok((await pay([])).url);
+});
+
+test('of phones that pay at once, one gets an order', async t => {
+  const { pay, invoice } = await openInvoice(t);
+  const ends = await Promise.allSettled([pay([]), pay([]), pay([])]);
+  assert.deepEqual(column(ends, 'status').sort(), ['fulfilled', 'rejected', 'rejected']);
+  assert.equal((await invoice()).unanswered.length, 1);
+});
+
+test('an order whose reply was lost is not given again once another phone has paid', async t => {
+  const { pay, confirm } = await openInvoice(t);
+  const key = { 'idempotency-key': 'one tap' };
+  const lost = await pay([], key);
+  const other = await pay([lost.reference]);
+  await refused(pay([], key), 409, /charged twice/);
+  await confirm(other);
+  await refused(pay([], key), 409, /already paid/);
 });

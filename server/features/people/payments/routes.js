@@ -4,15 +4,19 @@ import { ANYONE, MEMBERS, STAFF } from '../../../http/access.js';
 import { allowFraming } from '../../../http/protections.js';
 import * as s from '../../../http/schema.js';
 import { htmlPage, markup } from '../../../services/page.js';
-import { confirmPayment, listSurplus, markRefunded, startPayment } from './payments.js';
+import { confirmPayment, payableInvoice, startPayment } from './payments.js';
+import { listSurplus, markRefunded } from './refunds.js';
 
 export default [
   {
     route: 'POST /invoices/:id/pay',
     summary: 'Begin a card payment, and get the address of its page',
     access: MEMBERS,
+    body: s.object({}, { despite: s.array(s.id) }),
     reply: s.object({ url: s.string, reference: s.string, returnUrl: s.string }),
-    handler: call => startPayment(call, call.params.id),
+    // A repeated Idempotency-Key skips the handler, and its kept order must not get round the question.
+    prepare: call => call.body.despite && payableInvoice(call, call.params.id, call.body.despite),
+    handler: call => startPayment(call, call.params.id, call.body.despite),
   },
   {
     route: 'POST /payments/confirm',
@@ -43,10 +47,18 @@ export default [
   },
   {
     route: 'GET /staff/refunds',
-    summary: 'Card payments taken for invoices that were already paid or cancelled',
+    summary: 'Payments that were made twice, or for a cancelled invoice, and are to be given back',
     access: STAFF,
     reply: s.list(
-      s.object({ id: s.string, fullName: s.string, concept: s.string, amountCents: s.integer }),
+      s.object({
+        id: s.string,
+        fullName: s.string,
+        concept: s.string,
+        amountCents: s.integer,
+        reason: s.choice(['paid_twice', 'cancelled', 'merged']),
+        byCard: s.boolean,
+        paymentRef: s.string,
+      }),
     ),
     handler: async ({ db }) => wholeList(await listSurplus(db)),
   },
@@ -56,6 +68,6 @@ export default [
     access: STAFF,
     audited: true,
     reply: s.done,
-    handler: ({ db, params }) => markRefunded(db, params.id),
+    handler: call => markRefunded(call, call.params.id),
   },
 ];

@@ -1,0 +1,3 @@
+import { announceInvoices } from './invoices.js';
+
+export default { memberValidated: announceInvoices };

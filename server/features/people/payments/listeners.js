@@ -1,0 +1,3 @@
+import { announceRefunds } from './refunds.js';
+
+export default { memberValidated: announceRefunds };
