@@ -1,7 +1,10 @@
 import assert from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
-import { followLink, openScene } from './testing/scene.js';
+import { openLeague } from '../server/testing/checks.js';
+import { FIXED_TIME, shiftDate } from '../server/testing/fixedTime.js';
+import { freePort } from '../server/testing/freePort.js';
+import { followLink, openScene, phoneShop } from './testing/scene.js';
 
 async function openOffice(t) {
   const { f, phoneOf } = await openScene(t);
@@ -86,6 +89,28 @@ test('the office, with licenses and money', async t => {
     await office.tap('Cancel');
   });
 
+  await t.test(
+    'merging two records that each paid for a season lists the later payment',
+    async () => {
+      await f.staff.put('/staff/fees/player', { amountCents: 4500 });
+      const records = [
+        await f.account(['player'], 'Ana Gil'),
+        await f.account(['player'], 'Ana Gil'),
+      ];
+      for (const [day, ana] of records.entries()) {
+        f.setClock(f.inDays(day / 24));
+        const { id } = await ana.post(`/licenses/${(await f.license(ana, 10)).id}/renew`);
+        await f.staff.post(`/staff/invoices/${id}/mark-paid`, { paymentRef: `Order ${day + 1}` });
+      }
+      await f.staff.post(`/staff/users/${records[0].id}/merge`, { intoId: records[1].id });
+      await office.tap('To do');
+      await office.sees('Two merged records each paid for this season.', 'Transfer', 'Order 2');
+      await office.tap('Mark refunded', 'Mark refunded');
+      await dialogCloses();
+      assert.deepEqual(await f.staff.list('/staff/refunds'), []);
+    },
+  );
+
   await t.test('news whose image is refused is not published', async () => {
     await office.tap('News', 'Write news');
     await office.field('Title').fill('Final on Sunday');
@@ -105,4 +130,29 @@ test('the office, with licenses and money', async t => {
     await dialogCloses();
     assert.ok((await f.guest.list('/news'))[0].imageUrl);
   });
+});
+
+test('on a small phone, a double tap neither pays twice nor answers the question', async t => {
+  const port = await freePort();
+  const env = { PAYMENT_PAGE_URL: `http://localhost:${port}/bank`, PAYMENT_SECRET: 'secret' };
+  const f = await openLeague(t, { port, env });
+  await f.staff.post('/staff/invoices', {
+    userId: f.player.id,
+    concept: 'Entry',
+    amountCents: 4500,
+  });
+  const phone = await (await phoneShop(t, f.url))({ width: 320, height: 568 });
+  await phone.context.addInitScript(shiftDate, FIXED_TIME);
+  await phone.context.route('**/bank?*', route => route.fulfill({ body: 'The bank' }));
+  await f.guest.post('/auth/link', { email: f.player.email });
+  await followLink(phone, (await f.linksTo(f.player.email)).at(-1));
+
+  await phone.tap(/^Pay an invoice/);
+  await phone.control('Pay').tap({ trial: true });
+  await phone.doubleTap('Pay');
+  await phone.tap('Close');
+  await phone.control('Retry').tap({ trial: true });
+  await phone.doubleTap('Retry');
+  await phone.sees(/charged twice/);
+  assert.equal((await f.player.list('/me/invoices'))[0].unanswered.length, 1);
 });

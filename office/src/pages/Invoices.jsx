@@ -18,15 +18,28 @@ const COLUMNS = headed({
   Reference: 'paymentRef',
 });
 
-const actions = ({ id, status, concept, fullName }) =>
-  status === 'pending' && (
+const Closing = ({ invoice: { fullName, concept, payment } }) => (
+  <>
+    <p>{t('{{fullName}}: {{concept}}. This cannot be undone.', { fullName, concept })}</p>
+    {payment === 'unconfirmed' && (
+      <p>
+        {t(
+          'A card payment of this invoice has no answer yet. If it went through, it will be listed for refund.',
+        )}
+      </p>
+    )}
+  </>
+);
+
+const actions = invoice =>
+  invoice.status === 'pending' && (
     <>
-      <Action name={t('Mark paid')} route={`POST /staff/invoices/${id}/mark-paid`}>
-        <p>{t('{{fullName}}: {{concept}}. This cannot be undone.', { fullName, concept })}</p>
+      <Action name={t('Mark paid')} route={`POST /staff/invoices/${invoice.id}/mark-paid`}>
+        <Closing invoice={invoice} />
         <Input name="paymentRef" label={t('Reference of the transfer')} />
       </Action>
-      <Action name={t('Cancel invoice')} route={`POST /staff/invoices/${id}/cancel`}>
-        <p>{t('{{fullName}}: {{concept}}. This cannot be undone.', { fullName, concept })}</p>
+      <Action name={t('Cancel invoice')} route={`POST /staff/invoices/${invoice.id}/cancel`}>
+        <Closing invoice={invoice} />
       </Action>
     </>
   );

@@ -1,4 +1,4 @@
-import { headed, t } from '@pelota/rules/language';
+import { headed, messages, t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
 import { useList } from '../api.js';
 import { Action } from '../parts/Form.jsx';
@@ -8,6 +8,12 @@ import { ClashTable, MatchTable, ReviewTable } from './competition/MatchTable.js
 import { HeldUp } from './competition/stages/HeldUp.jsx';
 import { LicenseTable } from './Licenses.jsx';
 import { MemberTable } from './Members.jsx';
+
+const REFUND_REASONS = messages({
+  paid_twice: 'The invoice was already paid.',
+  cancelled: 'The invoice was cancelled.',
+  merged: 'Two merged records each paid for this season.',
+});
 
 const refundAction = ({ id, fullName }) => (
   <Action name={t('Mark refunded')} route={`POST /staff/refunds/${id}/done`}>
@@ -21,7 +27,7 @@ function Refunds() {
   return (
     <Part title={t('Payments to refund')}>
       <p className="quiet">
-        {t('These were taken by card for an invoice that was already paid or cancelled.')}
+        {t('Each payer sees that a refund is due. Give the money back, then mark it here.')}
       </p>
       <Rows
         rows={data}
@@ -29,7 +35,9 @@ function Refunds() {
           Member: 'fullName',
           Invoice: 'concept',
           Amount: row => showEuros(row.amountCents),
-          Reference: 'id',
+          Reason: row => REFUND_REASONS[row.reason],
+          'Paid by': row => (row.byCard ? t('Card') : t('Transfer')),
+          Reference: 'paymentRef',
         })}
         actions={refundAction}
       />

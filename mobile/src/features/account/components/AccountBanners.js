@@ -3,8 +3,11 @@ import { isRenewable } from '@pelota/rules/licenses';
 import { useNavigation } from '@react-navigation/native';
 import { useList } from '../../../api/hooks';
 import { Callout } from '../../../components/RowCard';
+import { useIsMember } from '../../../user/useUser';
 import { showDay } from '../../../utils/dates';
 import { listLicenses } from '../../licenses/endpoints';
+import { PaymentBanners } from '../../payments/components/PaymentBanners';
+import { isAwaited } from '../../payments/useConfirmations';
 
 const EXPIRING = {
   player: day => t('Your player license expires on {{day}}.', { day }),
@@ -19,10 +22,11 @@ const EXPIRED = {
   athlete: day => t('Your athlete license expired on {{day}}.', { day }),
 };
 
-/** What the user should know about their registration and their licenses. */
+/** What the user should know about their registration, their licenses and their payments. */
 export function AccountBanners({ user }) {
   const navigation = useNavigation();
   const licenses = useList(listLicenses).data ?? [];
+  const member = useIsMember();
   const openLicense = () => navigation.navigate('License');
 
   if (user.validationStatus === 'pending') {
@@ -48,16 +52,20 @@ export function AccountBanners({ user }) {
       />
     );
   }
-  return licenses
-    .filter(isRenewable)
-    .map(({ id, type, status, expiresAt }) => (
-      <Callout
-        key={id}
-        tone="caution"
-        icon="card-account-details"
-        title={t('License renewal due')}
-        detail={(status === 'expired' ? EXPIRED : EXPIRING)[type](showDay(expiresAt))}
-        onPress={openLicense}
-      />
-    ));
+  const due = licenses.filter(license => isRenewable(license) && !isAwaited(license));
+  return (
+    <>
+      {member && <PaymentBanners />}
+      {due.map(({ id, type, status, expiresAt }) => (
+        <Callout
+          key={id}
+          tone="caution"
+          icon="card-account-details"
+          title={t('License renewal due')}
+          detail={(status === 'expired' ? EXPIRED : EXPIRING)[type](showDay(expiresAt))}
+          onPress={openLicense}
+        />
+      ))}
+    </>
+  );
 }

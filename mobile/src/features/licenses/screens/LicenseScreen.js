@@ -12,6 +12,8 @@ import { Footer, Screen } from '../../../components/Screen';
 import { Fault, Note } from '../../../components/Text';
 import { useIsMember } from '../../../user/useUser';
 import { showDay } from '../../../utils/dates';
+import { Waiting } from '../../payments/components/Waiting';
+import { isAwaited, useConfirmations } from '../../payments/useConfirmations';
 import { ApplicationSheet } from '../components/ApplicationSheet';
 import { listLicenses, renewLicense } from '../endpoints';
 
@@ -40,7 +42,21 @@ function LicenseCard({ license, navigation }) {
       />
       {status === 'requested' && <Note>{t('The federation will review your application.')}</Note>}
       <Fault>{renewal.error?.message}</Fault>
-      {member && isRenewable(license) && (
+      {member && isAwaited(license) && (
+        <>
+          <Waiting
+            overdue={license.paymentOverdue}
+            advice={t('The license is renewed when your bank confirms the payment.')}
+          />
+          <Button
+            small
+            kind="quiet"
+            title={t('My Payments')}
+            onPress={() => navigation.navigate('Payments')}
+          />
+        </>
+      )}
+      {member && isRenewable(license) && !isAwaited(license) && (
         <Button small title={t('Renew')} icon="autorenew" busy={renewal.busy} onPress={renew} />
       )}
       {member && status === 'active' && (
@@ -57,6 +73,7 @@ function LicenseCard({ license, navigation }) {
 
 export function LicenseScreen({ navigation }) {
   const read = useList(listLicenses);
+  useConfirmations(read);
   const [applying, setApplying] = useState(false);
   const types = LICENSE_TYPES.filter(type =>
     read.data?.every(license => license.type !== type || license.status === 'rejected'),

@@ -1,89 +1,83 @@
 import { t } from '@pelota/rules/language';
-import { useEffect, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useState } from 'react';
 import { useWrite } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
-import { Fault, Note, Text } from '../../../components/Text';
-import { selectAwake } from '../../../state/deviceSlice';
+import { ignoreSecondTap } from '../../../components/doubleTap';
+import { Fault } from '../../../components/Text';
 import { startPayment } from '../endpoints';
+import { isAwaited } from '../useConfirmations';
 import { PaymentSheet } from './PaymentSheet';
-
-const ASK_AGAIN_MS = 3000;
-
-function Waiting({ busy, onPayAgain }) {
-  const [asking, setAsking] = useState(false);
-  function payAgain() {
-    setAsking(false);
-    onPayAgain();
-  }
-  return (
-    <>
-      <Text kind="name" tone="caution" role="status">
-        {t('Waiting for confirmation')}
-      </Text>
-      <Note>{t('Your bank may take a few minutes. Retry only if you did not pay.')}</Note>
-      <Button small kind="quiet" title={t('Retry')} busy={busy} onPress={() => setAsking(true)} />
-      {asking && (
-        <Dialog
-          title={t('Start a new payment?')}
-          line={t('If the first one went through, you will be charged twice.')}
-          confirm={{ title: t('Start a new payment'), onPress: payAgain }}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
-}
+import { Waiting } from './Waiting';
 
 /** Shown while an invoice is pending. Only the server's word, read by `refetch`, makes it paid or failed. */
-export function PayButton({ invoice: { id, payment }, refetch }) {
-  const { send, busy, error } = useWrite(startPayment);
+export function PayButton({ invoice, refetch }) {
+  const { id, payment, paymentOverdue, unanswered } = invoice;
+  const { send, busy, error, reset } = useWrite(startPayment);
   const [order, setOrder] = useState();
-  const [leftEarly, setLeftEarly] = useState(false);
-  const unconfirmed = payment === 'unconfirmed';
+  const [warning, setWarning] = useState();
+  const awaited = isAwaited(invoice);
 
-  const asking = useSelector(selectAwake) && unconfirmed;
-  useEffect(() => {
-    const timer = asking ? setInterval(() => refetch(), ASK_AGAIN_MS) : undefined;
-    return () => clearInterval(timer);
-  }, [asking, refetch]);
+  // The server knows of attempts that this phone does not, and then its refusal is the question.
+  const refusal = error?.code === 'payment_unanswered' ? error : undefined;
+  const question = refusal ?? warning;
 
-  const pay = async () => setOrder(await send({ id }));
-  function close(early) {
+  async function pay(despite) {
+    setWarning(undefined);
+    const given = await send({ id, body: { despite } });
+    if (given) setOrder(given);
+  }
+  function begin() {
+    // The question's button may come up under the finger.
+    ignoreSecondTap();
+    if (!unanswered?.length) return pay([]);
+    const message = t('If the first one went through, you will be charged twice.');
+    return setWarning({ unanswered, message });
+  }
+  function dropQuestion() {
+    setWarning(undefined);
+    reset();
+  }
+  function closePage() {
     setOrder(undefined);
-    setLeftEarly(early);
+    dropQuestion();
     refetch();
   }
   return (
     <>
       <Fault>
-        {error?.message ??
+        {(!refusal && error?.message) ||
           (payment === 'failed' && t('The payment failed, so this invoice is still pending.'))}
       </Fault>
-      {unconfirmed && !leftEarly ? (
-        <Waiting busy={busy} onPayAgain={pay} />
-      ) : (
-        <>
-          {unconfirmed && (
-            <Note tone="caution" role="status">
-              {t(
-                'The page closed early, so this invoice is still pending. If you did pay, wait here for confirmation.',
-              )}
-            </Note>
-          )}
-          <Button
-            small
-            title={payment ? t('Retry') : t('Pay')}
-            icon="credit-card-outline"
-            busy={busy}
-            onPress={pay}
-          />
-        </>
+      {awaited && (
+        <Waiting
+          overdue={paymentOverdue}
+          advice={
+            paymentOverdue
+              ? t(
+                  'Your bank has not answered, so the invoice is still pending. Retry only if you were not charged.',
+                )
+              : t('Your bank may take a few minutes. Retry only if you did not pay.')
+          }
+        />
       )}
-      {order && (
-        <PaymentSheet order={order} onReturn={() => close(false)} onLeave={() => close(true)} />
+      <Button
+        small
+        kind={awaited ? 'quiet' : 'main'}
+        title={payment ? t('Retry') : t('Pay')}
+        icon="credit-card-outline"
+        busy={busy}
+        onPress={begin}
+      />
+      {question && !order && (
+        <Dialog
+          title={t('Start a new payment?')}
+          line={question.message}
+          confirm={{ title: t('Start a new payment'), onPress: () => pay(question.unanswered) }}
+          onClose={dropQuestion}
+        />
       )}
+      {order && <PaymentSheet order={order} onClose={closePage} />}
     </>
   );
 }

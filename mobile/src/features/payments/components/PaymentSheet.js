@@ -6,11 +6,11 @@ import { Fault } from '../../../components/Text';
 import { PaymentPage } from '../../../services/paymentPage';
 import { layout } from '../../../theme';
 
-/** The page of an `order`. It ends in `onReturn` if the payer got to its end, and else in `onLeave`. */
-export function PaymentSheet({ order, onReturn, onLeave }) {
+/** The page of an `order`. How it closes says nothing of whether the card was charged. */
+export function PaymentSheet({ order, onClose }) {
   const [appMissing, setAppMissing] = useState(false);
   return (
-    <Sheet tall title={t('Card payment')} onClose={onLeave}>
+    <Sheet tall title={t('Card payment')} onClose={onClose}>
       {appMissing && (
         <View style={layout.page}>
           <Fault>{t("Your bank's app did not open. Open it yourself, then come back here.")}</Fault>
@@ -19,8 +19,8 @@ export function PaymentSheet({ order, onReturn, onLeave }) {
       <PaymentPage
         url={order.url}
         returnUrl={order.returnUrl}
-        onReturn={onReturn}
-        onFail={onLeave}
+        onReturn={onClose}
+        onFail={onClose}
         onNoApp={() => setAppMissing(true)}
       />
     </Sheet>

@@ -1,6 +1,5 @@
 import { messages, t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/money';
-import { useList } from '../../../api/hooks';
 import { EmptyState } from '../../../components/EmptyState';
 import { ReadPage } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
@@ -9,7 +8,8 @@ import { Section } from '../../../components/Section';
 import { Note, Text } from '../../../components/Text';
 import { showDay } from '../../../utils/dates';
 import { PayButton } from '../components/PayButton';
-import { listInvoices } from '../endpoints';
+import { Refunds } from '../components/Refunds';
+import { refundsOf, useInvoices } from '../useInvoices';
 
 const HEADINGS = messages({ pending: 'Pending|invoices', paid: 'Paid|invoices' });
 const NONE = messages({ pending: 'Nothing to pay.', paid: 'Nothing has been paid yet.' });
@@ -38,20 +38,24 @@ function Invoices({ status, invoices, refetch }) {
 }
 
 export function PaymentsScreen() {
-  const read = useList(listInvoices, undefined, { whole: true });
+  const read = useInvoices();
   return (
     <Screen title={t('My Payments')}>
       <ReadPage read={read}>
         {all =>
-          all.some(invoice => invoice.status in NONE) ? (
-            Object.keys(NONE).map(status => (
-              <Invoices
-                key={status}
-                status={status}
-                invoices={all.filter(invoice => invoice.status === status)}
-                refetch={read.refetch}
-              />
-            ))
+          all.some(invoice => invoice.status in NONE || invoice.refunds?.length) ? (
+            <>
+              <Refunds title={t('Refund due')} refunds={refundsOf(all, 'due')} />
+              {Object.keys(NONE).map(status => (
+                <Invoices
+                  key={status}
+                  status={status}
+                  invoices={all.filter(invoice => invoice.status === status)}
+                  refetch={read.refetch}
+                />
+              ))}
+              <Refunds title={t('Refunded|payments')} refunds={refundsOf(all, 'refunded')} />
+            </>
           ) : (
             <EmptyState
               icon="credit-card-outline"
