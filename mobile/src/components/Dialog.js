@@ -1,13 +1,17 @@
 import { t } from '@pelota/rules/language';
+import { useLayoutEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { corner, gap, layout, palette } from '../theme';
 import { Button } from './Button';
+import { ignoreSecondTap } from './doubleTap';
 import { Overlay } from './Overlay';
 import { Page } from './Screen';
 import { Text } from './Text';
 
 /** Tells something or, with the props of a `confirm` button, asks before a step that cannot be taken back. */
 export function Dialog({ title, line, confirm, onClose }) {
+  // Its answer may come up under the finger that opened it.
+  useLayoutEffect(ignoreSecondTap, []);
   return (
     <Overlay title={title} onClose={onClose}>
       <View style={styles.scrim}>

@@ -14,6 +14,7 @@ export const up = db =>
     alter table "paymentAttempts" add column told text;
     alter table "paymentAttempts" add column "refundedAt" text;
     alter table "paymentAttempts" add column "duplicateOf" text references invoices;
+    create index "paymentAttemptsByOriginal" on "paymentAttempts" ("duplicateOf");
     update "paymentAttempts" set told = outcome where outcome = 'refunded';
     `,
   );

@@ -86,8 +86,10 @@ export async function decideMember(call, id, validationStatus) {
     // Nobody is notified while they are rejected.
     if (validationStatus === 'rejected') await tell();
     await updateUser(call.db, member, { validationStatus });
-    if (validationStatus === 'validated') await tell();
-    if (validationStatus === 'validated') await call.emit('memberValidated', id);
+    if (validationStatus === 'validated') {
+      await tell();
+      await call.emit('memberValidated', id);
+    }
   }
   return { ...member, validationStatus };
 }

@@ -3,7 +3,6 @@ import { countOf } from '../../../db/rows.js';
 import { forgetAnswers } from '../../../http/idempotency.js';
 import { closeErased } from '../../people/accounts/closing.js';
 import { getMember, holdRegister } from '../../people/accounts/users.js';
-import { eraseLicenses } from './licenses.js';
 import { lockTeamsOf, matchIdsOf, mergedInto } from './ties.js';
 
 /**
@@ -33,7 +32,6 @@ export async function eraseMember(call, id) {
   };
 
   await call.emit('erasingMember', erased);
-  await eraseLicenses({ db, person }, 'licenses', 'userId');
   // An import's preview gives people who have no id yet.
   const isDescribedIn = answer =>
     [person.fullName, person.birthDate].every(value => answer.includes(JSON.stringify(value)));

@@ -4,7 +4,6 @@ import { invalid } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
 import { closeMerged } from '../../people/accounts/closing.js';
 import { getMember, holdRegister } from '../../people/accounts/users.js';
-import { mergeLicenses } from './licenses.js';
 import { assertMergeable } from './mergeGuards.js';
 import { lockTeamsOf } from './ties.js';
 
@@ -25,7 +24,6 @@ export async function mergeMember(call, fromId, { intoId, grantRoles }) {
     : [held, asked];
   await assertMergeable(db, person, into, roles);
 
-  await mergeLicenses({ db, person, into }, 'licenses', 'userId');
   await call.emit('mergingMember', { fromId, intoId });
   await closeMerged(call, person, into, {
     clubId: into.clubId ?? person.clubId,

@@ -1,4 +1,5 @@
 import { messages, t } from '@pelota/rules/language';
+import { moveOwn } from '../../../db/references.js';
 import { containsWords, holdRow, newId, pageOf } from '../../../db/rows.js';
 import { conflict, found } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
@@ -137,6 +138,17 @@ export async function cancelRenewal(call, licenseId) {
   const invoice = await holdRenewal(call.db, licenseId);
   if (invoice?.status === 'pending') await cancelInvoice(call, invoice.id);
 }
+
+/** The same for a merge or an erasure, after which any payer who is left is told. */
+export const dropRenewal = (db, licenseId) =>
+  db
+    .updateTable('invoices')
+    .set({ status: 'cancelled' })
+    .where('licenseId', '=', licenseId)
+    .where('status', '=', 'pending')
+    .execute();
+
+export const moveRenewals = (db, licenses) => moveOwn(db, 'invoices', 'licenseId', licenses);
 
 export async function settleInvoice({ db, now, emit }, id, paymentRef) {
   const invoice = await closeInvoice(db, id, { status: 'paid', paidAt: now, paymentRef });

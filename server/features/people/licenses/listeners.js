@@ -1,7 +1,11 @@
 import { renewed } from '@pelota/rules/licenses';
 import { holdRow } from '../../../db/rows.js';
+import { eraseLicenses, mergeLicenses } from './merging.js';
 
 export default {
+  mergingMember: mergeLicenses,
+  erasingMember: eraseLicenses,
+
   async invoicePaid({ db, today }, { licenseId }) {
     if (!licenseId) return;
     const license = await holdRow(db, 'licenses', licenseId);

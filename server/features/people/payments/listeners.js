@@ -1,3 +1,7 @@
-import { announceRefunds } from './refunds.js';
+import { announceRefunds, refundSeasonsPaidTwice } from './refunds.js';
 
-export default { memberValidated: announceRefunds };
+export default {
+  memberValidated: announceRefunds,
+  mergingLicense: ({ db }, { fromId, intoId }) => refundSeasonsPaidTwice(db, intoId, fromId),
+  memberMerged: (call, { into }) => announceRefunds(call, into.id),
+};

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { useWrite } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
-import { ignoreSecondTap } from '../../../components/doubleTap';
 import { Fault } from '../../../components/Text';
 import { startPayment } from '../endpoints';
 import { isAwaited } from '../useConfirmations';
@@ -28,8 +27,6 @@ export function PayButton({ invoice, refetch }) {
     if (given) setOrder(given);
   }
   function begin() {
-    // The question's button may come up under the finger.
-    ignoreSecondTap();
     if (!unanswered?.length) return pay([]);
     const message = t('If the first one went through, you will be charged twice.');
     return setWarning({ unanswered, message });

@@ -1,32 +1,19 @@
 import { compareText } from '@pelota/rules/text';
-import { among, holdRow } from '../../../db/rows.js';
-import { holdRenewal } from '../../people/invoices/invoices.js';
-import { refundSeasonsPaidTwice } from '../../people/payments/refunds.js';
-import { move, removeWhere } from './steps.js';
-
-const licensesOf = (db, { id }) =>
-  db.selectFrom('licenses').selectAll().where('userId', '=', id).execute();
-
-const cancelRenewals = (db, licenses) =>
-  db
-    .updateTable('invoices')
-    .set({ status: 'cancelled' })
-    .where(
-      among(
-        'licenseId',
-        licenses.map(license => license.id),
-      ),
-    )
-    .where('status', '=', 'pending')
-    .execute();
+import { moveOwn } from '../../../db/references.js';
+import { holdRow } from '../../../db/rows.js';
+import { dropRenewal, holdRenewal, moveRenewals } from '../invoices/invoices.js';
 
 const worthOf = ({ decision }) => ['requested', 'approved'].indexOf(decision);
 const bestFirst = (a, b) => worthOf(b) - worthOf(a) || compareText(b.expiresAt, a.expiresAt);
 
 /** A person's licenses, as they stand once any payment under way has ended. */
-async function holdLicensesOf(db, person) {
+async function holdLicensesOf(db, userId) {
   const held = [];
-  for (const { id } of await licensesOf(db, person)) {
+  for (const { id } of await db
+    .selectFrom('licenses')
+    .select('id')
+    .where('userId', '=', userId)
+    .execute()) {
     await holdRenewal(db, id);
     held.push(await holdRow(db, 'licenses', id));
   }
@@ -52,41 +39,33 @@ async function stillRenewing(db, kept, dropped) {
 }
 
 /** Of two licenses of one type, the approved one that runs longer stays, with the invoices of both. */
-export async function mergeLicenses(job, ...place) {
-  const { db, person, into } = job;
-  const held = await holdLicensesOf(db, into);
-  for (const license of await holdLicensesOf(db, person)) {
+export async function mergeLicenses(call, merge) {
+  const { db } = call;
+  const held = await holdLicensesOf(db, merge.intoId);
+  for (const license of await holdLicensesOf(db, merge.fromId)) {
     const rival = held.find(({ type }) => type === license.type);
     if (!rival) continue;
     const [kept, dropped] = [rival, license].sort(bestFirst);
     const renewing = await stillRenewing(db, kept, dropped);
-    await cancelRenewals(db, [renewing === kept ? dropped : kept]);
-    await refundSeasonsPaidTwice(db, kept.id, dropped.id);
-    await db
-      .updateTable('invoices')
-      .set({ licenseId: kept.id })
-      .where('licenseId', '=', dropped.id)
-      .execute();
+    await dropRenewal(db, (renewing === kept ? dropped : kept).id);
+    await call.emit('mergingLicense', { fromId: dropped.id, intoId: kept.id });
+    await moveRenewals(db, { fromId: dropped.id, intoId: kept.id });
     await db.deleteFrom('licenses').where('id', '=', dropped.id).execute();
   }
-  await move(job, ...place);
+  await moveOwn(db, 'licenses', 'userId', merge);
 }
 
-const neverInvoiced = eb =>
-  eb.not(
-    eb.exists(
-      eb.selectFrom('invoices').select('licenseId').whereRef('licenseId', '=', 'licenses.id'),
-    ),
-  );
-
 /** A license that an invoice names stays for its sake, and is no longer valid. */
-export async function eraseLicenses(job, ...place) {
-  const { db, person } = job;
-  await cancelRenewals(db, await licensesOf(db, person));
-  await removeWhere(neverInvoiced)(job, ...place);
+export async function eraseLicenses({ db }, { id }) {
+  for (const license of await holdLicensesOf(db, id)) await dropRenewal(db, license.id);
+  const invoices = db
+    .selectFrom('invoices')
+    .select('licenseId')
+    .whereRef('licenseId', '=', 'licenses.id');
   await db
-    .updateTable('licenses')
-    .set({ decision: 'rejected' })
-    .where('userId', '=', person.id)
+    .deleteFrom('licenses')
+    .where('userId', '=', id)
+    .where(eb => eb.not(eb.exists(invoices)))
     .execute();
+  await db.updateTable('licenses').set({ decision: 'rejected' }).where('userId', '=', id).execute();
 }
