@@ -61,7 +61,8 @@ export function rolesAfterMerge(person, into) {
       [person, into].some(each => each.validationStatus === status && each.roles.includes(role)),
     );
   const held = rolesWhere('validated').length ? rolesWhere('validated') : into.roles;
-  return { held, asked: rolesWhere('pending').filter(role => !held.includes(role)) };
+  const asked = rolesWhere('pending').filter(role => !held.includes(role));
+  return { held, asked, grantable: asked.length > 0 && !roleErrors([...held, ...asked]).roles };
 }
 
 export const signUpClubErrors = ({ role, clubId }) =>

@@ -24,3 +24,13 @@ export function mentionFinder(fullNames) {
     return words.filter(({ key }, index) => names.has(key) && !isInClub(index)).map(({ at }) => at);
   };
 }
+
+/** Whether a text holds all the words of a name, in their order. */
+export function holdsInFull(text, fullName) {
+  const [words, name] = [text, fullName].map(each =>
+    wordsIn(each)
+      .map(({ key }) => key)
+      .join(' '),
+  );
+  return name.includes(' ') && ` ${words} `.includes(` ${name} `);
+}

@@ -73,6 +73,7 @@ function Withdrawal({ team }) {
 
 const LEFT_SHORT = headed({
   Name: 'name',
+  Club: 'clubName',
   Competition: competitionLink,
   Because: team =>
     team.playerId

@@ -28,8 +28,8 @@ function addressLine(member, into) {
 /** A role that only a sign-up asks for is given if staff leave it ticked. If not, the person is told. */
 function AskedRoles({ member, into }) {
   const { field } = useController({ name: 'grantRoles' });
-  const { asked } = rolesAfterMerge(member, into);
-  if (!asked.length) return null;
+  const { asked, grantable } = rolesAfterMerge(member, into);
+  if (!grantable) return null;
   return (
     <label>
       <input

@@ -1,7 +1,7 @@
 // An item's `mentions` are the places in its text that may name someone who was erased. They stay until staff save it.
 const AROUND = 40;
 
-const textOf = ({ title, body }) => `${title}\n${body}`;
+const textOf = ({ title, body }) => `${title} · ${body}`;
 
 /** Gives the ids of the items that may name the person. */
 export async function flagMentions(db, { mentionsIn }) {

@@ -1,22 +1,21 @@
-import { deleteOwn, holdsId, moveOwn, refersTo } from '../../../db/references.js';
-import { inBatches } from '../../../db/rows.js';
+import { deleteOwn, holdsId, moveOwn } from '../../../db/references.js';
 
-/** Others' notifications hold typed text in a `reason`, and those of 0.1.0 in their `body`. */
-async function deleteMentions(db, { tiedIds, mentionsIn }) {
+/** Others' notifications lose a typed `reason` that may name the person. Those of 0.1.0 are text alone, and lose their `body`. */
+async function dropReasons(db, { isNamedIn }) {
   const typed = await db
     .selectFrom('notifications')
     .select(['id', 'route', 'values', 'body'])
     .where(eb => eb.or([eb('key', 'is', null), holdsId('values', 'reason')(eb)]))
     .execute();
-  const naming = typed.filter(
-    ({ route, values, body }) =>
-      refersTo(tiedIds, `${route} ${values}`) &&
-      mentionsIn(JSON.parse(values)?.reason ?? body).length,
-  );
-  await inBatches(
-    naming.map(({ id }) => id),
-    ids => db.deleteFrom('notifications').where('id', 'in', ids).execute(),
-  );
+  for (const { id, route, values: json, body } of typed) {
+    const values = JSON.parse(json);
+    if (isNamedIn(values?.reason ?? body, `${route} ${json}`))
+      await db
+        .updateTable('notifications')
+        .set({ body: '', values: values && JSON.stringify({ ...values, reason: '' }) })
+        .where('id', '=', id)
+        .execute();
+  }
 }
 
 export default {
@@ -24,6 +23,6 @@ export default {
 
   async erasingMember({ db }, erased) {
     await deleteOwn(db, 'notifications', 'userId', erased.id);
-    await deleteMentions(db, erased);
+    await dropReasons(db, erased);
   },
 };

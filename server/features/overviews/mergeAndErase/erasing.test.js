@@ -104,13 +104,16 @@ test('typed text is never edited: where it may name the person it is withheld an
   });
   await deduct(f, left, 'Gilabert was late');
   await deduct(f, others, 'Ana was late');
+  const insults = await deduct(f, others, 'Insults to ANA GIL');
   const news = await f.staff.post('/staff/news', { title: 'Final', body: 'Won by Gil.' });
   await f.staff.post('/staff/news', { title: 'Gilabert', body: 'Agile as ever.' });
   for (const person of [ana, muñoz]) await erase(f, person);
 
   const reasons = async () =>
     column(await f.guest.list(`/competitions/${f.league.id}/rulings`), 'reason');
-  assert.deepEqual(await reasons(), ['', 'Gilabert was late', 'Ana was late']);
+  assert.deepEqual(await reasons(), ['', 'Gilabert was late', 'Ana was late', '']);
+  const told = await (await f.as(gilabert)).list('/me/notifications');
+  assert.equal(told.filter(({ title }) => title === 'Points deducted').length, 3);
   assert.equal((await f.guest.get(`/matches/${match.id}`)).ruling.reason, '');
   assert.deepEqual(
     [await nameOf(f, left), await nameOf(f, others), await nameOf(f, brothers)],
@@ -121,10 +124,12 @@ test('typed text is never edited: where it may name the person it is withheld an
     'A. Muñoz / D. Muñoz',
     'GIL / Gilabert',
     'GÍL had no license',
+    'Insults to ANA GIL',
     'Won by Gil.',
   ]);
 
   await f.staff.patch(`/staff/rulings/${award.id}`, { reason: 'A player had no license' });
+  await f.staff.patch(`/staff/rulings/${insults.id}`, { reason: 'Insults' });
   await f.staff.patch(`/staff/teams/${left.id}`, { name: 'Gilabert' });
   await f.staff.patch(`/staff/teams/${brothers.id}`, { name: 'D. Muñoz' });
   await f.staff.patch(`/staff/news/${news.id}`, { body: 'Won at last.' });

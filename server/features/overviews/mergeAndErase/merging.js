@@ -18,10 +18,11 @@ export async function mergeMember(call, fromId, { intoId, grantRoles }) {
   await holdRegister(db);
   const [person, into] = [await getMember(db, fromId), await getMember(db, intoId)];
   const { competitionIds } = await lockTeamsOf(db, [fromId, intoId]);
-  const { held, asked } = rolesAfterMerge(person, into);
-  const [roles, rolesLeftOut] = grantRoles
-    ? [MEMBER_ROLES.filter(role => [...held, ...asked].includes(role)), []]
-    : [held, asked];
+  const { held, asked, grantable } = rolesAfterMerge(person, into);
+  const [roles, rolesLeftOut] =
+    grantRoles && grantable
+      ? [MEMBER_ROLES.filter(role => [...held, ...asked].includes(role)), []]
+      : [held, asked];
   await assertMergeable(db, person, into, roles);
 
   await call.emit('mergingMember', { fromId, intoId });

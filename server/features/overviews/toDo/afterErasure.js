@@ -38,7 +38,8 @@ export async function listLeftShort(db) {
       eb('homeTeamId', '=', eb.ref('teams.id')).or('awayTeamId', '=', eb.ref('teams.id')),
     );
   const teams = await inCompetition(db, 'teams')
-    .select('format')
+    .innerJoin('clubs', 'clubs.id', 'teams.clubId')
+    .select(['format', 'clubs.name as clubName'])
     .select(
       players('teamMembers', false)
         .select(eb => eb.fn.countAll().as('count'))

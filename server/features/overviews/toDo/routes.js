@@ -36,7 +36,13 @@ export default [
     summary: 'The teams that an erasure has left with too few players for their matches to come',
     access: STAFF,
     reply: s.list(
-      s.object({ id: s.string, name: s.string, playerId: s.maybeString, ...inCompetition }),
+      s.object({
+        id: s.string,
+        name: s.string,
+        clubName: s.string,
+        playerId: s.maybeString,
+        ...inCompetition,
+      }),
     ),
     handler: async ({ db }) => wholeList(await listLeftShort(db)),
   },

@@ -42,7 +42,7 @@ export function UndoKey({ draft, edit }) {
   return (
     <Touch disabled={!step} style={styles.undo} onPress={() => edit(undo)}>
       <Icon name="undo-variant" size={20} tone="bright" />
-      <Text kind="label" style={layout.shrink}>
+      <Text size={14} numberOfLines={2} style={layout.shrink}>
         {titleOf(step)}
       </Text>
     </Touch>

@@ -6,7 +6,7 @@ import { scoreboard } from '@pelota/rules/scoring';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
-import { Note, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { useAnnouncement } from '../../../services/screenReader';
 import { THUMB, corner, gap, layout, palette, tint } from '../../../theme';
@@ -42,11 +42,15 @@ function hintOf({ format, officials }, draft) {
 const Caption = memo(({ call, hint }) => (
   <View style={[styles.call, Boolean(call) && styles.called]}>
     {call ? (
-      <Text kind="label" tone="brand" centred>
+      <Text size={14} tone="brand" centred>
         {call}
       </Text>
     ) : (
-      hint && <Note centred>{hint}</Note>
+      hint && (
+        <Text size={13} weight="Regular" tone="muted" centred>
+          {hint}
+        </Text>
+      )
     )}
   </View>
 ));

@@ -3,7 +3,7 @@ import { sideOf } from '@pelota/rules/matches';
 import { timeoutWarnings, timeoutsTaken } from '@pelota/rules/timeouts';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Note, Text } from '../../../components/Text';
+import { Text } from '../../../components/Text';
 import { corner, gap, layout, palette, tint } from '../../../theme';
 import { redSideOf } from '../drafts/edits';
 import { colourOf } from './sides';
@@ -43,9 +43,11 @@ export function TimeoutClock({ bundle: { match, format }, draft, step, tall, chi
     <View style={[styles.clock, tall && styles.roomy, { backgroundColor: tint(tone, 0.15) }]}>
       <View role="status" style={layout.fill}>
         {warning && shown ? (
-          <Note tone="caution">{warning.message}</Note>
+          <Text size={13} weight="Regular" tone="caution">
+            {warning.message}
+          </Text>
         ) : (
-          <Text kind="label">{shown ? t('Timeout for {{name}}', { name }) : t('Time is up')}</Text>
+          <Text size={14}>{shown ? t('Timeout for {{name}}', { name }) : t('Time is up')}</Text>
         )}
       </View>
       <Text role="timer" size={tall ? 30 : 20} tone={tone} style={styles.time}>
