@@ -29,14 +29,16 @@ export const reading =
 
 /** Runs a route's handler in one transaction, with what the route declares: see router.js. */
 export const writing =
-  ({ prepare, handler, audited, secret, publishes = [], reply: shape }, services) =>
+  ({ prepare, handler, previews, audited, secret, publishes = [], reply: shape }, services) =>
   async (request, reply) => {
-    const prepared = await prepare?.(callOf(request, reply, services));
+    const outside = callOf(request, reply, services);
+    const prepared = await prepare?.(outside);
+    if (previews?.(outside)) return handler(outside, prepared);
     async function work(call) {
       if (audited) await call.emit('staffActing');
       const answer = await handler(call, prepared);
       call.publish(...publishes);
-      if (audited) await call.emit('staffActed', answer);
+      if (audited) await call.emit('staffActed', audited === true ? answer : audited(answer));
       return shape === s.done ? { ok: true } : answer;
     }
     return transact(callOf(request, reply, services), call =>

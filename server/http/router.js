@@ -53,9 +53,12 @@ function serializerOnFirstUse({ schema }) {
  *   finds it from `{db, params, query}`
  * - `allowance`: for a route that is not `cached`, where its requests are counted (see allowances.js)
  * - `prepare(call)`: a write's slow reading, done before its transaction and given to its handler
+ * - `previews(call)`: true if this call only shows what it would do. It then has no transaction, and
+ *   is neither published nor audited.
  * - `publishes`: the scopes that a write always changes
  * - `secret`: true for a write whose answer must never be stored, so that it takes no Idempotency-Key
- * - `audited`: true for a write that goes in the staff log
+ * - `audited`: true for a write that goes in the staff log, or for one that is about no single record,
+ *   a function that gives the log's subject from its answer
  */
 export function addRoutes(app, routes, services, countMiss) {
   app.setSerializerCompiler(serializerOnFirstUse);
