@@ -31,15 +31,6 @@ export function nameErrors(fullName) {
 /** The same name and birth date are the same person. */
 export const identityOf = ({ fullName, birthDate }) => `${birthDate} ${fold(fullName)}`;
 
-/** Looser, for pointing out: one name may lack a second surname, or have its words in another order. */
-export function mayBeSamePerson(one, other) {
-  if (one.birthDate !== other.birthDate) return false;
-  const [shorter, longer] = [one, other]
-    .map(({ fullName }) => fold(fullName).split(' '))
-    .sort((a, b) => a.length - b.length);
-  return shorter.every(word => longer.includes(word));
-}
-
 /** A role counts only once the federation has validated the account. */
 export const holdsRole = (user, roles) =>
   user?.validationStatus === 'validated' && user.roles.some(role => roles.includes(role));

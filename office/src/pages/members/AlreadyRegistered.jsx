@@ -1,18 +1,18 @@
-import { mayBeSamePerson } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
+import { datesLike, mayBeSamePerson } from '@pelota/rules/lookalikes';
 import { useWatch } from 'react-hook-form';
-import { useList } from '../../api.js';
 import { describeRecord } from './describeRecord.js';
+import { useMembers } from './useMembers.js';
 
 /** Warns while a form's name and birth date seem to be those of a member. */
 export function AlreadyRegistered() {
   const [fullName = '', birthDate = ''] = useWatch({ name: ['fullName', 'birthDate'] });
-  const { data } = useList(
-    '/staff/users',
-    { birthDate },
-    { whole: true, skip: !/^(19|20)\d\d-/.test(birthDate) },
-  );
-  const likely = data?.find(member => mayBeSamePerson(member, { fullName, birthDate }));
+  const [born, swapped] = /^(19|20)\d\d-/.test(birthDate) ? datesLike(birthDate) : [];
+  const likely = [
+    ...useMembers('birthDate', born),
+    ...useMembers('birthDate', swapped),
+    ...useMembers('search', born && /\S\s+\S/.test(fullName) && fullName.trim()),
+  ].find(member => mayBeSamePerson(member, { fullName, birthDate }));
   return (
     likely && (
       <p role="alert">

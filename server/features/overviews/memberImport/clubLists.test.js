@@ -1,14 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { WORKBOOK_TYPE } from '@pelota/rules/memberFiles';
+import { Driver } from '../../../demo/driver.js';
 import { column, refused } from '../../../testing/checks.js';
-import { openFederation } from '../../../testing/standIn.js';
-import { workbookOf } from '../../../testing/workbook.js';
+import { openFederation, startStandIn } from '../../../testing/standIn.js';
 
 async function openRegister(t) {
   const f = await openFederation(t);
-  const send = (file, query = '', type = 'text/csv') =>
-    f.staff.post(`/staff/users/import?${query}`, Buffer.from(file), { 'content-type': type });
+  const send = (file, query = '') =>
+    f.staff.post(`/staff/users/import?${query}`, Buffer.from(file), { 'content-type': 'text/csv' });
   const rows = (...lines) =>
     send(['Name;Email;Birth date;License number;Category;Expiry', ...lines].join('\n'));
   return { f, send, rows };
@@ -22,6 +21,10 @@ test('headings, roles and dates are read in five languages, with names in one co
     '1er Apellido;2º Apellido;Nombre;F. Nac. (dd/mm/aaaa);Estamento;Nombre del padre\nGoia;Sáez;Uxue;1-ago-98;Árbitro/a;Jon',
     'Apellidos y nombre;Fecha de nacimiento;Lugar de nacimiento;Función\nGoia Sáez, Uxue;1 de agosto de 1998;Eibar;Jueza',
     'Nom;Prénom;Né(e) le;Fonction\nGoia Sáez;Uxue;1er aout 1998;Arbitre',
+    'Jugador;Nacimiento;Rol\nUxue Goia Sáez;1/8/98;Jueza',
+    'Pelotari;Apellidos;Nacimiento;Rol\nUxue;Goia Sáez;1/8/98;Jueza',
+    'Jugador/a;Nombre;Nacimiento;Rol\nNo;Uxue Goia Sáez;1/8/98;Jueza',
+    'Nombre y;Fecha de;Rol\napellidos;nacimiento;\nUxue Goia Sáez;1/8/98;Jueza',
     'Izena;Abizenak;Jaiotze-data;Rola\nUxue;Goia Sáez;1998ko abuztuaren 1a;Epailea',
     'Izen-abizenak;Jaioteguna;Funtzioa\nUxue Goia Sáez;1998/08/01;epaile',
     "Nom;Cognoms;Data de naixement;Funció\nUxue;Goia Sáez;1 d'agost de 1998;Àrbitre",
@@ -83,20 +86,6 @@ test('garbled and invisible names, and undeliverable addresses, are refused', as
   await refused(rows('Ane;ane..goia@example.org;4/3/98'), 422, /not an e-mail address/);
 });
 
-test("a child's or a twin's row with someone else's address is a fault, and a slip in one's own is pointed out", async t => {
-  const { f, rows } = await openRegister(t);
-  await rows('Ane Goia;home@example.org;4/3/80');
-  for (const row of [
-    'Jon Goia;home@example.org;1/1/16',
-    'Jon Goia;home@example.org;4/3/80',
-    'Ane Goia;home@example.org;1/1/16',
-  ])
-    await refused(rows(`${row};;Under-12;31/12/27`), 422, /belongs to Ane Goia/);
-  assert.deepEqual(await f.staff.list('/staff/licenses'), []);
-  const [{ outcome, notes }] = (await rows('Anne Goia;home@example.org;4/3/80')).items;
-  assert.match(`${outcome} ${notes}`, /^known .*"Anne Goia" is Ane Goia/);
-});
-
 test('another apostrophe or a corrected address makes no second member', async t => {
   const { f, rows } = await openRegister(t);
   await rows('Ane D’Urkoi;wrong@example.org;4/3/98');
@@ -125,26 +114,67 @@ test("next season's file updates a license and cancels its renewal, and last sea
   assert.deepEqual(column(await f.staff.list('/staff/invoices'), 'status'), ['cancelled']);
 });
 
-test('a workbook is read from the sheet that has the members, unless it is broken or unpacks past the limit', async t => {
-  const { send } = await openRegister(t);
-  const upload = file => send(file, '', WORKBOOK_TYPE);
-  const book = workbookOf({
-    Portada: [['Club Aldapa']],
-    Socios: [
-      ['Temporada', 2027],
-      [],
-      ['Nombre', 'Nacimiento', 'Licencia', 'Caducidad'],
-      ['Iñaki Pérez', new Date('1998-03-04'), 12040, '31/12/2027'],
-    ],
+test('the same file again leaves a license where staff have moved it, and a new category does not', async t => {
+  const { f, rows } = await openRegister(t);
+  const file = (category, expiry = '31/12/27') => rows(`Ane Goia;;4/3/13;77;${category};${expiry}`);
+  const stored = async () => (await f.staff.list('/staff/licenses'))[0];
+  await file('Under-14');
+  await f.staff.patch(`/staff/licenses/${(await stored()).id}`, { category: 'Under-16' });
+
+  const again = await file('Under-14');
+  assert.deepEqual([again.licensesUpdated, (await stored()).category], [0, 'Under-16']);
+  assert.match(again.items[0].notes[0], /Staff have moved their license to Under-16/);
+
+  await file('Under-22');
+  assert.equal((await stored()).category, 'Under-22');
+  await f.staff.patch(`/staff/licenses/${(await stored()).id}`, { category: 'Senior' });
+  await file('Under-22');
+  assert.equal((await stored()).category, 'Senior');
+  await file('Under-22', '31/12/28');
+  assert.equal((await stored()).category, 'Under-22');
+});
+
+test('a license that staff moved before the upgrade stays where it is too', async t => {
+  let license;
+  const { transport, close } = await startStandIn({
+    release: '0.2.0',
+    async beforeUpgrade(db) {
+      license = await db
+        .selectFrom('licenses')
+        .innerJoin('users', 'users.id', 'userId')
+        .select(['licenses.id', 'userId', 'type', 'fullName', 'birthDate', 'clubId'])
+        .where('decision', '=', 'approved')
+        .where('type', '=', 'player')
+        .executeTakeFirst();
+      const { id, userId } = license;
+      const action = `PATCH /staff/licenses/${id}`;
+      await db
+        .insertInto('staffLog')
+        .values({ id: 'edit', userId, at: '', summary: '', action, subjectId: id })
+        .execute();
+    },
   });
-  const {
-    items: [row],
-    ignoredSheets,
-  } = await upload(book);
-  assert.deepEqual(
-    [row.line, row.fullName, row.birthDate, row.license.number, ignoredSheets],
-    [4, 'Iñaki Pérez', '1998-03-04', '12040', ['Portada']],
+  t.after(close);
+  const staff = await new Driver(transport).as(
+    await transport.addAccount({ email: 'new@example.org', fullName: 'Ane', roles: ['staff'] }),
   );
-  await refused(upload(book.subarray(0, 400)), 422, /cannot be read/);
-  await refused(upload(workbookOf({ Big: [[' '.repeat(49 * 2 ** 20)]] })), 422, /at most 48 MB/);
+  const { items } = await staff.post(
+    `/staff/users/import?clubId=${license.clubId}`,
+    Buffer.from(`Name;Birth date;Category\n${license.fullName};${license.birthDate};Former`),
+    { 'content-type': 'text/csv' },
+  );
+  assert.equal(items[0].licenseUpdate, null);
+  assert.match(items[0].notes[0], /Staff have moved their license/);
+});
+
+test("a known player's row with another role shows the roles that stay, and gives no license", async t => {
+  const { f, send, rows } = await openRegister(t);
+  await rows('Ane Goia;;4/3/98');
+  for (const role of ['delegate', 'referee']) {
+    const [row] = (await send(`Name;Birth date;Role;Expiry\nAne Goia;4/3/98;${role};31/12/27`))
+      .items;
+    assert.deepEqual([row.roles, row.license], [['player'], null]);
+    assert.match(row.notes.at(-1), /neither it nor its license/);
+  }
+  assert.deepEqual(await f.staff.list('/staff/licenses'), []);
 });

@@ -96,13 +96,6 @@ test('one bad row stores nothing, and each is named by line, column and cause', 
   );
 
   await refused(
-    upload(
-      `${HEADER}\nAne,home@example.org,01/01/2012,Aldapa Pilota,player\nJon,home@example.org,01/01/2014,Aldapa Pilota,player`,
-    ),
-    422,
-    /Line 2 has the same address/,
-  );
-  await refused(
     upload(`${CLEAN}Other,,01/01/2000,Aldapa Pilota,player,0042,,2027-12-31`),
     422,
     /number 0042/,
@@ -136,4 +129,37 @@ test('20,000 rows are imported, and one more is refused', async t => {
     ].join('\n');
   await refused(upload(file(20001)), 422, /at most 20,000 rows/);
   assert.equal((await upload(file(20000))).added, 20000);
+});
+
+test('lines are counted through a long file, with quoted line breaks and empty rows', async t => {
+  const { upload } = await openImport(t);
+  const rows = Array.from(
+    { length: 3000 },
+    (_, n) =>
+      `"Player\r\n${n}",,01/01/2000,"Aldapa Pilota",player\r\n${'\r\n'.repeat(n % 2 ? 20 : 0)}`,
+  );
+  const file = `${HEADER}\r\n${rows.join('')}`;
+  const { items } = await upload(file, '?preview=true');
+  assert.deepEqual(
+    column(items, 'fullName'),
+    rows.map((_, n) => `Player ${n}`),
+  );
+  await refused(upload(`${file}"Ane,,01/01/2000`), 422, /Line 36002 has a quotation mark/);
+});
+
+test('a preview leaves no trace, and the log says whose list was imported', async t => {
+  const { f, upload } = await openImport(t);
+  const traces = async () => [
+    await f.staff.list('/staff/log'),
+    await f.db.selectFrom('editions').selectAll().orderBy('scope').execute(),
+  ];
+  const before = await traces();
+  await upload(CLEAN, '?preview=true');
+  assert.deepEqual(await traces(), before);
+
+  f.setClock(f.inDays(0.001));
+  await upload(CLEAN, '?preview=false');
+  const [entry, ...earlier] = await f.staff.list('/staff/log');
+  assert.deepEqual(earlier, before[0]);
+  assert.match(entry.subject, /Aldapa Pilota/);
 });

@@ -1,9 +1,14 @@
 import { setImmediate as letOthersRun } from 'node:timers/promises';
-import { inBatches } from '../../../db/rows.js';
+
+const TURN_MS = 10;
 
 /** Does `work` for each of many items, and lets the server answer other calls in between. */
-export const inTurns = (items, work) =>
-  inBatches(items, async some => {
-    for (const item of some) work(item);
+export async function inTurns(items, work) {
+  let turnEnds = performance.now() + TURN_MS;
+  for (const item of items) {
+    work(item);
+    if (performance.now() < turnEnds) continue;
     await letOthersRun();
-  });
+    turnEnds = performance.now() + TURN_MS;
+  }
+}

@@ -1,101 +1,63 @@
-import { identityOf, mayBeSamePerson } from '@pelota/rules/accounts';
-import { fold } from '@pelota/rules/text';
-import { categoriesByKey, labelKey, listLabels } from '../../base/labels/labels.js';
+// What the federation holds that a plan depends on.
+import { among } from '../../../db/rows.js';
+import { listLabels } from '../../base/labels/labels.js';
 import { allClubs } from '../../people/clubs/clubs.js';
-import { inTurns } from './inTurns.js';
+import { couldBeLike } from '../members/likelyRecords.js';
 
-const MOST_COMPARED = 50;
+/** For a longer file, reading the whole register is quicker than picking from it. */
+const MOST_PICKED = 500;
 
-/** All that the federation holds that a plan depends on. */
-export async function loadKnown(db) {
-  // not-a-message
-  const hasSignedIn = eb =>
-    eb.or([
-      eb.and([eb('email', 'is not', null), eb('emailConfirmedAt', 'is not', null)]),
-      eb('id', 'in', eb.selectFrom('signIns').select('userId')),
-    ]);
+export const loadTerms = async db => ({
+  clubs: await allClubs(db),
+  categories: await listLabels(db, 'category'),
+});
+
+/** A condition on `users`: whoever shares a name, a birth date, an address or a license number with these people. */
+const touchedBy = people => eb => {
+  const each = pick => people.flatMap(person => pick(person) ?? []);
+  const numbers = each(person => person.license.number);
+  const emails = each(person => person.email);
+  const pick = condition => eb.selectFrom('users').select('id').where(condition);
+  return eb(
+    'users.id',
+    'in',
+    pick(couldBeLike(people))
+      .union(pick(among('email', emails)))
+      .union(eb.selectFrom('licenses').select('userId').where(among('number', numbers))),
+  );
+};
+
+/** A link signs in to an address, so one that anybody has used counts for everybody at it. */
+// not-a-message
+const addressIsInUse = eb =>
+  eb.exists(
+    eb
+      .selectFrom('users as other')
+      .leftJoin('signIns', 'signIns.userId', 'other.id')
+      .select('other.id')
+      .whereRef('other.email', '=', 'users.email')
+      .where(or =>
+        or('other.emailConfirmedAt', 'is not', null).or('signIns.userId', 'is not', null),
+      ),
+  );
+
+/** The `users` that a file's people touch, and their `licenses`. */
+export async function loadRecords(db, people) {
+  const touched = db
+    .selectFrom('users')
+    .where('closedAt', 'is', null)
+    .$if(people.length <= MOST_PICKED, query => query.where(touchedBy(people)));
   return {
-    users: await db
-      .selectFrom('users')
-      .select(['id', 'email', 'fullName', 'birthDate', 'clubId', 'roles', 'validationStatus'])
-      .select(eb => hasSignedIn(eb).as('hasSignedIn'))
-      .where('closedAt', 'is', null)
+    users: await touched
+      .select(['id', 'email', 'fullName', 'nameKey', 'birthDate', 'clubId', 'roles'])
+      .select(eb => ['validationStatus', addressIsInUse(eb).as('addressIsInUse')])
+      .orderBy('createdAt')
       .execute(),
     licenses: await db
       .selectFrom('licenses')
-      .select(['id', 'userId', 'type', 'number', 'category', 'decision', 'expiresAt'])
+      .select(['id', 'userId', 'type', 'number', 'category', 'listedCategory'])
+      .select(['decision', 'expiresAt'])
+      .$if(people.length <= MOST_PICKED, query => query.where('userId', 'in', touched.select('id')))
       .execute(),
-    clubs: await allClubs(db),
-    categories: await listLabels(db, 'category'),
   };
-}
-
-const append = (lists, key, item) => (lists.get(key) ?? lists.set(key, []).get(key)).push(item);
-
-/** What is known, and what a file has added to it so far, by all that a row may name it by. */
-export class Register {
-  byEmail = new Map();
-  byIdentity = new Map();
-  byBirthDate = new Map();
-  licenses = new Map();
-  numberHolders = new Map();
-
-  static async of({ users, licenses, clubs, categories }) {
-    const register = new Register();
-    register.clubs = new Map(
-      clubs.flatMap(club => [
-        [club.nameKey, club],
-        [club.name, club],
-      ]),
-    );
-    register.categories = categoriesByKey(categories);
-    await inTurns(users, user => register.add({ ...user }));
-    await inTurns(licenses, license => register.addLicense(license));
-    return register;
-  }
-
-  /** Someone from the file has the `line` that they are on. */
-  add(person) {
-    append(this.byIdentity, identityOf(person), person);
-    if (!person.line) append(this.byBirthDate, person.birthDate, person);
-    if (person.email) this.byEmail.set(person.email, person);
-    return person;
-  }
-
-  addLicense(license) {
-    this.licenses.set(`${license.userId} ${license.type}`, license);
-    if (license.number) this.numberHolders.set(license.number, license.userId);
-  }
-
-  licenseOf(userId, type) {
-    return this.licenses.get(`${userId} ${type}`);
-  }
-
-  /** The record with this name and birth date. Of several, the one that the address or the license number points to. */
-  find(person) {
-    const records = this.byIdentity.get(identityOf(person)) ?? [];
-    return (
-      records.find(({ email }) => email && email === person.email) ??
-      records.find(({ id }) => id === this.numberHolders.get(person.license.number)) ??
-      records.find(({ validationStatus }) => validationStatus === 'validated') ??
-      records[0]
-    );
-  }
-
-  lookalikeOf(person) {
-    return this.byBirthDate
-      .get(person.birthDate)
-      ?.slice(0, MOST_COMPARED)
-      .find(other => mayBeSamePerson(person, other));
-  }
-
-  clubCalled(name) {
-    return this.clubs.get(name) ?? this.clubs.get(fold(name));
-  }
-
-  /** A category's known spelling. A new one is spelt as where the file first has it. */
-  categoryCalled(name) {
-    const key = labelKey(name);
-    return this.categories.get(key) ?? this.categories.set(key, name).get(key);
-  }
 }

@@ -10,6 +10,13 @@ export const hasWholeName = columns =>
   ['Full name', 'Name'].some(column => columns.includes(column)) ||
   ['Given name', 'Surname'].every(column => columns.includes(column));
 
+/** A column headed "Player" holds the name, unless another does. */
+export function settleNameColumn(columns) {
+  const isNamed = columns.some(column => NAME_COLUMNS.slice(0, 3).includes(column));
+  // not-a-message
+  return columns.map(column => (column === 'Person' ? !isNamed && 'Name' : column));
+}
+
 const givenNameFirst = name => name.replace(/^([^,]+?) ?, ?(?![js]r\.?$)([^,]+)$/i, '$2 $1');
 
 /** A row's name. The column "Name" is a surname beside "Prénom", a given name beside "Cognoms", and else the whole. */

@@ -1,6 +1,7 @@
 import { EMAIL_PATTERN, MEMBER_ROLES, birthDateErrors, roleErrors } from '@pelota/rules/accounts';
 import { marked, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
+import { fold } from '@pelota/rules/text';
 import { COLUMNS } from './columns.js';
 import { readDay } from './days.js';
 import { NAME_COLUMNS, nameFault, nameIn } from './names.js';
@@ -45,8 +46,8 @@ function readRoles(cell, check) {
   return roles;
 }
 
-function readClub(cell, roles, register, check) {
-  const club = cell ? register.clubCalled(cell) : null;
+function readClub(cell, roles, clubCalled, check) {
+  const club = cell ? clubCalled(cell) : null;
   if (cell)
     check(
       COLUMNS.club,
@@ -62,7 +63,7 @@ function readClub(cell, roles, register, check) {
 }
 
 /** The person in a row, with what is `assumed` for columns that the file lacks. Each fault goes to `complain(column, message)`. */
-export function readPerson(row, { register, assumed, today }, complain) {
+export function readPerson(row, { clubCalled, categoryCalled, assumed, today }, complain) {
   const check = (column, message) => message && complain(column, message);
   const cells = Object.fromEntries(
     Object.entries(row.typed).map(([column, cell]) => [column, tidy(cell)]),
@@ -96,7 +97,8 @@ export function readPerson(row, { register, assumed, today }, complain) {
   const birthDate = dayIn(COLUMNS.birthDate, 0);
   check(COLUMNS.birthDate, birthDate && birthDateErrors(birthDate, today).birthDate);
   const roles = COLUMNS.role in cells ? readRoles(cells.Role, check) : [assumed.role];
-  const club = COLUMNS.club in cells ? readClub(cells.Club, roles, register, check) : assumed.club;
+  const club =
+    COLUMNS.club in cells ? readClub(cells.Club, roles, clubCalled, check) : assumed.club;
 
   const number = cells[COLUMNS.licenseNumber]
     ? readNumber(cells[COLUMNS.licenseNumber], check)
@@ -104,6 +106,7 @@ export function readPerson(row, { register, assumed, today }, complain) {
   check(COLUMNS.expiry, number && cells.Expiry === '' && t('A license needs its expiry date.'));
   return {
     fullName: cells.Name,
+    nameKey: fold(cells.Name),
     email,
     birthDate,
     roles,
@@ -112,7 +115,7 @@ export function readPerson(row, { register, assumed, today }, complain) {
     license: {
       type: roles[0],
       number,
-      category: cells.Category ? register.categoryCalled(cells.Category) : '',
+      category: cells.Category ? categoryCalled(cells.Category) : '',
       expiresAt: dayIn(COLUMNS.expiry, 50),
     },
   };

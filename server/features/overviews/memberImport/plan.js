@@ -1,83 +1,74 @@
 import { t } from '@pelota/rules/language';
-import { Refusal } from '../../../http/errors.js';
 import { newUserRow } from '../../people/accounts/users.js';
-import { columnTitle } from './columns.js';
+import { importedLicenseRow } from '../../people/licenses/imported.js';
 import { inTurns } from './inTurns.js';
-import { Register } from './known.js';
-import { readPerson } from './person.js';
+import { planSharing } from './planAddress.js';
 import { planLicense } from './planLicense.js';
 import { planPerson } from './planPerson.js';
+import { MOST_PROBLEMS, assertNoProblems } from './problems.js';
+import { Register } from './register.js';
 
-const MOST_PROBLEMS = 100;
+/** A row's person as they will stand, with what is to be stored. Gives nothing after a complaint. */
+function planRow(person, row, { now, categories }) {
+  const { record, outcome, hasLookalike = false } = planPerson(person, row) ?? {};
+  if (!record) return null;
+  const {
+    license = null,
+    licenseUpdate = null,
+    licenseChange,
+  } = planLicense(record, person.license, row) ?? {};
+  const category = (license ?? licenseUpdate)?.category;
+  const newCategory = category && !categories.includes(category) ? category : null;
+  if (newCategory)
+    row.note(t('"{{category}}" is a new category. Check its spelling.', { category }));
 
-/** A row's `{item}`, or its `{faults}`. */
-function planRow(row, context) {
-  const { line } = row;
-  const [faults, notes] = [[], []];
-  const tools = {
-    register: context.register,
+  const { id, fullName, email, birthDate, clubName, roles } = record;
+  return {
+    id,
+    fullName,
+    email,
+    birthDate,
+    clubName,
+    roles,
+    line: person.line,
+    outcome,
+    hasLookalike,
+    notes: row.notes,
+    license,
+    licenseUpdate,
+    newCategory,
+    userRow: outcome === 'new' && newUserRow(now, record),
+    licenseRow: license && importedLicenseRow(now, id, license),
+    licenseChange,
+  };
+}
+
+/** What each of the `listed` people's rows would store, given what is `known`. Any bad row gives 422. */
+export async function planImport({ now }, listed, known) {
+  const register = await Register.of(known);
+  const [plan, problems] = [[], [...listed.problems]];
+  /** What the steps of a plan are given for one row. */
+  const rowAt = (line, notes = []) => ({
+    register,
     line,
-    complain(column, cause) {
-      faults.push({ line, column, cause });
-    },
+    notes,
     note(sentence) {
       notes.push(sentence);
     },
-  };
-  const person = readPerson(row, context, tools.complain);
-  const who = !faults.length && planPerson(person, tools);
-  if (!who) return { faults };
-  const { license = null, licenseUpdate = null } = planLicense(who.id, person.license, tools) ?? {};
-  const category = (license ?? licenseUpdate)?.category;
-  const newCategory = category && !context.categories.includes(category) ? category : null;
-  if (newCategory)
-    notes.push(
-      t('"{{category}}" is a new category. Check its spelling.', { category: newCategory }),
-    );
-
-  const item = { ...person, ...who, line, license, licenseUpdate, newCategory, notes };
-  if (who.outcome === 'new') item.userRow = newUserRow(context.now, item);
-  return { item, faults };
-}
-
-/** What each row would store, given what is `known`. Any bad row gives 422. */
-export async function planImport({ query, today, now }, rows, known) {
-  const context = {
-    today,
-    now,
-    register: await Register.of(known),
-    categories: known.categories,
-    assumed: {
-      role: query.role ?? 'player',
-      club: known.clubs.find(({ id }) => id === query.clubId),
+    complain(column, cause) {
+      problems.push({ line, column, cause });
     },
-  };
-  const [plan, problems] = [[], []];
-  await inTurns(rows, row => {
-    if (problems.length >= MOST_PROBLEMS) return;
-    const { item, faults } = planRow(row, context);
-    plan.push(item);
-    problems.push(...faults);
   });
-  if (!problems.length) return plan;
 
-  const fields = Object.fromEntries(
-    problems.map(({ line, column, cause }) => [
-      `lines.${line}.${column}`,
-      t('Line {{line}}, column {{column}}: {{cause}}', {
-        line,
-        column: columnTitle(column),
-        cause,
-      }),
-    ]),
-  );
-  throw new Refusal(
-    422,
-    'invalid',
-    t('Nothing was imported. {{firstProblem}}', { firstProblem: Object.values(fields)[0] }),
-    {
-      fields,
-      problems: problems.map(problem => ({ ...problem, column: columnTitle(problem.column) })),
-    },
-  );
+  await inTurns(listed.people, person => {
+    if (problems.length >= MOST_PROBLEMS) return;
+    const item = planRow(person, rowAt(person.line), { now, categories: known.categories });
+    if (item) plan.push(item);
+  });
+  await inTurns(plan, item => {
+    if (problems.length < MOST_PROBLEMS && item.email && item.outcome !== 'known')
+      planSharing(item, rowAt(item.line, item.notes));
+  });
+  assertNoProblems(problems);
+  return plan;
 }

@@ -1,9 +1,14 @@
 import { t } from '@pelota/rules/language';
+import { categoryTitle } from '@pelota/rules/terms';
 import { showDay } from '../../../services/calendar.js';
 import { COLUMNS } from './columns.js';
 
-/** A later expiry or a new category. An older file changes nothing. */
-function updateOf(held, { number, category, expiresAt }, note) {
+/** Whether staff have moved a license out of this category since a file gave it. '' is any: see migration 056. */
+const wasMovedFrom = (held, category) =>
+  category !== held.category && [category, ''].includes(held.listedCategory);
+
+/** A later expiry or a new category. An older file changes nothing, and nor does the same one again. */
+function planUpdate(held, { number, category, expiresAt }, note) {
   if (held.decision !== 'approved')
     return note(
       t('Their license is not approved, so it stays as it is. Decide on it under Licenses.'),
@@ -16,20 +21,30 @@ function updateOf(held, { number, category, expiresAt }, note) {
         day: showDay(held.expiresAt),
       }),
     );
-  const update = {
-    ...held,
-    category: category || held.category,
-    expiresAt: expiresAt ?? held.expiresAt,
+  const changes = {};
+  if (expiresAt > held.expiresAt) changes.expiresAt = expiresAt;
+  if (category && category !== held.listedCategory) changes.listedCategory = category;
+  if (category && !changes.expiresAt && wasMovedFrom(held, category))
+    note(
+      t('Staff have moved their license to {{category}}, and it stays there.', {
+        category: categoryTitle(held.category),
+      }),
+    );
+  else if (category && category !== held.category) changes.category = category;
+  return {
+    licenseChange: Object.keys(changes).length ? { id: held.id, changes } : null,
+    licenseUpdate: changes.expiresAt || changes.category ? { ...held, ...changes } : null,
   };
-  const extended = update.expiresAt !== held.expiresAt;
-  return extended || update.category !== held.category ? { ...update, extended } : undefined;
 }
 
-/** What a row does to its person's license: a new `license`, a `licenseUpdate`, or nothing. */
-export function planLicense(userId, listed, { register, line, complain, note }) {
+/**
+ * What a row does to its person's license: a new `license`, or a `licenseChange` to store with the
+ * `licenseUpdate` that people will see, or nothing.
+ */
+export function planLicense(record, listed, { register, line, complain, note }) {
   const { type, number, category, expiresAt } = listed;
-  if (!number && !category && !expiresAt) return {};
-  const held = register.licenseOf(userId, type);
+  if ((!number && !category && !expiresAt) || !record.roles.includes(type)) return {};
+  const held = register.licenseOf(record.id, type);
   if (held?.line)
     return JSON.stringify(held.listed) === JSON.stringify(listed)
       ? {}
@@ -40,12 +55,12 @@ export function planLicense(userId, listed, { register, line, complain, note }) 
           }),
         );
   if (!held && !expiresAt) return note(t('No license is given, because there is no expiry date.'));
-  if (number && number !== held?.number && register.numberHolders.has(number))
+  if (number && number !== held?.number && register.hasNumber(number))
     return complain(
       COLUMNS.licenseNumber,
       t('Another license has the number {{number}}.', { number }),
     );
 
-  register.addLicense({ ...(held ?? listed), userId, line, listed });
-  return held ? { licenseUpdate: updateOf(held, listed, note) ?? null } : { license: listed };
+  register.addLicense({ ...(held ?? listed), userId: record.id, line, listed });
+  return held ? planUpdate(held, listed, note) : { license: listed };
 }

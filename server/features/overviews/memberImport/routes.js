@@ -5,7 +5,7 @@ import { ALL_COMPETITIONS } from '../../../db/editions.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { templateCsv } from './columns.js';
-import { importMembers, prepareImport } from './importing.js';
+import { importMembers, importSubject, prepareImport } from './importing.js';
 
 const licenseSchema = s.nullable(
   s.object({ type: s.string, number: s.maybeString, category: s.string, expiresAt: s.string }),
@@ -21,6 +21,7 @@ const rowSchema = s.object({
   roles: s.array(s.string),
   license: licenseSchema,
   licenseUpdate: licenseSchema,
+  hasLookalike: s.boolean,
   notes: s.array(s.string),
 });
 
@@ -29,7 +30,8 @@ export default [
     route: 'POST /staff/users/import',
     summary: 'Import members from a workbook or a CSV file, all or none',
     access: STAFF,
-    audited: true,
+    previews: ({ query }) => query.preview,
+    audited: importSubject,
     publishes: [ALL_COMPETITIONS],
     consumes: ['text/csv', WORKBOOK_TYPE],
     bodyLimit: LIMITS.importBytes,

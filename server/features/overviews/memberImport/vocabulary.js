@@ -20,6 +20,7 @@ const SURNAME =
   '(surnames?|lastnames?|familynames?|apellidos?|cognoms?|llinatges?|abizena?k?|deiturak?|nomfamille)';
 const PERSON =
   '(member|player|socio|socia|soci|jugadora?|deportista|federado|joueur|licencie|adherent|pelotari|pilotaria?|jokalaria(ren)?|bazkidea(ren)?)';
+const PLAYER = 'players? jugador(a|es|as|s)? joueu(r|se)s? jokalari(a|ak)? p[ei]lotari(a|ak|s)?';
 const DATE = '(date|day|fecha|fec|fch|f|data|d|eguna)';
 const NUMBER = '(number|numero|num|nro|no|nr|n|id|zenbakia|zenb|zk|zbk|zkia)';
 const LICENSE = '(licen[sc]e|l?licencia|lizentzia(ren)?)';
@@ -32,7 +33,7 @@ const HEADINGS = Object.entries({
   'Given name': anyOf(`${GIVEN}${PERSON}?`),
   Name: anyOf(`${PERSON}?${NAME}${PERSON}?`),
   Surname: anyOf(
-    `(first|primer|lehen(engo)?|1(er|r|o)?|${PERSON})?${SURNAME}(1|paterno|${PERSON})?`,
+    `(first|primero?|lehen(engo)?|1(er|r|o)?|${PERSON})?${SURNAME}(1|paterno|${PERSON})?`,
   ),
   'Second surname': anyOf(
     `(second|segundo|segon|bigarren|2(do|n|o)?)${SURNAME} ${SURNAME}(2|materno)`,
@@ -53,6 +54,8 @@ const HEADINGS = Object.entries({
     `${DATE}?${LICENSE}?(fin)?(expiry|expires|expiration|expiracion?|caducidad|caducitat|caduca|vencimiento|venciment|vence|validez|validesa|vigencia|validite|echeance|iraungitzea?|iraungipena?)${LICENSE}?${DATE}?`,
     'valid[oa]?(until|to|hasta|fins) val(able|ide)jusquau expirele',
   ),
+  // The name, in a file that has no other column for it.
+  Person: anyOf(PLAYER, 'deportistas?'),
 });
 
 const keyOf = heading => wordsOf(heading).join('');
@@ -75,7 +78,7 @@ export function columnOf(heading) {
 }
 
 const ROLES = Object.entries({
-  player: anyOf('players? jugador(a|es|as|s)? joueu(r|se)s? jokalari(a|ak)? p[ei]lotari(a|ak|s)?'),
+  player: anyOf(PLAYER),
   delegate: anyOf('delegates? delegad[oa]s? delegats? deleguee?s? ordezkari(a|ak)? delegatua?'),
   referee: anyOf('referees? arbitr[oae]s? jueza? juges? jutge(ssa)? epaile(a|ak)? arbitroa'),
 });

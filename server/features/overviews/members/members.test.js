@@ -86,6 +86,29 @@ test('a sign-up, and a member who is added twice, point to the likely record', a
   assert.equal(again.likelyRecord.id, imported.id);
 });
 
+test('lookalikes are pointed out among the members, and twins only until both are validated', async t => {
+  const f = await openFederation(t);
+  const add = (name, birthDate) => f.member(name, ['player'], { birthDate });
+  const hints = async () =>
+    Object.fromEntries(
+      (await f.staff.list('/staff/users')).flatMap(({ fullName, likelyRecord }) =>
+        likelyRecord ? [[fullName, likelyRecord.fullName]] : [],
+      ),
+    );
+  await add('José María Olano', '1990-03-04');
+  await add('José Mª Olano', '1990-04-03');
+  await add('María Sanz Gil', '2004-09-02');
+  const twin = await f.signUp('Marta Sanz Gil');
+  const lasting = { 'José Mª Olano': 'José María Olano', 'José María Olano': 'José Mª Olano' };
+  assert.deepEqual(await hints(), {
+    ...lasting,
+    'María Sanz Gil': 'Marta Sanz Gil',
+    'Marta Sanz Gil': 'María Sanz Gil',
+  });
+  await f.staff.post(`/staff/users/${twin.id}/validate`);
+  assert.deepEqual(await hints(), lasting);
+});
+
 test("a rejected person has no profile or notifications, cannot be picked, and is no match's referee", async t => {
   const f = await openLeague(t);
   const veteran = f.away.players[0];

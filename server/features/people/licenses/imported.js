@@ -5,48 +5,59 @@ import { adoptLabel } from '../../base/labels/labels.js';
 import { cancelRenewal } from '../invoices/invoices.js';
 import { takeNumbers } from './numbers.js';
 
-/** Gives each of the `holders`, `{id, license}`, an approved license. */
-export async function storeLicenses({ db, now }, holders) {
-  const given = holders.map(({ license }) => license.number).filter(Boolean);
-  const spare = (await takeNumbers(db, holders.length - given.length, new Set(given))).reverse();
-  const categories = new Map();
-  for (const typed of new Set(holders.map(({ license }) => license.category)))
-    categories.set(typed, typed && (await adoptLabel(db, 'category', typed)));
+/** An approved license, as a file lists it. */
+export const importedLicenseRow = (now, userId, { type, number, category, expiresAt }) => ({
+  id: newId(),
+  userId,
+  type,
+  number,
+  category,
+  listedCategory: category || null,
+  ...termUntil(expiresAt),
+  decision: 'approved',
+  requestedAt: now,
+});
 
+/** Makes new categories known. They are spelt already as they will be stored. */
+async function adoptCategories(db, licenses) {
+  for (const category of new Set(licenses.map(license => license.category)))
+    if (category) await adoptLabel(db, 'category', category);
+}
+
+/** Stores `importedLicenseRow`s, and numbers those that have no number. */
+export async function storeLicenses({ db }, rows) {
+  const given = rows.flatMap(row => row.number ?? []);
+  const spare = (await takeNumbers(db, rows.length - given.length, new Set(given))).reverse();
+  await adoptCategories(db, rows);
   await insertAlike(
     db,
     'licenses',
-    holders.map(({ id, license }) => ({
-      type: license.type,
-      ...termUntil(license.expiresAt),
-      id: newId(),
-      userId: id,
-      number: license.number ?? spare.pop(),
-      category: categories.get(license.category),
-
-      decision: 'approved',
-      requestedAt: now,
-    })),
+    rows.map(row => (row.number ? row : { ...row, number: spare.pop() })),
   );
 }
 
-/** Gives licenses, each `{id, category, expiresAt, extended}`, these values. One that is extended needs no renewal. */
-export async function updateLicenses(call, updates) {
+/**
+ * Changes licenses that are not revoked meanwhile, each `{id, changes}` with any of `category`, `listedCategory` and a later
+ * `expiresAt`. One that is extended needs no renewal.
+ */
+export async function changeLicenses(call, licenses) {
   const { db } = call;
-  const alike = new Map();
-  for (const { id, category, expiresAt } of updates) {
-    const key = `${expiresAt} ${category}`;
-    if (!alike.has(key)) alike.set(key, { category, expiresAt, ids: [] });
-    alike.get(key).ids.push(id);
-  }
-  const extended = new Set(updates.filter(update => update.extended).map(update => update.id));
+  const extended = new Set(licenses.filter(each => each.changes.expiresAt).map(each => each.id));
   const pending = db.selectFrom('invoices').select('licenseId').where('status', '=', 'pending');
-  for (const { licenseId } of await pending.execute())
+  for (const { licenseId } of extended.size ? await pending.execute() : [])
     if (extended.has(licenseId)) await cancelRenewal(call, licenseId);
 
-  for (const { category: typed, expiresAt, ids } of alike.values()) {
-    const category = typed && (await adoptLabel(db, 'category', typed));
-    const update = db.updateTable('licenses').set({ category, ...termUntil(expiresAt) });
+  const alike = new Map();
+  for (const { id, changes } of licenses) {
+    const key = JSON.stringify(changes);
+    (alike.get(key) ?? alike.set(key, { changes, ids: [] }).get(key)).ids.push(id);
+  }
+  for (const { changes, ids } of alike.values()) {
+    await adoptCategories(db, [changes]);
+    const update = db
+      .updateTable('licenses')
+      .set({ ...changes, ...(changes.expiresAt && termUntil(changes.expiresAt)) })
+      .where('decision', '<>', 'rejected');
     await inBatches(ids, some => update.where('id', 'in', some).execute());
   }
 }
