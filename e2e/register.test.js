@@ -5,7 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { freePort } from '../server/testing/freePort.js';
 import { openFederation } from '../server/testing/standIn.js';
-import { followLink, phoneShop } from './testing/scene.js';
+import { followLink, openScene, phoneShop } from './testing/scene.js';
 
 test('a secretary mends a file and imports it, merges a sign-up into its record, and erases them', async t => {
   const f = await openFederation(t, { port: await freePort() });
@@ -57,4 +57,40 @@ test('a secretary mends a file and imports it, merges a sign-up into its record,
   await office.tap('Erase');
   await row.waitFor({ state: 'detached' });
   assert.equal((await newcomer.send('GET', '/me')).status, 401);
+});
+
+test('the preview and the forms say who shares an address, and who looks like whom', async t => {
+  const { f, officeOf } = await openScene(t);
+  await f.member('María Sanz Gil', ['player'], {
+    email: 'home@example.org',
+    birthDate: '2013-03-04',
+  });
+  const office = await officeOf(f.staff);
+
+  await office.tap('Import members');
+  await office.field('Club, if the file has no such column').selectOption({ label: f.club.name });
+  await office.page.locator('[type=file]').setInputFiles({
+    name: 'socios.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(
+      'Pelotari;Correo;Nacimiento\nMarta Sanz Gil;home@example.org;4/3/2013\nJosé María Olano;;2/9/1970\nJosé Mª Olano;;2/9/1970',
+    ),
+  });
+  await office.tap('Preview');
+  await office.sees('This address will be shared with María Sanz Gil.');
+  await office.sees(/Line 3 has José María Olano/);
+  await office.sees(/2 new members look like someone else/);
+  await office.tap('Import');
+  await office.sees(/Imported 3 new members/);
+
+  await office.tap('Members', 'Add member');
+  await office.field('Name').fill('María Sanz');
+  await office.field(/E-mail address/).fill('Home@example.org');
+  await office.field('Birth date').fill('2013-04-03');
+  await office.sees(/shared with María Sanz Gil, Marta Sanz Gil\./);
+  await office.sees(/María Sanz Gil .* is already registered/);
+  await office.tap('Cancel');
+
+  await office.control('Edit', office.page.getByRole('row', { name: /^Marta/ })).tap();
+  await office.sees(/shared with María Sanz Gil\./);
 });

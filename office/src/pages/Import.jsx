@@ -48,10 +48,9 @@ const COLUMNS = headed({
   ),
 });
 
-const notedFirst = rows => [
-  ...rows.filter(row => row.notes.length),
-  ...rows.filter(row => !row.notes.length),
-];
+const weightOf = row => Number(row.hasLookalike) + Number(row.notes.length > 0);
+
+const doubtfulFirst = rows => [...rows].sort((a, b) => weightOf(b) - weightOf(a));
 
 function Preview({ result, onImport }) {
   const [shown, setShown] = useState(ROWS_AT_ONCE);
@@ -60,6 +59,7 @@ function Preview({ result, onImport }) {
     'New licenses: {{licenses}}. Updated licenses: {{licensesUpdated}}. Already registered: {{known}}.',
     { licenses, licensesUpdated, known },
   );
+  const lookalikes = result.items.filter(row => row.hasLookalike).length;
   if (!result.preview)
     return (
       <p role="status">
@@ -73,6 +73,15 @@ function Preview({ result, onImport }) {
         {tn(added, 'The file has {{count}} new member.', 'The file has {{count}} new members.')}{' '}
         {counts}
       </p>
+      {lookalikes > 0 && (
+        <p role="alert">
+          {tn(
+            lookalikes,
+            '{{count}} new member looks like someone else, and is listed first.',
+            '{{count}} new members look like someone else, and are listed first.',
+          )}
+        </p>
+      )}
       {result.ignoredColumns.length > 0 && (
         <p role="alert">
           {t('These columns are not read: {{list}}.', { list: result.ignoredColumns.join(', ') })}
@@ -89,7 +98,7 @@ function Preview({ result, onImport }) {
         </p>
       )}
       <Rows
-        rows={notedFirst(result.items).slice(0, shown)}
+        rows={doubtfulFirst(result.items).slice(0, shown)}
         columns={COLUMNS}
         empty={t('The file has no rows below its header.')}
       />

@@ -12,11 +12,13 @@ import { AlreadyRegistered } from './members/AlreadyRegistered.jsx';
 import { describeRecord } from './members/describeRecord.js';
 import { Merge } from './members/Merge.jsx';
 import { Remark } from './members/Remark.jsx';
+import { SharedAddress } from './members/SharedAddress.jsx';
 
-const MemberFields = () => (
+const MemberFields = ({ memberId }) => (
   <>
     <Input name="fullName" label={t('Name')} />
     <Input name="email" type="email" label={t('E-mail address')} optional empty={null} />
+    <SharedAddress memberId={memberId} />
     <Day name="birthDate" label={t('Birth date')} />
     <SelectFrom name="clubId" label={t('Club')} url="/clubs" optional />
     <Checks name="roles" label={t('Roles')} options={roleOptions(MEMBER_ROLES)} />
@@ -63,7 +65,7 @@ const actions = ({ id, ...member }) => (
       initial={member}
       reread={send => send(`GET /staff/users/${id}`)}
     >
-      <MemberFields />
+      <MemberFields memberId={id} />
     </Edit>
     <Merge member={{ id, ...member }} />
     <Action
