@@ -32,8 +32,8 @@ test("Marta, twin of María, joins the family's address and leaves María's lice
   await store(MARIA);
   const [before] = await licenses();
   const marta = 'Marta Sanz Gil;home@example.org;4/3/13;;Under-16;31/12/28';
-  const [{ outcome, notes }] = await preview(marta);
-  assert.equal(outcome, 'new');
+  const [{ outcome, notes, notedIds }] = await preview(marta);
+  assert.deepEqual([outcome, notedIds], ['new', [before.userId]]);
   assert.ok(notes.includes('This address will be shared with María Sanz Gil.'));
 
   await store(marta);

@@ -34,6 +34,7 @@ function planRow(person, row, { now, categories }) {
     outcome,
     hasLookalike,
     notes: row.notes,
+    notedIds: row.notedIds,
     license,
     licenseUpdate,
     newCategory,
@@ -48,12 +49,16 @@ export async function planImport({ now }, listed, known) {
   const register = await Register.of(known);
   const [plan, problems] = [[], [...listed.problems]];
   /** What the steps of a plan are given for one row. */
-  const rowAt = (line, notes = []) => ({
+  const rowAt = ({ line, notes = [], notedIds = [] }) => ({
     register,
     line,
     notes,
-    note(sentence) {
+    notedIds,
+    /** The stored members whom a note names are also given by id, so that erasing one finds a kept reply. */
+    note(sentence, named = []) {
       notes.push(sentence);
+      for (const { id, line: newOnLine } of named)
+        if (!newOnLine && !notedIds.includes(id)) notedIds.push(id);
     },
     complain(column, cause) {
       problems.push({ line, column, cause });
@@ -62,12 +67,12 @@ export async function planImport({ now }, listed, known) {
 
   await inTurns(listed.people, person => {
     if (problems.length >= MOST_PROBLEMS) return;
-    const item = planRow(person, rowAt(person.line), { now, categories: known.categories });
+    const item = planRow(person, rowAt(person), { now, categories: known.categories });
     if (item) plan.push(item);
   });
   await inTurns(plan, item => {
     if (problems.length < MOST_PROBLEMS && item.email && item.outcome !== 'known')
-      planSharing(item, rowAt(item.line, item.notes));
+      planSharing(item, rowAt(item));
   });
   assertNoProblems(problems);
   return plan;

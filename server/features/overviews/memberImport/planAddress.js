@@ -41,5 +41,6 @@ export function planSharing({ id, email }, { register, complain, note }) {
       t('This address will be shared with {{names}}.', {
         names: others.map(other => other.fullName).join(', '),
       }),
+      others,
     );
 }

@@ -32,7 +32,7 @@ function planNewPerson(person, { register, note }) {
     addressLine: person.email && person.line,
   };
   const [lookalike] = register.lookalikes.of(record);
-  if (lookalike) note(lookalikeNote(lookalike));
+  if (lookalike) note(lookalikeNote(lookalike), [lookalike]);
   register.add(record);
   return { record, outcome: 'new', hasLookalike: Boolean(lookalike) };
 }

@@ -23,6 +23,7 @@ const rowSchema = s.object({
   licenseUpdate: licenseSchema,
   hasLookalike: s.boolean,
   notes: s.array(s.string),
+  notedIds: s.array(s.string),
 });
 
 export default [
