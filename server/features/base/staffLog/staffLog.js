@@ -10,11 +10,11 @@ export async function noteSubject(call) {
   subjectsBefore.set(call.request, await findSubject(call, call.params.id));
 }
 
-async function subjectOf(call, { id, name, type, amountCents }) {
+async function subjectOf(call, { id, name, type, amountCents, added, known }) {
   return (
     (await findSubject(call, call.params.id)) ??
     (await findSubject(call, id)) ??
-    subjectsBefore.get(call.request) ?? { name, type, amountCents }
+    subjectsBefore.get(call.request) ?? { name, type, amountCents, added, known }
   );
 }
 

@@ -1,6 +1,8 @@
 // A subject is what a log entry is about, as it then stood. It has any of `name`, `type`,
-// `amountCents`, `homeName` and `awayName`. A member is kept as `memberId` and a team's name as a
+// `amountCents`, `homeName`, `awayName`, and an import's `added` and `known`.
+// A member is kept as `memberId` and a team's name as a
 // reference, and both are named as they stand when the log is read.
+import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/matches';
 import { showEuros } from '@pelota/rules/money';
 import { ROLE_TITLES } from '@pelota/rules/terms';
@@ -54,13 +56,15 @@ export async function findSubject({ db, request }, id) {
 }
 
 export function subjectInWords(subject, memberName) {
-  const { name, type, amountCents, homeName, awayName } = subject;
+  const { name, type, amountCents, homeName, awayName, added, known } = subject;
   const parts = [
     memberName,
     (homeName || awayName) && matchTitle(subject),
     name,
     ROLE_TITLES[type],
     Number.isInteger(amountCents) && showEuros(amountCents),
+    Number.isInteger(added) &&
+      t('New: {{added}}. Already registered: {{known}}.', { added, known }),
   ];
   return parts.filter(Boolean).join(' · ') || null;
 }

@@ -34,7 +34,7 @@ export const SUMMARIES = messages({
   'POST /staff/competitions/:id/rulings': 'Make a ruling',
   'PATCH /staff/rulings/:id': "Reword a ruling's reason",
   'POST /staff/rulings/:id/revoke': 'Revoke a ruling',
-  'POST /staff/users/import': 'Import members from a workbook or a CSV file, all or none',
+  'POST /staff/users/import': 'Import members',
   'POST /staff/users': 'Register a validated member',
   'PATCH /staff/users/:id': "Change a member's data or roles",
   'POST /staff/users/:id/validate': 'Validate a registration, or reverse its rejection',
