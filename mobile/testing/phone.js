@@ -88,6 +88,10 @@ export async function switchPhoneTo(federation, user) {
   await signIn(federation, user);
 }
 
+/** The tokens of the people who are signed in, as the phone has stored them. */
+export const storedTokens = () =>
+  JSON.parse(JSON.parse(device.disk.get('persist:signIn')).people).map(({ token }) => token);
+
 export function setOnline(online) {
   device.online = online;
   act(device.tellConnection);

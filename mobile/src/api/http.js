@@ -3,7 +3,7 @@ import { currentLanguage, t } from '@pelota/rules/language';
 import { nanoid } from '@reduxjs/toolkit';
 import { isFromServer, sendRequest } from '../services/server';
 import { findConnection } from '../state/deviceSlice';
-import { signedOut } from '../state/signInSlice';
+import { selectFrontId, selectPerson, tokenRefused } from '../state/signInSlice';
 
 export { http } from '../services/server';
 
@@ -19,25 +19,27 @@ export const isOffline = error => error?.code === OFFLINE.code;
 const withKey = idempotencyKeys(nanoid);
 
 /**
- * Sends a request as whoever is signed in to `store`. Gives `{data}`, or `{error}` with the
- * server's `status`, `code`, `message` and `fields`. With no connection, nothing is sent.
+ * Sends a request as the person in front, or `as` the one with that id, or with null as a guest. Gives
+ * `{data}`, or `{error}` with the server's `status`, `code`, `message` and `fields`. With no
+ * connection, nothing is sent.
  */
-export async function callServer({ getState, dispatch }, request, send = sendRequest) {
-  const { signIn, device } = getState();
-  if (!device.online && !(await findConnection(dispatch))) return { error: OFFLINE };
+export async function callServer({ getState, dispatch }, { as, ...request }, send = sendRequest) {
+  const asker = () => selectPerson(getState(), as === undefined ? selectFrontId(getState()) : as);
+  const { token, user } = asker() ?? {};
+  if (as && !token) return { error: OFFLINE };
+  if (!getState().device.online && !(await findConnection(dispatch))) return { error: OFFLINE };
 
   return withKey(request, async key => {
     const headers = {
       'Accept-Language': currentLanguage(),
-      ...(signIn.token && { ...key, Authorization: `Bearer ${signIn.token}` }),
+      ...(token && { ...key, Authorization: `Bearer ${token}` }),
     };
     const reply = await send({ ...request, headers }).catch(() => null);
     // What was asked for one person is not shown to the next.
-    if (!isFromServer(reply) || (signIn.token && signIn.token !== getState().signIn.token))
-      return { error: OFFLINE };
+    if (!isFromServer(reply) || (user && user.id !== asker()?.user.id)) return { error: OFFLINE };
     if (reply.status < 300) return { data: reply.data };
 
-    if (reply.data?.code === 'sign_in_needed' && signIn.token) dispatch(signedOut());
+    if (reply.data?.code === 'sign_in_needed' && token) dispatch(tokenRefused(token));
     return { error: reply.data?.code ? { ...reply.data, status: reply.status } : OFFLINE };
   });
 }

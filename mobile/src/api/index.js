@@ -1,11 +1,15 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
+import { selectFrontId } from '../state/signInSlice';
 import { callServer } from './http';
 
 // not-a-message: a cache tag.
 const EVERYTHING = ['Server'];
 
 export const api = createApi({
-  baseQuery: (request, store) => callServer(store, request),
+  async baseQuery(request, store) {
+    const userId = selectFrontId(store.getState());
+    return { ...(await callServer(store, request)), meta: { userId } };
+  },
   tagTypes: EVERYTHING,
   refetchOnMountOrArgChange: true,
   endpoints: () => ({}),

@@ -1,10 +1,14 @@
 import { t } from '@pelota/rules/language';
 import { useNavigation } from '@react-navigation/native';
+import { createContext, useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { gap, layout, palette } from '../theme';
 import { IconButton } from './Button';
 import { Note, Text } from './Text';
+
+/** The name of the person whose screen it is, where that needs saying. */
+export const OwnerName = createContext(null);
 
 function BackButton() {
   const navigation = useNavigation();
@@ -20,6 +24,7 @@ function BackButton() {
 /** A screen's frame. A `tab` has a large title; any other has a way back. */
 export function Screen({ title, subtitle, tab, actions, children }) {
   const insets = useSafeAreaInsets();
+  const owner = useContext(OwnerName);
   return (
     <View
       style={[styles.screen, { paddingTop: insets.top }, !tab && { paddingBottom: insets.bottom }]}
@@ -30,6 +35,11 @@ export function Screen({ title, subtitle, tab, actions, children }) {
           <Text kind={tab ? 'title' : 'heading'} role="heading" aria-level={1} numberOfLines={2}>
             {title}
           </Text>
+          {owner && (
+            <Note tone="brand" numberOfLines={1}>
+              {owner}
+            </Note>
+          )}
           {Boolean(subtitle) && <Note numberOfLines={1}>{subtitle}</Note>}
         </View>
         {actions}

@@ -1,9 +1,15 @@
-import { DarkTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer, getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
+import { Outcome } from '../features/account/components/Outcome';
+import { usePushDelivery } from '../features/notifications/usePushDelivery';
+import { selectOpening } from '../state/signInSlice';
 import { palette } from '../theme';
+import { rootedPath } from '../utils/useOpenPath';
 import { linking } from './linking';
 import { RoleTabs } from './RoleTabs';
 import { DETAILS, TABS_ROUTE } from './screens';
+import { Whose } from './Whose';
 import { Worded } from './Worded';
 
 const Stack = createNativeStackNavigator();
@@ -18,17 +24,35 @@ const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 // A link or a notification may turn the open screen to another match, which must start afresh.
 const keyedById = ({ route, children }) =>
-  route.name === TABS_ROUTE ? children : <Worded key={route.params?.id}>{children}</Worded>;
+  route.name === TABS_ROUTE ? (
+    children
+  ) : (
+    <Worded key={route.params?.id}>
+      <Whose route={route}>{children}</Whose>
+    </Worded>
+  );
 
+/** Whoever comes to the front gets new screens, so that nothing open or typed passes to them. */
 export function AppNavigator() {
+  const { count, route } = useSelector(selectOpening);
+  usePushDelivery();
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenLayout={keyedById} screenOptions={SCREEN_OPTIONS}>
-        <Stack.Screen name={TABS_ROUTE} component={RoleTabs} />
-        {DETAILS.map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
-        ))}
-      </Stack.Navigator>
-    </NavigationContainer>
+    <>
+      <NavigationContainer
+        key={count}
+        initialState={route && getStateFromPath(rootedPath(route), linking.config)}
+        linking={linking}
+        theme={theme}
+        documentTitle={{ enabled: false }}
+      >
+        <Stack.Navigator screenLayout={keyedById} screenOptions={SCREEN_OPTIONS}>
+          <Stack.Screen name={TABS_ROUTE} component={RoleTabs} />
+          {DETAILS.map(({ name, component }) => (
+            <Stack.Screen key={name} name={name} component={component} />
+          ))}
+        </Stack.Navigator>
+      </NavigationContainer>
+      <Outcome />
+    </>
   );
 }

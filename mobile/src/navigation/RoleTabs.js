@@ -1,12 +1,10 @@
 import { holdsRole } from '@pelota/rules/accounts';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useEffect } from 'react';
-import { usePushDelivery } from '../features/notifications/usePushDelivery';
-import { watchTaps } from '../services/notifier';
 import { useFreshUser } from '../user/useUser';
-import { useOpenPath } from '../utils/useOpenPath';
 import { BottomBar } from './BottomBar';
 import { TABS } from './screens';
+import { useNotificationTaps } from './useNotificationTaps';
+import { Whose } from './Whose';
 import { Worded } from './Worded';
 
 const Tab = createBottomTabNavigator();
@@ -16,14 +14,16 @@ const renderBar = props => (
     <BottomBar {...props} />
   </Worded>
 );
-const worded = ({ children }) => <Worded>{children}</Worded>;
+const worded = ({ route, children }) => (
+  <Worded>
+    <Whose route={route}>{children}</Whose>
+  </Worded>
+);
 
 /** The tabs that the user's roles grant. */
 export function RoleTabs() {
   const user = useFreshUser();
-  const openPath = useOpenPath();
-  usePushDelivery();
-  useEffect(() => watchTaps(openPath), [openPath]);
+  useNotificationTaps();
   return (
     <Tab.Navigator tabBar={renderBar} screenLayout={worded} screenOptions={{ headerShown: false }}>
       {TABS.filter(({ roles }) => !roles || holdsRole(user, roles)).map(

@@ -1,6 +1,7 @@
 import notifee, { AndroidImportance, AuthorizationStatus, EventType } from '@notifee/react-native';
 import { t } from '@pelota/rules/language';
 import { Linking, Platform } from 'react-native';
+import { forgetTap, passTapOn } from './notifierTaps';
 
 const CHANNEL = { id: 'federation', importance: AndroidImportance.HIGH };
 
@@ -12,7 +13,8 @@ export const mayNotify = async () => isAllowed(await notifee.getNotificationSett
 
 export const openNotificationSettings = () => Linking.openSettings();
 
-export async function showNotification(title, body, route) {
+/** A tap on it hands `data` to `watchTaps`. */
+export async function showNotification(title, body, data) {
   // Android reads a notification's words as HTML.
   const plain = text =>
     Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
@@ -24,36 +26,20 @@ export async function showNotification(title, body, route) {
   await notifee.displayNotification({
     title: plain(title),
     body: plain(body),
-    data: { route },
+    data,
     android,
   });
 }
 
-let openRoute = null;
-let unopened = null;
-
 export function clearNotifications() {
-  unopened = null;
+  forgetTap();
   return notifee.cancelAllNotifications();
 }
 
 async function onEvent({ type, detail }) {
-  if (type !== EventType.PRESS) return;
-  const { route } = detail.notification.data;
-  if (openRoute) openRoute(route);
-  else unopened = route;
+  if (type === EventType.PRESS) passTapOn(detail.notification.data);
 }
 
 // Set as the app loads, to hear the tap that starts it: Android tells the first, and iOS the second.
 notifee.onBackgroundEvent(onEvent);
 notifee.onForegroundEvent(onEvent);
-
-/** Calls `listener(route)` for each tap on a notification, and for one that came before. Gives the function that stops it. */
-export function watchTaps(listener) {
-  openRoute = listener;
-  if (unopened) listener(unopened);
-  unopened = null;
-  return () => {
-    openRoute = null;
-  };
-}

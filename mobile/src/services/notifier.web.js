@@ -1,3 +1,5 @@
+import { forgetTap, passTapOn } from './notifierTaps';
+
 export const mayNotify = async () => window.Notification?.permission === 'granted';
 
 export const askToNotify = async () =>
@@ -6,23 +8,16 @@ export const askToNotify = async () =>
 /** A page cannot open the browser's settings. */
 export const openNotificationSettings = null;
 
-export async function showNotification(title, body, route) {
-  await (await navigator.serviceWorker.ready).showNotification(title, { body, data: { route } });
+export async function showNotification(title, body, data) {
+  await (await navigator.serviceWorker.ready).showNotification(title, { body, data });
 }
 
 export async function clearNotifications() {
+  forgetTap();
   const worker = await navigator.serviceWorker?.getRegistration();
   if (worker && (await mayNotify()))
     for (const shown of await worker.getNotifications()) shown.close();
 }
 
 // The service worker passes a tap on: see web/public/notificationTaps.js.
-export function watchTaps(listener) {
-  const watch = new AbortController();
-  navigator.serviceWorker?.addEventListener(
-    'message',
-    ({ data }) => data.route && listener(data.route),
-    { signal: watch.signal },
-  );
-  return () => watch.abort();
-}
+navigator.serviceWorker?.addEventListener('message', ({ data }) => data.route && passTapOn(data));

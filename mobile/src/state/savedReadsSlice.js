@@ -1,6 +1,6 @@
 import { createSlice, original } from '@reduxjs/toolkit';
 import { defaultSerializeQueryArgs } from '@reduxjs/toolkit/query';
-import { signedOut } from './signInSlice';
+import { peopleChanged, selectFrontId } from './signInSlice';
 
 /** In bytes. Android fails to load a stored value of about 2 MB. */
 const CACHE_SIZE = 800000;
@@ -10,38 +10,51 @@ const storedSize = value => JSON.stringify(JSON.stringify(value)).replace(/[^ -~
 
 const keyOf = (endpointName, queryArgs) => defaultSerializeQueryArgs({ endpointName, queryArgs });
 
-/** The latest reads, for showing offline: a list of `{key, data, at, size}`, newest first. */
+/** Makes room by dropping the oldest reads of whoever has most, so that nobody's browsing empties another's. */
+function fitted(entries) {
+  const held = {};
+  for (const { userId, size } of entries) held[userId] = (held[userId] ?? 0) + size;
+  const sizes = Object.values(held);
+  if (sizes.reduce((sum, size) => sum + size, 0) <= CACHE_SIZE) return entries;
+  const oldest = entries.filter(({ userId }) => held[userId] === Math.max(...sizes)).pop();
+  return fitted(entries.filter(entry => entry !== oldest));
+}
+
+const isRead = (userId, key) => entry => entry.userId === userId && entry.key === key;
+
+/**
+ * The latest reads, for showing offline: a list of `{userId, key, data, at, size}`, newest first.
+ * A guest's `userId` is null.
+ */
 export const savedReadsSlice = createSlice({
   name: 'savedReads',
   initialState: { entries: [] },
   reducers: { readsForgotten: () => ({ entries: [] }) },
   extraReducers: builder =>
     builder
-      .addCase(signedOut, () => ({ entries: [] }))
+      .addCase(peopleChanged, (state, { payload: { stayed } }) => ({
+        entries: original(state).entries.filter(({ userId }) => stayed.includes(userId)),
+      }))
       .addCase('api/executeQuery/fulfilled', (state, { payload: data, meta }) => {
         const { endpointName, originalArgs } = meta.arg;
-        if (typeof originalArgs?.search === 'string') return state;
+        if (typeof originalArgs?.search === 'string' || !meta.baseQueryMeta) return state;
+        const { userId } = meta.baseQueryMeta;
         const key = keyOf(endpointName, originalArgs);
-        const entry = { key, data, at: meta.fulfilledTimeStamp };
+        const entry = { userId, key, data, at: meta.fulfilledTimeStamp };
         const size = storedSize(entry);
-        const older = original(state).entries.filter(each => each.key !== key);
-        const all = size > CACHE_SIZE / 2 ? older : [{ ...entry, size }, ...older];
-        let room = CACHE_SIZE;
-        return { entries: all.filter(each => (room -= each.size) >= 0) };
+        const older = original(state).entries.filter(each => !isRead(userId, key)(each));
+        return { entries: fitted(size > CACHE_SIZE / 2 ? older : [{ ...entry, size }, ...older]) };
       }),
-  selectors: {
-    selectSavedRead(state, endpointName, arg) {
-      const key = keyOf(endpointName, arg);
-      return state.entries.find(entry => entry.key === key);
-    },
-  },
 });
 
 export const { readsForgotten } = savedReadsSlice.actions;
-export const { selectSavedRead } = savedReadsSlice.selectors;
+
+/** The saved copy of a read that the person in front has made. */
+export const selectSavedRead = (state, endpointName, arg) =>
+  state.savedReads.entries.find(isRead(selectFrontId(state), keyOf(endpointName, arg)));
 
 /** A damaged cache is dropped, since all of it can be fetched again. */
-export const dropIfDamaged = async stored =>
+export const dropIfDamaged = stored =>
   Array.isArray(stored?.entries) &&
   stored.entries.every(entry => entry?.key && entry.data && entry.size)
     ? stored

@@ -1,25 +1,50 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
-import { persistReducer, persistStore } from 'redux-persist';
+import { REHYDRATE, persistStore } from 'redux-persist';
 import { api, readAllAgain } from '../api';
 import { endPastSignIns } from '../features/account/endPastSignIns';
+import { followFamily } from '../features/account/followFamily';
 import { noticesSlice } from '../features/notifications/noticesSlice';
 import { draftsSlice } from '../features/reports/drafts/draftsSlice';
 import { deviceSlice, selectAwake } from '../state/deviceSlice';
 import { languageSlice, selectLanguage } from '../state/languageSlice';
 import { liveSlice } from '../state/liveSlice';
-import { dropIfDamaged, savedReadsSlice } from '../state/savedReadsSlice';
-import { signInSlice } from '../state/signInSlice';
+import { savedReadsSlice } from '../state/savedReadsSlice';
+import {
+  peopleChanged,
+  selectFrontId,
+  selectOpening,
+  selectPeople,
+  signInSlice,
+} from '../state/signInSlice';
+import { persisted, upgradeSignIn, upgradingSavedReads } from './stored';
 
-// Each slice has a key of its own, so that losing one touches no other. Without `timeout: 0`, a
-// slow read would be taken for an empty one and overwritten.
-const persisted = ({ name, reducer }, options) =>
-  persistReducer({ key: name, version: 1, storage: AsyncStorage, timeout: 0, ...options }, reducer);
+const idsIn = state => selectPeople(state).map(({ user }) => user.id);
+
+function announcePeople() {
+  const { middleware, startListening } = createListenerMiddleware();
+  startListening({
+    predicate: ({ type }, state, before) =>
+      type !== REHYDRATE && String(idsIn(state)) !== String(idsIn(before)),
+    effect(_, { dispatch, getState, getOriginalState }) {
+      const [now, before] = [idsIn(getState()), idsIn(getOriginalState())];
+      dispatch(
+        peopleChanged({
+          came: now.filter(id => !before.includes(id)),
+          stayed: now.filter(id => before.includes(id)),
+          left: before.filter(id => !now.includes(id)),
+        }),
+      );
+    },
+  });
+  return middleware;
+}
 
 function keepReadsCurrent() {
   const { middleware, startListening } = createListenerMiddleware();
   startListening({
-    predicate: (_, state, before) => state.signIn.token !== before.signIn.token,
+    predicate: (_, state, before) =>
+      selectFrontId(state) !== selectFrontId(before) ||
+      selectOpening(state) !== selectOpening(before),
     effect: (_, { dispatch }) => dispatch(api.util.resetApiState()),
   });
   startListening({
@@ -38,14 +63,24 @@ export function createStore() {
       device: deviceSlice.reducer,
       drafts: draftsSlice.reducer,
       live: liveSlice.reducer,
-      signIn: persisted(signInSlice),
+      signIn: persisted(signInSlice, {
+        version: 2,
+        migrate: upgradeSignIn,
+        blacklist: ['opening'],
+      }),
       language: persisted(languageSlice, { whitelist: ['chosen'] }),
       notices: persisted(noticesSlice),
-      savedReads: persisted(savedReadsSlice, { throttle: 100, migrate: dropIfDamaged }),
+      savedReads: persisted(savedReadsSlice, {
+        version: 2,
+        migrate: upgradingSavedReads(),
+        throttle: 100,
+      }),
     },
     middleware: defaults =>
       defaults({ serializableCheck: false, immutableCheck: false })
         .prepend(keepReadsCurrent())
+        .prepend(announcePeople())
+        .prepend(followFamily())
         .prepend(endPastSignIns())
         .concat(api.middleware),
   });

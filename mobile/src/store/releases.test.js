@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { screen } from '@testing-library/react-native';
-import { device, launch, sees, setOnline, tap } from '../../testing/phone';
+import { device, launch, restart, sees, setOnline, tap } from '../../testing/phone';
 import { connect } from '../../testing/standIn';
 
 const RELEASES = path.join(__dirname, '../../../releases');
@@ -13,7 +13,8 @@ test.each(fs.readdirSync(RELEASES))(
     device.disk = new Map(Object.entries(require(path.join(RELEASES, release, 'phone.json'))));
     device.online = false;
     await launch();
-    await sees('Hello, Maite');
+    await restart();
+    await sees('Hello, Maite', 'Año nuevo', /Offline copy/);
     await tap('Profile');
     expect(await screen.findByRole('switch', { name: 'Call-ups' })).not.toBeChecked();
 

@@ -1,8 +1,7 @@
 import { MEMBER_ROLES, TEAM_ROLES, holdsRole } from '@pelota/rules/accounts';
-import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useSelector } from 'react-redux';
 import { useList } from '../api/hooks';
-import { accountRead, selectUser } from '../state/signInSlice';
+import { selectUser } from '../state/signInSlice';
 import { listMyTeams, readAccount } from './endpoints';
 
 /** Whoever is signed in, or null for a guest. */
@@ -18,11 +17,8 @@ export function useMyTeams() {
 
 /** The user, kept in step with the server so that a validation shows without signing in again. */
 export function useFreshUser() {
-  const dispatch = useDispatch();
   const user = useUser();
-  const { currentData } = readAccount.useQuery(undefined, { skip: !user });
-  useEffect(() => {
-    if (currentData) dispatch(accountRead(currentData));
-  }, [currentData, dispatch]);
+  // account/followFamily.js takes in each answer.
+  readAccount.useQuery(undefined, { skip: !user });
   return user;
 }

@@ -3,9 +3,10 @@ self.addEventListener('notificationclick', event => {
   const { data } = event.notification;
   event.notification.close();
   event.waitUntil(
-    self.clients.matchAll({ type: 'window' }).then(([page]) => {
+    self.clients.matchAll({ type: 'window' }).then(async ([open]) => {
+      const page = open ?? (await self.clients.openWindow(`/app${data.route}`));
       page?.postMessage(data);
-      return page ? page.focus() : self.clients.openWindow(`/app${data.route}`);
+      return open?.focus();
     }),
   );
 });

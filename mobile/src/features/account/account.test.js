@@ -1,7 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import {
   controls,
-  device,
   enter,
   launch,
   leaveAndReturn,
@@ -11,6 +10,7 @@ import {
   seesNo,
   setOnline,
   signIn,
+  storedTokens,
   tap,
 } from '../../../testing/phone';
 import { openLeague } from '../../../testing/standIn';
@@ -79,7 +79,7 @@ test('a sign-out made offline ends the token once connected, also after a restar
   const f = await openLeague();
   await signIn(f, f.player);
   await restart();
-  const token = JSON.parse(JSON.parse(device.disk.get('persist:signIn')).token);
+  const [token] = storedTokens();
   const status = async () =>
     (await f.guest.send('GET', '/me', undefined, { authorization: `Bearer ${token}` })).status;
   setOnline(false);

@@ -1,23 +1,21 @@
-import { useNavigation } from '@react-navigation/native';
-import { useDispatch } from 'react-redux';
-import { useWrite } from '../../api/hooks';
-import { signedIn, signedOut } from '../../state/signInSlice';
+import { useState } from 'react';
+import { useStore } from 'react-redux';
+import { callServer } from '../../api/http';
+import { signedIn } from '../../state/signInSlice';
 
-// not-a-message
-export const AT_HOME = { routes: [{ name: 'Tabs' }] };
+/**
+ * A call that answers with a sign-in. `enter(body)` makes it the app's, which starts afresh at Home.
+ * It goes as a guest's and outlasts its screen, since a link works once and older sign-ins may end meanwhile.
+ */
+export function useEntry(url = '/auth/verify') {
+  const store = useStore();
+  const [{ busy, error }, setProgress] = useState({});
 
-/** A write that answers with a sign-in. `enter(body)` makes it the app's, and goes to Home. */
-export function useEntry(endpoint) {
-  const dispatch = useDispatch();
-  const navigation = useNavigation();
-  const { send, busy, error } = useWrite(endpoint);
-
-  async function enter(body) {
-    const signIn = await send({ body });
-    if (!signIn) return;
-    dispatch(signedOut());
-    dispatch(signedIn(signIn));
-    navigation.reset(AT_HOME);
+  async function enter(data) {
+    setProgress({ busy: true });
+    const reply = await callServer(store, { as: null, method: 'POST', url, data });
+    if (reply.data) store.dispatch(signedIn(reply.data));
+    else setProgress(reply);
   }
   return { enter, busy, error };
 }

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { signedIn } from '../../state/signInSlice';
+import { peopleChanged } from '../../state/signInSlice';
 
 /** More than the server ever lists at once. */
 const MOST_REMEMBERED = 300;
@@ -19,8 +19,11 @@ export const noticesSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addCase(signedIn, (state, { payload: { user } }) => {
-      state.users[user.id] = { ...NEW_USER, ...state.users[user.id], justSignedIn: true };
+    builder.addCase(peopleChanged, (state, { payload: { came, stayed, left } }) => {
+      for (const id of came)
+        state.users[id] = { ...NEW_USER, ...state.users[id], justSignedIn: true };
+      // Whoever leaves while others stay has left the address. After a sign-out, the switches wait.
+      if (stayed.length) for (const id of left) delete state.users[id];
     }),
   selectors: { selectNotices: (state, userId) => state.users[userId] ?? NEW_USER },
 });

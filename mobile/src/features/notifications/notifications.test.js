@@ -58,10 +58,11 @@ test('a kind switched off in Profile is not shown, whichever PushService brings 
   const f = await openLeague();
   await signIn(f, f.player);
   await tap('Profile', 'Call-ups');
+  const userId = f.player.id;
   const [emit] = fake.onMessage.mock.lastCall;
   for (const kind of ['call_up', 'date_change'])
-    await act(() => emit({ id: kind, kind, title: kind, body: 'Body', route: '/news' }));
-  expect(fake.showLocal.mock.calls).toEqual([['date_change', 'Body', '/news']]);
+    await act(() => emit({ id: kind, userId, kind, title: kind, body: 'Body', route: '/news' }));
+  expect(fake.showLocal.mock.calls).toEqual([['date_change', 'Body', { userId, route: '/news' }]]);
   swapped.mockRestore();
 });
 

@@ -1,41 +1,45 @@
 import { ERASING_TERMS } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { useWrite } from '../../../api/hooks';
+import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
-import { signedOut } from '../../../state/signInSlice';
-import { useDraftSync } from '../../reports/drafts/DraftSyncProvider';
-import { eraseAccount } from '../endpoints';
+import { selectIsFamily, selectOutcome } from '../../../state/signInSlice';
+import { erase } from '../erasing';
 
-export function EraseAccount({ onErased }) {
+export function EraseAccount({ user: { id, fullName } }) {
   const dispatch = useDispatch();
+  const family = useSelector(selectIsFamily);
+  // iOS shows one dialog at a time.
+  const told = useSelector(selectOutcome);
   const [asking, setAsking] = useState(false);
-  const { send, busy, error, reset } = useWrite(eraseAccount);
-  const { draftSync } = useDraftSync();
+  const [busy, setBusy] = useState(false);
 
-  async function erase() {
-    const erased = await send();
+  async function onPress() {
+    setBusy(true);
+    await dispatch(erase(id));
+    setBusy(false);
     setAsking(false);
-    if (!erased) return;
-    await draftSync?.forgetSent();
-    dispatch(signedOut());
-    onErased();
   }
   return (
     <>
-      <Button kind="link" title={t('Erase my account')} onPress={() => setAsking(true)} />
-      {asking && (
+      <Button
+        kind="link"
+        title={
+          family ? t('Erase the account of {{fullName}}', { fullName }) : t('Erase my account')
+        }
+        onPress={() => setAsking(true)}
+      />
+      {asking && !told && (
         <Dialog
-          title={t('Erase your account?')}
-          line={ERASING_TERMS.map(term => t(term)).join('\n\n')}
-          confirm={{ kind: 'danger', title: t('Yes, erase it'), busy, onPress: erase }}
+          title={family ? t('Erase {{fullName}}?', { fullName }) : t('Erase your account?')}
+          line={[
+            ...(family ? [t('The others at this address stay signed in.')] : []),
+            ...ERASING_TERMS.map(term => t(term)),
+          ].join('\n\n')}
+          confirm={{ kind: 'danger', title: t('Yes, erase it'), busy, onPress }}
           onClose={() => setAsking(false)}
         />
-      )}
-      {error && !asking && (
-        <Dialog title={t('Your account is not erased')} line={error.message} onClose={reset} />
       )}
     </>
   );

@@ -7,14 +7,13 @@ import { FormField } from '../../../components/FormField';
 import { Fault, Note } from '../../../components/Text';
 import { readFederation } from '../../../user/endpoints';
 import { useCheckedForm } from '../../../utils/useCheckedForm';
-import { verifyLink } from '../endpoints';
 import { useEntry } from '../useEntry';
 
 // Some mail services wrap a link in one of their own, which encodes its equals sign.
 const TOKEN = /token(?:=|%3D)([\w-]+)/i;
 
 export function PastedLink() {
-  const { enter, busy, error } = useEntry(verifyLink);
+  const { enter, busy, error } = useEntry();
   const form = useCheckedForm(
     { link: string().matches(TOKEN, t('Paste the whole link from the mail.')) },
     { link: '' },

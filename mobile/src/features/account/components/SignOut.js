@@ -1,40 +1,43 @@
 import { t, tn } from '@pelota/rules/language';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
+import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
-import { signedOut } from '../../../state/signInSlice';
-import { useDraftSync } from '../../reports/drafts/DraftSyncProvider';
-import { isOnlyHere, useDeviceDrafts } from '../../reports/drafts/useDeviceDrafts';
+import { selectIsFamily, selectPeople, signedOut } from '../../../state/signInSlice';
+import { selectUnsentCount } from '../../reports/drafts/useDeviceDrafts';
+
+function selectWarning(state) {
+  const family = selectIsFamily(state);
+  const unsent = selectPeople(state).flatMap(({ user }) => {
+    const count = selectUnsentCount(state, user.id);
+    const line = tn(
+      count,
+      'This phone will keep {{count}} unsent report until you sign in again.',
+      'This phone will keep {{count}} unsent reports until you sign in again.',
+    );
+    return count ? [family ? `${user.fullName}\n${line}` : line] : [];
+  });
+  return unsent.join('\n\n') || t('You will need a new link, and a signal, to sign in again.');
+}
+
+function Question({ onClose }) {
+  const dispatch = useDispatch();
+  return (
+    <Dialog
+      title={useSelector(selectIsFamily) ? t('Sign everyone out?') : t('Sign out?')}
+      line={useSelector(selectWarning)}
+      confirm={{ kind: 'danger', title: t('Yes, sign out'), onPress: () => dispatch(signedOut()) }}
+      onClose={onClose}
+    />
+  );
+}
 
 export function SignOut() {
-  const dispatch = useDispatch();
   const [asking, setAsking] = useState(false);
-  const { draftSync } = useDraftSync();
-  const unsent = useDeviceDrafts().filter(isOnlyHere).length;
-
-  async function signOut() {
-    await draftSync?.forgetSent();
-    dispatch(signedOut());
-  }
-  const line = unsent
-    ? tn(
-        unsent,
-        'This phone will keep {{count}} unsent report until you sign in again.',
-        'This phone will keep {{count}} unsent reports until you sign in again.',
-      )
-    : t('You will need a new link, and a signal, to sign in again.');
   return (
     <>
       <Button kind="danger" title={t('Sign out')} icon="logout" onPress={() => setAsking(true)} />
-      {asking && (
-        <Dialog
-          title={t('Sign out?')}
-          line={line}
-          confirm={{ kind: 'danger', title: t('Yes, sign out'), onPress: signOut }}
-          onClose={() => setAsking(false)}
-        />
-      )}
+      {asking && <Question onClose={() => setAsking(false)} />}
     </>
   );
 }

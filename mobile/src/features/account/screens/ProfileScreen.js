@@ -1,14 +1,12 @@
 import { isStaff } from '@pelota/rules/accounts';
 import { headed, t } from '@pelota/rules/language';
 import { ROLE_TITLES } from '@pelota/rules/terms';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRead } from '../../../api/hooks';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { Dialog } from '../../../components/Dialog';
 import { EmptyState } from '../../../components/EmptyState';
 import { Facts } from '../../../components/Facts';
 import { ReadPage } from '../../../components/ReadPage';
@@ -22,12 +20,14 @@ import { useIsMember, useUser } from '../../../user/useUser';
 import { showDay } from '../../../utils/dates';
 import { NotificationSettings } from '../../notifications/components/NotificationSettings';
 import { AccountBanners } from '../components/AccountBanners';
+import { AddPerson } from '../components/AddPerson';
 import { EraseAccount } from '../components/EraseAccount';
 import { LanguageChoice } from '../components/LanguageChoice';
 import { PrivacyLink } from '../components/PrivacyLink';
 import { SignOut } from '../components/SignOut';
+import { SwitcherKey } from '../components/Switcher';
 
-function Account({ user, navigation, onErased }) {
+function Account({ user, navigation }) {
   const member = useIsMember();
   return (
     <ReadPage read={{ ...useRead(readAccount), data: user }}>
@@ -73,9 +73,10 @@ function Account({ user, navigation, onErased }) {
           </Section>
           <NotificationSettings userId={user.id} />
           <LanguageChoice />
+          {!isStaff(user) && <AddPerson />}
           <SignOut />
           <PrivacyLink />
-          {!isStaff(user) && <EraseAccount onErased={onErased} />}
+          {!isStaff(user) && <EraseAccount user={user} />}
         </>
       )}
     </ReadPage>
@@ -84,11 +85,10 @@ function Account({ user, navigation, onErased }) {
 
 export function ProfileScreen({ navigation }) {
   const user = useUser();
-  const [erased, setErased] = useState(false);
   return (
-    <Screen tab title={t('Profile')}>
+    <Screen tab title={t('Profile')} actions={<SwitcherKey />}>
       {user ? (
-        <Account user={user} navigation={navigation} onErased={() => setErased(true)} />
+        <Account user={user} navigation={navigation} />
       ) : (
         <Page>
           <EmptyState
@@ -101,13 +101,6 @@ export function ProfileScreen({ navigation }) {
           <LanguageChoice />
           <PrivacyLink />
         </Page>
-      )}
-      {erased && (
-        <Dialog
-          title={t('Your account is erased')}
-          line={t('You can go on browsing as a guest.')}
-          onClose={() => setErased(false)}
-        />
       )}
     </Screen>
   );

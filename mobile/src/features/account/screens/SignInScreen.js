@@ -16,12 +16,15 @@ import { DemoAccounts } from '../components/DemoAccounts';
 import { EmailField, emailRule } from '../components/EmailField';
 import { LinkSent, PastedLink } from '../components/LinkSent';
 import { Wordmark } from '../components/Wordmark';
-import { askForLink, verifyLink } from '../endpoints';
-import { AT_HOME, useEntry } from '../useEntry';
+import { askForLink } from '../endpoints';
+import { useEntry } from '../useEntry';
+
+// not-a-message
+const AT_HOME = { routes: [{ name: 'Tabs' }] };
 
 /** Signs in with the link that opened the app. */
 function OpenedLink({ token, onHome }) {
-  const { enter, error } = useEntry(verifyLink);
+  const { enter, error } = useEntry();
   const user = useUser();
   const tried = useRef(null);
   useEffect(() => {

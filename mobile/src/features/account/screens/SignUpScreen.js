@@ -19,6 +19,7 @@ import { PickerField } from '../../../components/Picker';
 import { ReadPage } from '../../../components/ReadPage';
 import { Page, Screen } from '../../../components/Screen';
 import { Fault, Note } from '../../../components/Text';
+import { useUser } from '../../../user/useUser';
 import { toDay } from '../../../utils/dates';
 import { optionsFrom } from '../../../utils/options';
 import { byRule, useCheckedForm } from '../../../utils/useCheckedForm';
@@ -40,13 +41,14 @@ const RULES = {
 };
 
 export function SignUpScreen() {
+  const user = useUser();
   const read = useList(listClubs, undefined, { whole: true });
   const { send, busy, done, error, reset } = useWrite(signUp);
   const form = useCheckedForm(RULES, {
     fullName: '',
-    email: '',
+    email: user?.email ?? '',
     birthDate: '',
-    clubId: '',
+    clubId: user?.clubId ?? '',
     role: 'player',
   });
   const { isDirty } = form.formState;
@@ -72,6 +74,13 @@ export function SignUpScreen() {
       <ReadPage read={read}>
         {clubs => (
           <>
+            {user && (
+              <Note>
+                {t(
+                  'People who share an address, such as a parent and children, share its sign-in.',
+                )}
+              </Note>
+            )}
             <FormField
               form={form}
               name="fullName"

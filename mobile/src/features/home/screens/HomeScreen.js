@@ -13,12 +13,14 @@ import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { Note } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
+import { selectIsFamily } from '../../../state/signInSlice';
 import { THUMB } from '../../../theme';
 import { readAccount, readFederation } from '../../../user/endpoints';
 import { useIsMember, useUser } from '../../../user/useUser';
 import { toDay } from '../../../utils/dates';
 import { useNarrow } from '../../../utils/useNarrow';
 import { AccountBanners } from '../../account/components/AccountBanners';
+import { SwitcherKey } from '../../account/components/Switcher';
 import { listMatches } from '../../matches/endpoints';
 import { useLiveMatches } from '../../matches/useLiveMatches';
 import { NewsCard } from '../../news/components/NewsCard';
@@ -35,7 +37,7 @@ const FIRST_MATCHES = 3;
 
 function HeaderKeys({ user, navigation }) {
   const { unread } = useSelector(state => selectNotices(state, user?.id));
-  const narrow = useNarrow();
+  const [narrow, family] = [useNarrow(), useSelector(selectIsFamily)];
   if (!user) return null;
   return (
     <>
@@ -45,7 +47,8 @@ function HeaderKeys({ user, navigation }) {
         label={unread ? t('Notifications, some new') : t('Notifications')}
         onPress={() => navigation.navigate('Notifications')}
       />
-      {!narrow && (
+      <SwitcherKey />
+      {!narrow && !family && (
         <Touch
           label={t('{{initials}}, your profile', { initials: initialsOf(user.fullName) })}
           onPress={() => navigation.navigate('Profile')}

@@ -1,10 +1,18 @@
 import { OFFICIAL_ROLES, holdsRole } from '@pelota/rules/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { createContext, useContext, useEffect, useMemo, useReducer, useState } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useLayoutEffect,
+  useMemo,
+  useReducer,
+  useState,
+} from 'react';
 import { useSelector, useStore } from 'react-redux';
 import { callServer } from '../../../api/http';
 import { selectAwake, selectInFront } from '../../../state/deviceSlice';
-import { useUser } from '../../../user/useUser';
+import { selectFrontId, selectPeople } from '../../../state/signInSlice';
 import { syncChanged, selectPhase } from './draftsSlice';
 import { createDraftSync } from './draftSync';
 
@@ -12,33 +20,37 @@ const SYNC_MS = 10 * 60000;
 
 const DraftSyncContext = createContext(null);
 
-/** The `draftSync` (see draftSync.js), null until it is ready; `reopen()` loads it again, in this tab. */
+/**
+ * The `draftSync` (see draftSync.js) of the person in front, null until it is ready, and everyone's
+ * `draftSyncs` by id. `reopen()` loads them again, in this tab.
+ */
 export const useDraftSync = () => useContext(DraftSyncContext);
 
 export const mayOfficiate = user => holdsRole(user, OFFICIAL_ROLES);
 
-export function DraftSyncProvider({ children }) {
+/** Keeps one official's drafts in step, whether they are in front or at the back. */
+function OfficialsSync({ userId, openings, reopen, setDraftSyncs }) {
   const store = useStore();
-  const user = useUser();
-  const officialId = mayOfficiate(user) ? user.id : null;
   const [opened, setOpened] = useState(null);
-  const [openings, reopen] = useReducer(count => count + 1, 0);
-
   useEffect(() => {
-    if (!officialId) return undefined;
-    store.dispatch(syncChanged({ phase: 'loading' }));
-    const next = createDraftSync({ store, storage: AsyncStorage, callServer });
+    store.dispatch(syncChanged({ userId, phase: 'loading' }));
+    const next = createDraftSync({ store, userId, storage: AsyncStorage, callServer });
     setOpened(next);
     next.load();
     return next.close;
-  }, [store, officialId, openings]);
+  }, [store, userId, openings]);
 
   const inFront = useSelector(selectInFront);
   useEffect(() => {
-    if (inFront && selectPhase(store.getState()) === 'elsewhere') reopen();
-  }, [inFront, store]);
+    if (inFront && selectPhase(store.getState(), userId) === 'elsewhere') reopen();
+  }, [inFront, store, userId, reopen]);
 
-  const draftSync = useSelector(selectPhase) === 'ready' && officialId ? opened : null;
+  const draftSync = useSelector(state => selectPhase(state, userId)) === 'ready' ? opened : null;
+  useLayoutEffect(() => {
+    setDraftSyncs(all => ({ ...all, [userId]: draftSync }));
+    return () => setDraftSyncs(all => ({ ...all, [userId]: null }));
+  }, [setDraftSyncs, userId, draftSync]);
+
   // Android runs no timer in the background, so a save that waited would wait for the unlocking.
   useEffect(() => {
     if (!inFront) draftSync?.sendAll();
@@ -51,9 +63,22 @@ export function DraftSyncProvider({ children }) {
     const timer = setInterval(draftSync.sync, SYNC_MS);
     return () => clearInterval(timer);
   }, [draftSync, awake]);
+  return null;
+}
+
+export function DraftSyncProvider({ children }) {
+  const officials = useSelector(selectPeople).filter(({ user }) => mayOfficiate(user));
+  const [draftSyncs, setDraftSyncs] = useState({});
+  const [openings, reopen] = useReducer(count => count + 1, 0);
+  const draftSync = draftSyncs[useSelector(selectFrontId)] ?? null;
 
   return (
-    <DraftSyncContext value={useMemo(() => ({ draftSync, reopen }), [draftSync])}>
+    <DraftSyncContext
+      value={useMemo(() => ({ draftSync, draftSyncs, reopen }), [draftSync, draftSyncs])}
+    >
+      {officials.map(({ user: { id } }) => (
+        <OfficialsSync key={id} userId={id} {...{ openings, reopen, setDraftSyncs }} />
+      ))}
       {children}
     </DraftSyncContext>
   );

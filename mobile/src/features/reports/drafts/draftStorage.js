@@ -67,6 +67,7 @@ export function openDraftStorage(storage, userId, mayWrite) {
 
   return {
     async read() {
+      await queue;
       const entries = {};
       for (const key of (await storage.getAllKeys()).filter(each => each.startsWith(prefix))) {
         const [matchId, ending] = key.slice(prefix.length).split('/');

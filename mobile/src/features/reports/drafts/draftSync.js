@@ -3,7 +3,7 @@ import { sameContent } from '@pelota/rules/reportContent';
 import { OFFLINE } from '../../../api/http';
 import { claimDrafts } from '../../../services/draftLock';
 import { selectOnline } from '../../../state/deviceSlice';
-import { selectUser } from '../../../state/signInSlice';
+import { selectPerson } from '../../../state/signInSlice';
 import { createBundleFetcher } from './bundleFetcher';
 import { draftFrom, isAnswer, isUnsent, reconcile } from './draft';
 import { entryChanged, selectEntries, selectUnstored, syncChanged } from './draftsSlice';
@@ -18,24 +18,26 @@ const NOT_AS_SHOWN = messages({
  * Where one user's reports are worked on. It keeps the store's drafts, the device and the server in
  * step, and does nothing more once it is closed or its user has signed out.
  */
-export function createDraftSync({ store, storage, callServer }) {
+export function createDraftSync({ store, userId, storage, callServer }) {
   const { dispatch, getState } = store;
-  const userId = selectUser(getState()).id;
   let closed = false;
-  const lock = claimDrafts(() => dispatch(syncChanged({ phase: 'elsewhere' })));
-  const isOpen = () => !closed && lock.isHeld() && selectUser(getState())?.id === userId;
+  const changeSync = changes => dispatch(syncChanged({ userId, ...changes }));
+  const lock = claimDrafts(() => changeSync({ phase: 'elsewhere' }));
+  const isSignedIn = () => Boolean(selectPerson(getState(), userId));
+  const isOpen = () => !closed && lock.isHeld() && isSignedIn();
   const draftStorage = openDraftStorage(storage, userId, lock.isHeld);
 
-  const entries = () => (isOpen() ? selectEntries(getState()) : {});
+  const entries = () => (isOpen() ? selectEntries(getState(), userId) : {});
   const entryOf = matchId => entries()[matchId];
-  const request = async options => (isOpen() ? callServer(store, options) : { error: OFFLINE });
+  const request = async options =>
+    isOpen() ? callServer(store, { ...options, as: userId }) : { error: OFFLINE };
 
   async function put(matchId, entry) {
     const before = entryOf(matchId);
     if (!isOpen() || (before?.bundle === entry?.bundle && before?.draft === entry?.draft)) return;
-    dispatch(entryChanged({ matchId, entry }));
+    dispatch(entryChanged({ userId, matchId, entry }));
     const unstored = !(await draftStorage.write(matchId, before, entry));
-    if (isOpen() && unstored !== selectUnstored(getState())) dispatch(syncChanged({ unstored }));
+    if (isOpen() && unstored !== selectUnstored(getState(), userId)) changeSync({ unstored });
   }
 
   const uploader = createUploader({
@@ -83,9 +85,15 @@ export function createDraftSync({ store, storage, callServer }) {
     if (!isOpen()) return;
     const whole = Object.entries(stored ?? {}).filter(([, entry]) => entry.draft);
     for (const [, { draft }] of whole) draft.signing &&= 'unanswered';
-    dispatch(
-      syncChanged({ phase: stored ? 'ready' : 'unreadable', entries: Object.fromEntries(whole) }),
-    );
+    changeSync({ phase: stored ? 'ready' : 'unreadable', entries: Object.fromEntries(whole) });
+  }
+
+  /** Leaves on the phone, of a user who has gone, only what the server lacks. */
+  async function forgetSent() {
+    const stored = await draftStorage.read().catch(() => ({}));
+    for (const [matchId, entry] of Object.entries(stored))
+      if (!isSignedIn() && !(entry.draft && isUnsent(entry.draft)))
+        draftStorage.write(matchId, entry, undefined);
   }
 
   const bundles = createBundleFetcher({ entries, entryOf, put, request, uploader });
@@ -106,15 +114,11 @@ export function createDraftSync({ store, storage, callServer }) {
       await change(matchId, draft => draftFrom(draft.report));
       await bundles.fetchOne(matchId);
     },
-    /** Leaves on the phone only what the server lacks. */
-    forgetSent() {
-      const sent = Object.keys(entries()).filter(matchId => !isUnsent(entryOf(matchId).draft));
-      return Promise.all(sent.map(matchId => put(matchId, undefined)));
-    },
     close() {
       closed = true;
       uploader.stop();
       lock.release();
+      if (!isSignedIn()) forgetSent();
     },
   };
 }

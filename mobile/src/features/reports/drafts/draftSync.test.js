@@ -59,7 +59,7 @@ class Official {
     };
     this.store = configureStore({
       reducer,
-      preloadedState: { signIn: { token, user } },
+      preloadedState: { signIn: { people: [{ token, user }], frontId: user.id } },
       middleware: () => [],
     });
     this.store.subscribe(() => (this.sawConflict ||= this.draft?.problem?.kind === 'conflict'));
@@ -70,6 +70,7 @@ class Official {
     };
     this.draftSync = createDraftSync({
       store: this.store,
+      userId: user.id,
       storage,
       callServer: (store, request) => callServer(store, request, this.transmit),
     });

@@ -48,10 +48,15 @@ export function summaryOf(entry) {
 
 export const isOnlyHere = ({ name }) => name === 'unsent' || name === 'attention';
 
-const selectSummaries = state =>
-  Object.values(selectEntries(state))
+const selectSummaries = (state, userId) =>
+  Object.values(selectEntries(state, userId))
     .filter(entry => entry.bundle)
     .map(summaryOf);
+
+/** How many of a person's reports the server lacks. */
+export const selectUnsentCount = (state, userId) =>
+  selectSummaries(state, userId).filter(isOnlyHere).length;
+
 const sameSummaries = (a, b) =>
   a.length === b.length &&
   a.every(({ match, name }, index) => match === b[index].match && name === b[index].name);
