@@ -43,6 +43,9 @@ function PersonRow({ person: { user, taskCount }, onChosen }) {
         <View style={styles.details}>
           <Note style={layout.shrink}>{about.filter(Boolean).join(' · ')}</Note>
           {taskCount > 0 && <Badge title={tasksLine(taskCount)} />}
+          {unread && !inFront && (
+            <Badge tone="muted" icon="bell-badge" title={t('Notifications')} />
+          )}
           {unsent > 0 && (
             <Badge
               tone="caution"
@@ -51,11 +54,6 @@ function PersonRow({ person: { user, taskCount }, onChosen }) {
           )}
         </View>
       </View>
-      {unread && !inFront && (
-        <View role="img" aria-label={t('Notifications, some new')}>
-          <Icon name="bell-badge" tone="brand" />
-        </View>
-      )}
       {inFront && <Icon name="check" tone="brand" />}
     </Touch>
   );
