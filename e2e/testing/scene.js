@@ -25,8 +25,8 @@ export async function followLink(phone, link) {
 }
 
 /** The stand-in with its fixed records, and `phoneOf(user)`: a new phone, signed in by mailed link or a guest's. */
-export async function openScene(t) {
-  const f = await openLeague(t, { port: await freePort() });
+export async function openScene(t, env) {
+  const f = await openLeague(t, { port: await freePort(), env });
   const openPhone = await phoneShop(t, f.url);
 
   async function phoneOf(user, options, greeting = user ? /^Hello/ : 'Welcome') {

@@ -78,6 +78,21 @@ async function delegate(guide) {
   await visit('application', starting('Pending validation'), 'Apply');
 }
 
+async function family(guide) {
+  const { visit, tap } = guide;
+  await enterAs(guide, 'Family');
+  await visit('switcher', starting('Switch person'));
+  await visit('home-family', /^Maddi/);
+  await visit('profile-family', 'Profile');
+  await visit('payments-family', 'My Payments');
+  await visit('sign-up-family', 'Back', 'Sign up a family member');
+  await visit('erase-family', 'Back', 'Erase the account of {{fullName}}');
+  await tap('Yes, erase it');
+  await guide.sees('The account of {{fullName}} is erased');
+  await visit('erased-family');
+  await visit('home-after-erasing', 'OK');
+}
+
 async function referee(guide) {
   const { phone, said, visit, tap, sees } = guide;
   await enterAs(guide, 'Referee');
@@ -136,5 +151,5 @@ export async function tour(phone, look, language = 'en') {
       await look(name);
     },
   };
-  for (const part of [guest, player, delegate, referee]) await part(guide);
+  for (const part of [guest, player, delegate, family, referee]) await part(guide);
 }
