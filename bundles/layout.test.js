@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { presetFormat } from '@pelota/rules/formats';
+import { presetFormat } from '@pelota/rules/match/formats';
 import { speaker } from '../e2e/testing/words.js';
 import { HOME_WIN, competitionOf } from '../server/testing/checks.js';
 import { SCREENS } from './device/device.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { presetFormat } from '@pelota/rules/formats';
+import { presetFormat } from '@pelota/rules/match/formats';
 import { competitionOf } from '../server/testing/checks.js';
 import { openScene, signReport } from './testing/scene.js';
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { stageTitle } from './competition/stageText.js';
 import { bestLanguage, inLanguage, ordinal, spellDate, tn } from './language.js';
-import { matchTitle } from './matches.js';
-import { showEuros } from './money.js';
-import { stageTitle } from './stageText.js';
+import { matchTitle } from './match/matches.js';
+import { showEuros } from './people/money.js';
 
 import './languages/all.js';
 

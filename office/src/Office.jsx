@@ -1,5 +1,5 @@
-import { isStaff } from '@pelota/rules/accounts';
 import { marked, t } from '@pelota/rules/language';
+import { isStaff } from '@pelota/rules/people/accounts';
 import { useDispatch, useSelector } from 'react-redux';
 import { NavLink, Route, Routes, useMatch } from 'react-router';
 import { useRead, useSend } from './api.js';

@@ -1,10 +1,10 @@
 // What a Table takes as `csv`: the file's `name`, and `columns` that map a heading to a field's name
 // or to a function of `(row, clock)`. Values are numbers or plain text, and days are YYYY-MM-DD.
+import { groupTitle, roundTitle } from '@pelota/rules/competition/stageText';
 import { headed } from '@pelota/rules/language';
-import { shownStatus } from '@pelota/rules/licenses';
-import { scoreLine, sideOf } from '@pelota/rules/matches';
-import { groupTitle, roundTitle } from '@pelota/rules/stageText';
-import { LICENSE_STATUS_TITLES, ROLE_TITLES, categoryTitle } from '@pelota/rules/terms';
+import { scoreLine, sideOf } from '@pelota/rules/match/matches';
+import { shownStatus } from '@pelota/rules/people/licenses';
+import { LICENSE_STATUS_TITLES, ROLE_TITLES, categoryTitle } from '@pelota/rules/text/terms';
 import {
   INVOICE_STATUS_TITLES,
   MATCH_STATUS_TITLES,

@@ -1,6 +1,6 @@
 // The words for values that several of the office's pages and files show.
 import { messages } from '@pelota/rules/language';
-import { ROLE_TITLES } from '@pelota/rules/terms';
+import { ROLE_TITLES } from '@pelota/rules/text/terms';
 
 export const VALIDATION_TITLES = messages({
   pending: 'Pending|member',

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { addPoint } from '../scoring.js';
+import { addPoint } from '../match/scoring.js';
 
 /** Checks a property on the same cases every time. */
 export const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 2027, numRuns: 200 });

@@ -1,4 +1,4 @@
-import { plannedRounds } from '../stages.js';
+import { plannedRounds } from '../competition/stages.js';
 
 /** The matches of some stages, as a competition's facts have them, all at one time. */
 export const plannedMatches = stages =>

@@ -1,5 +1,5 @@
-import { EMAIL_PATTERN, isStaff } from '@pelota/rules/accounts';
 import { LIMITS } from '@pelota/rules/limits';
+import { EMAIL_PATTERN, isStaff } from '@pelota/rules/people/accounts';
 import { openDatabase } from '../db/open.js';
 import { peopleAt } from '../features/people/accounts/addresses.js';
 import { holdRegister, insertUser } from '../features/people/accounts/users.js';

@@ -1,4 +1,4 @@
-import { isStaff } from '@pelota/rules/accounts';
+import { isStaff } from '@pelota/rules/people/accounts';
 import { openDatabase } from '../db/open.js';
 import { peopleAt } from '../features/people/accounts/addresses.js';
 import { updateUser } from '../features/people/accounts/users.js';

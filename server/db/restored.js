@@ -1,5 +1,5 @@
 // A backup knows nothing of what came after it: who lost their access or was erased, and which numbers were given.
-import { ERASED_NAME } from '@pelota/rules/accounts';
+import { ERASED_NAME } from '@pelota/rules/people/accounts';
 import { inBatches } from './rows.js';
 import { withFile } from './sqliteFiles.js';
 

@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { fold } from '@pelota/rules/text';
+import { fold } from '@pelota/rules/text/names';
 import { sql } from 'kysely';
 
 export const PAGE_SIZE = 100;

@@ -1,4 +1,4 @@
-import { MEMBER_ROLES, holdsRole } from '@pelota/rules/accounts';
+import { MEMBER_ROLES, holdsRole } from '@pelota/rules/people/accounts';
 import { noAccess, signInNeeded } from './errors.js';
 
 // A route's `access` is one of these, or any other list of roles. Roles need a validated account.

@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
-import { showEuros } from '@pelota/rules/money';
-import { capitalise } from '@pelota/rules/text';
+import { showEuros } from '@pelota/rules/people/money';
+import { capitalise } from '@pelota/rules/text/names';
 import { Refusal, conflict, invalid, notFound } from './errors.js';
 
 const MOST_FIELDS = 20;

@@ -1,5 +1,5 @@
-import { EMAIL_PATTERN } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
+import { EMAIL_PATTERN } from '@pelota/rules/people/accounts';
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
 import { invalid } from './errors.js';

@@ -1,7 +1,7 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { inLanguage, t } from '@pelota/rules/language';
-import { storedSignature } from '@pelota/rules/signature';
+import { storedSignature } from '@pelota/rules/report/signature';
 import { breakable } from './breakable.js';
 
 // The app's own typeface lacks letters that members' names may have, such as Cyrillic ones.

@@ -6,7 +6,7 @@ import {
   isRealSignature,
   parsePath,
   signatureSvg,
-} from '@pelota/rules/signature';
+} from '@pelota/rules/report/signature';
 import { XMLParser } from 'fast-xml-parser';
 import { invalid } from '../http/errors.js';
 import * as s from '../http/schema.js';

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { qualifierSlots } from '@pelota/rules/plans';
+import { qualifierSlots } from '@pelota/rules/competition/plans';
 import { competitionOf } from './checks.js';
 import { openFederation } from './standIn.js';
 

@@ -1,4 +1,4 @@
-import { LIVE_MINUTES } from '@pelota/rules/live';
+import { LIVE_MINUTES } from '@pelota/rules/match/live';
 import { useNavigation } from '@react-navigation/native';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { isToday } from 'date-fns/isToday';

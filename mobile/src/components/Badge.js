@@ -1,5 +1,5 @@
 import { messages } from '@pelota/rules/language';
-import { LICENSE_STATUS_TITLES } from '@pelota/rules/terms';
+import { LICENSE_STATUS_TITLES } from '@pelota/rules/text/terms';
 import { StyleSheet, View } from 'react-native';
 import { corner, gap, layout, tint } from '../theme';
 import { Icon } from './Icon';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { fold, hasWords } from '@pelota/rules/text';
+import { fold, hasWords } from '@pelota/rules/text/names';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { gap, layout, palette } from '../theme';

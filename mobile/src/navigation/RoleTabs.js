@@ -1,4 +1,4 @@
-import { holdsRole } from '@pelota/rules/accounts';
+import { holdsRole } from '@pelota/rules/people/accounts';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useFreshUser } from '../user/useUser';
 import { BottomBar } from './BottomBar';

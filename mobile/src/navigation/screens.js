@@ -1,5 +1,5 @@
-import { TEAM_ROLES } from '@pelota/rules/accounts';
 import { marked } from '@pelota/rules/language';
+import { TEAM_ROLES } from '@pelota/rules/people/accounts';
 import { ProfileScreen } from '../features/account/screens/ProfileScreen';
 import { SignInScreen } from '../features/account/screens/SignInScreen';
 import { SignUpScreen } from '../features/account/screens/SignUpScreen';

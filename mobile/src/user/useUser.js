@@ -1,4 +1,4 @@
-import { MEMBER_ROLES, TEAM_ROLES, holdsRole } from '@pelota/rules/accounts';
+import { MEMBER_ROLES, TEAM_ROLES, holdsRole } from '@pelota/rules/people/accounts';
 import { useSelector } from 'react-redux';
 import { useList } from '../api/hooks';
 import { selectUser } from '../state/signInSlice';

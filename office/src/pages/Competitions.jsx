@@ -1,8 +1,8 @@
-import { PRESETS, USUAL_CATEGORIES } from '@pelota/rules/formats';
+import { DEFAULT_TABLE } from '@pelota/rules/competition/tableRules';
 import { headed, t } from '@pelota/rules/language';
-import { DEFAULT_RANKING } from '@pelota/rules/seasonRanking';
-import { DEFAULT_TABLE } from '@pelota/rules/tableRules';
-import { KIND_TITLES, categoryTitle, disciplineTitle } from '@pelota/rules/terms';
+import { PRESETS, USUAL_CATEGORIES } from '@pelota/rules/match/formats';
+import { DEFAULT_RANKING } from '@pelota/rules/ranking/seasonRanking';
+import { KIND_TITLES, categoryTitle, disciplineTitle } from '@pelota/rules/text/terms';
 import { Link, useNavigate } from 'react-router';
 import { Select } from '../parts/fields.jsx';
 import { Action } from '../parts/Form.jsx';

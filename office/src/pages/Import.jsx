@@ -1,8 +1,8 @@
-import { MEMBER_ROLES } from '@pelota/rules/accounts';
 import { headed, messages, t, tn } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { WORKBOOK_TYPE } from '@pelota/rules/memberFiles';
-import { categoryTitle } from '@pelota/rules/terms';
+import { MEMBER_ROLES } from '@pelota/rules/people/accounts';
+import { WORKBOOK_TYPE } from '@pelota/rules/people/memberFiles';
+import { categoryTitle } from '@pelota/rules/text/terms';
 import { useState } from 'react';
 import { Download } from '../parts/Download.jsx';
 import { FileChoice, Select, SelectFrom } from '../parts/fields.jsx';

@@ -1,5 +1,5 @@
 import { headed, t } from '@pelota/rules/language';
-import { showEuros } from '@pelota/rules/money';
+import { showEuros } from '@pelota/rules/people/money';
 import { INVOICES_CSV } from '../downloads.js';
 import { Euros, Input } from '../parts/fields.jsx';
 import { Action } from '../parts/Form.jsx';

@@ -1,7 +1,7 @@
 import { headed, t } from '@pelota/rules/language';
-import { LICENSE_STATUSES, LICENSE_TYPES, shownStatus } from '@pelota/rules/licenses';
-import { showEuros } from '@pelota/rules/money';
-import { LICENSE_STATUS_TITLES, ROLE_TITLES, categoryTitle } from '@pelota/rules/terms';
+import { LICENSE_STATUSES, LICENSE_TYPES, shownStatus } from '@pelota/rules/people/licenses';
+import { showEuros } from '@pelota/rules/people/money';
+import { LICENSE_STATUS_TITLES, ROLE_TITLES, categoryTitle } from '@pelota/rules/text/terms';
 import { useWatch } from 'react-hook-form';
 import { LICENSES_CSV } from '../downloads.js';
 import { Download } from '../parts/Download.jsx';

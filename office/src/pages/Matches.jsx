@@ -1,5 +1,5 @@
 import { headed, spellDate, t } from '@pelota/rules/language';
-import { matchTitle, scoreLine } from '@pelota/rules/matches';
+import { matchTitle, scoreLine } from '@pelota/rules/match/matches';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { isMatch } from 'date-fns/isMatch';

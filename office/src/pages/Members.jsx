@@ -1,5 +1,5 @@
-import { ERASING_TERMS, MEMBER_ROLES } from '@pelota/rules/accounts';
 import { headed, t, tn } from '@pelota/rules/language';
+import { ERASING_TERMS, MEMBER_ROLES } from '@pelota/rules/people/accounts';
 import { MEMBERS_CSV } from '../downloads.js';
 import { Checks, Day, Input, SelectFrom } from '../parts/fields.jsx';
 import { Action, Edit } from '../parts/Form.jsx';

@@ -1,5 +1,5 @@
 import { headed, messages, t } from '@pelota/rules/language';
-import { showEuros } from '@pelota/rules/money';
+import { showEuros } from '@pelota/rules/people/money';
 import { useWatch } from 'react-hook-form';
 import { Euros, Select, SelectFrom } from '../parts/fields.jsx';
 import { Action, Delete } from '../parts/Form.jsx';

@@ -1,9 +1,9 @@
+import { RULING_TITLES } from '@pelota/rules/competition/rulings';
+import { roundTitle } from '@pelota/rules/competition/stageText';
 import { headed, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { OFFICIAL_TITLES, matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
-import { reportInWords, settingOf } from '@pelota/rules/reportText';
-import { RULING_TITLES } from '@pelota/rules/rulings';
-import { roundTitle } from '@pelota/rules/stageText';
+import { OFFICIAL_TITLES, matchTitle, outcomeLine, scoreLine } from '@pelota/rules/match/matches';
+import { reportInWords, settingOf } from '@pelota/rules/report/reportText';
 import { Link, useParams } from 'react-router';
 import { useRead } from '../api.js';
 import { Download } from '../parts/Download.jsx';

@@ -1,5 +1,5 @@
 import { headed, messages, t } from '@pelota/rules/language';
-import { showEuros } from '@pelota/rules/money';
+import { showEuros } from '@pelota/rules/people/money';
 import { useList } from '../api.js';
 import { Action } from '../parts/Form.jsx';
 import { Part } from '../parts/Part.jsx';
@@ -7,8 +7,8 @@ import { Rows } from '../parts/Table.jsx';
 import { ClashTable, MatchTable, ReviewTable } from './competition/MatchTable.jsx';
 import { HeldUp } from './competition/stages/HeldUp.jsx';
 import { LicenseTable } from './Licenses.jsx';
-import { LeftShort, ToReword } from './members/AfterErasure.jsx';
 import { MemberTable } from './Members.jsx';
+import { LeftShort, ToReword } from './members/AfterErasure.jsx';
 
 const REFUND_REASONS = messages({
   paid_twice: 'The invoice was already paid.',

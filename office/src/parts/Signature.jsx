@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { storedSignature } from '@pelota/rules/signature';
+import { storedSignature } from '@pelota/rules/report/signature';
 
 export function Signature({ svg, height }) {
   if (!svg) return null;

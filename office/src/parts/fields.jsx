@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { parseEuros, showEuros } from '@pelota/rules/money';
+import { parseEuros, showEuros } from '@pelota/rules/people/money';
 import { useId, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useList } from '../api.js';

@@ -1,5 +1,5 @@
-import { stageTitle } from '@pelota/rules/stageText';
-import { ROLE_TITLES } from '@pelota/rules/terms';
+import { stageTitle } from '@pelota/rules/competition/stageText';
+import { ROLE_TITLES } from '@pelota/rules/text/terms';
 
 /** Options are `[value, title]`. */
 export const namedOptions = rows => rows.map(({ id, name }) => [id, name]);

@@ -1,6 +1,6 @@
 import { runScript } from '../migrate.js';
 
-// Stored matches get no `turns`, so their times count as set by a person: see rules/calendar.js.
+// Stored matches get no `turns`, so their times count as set by a person: see rules/competition/calendar.js.
 export const up = db =>
   runScript(
     db,

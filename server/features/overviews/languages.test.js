@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MEMBER_ROLES } from '@pelota/rules/accounts';
 import { LANGUAGES, addCatalogue, inLanguage, t as word } from '@pelota/rules/language';
-import { ROLE_TITLES } from '@pelota/rules/terms';
+import { MEMBER_ROLES } from '@pelota/rules/people/accounts';
+import { ROLE_TITLES } from '@pelota/rules/text/terms';
 import { HOME_WIN, column, openLeague, readPdf } from '../../testing/checks.js';
 import { openFederation } from '../../testing/standIn.js';
 import { startLinkMailer } from '../people/accounts/linkMailer.js';

@@ -1,8 +1,8 @@
-import { SIDES } from '@pelota/rules/formats';
+import { rulingMark } from '@pelota/rules/competition/rulings';
+import { roundTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { ENDING_MARKS, sideOf, teamIdsOf } from '@pelota/rules/matches';
-import { rulingMark } from '@pelota/rules/rulings';
-import { roundTitle } from '@pelota/rules/stageText';
+import { SIDES } from '@pelota/rules/match/formats';
+import { ENDING_MARKS, sideOf, teamIdsOf } from '@pelota/rules/match/matches';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useLiveScore } from '../../api/live';

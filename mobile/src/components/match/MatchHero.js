@@ -1,7 +1,7 @@
-import { SIDES } from '@pelota/rules/formats';
+import { roundTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { scoreLine, sideOf } from '@pelota/rules/matches';
-import { roundTitle } from '@pelota/rules/stageText';
+import { SIDES } from '@pelota/rules/match/formats';
+import { scoreLine, sideOf } from '@pelota/rules/match/matches';
 import { StyleSheet, View } from 'react-native';
 import { useLiveScore } from '../../api/live';
 import { corner, gap } from '../../theme';

@@ -1,6 +1,6 @@
+import { RULING_TITLES } from '@pelota/rules/competition/rulings';
 import { t } from '@pelota/rules/language';
-import { scoreLine, sideOf } from '@pelota/rules/matches';
-import { RULING_TITLES } from '@pelota/rules/rulings';
+import { scoreLine, sideOf } from '@pelota/rules/match/matches';
 import { Callout } from '../RowCard';
 import { Text } from '../Text';
 

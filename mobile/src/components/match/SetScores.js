@@ -1,4 +1,4 @@
-import { otherSide } from '@pelota/rules/formats';
+import { otherSide } from '@pelota/rules/match/formats';
 import { StyleSheet, View } from 'react-native';
 import { textScale } from '../../services/textSize';
 import { corner, tint } from '../../theme';

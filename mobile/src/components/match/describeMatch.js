@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
-import { QUIET_MINUTES } from '@pelota/rules/live';
-import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
+import { QUIET_MINUTES } from '@pelota/rules/match/live';
+import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/match/matches';
 import { showTime } from '../../utils/dates';
 
 /** The `title`, `tone` and `icon` that mark a score from `useLiveScore`. */

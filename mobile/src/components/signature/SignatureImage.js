@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { storedSignature } from '@pelota/rules/signature';
+import { storedSignature } from '@pelota/rules/report/signature';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { corner, palette } from '../../theme';

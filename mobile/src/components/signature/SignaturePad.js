@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { strokePath } from '@pelota/rules/signature';
+import { strokePath } from '@pelota/rules/report/signature';
 import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ownTouches } from '../../services/ownTouches';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { NOT_A_SIGNATURE, isRealSignature, signatureSvg } from '@pelota/rules/signature';
+import { NOT_A_SIGNATURE, isRealSignature, signatureSvg } from '@pelota/rules/report/signature';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { layout } from '../../theme';

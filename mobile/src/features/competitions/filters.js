@@ -1,4 +1,4 @@
-import { fold } from '@pelota/rules/text';
+import { fold } from '@pelota/rules/text/names';
 import { describeCompetition } from './kinds';
 
 export const valuesOf = (competitions, field) =>

@@ -1,5 +1,5 @@
 import { marked } from '@pelota/rules/language';
-import { scopeTitle } from '@pelota/rules/seasonRanking';
+import { scopeTitle } from '@pelota/rules/ranking/seasonRanking';
 
 export const KINDS = {
   league: { title: marked('Leagues'), icon: 'trophy' },

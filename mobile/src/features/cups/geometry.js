@@ -1,5 +1,5 @@
 // Where a bracket's cards and lines go. Only matches get a card, so a bye takes no room at all.
-import { SIDES } from '@pelota/rules/formats';
+import { SIDES } from '@pelota/rules/match/formats';
 
 export const MARGIN = 12;
 export const CARD_HEAD = 20;

@@ -1,6 +1,6 @@
-import { BYE, UNDECIDED, buildBracket, isMatch } from '@pelota/rules/bracket';
-import { paddedSlots, seededSlots } from '@pelota/rules/draw';
-import { roundKeys, roundName } from '@pelota/rules/stageText';
+import { BYE, UNDECIDED, buildBracket, isMatch } from '@pelota/rules/competition/bracket';
+import { paddedSlots, seededSlots } from '@pelota/rules/competition/draw';
+import { roundKeys, roundName } from '@pelota/rules/competition/stageText';
 import fc from 'fast-check';
 import { nameLines } from '../../utils/nameLines';
 import { columnCount, layOut, matchesOf, roomIn } from './geometry';

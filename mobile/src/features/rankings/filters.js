@@ -1,4 +1,4 @@
-import { completeRanking, isRanked } from '@pelota/rules/seasonRanking';
+import { completeRanking, isRanked } from '@pelota/rules/ranking/seasonRanking';
 
 const counts = ({ ranking }) => isRanked(completeRanking(ranking));
 

@@ -1,5 +1,5 @@
-import { scopeKey } from '@pelota/rules/seasonRanking';
-import { fold, hasWords } from '@pelota/rules/text';
+import { scopeKey } from '@pelota/rules/ranking/seasonRanking';
+import { fold, hasWords } from '@pelota/rules/text/names';
 import { useList } from '../../api/hooks';
 import { listPlaces, listRanking } from './endpoints';
 

@@ -1,4 +1,4 @@
-import { MARK_LABELS, markReasons } from '@pelota/rules/eligibility';
+import { MARK_LABELS, markReasons } from '@pelota/rules/report/eligibility';
 
 /** The players that this phone knows for a report: the bundle's, and stand-ins found by searching. */
 export const playersOf = ({ bundle, draft }) => [

@@ -1,5 +1,5 @@
-import { prospectOf, seatsFrom } from '@pelota/rules/onward';
-import { runsBy } from '@pelota/rules/tiebreaks';
+import { prospectOf, seatsFrom } from '@pelota/rules/competition/qualifying';
+import { runsBy } from '@pelota/rules/competition/tiebreaks';
 import { useMemo } from 'react';
 import { useList } from '../../api/hooks';
 import { listStandings } from './endpoints';

@@ -1,7 +1,7 @@
-import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/calendar';
+import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/competition/calendar';
+import { isOpenLeague, plannedCount } from '@pelota/rules/competition/stages';
+import { shortRoundTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { isOpenLeague, plannedCount } from '@pelota/rules/stages';
-import { shortRoundTitle } from '@pelota/rules/stageText';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useParams } from 'react-router';
 import { useList } from '../../api.js';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { KIND_TITLES, categoryTitle, disciplineTitle } from '@pelota/rules/terms';
+import { KIND_TITLES, categoryTitle, disciplineTitle } from '@pelota/rules/text/terms';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useParams } from 'react-router';
 import { Input, Whole } from '../../parts/fields.jsx';

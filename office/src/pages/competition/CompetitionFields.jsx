@@ -1,12 +1,12 @@
-import { PRESETS, presetFormat } from '@pelota/rules/formats';
 import { t } from '@pelota/rules/language';
+import { PRESETS, presetFormat } from '@pelota/rules/match/formats';
 import {
   categoryTitle,
   disciplineNamed,
   disciplineTitle,
   positionNamed,
   positionTitle,
-} from '@pelota/rules/terms';
+} from '@pelota/rules/text/terms';
 import { useFormContext } from 'react-hook-form';
 import { useList } from '../../api.js';
 import { Input, Select, Whole } from '../../parts/fields.jsx';

@@ -1,6 +1,6 @@
 import { t, tn } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { scopeTitle } from '@pelota/rules/seasonRanking';
+import { scopeTitle } from '@pelota/rules/ranking/seasonRanking';
 import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useParams } from 'react-router';

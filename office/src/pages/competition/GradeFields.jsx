@@ -1,5 +1,5 @@
 import { t, tn } from '@pelota/rules/language';
-import { GRADES, isRanked } from '@pelota/rules/seasonRanking';
+import { GRADES, isRanked } from '@pelota/rules/ranking/seasonRanking';
 import { useFormContext } from 'react-hook-form';
 import { Input, Select, Whole } from '../../parts/fields.jsx';
 import { GENDER_TITLES } from '../../titles.js';

@@ -1,7 +1,7 @@
+import { rulingMark } from '@pelota/rules/competition/rulings';
+import { roundTitle } from '@pelota/rules/competition/stageText';
 import { headed, t } from '@pelota/rules/language';
-import { matchTitle, scoreLine, teamIdsOf } from '@pelota/rules/matches';
-import { rulingMark } from '@pelota/rules/rulings';
-import { roundTitle } from '@pelota/rules/stageText';
+import { matchTitle, scoreLine, teamIdsOf } from '@pelota/rules/match/matches';
 import { useWatch } from 'react-hook-form';
 import { Link } from 'react-router';
 import { Input, SelectFrom, Time } from '../../parts/fields.jsx';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/matches';
+import { matchTitle } from '@pelota/rules/match/matches';
 import { useList } from '../../api.js';
 import { Select } from '../../parts/fields.jsx';
 import { Action } from '../../parts/Form.jsx';

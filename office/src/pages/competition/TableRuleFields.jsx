@@ -1,8 +1,8 @@
+import { TABLE_PRESETS } from '@pelota/rules/competition/tableRules';
+import { tableNote, tiebreakWords } from '@pelota/rules/competition/tableText';
+import { TIEBREAKS } from '@pelota/rules/competition/tiebreaks';
 import { messages, t } from '@pelota/rules/language';
-import { TABLE_PRESETS } from '@pelota/rules/tableRules';
-import { tableNote, tiebreakWords } from '@pelota/rules/tableText';
-import { capitalise } from '@pelota/rules/text';
-import { TIEBREAKS } from '@pelota/rules/tiebreaks';
+import { capitalise } from '@pelota/rules/text/names';
 import { useController, useFormContext } from 'react-hook-form';
 import { Whole } from '../../parts/fields.jsx';
 

@@ -1,7 +1,7 @@
-import { TEAM_ROLES } from '@pelota/rules/accounts';
-import { entryChecker } from '@pelota/rules/entries';
-import { isSingles } from '@pelota/rules/formats';
+import { entryChecker } from '@pelota/rules/competition/entries';
 import { headed, t } from '@pelota/rules/language';
+import { isSingles } from '@pelota/rules/match/formats';
+import { TEAM_ROLES } from '@pelota/rules/people/accounts';
 import { useWatch } from 'react-hook-form';
 import { Input, SelectFrom } from '../../parts/fields.jsx';
 import { Action, Delete, Edit } from '../../parts/Form.jsx';

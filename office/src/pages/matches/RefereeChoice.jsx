@@ -1,6 +1,6 @@
-import { overlap } from '@pelota/rules/calendar';
+import { overlap } from '@pelota/rules/competition/calendar';
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/matches';
+import { matchTitle } from '@pelota/rules/match/matches';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { readAgain, useSend } from '../../api.js';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { datesLike, mayBeSamePerson } from '@pelota/rules/lookalikes';
+import { datesLike, mayBeSamePerson } from '@pelota/rules/people/lookalikes';
 import { useWatch } from 'react-hook-form';
 import { describeRecord } from './describeRecord.js';
 import { useMembers } from './useMembers.js';

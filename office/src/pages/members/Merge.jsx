@@ -1,6 +1,6 @@
-import { rolesAfterMerge } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
-import { ROLE_TITLES } from '@pelota/rules/terms';
+import { rolesAfterMerge } from '@pelota/rules/people/accounts';
+import { ROLE_TITLES } from '@pelota/rules/text/terms';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';

@@ -1,5 +1,5 @@
-import { EMAIL_PATTERN } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
+import { EMAIL_PATTERN } from '@pelota/rules/people/accounts';
 import { useWatch } from 'react-hook-form';
 import { useMembers } from './useMembers.js';
 

@@ -1,7 +1,7 @@
-import { PRESETS, USUAL_CATEGORIES } from '@pelota/rules/formats';
 import { LANGUAGES, inLanguage } from '@pelota/rules/language';
-import { categoryTitle } from '@pelota/rules/terms';
-import { fold } from '@pelota/rules/text';
+import { PRESETS, USUAL_CATEGORIES } from '@pelota/rules/match/formats';
+import { fold } from '@pelota/rules/text/names';
+import { categoryTitle } from '@pelota/rules/text/terms';
 import { refreshNameKeys } from '../../../db/nameKeys.js';
 
 const USUAL = {

@@ -3,9 +3,9 @@
 // A member is kept as `memberId` and a team's name as a
 // reference, and both are named as they stand when the log is read.
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/matches';
-import { showEuros } from '@pelota/rules/money';
-import { ROLE_TITLES } from '@pelota/rules/terms';
+import { matchTitle } from '@pelota/rules/match/matches';
+import { showEuros } from '@pelota/rules/people/money';
+import { ROLE_TITLES } from '@pelota/rules/text/terms';
 import { nameOfTeam, namesOfSides } from '../names/names.js';
 
 const ownColumns =

@@ -1,8 +1,8 @@
 // The one way to change a competition. No other file writes any of the tables in rows.js.
-import { takeTurns } from '@pelota/rules/calendar';
-import { deriveCompetition } from '@pelota/rules/derive/competition';
-import { teamsChanged } from '@pelota/rules/matches';
-import { compareText } from '@pelota/rules/text';
+import { takeTurns } from '@pelota/rules/competition/calendar';
+import { deriveCompetition } from '@pelota/rules/competition/derive/competition';
+import { teamsChanged } from '@pelota/rules/match/matches';
+import { compareText } from '@pelota/rules/text/names';
 import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
 import { newId } from '../../../db/rows.js';
 import { rowChanges } from '../../../db/rowSet.js';

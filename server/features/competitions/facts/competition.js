@@ -1,5 +1,5 @@
-import { completeStage } from '@pelota/rules/stages';
-import { completeTable } from '@pelota/rules/tableRules';
+import { completeStage } from '@pelota/rules/competition/stages';
+import { completeTable } from '@pelota/rules/competition/tableRules';
 import { holdRow, newId } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
 
@@ -26,7 +26,7 @@ export const getCompetition = async (db, id) =>
 export const lockCompetition = async (db, id) =>
   toCompetition(found(await holdRow(db, 'competitions', id), 'competition'));
 
-/** A stage as rules/stages.js describes it, with its `calendar` and the `lot` and `seedCount` of any draw. */
+/** A stage as rules/competition/stages.js describes it, with its `calendar` and the `lot` and `seedCount` of any draw. */
 export const toStage = ({ id, name, kind, plan }) =>
   completeStage({ ...JSON.parse(plan), id, name, kind });
 

@@ -1,7 +1,7 @@
 // What no change to a competition may bring about.
+import { roundTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/matches';
-import { roundTitle } from '@pelota/rules/stageText';
+import { matchTitle } from '@pelota/rules/match/matches';
 import { conflict } from '../../../http/errors.js';
 import { matchDescriber } from './match.js';
 

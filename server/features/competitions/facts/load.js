@@ -1,4 +1,4 @@
-import { whoPlayed } from '@pelota/rules/reportContent';
+import { whoPlayed } from '@pelota/rules/report/content';
 import { sql } from 'kysely';
 import { inBatches } from '../../../db/rows.js';
 import { survivorParser } from '../../people/accounts/survivors.js';

@@ -1,6 +1,6 @@
+import { roundName, stageTitle } from '@pelota/rules/competition/stageText';
 import { inEnglish } from '@pelota/rules/language';
-import { matchStatus } from '@pelota/rules/matches';
-import { roundName, stageTitle } from '@pelota/rules/stageText';
+import { matchStatus } from '@pelota/rules/match/matches';
 import { newId } from '../../../db/rows.js';
 import { namesOfSides } from '../../base/names/names.js';
 

@@ -1,8 +1,8 @@
 // A competition's facts and what was derived from them, as the rows of each table.
-import { playerTable, teamTables, teamsStillIn } from '@pelota/rules/derive/tables';
-import { isRanked, seasonPointsOf } from '@pelota/rules/seasonRanking';
-import { TOTALS } from '@pelota/rules/table';
-import { compareText } from '@pelota/rules/text';
+import { playerTable, teamTables, teamsStillIn } from '@pelota/rules/competition/derive/tables';
+import { TOTALS } from '@pelota/rules/competition/table';
+import { isRanked, seasonPointsOf } from '@pelota/rules/ranking/seasonRanking';
+import { compareText } from '@pelota/rules/text/names';
 import { rowOf } from '../../../db/rowSet.js';
 
 const FIGURES = ['position', 'place', ...TOTALS, 'form', 'tiebreak', 'movement'];

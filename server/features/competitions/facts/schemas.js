@@ -1,7 +1,7 @@
-import { COMPETITION_KINDS } from '@pelota/rules/formats';
+import { TIEBREAKS } from '@pelota/rules/competition/tiebreaks';
 import { LIMITS } from '@pelota/rules/limits';
-import { GENDERS } from '@pelota/rules/seasonRanking';
-import { TIEBREAKS } from '@pelota/rules/tiebreaks';
+import { COMPETITION_KINDS } from '@pelota/rules/match/formats';
+import { GENDERS } from '@pelota/rules/ranking/seasonRanking';
 import * as s from '../../../http/schema.js';
 
 export const kindSchema = s.choice(COMPETITION_KINDS);

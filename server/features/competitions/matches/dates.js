@@ -1,6 +1,6 @@
-import { endOf, feeds, overlap } from '@pelota/rules/calendar';
+import { endOf, feeds, overlap } from '@pelota/rules/competition/calendar';
 import { t } from '@pelota/rules/language';
-import { matchTitle, teamIdsOf, teamName } from '@pelota/rules/matches';
+import { matchTitle, teamIdsOf, teamName } from '@pelota/rules/match/matches';
 import { among } from '../../../db/rows.js';
 import { timeIn } from '../../../services/calendar.js';
 import { selectStages, toStage } from '../facts/competition.js';

@@ -1,8 +1,8 @@
-import { missingRounds } from '@pelota/rules/fixtures';
+import { missingRounds } from '@pelota/rules/competition/fixtures';
+import { isOpenLeague, plannedCount, plannedRounds } from '@pelota/rules/competition/stages';
 import { t } from '@pelota/rules/language';
-import { teamIdsOf } from '@pelota/rules/matches';
-import { isOpenLeague, plannedCount, plannedRounds } from '@pelota/rules/stages';
-import { compareText } from '@pelota/rules/text';
+import { teamIdsOf } from '@pelota/rules/match/matches';
+import { compareText } from '@pelota/rules/text/names';
 import { conflict } from '../../../http/errors.js';
 import { changeCompetition } from '../facts/change.js';
 import { toMatch } from '../facts/match.js';

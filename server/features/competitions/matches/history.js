@@ -1,4 +1,4 @@
-import { courseOf } from '@pelota/rules/games';
+import { courseOf } from '@pelota/rules/match/games';
 import { getCompetition } from '../facts/competition.js';
 import { toMatch } from '../facts/match.js';
 import { getMatch, inState, selectMatches } from './matches.js';

@@ -1,5 +1,5 @@
+import { roundName } from '@pelota/rules/competition/stageText';
 import { inEnglish } from '@pelota/rules/language';
-import { roundName } from '@pelota/rules/stageText';
 import { subHours } from 'date-fns/subHours';
 import { among, pageOf } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/matches';
+import { matchTitle } from '@pelota/rules/match/matches';
 import { conflict } from '../../../http/errors.js';
 import { timeIn } from '../../../services/calendar.js';
 

@@ -1,6 +1,6 @@
+import { roundsOf } from '@pelota/rules/competition/rounds';
+import { roundName } from '@pelota/rules/competition/stageText';
 import { inEnglish } from '@pelota/rules/language';
-import { roundsOf } from '@pelota/rules/rounds';
-import { roundName } from '@pelota/rules/stageText';
 import { getCompetition, selectStages } from '../facts/competition.js';
 
 /** The rounds of each stage, or of one. The current round is that of the last stage to have begun. */

@@ -1,8 +1,8 @@
-import { firstTurns } from '@pelota/rules/calendar';
+import { firstTurns } from '@pelota/rules/competition/calendar';
+import { isOpenLeague } from '@pelota/rules/competition/stages';
+import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { isOpenLeague } from '@pelota/rules/stages';
-import { stageTitle } from '@pelota/rules/stageText';
 import { conflict, invalid } from '../../../http/errors.js';
 import { daysLater } from '../../../services/calendar.js';
 import { changeCompetition } from '../facts/change.js';

@@ -1,6 +1,6 @@
-import { SIDES } from '@pelota/rules/formats';
-import { ENDINGS } from '@pelota/rules/reportContent';
-import { RULING_KINDS } from '@pelota/rules/rulings';
+import { RULING_KINDS } from '@pelota/rules/competition/rulings';
+import { SIDES } from '@pelota/rules/match/formats';
+import { ENDINGS } from '@pelota/rules/report/content';
 import * as s from '../../../http/schema.js';
 
 export const matchState = s.choice(['open', 'reported']);
@@ -12,7 +12,7 @@ export const calendarOptions = { minutesBetweenMatches: s.whole(0, 1440) };
 /** A competition's matches as the sender saw them: how many, and any one of them. */
 export const matchesSeen = s.object({ matchCount: s.integer }, { matchId: s.id });
 
-/** Where an undecided side will come from: see rules/stageText.js. */
+/** Where an undecided side will come from: see rules/competition/stageText.js. */
 export const sourceSchema = s.nullable(
   s.object(
     {

@@ -1,9 +1,9 @@
 // What speaks against dates that staff are about to set, as sentences. None of it stops them.
-import { endOf, overlap, takeTurns } from '@pelota/rules/calendar';
+import { endOf, overlap, takeTurns } from '@pelota/rules/competition/calendar';
+import { isOpenLeague, plannedCount } from '@pelota/rules/competition/stages';
 import { t } from '@pelota/rules/language';
-import { matchTitle, teamName } from '@pelota/rules/matches';
-import { isOpenLeague, plannedCount } from '@pelota/rules/stages';
-import { fold } from '@pelota/rules/text';
+import { matchTitle, teamName } from '@pelota/rules/match/matches';
+import { fold } from '@pelota/rules/text/names';
 import { subDays } from 'date-fns/subDays';
 import { timeIn } from '../../../services/calendar.js';
 import { getCompetition, selectStages, toStage } from '../facts/competition.js';

@@ -1,4 +1,4 @@
-import { OFFICIAL_ROLES } from '@pelota/rules/accounts';
+import { OFFICIAL_ROLES } from '@pelota/rules/people/accounts';
 import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';

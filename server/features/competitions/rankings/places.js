@@ -1,4 +1,4 @@
-import { FACETS, scopeKey, scopeOf } from '@pelota/rules/seasonRanking';
+import { FACETS, scopeKey, scopeOf } from '@pelota/rules/ranking/seasonRanking';
 import { containsWords } from '../../../db/rows.js';
 import { published, seasonRanking } from './season.js';
 

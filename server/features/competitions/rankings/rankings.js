@@ -1,4 +1,4 @@
-import { hasWords } from '@pelota/rules/text';
+import { hasWords } from '@pelota/rules/text/names';
 import { competitionScope } from '../../../db/editions.js';
 import { PAGE_SIZE, among } from '../../../db/rows.js';
 import { getCompetition } from '../facts/competition.js';

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { presetFormat } from '@pelota/rules/formats';
+import { presetFormat } from '@pelota/rules/match/formats';
 import { HOME_WIN, column, competitionOf, openLeague, refused } from '../../../testing/checks.js';
 import { openFederation } from '../../../testing/standIn.js';
 

@@ -1,8 +1,8 @@
 // A season ranking is summed when it is read, so that a signing costs the same however many
 // competitions there are. Each server keeps the sums, and reads again only the competitions whose
 // edition has risen in the database: so it is never stale, whichever server took the signing.
-import { latestIn, placeRows, seasonRow } from '@pelota/rules/seasonRanking';
-import { compareNames } from '@pelota/rules/text';
+import { latestIn, placeRows, seasonRow } from '@pelota/rules/ranking/seasonRanking';
+import { compareNames } from '@pelota/rules/text/names';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
 import { EVERYTHING, competitionScope } from '../../../db/editions.js';

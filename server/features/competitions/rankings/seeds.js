@@ -1,4 +1,4 @@
-import { seedOrder } from '@pelota/rules/seasonRanking';
+import { seedOrder } from '@pelota/rules/ranking/seasonRanking';
 import { wholeList } from '../../../db/rows.js';
 import { getCompetition } from '../facts/competition.js';
 import { listTeams } from '../teams/teams.js';

@@ -1,10 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
-import { formatErrors } from '@pelota/rules/formats';
+import { isEnteredByHand } from '@pelota/rules/competition/stages';
+import { completeTable } from '@pelota/rules/competition/tableRules';
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/matches';
-import { completeRanking } from '@pelota/rules/seasonRanking';
-import { isEnteredByHand } from '@pelota/rules/stages';
-import { completeTable } from '@pelota/rules/tableRules';
+import { formatErrors } from '@pelota/rules/match/formats';
+import { matchTitle } from '@pelota/rules/match/matches';
+import { completeRanking } from '@pelota/rules/ranking/seasonRanking';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { adoptLabel } from '../../base/labels/labels.js';
 import { notify } from '../../base/notifications/notify.js';

@@ -1,4 +1,4 @@
-import { compareText, sortKey } from '@pelota/rules/text';
+import { compareText, sortKey } from '@pelota/rules/text/names';
 import { PAGE_SIZE, among } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
 import { toCompetition } from '../facts/competition.js';

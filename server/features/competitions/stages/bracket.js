@@ -1,7 +1,7 @@
-import { BYE, UNDECIDED } from '@pelota/rules/bracket';
-import { seedNumbers } from '@pelota/rules/draw';
+import { BYE, UNDECIDED } from '@pelota/rules/competition/bracket';
+import { seedNumbers } from '@pelota/rules/competition/draw';
+import { roundName, tieTitle } from '@pelota/rules/competition/stageText';
 import { inEnglish } from '@pelota/rules/language';
-import { roundName, tieTitle } from '@pelota/rules/stageText';
 import { notFound } from '../../../http/errors.js';
 import { getCompetition, selectStages, toStage } from '../facts/competition.js';
 import { toMatch } from '../facts/match.js';

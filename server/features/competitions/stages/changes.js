@@ -1,5 +1,3 @@
-import { inEnglish, t } from '@pelota/rules/language';
-import { LIMITS } from '@pelota/rules/limits';
 import {
   completeStage,
   entrantKey,
@@ -8,8 +6,10 @@ import {
   plannedCount,
   plannedRounds,
   stageErrors,
-} from '@pelota/rules/stages';
-import { stageTitle } from '@pelota/rules/stageText';
+} from '@pelota/rules/competition/stages';
+import { stageTitle } from '@pelota/rules/competition/stageText';
+import { inEnglish, t } from '@pelota/rules/language';
+import { LIMITS } from '@pelota/rules/limits';
 import { newId } from '../../../db/rows.js';
 import { assertValid, conflict, found, invalid } from '../../../http/errors.js';
 import { changeCompetition } from '../facts/change.js';

@@ -1,7 +1,7 @@
 import { randomInt } from 'node:crypto';
-import { drawErrors, seededSlots } from '@pelota/rules/draw';
+import { drawErrors, seededSlots } from '@pelota/rules/competition/draw';
+import { completeStage, plannedRounds, stageErrors } from '@pelota/rules/competition/stages';
 import { t } from '@pelota/rules/language';
-import { completeStage, plannedRounds, stageErrors } from '@pelota/rules/stages';
 import { newId } from '../../../db/rows.js';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { changeCompetition } from '../facts/change.js';

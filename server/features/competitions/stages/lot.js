@@ -1,4 +1,4 @@
-import { compareText } from '@pelota/rules/text';
+import { compareText } from '@pelota/rules/text/names';
 import { mersenne, unsafeUniformIntDistribution } from 'pure-rand';
 
 /** The ids of `teams` as they come out of the hat. The same `lot` always gives the same order. */

@@ -1,6 +1,11 @@
 // A stage's matches follow a change of its entrants, and keep their dates and officials where they can.
-import { entrantKey, entrantLists, plannedCount, plannedRounds } from '@pelota/rules/stages';
-import { compareText } from '@pelota/rules/text';
+import {
+  entrantKey,
+  entrantLists,
+  plannedCount,
+  plannedRounds,
+} from '@pelota/rules/competition/stages';
+import { compareText } from '@pelota/rules/text/names';
 import { assertNoneInPlay, dropMatches } from '../matches/changes.js';
 import { assertRoom, scheduled } from '../matches/scheduling.js';
 

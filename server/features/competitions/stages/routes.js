@@ -1,5 +1,5 @@
+import { STAGE_KINDS } from '@pelota/rules/competition/stages';
 import { LIMITS } from '@pelota/rules/limits';
-import { STAGE_KINDS } from '@pelota/rules/stages';
 import { wholeList } from '../../../db/rows.js';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';

@@ -1,6 +1,6 @@
-import { BYE } from '@pelota/rules/bracket';
+import { BYE } from '@pelota/rules/competition/bracket';
+import { stageTitle } from '@pelota/rules/competition/stageText';
 import { inEnglish } from '@pelota/rules/language';
-import { stageTitle } from '@pelota/rules/stageText';
 import { getCompetition, selectStages, toStage } from '../facts/competition.js';
 
 export const teamNames = (db, competitionId) =>

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { matchTitle } from '@pelota/rules/matches';
-import { compareText } from '@pelota/rules/text';
+import { matchTitle } from '@pelota/rules/match/matches';
+import { compareText } from '@pelota/rules/text/names';
 import fc from 'fast-check';
 import { Driver } from '../../../demo/driver.js';
 import { openChampionship, openGroupsAndFinals } from '../../../testing/championship.js';

@@ -1,4 +1,4 @@
-import { TOTALS } from '@pelota/rules/table';
+import { TOTALS } from '@pelota/rules/competition/table';
 import * as s from '../../../http/schema.js';
 
 export const totalsSchema = s.object(Object.fromEntries(TOTALS.map(total => [total, s.integer])));

@@ -1,9 +1,9 @@
-import { isSingles } from '@pelota/rules/formats';
+import { entrantLists } from '@pelota/rules/competition/stages';
+import { stageTitle } from '@pelota/rules/competition/stageText';
 import { messages, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { teamIdsOf } from '@pelota/rules/matches';
-import { entrantLists } from '@pelota/rules/stages';
-import { stageTitle } from '@pelota/rules/stageText';
+import { isSingles } from '@pelota/rules/match/formats';
+import { teamIdsOf } from '@pelota/rules/match/matches';
 import { insertAll, newId } from '../../../db/rows.js';
 import { conflict, invalid } from '../../../http/errors.js';
 import { getUser, roleChecker } from '../../people/accounts/users.js';

@@ -1,4 +1,4 @@
-import { ERASED_NAME } from '@pelota/rules/accounts';
+import { ERASED_NAME } from '@pelota/rules/people/accounts';
 import { moveOnePer, moveOwn } from '../../../db/references.js';
 import { allClubs } from '../../people/clubs/clubs.js';
 import { changeCompetition } from '../facts/change.js';

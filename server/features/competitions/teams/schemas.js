@@ -1,5 +1,5 @@
-import { TEAM_ROLES } from '@pelota/rules/accounts';
 import { LIMITS } from '@pelota/rules/limits';
+import { TEAM_ROLES } from '@pelota/rules/people/accounts';
 import * as s from '../../../http/schema.js';
 
 const member = s.object({ userId: s.id, role: s.choice(TEAM_ROLES) });

@@ -1,4 +1,4 @@
-import { compareText, sortKey } from '@pelota/rules/text';
+import { compareText, sortKey } from '@pelota/rules/text/names';
 import { found } from '../../../http/errors.js';
 import { getCompetition } from '../facts/competition.js';
 import { membersOfTeams } from './rosters.js';

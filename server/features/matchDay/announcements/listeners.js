@@ -1,6 +1,6 @@
 // The one place that decides who is told of a change to a match, its lineups or its officials.
-import { teamIdsOf } from '@pelota/rules/matches';
-import { compareText } from '@pelota/rules/text';
+import { teamIdsOf } from '@pelota/rules/match/matches';
+import { compareText } from '@pelota/rules/text/names';
 import { notify } from '../../base/notifications/notify.js';
 import { noticeNamesOf } from '../../competitions/facts/match.js';
 import { delegateIdsOf, membersOfTeams } from '../../competitions/teams/rosters.js';

@@ -1,5 +1,5 @@
 // What each person is told of a change, as the keys of notices.js.
-import { teamsChanged } from '@pelota/rules/matches';
+import { teamsChanged } from '@pelota/rules/match/matches';
 
 /** Whether a match is gone, or was settled without being played. */
 const isOff = match =>

@@ -1,6 +1,6 @@
+import { roundTitle } from '@pelota/rules/competition/stageText';
 import { marked, t, tn } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/matches';
-import { roundTitle } from '@pelota/rules/stageText';
+import { matchTitle } from '@pelota/rules/match/matches';
 
 /** A notice that names a match and a time. */
 export const titled =

@@ -1,4 +1,4 @@
-import { teamIdsOf, teamsChanged } from '@pelota/rules/matches';
+import { teamIdsOf, teamsChanged } from '@pelota/rules/match/matches';
 import { holdsId, moveInJson, moveOwn } from '../../../db/references.js';
 import { among } from '../../../db/rows.js';
 import { endOpenRequest, storeLapse } from './threads.js';

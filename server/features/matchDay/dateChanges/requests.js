@@ -1,7 +1,7 @@
 import { messages, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { teamIdsOf } from '@pelota/rules/matches';
-import { proposalErrors } from '@pelota/rules/matchWeek';
+import { teamIdsOf } from '@pelota/rules/match/matches';
+import { proposalErrors } from '@pelota/rules/match/matchWeek';
 import { newId } from '../../../db/rows.js';
 import { assertValid, conflict, found, invalid, noAccess } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';

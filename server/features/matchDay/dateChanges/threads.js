@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { hasLapsed } from '@pelota/rules/matchWeek';
+import { hasLapsed } from '@pelota/rules/match/matchWeek';
 import { noAccess } from '../../../http/errors.js';
 import { sidesOfCaller } from '../matchWeek/teamSide.js';
 

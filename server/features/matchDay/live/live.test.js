@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { gunzipSync } from 'node:zlib';
-import { presetFormat } from '@pelota/rules/formats';
+import { presetFormat } from '@pelota/rules/match/formats';
 import { AWAY_WIN, HOME_WIN, openLeague, refused } from '../../../testing/checks.js';
 
 const liveIds = async (f, query = '') =>

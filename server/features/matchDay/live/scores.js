@@ -1,4 +1,4 @@
-import { LIVE_MINUTES } from '@pelota/rules/live';
+import { LIVE_MINUTES } from '@pelota/rules/match/live';
 import { subMinutes } from 'date-fns/subMinutes';
 import { pageOf } from '../../../db/rows.js';
 import { toMatch } from '../../competitions/facts/match.js';

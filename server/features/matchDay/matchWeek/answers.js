@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { surveyErrors } from '@pelota/rules/matchWeek';
+import { surveyErrors } from '@pelota/rules/match/matchWeek';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { lockMatch } from '../../competitions/matches/matches.js';
 import { assertNotMoved } from '../../competitions/matches/meanwhile.js';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { lineupErrors } from '@pelota/rules/matchWeek';
+import { lineupErrors } from '@pelota/rules/match/matchWeek';
 import { insertAll } from '../../../db/rows.js';
 import { assertValid, invalid, noAccess } from '../../../http/errors.js';
 import { lockMatch } from '../../competitions/matches/matches.js';

@@ -1,4 +1,4 @@
-import { teamIdsOf, teamsChanged } from '@pelota/rules/matches';
+import { teamIdsOf, teamsChanged } from '@pelota/rules/match/matches';
 import { deleteOwn, moveOnePer } from '../../../db/references.js';
 import { among } from '../../../db/rows.js';
 import { toMatch } from '../../competitions/facts/match.js';

@@ -1,6 +1,6 @@
-import { TEAM_ROLES } from '@pelota/rules/accounts';
 import { LIMITS } from '@pelota/rules/limits';
-import { LINEUP_SLOTS } from '@pelota/rules/matchWeek';
+import { LINEUP_SLOTS } from '@pelota/rules/match/matchWeek';
+import { TEAM_ROLES } from '@pelota/rules/people/accounts';
 import { wholeList } from '../../../db/rows.js';
 import * as s from '../../../http/schema.js';
 import { formatSchema } from '../../competitions/facts/schemas.js';

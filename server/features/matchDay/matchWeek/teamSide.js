@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
-import { teamIdsOf } from '@pelota/rules/matches';
-import { hasBegun } from '@pelota/rules/matchWeek';
+import { teamIdsOf } from '@pelota/rules/match/matches';
+import { hasBegun } from '@pelota/rules/match/matchWeek';
 import { among } from '../../../db/rows.js';
 import { conflict, noAccess } from '../../../http/errors.js';
 

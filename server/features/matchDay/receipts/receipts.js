@@ -1,6 +1,6 @@
-import { isStaff } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/matches';
+import { matchTitle } from '@pelota/rules/match/matches';
+import { isStaff } from '@pelota/rules/people/accounts';
 import { newId, pageOf } from '../../../db/rows.js';
 import { conflict, found, invalid, noAccess } from '../../../http/errors.js';
 import { readSignature } from '../../../services/signatureReader.js';

@@ -1,5 +1,5 @@
-import { teamIdsOf } from '@pelota/rules/matches';
-import { contentOf } from '@pelota/rules/reportContent';
+import { teamIdsOf } from '@pelota/rules/match/matches';
+import { contentOf } from '@pelota/rules/report/content';
 import { namesOfSides } from '../../base/names/names.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
 import { changeMatch } from '../../competitions/matches/matches.js';

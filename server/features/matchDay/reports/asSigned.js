@@ -4,7 +4,7 @@
 // - `match`: its names, round, date and venue; and the competition's `format`, `category` and `season`
 // - `officials` and `players`, each with `userId`, `fullName` and `licenseNumber`
 // - `filledInAt`: null, or when this was taken for a report that was signed without it
-import { teamCame } from '@pelota/rules/reportContent';
+import { teamCame } from '@pelota/rules/report/content';
 import { among } from '../../../db/rows.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
 import { namesOf, toMatch } from '../../competitions/facts/match.js';

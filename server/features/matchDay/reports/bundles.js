@@ -1,4 +1,4 @@
-import { teamIdsOf } from '@pelota/rules/matches';
+import { teamIdsOf } from '@pelota/rules/match/matches';
 import { among, containsWords, pageOf } from '../../../db/rows.js';
 import { inState } from '../../competitions/matches/matches.js';
 import { selectAssignments, unsigned } from '../../competitions/officials/officials.js';

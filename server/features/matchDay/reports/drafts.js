@@ -1,10 +1,10 @@
 import { t } from '@pelota/rules/language';
-import { hasBegun, liveSetsOf } from '@pelota/rules/live';
-import { scoreLine } from '@pelota/rules/matches';
-import { draftErrors } from '@pelota/rules/reportChecks';
-import { contentOf, emptyContent, hasPoint, sameContent } from '@pelota/rules/reportContent';
-import { recordSave } from '@pelota/rules/reportSections';
-import { followLineup } from '@pelota/rules/starters';
+import { hasBegun, liveSetsOf } from '@pelota/rules/match/live';
+import { scoreLine } from '@pelota/rules/match/matches';
+import { draftErrors } from '@pelota/rules/report/checks';
+import { contentOf, emptyContent, hasPoint, sameContent } from '@pelota/rules/report/content';
+import { recordSave } from '@pelota/rules/report/sections';
+import { followLineup } from '@pelota/rules/report/starters';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { nameOfUser } from '../../base/names/names.js';
 import { notify } from '../../base/notifications/notify.js';

@@ -1,4 +1,4 @@
-import { teamIdsOf, teamsChanged } from '@pelota/rules/matches';
+import { teamIdsOf, teamsChanged } from '@pelota/rules/match/matches';
 import { moveInJson, moveOwn } from '../../../db/references.js';
 import { bringDraftBack, setDraftAside } from './archive.js';
 

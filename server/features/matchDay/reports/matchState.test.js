@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { presetFormat } from '@pelota/rules/formats';
+import { presetFormat } from '@pelota/rules/match/formats';
 import { HOME_WIN, column, openLeague, refused, titlesFor } from '../../../testing/checks.js';
 
 const publicMatch = f => f.guest.get(`/matches/${f.match.id}`);

@@ -1,9 +1,9 @@
-import { holdsRole } from '@pelota/rules/accounts';
-import { eligibilityMarks, isTooOld } from '@pelota/rules/eligibility';
 import { t } from '@pelota/rules/language';
-import { isValidOn } from '@pelota/rules/licenses';
-import { teamIdsOf } from '@pelota/rules/matches';
-import { playersIn } from '@pelota/rules/reportContent';
+import { teamIdsOf } from '@pelota/rules/match/matches';
+import { holdsRole } from '@pelota/rules/people/accounts';
+import { isValidOn } from '@pelota/rules/people/licenses';
+import { playersIn } from '@pelota/rules/report/content';
+import { eligibilityMarks, isTooOld } from '@pelota/rules/report/eligibility';
 import { among } from '../../../db/rows.js';
 import { dayIn } from '../../../services/calendar.js';
 import { getCompetition } from '../../competitions/facts/competition.js';

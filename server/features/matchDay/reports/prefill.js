@@ -1,4 +1,4 @@
-import { prefilledStarters } from '@pelota/rules/starters';
+import { prefilledStarters } from '@pelota/rules/report/starters';
 import { roleChecker } from '../../people/accounts/users.js';
 import { lineupsOf } from '../matchWeek/lineups.js';
 import { rosterPlayers } from './players.js';

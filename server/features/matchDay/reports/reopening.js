@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
-import { teamIdsOf } from '@pelota/rules/matches';
-import { contentOf } from '@pelota/rules/reportContent';
+import { teamIdsOf } from '@pelota/rules/match/matches';
+import { contentOf } from '@pelota/rules/report/content';
 import { conflict } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
 import { noticeNamesOf } from '../../competitions/facts/match.js';

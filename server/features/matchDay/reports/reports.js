@@ -1,8 +1,8 @@
-import { isStaff } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
-import { teamIdsOf } from '@pelota/rules/matches';
-import { contentOf, emptyContent } from '@pelota/rules/reportContent';
-import { followLineup } from '@pelota/rules/starters';
+import { teamIdsOf } from '@pelota/rules/match/matches';
+import { isStaff } from '@pelota/rules/people/accounts';
+import { contentOf, emptyContent } from '@pelota/rules/report/content';
+import { followLineup } from '@pelota/rules/report/starters';
 import { among } from '../../../db/rows.js';
 import { conflict, noAccess } from '../../../http/errors.js';
 import { getCompetition } from '../../competitions/facts/competition.js';

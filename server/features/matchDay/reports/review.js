@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
-import { isPossibleScore } from '@pelota/rules/reportChecks';
-import { entryWriters, namesFrom } from '@pelota/rules/reportText';
+import { isPossibleScore } from '@pelota/rules/report/checks';
+import { entryWriters, namesFrom } from '@pelota/rules/report/reportText';
 import { sql } from 'kysely';
 import { among } from '../../../db/rows.js';
 import { rowOf } from '../../../db/rowSet.js';

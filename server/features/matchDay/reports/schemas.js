@@ -1,7 +1,7 @@
-import { SIDES } from '@pelota/rules/formats';
 import { LIMITS } from '@pelota/rules/limits';
-import { ENDINGS } from '@pelota/rules/reportContent';
-import { SECTION_NAMES } from '@pelota/rules/reportSections';
+import { SIDES } from '@pelota/rules/match/formats';
+import { ENDINGS } from '@pelota/rules/report/content';
+import { SECTION_NAMES } from '@pelota/rules/report/sections';
 import * as s from '../../../http/schema.js';
 import { formatSchema } from '../../competitions/facts/schemas.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';

@@ -1,6 +1,6 @@
-import { signingErrors } from '@pelota/rules/reportChecks';
-import { contentOf } from '@pelota/rules/reportContent';
-import { samePlayers } from '@pelota/rules/starters';
+import { signingErrors } from '@pelota/rules/report/checks';
+import { contentOf } from '@pelota/rules/report/content';
+import { samePlayers } from '@pelota/rules/report/starters';
 import { assertValid } from '../../../http/errors.js';
 import { readSignature } from '../../../services/signatureReader.js';
 import { changeMatch } from '../../competitions/matches/matches.js';

@@ -1,5 +1,5 @@
-import { matchTitle } from '@pelota/rules/matches';
-import { contentOf } from '@pelota/rules/reportContent';
+import { matchTitle } from '@pelota/rules/match/matches';
+import { contentOf } from '@pelota/rules/report/content';
 import { nameParser } from '../../base/names/names.js';
 import { getMatch } from '../../competitions/matches/matches.js';
 

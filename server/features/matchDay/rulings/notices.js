@@ -1,5 +1,5 @@
+import { RULING_TITLES, describeRuling } from '@pelota/rules/competition/rulings';
 import { t } from '@pelota/rules/language';
-import { RULING_TITLES, describeRuling } from '@pelota/rules/rulings';
 
 export default {
   'ruling.made': ruling => [

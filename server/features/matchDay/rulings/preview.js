@@ -1,8 +1,8 @@
 import { hash } from 'node:crypto';
+import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { teamIdsOf } from '@pelota/rules/matches';
-import { stageTitle } from '@pelota/rules/stageText';
-import { compareText } from '@pelota/rules/text';
+import { teamIdsOf } from '@pelota/rules/match/matches';
+import { compareText } from '@pelota/rules/text/names';
 import { rowChanges } from '../../../db/rowSet.js';
 import { conflict } from '../../../http/errors.js';
 import { tryChange } from '../../competitions/facts/change.js';

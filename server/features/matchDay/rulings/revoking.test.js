@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { matchTitle, teamIdsOf } from '@pelota/rules/matches';
+import { matchTitle, teamIdsOf } from '@pelota/rules/match/matches';
 import { setsOf } from '@pelota/rules/testing/arbitraries';
-import { compareText } from '@pelota/rules/text';
+import { compareText } from '@pelota/rules/text/names';
 import fc from 'fast-check';
 import { openGroupsAndFinals } from '../../../testing/championship.js';
 import { openFederation } from '../../../testing/standIn.js';

@@ -1,8 +1,8 @@
-import { SIDES } from '@pelota/rules/formats';
+import { RULING_KINDS } from '@pelota/rules/competition/rulings';
+import { completeTable } from '@pelota/rules/competition/tableRules';
 import { LIMITS } from '@pelota/rules/limits';
-import { ENDINGS } from '@pelota/rules/reportContent';
-import { RULING_KINDS } from '@pelota/rules/rulings';
-import { completeTable } from '@pelota/rules/tableRules';
+import { SIDES } from '@pelota/rules/match/formats';
+import { ENDINGS } from '@pelota/rules/report/content';
 import { wholeList } from '../../../db/rows.js';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';

@@ -1,6 +1,6 @@
+import { TOTALS } from '@pelota/rules/competition/table';
 import { t } from '@pelota/rules/language';
-import { teamIdsOf } from '@pelota/rules/matches';
-import { TOTALS } from '@pelota/rules/table';
+import { teamIdsOf } from '@pelota/rules/match/matches';
 import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
 import { countOf, newId } from '../../../db/rows.js';
 import { conflict, found } from '../../../http/errors.js';

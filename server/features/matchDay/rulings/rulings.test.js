@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { otherSide } from '@pelota/rules/formats';
+import { otherSide } from '@pelota/rules/match/formats';
 import { setsOf } from '@pelota/rules/testing/arbitraries';
 import { openChampionship } from '../../../testing/championship.js';
 import {

@@ -1,12 +1,12 @@
 // A ruling's terms are its `stageId` and the fields of its kind. One on a match also has that match's
 // two teams, and a withdrawal from a knockout has `wonIds`: the ties that it had won unplayed.
-import { sanctionsOf } from '@pelota/rules/derive/sanctions';
+import { sanctionsOf } from '@pelota/rules/competition/derive/sanctions';
+import { RULING_KINDS } from '@pelota/rules/competition/rulings';
+import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { teamIdsOf, teamsChanged } from '@pelota/rules/matches';
-import { signingErrors } from '@pelota/rules/reportChecks';
-import { contentOf, emptyContent } from '@pelota/rules/reportContent';
-import { RULING_KINDS } from '@pelota/rules/rulings';
-import { stageTitle } from '@pelota/rules/stageText';
+import { teamIdsOf, teamsChanged } from '@pelota/rules/match/matches';
+import { signingErrors } from '@pelota/rules/report/checks';
+import { contentOf, emptyContent } from '@pelota/rules/report/content';
 import { assertValid, conflict, invalid } from '../../../http/errors.js';
 import { officialsOf } from '../../competitions/officials/officials.js';
 import { readStandings, selectRows } from '../../competitions/tables/standings.js';

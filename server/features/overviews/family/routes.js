@@ -1,4 +1,4 @@
-import { holdsRole } from '@pelota/rules/accounts';
+import { holdsRole } from '@pelota/rules/people/accounts';
 import { wholeList } from '../../../db/rows.js';
 import { MEMBERS, SIGNED_IN } from '../../../http/access.js';
 import { found } from '../../../http/errors.js';

@@ -1,4 +1,4 @@
-import { compareNames } from '@pelota/rules/text';
+import { compareNames } from '@pelota/rules/text/names';
 import { getTeam } from '../../competitions/teams/teams.js';
 
 export const selectFavorites = (db, userId) =>

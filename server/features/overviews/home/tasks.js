@@ -1,6 +1,6 @@
-import { matchTitle, teamIdsOf } from '@pelota/rules/matches';
-import { hasLapsed } from '@pelota/rules/matchWeek';
-import { showEuros } from '@pelota/rules/money';
+import { matchTitle, teamIdsOf } from '@pelota/rules/match/matches';
+import { hasLapsed } from '@pelota/rules/match/matchWeek';
+import { showEuros } from '@pelota/rules/people/money';
 import { addDays } from 'date-fns/addDays';
 import { among } from '../../../db/rows.js';
 import { inState } from '../../competitions/matches/matches.js';

@@ -1,5 +1,5 @@
-import { RENEWAL_DAYS, isRenewable } from '@pelota/rules/licenses';
-import { compareText } from '@pelota/rules/text';
+import { RENEWAL_DAYS, isRenewable } from '@pelota/rules/people/licenses';
+import { compareText } from '@pelota/rules/text/names';
 import { subDays } from 'date-fns/subDays';
 import { pageOf } from '../../../db/rows.js';
 import { importDefaults } from '../../../modules.js';

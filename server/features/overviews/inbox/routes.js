@@ -1,4 +1,4 @@
-import { NOTIFICATION_KINDS } from '@pelota/rules/matchWeek';
+import { NOTIFICATION_KINDS } from '@pelota/rules/match/matchWeek';
 import { SIGNED_IN } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { listNotifications } from './inbox.js';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { fold } from '@pelota/rules/text';
+import { fold } from '@pelota/rules/text/names';
 import { isExists } from 'date-fns/isExists';
 
 const TIME_OF_DAY = /[ T]\d{1,2}:\d\d.*$/;

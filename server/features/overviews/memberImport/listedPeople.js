@@ -1,4 +1,4 @@
-import { fold } from '@pelota/rules/text';
+import { fold } from '@pelota/rules/text/names';
 import { categoriesByKey, labelKey } from '../../base/labels/labels.js';
 import { inTurns } from './inTurns.js';
 import { readPerson } from './person.js';

@@ -1,6 +1,6 @@
-import { nameErrors } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
-import { fold } from '@pelota/rules/text';
+import { nameErrors } from '@pelota/rules/people/accounts';
+import { fold } from '@pelota/rules/text/names';
 
 // not-a-message
 export const NAME_COLUMNS = ['Full name', 'Given name', 'Name', 'Surname', 'Second surname'];

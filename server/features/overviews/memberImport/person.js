@@ -1,7 +1,12 @@
-import { EMAIL_PATTERN, MEMBER_ROLES, birthDateErrors, roleErrors } from '@pelota/rules/accounts';
 import { marked, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { fold } from '@pelota/rules/text';
+import {
+  EMAIL_PATTERN,
+  MEMBER_ROLES,
+  birthDateErrors,
+  roleErrors,
+} from '@pelota/rules/people/accounts';
+import { fold } from '@pelota/rules/text/names';
 import { COLUMNS } from './columns.js';
 import { readDay } from './days.js';
 import { NAME_COLUMNS, nameFault, nameIn } from './names.js';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { categoryTitle } from '@pelota/rules/terms';
+import { categoryTitle } from '@pelota/rules/text/terms';
 import { showDay } from '../../../services/calendar.js';
 import { COLUMNS } from './columns.js';
 

@@ -1,4 +1,4 @@
-import { identityOf, isStaff } from '@pelota/rules/accounts';
+import { identityOf, isStaff } from '@pelota/rules/people/accounts';
 import { toUser } from '../../people/accounts/users.js';
 import { Lookalikes } from '../members/likelyRecords.js';
 import { inTurns } from './inTurns.js';

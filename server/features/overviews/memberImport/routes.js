@@ -1,6 +1,6 @@
-import { MEMBER_ROLES } from '@pelota/rules/accounts';
 import { LIMITS } from '@pelota/rules/limits';
-import { WORKBOOK_TYPE } from '@pelota/rules/memberFiles';
+import { MEMBER_ROLES } from '@pelota/rules/people/accounts';
+import { WORKBOOK_TYPE } from '@pelota/rules/people/memberFiles';
 import { ALL_COMPETITIONS } from '../../../db/editions.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';

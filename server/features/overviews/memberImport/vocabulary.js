@@ -1,7 +1,7 @@
 // not-a-message: these words are read, and never shown.
 // How clubs word their lists, in English, Spanish, French, Basque and Valencian.
 import { LANGUAGES, inLanguage } from '@pelota/rules/language';
-import { fold } from '@pelota/rules/text';
+import { fold } from '@pelota/rules/text/names';
 import { COLUMNS, columnTitle } from './columns.js';
 
 const FILLERS = new Set('of the and de del la el y e i du des et eta'.split(' '));

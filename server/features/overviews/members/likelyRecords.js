@@ -1,4 +1,4 @@
-import { datesLike, mayBeSamePerson, mayStillBeSamePerson } from '@pelota/rules/lookalikes';
+import { datesLike, mayBeSamePerson, mayStillBeSamePerson } from '@pelota/rules/people/lookalikes';
 import { among } from '../../../db/rows.js';
 import { selectMembers, toUser } from '../../people/accounts/users.js';
 

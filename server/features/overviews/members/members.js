@@ -1,4 +1,4 @@
-import { birthDateErrors, nameErrors, roleErrors } from '@pelota/rules/accounts';
+import { birthDateErrors, nameErrors, roleErrors } from '@pelota/rules/people/accounts';
 import { sql } from 'kysely';
 import { containsWords, pageOf } from '../../../db/rows.js';
 import { assertValid } from '../../../http/errors.js';

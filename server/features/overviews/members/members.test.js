@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { fold, hasWords } from '@pelota/rules/text';
+import { fold, hasWords } from '@pelota/rules/text/names';
 import { column, openLeague, refused, titlesFor } from '../../../testing/checks.js';
 import { openFederation, startStandIn } from '../../../testing/standIn.js';
 import { listMembers } from './members.js';

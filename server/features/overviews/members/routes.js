@@ -1,4 +1,4 @@
-import { MEMBER_ROLES } from '@pelota/rules/accounts';
+import { MEMBER_ROLES } from '@pelota/rules/people/accounts';
 import { ALL_COMPETITIONS } from '../../../db/editions.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';

@@ -1,4 +1,4 @@
-import { holdsInFull, mentionFinder } from '@pelota/rules/mentions';
+import { holdsInFull, mentionFinder } from '@pelota/rules/text/mentions';
 import { refersTo } from '../../../db/references.js';
 import { containsWords, countOf } from '../../../db/rows.js';
 import { forgetAnswers } from '../../../http/idempotency.js';
@@ -17,7 +17,7 @@ async function hasNamesake(db, { id, fullName }) {
  * 'erasingMember', and what is derived follows on 'memberErased'. Both are given:
  *
  * - the person's `id`, and their `teamIds` and `competitionIds`
- * - `mentionsIn(text)`: see rules/mentions.js. It finds nothing for someone who was never validated.
+ * - `mentionsIn(text)`: see rules/text/mentions.js. It finds nothing for someone who was never validated.
  * - `isNamedIn(reason, about)`: whether a reason may name them. `about` holds the ids that it is about.
  */
 export async function eraseMember(call, id) {

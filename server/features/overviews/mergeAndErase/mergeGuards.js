@@ -1,7 +1,7 @@
 // Two records cannot be one person if that would make something impossible.
-import { roleErrors } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/matches';
+import { matchTitle } from '@pelota/rules/match/matches';
+import { roleErrors } from '@pelota/rules/people/accounts';
 import { holdsId } from '../../../db/references.js';
 import { conflict } from '../../../http/errors.js';
 import { getCompetition } from '../../competitions/facts/competition.js';

@@ -1,5 +1,5 @@
-import { MEMBER_ROLES, rolesAfterMerge } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
+import { MEMBER_ROLES, rolesAfterMerge } from '@pelota/rules/people/accounts';
 import { invalid } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
 import { closeMerged } from '../../people/accounts/closing.js';

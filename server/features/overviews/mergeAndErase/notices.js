@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { ROLE_TITLES } from '@pelota/rules/terms';
+import { ROLE_TITLES } from '@pelota/rules/text/terms';
 
 export default {
   'merge.rolesLeftOut': ({ roles }) => [

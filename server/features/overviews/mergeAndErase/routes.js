@@ -1,5 +1,5 @@
-import { ERASING_TERMS, isStaff } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
+import { ERASING_TERMS, isStaff } from '@pelota/rules/people/accounts';
 import { EVERYTHING } from '../../../db/editions.js';
 import { ANYONE, SIGNED_IN, STAFF } from '../../../http/access.js';
 import { noAccess } from '../../../http/errors.js';

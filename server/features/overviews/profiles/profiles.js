@@ -1,7 +1,7 @@
-import { holdsRole } from '@pelota/rules/accounts';
-import { scopeOf } from '@pelota/rules/seasonRanking';
-import { sumTotals } from '@pelota/rules/table';
-import { compareNames } from '@pelota/rules/text';
+import { sumTotals } from '@pelota/rules/competition/table';
+import { holdsRole } from '@pelota/rules/people/accounts';
+import { scopeOf } from '@pelota/rules/ranking/seasonRanking';
+import { compareNames } from '@pelota/rules/text/names';
 import { pageOf } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
 import { getCompetition } from '../../competitions/facts/competition.js';

@@ -1,4 +1,4 @@
-import { seatsFrom } from '@pelota/rules/onward';
+import { seatsFrom } from '@pelota/rules/competition/qualifying';
 import { sql } from 'kysely';
 import { listStages } from '../../competitions/stages/stages.js';
 

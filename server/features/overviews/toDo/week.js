@@ -1,6 +1,6 @@
-import { doubleBookings } from '@pelota/rules/calendar';
-import { teamIdsOf, teamName } from '@pelota/rules/matches';
-import { compareText, fold, sortKey } from '@pelota/rules/text';
+import { doubleBookings } from '@pelota/rules/competition/calendar';
+import { teamIdsOf, teamName } from '@pelota/rules/match/matches';
+import { compareText, fold, sortKey } from '@pelota/rules/text/names';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';

@@ -1,7 +1,7 @@
 // An address belongs to one staff account, or to up to eight members.
-import { identityOf, isStaff } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
+import { identityOf, isStaff } from '@pelota/rules/people/accounts';
 import { conflict } from '../../../http/errors.js';
 import { selectUsers, toUser } from './users.js';
 

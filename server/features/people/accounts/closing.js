@@ -1,5 +1,5 @@
 // A merged or erased record keeps an empty row, since signed reports and results name it.
-import { ERASED_NAME, identityOf } from '@pelota/rules/accounts';
+import { ERASED_NAME, identityOf } from '@pelota/rules/people/accounts';
 import { moveOwn } from '../../../db/references.js';
 import { among } from '../../../db/rows.js';
 import { peopleAt } from './addresses.js';

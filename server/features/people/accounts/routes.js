@@ -1,5 +1,5 @@
-import { MEMBER_ROLES, isStaff } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
+import { MEMBER_ROLES, isStaff } from '@pelota/rules/people/accounts';
 import { ANYONE, SIGNED_IN } from '../../../http/access.js';
 import { SIGNING_IN } from '../../../http/allowances.js';
 import * as s from '../../../http/schema.js';

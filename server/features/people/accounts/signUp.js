@@ -1,4 +1,4 @@
-import { birthDateErrors, nameErrors, signUpClubErrors } from '@pelota/rules/accounts';
+import { birthDateErrors, nameErrors, signUpClubErrors } from '@pelota/rules/people/accounts';
 import { assertValid } from '../../../http/errors.js';
 import { assertClub, findClub } from '../clubs/clubs.js';
 import { findAmong, peopleAt, refusalToJoin } from './addresses.js';

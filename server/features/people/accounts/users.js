@@ -1,5 +1,5 @@
-import { holdsRole } from '@pelota/rules/accounts';
-import { fold, sortKey } from '@pelota/rules/text';
+import { holdsRole } from '@pelota/rules/people/accounts';
+import { fold, sortKey } from '@pelota/rules/text/names';
 import { insertAlike } from '../../../db/insertAlike.js';
 import { holdName } from '../../../db/namedLocks.js';
 import { among, newId } from '../../../db/rows.js';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { compareNames, fold } from '@pelota/rules/text';
+import { compareNames, fold } from '@pelota/rules/text/names';
 import { refreshNameKeys } from '../../../db/nameKeys.js';
 import { PAGE_SIZE, newId } from '../../../db/rows.js';
 import { conflict, found, invalid } from '../../../http/errors.js';

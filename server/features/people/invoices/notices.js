@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { showEuros } from '@pelota/rules/money';
+import { showEuros } from '@pelota/rules/people/money';
 import { conceptOf } from './invoices.js';
 
 export const describeInvoice = invoice =>

@@ -1,5 +1,5 @@
 import { headed, t } from '@pelota/rules/language';
-import { ROLE_TITLES, categoryTitle } from '@pelota/rules/terms';
+import { ROLE_TITLES, categoryTitle } from '@pelota/rules/text/terms';
 import { conflict } from '../../../http/errors.js';
 import { showDay } from '../../../services/calendar.js';
 import { sendPdf } from '../../../services/pdf.js';

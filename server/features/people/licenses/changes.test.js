@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { LICENSE_STATUSES } from '@pelota/rules/licenses';
+import { LICENSE_STATUSES } from '@pelota/rules/people/licenses';
 import { column, openLeague, refused, titlesFor } from '../../../testing/checks.js';
 import { openFederation, startStandIn } from '../../../testing/standIn.js';
 

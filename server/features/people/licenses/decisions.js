@@ -1,5 +1,5 @@
 import { messages, t } from '@pelota/rules/language';
-import { termUntil } from '@pelota/rules/licenses';
+import { termUntil } from '@pelota/rules/people/licenses';
 import { conflict } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
 import { getMember } from '../accounts/users.js';

@@ -1,4 +1,4 @@
-import { termUntil } from '@pelota/rules/licenses';
+import { termUntil } from '@pelota/rules/people/licenses';
 import { insertAlike } from '../../../db/insertAlike.js';
 import { inBatches, newId } from '../../../db/rows.js';
 import { adoptLabel } from '../../base/labels/labels.js';

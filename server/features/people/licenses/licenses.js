@@ -1,7 +1,7 @@
-import { isStaff } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
-import { lastDayDue, licenseSeason, licenseStatus } from '@pelota/rules/licenses';
-import { ROLE_TITLES } from '@pelota/rules/terms';
+import { isStaff } from '@pelota/rules/people/accounts';
+import { lastDayDue, licenseSeason, licenseStatus } from '@pelota/rules/people/licenses';
+import { ROLE_TITLES } from '@pelota/rules/text/terms';
 import { containsWords, holdRow, newId, pageOf } from '../../../db/rows.js';
 import { conflict, found, invalid, noAccess } from '../../../http/errors.js';
 import { categoriesByKey, labelKey, listLabels } from '../../base/labels/labels.js';

@@ -1,4 +1,4 @@
-import { renewed } from '@pelota/rules/licenses';
+import { renewed } from '@pelota/rules/people/licenses';
 import { holdRow } from '../../../db/rows.js';
 import { eraseLicenses, mergeLicenses } from './merging.js';
 

@@ -1,4 +1,4 @@
-import { compareText } from '@pelota/rules/text';
+import { compareText } from '@pelota/rules/text/names';
 import { moveOwn } from '../../../db/references.js';
 import { holdRow } from '../../../db/rows.js';
 import { dropRenewal, holdRenewal, moveRenewals } from '../invoices/invoices.js';

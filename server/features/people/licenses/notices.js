@@ -1,5 +1,5 @@
 import { marked, t } from '@pelota/rules/language';
-import { categoryTitle } from '@pelota/rules/terms';
+import { categoryTitle } from '@pelota/rules/text/terms';
 import { showDay } from '../../../services/calendar.js';
 
 /** A notice has its own sentence for each type of license. */

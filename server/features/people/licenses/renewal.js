@@ -1,5 +1,5 @@
 import { messages, t } from '@pelota/rules/language';
-import { LICENSE_TYPES, RENEWAL_DAYS, isRenewable, renewed } from '@pelota/rules/licenses';
+import { LICENSE_TYPES, RENEWAL_DAYS, isRenewable, renewed } from '@pelota/rules/people/licenses';
 import { conflict } from '../../../http/errors.js';
 import { getInvoice, issueInvoice, pendingRenewal, settleInvoice } from '../invoices/invoices.js';
 import { ownPendingInvoices } from '../invoices/paymentStates.js';

@@ -1,4 +1,4 @@
-import { LICENSE_STATUSES, LICENSE_TYPES } from '@pelota/rules/licenses';
+import { LICENSE_STATUSES, LICENSE_TYPES } from '@pelota/rules/people/licenses';
 import * as s from '../../../http/schema.js';
 
 export const applicationSchema = s.object({ type: s.choice(LICENSE_TYPES), category: s.label });

@@ -1,5 +1,5 @@
-import { LICENSE_TYPES } from '@pelota/rules/licenses';
 import { LIMITS } from '@pelota/rules/limits';
+import { LICENSE_TYPES } from '@pelota/rules/people/licenses';
 import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
 import { found } from '../../../http/errors.js';

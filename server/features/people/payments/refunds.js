@@ -1,5 +1,5 @@
 // A payment to give back is a row of `paymentAttempts` whose outcome is 'surplus', and then 'refunded'.
-import { compareText } from '@pelota/rules/text';
+import { compareText } from '@pelota/rules/text/names';
 import { newId } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
 import { conceptOf, getInvoice, readsInvoices, tellPayer } from '../invoices/invoices.js';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { isRenewable } from '@pelota/rules/licenses';
+import { isRenewable } from '@pelota/rules/people/licenses';
 import { useNavigation } from '@react-navigation/native';
 import { useList } from '../../../api/hooks';
 import { Callout } from '../../../components/RowCard';

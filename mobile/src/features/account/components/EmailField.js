@@ -1,6 +1,6 @@
-import { EMAIL_PATTERN } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
+import { EMAIL_PATTERN } from '@pelota/rules/people/accounts';
 import { string } from 'yup';
 import { FormField } from '../../../components/FormField';
 

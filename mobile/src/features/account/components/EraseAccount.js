@@ -1,5 +1,5 @@
-import { ERASING_TERMS } from '@pelota/rules/accounts';
 import { t } from '@pelota/rules/language';
+import { ERASING_TERMS } from '@pelota/rules/people/accounts';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';

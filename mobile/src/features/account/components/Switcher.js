@@ -1,5 +1,5 @@
 import { t, tn } from '@pelota/rules/language';
-import { ROLE_TITLES } from '@pelota/rules/terms';
+import { ROLE_TITLES } from '@pelota/rules/text/terms';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';

@@ -1,6 +1,6 @@
-import { isStaff } from '@pelota/rules/accounts';
 import { headed, t } from '@pelota/rules/language';
-import { ROLE_TITLES } from '@pelota/rules/terms';
+import { isStaff } from '@pelota/rules/people/accounts';
+import { ROLE_TITLES } from '@pelota/rules/text/terms';
 import { StyleSheet, View } from 'react-native';
 import { useRead } from '../../../api/hooks';
 import { Avatar } from '../../../components/Avatar';

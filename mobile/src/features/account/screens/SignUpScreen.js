@@ -1,12 +1,12 @@
+import { t } from '@pelota/rules/language';
+import { LIMITS } from '@pelota/rules/limits';
 import {
   MEMBER_ROLES,
   birthDateErrors,
   nameErrors,
   signUpClubErrors,
-} from '@pelota/rules/accounts';
-import { t } from '@pelota/rules/language';
-import { LIMITS } from '@pelota/rules/limits';
-import { ROLE_TITLES } from '@pelota/rules/terms';
+} from '@pelota/rules/people/accounts';
+import { ROLE_TITLES } from '@pelota/rules/text/terms';
 import { subYears } from 'date-fns/subYears';
 import { string } from 'yup';
 import { useList, useWrite } from '../../../api/hooks';

@@ -1,5 +1,5 @@
+import { shortRoundTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { shortRoundTitle } from '@pelota/rules/stageText';
 import { useState } from 'react';
 import { useList } from '../../../api/hooks';
 import { useKeptPlace } from '../../../api/live';

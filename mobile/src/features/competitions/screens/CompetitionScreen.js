@@ -1,5 +1,5 @@
+import { stageTitle } from '@pelota/rules/competition/stageText';
 import { messages, t } from '@pelota/rules/language';
-import { stageTitle } from '@pelota/rules/stageText';
 import { StyleSheet } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
 import { useKeptPlace, useNewResults } from '../../../api/live';

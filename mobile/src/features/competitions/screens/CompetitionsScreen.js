@@ -1,6 +1,6 @@
 import { marked, t, tn } from '@pelota/rules/language';
-import { categoryTitle } from '@pelota/rules/terms';
-import { capitalise } from '@pelota/rules/text';
+import { capitalise } from '@pelota/rules/text/names';
+import { categoryTitle } from '@pelota/rules/text/terms';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useList } from '../../../api/hooks';

@@ -1,6 +1,6 @@
+import { shortRoundTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { shortRoundTitle } from '@pelota/rules/stageText';
-import { compareNames } from '@pelota/rules/text';
+import { compareNames } from '@pelota/rules/text/names';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';

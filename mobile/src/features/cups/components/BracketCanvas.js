@@ -1,4 +1,4 @@
-import { shortRoundTitle } from '@pelota/rules/stageText';
+import { shortRoundTitle } from '@pelota/rules/competition/stageText';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';

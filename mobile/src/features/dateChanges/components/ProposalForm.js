@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { proposalErrors } from '@pelota/rules/matchWeek';
+import { proposalErrors } from '@pelota/rules/match/matchWeek';
 import { max } from 'date-fns/max';
 import { useState } from 'react';
 import { string } from 'yup';

@@ -1,6 +1,6 @@
 import { messages, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { teamName } from '@pelota/rules/matches';
+import { teamName } from '@pelota/rules/match/matches';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useWrite } from '../../../api/hooks';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/matches';
+import { matchTitle } from '@pelota/rules/match/matches';
 import { useList, useRead } from '../../../api/hooks';
 import { ReadPage, readTogether } from '../../../components/ReadPage';
 import { Awaiting } from '../../../components/ReadStates';

@@ -1,5 +1,5 @@
 import { marked, t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/matches';
+import { matchTitle } from '@pelota/rules/match/matches';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { RowCard } from '../../../components/RowCard';

@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
-import { ROLE_TITLES, categoryTitle } from '@pelota/rules/terms';
-import { capitalise } from '@pelota/rules/text';
+import { capitalise } from '@pelota/rules/text/names';
+import { ROLE_TITLES, categoryTitle } from '@pelota/rules/text/terms';
 import { string } from 'yup';
 import { useList, useWrite } from '../../../api/hooks';
 import { Button } from '../../../components/Button';

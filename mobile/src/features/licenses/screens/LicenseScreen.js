@@ -1,6 +1,6 @@
 import { headed, messages, t } from '@pelota/rules/language';
-import { LICENSE_TYPES, isRenewable, shownStatus } from '@pelota/rules/licenses';
-import { categoryTitle } from '@pelota/rules/terms';
+import { LICENSE_TYPES, isRenewable, shownStatus } from '@pelota/rules/people/licenses';
+import { categoryTitle } from '@pelota/rules/text/terms';
 import { useState } from 'react';
 import { useList, useWrite } from '../../../api/hooks';
 import { StatusBadge } from '../../../components/Badge';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { positionTitle } from '@pelota/rules/terms';
+import { positionTitle } from '@pelota/rules/text/terms';
 import { useNavigation } from '@react-navigation/native';
 import { PlayerRow } from '../../../components/player/PlayerRow';
 import { Section } from '../../../components/Section';

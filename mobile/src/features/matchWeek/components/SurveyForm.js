@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { REASON, surveyErrors } from '@pelota/rules/matchWeek';
+import { REASON, surveyErrors } from '@pelota/rules/match/matchWeek';
 import { boolean, string } from 'yup';
 import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/Choices';

@@ -1,7 +1,7 @@
 import { t } from '@pelota/rules/language';
-import { LINEUP_SLOTS, lineupErrors } from '@pelota/rules/matchWeek';
-import { positionTitle } from '@pelota/rules/terms';
-import { capitalise } from '@pelota/rules/text';
+import { LINEUP_SLOTS, lineupErrors } from '@pelota/rules/match/matchWeek';
+import { capitalise } from '@pelota/rules/text/names';
+import { positionTitle } from '@pelota/rules/text/terms';
 import { useEffect, useState } from 'react';
 import { useRead, useWrite } from '../../../api/hooks';
 import { Button } from '../../../components/Button';

@@ -1,7 +1,7 @@
-import { SIDES, otherSide } from '@pelota/rules/formats';
-import { longestRun, spellScore } from '@pelota/rules/games';
 import { t } from '@pelota/rules/language';
-import { sideOf } from '@pelota/rules/matches';
+import { SIDES, otherSide } from '@pelota/rules/match/formats';
+import { longestRun, spellScore } from '@pelota/rules/match/games';
+import { sideOf } from '@pelota/rules/match/matches';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline } from 'react-native-svg';

@@ -1,6 +1,6 @@
-import { SIDES } from '@pelota/rules/formats';
 import { t } from '@pelota/rules/language';
-import { matchTitle, sideOf, teamIdsOf } from '@pelota/rules/matches';
+import { SIDES } from '@pelota/rules/match/formats';
+import { matchTitle, sideOf, teamIdsOf } from '@pelota/rules/match/matches';
 import { useList, useRead } from '../../../api/hooks';
 import { useNewResults } from '../../../api/live';
 import { MatchCard } from '../../../components/match/MatchCard';

@@ -1,5 +1,5 @@
 import { messages, t } from '@pelota/rules/language';
-import { showEuros } from '@pelota/rules/money';
+import { showEuros } from '@pelota/rules/people/money';
 import { EmptyState } from '../../../components/EmptyState';
 import { ReadPage } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';

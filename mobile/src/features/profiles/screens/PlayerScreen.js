@@ -1,7 +1,7 @@
+import { sumTotals } from '@pelota/rules/competition/table';
 import { t } from '@pelota/rules/language';
-import { scopeKey, scopeOf, scopeTitle } from '@pelota/rules/seasonRanking';
-import { sumTotals } from '@pelota/rules/table';
-import { disciplineTitle } from '@pelota/rules/terms';
+import { scopeKey, scopeOf, scopeTitle } from '@pelota/rules/ranking/seasonRanking';
+import { disciplineTitle } from '@pelota/rules/text/terms';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';

@@ -1,5 +1,5 @@
 import { messages, ordinal, t, tn } from '@pelota/rules/language';
-import { scopeTitle } from '@pelota/rules/seasonRanking';
+import { scopeTitle } from '@pelota/rules/ranking/seasonRanking';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';

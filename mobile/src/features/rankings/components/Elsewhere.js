@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { scopeKey, scopeOf, scopeTitle } from '@pelota/rules/seasonRanking';
+import { scopeKey, scopeOf, scopeTitle } from '@pelota/rules/ranking/seasonRanking';
 import { Avatar } from '../../../components/Avatar';
 import { RowCard } from '../../../components/RowCard';
 import { Section } from '../../../components/Section';

@@ -1,6 +1,6 @@
+import { signed } from '@pelota/rules/competition/tableText';
+import { pointDifference, setDifference } from '@pelota/rules/competition/tiebreaks';
 import { t, tn } from '@pelota/rules/language';
-import { signed } from '@pelota/rules/tableText';
-import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';

@@ -1,8 +1,8 @@
-import { holdsRole } from '@pelota/rules/accounts';
 import { messages, t } from '@pelota/rules/language';
-import { scopeTitle } from '@pelota/rules/seasonRanking';
-import { categoryTitle, disciplineTitle } from '@pelota/rules/terms';
-import { capitalise, compareNames } from '@pelota/rules/text';
+import { holdsRole } from '@pelota/rules/people/accounts';
+import { scopeTitle } from '@pelota/rules/ranking/seasonRanking';
+import { capitalise, compareNames } from '@pelota/rules/text/names';
+import { categoryTitle, disciplineTitle } from '@pelota/rules/text/terms';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useList } from '../../../api/hooks';
 import { listCompetitions } from '../../../api/listCompetitions';

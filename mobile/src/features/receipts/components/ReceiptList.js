@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { showEuros } from '@pelota/rules/money';
+import { showEuros } from '@pelota/rules/people/money';
 import { useNavigation } from '@react-navigation/native';
 import { useList } from '../../../api/hooks';
 import { StatusBadge } from '../../../components/Badge';

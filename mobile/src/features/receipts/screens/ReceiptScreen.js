@@ -1,5 +1,5 @@
 import { headed, t } from '@pelota/rules/language';
-import { showEuros } from '@pelota/rules/money';
+import { showEuros } from '@pelota/rules/people/money';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useRead, useWrite } from '../../../api/hooks';

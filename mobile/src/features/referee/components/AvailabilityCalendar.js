@@ -1,5 +1,5 @@
 import { spellDate, t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/matches';
+import { matchTitle } from '@pelota/rules/match/matches';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';

@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
-import { OFFICIAL_TITLES, teamIdsOf } from '@pelota/rules/matches';
-import { compareText } from '@pelota/rules/text';
+import { OFFICIAL_TITLES, teamIdsOf } from '@pelota/rules/match/matches';
+import { compareText } from '@pelota/rules/text/names';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';

@@ -1,8 +1,8 @@
-import { SIDES } from '@pelota/rules/formats';
 import { messages, t } from '@pelota/rules/language';
-import { sideOf, teamName } from '@pelota/rules/matches';
-import { countsAs, namesFrom } from '@pelota/rules/reportText';
-import { lineupDifferences } from '@pelota/rules/starters';
+import { SIDES } from '@pelota/rules/match/formats';
+import { sideOf, teamName } from '@pelota/rules/match/matches';
+import { countsAs, namesFrom } from '@pelota/rules/report/reportText';
+import { lineupDifferences } from '@pelota/rules/report/starters';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { SetScores } from '../../../components/match/SetScores';

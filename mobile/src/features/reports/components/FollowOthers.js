@@ -1,5 +1,5 @@
-import { liveSetsOf } from '@pelota/rules/live';
-import { scoreLine } from '@pelota/rules/matches';
+import { liveSetsOf } from '@pelota/rules/match/live';
+import { scoreLine } from '@pelota/rules/match/matches';
 import { memo, useEffect } from 'react';
 import { useStore } from 'react-redux';
 import { useNewResults } from '../../../api/live';

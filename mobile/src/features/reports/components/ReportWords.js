@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { reportInWords, settingOf } from '@pelota/rules/reportText';
+import { reportInWords, settingOf } from '@pelota/rules/report/reportText';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { gap } from '../../../theme';

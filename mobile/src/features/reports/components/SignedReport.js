@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { countedResult } from '@pelota/rules/results';
+import { countedResult } from '@pelota/rules/match/results';
 import { useNavigation } from '@react-navigation/native';
 import { useRead } from '../../../api/hooks';
 import { Button } from '../../../components/Button';

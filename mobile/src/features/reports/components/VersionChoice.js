@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { contentOf } from '@pelota/rules/reportContent';
+import { contentOf } from '@pelota/rules/report/content';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';

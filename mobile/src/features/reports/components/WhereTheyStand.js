@@ -1,7 +1,7 @@
+import { seatsFrom } from '@pelota/rules/competition/qualifying';
+import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { teamIdsOf } from '@pelota/rules/matches';
-import { seatsFrom } from '@pelota/rules/onward';
-import { stageTitle } from '@pelota/rules/stageText';
+import { teamIdsOf } from '@pelota/rules/match/matches';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { useList } from '../../../api/hooks';

@@ -1,4 +1,4 @@
-import { OFFICIAL_ROLES, holdsRole } from '@pelota/rules/accounts';
+import { OFFICIAL_ROLES, holdsRole } from '@pelota/rules/people/accounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {
   createContext,

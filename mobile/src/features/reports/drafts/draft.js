@@ -13,11 +13,11 @@
 // - `redSide` (home if unset) and `quinzes` (see quinzes.js): the scoreboard's own, and never sent
 // - `overruledSeen`: the revision up to which they have accepted another official's replacements
 import { messages, t } from '@pelota/rules/language';
-import { teamIdsOf } from '@pelota/rules/matches';
-import { draftErrors, typingErrors } from '@pelota/rules/reportChecks';
-import { contentOf, emptyContent, sameContent } from '@pelota/rules/reportContent';
-import { combine, isStillLost, withSections } from '@pelota/rules/reportSections';
-import { followLineup } from '@pelota/rules/starters';
+import { teamIdsOf } from '@pelota/rules/match/matches';
+import { draftErrors, typingErrors } from '@pelota/rules/report/checks';
+import { contentOf, emptyContent, sameContent } from '@pelota/rules/report/content';
+import { combine, isStillLost, withSections } from '@pelota/rules/report/sections';
+import { followLineup } from '@pelota/rules/report/starters';
 import { withOthersChanges, withStep } from './steps';
 
 export const draftFrom = report => ({

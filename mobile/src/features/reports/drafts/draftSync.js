@@ -1,5 +1,5 @@
 import { messages } from '@pelota/rules/language';
-import { sameContent } from '@pelota/rules/reportContent';
+import { sameContent } from '@pelota/rules/report/content';
 import { OFFLINE } from '../../../api/http';
 import { claimDrafts } from '../../../services/draftLock';
 import { selectOnline } from '../../../state/deviceSlice';

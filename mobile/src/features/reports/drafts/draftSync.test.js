@@ -1,5 +1,5 @@
-import { SIDES } from '@pelota/rules/formats';
-import { sameContent } from '@pelota/rules/reportContent';
+import { SIDES } from '@pelota/rules/match/formats';
+import { sameContent } from '@pelota/rules/report/content';
 import { configureStore } from '@reduxjs/toolkit';
 import fc from 'fast-check';
 import { SIGNATURE } from '../../../../../server/demo/driver';

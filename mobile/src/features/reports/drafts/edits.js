@@ -1,13 +1,13 @@
 // The edits that an official makes. Each gives a function from a draft and its bundle to the next draft.
-import { otherSide, winnerOnSets } from '@pelota/rules/formats';
-import { spellScore, withScore } from '@pelota/rules/games';
 import { LIMITS } from '@pelota/rules/limits';
-import { sideOf } from '@pelota/rules/matches';
-import { addQuinze, hasQuinzes, quinzeCall } from '@pelota/rules/quinzes';
-import { hasPoint } from '@pelota/rules/reportContent';
-import { restored } from '@pelota/rules/reportSections';
-import { addPoint, scoreboard } from '@pelota/rules/scoring';
-import { timeoutsTaken } from '@pelota/rules/timeouts';
+import { otherSide, winnerOnSets } from '@pelota/rules/match/formats';
+import { spellScore, withScore } from '@pelota/rules/match/games';
+import { sideOf } from '@pelota/rules/match/matches';
+import { addQuinze, hasQuinzes, quinzeCall } from '@pelota/rules/match/quinzes';
+import { addPoint, scoreboard } from '@pelota/rules/match/scoring';
+import { timeoutsTaken } from '@pelota/rules/match/timeouts';
+import { hasPoint } from '@pelota/rules/report/content';
+import { restored } from '@pelota/rules/report/sections';
 import { overruledIn, tryAgain } from './draft';
 import { gameOf, keepingQuinzes, quinzesOf } from './quinzes';
 import { lastStep, withStep, withoutLastStep } from './steps';

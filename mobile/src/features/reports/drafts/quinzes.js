@@ -1,5 +1,5 @@
-import { scoreLine } from '@pelota/rules/matches';
-import { NO_QUINZES } from '@pelota/rules/quinzes';
+import { scoreLine } from '@pelota/rules/match/matches';
+import { NO_QUINZES } from '@pelota/rules/match/quinzes';
 
 /** Names the game in play by the score that it began at. */
 export const gameOf = ({ content }) => scoreLine({ sets: content.sets });

@@ -1,7 +1,7 @@
 // A draft's `steps` are what Undo can take back, oldest first. Each has a `kind`, and the fields of
 // the content as they were `before` it. A run of typing in one place is one step, known by its `key`.
 // A point, a quinze and a timeout are taken back by rule, so that a long match stores little.
-import { takeBackPoint } from '@pelota/rules/scoring';
+import { takeBackPoint } from '@pelota/rules/match/scoring';
 import { keepingQuinzes } from './quinzes';
 
 /** Steps that hold a copy of their fields. More could outgrow what a phone stores under one key. */

@@ -1,7 +1,7 @@
-import { SIDES } from '@pelota/rules/formats';
 import { t } from '@pelota/rules/language';
-import { sideOf } from '@pelota/rules/matches';
-import { ENDING_TITLES } from '@pelota/rules/reportText';
+import { SIDES } from '@pelota/rules/match/formats';
+import { sideOf } from '@pelota/rules/match/matches';
+import { ENDING_TITLES } from '@pelota/rules/report/reportText';
 import { ChoiceField } from '../../../components/Choices';
 import { Section } from '../../../components/Section';
 import { chooseEnding, type } from '../drafts/edits';

@@ -1,9 +1,9 @@
 // The parts that substitutions and timeouts share.
-import { maxSets } from '@pelota/rules/formats';
 import { t } from '@pelota/rules/language';
-import { teamIdsOf, teamName } from '@pelota/rules/matches';
-import { entryWriters, namesFrom } from '@pelota/rules/reportText';
-import { scoreboard } from '@pelota/rules/scoring';
+import { maxSets } from '@pelota/rules/match/formats';
+import { teamIdsOf, teamName } from '@pelota/rules/match/matches';
+import { scoreboard } from '@pelota/rules/match/scoring';
+import { entryWriters, namesFrom } from '@pelota/rules/report/reportText';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/Choices';

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { signingErrors } from '@pelota/rules/reportChecks';
+import { signingErrors } from '@pelota/rules/report/checks';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';

@@ -1,8 +1,8 @@
-import { SIDES, maxSets } from '@pelota/rules/formats';
 import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { sideOf } from '@pelota/rules/matches';
-import { newSet } from '@pelota/rules/scoring';
+import { SIDES, maxSets } from '@pelota/rules/match/formats';
+import { sideOf } from '@pelota/rules/match/matches';
+import { newSet } from '@pelota/rules/match/scoring';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';

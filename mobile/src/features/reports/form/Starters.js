@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
-import { teamIdsOf, teamName } from '@pelota/rules/matches';
-import { namesFrom } from '@pelota/rules/reportText';
+import { teamIdsOf, teamName } from '@pelota/rules/match/matches';
+import { namesFrom } from '@pelota/rules/report/reportText';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';

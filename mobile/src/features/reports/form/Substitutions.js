@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
-import { onCourt, playersIn } from '@pelota/rules/reportContent';
-import { namesFrom } from '@pelota/rules/reportText';
+import { onCourt, playersIn } from '@pelota/rules/report/content';
+import { namesFrom } from '@pelota/rules/report/reportText';
 import { useState } from 'react';
 import { ChoiceField } from '../../../components/Choices';
 import { ChosenField } from '../../../components/Picker';

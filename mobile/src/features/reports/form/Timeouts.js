@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { timeoutWarnings } from '@pelota/rules/timeouts';
+import { timeoutWarnings } from '@pelota/rules/match/timeouts';
 import { Page } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
 import { Note } from '../../../components/Text';

@@ -1,7 +1,7 @@
-import { SIDES } from '@pelota/rules/formats';
 import { t } from '@pelota/rules/language';
-import { sideOf } from '@pelota/rules/matches';
-import { hasQuinzes } from '@pelota/rules/quinzes';
+import { SIDES } from '@pelota/rules/match/formats';
+import { sideOf } from '@pelota/rules/match/matches';
+import { hasQuinzes } from '@pelota/rules/match/quinzes';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { unlessSecondTap } from '../../../components/doubleTap';

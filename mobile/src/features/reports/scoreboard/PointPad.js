@@ -1,7 +1,7 @@
-import { SIDES } from '@pelota/rules/formats';
 import { t } from '@pelota/rules/language';
-import { hasQuinzes } from '@pelota/rules/quinzes';
-import { hasPoint } from '@pelota/rules/reportContent';
+import { SIDES } from '@pelota/rules/match/formats';
+import { hasQuinzes } from '@pelota/rules/match/quinzes';
+import { hasPoint } from '@pelota/rules/report/content';
 import { isToday } from 'date-fns/isToday';
 import { useCallback, useState } from 'react';
 import { View } from 'react-native';

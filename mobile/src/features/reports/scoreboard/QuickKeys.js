@@ -1,7 +1,7 @@
-import { SIDES } from '@pelota/rules/formats';
 import { t } from '@pelota/rules/language';
-import { sideOf } from '@pelota/rules/matches';
-import { timeoutsTaken } from '@pelota/rules/timeouts';
+import { SIDES } from '@pelota/rules/match/formats';
+import { sideOf } from '@pelota/rules/match/matches';
+import { timeoutsTaken } from '@pelota/rules/match/timeouts';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Ball } from '../../../components/Ball';

@@ -1,8 +1,8 @@
-import { SIDES, maxSets, setTarget } from '@pelota/rules/formats';
 import { messages, t } from '@pelota/rules/language';
-import { scoreLine, sideOf } from '@pelota/rules/matches';
-import { hasQuinzes, hasVal, quinzeCall } from '@pelota/rules/quinzes';
-import { scoreboard } from '@pelota/rules/scoring';
+import { SIDES, maxSets, setTarget } from '@pelota/rules/match/formats';
+import { scoreLine, sideOf } from '@pelota/rules/match/matches';
+import { hasQuinzes, hasVal, quinzeCall } from '@pelota/rules/match/quinzes';
+import { scoreboard } from '@pelota/rules/match/scoring';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';

@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
-import { ENDING_TITLES } from '@pelota/rules/reportText';
-import { scoreboard } from '@pelota/rules/scoring';
+import { scoreboard } from '@pelota/rules/match/scoring';
+import { ENDING_TITLES } from '@pelota/rules/report/reportText';
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';

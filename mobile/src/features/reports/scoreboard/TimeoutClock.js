@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
-import { sideOf } from '@pelota/rules/matches';
-import { timeoutWarnings, timeoutsTaken } from '@pelota/rules/timeouts';
+import { sideOf } from '@pelota/rules/match/matches';
+import { timeoutWarnings, timeoutsTaken } from '@pelota/rules/match/timeouts';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';

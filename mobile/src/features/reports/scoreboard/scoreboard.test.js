@@ -1,4 +1,4 @@
-import { presetFormat } from '@pelota/rules/formats';
+import { presetFormat } from '@pelota/rules/match/formats';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { controls, enter, restart, sees, seesNo, signIn, tap } from '../../../../testing/phone';
 import { openLeague } from '../../../../testing/standIn';

@@ -1,6 +1,6 @@
-import { otherSide } from '@pelota/rules/formats';
 import { marked } from '@pelota/rules/language';
-import { sideOf } from '@pelota/rules/matches';
+import { otherSide } from '@pelota/rules/match/formats';
+import { sideOf } from '@pelota/rules/match/matches';
 
 const RED = { title: marked('Red|side'), tone: 'redSide', fill: 'redKey' };
 const BLUE = { title: marked('Blue|side'), tone: 'blueSide', fill: 'blueKey' };

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/matches';
+import { matchTitle } from '@pelota/rules/match/matches';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { useDebounce } from 'use-debounce';

@@ -1,8 +1,8 @@
-import { eligibilityMarks } from '@pelota/rules/eligibility';
 import { t } from '@pelota/rules/language';
-import { matchTitle, scoreLine, sideOf } from '@pelota/rules/matches';
-import { signingErrors } from '@pelota/rules/reportChecks';
-import { countedResult } from '@pelota/rules/results';
+import { matchTitle, scoreLine, sideOf } from '@pelota/rules/match/matches';
+import { countedResult } from '@pelota/rules/match/results';
+import { signingErrors } from '@pelota/rules/report/checks';
+import { eligibilityMarks } from '@pelota/rules/report/eligibility';
 import { isToday } from 'date-fns/isToday';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';

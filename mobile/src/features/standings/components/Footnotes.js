@@ -1,6 +1,6 @@
+import { describeRuling } from '@pelota/rules/competition/rulings';
 import { t, tn } from '@pelota/rules/language';
-import { teamIdsOf } from '@pelota/rules/matches';
-import { describeRuling } from '@pelota/rules/rulings';
+import { teamIdsOf } from '@pelota/rules/match/matches';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { Note, Text } from '../../../components/Text';

@@ -1,7 +1,7 @@
+import { stageTitle } from '@pelota/rules/competition/stageText';
+import { signed } from '@pelota/rules/competition/tableText';
+import { pointDifference, setDifference } from '@pelota/rules/competition/tiebreaks';
 import { headed, marked, t } from '@pelota/rules/language';
-import { stageTitle } from '@pelota/rules/stageText';
-import { signed } from '@pelota/rules/tableText';
-import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { memo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';

@@ -1,6 +1,6 @@
+import { onwardLines } from '@pelota/rules/competition/qualifying';
+import { groupTitle, sourceTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { onwardLines } from '@pelota/rules/onward';
-import { groupTitle, sourceTitle } from '@pelota/rules/stageText';
 import { StyleSheet, View } from 'react-native';
 import { useList } from '../../../api/hooks';
 import { Icon } from '../../../components/Icon';

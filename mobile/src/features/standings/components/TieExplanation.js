@@ -1,5 +1,5 @@
+import { explainTie } from '@pelota/rules/competition/tableText';
 import { t, tn } from '@pelota/rules/language';
-import { explainTie } from '@pelota/rules/tableText';
 import { StyleSheet, View } from 'react-native';
 import { Note, Text } from '../../../components/Text';
 import { corner, gap, layout, palette } from '../../../theme';

@@ -1,6 +1,6 @@
+import { groupTitle, roundTitle } from '@pelota/rules/competition/stageText';
 import { headed, ordinal, t, tn } from '@pelota/rules/language';
-import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/matches';
-import { groupTitle, roundTitle } from '@pelota/rules/stageText';
+import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/match/matches';
 import { useEffect, useRef, useState } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';

@@ -1,8 +1,8 @@
-import { SIDES, maxSets } from '@pelota/rules/formats';
 import { t } from '@pelota/rules/language';
-import { matchTitle, sideOf, teamIdsOf, teamName } from '@pelota/rules/matches';
-import { ENDING_TITLES, namesFrom } from '@pelota/rules/reportText';
-import { ofTeam } from '@pelota/rules/starters';
+import { SIDES, maxSets } from '@pelota/rules/match/formats';
+import { matchTitle, sideOf, teamIdsOf, teamName } from '@pelota/rules/match/matches';
+import { ENDING_TITLES, namesFrom } from '@pelota/rules/report/reportText';
+import { ofTeam } from '@pelota/rules/report/starters';
 import { useWatch } from 'react-hook-form';
 import { Select, SelectFrom, Whole } from '../../../parts/fields.jsx';
 import { People } from '../../../parts/People.jsx';

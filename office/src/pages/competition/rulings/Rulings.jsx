@@ -1,5 +1,5 @@
+import { RULING_TITLES, describeRuling } from '@pelota/rules/competition/rulings';
 import { headed, t } from '@pelota/rules/language';
-import { RULING_TITLES, describeRuling } from '@pelota/rules/rulings';
 import { useList } from '../../../api.js';
 import { Part } from '../../../parts/Part.jsx';
 import { Rows } from '../../../parts/Table.jsx';

@@ -1,8 +1,8 @@
+import { onwardLines, seatsFrom } from '@pelota/rules/competition/qualifying';
+import { groupTitle, sourceTitle, stageTitle } from '@pelota/rules/competition/stageText';
+import { signed } from '@pelota/rules/competition/tableText';
+import { pointDifference, setDifference } from '@pelota/rules/competition/tiebreaks';
 import { headed, t, tn } from '@pelota/rules/language';
-import { onwardLines, seatsFrom } from '@pelota/rules/onward';
-import { groupTitle, sourceTitle, stageTitle } from '@pelota/rules/stageText';
-import { signed } from '@pelota/rules/tableText';
-import { pointDifference, setDifference } from '@pelota/rules/tiebreaks';
 import { useList } from '../../../api.js';
 import { Loaded } from '../../../parts/Loaded.jsx';
 import { Rows } from '../../../parts/Table.jsx';

@@ -1,5 +1,5 @@
+import { sourceTitle, stageTitle } from '@pelota/rules/competition/stageText';
 import { headed, t } from '@pelota/rules/language';
-import { sourceTitle, stageTitle } from '@pelota/rules/stageText';
 import { Link } from 'react-router';
 import { useList } from '../../../api.js';
 import { Part } from '../../../parts/Part.jsx';

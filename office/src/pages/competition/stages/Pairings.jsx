@@ -1,6 +1,6 @@
+import { bracketTieTitle } from '@pelota/rules/competition/stageText';
 import { headed, t } from '@pelota/rules/language';
-import { scoreLine, sideOf } from '@pelota/rules/matches';
-import { bracketTieTitle } from '@pelota/rules/stageText';
+import { scoreLine, sideOf } from '@pelota/rules/match/matches';
 import { useRead } from '../../../api.js';
 import { Loaded } from '../../../parts/Loaded.jsx';
 import { Rows } from '../../../parts/Table.jsx';

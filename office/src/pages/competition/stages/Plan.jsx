@@ -1,7 +1,7 @@
-import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/calendar';
+import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/competition/calendar';
+import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t, tn } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { stageTitle } from '@pelota/rules/stageText';
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Link, useNavigate, useParams } from 'react-router';

@@ -1,6 +1,6 @@
+import { entrantKey, entrantTitle, sourcesIn } from '@pelota/rules/competition/stages';
+import { groupTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { entrantKey, entrantTitle, sourcesIn } from '@pelota/rules/stages';
-import { groupTitle } from '@pelota/rules/stageText';
 
 /** Every entrant that a stage could have: the teams, and each source in the `earlier` stages. */
 const entrantChoices = (earlier, teams) =>

@@ -1,7 +1,7 @@
+import { isEnteredByHand, isOpenLeague } from '@pelota/rules/competition/stages';
+import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { isEnteredByHand, isOpenLeague } from '@pelota/rules/stages';
-import { stageTitle } from '@pelota/rules/stageText';
 import { useController } from 'react-hook-form';
 import { STANDINGS_CSV } from '../../../downloads.js';
 import { Input } from '../../../parts/fields.jsx';

@@ -1,7 +1,12 @@
-import { seededSlots } from '@pelota/rules/draw';
+import { seededSlots } from '@pelota/rules/competition/draw';
+import { knockoutAfter, onwardFault, planFault, planStages } from '@pelota/rules/competition/plans';
+import {
+  completeStage,
+  entrantLists,
+  plannedRounds,
+  sourcesIn,
+} from '@pelota/rules/competition/stages';
 import { t } from '@pelota/rules/language';
-import { knockoutAfter, onwardFault, planFault, planStages } from '@pelota/rules/plans';
-import { completeStage, entrantLists, plannedRounds, sourcesIn } from '@pelota/rules/stages';
 
 /** One more stage, of those who come first in the one that it `follows`. */
 function nextStage(follows, teams, { shape, goOn, best, legs, thirdPlace }) {

@@ -1,0 +1,169 @@
+// All that follows from a competition's facts, as one pure function of them. The facts are:
+//
+// - `format` and `table`: see formats.js and tableRules.js
+// - `teams`: `{id, name}`
+// - `stages`, in order: see stages.js
+// - `matches`: `{id, stageId, round, scheduledAt}`. One of a knockout has a `bracketSlot`. One of a
+//   group has its `groupNumber`, and a `homeSeat` and an `awaySeat` that count its entrants from 0
+//   or, in a league of all the teams, a `homeTeamId` and an `awayTeamId`.
+// - `signedResults`: `{matchId, homeTeamId, awayTeamId, ending, winner, sets, players}`
+// - `rulings` that stand, oldest first: `{id, kind, stageId}` and the fields of their kind
+//
+// A derived stage has:
+//
+// - `seats`: for each group, or for the knockout, a list of `{entrant, teamId, source, heldUp}`.
+//   `teamId` is as a side of a tie in bracket.js, and `heldUp` is null or `{why, teamIds}`: teams
+//   are 'level', one would be in the stage 'twice', or a group entered by hand is still 'open'.
+//   Level teams come with all that are `levelOnPoints` with them, which an order must name.
+// - `groups`, each `{rows, finished}`; or `rounds` and a `thirdPlace` tie
+// - `finished`, any `champion`, the teams still `playing`, and `levels`: how far each team went in it
+// - in a knockout, the teams `qualified` from one that stops early, those `absent` from a tie that
+//   nobody came to, and `tableLevel(teamId)`, by which tables list them
+// - `fill(source)`, which finds the team for a later stage's seat, and `describe(source)`
+import { LIMITS } from '../../limits.js';
+import { compareText } from '../../text/names.js';
+import { BYE, UNDECIDED } from '../bracket.js';
+import { entrantLists } from '../stages.js';
+import { runsBy } from '../tiebreaks.js';
+import { deriveGroups } from './groups.js';
+import { deriveKnockout } from './knockout.js';
+import { matchSettler } from './results.js';
+import { sanctionsOf } from './sanctions.js';
+
+const DERIVE = { groups: deriveGroups, knockout: deriveKnockout };
+
+/** More than the levels of one stage can differ by. */
+const STAGE_SPAN = 4 * LIMITS.teamsPerCompetition;
+
+const inPlayingOrder = (a, b) =>
+  compareText(a.scheduledAt, b.scheduledAt) ||
+  (b.bracketSlot ?? 0) - (a.bracketSlot ?? 0) ||
+  compareText(a.id, b.id);
+
+function seatsOf(stage, teams, earlier) {
+  const indexOf = ({ stageId }) => earlier.findIndex(each => each.id === stageId);
+  function seatOf(entrant) {
+    if (!entrant?.stageId)
+      return {
+        entrant,
+        teamId: entrant?.teamId ?? BYE,
+        source: null,
+        heldUp: null,
+        contenders: [],
+      };
+    const from = earlier[indexOf(entrant)];
+    const { teamId, heldUp = null, contenders = [] } = from.fill(entrant);
+    return {
+      entrant,
+      teamId,
+      heldUp,
+      contenders,
+      source: from.describe(entrant, from === earlier[earlier.length - 1]),
+    };
+  }
+  const seats = entrantLists(stage, teams).map(entrants => entrants.map(seatOf));
+
+  if (!earlier.length) return seats;
+
+  // Of two seats with one team, the one that is known sooner keeps it.
+  const lateness = ({ entrant }) => 2 * indexOf(entrant) + Number(Boolean(entrant.rank));
+
+  const seated = new Set();
+  for (const seat of seats
+    .flat()
+    .filter(each => each.teamId)
+    .sort((a, b) => lateness(a) - lateness(b))) {
+    if (seated.has(seat.teamId))
+      Object.assign(seat, { heldUp: { why: 'twice', teamIds: [seat.teamId] }, teamId: UNDECIDED });
+    else seated.add(seat.teamId);
+  }
+  return seats;
+}
+
+/** Maps each team in a stage to a number that is higher the further it went. */
+export function progressOf(stages, levelIn) {
+  const progress = new Map();
+  stages.forEach((stage, index) => {
+    for (const [teamId, level] of stage.levels)
+      progress.set(teamId, (index + 1) * STAGE_SPAN + levelIn(stage, level, teamId));
+  });
+  return progress;
+}
+
+/** Maps each team in a stage to 1 plus the number that went further. */
+export function finishesOf(stages, levelIn = (_, level) => level) {
+  const progress = progressOf(stages, levelIn);
+  const finishes = new Map();
+  for (const level of runsBy([...progress], (a, b) => b[1] - a[1])) {
+    const finish = finishes.size + 1;
+    for (const [teamId] of level) finishes.set(teamId, finish);
+  }
+  return finishes;
+}
+
+/**
+ * Gives:
+ *
+ * - `sides` and `results`, by match: see results.js. `counted` has the results that count, oldest first.
+ * - `stages`, whether the competition is `finished`, and its `champion`
+ * - `finishes`, by team. The published tables are made from all this in tables.js.
+ * - what must be refused: the matches whose result is `contradicted` by the sides that they would
+ *   have, and the replacements that have `doubled` a team
+ */
+export function deriveCompetition({
+  format,
+  table,
+  teams,
+  stages: planned,
+  matches,
+  signedResults,
+  rulings = [],
+}) {
+  const names = new Map(teams.map(team => [team.id, team.name]));
+  const ordered = [...matches].sort(inPlayingOrder);
+  const settler = matchSettler({ format, signedResults, rulings });
+  const stages = [];
+  const context = {
+    table,
+    settler,
+    entrantOf: (id, own) => ({ id, name: names.get(id), ...sanctionsOf(id, own) }),
+    groupOf: seat =>
+      stages
+        .find(({ id }) => id === seat.entrant.stageId)
+        ?.groups?.find(({ rows }) => rows.some(row => row.id === seat.teamId)) ?? seat,
+  };
+
+  for (const stage of planned) {
+    const [own, ownMatches] = [rulings, ordered].map(all =>
+      all.filter(each => each.stageId === stage.id),
+    );
+    const withdrawals = new Map(
+      own.filter(({ kind }) => kind === 'withdrawal').map(ruling => [ruling.teamId, ruling]),
+    );
+    const seats = seatsOf(stage, teams, stages);
+    const derived = DERIVE[stage.kind](
+      { stage, seats, matches: ownMatches, rulings: own, withdrawals },
+      context,
+    );
+    stages.push({
+      ...derived,
+      id: stage.id,
+      seats,
+      playing: derived.playing.filter(teamId => !withdrawals.has(teamId)),
+    });
+  }
+
+  const { sides, results, contradicted } = settler;
+  const last = stages[stages.length - 1];
+  return {
+    sides,
+    results,
+    counted: ordered.map(match => results.get(match.id)).filter(result => result?.counts),
+    stages,
+    finished: last?.finished ?? false,
+    champion: last?.champion ?? null,
+    finishes: finishesOf(stages),
+    contradicted,
+    doubled: stages.flatMap(stage => stage.doubled ?? []),
+  };
+}

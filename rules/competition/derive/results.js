@@ -1,0 +1,100 @@
+import { countedResult } from '../../match/results.js';
+import { whoPlayed } from '../../report/content.js';
+import { UNDECIDED, isMatch } from '../bracket.js';
+
+/** A side that has withdrawn loses by walkover. If both have, nobody wins, unless one had won before it left. */
+function forfeit(match, left) {
+  if (!left.some(Boolean)) return undefined;
+  const [homeLeft, awayLeft] = left.every(Boolean)
+    ? left.map(ruling => !ruling.wonIds?.includes(match.id))
+    : left;
+
+  const winner = homeLeft ? 'away' : 'home';
+  return {
+    ending: 'walkover',
+    winner: Boolean(homeLeft) === Boolean(awayLeft) ? null : winner,
+    sets: [],
+    players: [],
+  };
+}
+
+const RULED = {
+  award: ({ winner }, signed) => ({
+    ending: 'walkover',
+    winner,
+    sets: [],
+    players: signed?.players ?? [],
+  }),
+  result: ruling => ({ ...ruling, players: whoPlayed({ ...ruling, substitutions: [] }, ruling) }),
+};
+
+/**
+ * Keeps count of a competition's matches as its stages are worked through. `settle` gives a match its
+ * sides and finds its result; `sides`, `results` and `contradicted` collect what it has found.
+ */
+export function matchSettler({ format, signedResults, rulings }) {
+  const byMatch = facts => new Map(facts.map(fact => [fact.matchId, fact]));
+  const [signed, ruled] = [signedResults, rulings.filter(({ kind }) => RULED[kind])].map(byMatch);
+  const [sides, results, contradicted] = [new Map(), new Map(), []];
+
+  const isBetween = (fact, { home, away }) => fact.homeTeamId === home && fact.awayTeamId === away;
+  const recordOf = match => ruled.get(match.id) ?? signed.get(match.id);
+
+  /** `withdrawals` maps a team to the ruling by which it left this stage. Gives the result that counts, if any. */
+  function settle(match, tie, withdrawals) {
+    const { home, away, round = match.round, homeSource = null, awaySource = null } = tie;
+    const left = [withdrawals.get(home), withdrawals.get(away)];
+    const annulment =
+      isMatch(tie) && match.groupNumber && left.find(each => each?.results === 'annul');
+    const ruling = ruled.get(match.id);
+    const record = ruling ?? signed.get(match.id);
+    if (record && !isBetween(record, tie)) contradicted.push(match.id);
+
+    const recorded = ruling ? RULED[ruling.kind](ruling, signed.get(match.id)) : record;
+    const outcome = home && away && (recorded ?? (annulment ? undefined : forfeit(match, left)));
+    const cause = annulment || ruling || (outcome && !recorded && (left[0] ?? left[1]));
+    sides.set(match.id, {
+      round,
+      homeTeamId: (isMatch(tie) && home) || null,
+      awayTeamId: (isMatch(tie) && away) || null,
+      homeSource: home === UNDECIDED ? homeSource : null,
+      awaySource: away === UNDECIDED ? awaySource : null,
+      calledOff: !isMatch(tie) || Boolean(annulment && !outcome),
+      annulled: Boolean(annulment),
+      rulingId: cause ? cause.id : null,
+      reportWaived: Boolean(cause) && !signed.has(match.id),
+    });
+    if (!outcome) return undefined;
+
+    const { winner, homeSets, awaySets, homePoints, awayPoints } = countedResult(outcome, format);
+    const { ending, sets, players } = outcome;
+    const result = {
+      ending,
+      winner,
+      sets,
+      homeSets,
+      awaySets,
+      homePoints,
+      awayPoints,
+      home: [home],
+      away: [away],
+      players,
+      round,
+      counts: !annulment,
+    };
+    results.set(match.id, result);
+    return annulment ? undefined : result;
+  }
+
+  return {
+    sides,
+    results,
+    contradicted,
+    settle,
+    /** Whether a settled match counts, or will once it is played. */
+    isToCount: ({ id }) => !sides.get(id).calledOff && !sides.get(id).annulled,
+    /** Whether the match has a signed or ruled result between the sides of this tie. */
+    wasPlayedAs: (match, tie) =>
+      Boolean(match && recordOf(match)) && isBetween(recordOf(match), tie),
+  };
+}

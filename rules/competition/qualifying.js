@@ -1,0 +1,65 @@
+// Where the teams of a stage go next. `stages` are as the API lists them.
+import { ordinal, t, tn } from '../language.js';
+import { entrantLists } from './stages.js';
+import { stageTitle } from './stageText.js';
+
+/** The seats of later stages that a stage fills, each with its `entrant` and the `stage` that it is in. */
+export const seatsFrom = (stages, stageId) =>
+  stages.flatMap(stage => {
+    const seats = stage.seats.flat();
+    return entrantLists(stage, [])
+      .flat()
+      .flatMap((entrant, index) =>
+        entrant?.stageId === stageId ? { ...seats[index], entrant, stage } : [],
+      );
+  });
+
+const isOpen = seat => !seat.teamId && !seat.bye;
+
+/**
+ * What one of a group's `rows` is heading for: null, or the `stage` and how `sure` that
+ * is: 'qualified', 'place' if its place goes on, or 'maybe' if only some of those in that place do.
+ */
+export function prospectOf(seats, { teamId, group, withdrawn, place }, rows) {
+  if (!seats.length) return null;
+  const sharing = rows.filter(row => row.place === place).length;
+  const isHeld = ({ entrant }) => entrant.place >= place && entrant.place < place + sharing;
+  const open = withdrawn ? [] : seats.filter(seat => isOpen(seat) && isHeld(seat));
+  const own = open.filter(seat => seat.entrant.group === group);
+  const found = Object.entries({
+    qualified: seats.find(seat => seat.teamId === teamId),
+    place: own.length === sharing && own[0],
+    maybe: own[0] ?? open.find(seat => seat.entrant.rank),
+  }).find(([, seat]) => seat);
+  return found ? { sure: found[0], stage: found[1].stage } : null;
+}
+
+/** A sentence for each way that leads out of a group. */
+export function onwardLines(seats, group) {
+  return [...new Set(seats.map(seat => seat.stage))].flatMap(stage => {
+    const entrants = seats.filter(seat => seat.stage === stage).map(seat => seat.entrant);
+    const places = entrants
+      .filter(each => each.group === group)
+      .map(each => each.place)
+      .sort((a, b) => a - b);
+    const ranked = entrants.filter(each => each.rank).map(each => each.place);
+    return [
+      ...(places.length
+        ? [
+            t('To {{stage}}: {{places}}.', {
+              stage: stageTitle(stage),
+              places: places.map(ordinal).join(', '),
+            }),
+          ]
+        : []),
+      ...[...new Set(ranked)].map(place =>
+        tn(
+          ranked.filter(each => each === place).length,
+          'To {{stage}}: the best {{count}} of those placed {{place}}.',
+          'To {{stage}}: the best {{count}} of those placed {{place}}.',
+          { stage: stageTitle(stage), place: ordinal(place) },
+        ),
+      ),
+    ];
+  });
+}

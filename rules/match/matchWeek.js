@@ -1,0 +1,62 @@
+import { t, tn } from '../language.js';
+import { fold } from '../text/names.js';
+
+export const REASON = { least: 3, most: 200 };
+export const LINEUP_SLOTS = ['starter', 'substitute'];
+export const NOTIFICATION_KINDS = ['call_up', 'date_change', 'federation'];
+
+export function surveyErrors({ available, reason }) {
+  const { length } = [...(reason ?? '').trim()];
+  const given = length >= REASON.least && length <= REASON.most;
+  return available || given
+    ? {}
+    : {
+        reason: t('Give a reason of {{least}} to {{most}} characters.', {
+          least: REASON.least,
+          most: REASON.most,
+        }),
+      };
+}
+
+export function lineupErrors(entries, { playersPerSide, positions }) {
+  const twice = entries.findIndex(
+    (entry, index) => entries.findIndex(other => other.userId === entry.userId) < index,
+  );
+  if (twice >= 0) return { [`entries.${twice}`]: t('This player is in the lineup twice.') };
+  const starters = entries.filter(entry => entry.slot === 'starter');
+  if (starters.length > playersPerSide)
+    return {
+      entries: tn(
+        playersPerSide,
+        'A side has at most {{count}} starter.',
+        'A side has at most {{count}} starters.',
+      ),
+    };
+
+  // Where a side has more players than the format has positions, some must share one.
+  const held = starters.map(entry => fold(entry.position ?? '')).filter(Boolean);
+  const mayShare = positions.length > 0 && new Set(positions).size < playersPerSide;
+  return mayShare || new Set(held).size === held.length
+    ? {}
+    : { entries: t('Two starters cannot have the same position.') };
+}
+
+export const proposalErrors = (proposedAt, now) =>
+  proposedAt > now ? {} : { proposedAt: t('Choose a date and time in the future.') };
+
+/**
+ * Whether it is too late for surveys, lineups and date changes. A postponed match has not begun,
+ * and nor has one that was stopped and is to be resumed later.
+ */
+export function hasBegun({ status, adjourned, scheduledAt }, now) {
+  if (status === 'postponed') return false;
+  return (
+    ['reported', 'annulled'].includes(status) ||
+    (status === 'in_progress' && !adjourned) ||
+    scheduledAt <= now
+  );
+}
+
+/** An open date change lapses when its time passes or the match begins. */
+export const hasLapsed = (request, match, now) =>
+  request.status === 'open' && (request.proposedAt <= now || hasBegun(match, now));
