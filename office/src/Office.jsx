@@ -18,8 +18,8 @@ import { Receipts } from './pages/Receipts.jsx';
 import { Report } from './pages/Report.jsx';
 import { SignIn } from './pages/SignIn.jsx';
 import { ToDo } from './pages/ToDo.jsx';
-import { LanguageChoice } from './parts/Language.jsx';
-import { Loaded } from './parts/Loaded.jsx';
+import { LanguageChoice } from './components/Language.jsx';
+import { Loaded } from './components/Loaded.jsx';
 import { TimeZone } from './time.js';
 import { tokenChanged } from './tokenSlice.js';
 

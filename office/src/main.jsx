@@ -2,7 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { Provider } from 'react-redux';
 import { BrowserRouter } from 'react-router';
 import { Office } from './Office.jsx';
-import { LanguageGate } from './parts/Language.jsx';
+import { LanguageGate } from './components/Language.jsx';
 import { store } from './store.js';
 
 import './office.css';

@@ -1,11 +1,11 @@
 /** One leg by the circle method. With an odd number, whoever meets the empty seat rests. */
 function oneLeg(teamIds) {
   const seats = teamIds.length % 2 ? [...teamIds, null] : teamIds;
-  const turning = seats.length - 1;
-  return Array.from({ length: turning }, (_, round) =>
+  const rotating = seats.length - 1;
+  return Array.from({ length: rotating }, (_, round) =>
     Array.from({ length: seats.length / 2 }, (__, offset) => {
-      const one = seats[(round + offset) % turning];
-      const other = offset ? seats[(round - offset + turning) % turning] : seats[turning];
+      const one = seats[(round + offset) % rotating];
+      const other = offset ? seats[(round - offset + rotating) % rotating] : seats[rotating];
       return (offset || round) % 2 ? [other, one] : [one, other];
     }).filter(pair => !pair.includes(null)),
   );

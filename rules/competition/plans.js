@@ -9,8 +9,8 @@ import { completeStage } from './stages.js';
 export function dealt(entrants, count) {
   const groups = Array.from({ length: count }, () => []);
   entrants.forEach((entrant, index) => {
-    const turn = index % (2 * count);
-    groups[Math.min(turn, 2 * count - 1 - turn)].push(entrant);
+    const position = index % (2 * count);
+    groups[Math.min(position, 2 * count - 1 - position)].push(entrant);
   });
   return groups;
 }
@@ -26,7 +26,7 @@ const meetingRound = (a, b) =>
 export function qualifierSlots(stageId, groupCount, { goOn, best = 0 }) {
   const numbers = seedNumbers(paddedSlots(Array(groupCount * goOn + best)).length);
   const groups = Array.from({ length: groupCount }, (_, index) => index + 1);
-  const turns = [groups, [...groups].reverse()].flatMap(order =>
+  const rotations = [groups, [...groups].reverse()].flatMap(order =>
     order.map((_, by) => [...order.slice(by), ...order.slice(0, by)]),
   );
   const seeds = [];
@@ -34,14 +34,14 @@ export function qualifierSlots(stageId, groupCount, { goOn, best = 0 }) {
 
   for (let place = 1; place <= goOn; place++) {
     const slots = groups.map((_, index) => numbers.indexOf(seeds.length + index + 1));
-    const earliest = turn =>
+    const earliest = rotation =>
       Math.min(
-        ...turn.flatMap((group, index) =>
+        ...rotation.flatMap((group, index) =>
           slotsOf.get(group).map(slot => meetingRound(slot, slots[index])),
         ),
       );
-    const latest = turns.map(earliest);
-    turns[latest.indexOf(Math.max(...latest))].forEach((group, index) => {
+    const latest = rotations.map(earliest);
+    rotations[latest.indexOf(Math.max(...latest))].forEach((group, index) => {
       slotsOf.get(group).push(slots[index]);
       seeds.push({ stageId, group, place });
     });

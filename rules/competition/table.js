@@ -7,7 +7,7 @@
 // - `movement`: the places gained in the current round, or null
 import { compareText, sortKey } from '../text/names.js';
 import { DEFAULT_TABLE, tablePoints } from './tableRules.js';
-import { TIEBREAKS, byRuling, isHeadToHead, part, runsBy } from './tiebreaks.js';
+import { TIEBREAKS, breakTies, byRuling, isHeadToHead, runsBy } from './tiebreaks.js';
 
 export const FORM_LENGTH = 5;
 export const TOTALS = [
@@ -93,7 +93,7 @@ function rank(rows, { tiebreaks: names }, orders) {
   ];
   const ranked = [];
   for (const level of runsBy(rows, byStanding)) {
-    for (const sharing of part(level, tiebreaks, noteTie)) {
+    for (const sharing of breakTies(level, tiebreaks, noteTie)) {
       const place = ranked.length + 1;
       for (const row of byName(sharing)) {
         row.place = place;

@@ -51,7 +51,7 @@ export function runsBy(items, compare) {
  * that tells any rows apart splits them, and each part starts again from the first. `onTie(name,
  * rows, figures, skipped)` hears of each split, and with the name 'level' of rows that nothing parts.
  */
-export function part(rows, tiebreaks, onTie) {
+export function breakTies(rows, tiebreaks, onTie) {
   if (rows.length < 2) return [rows];
   let skipped = false;
   for (const [name, tiebreak] of tiebreaks) {
@@ -66,7 +66,7 @@ export function part(rows, tiebreaks, onTie) {
       higherFirst,
     ))
       parts.push(
-        ...part(
+        ...breakTies(
           run.map(index => rows[index]),
           tiebreaks,
           onTie,

@@ -23,13 +23,13 @@ class SharedFileDriver extends SqliteDriver {
   async acquireConnection() {
     const connection = await super.acquireConnection();
     return {
-      executeQuery: query => this.#executeInTurn(connection, query),
+      executeQuery: query => this.#executeOnceUnlocked(connection, query),
       streamQuery: (...given) => connection.streamQuery(...given),
     };
   }
 
   /** SQLite's own wait for a lock stops the whole process. This one lets other calls read meanwhile. */
-  async #executeInTurn(connection, query) {
+  async #executeOnceUnlocked(connection, query) {
     for (const end = performance.now() + LOCK_WAIT_MS; ;) {
       try {
         return await connection.executeQuery(query);

@@ -38,31 +38,31 @@ export function DatePicker({
   onPick,
   ...field
 }) {
-  const [turning, setTurning] = useState(null);
+  const [spun, setSpun] = useState(null);
   const value = date ?? startAt;
   const open = () =>
     Platform.OS === 'android'
       ? askOnAndroid({ withTime, value, minimumDate, maximumDate, onPick })
-      : setTurning(value);
+      : setSpun(value);
   function finish() {
-    onPick(turning);
-    setTurning(null);
+    onPick(spun);
+    setSpun(null);
   }
   return (
     <>
       <ChosenField {...field} onPress={open} />
-      {turning && (
-        <Sheet title={field.label} onClose={() => setTurning(null)}>
+      {spun && (
+        <Sheet title={field.label} onClose={() => setSpun(null)}>
           <View style={layout.page}>
             <DateTimePicker
               mode={withTime ? 'datetime' : 'date'}
               display="spinner"
               locale={currentLanguage()}
               themeVariant="dark"
-              value={turning}
+              value={spun}
               minimumDate={minimumDate}
               maximumDate={maximumDate}
-              onValueChange={(_, next) => setTurning(next)}
+              onValueChange={(_, next) => setSpun(next)}
             />
             <Button title={t('Done')} onPress={finish} />
           </View>

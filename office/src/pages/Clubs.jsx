@@ -1,8 +1,8 @@
 import { headed, t } from '@pelota/rules/language';
-import { Input } from '../parts/fields.jsx';
-import { Action, Delete, Edit } from '../parts/Form.jsx';
-import { Part } from '../parts/Part.jsx';
-import { Table } from '../parts/Table.jsx';
+import { Input } from '../components/fields.jsx';
+import { Action, Delete, Edit } from '../components/Form.jsx';
+import { Section } from '../components/Section.jsx';
+import { Table } from '../components/Table.jsx';
 
 const ClubName = () => <Input name="name" label={t('Name')} />;
 
@@ -17,7 +17,7 @@ const actions = club => (
 
 export function Clubs() {
   return (
-    <Part
+    <Section
       page
       title={t('Clubs')}
       actions={
@@ -32,6 +32,6 @@ export function Clubs() {
         actions={actions}
         empty={t('No clubs yet. Add them before their members.')}
       />
-    </Part>
+    </Section>
   );
 }

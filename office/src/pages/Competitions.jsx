@@ -4,10 +4,10 @@ import { PRESETS, USUAL_CATEGORIES } from '@pelota/rules/match/formats';
 import { DEFAULT_RANKING } from '@pelota/rules/ranking/seasonRanking';
 import { KIND_TITLES, categoryTitle, disciplineTitle } from '@pelota/rules/text/terms';
 import { Link, useNavigate } from 'react-router';
-import { Select } from '../parts/fields.jsx';
-import { Action } from '../parts/Form.jsx';
-import { Part } from '../parts/Part.jsx';
-import { Table } from '../parts/Table.jsx';
+import { Select } from '../components/fields.jsx';
+import { Action } from '../components/Form.jsx';
+import { Section } from '../components/Section.jsx';
+import { Table } from '../components/Table.jsx';
 import { GENDER_TITLES } from '../titles.js';
 import { CompetitionFields, competitionBody } from './competition/CompetitionFields.jsx';
 
@@ -51,8 +51,8 @@ export function Competitions() {
     </Action>
   );
   return (
-    <Part page title={t('Competitions')} actions={create}>
+    <Section page title={t('Competitions')} actions={create}>
       <Table url="/competitions" columns={COLUMNS} empty={t('No competitions yet.')} />
-    </Part>
+    </Section>
   );
 }

@@ -4,12 +4,12 @@ import { MEMBER_ROLES } from '@pelota/rules/people/accounts';
 import { WORKBOOK_TYPE } from '@pelota/rules/people/memberFiles';
 import { categoryTitle } from '@pelota/rules/text/terms';
 import { useState } from 'react';
-import { Download } from '../parts/Download.jsx';
-import { FileChoice, Select, SelectFrom } from '../parts/fields.jsx';
-import { Form } from '../parts/Form.jsx';
-import { roleOptions } from '../parts/options.js';
-import { Part } from '../parts/Part.jsx';
-import { Rows } from '../parts/Table.jsx';
+import { Download } from '../components/Download.jsx';
+import { FileChoice, Select, SelectFrom } from '../components/fields.jsx';
+import { Form } from '../components/Form.jsx';
+import { roleOptions } from '../components/options.js';
+import { Section } from '../components/Section.jsx';
+import { Rows } from '../components/Table.jsx';
 import { showDay } from '../time.js';
 import { PERSON_COLUMNS } from './Members.jsx';
 import { Remark } from './members/Remark.jsx';
@@ -67,7 +67,7 @@ function Preview({ result, onImport }) {
       </p>
     );
   return (
-    <Part title={t('Preview')} actions={<Form button={t('Import|verb')} submit={onImport} />}>
+    <Section title={t('Preview')} actions={<Form button={t('Import|verb')} submit={onImport} />}>
       <p>
         {t('Nothing is stored yet.')}{' '}
         {tn(added, 'The file has {{count}} new member.', 'The file has {{count}} new members.')}{' '}
@@ -107,7 +107,7 @@ function Preview({ result, onImport }) {
           {t('Show more')}
         </button>
       )}
-    </Part>
+    </Section>
   );
 }
 
@@ -130,7 +130,7 @@ export function Import() {
     }
   }
   return (
-    <Part
+    <Section
       page
       title={t('Import members')}
       actions={
@@ -181,6 +181,6 @@ export function Import() {
         </>
       )}
       {result && <Preview result={result} onImport={(_, send) => upload(send, asked, false)} />}
-    </Part>
+    </Section>
   );
 }

@@ -1,11 +1,11 @@
 import { headed, t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/people/money';
 import { INVOICES_CSV } from '../downloads.js';
-import { Euros, Input } from '../parts/fields.jsx';
-import { Action } from '../parts/Form.jsx';
-import { Part } from '../parts/Part.jsx';
-import { People } from '../parts/People.jsx';
-import { Table } from '../parts/Table.jsx';
+import { Euros, Input } from '../components/fields.jsx';
+import { Action } from '../components/Form.jsx';
+import { Section } from '../components/Section.jsx';
+import { People } from '../components/People.jsx';
+import { Table } from '../components/Table.jsx';
 import { showDay } from '../time.js';
 import { INVOICE_STATUS_TITLES } from '../titles.js';
 
@@ -59,7 +59,7 @@ const IssueInvoice = () => (
 
 export function Invoices() {
   return (
-    <Part page title={t('Invoices')} actions={<IssueInvoice />}>
+    <Section page title={t('Invoices')} actions={<IssueInvoice />}>
       <Table
         url="/staff/invoices"
         search={t("Member's name")}
@@ -69,6 +69,6 @@ export function Invoices() {
         actions={actions}
         empty={t('No invoices')}
       />
-    </Part>
+    </Section>
   );
 }

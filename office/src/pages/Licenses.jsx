@@ -4,13 +4,13 @@ import { showEuros } from '@pelota/rules/people/money';
 import { LICENSE_STATUS_TITLES, ROLE_TITLES, categoryTitle } from '@pelota/rules/text/terms';
 import { useWatch } from 'react-hook-form';
 import { LICENSES_CSV } from '../downloads.js';
-import { Download } from '../parts/Download.jsx';
-import { Day, Euros, Select, SelectFrom } from '../parts/fields.jsx';
-import { Action, Edit } from '../parts/Form.jsx';
-import { roleOptions } from '../parts/options.js';
-import { Part } from '../parts/Part.jsx';
-import { People } from '../parts/People.jsx';
-import { Table } from '../parts/Table.jsx';
+import { Download } from '../components/Download.jsx';
+import { Day, Euros, Select, SelectFrom } from '../components/fields.jsx';
+import { Action, Edit } from '../components/Form.jsx';
+import { roleOptions } from '../components/options.js';
+import { Section } from '../components/Section.jsx';
+import { People } from '../components/People.jsx';
+import { Table } from '../components/Table.jsx';
 import { showDay, useClock } from '../time.js';
 
 const Category = () => (
@@ -140,8 +140,8 @@ const GiveLicense = () => (
 
 export function Licenses() {
   return (
-    <Part page title={t('Licenses and fees')}>
-      <Part title={t('Renewal fees')}>
+    <Section page title={t('Licenses and fees')}>
+      <Section title={t('Renewal fees')}>
         <Table
           url="/staff/fees"
           columns={headed({
@@ -153,15 +153,15 @@ export function Licenses() {
           })}
           actions={feeAction}
         />
-      </Part>
-      <Part title={t('Licenses')} actions={<GiveLicense />}>
+      </Section>
+      <Section title={t('Licenses')} actions={<GiveLicense />}>
         <LicenseTable
           search={t('Name or number')}
           filters={{ status: [t('Status'), statusOptions()] }}
           csv={LICENSES_CSV}
           empty={t('No licenses found.')}
         />
-      </Part>
-    </Part>
+      </Section>
+    </Section>
   );
 }

@@ -1,7 +1,7 @@
 import { headed, t } from '@pelota/rules/language';
-import { Part } from '../parts/Part.jsx';
-import { Table } from '../parts/Table.jsx';
-import { When } from '../parts/When.jsx';
+import { Section } from '../components/Section.jsx';
+import { Table } from '../components/Table.jsx';
+import { When } from '../components/When.jsx';
 
 const COLUMNS = headed({
   When: row => <When at={row.at} />,
@@ -12,8 +12,8 @@ const COLUMNS = headed({
 
 export function Log() {
   return (
-    <Part page title={t('Staff log')}>
+    <Section page title={t('Staff log')}>
       <Table url="/staff/log" columns={COLUMNS} empty={t('Staff have changed nothing yet.')} />
-    </Part>
+    </Section>
   );
 }

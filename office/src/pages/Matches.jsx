@@ -7,10 +7,10 @@ import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useSearchParams } from 'react-router';
 import { useRead } from '../api.js';
-import { Loaded } from '../parts/Loaded.jsx';
-import { Part } from '../parts/Part.jsx';
-import { Rows } from '../parts/Table.jsx';
-import { Warnings } from '../parts/Warnings.jsx';
+import { Loaded } from '../components/Loaded.jsx';
+import { Section } from '../components/Section.jsx';
+import { Rows } from '../components/Table.jsx';
+import { Warnings } from '../components/Warnings.jsx';
 import { useClock } from '../time.js';
 import { MATCH_STATUS_TITLES } from '../titles.js';
 import { ChangeMatch, matchCell } from './competition/MatchTable.jsx';
@@ -65,7 +65,7 @@ function Days({ matches, referees, onRefusal }) {
     Referee: match => withMarks(refereeCell(match), match, 'official', 'unavailable', 'noReferee'),
   });
   return [...new Set(matches.map(match => match.day))].map(day => (
-    <Part key={day} title={spellDate(parseISO(day), 'EEEE d MMMM')}>
+    <Section key={day} title={spellDate(parseISO(day), 'EEEE d MMMM')}>
       <div className="day">
         <Rows
           rows={matches.filter(match => match.day === day)}
@@ -73,7 +73,7 @@ function Days({ matches, referees, onRefusal }) {
           actions={actions}
         />
       </div>
-    </Part>
+    </Section>
   ));
 }
 
@@ -109,7 +109,7 @@ export function Matches() {
     </>
   );
   return (
-    <Part page title={t('Matches')} actions={weeks}>
+    <Section page title={t('Matches')} actions={weeks}>
       <Loaded read={useRead(`/staff/calendar?from=${from}`)}>
         {week => <Days {...week} onRefusal={setRefusal} />}
       </Loaded>
@@ -127,6 +127,6 @@ export function Matches() {
           </button>
         </div>
       )}
-    </Part>
+    </Section>
   );
 }

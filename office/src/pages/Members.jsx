@@ -1,11 +1,11 @@
 import { headed, t, tn } from '@pelota/rules/language';
 import { ERASING_TERMS, MEMBER_ROLES } from '@pelota/rules/people/accounts';
 import { MEMBERS_CSV } from '../downloads.js';
-import { Checks, Day, Input, SelectFrom } from '../parts/fields.jsx';
-import { Action, Edit } from '../parts/Form.jsx';
-import { roleOptions } from '../parts/options.js';
-import { Part } from '../parts/Part.jsx';
-import { Table } from '../parts/Table.jsx';
+import { Checks, Day, Input, SelectFrom } from '../components/fields.jsx';
+import { Action, Edit } from '../components/Form.jsx';
+import { roleOptions } from '../components/options.js';
+import { Section } from '../components/Section.jsx';
+import { Table } from '../components/Table.jsx';
 import { showDay } from '../time.js';
 import { VALIDATION_TITLES, roleList } from '../titles.js';
 import { AlreadyRegistered } from './members/AlreadyRegistered.jsx';
@@ -108,7 +108,7 @@ export const MemberTable = props => (
 
 export function Members() {
   return (
-    <Part
+    <Section
       page
       title={t('Members')}
       actions={
@@ -132,6 +132,6 @@ export function Members() {
         }}
         empty={t('No members found. Add one, or import them from a spreadsheet.')}
       />
-    </Part>
+    </Section>
   );
 }

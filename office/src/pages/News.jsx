@@ -1,10 +1,10 @@
 import { headed, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { FileChoice, Input } from '../parts/fields.jsx';
-import { Action, Delete, Edit } from '../parts/Form.jsx';
-import { Part } from '../parts/Part.jsx';
-import { Table } from '../parts/Table.jsx';
-import { When } from '../parts/When.jsx';
+import { FileChoice, Input } from '../components/fields.jsx';
+import { Action, Delete, Edit } from '../components/Form.jsx';
+import { Section } from '../components/Section.jsx';
+import { Table } from '../components/Table.jsx';
+import { When } from '../components/When.jsx';
 
 const inBase64 = file =>
   new Promise((resolve, reject) => {
@@ -59,7 +59,7 @@ const actions = item => (
 
 export function News() {
   return (
-    <Part
+    <Section
       page
       title={t('News')}
       actions={
@@ -74,6 +74,6 @@ export function News() {
         actions={actions}
         empty={t('Nothing has been published yet.')}
       />
-    </Part>
+    </Section>
   );
 }

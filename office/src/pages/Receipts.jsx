@@ -1,11 +1,11 @@
 import { headed, messages, t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/people/money';
 import { useWatch } from 'react-hook-form';
-import { Euros, Select, SelectFrom } from '../parts/fields.jsx';
-import { Action, Delete } from '../parts/Form.jsx';
-import { Part } from '../parts/Part.jsx';
-import { Signature } from '../parts/Signature.jsx';
-import { Table } from '../parts/Table.jsx';
+import { Euros, Select, SelectFrom } from '../components/fields.jsx';
+import { Action, Delete } from '../components/Form.jsx';
+import { Section } from '../components/Section.jsx';
+import { Signature } from '../components/Signature.jsx';
+import { Table } from '../components/Table.jsx';
 import { showDay } from '../time.js';
 
 const STATUS_TITLES = messages({
@@ -77,7 +77,7 @@ export const IssueReceipt = ({ main, initial }) => (
 
 export function Receipts() {
   return (
-    <Part page title={t('Receipts')} actions={<IssueReceipt main />}>
+    <Section page title={t('Receipts')} actions={<IssueReceipt main />}>
       <Table
         url="/staff/receipts"
         filters={{ status: [t('Status'), Object.entries(STATUS_TITLES)] }}
@@ -85,6 +85,6 @@ export function Receipts() {
         actions={actions}
         empty={t("No receipts. To tie one to a match, issue it from that match's report.")}
       />
-    </Part>
+    </Section>
   );
 }

@@ -6,14 +6,14 @@ import { OFFICIAL_TITLES, matchTitle, outcomeLine, scoreLine } from '@pelota/rul
 import { reportInWords, settingOf } from '@pelota/rules/report/reportText';
 import { Link, useParams } from 'react-router';
 import { useRead } from '../api.js';
-import { Download } from '../parts/Download.jsx';
-import { Input } from '../parts/fields.jsx';
-import { Action } from '../parts/Form.jsx';
-import { Loaded } from '../parts/Loaded.jsx';
-import { Part } from '../parts/Part.jsx';
-import { Signature } from '../parts/Signature.jsx';
-import { Table } from '../parts/Table.jsx';
-import { When } from '../parts/When.jsx';
+import { Download } from '../components/Download.jsx';
+import { Input } from '../components/fields.jsx';
+import { Action } from '../components/Form.jsx';
+import { Loaded } from '../components/Loaded.jsx';
+import { Section } from '../components/Section.jsx';
+import { Signature } from '../components/Signature.jsx';
+import { Table } from '../components/Table.jsx';
+import { When } from '../components/When.jsx';
 import { useClock } from '../time.js';
 import { MatchRulings } from './competition/rulings/MatchRulings.jsx';
 import { IssueReceipt } from './Receipts.jsx';
@@ -110,7 +110,7 @@ function Details({ bundle }) {
     ...reportInWords(report, setting),
   });
   return (
-    <Part page title={matchTitle(match)} actions={<Actions bundle={bundle} />}>
+    <Section page title={matchTitle(match)} actions={<Actions bundle={bundle} />}>
       <p className="quiet">
         <Link to={`/competitions/${match.competitionId}`}>{match.competitionName}</Link> ·{' '}
         {roundTitle(match)} · <When at={match.scheduledAt} />
@@ -128,7 +128,7 @@ function Details({ bundle }) {
         </tbody>
       </table>
       <Signature svg={report.signatureImage} height={100} />
-    </Part>
+    </Section>
   );
 }
 
@@ -148,14 +148,14 @@ export function Report() {
       <Loaded read={useRead(`/reports/${id}/sheet`)}>
         {bundle => <Details bundle={bundle} />}
       </Loaded>
-      <Part title={t('Versions')}>
+      <Section title={t('Versions')}>
         <Table
           url={`/staff/reports/${id}/versions`}
           columns={VERSIONS}
           actions={download}
           empty={t('Nothing has been signed yet.')}
         />
-      </Part>
+      </Section>
     </>
   );
 }

@@ -3,9 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useNavigate, useSearchParams } from 'react-router';
 import { useSend } from '../api.js';
-import { Input } from '../parts/fields.jsx';
-import { Form } from '../parts/Form.jsx';
-import { LanguageChoice } from '../parts/Language.jsx';
+import { Input } from '../components/fields.jsx';
+import { Form } from '../components/Form.jsx';
+import { LanguageChoice } from '../components/Language.jsx';
 import { tokenChanged } from '../tokenSlice.js';
 
 export function SignIn({ federation }) {

@@ -1,9 +1,9 @@
 import { headed, messages, t } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/people/money';
 import { useList } from '../api.js';
-import { Action } from '../parts/Form.jsx';
-import { Part } from '../parts/Part.jsx';
-import { Rows } from '../parts/Table.jsx';
+import { Action } from '../components/Form.jsx';
+import { Section } from '../components/Section.jsx';
+import { Rows } from '../components/Table.jsx';
 import { ClashTable, MatchTable, ReviewTable } from './competition/MatchTable.jsx';
 import { HeldUp } from './competition/stages/HeldUp.jsx';
 import { LicenseTable } from './Licenses.jsx';
@@ -26,7 +26,7 @@ function Refunds() {
   const { data } = useList('/staff/refunds');
   if (!data?.length) return null;
   return (
-    <Part title={t('Payments to refund')}>
+    <Section title={t('Payments to refund')}>
       <p className="quiet">
         {t('Each payer sees that a refund is due. Give the money back, then mark it here.')}
       </p>
@@ -42,47 +42,47 @@ function Refunds() {
         })}
         actions={refundAction}
       />
-    </Part>
+    </Section>
   );
 }
 
 export function ToDo() {
   return (
-    <Part page title={t('To do')}>
+    <Section page title={t('To do')}>
       <HeldUp />
       <ToReword />
       <LeftShort />
       <Refunds />
-      <Part title={t('Sign-ups waiting')}>
+      <Section title={t('Sign-ups waiting')}>
         <MemberTable params={{ validationStatus: 'pending' }} empty={t('Nobody is waiting.')} />
-      </Part>
-      <Part title={t('License requests')}>
+      </Section>
+      <Section title={t('License requests')}>
         <LicenseTable params={{ decision: 'requested' }} empty={t('No request is waiting.')} />
-      </Part>
-      <Part title={t('Reports to look at')}>
+      </Section>
+      <Section title={t('Reports to look at')}>
         <ReviewTable />
-      </Part>
-      <Part title={t('Reports overdue')}>
+      </Section>
+      <Section title={t('Reports overdue')}>
         <MatchTable params={{ needs: 'report' }} empty={t('No report is overdue.')} />
-      </Part>
-      <Part title={t('Double bookings')}>
+      </Section>
+      <Section title={t('Double bookings')}>
         <ClashTable />
-      </Part>
-      <Part title={t('Postponed matches with no new date')}>
+      </Section>
+      <Section title={t('Postponed matches with no new date')}>
         <MatchTable params={{ needs: 'date' }} empty={t('No match is waiting for a date.')} />
-      </Part>
-      <Part title={t('Matches with no referee')}>
+      </Section>
+      <Section title={t('Matches with no referee')}>
         <MatchTable
           params={{ needs: 'referee' }}
           empty={t('Every match of the next three weeks has a referee.')}
         />
-      </Part>
-      <Part title={t('Matches whose referee is unavailable')}>
+      </Section>
+      <Section title={t('Matches whose referee is unavailable')}>
         <MatchTable
           params={{ needs: 'cover' }}
           empty={t('No referee has crossed out a match day.')}
         />
-      </Part>
-    </Part>
+      </Section>
+    </Section>
   );
 }

@@ -1,6 +1,6 @@
 import { BYE, UNDECIDED } from '../bracket.js';
 import { buildTable } from '../table.js';
-import { byRuling, part, pointDifference, runsBy, setDifference } from '../tiebreaks.js';
+import { breakTies, byRuling, pointDifference, runsBy, setDifference } from '../tiebreaks.js';
 
 const perMatch = figureOf => rows => rows.map(row => row.played && figureOf(row) / row.played);
 
@@ -47,7 +47,7 @@ function bestInPlace(groups, orders, { place, rank }) {
     groups.filter(group => group.rows.some(row => teamIds.includes(row.id))).length > 1;
   const rulings = orders.filter(isAcross).map(teamIds => ['ruling', byRuling(teamIds)]);
   return holderOf(
-    part(rows, [POINTS_PER_MATCH, ...rulings, ...FIGURES_PER_MATCH]),
+    breakTies(rows, [POINTS_PER_MATCH, ...rulings, ...FIGURES_PER_MATCH]),
     rank,
     row => row.played && row.points / row.played,
   );

@@ -46,15 +46,15 @@ export function useBracketView(cup, frame, followedId) {
   const left = first * (room?.stride ?? 0);
 
   /** Fingers have turned so many rounds from `from`, a top, and flung it on `by` so much. They may still `hold` it. */
-  function move({ turn, from, by = 0, hold = false }) {
-    const next = within(first + turn, 0, lastFirst);
+  function move({ columns, from, by = 0, hold = false }) {
+    const next = within(first + columns, 0, lastFirst);
     const to = next === first ? drawing : layOut(cup, next, room);
     const start =
       to === drawing
         ? from
         : carriedTop(drawing, to, room, from, match => playsIn(followedId, match));
-    const atTop = turn > 0 && from < 1 && !followedId;
-    const column = turn ? within(first + turn, 0, needed - 1) : aim.round;
+    const atTop = columns > 0 && from < 1 && !followedId;
+    const column = columns ? within(first + columns, 0, needed - 1) : aim.round;
     setAim({
       round: cup.isLadder ? Math.round(restingTop(to, room, start + by) / to.pitch) : column,
       row: atTop ? 0 : (start + by) / to.pitch,

@@ -15,7 +15,7 @@ const DRAG_ECHO_MS = 200;
 /** A fling goes as far as its speed would take it in this many seconds. */
 const FLING = 0.25;
 /** The share of a column that a drag must cover to turn to the next. */
-const TURN_FROM = 0.25;
+const SWIPE_SHARE = 0.25;
 
 /**
  * Lets a finger move a bracket's view (see `useBracketView`), along a round or from one to another.
@@ -51,7 +51,7 @@ export function usePan({ target, room, drawing, first, lastFirst, move }) {
   // A drag outlasts the render that it began in, so it names a column, and the latest view goes there.
   const latest = useRef(null);
   useLayoutEffect(() => {
-    latest.current = (column, more) => move({ turn: column - first, from: top.get(), ...more });
+    latest.current = (column, more) => move({ columns: column - first, from: top.get(), ...more });
   });
   const [goTo] = useState(() => (column, more) => latest.current(column, more));
 
@@ -79,7 +79,7 @@ export function usePan({ target, room, drawing, first, lastFirst, move }) {
             Math.max(0, column - 1) * stride,
             Math.min(
               left.get() - changeX / scale,
-              Math.min(column + 1, lastFirst + 1.2 * TURN_FROM) * stride,
+              Math.min(column + 1, lastFirst + 1.2 * SWIPE_SHARE) * stride,
             ),
           ),
         );
@@ -90,8 +90,8 @@ export function usePan({ target, room, drawing, first, lastFirst, move }) {
       draggedAt.set(Date.now());
       const { sideways, column } = drag.get();
       const share = (left.get() - (FLING * velocityX) / scale) / stride - column;
-      const turn = sideways && Math.abs(share) > TURN_FROM ? Math.sign(share) : 0;
-      scheduleOnRN(goTo, column + turn, { by: sideways ? 0 : (-FLING * velocityY) / scale });
+      const columns = sideways && Math.abs(share) > SWIPE_SHARE ? Math.sign(share) : 0;
+      scheduleOnRN(goTo, column + columns, { by: sideways ? 0 : (-FLING * velocityY) / scale });
     },
   });
 

@@ -6,11 +6,11 @@ import { useWatch } from 'react-hook-form';
 import { useNavigate, useParams } from 'react-router';
 import { useList } from '../../api.js';
 import { MATCHES_CSV } from '../../downloads.js';
-import { Select, Time, Whole } from '../../parts/fields.jsx';
-import { Action } from '../../parts/Form.jsx';
-import { stageOptions } from '../../parts/options.js';
-import { Part } from '../../parts/Part.jsx';
-import { AskedWarnings } from '../../parts/Warnings.jsx';
+import { Select, Time, Whole } from '../../components/fields.jsx';
+import { Action } from '../../components/Form.jsx';
+import { stageOptions } from '../../components/options.js';
+import { Section } from '../../components/Section.jsx';
+import { AskedWarnings } from '../../components/Warnings.jsx';
 import { DrawFields, drawBody } from './Draw.jsx';
 import { MatchFields, MatchTable } from './MatchTable.jsx';
 
@@ -146,7 +146,7 @@ export function Calendar({ competition, teams, stages }) {
     </>
   );
   return (
-    <Part title={t('Matches')} actions={actions}>
+    <Section title={t('Matches')} actions={actions}>
       <MatchTable
         csv={MATCHES_CSV}
         params={{ competitionId: competition.id }}
@@ -158,6 +158,6 @@ export function Calendar({ competition, teams, stages }) {
         }}
         empty={t('No matches yet. They need at least two entrants.')}
       />
-    </Part>
+    </Section>
   );
 }

@@ -2,9 +2,9 @@ import { t } from '@pelota/rules/language';
 import { KIND_TITLES, categoryTitle, disciplineTitle } from '@pelota/rules/text/terms';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useParams } from 'react-router';
-import { Input, Whole } from '../../parts/fields.jsx';
-import { Action, Delete, Edit } from '../../parts/Form.jsx';
-import { Part } from '../../parts/Part.jsx';
+import { Input, Whole } from '../../components/fields.jsx';
+import { Action, Delete, Edit } from '../../components/Form.jsx';
+import { Section } from '../../components/Section.jsx';
 import { Calendar } from './Calendar.jsx';
 import { CompetitionFields, competitionBody } from './CompetitionFields.jsx';
 import { Effects } from './rulings/Effects.jsx';
@@ -67,7 +67,7 @@ function Details({ competition, teams, stages }) {
     </>
   );
   return (
-    <Part page title={name} actions={actions}>
+    <Section page title={name} actions={actions}>
       <p className="quiet">
         {KIND_TITLES[kind]} · {disciplineTitle(format.discipline)} · {categoryTitle(category)} ·{' '}
         {season} ·{' '}
@@ -87,7 +87,7 @@ function Details({ competition, teams, stages }) {
       <Stages competition={competition} teams={teams} stages={stages} />
       <Rulings competitionId={id} />
       <Calendar competition={competition} teams={teams} stages={stages} />
-    </Part>
+    </Section>
   );
 }
 

@@ -9,7 +9,7 @@ import {
 } from '@pelota/rules/text/terms';
 import { useFormContext } from 'react-hook-form';
 import { useList } from '../../api.js';
-import { Input, Select, Whole } from '../../parts/fields.jsx';
+import { Input, Select, Whole } from '../../components/fields.jsx';
 import { GradeFields } from './GradeFields.jsx';
 import { TableRuleFields } from './TableRuleFields.jsx';
 

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useParams } from 'react-router';
 import { useSend } from '../../api.js';
-import { Select, Whole } from '../../parts/fields.jsx';
-import { namedOptions } from '../../parts/options.js';
+import { Select, Whole } from '../../components/fields.jsx';
+import { namedOptions } from '../../components/options.js';
 
 const upTo = (count, most) => Array.from({ length: Math.min(count, most) }, (_, index) => index);
 

@@ -1,7 +1,7 @@
 import { t, tn } from '@pelota/rules/language';
 import { GRADES, isRanked } from '@pelota/rules/ranking/seasonRanking';
 import { useFormContext } from 'react-hook-form';
-import { Input, Select, Whole } from '../../parts/fields.jsx';
+import { Input, Select, Whole } from '../../components/fields.jsx';
 import { GENDER_TITLES } from '../../titles.js';
 
 function gradeNote({ win, places }) {

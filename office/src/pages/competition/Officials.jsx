@@ -1,10 +1,10 @@
 import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/match/matches';
 import { useList } from '../../api.js';
-import { Select } from '../../parts/fields.jsx';
-import { Action } from '../../parts/Form.jsx';
-import { Loaded } from '../../parts/Loaded.jsx';
-import { People } from '../../parts/People.jsx';
+import { Select } from '../../components/fields.jsx';
+import { Action } from '../../components/Form.jsx';
+import { Loaded } from '../../components/Loaded.jsx';
+import { People } from '../../components/People.jsx';
 import { useClock } from '../../time.js';
 
 function RefereeChoices({ matchId, assistants }) {

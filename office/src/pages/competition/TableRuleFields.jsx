@@ -4,7 +4,7 @@ import { TIEBREAKS } from '@pelota/rules/competition/tiebreaks';
 import { messages, t } from '@pelota/rules/language';
 import { capitalise } from '@pelota/rules/text/names';
 import { useController, useFormContext } from 'react-hook-form';
-import { Whole } from '../../parts/fields.jsx';
+import { Whole } from '../../components/fields.jsx';
 
 const POINTS = messages({
   win: 'A win',

@@ -3,12 +3,12 @@ import { headed, t } from '@pelota/rules/language';
 import { isSingles } from '@pelota/rules/match/formats';
 import { TEAM_ROLES } from '@pelota/rules/people/accounts';
 import { useWatch } from 'react-hook-form';
-import { Input, SelectFrom } from '../../parts/fields.jsx';
-import { Action, Delete, Edit } from '../../parts/Form.jsx';
-import { Part } from '../../parts/Part.jsx';
-import { People } from '../../parts/People.jsx';
-import { Rows } from '../../parts/Table.jsx';
-import { Warnings } from '../../parts/Warnings.jsx';
+import { Input, SelectFrom } from '../../components/fields.jsx';
+import { Action, Delete, Edit } from '../../components/Form.jsx';
+import { Section } from '../../components/Section.jsx';
+import { People } from '../../components/People.jsx';
+import { Rows } from '../../components/Table.jsx';
+import { Warnings } from '../../components/Warnings.jsx';
 import { Withdraw } from './rulings/TeamRulings.jsx';
 
 const inRole = (team, role) => team.members.filter(member => member.role === role);
@@ -94,7 +94,7 @@ export function Teams({ competition: { id, kind, format, matchCount }, teams, st
     </>
   );
   return (
-    <Part
+    <Section
       title={singles ? t('Entrants') : t('Teams')}
       actions={
         <Action
@@ -114,6 +114,6 @@ export function Teams({ competition: { id, kind, format, matchCount }, teams, st
         actions={actions}
         empty={t('Nobody is entered yet.')}
       />
-    </Part>
+    </Section>
   );
 }

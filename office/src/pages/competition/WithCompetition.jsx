@@ -1,5 +1,5 @@
 import { useList, useRead } from '../../api.js';
-import { Loaded } from '../../parts/Loaded.jsx';
+import { Loaded } from '../../components/Loaded.jsx';
 
 /** Renders `children({competition, teams, stages})` once all three are read. */
 export function WithCompetition({ id, children }) {

@@ -1,10 +1,10 @@
 import { headed, messages, t } from '@pelota/rules/language';
 import { Link } from 'react-router';
 import { useList } from '../../api.js';
-import { Input } from '../../parts/fields.jsx';
-import { Action } from '../../parts/Form.jsx';
-import { Part } from '../../parts/Part.jsx';
-import { Rows } from '../../parts/Table.jsx';
+import { Input } from '../../components/fields.jsx';
+import { Action } from '../../components/Form.jsx';
+import { Section } from '../../components/Section.jsx';
+import { Rows } from '../../components/Table.jsx';
 import { Withdraw } from '../competition/rulings/TeamRulings.jsx';
 
 const competitionLink = row =>
@@ -60,9 +60,9 @@ export function ToReword() {
   const { data } = useList('/staff/to-reword');
   if (!data?.length) return null;
   return (
-    <Part title={t('Text that may name an erased person')}>
+    <Section title={t('Text that may name an erased person')}>
       <Rows rows={data} columns={TO_REWORD} actions={rewordAction} />
-    </Part>
+    </Section>
   );
 }
 
@@ -86,8 +86,8 @@ export function LeftShort() {
   const { data } = useList('/staff/left-short');
   if (!data?.length) return null;
   return (
-    <Part title={t('Entries left without a player')}>
+    <Section title={t('Entries left without a player')}>
       <Rows rows={data} columns={LEFT_SHORT} actions={withdrawAction} />
-    </Part>
+    </Section>
   );
 }

@@ -5,8 +5,8 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
 import { useList } from '../../api.js';
-import { Action } from '../../parts/Form.jsx';
-import { Loaded } from '../../parts/Loaded.jsx';
+import { Action } from '../../components/Form.jsx';
+import { Loaded } from '../../components/Loaded.jsx';
 import { describeRecord } from './describeRecord.js';
 
 const MOST_OFFERED = 8;

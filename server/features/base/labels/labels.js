@@ -36,7 +36,7 @@ export async function listLabels(db, kind) {
 }
 
 /** The known spelling of a category or discipline. A new one becomes known as typed. */
-export async function adoptLabel(db, kind, name) {
+export async function registerLabel(db, kind, name) {
   const names = await listLabels(db, kind);
   if (names.includes(name)) return name;
   const nameKey = labelKey(name);

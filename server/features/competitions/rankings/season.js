@@ -33,12 +33,12 @@ class RunningSum {
   byPlayer = new Map();
   /** By competition: the `edition` that was read, and its `userIds`. */
   #read = new Map();
-  #turn = Promise.resolve();
+  #queue = Promise.resolve();
 
   /** Comes up to these `editions`, by competition. Calls take turns, so many at once read a change once. */
   catchUp(db, editions) {
     const run = () => this.#update(db, editions);
-    return (this.#turn = this.#turn.then(run, run));
+    return (this.#queue = this.#queue.then(run, run));
   }
 
   async #update(db, editions) {

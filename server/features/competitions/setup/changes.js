@@ -6,7 +6,7 @@ import { formatErrors } from '@pelota/rules/match/formats';
 import { matchTitle } from '@pelota/rules/match/matches';
 import { completeRanking } from '@pelota/rules/ranking/seasonRanking';
 import { assertValid, conflict } from '../../../http/errors.js';
-import { adoptLabel } from '../../base/labels/labels.js';
+import { registerLabel } from '../../base/labels/labels.js';
 import { notify } from '../../base/notifications/notify.js';
 import { changeCompetition, insertCompetition, removeCompetition } from '../facts/change.js';
 import { deleteMatches, referredTo } from '../matches/changes.js';
@@ -15,20 +15,20 @@ import { membersOfTeams } from '../teams/rosters.js';
 import { describeCompetition } from './competitions.js';
 
 /** The fields, checked, with the known spellings of their category and discipline. */
-async function adopted(db, { category, format, gender = 'open', ...fields }) {
+async function checkedFields(db, { category, format, gender = 'open', ...fields }) {
   assertValid(formatErrors(format));
   return {
     ...fields,
     gender,
     table: completeTable(fields.table),
     ranking: completeRanking(fields.ranking),
-    category: await adoptLabel(db, 'category', category),
-    format: { ...format, discipline: await adoptLabel(db, 'discipline', format.discipline) },
+    category: await registerLabel(db, 'category', category),
+    format: { ...format, discipline: await registerLabel(db, 'discipline', format.discipline) },
   };
 }
 
 export const createCompetition = async (call, { finished, ...fields }) =>
-  editCompetition(call, await insertCompetition(call.db, await adopted(call.db, fields)), {
+  editCompetition(call, await insertCompetition(call.db, await checkedFields(call.db, fields)), {
     finished,
   });
 
@@ -71,7 +71,7 @@ async function announceTable(call, { competition, teams, matches, hasResult }) {
 
 export async function editCompetition(call, id, { finished, ...changes }) {
   await changeCompetition(call, id, async facts => {
-    const edited = await adopted(call.db, { ...facts.competition, ...changes });
+    const edited = await checkedFields(call.db, { ...facts.competition, ...changes });
     if (!isDeepStrictEqual(edited.format, facts.competition.format))
       await assertFormatFree(call.db, facts);
     if (!isDeepStrictEqual(edited.table, facts.competition.table)) await announceTable(call, facts);

@@ -46,7 +46,7 @@ async function soloPlayer(db, competition, members) {
 }
 
 /** A team among the competition's facts, checked. `before` is the roster that it had. */
-async function entered(
+async function checkedTeam(
   db,
   { competition, teams, stages },
   { id, clubId, name, withheldName, members, venue },
@@ -103,7 +103,7 @@ async function storeRoster(call, teamId, members) {
 export async function createTeam(call, { competitionId, ...team }) {
   const id = newId();
   await changeCompetition(call, competitionId, async facts => {
-    facts.teams.push(await entered(call.db, facts, { ...team, id }));
+    facts.teams.push(await checkedTeam(call.db, facts, { ...team, id }));
   });
   return storeRoster(call, id, team.members);
 }
@@ -120,7 +120,7 @@ export async function copyTeams(call, fromId, competitionId) {
       const members = team.members.filter(({ userId, role }) => holds(userId, role));
       if (isSingles(facts.competition) && !members.some(({ role }) => role === 'player')) continue;
       const copy = { ...team, id: newId(), members };
-      facts.teams.push(await entered(call.db, facts, copy, members));
+      facts.teams.push(await checkedTeam(call.db, facts, copy, members));
       copies.push(copy);
       // Its name may still hold that of someone who is left out.
       await noteListed(call.db, copy.id, await listedIn(call.db, team.id));
@@ -156,7 +156,7 @@ async function withTeam(call, id, change) {
 export async function changeTeam(call, id, changes) {
   await withTeam(call, id, async (team, facts) => {
     const wanted = { ...team, ...changes, ...(changes.name && { withheldName: null }) };
-    const changed = await entered(call.db, facts, wanted, team.members);
+    const changed = await checkedTeam(call.db, facts, wanted, team.members);
     if (team.playerId && changed.playerId !== team.playerId)
       throw invalid({
         members: t('An entrant stays the same player. Enter the other player separately.'),

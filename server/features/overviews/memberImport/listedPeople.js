@@ -1,6 +1,6 @@
 import { fold } from '@pelota/rules/text/names';
 import { categoriesByKey, labelKey } from '../../base/labels/labels.js';
-import { inTurns } from './inTurns.js';
+import { eachWithPauses } from './eachWithPauses.js';
 import { readPerson } from './person.js';
 import { MOST_PROBLEMS } from './problems.js';
 
@@ -32,7 +32,7 @@ export async function readPeople({ query, today }, rows, { clubs, categories }) 
     assumed: { role: query.role ?? 'player', club: clubs.find(({ id }) => id === query.clubId) },
   };
   const [people, problems] = [[], []];
-  await inTurns(rows, row => {
+  await eachWithPauses(rows, row => {
     const { line } = row;
     const before = problems.length;
     if (before >= MOST_PROBLEMS) return;

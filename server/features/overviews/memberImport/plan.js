@@ -1,7 +1,7 @@
 import { t } from '@pelota/rules/language';
 import { newUserRow } from '../../people/accounts/users.js';
 import { importedLicenseRow } from '../../people/licenses/imported.js';
-import { inTurns } from './inTurns.js';
+import { eachWithPauses } from './eachWithPauses.js';
 import { planSharing } from './planAddress.js';
 import { planLicense } from './planLicense.js';
 import { planPerson } from './planPerson.js';
@@ -65,12 +65,12 @@ export async function planImport({ now }, listed, known) {
     },
   });
 
-  await inTurns(listed.people, person => {
+  await eachWithPauses(listed.people, person => {
     if (problems.length >= MOST_PROBLEMS) return;
     const item = planRow(person, rowAt(person), { now, categories: known.categories });
     if (item) plan.push(item);
   });
-  await inTurns(plan, item => {
+  await eachWithPauses(plan, item => {
     if (problems.length < MOST_PROBLEMS && item.email && item.outcome !== 'known')
       planSharing(item, rowAt(item));
   });

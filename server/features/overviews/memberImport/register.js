@@ -1,7 +1,7 @@
 import { identityOf, isStaff } from '@pelota/rules/people/accounts';
 import { toUser } from '../../people/accounts/users.js';
 import { Lookalikes } from '../members/likelyRecords.js';
-import { inTurns } from './inTurns.js';
+import { eachWithPauses } from './eachWithPauses.js';
 
 const append = (lists, key, item) => (lists.get(key) ?? lists.set(key, []).get(key)).push(item);
 
@@ -17,10 +17,10 @@ export class Register {
   static async of({ users, licenses, clubs }) {
     const register = new Register();
     const clubNames = new Map(clubs.map(club => [club.id, club.name]));
-    await inTurns(users, user =>
+    await eachWithPauses(users, user =>
       register.add(Object.assign(toUser(user), { clubName: clubNames.get(user.clubId) ?? null })),
     );
-    await inTurns(licenses, license => register.addLicense(license));
+    await eachWithPauses(licenses, license => register.addLicense(license));
     return register;
   }
 

@@ -31,7 +31,7 @@ async function withOfficials(db, query) {
 }
 
 /** Gives `marksOf(match)`, each `{kind, name}`, for the matches that are to be played. */
-async function marker(db, booked, referees) {
+async function clashFinder(db, booked, referees) {
   const teamsOf = match => teamIdsOf(match).filter(Boolean);
   // A team is entered anew in each competition, so across them it is known by its players.
   const needsOfTeam = new Map(booked.flatMap(teamsOf).map(id => [id, [id]]));
@@ -83,7 +83,7 @@ export async function readWeek(call, from) {
       booked: !match.ending && !match.postponed,
     });
   const referees = await refereesBetween(call.db, days);
-  const marksOf = await marker(
+  const marksOf = await clashFinder(
     call.db,
     matches.filter(match => match.booked),
     referees,
@@ -113,7 +113,7 @@ export async function clashesAhead(call) {
       .where(betweenDays(call.settings, { from, to }))
       .where('postponed', '=', 0),
   );
-  const marksOf = await marker(call.db, booked, []);
+  const marksOf = await clashFinder(call.db, booked, []);
   return new Map(
     booked
       .map(match => [match.id, marksOf(match).filter(({ kind }) => CLASHES.includes(kind))])

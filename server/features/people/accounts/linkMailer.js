@@ -14,8 +14,8 @@ const GIVE_UP_MS = 3 * 24 * 3600000;
 const SENDING = { concurrency: 4, timeout: 1000, throwOnTimeout: false };
 
 /** First tries go before retries, members before sign-ups, and a client's first link before another's tenth. */
-const priorityOf = ({ tokenHash, signUp, turn }) =>
-  1 / (turn + 2) - (tokenHash ? 2 : Number(Boolean(signUp)));
+const priorityOf = ({ tokenHash, signUp, askedBefore }) =>
+  1 / (askedBefore + 2) - (tokenHash ? 2 : Number(Boolean(signUp)));
 
 /**
  * Mails the queued sign-in links, and tries again unless the recipient's address is refused. A token
@@ -58,7 +58,7 @@ export function startLinkMailer({ db, settings, clock, sendMail, log }) {
   const warn = error =>
     log.warn(`A sign-in mail was not sent, and will be tried again: ${error.message}`);
 
-  async function sendInTurn(due) {
+  async function enqueue(due) {
     let sending;
     await queue.add(async () => (sending = stopped || send(due).catch(warn)), {
       priority: priorityOf(due),
@@ -74,9 +74,9 @@ export function startLinkMailer({ db, settings, clock, sendMail, log }) {
       .selectAll()
       .where('sendAt', '<=', fromNow(0))
       .orderBy('sendAt')
-      .orderBy('turn')
+      .orderBy('askedBefore')
       .execute();
-    for (const link of due) if (!underway.has(link.id)) underway.set(link.id, sendInTurn(link));
+    for (const link of due) if (!underway.has(link.id)) underway.set(link.id, enqueue(link));
   }
 
   const settled = () => looking.then(() => Promise.all(underway.values()));

@@ -26,14 +26,14 @@ async function waitingSignUp(db, email) {
     .where('email', '=', email)
     .where('signUp', 'is not', null)
     .orderBy('requestedAt', 'desc')
-    .orderBy('turn', 'desc')
+    .orderBy('askedBefore', 'desc')
     .executeTakeFirst();
   return link?.signUp ?? null;
 }
 
 /**
  * Queues a link for an address, which may carry a `newcomer`'s sign-up. An unknown address is counted
- * alike, and gets no mail. Its `turn` is how many its client has lately asked for.
+ * alike, and gets no mail. Its `askedBefore` is how many its client has lately asked for.
  */
 export async function requestLink(
   { db, now, request, afterCommit, linkMailer },
@@ -71,7 +71,7 @@ export async function requestLink(
       signUp,
       language: namesLanguage(request) ? request.language : null,
       client,
-      turn: await countOf(recent.where('client', '=', client)),
+      askedBefore: await countOf(recent.where('client', '=', client)),
     })
     .execute();
   afterCommit(linkMailer.deliver);

@@ -1,7 +1,7 @@
 import { termUntil } from '@pelota/rules/people/licenses';
 import { insertAlike } from '../../../db/insertAlike.js';
 import { inBatches, newId } from '../../../db/rows.js';
-import { adoptLabel } from '../../base/labels/labels.js';
+import { registerLabel } from '../../base/labels/labels.js';
 import { cancelRenewal } from '../invoices/invoices.js';
 import { takeNumbers } from './numbers.js';
 
@@ -19,16 +19,16 @@ export const importedLicenseRow = (now, userId, { type, number, category, expire
 });
 
 /** Makes new categories known. They are spelt already as they will be stored. */
-async function adoptCategories(db, licenses) {
+async function registerCategories(db, licenses) {
   for (const category of new Set(licenses.map(license => license.category)))
-    if (category) await adoptLabel(db, 'category', category);
+    if (category) await registerLabel(db, 'category', category);
 }
 
 /** Stores `importedLicenseRow`s, and numbers those that have no number. */
 export async function storeLicenses({ db }, rows) {
   const given = rows.flatMap(row => row.number ?? []);
   const spare = (await takeNumbers(db, rows.length - given.length, new Set(given))).reverse();
-  await adoptCategories(db, rows);
+  await registerCategories(db, rows);
   await insertAlike(
     db,
     'licenses',
@@ -53,7 +53,7 @@ export async function changeLicenses(call, licenses) {
     (alike.get(key) ?? alike.set(key, { changes, ids: [] }).get(key)).ids.push(id);
   }
   for (const { changes, ids } of alike.values()) {
-    await adoptCategories(db, [changes]);
+    await registerCategories(db, [changes]);
     const update = db
       .updateTable('licenses')
       .set({ ...changes, ...(changes.expiresAt && termUntil(changes.expiresAt)) })

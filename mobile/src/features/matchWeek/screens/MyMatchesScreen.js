@@ -14,7 +14,7 @@ import { AnswerBadges } from '../components/AnswerBadges';
 import { ConfirmButton } from '../components/ConfirmButton';
 import { listMyMatches } from '../endpoints';
 
-const PARTS = messages({ upcoming: 'Upcoming|matches', signed: 'Signed reports' });
+const TABS = messages({ upcoming: 'Upcoming|matches', signed: 'Signed reports' });
 const noMatches = () => ({
   icon: 'calendar-blank-outline',
   title: t('No assigned matches'),
@@ -27,7 +27,7 @@ export function MyMatchesScreen({ navigation, route }) {
   const delegated = useAssignments(options);
   const signed = useList(listAssignments, { signed: true }, options);
   const hasSigned = signed.data?.length > 0;
-  const part = hasSigned && route.params?.part === 'signed' ? 'signed' : 'upcoming';
+  const tab = hasSigned && route.params?.tab === 'signed' ? 'signed' : 'upcoming';
 
   const header = delegated.data?.length > 0 && (
     <>
@@ -43,13 +43,13 @@ export function MyMatchesScreen({ navigation, route }) {
     <Screen tab title={t('My Matches')}>
       {hasSigned && (
         <TabStrip
-          options={optionsFrom(PARTS)}
-          value={part}
-          onChange={value => navigation.setParams({ part: value })}
+          options={optionsFrom(TABS)}
+          value={tab}
+          onChange={value => navigation.setParams({ tab: value })}
         />
       )}
-      {part === 'signed' ? (
-        <ReadList key={part} read={signed}>
+      {tab === 'signed' ? (
+        <ReadList key={tab} read={signed}>
           {match => <AssignmentCard match={match} />}
         </ReadList>
       ) : (

@@ -37,14 +37,14 @@ const Signed = () => (
   </ReadList>
 );
 
-const PARTS = {
+const TABS = {
   assigned: Assigned,
   signed: Signed,
   availability: AvailabilityCalendar,
   receipts: ReceiptList,
 };
 
-const PART_TITLES = messages({
+const TAB_TITLES = messages({
   assigned: 'Assigned|matches, a tab',
   signed: 'Signed|reports, a tab',
   availability: 'Availability',
@@ -52,16 +52,16 @@ const PART_TITLES = messages({
 });
 
 export function RefereeScreen({ navigation, route }) {
-  const part = Object.keys(PARTS).includes(route.params?.part) ? route.params.part : 'assigned';
-  const Part = PARTS[part];
+  const tab = Object.keys(TABS).includes(route.params?.tab) ? route.params.tab : 'assigned';
+  const Tab = TABS[tab];
   return (
     <Screen tab title={t('Referee')}>
       <TabStrip
-        options={optionsFrom(PART_TITLES)}
-        value={part}
-        onChange={value => navigation.setParams({ part: value })}
+        options={optionsFrom(TAB_TITLES)}
+        value={tab}
+        onChange={value => navigation.setParams({ tab: value })}
       />
-      <Part />
+      <Tab />
     </Screen>
   );
 }

@@ -18,7 +18,7 @@ import { Substitutions } from './Substitutions';
 import { Timeouts } from './Timeouts';
 import { Times } from './Times';
 
-const PARTS = [
+const SECTIONS = [
   [Sets, 'sets'],
   [Starters, 'starters'],
   [Substitutions, 'substitutions'],
@@ -29,7 +29,7 @@ const PARTS = [
   [Times, 'startedAt', 'endedAt'],
 ];
 
-const partOf = path => PARTS.findIndex(fields => fields.includes(path?.split('.')[0]));
+const sectionOf = path => SECTIONS.findIndex(fields => fields.includes(path?.split('.')[0]));
 
 /** The whole report. It scrolls to `field`, and with `checking` also shows what signing still needs. */
 export function ReportForm({ report, field, checking, onReached, onSign }) {
@@ -42,7 +42,7 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
     ...(checking && signingErrors(draft.content, bundle.format, bundle.match)),
   };
 
-  const wanted = tops[partOf(field)];
+  const wanted = tops[sectionOf(field)];
   useEffect(() => {
     if (wanted === undefined) return;
     page.current.scrollTo({ y: wanted, animated: false });
@@ -52,7 +52,7 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
   const [firstFault] = Object.keys(errors);
   function save() {
     setSaved(draft.content);
-    if (firstFault) page.current.scrollTo({ y: tops[partOf(firstFault)] ?? 0 });
+    if (firstFault) page.current.scrollTo({ y: tops[sectionOf(firstFault)] ?? 0 });
     edit(tryAgain);
     draftSync.sendNow(bundle.match.id);
   }
@@ -61,7 +61,7 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
     <>
       <Page ref={page}>
         <ReportNotices {...report} />
-        {PARTS.map(([Part], index) => (
+        {SECTIONS.map(([FormSection], index) => (
           <View
             key={index}
             onLayout={({ nativeEvent }) =>
@@ -69,7 +69,7 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
               setTops(known => ({ ...known, [index]: nativeEvent.layout.y }))
             }
           >
-            <Part report={report} errors={errors} />
+            <FormSection report={report} errors={errors} />
           </View>
         ))}
       </Page>

@@ -5,7 +5,7 @@ import { useEffect, useRef, useState } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
 import { useSend } from '../../../api.js';
-import { Rows } from '../../../parts/Table.jsx';
+import { Rows } from '../../../components/Table.jsx';
 
 function figures(row) {
   if (!row) return t('Not in it');

@@ -4,8 +4,8 @@ import { matchTitle, sideOf, teamIdsOf, teamName } from '@pelota/rules/match/mat
 import { ENDING_TITLES, namesFrom } from '@pelota/rules/report/reportText';
 import { ofTeam } from '@pelota/rules/report/starters';
 import { useWatch } from 'react-hook-form';
-import { Select, SelectFrom, Whole } from '../../../parts/fields.jsx';
-import { People } from '../../../parts/People.jsx';
+import { Select, SelectFrom, Whole } from '../../../components/fields.jsx';
+import { People } from '../../../components/People.jsx';
 import { RulingAction } from './RulingAction.jsx';
 import { Revoke } from './Rulings.jsx';
 

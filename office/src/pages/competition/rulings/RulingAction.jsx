@@ -1,8 +1,8 @@
 import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { useWatch } from 'react-hook-form';
-import { Input } from '../../../parts/fields.jsx';
-import { Action } from '../../../parts/Form.jsx';
+import { Input } from '../../../components/fields.jsx';
+import { Action } from '../../../components/Form.jsx';
 import { Effects } from './Effects.jsx';
 
 function Previewed({ route, termsOf, isBegun }) {

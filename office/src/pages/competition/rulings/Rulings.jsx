@@ -1,9 +1,9 @@
 import { RULING_TITLES, describeRuling } from '@pelota/rules/competition/rulings';
 import { headed, t } from '@pelota/rules/language';
 import { useList } from '../../../api.js';
-import { Part } from '../../../parts/Part.jsx';
-import { Rows } from '../../../parts/Table.jsx';
-import { When } from '../../../parts/When.jsx';
+import { Section } from '../../../components/Section.jsx';
+import { Rows } from '../../../components/Table.jsx';
+import { When } from '../../../components/When.jsx';
 import { RulingAction } from './RulingAction.jsx';
 
 export const Revoke = ({ ruling }) => (
@@ -38,8 +38,8 @@ export function Rulings({ competitionId }) {
   const { data } = useList(`/staff/competitions/${competitionId}/rulings`);
   if (!data?.length) return null;
   return (
-    <Part title={t('Rulings')}>
+    <Section title={t('Rulings')}>
       <Rows rows={data} columns={COLUMNS} actions={actions} />
-    </Part>
+    </Section>
   );
 }

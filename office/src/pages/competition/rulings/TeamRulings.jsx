@@ -1,8 +1,8 @@
 import { messages, ordinal, t } from '@pelota/rules/language';
 import { useController, useWatch } from 'react-hook-form';
 import { useList } from '../../../api.js';
-import { Select, Whole } from '../../../parts/fields.jsx';
-import { stageOptions } from '../../../parts/options.js';
+import { Select, Whole } from '../../../components/fields.jsx';
+import { stageOptions } from '../../../components/options.js';
 import { RulingAction } from './RulingAction.jsx';
 
 const RESULTS = messages({

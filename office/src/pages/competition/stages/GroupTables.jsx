@@ -4,8 +4,8 @@ import { signed } from '@pelota/rules/competition/tableText';
 import { pointDifference, setDifference } from '@pelota/rules/competition/tiebreaks';
 import { headed, t, tn } from '@pelota/rules/language';
 import { useList } from '../../../api.js';
-import { Loaded } from '../../../parts/Loaded.jsx';
-import { Rows } from '../../../parts/Table.jsx';
+import { Loaded } from '../../../components/Loaded.jsx';
+import { Rows } from '../../../components/Table.jsx';
 import { Deduct, Order } from '../rulings/TeamRulings.jsx';
 
 const columnsFor = ({ format }, seats) =>

@@ -2,8 +2,8 @@ import { sourceTitle, stageTitle } from '@pelota/rules/competition/stageText';
 import { headed, t } from '@pelota/rules/language';
 import { Link } from 'react-router';
 import { useList } from '../../../api.js';
-import { Part } from '../../../parts/Part.jsx';
-import { Rows } from '../../../parts/Table.jsx';
+import { Section } from '../../../components/Section.jsx';
+import { Rows } from '../../../components/Table.jsx';
 import { Order } from '../rulings/TeamRulings.jsx';
 
 const CAUSES = {
@@ -34,8 +34,8 @@ export function HeldUp({ competitionId }) {
   );
   if (!rows?.length) return null;
   return (
-    <Part title={t('Stages held up')}>
+    <Section title={t('Stages held up')}>
       <Rows rows={rows} columns={COLUMNS} actions={actions} />
-    </Part>
+    </Section>
   );
 }

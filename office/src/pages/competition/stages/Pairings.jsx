@@ -2,8 +2,8 @@ import { bracketTieTitle } from '@pelota/rules/competition/stageText';
 import { headed, t } from '@pelota/rules/language';
 import { scoreLine, sideOf } from '@pelota/rules/match/matches';
 import { useRead } from '../../../api.js';
-import { Loaded } from '../../../parts/Loaded.jsx';
-import { Rows } from '../../../parts/Table.jsx';
+import { Loaded } from '../../../components/Loaded.jsx';
+import { Rows } from '../../../components/Table.jsx';
 import { DrawNote } from '../Draw.jsx';
 
 function sideCell(tie, side) {

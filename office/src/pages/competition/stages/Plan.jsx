@@ -6,9 +6,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Link, useNavigate, useParams } from 'react-router';
 import { useList } from '../../../api.js';
-import { Form } from '../../../parts/Form.jsx';
-import { Loaded } from '../../../parts/Loaded.jsx';
-import { Part } from '../../../parts/Part.jsx';
+import { Form } from '../../../components/Form.jsx';
+import { Loaded } from '../../../components/Loaded.jsx';
+import { Section } from '../../../components/Section.jsx';
 import { useClock } from '../../../time.js';
 import { WithCompetition } from '../WithCompetition.jsx';
 import { planFrom, roundCount, withSwaps } from './plan.js';
@@ -84,7 +84,7 @@ function Preview({ competitionId, teams, existing, follows, latest }) {
     <Loaded read={lot}>
       {() =>
         stages.map((stage, index) => (
-          <Part
+          <Section
             key={stage.id}
             title={stage.typedName?.trim() || stageTitle(stage)}
             actions={
@@ -109,7 +109,7 @@ function Preview({ competitionId, teams, existing, follows, latest }) {
               teams={teams}
               onChange={changes => edit(stage, changes)}
             />
-          </Part>
+          </Section>
         ))
       }
     </Loaded>
@@ -136,7 +136,7 @@ function PlanForm({ competition: { id, name }, teams, stages }) {
   }
 
   return (
-    <Part page title={follows ? t('Add a stage') : t('Plan the stages')}>
+    <Section page title={follows ? t('Add a stage') : t('Plan the stages')}>
       <p className="quiet">
         <Link to={`/competitions/${id}`}>{name}</Link> ·{' '}
         {tn(teams.length, '{{count}} team', '{{count}} teams')}.{' '}
@@ -155,7 +155,7 @@ function PlanForm({ competition: { id, name }, teams, stages }) {
         </section>
         <Preview {...{ competitionId: id, teams, existing, follows, latest }} />
       </Form>
-    </Part>
+    </Section>
   );
 }
 

@@ -1,6 +1,6 @@
 import { messages, t } from '@pelota/rules/language';
 import { useWatch } from 'react-hook-form';
-import { Select, Time, Whole } from '../../../parts/fields.jsx';
+import { Select, Time, Whole } from '../../../components/fields.jsx';
 import { SeedFields, ThirdPlace } from '../Draw.jsx';
 
 const FROM_SCRATCH = messages({

@@ -4,10 +4,10 @@ import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { useController } from 'react-hook-form';
 import { STANDINGS_CSV } from '../../../downloads.js';
-import { Input } from '../../../parts/fields.jsx';
-import { Action, Delete, Edit } from '../../../parts/Form.jsx';
-import { Part } from '../../../parts/Part.jsx';
-import { CsvDownload } from '../../../parts/Table.jsx';
+import { Input } from '../../../components/fields.jsx';
+import { Action, Delete, Edit } from '../../../components/Form.jsx';
+import { Section } from '../../../components/Section.jsx';
+import { CsvDownload } from '../../../components/Table.jsx';
 import { GroupTables } from './GroupTables.jsx';
 import { Pairings } from './Pairings.jsx';
 import { SlotFields } from './SlotFields.jsx';
@@ -98,13 +98,13 @@ export function Stages({ competition, teams, stages }) {
     const Body = stage.kind === 'groups' ? GroupTables : Pairings;
     const context = { competition, teams, stages, stage };
     return (
-      <Part
+      <Section
         key={stage.id}
         title={stages.length === 1 && isOpenLeague(stage) ? t('Standings') : stageTitle(stage)}
         actions={<StageActions {...context} />}
       >
         <Body {...context} />
-      </Part>
+      </Section>
     );
   });
 }

@@ -8,7 +8,7 @@ import { HEADER_WITHIN, chooseTable, isBlank, likeliestHeader } from './header.j
 import { refuse } from './refuse.js';
 
 const SEPARATORS = [',', ';', '\t', '|'];
-const CHARACTERS_IN_A_TURN = 32768;
+const CHARACTERS_BETWEEN_PAUSES = 32768;
 
 const withPlainLineEnds = text => text.replace(/\r\n?/g, '\n');
 
@@ -25,7 +25,7 @@ function lineCounter() {
 /** The text in pieces, with every line ending as "\n". The server answers other calls between two. */
 async function* piecesOf(text) {
   for (let from = 0, to; from < text.length; from = to) {
-    to = from + CHARACTERS_IN_A_TURN;
+    to = from + CHARACTERS_BETWEEN_PAUSES;
     if (text[to] === '\n') to++;
     yield withPlainLineEnds(text.slice(from, to));
     await letOthersRun();
@@ -33,7 +33,7 @@ async function* piecesOf(text) {
 }
 
 /** Calls `take(row, isBroken)` for each row. */
-function parseInTurns(text, delimiter, take) {
+function parseWithPauses(text, delimiter, take) {
   const [pieces, numbered] = [Readable.from(piecesOf(text)), lineCounter()];
   return new Promise((complete, error) =>
     Papa.parse(pieces, {
@@ -79,7 +79,7 @@ export function openCsv(bytes, layout) {
       );
   }
   const eachRow = take =>
-    parseInTurns(text, delimiter, (row, isBroken) => {
+    parseWithPauses(text, delimiter, (row, isBroken) => {
       if (row.line <= header.rows.at(-1).line || isBlank(row.cells)) return;
       assertWhole(row, isBroken);
       take(row);

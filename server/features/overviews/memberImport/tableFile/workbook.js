@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { Worker } from 'node:worker_threads';
 import { t } from '@pelota/rules/language';
-import { inTurns } from '../inTurns.js';
+import { eachWithPauses } from '../eachWithPauses.js';
 import { MOST_COLUMNS, chooseTable, likeliestHeader } from './header.js';
 import { refuse } from './refuse.js';
 
@@ -42,7 +42,7 @@ async function readSheets(bytes) {
 export async function openWorkbook(bytes, layout) {
   const sheets = await readSheets(bytes);
   const tables = [];
-  await inTurns(
+  await eachWithPauses(
     sheets.filter(({ isHidden }) => !isHidden),
     sheet => tables.push({ ...sheet, header: likeliestHeader(sheet.rows, layout) }),
   );
@@ -50,7 +50,7 @@ export async function openWorkbook(bytes, layout) {
   const { name, rows, header } = chooseTable(first ? [first] : tables, layout);
   return {
     header,
-    eachRow: take => inTurns(rows.slice(rows.indexOf(header.rows.at(-1)) + 1), take),
+    eachRow: take => eachWithPauses(rows.slice(rows.indexOf(header.rows.at(-1)) + 1), take),
     ignoredSheets: sheets.map(sheet => sheet.name).filter(other => other !== name),
   };
 }

@@ -1,5 +1,5 @@
 /** A titled part of a page, or with `page` the page itself. */
-export function Part({ title, page, actions, children }) {
+export function Section({ title, page, actions, children }) {
   const Heading = page ? 'h1' : 'h2';
   return (
     <section aria-label={title}>
