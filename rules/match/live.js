@@ -1,24 +1,19 @@
 import { isPossibleScore } from '../report/checks.js';
 import { hasPoint } from '../report/content.js';
-import { hasQuinzes } from './quinzes.js';
 import { scoreboard } from './scoring.js';
+import { playHasBegun } from './state.js';
 
 /** A score that has stood this long is shown with its age. */
 export const QUIET_MINUTES = 3;
 /** A score that has stood this long is no longer live. */
 export const LIVE_MINUTES = 120;
 
-/** Whether play has begun. Quinzes are never sent, but the first one sets the start time. */
-export const hasBegun = (content, format) =>
-  hasPoint(content, format) ||
-  (hasQuinzes(format) && content.ending === 'played' && Boolean(content.startedAt));
-
 /**
  * All that the public may see of a draft: the figures of its sets, if play can have led to them. Else
  * null. As on the scoreboard, the last is the set in play, even before its first point.
  */
 export function liveSetsOf(content, format) {
-  if (!hasBegun(content, format) || !isPossibleScore(content, format)) return null;
+  if (!playHasBegun(content, format) || !isPossibleScore(content, format)) return null;
   const scored = content.sets.filter(each => hasPoint({ sets: [each] }, format));
   const { index, set } = scoreboard(format, scored);
   return [...scored.slice(0, index), set].map(({ home, away }) => ({ home, away }));

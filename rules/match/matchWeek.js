@@ -1,5 +1,6 @@
 import { t, tn } from '../language.js';
 import { fold } from '../text/names.js';
+import { hasBegun } from './state.js';
 
 export const REASON = { least: 3, most: 200 };
 export const LINEUP_SLOTS = ['starter', 'substitute'];
@@ -43,19 +44,6 @@ export function lineupErrors(entries, { playersPerSide, positions }) {
 
 export const proposalErrors = (proposedAt, now) =>
   proposedAt > now ? {} : { proposedAt: t('Choose a date and time in the future.') };
-
-/**
- * Whether it is too late for surveys, lineups and date changes. A postponed match has not begun,
- * and nor has one that was stopped and is to be resumed later.
- */
-export function hasBegun({ status, adjourned, scheduledAt }, now) {
-  if (status === 'postponed') return false;
-  return (
-    ['reported', 'annulled'].includes(status) ||
-    (status === 'in_progress' && !adjourned) ||
-    scheduledAt <= now
-  );
-}
 
 /** An open date change lapses when its time passes or the match begins. */
 export const hasLapsed = (request, match, now) =>

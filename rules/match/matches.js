@@ -13,13 +13,6 @@ export const OFFICIAL_TITLES = messages({
   delegate: 'Match delegate',
 });
 
-export function matchStatus({ ending, annulled, postponed, underway }) {
-  if (ending) return 'reported';
-  if (annulled) return 'annulled';
-  if (postponed) return 'postponed';
-  return underway ? 'in_progress' : 'scheduled';
-}
-
 export const sideOf = (match, side) => ({
   teamId: match[`${side}TeamId`],
   playerId: match[`${side}PlayerId`],

@@ -46,7 +46,7 @@ test('a sign-up made while the mail server is down gets its link once it is back
   await f.app.services.linkMailer.deliver();
   assert.deepEqual(
     received.map(mail => [mail.to.text, mail.subject, mail.html]),
-    [['new@example.org', `Sign in to ${NAME}`, false]],
+    [['new@example.org', `Confirm a sign-up to ${NAME}`, false]],
   );
 
   const [, token] = received[0].text.match(/token=([\w-]+)/);

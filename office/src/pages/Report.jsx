@@ -3,6 +3,7 @@ import { roundTitle } from '@pelota/rules/competition/stageText';
 import { headed, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { OFFICIAL_TITLES, matchTitle, outcomeLine, scoreLine } from '@pelota/rules/match/matches';
+import { isSigned } from '@pelota/rules/match/state';
 import { reportInWords, settingOf } from '@pelota/rules/report/reportText';
 import { Link, useParams } from 'react-router';
 import { useRead } from '../api.js';
@@ -38,13 +39,13 @@ const VERSIONS = headed({
 });
 
 /** Whether a signed version stands, though it may have been reopened. */
-const isSigned = report =>
-  report.status === 'signed' || Boolean(report.reopenReason && !report.resultWithdrawn);
+const hasSignedVersion = report =>
+  isSigned(report) || Boolean(report.reopenReason && !report.resultWithdrawn);
 
 function stateOf({ report }) {
-  if (report.status === 'signed')
-    return t('Signed by {{signerName}}', { signerName: report.signerName });
-  if (isSigned(report)) return t('Reopened. The old result stands until this draft is signed.');
+  if (isSigned(report)) return t('Signed by {{signerName}}', { signerName: report.signerName });
+  if (hasSignedVersion(report))
+    return t('Reopened. The old result stands until this draft is signed.');
   return report.authorId ? t('Draft') : t('Not begun|report');
 }
 
@@ -53,19 +54,19 @@ function Actions({ bundle }) {
   const route = `POST /staff/reports/${match.id}/reopen`;
   return (
     <>
-      <MatchRulings bundle={bundle} isSigned={isSigned(report)} />
+      <MatchRulings bundle={bundle} hasSignedVersion={hasSignedVersion(report)} />
       <IssueReceipt
         initial={{
           matchId: match.id,
           refereeId: officials.find(official => official.role === 'main')?.userId,
         }}
       />
-      {isSigned(report) && (
+      {hasSignedVersion(report) && (
         <Download url={`/reports/${match.id}/pdf`} fileName={`report-${match.id}.pdf`}>
           {t('Download PDF')}
         </Download>
       )}
-      {report.status === 'signed' && (
+      {isSigned(report) && (
         <Action name={t('Reopen')} route={route}>
           <p>
             {t('Its officials can correct it and sign again. Until they do, this result stands.')}
@@ -73,7 +74,7 @@ function Actions({ bundle }) {
           <Reason />
         </Action>
       )}
-      {isSigned(report) && (
+      {hasSignedVersion(report) && (
         <Action name={t('Withdraw result')} route={route} initial={{ withdrawResult: true }}>
           <p>
             {t(

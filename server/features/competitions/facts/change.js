@@ -2,13 +2,14 @@
 import { takeTurns } from '@pelota/rules/competition/calendar';
 import { deriveCompetition } from '@pelota/rules/competition/derive/competition';
 import { teamsChanged } from '@pelota/rules/match/matches';
+import { matchState } from '@pelota/rules/match/state';
 import { compareText } from '@pelota/rules/text/names';
 import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
 import { newId } from '../../../db/rows.js';
 import { rowChanges } from '../../../db/rowSet.js';
 import { leagueStage, lockCompetition, toStage } from './competition.js';
 import { guard } from './guards.js';
-import { loadPlayers, loadRulings, loadSignedResults, loadStored } from './load.js';
+import { loadDrafts, loadPlayers, loadRulings, loadSignedResults, loadStored } from './load.js';
 import { byId, matchDescriber } from './match.js';
 import { TABLES, competitionRecord, recordsOf } from './rows.js';
 
@@ -23,9 +24,20 @@ function seatTeams(facts, { sides }, stored) {
       match.venue === (formerTeams.get(before.homeTeamId)?.venue ?? '')
     )
       match.venue = teams.get(match.homeTeamId)?.venue ?? '';
-    if (teamsChanged(before, match)) Object.assign(match, { underway: 0, adjourned: 0 });
+    // What was scored between other teams is set aside: see the reports' listeners.
+    if (teamsChanged(before, match)) {
+      match.stoppedScore = null;
+      facts.drafts.delete(match.id);
+    }
   }
   takeTurns(facts, id => formerMatches.get(id));
+}
+
+function deriveStates({ matches, drafts, format }, { results }) {
+  for (const match of matches) {
+    const ending = results.get(match.id)?.ending;
+    match.state = matchState({ ...match, ending }, drafts.get(match.id), format);
+  }
 }
 
 /**
@@ -33,7 +45,8 @@ function seatTeams(facts, { sides }, stored) {
  * stored. Gives the rows of each table as they are `stored`, and the `rows` that they would be.
  *
  * `change(facts)` edits the `competition` and its `teams`, `stages`, `matches` and `rulings` in place,
- * and may sign reports. `hasResult(matchId)` says how things stood.
+ * and may sign reports. `hasResult(matchId)` and each match's `state` say how things stood, and
+ * `drafts` maps a match's id to the content of its unsigned report.
  */
 export async function tryChange({ db, now }, id, change) {
   const competition = await lockCompetition(db, id);
@@ -48,6 +61,7 @@ export async function tryChange({ db, now }, id, change) {
     stages: stored.stages.map(toStage),
     matches: stored.matches.map(match => ({ ...match })),
     rulings: await loadRulings(db, id),
+    drafts: await loadDrafts(db, id),
     hasResult: matchId => withResult.has(matchId),
   };
   await change(facts);
@@ -59,6 +73,7 @@ export async function tryChange({ db, now }, id, change) {
   const derived = deriveCompetition(facts);
   guard(facts, derived, stored);
   seatTeams(facts, derived, stored);
+  deriveStates(facts, derived);
 
   const [{ finished, season }] = stored.competitions;
   const isHistory = finished || season < new Date(now).getUTCFullYear();

@@ -49,6 +49,15 @@ export async function loadSignedResults(db, id) {
   });
 }
 
+export async function loadDrafts(db, id) {
+  const rows = await through(db, 'reports', 'matches', 'matchId', id)
+    .select(['matchId', 'content'])
+    .where('status', '=', 'draft')
+    .where('content', 'is not', null)
+    .execute();
+  return new Map(rows.map(({ matchId, content }) => [matchId, JSON.parse(content)]));
+}
+
 /** The rulings that stand, oldest first. */
 export async function loadRulings(db, id) {
   const rows = await db

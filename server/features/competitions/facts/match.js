@@ -1,6 +1,6 @@
 import { roundName, stageTitle } from '@pelota/rules/competition/stageText';
 import { inEnglish } from '@pelota/rules/language';
-import { matchStatus } from '@pelota/rules/match/matches';
+import { STATES } from '@pelota/rules/match/state';
 import { newId } from '../../../db/rows.js';
 import { namesOfSides } from '../../base/names/names.js';
 
@@ -9,8 +9,6 @@ export const newMatch = fields => ({
   id: newId(),
   venue: '',
   postponed: 0,
-  underway: 0,
-  adjourned: 0,
   ...fields,
 });
 
@@ -26,8 +24,8 @@ export function toMatch(row) {
     group: row.groupCount > 1 ? row.groupNumber : null,
     homeSource: JSON.parse(row.homeSource),
     awaySource: JSON.parse(row.awaySource),
-    status: matchStatus(row),
-    adjourned: Boolean(row.adjourned),
+    status: STATES[row.state].status,
+    adjourned: row.state === 'stopped',
     ruling: row.rulingId && {
       id: row.rulingId,
       kind: row.rulingKind,

@@ -42,8 +42,8 @@ export const TABLES = {
       ...['homeTeamId', 'awayTeamId', 'homeSource', 'awaySource', 'scheduledAt', 'venue', 'turns'],
       ...[
         'postponed',
-        'underway',
-        'adjourned',
+        'state',
+        'stoppedScore',
         'calledOff',
         'rulingId',
         'annulled',

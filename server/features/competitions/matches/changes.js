@@ -1,4 +1,5 @@
 import { t } from '@pelota/rules/language';
+import { allows } from '@pelota/rules/match/state';
 import { conflict } from '../../../http/errors.js';
 import { changeMatch, getMatch, moveTo } from './matches.js';
 import { needsDraw, pairingOf } from './scheduling.js';
@@ -21,7 +22,7 @@ export async function editMatch(call, id, changes) {
     for (const field of ['round', 'venue'].filter(differs)) match[field] = changes[field];
     // Whoever chooses a court for a match has seen its time, and means it to stay.
     if (changes.scheduledAt || differs('venue')) match.turns = null;
-    if (differs('scheduledAt')) moveTo(changes.scheduledAt)(match);
+    if (differs('scheduledAt')) moveTo(changes.scheduledAt)(match, facts);
     if (changes.postponed && facts.hasResult(id))
       throw played(
         t('This match has a result, so it cannot be postponed. Withdraw the result first.'),
@@ -43,7 +44,7 @@ export async function referredTo(db, { competition }, table) {
 }
 
 export function assertNoneInPlay(matches) {
-  if (matches.some(match => match.underway && !match.postponed && !match.calledOff))
+  if (matches.some(match => !allows(match, 'remove') && !match.calledOff))
     throw conflict(
       'match_in_progress',
       t('A match is being scored. Postpone it first if it must be deleted.'),

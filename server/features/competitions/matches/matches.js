@@ -1,5 +1,6 @@
 import { roundName } from '@pelota/rules/competition/stageText';
 import { inEnglish } from '@pelota/rules/language';
+import { scoreToStopAt } from '@pelota/rules/match/state';
 import { subHours } from 'date-fns/subHours';
 import { among, pageOf } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
@@ -117,9 +118,14 @@ export async function changeMatch(call, id, change) {
   );
 }
 
-/** Gives a match another time. One that was being played is then adjourned to it. */
-export const moveTo = scheduledAt => match =>
-  Object.assign(match, { scheduledAt, turns: null, postponed: 0, adjourned: match.underway });
+/** Gives a match another time. One that has a score is then stopped at it. */
+export const moveTo = scheduledAt => (match, facts) =>
+  Object.assign(match, {
+    scheduledAt,
+    turns: null,
+    postponed: 0,
+    stoppedScore: scoreToStopAt(facts.drafts.get(match.id), facts.competition.format),
+  });
 
 /** A condition on `matches` from a `competitionId`, a `stageId` and the name of a `round`, each optional. */
 export async function inRound(db, { competitionId, stageId, round }) {

@@ -4,7 +4,7 @@ import * as s from '../../../http/schema.js';
 import { byCompetition, byFilters, byOwnerOf } from '../facts/scopes.js';
 import { describeMatch, listMatches } from './matches.js';
 import { listRounds } from './rounds.js';
-import { matchSchema, matchState } from './schemas.js';
+import { matchSchema, openOrReported } from './schemas.js';
 
 const { ending, winner, sets } = matchSchema.properties;
 
@@ -21,7 +21,7 @@ export default [
       to: s.day,
       round: s.label,
       teamId: s.id,
-      state: matchState,
+      state: openOrReported,
     }),
     reply: s.list(matchSchema),
     handler: call => listMatches(call, call.query),

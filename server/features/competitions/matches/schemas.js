@@ -1,9 +1,10 @@
 import { RULING_KINDS } from '@pelota/rules/competition/rulings';
 import { SIDES } from '@pelota/rules/match/formats';
+import { STATES } from '@pelota/rules/match/state';
 import { ENDINGS } from '@pelota/rules/report/content';
 import * as s from '../../../http/schema.js';
 
-export const matchState = s.choice(['open', 'reported']);
+export const openOrReported = s.choice(['open', 'reported']);
 
 /** When the rounds of a league or a cup are played. */
 export const calendarFields = { firstAt: s.instant, daysBetweenRounds: s.whole(0, 365) };
@@ -51,6 +52,7 @@ export const matchSchema = s.object({
   scheduledAt: s.string,
   venue: s.string,
   status: s.choice(['scheduled', 'in_progress', 'reported', 'postponed', 'annulled']),
+  state: s.choice(Object.keys(STATES)),
   annulled: s.boolean,
   ruling: s.nullable(
     s.object({ id: s.string, kind: s.choice(Object.keys(RULING_KINDS)), reason: s.string }),

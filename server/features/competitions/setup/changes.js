@@ -4,6 +4,7 @@ import { completeTable } from '@pelota/rules/competition/tableRules';
 import { t } from '@pelota/rules/language';
 import { formatErrors } from '@pelota/rules/match/formats';
 import { matchTitle } from '@pelota/rules/match/matches';
+import { playHasBegun } from '@pelota/rules/match/state';
 import { completeRanking } from '@pelota/rules/ranking/seasonRanking';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { registerLabel } from '../../base/labels/labels.js';
@@ -41,7 +42,10 @@ async function assertFormatFree(db, facts) {
       'format_fixed',
       t('The format cannot change once a report is signed or a result entered.'),
     );
-  const inPlay = facts.matches.find(match => match.underway && !match.calledOff);
+  const inPlay = facts.matches.find(
+    ({ id, calledOff }) =>
+      !calledOff && playHasBegun(facts.drafts.get(id), facts.competition.format),
+  );
   if (inPlay)
     throw conflict(
       'format_fixed',

@@ -28,7 +28,7 @@ const side = s.nullable(
   ),
 );
 
-const { scheduledAt, status, ending, sets, ruling } = matchSchema.properties;
+const { scheduledAt, status, state, ending, sets, ruling } = matchSchema.properties;
 const tie = s.object(
   {
     matchId: s.maybeString,
@@ -42,7 +42,7 @@ const tie = s.object(
     awaySource: sourceSchema,
     winnerId: s.maybeString,
   },
-  { scheduledAt, status, ending, sets, ruling },
+  { scheduledAt, status, state, ending, sets, ruling },
 );
 
 const bracketSchema = s.object({

@@ -1,6 +1,7 @@
 import { entrantLists } from '@pelota/rules/competition/stages';
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { messages, t } from '@pelota/rules/language';
+import { allows } from '@pelota/rules/match/state';
 import { LIMITS } from '@pelota/rules/limits';
 import { isSingles } from '@pelota/rules/match/formats';
 import { teamIdsOf } from '@pelota/rules/match/matches';
@@ -133,8 +134,8 @@ export async function copyTeams(call, fromId, competitionId) {
 async function moveHome(db, facts, team, venue) {
   const scored = await referredTo(db, facts, 'signedReports');
   for (const { kind, matchId } of facts.rulings) if (kind === 'result') scored.add(matchId);
-  const isPlayed = ({ id, underway, postponed, adjourned }) =>
-    (facts.hasResult(id) && scored.has(id)) || (underway && !postponed && !adjourned);
+  const isPlayed = match =>
+    facts.hasResult(match.id) ? scored.has(match.id) : allows(match, 'follow');
   for (const match of facts.matches)
     if (
       match.stageId &&

@@ -40,6 +40,7 @@ test('of a draft only the set scores are public, and of a signed report none of 
   assert.deepEqual(await f.guest.list('/live'), [
     {
       matchId: id,
+      state: 'playing',
       sets: [
         { home: 15, away: 9 },
         { home: 3, away: 2 },

@@ -8,6 +8,7 @@ import { listMatchesInProgress } from './scores.js';
 
 const scoreSchema = s.object({
   matchId: s.string,
+  state: matchSchema.properties.state,
   sets: matchSchema.properties.sets,
   updatedAt: s.string,
 });
@@ -24,7 +25,7 @@ export default [
   },
   {
     route: 'GET /live/matches',
-    summary: 'The matches that have begun and have no result, latest first',
+    summary: 'The matches that are being played, latest first',
     access: ANYONE,
     cached: ALL_COMPETITIONS,
     query: s.paged(),

@@ -1,14 +1,9 @@
 import { LIVE_MINUTES } from '@pelota/rules/match/live';
+import { statesAllowing } from '@pelota/rules/match/state';
 import { subMinutes } from 'date-fns/subMinutes';
 import { pageOf } from '../../../db/rows.js';
 import { toMatch } from '../../competitions/facts/match.js';
 import { selectMatches } from '../../competitions/matches/matches.js';
-
-/** A condition on `matches` and `results`. A signed, reopened or awarded match has a result. */
-const beingPlayed = eb =>
-  eb
-    .and({ underway: 1, postponed: 0, adjourned: 0, calledOff: 0, 'matches.annulled': 0 })
-    .and('results.matchId', 'is', null);
 
 /** A score is live if it moved after this time. */
 export const liveSince = now => subMinutes(now, LIVE_MINUTES).toISOString();
@@ -17,16 +12,17 @@ export async function readLiveScores({ db, now }) {
   const rows = await db
     .selectFrom('reports')
     .innerJoin('matches', 'matches.id', 'reports.matchId')
-    .leftJoin('results', 'results.matchId', 'matches.id')
-    .select(['reports.matchId', 'matches.competitionId', 'liveSets', 'scoredAt'])
+    .select(['reports.matchId', 'matches.competitionId', 'state', 'liveSets', 'scoredAt'])
     .where('scoredAt', '>', liveSince(now))
-    .where(beingPlayed)
+    .where('state', 'in', statesAllowing('follow'))
+    .where('calledOff', '=', 0)
     .orderBy('scoredAt')
     .orderBy('reports.matchId')
     .execute();
-  return rows.map(({ matchId, competitionId, liveSets, scoredAt }) => ({
+  return rows.map(({ matchId, competitionId, state, liveSets, scoredAt }) => ({
     matchId,
     competitionId,
+    state,
     sets: JSON.parse(liveSets),
     updatedAt: scoredAt,
   }));
@@ -34,7 +30,10 @@ export async function readLiveScores({ db, now }) {
 
 export const listMatchesInProgress = (db, cursor) =>
   pageOf(
-    selectMatches(db).where(beingPlayed).orderBy('scheduledAt', 'desc').orderBy('matches.id'),
+    selectMatches(db)
+      .where('state', '=', 'playing')
+      .orderBy('scheduledAt', 'desc')
+      .orderBy('matches.id'),
     cursor,
     toMatch,
   );

@@ -1,5 +1,5 @@
 import { teamName } from '@pelota/rules/match/matches';
-import { hasBegun } from '@pelota/rules/match/matchWeek';
+import { hasBegun } from '@pelota/rules/match/state';
 import { pageOf } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
 import { getCompetition } from '../../competitions/facts/competition.js';

@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/match/matches';
-import { hasBegun } from '@pelota/rules/match/matchWeek';
+import { hasBegun } from '@pelota/rules/match/state';
 import { among } from '../../../db/rows.js';
 import { conflict, noAccess } from '../../../http/errors.js';
 

@@ -1,8 +1,8 @@
 import { teamIdsOf } from '@pelota/rules/match/matches';
 import { contentOf } from '@pelota/rules/report/content';
 import { namesOfSides } from '../../base/names/names.js';
+import { changeCompetition } from '../../competitions/facts/change.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
-import { changeMatch } from '../../competitions/matches/matches.js';
 import { writeDraft } from './drafts.js';
 import { storedReport } from './reports.js';
 
@@ -27,7 +27,7 @@ export async function startAfresh(call, match, setAsideFor = null) {
       })
       .execute();
   }
-  return writeDraft(call, match, { content: null, revision: revision + 1, authorId: null });
+  await writeDraft(call, match, { content: null, revision: revision + 1, authorId: null });
 }
 
 const pairingOf = match => teamIdsOf(match).join(' ');
@@ -45,11 +45,11 @@ export async function bringDraftBack(call, match) {
     .returning('content')
     .executeTakeFirst();
   if (!archived) return;
-  const state = await writeDraft(call, match, {
+  await writeDraft(call, match, {
     content: contentOf(JSON.parse(archived.content)),
     format: (await getCompetition(db, match.competitionId)).format,
     revision: (await storedReport(db, match.id)).revision + 1,
     authorId: null,
   });
-  await changeMatch(call, match.id, row => Object.assign(row, state));
+  await changeCompetition(call, match.competitionId);
 }

@@ -89,7 +89,14 @@ export async function fillInReports(call) {
     .innerJoin('matches', 'matches.id', 'signedReports.matchId')
     .innerJoin('teams as home', 'home.id', 'signedReports.homeTeamId')
     .innerJoin('teams as away', 'away.id', 'signedReports.awayTeamId')
-    .select(['matches.id', 'matches.competitionId', 'round', 'scheduledAt', 'matches.venue'])
+    .select([
+      'matches.id',
+      'matches.competitionId',
+      'round',
+      'state',
+      'scheduledAt',
+      'matches.venue',
+    ])
     .select(['bracketSlot', 'homeSource', 'awaySource'])
     .select(['revision', 'content', 'marks', 'signerId'])
     .select(['home.id as homeTeamId', 'home.name as homeName'])

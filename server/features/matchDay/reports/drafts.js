@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
-import { hasBegun, liveSetsOf } from '@pelota/rules/match/live';
-import { scoreLine } from '@pelota/rules/match/matches';
+import { liveSetsOf } from '@pelota/rules/match/live';
+import { isSigned, matchState } from '@pelota/rules/match/state';
 import { draftErrors } from '@pelota/rules/report/checks';
 import { contentOf, emptyContent, hasPoint, sameContent } from '@pelota/rules/report/content';
 import { recordSave } from '@pelota/rules/report/sections';
@@ -8,8 +8,8 @@ import { followLineup } from '@pelota/rules/report/starters';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { nameOfUser } from '../../base/names/names.js';
 import { notify } from '../../base/notifications/notify.js';
+import { changeCompetition } from '../../competitions/facts/change.js';
 import { noticeNamesOf } from '../../competitions/facts/match.js';
-import { changeMatch } from '../../competitions/matches/matches.js';
 import { unlistableErrors } from './players.js';
 import { prefillOf } from './prefill.js';
 import { lockReport, reportOf, storedReport } from './reports.js';
@@ -18,8 +18,6 @@ import { lockReport, reportOf, storedReport } from './reports.js';
 /** The scope (see db/editions.js) of the scores in play. No other reply depends on it. */
 export const LIVE_SCORES = 'live scores';
 
-const scoreOf = ({ sets }) => scoreLine({ sets });
-
 export const alreadySigned = current =>
   conflict('report_signed', t('This report is signed, and cannot be changed.'), { current });
 
@@ -27,7 +25,8 @@ export const staleRevision = current =>
   conflict('stale_revision', t('The report has been changed since you last saw it.'), { current });
 
 /**
- * Makes `content`, in a `format`, the match's draft at `revision`. Gives its `{underway, adjourned}`.
+ * Makes `content`, in a `format`, the match's draft at `revision`. The match's state follows when
+ * its competition is next derived.
  * With a `prefill` its starters go on following the lineup. `ledger` is that of `recordSave`.
  */
 export async function writeDraft(
@@ -36,12 +35,7 @@ export async function writeDraft(
   { content, format, revision, authorId, prefill = null, ledger = {} },
 ) {
   const stored = await storedReport(db, match.id);
-  const underway = Boolean(content) && hasBegun(content, format);
-  // A match that was stopped is unfinished for as long as its score is the one that it stopped at.
-  const stoppedScore =
-    match.adjourned && stored.content ? scoreOf(JSON.parse(stored.content)) : stored.stoppedScore;
-  const adjourned = underway && !match.ending && scoreOf(content) === stoppedScore;
-  const sets = underway && !match.ending && liveSetsOf(content, format);
+  const sets = content && !match.ending && liveSetsOf(content, format);
   const liveSets = sets ? JSON.stringify(sets) : null;
   const moved = liveSets !== (stored.liveSets ?? null);
   if (moved) publish(LIVE_SCORES);
@@ -52,7 +46,6 @@ export async function writeDraft(
     content: content && JSON.stringify(content),
     prefill: prefill && JSON.stringify(prefill),
     ledger: JSON.stringify(ledger),
-    stoppedScore: (underway && stoppedScore) || null,
     authorId,
     updatedAt: now,
   };
@@ -61,8 +54,6 @@ export async function writeDraft(
     .values({ matchId: match.id, ...row })
     .onConflict(on => on.column('matchId').doUpdateSet(row))
     .execute();
-
-  return { underway, adjourned };
 }
 
 /** Tells the match's other officials, or those of them that `concerns` picks, what the caller did. */
@@ -92,7 +83,7 @@ export async function saveDraft(call, matchId, draft) {
   const { db, user } = call;
   const opened = await lockReport(call, matchId);
   const { match, competition, report } = opened;
-  if (report.status === 'signed') throw alreadySigned(report);
+  if (isSigned(report)) throw alreadySigned(report);
 
   const content = intendedContent(draft, opened);
   if (report.revision && [content, draft].some(each => sameContent(each, report))) return report;
@@ -112,7 +103,7 @@ export async function saveDraft(call, matchId, draft) {
   });
   const prefill = await prefillOf(db, match, competition.format);
   const untouched = sameContent(content, { ...emptyContent(), starters: prefill });
-  const state = await writeDraft(call, match, {
+  await writeDraft(call, match, {
     revision,
     ledger,
     format: competition.format,
@@ -121,8 +112,8 @@ export async function saveDraft(call, matchId, draft) {
     // Whoever was on court for the first point started, whatever becomes of the lineup.
     prefill: untouched || hasPoint(content, competition.format) || match.ending ? null : prefill,
   });
-  if (state.underway !== Boolean(match.underway) || state.adjourned !== match.adjourned)
-    await changeMatch(call, matchId, row => Object.assign(row, state));
+  if (matchState(match, content, competition.format) !== match.state)
+    await changeCompetition(call, competition.id);
 
   const isOverruled = userId => overruledIds.includes(userId);
   await tellOtherOfficials(call, opened, 'report.overruled', isOverruled);

@@ -66,3 +66,21 @@ test('the referee is told when the match delegate ends the match, and signs', as
   for (const title of ['Ending changed', 'Report signed'])
     assert.ok((await titlesFor(f.referee)).includes(title), title);
 });
+
+test('a match that is won or given up waits for its signature, and is not among those being played', async t => {
+  const f = await openLeague(t);
+  const seen = async () => [
+    (await publicMatch(f)).state,
+    column(await f.guest.list('/live'), 'state'),
+    (await f.guest.list('/live/matches')).length,
+  ];
+  await f.save(f.match, [[7, 3]]);
+  assert.deepEqual(await seen(), ['playing', ['playing'], 1]);
+  await f.save(f.match, [[7, 3]], { ending: 'retired', winner: 'away' });
+  assert.deepEqual(await seen(), ['unsigned', ['unsigned'], 0]);
+  await f.save(f.match, HOME_WIN, { ending: 'played' });
+  await f.staff.patch(`/staff/matches/${f.match.id}`, { scheduledAt: f.inDays(7) });
+  assert.deepEqual(await seen(), ['unsigned', ['unsigned'], 0]);
+  await f.sign(f.match, HOME_WIN);
+  assert.deepEqual(await seen(), ['reported', [], 0]);
+});

@@ -1,10 +1,11 @@
 import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/match/matches';
+import { isSigned } from '@pelota/rules/match/state';
 import { contentOf } from '@pelota/rules/report/content';
 import { conflict } from '../../../http/errors.js';
 import { notify } from '../../base/notifications/notify.js';
+import { changeCompetition } from '../../competitions/facts/change.js';
 import { noticeNamesOf } from '../../competitions/facts/match.js';
-import { changeMatch } from '../../competitions/matches/matches.js';
 import { delegateIdsOf } from '../../competitions/teams/rosters.js';
 import { survivorParser } from '../../people/accounts/survivors.js';
 import { startAfresh } from './archive.js';
@@ -18,7 +19,7 @@ export async function reopenReport(call, matchId, { reason, withdrawResult }) {
   const { match, officials, report } = opened;
   if (!(await findSigned(db, matchId)))
     throw conflict('not_signed', t('This match has no signed report.'));
-  if (report.status !== 'signed' && !withdrawResult)
+  if (!isSigned(report) && !withdrawResult)
     throw conflict('already_reopened', t('This report is already open for correction.'));
 
   await db
@@ -28,15 +29,15 @@ export async function reopenReport(call, matchId, { reason, withdrawResult }) {
     .where('stands', '=', 1)
     .execute();
   const parse = await survivorParser(db);
-  const state = withdrawResult
-    ? await startAfresh(call, match)
-    : await writeDraft(call, match, {
-        content: parse(JSON.stringify(contentOf(report))),
-        format: opened.competition.format,
-        revision: report.revision + 1,
-        authorId: report.authorId,
-      });
-  await changeMatch(call, matchId, row => Object.assign(row, state));
+  if (withdrawResult) await startAfresh(call, match);
+  else
+    await writeDraft(call, match, {
+      content: parse(JSON.stringify(contentOf(report))),
+      format: opened.competition.format,
+      revision: report.revision + 1,
+      authorId: report.authorId,
+    });
+  await changeCompetition(call, match.competitionId);
 
   const message = {
     kind: 'federation',

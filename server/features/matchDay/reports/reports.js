@@ -1,5 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/match/matches';
+import { isSigned } from '@pelota/rules/match/state';
 import { isStaff } from '@pelota/rules/people/accounts';
 import { contentOf, emptyContent } from '@pelota/rules/report/content';
 import { followLineup } from '@pelota/rules/report/starters';
@@ -78,10 +79,9 @@ export const storedReport = async (db, matchId) =>
 export async function reportOf(call, opened) {
   const { id, homeTeamId, awayTeamId } = opened.match;
   const stored = await storedReport(call.db, id);
-  const body =
-    stored.status === 'signed'
-      ? { ...(await findSigned(call.db, id, stored.revision)), ...NO_DRAFT }
-      : await draftOf(call, stored, opened);
+  const body = isSigned(stored)
+    ? { ...(await findSigned(call.db, id, stored.revision)), ...NO_DRAFT }
+    : await draftOf(call, stored, opened);
   return {
     ...stored,
     ...(await authorshipOf(call, stored)),

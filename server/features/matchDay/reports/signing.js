@@ -1,3 +1,4 @@
+import { isSigned } from '@pelota/rules/match/state';
 import { signingErrors } from '@pelota/rules/report/checks';
 import { contentOf } from '@pelota/rules/report/content';
 import { samePlayers } from '@pelota/rules/report/starters';
@@ -13,7 +14,7 @@ export async function signReport(call, matchId, { revision, starters, signatureI
   const { db, user, now } = call;
   const opened = await lockReport(call, matchId);
   const { match, competition, report } = opened;
-  if (report.status === 'signed') {
+  if (isSigned(report)) {
     if (report.signerId === user.id && report.revision === revision) return report;
     throw alreadySigned(report);
   }
@@ -50,7 +51,7 @@ export async function signReport(call, matchId, { revision, starters, signatureI
     .set({ status: 'signed', updatedAt: now })
     .where('matchId', '=', matchId)
     .execute();
-  await changeMatch(call, matchId, row => Object.assign(row, { postponed: 0, adjourned: 0 }));
+  await changeMatch(call, matchId, row => Object.assign(row, { postponed: 0, stoppedScore: null }));
   await tellOtherOfficials(call, opened, 'report.signed');
   return reportOf(call, opened);
 }

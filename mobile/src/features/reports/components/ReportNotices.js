@@ -1,4 +1,5 @@
 import { t } from '@pelota/rules/language';
+import { isSigned } from '@pelota/rules/match/state';
 import { Button } from '../../../components/Button';
 import { RulingNotice } from '../../../components/match/RulingNotice';
 import { Callout } from '../../../components/RowCard';
@@ -45,7 +46,7 @@ function Clash({ entry, draft, edit }) {
 export function Overruled({ entry, draft, edit }) {
   const [loss] = overruledIn(draft);
   if (!loss) return null;
-  const signed = draft.report.status === 'signed';
+  const signed = isSigned(draft.report);
   return (
     <VersionChoice
       entry={entry}

@@ -14,6 +14,7 @@
 // - `overruledSeen`: the revision up to which they have accepted another official's replacements
 import { messages, t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/match/matches';
+import { isSigned } from '@pelota/rules/match/state';
 import { draftErrors, typingErrors } from '@pelota/rules/report/checks';
 import { contentOf, emptyContent, sameContent } from '@pelota/rules/report/content';
 import { combine, isStillLost, withSections } from '@pelota/rules/report/sections';
@@ -96,7 +97,7 @@ const besideServersDraft = (draft, report, sent) =>
 /** The draft once the server's `report` is known. `sent` is a save that the report may hold. */
 export function reconcile(draft, report, sent = draft.problem?.sent) {
   if (!sameTeams(draft.report, report)) return withOtherTeams(draft, report);
-  if (report.status === 'signed') return onceSigned(draft, report);
+  if (isSigned(report)) return onceSigned(draft, report);
   if (draft.unanswered) return whileUnanswered(draft);
   return besideServersDraft(draft, report, sent);
 }

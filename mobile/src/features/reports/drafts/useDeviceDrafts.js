@@ -1,4 +1,5 @@
 import { marked, t } from '@pelota/rules/language';
+import { isSigned } from '@pelota/rules/match/state';
 import { useSelector } from 'react-redux';
 import { errorsOf, isUnsent, overruledIn } from './draft';
 import { selectEntries } from './draftsSlice';
@@ -16,7 +17,7 @@ const STATES = {
 function stateName(entry) {
   const { draft } = entry;
   if (draft.problem) return 'attention';
-  if (draft.report.status === 'signed') return 'signed';
+  if (isSigned(draft.report)) return 'signed';
   if (draft.signing) return 'signing';
   if (Object.keys(errorsOf(entry)).length || overruledIn(draft).length) return 'attention';
   if (isUnsent(draft)) return 'unsent';

@@ -1,5 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/match/matches';
+import { isSigned } from '@pelota/rules/match/state';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
 import { useDebounce } from 'use-debounce';
@@ -33,8 +34,7 @@ function OpenReport({ navigation, route, tabs }) {
   const [settled] = useDebounce(report, 100);
 
   if (isStranded(report.draft)) return <StrandedCopy {...report} />;
-  if (report.draft.report.status === 'signed' && !report.draft.problem)
-    return <SignedReport {...report} />;
+  if (isSigned(report.draft.report) && !report.draft.problem) return <SignedReport {...report} />;
   if (report.draft.signing) return <SigningUnanswered {...report} />;
   return (
     <>

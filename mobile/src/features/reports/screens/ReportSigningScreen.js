@@ -1,6 +1,7 @@
 import { t } from '@pelota/rules/language';
 import { matchTitle, scoreLine, sideOf } from '@pelota/rules/match/matches';
 import { countedResult } from '@pelota/rules/match/results';
+import { isSigned } from '@pelota/rules/match/state';
 import { signingErrors } from '@pelota/rules/report/checks';
 import { eligibilityMarks } from '@pelota/rules/report/eligibility';
 import { isToday } from 'date-fns/isToday';
@@ -49,7 +50,7 @@ function Summary({ navigation, id }) {
   const settled =
     isStranded(draft) ||
     draft.signing === 'unanswered' ||
-    (draft.report.status === 'signed' && !draft.problem);
+    (isSigned(draft.report) && !draft.problem);
   useEffect(() => {
     if (!settled) return;
     dispatch(readAllAgain());
