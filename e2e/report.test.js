@@ -145,15 +145,36 @@ test('a double tap in a sheet scores no point underneath, and one on Remove dele
   assert.equal(await phone.control(/^Remove set/).count(), 2);
 });
 
-test('nor does a double tap fall through a choice of version, or from the Incident key into the form', async t => {
+test('nor does a double tap fall through a choice of score, or from the Incident key into the form', async t => {
   const { phoneOf, f } = await openScene(t);
   await f.appoint(f.match, { delegate: f.homeDelegate });
-  await f.save(f.match, [[3, 0]]);
-  await f.save(f.match, [[0, 4]], { by: f.homeDelegate });
+  await f.save(f.match, [[2, 0]]);
   const phone = await phoneOf(f.referee);
-  await phone.tap('Continue report', /replaced your entry/);
-  await phone.doubleTap('Put mine back');
+  await phone.tap('Continue report');
+  await phone.field('Score: 2-0').waitFor();
+  await phone.context.setOffline(true);
+  await phone.tap('+1 Aldapa');
+  await f.save(f.match, [[0, 4]], { by: f.homeDelegate });
+  await phone.context.setOffline(false);
+  await phone.tap(/There are two scores/);
+  await phone.doubleTap("Keep this phone's");
   await phone.field('Score: 3-0').waitFor();
   await phone.doubleTap('Incident');
   await phone.sees('Undo incident');
+});
+
+test('a double tap on Broken ball or Add set counts once, and a walkover asks who came', async t => {
+  const { phoneOf, f } = await openScene(t);
+  const phone = await phoneOf(f.referee);
+  await phone.tap('Start report');
+  await phone.doubleTap('Broken ball');
+  await phone.tap('Full report');
+  await phone.doubleTap('Add set');
+  await phone.tap('Walkover');
+  await phone.sees('Which side came, and wins?');
+  assert.equal(await phone.control('Neither side came').isChecked(), false);
+  await phone.tap('Ribalta');
+  await phone.sees(/^Sent$/);
+  const { ballsBroken, sets, ending, winner } = await f.referee.get(`/reports/${f.match.id}`);
+  assert.deepEqual([ballsBroken, sets.length, ending, winner], [1, 1, 'walkover', 'away']);
 });

@@ -12,7 +12,7 @@ import {
 } from '../match/formats.js';
 import { isWithin, runOfPoints, spellScore } from '../match/games.js';
 import { teamIdsOf } from '../match/matches.js';
-import { hasPoint, inPlayOrder } from './content.js';
+import { ENTRY_LISTS, hasPoint, inPlayOrder } from './content.js';
 
 const isCount = (value, most) => Number.isInteger(value) && value >= 0 && value <= most;
 
@@ -71,9 +71,13 @@ function* ballFaults({ ballsUsed, ballsBroken }) {
 }
 
 function* entryFaults(content, format, match) {
-  for (const list of ['substitutions', 'timeouts', 'incidents']) {
+  for (const list of ENTRY_LISTS) {
     if (content[list].length > LIMITS.reportEntries)
       yield [list, TOO_MANY[list](LIMITS.reportEntries)];
+    const ids = content[list].map(entry => entry.id);
+    for (const [index, id] of ids.entries())
+      if (id && ids.indexOf(id) < index)
+        yield [`${list}.${index}`, t('Another entry of this list has the same id.')];
   }
   for (const list of ['substitutions', 'timeouts']) {
     for (const [index, { teamId, set }] of content[list].entries()) {
@@ -243,6 +247,3 @@ export const typingErrors = allOf(AS_TYPED);
 export const signingErrors = allOf([...AS_TYPED, setGaps, endingGaps, entryGaps]);
 
 export const isPossibleScore = (content, format) => impossibleSets(content, format).next().done;
-
-export const substitutionsHold = (content, match) =>
-  playerFaults(content, { playersPerSide: Infinity }, match).next().done;

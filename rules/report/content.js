@@ -4,9 +4,13 @@
 // - `starters`: `{teamId, userId}`, and `substitutions`: `{teamId, outId, inId, set}`
 // - `sets`: `{home, away, games}`, and when play `startedAt` and `endedAt`, or null
 // - `timeouts`: `{teamId, set}`, `incidents`: `{minute, text}`, `ballsUsed` and `ballsBroken`
+//
+// Each substitution, timeout and incident also has an `id`, which never changes.
 import { startScoreOf } from '../match/formats.js';
 
 export const ENDINGS = ['played', 'retired', 'walkover'];
+
+export const ENTRY_LISTS = ['substitutions', 'timeouts', 'incidents'];
 
 export const emptyContent = () => ({
   ending: 'played',
@@ -22,6 +26,22 @@ export const emptyContent = () => ({
   incidents: [],
 });
 
+const digest = text =>
+  [...text].reduce((sum, letter) => (sum * 33 + letter.codePointAt(0)) % 2 ** 32, 0).toString(36);
+
+/** An entry that came with no id gets one from what it says, so the server and a phone give it the same. */
+function withIds(entries, fieldsOf) {
+  const taken = new Set(entries.map(entry => entry.id));
+  function freeId(stem, count = 1) {
+    const id = `${stem}-${count}`;
+    return taken.has(id) ? freeId(stem, count + 1) : taken.add(id) && id;
+  }
+  return entries.map(entry => {
+    const fields = fieldsOf(entry);
+    return { id: entry.id ?? freeId(digest(JSON.stringify(fields))), ...fields };
+  });
+}
+
 /** What officials write in a report, in one spelling and without its bookkeeping. */
 export const contentOf = report => ({
   ending: report.ending,
@@ -30,16 +50,16 @@ export const contentOf = report => ({
   sets: report.sets.map(({ home, away, games }) => ({ home, away, games: (games ?? '').trim() })),
   startedAt: report.startedAt ?? null,
   endedAt: report.endedAt ?? null,
-  substitutions: report.substitutions.map(({ teamId, outId, inId, set }) => ({
+  substitutions: withIds(report.substitutions, ({ teamId, outId, inId, set }) => ({
     teamId,
     outId,
     inId,
     set,
   })),
-  timeouts: report.timeouts.map(({ teamId, set }) => ({ teamId, set })),
+  timeouts: withIds(report.timeouts, ({ teamId, set }) => ({ teamId, set })),
   ballsUsed: report.ballsUsed,
   ballsBroken: report.ballsBroken,
-  incidents: report.incidents.map(({ minute, text }) => ({ minute, text: text.trim() })),
+  incidents: withIds(report.incidents, ({ minute, text }) => ({ minute, text: text.trim() })),
 });
 
 export const sameContent = (a, b) =>

@@ -7,13 +7,20 @@ import { startStandIn } from '../testing/standIn.js';
 import { countOf } from './rows.js';
 
 const MOVED_TO = { draws: 'stages', publicRevision: 'editions' };
+/** Fields of released replies that the changelog says are gone. */
+const RETIRED = ['overruled'];
 
 /** A reply without the fields that have been added since the `old` one. */
 function asOf(old, reply) {
   if (!old || !reply || typeof old !== 'object') return reply;
   return Array.isArray(reply)
     ? reply.map((item, index) => asOf(old[index], item))
-    : Object.fromEntries(Object.keys(old).map(key => [key, asOf(old[key], reply[key])]));
+    : Object.fromEntries(
+        Object.keys(old).map(key => [
+          key,
+          RETIRED.includes(key) ? old[key] : asOf(old[key], reply[key]),
+        ]),
+      );
 }
 
 for (const release of fs.readdirSync(RELEASES)) {

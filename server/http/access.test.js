@@ -28,7 +28,7 @@ const LET_IN = {
     POST /date-changes/:id/accept, POST /date-changes/:id/reject, POST /date-changes/:id/withdraw,
     POST /date-changes/:id/comments`,
   DR: 'GET /me/assignments, GET /me/sheets, GET /reports/:id/players, PUT /reports/:id, POST /reports/:id/sign',
-  DRS: 'GET /reports/:id, GET /reports/:id/sheet, GET /reports/:id/pdf',
+  DRS: 'GET /reports/:id, GET /reports/:id/sheet, GET /reports/:id/revision, GET /reports/:id/pdf',
   R: 'GET /me/availability, PUT /me/availability/:date, GET /me/receipts, POST /receipts/:id/sign',
   RS: 'GET /receipts/:id',
   S: `POST /staff/clubs, PATCH /staff/clubs/:id, DELETE /staff/clubs/:id, GET /staff/users,

@@ -3,7 +3,7 @@ import { liveSetsOf } from '@pelota/rules/match/live';
 import { isSigned, matchState } from '@pelota/rules/match/state';
 import { draftErrors } from '@pelota/rules/report/checks';
 import { contentOf, emptyContent, hasPoint, sameContent } from '@pelota/rules/report/content';
-import { recordSave } from '@pelota/rules/report/sections';
+import { keeperAmong, scorerAfter } from '@pelota/rules/report/scorer';
 import { followLineup } from '@pelota/rules/report/starters';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { nameOfUser } from '../../base/names/names.js';
@@ -27,12 +27,12 @@ export const staleRevision = current =>
 /**
  * Makes `content`, in a `format`, the match's draft at `revision`. The match's state follows when
  * its competition is next derived.
- * With a `prefill` its starters go on following the lineup. `ledger` is that of `recordSave`.
+ * With a `prefill` its starters go on following the lineup.
  */
 export async function writeDraft(
   { db, now, publish },
   match,
-  { content, format, revision, authorId, prefill = null, ledger = {} },
+  { content, format, revision, authorId, prefill = null, scorerId = null, lastSaves },
 ) {
   const stored = await storedReport(db, match.id);
   const sets = content && !match.ending && liveSetsOf(content, format);
@@ -45,7 +45,8 @@ export async function writeDraft(
     status: 'draft',
     content: content && JSON.stringify(content),
     prefill: prefill && JSON.stringify(prefill),
-    ledger: JSON.stringify(ledger),
+    scorerId,
+    lastSaves: lastSaves ? JSON.stringify(lastSaves) : stored.lastSaves,
     authorId,
     updatedAt: now,
   };
@@ -83,6 +84,9 @@ export async function saveDraft(call, matchId, draft) {
   const { db, user } = call;
   const opened = await lockReport(call, matchId);
   const { match, competition, report } = opened;
+  const lastSaves = JSON.parse(report.lastSaves);
+  // A save whose answer was lost comes again, maybe after another official's.
+  if (draft.saveId && draft.saveId === lastSaves[user.id]) return report;
   if (isSigned(report)) throw alreadySigned(report);
 
   const content = intendedContent(draft, opened);
@@ -93,19 +97,13 @@ export async function saveDraft(call, matchId, draft) {
     ...draftErrors(content, competition.format, match),
   });
 
-  const revision = report.revision + 1;
-  const { ledger, overruledIds } = recordSave(JSON.parse(report.ledger), {
-    before: report,
-    after: content,
-    match,
-    by: user.id,
-    revision,
-  });
+  const scorerId = scorerAfter(report, content, user.id, competition.format);
   const prefill = await prefillOf(db, match, competition.format);
   const untouched = sameContent(content, { ...emptyContent(), starters: prefill });
   await writeDraft(call, match, {
-    revision,
-    ledger,
+    revision: report.revision + 1,
+    scorerId,
+    lastSaves: { ...lastSaves, [user.id]: draft.saveId ?? null },
     format: competition.format,
     content: untouched ? null : content,
     authorId: untouched ? null : user.id,
@@ -115,14 +113,14 @@ export async function saveDraft(call, matchId, draft) {
   if (matchState(match, content, competition.format) !== match.state)
     await changeCompetition(call, competition.id);
 
-  const isOverruled = userId => overruledIds.includes(userId);
-  await tellOtherOfficials(call, opened, 'report.overruled', isOverruled);
-  if (content.ending !== report.ending)
+  const keeperId = keeperAmong(opened.officials, report.scorerId)?.userId;
+  if (scorerId !== report.scorerId)
     await tellOtherOfficials(
       call,
       opened,
-      'report.ended',
-      userId => userId in ledger && !isOverruled(userId),
+      scorerId ? 'report.takenOver' : 'report.overruled',
+      userId => userId === keeperId,
     );
+  if (content.ending !== report.ending) await tellOtherOfficials(call, opened, 'report.ended');
   return reportOf(call, opened);
 }

@@ -7,8 +7,8 @@ const hasBothTeams = match => Boolean(match) && teamIdsOf(match).every(Boolean);
 export default {
   /** What was signed is never rewritten: see accounts/survivors.js. */
   async mergingMember({ db }, merge) {
-    await moveOwn(db, 'reports', 'authorId', merge);
-    for (const column of ['content', 'prefill', 'ledger'])
+    for (const column of ['authorId', 'scorerId']) await moveOwn(db, 'reports', column, merge);
+    for (const column of ['content', 'prefill', 'lastSaves'])
       await moveInJson(db, 'reports', column, merge);
     await moveInJson(db, 'archivedDrafts', 'content', merge);
   },

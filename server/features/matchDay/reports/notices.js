@@ -2,9 +2,16 @@ import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/match/matches';
 
 export default {
+  'report.takenOver': ({ match, by }) => [
+    t('Score taken over'),
+    t('{{match}}: {{officialName}} now keeps the score.', {
+      match: matchTitle(match),
+      officialName: by,
+    }),
+  ],
   'report.overruled': ({ match, by }) => [
     t('Your entry was replaced'),
-    t('{{match}}: {{officialName}} changed what you had entered. You can put it back.', {
+    t('{{match}}: {{officialName}} changed what you had entered.', {
       match: matchTitle(match),
       officialName: by,
     }),

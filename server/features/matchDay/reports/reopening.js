@@ -36,6 +36,7 @@ export async function reopenReport(call, matchId, { reason, withdrawResult }) {
       format: opened.competition.format,
       revision: report.revision + 1,
       authorId: report.authorId,
+      scorerId: report.scorerId,
     });
   await changeCompetition(call, match.competitionId);
 

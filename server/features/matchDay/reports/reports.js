@@ -3,8 +3,8 @@ import { teamIdsOf } from '@pelota/rules/match/matches';
 import { isSigned } from '@pelota/rules/match/state';
 import { isStaff } from '@pelota/rules/people/accounts';
 import { contentOf, emptyContent } from '@pelota/rules/report/content';
+import { keeperAmong } from '@pelota/rules/report/scorer';
 import { followLineup } from '@pelota/rules/report/starters';
-import { among } from '../../../db/rows.js';
 import { conflict, noAccess } from '../../../http/errors.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
 import { getMatch, lockMatch } from '../../competitions/matches/matches.js';
@@ -14,7 +14,14 @@ import { marksOf } from './players.js';
 import { prefillOf } from './prefill.js';
 import { findSigned } from './versions.js';
 
-const NOT_BEGUN = { revision: 0, status: 'draft', authorId: null, updatedAt: null, ledger: '{}' };
+const NOT_BEGUN = {
+  revision: 0,
+  status: 'draft',
+  authorId: null,
+  updatedAt: null,
+  scorerId: null,
+  lastSaves: '{}',
+};
 const UNSIGNED = {
   signerId: null,
   signerName: null,
@@ -56,19 +63,11 @@ async function draftOf(call, stored, { match, competition }) {
   };
 }
 
-/** Who saved last, and what of the caller's work another official has replaced. */
-async function authorshipOf({ db, user }, { authorId, ledger }) {
-  const overruled = Object.entries(JSON.parse(ledger)[user.id]?.overruled ?? {});
-  const people = await db
-    .selectFrom('users')
-    .select(['id', 'fullName'])
-    .where(among('id', [authorId, ...overruled.map(([, { by }]) => by)].filter(Boolean)))
-    .execute();
-  const nameOf = userId => people.find(({ id }) => id === userId)?.fullName ?? null;
-  return {
-    authorName: nameOf(authorId),
-    overruled: overruled.map(([section, loss]) => ({ ...loss, section, byName: nameOf(loss.by) })),
-  };
+async function nameOf(db, userId) {
+  const user =
+    userId &&
+    (await db.selectFrom('users').select('fullName').where('id', '=', userId).executeTakeFirst());
+  return user?.fullName ?? null;
 }
 
 export const storedReport = async (db, matchId) =>
@@ -82,9 +81,12 @@ export async function reportOf(call, opened) {
   const body = isSigned(stored)
     ? { ...(await findSigned(call.db, id, stored.revision)), ...NO_DRAFT }
     : await draftOf(call, stored, opened);
+  const keeper = keeperAmong(opened.officials, stored.scorerId);
   return {
     ...stored,
-    ...(await authorshipOf(call, stored)),
+    authorName: await nameOf(call.db, stored.authorId),
+    keeperName: keeper?.fullName ?? null,
+    hasKeys: !keeper || keeper.userId === call.user.id,
     ...body,
     id,
     matchId: id,
@@ -97,12 +99,24 @@ const mayOpen = (user, officials) =>
   isStaff(user) ||
   officials.some(({ userId, role }) => userId === user.id && dutiesOf(user).includes(role));
 
+async function officialsIfAdmitted({ db, user }, matchId) {
+  const officials = await officialsOf(db, matchId);
+  if (!mayOpen(user, officials)) throw noAccess(t('You have no access to this report.'));
+  return officials;
+}
+
+/** Its `revision` and `status` say whether a report has changed, at little cost. */
+export async function readRevision(call, matchId) {
+  await officialsIfAdmitted(call, (await getMatch(call.db, matchId)).id);
+  return storedReport(call.db, matchId);
+}
+
 async function open(call, { match, competition }) {
-  const officials = await officialsOf(call.db, match.id);
-  if (!mayOpen(call.user, officials)) throw noAccess(t('You have no access to this report.'));
+  const officials = await officialsIfAdmitted(call, match.id);
   if (!match.homeTeamId || !match.awayTeamId)
     throw conflict('sides_undecided', t('The report can begin once both sides are known.'));
-  return { match, competition, officials, report: await reportOf(call, { match, competition }) };
+  const opened = { match, competition, officials };
+  return { ...opened, report: await reportOf(call, opened) };
 }
 
 /** `{match, competition, officials, report}`, for the match's officials and for staff. */
@@ -126,7 +140,14 @@ export async function teamsCopy({ db, user }, matchId) {
     (await delegateIdsOf(db, teamIdsOf(match))).includes(user.id);
   const signed = isDelegate && (await findSigned(db, matchId));
   if (!signed) throw noAccess(t('You have no access to this report.'));
-  return { ...NOT_BEGUN, ...signed, ...NO_DRAFT, authorName: null, overruled: [] };
+  return {
+    ...NOT_BEGUN,
+    ...signed,
+    ...NO_DRAFT,
+    authorName: null,
+    keeperName: null,
+    hasKeys: false,
+  };
 }
 
 export const readReport = async (call, matchId) =>

@@ -5,9 +5,10 @@ import { signatureField } from '../../../services/signatureReader.js';
 import { findStandIns, listBundles, bundleOf } from './bundles.js';
 import { saveDraft } from './drafts.js';
 import { reportPdf } from './reportPdf.js';
-import { readReport } from './reports.js';
+import { readReport, readRevision } from './reports.js';
 import {
   draftSchema,
+  marksField,
   reportSchema,
   revisionField,
   reportPlayerSchema,
@@ -33,6 +34,13 @@ export default [
     access: READERS,
     reply: bundleSchema,
     handler: call => bundleOf(call, call.params.id),
+  },
+  {
+    route: 'GET /reports/:id/revision',
+    summary: 'How far a report has come, for an official who is watching it',
+    access: READERS,
+    reply: s.object({ revision: revisionField, status: reportSchema.properties.status }),
+    handler: call => readRevision(call, call.params.id),
   },
   {
     route: 'GET /me/sheets',
@@ -72,7 +80,7 @@ export default [
     access: OFFICIAL_ROLES,
     body: s.object(
       { revision: revisionField, signatureImage: signatureField },
-      { starters: startersField },
+      { starters: startersField, marks: marksField },
     ),
     reply: reportSchema,
     handler: call => signReport(call, call.params.id, call.body),

@@ -1,7 +1,6 @@
 import { LIMITS } from '@pelota/rules/limits';
 import { SIDES } from '@pelota/rules/match/formats';
 import { ENDINGS } from '@pelota/rules/report/content';
-import { SECTION_NAMES } from '@pelota/rules/report/sections';
 import * as s from '../../../http/schema.js';
 import { formatSchema } from '../../competitions/facts/schemas.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
@@ -9,13 +8,19 @@ import { officialSchema } from '../../competitions/officials/schemas.js';
 
 // Only the shape is checked here. The rules check the values, in the words that the app uses too.
 const number = { type: 'number' };
-const entries = item => s.withDefault(s.array(item, LIMITS.reportEntries), []);
+const entries = fields =>
+  s.withDefault(s.array(s.object(fields, { id: s.id }), LIMITS.reportEntries), []);
 
 export const revisionField = s.whole(0, 1e9);
 
 export const startersField = s.array(
   s.object({ teamId: s.id, userId: s.id }),
   LIMITS.reportEntries,
+);
+
+export const marksField = s.array(
+  s.object({ teamId: s.id, userId: s.id, reasons: s.array(s.id, LIMITS.reportEntries) }),
+  2 * LIMITS.reportEntries,
 );
 
 export const draftSchema = s.object(
@@ -28,16 +33,17 @@ export const draftSchema = s.object(
       s.object({ home: number, away: number }, { games: s.maybeString }),
       LIMITS.reportEntries,
     ),
-    substitutions: entries(s.object({ teamId: s.id, outId: s.id, inId: s.id, set: number })),
-    timeouts: entries(s.object({ teamId: s.id, set: number })),
+    substitutions: entries({ teamId: s.id, outId: s.id, inId: s.id, set: number }),
+    timeouts: entries({ teamId: s.id, set: number }),
     ballsUsed: s.withDefault(number, 0),
     ballsBroken: s.withDefault(number, 0),
-    incidents: entries(s.object({ minute: number, text: s.string })),
+    incidents: entries({ minute: number, text: s.string }),
   },
   {
     startedAt: s.nullable(s.instant),
     endedAt: s.nullable(s.instant),
     prefill: s.nullable(startersField),
+    saveId: s.id,
   },
 );
 
@@ -67,16 +73,11 @@ export const reportSchema = s.extend(contentSchema, {
   status: s.choice(['draft', 'signed']),
   authorId: s.maybeString,
   authorName: s.maybeString,
-  overruled: s.array(
-    s.object({
-      section: s.choice(SECTION_NAMES),
-      value: {},
-      byName: s.string,
-      revision: s.integer,
-    }),
-  ),
+  scorerId: s.maybeString,
+  keeperName: s.maybeString,
+  hasKeys: s.boolean,
   updatedAt: s.maybeString,
-  marks: s.array(s.object({ teamId: s.string, userId: s.string, reasons: s.array(s.string) })),
+  marks: marksField,
   signerId: s.maybeString,
   signerName: s.maybeString,
   signatureImage: s.maybeString,
@@ -91,6 +92,7 @@ export const reportPlayerSchema = s.object({
   teamIds: s.array(s.string),
   licensed: s.boolean,
   formerPlayer: s.boolean,
+  tooOld: s.boolean,
 });
 
 export const bundleSchema = s.object({

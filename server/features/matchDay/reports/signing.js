@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { isSigned } from '@pelota/rules/match/state';
 import { signingErrors } from '@pelota/rules/report/checks';
 import { contentOf } from '@pelota/rules/report/content';
@@ -10,7 +11,7 @@ import { alreadySigned, staleRevision, tellOtherOfficials } from './drafts.js';
 import { lockReport, reportOf } from './reports.js';
 import { reviewColumns } from './review.js';
 
-export async function signReport(call, matchId, { revision, starters, signatureImage }) {
+export async function signReport(call, matchId, { revision, starters, marks, signatureImage }) {
   const { db, user, now } = call;
   const opened = await lockReport(call, matchId);
   const { match, competition, report } = opened;
@@ -18,9 +19,11 @@ export async function signReport(call, matchId, { revision, starters, signatureI
     if (report.signerId === user.id && report.revision === revision) return report;
     throw alreadySigned(report);
   }
-  // Starters that follow the lineup can change while the revision stays.
-  if (revision !== report.revision || !samePlayers(starters ?? report.starters, report.starters))
-    throw staleRevision(report);
+  // Starters that follow the lineup can change while the revision stays, and so can their marks.
+  const isAsShown =
+    samePlayers(starters ?? report.starters, report.starters) &&
+    isDeepStrictEqual(marks ?? report.marks, report.marks);
+  if (revision !== report.revision || !isAsShown) throw staleRevision(report);
   const content = contentOf(report);
   assertValid(signingErrors(content, competition.format, match));
 

@@ -13,11 +13,10 @@ import { SignatureImage } from '../../../components/signature/SignatureImage';
 import { Note } from '../../../components/Text';
 import { showTime } from '../../../utils/dates';
 import { readMatch } from '../../matches/endpoints';
-import { Overruled } from './ReportNotices';
 import { ReportWords, wordsOf } from './ReportWords';
 import { WhereTheyStand } from './WhereTheyStand';
 
-export function SignedReport({ entry, bundle, draft, edit }) {
+export function SignedReport({ entry, bundle, draft }) {
   const { report } = draft;
   const navigation = useNavigation();
   const current = useRead(readMatch, report.id).data;
@@ -40,7 +39,6 @@ export function SignedReport({ entry, bundle, draft, edit }) {
         title={t('Signed and recorded')}
         detail={`${report.signerName} · ${showTime(report.signedAt)}`}
       />
-      <Overruled {...{ entry, draft, edit }} />
       <RulingNotice match={ruled} />
       <MatchHero match={isSetAside ? ruled : match} />
       <WhereTheyStand match={match} format={bundle.format} />

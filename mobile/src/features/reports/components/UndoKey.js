@@ -15,7 +15,7 @@ const TITLES = messages({
   games: 'Undo typed games',
   ending: 'Undo ending',
   time: 'Undo time',
-  version: 'Undo choice of version',
+  version: 'Undo choice of score',
   'sets.added': 'Undo added set',
   'sets.removed': 'Undo removed set',
   'starters.added': 'Undo added starter',
@@ -27,7 +27,6 @@ const TITLES = messages({
   'timeouts.changed': 'Undo changed timeout',
   'timeouts.removed': 'Undo removed timeout',
   'incidents.added': 'Undo incident',
-  'incidents.changed': 'Undo changed incident',
   'incidents.removed': 'Undo removed incident',
 });
 

@@ -1,7 +1,16 @@
+import { playersIn } from '@pelota/rules/report/content';
+import { playersOf } from '../players';
 import { draftFrom, isShutOut, isUnsent, reconcile, sameTeams, shutOut } from './draft';
 
 const unlessEqual = (kept, fresh) =>
   JSON.stringify(kept) === JSON.stringify(fresh) ? kept : fresh;
+
+function isBehind(entry, { revision, status }) {
+  const { report } = entry.draft;
+  const known = playersOf(entry).map(player => player.userId);
+  const namesStranger = playersIn(report).some(({ userId }) => !known.includes(userId));
+  return report.revision !== revision || report.status !== status || namesStranger;
+}
 
 /** Fetches what each assignment needs, and brings the drafts in step with it. */
 export function createBundleFetcher({ entries, entryOf, put, request, uploader }) {
@@ -36,6 +45,19 @@ export function createBundleFetcher({ entries, entryOf, put, request, uploader }
     return error;
   }
 
+  const asking = new Set();
+
+  /** Asks only for the revision, unless that shows a change or the report names someone unknown. */
+  async function fetchIfChanged(matchId) {
+    if (asking.has(matchId)) return;
+    asking.add(matchId);
+    const { data, error } = await request({ url: `/reports/${matchId}/revision` });
+    const entry = entryOf(matchId);
+    if (entry?.bundle && !entry.draft.problem && (data ? isBehind(entry, data) : isShutOut(error)))
+      await fetchOne(matchId);
+    asking.delete(matchId);
+  }
+
   async function fetchAll() {
     const unlisted = new Set(Object.keys(entries()));
     for (let cursor; cursor !== null;) {
@@ -65,6 +87,7 @@ export function createBundleFetcher({ entries, entryOf, put, request, uploader }
 
   return {
     fetchOne,
+    fetchIfChanged,
     fetchAll: fetchAllAfresh,
     /** Keeps a report that is on screen, even once it is signed. Gives the function that lets it go. */
     watch(matchId) {

@@ -5,21 +5,22 @@
 // - `steps`: what Undo can take back (see edits.js)
 // - `standIns`: players found by a search, whom the match's bundle may not list yet
 // - `unanswered`: a save that may or may not have arrived, to be sent again unchanged
-// - `problem`: why nothing is being sent: `{kind}` is 'conflict' or 'signed' (with the server's
-//   `current` version), 'refused' (with its `message` and any `fields`, which are not stored),
-//   or 'unsendable' (with a `code`)
+// - `tookOver`: the official has asked for the point keys or has a rival score, and nobody else's score has arrived since
+// - `clash`: the server has another score. This phone's is not sent until the official chooses.
+// - `problem`: why nothing is being sent: `{kind}` is 'signed' (with the server's `current` version),
+//   'refused' (with its `message` and any `fields`, which are not stored), or 'unsendable' (with a `code`)
 // - `signing`: 'sent' while a signature is on its way, 'unanswered' until its fate is known, else unset
 // - `dayConfirmed`: the official has said that this is the match, though it is not today's
 // - `redSide` (home if unset) and `quinzes` (see quinzes.js): the scoreboard's own, and never sent
-// - `overruledSeen`: the revision up to which they have accepted another official's replacements
 import { messages, t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/match/matches';
 import { isSigned } from '@pelota/rules/match/state';
 import { draftErrors, typingErrors } from '@pelota/rules/report/checks';
 import { contentOf, emptyContent, sameContent } from '@pelota/rules/report/content';
-import { combine, isStillLost, withSections } from '@pelota/rules/report/sections';
 import { followLineup } from '@pelota/rules/report/starters';
-import { withOthersChanges, withStep } from './steps';
+import { merge, sameScore, scoresClash } from './merge';
+import { SCORE, pick, scoreDiffers } from './places';
+import { forgetSteps, withLastingChange, withStep } from './steps';
 
 export const draftFrom = report => ({
   report,
@@ -41,14 +42,42 @@ export const errorsOf = ({ bundle, draft }) => ({
   ...typingErrors(draft.content, bundle.format, bundle.match),
 });
 
+/** Whether this phone may change the score. A version of its own stays its own to go on with. */
+export const hasKeys = ({ report, content, tookOver }) =>
+  Boolean(report.hasKeys || tookOver) || !sameScore(content, report);
+
+/** The draft after an official's edit. A tap that crossed with the loss of the keys counts for nothing. */
+export function afterEdit(draft, edited) {
+  if (!hasKeys(draft) && !edited.tookOver && scoreDiffers(draft.content, edited.content))
+    return draft;
+  return edited.clash && sameScore(edited.content, edited.report) ? keepMine(edited) : edited;
+}
+
+/** The fields that are sent together, or not at all. */
+const PARTS = [
+  SCORE,
+  ['starters', 'substitutions'],
+  ['timeouts'],
+  ['incidents'],
+  ['ballsUsed', 'ballsBroken'],
+];
+
+/** The content, but with the server's version of each part that must wait. So no fault holds up the rest. */
+function sendable({ bundle, draft }) {
+  const faults = Object.keys(draftErrors(draft.content, bundle.format, bundle.match));
+  const waiting = [...faults.map(path => path.split('.')[0]), ...(draft.clash ? SCORE : [])];
+  const held = PARTS.filter(part => part.some(field => waiting.includes(field)));
+  return { ...draft.content, ...pick(draft.report, held.flat()) };
+}
+
 /** The body of the next save, or null if there is nothing that can be sent. */
-export function nextSave({ bundle, draft }) {
-  if (draft.problem) return null;
-  if (draft.unanswered) return draft.unanswered;
-  return isUnsent(draft) &&
-    !Object.keys(draftErrors(draft.content, bundle.format, bundle.match)).length
-    ? { ...draft.content, revision: draft.report.revision, prefill: draft.report.prefill }
-    : null;
+export function nextSave(entry) {
+  const { problem, unanswered, report } = entry.draft;
+  if (problem || unanswered) return problem ? null : unanswered;
+  const content = sendable(entry);
+  return sameContent(content, report)
+    ? null
+    : { ...content, revision: report.revision, prefill: report.prefill };
 }
 
 const stuck = (draft, kind, more) => ({ ...draft, problem: { kind, ...more } });
@@ -56,23 +85,19 @@ const stuck = (draft, kind, more) => ({ ...draft, problem: { kind, ...more } });
 /** A lower revision means that the server was restored from a backup, and has lost what it was sent. */
 const wasRestored = (draft, report) => report.revision < draft.report.revision;
 
-/** This phone's edits joined with the server's `report`: see `combine`. */
-export function combined(draft, report, sent = draft.problem?.sent) {
+/** The draft on top of the server's `report`. */
+function rebased(draft, report) {
   const { prefill } = draft.report;
   const current = content =>
     prefill && report.prefill ? followLineup(content, report, prefill, report.prefill) : content;
-  const versions = wasRestored(draft, report)
-    ? { base: emptyContent() }
-    : { base: current(draft.report), sent: sent && current(sent) };
-  return combine({ ...versions, mine: current(draft.content), theirs: report }, report);
+  const base = wasRestored(draft, report) ? emptyContent() : current(draft.report);
+  const versions = { base, mine: current(draft.content), theirs: report };
+  const clash = draft.clash ? !sameScore(draft.content, report) : scoresClash(versions);
+  const content = merge(versions, clash);
+  const tookOver = (clash || draft.tookOver) && sameScore(content, draft.content);
+  const next = { ...withLastingChange(draft, content), report, clash, tookOver, problem: null };
+  return hasKeys(draft) && !hasKeys(next) ? forgetSteps(next, SCORE) : next;
 }
-
-/** The draft on top of the server's `report`. Where both changed a section, this phone's stays. */
-const rebased = (draft, report, sent) => ({
-  ...withOthersChanges(draft, combined(draft, report, sent).content),
-  report,
-  problem: null,
-});
 
 const holdsMore = (draft, report) => isUnsent(draft) || wasRestored(draft, report);
 
@@ -82,24 +107,16 @@ const withOtherTeams = (draft, report) =>
     : draftFrom(report);
 
 const onceSigned = (draft, report) =>
-  holdsMore(draft, report) && !sameContent(combined(draft, report).content, report)
+  holdsMore(draft, report) && !sameContent(rebased(draft, report).content, report)
     ? stuck(draft, 'signed', { current: report })
-    : { ...draftFrom(report), overruledSeen: draft.overruledSeen };
+    : draftFrom(report);
 
-/** The save is sent again first, and its answer says what became of it. */
-const whileUnanswered = draft => ({ ...draft, problem: null });
-
-const besideServersDraft = (draft, report, sent) =>
-  combined(draft, report, sent).clashes.length
-    ? stuck(draft, 'conflict', { current: report, sent })
-    : rebased(draft, report, sent);
-
-/** The draft once the server's `report` is known. `sent` is a save that the report may hold. */
-export function reconcile(draft, report, sent = draft.problem?.sent) {
+/** The draft once the server's `report` is known. */
+export function reconcile(draft, report) {
   if (!sameTeams(draft.report, report)) return withOtherTeams(draft, report);
-  if (isSigned(report)) return onceSigned(draft, report);
-  if (draft.unanswered) return whileUnanswered(draft);
-  return besideServersDraft(draft, report, sent);
+  // The save is sent again first, and its answer says what became of it.
+  if (draft.unanswered && !isSigned(report)) return { ...draft, problem: null };
+  return isSigned(report) ? onceSigned(draft, report) : rebased(draft, report);
 }
 
 export const isAnswer = ({ error }) =>
@@ -122,36 +139,29 @@ export const reasonOf = ({ code, message }) =>
   t('The federation did not accept the report. Send it again to see why.');
 
 /** The draft once its unanswered save has an answer. */
-export function afterSave(sent, { data, error }) {
+export function afterSave(entry, { data, error }) {
   // Being turned away says nothing of whether an earlier try arrived, so the save stays unanswered.
-  if (error && isShutOut(error)) return shutOut(sent, error);
-  const draft = { ...sent, unanswered: null };
-  // The server stores what was sent, but for starters that have followed a newer lineup.
-  if (data) return rebased({ ...draft, report: { ...draft.report, ...sent.unanswered } }, data);
-  if (error.current) return reconcile(draft, error.current, sent.unanswered);
-  return sameContent(draft.content, sent.unanswered)
+  if (error && isShutOut(error)) return shutOut(entry.draft, error);
+  const sent = contentOf(entry.draft.unanswered);
+  const draft = { ...entry.draft, unanswered: null };
+  // The server has stored what was sent. Whatever differs from that in its answer came later.
+  if (data) return reconcile({ ...draft, report: { ...draft.report, ...sent } }, data);
+  if (error.current) return reconcile(draft, error.current);
+  return sameContent(sendable(entry), sent)
     ? stuck(draft, 'refused', { message: error.message, fields: error.hints ?? error.fields })
     : draft;
 }
 
-/** The official's choice in a conflict: in the sections that clash, this phone's version stays. */
-export const keepMine = draft =>
-  draft.problem?.current ? { ...rebased(draft, draft.problem.current), unanswered: null } : draft;
+/** The official's choice between two scores. Sending this phone's takes the score over. */
+export const keepMine = draft => ({ ...draft, clash: false });
 
-/** The other choice, which Undo can take back. */
-export function takeTheirs(draft) {
-  const report = draft.problem?.current;
-  if (!report) return draft;
-  const kept = keepMine(draft);
-  const content = withSections(kept.content, report, combined(draft, report).clashes, report);
-  return withStep(kept, content, { kind: 'version' });
-}
-
-/** What other officials have replaced of this one's work, and this one has not yet answered. */
-export const overruledIn = ({ report, content, overruledSeen = 0 }) =>
-  report.overruled.filter(
-    loss => loss.revision > overruledSeen && isStillLost(content, loss, report),
-  );
+/** The other choice, which Undo can take back until that score moves. */
+export const takeTheirs = draft =>
+  draft.clash
+    ? withStep({ ...keepMine(draft), tookOver: false }, pick(draft.report, SCORE), {
+        kind: 'version',
+      })
+    : draft;
 
 export const tryAgain = draft =>
   draft.problem?.kind === 'refused' ? { ...draft, problem: null } : draft;

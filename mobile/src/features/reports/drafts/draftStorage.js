@@ -1,3 +1,5 @@
+import { ENTRY_LISTS, contentOf } from '@pelota/rules/report/content';
+
 /** The parts of an entry, by the ending of their keys. */
 const PARTS = { sheet: 'bundle', draft: 'draft' };
 
@@ -5,9 +7,14 @@ const NO_TIMES = { startedAt: null, endedAt: null };
 const withOfficialsWork = report => ({
   ...NO_TIMES,
   ...report,
-  overruled: [],
   prefill: report.authorId ? null : report.starters,
 });
+
+/** Until the server says who keeps the score, this phone has the keys that it had. */
+const withIds = report => ({ ...report, ...contentOf(report), hasKeys: true });
+
+const isOnAList = ({ kind, before = {} }) =>
+  kind === 'timeout' || ['starters', ...ENTRY_LISTS].some(list => list in before);
 
 /** For each stored version from 1 on, what brings each part to the next. */
 const UPGRADES = [
@@ -20,6 +27,19 @@ const UPGRADES = [
       problem: problem?.current
         ? { ...problem, current: withOfficialsWork(problem.current) }
         : problem,
+    }),
+  },
+  {
+    bundle: bundle => bundle,
+    draft: ({ report, content, steps, unanswered, problem, ...draft }) => ({
+      ...draft,
+      report: withIds(report),
+      content: contentOf(content),
+      // These held a whole list, and name no entry.
+      steps: steps.filter(step => !isOnAList(step)),
+      unanswered: unanswered && { ...unanswered, ...contentOf(unanswered) },
+      // The server's version is fetched again, and only two scores are then left to choose between.
+      problem: problem?.kind === 'conflict' ? null : problem,
     }),
   },
 ];

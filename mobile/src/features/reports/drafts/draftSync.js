@@ -5,7 +5,7 @@ import { claimDrafts } from '../../../services/draftLock';
 import { selectOnline } from '../../../state/deviceSlice';
 import { selectPerson } from '../../../state/signInSlice';
 import { createBundleFetcher } from './bundleFetcher';
-import { draftFrom, isAnswer, isUnsent, reconcile } from './draft';
+import { afterEdit, draftFrom, isAnswer, isUnsent, reconcile } from './draft';
 import { entryChanged, selectEntries, selectUnstored, syncChanged } from './draftsSlice';
 import { openDraftStorage } from './draftStorage';
 import { createUploader } from './uploader';
@@ -47,15 +47,18 @@ export function createDraftSync({ store, userId, storage, callServer }) {
     isOnline: () => selectOnline(getState()),
   });
 
-  /** Applies `edit(draft, bundle)`. Resolves once the result is on the device. */
-  async function change(matchId, edit) {
+  async function update(matchId, edit) {
     const entry = entryOf(matchId);
     if (!entry) return;
     await put(matchId, { ...entry, draft: edit(entry.draft, entry.bundle) });
     uploader.sendSoon(matchId);
   }
 
-  /** Signs only if the server holds exactly the content that was `shown`. Gives the error, if any. */
+  /** Applies an official's `edit(draft, bundle)`. Resolves once the result is on the device. */
+  const change = (matchId, edit) =>
+    update(matchId, (draft, bundle) => afterEdit(draft, edit(draft, bundle)));
+
+  /** Signs only if the server holds exactly the content and the `marks` that were `shown`. Gives the error, if any. */
   async function sign(matchId, shown, signatureImage) {
     if (!selectOnline(getState())) return OFFLINE;
     const saved = await uploader.sendNow(matchId);
@@ -63,20 +66,21 @@ export function createDraftSync({ store, userId, storage, callServer }) {
     if (!draft || isUnsent(draft) || !sameContent(draft.report, shown))
       return saved.error ?? NOT_AS_SHOWN;
 
-    await change(matchId, latest => ({ ...latest, signing: 'sent' }));
+    await update(matchId, latest => ({ ...latest, signing: 'sent' }));
     const { revision, starters } = draft.report;
     const url = `/reports/${matchId}`;
     const reply = await request({
       method: 'POST',
       url: `${url}/sign`,
-      data: { revision, starters, signatureImage },
+      data: { revision, starters, marks: shown.marks, signatureImage },
     });
     const answer = isAnswer(reply) ? reply : await request({ url });
     const report = answer.data ?? answer.error.current;
-    await change(matchId, latest => ({
+    await update(matchId, latest => ({
       ...(report ? reconcile(latest, report) : latest),
       signing: isAnswer(answer) ? undefined : 'unanswered',
     }));
+    if (reply.error?.current) await bundles.fetchOne(matchId);
     return report?.signerId === userId ? undefined : reply.error;
   }
 
@@ -111,7 +115,7 @@ export function createDraftSync({ store, userId, storage, callServer }) {
     },
     /** Gives up this phone's copy of a draft that cannot be sent. */
     async discard(matchId) {
-      await change(matchId, draft => draftFrom(draft.report));
+      await update(matchId, draft => draftFrom(draft.report));
       await bundles.fetchOne(matchId);
     },
     close() {

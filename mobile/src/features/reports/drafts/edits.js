@@ -5,20 +5,14 @@ import { spellScore, withScore } from '@pelota/rules/match/games';
 import { sideOf } from '@pelota/rules/match/matches';
 import { addQuinze, hasQuinzes, quinzeCall } from '@pelota/rules/match/quinzes';
 import { addPoint, scoreboard } from '@pelota/rules/match/scoring';
-import { timeoutsTaken } from '@pelota/rules/match/timeouts';
 import { hasPoint } from '@pelota/rules/report/content';
-import { restored } from '@pelota/rules/report/sections';
-import { overruledIn, tryAgain } from './draft';
+import { nanoid } from '@reduxjs/toolkit';
+import { tryAgain } from './draft';
+import { idOf } from './places';
 import { gameOf, keepingQuinzes, quinzesOf } from './quinzes';
-import { lastStep, withStep, withoutLastStep } from './steps';
+import { lastStep, withLastingChange, withStep, withoutLastStep } from './steps';
 
 const instant = at => new Date(at).toISOString();
-
-const tapped = (draft, changes, step) => ({
-  ...tryAgain(draft),
-  content: { ...draft.content, ...changes },
-  steps: [...draft.steps, step],
-});
 
 /** A step made `at` a time. The first starts the match, and the one that wins it ends it. */
 function rallied(draft, format, sets, step) {
@@ -27,15 +21,16 @@ function rallied(draft, format, sets, step) {
     ...(!startedAt && !hasPoint(draft.content, format) && { startedAt: instant(step.at) }),
     ...(!endedAt && winnerOnSets(format, sets) && { endedAt: instant(step.at) }),
   };
-  return tapped(
-    draft,
-    { sets, ...times },
-    {
-      ...step,
-      ...(Object.keys(times).length && { before: { startedAt, endedAt } }),
-      ...(draft.quinzes && { quinzesBefore: draft.quinzes }),
-    },
-  );
+  const made = {
+    ...step,
+    ...(Object.keys(times).length && { before: { startedAt, endedAt } }),
+    ...(draft.quinzes && { quinzesBefore: draft.quinzes }),
+  };
+  return {
+    ...tryAgain(draft),
+    content: { ...draft.content, sets, ...times },
+    steps: [...draft.steps, made],
+  };
 }
 
 /** A point or, where quinzes are played, a whole game. */
@@ -68,12 +63,12 @@ export const callTimeout =
   (side, calledAt) =>
   (draft, { format, match }) => {
     const timeout = {
+      id: nanoid(),
       teamId: sideOf(match, side).teamId,
       set: scoreboard(format, draft.content.sets).index + 1,
     };
     const timeouts = [...draft.content.timeouts, timeout];
-    const nth = timeoutsTaken(timeouts, timeout);
-    return tapped(draft, { timeouts }, { kind: 'timeout', side, calledAt, timeout, nth });
+    return type({ timeouts }, { kind: 'timeout', side, calledAt, timeout })(draft);
   };
 
 /** Any other change to the content. `step` has the `kind` that Undo names it by, and any `key`. */
@@ -81,6 +76,19 @@ export const type =
   (changes, step = { kind: 'typed' }) =>
   draft =>
     keepingQuinzes(draft, withStep(tryAgain(draft), changes, step));
+
+/** Replaces the entry with the same id in a list, or else adds it. */
+export const putEntry = (list, entry) => draft => {
+  const entries = draft.content[list];
+  const old = entries.find(each => idOf(each) === idOf(entry));
+  const changed = old ? entries.map(each => (each === old ? entry : each)) : [...entries, entry];
+  return type({ [list]: changed }, { kind: `${list}.${old ? 'changed' : 'added'}` })(draft);
+};
+
+export const removeEntry = (list, entry) => draft => {
+  const left = draft.content[list].filter(each => idOf(each) !== idOf(entry));
+  return type({ [list]: left }, { kind: `${list}.removed` })(draft);
+};
 
 export function breakBall(draft) {
   const { ballsUsed, ballsBroken } = draft.content;
@@ -105,10 +113,10 @@ export const typeScore =
 
 /** A match that is given up ends with the last point that was tapped. */
 export const chooseEnding =
-  ending =>
+  (ending, winner) =>
   (draft, { format }) => {
     const lastPoint = draft.steps.filter(step => step.at).pop();
-    const changes = { ending };
+    const changes = { ending, ...(winner !== undefined && { winner }) };
     if (lastPoint && !winnerOnSets(format, draft.content.sets))
       changes.endedAt = ending === 'retired' ? instant(lastPoint.at) : null;
     return type(changes, { kind: 'ending', key: 'ending' })(draft);
@@ -116,29 +124,23 @@ export const chooseEnding =
 
 /** A new incident, at the minute counted from the start. */
 export const addIncident = now => draft => {
-  const { incidents, startedAt } = draft.content;
-  const minutes = Math.ceil((now - Date.parse(startedAt)) / 60000);
-  const incident = { minute: minutes > 0 && minutes <= LIMITS.minute ? minutes : 0, text: '' };
-  return type(
-    { incidents: [...incidents, incident] },
-    { kind: 'incidents.added', key: `incidents.${incidents.length}` },
-  )(draft);
+  const minutes = Math.ceil((now - Date.parse(draft.content.startedAt)) / 60000);
+  const minute = minutes > 0 && minutes <= LIMITS.minute ? minutes : 0;
+  return putEntry('incidents', { id: nanoid(), minute, text: '' })(draft);
 };
+
+/** What is written in an incident is out of Undo's reach. */
+export const writeIncident = (id, changes) => draft => {
+  const incidents = draft.content.incidents.map(each =>
+    each.id === id ? { ...each, ...changes } : each,
+  );
+  return withLastingChange(tryAgain(draft), { ...draft.content, incidents });
+};
+
+export const takeOver = draft => ({ ...draft, tookOver: true });
 
 export const noteStandIn = player => draft => ({ ...draft, standIns: [...draft.standIns, player] });
 
 export const confirmDay = draft => ({ ...draft, dayConfirmed: true });
-
-export const acceptOverruling = draft => ({ ...draft, overruledSeen: draft.report.revision });
-
-/** The content with all put back that other officials replaced of this one's work. */
-export const withOwnWork = draft =>
-  overruledIn(draft).reduce(
-    (content, loss) => restored(content, loss, draft.report),
-    draft.content,
-  );
-
-export const restoreOwnWork = draft =>
-  acceptOverruling(type(withOwnWork(draft), { kind: 'version' })(draft));
 
 export const undo = (draft, { format }) => withoutLastStep(tryAgain(draft), format);

@@ -145,7 +145,7 @@ test.each([
   await scoreOffline();
   await f.save(f.match, [[0, 5]], { by: f.homeDelegate });
   setOnline(true);
-  await tap(/Amaia Goikoa changed the same part/);
+  await tap(/There are two scores/);
   await sees('Aldapa 2-0 Ribalta', 'Aldapa 0-5 Ribalta');
   expect(await f.scores()).toEqual(['0-5']);
   await tap(choice);

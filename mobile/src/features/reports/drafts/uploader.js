@@ -1,3 +1,4 @@
+import { nanoid } from '@reduxjs/toolkit';
 import { afterSave, isAnswer, nextSave } from './draft';
 
 /** A save waits for this pause in the edits, so that a burst of taps is one request. */
@@ -17,17 +18,20 @@ export function createUploader({ entryOf, put, request, isOnline }) {
   const putDraft = (matchId, draft) => put(matchId, { ...entryOf(matchId), draft });
 
   async function upload(matchId) {
-    const body = pendingSave(matchId);
-    if (!body) return {};
+    const save = pendingSave(matchId);
+    if (!save) return {};
+    const body = save.saveId ? save : { ...save, saveId: nanoid() };
     await putDraft(matchId, { ...entryOf(matchId).draft, unanswered: body });
     const reply = await request({ method: 'PUT', url: `/reports/${matchId}`, data: body });
 
     const queue = queueOf(matchId);
     queue.failures = isAnswer(reply) ? 0 : queue.failures + 1;
-    const draft = entryOf(matchId)?.draft;
-    if (isAnswer(reply) && draft?.unanswered === body)
-      await putDraft(matchId, afterSave(draft, reply));
-    sendSoon(matchId);
+    const entry = entryOf(matchId);
+    if (isAnswer(reply) && entry?.draft.unanswered === body)
+      await putDraft(matchId, afterSave(entry, reply));
+    // With a wait, another official who saves often would always get in first.
+    if (reply.error?.current) send(matchId);
+    else sendSoon(matchId);
     return reply;
   }
 
@@ -52,7 +56,7 @@ export function createUploader({ entryOf, put, request, isOnline }) {
     queue.timer = setTimeout(() => send(matchId), Math.max(0, wait));
   }
 
-  /** Sends an unanswered save, then the edits made since, and those again if they had to be combined. */
+  /** Sends an unanswered save, then the edits made since, and those again if they had to be merged. */
   async function sendNow(matchId) {
     let reply = {};
     for (let tries = 0; tries < 3 && isAnswer(reply); tries++) {

@@ -1,7 +1,7 @@
 import { marked, t } from '@pelota/rules/language';
 import { isSigned } from '@pelota/rules/match/state';
 import { useSelector } from 'react-redux';
-import { errorsOf, isUnsent, overruledIn } from './draft';
+import { errorsOf, isUnsent } from './draft';
 import { selectEntries } from './draftsSlice';
 
 const STATES = {
@@ -19,7 +19,7 @@ function stateName(entry) {
   if (draft.problem) return 'attention';
   if (isSigned(draft.report)) return 'signed';
   if (draft.signing) return 'signing';
-  if (Object.keys(errorsOf(entry)).length || overruledIn(draft).length) return 'attention';
+  if (Object.keys(errorsOf(entry)).length || draft.clash) return 'attention';
   if (isUnsent(draft)) return 'unsent';
   if (draft.report.authorId) return 'sent';
   return draft.report.reopenReason ? 'sentBack' : 'ready';

@@ -4,6 +4,7 @@ import { maxSets } from '@pelota/rules/match/formats';
 import { teamIdsOf, teamName } from '@pelota/rules/match/matches';
 import { scoreboard } from '@pelota/rules/match/scoring';
 import { entryWriters, namesFrom } from '@pelota/rules/report/reportText';
+import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/Choices';
@@ -25,34 +26,33 @@ export function EntryList({ report, errors, name, title, addLabel, Editor, detai
         title: t('Add'),
         label: addLabel,
         icon: 'plus',
-        onPress: () => setEditing(items.length),
+        onPress: () => setEditing({}),
       }}
     >
       {!items.length && <Note>{t('None.')}</Note>}
       {items.map((item, index) => (
         <RowCard
-          key={index}
+          key={item.id}
           title={write(item)}
           detail={detailOf?.(item)}
-          onPress={() => setEditing(index)}
+          onPress={() => setEditing({ opened: item })}
         >
           <Fault>{errors[`${name}.${index}`]}</Fault>
         </RowCard>
       ))}
       <Fault>{errors[name]}</Fault>
-      {editing !== null && (
-        <Editor report={report} index={editing} onClose={() => setEditing(null)} />
-      )}
+      {editing && <Editor report={report} {...editing} onClose={() => setEditing(null)} />}
     </Section>
   );
 }
 
-/** The entry at `index` of a list, or a new one in the set in play, as it is being changed. */
-export function useEntryForm({ report, index, onClose }, name) {
-  const { items, put, remove } = listOf(report, name);
+/** The entry of a list that was `opened`, or a new one in the set in play, as it is being changed. */
+export function useEntryForm({ report, opened, onClose }, name) {
+  const { put, remove } = listOf(report, name);
   const { match, format } = report.bundle;
   const [entry, setEntry] = useState(
-    items[index] ?? {
+    opened ?? {
+      id: nanoid(),
       teamId: match.homeTeamId,
       set: scoreboard(format, report.draft.content.sets).index + 1,
     },
@@ -64,8 +64,8 @@ export function useEntryForm({ report, index, onClose }, name) {
   return {
     entry,
     change: changes => setEntry({ ...entry, ...changes }),
-    save: closing(() => put(index, entry)),
-    remove: index < items.length ? closing(() => remove(index)) : null,
+    save: closing(() => entry !== opened && put(entry)),
+    remove: opened && closing(() => remove(opened)),
   };
 }
 

@@ -6,15 +6,16 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { CountBox } from '../../../components/Count';
 import { Dialog } from '../../../components/Dialog';
+import { ignoreSecondTap } from '../../../components/doubleTap';
 import { Field } from '../../../components/Field';
 import { Section } from '../../../components/Section';
 import { Note, Text } from '../../../components/Text';
 import { layout } from '../../../theme';
-import { addIncident } from '../drafts/edits';
+import { addIncident, writeIncident } from '../drafts/edits';
 import { listOf } from './lists';
 
 export function Incidents({ report, errors }) {
-  const { items, put, remove } = listOf(report, 'incidents');
+  const { items, remove } = listOf(report, 'incidents');
   const [removing, setRemoving] = useState(null);
   function confirmRemoval() {
     remove(removing);
@@ -27,38 +28,41 @@ export function Incidents({ report, errors }) {
         title: t('Add'),
         label: t('Add incident'),
         icon: 'plus',
-        onPress: () => report.edit(addIncident(Date.now())),
+        onPress() {
+          ignoreSecondTap();
+          report.edit(addIncident(Date.now()));
+        },
       }}
     >
       {!items.length && <Note>{t('None.')}</Note>}
-      {items.map(({ minute, text }, index) => (
-        <Card key={index}>
+      {items.map((incident, index) => (
+        <Card key={incident.id}>
           <View style={layout.wrap}>
             <Text kind="name">{t('Minute')}</Text>
             <CountBox
               label={t('Incident {{number}}, minute', { number: index + 1 })}
-              value={minute}
-              onChange={value => put(index, { minute: value })}
+              value={incident.minute}
+              onChange={minute => report.edit(writeIncident(incident.id, { minute }))}
             />
             <View style={layout.grow} />
             <Button
               kind="link"
               title={t('Remove')}
               label={t('Remove incident {{number}}', { number: index + 1 })}
-              onPress={() => (text.trim() ? setRemoving : remove)(index)}
+              onPress={() => (incident.text.trim() ? setRemoving : remove)(incident)}
             />
           </View>
           <Field
             multiline
             label={t('Incident {{number}}: what happened', { number: index + 1 })}
             maxLength={LIMITS.incidentText}
-            value={text}
+            value={incident.text}
             error={errors[`incidents.${index}`]}
-            onChange={value => put(index, { text: value })}
+            onChange={text => report.edit(writeIncident(incident.id, { text }))}
           />
         </Card>
       ))}
-      {removing !== null && (
+      {removing && (
         <Dialog
           title={t('Remove this incident?')}
           line={t('Its text will be lost.')}

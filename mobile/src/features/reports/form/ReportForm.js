@@ -8,7 +8,8 @@ import { Fault, Note } from '../../../components/Text';
 import { layout } from '../../../theme';
 import { ReportNotices } from '../components/ReportNotices';
 import { UndoKey } from '../components/UndoKey';
-import { errorsOf, tryAgain } from '../drafts/draft';
+import { errorsOf, hasKeys, tryAgain } from '../drafts/draft';
+import { SCORE } from '../drafts/places';
 import { Balls } from './Balls';
 import { Ending } from './Ending';
 import { Incidents } from './Incidents';
@@ -17,6 +18,7 @@ import { Starters } from './Starters';
 import { Substitutions } from './Substitutions';
 import { Timeouts } from './Timeouts';
 import { Times } from './Times';
+import { WatchedScore } from './WatchedScore';
 
 const SECTIONS = [
   [Sets, 'sets'],
@@ -29,7 +31,10 @@ const SECTIONS = [
   [Times, 'startedAt', 'endedAt'],
 ];
 
-const sectionOf = path => SECTIONS.findIndex(fields => fields.includes(path?.split('.')[0]));
+const WATCHING = [
+  [WatchedScore, ...SCORE],
+  ...SECTIONS.filter(([, field]) => !SCORE.includes(field)),
+];
 
 /** The whole report. It scrolls to `field`, and with `checking` also shows what signing still needs. */
 export function ReportForm({ report, field, checking, onReached, onSign }) {
@@ -42,6 +47,8 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
     ...(checking && signingErrors(draft.content, bundle.format, bundle.match)),
   };
 
+  const sections = hasKeys(draft) ? SECTIONS : WATCHING;
+  const sectionOf = path => sections.findIndex(fields => fields.includes(path?.split('.')[0]));
   const wanted = tops[sectionOf(field)];
   useEffect(() => {
     if (wanted === undefined) return;
@@ -61,7 +68,7 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
     <>
       <Page ref={page}>
         <ReportNotices {...report} />
-        {SECTIONS.map(([FormSection], index) => (
+        {sections.map(([FormSection], index) => (
           <View
             key={index}
             onLayout={({ nativeEvent }) =>

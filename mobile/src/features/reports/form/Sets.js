@@ -7,17 +7,32 @@ import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { CountBox } from '../../../components/Count';
+import { ignoreSecondTap } from '../../../components/doubleTap';
 import { Field } from '../../../components/Field';
 import { Section } from '../../../components/Section';
 import { Fault, Note, Text } from '../../../components/Text';
 import { layout } from '../../../theme';
-import { typeScore } from '../drafts/edits';
+import { type, typeScore } from '../drafts/edits';
 import { hasQuinzesInPlay } from '../drafts/quinzes';
-import { listOf } from './lists';
 
 export function Sets({ report, errors }) {
   const { match, format } = report.bundle;
-  const { items, put, remove } = listOf(report, 'sets');
+  const items = report.draft.content.sets;
+  const change = (revise, step) =>
+    report.edit(latest => type({ sets: revise(latest.content.sets) }, step)(latest));
+  function add() {
+    ignoreSecondTap();
+    change(sets => [...sets, newSet(format)], { kind: 'sets.added', key: `sets.${items.length}` });
+  }
+  function remove(index) {
+    ignoreSecondTap();
+    change(sets => sets.filter((_, each) => each !== index), { kind: 'sets.removed' });
+  }
+  const typeGames = (index, games) =>
+    change(sets => sets.map((set, each) => (each === index ? { ...set, games } : set)), {
+      kind: 'games',
+      key: `games.${index}`,
+    });
   return (
     <Section
       title={t('Sets and games')}
@@ -25,7 +40,7 @@ export function Sets({ report, errors }) {
         items.length < maxSets(format) && {
           title: t('Add set'),
           icon: 'plus',
-          onPress: () => put(items.length, newSet(format)),
+          onPress: add,
         }
       }
     >
@@ -71,7 +86,7 @@ export function Sets({ report, errors }) {
               label={t('Set {{number}} games (optional)', { number: index + 1 })}
               maxLength={LIMITS.games}
               value={set.games}
-              onChange={games => put(index, { games }, { kind: 'games', key: `games.${index}` })}
+              onChange={games => typeGames(index, games)}
             />
           </Card>
         );

@@ -46,11 +46,11 @@ export function Starters({ report, errors }) {
             (starter, index) =>
               starter.teamId === teamId && (
                 <Starter
-                  key={index}
+                  key={starter.userId}
                   players={playersOf(report)}
                   starter={starter}
                   error={errors[`starters.${index}`]}
-                  onRemove={() => remove(index)}
+                  onRemove={() => remove(starter)}
                 />
               ),
           )}
@@ -77,7 +77,7 @@ export function Starters({ report, errors }) {
             teamId={addingTo}
             taken={items.map(starter => starter.userId)}
             onChoose={userId => {
-              put(items.length, { teamId: addingTo, userId });
+              put({ teamId: addingTo, userId });
               setAddingTo(null);
             }}
           />

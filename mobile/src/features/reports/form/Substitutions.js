@@ -11,14 +11,15 @@ import { EntryButtons, EntryList, SetChoice, TeamChoice, useEntryForm } from './
 import { PlayerChoice } from './PlayerChoice';
 
 export function SubstitutionSheet(props) {
-  const { report, index, onClose } = props;
+  const { report, onClose } = props;
   const { match, format } = report.bundle;
   const { content } = report.draft;
   const form = useEntryForm(props, 'substitutions');
   const [choosing, setChoosing] = useState(false);
 
-  const { teamId, outId, inId, set } = form.entry;
+  const { id, teamId, outId, inId, set } = form.entry;
   const nameOf = namesFrom(playersOf(report));
+  const index = [...content.substitutions, form.entry].findIndex(each => each.id === id);
   const earlier = content.substitutions.filter(
     (other, position) => position !== index && (other.set - set || position - index) < 0,
   );

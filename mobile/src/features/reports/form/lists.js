@@ -1,25 +1,12 @@
 import { ignoreSecondTap } from '../../../components/doubleTap';
-import { type } from '../drafts/edits';
+import { putEntry, removeEntry } from '../drafts/edits';
 
-/** One of a report's lists, with the ways to change it. Putting past its end adds an entry. */
-export function listOf({ draft, edit }, name) {
-  const change = revise =>
-    edit(latest => {
-      const [items, step] = revise(latest.content[name]);
-      return type({ [name]: items }, step)(latest);
-    });
-  return {
-    items: draft.content[name],
-    put: (index, changes, step) =>
-      change(items => [
-        Object.assign([...items], {
-          [Math.min(index, items.length)]: { ...items[index], ...changes },
-        }),
-        step ?? { kind: `${name}.${items[index] ? 'changed' : 'added'}`, key: `${name}.${index}` },
-      ]),
-    remove(index) {
-      ignoreSecondTap();
-      change(items => [items.filter((_, each) => each !== index), { kind: `${name}.removed` }]);
-    },
-  };
-}
+/** One of a report's lists of people or entries, with the ways to change it. */
+export const listOf = ({ draft, edit }, name) => ({
+  items: draft.content[name],
+  put: entry => edit(putEntry(name, entry)),
+  remove(entry) {
+    ignoreSecondTap();
+    edit(removeEntry(name, entry));
+  },
+});

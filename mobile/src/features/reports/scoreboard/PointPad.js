@@ -10,16 +10,21 @@ import { Dialog } from '../../../components/Dialog';
 import { ignoreSecondTap } from '../../../components/doubleTap';
 import { layout } from '../../../theme';
 import { showTime } from '../../../utils/dates';
+import { TakeOver } from '../components/TakeOver';
 import { UndoKey } from '../components/UndoKey';
+import { hasKeys } from '../drafts/draft';
 import { selectEntries } from '../drafts/draftsSlice';
 import { confirmDay, redSideOf, scorePoint, scoreRally } from '../drafts/edits';
 import { GameKey, PointKeys, SignKey } from './Keys';
+import { useRoom } from './useRoom';
 
 /** The keys under the thumb. They ask once before the first point of a match that is not today's. */
 export function PointPad({ report: { bundle, draft, edit }, over, onSign }) {
   const store = useStore();
   const { id, scheduledAt } = bundle.match;
   const redSide = redSideOf(draft);
+  const watching = !hasKeys(draft);
+  const { keyHeight } = useRoom();
   const [waiting, setWaiting] = useState(null);
   const onScore = useCallback(
     (side, score = scoreRally) => {
@@ -38,7 +43,8 @@ export function PointPad({ report: { bundle, draft, edit }, over, onSign }) {
   const [homeGame, awayGame] = SIDES.map(
     side =>
       hasQuinzes(bundle.format) &&
-      !over && (
+      !over &&
+      !watching && (
         <GameKey
           key={side}
           match={bundle.match}
@@ -59,11 +65,9 @@ export function PointPad({ report: { bundle, draft, edit }, over, onSign }) {
         </View>
         {awayGame}
       </View>
-      {over ? (
-        <SignKey onPress={onSign} />
-      ) : (
-        <PointKeys bundle={bundle} redSide={redSide} onRally={onScore} />
-      )}
+      {over && <SignKey onPress={onSign} />}
+      {!over && watching && <TakeOver draft={draft} edit={edit} style={{ height: keyHeight }} />}
+      {!over && !watching && <PointKeys bundle={bundle} redSide={redSide} onRally={onScore} />}
       {waiting && (
         <Dialog
           title={t("This is not today's match")}

@@ -40,7 +40,10 @@ export const QuickKeys = memo(
           icon={<Ball size={20} />}
           title={t('Broken ball')}
           count={ballsBroken}
-          onPress={() => edit(breakBall)}
+          onPress={() => {
+            ignoreSecondTap();
+            edit(breakBall);
+          }}
         />
         <QuickKey
           icon="account-switch"

@@ -11,8 +11,10 @@ import { Touch } from '../../../components/Touch';
 import { useAnnouncement } from '../../../services/screenReader';
 import { THUMB, corner, gap, layout, palette, tint } from '../../../theme';
 import { useReport } from '../components/ReportGate';
+import { hasKeys } from '../drafts/draft';
 import { redSideOf, swapColours } from '../drafts/edits';
 import { quinzesOf } from '../drafts/quinzes';
+import { OnCourt } from './OnCourt';
 import { colourOf } from './sides';
 import { TimeoutClock, runningTimeout } from './TimeoutClock';
 import { useRoom } from './useRoom';
@@ -31,7 +33,7 @@ function callOf({ winner, chances, over }, quinzes, match) {
 
 /** "Sent" speaks of the report, so officials who share a match are told what it leaves out. */
 function hintOf({ format, officials }, draft) {
-  if (!draft.content.sets.length && !draft.quinzes && !draft.redSide)
+  if (hasKeys(draft) && !draft.content.sets.length && !draft.quinzes && !draft.redSide)
     return t('Tap the side that scores');
   if (officials.length < 2) return null;
   return hasQuinzes(format)
@@ -139,11 +141,11 @@ const SwapKey = memo(({ edit }) => (
 export const ScorePanel = memo(({ matchId }) => {
   const { bundle, draft, edit } = useReport(matchId);
   const { match, format } = bundle;
-  const { sets } = draft.content;
+  const { sets, starters, substitutions } = draft.content;
   const board = scoreboard(format, sets);
   const { tall } = useRoom();
   const redSide = redSideOf(draft);
-  const quinzes = hasQuinzes(format) && !board.over && quinzesOf(draft);
+  const quinzes = hasQuinzes(format) && !board.over && hasKeys(draft) && quinzesOf(draft);
   const call = callOf(board, quinzes, match);
   const inSets = maxSets(format) > 1;
   const target = setTarget(format, board.index);
@@ -167,6 +169,7 @@ export const ScorePanel = memo(({ matchId }) => {
         {tall && <SideTitles redSide={redSide} />}
         <Score label={score} {...{ board, inSets, redSide, tall }} />
         {quinzes && <Quinzes {...{ quinzes, redSide, tall }} />}
+        <OnCourt {...{ bundle, standIns: draft.standIns, starters, substitutions, tall }} />
       </View>
       <SwapKey edit={edit} />
       {timeout ? (

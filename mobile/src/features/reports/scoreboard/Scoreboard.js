@@ -28,14 +28,7 @@ function useScreenOn() {
 
 /** The scoreboard's own report trails the last tap, so what starts an entry reads the latest. */
 function NewSubstitution({ matchId, onClose }) {
-  const report = useReport(matchId);
-  return (
-    <SubstitutionSheet
-      report={report}
-      index={report.draft.content.substitutions.length}
-      onClose={onClose}
-    />
-  );
+  return <SubstitutionSheet report={useReport(matchId)} onClose={onClose} />;
 }
 
 export const Scoreboard = memo(({ report, onSign, onField }) => {

@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { sideOf } from '@pelota/rules/match/matches';
-import { timeoutWarnings, timeoutsTaken } from '@pelota/rules/match/timeouts';
+import { timeoutWarnings } from '@pelota/rules/match/timeouts';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
@@ -14,7 +14,7 @@ const LINGER_SECONDS = 30;
 /** The timeout called since the last rally, if the report still has it. */
 export function runningTimeout({ steps, content }) {
   const step = steps.filter(each => each.side).pop();
-  return step?.timeout && timeoutsTaken(content.timeouts, step.timeout) >= step.nth ? step : null;
+  return content.timeouts.some(({ id }) => id === step?.timeout?.id) ? step : null;
 }
 
 /**

@@ -69,9 +69,12 @@ export function ReportScreen({ navigation, route }) {
   );
   return (
     <ReportGate matchId={route.params.id}>
-      {({ match }) => (
-        <Screen title={matchTitle(asSigned?.match ?? match)}>
-          <FollowOthers match={match} />
+      {bundle => (
+        <Screen
+          title={matchTitle(asSigned?.match ?? bundle.match)}
+          subtitle={(asSigned?.match ?? bundle.match).competitionName}
+        >
+          <FollowOthers bundle={bundle} />
           <OpenReport navigation={navigation} route={route} tabs={tabs} />
         </Screen>
       )}

@@ -44,6 +44,7 @@ function Summary({ navigation, id }) {
   const report = useReport(id);
   const { bundle, draft, draftSync } = report;
   const { content } = draft;
+  const shown = { ...content, marks: eligibilityMarks(content, bundle.match, playersOf(report)) };
   // What was on screen when the pad opened is what gets signed, whatever arrives meanwhile.
   const [signing, setSigning] = useState(null);
 
@@ -59,7 +60,7 @@ function Summary({ navigation, id }) {
 
   async function sign(image) {
     setSigning({ ...signing, busy: true, error: undefined });
-    const error = await draftSync.sign(id, signing.content, image);
+    const error = await draftSync.sign(id, signing.shown, image);
     setSigning(open => open && { ...open, busy: false, error });
   }
 
@@ -69,7 +70,7 @@ function Summary({ navigation, id }) {
     ...content,
     winner: countedResult(content, bundle.format).winner,
   };
-  const begin = () => setSigning({ content, statement: statementOf(result) });
+  const begin = () => setSigning({ shown, statement: statementOf(result) });
 
   return (
     <>
@@ -103,12 +104,7 @@ function Summary({ navigation, id }) {
         )}
         <LineupDifferences {...report} />
         <Card>
-          <ReportWords
-            words={wordsOf(
-              { ...content, marks: eligibilityMarks(content, bundle.match, playersOf(report)) },
-              report,
-            )}
-          />
+          <ReportWords words={wordsOf(shown, report)} />
         </Card>
       </Page>
       <Footer>
@@ -118,7 +114,7 @@ function Summary({ navigation, id }) {
         <Button
           title={t('Add my signature')}
           icon="draw-pen"
-          disabled={!result || !online || Boolean(draft.problem)}
+          disabled={!result || !online || Boolean(draft.problem || draft.clash)}
           onPress={begin}
         />
       </Footer>
@@ -139,7 +135,10 @@ export function ReportSigningScreen({ navigation, route }) {
   return (
     <ReportGate matchId={route.params.id}>
       {({ match }) => (
-        <Screen title={t('Check and sign')} subtitle={matchTitle(match)}>
+        <Screen
+          title={t('Check and sign')}
+          subtitle={`${matchTitle(match)} · ${match.competitionName}`}
+        >
           <Summary navigation={navigation} id={match.id} />
         </Screen>
       )}
