@@ -32,7 +32,14 @@ export async function inBatches(values, run) {
 export const insertAll = (db, table, rows) =>
   inBatches(rows, batch => db.insertInto(table).values(batch).execute());
 
-const HELD_BY = { competitions: 'season', licenses: 'season', invoices: 'concept' };
+const HELD_BY = {
+  competitions: 'season',
+  licenses: 'season',
+  invoices: 'concept',
+  clubs: 'name',
+  news: 'title',
+  rulings: 'reason',
+};
 
 /** Gives a row, and holds it until the transaction ends by an update that changes nothing. */
 export const holdRow = (db, table, id) =>

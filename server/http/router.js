@@ -55,6 +55,7 @@ function serializerOnFirstUse({ schema }) {
  * - `prepare(call)`: a write's slow reading, done before its transaction and given to its handler
  * - `previews(call)`: true if this call only shows what it would do. It then has no transaction, and
  *   is neither published nor audited.
+ * - `staleCheck`: for an edit, how to tell that its sender's page is out of date (see staleCheck.js)
  * - `publishes`: the scopes that a write always changes
  * - `secret`: true for a write whose answer must never be stored, so that it takes no Idempotency-Key
  * - `audited`: true for a write that goes in the staff log, or for one that is about no single record,

@@ -24,6 +24,9 @@ export const categoriesByKey = names =>
     ...names.map(name => [labelKey(name), name]),
   ]);
 
+/** The same for every spelling of a category, a usual one's titles in other languages included. */
+export const categoryKey = name => labelKey(categoriesByKey([]).get(labelKey(name)) ?? name);
+
 /** The known categories or disciplines: the usual ones, then those that staff have used. */
 export async function listLabels(db, kind) {
   const used = await db

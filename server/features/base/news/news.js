@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { newId, pageOf } from '../../../db/rows.js';
+import { holdRow, newId, pageOf } from '../../../db/rows.js';
 import { found, invalid } from '../../../http/errors.js';
 import { storeImage } from './images.js';
 
@@ -24,6 +24,11 @@ export const getNews = async ({ db, settings }, id) =>
       'news item',
     ),
   );
+
+export async function lockNews(call, id) {
+  await holdRow(call.db, 'news', id);
+  return getNews(call, id);
+}
 
 export const listNews = ({ db, settings }, cursor) =>
   pageOf(

@@ -4,8 +4,18 @@ import { ANYONE, STAFF } from '../../../http/access.js';
 import { FOLLOWING } from '../../../http/allowances.js';
 import { BODY_LIMIT } from '../../../http/input.js';
 import * as s from '../../../http/schema.js';
+import { asSeen, editedFields } from '../../../http/staleCheck.js';
+import { erasureOfText, erasuresSeen } from '../names/erasureCheck.js';
 import { IMAGE_TYPES, readImage } from './images.js';
-import { changeNews, deleteNews, getNews, listNews, publishNews, setImage } from './news.js';
+import {
+  changeNews,
+  deleteNews,
+  getNews,
+  listNews,
+  lockNews,
+  publishNews,
+  setImage,
+} from './news.js';
 
 const words = { title: s.text(LIMITS.newsTitle), body: s.text(LIMITS.newsBody) };
 const image = { ...s.string, contentEncoding: 'base64' };
@@ -69,8 +79,12 @@ export default [
     access: STAFF,
     audited: true,
     publishes: [NEWS],
-    body: s.object({}, { ...words, image }),
+    body: s.object({}, { ...words, image, was: asSeen({ ...words, ...erasuresSeen }) }),
     bodyLimit: LIMIT_WITH_IMAGE,
+    staleCheck: {
+      lock: call => lockNews(call, call.params.id),
+      compare: [erasureOfText(Object.keys(words), item => item.mentions), editedFields(words)],
+    },
     reply: newsSchema,
     handler: call => changeNews(call, call.params.id, call.body),
   },

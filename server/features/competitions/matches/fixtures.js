@@ -8,7 +8,6 @@ import { changeCompetition } from '../facts/change.js';
 import { toMatch } from '../facts/match.js';
 import { assertNoneInPlay, dropMatches } from './changes.js';
 import { inState, selectMatches } from './matches.js';
-import { assertMatchesSeen } from './meanwhile.js';
 import { assertRoom, needsDraw, scheduled } from './scheduling.js';
 
 export const inFixtureOrder = teams =>
@@ -49,10 +48,9 @@ function assertMayRemake({ hasResult }, stage, matches, existing) {
 }
 
 /** Where there are matches already, `existing` says whether to 'replace' them, or 'keep' them and add the rest. */
-export async function createFixtures(call, competitionId, { legs, existing, was, ...calendar }) {
+export async function createFixtures(call, competitionId, { legs, existing, ...calendar }) {
   await changeCompetition(call, competitionId, async facts => {
     if (facts.competition.kind === 'cup') throw needsDraw();
-    assertMatchesSeen(facts, was);
     const [stage] = facts.stages;
     const isOwn = match => match.stageId === stage.id;
     const own = facts.matches.filter(isOwn);

@@ -2,14 +2,18 @@ import { LIMITS } from '@pelota/rules/limits';
 import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
+import { asSeen, editedFields } from '../../../http/staleCheck.js';
 import { deleteMatch, editMatch } from './changes.js';
 import { createFixtures } from './fixtures.js';
+import { lockMatch } from './matches.js';
 import { createMatch } from './scheduling.js';
 import { calendarFields, calendarOptions, matchSchema, matchesSeen } from './schemas.js';
+import { matchesCheck } from './staleChecks.js';
 import { dateWarnings, roundWarnings } from './warnings.js';
 
 const fixture = { round: s.label, homeTeamId: s.id, awayTeamId: s.id, scheduledAt: s.instant };
 const venue = s.text(LIMITS.name, 0);
+const editable = { ...fixture, venue, postponed: s.boolean };
 const legs = s.whole(1, 8);
 const existing = s.choice(['replace', 'keep']);
 
@@ -19,7 +23,11 @@ export default [
     summary: 'Move, change or postpone a match',
     access: STAFF,
     audited: true,
-    body: s.object({}, { ...fixture, venue, postponed: s.boolean }),
+    body: s.object({}, { ...editable, was: asSeen(editable) }),
+    staleCheck: {
+      lock: async ({ db, params }) => (await lockMatch(db, params.id)).match,
+      compare: [editedFields(editable)],
+    },
     reply: matchSchema,
     handler: call => editMatch(call, call.params.id, call.body),
   },
@@ -68,6 +76,7 @@ export default [
     access: STAFF,
     audited: true,
     body: s.object({ legs, ...calendarFields }, { ...calendarOptions, existing, was: matchesSeen }),
+    staleCheck: matchesCheck,
     status: 201,
     reply: s.list(matchSchema),
     handler: async call => wholeList(await createFixtures(call, call.params.id, call.body)),

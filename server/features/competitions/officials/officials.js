@@ -4,7 +4,6 @@ import { invalid } from '../../../http/errors.js';
 import { roleChecker } from '../../people/accounts/users.js';
 import { toMatch } from '../facts/match.js';
 import { inState, lockMatch, selectMatches } from '../matches/matches.js';
-import { assertAsSeen, assertNotMoved } from '../matches/meanwhile.js';
 
 const selectOfficials = db =>
   db
@@ -54,18 +53,17 @@ export function listAssignments(db, user, { signed, cursor }) {
   return pageOf(query, cursor, toMatch);
 }
 
-export async function appointOfficials(call, matchId, { referees, delegateId, was, scheduledAt }) {
+/** The officials that a request names, as `{userId, role}`. */
+export const officialsNamed = ({ referees, delegateId }) => [
+  ...referees.map(({ refereeId, role }) => ({ userId: refereeId, role })),
+  ...(delegateId ? [{ userId: delegateId, role: 'delegate' }] : []),
+];
+
+export async function appointOfficials(call, matchId, { referees, delegateId }) {
   const { db } = call;
   const { match } = await lockMatch(db, matchId);
-  assertNotMoved(call.settings, match, scheduledAt);
-  const named = referees.map(({ refereeId, role }) => ({ matchId, userId: refereeId, role }));
-  if (delegateId) named.push({ matchId, userId: delegateId, role: 'delegate' });
+  const named = officialsNamed({ referees, delegateId }).map(each => ({ matchId, ...each }));
   const before = await officialsOf(db, matchId);
-  assertAsSeen(
-    { stored: before, was, wanted: named },
-    ['userId', 'role'],
-    t("This match's officials have changed meanwhile. Look at them, then choose again."),
-  );
 
   const userIds = named.map(official => official.userId);
   const holds = await roleChecker(db, userIds);

@@ -1,10 +1,27 @@
+import { t } from '@pelota/rules/language';
 import { OFFICIAL_ROLES } from '@pelota/rules/people/accounts';
 import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
+import { unorderedLists } from '../../../http/staleCheck.js';
+import { lockMatch } from '../matches/matches.js';
+import { matchTime } from '../matches/staleChecks.js';
 import { refereesFor } from './candidates.js';
-import { appointOfficials, listAssignments } from './officials.js';
+import { appointOfficials, listAssignments, officialsNamed, officialsOf } from './officials.js';
 import { assignmentSchema, officialSchema } from './schemas.js';
+
+const officialsSeen = s.array(s.object({ userId: s.id, role: s.label }), 9);
+
+const officials = async ({ match }, { db, body }) => ({
+  field: 'officials',
+  ...unorderedLists(officialsSeen, {
+    was: body.was,
+    is: await officialsOf(db, match.id),
+    wanted: officialsNamed(body),
+  }),
+  message: () =>
+    t("This match's officials have changed meanwhile. Look at them, then choose again."),
+});
 
 export default [
   {
@@ -40,10 +57,14 @@ export default [
       },
       {
         delegateId: s.nullable(s.id),
-        was: s.array(s.object({ userId: s.id, role: s.label }), 9),
+        was: officialsSeen,
         scheduledAt: s.instant,
       },
     ),
+    staleCheck: {
+      lock: ({ db, params }) => lockMatch(db, params.id),
+      compare: [matchTime, officials],
+    },
     reply: s.list(officialSchema),
     handler: async call => wholeList(await appointOfficials(call, call.params.id, call.body)),
   },

@@ -1,8 +1,12 @@
+import { completeTable } from '@pelota/rules/competition/tableRules';
+import { completeRanking } from '@pelota/rules/ranking/seasonRanking';
 import { ALL_COMPETITIONS } from '../../../db/editions.js';
 import { wholeList } from '../../../db/rows.js';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
-import { listLabels } from '../../base/labels/labels.js';
+import { asSeen, editedFields } from '../../../http/staleCheck.js';
+import { categoryKey, labelKey, listLabels } from '../../base/labels/labels.js';
+import { lockCompetition } from '../facts/competition.js';
 import {
   competitionOptions,
   competitionSchema,
@@ -14,6 +18,21 @@ import {
 import { byCompetition } from '../facts/scopes.js';
 import { createCompetition, deleteCompetition, editCompetition } from './changes.js';
 import { describeCompetition, listCompetitions } from './competitions.js';
+
+const editable = {
+  name: s.name,
+  season: seasonSchema,
+  category: s.label,
+  format: formatSchema,
+  ...competitionOptions,
+};
+
+const AS_STORED = {
+  category: categoryKey,
+  format: ({ discipline = '', ...format }) => ({ ...format, discipline: labelKey(discipline) }),
+  table: completeTable,
+  ranking: completeRanking,
+};
 
 export default [
   {
@@ -56,16 +75,11 @@ export default [
     summary: 'Change a competition. Its format is fixed by the first point.',
     access: STAFF,
     audited: true,
-    body: s.object(
-      {},
-      {
-        name: s.name,
-        season: seasonSchema,
-        category: s.label,
-        format: formatSchema,
-        ...competitionOptions,
-      },
-    ),
+    body: s.object({}, { ...editable, was: asSeen(editable) }),
+    staleCheck: {
+      lock: ({ db, params }) => lockCompetition(db, params.id),
+      compare: [editedFields(editable, AS_STORED)],
+    },
     reply: competitionSchema,
     handler: call => editCompetition(call, call.params.id, call.body),
   },

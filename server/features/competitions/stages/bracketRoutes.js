@@ -9,6 +9,7 @@ import {
   matchesSeen,
   sourceSchema,
 } from '../matches/schemas.js';
+import { matchesCheck } from '../matches/staleChecks.js';
 import { readBracket } from './bracket.js';
 import { drawCup } from './draw.js';
 import { lotSchema } from './schemas.js';
@@ -76,6 +77,7 @@ export default [
       thirdPlace: s.boolean,
       was: matchesSeen,
     }),
+    staleCheck: matchesCheck,
     status: 201,
     reply: bracketSchema,
     async handler(call) {

@@ -16,7 +16,7 @@ import { changeCompetition } from '../facts/change.js';
 import { dropMatches } from '../matches/changes.js';
 import { assertRoom, scheduled } from '../matches/scheduling.js';
 import { closeEntries, reseat } from './reseating.js';
-import { listStages } from './stages.js';
+import { competitionOfStage, listStages } from './stages.js';
 
 const hasMatches = ({ matches }, stage) => matches.some(match => match.stageId === stage.id);
 
@@ -56,7 +56,7 @@ export async function addStage(call, competitionId, fields) {
   return (await listStages(call.db, competitionId)).at(-1);
 }
 
-/** Adds stages that may name each other by their `key`. `follows` is the last stage with matches, as its sender saw it. */
+/** Adds stages that may name each other by their `key`. `follows` is the last stage with matches. */
 export async function addPlan(call, competitionId, { follows, stages }) {
   const ids = stages.map(newId);
   const idOf = key => ids[stages.findIndex(stage => stage.key === key)] ?? key;
@@ -66,11 +66,6 @@ export async function addPlan(call, competitionId, { follows, stages }) {
     );
 
   await changeCompetition(call, competitionId, facts => {
-    if (follows !== (facts.stages.findLast(stage => hasMatches(facts, stage))?.id ?? null))
-      throw conflict(
-        'stages_changed',
-        t("The competition's stages have changed meanwhile. Go back and look at them first."),
-      );
     const isLater = ({ id, stageId, scheduledAt }) =>
       stageId === follows && !facts.hasResult(id) && scheduledAt > stages[0]?.firstAt;
     if (follows && facts.matches.some(isLater))
@@ -90,14 +85,7 @@ export async function addPlan(call, competitionId, { follows, stages }) {
 
 /** Gives the competition's id. `change(stage, facts)` edits in place. */
 async function withStage(call, id, change) {
-  const { competitionId } = found(
-    await call.db
-      .selectFrom('stages')
-      .select('competitionId')
-      .where('id', '=', id)
-      .executeTakeFirst(),
-    'stage',
-  );
+  const competitionId = await competitionOfStage(call.db, id);
   await changeCompetition(call, competitionId, facts =>
     change(
       found(

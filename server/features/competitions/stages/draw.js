@@ -6,7 +6,6 @@ import { newId } from '../../../db/rows.js';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { changeCompetition } from '../facts/change.js';
 import { dropMatches } from '../matches/changes.js';
-import { assertMatchesSeen } from '../matches/meanwhile.js';
 import { scheduled } from '../matches/scheduling.js';
 import { orderByLot } from './lot.js';
 
@@ -33,13 +32,12 @@ function drawOf(teams, { slots, seeds = [], lot = randomInt(1e6) }) {
 export const drawCup = (
   call,
   competitionId,
-  { slots: given, seeds, lot, thirdPlace, was, ...calendar },
+  { slots: given, seeds, lot, thirdPlace, ...calendar },
 ) =>
   changeCompetition(call, competitionId, async facts => {
     if (facts.competition.kind !== 'cup') throw conflict('not_a_cup', t('Only a cup has a draw.'));
     if (!isPlainCup(facts))
       throw conflict('has_stages', t('This cup is made of stages. Change or delete those.'));
-    assertMatchesSeen(facts, was);
     await discardDraw(call.db, facts);
     const how = { slots: given, seeds, lot };
     assertValid(drawErrors(facts.teams, how));

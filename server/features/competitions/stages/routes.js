@@ -1,8 +1,10 @@
+import { paddedSlots } from '@pelota/rules/competition/draw';
 import { STAGE_KINDS } from '@pelota/rules/competition/stages';
 import { LIMITS } from '@pelota/rules/limits';
 import { wholeList } from '../../../db/rows.js';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
+import { asSeen, editedFields } from '../../../http/staleCheck.js';
 import { getCompetition } from '../facts/competition.js';
 import { byCompetition } from '../facts/scopes.js';
 import { calendarFields, calendarOptions } from '../matches/schemas.js';
@@ -10,6 +12,7 @@ import { addPlan, addStage, deleteStage, editStage } from './changes.js';
 import { orderByLot } from './lot.js';
 import { lotSchema, seatSchema } from './schemas.js';
 import { listStages, teamNames } from './stages.js';
+import { lockStage, planCheck } from './staleChecks.js';
 
 const number = s.whole(1, LIMITS.teamsPerCompetition);
 const entrant = s.nullable(
@@ -30,6 +33,7 @@ const sides = {
   groups: s.array(s.array(entrant, LIMITS.teamsPerCompetition), LIMITS.teamsPerCompetition / 2),
   entrants: s.array(entrant, LIMITS.cupSlots),
 };
+const editable = { name: s.label, ...sides };
 
 const newStageSchema = s.object(
   { name: s.label, kind: s.choice(STAGE_KINDS), ...calendarFields },
@@ -88,6 +92,7 @@ export default [
       follows: s.nullable(s.id),
       stages: s.array(s.extend(newStageSchema, { key: s.id }), LIMITS.stages),
     }),
+    staleCheck: planCheck,
     status: 201,
     reply: s.list(stageSchema),
     handler: async call => wholeList(await addPlan(call, call.params.id, call.body)),
@@ -108,7 +113,8 @@ export default [
     summary: "Change a stage's name, or its entrants until it has a result",
     access: STAFF,
     audited: true,
-    body: s.object({}, { name: s.label, ...sides }),
+    body: s.object({}, { ...editable, was: asSeen(editable) }),
+    staleCheck: { lock: lockStage, compare: [editedFields(editable, { entrants: paddedSlots })] },
     reply: stageSchema,
     handler: call => editStage(call, call.params.id, call.body),
   },

@@ -1,6 +1,7 @@
 import { BYE } from '@pelota/rules/competition/bracket';
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { inEnglish } from '@pelota/rules/language';
+import { found } from '../../../http/errors.js';
 import { getCompetition, selectStages, toStage } from '../facts/competition.js';
 
 export const teamNames = (db, competitionId) =>
@@ -9,6 +10,12 @@ export const teamNames = (db, competitionId) =>
     .select(['id', 'name'])
     .where('competitionId', '=', competitionId)
     .execute();
+
+export const competitionOfStage = async (db, id) =>
+  found(
+    await db.selectFrom('stages').select('competitionId').where('id', '=', id).executeTakeFirst(),
+    'stage',
+  ).competitionId;
 
 /** A competition's stages in order, each with who holds its `seats`. */
 export async function listStages(db, competitionId) {

@@ -13,7 +13,7 @@ import { changeCompetition } from '../facts/change.js';
 import { deleteMatches, referredTo } from '../matches/changes.js';
 import { discardDraw, isPlainCup } from '../stages/draw.js';
 import { listedIn, noteListed } from './history.js';
-import { getTeam, listTeams } from './teams.js';
+import { getTeam, listTeams, lockTeam } from './teams.js';
 
 const NOT_VALIDATED = messages({
   player: 'This person is not a validated player.',
@@ -148,10 +148,8 @@ async function moveHome(db, facts, team, venue) {
 
 /** `change(team, facts)` is given the team as it is once its competition is locked. */
 async function withTeam(call, id, change) {
-  const { competitionId } = await getTeam(call.db, id);
-  await changeCompetition(call, competitionId, async facts =>
-    change(await getTeam(call.db, id), facts),
-  );
+  const team = await lockTeam(call.db, id);
+  await changeCompetition(call, team.competitionId, facts => change(team, facts));
 }
 
 export async function changeTeam(call, id, changes) {

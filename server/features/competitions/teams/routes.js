@@ -2,13 +2,19 @@ import { LIMITS } from '@pelota/rules/limits';
 import { wholeList } from '../../../db/rows.js';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
+import { asSeen, editedFields, inAnyOrder } from '../../../http/staleCheck.js';
+import { erasureOfText, erasuresSeen } from '../../base/names/erasureCheck.js';
 import { byCompetition } from '../facts/scopes.js';
 import { changeTeam, createTeam, deleteTeam } from './entries.js';
 import { rosterSchema, teamSchema } from './schemas.js';
-import { listTeams } from './teams.js';
+import { listTeams, lockTeam } from './teams.js';
 
 const required = { clubId: s.id, members: rosterSchema };
 const optional = { name: s.text(LIMITS.name, 0), venue: s.nullable(s.text(LIMITS.name, 0)) };
+const editable = { ...required, ...optional };
+
+// Whoever read the club's name standing in is replacing that, and has not seen the withheld one.
+const isRewording = (team, was) => team.withheldName && was.erasures;
 
 export default [
   {
@@ -34,7 +40,14 @@ export default [
     summary: 'Change a team or its roster',
     access: STAFF,
     audited: true,
-    body: s.object({}, { ...required, ...optional }),
+    body: s.object({}, { ...editable, was: asSeen({ ...editable, ...erasuresSeen }) }),
+    staleCheck: {
+      lock: ({ db, params }) => lockTeam(db, params.id),
+      compare: [
+        erasureOfText(['name'], isRewording),
+        editedFields(editable, { members: inAnyOrder }),
+      ],
+    },
     reply: teamSchema,
     handler: call => changeTeam(call, call.params.id, call.body),
   },

@@ -1,6 +1,6 @@
 import { compareText, sortKey } from '@pelota/rules/text/names';
 import { found } from '../../../http/errors.js';
-import { getCompetition } from '../facts/competition.js';
+import { getCompetition, lockCompetition } from '../facts/competition.js';
 import { membersOfTeams } from './rosters.js';
 
 const selectTeams = db =>
@@ -13,6 +13,12 @@ const selectTeams = db =>
 export async function getTeam(db, id) {
   const team = found(await selectTeams(db).where('teams.id', '=', id).executeTakeFirst(), 'team');
   return { ...team, members: await membersOfTeams(db, [id]) };
+}
+
+/** The team as it is once its competition is locked. */
+export async function lockTeam(db, id) {
+  await lockCompetition(db, (await getTeam(db, id)).competitionId);
+  return getTeam(db, id);
 }
 
 export async function listTeams(db, competitionId) {

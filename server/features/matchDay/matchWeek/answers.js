@@ -2,7 +2,6 @@ import { t } from '@pelota/rules/language';
 import { surveyErrors } from '@pelota/rules/match/matchWeek';
 import { assertValid, conflict } from '../../../http/errors.js';
 import { lockMatch } from '../../competitions/matches/matches.js';
-import { assertNotMoved } from '../../competitions/matches/meanwhile.js';
 import { assertNotBegun, sidesOfCaller } from './teamSide.js';
 
 export const toAnswer = row => ({ ...row, available: Boolean(row.available) });
@@ -26,12 +25,23 @@ async function answerCallUp(call, match, next) {
   return true;
 }
 
-export async function answerSurvey(call, matchId, { available, reason, scheduledAt }) {
-  const { db, user, now } = call;
-  const { match } = await lockMatch(db, matchId);
+/** Locks a match that the caller is in, and that has not begun. */
+async function lockToAnswer(call, matchId, refusalIfBegun) {
+  const { match } = await lockMatch(call.db, matchId);
   await sidesOfCaller(call, match);
-  assertNotBegun(match, now, t('The match has started, so its survey is closed.'));
-  assertNotMoved(call.settings, match, scheduledAt);
+  assertNotBegun(match, call.now, refusalIfBegun);
+  return { match };
+}
+
+export const lockSurvey = (call, matchId) =>
+  lockToAnswer(call, matchId, t('The match has started, so its survey is closed.'));
+
+export const lockCallUp = (call, matchId) =>
+  lockToAnswer(call, matchId, t('The match has started, so its call-up is closed.'));
+
+export async function answerSurvey(call, matchId, { available, reason }) {
+  const { db, user, now } = call;
+  const { match } = await lockSurvey(call, matchId);
   assertValid(surveyErrors({ available, reason }));
 
   const answer = {
@@ -52,12 +62,9 @@ export async function answerSurvey(call, matchId, { available, reason, scheduled
 }
 
 /** Confirming takes back an earlier "no", so that the two answers never disagree. */
-export async function confirmCallUp(call, matchId, { scheduledAt }) {
+export async function confirmCallUp(call, matchId) {
   const { db, user, now } = call;
-  const { match } = await lockMatch(db, matchId);
-  await sidesOfCaller(call, match);
-  assertNotBegun(match, now, t('The match has started, so its call-up is closed.'));
-  assertNotMoved(call.settings, match, scheduledAt);
+  const { match } = await lockCallUp(call, matchId);
   if (!(await answerCallUp(call, match, () => 'confirmed')))
     throw conflict('not_called_up', t('You are not called up for this match.'));
   await ownRow(db, 'surveyAnswers', matchId, user.id)

@@ -3,7 +3,6 @@ import { lineupErrors } from '@pelota/rules/match/matchWeek';
 import { insertAll } from '../../../db/rows.js';
 import { assertValid, invalid, noAccess } from '../../../http/errors.js';
 import { lockMatch } from '../../competitions/matches/matches.js';
-import { assertAsSeen } from '../../competitions/matches/meanwhile.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
 import { assertNotBegun, sidesOfCaller } from './teamSide.js';
 
@@ -37,21 +36,22 @@ async function assertPlayers(db, teamId, entries, stored) {
   });
 }
 
-/** Calls up the players who are new to the lineup. Those still in it keep their answer. */
-export async function saveLineup(call, { id: matchId, teamId }, { entries, was }) {
-  const { db, now } = call;
-  const { match, competition } = await lockMatch(db, matchId);
+/** Locks a match whose lineup for this team the caller may still change. */
+export async function lockLineup(call, { id: matchId, teamId }) {
+  const { match, competition } = await lockMatch(call.db, matchId);
   if (!(await sidesOfCaller(call, match)).delegated.includes(teamId))
     throw noAccess(t("You have no access to this team's lineup."));
-  assertNotBegun(match, now, t('The match has started, so its lineup cannot change.'));
+  assertNotBegun(match, call.now, t('The match has started, so its lineup cannot change.'));
+  return { match, competition };
+}
+
+/** Calls up the players who are new to the lineup. Those still in it keep their answer. */
+export async function saveLineup(call, { id: matchId, teamId }, { entries }) {
+  const { db } = call;
+  const { match, competition } = await lockLineup(call, { id: matchId, teamId });
   assertValid(lineupErrors(entries, competition.format));
   const stored = new Map((await lineupsOf(db, matchId)).map(entry => [entry.userId, entry]));
   const before = [...stored.values()].filter(entry => entry.teamId === teamId);
-  assertAsSeen(
-    { stored: before, was, wanted: entries },
-    ['userId', 'slot', 'position'],
-    t('The lineup has changed meanwhile. Check it, then save again.'),
-  );
   await assertPlayers(db, teamId, entries, stored);
 
   const absent = await db

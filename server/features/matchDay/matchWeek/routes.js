@@ -1,12 +1,15 @@
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { LINEUP_SLOTS } from '@pelota/rules/match/matchWeek';
 import { TEAM_ROLES } from '@pelota/rules/people/accounts';
 import { wholeList } from '../../../db/rows.js';
 import * as s from '../../../http/schema.js';
+import { unorderedLists } from '../../../http/staleCheck.js';
 import { formatSchema } from '../../competitions/facts/schemas.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
-import { answerSurvey, confirmCallUp } from './answers.js';
-import { saveLineup } from './lineups.js';
+import { matchTime } from '../../competitions/matches/staleChecks.js';
+import { answerSurvey, confirmCallUp, lockCallUp, lockSurvey } from './answers.js';
+import { lineupsOf, lockLineup, saveLineup } from './lineups.js';
 import { getMyMatch, listMyMatches } from './myMatches.js';
 import { selectMemberships } from './teamSide.js';
 
@@ -52,6 +55,16 @@ const ownTeamSchema = s.object({
   ),
 });
 
+const lineup = async ({ match }, { db, params, body }) => ({
+  field: 'entries',
+  ...unorderedLists(lineupSchema, {
+    was: body.was,
+    is: (await lineupsOf(db, match.id)).filter(entry => entry.teamId === params.teamId),
+    wanted: body.entries,
+  }),
+  message: () => t('The lineup has changed meanwhile. Check it, then save again.'),
+});
+
 export default [
   {
     route: 'GET /me/teams',
@@ -81,6 +94,7 @@ export default [
     summary: 'Say whether one can come',
     access: TEAM_ROLES,
     body: s.object({ available: s.boolean }, { reason: s.maybeString, scheduledAt: s.instant }),
+    staleCheck: { lock: call => lockSurvey(call, call.params.id), compare: [matchTime] },
     reply: answerSchema,
     handler: call => answerSurvey(call, call.params.id, call.body),
   },
@@ -89,14 +103,16 @@ export default [
     summary: 'Confirm a call-up',
     access: ['player'],
     body: s.object({}, { scheduledAt: s.instant }),
+    staleCheck: { lock: call => lockCallUp(call, call.params.id), compare: [matchTime] },
     reply: callUpSchema,
-    handler: call => confirmCallUp(call, call.params.id, call.body),
+    handler: call => confirmCallUp(call, call.params.id),
   },
   {
     route: 'PUT /matches/:id/lineups/:teamId',
     summary: "Save a team's lineup, which calls up its players",
     access: ['delegate'],
     body: s.object({ entries: lineupSchema }, { was: lineupSchema }),
+    staleCheck: { lock: call => lockLineup(call, call.params), compare: [lineup] },
     reply: s.list(entrySchema),
     handler: async call => wholeList(await saveLineup(call, call.params, call.body)),
   },

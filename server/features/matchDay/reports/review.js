@@ -59,15 +59,16 @@ export async function reviewsOf(db, matchIds) {
   );
 }
 
-export async function markDealtWith({ db }, matchId, { revision }) {
+/** The match's standing signed report, once its competition is locked. */
+export async function lockSigned(db, matchId) {
   await lockMatch(db, matchId);
   const standing = await findSigned(db, matchId);
   if (!standing) throw conflict('not_signed', t('This match has no signed report.'));
-  if (revision && revision !== standing.revision)
-    throw conflict(
-      'stale_revision',
-      t('The report has been signed again since. Look at it first.'),
-    );
+  return standing;
+}
+
+export async function markDealtWith({ db }, matchId) {
+  await lockSigned(db, matchId);
   await db
     .updateTable('signedReports')
     .set({ toReview: 0 })

@@ -1,9 +1,10 @@
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { reopenReport } from './reopening.js';
-import { markDealtWith } from './review.js';
+import { lockSigned, markDealtWith } from './review.js';
 import { contentSchema, reportSchema, revisionField } from './schemas.js';
 import { listVersions } from './versions.js';
 
@@ -23,6 +24,15 @@ const versionSchema = s.extend(
   },
 );
 
+const signedRevision = (standing, { body }) => ({
+  field: 'revision',
+  // Revision 0 is that of a report which nobody has saved, so it names no signed version.
+  was: body.revision || undefined,
+  is: standing.revision,
+  code: 'stale_revision',
+  message: () => t('The report has been signed again since. Look at it first.'),
+});
+
 export default [
   {
     route: 'POST /staff/reports/:id/reopen',
@@ -39,8 +49,12 @@ export default [
     access: STAFF,
     audited: true,
     body: s.object({}, { revision: revisionField }),
+    staleCheck: {
+      lock: ({ db, params }) => lockSigned(db, params.id),
+      compare: [signedRevision],
+    },
     reply: s.done,
-    handler: call => markDealtWith(call, call.params.id, call.body),
+    handler: call => markDealtWith(call, call.params.id),
   },
   {
     route: 'GET /staff/reports/:id/versions',

@@ -1,10 +1,8 @@
 import { hash } from 'node:crypto';
 import { stageTitle } from '@pelota/rules/competition/stageText';
-import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/match/matches';
 import { compareText } from '@pelota/rules/text/names';
 import { rowChanges } from '../../../db/rowSet.js';
-import { conflict } from '../../../http/errors.js';
 import { tryChange } from '../../competitions/facts/change.js';
 import { byId, matchDescriber } from '../../competitions/facts/match.js';
 import { TABLES } from '../../competitions/facts/rows.js';
@@ -66,13 +64,4 @@ export async function previewChange(call, competitionId, change) {
     effects.matches.map(({ after }) => outline(after)).sort(),
   ];
   return { ...effects, digest: hash('sha256', JSON.stringify(shown), 'base64url') };
-}
-
-/** Refuses a change that would no longer do what the preview with this `digest` showed. */
-export async function assertAsPreviewed(call, competitionId, change, digest) {
-  if (digest && digest !== (await previewChange(call, competitionId, change)).digest)
-    throw conflict(
-      'changed_meanwhile',
-      t('The competition has changed meanwhile. Read again what this changes.'),
-    );
 }

@@ -6,9 +6,13 @@ import { ENDINGS } from '@pelota/rules/report/content';
 import { wholeList } from '../../../db/rows.js';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
+import { asSeen, editedFields } from '../../../http/staleCheck.js';
+import { erasureOfText, erasuresSeen } from '../../base/names/erasureCheck.js';
+import { lockCompetition } from '../../competitions/facts/competition.js';
 import { tableRulesSchema } from '../../competitions/facts/schemas.js';
 import { byCompetition } from '../../competitions/facts/scopes.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
+import { lockMatches } from '../../competitions/matches/staleChecks.js';
 import { startersField } from '../reports/schemas.js';
 import { previewChange } from './preview.js';
 import {
@@ -16,14 +20,17 @@ import {
   competitionOfRuling,
   forThePublic,
   listRulings,
+  lockRuling,
   makeRuling,
   removing,
   revokeRuling,
   rewordRuling,
 } from './rulings.js';
+import { previewedEffects, teamsOfMatch } from './staleChecks.js';
 
 const kind = s.choice(Object.keys(RULING_KINDS));
 const reason = s.text(LIMITS.comment);
+const reasons = { reason, revokeReason: reason };
 const score = { type: 'number' };
 
 const terms = {
@@ -109,6 +116,13 @@ export default [
     access: STAFF,
     audited: true,
     body: s.object({ kind, reason }, asked),
+    staleCheck: {
+      lock: lockMatches,
+      compare: [
+        teamsOfMatch,
+        (_, call) => previewedEffects(call, call.params.id, adding(call, call.body)),
+      ],
+    },
     status: 201,
     reply: staffRulingSchema,
     handler: call => makeRuling(call, call.params.id, call.body),
@@ -119,6 +133,7 @@ export default [
     access: STAFF,
     audited: false,
     body: s.object({ kind }, asked),
+    staleCheck: { lock: lockMatches, compare: [teamsOfMatch] },
     reply: previewSchema,
     handler: call => previewChange(call, call.params.id, adding(call, call.body)),
   },
@@ -139,7 +154,17 @@ export default [
     summary: "Reword a ruling's reason, which makes it public if it was withheld",
     access: STAFF,
     audited: true,
-    body: s.object({ reason }, { revokeReason: reason }),
+    body: s.object(
+      { reason },
+      { revokeReason: reason, was: asSeen({ ...reasons, ...erasuresSeen }) },
+    ),
+    staleCheck: {
+      lock: ({ db, params }) => lockRuling(db, params.id),
+      compare: [
+        erasureOfText(Object.keys(reasons), ruling => ruling.reasonWithheld),
+        editedFields(reasons),
+      ],
+    },
     reply: staffRulingSchema,
     handler: call => rewordRuling(call, call.params.id, call.body),
   },
@@ -149,6 +174,10 @@ export default [
     access: STAFF,
     audited: true,
     body: s.object({ reason }, { digest: seen.digest }),
+    staleCheck: {
+      lock: async ({ db, params }) => lockCompetition(db, await competitionOfRuling(db, params.id)),
+      compare: [({ id }, call) => previewedEffects(call, id, removing(call.params.id))],
+    },
     reply: staffRulingSchema,
     handler: call => revokeRuling(call, call.params.id, call.body),
   },

@@ -2,7 +2,7 @@ import { TOTALS } from '@pelota/rules/competition/table';
 import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/match/matches';
 import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
-import { countOf, newId } from '../../../db/rows.js';
+import { countOf, holdRow, newId } from '../../../db/rows.js';
 import { conflict, found } from '../../../http/errors.js';
 import { nameOfTeam, namesOfSides } from '../../base/names/names.js';
 import { notify } from '../../base/notifications/notify.js';
@@ -11,7 +11,6 @@ import { getCompetition } from '../../competitions/facts/competition.js';
 import { officialsOf } from '../../competitions/officials/officials.js';
 import { teamNames } from '../../competitions/stages/stages.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
-import { assertAsPreviewed } from './preview.js';
 import { termsOf } from './terms.js';
 
 /** A competition's rulings, oldest first, with the names of their teams. */
@@ -107,7 +106,6 @@ export async function makeRuling(call, competitionId, request) {
     authorId: user.id,
     madeAt: now,
   };
-  await assertAsPreviewed(call, competitionId, adding(call, request), request.digest);
   const changes = await changeCompetition(call, competitionId, async facts => {
     await adding(call, request, ruling)(facts);
     const ordinal = await countOf(
@@ -133,10 +131,9 @@ export const removing = id => facts => {
   facts.rulings = facts.rulings.filter(ruling => ruling.id !== id);
 };
 
-export async function revokeRuling(call, id, { reason, digest }) {
+export async function revokeRuling(call, id, { reason }) {
   const { db, user, now } = call;
   const competitionId = await competitionOfRuling(db, id);
-  await assertAsPreviewed(call, competitionId, removing(id), digest);
   const changes = await changeCompetition(call, competitionId, async facts => {
     removing(id)(facts);
     await db
@@ -147,6 +144,8 @@ export async function revokeRuling(call, id, { reason, digest }) {
   });
   return announce(call, 'ruling.revoked', { id, competitionId }, changes);
 }
+
+export const lockRuling = async (db, id) => found(await holdRow(db, 'rulings', id), 'ruling');
 
 export async function rewordRuling({ db, publish }, id, { reason, revokeReason }) {
   const competitionId = await competitionOfRuling(db, id);

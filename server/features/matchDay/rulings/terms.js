@@ -4,7 +4,7 @@ import { sanctionsOf } from '@pelota/rules/competition/derive/sanctions';
 import { RULING_KINDS } from '@pelota/rules/competition/rulings';
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { teamIdsOf, teamsChanged } from '@pelota/rules/match/matches';
+import { teamIdsOf } from '@pelota/rules/match/matches';
 import { signingErrors } from '@pelota/rules/report/checks';
 import { contentOf, emptyContent } from '@pelota/rules/report/content';
 import { assertValid, conflict, invalid } from '../../../http/errors.js';
@@ -135,11 +135,6 @@ export async function termsOf({ db }, facts, request) {
     terms.matchId && facts.matches.find(({ id, stageId }) => id === terms.matchId && stageId);
   if (terms.matchId && !match)
     throw invalid({ matchId: t('This match is not in the competition.') });
-  if (match && teamsChanged(request, match))
-    throw conflict(
-      'changed_meanwhile',
-      t('This match has other teams now. Cancel, and look at it again.'),
-    );
   const stage = stageOf(facts, match?.stageId ?? request.stageId);
   return {
     ...terms,

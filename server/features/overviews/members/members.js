@@ -52,10 +52,14 @@ export async function registerMember(call, person) {
   return member;
 }
 
+export async function lockMember(db, id) {
+  await holdRegister(db);
+  return getMember(db, id);
+}
+
 export async function changeMember(call, id, changes) {
   const { db } = call;
-  await holdRegister(db);
-  const before = await getMember(db, id);
+  const before = await lockMember(db, id);
   const person = { ...before, ...changes };
   if (person.fullName !== before.fullName) assertValid(nameErrors(person.fullName));
   await assertPerson(call, person);
@@ -74,8 +78,7 @@ export async function changeMember(call, id, changes) {
 }
 
 export async function decideMember(call, id, validationStatus) {
-  await holdRegister(call.db);
-  const member = await getMember(call.db, id);
+  const member = await lockMember(call.db, id);
   const tell = () =>
     notify(call, [id], {
       kind: 'federation',

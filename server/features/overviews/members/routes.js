@@ -2,9 +2,10 @@ import { MEMBER_ROLES } from '@pelota/rules/people/accounts';
 import { ALL_COMPETITIONS } from '../../../db/editions.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
+import { asSeen, editedFields, inAnyOrder } from '../../../http/staleCheck.js';
 import { userSchema } from '../../people/accounts/schemas.js';
 import { getMember } from '../../people/accounts/users.js';
-import { changeMember, decideMember, listMembers, registerMember } from './members.js';
+import { changeMember, decideMember, listMembers, lockMember, registerMember } from './members.js';
 
 const roles = {
   ...s.array(s.choice(MEMBER_ROLES), MEMBER_ROLES.length),
@@ -13,6 +14,7 @@ const roles = {
 };
 const required = { fullName: s.name, birthDate: s.day, roles };
 const optional = { email: s.nullable(s.email), clubId: s.nullable(s.id) };
+const editable = { ...required, ...optional };
 const memberSchema = s.extend(userSchema, { likelyRecord: s.nullable(userSchema) });
 
 export default [
@@ -54,7 +56,11 @@ export default [
     access: STAFF,
     audited: true,
     publishes: [ALL_COMPETITIONS],
-    body: s.object({}, { ...required, ...optional }),
+    body: s.object({}, { ...editable, was: asSeen(editable) }),
+    staleCheck: {
+      lock: ({ db, params }) => lockMember(db, params.id),
+      compare: [editedFields(editable, { roles: inAnyOrder })],
+    },
     reply: userSchema,
     handler: call => changeMember(call, call.params.id, call.body),
   },

@@ -1,3 +1,4 @@
+import { countErasures } from '../../base/names/erasureCheck.js';
 import { listMentioning } from '../../base/news/mentions.js';
 
 const inCompetition = (db, table) =>
@@ -9,14 +10,23 @@ const inCompetition = (db, table) =>
     .orderBy('competitions.name')
     .orderBy(`${table}.id`);
 
-/** The typed text that may name someone who was erased. */
+/** The typed text that may name someone who was erased, each with the `was` to send when it is saved. */
 export async function listToReword(db) {
+  // Counted first, so that an erasure during these reads makes the list stale.
+  const erasures = await countErasures(db);
   const teams = await inCompetition(db, 'teams').where('withheldName', 'is not', null).execute();
   const rulings = await inCompetition(db, 'rulings').where('reasonWithheld', '=', 1).execute();
+  const news = await listMentioning(db);
+  const row = (kind, record, text, seen) => ({ ...record, kind, text, was: { ...seen, erasures } });
   return [
-    ...teams.map(team => ({ ...team, kind: 'team', text: team.withheldName })),
-    ...rulings.map(ruling => ({ ...ruling, kind: 'ruling', text: ruling.reason })),
-    ...(await listMentioning(db)).map(item => ({ ...item, kind: 'news', text: item.body })),
+    ...teams.map(team => row('team', team, team.withheldName, { name: team.name })),
+    ...rulings.map(ruling =>
+      row('ruling', ruling, ruling.reason, {
+        reason: ruling.reason,
+        revokeReason: ruling.revokeReason,
+      }),
+    ),
+    ...news.map(item => row('news', item, item.body, { title: item.title, body: item.body })),
   ];
 }
 

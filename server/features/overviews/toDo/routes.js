@@ -20,7 +20,21 @@ export default [
     access: STAFF,
     reply: s.list(
       s.object(
-        { id: s.string, kind: s.choice(['team', 'ruling', 'news']), text: s.string },
+        {
+          id: s.string,
+          kind: s.choice(['team', 'ruling', 'news']),
+          text: s.string,
+          was: s.object(
+            { erasures: s.integer },
+            {
+              name: s.string,
+              reason: s.string,
+              revokeReason: s.maybeString,
+              title: s.string,
+              body: s.string,
+            },
+          ),
+        },
         {
           ...inCompetition,
           revokeReason: s.maybeString,

@@ -1,7 +1,7 @@
 import { t } from '@pelota/rules/language';
 import { compareNames, fold } from '@pelota/rules/text/names';
 import { refreshNameKeys } from '../../../db/nameKeys.js';
-import { PAGE_SIZE, newId } from '../../../db/rows.js';
+import { PAGE_SIZE, holdRow, newId } from '../../../db/rows.js';
 import { conflict, found, invalid } from '../../../http/errors.js';
 
 export const refreshClubKeys = db => refreshNameKeys(db, 'clubs', fold);
@@ -18,6 +18,8 @@ export async function listClubs(db, cursor = 0) {
 
 export const findClub = (db, id) =>
   db.selectFrom('clubs').selectAll().where('id', '=', id).executeTakeFirst();
+
+export const lockClub = async (db, id) => found(await holdRow(db, 'clubs', id), 'club');
 
 export async function assertClub(db, clubId) {
   if (!(await findClub(db, clubId))) throw invalid({ clubId: t('There is no such club.') });

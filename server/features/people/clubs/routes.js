@@ -1,8 +1,10 @@
 import { CLUBS, EVERYTHING } from '../../../db/editions.js';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
-import { createClub, deleteClub, listClubs, renameClub } from './clubs.js';
+import { asSeen, editedFields } from '../../../http/staleCheck.js';
+import { createClub, deleteClub, listClubs, lockClub, renameClub } from './clubs.js';
 
+const editable = { name: s.name };
 const clubSchema = s.object({ id: s.string, name: s.string });
 
 export default [
@@ -21,7 +23,7 @@ export default [
     access: STAFF,
     audited: true,
     publishes: [CLUBS],
-    body: s.object({ name: s.name }),
+    body: s.object(editable),
     status: 201,
     reply: clubSchema,
     handler: ({ db, body }) => createClub(db, body.name),
@@ -32,7 +34,11 @@ export default [
     access: STAFF,
     audited: true,
     publishes: [EVERYTHING],
-    body: s.object({ name: s.name }),
+    body: s.object(editable, { was: asSeen(editable) }),
+    staleCheck: {
+      lock: ({ db, params }) => lockClub(db, params.id),
+      compare: [editedFields(editable)],
+    },
     reply: clubSchema,
     handler: ({ db, params, body }) => renameClub(db, params.id, body.name),
   },

@@ -49,7 +49,7 @@ export async function grantLicense(call, { userId, expiresAt, ...request }) {
 }
 
 /** Holds the invoice before the license, as a payment does, so that neither waits for the other. */
-async function lockWithRenewal(call, id) {
+export async function lockWithRenewal(call, id) {
   await holdRenewal(call.db, id);
   return lockLicense(call, id);
 }

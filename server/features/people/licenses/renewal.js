@@ -1,6 +1,7 @@
 import { messages, t } from '@pelota/rules/language';
 import { LICENSE_TYPES, RENEWAL_DAYS, isRenewable, renewed } from '@pelota/rules/people/licenses';
-import { conflict } from '../../../http/errors.js';
+import { holdName } from '../../../db/namedLocks.js';
+import { conflict, found } from '../../../http/errors.js';
 import { getInvoice, issueInvoice, pendingRenewal, settleInvoice } from '../invoices/invoices.js';
 import { ownPendingInvoices } from '../invoices/paymentStates.js';
 import { licensesOf, lockLicense } from './licenses.js';
@@ -19,13 +20,25 @@ export async function listFees(db) {
   );
 }
 
-export const setFee = (db, fee) =>
-  db
+/** A fee that was never set has no row to hold. */
+export async function lockFee(db, type) {
+  await holdName(db, 'fees');
+  return found(
+    (await listFees(db)).find(fee => fee.type === type),
+    // not-a-message
+    'type of license',
+  );
+}
+
+export async function setFee(db, type, amountCents) {
+  await lockFee(db, type);
+  return db
     .insertInto('fees')
-    .values(fee)
-    .onConflict(on => on.column('type').doUpdateSet(fee))
+    .values({ type, amountCents })
+    .onConflict(on => on.column('type').doUpdateSet({ amountCents }))
     .returningAll()
     .executeTakeFirst();
+}
 
 /** The caller's licenses, each with how the card payment of its renewal stands. */
 export async function ownLicenses(call) {

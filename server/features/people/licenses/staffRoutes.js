@@ -1,20 +1,23 @@
 import { LIMITS } from '@pelota/rules/limits';
-import { LICENSE_TYPES } from '@pelota/rules/people/licenses';
 import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
-import { found } from '../../../http/errors.js';
 import * as s from '../../../http/schema.js';
+import { asSeen, editedFields } from '../../../http/staleCheck.js';
+import { categoryKey } from '../../base/labels/labels.js';
 import {
   approveLicense,
   changeLicense,
   grantLicense,
+  lockWithRenewal,
   rejectLicense,
   revokeLicense,
 } from './decisions.js';
 import { listLicenses } from './licenses.js';
-import { listFees, setFee } from './renewal.js';
+import { listFees, lockFee, setFee } from './renewal.js';
 import { applicationSchema, licenseSchema } from './schemas.js';
 
+const editable = { category: s.label, expiresAt: s.day };
+const amount = { amountCents: s.whole(0, LIMITS.cents) };
 const feeSchema = s.object({ type: s.string, amountCents: s.nullable(s.integer) });
 
 export default [
@@ -46,7 +49,11 @@ export default [
     summary: "Change a license's category or expiry",
     access: STAFF,
     audited: true,
-    body: s.object({}, { category: s.label, expiresAt: s.day }),
+    body: s.object({}, { ...editable, was: asSeen(editable) }),
+    staleCheck: {
+      lock: call => lockWithRenewal(call, call.params.id),
+      compare: [editedFields(editable, { category: categoryKey })],
+    },
     reply: licenseSchema,
     handler: call => changeLicense(call, call.params.id, call.body),
   },
@@ -87,16 +94,12 @@ export default [
     summary: 'Set the renewal fee of a type of license',
     access: STAFF,
     audited: true,
-    body: s.object({ amountCents: s.whole(0, LIMITS.cents) }),
+    body: s.object(amount, { was: asSeen(amount) }),
+    staleCheck: {
+      lock: ({ db, params }) => lockFee(db, params.type),
+      compare: [editedFields(amount)],
+    },
     reply: feeSchema,
-    handler: ({ db, params, body }) =>
-      setFee(db, {
-        ...body,
-        type: found(
-          LICENSE_TYPES.find(type => type === params.type),
-          // not-a-message
-          'type of license',
-        ),
-      }),
+    handler: ({ db, params, body }) => setFee(db, params.type, body.amountCents),
   },
 ];
