@@ -27,16 +27,16 @@ export function Form({ initial, submit, button, onCancel, children }) {
     );
   }, [errors.root, isSubmitting]);
 
-  // A moved match's row may leave the page with its dialog, so that waits until the form is closed.
-  const moved = useRef(false);
-  useEffect(() => () => moved.current && dispatch(readAgain()), [dispatch]);
+  // After a stale page is refused, it is read again only once the form is closed: its row may leave
+  // the page, and would take the dialog and its typed text along.
+  const isStale = useRef(false);
+  useEffect(() => () => isStale.current && dispatch(readAgain()), [dispatch]);
 
   async function run(values) {
     try {
       await submit(values, send, form);
-    } catch ({ code, message, fields = {}, hints = fields }) {
-      if (code === 'changed_meanwhile') dispatch(readAgain());
-      if (code === 'match_moved') moved.current = true;
+    } catch ({ message, stale, fields = {}, hints = fields }) {
+      if (stale) isStale.current = true;
       const shown = Object.keys(fields).filter(name => isSingleValue(form.getValues(name)));
       for (const name of shown) form.setError(name, { message: hints[name] });
       form.setError('root', { message });
@@ -118,28 +118,31 @@ export function Action({
 
 const differ = (one, other) => JSON.stringify(one) !== JSON.stringify(other);
 
-const changedMeanwhile = () =>
-  Object.assign(
-    new Error(t('This has changed meanwhile, so nothing was saved. Cancel, and open it again.')),
-    { code: 'changed_meanwhile' },
-  );
-
 /**
- * An Action that edits a record, and patches `path` with only the fields that were changed. A field
- * that holds several values is sent whole, so its form gives `reread(send)`: the `initial` values as
- * they are now. Someone else's change to the same field is then not overwritten.
+ * An Action that edits a record. It sends `path` only the fields that were changed, with what each
+ * `was` when the form opened, so that the server can refuse to undo someone else's change. Where
+ * `toBody` rewrites what was read, `toRecord(initial)` gives it as the server sent it.
  */
-export function Edit({ path, toBody = values => values, reread, ...action }) {
+export function Edit({
+  path,
+  method = 'PATCH',
+  toBody = values => values,
+  toRecord = toBody,
+  ...action
+}) {
   async function submit(values, send, form) {
-    const [was, body] = await Promise.all(
-      [form.formState.defaultValues, values].map(each => toBody(each)),
-    );
-    const changed = Object.keys(body).filter(field => differ(body[field], was[field]));
+    const initial = form.formState.defaultValues;
+    const [before, body, record] = await Promise.all([
+      toBody(initial),
+      toBody(values),
+      toRecord(initial),
+    ]);
+    const changed = Object.keys(body).filter(field => differ(body[field], before[field]));
     if (!changed.length) return null;
-    const now = reread ? await toBody((await reread(send)) ?? values) : was;
-    if (changed.some(field => differ(now[field], was[field]) && differ(now[field], body[field])))
-      throw changedMeanwhile();
-    return send(`PATCH ${path}`, Object.fromEntries(changed.map(field => [field, body[field]])));
+    return send(`${method} ${path}`, {
+      ...Object.fromEntries(changed.map(field => [field, body[field]])),
+      was: Object.fromEntries(changed.map(field => [field, record[field] ?? null])),
+    });
   }
   return <Action name={t('Edit')} button={t('Save')} submit={submit} {...action} />;
 }

@@ -110,14 +110,16 @@ const licenseActions = ({ id, fullName, validationStatus, status, category, expi
 );
 
 const feeAction = fee => (
-  <Action
+  <Edit
     name={t('Set fee')}
+    button={t('Set fee')}
     title={t('Renewal fee: {{type}}', { type: ROLE_TITLES[fee.type] })}
-    route={`PUT /staff/fees/${fee.type}`}
+    method="PUT"
+    path={`/staff/fees/${fee.type}`}
     initial={fee}
   >
     <Euros />
-  </Action>
+  </Edit>
 );
 
 export const LicenseTable = props => (

@@ -59,12 +59,7 @@ const actions = ({ id, ...member }) => (
         </p>
       </Action>
     )}
-    <Edit
-      title={member.fullName}
-      path={`/staff/users/${id}`}
-      initial={member}
-      reread={send => send(`GET /staff/users/${id}`)}
-    >
+    <Edit title={member.fullName} path={`/staff/users/${id}`} initial={member}>
       <MemberFields memberId={id} />
     </Edit>
     <Merge member={{ id, ...member }} />

@@ -45,12 +45,7 @@ const COLUMNS = headed({
 
 const actions = item => (
   <>
-    <Edit
-      path={`/staff/news/${item.id}`}
-      initial={item}
-      toBody={toBody}
-      reread={send => send(`GET /news/${item.id}`)}
-    >
+    <Edit path={`/staff/news/${item.id}`} initial={item} toBody={toBody}>
       <NewsFields />
     </Edit>
     <Delete title={t('Delete this news item?')} path={`/staff/news/${item.id}`} />

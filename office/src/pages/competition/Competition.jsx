@@ -35,7 +35,7 @@ function Details({ competition, teams, stages }) {
         path={`/staff/competitions/${id}`}
         initial={competition}
         toBody={competitionBody}
-        reread={send => send(`GET /competitions/${id}`)}
+        toRecord={values => values}
       >
         <CompetitionFields />
         {competition.reportedCount > 0 && <TableEffects competition={competition} />}

@@ -93,7 +93,6 @@ export function ChangeMatch({ match }) {
       title={matchTitle(match)}
       path={`/staff/matches/${match.id}`}
       initial={match}
-      reread={send => send(`GET /matches/${match.id}`)}
     >
       <MatchFields competitionId={isPaired && match.competitionId} />
       {!match.ending && (

@@ -17,8 +17,11 @@ const names = role => team =>
     .map(member => member.fullName)
     .join(', ');
 
-const valuesOf = team =>
-  team && { ...team, player: inRole(team, 'player'), delegate: inRole(team, 'delegate') };
+const valuesOf = team => ({
+  ...team,
+  player: inRole(team, 'player'),
+  delegate: inRole(team, 'delegate'),
+});
 
 const membersIn = values =>
   TEAM_ROLES.flatMap(role => (values[role] ?? []).map(person => ({ ...person, role })));
@@ -78,10 +81,6 @@ export function Teams({ competition: { id, kind, format, matchCount }, teams, st
         path={`/staff/teams/${team.id}`}
         toBody={toBody}
         initial={valuesOf(team)}
-        reread={async send => {
-          const { items } = await send(`GET /competitions/${id}/teams`);
-          return valuesOf(items.find(each => each.id === team.id));
-        }}
       >
         {fields}
       </Edit>

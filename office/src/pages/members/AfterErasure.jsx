@@ -10,7 +10,7 @@ import { Withdraw } from '../competition/rulings/TeamRulings.jsx';
 const competitionLink = row =>
   row.competitionId && <Link to={`/competitions/${row.competitionId}`}>{row.competitionName}</Link>;
 
-const MEANWHILE = messages({
+const UNTIL_REWORDED = messages({
   team: "A team's name. The team shows under its club's name meanwhile.",
   ruling: "A ruling's reason. The public does not see it meanwhile.",
   news: 'A news item. It is still public.',
@@ -19,14 +19,14 @@ const MEANWHILE = messages({
 /** For each kind: where it is saved, and the field that holds its `text`. */
 const SAVED_AS = { team: ['teams', 'name'], ruling: ['rulings', 'reason'], news: ['news', 'body'] };
 
-function rewordAction({ id, kind, text, title, revokeReason }) {
+function rewordAction({ id, kind, text, title, revokeReason, was }) {
   const [collection, field] = SAVED_AS[kind];
   return (
     <Action
       name={t('Reword')}
       button={t('Save')}
       route={`PATCH /staff/${collection}/${id}`}
-      initial={{ [field]: text, title, revokeReason: revokeReason ?? undefined }}
+      initial={{ [field]: text, title, revokeReason: revokeReason ?? undefined, was }}
     >
       <p className="quiet">
         {t('Take the name out. If it means someone or something else, save it as it is.')}
@@ -52,7 +52,7 @@ function rewordAction({ id, kind, text, title, revokeReason }) {
 const TO_REWORD = headed({
   Text: ({ text, revokeReason, passages }) =>
     passages ? `… ${passages.join(' … ')} …` : [text, revokeReason].filter(Boolean).join(' · '),
-  What: row => MEANWHILE[row.kind],
+  What: row => UNTIL_REWORDED[row.kind],
   Competition: competitionLink,
 });
 

@@ -33,8 +33,6 @@ function EntrantFields({ earlier, teams }) {
   );
 }
 
-const valuesOf = stage => stage && { name: stageTitle(stage), stage };
-
 function StageActions({ competition, stage, stages, teams }) {
   const index = stages.indexOf(stage);
   const field = stage.kind === 'groups' ? 'groups' : 'entrants';
@@ -68,12 +66,9 @@ function StageActions({ competition, stage, stages, teams }) {
           name={t('Edit stage')}
           title={stageTitle(stage)}
           path={`/staff/stages/${stage.id}`}
-          initial={valuesOf(stage)}
+          initial={{ name: stageTitle(stage), stage }}
           toBody={values => ({ name: values.name, [field]: values.stage[field] })}
-          reread={async send => {
-            const { items } = await send(`GET /competitions/${competition.id}/stages`);
-            return valuesOf(items.find(({ id }) => id === stage.id));
-          }}
+          toRecord={values => values.stage}
         >
           <Input name="name" label={t('Name')} maxLength={LIMITS.label} />
           {!stage.begun && <EntrantFields earlier={stages.slice(0, index)} teams={teams} />}
