@@ -27,6 +27,10 @@ test("a new visitor's first table takes under 570 KB, with its own language, its
     [...new Set(fetched.flatMap(name => name.match(/language-(\w\w)-/)?.[1] ?? []))],
     ['fr'],
   );
+  assert.deepEqual(
+    fetched.filter(name => name.includes('-whole-')),
+    [],
+  );
   await phone.tap('Retour');
   await phone.sees('Bienvenue');
   const icons = (await phone.page.textContent('body')).match(/\p{Private_Use}/gu);

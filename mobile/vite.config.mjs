@@ -51,11 +51,11 @@ export default defineConfig({
       injectRegister: false,
       workbox: {
         globPatterns: ['**/*.{js,css,html,woff2,svg}'],
-        globIgnores: ['**/language-*'],
+        globIgnores: ['**/language-*', '**/*-whole-*.woff2'],
         inlineWorkboxRuntime: true,
         maximumFileSizeToCacheInBytes: 4e6,
         importScripts: ['notificationTaps.js'],
-        runtimeCaching: [{ urlPattern: /\/assets\/language-/, handler: 'CacheFirst' }],
+        runtimeCaching: [{ urlPattern: /\/assets\/(language|.+-whole)-/, handler: 'CacheFirst' }],
         clientsClaim: true,
         skipWaiting: true,
       },

@@ -14,6 +14,17 @@ const EVERY_LETTER = Array.from({ length: 0xd800 }, (_, code) => String.fromChar
   '',
 );
 
+/** The Latin letters and accents that none of the product's languages uses, as ranges of codes. */
+const RARE = [
+  [0x100, 0x151],
+  [0x154, 0x36f],
+  [0x1e00, 0x1eff],
+];
+const RARE_RANGE = `unicode-range: ${RARE.map(ends => `U+${ends.map(end => end.toString(16)).join('-')}`)};`;
+const USUAL_LETTERS = [...EVERY_LETTER]
+  .filter((_, code) => !RARE.some(([first, last]) => code >= first && code <= last))
+  .join('');
+
 /** The OpenType features that text uses by default, and figures of equal width. */
 const FEATURES = ['ccmp', 'locl', 'kern', 'mark', 'mkmk', 'liga', 'calt', 'tnum'];
 
@@ -22,7 +33,8 @@ export const compressed = () => compression({ algorithms: ['brotliCompress', 'gz
 
 /**
  * Turns the TrueType fonts that style sheets name into WOFF2. `kept` limits a font's characters, by
- * its name. Any other keeps them all, since a member's name may need any letter.
+ * its name. Any other keeps them all, since a member's name may need any letter, but a browser fetches
+ * its "-whole" file only once it has to show one of the `RARE` ones.
  */
 export function webFonts(kept = {}) {
   let folder;
@@ -36,13 +48,21 @@ export function webFonts(kept = {}) {
     async transform(source, id) {
       if (!id.endsWith('.css')) return null;
       let code = source;
-      for (const [, url] of source.matchAll(/url\('([^']+\.ttf)'\)/g)) {
+      for (const [face, url] of source.matchAll(
+        /@font-face \{[^}]*url\('([^']+\.ttf)'\)[^}]*\}/g,
+      )) {
         const name = path.basename(url, '.ttf');
         const font = fs.readFileSync((await this.resolve(url, id)).id);
-        const file = path.join(folder, `${name}.woff2`);
-        const options = { targetFormat: 'woff2', keepFeatures: FEATURES };
-        fs.writeFileSync(file, await subsetFont(font, kept[name] ?? EVERY_LETTER, options));
-        code = code.replace(url, normalizePath(path.relative(path.dirname(id), file)));
+        const faceWith = async (letters, ending = '') => {
+          const file = path.join(folder, `${name}${ending}.woff2`);
+          const options = { targetFormat: 'woff2', keepFeatures: FEATURES };
+          fs.writeFileSync(file, await subsetFont(font, letters, options));
+          return face.replace(url, normalizePath(path.relative(path.dirname(id), file)));
+        };
+        const faces = [await faceWith(kept[name] ?? USUAL_LETTERS)];
+        if (!kept[name])
+          faces.push((await faceWith(EVERY_LETTER, '-whole')).replace('}', `${RARE_RANGE}}`));
+        code = code.replace(face, faces.join('\n'));
       }
       return { code, map: null };
     },
