@@ -1,9 +1,19 @@
 import { moveOwn } from '../../../db/references.js';
-import { forgetTypedNames, logStaffAction, noteSubject } from './staffLog.js';
+import {
+  forgetTypedNames,
+  logStaffAction,
+  noteChanges,
+  noteSubject,
+  noteSurvivor,
+} from './staffLog.js';
 
 export default {
   staffActing: noteSubject,
   staffActed: logStaffAction,
-  mergingMember: ({ db }, merge) => moveOwn(db, 'staffLog', 'memberId', merge),
+  memberChanged: noteChanges,
+  mergingMember(call, merge) {
+    noteSurvivor(call, merge);
+    return moveOwn(call.db, 'staffLog', 'memberId', merge);
+  },
   erasingMember: forgetTypedNames,
 };

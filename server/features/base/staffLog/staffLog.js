@@ -1,13 +1,23 @@
 import { newId, pageOf } from '../../../db/rows.js';
-import { nameParser } from '../names/names.js';
-import { findSubject, subjectInWords } from './subjects.js';
+import { nameOfUser, nameParser } from '../names/names.js';
+import { changedFields, findSubject, subjectInWords } from './subjects.js';
 import { SUMMARIES } from './summaries.js';
 
 const subjectsBefore = new WeakMap();
+/** What a request's events add to its subject. */
+const details = new WeakMap();
 
 /** Looks at the record before the change, which may delete it. */
 export async function noteSubject(call) {
   subjectsBefore.set(call.request, await findSubject(call, call.params.id));
+}
+
+export function noteChanges({ request }, { before, after }) {
+  details.set(request, { changed: changedFields(before, after) });
+}
+
+export function noteSurvivor({ request }, { intoId }) {
+  details.set(request, { intoName: nameOfUser(intoId) });
 }
 
 async function subjectOf(call, { id, name, type, amountCents, added, known }) {
@@ -31,7 +41,7 @@ export async function logStaffAction(call, result) {
       route: `${request.method} ${request.routeOptions.url}`,
       action: `${request.method} ${request.url}`,
       subjectId: result?.id ?? null,
-      subject: JSON.stringify(subject),
+      subject: JSON.stringify({ ...subject, ...details.get(request) }),
       memberId,
     })
     .execute();

@@ -15,7 +15,8 @@ test('the log names who or what was changed, also once it is deleted', async t =
   });
   const fine = { userId: f.player.id, concept: 'Fine', amountCents: 15000 };
   const changes = {
-    'Iñaki Peña': () => f.staff.patch(`/staff/users/${f.player.id}`, { birthDate: '1990-01-01' }),
+    'Iñaki Peña · Changed: Birth date': () =>
+      f.staff.patch(`/staff/users/${f.player.id}`, { birthDate: '1990-01-01' }),
     'Iñaki Peña · Player': () => f.staff.post(`/staff/licenses/${license.id}/revoke`),
     'Iñaki Peña · Fine · €150.00': () => f.staff.post('/staff/invoices', fine),
     'Referee · €0.00': () => f.staff.put('/staff/fees/referee', { amountCents: 0 }),
@@ -30,6 +31,36 @@ test('the log names who or what was changed, also once it is deleted', async t =
     await change();
     assert.equal((await f.staff.get('/staff/log')).items[0].subject, subject);
   }
+});
+
+test('the log says what changed in a member and who stayed after a merge, but nothing of them once erased', async t => {
+  const f = await openLeague(t);
+  const [twice, kept] = [
+    await f.member('Nahia Ugadle', ['player']),
+    await f.member('Nahia Ugalde', ['player']),
+  ];
+  const steps = [
+    () =>
+      f.staff.patch(`/staff/users/${kept.id}`, { email: 'moved@example.org', roles: ['player'] }),
+    () => f.staff.post(`/staff/users/${twice.id}/merge`, { intoId: kept.id }),
+    () => f.staff.delete(`/staff/users/${kept.id}`),
+  ];
+  const subjects = [];
+  for (const [index, step] of steps.entries()) {
+    f.setClock(f.inDays((index + 1) / 1000));
+    await step();
+    subjects.push((await f.staff.get('/staff/log')).items[0].subject);
+  }
+  assert.deepEqual(subjects, [
+    'Nahia Ugalde · Changed: E-mail address',
+    'Nahia Ugadle · Merged into Nahia Ugalde',
+    '—',
+  ]);
+  const held = [
+    await f.staff.list('/staff/log'),
+    await f.db.selectFrom('staffLog').selectAll().execute(),
+  ];
+  assert.doesNotMatch(JSON.stringify(held), /Nahia|moved@/);
 });
 
 test('every audited route, and no other, has its words for the log', async () => {

@@ -1,8 +1,9 @@
 // A subject is what a log entry is about, as it then stood. It has any of `name`, `type`,
-// `amountCents`, `homeName`, `awayName`, and an import's `added` and `known`.
+// `amountCents`, `homeName`, `awayName`, an import's `added` and `known`, a merge's `intoName`, and
+// which of a member's fields were `changed`, but never their values.
 // A member is kept as `memberId` and a team's name as a
 // reference, and both are named as they stand when the log is read.
-import { t } from '@pelota/rules/language';
+import { messages, t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/match/matches';
 import { showEuros } from '@pelota/rules/people/money';
 import { ROLE_TITLES } from '@pelota/rules/text/terms';
@@ -55,10 +56,26 @@ export async function findSubject({ db, request }, id) {
   return { name: nameOfTeam(teamId), ...subject, ...namesOfSides({ homeTeamId, awayTeamId }) };
 }
 
+const MEMBER_FIELDS = messages({
+  fullName: 'Name',
+  email: 'E-mail address',
+  birthDate: 'Birth date',
+  clubId: 'Club',
+  roles: 'Roles',
+});
+
+const comparable = value => [value].flat().sort().join();
+
+export const changedFields = (before, after) =>
+  Object.keys(MEMBER_FIELDS).filter(key => comparable(before[key]) !== comparable(after[key]));
+
 export function subjectInWords(subject, memberName) {
-  const { name, type, amountCents, homeName, awayName, added, known } = subject;
+  const { name, type, amountCents, homeName, awayName, added, known, intoName, changed } = subject;
   const parts = [
     memberName,
+    intoName && t('Merged into {{fullName}}', { fullName: intoName }),
+    changed?.length &&
+      t('Changed: {{fields}}', { fields: changed.map(key => MEMBER_FIELDS[key]).join(', ') }),
     (homeName || awayName) && matchTitle(subject),
     name,
     ROLE_TITLES[type],

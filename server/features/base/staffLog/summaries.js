@@ -54,5 +54,5 @@ export const SUMMARIES = messages({
   'POST /staff/licenses/:id/reject': 'Reject a request',
   'POST /staff/licenses/:id/revoke': 'Revoke a license',
   'PUT /staff/fees/:type': 'Set the renewal fee of a type of license',
-  'POST /staff/refunds/:id/done': 'Record that such a payment was given back',
+  'POST /staff/refunds/:id/done': 'Record that a payment was refunded',
 });

@@ -64,7 +64,7 @@ export default [
   },
   {
     route: 'POST /staff/refunds/:id/done',
-    summary: 'Record that such a payment was given back',
+    summary: 'Record that a payment was refunded',
     access: STAFF,
     audited: true,
     reply: s.done,
