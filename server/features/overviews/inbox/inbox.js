@@ -1,4 +1,4 @@
-import { RENEWAL_DAYS, isRenewable } from '@pelota/rules/people/licenses';
+import { RENEWAL_DAYS } from '@pelota/rules/people/licenses';
 import { compareText } from '@pelota/rules/text/names';
 import { subDays } from 'date-fns/subDays';
 import { pageOf } from '../../../db/rows.js';
@@ -6,7 +6,7 @@ import { importDefaults } from '../../../modules.js';
 import { timeIn } from '../../../services/calendar.js';
 import { nameParser } from '../../base/names/names.js';
 import { familyOf } from '../../people/accounts/addresses.js';
-import { licensesOf } from '../../people/licenses/licenses.js';
+import { licensesToRenew } from '../../people/licenses/renewal.js';
 
 const DAYS_LISTED = 30;
 const NOTICES = Object.assign(
@@ -51,7 +51,7 @@ export async function listNotifications(call, { everyone, cursor }) {
   const due = [];
   for (const { id, validationStatus } of cursor ? [] : people)
     if (validationStatus !== 'rejected')
-      due.push(...(await licensesOf(call, id)).filter(isRenewable).map(renewalNotice));
+      due.push(...(await licensesToRenew(call, id)).map(renewalNotice));
   const parse = await nameParser(
     db,
     page.items.map(notice => notice.values),

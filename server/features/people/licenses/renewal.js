@@ -2,7 +2,7 @@ import { messages, t } from '@pelota/rules/language';
 import { LICENSE_TYPES, RENEWAL_DAYS, isRenewable, renewed } from '@pelota/rules/people/licenses';
 import { conflict } from '../../../http/errors.js';
 import { getInvoice, issueInvoice, pendingRenewal, settleInvoice } from '../invoices/invoices.js';
-import { ownPendingInvoices } from '../invoices/paymentStates.js';
+import { listWithPayments, ownPendingInvoices } from '../invoices/paymentStates.js';
 import { licensesOf, lockLicense } from './licenses.js';
 
 const NO_FEE = messages({
@@ -35,6 +35,16 @@ export async function ownLicenses(call) {
       invoices.find(({ licenseId }) => licenseId === license.id) ?? {};
     return { ...license, payment, paymentOverdue };
   });
+}
+
+/** A person's licenses whose renewal is due, and has no card payment awaited. */
+export async function licensesToRenew(call, userId) {
+  const due = (await licensesOf(call, userId)).filter(isRenewable);
+  if (!due.length) return due;
+  const { items } = await listWithPayments(call, { userId, status: 'pending' });
+  return due.filter(
+    ({ id }) => !items.some(({ licenseId, unanswered }) => licenseId === id && unanswered.length),
+  );
 }
 
 /** The invoice whose payment renews the license. A renewal that is free is paid at once. */

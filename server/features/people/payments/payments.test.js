@@ -141,6 +141,19 @@ test('an invoice is unconfirmed, and no task, while any attempt has no answer, h
   assert.deepEqual(await state(), ['failed', false, ['invoice']]);
 });
 
+test('the inbox does not say that a renewal is due while its payment is awaited', async t => {
+  const { f, confirm } = await openInvoice(t);
+  await f.staff.put('/staff/fees/referee', { amountCents: 4500 });
+  const license = await f.license(f.referee, 5);
+  const isDue = async () => (await titlesFor(f.referee)).includes('License renewal due');
+  const { id } = await f.referee.post(`/licenses/${license.id}/renew`);
+  assert.equal(await isDue(), true);
+  const order = await f.referee.post(`/invoices/${id}/pay`);
+  assert.equal(await isDue(), false);
+  await confirm(order, { result: 'failed' });
+  assert.equal(await isDue(), true);
+});
+
 test('paying again is refused until the payer has been warned of every unanswered attempt', async t => {
   const { f, pay, confirm } = await openInvoice(t);
   const first = await pay([]);
