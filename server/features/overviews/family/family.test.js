@@ -43,6 +43,46 @@ test('each sign-up is made and opened by its own link: twins are two, and a corr
   );
 });
 
+test('a link for someone very like a person at its address asks who they are, and is not used up by asking', async t => {
+  const f = await openFederation(t);
+  const names = [
+    'Maria Urrutai Gil',
+    'María Urrutia Gil',
+    'Marta Urrutia Gil',
+    'Ekain Urrutia Gil',
+  ];
+  const links = [];
+  for (const name of names) links.push(await signUp(f, name));
+  const [misspelt, corrected, twin, brother] = links.map(
+    token => answer => f.guest.post('/auth/verify', { token, ...answer }),
+  );
+  const { id, fullName, birthDate } = (await corrected({ askIfAlike: true })).user;
+  for (const open of [misspelt, twin])
+    await assert.rejects(open({ askIfAlike: true }), ({ status, body }) => {
+      assert.deepEqual(
+        [status, body.code, body.alike],
+        [409, 'may_be_registered', [{ id, fullName, birthDate }]],
+      );
+      return true;
+    });
+  await refused(misspelt({ sameAs: f.referee.id }), 404);
+  assert.equal((await misspelt({ sameAs: id })).user.id, id);
+  await refused(misspelt(), 401);
+  await twin();
+  await brother({ askIfAlike: true });
+  assert.deepEqual((await waiting(f)).sort(), names.slice(1).sort());
+});
+
+test('only unused links count towards the limit, so the latest works whenever it is reached', async t => {
+  const f = await openFederation(t);
+  for (const name of ['Ane', 'Jon', 'Unai', 'Maddi', 'Ekain', 'Nahia'])
+    await verify(f, await signUp(f, `${name} Ugalde`));
+  for (let count = 0; count < 5; count++) await f.guest.post('/auth/link', { email: HOME });
+  await refused(f.guest.post('/auth/link', { email: HOME }), 429, /Use the latest/);
+  await refused(signUp(f, 'Oihan Ugalde'), 429);
+  assert.equal((await verify(f, await latestToken(f, HOME))).email, HOME);
+});
+
 test('after a sign-up whose link has expired, a plain link carries it again', async t => {
   const f = await openFederation(t);
   const token = await signUp(f, 'Nahia Ugalde');

@@ -33,7 +33,8 @@ async function waitingSignUp(db, email) {
 
 /**
  * Queues a link for an address, which may carry a `newcomer`'s sign-up. An unknown address is counted
- * alike, and gets no mail. Its `askedBefore` is how many its client has lately asked for.
+ * alike, and gets no mail. Its `askedBefore` is how many its client has lately asked for. A link is
+ * deleted as it is used, so only unused ones count.
  */
 export async function requestLink(
   { db, now, request, afterCommit, linkMailer },
@@ -87,22 +88,20 @@ export async function peekLink(db, token) {
   return link ? peopleAt(db, link.email) : [];
 }
 
-async function personOpenedBy(call, { id, email, signUp }) {
+async function personOpenedBy(call, { email, signUp }, choice) {
   if (!signUp) return (await peopleAt(call.db, email))[0];
-  await call.db.updateTable('signInLinks').set({ signUp: null }).where('id', '=', id).execute();
-  return admitSignUp(call, email, JSON.parse(signUp));
+  return admitSignUp(call, email, JSON.parse(signUp), choice);
 }
 
-export async function redeemLink(call, token) {
+export async function redeemLink(call, { token, ...choice }) {
   const { db, now } = call;
   const link = await db
-    .updateTable('signInLinks')
-    .set({ tokenHash: null, sendAt: null })
+    .deleteFrom('signInLinks')
     .where('tokenHash', '=', hashToken(token))
     .where('expiresAt', '>', now)
     .returningAll()
     .executeTakeFirst();
-  const user = link && (await personOpenedBy(call, link));
+  const user = link && (await personOpenedBy(call, link, choice));
   if (!user)
     throw new Refusal(
       401,

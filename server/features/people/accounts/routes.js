@@ -10,7 +10,7 @@ import { signInSchema, userSchema } from './schemas.js';
 import { endSignIns } from './signIns.js';
 import { checkSignUp } from './signUp.js';
 
-const linkToken = s.object({ token: s.text(200) });
+const linkToken = s.text(200);
 
 async function linkPage({ db, query, settings }) {
   const people = await peekLink(db, query.token);
@@ -60,7 +60,7 @@ export default [
     summary: "The link's page, which uses nothing up",
     access: ANYONE,
     allowance: SIGNING_IN,
-    query: linkToken,
+    query: s.object({ token: linkToken }),
     produces: 'text/html',
     handler: linkPage,
   },
@@ -69,9 +69,9 @@ export default [
     summary: "Exchange a link's token for a sign-in",
     access: ANYONE,
     allowance: SIGNING_IN,
-    body: linkToken,
+    body: s.object({ token: linkToken }, { askIfAlike: s.boolean, sameAs: s.id }),
     reply: signInSchema,
-    handler: call => redeemLink(call, call.body.token),
+    handler: call => redeemLink(call, call.body),
   },
   {
     route: 'POST /auth/sign-out',
