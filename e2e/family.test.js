@@ -145,3 +145,24 @@ test("a parent signs up twins, pays and answers for each, and sees neither's dat
   }
   await assertKeptApart(phone);
 });
+
+test('a double tap on Sign up stays on "Check your mail" on a small screen', async t => {
+  const { f, phoneOf } = await openScene(t);
+  const phone = await phoneOf(null, { width: 320, height: 568 });
+  await phone.tap('Profile', 'Sign up');
+  await phone.field('Full name').fill('Maddi Urrutia');
+  await phone.field('E-mail address').fill(EMAIL);
+  await phone.field('Date of birth').fill('2014-02-21');
+  await phone.tap(/^Club/, 'Aldapa Pilota');
+  await phone.page.waitForTimeout(600);
+  await phone
+    .control('Sign up')
+    .last()
+    .evaluate(key => key.scrollIntoView({ block: 'end' }));
+  await phone.doubleTap('Sign up');
+  await phone.page.waitForTimeout(600);
+  assert.deepEqual(
+    [await phone.text('Check your mail').count(), (await f.linksTo(EMAIL)).length],
+    [1, 1],
+  );
+});

@@ -9,6 +9,11 @@ export function ignoreSecondTap() {
   if (!last.handled) last.moved = true;
 }
 
+/** The same, where the change came with the server's answer to that tap. */
+export function ignoreSecondTapSinceAnswer() {
+  last.moved = true;
+}
+
 /** A press handler that is deaf to the second half of such a double tap. */
 export const unlessSecondTap = onPress => event => {
   const { pageX: x, pageY: y } = event?.nativeEvent ?? {};

@@ -15,24 +15,26 @@ import { useCheckedForm } from '../../../utils/useCheckedForm';
 import { DemoAccounts } from '../components/DemoAccounts';
 import { EmailField, emailRule } from '../components/EmailField';
 import { LinkSent, PastedLink } from '../components/LinkSent';
+import { SamePerson, isAboutSamePerson } from '../components/SamePerson';
 import { Wordmark } from '../components/Wordmark';
 import { askForLink } from '../endpoints';
-import { useEntry } from '../useEntry';
+import { useLink } from '../useEntry';
 
 // not-a-message
 const AT_HOME = { routes: [{ name: 'Tabs' }] };
 
 /** Signs in with the link that opened the app. */
 function OpenedLink({ token, onHome }) {
-  const { enter, error } = useEntry();
+  const { open, answer, error } = useLink();
   const user = useUser();
   const tried = useRef(null);
   useEffect(() => {
     if (tried.current === token) return;
     tried.current = token;
-    enter({ token });
+    open(token);
   });
   if (!error) return <Callout icon="login" title={t('Signing you in…')} />;
+  if (isAboutSamePerson(error)) return <SamePerson error={error} onAnswer={answer} />;
   if (user && error.code === 'link_spent') {
     return (
       <Callout
@@ -52,7 +54,7 @@ function OpenedLink({ token, onHome }) {
       detail={error.message}
     >
       {isOffline(error) && (
-        <Button small kind="quiet" title={t('Try again')} onPress={() => enter({ token })} />
+        <Button small kind="quiet" title={t('Try again')} onPress={() => open(token)} />
       )}
     </Callout>
   );
