@@ -27,10 +27,12 @@ function drop(state, person) {
   const { id, fullName } = person.user;
   state.people = state.people.filter(each => each !== person);
   const [next] = state.people;
+  const endedBefore = state.outcome?.fullNames ?? [];
   if (person.erasingAt) state.outcome = { kind: 'erased', fullName: next && fullName };
+  else if (next || endedBefore.length)
+    state.outcome = { kind: 'ended', fullNames: [...endedBefore, fullName] };
   if (id !== state.frontId) return;
   if (!next) return signEveryoneOut(state);
-  if (!person.erasingAt) state.outcome = { kind: 'ended', fullName };
   bringToFront(state, next.user.id);
 }
 

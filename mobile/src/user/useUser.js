@@ -1,11 +1,19 @@
 import { MEMBER_ROLES, TEAM_ROLES, holdsRole } from '@pelota/rules/people/accounts';
 import { useSelector } from 'react-redux';
 import { useList } from '../api/hooks';
-import { selectUser } from '../state/signInSlice';
+import { selectPeople, selectUser } from '../state/signInSlice';
+import { callingName } from './callingName';
 import { listMyTeams, readAccount } from './endpoints';
 
 /** Whoever is signed in, or null for a guest. */
 export const useUser = () => useSelector(selectUser);
+
+/** What to greet the user by, or null for a guest. */
+export function useCallingName() {
+  const user = useUser();
+  const family = useSelector(selectPeople).map(person => person.user);
+  return user && callingName(user, family);
+}
 
 /** Whether the user is a member whom the federation has validated. */
 export const useIsMember = () => holdsRole(useUser(), MEMBER_ROLES);

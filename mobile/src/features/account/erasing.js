@@ -3,6 +3,7 @@ import {
   erasingChanged,
   outcomeChanged,
   personErased,
+  selectIsFamily,
   selectPerson,
 } from '../../state/signInSlice';
 
@@ -13,12 +14,13 @@ import {
 export const erase = userId => async (dispatch, getState) => {
   const call = method => callServer({ dispatch, getState }, { as: userId, method, url: '/me' });
   const person = () => selectPerson(getState(), userId);
-  const tell = (kind, message) => dispatch(outcomeChanged({ kind, message }));
+  const fullName = selectIsFamily(getState()) ? person()?.user.fullName : undefined;
+  const tell = (kind, message) => dispatch(outcomeChanged({ kind, fullName, message }));
 
   const wasInDoubt = person()?.erasingAt;
   const before = await call('GET');
   if (before.error && wasInDoubt) return person() && tell('inDoubt');
-  if (before.error) return tell('notErased', before.error.message);
+  if (before.error) return person() ? tell('notErased', before.error.message) : tell('endedFirst');
 
   dispatch(erasingChanged({ userId, erasingAt: Date.now() }));
   const { error } = await call('DELETE');

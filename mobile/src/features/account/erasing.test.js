@@ -72,5 +72,17 @@ test('a sign-in that had already lapsed erases nothing, and says so', async () =
   await sleep(600);
   await f.setClock(f.inDays(91));
   await tap('Yes, erase it');
-  await sees('Your account is not erased', 'Sign in to continue.');
+  await sees('You are not signed in', /this phone erased nothing/);
+});
+
+test('a child whom staff have just erased is named, and is not said to be still there', async () => {
+  const f = await openFamily();
+  await switchTo('Oihan');
+  await tap('Profile', 'Erase the account of Oihan Etxarri');
+  await sleep(600);
+  await f.staff.delete(`/staff/users/${f.son.id}`);
+  await tap('Yes, erase it');
+  await sees('Oihan Etxarri is no longer signed in', /this phone erased nothing/);
+  await tap('OK');
+  await sees('Hello, Maite');
 });

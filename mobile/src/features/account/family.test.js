@@ -188,7 +188,7 @@ test('a new link signs the family in though their old sign-ins are refused while
 test('a notification says whose it is, and a tap opens it as them, after asking about typed text', async () => {
   const f = await openFamily();
   await tap(SWITCH);
-  await sees('Notifications');
+  await sees('Unread notifications');
   await tap('Sign up a family member');
   await enter('Full name', 'Nahia');
   await invoice(f, f.son, 'Summer camp');
@@ -217,18 +217,23 @@ test.each([
   ['is erased', f => f.staff.delete(`/staff/users/${f.son.id}`)],
   ['moves to another address', moveSon],
   ['is merged', f => f.staff.post(`/staff/users/${f.son.id}/merge`, { intoId: f.player.id })],
-])('when someone at the back %s, their data goes and the other stays', async (_, change) => {
-  const f = await openFamily();
-  await switchTo('Oihan');
-  await sees(/Pelota school/);
-  await switchTo('Maite');
-  await change(f);
-  leaveAndReturn();
-  await waitFor(() => expect(controls(SWITCH)).toEqual([]));
-  await restart();
-  await sees('Hello, Maite');
-  expect(stored()).not.toMatch(new RegExp(`Oihan|Pelota school|${f.son.id}`));
-});
+])(
+  'when someone at the back %s, the other is told and stays, and their data goes',
+  async (_, change) => {
+    const f = await openFamily();
+    await switchTo('Oihan');
+    await sees(/Pelota school/);
+    await switchTo('Maite');
+    await change(f);
+    leaveAndReturn();
+    await sees('Oihan Etxarri is no longer signed in');
+    await tap('OK');
+    await waitFor(() => expect(controls(SWITCH)).toEqual([]));
+    await restart();
+    await sees('Hello, Maite');
+    expect(stored()).not.toMatch(new RegExp(`Oihan|Pelota school|${f.son.id}`));
+  },
+);
 
 test('when the token of the person in front dies, the next comes forward at Home and is told', async () => {
   const f = await openFamily();
@@ -242,3 +247,33 @@ test('when the token of the person in front dies, the next comes forward at Home
   await sees('Hello, Maite');
   expect(screen.queryByText(/Pelota school|My Payments/)).toBeNull();
 });
+
+test('two who go at once are both named, and Home tells namesakes apart only while they are there', async () => {
+  const f = await openFamily();
+  const { email } = f.referee;
+  const daughter = await f.member('Maite Zubiri', ['player'], { email, birthDate: '2016-01-01' });
+  await restart();
+  await sees('Hello, Maite Etxarri');
+  for (const { id } of [f.son, daughter]) await f.staff.delete(`/staff/users/${id}`);
+  await restart();
+  await sees(/^(Oihan Etxarri, Maite Zubiri|Maite Zubiri, Oihan Etxarri) are no longer signed in/);
+  await tap('OK');
+  await sees('Hello, Maite');
+});
+
+test.each([
+  ['Oihan Etxari', /^It is Oihan Etxarri, born on/, 'Hello, Oihan', 2],
+  ['Oihana Etxarri', 'It is another person, such as a twin', 'Hello, Oihana', 3],
+])(
+  'the link of %s, beside Oihan Etxarri, asks who it is',
+  async (fullName, answer, greeting, count) => {
+    const f = await openFamily();
+    const { email, birthDate, clubId } = f.son;
+    await f.guest.post('/users', { email, birthDate, clubId, fullName, role: 'player' });
+    await restart(`pelota://sign-in?token=${(await f.linksTo(email)).pop().split('token=')[1]}`);
+    await sees('Already signed up?', new RegExp(`This link signs up ${fullName}`));
+    await tap(answer);
+    await sees(greeting);
+    expect(await f.referee.list('/me/people')).toHaveLength(count);
+  },
+);

@@ -1,7 +1,12 @@
-import { t } from '@pelota/rules/language';
+import { t, tn } from '@pelota/rules/language';
 import { useDispatch, useSelector } from 'react-redux';
 import { Dialog } from '../../../components/Dialog';
 import { outcomeChanged, selectOutcome } from '../../../state/signInSlice';
+
+const noLongerSignedIn = fullNames =>
+  tn(fullNames.length, '{{names}} is no longer signed in', '{{names}} are no longer signed in', {
+    names: fullNames.join(', '),
+  });
 
 /** Someone who was alone at their address is given no `fullName`. */
 const WORDS = {
@@ -12,13 +17,24 @@ const WORDS = {
           t('The others at this address stay signed in.'),
         ]
       : [t('Your account is erased'), t('You can go on browsing as a guest.')],
-  notErased: ({ message }) => [t('Your account is not erased'), message],
+  notErased: ({ fullName, message }) => [
+    fullName
+      ? t('The account of {{fullName}} is not erased', { fullName })
+      : t('Your account is not erased'),
+    message,
+  ],
+  endedFirst: ({ fullName }) => [
+    fullName ? noLongerSignedIn([fullName]) : t('You are not signed in'),
+    t(
+      'The sign-in had already ended, so this phone erased nothing. If the account still exists, sign in to it again to erase it.',
+    ),
+  ],
   inDoubt: () => [
     t('The account may be erased'),
     t('No answer came. If it is erased, the app will say so once it has a signal.'),
   ],
-  ended: ({ fullName }) => [
-    t('{{fullName}} is no longer signed in', { fullName }),
+  ended: ({ fullNames }) => [
+    noLongerSignedIn(fullNames),
     t('Their account has changed, or the sign-in has lapsed. Unsent reports stay on this phone.'),
   ],
 };

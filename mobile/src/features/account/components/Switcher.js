@@ -43,9 +43,7 @@ function PersonRow({ person: { user, taskCount }, onChosen }) {
         <View style={styles.details}>
           <Note style={layout.shrink}>{about.filter(Boolean).join(' · ')}</Note>
           {taskCount > 0 && <Badge title={tasksLine(taskCount)} />}
-          {unread && !inFront && (
-            <Badge tone="muted" icon="bell-badge" title={t('Notifications')} />
-          )}
+          {unread && !inFront && <Badge icon="bell-badge" title={t('Unread notifications')} />}
           {unsent > 0 && (
             <Badge
               tone="caution"

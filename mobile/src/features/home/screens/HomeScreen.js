@@ -16,7 +16,7 @@ import { Touch } from '../../../components/Touch';
 import { selectIsFamily } from '../../../state/signInSlice';
 import { THUMB } from '../../../theme';
 import { readAccount, readFederation } from '../../../user/endpoints';
-import { useIsMember, useUser } from '../../../user/useUser';
+import { useCallingName, useIsMember, useUser } from '../../../user/useUser';
 import { toDay } from '../../../utils/dates';
 import { useNarrow } from '../../../utils/useNarrow';
 import { AccountBanners } from '../../account/components/AccountBanners';
@@ -164,6 +164,7 @@ function TodaysMatches({ matches, shown, navigation }) {
 
 export function HomeScreen({ navigation }) {
   const user = useUser();
+  const firstName = useCallingName();
   const member = useIsMember();
   const federation = useRead(readFederation).data;
   const account = useRead(readAccount, undefined, { skip: !user });
@@ -183,9 +184,7 @@ export function HomeScreen({ navigation }) {
   return (
     <Screen
       tab
-      title={
-        user ? t('Hello, {{firstName}}', { firstName: user.fullName.split(' ')[0] }) : t('Welcome')
-      }
+      title={user ? t('Hello, {{firstName}}', { firstName }) : t('Welcome')}
       subtitle={federation?.name}
       actions={<HeaderKeys user={user} navigation={navigation} />}
     >
