@@ -10,7 +10,7 @@ test('two officials who both tap every rally that they can leave the true score,
   const phones = [await phoneOf(f.referee), await phoneOf(f.homeDelegate)];
   const [referee, delegate] = phones;
   for (const phone of phones) await phone.go(`/reports/${f.match.id}`);
-  await delegate.sees('Maite Etxeberria keeps the score');
+  await delegate.sees('Maite Etxarri keeps the score');
 
   async function rally(name) {
     for (const phone of phones) {

@@ -22,7 +22,7 @@ function BackButton() {
 }
 
 /** A screen's frame. A `tab` has a large title; any other has a way back. */
-export function Screen({ title, subtitle, tab, actions, children }) {
+export function Screen({ title, titleLines = 2, subtitle, tab, actions, children }) {
   const insets = useSafeAreaInsets();
   const owner = useContext(OwnerName);
   return (
@@ -32,7 +32,12 @@ export function Screen({ title, subtitle, tab, actions, children }) {
       <View style={styles.header}>
         {!tab && <BackButton />}
         <View style={layout.fill}>
-          <Text kind={tab ? 'title' : 'heading'} role="heading" aria-level={1} numberOfLines={2}>
+          <Text
+            kind={tab ? 'title' : 'heading'}
+            role="heading"
+            aria-level={1}
+            numberOfLines={titleLines}
+          >
             {title}
           </Text>
           {owner && (

@@ -12,12 +12,6 @@ export const wordsOf = (report, entry) =>
     showTime,
   });
 
-/** Of those, what the scorer keeps. */
-export function scoreWordsOf(report, entry) {
-  const { Score, Games, Ending, Times } = wordsOf(report, entry);
-  return { Score, Games, Ending, Times };
-}
-
 /** A report to read, from `headed({Heading: lines})`. */
 export function ReportWords({ words }) {
   return Object.entries(words).map(([heading, lines]) => (

@@ -7,7 +7,7 @@ import { Page } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
 import { Note, Text } from '../../../components/Text';
 import { keepMine, takeTheirs } from '../drafts/draft';
-import { ReportWords, scoreWordsOf } from './ReportWords';
+import { ReportWords, wordsOf } from './ReportWords';
 
 const Version = ({ title, words, action, onPress }) => (
   <Card>
@@ -20,6 +20,12 @@ const Version = ({ title, words, action, onPress }) => (
 /** Says that the server holds another score than this phone, and opens both to choose from. */
 export function ScoreClash({ entry, draft: { content, report }, edit }) {
   const [open, setOpen] = useState(false);
+  function wordsFor(version) {
+    const { Score, Ending } = wordsOf(version, entry);
+    return [content, report].every(each => each.ending === 'played')
+      ? { Score }
+      : { Score, Ending };
+  }
   const name = !report.hasKeys && report.keeperName;
   return (
     <>
@@ -35,13 +41,13 @@ export function ScoreClash({ entry, draft: { content, report }, edit }) {
           <Page>
             <Version
               title={t('On this phone')}
-              words={scoreWordsOf(content, entry)}
+              words={wordsFor(content)}
               action={t("Keep this phone's|score")}
               onPress={() => edit(keepMine)}
             />
             <Version
               title={name || t('At the federation')}
-              words={scoreWordsOf(report, entry)}
+              words={wordsFor(report)}
               action={t('Keep theirs|score')}
               onPress={() => edit(takeTheirs)}
             />

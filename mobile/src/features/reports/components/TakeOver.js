@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
   panel: {
     ...layout.centre,
     gap: gap.x1,
-    padding: gap.x1,
+    padding: gap.x2,
     borderRadius: corner.key,
     backgroundColor: palette.card,
   },

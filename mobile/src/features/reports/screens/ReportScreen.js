@@ -72,6 +72,7 @@ export function ReportScreen({ navigation, route }) {
       {bundle => (
         <Screen
           title={matchTitle(asSigned?.match ?? bundle.match)}
+          titleLines={1}
           subtitle={(asSigned?.match ?? bundle.match).competitionName}
         >
           <FollowOthers bundle={bundle} />
