@@ -74,10 +74,6 @@ function* entryFaults(content, format, match) {
   for (const list of ENTRY_LISTS) {
     if (content[list].length > LIMITS.reportEntries)
       yield [list, TOO_MANY[list](LIMITS.reportEntries)];
-    const ids = content[list].map(entry => entry.id);
-    for (const [index, id] of ids.entries())
-      if (id && ids.indexOf(id) < index)
-        yield [`${list}.${index}`, t('Another entry of this list has the same id.')];
   }
   for (const list of ['substitutions', 'timeouts']) {
     for (const [index, { teamId, set }] of content[list].entries()) {

@@ -29,16 +29,21 @@ export const emptyContent = () => ({
 const digest = text =>
   [...text].reduce((sum, letter) => (sum * 33 + letter.codePointAt(0)) % 2 ** 32, 0).toString(36);
 
-/** An entry that came with no id gets one from what it says, so the server and a phone give it the same. */
+/**
+ * An entry with no id, or with an earlier one's, gets one from what it says. So the server and a phone
+ * give it the same.
+ */
 function withIds(entries, fieldsOf) {
-  const taken = new Set(entries.map(entry => entry.id));
+  const given = entries.map(entry => entry.id);
+  const taken = new Set(given);
   function freeId(stem, count = 1) {
     const id = `${stem}-${count}`;
     return taken.has(id) ? freeId(stem, count + 1) : taken.add(id) && id;
   }
-  return entries.map(entry => {
+  return entries.map((entry, index) => {
     const fields = fieldsOf(entry);
-    return { id: entry.id ?? freeId(digest(JSON.stringify(fields))), ...fields };
+    const isOwn = entry.id && given.indexOf(entry.id) === index;
+    return { id: isOwn ? entry.id : freeId(digest(JSON.stringify(fields))), ...fields };
   });
 }
 

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { screen } from '@testing-library/react-native';
 import { device, launch, restart, sees, setOnline, tap } from '../../testing/phone';
 import { connect } from '../../testing/standIn';
+import { sendRequest } from '../services/server';
 
 const RELEASES = path.join(__dirname, '../../../releases');
 
@@ -24,3 +25,35 @@ test.each(fs.readdirSync(RELEASES))(
     await sees('Sent', 'Undo broken ball');
   },
 );
+
+test('a draft that 0.2.0 left in a conflict over its entries keeps them, and those of the other official', async () => {
+  await connect({ release: '0.2.0' });
+  const disk = require(path.join(RELEASES, '0.2.0/phone.json'));
+  const key = Object.keys(disk).find(each => each.endsWith('/draft'));
+  const { version, value } = JSON.parse(disk[key]);
+  const incident = text => ({ minute: 3, text });
+  const [{ token }] = require(path.join(RELEASES, '0.2.0/replies.json')).filter(
+    ({ url }) => url === '/me/receipts',
+  );
+  const { data: current } = await sendRequest({
+    method: 'PUT',
+    url: `/reports/${value.report.id}`,
+    headers: { authorization: `Bearer ${token}` },
+    data: { revision: 0, starters: value.report.starters, sets: [], incidents: [incident('Rain')] },
+  });
+  const draft = {
+    ...value,
+    content: { ...value.content, incidents: [incident('Wet floor')] },
+    steps: [...value.steps, { kind: 'incidents.added', before: { incidents: [] } }],
+    problem: { kind: 'conflict', current },
+  };
+  device.disk = new Map(
+    Object.entries({ ...disk, [key]: JSON.stringify({ version, value: draft }) }),
+  );
+  await launch();
+  await restart(`pelota://reports/${value.report.id}`);
+  await sees('Sent', 'Undo 2-1');
+  await tap('Full report');
+  for (const text of ['Rain', 'Wet floor'])
+    expect(screen.getByDisplayValue(text)).toBeOnTheScreen();
+});
