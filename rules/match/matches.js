@@ -33,6 +33,19 @@ export const teamName = (match, teamId) =>
 export const matchTitle = match =>
   t('{{home}} v {{away}}', { home: sideOf(match, 'home').name, away: sideOf(match, 'away').name });
 
+/** Tells a match from the same clubs' others, wherever its competition is not already on show. */
+export const matchName = match =>
+  [matchTitle(match), match.competitionName].filter(Boolean).join(' · ');
+
+/** A side's players among `starters`, which are `{teamId, fullName}`. Empty if the side is named after them. */
+export function startersLine(match, side, starters = []) {
+  const { teamId, name } = sideOf(match, side);
+  return starters
+    .filter(player => player.teamId === teamId && player.fullName !== name)
+    .map(player => player.fullName)
+    .join(' / ');
+}
+
 /** The sets as played: "15-9, 7-3 ret." */
 export const scoreLine = ({ sets, ending }) =>
   [sets.map(spellScore).join(', '), ENDING_MARKS[ending]].filter(Boolean).join(' ');

@@ -1,5 +1,5 @@
 import { headed, spellDate, t } from '@pelota/rules/language';
-import { matchTitle, scoreLine } from '@pelota/rules/match/matches';
+import { matchName, scoreLine } from '@pelota/rules/match/matches';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { isMatch } from 'date-fns/isMatch';
@@ -117,7 +117,7 @@ export function Matches() {
         <div className="bar pinned">
           <p role="alert">
             <strong>
-              {t('The referee of {{match}} was not changed.', { match: matchTitle(refusal.match) })}
+              {t('The referee of {{match}} was not changed.', { match: matchName(refusal.match) })}
             </strong>
             <br />
             {refusal.message}

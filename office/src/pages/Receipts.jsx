@@ -20,10 +20,11 @@ const COLUMNS = headed({
   Match: row =>
     [
       row.matchTitle,
+      row.matchAt && showDay(row.matchAt),
       row.filledInAt && t('(names filled in on {{day}})', { day: showDay(row.filledInAt) }),
     ]
       .filter(Boolean)
-      .join(' '),
+      .join(' · '),
   Issuer: row => row.clubName ?? ISSUER_TITLES[row.issuer],
   Amount: row => showEuros(row.amountCents),
   Status: row => STATUS_TITLES[row.status],

@@ -2,7 +2,7 @@ import { rulingMark } from '@pelota/rules/competition/rulings';
 import { roundTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
 import { SIDES } from '@pelota/rules/match/formats';
-import { ENDING_MARKS, sideOf, teamIdsOf } from '@pelota/rules/match/matches';
+import { ENDING_MARKS, sideOf, startersLine, teamIdsOf } from '@pelota/rules/match/matches';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useLiveScore } from '../../api/live';
@@ -36,6 +36,7 @@ export function MatchBadge({ match, live }) {
 function SideLine({ match, side, live }) {
   const { teamId, playerId, name } = sideOf(match, side);
   const won = match.winner === side;
+  const players = startersLine(match, side, match.starters);
   const narrow = useNarrow();
   const plain = teamId ? 'bright' : 'faint';
   return (
@@ -50,6 +51,7 @@ function SideLine({ match, side, live }) {
         <Text kind={won ? 'strong' : 'body'} tone={won ? 'brand' : plain}>
           {name}
         </Text>
+        {Boolean(players) && <Note>{players}</Note>}
       </View>
       <SetScores sets={(live ?? match).sets} side={side} won={won} inPlay={Boolean(live)} />
     </View>
@@ -58,7 +60,7 @@ function SideLine({ match, side, live }) {
 
 /**
  * A match in a list. A crest opens its profile, and the rest of the card opens the match, or does
- * `onPress`. `children` go at its foot.
+ * `onPress`. `children` go at its foot. Only an official's assignment has `starters`.
  */
 export function MatchCard({ match, inCompetition, followedId, onPress, children }) {
   const navigation = useNavigation();

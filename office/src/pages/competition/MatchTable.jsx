@@ -1,7 +1,7 @@
 import { rulingMark } from '@pelota/rules/competition/rulings';
 import { roundTitle } from '@pelota/rules/competition/stageText';
 import { headed, t } from '@pelota/rules/language';
-import { matchTitle, scoreLine, teamIdsOf } from '@pelota/rules/match/matches';
+import { matchName, matchTitle, scoreLine, teamIdsOf } from '@pelota/rules/match/matches';
 import { useWatch } from 'react-hook-form';
 import { Link } from 'react-router';
 import { Input, SelectFrom, Time } from '../../components/fields.jsx';
@@ -90,7 +90,7 @@ export function ChangeMatch({ match }) {
   return (
     <Edit
       name={t('Change|verb')}
-      title={matchTitle(match)}
+      title={matchName(match)}
       path={`/staff/matches/${match.id}`}
       initial={match}
       reread={send => send(`GET /matches/${match.id}`)}
@@ -124,16 +124,16 @@ function actions(match) {
             {postponed
               ? t(
                   '{{match}} will be played on its old date. Its teams and officials will be told.',
-                  { match: matchTitle(match) },
+                  { match: matchName(match) },
                 )
               : t('{{match}} will wait for a new date. Its teams and officials will be told.', {
-                  match: matchTitle(match),
+                  match: matchName(match),
                 })}
           </p>
         </Action>
       )}
       {!match.ending && !inCup && (
-        <Delete what={matchTitle(match)} path={`/staff/matches/${match.id}`}>
+        <Delete what={matchName(match)} path={`/staff/matches/${match.id}`}>
           {t('Its teams and officials will be told. Any draft of its report goes with it.')}
         </Delete>
       )}

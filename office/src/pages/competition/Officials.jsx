@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/match/matches';
+import { matchName } from '@pelota/rules/match/matches';
 import { useList } from '../../api.js';
 import { Select } from '../../components/fields.jsx';
 import { Action } from '../../components/Form.jsx';
@@ -60,7 +60,7 @@ export function Officials({ match }) {
   return (
     <Action
       name={t('Officials')}
-      title={t('Officials of {{match}}', { match: matchTitle(match) })}
+      title={t('Officials of {{match}}', { match: matchName(match) })}
       button={t('Save')}
       route={`PUT /staff/matches/${match.id}/officials`}
       toBody={toBody}

@@ -1,6 +1,6 @@
 import { overlap } from '@pelota/rules/competition/calendar';
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/match/matches';
+import { matchName } from '@pelota/rules/match/matches';
 import { useRef, useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { readAgain, useSend } from '../../api.js';
@@ -72,7 +72,7 @@ export function RefereeChoice({ match, matches, referees, onRefusal }) {
   return (
     <>
       <select
-        aria-label={t('Referee of {{match}}', { match: matchTitle(match) })}
+        aria-label={t('Referee of {{match}}', { match: matchName(match) })}
         value={chosen ?? main?.userId ?? ''}
         onChange={onChange}
         onKeyDown={({ key }) => (key === ENTER ? settle() : (keys.current.down = true))}

@@ -1,20 +1,11 @@
-import { OFFICIAL_ROLES } from '@pelota/rules/people/accounts';
 import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { refereesFor } from './candidates.js';
-import { appointOfficials, listAssignments } from './officials.js';
-import { assignmentSchema, officialSchema } from './schemas.js';
+import { appointOfficials } from './officials.js';
+import { officialSchema } from './schemas.js';
 
 export default [
-  {
-    route: 'GET /me/assignments',
-    summary: 'The matches whose report the caller has to sign, or with `signed` those done',
-    access: OFFICIAL_ROLES,
-    query: s.paged({ signed: s.boolean }),
-    reply: s.list(assignmentSchema),
-    handler: ({ db, user, query }) => listAssignments(db, user, query),
-  },
   {
     route: 'GET /staff/matches/:id/referees',
     summary: 'The referees who could be named, with who is unavailable or busy that day',

@@ -1,15 +1,15 @@
 import { roundTitle } from '@pelota/rules/competition/stageText';
 import { marked, t, tn } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/match/matches';
+import { matchName } from '@pelota/rules/match/matches';
 
 /** A notice that names a match and a time. */
 export const titled =
   title =>
-  ({ match, at }, showTime) => [t(title), `${matchTitle(match)}: ${showTime(at)}`];
+  ({ match, at }, showTime) => [t(title), `${matchName(match)}: ${showTime(at)}`];
 
 const dutyTitle = match =>
   match.homeName && match.awayName
-    ? matchTitle(match)
+    ? matchName(match)
     : `${match.competitionName}, ${roundTitle(match)}`;
 
 export default {
@@ -60,18 +60,18 @@ export default {
     venue
       ? t('The match on {{time}} is now {{match}}, at {{venue}}.', {
           time: showTime(at),
-          match: matchTitle(match),
+          match: matchName(match),
           venue,
         })
       : t('The match on {{time}} is now {{match}}.', {
           time: showTime(at),
-          match: matchTitle(match),
+          match: matchName(match),
         }),
   ],
   'match.notYours': ({ match, at }, showTime) => [
     t('No longer your match'),
     t('{{match}} ({{time}}) has changed, and your team is no longer in it.', {
-      match: matchTitle(match),
+      match: matchName(match),
       time: showTime(at),
     }),
   ],
@@ -84,12 +84,12 @@ export default {
           '{{match}} ({{time}}) and {{count}} more of your matches will no longer be played.',
           '{{match}} ({{time}}) and {{count}} more of your matches will no longer be played.',
           {
-            match: matchTitle(match),
+            match: matchName(match),
             time: showTime(at),
           },
         )
       : t('{{match}} ({{time}}) will no longer be played.', {
-          match: matchTitle(match),
+          match: matchName(match),
           time: showTime(at),
         }),
   ],
@@ -101,19 +101,19 @@ export default {
           '{{match}} ({{time}}) and {{count}} more of your matches are to be played after all.',
           '{{match}} ({{time}}) and {{count}} more of your matches are to be played after all.',
           {
-            match: matchTitle(match),
+            match: matchName(match),
             time: showTime(at),
           },
         )
       : t('{{match}} ({{time}}) is to be played after all.', {
-          match: matchTitle(match),
+          match: matchName(match),
           time: showTime(at),
         }),
   ],
   'match.venue': ({ match, at, venue }, showTime) => [
     t('New venue'),
     t('{{match}} ({{time}}) is now at {{venue}}.', {
-      match: matchTitle(match),
+      match: matchName(match),
       time: showTime(at),
       venue,
     }),
@@ -122,7 +122,7 @@ export default {
   'match.postponed': ({ match, at }, showTime) => [
     t('Match postponed'),
     t('{{match}} ({{time}}) is postponed. A new date is to be agreed.', {
-      match: matchTitle(match),
+      match: matchName(match),
       time: showTime(at),
     }),
   ],

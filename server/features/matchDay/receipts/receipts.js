@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/match/matches';
+import { matchName } from '@pelota/rules/match/matches';
 import { isStaff } from '@pelota/rules/people/accounts';
 import { newId, pageOf } from '../../../db/rows.js';
 import { conflict, found, invalid, noAccess } from '../../../http/errors.js';
@@ -14,6 +14,7 @@ const selectReceipts = db =>
     .selectFrom('receipts')
     .innerJoin('users', 'users.id', 'receipts.refereeId')
     .leftJoin('matches', 'matches.id', 'receipts.matchId')
+    .leftJoin('competitions', 'competitions.id', 'matches.competitionId')
     .leftJoin('teams as home', 'home.id', 'matches.homeTeamId')
     .leftJoin('teams as away', 'away.id', 'matches.awayTeamId')
     .select([
@@ -29,18 +30,22 @@ const selectReceipts = db =>
       'signatureImage',
       'asSigned',
       'fullName',
+      'competitions.name as competitionName',
+      'matches.scheduledAt as matchAt',
       'home.name as homeName',
       'away.name as awayName',
     ]);
 
-/** A signed receipt keeps the names that it was signed with. */
+/** A signed receipt keeps the names and the match's time that it was signed with. */
 function toReceipt(row) {
   const receipt = { ...row, filledInAt: null, ...JSON.parse(row.asSigned) };
-  return { ...receipt, matchTitle: row.matchId && matchTitle(receipt) };
+  return { ...receipt, matchTitle: row.matchId && matchName(receipt) };
 }
 
-const asSignedOf = ({ fullName, homeName, awayName }, filledInAt = null) =>
-  JSON.stringify({ fullName, homeName, awayName, filledInAt });
+const asSignedOf = (
+  { fullName, homeName, awayName, competitionName, matchAt },
+  filledInAt = null,
+) => JSON.stringify({ fullName, homeName, awayName, competitionName, matchAt, filledInAt });
 
 /** Fixes the names of each receipt that was signed without them, once, as they are today. */
 export async function fillInReceipts({ db, now }) {

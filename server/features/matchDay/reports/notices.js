@@ -1,31 +1,31 @@
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/match/matches';
+import { matchName } from '@pelota/rules/match/matches';
 
 export default {
   'report.overruled': ({ match, by }) => [
     t('Your entry was replaced'),
     t('{{match}}: {{officialName}} changed what you had entered. You can put it back.', {
-      match: matchTitle(match),
+      match: matchName(match),
       officialName: by,
     }),
   ],
   'report.ended': ({ match, by }) => [
     t('Ending changed'),
     t('{{match}}: {{officialName}} changed how the match ended.', {
-      match: matchTitle(match),
+      match: matchName(match),
       officialName: by,
     }),
   ],
   'report.signed': ({ match, by }) => [
     t('Report signed'),
-    t('{{match}}: {{officialName}} has signed it.', { match: matchTitle(match), officialName: by }),
+    t('{{match}}: {{officialName}} has signed it.', { match: matchName(match), officialName: by }),
   ],
   'report.reopened': ({ match, reason }) => [
     t('Report reopened'),
-    `${matchTitle(match)}: ${reason}`,
+    `${matchName(match)}: ${reason}`,
   ],
   'report.withdrawn': ({ match, reason }) => [
     t('Result withdrawn'),
-    `${matchTitle(match)}: ${reason}`,
+    `${matchName(match)}: ${reason}`,
   ],
 };

@@ -1,4 +1,4 @@
-import { matchTitle, teamIdsOf } from '@pelota/rules/match/matches';
+import { matchName, teamIdsOf } from '@pelota/rules/match/matches';
 import { hasLapsed } from '@pelota/rules/match/matchWeek';
 import { showEuros } from '@pelota/rules/people/money';
 import { addDays } from 'date-fns/addDays';
@@ -17,7 +17,7 @@ const SURVEY_DAYS = 14;
 const about = (kind, match) => ({
   kind,
   subjectId: match.id,
-  subject: matchTitle(match),
+  subject: matchName(match),
   at: match.scheduledAt,
 });
 
@@ -89,7 +89,7 @@ async function receiptTasks({ db, user }) {
     kind: 'receipt',
     subjectId: receipt.id,
     subject: [showEuros(receipt.amountCents), receipt.matchTitle].filter(Boolean).join(' · '),
-    at: null,
+    at: receipt.matchAt,
   }));
 }
 

@@ -1,12 +1,12 @@
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/match/matches';
+import { matchName } from '@pelota/rules/match/matches';
 import { useList, useRead } from '../../../api/hooks';
 import { ReadPage, readTogether } from '../../../components/ReadPage';
 import { Awaiting } from '../../../components/ReadStates';
 import { RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
-import { Note } from '../../../components/Text';
+import { Note, Text } from '../../../components/Text';
 import { showTime } from '../../../utils/dates';
 import { readMyMatch } from '../../matchWeek/endpoints';
 import { ProposalForm } from '../components/ProposalForm';
@@ -16,6 +16,7 @@ import { listDateChanges } from '../endpoints';
 function Thread({ match, requests }) {
   return (
     <>
+      <Text kind="name">{matchName(match)}</Text>
       <RowCard
         icon="calendar"
         title={showTime(match.scheduledAt)}
@@ -44,7 +45,7 @@ function Thread({ match, requests }) {
 export function DateChangeScreen({ route }) {
   const match = useRead(readMyMatch, route.params.id);
   return (
-    <Screen title={t('Date change')} subtitle={match.data && matchTitle(match.data)}>
+    <Screen title={t('Date change')}>
       <ReadPage read={readTogether(useList(listDateChanges, route.params.id), match)}>
         {requests =>
           match.data ? <Thread match={match.data} requests={requests} /> : <Awaiting read={match} />

@@ -1,5 +1,5 @@
 import { marked, t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/match/matches';
+import { matchName } from '@pelota/rules/match/matches';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { RowCard } from '../../../components/RowCard';
@@ -38,7 +38,7 @@ export function Tasks({ tasks }) {
       .map(({ match }) => ({
         kind: 'report',
         subjectId: match.id,
-        subject: matchTitle(match),
+        subject: matchName(match),
         at: match.scheduledAt,
       })),
     ...(tasks ?? []).filter(

@@ -5,7 +5,7 @@ import { useList } from '../../../api/hooks';
 import { StatusBadge } from '../../../components/Badge';
 import { ReadList } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
-import { showDay } from '../../../utils/dates';
+import { showDay, showTime } from '../../../utils/dates';
 import { listReceipts } from '../endpoints';
 
 export function ReceiptList() {
@@ -19,11 +19,13 @@ export function ReceiptList() {
         line: t('Receipts from the federation or a club appear here for you to sign.'),
       }}
     >
-      {({ id, amountCents, clubName, matchTitle, issuedAt, status }) => (
+      {({ id, amountCents, clubName, matchTitle, matchAt, issuedAt, status }) => (
         <RowCard
           icon="receipt-text"
           title={showEuros(amountCents)}
-          detail={[clubName, matchTitle ?? showDay(issuedAt)].filter(Boolean).join(' · ')}
+          detail={[clubName, matchTitle, matchAt ? showTime(matchAt) : showDay(issuedAt)]
+            .filter(Boolean)
+            .join(' · ')}
           trail={<StatusBadge status={status} />}
           onPress={() => navigation.navigate('Receipt', { id })}
         />

@@ -67,7 +67,9 @@ export function ReceiptScreen({ route }) {
                 'Issued by':
                   receipt.clubName ?? (receipt.issuer === 'club' ? t('Club') : t('Federation')),
                 'Issued on': showDay(receipt.issuedAt),
-                Match: receipt.matchTitle,
+                Match: [receipt.matchTitle, receipt.matchAt && showTime(receipt.matchAt)]
+                  .filter(Boolean)
+                  .join(' · '),
                 'Signed on': receipt.signedAt && showTime(receipt.signedAt),
                 'Names filled in on': receipt.filledInAt && showDay(receipt.filledInAt),
               })}

@@ -1,5 +1,5 @@
 import { spellDate, t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/match/matches';
+import { matchName } from '@pelota/rules/match/matches';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
@@ -124,7 +124,7 @@ export function AvailabilityCalendar() {
               title={t('You have a match that day')}
               line={t(
                 '{{matches}}. The federation will see that you cannot come. You stay its referee until they name another.',
-                { matches: matchesOn(doubted).map(matchTitle).join(', ') },
+                { matches: matchesOn(doubted).map(matchName).join('; ') },
               )}
               confirm={{
                 kind: 'danger',

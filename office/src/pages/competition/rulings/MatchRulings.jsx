@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { SIDES, maxSets } from '@pelota/rules/match/formats';
-import { matchTitle, sideOf, teamIdsOf, teamName } from '@pelota/rules/match/matches';
+import { matchName, sideOf, teamIdsOf, teamName } from '@pelota/rules/match/matches';
 import { ENDING_TITLES, namesFrom } from '@pelota/rules/report/reportText';
 import { ofTeam } from '@pelota/rules/report/starters';
 import { useWatch } from 'react-hook-form';
@@ -18,7 +18,7 @@ const asSeen = ({ id, homeTeamId, awayTeamId }) => ({ matchId: id, homeTeamId, a
 const Award = ({ match }) => (
   <RulingAction
     name={t('Award|verb')}
-    title={t('Award {{match}}', { match: matchTitle(match) })}
+    title={t('Award {{match}}', { match: matchName(match) })}
     competitionId={match.competitionId}
     termsOf={values =>
       values.winner && { kind: 'award', ...asSeen(match), winner: winnerIn(values) }
@@ -114,7 +114,7 @@ function PaperResult({ bundle: { match, format, players, report } }) {
   return (
     <RulingAction
       name={t('Enter paper result')}
-      title={t('Result of {{match}}', { match: matchTitle(match) })}
+      title={t('Result of {{match}}', { match: matchName(match) })}
       button={t('Enter result')}
       competitionId={match.competitionId}
       initial={{ ending: 'played', home: startersOf('home'), away: startersOf('away') }}
@@ -135,7 +135,7 @@ function Replace({ match }) {
   return (
     <RulingAction
       name={t('Replace a team')}
-      title={t('Replace a team in {{match}}', { match: matchTitle(match) })}
+      title={t('Replace a team in {{match}}', { match: matchName(match) })}
       competitionId={match.competitionId}
       termsOf={({ teamId, byTeamId }) =>
         teamId && byTeamId && { kind: 'replacement', matchId: match.id, teamId, byTeamId }
