@@ -3,14 +3,10 @@
 import { groupTitle, roundTitle } from '@pelota/rules/competition/stageText';
 import { headed } from '@pelota/rules/language';
 import { scoreLine, sideOf } from '@pelota/rules/match/matches';
+import { MATCH_STATE_TITLES } from '@pelota/rules/match/state';
 import { shownStatus } from '@pelota/rules/people/licenses';
 import { LICENSE_STATUS_TITLES, ROLE_TITLES, categoryTitle } from '@pelota/rules/text/terms';
-import {
-  INVOICE_STATUS_TITLES,
-  MATCH_STATUS_TITLES,
-  VALIDATION_TITLES,
-  roleList,
-} from './titles.js';
+import { INVOICE_STATUS_TITLES, VALIDATION_TITLES, roleList } from './titles.js';
 
 const timeOf = field => (row, clock) => clock.format(row[field], 'yyyy-MM-dd HH:mm');
 
@@ -62,7 +58,7 @@ export const MATCHES_CSV = {
     Venue: 'venue',
     'Home|side': match => sideOf(match, 'home').name,
     'Away|side': match => sideOf(match, 'away').name,
-    State: match => MATCH_STATUS_TITLES[match.status],
+    State: match => MATCH_STATE_TITLES[match.state],
     Score: match => match.ending && scoreLine(match),
     Winner: match => match.winner && sideOf(match, match.winner).name,
     Officials: match => match.officials.map(official => official.fullName).join(', '),

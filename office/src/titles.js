@@ -14,14 +14,6 @@ export const INVOICE_STATUS_TITLES = messages({
   cancelled: 'Cancelled|invoice',
 });
 
-export const MATCH_STATUS_TITLES = messages({
-  scheduled: 'Scheduled|match',
-  in_progress: 'In progress',
-  reported: 'Reported|match',
-  postponed: 'Postponed|match',
-  annulled: 'Annulled|match',
-});
-
 export const GENDER_TITLES = messages({
   open: 'Open|to any gender',
   men: 'Men',

@@ -1,4 +1,5 @@
 // What state a match is in, and what may be done to it in each.
+import { messages } from '../language.js';
 import { hasPoint } from '../report/content.js';
 import { winnerOnSets } from './formats.js';
 import { scoreLine } from './matches.js';
@@ -22,6 +23,21 @@ export const STATES = {
   reported: { status: 'reported', allows: ['remove'] },
   annulled: { status: 'annulled', allows: ['remove'] },
 };
+
+export const MATCH_STATE_TITLES = messages({
+  scheduled: 'Scheduled|match',
+  playing: 'In progress',
+  stopped: 'Unfinished|match',
+  unsigned: 'Awaiting signature',
+  postponed: 'Postponed|match',
+  reported: 'Reported|match',
+  annulled: 'Annulled|match',
+});
+
+/** The state of a match from the API. A copy that 0.2.0 left on a phone has only its `status`. */
+export const stateOf = ({ state, status, adjourned }) =>
+  state ??
+  (adjourned ? 'stopped' : Object.keys(STATES).find(each => STATES[each].status === status));
 
 export const allows = (match, action) => STATES[match.state].allows.includes(action);
 

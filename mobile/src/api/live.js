@@ -47,18 +47,18 @@ export function useKeptPlace(place) {
 
 const ageOf = score => differenceInMinutes(Date.now(), score.updatedAt);
 
-/** The ids of the live matches, on a screen that follows all competitions. */
+/** The ids of the matches being played, on a screen that follows all competitions. */
 export const useLiveIds = () =>
   useSelector(
     state =>
       Object.values(selectLiveScores(state))
-        .filter(score => ageOf(score) < LIVE_MINUTES)
+        .filter(score => score.state === 'playing' && ageOf(score) < LIVE_MINUTES)
         .map(score => score.matchId)
         .sort(),
     shallowEqual,
   );
 
-/** Follows a match that may be in play. Gives its unofficial `sets` and their age in `minutes`, or null. */
+/** Follows a match that may be in play. Gives its `state`, its unofficial `sets` and their age in `minutes`, or null. */
 export function useLiveScore(match) {
   const [store, navigation] = [useStore(), useNavigation()];
   const { competitionId, status, scheduledAt, ending } = match;
@@ -84,5 +84,7 @@ export function useLiveScore(match) {
     return () => clearInterval(timer);
   }, [score]);
 
-  return score && ageOf(score) < LIVE_MINUTES ? { sets: score.sets, minutes: ageOf(score) } : null;
+  return score && ageOf(score) < LIVE_MINUTES
+    ? { state: score.state, sets: score.sets, minutes: ageOf(score) }
+    : null;
 }

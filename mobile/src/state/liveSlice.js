@@ -6,7 +6,7 @@ const NONE = {};
 /**
  * The scores in play, which are never stored. `answers` has the latest `{competitionId, scores}` for
  * each competition that was followed, newest first. One without an id is for all of them. `scores`
- * maps a match's id to its `{sets, updatedAt}`.
+ * maps a match's id to its `{state, sets, updatedAt}`.
  */
 export const liveSlice = createSlice({
   name: 'live',

@@ -1,5 +1,6 @@
 import { headed, spellDate, t } from '@pelota/rules/language';
 import { matchName, scoreLine } from '@pelota/rules/match/matches';
+import { MATCH_STATE_TITLES } from '@pelota/rules/match/state';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { isMatch } from 'date-fns/isMatch';
@@ -12,7 +13,6 @@ import { Section } from '../components/Section.jsx';
 import { Rows } from '../components/Table.jsx';
 import { Warnings } from '../components/Warnings.jsx';
 import { useClock } from '../time.js';
-import { MATCH_STATUS_TITLES } from '../titles.js';
 import { ChangeMatch, matchCell } from './competition/MatchTable.jsx';
 import { Officials } from './competition/Officials.jsx';
 import { markLine } from './matches/marks.js';
@@ -32,8 +32,8 @@ const withMarks = (content, { marks }, ...kinds) => (
 const matchAndState = match => (
   <>
     {matchCell(match)}
-    {!match.booked && (
-      <div>{match.ending ? scoreLine(match) : MATCH_STATUS_TITLES[match.status]}</div>
+    {(!match.booked || match.state !== 'scheduled') && (
+      <div>{match.ending ? scoreLine(match) : MATCH_STATE_TITLES[match.state]}</div>
     )}
   </>
 );

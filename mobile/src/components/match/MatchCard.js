@@ -1,8 +1,7 @@
-import { rulingMark } from '@pelota/rules/competition/rulings';
 import { roundTitle } from '@pelota/rules/competition/stageText';
-import { t } from '@pelota/rules/language';
 import { SIDES } from '@pelota/rules/match/formats';
-import { ENDING_MARKS, sideOf, startersLine, teamIdsOf } from '@pelota/rules/match/matches';
+import { sideOf, startersLine, teamIdsOf } from '@pelota/rules/match/matches';
+import { stateOf } from '@pelota/rules/match/state';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useLiveScore } from '../../api/live';
@@ -16,21 +15,15 @@ import { Icon } from '../Icon';
 import { ProfileLink } from '../player/ProfileLink';
 import { Note, Text } from '../Text';
 import { Cover } from '../Touch';
-import { describeMatch, liveMark } from './describeMatch';
+import { describeMatch } from './describeMatch';
+import { matchMark } from './matchMark';
 import { SetScores } from './SetScores';
 
-const EDGES = { in_progress: 'bad', reported: 'brand' };
+const EDGES = { playing: 'bad', unsigned: 'neutral', reported: 'brand' };
 
 export function MatchBadge({ match, live }) {
-  if (live) return <Badge {...liveMark(live)} />;
-  if (match.ruling && !['in_progress', 'postponed'].includes(match.status))
-    return <Badge title={rulingMark(match)} tone="caution" />;
-  if (match.status === 'in_progress')
-    return <Badge title={match.adjourned ? t('Unfinished|match') : t('In progress')} tone="bad" />;
-  if (match.status === 'postponed') return <Badge title={t('Postponed|match')} tone="caution" />;
-  return ENDING_MARKS[match.ending] ? (
-    <Badge title={ENDING_MARKS[match.ending]} tone="caution" />
-  ) : null;
+  const mark = matchMark(match, live);
+  return mark && <Badge {...mark} />;
 }
 
 function SideLine({ match, side, live }) {
@@ -53,7 +46,12 @@ function SideLine({ match, side, live }) {
         </Text>
         {Boolean(players) && <Note>{players}</Note>}
       </View>
-      <SetScores sets={(live ?? match).sets} side={side} won={won} inPlay={Boolean(live)} />
+      <SetScores
+        sets={(live ?? match).sets}
+        side={side}
+        won={won}
+        inPlay={live?.state === 'playing'}
+      />
     </View>
   );
 }
@@ -65,10 +63,11 @@ function SideLine({ match, side, live }) {
 export function MatchCard({ match, inCompetition, followedId, onPress, children }) {
   const navigation = useNavigation();
   const live = useLiveScore(match);
+  const state = stateOf(live ?? match);
   const open = onPress ?? (() => navigation.push('Match', { id: match.id }));
   return (
     <Card
-      edge={EDGES[live ? 'in_progress' : match.status] ?? 'outline'}
+      edge={EDGES[state] ?? 'outline'}
       style={[
         styles.card,
         Boolean(followedId) && teamIdsOf(match).includes(followedId) && styles.followed,
@@ -88,7 +87,7 @@ export function MatchCard({ match, inCompetition, followedId, onPress, children 
         <Note tone="faint" style={layout.fill}>
           {[!inCompetition && match.competitionName, match.venue].filter(Boolean).join(' · ')}
         </Note>
-        {!live && <MatchBadge match={match} />}
+        {live?.state !== 'playing' && <MatchBadge match={{ ...match, state }} />}
         <Icon name="chevron-right" size={18} tone="faint" />
       </View>
       {children && <View style={styles.foot}>{children}</View>}

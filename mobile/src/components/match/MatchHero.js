@@ -2,6 +2,7 @@ import { roundTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
 import { SIDES } from '@pelota/rules/match/formats';
 import { scoreLine, sideOf } from '@pelota/rules/match/matches';
+import { MATCH_STATE_TITLES } from '@pelota/rules/match/state';
 import { StyleSheet, View } from 'react-native';
 import { useLiveScore } from '../../api/live';
 import { corner, gap } from '../../theme';
@@ -34,7 +35,6 @@ function LiveScore({ match, live }) {
   const set = sets[sets.length - 1];
   return (
     <>
-      <MatchBadge live={live} />
       <View
         accessible
         role="status"
@@ -70,7 +70,16 @@ function LiveScore({ match, live }) {
   );
 }
 
-/** The top of a match's screens: both sides, and the result, the live score or the date. */
+const UnsignedScore = ({ live }) => (
+  <>
+    <Text size={30} weight="ExtraBold" role="status" centred>
+      {scoreLine(live)}
+    </Text>
+    <Unit>{MATCH_STATE_TITLES.unsigned}</Unit>
+  </>
+);
+
+/** The top of a match's screens: both sides, and the result, the unofficial score or the date. */
 export function MatchHero({ match }) {
   const narrow = useNarrow();
   const live = useLiveScore(match);
@@ -101,7 +110,9 @@ export function MatchHero({ match }) {
       <Text kind="tag" tone="brand" centred>
         {match.competitionName} · {roundTitle(match)}
       </Text>
-      {live && <LiveScore match={match} live={live} />}
+      {live && <MatchBadge live={live} />}
+      {live?.state === 'playing' && <LiveScore match={match} live={live} />}
+      {live?.state === 'unsigned' && <UnsignedScore live={live} />}
       <View style={[styles.sides, !narrow && styles.abreast]}>
         {home}
         <View style={!narrow && styles.between}>{!live && <Headline match={match} />}</View>

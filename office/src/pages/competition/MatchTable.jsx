@@ -2,6 +2,7 @@ import { rulingMark } from '@pelota/rules/competition/rulings';
 import { roundTitle } from '@pelota/rules/competition/stageText';
 import { headed, t } from '@pelota/rules/language';
 import { matchName, matchTitle, scoreLine, teamIdsOf } from '@pelota/rules/match/matches';
+import { MATCH_STATE_TITLES } from '@pelota/rules/match/state';
 import { useWatch } from 'react-hook-form';
 import { Link } from 'react-router';
 import { Input, SelectFrom, Time } from '../../components/fields.jsx';
@@ -9,7 +10,6 @@ import { Action, Delete, Edit } from '../../components/Form.jsx';
 import { Table } from '../../components/Table.jsx';
 import { AskedWarnings, Warnings } from '../../components/Warnings.jsx';
 import { When } from '../../components/When.jsx';
-import { MATCH_STATUS_TITLES } from '../../titles.js';
 import { markLine } from '../matches/marks.js';
 import { Officials } from './Officials.jsx';
 import { ReplaceTeam } from './rulings/MatchRulings.jsx';
@@ -72,7 +72,7 @@ const COLUMNS = headed({
   When: match => twoLines(<When at={match.scheduledAt} />, match.venue),
   State: match =>
     twoLines(
-      match.ending ? scoreLine(match) : MATCH_STATUS_TITLES[match.status],
+      match.ending ? scoreLine(match) : MATCH_STATE_TITLES[match.state],
       match.ruling
         ? rulingMark(match)
         : match.ending && match.reportStatus === 'draft' && t('Reopened|report'),
@@ -157,6 +157,13 @@ const dealtWith = ({ id: matchId, review }) => (
   </Action>
 );
 
+const reviewActions = match => (
+  <>
+    <ChangeMatch match={match} />
+    {dealtWith(match)}
+  </>
+);
+
 const REVIEW_COLUMNS = headed({
   Match: COLUMNS.Match,
   State: COLUMNS.State,
@@ -167,8 +174,8 @@ export const ReviewTable = () => (
   <MatchTable
     params={{ needs: 'review' }}
     columns={REVIEW_COLUMNS}
-    actions={dealtWith}
-    empty={t('No signed report has an incident or a mark waiting.')}
+    actions={reviewActions}
+    empty={t('No signed report is waiting to be looked at.')}
   />
 );
 

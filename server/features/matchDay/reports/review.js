@@ -5,11 +5,26 @@ import { sql } from 'kysely';
 import { among } from '../../../db/rows.js';
 import { rowOf } from '../../../db/rowSet.js';
 import { conflict } from '../../../http/errors.js';
+import { dayIn, timeIn } from '../../../services/calendar.js';
 import { lockMatch } from '../../competitions/matches/matches.js';
 import { findSigned, toSigned } from './versions.js';
 
+/** Whether a report that is signed at `signedAt` comes before its match's day, by the federation's calendar. */
+export const isEarly = ({ timeZone }, { scheduledAt }, signedAt) =>
+  dayIn(timeZone, signedAt) < dayIn(timeZone, scheduledAt);
+
+function earlyConcern({ asSigned, signedAt }) {
+  const { timeZone, match, filledInAt } = asSigned;
+  // A date that was filled in later may not be the one that the report was signed with.
+  if (filledInAt || !isEarly(asSigned, match, signedAt)) return null;
+  return t(
+    'Signed on {{signed}}, but the match was set for {{scheduled}}. Change its date, or reopen the report if it is the wrong match.',
+    { signed: timeIn(timeZone, signedAt), scheduled: timeIn(timeZone, match.scheduledAt) },
+  );
+}
+
 /** The columns that say why staff should look at a version that is being signed. */
-export function reviewColumns({ content, marks, format, afterRulingId = null }) {
+export function reviewColumns({ content, marks, format, afterRulingId = null, early = false }) {
   const [hasIncident, impossibleScore] = [
     content.incidents.length > 0,
     !isPossibleScore(content, format),
@@ -19,7 +34,7 @@ export function reviewColumns({ content, marks, format, afterRulingId = null }) 
     hasIncident,
     impossibleScore,
     afterRulingId,
-    toReview: hasIncident || impossibleScore || marks.length > 0 || Boolean(afterRulingId),
+    toReview: early || hasIncident || impossibleScore || marks.length > 0 || Boolean(afterRulingId),
   });
 }
 
@@ -49,6 +64,7 @@ export async function reviewsOf(db, matchIds) {
     rows.map(toSigned).map(report => {
       const write = entryWriters(report, namesFrom(report.asSigned.players));
       const concerns = [
+        earlyConcern(report),
         report.afterRulingId && t('Signed after a ruling on the match.'),
         report.impossibleScore && t('The score is impossible. Reopen the report.'),
         ...report.incidents.map(write.incidents),

@@ -8,7 +8,7 @@ import { changeMatch } from '../../competitions/matches/matches.js';
 import { takeAsSigned } from './asSigned.js';
 import { alreadySigned, staleRevision, tellOtherOfficials } from './drafts.js';
 import { lockReport, reportOf } from './reports.js';
-import { reviewColumns } from './review.js';
+import { isEarly, reviewColumns } from './review.js';
 
 export async function signReport(call, matchId, { revision, starters, signatureImage }) {
   const { db, user, now } = call;
@@ -37,6 +37,7 @@ export async function signReport(call, matchId, { revision, starters, signatureI
         content,
         marks: report.marks,
         format: competition.format,
+        early: isEarly(call.settings, match, now),
         afterRulingId: match.ruling?.kind === 'replacement' ? null : match.rulingId,
       }),
       asSigned: JSON.stringify(await takeAsSigned(call, { ...opened, content, signerId: user.id })),

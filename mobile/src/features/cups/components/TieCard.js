@@ -1,13 +1,14 @@
-import { rulingMark } from '@pelota/rules/competition/rulings';
 import { bracketTieTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
 import { SIDES } from '@pelota/rules/match/formats';
-import { ENDING_MARKS, scoreLine, sideOf } from '@pelota/rules/match/matches';
+import { scoreLine, sideOf } from '@pelota/rules/match/matches';
+import { stateOf } from '@pelota/rules/match/state';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLiveScore } from '../../../api/live';
 import { Icon } from '../../../components/Icon';
-import { describeMatch, liveMark } from '../../../components/match/describeMatch';
+import { describeMatch } from '../../../components/match/describeMatch';
+import { matchMark } from '../../../components/match/matchMark';
 import { SetScores } from '../../../components/match/SetScores';
 import { FittedName } from '../../../components/player/FittedName';
 import { Text } from '../../../components/Text';
@@ -37,11 +38,15 @@ export function asMatch(tie) {
   return { ...tie, ...Object.fromEntries(sides), ...title, id: tie.matchId, winner };
 }
 
-function stateOf({ status, ending, ruling, scheduledAt }) {
-  if (ending && ruling && ruling.kind !== 'replacement') return [rulingMark({ ruling }), 'caution'];
-  if (status === 'in_progress') return [t('In progress'), 'bad'];
-  if (status === 'postponed') return [t('Postponed|match'), 'caution'];
-  return ending ? [ENDING_MARKS[ending], 'caution'] : [showTime(scheduledAt), 'muted'];
+/** What a card's head says of its tie. A side that was replaced says so itself. */
+function headOf(match, live) {
+  const ruling = match.ending && match.ruling?.kind !== 'replacement' ? match.ruling : null;
+  const mark = matchMark({ ...match, ruling }, live);
+  const time = showTime(match.scheduledAt);
+  if (!mark) return { title: !match.ending && time, tone: 'muted' };
+  return !live && stateOf(match) === 'stopped'
+    ? { ...mark, title: `${mark.title} · ${time}` }
+    : mark;
 }
 
 function Side({ match, side, lit, width, scores }) {
@@ -92,8 +97,7 @@ export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
   const stored = asMatch(tie);
   const live = useLiveScore(stored);
   const match = { ...stored, ...(live && { sets: live.sets }) };
-  const mark = live && liveMark(live);
-  const [state, tone] = mark ? [mark.title, mark.tone] : stateOf(tie);
+  const head = headOf(stored, live);
   const narrow = width < WIDE_FROM;
   // Under its round's heading, a narrow card needs only its number.
   const title = (narrow && tie.number) || match.round;
@@ -110,14 +114,8 @@ export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
         <Text size={11} tone="faint" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
-        <Text
-          size={11}
-          weight="Medium"
-          tone={state ? tone : 'muted'}
-          numberOfLines={1}
-          style={layout.shrink}
-        >
-          {state || (summed && scoreLine(match))}
+        <Text size={11} weight="Medium" tone={head.tone} numberOfLines={1} style={layout.shrink}>
+          {head.title || (summed && scoreLine(match))}
         </Text>
       </View>
       {SIDES.map(side => (

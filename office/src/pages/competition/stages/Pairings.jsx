@@ -1,9 +1,11 @@
 import { bracketTieTitle } from '@pelota/rules/competition/stageText';
 import { headed, t } from '@pelota/rules/language';
 import { scoreLine, sideOf } from '@pelota/rules/match/matches';
+import { MATCH_STATE_TITLES } from '@pelota/rules/match/state';
 import { useRead } from '../../../api.js';
 import { Loaded } from '../../../components/Loaded.jsx';
 import { Rows } from '../../../components/Table.jsx';
+import { When } from '../../../components/When.jsx';
 import { DrawNote } from '../Draw.jsx';
 
 function sideCell(tie, side) {
@@ -12,11 +14,27 @@ function sideCell(tie, side) {
   return team.teamId === tie.winnerId ? <strong>{team.name}</strong> : team.name;
 }
 
+function resultCell(tie) {
+  if (tie.ending) return scoreLine(tie);
+  if (tie.state === 'scheduled') return null;
+  return (
+    <span className="quiet">
+      {MATCH_STATE_TITLES[tie.state]}
+      {tie.state === 'stopped' && (
+        <>
+          {' · '}
+          <When at={tie.scheduledAt} />
+        </>
+      )}
+    </span>
+  );
+}
+
 const COLUMNS = headed({
   'Tie|of a knockout': bracketTieTitle,
   'Home|side': tie => sideCell(tie, 'home'),
   'Away|side': tie => sideCell(tie, 'away'),
-  Result: tie => tie.ending && scoreLine(tie),
+  Result: resultCell,
 });
 
 export function Pairings({ competition, teams, stages, stage }) {

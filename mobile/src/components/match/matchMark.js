@@ -1,0 +1,31 @@
+import { rulingMark } from '@pelota/rules/competition/rulings';
+import { t } from '@pelota/rules/language';
+import { QUIET_MINUTES } from '@pelota/rules/match/live';
+import { ENDING_MARKS } from '@pelota/rules/match/matches';
+import { MATCH_STATE_TITLES, stateOf } from '@pelota/rules/match/state';
+
+const TONES = { playing: 'bad', stopped: 'caution', unsigned: 'neutral', postponed: 'caution' };
+
+function scoreMark({ state, minutes }) {
+  if (state === 'unsigned')
+    return { title: t('Finished · unofficial'), tone: TONES.unsigned, icon: 'flag-checkered' };
+  return minutes < QUIET_MINUTES
+    ? { title: t('Live · unofficial'), tone: TONES.playing, icon: 'access-point' }
+    : {
+        title: t('{{minutes}} min ago · unofficial', { minutes }),
+        tone: 'caution',
+        icon: 'clock-outline',
+      };
+}
+
+/**
+ * The `title`, `tone` and any `icon` that say where a match stands, or null if its date or result says
+ * it all. With a score from `useLiveScore`, they mark that score.
+ */
+export function matchMark(match, live) {
+  if (live) return scoreMark(live);
+  const state = stateOf(match);
+  if (TONES[state]) return { title: MATCH_STATE_TITLES[state], tone: TONES[state] };
+  const title = match.ruling ? rulingMark(match) : ENDING_MARKS[match.ending];
+  return title ? { title, tone: 'caution' } : null;
+}
