@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import { sendChoices } from './src/api/outbox';
 import { CrashGuard } from './src/components/CrashGuard';
 import { DraftSyncProvider } from './src/features/reports/drafts/DraftSyncProvider';
 import { AppNavigator } from './src/navigation/AppNavigator';
@@ -15,6 +16,7 @@ import { palette } from './src/theme';
 export default function App() {
   const [{ store, persistor }] = useState(createStore);
   useEffect(() => followDevice(store.dispatch), [store]);
+  useEffect(() => sendChoices(store), [store]);
 
   return (
     <GestureHandlerRootView style={styles.root}>

@@ -1,5 +1,5 @@
 import { messages, t, tn } from '../language.js';
-import { matchTitle, scoreLine, sideOf } from '../match/matches.js';
+import { matchName, scoreLine, sideOf } from '../match/matches.js';
 
 /** The fields that each kind of ruling needs, and those that it may have, with their defaults. */
 export const RULING_KINDS = {
@@ -27,13 +27,13 @@ const SENTENCES = {
   award: ruling =>
     ruling.winner
       ? t('{{match}} is awarded to {{name}}.', {
-          match: matchTitle(ruling),
+          match: matchName(ruling),
           name: sideOf(ruling, ruling.winner).name,
         })
-      : t('{{match}} counts as lost by both.', { match: matchTitle(ruling) }),
+      : t('{{match}} counts as lost by both.', { match: matchName(ruling) }),
   result: ruling =>
     t('The result of {{match}} is entered as {{score}}.', {
-      match: matchTitle(ruling),
+      match: matchName(ruling),
       score: scoreLine(ruling),
     }),
   deduction: ({ teamName: name, points }) =>

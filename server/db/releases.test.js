@@ -8,8 +8,12 @@ import { countOf } from './rows.js';
 
 const MOVED_TO = { draws: 'stages', publicRevision: 'editions' };
 
-/** A reply without the fields that have been added since the `old` one. */
+/** A notification names its match with the competition, which 0.2.0 left out. */
+const COMPETITION_NAMED = /(?<= v \w+) · [\w ]+?(?=:| \()/;
+
+/** A reply without the fields, and the name, that have been added since the `old` one. */
 function asOf(old, reply) {
+  if (typeof reply === 'string' && reply !== old) return reply.replace(COMPETITION_NAMED, '');
   if (!old || !reply || typeof old !== 'object') return reply;
   return Array.isArray(reply)
     ? reply.map((item, index) => asOf(old[index], item))

@@ -1,10 +1,12 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useMemo } from 'react';
-import { useSelector } from 'react-redux';
+import { useContext, useEffect, useMemo, useRef } from 'react';
+import { useSelector, useStore } from 'react-redux';
 import { selectOnline } from '../state/deviceSlice';
+import { writeFailed } from '../state/outboxSlice';
 import { selectSavedRead } from '../state/savedReadsSlice';
+import { selectFrontId } from '../state/signInSlice';
 import { useToday } from '../utils/useToday';
-import { isOffline } from './http';
+import { isUnanswered } from './http';
 import { addScreenRead } from './screenReads';
 
 const RETRY_MS = 15000;
@@ -41,7 +43,7 @@ export function useRead(endpoint, arg, { skip = false } = {}) {
   useToday();
 
   const { error } = query;
-  const unanswered = isOffline(error) || error?.status >= 500 || error?.status === 429;
+  const unanswered = isUnanswered(error);
   useRefetching(query, unanswered);
 
   const data = error && !unanswered ? undefined : (query.currentData ?? saved?.data);
@@ -65,11 +67,37 @@ export function useList(endpoint, arg, { whole = false, ...options } = {}) {
   return { ...read, data: items, firstPage: data?.pages[0] };
 }
 
-/** `send(arg)` gives the server's answer, or undefined with the reason in `error`. */
-export function useWrite(endpoint) {
+/** Gives a function that says whether the component is still in the user's sight. */
+function useInSight() {
+  const navigation = useContext(NavigationContext);
+  const mounted = useRef(false);
+  useEffect(() => {
+    mounted.current = true;
+    return () => {
+      mounted.current = false;
+    };
+  }, []);
+  return () => mounted.current && (navigation?.isFocused() ?? true);
+}
+
+/**
+ * `send(arg)` gives the server's answer, or undefined with the reason in `error`. If the user has gone
+ * elsewhere by then, they are told there that the `subject` failed.
+ */
+export function useWrite(endpoint, subject) {
+  const [store, isInSight] = [useStore(), useInSight()];
   const [trigger, { isLoading, error, isSuccess, reset }] = endpoint.useMutation();
+  async function send(arg) {
+    const userId = selectFrontId(store.getState());
+    const { data, error: failure } = await trigger(arg);
+    if (failure && !isInSight())
+      store.dispatch(
+        writeFailed({ userId, subject, message: failure.status ? failure.message : null }),
+      );
+    return data;
+  }
   return {
-    send: async arg => (await trigger(arg)).data,
+    send,
     busy: isLoading,
     done: isSuccess,
     error,

@@ -16,6 +16,10 @@ export const OFFLINE = {
 
 export const isOffline = error => error?.code === OFFLINE.code;
 
+/** Whether the same call may yet succeed. */
+export const isUnanswered = error =>
+  isOffline(error) || error?.status >= 500 || error?.status === 429;
+
 const withKey = idempotencyKeys(nanoid);
 
 /**

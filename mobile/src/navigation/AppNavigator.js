@@ -1,9 +1,10 @@
 import { DarkTheme, NavigationContainer, getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useSelector } from 'react-redux';
+import { FailedWrites } from '../components/FailedWrites';
 import { Outcome } from '../features/account/components/Outcome';
 import { usePushDelivery } from '../features/notifications/usePushDelivery';
-import { selectOpening } from '../state/signInSlice';
+import { selectOpening, selectOutcome } from '../state/signInSlice';
 import { palette } from '../theme';
 import { rootedPath } from '../utils/useOpenPath';
 import { linking } from './linking';
@@ -35,6 +36,7 @@ const keyedById = ({ route, children }) =>
 /** Whoever comes to the front gets new screens, so that nothing open or typed passes to them. */
 export function AppNavigator() {
   const { count, route } = useSelector(selectOpening);
+  const outcome = useSelector(selectOutcome);
   usePushDelivery();
   return (
     <>
@@ -52,7 +54,7 @@ export function AppNavigator() {
           ))}
         </Stack.Navigator>
       </NavigationContainer>
-      <Outcome />
+      {outcome ? <Outcome /> : <FailedWrites />}
     </>
   );
 }

@@ -8,11 +8,13 @@ import { draftsSlice } from '../features/reports/drafts/draftsSlice';
 import { deviceSlice, selectAwake } from '../state/deviceSlice';
 import { languageSlice, selectLanguage } from '../state/languageSlice';
 import { liveSlice } from '../state/liveSlice';
+import { outboxSlice, outboxesEmptied } from '../state/outboxSlice';
 import { savedReadsSlice } from '../state/savedReadsSlice';
 import {
   peopleChanged,
   selectFrontId,
   selectOpening,
+  selectOutcome,
   selectPeople,
   signInSlice,
 } from '../state/signInSlice';
@@ -34,6 +36,19 @@ function announcePeople() {
           left: before.filter(id => !now.includes(id)),
         }),
       );
+    },
+  });
+  return middleware;
+}
+
+/** An outbox waits for its person after a sign-out. It goes if they are erased, or leave while others stay. */
+function emptyOutboxes() {
+  const { middleware, startListening } = createListenerMiddleware();
+  startListening({
+    actionCreator: peopleChanged,
+    effect({ payload: { stayed, left } }, { dispatch, getState }) {
+      if (stayed.length || selectOutcome(getState())?.kind === 'erased')
+        dispatch(outboxesEmptied(left));
     },
   });
   return middleware;
@@ -70,6 +85,7 @@ export function createStore() {
       }),
       language: persisted(languageSlice, { whitelist: ['chosen'] }),
       notices: persisted(noticesSlice),
+      outbox: persisted(outboxSlice),
       savedReads: persisted(savedReadsSlice, {
         version: 2,
         migrate: upgradingSavedReads(),
@@ -79,6 +95,7 @@ export function createStore() {
     middleware: defaults =>
       defaults({ serializableCheck: false, immutableCheck: false })
         .prepend(keepReadsCurrent())
+        .prepend(emptyOutboxes())
         .prepend(announcePeople())
         .prepend(followFamily())
         .prepend(endPastSignIns())

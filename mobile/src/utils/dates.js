@@ -11,6 +11,9 @@ export const toDay = date => format(date, 'yyyy-MM-dd');
 /** A calendar day or an instant as "4 Mar 1998". */
 export const showDay = text => spellDate(parseISO(text), 'd MMM yyyy');
 
+/** The same as "4 Mar". */
+export const showShortDay = text => spellDate(parseISO(text), 'd MMM');
+
 /** An instant in the device's zone, as "Sat 13 Mar, 18:00". */
 export function showTime(text) {
   const date = parseISO(text);

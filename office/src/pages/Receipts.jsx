@@ -19,7 +19,7 @@ const COLUMNS = headed({
   Referee: 'fullName',
   Match: row =>
     [
-      row.matchTitle,
+      row.matchName,
       row.matchAt && showDay(row.matchAt),
       row.filledInAt && t('(names filled in on {{day}})', { day: showDay(row.filledInAt) }),
     ]

@@ -33,26 +33,30 @@ function SideLine({ match, side, live }) {
   const narrow = useNarrow();
   const plain = teamId ? 'bright' : 'faint';
   return (
-    <View style={styles.side}>
-      {teamId && !narrow && (
-        <View style={styles.crest}>
-          <Avatar name={name} size={34} />
-          <ProfileLink teamId={teamId} playerId={playerId} label={name} style={layout.cover} />
+    <>
+      <View style={styles.side}>
+        {teamId && !narrow && (
+          <View style={styles.crest}>
+            <Avatar name={name} size={34} />
+            <ProfileLink teamId={teamId} playerId={playerId} label={name} style={layout.cover} />
+          </View>
+        )}
+        <View style={styles.name}>
+          <Text kind={won ? 'strong' : 'body'} tone={won ? 'brand' : plain}>
+            {name}
+          </Text>
         </View>
-      )}
-      <View style={styles.name}>
-        <Text kind={won ? 'strong' : 'body'} tone={won ? 'brand' : plain}>
-          {name}
-        </Text>
-        {Boolean(players) && <Note>{players}</Note>}
+        <SetScores
+          sets={(live ?? match).sets}
+          side={side}
+          won={won}
+          inPlay={live?.state === 'playing'}
+        />
       </View>
-      <SetScores
-        sets={(live ?? match).sets}
-        side={side}
-        won={won}
-        inPlay={live?.state === 'playing'}
-      />
-    </View>
+      {Boolean(players) && (
+        <Note style={[styles.players, !narrow && styles.pastCrest]}>{players}</Note>
+      )}
+    </>
   );
 }
 
@@ -84,10 +88,12 @@ export function MatchCard({ match, inCompetition, followedId, onPress, children 
         <SideLine key={side} match={match} side={side} live={live} />
       ))}
       <View style={[layout.row, styles.inert]}>
-        <Note tone="faint" style={layout.fill}>
-          {[!inCompetition && match.competitionName, match.venue].filter(Boolean).join(' · ')}
-        </Note>
-        {live?.state !== 'playing' && <MatchBadge match={{ ...match, state }} />}
+        <View style={[layout.wrap, layout.fill]}>
+          <Note tone="faint" style={[layout.grow, layout.shrink]}>
+            {[!inCompetition && match.competitionName, match.venue].filter(Boolean).join(' · ')}
+          </Note>
+          {live?.state !== 'playing' && <MatchBadge match={{ ...match, state }} />}
+        </View>
         <Icon name="chevron-right" size={18} tone="faint" />
       </View>
       {children && <View style={styles.foot}>{children}</View>}
@@ -107,6 +113,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   name: { ...layout.fill, paddingVertical: gap.x1, pointerEvents: 'none' },
+  players: { marginTop: -gap.x2, marginBottom: gap.x1, pointerEvents: 'none' },
+  pastCrest: { marginLeft: THUMB },
   crest: { width: THUMB, height: THUMB, justifyContent: 'center' },
   foot: { paddingTop: gap.x3, gap: gap.x2, pointerEvents: 'box-none' },
 });

@@ -1,17 +1,14 @@
-import { defineEndpoints, list, read, write } from '../../api';
+import { defineEndpoints, list, read } from '../../api';
 
-export const {
-  readTeam,
-  readPlayer,
-  listPlayerMatches,
-  listFavorites,
-  addFavorite,
-  removeFavorite,
-} = defineEndpoints({
+export const { readTeam, readPlayer, listPlayerMatches, listFavorites } = defineEndpoints({
   readTeam: read(id => `/teams/${id}`),
   readPlayer: read(id => `/players/${id}/stats`),
   listPlayerMatches: list(({ id, ...params }) => ({ url: `/players/${id}/matches`, params })),
   listFavorites: list(() => '/me/favorites'),
-  addFavorite: write('PUT', ({ id }) => `/me/favorites/${id}`),
-  removeFavorite: write('DELETE', ({ id }) => `/me/favorites/${id}`),
+});
+
+export const starTeam = (id, starred) => ({
+  method: starred ? 'PUT' : 'DELETE',
+  url: `/me/favorites/${id}`,
+  data: {},
 });

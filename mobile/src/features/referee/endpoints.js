@@ -1,6 +1,11 @@
-import { defineEndpoints, list, write } from '../../api';
+import { defineEndpoints, list } from '../../api';
 
-export const { listAvailability, markDay } = defineEndpoints({
+export const { listAvailability } = defineEndpoints({
   listAvailability: list(() => '/me/availability'),
-  markDay: write('PUT', ({ date }) => `/me/availability/${date}`),
+});
+
+export const markDay = (date, available) => ({
+  method: 'PUT',
+  url: `/me/availability/${date}`,
+  data: { available },
 });

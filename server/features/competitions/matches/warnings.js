@@ -2,7 +2,7 @@
 import { endOf, overlap, takeTurns } from '@pelota/rules/competition/calendar';
 import { isOpenLeague, plannedCount } from '@pelota/rules/competition/stages';
 import { t } from '@pelota/rules/language';
-import { matchTitle, teamName } from '@pelota/rules/match/matches';
+import { matchName, teamName } from '@pelota/rules/match/matches';
 import { fold } from '@pelota/rules/text/names';
 import { subDays } from 'date-fns/subDays';
 import { timeIn } from '../../../services/calendar.js';
@@ -41,7 +41,7 @@ function courtWarning({ timeZone }, planned, booked) {
     holder &&
     t('{{venue}} would be booked twice: {{match}} is played there ({{when}}).', {
       venue: holder.venue,
-      match: matchTitle(holder),
+      match: matchName(holder),
       when: timeIn(timeZone, holder.scheduledAt),
     })
   );
@@ -97,7 +97,7 @@ function teamWarning({ timeZone }, planned, booked) {
     busy &&
     t('{{team}} would be booked twice: it already plays {{match}} ({{when}}).', {
       team: teamName(busy, sharedTeam(busy, clashOf(busy))),
-      match: matchTitle(busy),
+      match: matchName(busy),
       when: timeIn(timeZone, busy.scheduledAt),
     })
   );

@@ -46,7 +46,10 @@ test('whoever would have come is told of each change to a match', async t => {
   );
   assert.deepEqual(
     [off.body, off.route],
-    ['Aldapa v Haizpe (Wed 10 Mar 2027, 17:00) will no longer be played.', '/referee'],
+    [
+      'Aldapa v Haizpe · First Division (Wed 10 Mar 2027, 17:00) will no longer be played.',
+      '/referee',
+    ],
   );
 });
 

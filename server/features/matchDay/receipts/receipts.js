@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { matchName } from '@pelota/rules/match/matches';
+import { matchName, matchTitle } from '@pelota/rules/match/matches';
 import { isStaff } from '@pelota/rules/people/accounts';
 import { newId, pageOf } from '../../../db/rows.js';
 import { conflict, found, invalid, noAccess } from '../../../http/errors.js';
@@ -39,7 +39,11 @@ const selectReceipts = db =>
 /** A signed receipt keeps the names and the match's time that it was signed with. */
 function toReceipt(row) {
   const receipt = { ...row, filledInAt: null, ...JSON.parse(row.asSigned) };
-  return { ...receipt, matchTitle: row.matchId && matchName(receipt) };
+  return {
+    ...receipt,
+    matchTitle: row.matchId && matchTitle(receipt),
+    matchName: row.matchId && matchName(receipt),
+  };
 }
 
 const asSignedOf = (

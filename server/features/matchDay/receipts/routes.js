@@ -18,6 +18,7 @@ const receiptSchema = s.object({
   fullName: s.string,
   matchId: s.maybeString,
   matchTitle: s.maybeString,
+  matchName: s.maybeString,
   matchAt: s.maybeString,
   issuer,
   clubName: s.maybeString,

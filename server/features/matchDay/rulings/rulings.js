@@ -83,7 +83,10 @@ async function announce(call, key, { id, competitionId }, { standings, matches }
     {
       kind: 'federation',
       key,
-      values: toldOf(ruling),
+      values: {
+        ...toldOf(ruling),
+        competitionName: (await getCompetition(db, competitionId)).name,
+      },
       route: matchId ? `/matches/${matchId}` : `/competitions/${competitionId}?stageId=${stageId}`,
     },
   );

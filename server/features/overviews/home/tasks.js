@@ -88,7 +88,7 @@ async function receiptTasks({ db, user }) {
   return items.map(receipt => ({
     kind: 'receipt',
     subjectId: receipt.id,
-    subject: [showEuros(receipt.amountCents), receipt.matchTitle].filter(Boolean).join(' · '),
+    subject: [showEuros(receipt.amountCents), receipt.matchName].filter(Boolean).join(' · '),
     at: receipt.matchAt,
   }));
 }

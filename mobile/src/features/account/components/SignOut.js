@@ -3,19 +3,30 @@ import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
+import { selectUnsentChoices } from '../../../state/outboxSlice';
 import { selectIsFamily, selectPeople, signedOut } from '../../../state/signInSlice';
 import { selectUnsentCount } from '../../reports/drafts/useDeviceDrafts';
 
 function selectWarning(state) {
   const family = selectIsFamily(state);
   const unsent = selectPeople(state).flatMap(({ user }) => {
-    const count = selectUnsentCount(state, user.id);
-    const line = tn(
-      count,
-      'This phone will keep {{count}} unsent report until you sign in again.',
-      'This phone will keep {{count}} unsent reports until you sign in again.',
-    );
-    return count ? [family ? `${user.fullName}\n${line}` : line] : [];
+    const reports = selectUnsentCount(state, user.id);
+    const choices = selectUnsentChoices(state, user.id).length;
+    const lines = [
+      reports &&
+        tn(
+          reports,
+          'This phone will keep {{count}} unsent report until you sign in again.',
+          'This phone will keep {{count}} unsent reports until you sign in again.',
+        ),
+      choices &&
+        tn(
+          choices,
+          'This phone will keep {{count}} unsent change until you sign in again.',
+          'This phone will keep {{count}} unsent changes until you sign in again.',
+        ),
+    ].filter(Boolean);
+    return lines.length ? [[...(family ? [user.fullName] : []), ...lines].join('\n')] : [];
   });
   return unsent.join('\n\n') || t('You will need a new link, and a signal, to sign in again.');
 }

@@ -60,7 +60,7 @@ function OpenedLink({ token, onHome }) {
 
 export function SignInScreen({ navigation, route }) {
   const federation = useRead(readFederation).data;
-  const link = useWrite(askForLink);
+  const link = useWrite(askForLink, t('Sign-in link'));
   const [pasting, setPasting] = useState(false);
   const form = useCheckedForm({ email: emailRule }, { email: '' });
   const submit = form.handleSubmit(body => link.send({ body }));

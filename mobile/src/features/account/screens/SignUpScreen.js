@@ -43,7 +43,7 @@ const RULES = {
 export function SignUpScreen() {
   const user = useUser();
   const read = useList(listClubs, undefined, { whole: true });
-  const { send, busy, done, error, reset } = useWrite(signUp);
+  const { send, busy, done, error, reset } = useWrite(signUp, t('Your sign-up'));
   const form = useCheckedForm(RULES, {
     fullName: '',
     email: user?.email ?? '',

@@ -14,7 +14,7 @@ import { FittedName } from '../../../components/player/FittedName';
 import { Text } from '../../../components/Text';
 import { Touch, TouchPicture } from '../../../components/Touch';
 import { corner, gap, layout, palette, tint } from '../../../theme';
-import { showTime } from '../../../utils/dates';
+import { showShortDay, showTime } from '../../../utils/dates';
 import { useToday } from '../../../utils/useToday';
 import { CARD_HEAD } from '../geometry';
 
@@ -39,13 +39,14 @@ export function asMatch(tie) {
 }
 
 /** What a card's head says of its tie. A side that was replaced says so itself. */
-function headOf(match, live) {
+function headOf(match, live, narrow) {
   const ruling = match.ending && match.ruling?.kind !== 'replacement' ? match.ruling : null;
   const mark = matchMark({ ...match, ruling }, live);
   const time = showTime(match.scheduledAt);
   if (!mark) return { title: !match.ending && time, tone: 'muted' };
+  const when = narrow ? showShortDay(match.scheduledAt) : time;
   return !live && stateOf(match) === 'stopped'
-    ? { ...mark, title: `${mark.title} · ${time}` }
+    ? { ...mark, title: `${mark.title} · ${when}` }
     : mark;
 }
 
@@ -97,8 +98,8 @@ export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
   const stored = asMatch(tie);
   const live = useLiveScore(stored);
   const match = { ...stored, ...(live && { sets: live.sets }) };
-  const head = headOf(stored, live);
   const narrow = width < WIDE_FROM;
+  const head = headOf(stored, live, narrow);
   // Under its round's heading, a narrow card needs only its number.
   const title = (narrow && tie.number) || match.round;
   const summed = narrow && tie.ending === 'played' && match.sets.length > 1;

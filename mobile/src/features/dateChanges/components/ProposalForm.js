@@ -22,7 +22,7 @@ const RULES = {
 
 function Form({ match, onSent }) {
   const form = useCheckedForm(RULES, { proposedAt: '', comment: '' });
-  const { send, busy, error } = useWrite(proposeDate);
+  const { send, busy, error } = useWrite(proposeDate, t('Date change'));
   return (
     <Card>
       <LeaveGuard when={form.formState.isDirty} />

@@ -52,7 +52,7 @@ function Answer({ request: { id, mayAnswer, mayWithdraw }, write }) {
 }
 
 export function RequestCard({ match, request }) {
-  const write = useWrite(answerDateChange);
+  const write = useWrite(answerDateChange, t('Date change'));
   const open = request.status === 'open';
   return (
     <RowCard

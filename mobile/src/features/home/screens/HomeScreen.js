@@ -26,6 +26,7 @@ import { useLiveMatches } from '../../matches/useLiveMatches';
 import { NewsCard } from '../../news/components/NewsCard';
 import { listNews } from '../../news/endpoints';
 import { selectNotices } from '../../notifications/noticesSlice';
+import { UnsentDays } from '../../referee/components/UnsentDays';
 import { AssignmentCard, useAssignments } from '../../reports/components/Assignments';
 import { mayOfficiate } from '../../reports/drafts/DraftSyncProvider';
 import { listAssignments } from '../../reports/endpoints';
@@ -195,6 +196,7 @@ export function HomeScreen({ navigation }) {
         {() => (
           <>
             {user && <AccountBanners user={user} />}
+            <UnsentDays onPress={() => navigation.navigate('Referee', { tab: 'availability' })} />
             <TodaysAssignments user={user} />
             {liveSection}
             {member && <Tasks tasks={home.data?.tasks} />}

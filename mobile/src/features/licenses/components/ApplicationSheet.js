@@ -25,7 +25,7 @@ export function ApplicationSheet({ types, onClose }) {
     type: types.find(type => roles.includes(type)) ?? '',
     category: '',
   });
-  const { send, busy, error } = useWrite(applyForLicense);
+  const { send, busy, error } = useWrite(applyForLicense, t('Your license application'));
   return (
     <Sheet title={t('Apply for a license')} onClose={onClose}>
       <ReadPage read={useList(listCategories)}>

@@ -27,7 +27,7 @@ const TITLES = messages({
 function LicenseCard({ license, navigation }) {
   const { id, type, status, number, category, season, expiresAt } = license;
   const member = useIsMember();
-  const renewal = useWrite(renewLicense);
+  const renewal = useWrite(renewLicense, t('Your license renewal'));
   const renew = async () =>
     (await renewal.send({ id }))?.status === 'pending' && navigation.navigate('Payments');
   return (

@@ -6,7 +6,7 @@ import { confirmCallUp } from '../endpoints';
 
 /** Confirms a call-up with one tap, while there is one to confirm. */
 export function ConfirmButton({ match: { id, callUp, begun, scheduledAt } }) {
-  const { send, busy, error } = useWrite(confirmCallUp);
+  const { send, busy, error } = useWrite(confirmCallUp, t('Your answer to the call-up'));
   return (
     <>
       <Fault>{error?.message}</Fault>

@@ -57,7 +57,7 @@ function PlayerPlace({ player, place = {}, positions, onChange }) {
 function Editor({ read, team, navigation }) {
   const { id, format } = read.data;
   const [changes, setChanges] = useState({});
-  const { send, busy, done, error } = useWrite(saveLineup);
+  const { send, busy, done, error } = useWrite(saveLineup, t('Lineup'));
   useEffect(() => {
     if (done) navigation.goBack();
   }, [done, navigation]);

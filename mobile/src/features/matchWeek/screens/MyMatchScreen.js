@@ -16,7 +16,7 @@ import { answerSurvey, readMyMatch } from '../endpoints';
 
 export function MyMatchScreen({ navigation, route }) {
   const { id } = route.params;
-  const { send, busy, error } = useWrite(answerSurvey);
+  const { send, busy, error } = useWrite(answerSurvey, t('Your answer to the survey'));
   return (
     <Screen title={t('My match')}>
       <ReadPage read={useRead(readMyMatch, id)}>

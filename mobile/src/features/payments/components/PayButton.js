@@ -12,7 +12,7 @@ import { Waiting } from './Waiting';
 /** Shown while an invoice is pending. Only the server's word, read by `refetch`, makes it paid or failed. */
 export function PayButton({ invoice, refetch }) {
   const { id, payment, paymentOverdue, unanswered } = invoice;
-  const { send, busy, error, reset } = useWrite(startPayment);
+  const { send, busy, error, reset } = useWrite(startPayment, t('Opening the payment page'));
   const [order, setOrder] = useState();
   const [warning, setWarning] = useState();
   const awaited = isAwaited(invoice);

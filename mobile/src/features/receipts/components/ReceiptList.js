@@ -5,8 +5,9 @@ import { useList } from '../../../api/hooks';
 import { StatusBadge } from '../../../components/Badge';
 import { ReadList } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
-import { showDay, showTime } from '../../../utils/dates';
+import { showDay } from '../../../utils/dates';
 import { listReceipts } from '../endpoints';
+import { matchOf } from '../matchOf';
 
 export function ReceiptList() {
   const navigation = useNavigation();
@@ -19,13 +20,11 @@ export function ReceiptList() {
         line: t('Receipts from the federation or a club appear here for you to sign.'),
       }}
     >
-      {({ id, amountCents, clubName, matchTitle, matchAt, issuedAt, status }) => (
+      {({ id, amountCents, clubName, issuedAt, status, ...receipt }) => (
         <RowCard
           icon="receipt-text"
           title={showEuros(amountCents)}
-          detail={[clubName, matchTitle, matchAt ? showTime(matchAt) : showDay(issuedAt)]
-            .filter(Boolean)
-            .join(' · ')}
+          detail={[clubName, matchOf(receipt) || showDay(issuedAt)].filter(Boolean).join(' · ')}
           trail={<StatusBadge status={status} />}
           onPress={() => navigation.navigate('Receipt', { id })}
         />

@@ -15,6 +15,7 @@ import { Text } from '../../../components/Text';
 import { layout } from '../../../theme';
 import { showDay, showTime } from '../../../utils/dates';
 import { readReceipt, signReceipt } from '../endpoints';
+import { matchOf } from '../matchOf';
 
 function statementOf({ amountCents, issuer, clubName }) {
   const amount = showEuros(amountCents);
@@ -32,7 +33,7 @@ function statementOf({ amountCents, issuer, clubName }) {
 
 function Signing({ receipt }) {
   const [open, setOpen] = useState(false);
-  const { send, busy, error } = useWrite(signReceipt);
+  const { send, busy, error } = useWrite(signReceipt, t('Your signature on the receipt'));
   return (
     <Footer>
       <Button title={t('Sign|verb')} icon="draw-pen" onPress={() => setOpen(true)} />
@@ -67,9 +68,7 @@ export function ReceiptScreen({ route }) {
                 'Issued by':
                   receipt.clubName ?? (receipt.issuer === 'club' ? t('Club') : t('Federation')),
                 'Issued on': showDay(receipt.issuedAt),
-                Match: [receipt.matchTitle, receipt.matchAt && showTime(receipt.matchAt)]
-                  .filter(Boolean)
-                  .join(' · '),
+                Match: matchOf(receipt),
                 'Signed on': receipt.signedAt && showTime(receipt.signedAt),
                 'Names filled in on': receipt.filledInAt && showDay(receipt.filledInAt),
               })}

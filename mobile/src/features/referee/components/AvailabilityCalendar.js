@@ -12,12 +12,13 @@ import { useList } from '../../../api/hooks';
 import { IconButton } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { ReadPage } from '../../../components/ReadPage';
-import { Fault, Note, Text } from '../../../components/Text';
+import { Note, Text } from '../../../components/Text';
 import { Touch } from '../../../components/Touch';
 import { circle, corner, gap, layout, palette, tint } from '../../../theme';
-import { showDay, toDay } from '../../../utils/dates';
+import { toDay } from '../../../utils/dates';
 import { listAssignments } from '../../reports/endpoints';
 import { useAvailability } from '../useAvailability';
+import { UnsentDays } from './UnsentDays';
 
 const daysOf = week => Array.from({ length: 7 }, (_, index) => addDays(week, index));
 
@@ -46,7 +47,7 @@ function Day({ date, available, assigned, onToggle }) {
 }
 
 export function AvailabilityCalendar() {
-  const { read, mark, isAvailable, failures } = useAvailability();
+  const { read, mark, isAvailable } = useAvailability();
   const assignments = useList(listAssignments, {}, { whole: true }).data ?? [];
   const matchesOn = date =>
     assignments.filter(
@@ -111,14 +112,7 @@ export function AvailabilityCalendar() {
               </View>
             ))}
           </View>
-          {failures.map(([date, error]) => (
-            <Fault key={date}>
-              {t('{{day}} was not saved. {{message}}', {
-                day: showDay(date),
-                message: error.message,
-              })}
-            </Fault>
-          ))}
+          <UnsentDays />
           {doubted && (
             <Dialog
               title={t('You have a match that day')}
