@@ -89,7 +89,7 @@ export function MatchCard({ match, inCompetition, followedId, onPress, children 
       ))}
       <View style={[layout.row, styles.inert]}>
         <View style={[layout.wrap, layout.fill]}>
-          <Note tone="faint" style={[layout.grow, layout.shrink]}>
+          <Note tone={match.starters ? 'bright' : 'faint'} style={[layout.grow, layout.shrink]}>
             {[!inCompetition && match.competitionName, match.venue].filter(Boolean).join(' · ')}
           </Note>
           {live?.state !== 'playing' && <MatchBadge match={{ ...match, state }} />}
@@ -113,7 +113,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   name: { ...layout.fill, paddingVertical: gap.x1, pointerEvents: 'none' },
-  players: { marginTop: -gap.x2, marginBottom: gap.x1, pointerEvents: 'none' },
+  players: { marginTop: -gap.x1, marginBottom: gap.x2, pointerEvents: 'none' },
   pastCrest: { marginLeft: THUMB },
   crest: { width: THUMB, height: THUMB, justifyContent: 'center' },
   foot: { paddingTop: gap.x3, gap: gap.x2, pointerEvents: 'box-none' },

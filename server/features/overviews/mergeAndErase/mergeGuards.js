@@ -1,6 +1,6 @@
 // Two records cannot be one person if that would make something impossible.
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/match/matches';
+import { matchName } from '@pelota/rules/match/matches';
 import { roleErrors } from '@pelota/rules/people/accounts';
 import { holdsId } from '../../../db/references.js';
 import { conflict } from '../../../http/errors.js';
@@ -10,7 +10,7 @@ import { selectAnyMatches } from '../../competitions/matches/matches.js';
 import { mergedInto } from './ties.js';
 
 const titleOf = async (db, matchId) =>
-  matchTitle(
+  matchName(
     toMatch(await selectAnyMatches(db).where('matches.id', '=', matchId).executeTakeFirst()),
   );
 
