@@ -10,8 +10,12 @@ const MOVED_TO = { draws: 'stages', publicRevision: 'editions' };
 /** Fields of released replies that the changelog says are gone. */
 const RETIRED = ['overruled'];
 
-/** A reply without the fields that have been added since the `old` one. */
+/** A notification names its match with the competition, which 0.2.0 left out. */
+const COMPETITION_NAMED = /(?<= v \w+) · [\w ]+?(?=:| \()/;
+
+/** A reply without the fields, and the name, that have been added since the `old` one. */
 function asOf(old, reply) {
+  if (typeof reply === 'string' && reply !== old) return reply.replace(COMPETITION_NAMED, '');
   if (!old || !reply || typeof old !== 'object') return reply;
   return Array.isArray(reply)
     ? reply.map((item, index) => asOf(old[index], item))

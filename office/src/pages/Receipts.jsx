@@ -19,11 +19,12 @@ const COLUMNS = headed({
   Referee: 'fullName',
   Match: row =>
     [
-      row.matchTitle,
+      row.matchName,
+      row.matchAt && showDay(row.matchAt),
       row.filledInAt && t('(names filled in on {{day}})', { day: showDay(row.filledInAt) }),
     ]
       .filter(Boolean)
-      .join(' '),
+      .join(' · '),
   Issuer: row => row.clubName ?? ISSUER_TITLES[row.issuer],
   Amount: row => showEuros(row.amountCents),
   Status: row => STATUS_TITLES[row.status],

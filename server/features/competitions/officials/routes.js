@@ -1,5 +1,4 @@
 import { t } from '@pelota/rules/language';
-import { OFFICIAL_ROLES } from '@pelota/rules/people/accounts';
 import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
@@ -7,8 +6,8 @@ import { unorderedLists } from '../../../http/staleCheck.js';
 import { lockMatch } from '../matches/matches.js';
 import { matchTime } from '../matches/staleChecks.js';
 import { refereesFor } from './candidates.js';
-import { appointOfficials, listAssignments, officialsNamed, officialsOf } from './officials.js';
-import { assignmentSchema, officialSchema } from './schemas.js';
+import { appointOfficials, officialsNamed, officialsOf } from './officials.js';
+import { officialSchema } from './schemas.js';
 
 const officialsSeen = s.array(s.object({ userId: s.id, role: s.label }), 9);
 
@@ -24,14 +23,6 @@ const officials = async ({ match }, { db, body }) => ({
 });
 
 export default [
-  {
-    route: 'GET /me/assignments',
-    summary: 'The matches whose report the caller has to sign, or with `signed` those done',
-    access: OFFICIAL_ROLES,
-    query: s.paged({ signed: s.boolean }),
-    reply: s.list(assignmentSchema),
-    handler: ({ db, user, query }) => listAssignments(db, user, query),
-  },
   {
     route: 'GET /staff/matches/:id/referees',
     summary: 'The referees who could be named, with who is unavailable or busy that day',
