@@ -71,7 +71,7 @@ async function bracket({ f, phone, said, look }) {
   phone.launch(linkTo(`competitions/${cup.id}`));
   await phone.sees(said('Follow a team'));
   await look('the bracket');
-  assert.ok(phone.controls(/Pair \d/).some(card => shownBox(card).height > 44));
+  await phone.until(() => phone.controls(/Pair \d/).some(card => shownBox(card).height > 44));
 }
 
 for (const platform of PLATFORMS)

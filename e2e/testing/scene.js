@@ -48,6 +48,8 @@ export async function openScene(t, env) {
 export async function typeSets(phone, names, sets) {
   await phone.tap('Full report');
   for (const [index, scores] of sets.entries()) {
+    // Any sooner, it would be the second half of a double tap.
+    if (index) await phone.page.waitForTimeout(500);
     await phone.tap('Add set');
     for (const [side, name] of names.entries())
       await phone.field(`Set ${index + 1}, ${name}`).fill(String(scores[side]));

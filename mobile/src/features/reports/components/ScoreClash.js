@@ -26,6 +26,10 @@ export function ScoreClash({ entry, draft: { content, report }, edit }) {
       ? { Score }
       : { Score, Ending };
   }
+  const choose = choice => () => {
+    setOpen(false);
+    edit(choice);
+  };
   const name = !report.hasKeys && report.keeperName;
   return (
     <>
@@ -43,13 +47,13 @@ export function ScoreClash({ entry, draft: { content, report }, edit }) {
               title={t('On this phone')}
               words={wordsFor(content)}
               action={t("Keep this phone's|score")}
-              onPress={() => edit(keepMine)}
+              onPress={choose(keepMine)}
             />
             <Version
               title={name || t('At the federation')}
               words={wordsFor(report)}
               action={t('Keep theirs|score')}
-              onPress={() => edit(takeTheirs)}
+              onPress={choose(takeTheirs)}
             />
             <Note>
               {t('Incidents, substitutions, timeouts and balls are kept, whichever you choose.')}

@@ -169,7 +169,9 @@ export const ScorePanel = memo(({ matchId }) => {
         {tall && <SideTitles redSide={redSide} />}
         <Score label={score} {...{ board, inSets, redSide, tall }} />
         {quinzes && <Quinzes {...{ quinzes, redSide, tall }} />}
-        <OnCourt {...{ bundle, standIns: draft.standIns, starters, substitutions, tall }} />
+        {(tall || !timeout) && (
+          <OnCourt {...{ bundle, standIns: draft.standIns, starters, substitutions, tall }} />
+        )}
       </View>
       <SwapKey edit={edit} />
       {timeout ? (
