@@ -1,19 +1,19 @@
 import { t } from '@pelota/rules/language';
 import { lineupErrors } from '@pelota/rules/match/matchWeek';
-import { insertAll } from '../../../db/rows.js';
+import { among, insertAll } from '../../../db/rows.js';
 import { assertValid, invalid, noAccess } from '../../../http/errors.js';
 import { lockMatch } from '../../competitions/matches/matches.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
 import { assertNotBegun, sidesOfCaller } from './teamSide.js';
 
 /** Both teams' lineup entries, starters first. */
-export const lineupsOf = (db, matchId) =>
+export const lineupsOf = (db, ...matchIds) =>
   db
     .selectFrom('lineupEntries')
     .innerJoin('users', 'users.id', 'lineupEntries.userId')
     .selectAll('lineupEntries')
     .select('fullName')
-    .where('matchId', '=', matchId)
+    .where(among('matchId', matchIds))
     .orderBy('slot')
     .orderBy('ordinal')
     .execute();

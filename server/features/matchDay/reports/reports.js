@@ -2,16 +2,14 @@ import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/match/matches';
 import { isSigned } from '@pelota/rules/match/state';
 import { isStaff } from '@pelota/rules/people/accounts';
-import { contentOf, emptyContent } from '@pelota/rules/report/content';
 import { keeperAmong } from '@pelota/rules/report/scorer';
-import { followLineup } from '@pelota/rules/report/starters';
 import { conflict, noAccess } from '../../../http/errors.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
 import { getMatch, lockMatch } from '../../competitions/matches/matches.js';
 import { dutiesOf, officialsOf } from '../../competitions/officials/officials.js';
 import { delegateIdsOf } from '../../competitions/teams/rosters.js';
 import { marksOf } from './players.js';
-import { prefillOf } from './prefill.js';
+import { currentContent, prefillOf } from './prefill.js';
 import { findSigned } from './versions.js';
 
 const NOT_BEGUN = {
@@ -45,15 +43,9 @@ async function reopeningOf(db, match) {
   return { reopenReason: latest?.reopenReason ?? null, resultWithdrawn: latest?.stands === 0 };
 }
 
-/** A stored draft has the `prefill` that it was saved over for as long as its starters may follow the lineup. */
 async function draftOf(call, stored, { match, competition }) {
   const prefill = await prefillOf(call.db, match, competition.format);
-  const saved = stored.content
-    ? contentOf(JSON.parse(stored.content))
-    : { ...emptyContent(), starters: prefill };
-  const content = stored.prefill
-    ? followLineup(saved, match, JSON.parse(stored.prefill), prefill)
-    : saved;
+  const content = currentContent(stored, match, prefill);
   return {
     ...content,
     ...UNSIGNED,

@@ -5,7 +5,7 @@
 // - `steps`: what Undo can take back (see edits.js)
 // - `standIns`: players found by a search, whom the match's bundle may not list yet
 // - `unanswered`: a save that may or may not have arrived, to be sent again unchanged
-// - `tookOver`: the official has asked for the point keys or has a rival score, and nobody else's score has arrived since
+// - `tookOver`: the official has asked for the keys or has a rival score, and no other has replaced it
 // - `clash`: the server has another score. This phone's is not sent until the official chooses.
 // - `problem`: why nothing is being sent: `{kind}` is 'signed' (with the server's `current` version),
 //   'refused' (with its `message` and any `fields`, which are not stored), or 'unsendable' (with a `code`)
