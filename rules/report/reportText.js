@@ -34,7 +34,7 @@ export const entryWriters = (match, nameOf) => ({
     `${nameOf(userId)}: ${reasons.map(reason => MARKS_IN_A_LIST[reason]).join(', ')}`,
 });
 
-function endingLine({ ending, winner }, match) {
+export function endingLine({ ending, winner }, match) {
   if (ending === 'played') return ENDING_TITLES.played;
   const nobody = ending === 'walkover' ? t('neither side came') : t('no winner named');
   return `${ENDING_TITLES[ending]}: ${winner ? outcomeLine({ ...match, winner }) : nobody}`;

@@ -37,13 +37,15 @@ const EMPTY = {
   ...{ ballsUsed: 0, ballsBroken: 0 },
 };
 
-// `lastSaves` maps an official's id to the `saveId` of their latest save.
+// `lastSaves` maps an official's id to the `saveId` of their latest save, and `incidentAuthors` an
+// incident's id to that of the official who added it.
 export async function up(db) {
   await runScript(
     db,
     `
     alter table reports add column "scorerId" text references users;
     alter table reports add column "lastSaves" text not null default '{}';
+    alter table reports add column "incidentAuthors" text not null default '{}';
     create index "reportsByScorer" on reports ("scorerId");
     `,
   );

@@ -111,10 +111,11 @@ test('what another official changes while the pad is open is not signed unseen',
   await tap('Sign', 'Add my signature');
   await f.save(f.match, [], { winner: 'away' });
   await signAndConfirm();
-  await sees(/has been changed/);
-  await tap('Confirm and sign');
-  await sees(/Go back and check it/);
+  await sees(/Check it, then sign again/, 'Walkover: won by Ribalta');
   expect((await f.stored()).status).toBe('draft');
+  await tap('Add my signature');
+  await signAndConfirm();
+  await sees('Signed and recorded');
 });
 
 test('a stand-in of another club is found, marked, and still named after a restart offline', async () => {

@@ -43,7 +43,8 @@ test('an incident that arrives while another is being written takes none of its 
   const card = { minute: 0, text: 'Yellow card' };
   await f.delegateSaves({ incidents: [card, ...(await f.stored()).incidents] });
   const field = screen.getByLabelText('Incident 1: what happened');
-  await screen.findByDisplayValue('Yellow card');
+  await sees('Yellow card', 'Noted by Amaia Goikoa');
+  expect(screen.queryByLabelText('Incident 1: what happened')).toBeNull();
   expect(field).toBe(screen.getByLabelText('Incident 2: what happened'));
   await enter('Incident 2: what happened', 'Someone threw a bottle');
   await sees('Sent');
@@ -117,4 +118,23 @@ test('a player who is too old is marked on the page that the referee signs', asy
   );
   await tap('Full report', 'Sign');
   expect(await screen.findByText(/^Unai Sarasola: .*too old for the category/)).toBeOnTheScreen();
+});
+
+test('a referee whose score is taken over is shown what they had, and their timeout clock stops', async () => {
+  const f = await openShared();
+  await tap('+1 Aldapa', '+1 Aldapa', 'Timeout for Ribalta');
+  await sees('Sent');
+  await f.delegateSaves({ sets: [{ home: 0, away: 1 }] });
+  await sees('Amaia Goikoa keeps the score', 'This phone had 2-0');
+  expect(screen.queryByRole('timer')).toBeNull();
+});
+
+test("a change to an entry keeps the other official's change to the rest of it", async () => {
+  const timeoutOf = ({ id }) => ({ timeouts: [{ id: 'one', teamId: id, set: 1 }] });
+  const f = await openShared(shared => shared.delegateSaves(timeoutOf(shared.home)));
+  await tap('Full report', /Set 1, Aldapa/, 'Set 2');
+  await f.delegateSaves(timeoutOf(f.away));
+  await screen.findByRole('radio', { name: 'Ribalta', checked: true });
+  await tap('Save');
+  await sees('Set 2, Ribalta');
 });

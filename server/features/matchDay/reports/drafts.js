@@ -27,12 +27,12 @@ export const staleRevision = current =>
 /**
  * Makes `content`, in a `format`, the match's draft at `revision`. The match's state follows when
  * its competition is next derived.
- * With a `prefill` its starters go on following the lineup.
+ * With a `prefill` its starters go on following the lineup. Other `columns` are stored as given.
  */
 export async function writeDraft(
   { db, now, publish },
   match,
-  { content, format, revision, authorId, prefill = null, scorerId = null, lastSaves },
+  { content, format, revision, authorId, prefill = null, scorerId = null, ...columns },
 ) {
   const stored = await storedReport(db, match.id);
   const sets = content && !match.ending && liveSetsOf(content, format);
@@ -46,7 +46,7 @@ export async function writeDraft(
     content: content && JSON.stringify(content),
     prefill: prefill && JSON.stringify(prefill),
     scorerId,
-    lastSaves: lastSaves ? JSON.stringify(lastSaves) : stored.lastSaves,
+    ...columns,
     authorId,
     updatedAt: now,
   };
@@ -97,13 +97,20 @@ export async function saveDraft(call, matchId, draft) {
     ...draftErrors(content, competition.format, match),
   });
 
+  const authorOf = new Map(Object.entries(JSON.parse(report.incidentAuthors)));
+  const isNew = id => !report.incidents.some(each => each.id === id);
   const scorerId = scorerAfter(report, content, user.id, competition.format);
   const prefill = await prefillOf(db, match, competition.format);
   const untouched = sameContent(content, { ...emptyContent(), starters: prefill });
   await writeDraft(call, match, {
     revision: report.revision + 1,
     scorerId,
-    lastSaves: { ...lastSaves, [user.id]: draft.saveId ?? null },
+    lastSaves: JSON.stringify({ ...lastSaves, [user.id]: draft.saveId ?? null }),
+    incidentAuthors: JSON.stringify(
+      Object.fromEntries(
+        content.incidents.map(({ id }) => [id, isNew(id) ? user.id : authorOf.get(id)]),
+      ),
+    ),
     format: competition.format,
     content: untouched ? null : content,
     authorId: untouched ? null : user.id,
@@ -114,13 +121,15 @@ export async function saveDraft(call, matchId, draft) {
     await changeCompetition(call, competition.id);
 
   const keeperId = keeperAmong(opened.officials, report.scorerId)?.userId;
-  if (scorerId !== report.scorerId)
-    await tellOtherOfficials(
-      call,
-      opened,
-      scorerId ? 'report.takenOver' : 'report.overruled',
-      userId => userId === keeperId,
-    );
+  const isRemoved = ({ id, text }) =>
+    text && !content.incidents.some(each => each.text === text || each.id === id);
+  const overruledIds = [
+    !scorerId && report.scorerId,
+    ...report.incidents.filter(isRemoved).map(({ id }) => authorOf.get(id)),
+  ];
+  await tellOtherOfficials(call, opened, 'report.overruled', id => overruledIds.includes(id));
+  if (scorerId && scorerId !== report.scorerId)
+    await tellOtherOfficials(call, opened, 'report.takenOver', id => id === keeperId);
   if (content.ending !== report.ending) await tellOtherOfficials(call, opened, 'report.ended');
   return reportOf(call, opened);
 }

@@ -8,7 +8,7 @@ export default {
   /** What was signed is never rewritten: see accounts/survivors.js. */
   async mergingMember({ db }, merge) {
     for (const column of ['authorId', 'scorerId']) await moveOwn(db, 'reports', column, merge);
-    for (const column of ['content', 'prefill', 'lastSaves'])
+    for (const column of ['content', 'prefill', 'lastSaves', 'incidentAuthors'])
       await moveInJson(db, 'reports', column, merge);
     await moveInJson(db, 'archivedDrafts', 'content', merge);
   },

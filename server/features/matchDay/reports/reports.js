@@ -19,6 +19,7 @@ const NOT_BEGUN = {
   updatedAt: null,
   scorerId: null,
   lastSaves: '{}',
+  incidentAuthors: '{}',
 };
 const UNSIGNED = {
   signerId: null,
@@ -62,6 +63,14 @@ async function nameOf(db, userId) {
   return user?.fullName ?? null;
 }
 
+/** The incidents that the match's other officials added, each with its author's `fullName`. */
+const othersIncidentsIn = (stored, officials, user) =>
+  Object.entries(JSON.parse(stored.incidentAuthors)).flatMap(([id, authorId]) =>
+    officials
+      .filter(({ userId }) => userId === authorId && userId !== user.id)
+      .map(({ fullName }) => ({ id, fullName })),
+  );
+
 export const storedReport = async (db, matchId) =>
   (await db.selectFrom('reports').selectAll().where('matchId', '=', matchId).executeTakeFirst()) ??
   NOT_BEGUN;
@@ -79,6 +88,7 @@ export async function reportOf(call, opened) {
     authorName: await nameOf(call.db, stored.authorId),
     keeperName: keeper?.fullName ?? null,
     hasKeys: !keeper || keeper.userId === call.user.id,
+    othersIncidents: othersIncidentsIn(stored, opened.officials, call.user),
     ...body,
     id,
     matchId: id,
@@ -139,6 +149,7 @@ export async function teamsCopy({ db, user }, matchId) {
     authorName: null,
     keeperName: null,
     hasKeys: false,
+    othersIncidents: [],
   };
 }
 

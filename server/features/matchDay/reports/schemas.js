@@ -76,6 +76,7 @@ export const reportSchema = s.extend(contentSchema, {
   scorerId: s.maybeString,
   keeperName: s.maybeString,
   hasKeys: s.boolean,
+  othersIncidents: s.array(s.object({ id: s.string, fullName: s.string })),
   updatedAt: s.maybeString,
   marks: marksField,
   signerId: s.maybeString,

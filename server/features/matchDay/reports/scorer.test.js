@@ -150,3 +150,18 @@ test('a draft that two officials left with 0.2.0 opens whole, and what one repla
     ['archived', first, ['Wet floor']],
   );
 });
+
+test('giving the match up takes the score over, and an official whose incident is removed is told', async t => {
+  const f = await openShared(t);
+  const by = f.homeDelegate;
+  await f.save(f.match, [[5, 0]], { incidents: [{ id: 'a', minute: 1, text: 'Rain' }] });
+  const report = await f.save(f.match, [[5, 0]], { by, ending: 'retired', winner: 'home' });
+  assert.deepEqual(
+    [report.scorerId, report.othersIncidents],
+    [by.id, [{ id: 'a', fullName: 'Maite Etxarri' }]],
+  );
+  assert.deepEqual((await f.referee.get(f.url)).othersIncidents, []);
+  assert.ok(!(await titlesFor(f.referee)).includes('Your entry was replaced'));
+  await f.save(f.match, [[5, 0]], { by, incidents: [] });
+  assert.ok((await titlesFor(f.referee)).includes('Your entry was replaced'));
+});

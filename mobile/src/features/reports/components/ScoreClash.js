@@ -7,12 +7,16 @@ import { Page } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
 import { Note, Text } from '../../../components/Text';
 import { keepMine, takeTheirs } from '../drafts/draft';
-import { ReportWords, wordsOf } from './ReportWords';
+import { wordsOf } from './ReportWords';
 
 const Version = ({ title, words, action, onPress }) => (
   <Card>
-    <Text kind="strong">{title}</Text>
-    <ReportWords words={words} />
+    <Note>{title}</Note>
+    {words.map(line => (
+      <Text key={line} kind="heading">
+        {line}
+      </Text>
+    ))}
     <Button small title={action} onPress={onPress} />
   </Card>
 );
@@ -23,8 +27,8 @@ export function ScoreClash({ entry, draft: { content, report }, edit }) {
   function wordsFor(version) {
     const { Score, Ending } = wordsOf(version, entry);
     return [content, report].every(each => each.ending === 'played')
-      ? { Score }
-      : { Score, Ending };
+      ? Score
+      : [...Score, ...Ending];
   }
   const choose = choice => () => {
     setOpen(false);

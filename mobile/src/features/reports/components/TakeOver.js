@@ -7,12 +7,25 @@ import { corner, gap, layout, palette } from '../../../theme';
 import { takeOver } from '../drafts/edits';
 
 /** Stands where the score would be changed, for an official who is watching it. */
-export function TakeOver({ draft, edit, style }) {
+export function TakeOver({ draft: { report, lostKeysAt }, edit, style }) {
   return (
     <View style={[styles.panel, style]}>
-      <Text role="status" size={14} weight="Medium" tone="muted" centred numberOfLines={2}>
-        {t('{{name}} keeps the score', { name: draft.report.keeperName })}
-      </Text>
+      <View role="status">
+        <Text
+          size={13}
+          weight="Medium"
+          tone={lostKeysAt ? 'caution' : 'muted'}
+          centred
+          numberOfLines={lostKeysAt ? 1 : 2}
+        >
+          {t('{{name}} keeps the score', { name: report.keeperName })}
+        </Text>
+        {Boolean(lostKeysAt) && (
+          <Text size={13} tone="caution" centred numberOfLines={1}>
+            {t('This phone had {{score}}', { score: lostKeysAt })}
+          </Text>
+        )}
+      </View>
       <Button
         small
         kind="quiet"
@@ -30,7 +43,7 @@ const styles = StyleSheet.create({
   panel: {
     ...layout.centre,
     gap: gap.x1,
-    padding: gap.x2,
+    padding: gap.x1,
     borderRadius: corner.key,
     backgroundColor: palette.card,
   },

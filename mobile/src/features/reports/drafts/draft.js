@@ -6,6 +6,7 @@
 // - `standIns`: players found by a search, whom the match's bundle may not list yet
 // - `unanswered`: a save that may or may not have arrived, to be sent again unchanged
 // - `tookOver`: the official has asked for the keys or has a rival score, and no other has replaced it
+// - `lostKeysAt`: this phone's score when another official's last took its keys away
 // - `clash`: the server has another score. This phone's is not sent until the official chooses.
 // - `problem`: why nothing is being sent: `{kind}` is 'signed' (with the server's `current` version),
 //   'refused' (with its `message` and any `fields`, which are not stored), or 'unsendable' (with a `code`)
@@ -13,12 +14,13 @@
 // - `dayConfirmed`: the official has said that this is the match, though it is not today's
 // - `redSide` (home if unset) and `quinzes` (see quinzes.js): the scoreboard's own, and never sent
 import { messages, t } from '@pelota/rules/language';
-import { teamIdsOf } from '@pelota/rules/match/matches';
+import { scoreLine, teamIdsOf } from '@pelota/rules/match/matches';
 import { isSigned } from '@pelota/rules/match/state';
 import { draftErrors, typingErrors } from '@pelota/rules/report/checks';
 import { contentOf, emptyContent, sameContent } from '@pelota/rules/report/content';
+import { sameScore } from '@pelota/rules/report/scorer';
 import { followLineup } from '@pelota/rules/report/starters';
-import { merge, sameScore, scoresClash } from './merge';
+import { merge, scoresClash } from './merge';
 import { SCORE, pick, scoreDiffers } from './places';
 import { forgetSteps, withLastingChange, withStep } from './steps';
 
@@ -96,7 +98,8 @@ function rebased(draft, report) {
   const content = merge(versions, clash);
   const tookOver = (clash || draft.tookOver) && sameScore(content, draft.content);
   const next = { ...withLastingChange(draft, content), report, clash, tookOver, problem: null };
-  return hasKeys(draft) && !hasKeys(next) ? forgetSteps(next, SCORE) : next;
+  if (hasKeys(next) || !hasKeys(draft)) return next;
+  return { ...forgetSteps(next, SCORE), lostKeysAt: scoreLine({ sets: draft.content.sets }) };
 }
 
 const holdsMore = (draft, report) => isUnsent(draft) || wasRestored(draft, report);
@@ -158,7 +161,7 @@ export const keepMine = draft => ({ ...draft, clash: false });
 /** The other choice, which Undo can take back until that score moves. */
 export const takeTheirs = draft =>
   draft.clash
-    ? withStep({ ...keepMine(draft), tookOver: false }, pick(draft.report, SCORE), {
+    ? withStep({ ...keepMine(draft), tookOver: false, lostKeysAt: '' }, pick(draft.report, SCORE), {
         kind: 'version',
       })
     : draft;

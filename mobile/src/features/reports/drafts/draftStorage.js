@@ -11,7 +11,7 @@ const withOfficialsWork = report => ({
 });
 
 /** Until the server says who keeps the score, this phone has the keys that it had. */
-const withIds = report => ({ ...report, ...contentOf(report), hasKeys: true });
+const withIds = report => ({ ...report, ...contentOf(report), hasKeys: true, othersIncidents: [] });
 
 const isOnAList = ({ kind, before = {} }) =>
   kind === 'timeout' || ['starters', ...ENTRY_LISTS].some(list => list in before);

@@ -10,8 +10,8 @@ import { entryChanged, selectEntries, selectUnstored, syncChanged } from './draf
 import { openDraftStorage } from './draftStorage';
 import { createUploader } from './uploader';
 
-const NOT_AS_SHOWN = messages({
-  message: 'The report has changed, or was not accepted. Go back and check it before you sign.',
+export const NOT_AS_SHOWN = messages({
+  message: 'The report has changed, or was not accepted. Check it, then sign again.',
 });
 
 /**
@@ -80,8 +80,10 @@ export function createDraftSync({ store, userId, storage, callServer }) {
       ...(report ? reconcile(latest, report) : latest),
       signing: isAnswer(answer) ? undefined : 'unanswered',
     }));
-    if (reply.error?.current) await bundles.fetchOne(matchId);
-    return report?.signerId === userId ? undefined : reply.error;
+    if (report?.signerId === userId) return undefined;
+    if (!reply.error.current) return reply.error;
+    await bundles.fetchOne(matchId);
+    return NOT_AS_SHOWN;
   }
 
   async function load() {

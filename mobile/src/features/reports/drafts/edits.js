@@ -68,7 +68,10 @@ export const callTimeout =
       set: scoreboard(format, draft.content.sets).index + 1,
     };
     const timeouts = [...draft.content.timeouts, timeout];
-    return type({ timeouts }, { kind: 'timeout', side, calledAt, timeout })(draft);
+    return type(
+      { timeouts },
+      { kind: 'timeout', side, calledAt, timeout, game: gameOf(draft) },
+    )(draft);
   };
 
 /** Any other change to the content. `step` has the `kind` that Undo names it by, and any `key`. */

@@ -1,13 +1,10 @@
 // Brings together this phone's content and the server's, which both began from a `base`.
-import { scoreLine } from '@pelota/rules/match/matches';
 import { contentOf } from '@pelota/rules/report/content';
+import { sameScore } from '@pelota/rules/report/scorer';
 import { nanoid } from '@reduxjs/toolkit';
 import { SCORE, contentFrom, pick, placesOf, same } from './places';
 
 const resultOf = content => pick(contentOf(content), ['sets', 'ending', 'winner']);
-
-export const sameScore = (one, other) =>
-  scoreLine(one) === scoreLine(other) && resultOf(one).winner === resultOf(other).winner;
 
 /** Whether both have a score of their own. Two versions of a score are never added together. */
 export const scoresClash = ({ base, mine, theirs }) =>

@@ -48,23 +48,27 @@ export function EntryList({ report, errors, name, title, addLabel, Editor, detai
 
 /** The entry of a list that was `opened`, or a new one in the set in play, as it is being changed. */
 export function useEntryForm({ report, opened, onClose }, name) {
-  const { put, remove } = listOf(report, name);
+  const { items, put, remove } = listOf(report, name);
   const { match, format } = report.bundle;
-  const [entry, setEntry] = useState(
-    opened ?? {
-      id: nanoid(),
-      teamId: match.homeTeamId,
-      set: scoreboard(format, report.draft.content.sets).index + 1,
-    },
+  const [changes, setChanges] = useState(
+    opened
+      ? null
+      : {
+          id: nanoid(),
+          teamId: match.homeTeamId,
+          set: scoreboard(format, report.draft.content.sets).index + 1,
+        },
   );
+  // Only what is changed here is laid over the entry, which another official may be changing too.
+  const entry = { ...opened, ...items.find(each => each.id === opened?.id), ...changes };
   const closing = step => () => {
     step();
     onClose();
   };
   return {
     entry,
-    change: changes => setEntry({ ...entry, ...changes }),
-    save: closing(() => entry !== opened && put(entry)),
+    change: more => setChanges({ ...changes, ...more }),
+    save: closing(() => changes && put(entry)),
     remove: opened && closing(() => remove(opened)),
   };
 }

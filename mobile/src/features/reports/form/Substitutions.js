@@ -63,7 +63,10 @@ export function SubstitutionSheet(props) {
             title={inId ? nameOf(inId) : undefined}
             onPress={() => setChoosing(true)}
           />
-          <EntryButtons form={form} complete={Boolean(outId && inId)} />
+          <EntryButtons
+            form={form}
+            complete={playing.includes(outId) && Boolean(inId) && !playing.includes(inId)}
+          />
         </Page>
       )}
     </Sheet>

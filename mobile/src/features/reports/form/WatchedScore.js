@@ -2,6 +2,7 @@ import { t } from '@pelota/rules/language';
 import { Card } from '../../../components/Card';
 import { Section } from '../../../components/Section';
 import { Fault } from '../../../components/Text';
+import { gap } from '../../../theme';
 import { ReportWords, wordsOf } from '../components/ReportWords';
 import { TakeOver } from '../components/TakeOver';
 import { SCORE } from '../drafts/places';
@@ -12,7 +13,7 @@ export function WatchedScore({ report, errors }) {
   const fault = Object.keys(errors).find(path => SCORE.includes(path.split('.')[0]));
   return (
     <Section title={t('Sets and games')}>
-      <TakeOver {...report} />
+      <TakeOver {...report} style={{ padding: gap.x3 }} />
       <Card>
         <ReportWords words={{ Score, Games, Ending, Times }} />
         <Fault>{errors[fault]}</Fault>

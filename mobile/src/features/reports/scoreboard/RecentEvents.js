@@ -26,7 +26,8 @@ function Event({ step, colour }) {
 
 /** The latest steps, newest on the right, each in its side's colour. Those that count are filled. */
 export function RecentEvents({ steps: all, redSide }) {
-  const steps = all.filter(step => step.score ?? WORDS[step.kind]);
+  const sinceChoice = all.slice(all.map(step => step.kind).lastIndexOf('version') + 1);
+  const steps = sinceChoice.filter(step => step.score ?? WORDS[step.kind]);
   const from = Math.max(0, steps.length - SHOWN);
   return (
     <View aria-hidden style={styles.strip}>

@@ -13,7 +13,7 @@ import { THUMB, corner, gap, layout, palette, tint } from '../../../theme';
 import { useReport } from '../components/ReportGate';
 import { hasKeys } from '../drafts/draft';
 import { redSideOf, swapColours } from '../drafts/edits';
-import { quinzesOf } from '../drafts/quinzes';
+import { hasQuinzesInPlay, quinzesOf } from '../drafts/quinzes';
 import { OnCourt } from './OnCourt';
 import { colourOf } from './sides';
 import { TimeoutClock, runningTimeout } from './TimeoutClock';
@@ -35,7 +35,9 @@ function callOf({ winner, chances, over }, quinzes, match) {
 function hintOf({ format, officials }, draft) {
   if (hasKeys(draft) && !draft.content.sets.length && !draft.quinzes && !draft.redSide)
     return t('Tap the side that scores');
-  if (officials.length < 2) return null;
+  if (officials.length < 2 || !hasKeys(draft)) return null;
+  if (hasQuinzes(format) && !draft.report.hasKeys && !hasQuinzesInPlay(draft))
+    return t("Tap this game's quinzes so far.");
   return hasQuinzes(format)
     ? t('Quinzes and colors stay on this phone.')
     : t('Colors stay on this phone.');
@@ -170,7 +172,10 @@ export const ScorePanel = memo(({ matchId }) => {
         <Score label={score} {...{ board, inSets, redSide, tall }} />
         {quinzes && <Quinzes {...{ quinzes, redSide, tall }} />}
         {(tall || !timeout) && (
-          <OnCourt {...{ bundle, standIns: draft.standIns, starters, substitutions, tall }} />
+          <OnCourt
+            named={!hasKeys(draft)}
+            {...{ bundle, standIns: draft.standIns, starters, substitutions, tall }}
+          />
         )}
       </View>
       <SwapKey edit={edit} />

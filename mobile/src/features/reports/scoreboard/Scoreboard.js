@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { scoreboard } from '@pelota/rules/match/scoring';
-import { ENDING_TITLES } from '@pelota/rules/report/reportText';
+import { endingLine } from '@pelota/rules/report/reportText';
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -50,7 +50,7 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
         ) : (
           <Note centred>
             {t('{{ending}}. To score again, change the ending in the full report.', {
-              ending: ENDING_TITLES[ending],
+              ending: endingLine(draft.content, bundle.match),
             })}
           </Note>
         )}

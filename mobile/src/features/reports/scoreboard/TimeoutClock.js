@@ -5,16 +5,20 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { corner, gap, layout, palette, tint } from '../../../theme';
+import { hasKeys } from '../drafts/draft';
 import { redSideOf } from '../drafts/edits';
+import { gameOf } from '../drafts/quinzes';
 import { colourOf } from './sides';
 
 const SECONDS = 60;
 const LINGER_SECONDS = 30;
 
 /** The timeout called since the last rally, if the report still has it. */
-export function runningTimeout({ steps, content }) {
-  const step = steps.filter(each => each.side).pop();
-  return content.timeouts.some(({ id }) => id === step?.timeout?.id) ? step : null;
+export function runningTimeout(draft) {
+  const step = draft.steps.filter(each => each.side).pop();
+  const stands = draft.content.timeouts.some(({ id }) => id === step?.timeout?.id);
+  // A watcher has no step for a rally, and knows of one by the score.
+  return stands && (hasKeys(draft) || step.game === gameOf(draft)) ? step : null;
 }
 
 /**

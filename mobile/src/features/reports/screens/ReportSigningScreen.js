@@ -22,6 +22,7 @@ import { ReportGate, useReport } from '../components/ReportGate';
 import { ReportNotices } from '../components/ReportNotices';
 import { ReportWords, wordsOf } from '../components/ReportWords';
 import { isStranded } from '../drafts/draft';
+import { NOT_AS_SHOWN } from '../drafts/draftSync';
 import { playersOf } from '../players';
 
 function statementOf(result) {
@@ -47,6 +48,7 @@ function Summary({ navigation, id }) {
   const shown = { ...content, marks: eligibilityMarks(content, bundle.match, playersOf(report)) };
   // What was on screen when the pad opened is what gets signed, whatever arrives meanwhile.
   const [signing, setSigning] = useState(null);
+  const [changed, setChanged] = useState(false);
 
   const settled =
     isStranded(draft) ||
@@ -61,7 +63,8 @@ function Summary({ navigation, id }) {
   async function sign(image) {
     setSigning({ ...signing, busy: true, error: undefined });
     const error = await draftSync.sign(id, signing.shown, image);
-    setSigning(open => open && { ...open, busy: false, error });
+    setChanged(error === NOT_AS_SHOWN);
+    setSigning(open => open && error !== NOT_AS_SHOWN && { ...open, busy: false, error });
   }
 
   const missing = Object.entries(signingErrors(content, bundle.format, bundle.match));
@@ -108,6 +111,7 @@ function Summary({ navigation, id }) {
         </Card>
       </Page>
       <Footer>
+        <Fault>{changed && NOT_AS_SHOWN.message}</Fault>
         <Fault>
           {!online && t('Connection needed to sign. The report is kept on this phone.')}
         </Fault>
