@@ -45,6 +45,13 @@ async function scoreboard({ f, phone, said, look }) {
     await look(`${kind}, in a timeout`, figures);
     await phone.tap(timeout);
     await look(`${kind}, in a second timeout`, figures);
+
+    await f.appoint(match, { delegate: f.homeDelegate });
+    await phone.sees(said('Sent'));
+    await f.save(match, [kind === 'in sets' ? [2, 1] : [20, 15]], { by: f.homeDelegate });
+    phone.launch(linkTo(`reports/${match.id}`));
+    await phone.sees(said('Take over the score'));
+    await look(`${kind}, watching`, figures);
   }
 }
 
