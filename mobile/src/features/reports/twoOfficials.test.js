@@ -31,7 +31,7 @@ test('a watcher has no point keys and no score to type, until they take over wit
   setOnline(false);
   await tap('Take over the score', 'Scoreboard', '+1 Aldapa');
   setOnline(true);
-  await sees('Sent');
+  await sees('Undo 4-1', 'Sent');
   expect(await f.stored()).toMatchObject({ scorerId: f.referee.id, sets: [{ home: 4, away: 1 }] });
 });
 

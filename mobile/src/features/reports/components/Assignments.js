@@ -30,9 +30,10 @@ export function useAssignments(options) {
     held: held.find(each => each.match.id === match.id && !sentBackSince(each, match)),
   }));
 
+  // With the revision, so that a report that is sent back is asked for again.
   const lacking = listed
     .filter(match => !match.held && teamIdsOf(match).every(Boolean))
-    .map(match => match.id)
+    .map(match => [match.id, match.reportRevision])
     .join();
   useEffect(() => {
     if (lacking) draftSync?.fetchAll();

@@ -1,5 +1,7 @@
 import { marked, t } from '@pelota/rules/language';
 import { isSigned } from '@pelota/rules/match/state';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { errorsOf, isUnsent } from './draft';
 import { selectEntries } from './draftsSlice';
@@ -62,5 +64,14 @@ const sameSummaries = (a, b) =>
   a.length === b.length &&
   a.every(({ match, name }, index) => match === b[index].match && name === b[index].name);
 
-/** The summary of each report on this phone. Scoring a point does not render its user again. */
-export const useDeviceDrafts = () => useSelector(selectSummaries, sameSummaries);
+/**
+ * The summary of each report on this phone. A screen that is out of sight keeps the last that it
+ * showed, since the screens under the scoreboard would otherwise be drawn again at each point and save.
+ */
+export function useDeviceDrafts() {
+  const focused = useIsFocused();
+  const [shown, setShown] = useState([]);
+  const latest = useSelector(state => (focused ? selectSummaries(state) : shown), sameSummaries);
+  if (!sameSummaries(latest, shown)) setShown(latest);
+  return latest;
+}

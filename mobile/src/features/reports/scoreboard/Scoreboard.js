@@ -44,7 +44,7 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
       <Page contentContainerStyle={styles.top}>
         <ReportNotices {...report} />
         <FaultNotice {...report} onField={onField} />
-        <ScorePanel matchId={bundle.match.id} />
+        <ScorePanel report={report} />
         {ending === 'played' ? (
           showsEvents && <RecentEvents steps={draft.steps} redSide={redSide} />
         ) : (

@@ -126,3 +126,15 @@ test("a substitution opened straight after a set's last point is for the next se
   await act(() => keys.forEach(key => fireEvent.press(key)));
   expect(await screen.findByRole('radio', { name: 'Set 2' })).toBeChecked();
 });
+
+test('the assignments rest while the scoreboard covers them, and catch up afterwards', async () => {
+  const f = await openLeague();
+  await signIn(f, f.referee);
+  await tap(/^Referee/);
+  await sees('Ready offline');
+  await tap('Start report', '+1 Aldapa');
+  await sees('Undo 1-0', 'Sent');
+  expect(screen.queryAllByText('Continue report', { includeHiddenElements: true })).toEqual([]);
+  await tap('Back');
+  await sees('Continue report', 'Sent');
+});
