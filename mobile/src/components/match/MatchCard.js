@@ -1,8 +1,7 @@
-import { rulingMark } from '@pelota/rules/competition/rulings';
 import { roundTitle } from '@pelota/rules/competition/stageText';
-import { t } from '@pelota/rules/language';
 import { SIDES } from '@pelota/rules/match/formats';
-import { ENDING_MARKS, sideOf, teamIdsOf } from '@pelota/rules/match/matches';
+import { sideOf, startersLine, teamIdsOf } from '@pelota/rules/match/matches';
+import { stateOf } from '@pelota/rules/match/state';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useLiveScore } from '../../api/live';
@@ -16,57 +15,63 @@ import { Icon } from '../Icon';
 import { ProfileLink } from '../player/ProfileLink';
 import { Note, Text } from '../Text';
 import { Cover } from '../Touch';
-import { describeMatch, liveMark } from './describeMatch';
+import { describeMatch } from './describeMatch';
+import { matchMark } from './matchMark';
 import { SetScores } from './SetScores';
 
-const EDGES = { in_progress: 'bad', reported: 'brand' };
+const EDGES = { playing: 'bad', unsigned: 'neutral', reported: 'brand' };
 
 export function MatchBadge({ match, live }) {
-  if (live) return <Badge {...liveMark(live)} />;
-  if (match.ruling && !['in_progress', 'postponed'].includes(match.status))
-    return <Badge title={rulingMark(match)} tone="caution" />;
-  if (match.status === 'in_progress')
-    return <Badge title={match.adjourned ? t('Unfinished|match') : t('In progress')} tone="bad" />;
-  if (match.status === 'postponed') return <Badge title={t('Postponed|match')} tone="caution" />;
-  return ENDING_MARKS[match.ending] ? (
-    <Badge title={ENDING_MARKS[match.ending]} tone="caution" />
-  ) : null;
+  const mark = matchMark(match, live);
+  return mark && <Badge {...mark} />;
 }
 
 function SideLine({ match, side, live }) {
   const { teamId, playerId, name } = sideOf(match, side);
   const won = match.winner === side;
+  const players = startersLine(match, side, match.starters);
   const narrow = useNarrow();
   const plain = teamId ? 'bright' : 'faint';
   return (
-    <View style={styles.side}>
-      {teamId && !narrow && (
-        <View style={styles.crest}>
-          <Avatar name={name} size={34} />
-          <ProfileLink teamId={teamId} playerId={playerId} label={name} style={layout.cover} />
+    <>
+      <View style={styles.side}>
+        {teamId && !narrow && (
+          <View style={styles.crest}>
+            <Avatar name={name} size={34} />
+            <ProfileLink teamId={teamId} playerId={playerId} label={name} style={layout.cover} />
+          </View>
+        )}
+        <View style={styles.name}>
+          <Text kind={won ? 'strong' : 'body'} tone={won ? 'brand' : plain}>
+            {name}
+          </Text>
         </View>
-      )}
-      <View style={styles.name}>
-        <Text kind={won ? 'strong' : 'body'} tone={won ? 'brand' : plain}>
-          {name}
-        </Text>
+        <SetScores
+          sets={(live ?? match).sets}
+          side={side}
+          won={won}
+          inPlay={live?.state === 'playing'}
+        />
       </View>
-      <SetScores sets={(live ?? match).sets} side={side} won={won} inPlay={Boolean(live)} />
-    </View>
+      {Boolean(players) && (
+        <Note style={[styles.players, !narrow && styles.pastCrest]}>{players}</Note>
+      )}
+    </>
   );
 }
 
 /**
  * A match in a list. A crest opens its profile, and the rest of the card opens the match, or does
- * `onPress`. `children` go at its foot.
+ * `onPress`. `children` go at its foot. Only an official's assignment has `starters`.
  */
 export function MatchCard({ match, inCompetition, followedId, onPress, children }) {
   const navigation = useNavigation();
   const live = useLiveScore(match);
+  const state = stateOf(live ?? match);
   const open = onPress ?? (() => navigation.push('Match', { id: match.id }));
   return (
     <Card
-      edge={EDGES[live ? 'in_progress' : match.status] ?? 'outline'}
+      edge={EDGES[state] ?? 'outline'}
       style={[
         styles.card,
         Boolean(followedId) && teamIdsOf(match).includes(followedId) && styles.followed,
@@ -83,10 +88,12 @@ export function MatchCard({ match, inCompetition, followedId, onPress, children 
         <SideLine key={side} match={match} side={side} live={live} />
       ))}
       <View style={[layout.row, styles.inert]}>
-        <Note tone="faint" style={layout.fill}>
-          {[!inCompetition && match.competitionName, match.venue].filter(Boolean).join(' · ')}
-        </Note>
-        {!live && <MatchBadge match={match} />}
+        <View style={[layout.wrap, layout.fill]}>
+          <Note tone={match.starters ? 'bright' : 'faint'} style={[layout.grow, layout.shrink]}>
+            {[!inCompetition && match.competitionName, match.venue].filter(Boolean).join(' · ')}
+          </Note>
+          {live?.state !== 'playing' && <MatchBadge match={{ ...match, state }} />}
+        </View>
         <Icon name="chevron-right" size={18} tone="faint" />
       </View>
       {children && <View style={styles.foot}>{children}</View>}
@@ -106,6 +113,8 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   name: { ...layout.fill, paddingVertical: gap.x1, pointerEvents: 'none' },
+  players: { marginTop: -gap.x1, marginBottom: gap.x2, pointerEvents: 'none' },
+  pastCrest: { marginLeft: THUMB },
   crest: { width: THUMB, height: THUMB, justifyContent: 'center' },
   foot: { paddingTop: gap.x3, gap: gap.x2, pointerEvents: 'box-none' },
 });

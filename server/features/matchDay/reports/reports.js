@@ -2,16 +2,14 @@ import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/match/matches';
 import { isSigned } from '@pelota/rules/match/state';
 import { isStaff } from '@pelota/rules/people/accounts';
-import { contentOf, emptyContent } from '@pelota/rules/report/content';
 import { keeperAmong } from '@pelota/rules/report/scorer';
-import { followLineup } from '@pelota/rules/report/starters';
 import { conflict, noAccess } from '../../../http/errors.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
 import { getMatch, lockMatch } from '../../competitions/matches/matches.js';
 import { dutiesOf, officialsOf } from '../../competitions/officials/officials.js';
 import { delegateIdsOf } from '../../competitions/teams/rosters.js';
 import { marksOf } from './players.js';
-import { prefillOf } from './prefill.js';
+import { currentContent, prefillOf } from './prefill.js';
 import { findSigned } from './versions.js';
 
 const NOT_BEGUN = {
@@ -21,6 +19,7 @@ const NOT_BEGUN = {
   updatedAt: null,
   scorerId: null,
   lastSaves: '{}',
+  incidentAuthors: '{}',
 };
 const UNSIGNED = {
   signerId: null,
@@ -45,15 +44,9 @@ async function reopeningOf(db, match) {
   return { reopenReason: latest?.reopenReason ?? null, resultWithdrawn: latest?.stands === 0 };
 }
 
-/** A stored draft has the `prefill` that it was saved over for as long as its starters may follow the lineup. */
 async function draftOf(call, stored, { match, competition }) {
   const prefill = await prefillOf(call.db, match, competition.format);
-  const saved = stored.content
-    ? contentOf(JSON.parse(stored.content))
-    : { ...emptyContent(), starters: prefill };
-  const content = stored.prefill
-    ? followLineup(saved, match, JSON.parse(stored.prefill), prefill)
-    : saved;
+  const content = currentContent(stored, match, prefill);
   return {
     ...content,
     ...UNSIGNED,
@@ -69,6 +62,14 @@ async function nameOf(db, userId) {
     (await db.selectFrom('users').select('fullName').where('id', '=', userId).executeTakeFirst());
   return user?.fullName ?? null;
 }
+
+/** The incidents that the match's other officials added, each with its author's `fullName`. */
+const othersIncidentsIn = (stored, officials, user) =>
+  Object.entries(JSON.parse(stored.incidentAuthors)).flatMap(([id, authorId]) =>
+    officials
+      .filter(({ userId }) => userId === authorId && userId !== user.id)
+      .map(({ fullName }) => ({ id, fullName })),
+  );
 
 export const storedReport = async (db, matchId) =>
   (await db.selectFrom('reports').selectAll().where('matchId', '=', matchId).executeTakeFirst()) ??
@@ -87,6 +88,7 @@ export async function reportOf(call, opened) {
     authorName: await nameOf(call.db, stored.authorId),
     keeperName: keeper?.fullName ?? null,
     hasKeys: !keeper || keeper.userId === call.user.id,
+    othersIncidents: othersIncidentsIn(stored, opened.officials, call.user),
     ...body,
     id,
     matchId: id,
@@ -147,6 +149,7 @@ export async function teamsCopy({ db, user }, matchId) {
     authorName: null,
     keeperName: null,
     hasKeys: false,
+    othersIncidents: [],
   };
 }
 

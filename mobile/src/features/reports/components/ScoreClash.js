@@ -7,12 +7,16 @@ import { Page } from '../../../components/Screen';
 import { Sheet } from '../../../components/Sheet';
 import { Note, Text } from '../../../components/Text';
 import { keepMine, takeTheirs } from '../drafts/draft';
-import { ReportWords, wordsOf } from './ReportWords';
+import { wordsOf } from './ReportWords';
 
 const Version = ({ title, words, action, onPress }) => (
   <Card>
-    <Text kind="strong">{title}</Text>
-    <ReportWords words={words} />
+    <Note>{title}</Note>
+    {words.map(line => (
+      <Text key={line} kind="heading">
+        {line}
+      </Text>
+    ))}
     <Button small title={action} onPress={onPress} />
   </Card>
 );
@@ -23,9 +27,13 @@ export function ScoreClash({ entry, draft: { content, report }, edit }) {
   function wordsFor(version) {
     const { Score, Ending } = wordsOf(version, entry);
     return [content, report].every(each => each.ending === 'played')
-      ? { Score }
-      : { Score, Ending };
+      ? Score
+      : [...Score, ...Ending];
   }
+  const choose = choice => () => {
+    setOpen(false);
+    edit(choice);
+  };
   const name = !report.hasKeys && report.keeperName;
   return (
     <>
@@ -43,13 +51,13 @@ export function ScoreClash({ entry, draft: { content, report }, edit }) {
               title={t('On this phone')}
               words={wordsFor(content)}
               action={t("Keep this phone's|score")}
-              onPress={() => edit(keepMine)}
+              onPress={choose(keepMine)}
             />
             <Version
               title={name || t('At the federation')}
               words={wordsFor(report)}
               action={t('Keep theirs|score')}
-              onPress={() => edit(takeTheirs)}
+              onPress={choose(takeTheirs)}
             />
             <Note>
               {t('Incidents, substitutions, timeouts and balls are kept, whichever you choose.')}

@@ -10,6 +10,7 @@ import { Touch } from '../../../components/Touch';
 import { THUMB, corner, gap, layout, palette, tint } from '../../../theme';
 import { hasKeys } from '../drafts/draft';
 import { redSideOf, swapColours } from '../drafts/edits';
+import { hasQuinzesInPlay } from '../drafts/quinzes';
 import { LiveScore } from './LiveScore';
 import { OnCourt } from './OnCourt';
 import { colourOf } from './sides';
@@ -21,7 +22,9 @@ import { useRoom } from './useRoom';
 function hintOf({ format, officials }, draft) {
   if (hasKeys(draft) && !draft.content.sets.length && !draft.quinzes && !draft.redSide)
     return t('Tap the side that scores');
-  if (officials.length < 2) return null;
+  if (officials.length < 2 || !hasKeys(draft)) return null;
+  if (hasQuinzes(format) && !draft.report.hasKeys && !hasQuinzesInPlay(draft))
+    return t("Tap this game's quinzes so far.");
   return hasQuinzes(format)
     ? t('Quinzes and colors stay on this phone.')
     : t('Colors stay on this phone.');
@@ -88,7 +91,12 @@ export function ScorePanel({ report }) {
       <View style={styles.middle}>
         {tall && <SideTitles redSide={redSide} />}
         <LiveScore matchId={match.id} {...{ inSets, redSide, tall }} />
-        <OnCourt {...{ bundle, standIns: draft.standIns, starters, substitutions, tall }} />
+        {(tall || !timeout) && (
+          <OnCourt
+            named={!hasKeys(draft)}
+            {...{ bundle, standIns: draft.standIns, starters, substitutions, tall }}
+          />
+        )}
       </View>
       <SwapKey edit={edit} />
       {timeout ? (
