@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { presetFormat } from '@pelota/rules/match/formats';
 import { speaker } from '../e2e/testing/words.js';
 import { HOME_WIN, competitionOf } from '../server/testing/checks.js';
@@ -91,6 +92,9 @@ for (const platform of PLATFORMS)
             const phone = await phoneOf(f.referee);
             const faults = [];
             async function look(where, alsoWhole) {
+              await phone.settle();
+              // What stands around the score follows it, and the figures then fit themselves again.
+              await sleep(150);
               await phone.settle();
               faults.push(...keyFaults(phone, alsoWhole).map(fault => `${where}: ${fault}`));
             }

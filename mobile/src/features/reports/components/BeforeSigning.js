@@ -44,6 +44,7 @@ export function Outcome({ result, format }) {
           <SetScores sets={sets} side={side} won={side === winner} />
         </View>
       ))}
+      <Note centred>{result.competitionName}</Note>
       {counted && <Note centred>{t('In the tables: {{result}}', { result: counted })}</Note>}
     </Card>
   );

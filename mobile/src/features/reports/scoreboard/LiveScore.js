@@ -98,7 +98,7 @@ export const LiveScore = memo(({ matchId, inSets, redSide, tall }) => {
 const styles = StyleSheet.create({
   room: {
     flexGrow: 1,
-    minHeight: FIGURES.least * FIGURES.leading,
+    minHeight: THUMB,
   },
   score: { ...layout.cover, flexDirection: 'row', alignItems: 'center' },
   side: { ...layout.fill, alignItems: 'center' },

@@ -6,6 +6,12 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { gap, layout } from '../../../theme';
 
+/** A short screen has room for one name. */
+const inWords = ([first, ...rest], tall) =>
+  tall
+    ? [first, ...rest].join('\n')
+    : [first, rest.length && `+${rest.length}`].filter(Boolean).join(' ');
+
 /**
  * Each side's players, under its score. They tell apart matches between the same clubs. The sides are
  * `named` where there are no point keys to name them.
@@ -28,9 +34,7 @@ export const OnCourt = memo(({ bundle: { match, players }, standIns, tall, named
             centred
             numberOfLines={tall ? 3 : 1}
           >
-            {onCourt(content, teamId)
-              .map(nameOf)
-              .join(tall ? '\n' : ', ')}
+            {inWords(onCourt(content, teamId).map(nameOf), tall)}
           </Text>
         </View>
       ))}

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { matchName, matchTitle, scoreLine, sideOf } from '@pelota/rules/match/matches';
+import { matchTitle, scoreLine, sideOf } from '@pelota/rules/match/matches';
 import { countedResult } from '@pelota/rules/match/results';
 import { isSigned } from '@pelota/rules/match/state';
 import { signingErrors } from '@pelota/rules/report/checks';
@@ -139,7 +139,7 @@ export function ReportSigningScreen({ navigation, route }) {
   return (
     <ReportGate matchId={route.params.id}>
       {({ match }) => (
-        <Screen title={t('Check and sign')} subtitle={matchName(match)}>
+        <Screen title={t('Check and sign')} subtitle={matchTitle(match)}>
           <Summary navigation={navigation} id={match.id} />
         </Screen>
       )}
