@@ -87,6 +87,8 @@ async function family(guide) {
   await visit('payments-family', 'My Payments');
   await visit('sign-up-family', 'Back', 'Sign up a family member');
   await visit('erase-family', 'Back', 'Erase the account of {{fullName}}');
+  // On a small screen it comes up under the finger, and any sooner this would be half of a double tap.
+  await guide.phone.page.waitForTimeout(500);
   await tap('Yes, erase it');
   await guide.sees('The account of {{fullName}} is erased');
   await visit('erased-family');
