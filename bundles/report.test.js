@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { PLATFORMS } from './metro.js';
 import { openScene } from './scene.js';
 
@@ -15,6 +16,8 @@ for (const platform of PLATFORMS) {
     await phone.type('E-mail address', f.referee.email);
     await phone.tap('Send me a link');
     await phone.settle();
+    // Start report comes up where that button was, and any sooner it would be half of a double tap.
+    await sleep(500);
     phone.openLink(await appLinkTo(f.referee.email));
     await phone.sees('Hello, Maite', 'Ready offline');
 
