@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { Served } from '../server/testing/served.js';
+import { inRow } from './testing/inRow.js';
 import { followLink, openScene, phoneShop, signReport, typeSets } from './testing/scene.js';
 
 const TRICKY = '<script>alert("x")</script>';
@@ -151,14 +152,6 @@ test('a weekend of 20 matches gets its referees from one page', async t => {
 test('a form opened before another change does not undo it', async t => {
   const { f, officeOf } = await openScene(t);
   const office = await officeOf(f.staff);
-  const inRow = (part, text, name) =>
-    office.control(
-      name,
-      office.page
-        .getByRole('region', { name: part, exact: true })
-        .getByRole('row')
-        .filter({ hasText: text }),
-    );
   const form = office.page.getByRole('dialog');
   async function save() {
     await office.tap('Save');
@@ -166,7 +159,7 @@ test('a form opened before another change does not undo it', async t => {
   }
   await office.tap('Competitions', 'First Division');
 
-  await inRow('Matches', 'Aldapa v Ribalta', 'Change').click();
+  await inRow(office, 'Matches', 'Aldapa v Ribalta', 'Change').click();
   await f.staff.patch(`/staff/matches/${f.match.id}`, { scheduledAt: f.inDays(3) });
   await office.field('Venue (optional)').fill('Labrit');
   await save();
@@ -174,7 +167,7 @@ test('a form opened before another change does not undo it', async t => {
   assert.deepEqual([venue, scheduledAt], ['Labrit', f.inDays(3)]);
 
   async function addAnder() {
-    await inRow('Teams', 'Iñaki Peña', 'Edit').click();
+    await inRow(office, 'Teams', 'Iñaki Peña', 'Edit').click();
     await office.field('Players').fill('goni');
     await office.field('Players').press('Enter');
     await office.sees('Ander Goñi also plays for Haizpe.');
@@ -202,7 +195,7 @@ test('a form opened before another change does not undo it', async t => {
   await office.sees('Next Premier', /2028/, 'Ander Goñi, Iñaki Peña');
 
   await office.tap('Members');
-  await inRow('Members', 'Iñaki Peña', 'Edit').click();
+  await inRow(office, 'Members', 'Iñaki Peña', 'Edit').click();
   await f.staff.patch(`/staff/users/${f.player.id}`, { email: 'new@example.org' });
   await office.field('Name').fill('Iñaki Peña Gil');
   await save();

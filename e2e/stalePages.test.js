@@ -1,16 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openGroupsAndFinals } from '../server/testing/championship.js';
+import { inRow } from './testing/inRow.js';
 import { openScene } from './testing/scene.js';
-
-const inRow = (office, part, text, name) =>
-  office.control(
-    name,
-    office.page
-      .getByRole('region', { name: part, exact: true })
-      .getByRole('row')
-      .filter({ hasText: text }),
-  );
 
 async function save(office) {
   await office.tap('Save');

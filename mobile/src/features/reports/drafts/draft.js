@@ -117,9 +117,9 @@ const onceSigned = (draft, report) =>
 /** The draft once the server's `report` is known. */
 export function reconcile(draft, report) {
   if (!sameTeams(draft.report, report)) return withOtherTeams(draft, report);
+  if (isSigned(report)) return onceSigned(draft, report);
   // The save is sent again first, and its answer says what became of it.
-  if (draft.unanswered && !isSigned(report)) return { ...draft, problem: null };
-  return isSigned(report) ? onceSigned(draft, report) : rebased(draft, report);
+  return draft.unanswered ? { ...draft, problem: null } : rebased(draft, report);
 }
 
 export const isAnswer = ({ error }) =>

@@ -1,4 +1,5 @@
-import { ENTRY_LISTS, contentOf } from '@pelota/rules/report/content';
+import { contentOf } from '@pelota/rules/report/content';
+import { LISTS } from './places';
 
 /** The parts of an entry, by the ending of their keys. */
 const PARTS = { sheet: 'bundle', draft: 'draft' };
@@ -14,7 +15,7 @@ const withOfficialsWork = report => ({
 const withIds = report => ({ ...report, ...contentOf(report), hasKeys: true, othersIncidents: [] });
 
 const isOnAList = ({ kind, before = {} }) =>
-  kind === 'timeout' || ['starters', ...ENTRY_LISTS].some(list => list in before);
+  kind === 'timeout' || LISTS.some(list => list in before);
 
 /** For each stored version from 1 on, what brings each part to the next. */
 const UPGRADES = [

@@ -2,7 +2,7 @@
 // its own, such as 'incidents/ID', and so is each other field.
 import { ENTRY_LISTS } from '@pelota/rules/report/content';
 
-const LISTS = ['starters', ...ENTRY_LISTS];
+export const LISTS = ['starters', ...ENTRY_LISTS];
 
 /** The places that only the official with the point keys changes. */
 export const SCORE = ['sets', 'ending', 'winner', 'startedAt', 'endedAt'];
