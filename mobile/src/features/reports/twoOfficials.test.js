@@ -138,3 +138,13 @@ test("a change to an entry keeps the other official's change to the rest of it",
   await tap('Save');
   await sees('Set 2, Ribalta');
 });
+
+test("a referee's second phone watches once the first has scored", async () => {
+  const f = await openShared();
+  await f.save(f.match, [[2, 1]]);
+  await sees('Your other phone keeps the score');
+  expect(controls('+1 Aldapa')).toHaveLength(0);
+  await tap('Take over the score', '+1 Aldapa');
+  await sees('Undo 3-1', 'Sent');
+  expect((await f.stored()).sets).toMatchObject([{ home: 3, away: 1 }]);
+});

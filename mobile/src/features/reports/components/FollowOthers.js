@@ -3,6 +3,7 @@ import { memo, useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { useNewResults } from '../../../api/live';
 import { selectAwake } from '../../../state/deviceSlice';
+import { selectEntries } from '../drafts/draftsSlice';
 import { useDraftSync } from '../drafts/DraftSyncProvider';
 
 const SHARED_MS = 2000;
@@ -13,7 +14,8 @@ const ALONE_MS = 15000;
 export const FollowOthers = memo(({ bundle: { match, officials } }) => {
   const { draftSync } = useDraftSync();
   const [focused, awake] = [useIsFocused(), useSelector(selectAwake)];
-  const [{ id }, wait] = [match, officials.length > 1 ? SHARED_MS : ALONE_MS];
+  const watching = useSelector(state => Boolean(selectEntries(state)[match.id]?.draft.otherPhone));
+  const [{ id }, wait] = [match, officials.length > 1 || watching ? SHARED_MS : ALONE_MS];
   useNewResults(match.competitionId, { only: { refetch: () => draftSync.fetchOne(id) } });
   useEffect(() => {
     const timer = focused && awake && setInterval(() => draftSync.fetchIfChanged(id), wait);

@@ -18,7 +18,9 @@ export function TakeOver({ draft: { report, lostKeysAt }, edit, style }) {
           centred
           numberOfLines={lostKeysAt ? 1 : 2}
         >
-          {t('{{name}} keeps the score', { name: report.keeperName })}
+          {report.hasKeys
+            ? t('Your other phone keeps the score')
+            : t('{{name}} keeps the score', { name: report.keeperName })}
         </Text>
         {Boolean(lostKeysAt) && (
           <Text size={13} tone="caution" centred numberOfLines={1}>

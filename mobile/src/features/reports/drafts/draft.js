@@ -6,7 +6,8 @@
 // - `standIns`: players found by a search, whom the match's bundle may not list yet
 // - `unanswered`: a save that may or may not have arrived, to be sent again unchanged
 // - `tookOver`: the official has asked for the keys or has a rival score, and no other has replaced it
-// - `lostKeysAt`: this phone's score when another official's last took its keys away
+// - `otherPhone`: the server's score is this official's, but came from another phone
+// - `lostKeysAt`: this phone's score when another's last took its keys away
 // - `clash`: the server has another score. This phone's is not sent until the official chooses.
 // - `problem`: why nothing is being sent: `{kind}` is 'signed' (with the server's `current` version),
 //   'refused' (with its `message` and any `fields`, which are not stored), or 'unsendable' (with a `code`)
@@ -45,8 +46,8 @@ export const errorsOf = ({ bundle, draft }) => ({
 });
 
 /** Whether this phone may change the score. A version of its own stays its own to go on with. */
-export const hasKeys = ({ report, content, tookOver }) =>
-  Boolean(report.hasKeys || tookOver) || !sameScore(content, report);
+export const hasKeys = ({ report, content, tookOver, otherPhone }) =>
+  Boolean((report.hasKeys && !otherPhone) || tookOver) || !sameScore(content, report);
 
 /** The draft after an official's edit. A tap that crossed with the loss of the keys counts for nothing. */
 export function afterEdit(draft, edited) {
@@ -98,6 +99,9 @@ function rebased(draft, report) {
   const content = merge(versions, clash);
   const tookOver = (clash || draft.tookOver) && sameScore(content, draft.content);
   const next = { ...withLastingChange(draft, content), report, clash, tookOver, problem: null };
+  if (!sameScore(report, draft.report))
+    next.otherPhone =
+      report.hasKeys && Boolean(report.scorerId) && !sameScore(report, draft.content);
   if (hasKeys(next) || !hasKeys(draft)) return next;
   return { ...forgetSteps(next, SCORE), lostKeysAt: scoreLine({ sets: draft.content.sets }) };
 }

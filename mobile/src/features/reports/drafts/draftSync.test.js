@@ -161,16 +161,17 @@ test('on two phones no rally counts twice, no entry is lost or changed, and both
   const seen = { clashes: 0, takenOver: 0, points: 0 };
   const crews = {
     alone: { roles: ['main'] },
+    twoPhones: { roles: ['main'], second: f.referee },
     led: { roles: ['main'], delegateId: f.homeDelegate.id },
     equals: { roles: ['assistant'], delegateId: f.homeDelegate.id },
   };
 
   const property = fc.asyncProperty(
-    fc.constantFrom('alone', 'led', 'led', 'equals'),
+    fc.constantFrom('alone', 'twoPhones', 'led', 'led', 'equals'),
     fc.array(anyStep, { minLength: 10, maxLength: 28, size: 'max' }),
     async (crew, steps) => {
       const match = await f.schedule(f.league, f.home, f.third);
-      const { roles, delegateId = null } = crews[crew];
+      const { roles, delegateId = null, second = delegateId && f.homeDelegate } = crews[crew];
       const referees = roles.map(role => ({ refereeId: f.referee.id, role }));
       await f.staff.put(`/staff/matches/${match.id}/officials`, { referees, delegateId });
       const court = {
@@ -179,7 +180,7 @@ test('on two phones no rally counts twice, no entry is lost or changed, and both
         countedIn: new Map(),
         faults: [],
       };
-      const officials = (delegateId ? [f.referee, f.homeDelegate] : [f.referee]).map(
+      const officials = (second ? [f.referee, second] : [f.referee]).map(
         account => new Witness(account, match.id, court),
       );
       for (const official of officials) await official.restart().then(official.refresh);
@@ -208,7 +209,7 @@ test('on two phones no rally counts twice, no entry is lost or changed, and both
         draftSync.close();
       }
       // While the main referee keeps the keys, nothing is asked and all that they tapped counts.
-      if (crew !== 'equals' && !court.takenOver)
+      if (['alone', 'led'].includes(crew) && !court.takenOver)
         expect([court.clashed, counted]).toEqual([false, officials[0].counted]);
 
       seen.clashes += Number(court.clashed);

@@ -105,7 +105,7 @@ test('a shared scoreboard takes in games and an award from elsewhere, and says w
   await shows('Score: 20-15');
   await f.save(match, [[30, 15]]);
   await shows('Score: 30-15');
-  await tap('+5 Game Pedreguer B');
+  await tap('Take over the score', '+5 Game Pedreguer B');
   await sees('Undo 30-20', 'Sent', 'Quinzes and colors stay on this phone.');
   expect((await stored()).sets).toMatchObject([{ home: 30, away: 20 }]);
   await f.staff.post(`/staff/competitions/${match.competitionId}/rulings`, {
