@@ -39,3 +39,6 @@ body {
   overflow: hidden;
   outline: 1px solid #222;
 }
+[data-press-on-lift]:active {
+  opacity: 0.7;
+}

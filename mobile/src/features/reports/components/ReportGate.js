@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { useSelector } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { EmptyState } from '../../../components/EmptyState';
 import { ReadPage } from '../../../components/ReadPage';
 import { Page, Screen } from '../../../components/Screen';
@@ -8,6 +8,8 @@ import { selectOnline } from '../../../state/deviceSlice';
 import { useUser } from '../../../user/useUser';
 import { selectEntries, selectPhase } from '../drafts/draftsSlice';
 import { mayOfficiate, useDraftSync } from '../drafts/DraftSyncProvider';
+
+const TRAIL_MS = 100;
 
 const noAccess = () => ({ code: 'no_access', message: t('You have no access to this report.') });
 const signInNeeded = () => ({
@@ -31,12 +33,40 @@ const halts = () => ({
   },
 });
 
-/** Within a ReportGate: the report's `entry` with its `bundle` and `draft`, `edit(change)` and the `draftSync`. */
-export function useReport(matchId) {
+function useReportOf(matchId, entry) {
   const { draftSync } = useDraftSync();
-  const entry = useSelector(state => selectEntries(state)[matchId]);
   const edit = useCallback(change => draftSync.change(matchId, change), [draftSync, matchId]);
   return useMemo(() => ({ ...entry, entry, draftSync, edit }), [entry, draftSync, edit]);
+}
+
+/** Within a ReportGate: the report's `entry` with its `bundle` and `draft`, `edit(change)` and the `draftSync`. */
+export const useReport = matchId =>
+  useReportOf(
+    matchId,
+    useSelector(state => selectEntries(state)[matchId]),
+  );
+
+/** The same a few frames later, so that a tap's first frame draws only the score. */
+export function useTrailingReport(matchId) {
+  const store = useStore();
+  const [entry, setEntry] = useState(() => selectEntries(store.getState())[matchId]);
+  useEffect(() => {
+    let [latest, timer] = [];
+    function follow() {
+      const next = selectEntries(store.getState())[matchId];
+      if (!next || next === latest) return;
+      latest = next;
+      clearTimeout(timer);
+      timer = setTimeout(() => setEntry(next), TRAIL_MS);
+    }
+    follow();
+    const unsubscribe = store.subscribe(follow);
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, [store, matchId]);
+  return useReportOf(matchId, entry);
 }
 
 /** Opens a report, and renders `children(bundle)` once this phone has it. */

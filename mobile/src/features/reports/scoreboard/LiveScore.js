@@ -1,7 +1,7 @@
 import { t } from '@pelota/rules/language';
 import { SIDES } from '@pelota/rules/match/formats';
 import { quinzeCall } from '@pelota/rules/match/quinzes';
-import { memo, useState } from 'react';
+import { createContext, memo, useContext, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useAnnouncement } from '../../../services/screenReader';
@@ -12,15 +12,20 @@ import { standingOf } from './standing';
 
 const FIGURES = { least: 36, leading: 1.1 };
 
-const Points = memo(({ tone, points, size }) => (
+const Standing = createContext(null);
+
+// Only the bare figure follows the score, so that a point works out no style.
+const Figure = ({ side }) => useContext(Standing).board.set[side];
+
+const Points = memo(({ side, redSide, size }) => (
   <Text
     size={size}
-    tone={tone}
+    tone={colourOf(side, redSide).tone}
     centred
     numberOfLines={1}
     style={[layout.fill, { lineHeight: size * FIGURES.leading }]}
   >
-    {points}
+    <Figure side={side} />
   </Text>
 ));
 
@@ -35,31 +40,31 @@ const SetsWon = memo(({ home, away, inSets }) => (
   </View>
 ));
 
+function Spoken({ inSets, redSide, size }) {
+  const { board, call } = useContext(Standing);
+  const label = t('Score: {{home}}-{{away}}', { home: board.set.home, away: board.set.away });
+  useAnnouncement(call ? `${label}. ${call}` : label, { interrupts: true });
+  return (
+    <View accessible role="status" aria-label={label} style={styles.score}>
+      <Points side="home" {...{ redSide, size }} />
+      <SetsWon {...board.won} inSets={inSets} />
+      <Points side="away" {...{ redSide, size }} />
+    </View>
+  );
+}
+
 /** The score, in figures as large as the room that the rest of the panel leaves. */
-function Score({ board, label, inSets, redSide, tall }) {
+const Score = memo(({ inSets, redSide, tall }) => {
   const most = tall ? 88 : 64;
   const [size, setSize] = useState(FIGURES.least);
   const fit = ({ nativeEvent: { layout: room } }) =>
     room.height && setSize(Math.min(most, Math.floor(room.height / FIGURES.leading)));
-  const [home, away] = SIDES.map(side => (
-    <Points key={side} tone={colourOf(side, redSide).tone} points={board.set[side]} size={size} />
-  ));
   return (
-    <View
-      accessible
-      role="status"
-      aria-label={label}
-      style={[styles.room, { maxHeight: most * FIGURES.leading + gap.x2 }]}
-      onLayout={fit}
-    >
-      <View style={styles.score}>
-        {home}
-        <SetsWon {...board.won} inSets={inSets} />
-        {away}
-      </View>
+    <View style={[styles.room, { maxHeight: most * FIGURES.leading + gap.x2 }]} onLayout={fit}>
+      <Spoken {...{ inSets, redSide, size }} />
     </View>
   );
-}
+});
 
 function Quinzes({ quinzes, redSide, tall }) {
   const [home, away] = SIDES.map(side => quinzeCall(quinzes[side]));
@@ -84,14 +89,13 @@ function Quinzes({ quinzes, redSide, tall }) {
 
 /** The figures, which are all that a tap draws before its first frame. Whatever is added here delays that frame. */
 export const LiveScore = memo(({ matchId, inSets, redSide, tall }) => {
-  const { board, quinzes, call } = standingOf(useReport(matchId));
-  const label = t('Score: {{home}}-{{away}}', { home: board.set.home, away: board.set.away });
-  useAnnouncement(call ? `${label}. ${call}` : label, { interrupts: true });
+  const standing = standingOf(useReport(matchId));
+  const { quinzes } = standing;
   return (
-    <>
-      <Score {...{ board, label, inSets, redSide, tall }} />
+    <Standing value={standing}>
+      <Score {...{ inSets, redSide, tall }} />
       {quinzes && <Quinzes {...{ quinzes, redSide, tall }} />}
-    </>
+    </Standing>
   );
 });
 

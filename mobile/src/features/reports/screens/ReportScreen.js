@@ -3,11 +3,10 @@ import { matchTitle } from '@pelota/rules/match/matches';
 import { isSigned } from '@pelota/rules/match/state';
 import { useCallback } from 'react';
 import { useSelector } from 'react-redux';
-import { useDebounce } from 'use-debounce';
 import { TabStrip } from '../../../components/Choices';
 import { Screen } from '../../../components/Screen';
 import { FollowOthers } from '../components/FollowOthers';
-import { ReportGate, useReport } from '../components/ReportGate';
+import { ReportGate, useReport, useTrailingReport } from '../components/ReportGate';
 import { SignedReport } from '../components/SignedReport';
 import { SigningUnanswered } from '../components/SigningUnanswered';
 import { StrandedCopy } from '../components/StrandedCopy';
@@ -22,34 +21,59 @@ const views = () => [
   { value: 'form', title: t('Full report') },
 ];
 
-function OpenReport({ navigation, route, tabs }) {
-  const { id, view, field, checking } = route.params;
+/** What stands in for a report that cannot be edited. */
+function closedViewOf(draft) {
+  if (isStranded(draft)) return StrandedCopy;
+  if (isSigned(draft.report) && !draft.problem) return SignedReport;
+  return draft.signing ? SigningUnanswered : null;
+}
+
+const Closed = ({ id, View }) => <View {...useReport(id)} />;
+
+function Form({ id, ...props }) {
   const report = useReport(id);
+  return (
+    <>
+      <SyncLine entry={report.entry} />
+      <ReportForm report={report} {...props} />
+    </>
+  );
+}
+
+function Board({ id, ...props }) {
+  const report = useTrailingReport(id);
+  return (
+    <>
+      <SyncLine entry={report.entry} />
+      <Scoreboard report={report} {...props} />
+    </>
+  );
+}
+
+function OpenReport({ navigation, route }) {
+  const { id, view = 'score', field, checking } = route.params;
+  const ClosedView = useSelector(state => {
+    const draft = selectEntries(state)[id]?.draft;
+    return draft && closedViewOf(draft);
+  });
   const goToField = useCallback(
     name => navigation.setParams({ view: 'form', field: name }),
     [navigation],
   );
   const onSign = useCallback(() => navigation.navigate('ReportSigning', { id }), [navigation, id]);
-  // After a tap the score is painted first. What stands around it follows a few frames later.
-  const [settled] = useDebounce(report, 100);
 
-  if (isStranded(report.draft)) return <StrandedCopy {...report} />;
-  if (isSigned(report.draft.report) && !report.draft.problem) return <SignedReport {...report} />;
-  if (report.draft.signing) return <SigningUnanswered {...report} />;
+  if (ClosedView) return <Closed id={id} View={ClosedView} />;
   return (
     <>
-      {tabs}
-      <SyncLine entry={(view === 'form' ? report : settled).entry} />
+      <TabStrip
+        options={views()}
+        value={view}
+        onChange={next => navigation.setParams({ view: next })}
+      />
       {view === 'form' ? (
-        <ReportForm
-          report={report}
-          field={field}
-          checking={checking}
-          onReached={goToField}
-          onSign={onSign}
-        />
+        <Form {...{ id, field, checking, onSign }} onReached={goToField} />
       ) : (
-        <Scoreboard report={settled} onField={goToField} onSign={onSign} />
+        <Board {...{ id, onSign }} onField={goToField} />
       )}
     </>
   );
@@ -58,14 +82,6 @@ function OpenReport({ navigation, route, tabs }) {
 export function ReportScreen({ navigation, route }) {
   const asSigned = useSelector(
     state => selectEntries(state)[route.params.id]?.draft.report.asSigned,
-  );
-  // Made here, so that a point does not draw the tabs again.
-  const tabs = (
-    <TabStrip
-      options={views()}
-      value={route.params.view ?? 'score'}
-      onChange={view => navigation.setParams({ view })}
-    />
   );
   return (
     <ReportGate matchId={route.params.id}>
@@ -76,7 +92,7 @@ export function ReportScreen({ navigation, route }) {
           subtitle={(asSigned?.match ?? bundle.match).competitionName}
         >
           <FollowOthers bundle={bundle} />
-          <OpenReport navigation={navigation} route={route} tabs={tabs} />
+          <OpenReport navigation={navigation} route={route} />
         </Screen>
       )}
     </ReportGate>
