@@ -4,7 +4,8 @@ import { compareText } from '@pelota/rules/text/names';
 import { notify } from '../../base/notifications/notify.js';
 import { noticeNamesOf } from '../../competitions/facts/match.js';
 import { delegateIdsOf, membersOfTeams } from '../../competitions/teams/rosters.js';
-import { answerNews, lineupNews, matchNews, officialNews, wentOff } from './news.js';
+import { answerNews, lineupNews } from './lineupNews.js';
+import { matchNews, officialNews, wentOff } from './news.js';
 
 const valuesOf = match => ({
   match: noticeNamesOf(match),

@@ -28,21 +28,6 @@ export function matchNews({ before, after }, { was, is }) {
   ].filter(Boolean);
 }
 
-/** From a player's entry in the lineup, before and after. Whoever answered no is left in peace. */
-export function lineupNews(before, after) {
-  if ((after ?? before).callUp === 'declined') return null;
-  if (!after) return 'lineup.dropped';
-  if (!before) return 'lineup.called';
-  return before.slot === after.slot ? null : `lineup.${after.slot}`;
-}
-
-/** For the team's delegates, from a player's entry before and after their answer. */
-export function answerNews(before, after) {
-  const [was, is] = [before, after].map(entry => entry.callUp === 'declined');
-  if (was === is) return null;
-  return is ? `callUp.${after.slot}Declined` : 'callUp.back';
-}
-
 /** From an official's appointment, before and after. */
 export function officialNews(before, after) {
   if (!after) return 'official.stoodDown';

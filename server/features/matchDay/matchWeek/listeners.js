@@ -1,33 +1,8 @@
-import { teamIdsOf, teamsChanged } from '@pelota/rules/match/matches';
 import { deleteOwn, moveOnePer } from '../../../db/references.js';
 import { among } from '../../../db/rows.js';
 import { toMatch } from '../../competitions/facts/match.js';
 import { selectMatches, upcoming } from '../../competitions/matches/matches.js';
-
-async function forgetOtherTeams(db, match) {
-  const teamIds = teamIdsOf(match).filter(Boolean);
-  const members = db.selectFrom('teamMembers').select('userId').where(among('teamId', teamIds));
-  await db
-    .deleteFrom('surveyAnswers')
-    .where('matchId', '=', match.id)
-    .where('userId', 'not in', members)
-    .execute();
-  await db
-    .deleteFrom('lineupEntries')
-    .where('matchId', '=', match.id)
-    .where(eb => eb.not(among('teamId', teamIds)(eb)))
-    .execute();
-}
-
-/** The answers to the survey and the call-ups were for another day. */
-async function askAgain(db, match) {
-  await db.deleteFrom('surveyAnswers').where('matchId', '=', match.id).execute();
-  await db
-    .updateTable('lineupEntries')
-    .set({ callUp: 'called' })
-    .where('matchId', '=', match.id)
-    .execute();
-}
+import { followMatches } from './followMatches.js';
 
 /** Deletes lineup entries, and tells the delegates of the matches to come as if each player had said no. */
 async function leaveLineups(call, entries) {
@@ -62,12 +37,7 @@ export default {
     await deleteOwn(call.db, 'surveyAnswers', 'userId', id);
   },
 
-  async matchesChanged({ db }, changes) {
-    for (const { before, after } of changes.filter(change => change.before && change.after)) {
-      if (teamsChanged(before, after)) await forgetOtherTeams(db, after);
-      if (after.scheduledAt !== before.scheduledAt && !after.ending) await askAgain(db, after);
-    }
-  },
+  matchesChanged: followMatches,
 
   /** A player who leaves the roster also leaves the team's lineups. */
   async rosterChanged(call, teamId) {

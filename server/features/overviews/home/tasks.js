@@ -1,87 +1,10 @@
-import { matchName, teamIdsOf } from '@pelota/rules/match/matches';
-import { hasLapsed } from '@pelota/rules/match/matchWeek';
 import { showEuros } from '@pelota/rules/people/money';
-import { addDays } from 'date-fns/addDays';
-import { among } from '../../../db/rows.js';
 import { inState } from '../../competitions/matches/matches.js';
 import { selectAssignments } from '../../competitions/officials/officials.js';
-import { answersRequest } from '../../matchDay/dateChanges/threads.js';
-import { listMyMatches } from '../../matchDay/matchWeek/myMatches.js';
-import { selectMemberships } from '../../matchDay/matchWeek/teamSide.js';
 import { listReceipts } from '../../matchDay/receipts/receipts.js';
 import { ownPendingInvoices } from '../../people/invoices/paymentStates.js';
-
-/** Surveys further off than this, but for the very next, wait in My Matches. */
-const SURVEY_DAYS = 14;
-
-const about = (kind, match) => ({
-  kind,
-  subjectId: match.id,
-  subject: matchName(match),
-  at: match.scheduledAt,
-});
-
-async function dateChangesToAnswer({ db, user, now }, matches) {
-  if (!user.roles.includes('delegate')) return [];
-  const delegated = (
-    await selectMemberships(db, user).where('role', '=', 'delegate').execute()
-  ).map(place => place.teamId);
-  const open = await db
-    .selectFrom('dateChanges')
-    .selectAll()
-    .where('status', '=', 'open')
-    .where(
-      among(
-        'matchId',
-        matches.map(match => match.id),
-      ),
-    )
-    .execute();
-  return matches.filter(match => {
-    const request = open.find(each => each.matchId === match.id);
-    return (
-      request &&
-      !hasLapsed(request, match, now) &&
-      answersRequest(
-        request,
-        user,
-        teamIdsOf(match).filter(id => delegated.includes(id)),
-      )
-    );
-  });
-}
-
-async function lineupsToMend({ db, user }, matches) {
-  if (!user.roles.includes('delegate')) return [];
-  const gaps = await db
-    .selectFrom('lineupEntries')
-    .select('matchId')
-    .where('teamId', 'in', selectMemberships(db, user).where('role', '=', 'delegate'))
-    .where('slot', '=', 'starter')
-    .where('callUp', '=', 'declined')
-    .execute();
-  return matches.filter(match => gaps.some(gap => gap.matchId === match.id));
-}
-
-const hasAnswered = match => match.survey || match.callUp?.status === 'confirmed';
-
-async function teamTasks(call) {
-  const matches = (await listMyMatches(call)).items.filter(match => !match.begun);
-  const dated = matches.filter(match => match.status !== 'postponed');
-  const horizon = addDays(call.now, SURVEY_DAYS).toISOString();
-  return [
-    ...(await dateChangesToAnswer(call, matches)).map(match => about('date_change', match)),
-    ...(await lineupsToMend(call, dated)).map(match => about('lineup', match)),
-    ...dated
-      .filter(match => match.callUp?.status === 'called')
-      .map(match => about('call_up', match)),
-    ...dated
-      .filter(
-        (match, index) => !hasAnswered(match) && (index === 0 || match.scheduledAt <= horizon),
-      )
-      .map(match => about('survey', match)),
-  ];
-}
+import { about } from './task.js';
+import { teamTasks } from './teamTasks.js';
 
 async function receiptTasks({ db, user }) {
   const { items } = await listReceipts(db, { refereeId: user.id, status: 'issued' });
