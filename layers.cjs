@@ -11,7 +11,7 @@ const server = [
   ),
   ...within(
     'server/features/matchDay',
-    'announcements matchWeek dateChanges reports live rulings receipts',
+    'announcements matchWeek dateChanges reports disputes live rulings receipts',
   ),
   ...within(
     'server/features/overviews',
@@ -22,7 +22,10 @@ const server = [
 const app = [
   ...within('mobile/src', 'state api components user'),
   ...within('mobile/src/features', 'documents news payments licenses receipts'),
-  ...within('mobile/src/features', 'matches standings cups rankings competitions profiles'),
+  ...within(
+    'mobile/src/features',
+    'disputes matches standings cups rankings competitions profiles',
+  ),
   ...within('mobile/src/features', 'reports matchWeek dateChanges referee'),
   ...within('mobile/src/features', 'notifications account home'),
   ...within('mobile/src', 'navigation store'),

@@ -26,9 +26,10 @@ const LET_IN = {
   P: 'POST /matches/:id/call-up/confirm',
   D: `PUT /matches/:id/lineups/:teamId, GET /matches/:id/date-changes, POST /matches/:id/date-changes,
     POST /date-changes/:id/accept, POST /date-changes/:id/reject, POST /date-changes/:id/withdraw,
-    POST /date-changes/:id/comments`,
+    POST /date-changes/:id/comments, POST /reports/:id/confirm, POST /reports/:id/dispute`,
   DR: 'GET /me/assignments, GET /me/sheets, GET /reports/:id/players, PUT /reports/:id, POST /reports/:id/sign',
-  DRS: 'GET /reports/:id, GET /reports/:id/sheet, GET /reports/:id/revision, GET /reports/:id/pdf',
+  DRS: `GET /reports/:id, GET /reports/:id/sheet, GET /reports/:id/revision, GET /reports/:id/pdf,
+    GET /reports/:id/result`,
   R: 'GET /me/availability, PUT /me/availability/:date, GET /me/receipts, POST /receipts/:id/sign',
   RS: 'GET /receipts/:id',
   S: `POST /staff/clubs, PATCH /staff/clubs/:id, DELETE /staff/clubs/:id, GET /staff/users,
@@ -55,7 +56,7 @@ const LET_IN = {
     PATCH /staff/matches/:id, DELETE /staff/matches/:id, GET /staff/matches/:id/referees,
     GET /staff/calendar, GET /staff/competitions/:id/date-warnings, POST /staff/competitions/:id/copy,
     GET /staff/competitions/:id/round-warnings,
-    PUT /staff/matches/:id/officials, POST /staff/reports/:id/reopen,
+    PUT /staff/matches/:id/officials, POST /staff/reports/:id/reopen, POST /staff/reports/:id/dismiss,
     GET /staff/reports/:id/versions, GET /staff/log`,
 };
 const EXPECTED = new Map(

@@ -110,6 +110,13 @@ function drawSignature(doc, image) {
   doc.y += SIGNATURE_BOX.height;
 }
 
+/** It comes after all the rest, which it must not move. */
+function drawPostscript(doc, [heading, ...lines]) {
+  rule(doc.moveDown());
+  doc.moveDown().font(BOLD).text(heading);
+  doc.font(REGULAR).fillColor(INK).text(lines.map(breakable).join('\n'));
+}
+
 function draw(PDFDocument, content) {
   const doc = new PDFDocument({
     size: 'A4',
@@ -125,14 +132,15 @@ function draw(PDFDocument, content) {
     .font(REGULAR, 9)
     .fillColor(GREY)
     .text(content.closing, MARGIN, doc.y + 14);
+  if (content.postscript) drawPostscript(doc, content.postscript);
   doc.end();
   return doc;
 }
 
 /**
  * Answers with an A4 document in `language`, whoever asks. `describe` words it: its `kind`, `title` and
- * `subtitle`, any `grid` of rows, `facts` as `headed({label: lines})`, any `signatureImage`, and a
- * `closing` line. With a `federationName` and the time that it was `madeAt`, the same content always
+ * `subtitle`, any `grid` of rows, `facts` as `headed({label: lines})`, any `signatureImage`, a
+ * `closing` line, and any lines of `postscript`. With a `federationName` and the time that it was `madeAt`, the same content always
  * gives the same file.
  */
 export async function sendPdf({ reply, settings, now }, fileName, language, describe) {

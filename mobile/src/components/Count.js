@@ -5,16 +5,17 @@ import { THUMB, corner, fixedLettering, layout, palette } from '../theme';
 import { IconButton } from './Button';
 import { Text } from './Text';
 
-/** A box for a whole number of up to three digits. Left empty, it is 0. */
-export function CountBox({ label, value, onChange, wrong }) {
+/** A box for a whole number of up to three digits. Left empty, it is 0, and with no `value` it is blank. */
+export function CountBox({ label, value, onChange, wrong, ref }) {
   const [cleared, setCleared] = useState(false);
   function type(text) {
     if (!/^\d*$/.test(text.trim())) return;
     setCleared(!text.trim());
-    onChange(Number(text));
+    onChange(Number(text), { cleared: !text.trim() });
   }
   return (
     <TextInput
+      ref={ref}
       aria-label={label}
       inputMode="numeric"
       keyboardAppearance="dark"
@@ -22,7 +23,7 @@ export function CountBox({ label, value, onChange, wrong }) {
       maxLength={3}
       selectTextOnFocus
       allowFontScaling={false}
-      value={cleared && value === 0 ? '' : String(value)}
+      value={cleared && value === 0 ? '' : String(value ?? '')}
       onChangeText={type}
       onBlur={() => setCleared(false)}
       style={[styles.box, wrong && styles.wrong]}

@@ -27,6 +27,7 @@ import { RefereeScreen } from '../features/referee/screens/RefereeScreen';
 import { ReportPdfScreen } from '../features/reports/screens/ReportPdfScreen';
 import { ReportScreen } from '../features/reports/screens/ReportScreen';
 import { ReportSigningScreen } from '../features/reports/screens/ReportSigningScreen';
+import { ResultScreen } from '../features/reports/screens/ResultScreen';
 
 // not-a-message: a route's name.
 export const TABS_ROUTE = 'Tabs';
@@ -83,6 +84,7 @@ export const DETAILS = [
   { name: 'Report', path: 'reports/:id', component: ReportScreen },
   { name: 'ReportSigning', path: 'reports/:id/sign', component: ReportSigningScreen },
   { name: 'ReportPdf', path: 'reports/:id/pdf', component: ReportPdfScreen },
+  { name: 'Result', path: 'reports/:id/result', component: ResultScreen, personal: true },
   { name: 'MyMatch', path: 'my-matches/:id', component: MyMatchScreen, personal: true },
   { name: 'Lineup', path: 'my-matches/:id/lineups/:teamId', component: LineupScreen },
   { name: 'DateChange', path: 'my-matches/:id/date-change', component: DateChangeScreen },

@@ -127,6 +127,22 @@ export function SelectFrom({ url, params, toOptions = namedOptions, ...props }) 
   );
 }
 
+export function Tick({ name, label }) {
+  const { field } = useController({ name, defaultValue: false });
+  return (
+    <p>
+      <label>
+        <input
+          type="checkbox"
+          checked={Boolean(field.value)}
+          onChange={({ target }) => field.onChange(target.checked)}
+        />
+        {label}
+      </label>
+    </p>
+  );
+}
+
 export function Checks({ name, label, options }) {
   const { field } = useController({ name, defaultValue: [] });
   const toggle = value =>

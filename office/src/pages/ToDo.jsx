@@ -7,6 +7,7 @@ import { Rows } from '../components/Table.jsx';
 import { ClashTable, MatchTable, ReviewTable } from './competition/MatchTable.jsx';
 import { HeldUp } from './competition/stages/HeldUp.jsx';
 import { LicenseTable } from './Licenses.jsx';
+import { Disputes } from './matches/Disputes.jsx';
 import { MemberTable } from './Members.jsx';
 import { LeftShort, ToReword } from './members/AfterErasure.jsx';
 
@@ -49,6 +50,7 @@ function Refunds() {
 export function ToDo() {
   return (
     <Section page title={t('To do')}>
+      <Disputes />
       <HeldUp />
       <ToReword />
       <LeftShort />

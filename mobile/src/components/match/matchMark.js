@@ -24,6 +24,7 @@ function scoreMark({ state, minutes }) {
  */
 export function matchMark(match, live) {
   if (live) return scoreMark(live);
+  if (match.disputed) return { title: t('Under review'), tone: 'caution' };
   const state = stateOf(match);
   if (TONES[state]) return { title: MATCH_STATE_TITLES[state], tone: TONES[state] };
   const title = match.ruling ? rulingMark(match) : ENDING_MARKS[match.ending];

@@ -9,7 +9,7 @@ import {
 } from '@pelota/rules/text/terms';
 import { useFormContext } from 'react-hook-form';
 import { useList } from '../../api.js';
-import { Input, Select, Whole } from '../../components/fields.jsx';
+import { Input, Select, Tick, Whole } from '../../components/fields.jsx';
 import { GradeFields } from './GradeFields.jsx';
 import { TableRuleFields } from './TableRuleFields.jsx';
 
@@ -29,6 +29,7 @@ export const competitionBody = ({
   ranking,
   table,
   format,
+  delegatesReport,
 }) => ({
   name,
   kind,
@@ -37,6 +38,7 @@ export const competitionBody = ({
   gender,
   ranking,
   table,
+  delegatesReport,
   format: {
     ...format,
     ...(format.setsToWin === 1 && { pointsPerSet: format.decidingSetPoints }),
@@ -134,6 +136,10 @@ export function CompetitionFields() {
         empty={[]}
         show={names => names.map(positionTitle).join(', ')}
         read={typed => splitNames(typed).map(positionNamed)}
+      />
+      <Tick
+        name="delegatesReport"
+        label={t("Where a match has no referee, its teams' delegates report it")}
       />
       <TableRuleFields />
       <GradeFields />

@@ -80,7 +80,7 @@ export function RefereeChoice({ match, matches, referees, onRefusal }) {
         onPointerDown={() => (keys.current.down = false)}
         onBlur={settle}
       >
-        <option value="">{t('Nobody')}</option>
+        <option value="">{match.teamsReport ? t('The teams report') : t('Nobody')}</option>
         {referees.map(referee => (
           <option key={referee.id} value={referee.id}>
             {titleOf(referee)}

@@ -31,6 +31,7 @@ export const SUMMARIES = messages({
   'DELETE /staff/receipts/:id': 'Delete a receipt that is not signed yet',
   'POST /staff/reports/:id/reopen': 'Reopen a signed report for correction, or withdraw its result',
   'POST /staff/reports/:id/dealt-with': 'Take a signed report off the list of those to look at',
+  'POST /staff/reports/:id/dismiss': 'Dismiss the disputes of a result',
   'POST /staff/competitions/:id/rulings': 'Make a ruling',
   'PATCH /staff/rulings/:id': "Reword a ruling's reason",
   'POST /staff/rulings/:id/revoke': 'Revoke a ruling',

@@ -9,6 +9,7 @@ export const toCompetition = row => ({
   table: completeTable(JSON.parse(row.table)),
   ranking: JSON.parse(row.ranking),
   finished: Boolean(row.finished),
+  delegatesReport: Boolean(row.delegatesReport),
 });
 
 export const getCompetition = async (db, id) =>

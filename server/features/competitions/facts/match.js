@@ -25,6 +25,7 @@ export function toMatch(row) {
     homeSource: JSON.parse(row.homeSource),
     awaySource: JSON.parse(row.awaySource),
     status: STATES[row.state].status,
+    disputed: Boolean(row.disputed),
     adjourned: row.state === 'stopped',
     ruling: row.rulingId && {
       id: row.rulingId,

@@ -16,7 +16,7 @@ export const TABLES = {
     ['id'],
     [
       ...['name', 'kind', 'season', 'category', 'discipline', 'format', 'table'],
-      ...['gender', 'ranking', 'ranked', 'finished', 'championId', 'outdated'],
+      ...['gender', 'ranking', 'ranked', 'finished', 'championId', 'outdated', 'delegatesReport'],
     ],
   ),
   teams: table(['id'], ['competitionId', 'clubId', 'name', 'withheldName', 'venue', 'playerId']),
@@ -68,6 +68,7 @@ export const competitionRecord = (competition, { finished = false, champion } = 
   ...competition,
   discipline: competition.format.discipline,
   ranked: isRanked(competition.ranking),
+  delegatesReport: Boolean(competition.delegatesReport),
   finished,
   championId: champion,
   outdated: 0,

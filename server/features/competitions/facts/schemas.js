@@ -57,6 +57,7 @@ export const competitionOptions = {
   gender: genderSchema,
   ranking: rankingSchema,
   finished: s.boolean,
+  delegatesReport: s.boolean,
 };
 
 export const newCompetitionSchema = s.object(

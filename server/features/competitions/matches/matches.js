@@ -2,6 +2,7 @@ import { roundName } from '@pelota/rules/competition/stageText';
 import { inEnglish } from '@pelota/rules/language';
 import { scoreToStopAt } from '@pelota/rules/match/state';
 import { subHours } from 'date-fns/subHours';
+import { sql } from 'kysely';
 import { among, pageOf } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
 import { spanOfDay } from '../../../services/calendar.js';
@@ -11,6 +12,13 @@ import { toMatch } from '../facts/match.js';
 
 /** How long after its start a match with no result still counts as upcoming. */
 const LINGER_HOURS = 12;
+
+/** The ids of the matches whose result is under review. */
+export const selectDisputed = db =>
+  db
+    .selectFrom('reportResponses')
+    .select('reportResponses.matchId')
+    .where(sql`response = 'disputed' and outcome is null`);
 
 export const selectAnyMatches = db =>
   db
@@ -39,7 +47,12 @@ export const selectAnyMatches = db =>
       'rulings.kind as rulingKind',
       'rulings.reason as rulingReason',
       'rulings.reasonWithheld',
-    ]);
+    ])
+    .select(eb =>
+      eb
+        .exists(selectDisputed(eb).whereRef('reportResponses.matchId', '=', 'matches.id'))
+        .as('disputed'),
+    );
 
 /** Matches with their names and any standing result. Pass each row through `toMatch`. */
 export const selectMatches = db => selectAnyMatches(db).where('matches.calledOff', '=', 0);

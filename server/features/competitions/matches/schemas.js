@@ -58,6 +58,7 @@ export const matchSchema = s.object({
     s.object({ id: s.string, kind: s.choice(Object.keys(RULING_KINDS)), reason: s.string }),
   ),
   adjourned: s.boolean,
+  disputed: s.boolean,
   ending: s.nullable(s.choice(ENDINGS)),
   winner: s.nullable(s.choice(SIDES)),
   sets: s.array(s.object({ home: s.integer, away: s.integer })),

@@ -1,9 +1,9 @@
 import { t } from '@pelota/rules/language';
-import { among, insertAll, pageOf } from '../../../db/rows.js';
+import { among, insertAll } from '../../../db/rows.js';
 import { invalid } from '../../../http/errors.js';
 import { roleChecker } from '../../people/accounts/users.js';
-import { toMatch } from '../facts/match.js';
-import { inState, lockMatch, selectMatches } from '../matches/matches.js';
+import { lockMatch } from '../matches/matches.js';
+import { teamOfficialsOf } from './teamDuties.js';
 
 const selectOfficials = db =>
   db
@@ -14,7 +14,7 @@ const selectOfficials = db =>
     .orderBy('role', 'desc')
     .orderBy('sortKey');
 
-/** A match's referees and match delegate, as `{userId, fullName, role}`. */
+/** A match's appointed referees and match delegate, as `{userId, fullName, role}`. */
 export const officialsOf = (db, matchId) =>
   selectOfficials(db).where('matchId', '=', matchId).execute();
 
@@ -22,36 +22,17 @@ export const officialsOf = (db, matchId) =>
 export const officialsOfAll = (db, matchIds) =>
   selectOfficials(db).select('matchId').where(among('matchId', matchIds)).execute();
 
+/** Those who fill in a match's report: its appointed officials, or else any of its teams' own. */
+export async function reportersOf(db, matchId) {
+  const appointed = await officialsOf(db, matchId);
+  return appointed.length ? appointed : teamOfficialsOf(db, matchId);
+}
+
 /** The duties that an account's roles allow. An appointment counts only while they do. */
 export const dutiesOf = user =>
   user.roles.includes('referee')
     ? ['main', 'assistant']
     : user.roles.filter(role => role === 'delegate');
-
-export const selectAssignments = (db, user) =>
-  selectMatches(db)
-    .innerJoin('officials', 'officials.matchId', 'matches.id')
-    .leftJoin('reports', 'reports.matchId', 'matches.id')
-    .select([
-      'officials.role as officialRole',
-      'reports.status as reportStatus',
-      'reports.revision as reportRevision',
-    ])
-    .where('reportWaived', '=', 0)
-    .where('officials.userId', '=', user.id)
-    .where(among('officials.role', dutiesOf(user)));
-
-/** A condition on assignments: the report is still to be signed, or was reopened. */
-export const unsigned = eb =>
-  eb.or([eb('reports.status', 'is', null), eb('reports.status', '=', 'draft')]);
-
-export function listAssignments(db, user, { signed, cursor }) {
-  const all = selectAssignments(db, user);
-  const query = signed
-    ? inState(all.where('reports.status', '=', 'signed'), 'reported')
-    : inState(all.where(unsigned));
-  return pageOf(query, cursor, toMatch);
-}
 
 /** The officials that a request names, as `{userId, role}`. */
 export const officialsNamed = ({ referees, delegateId }) => [

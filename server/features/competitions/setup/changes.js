@@ -12,7 +12,7 @@ import { notify } from '../../base/notifications/notify.js';
 import { changeCompetition, insertCompetition, removeCompetition } from '../facts/change.js';
 import { deleteMatches, referredTo } from '../matches/changes.js';
 import { getMatch } from '../matches/matches.js';
-import { membersOfTeams } from '../teams/rosters.js';
+import { delegateIdsOf, membersOfTeams } from '../teams/rosters.js';
 import { describeCompetition } from './competitions.js';
 
 /** The fields, checked, with the known spellings of their category and discipline. */
@@ -73,12 +73,30 @@ async function announceTable(call, { competition, teams, matches, hasResult }) {
   );
 }
 
+async function announceReporters(call, { competition, teams }, delegatesReport) {
+  await notify(
+    call,
+    await delegateIdsOf(
+      call.db,
+      teams.map(({ id }) => id),
+    ),
+    {
+      kind: 'federation',
+      key: delegatesReport ? 'competition.delegatesReport' : 'competition.officialsReport',
+      values: { name: competition.name },
+      route: '/my-matches',
+    },
+  );
+}
+
 export async function editCompetition(call, id, { finished, ...changes }) {
   await changeCompetition(call, id, async facts => {
     const edited = await checkedFields(call.db, { ...facts.competition, ...changes });
     if (!isDeepStrictEqual(edited.format, facts.competition.format))
       await assertFormatFree(call.db, facts);
     if (!isDeepStrictEqual(edited.table, facts.competition.table)) await announceTable(call, facts);
+    if (edited.delegatesReport !== facts.competition.delegatesReport)
+      await announceReporters(call, facts, edited.delegatesReport);
     facts.competition = edited;
     for (const stage of facts.stages.filter(isEnteredByHand))
       stage.closed = finished ?? stage.closed;

@@ -29,8 +29,10 @@ async function describePeople(db, userIds) {
 }
 
 /** How things stand around a report's `content` at this moment. */
-export async function takeAsSigned({ db, settings }, { match, competition, content, signerId }) {
-  const officials = await officialsOf(db, match.id);
+export async function takeAsSigned(
+  { db, settings },
+  { match, competition, officials, content, signerId },
+) {
   const playerIds = playerIdsIn(content);
   const person = await describePeople(db, [
     signerId,
@@ -65,6 +67,7 @@ async function fillIn(call, row) {
     ...row,
     match: toMatch({ ...row, competitionName: competition.name }),
     competition,
+    officials: await officialsOf(db, row.id),
     content,
   });
   await db

@@ -1,7 +1,7 @@
 import { teamIdsOf } from '@pelota/rules/match/matches';
 import { among, containsWords, pageOf } from '../../../db/rows.js';
 import { inState } from '../../competitions/matches/matches.js';
-import { selectAssignments, unsigned } from '../../competitions/officials/officials.js';
+import { selectAssignments, unsigned } from '../../competitions/officials/assignments.js';
 import { validatedAs } from '../../people/accounts/users.js';
 import { lineupsOf } from '../matchWeek/lineups.js';
 import { playerIdsIn, playersForMatch, rosterPlayers } from './players.js';
@@ -56,7 +56,7 @@ export async function bundleOf(call, matchId) {
 
 /** The bundles of the caller's unsigned matches whose sides are known, soonest first. */
 export async function listBundles(call, cursor) {
-  const ready = selectAssignments(call.db, call.user)
+  const ready = selectAssignments(call)
     .where(unsigned)
     .where('homeTeamId', 'is not', null)
     .where('awayTeamId', 'is not', null);

@@ -40,6 +40,8 @@ export async function reopenReport(call, matchId, { reason, withdrawResult }) {
     });
   await changeCompetition(call, match.competitionId);
 
+  await call.emit('reportSentBack', { match, reason, withdrawResult });
+
   const message = {
     kind: 'federation',
     key: withdrawResult ? 'report.withdrawn' : 'report.reopened',
@@ -51,7 +53,7 @@ export async function reopenReport(call, matchId, { reason, withdrawResult }) {
   await notify(
     call,
     delegateIds.filter(id => !officialIds.includes(id)),
-    { ...message, route: `/matches/${matchId}` },
+    { ...message, route: `/reports/${matchId}/result` },
   );
   return reportOf(call, opened);
 }

@@ -5,13 +5,14 @@ import { matchTitle, outcomeLine, sideOf } from '@pelota/rules/match/matches';
 import { countedResult } from '@pelota/rules/match/results';
 import { whoPlayed } from '@pelota/rules/report/content';
 import { namesFrom, reportInWords } from '@pelota/rules/report/reportText';
+import { OUTCOME_LINES, responseLine } from '@pelota/rules/report/responses';
 import { capitalise } from '@pelota/rules/text/names';
 import { categoryTitle, disciplineTitle } from '@pelota/rules/text/terms';
 import { conflict, noAccess } from '../../../http/errors.js';
 import { timeIn } from '../../../services/calendar.js';
 import { sendPdf } from '../../../services/pdf.js';
 import { teamsCopy } from './reports.js';
-import { findSigned } from './versions.js';
+import { findSigned, responsesTo } from './versions.js';
 
 const WITH_DUTY = {
   main: fullName => t('{{fullName}} (referee)', { fullName }),
@@ -19,7 +20,7 @@ const WITH_DUTY = {
   delegate: fullName => t('{{fullName}} (match delegate)', { fullName }),
 };
 
-function describe(signed) {
+function describe(signed, responses) {
   const { federationName, timeZone, format, category, season, officials, players } =
     signed.asSigned;
   const match = { ...signed, ...signed.asSigned.match };
@@ -64,10 +65,18 @@ function describe(signed) {
       matchId: signed.matchId,
       revision: signed.revision,
     }),
+    postscript: responses.length > 0 && [
+      t('Added since, and not part of what was signed:'),
+      ...responses.map(each =>
+        [responseLine(each, match, showTime), OUTCOME_LINES[each.outcome]]
+          .filter(Boolean)
+          .join(' '),
+      ),
+    ],
   };
 }
 
-/** The PDF of the signed version that stands, or of the one at `revision`. It is made of that version alone. */
+/** The PDF of the signed version that stands, or of the one at `revision`. It is made of that version and the sides' responses alone. */
 export async function reportPdf(call, matchId, revision) {
   const copy = await teamsCopy(call, matchId);
   if (copy && revision && revision !== copy.revision)
@@ -75,6 +84,9 @@ export async function reportPdf(call, matchId, revision) {
   const signed = copy ?? (await findSigned(call.db, matchId, revision));
   if (!signed) throw conflict('not_signed', t('Only a signed report can be downloaded.'));
 
+  const responses = (await responsesTo(call.db, matchId)).filter(
+    each => each.revision === signed.revision && each.response !== 'signed',
+  );
   const { language = 'en' } = signed.asSigned;
-  return sendPdf(call, `report-${matchId}.pdf`, language, () => describe(signed));
+  return sendPdf(call, `report-${matchId}.pdf`, language, () => describe(signed, responses));
 }

@@ -6,7 +6,7 @@ import { keeperAmong } from '@pelota/rules/report/scorer';
 import { conflict, noAccess } from '../../../http/errors.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
 import { getMatch, lockMatch } from '../../competitions/matches/matches.js';
-import { dutiesOf, officialsOf } from '../../competitions/officials/officials.js';
+import { dutiesOf, reportersOf } from '../../competitions/officials/officials.js';
 import { delegateIdsOf } from '../../competitions/teams/rosters.js';
 import { marksOf } from './players.js';
 import { currentContent, prefillOf } from './prefill.js';
@@ -102,7 +102,7 @@ const mayOpen = (user, officials) =>
   officials.some(({ userId, role }) => userId === user.id && dutiesOf(user).includes(role));
 
 async function officialsIfAdmitted({ db, user }, matchId) {
-  const officials = await officialsOf(db, matchId);
+  const officials = await reportersOf(db, matchId);
   if (!mayOpen(user, officials)) throw noAccess(t('You have no access to this report.'));
   return officials;
 }
@@ -136,7 +136,7 @@ export const lockReport = async (call, matchId) => open(call, await lockMatch(ca
  */
 export async function teamsCopy({ db, user }, matchId) {
   const match = await getMatch(db, matchId);
-  if (mayOpen(user, await officialsOf(db, matchId))) return null;
+  if (mayOpen(user, await reportersOf(db, matchId))) return null;
   const isDelegate =
     user.roles.includes('delegate') &&
     (await delegateIdsOf(db, teamIdsOf(match))).includes(user.id);

@@ -58,16 +58,26 @@ const person = s.object({ userId: s.string, fullName: s.string, licenseNumber: s
 const asSignedSchema = s.object({
   match: s.object({}, matchSchema.properties),
   format: formatSchema,
-  officials: s.array(s.extend(person, officialSchema.properties)),
+  officials: s.array(s.extend(person, { role: officialSchema.properties.role })),
   players: s.array(person),
   filledInAt: s.maybeString,
 });
 
-export const reportSchema = s.extend(contentSchema, {
+/** A signed version. A draft has the same fields, with nothing in the signer's. */
+export const signedSchema = s.extend(contentSchema, {
   id: s.string,
   matchId: s.string,
   homeTeamId: s.string,
   awayTeamId: s.string,
+  marks: marksField,
+  signerId: s.maybeString,
+  signerName: s.maybeString,
+  signatureImage: s.maybeString,
+  signedAt: s.maybeString,
+  asSigned: s.nullable(asSignedSchema),
+});
+
+export const reportSchema = s.extend(signedSchema, {
   reopenReason: s.maybeString,
   resultWithdrawn: s.boolean,
   status: s.choice(['draft', 'signed']),
@@ -78,12 +88,6 @@ export const reportSchema = s.extend(contentSchema, {
   hasKeys: s.boolean,
   othersIncidents: s.array(s.object({ id: s.string, fullName: s.string })),
   updatedAt: s.maybeString,
-  marks: marksField,
-  signerId: s.maybeString,
-  signerName: s.maybeString,
-  signatureImage: s.maybeString,
-  signedAt: s.maybeString,
-  asSigned: s.nullable(asSignedSchema),
 });
 
 export const reportPlayerSchema = s.object({

@@ -1,11 +1,15 @@
 import { isDeepStrictEqual } from 'node:util';
+import { t } from '@pelota/rules/language';
+import { teamIdsOf } from '@pelota/rules/match/matches';
 import { isSigned } from '@pelota/rules/match/state';
 import { signingErrors } from '@pelota/rules/report/checks';
 import { contentOf } from '@pelota/rules/report/content';
 import { samePlayers } from '@pelota/rules/report/starters';
-import { assertValid } from '../../../http/errors.js';
+import { assertValid, conflict } from '../../../http/errors.js';
+import { timeIn } from '../../../services/calendar.js';
 import { readSignature } from '../../../services/signatureReader.js';
 import { changeMatch } from '../../competitions/matches/matches.js';
+import { delegateIdsOf } from '../../competitions/teams/rosters.js';
 import { takeAsSigned } from './asSigned.js';
 import { alreadySigned, staleRevision, tellOtherOfficials } from './drafts.js';
 import { lockReport, reportOf } from './reports.js';
@@ -24,6 +28,17 @@ export async function signReport(call, matchId, { revision, starters, marks, sig
     samePlayers(starters ?? report.starters, report.starters) &&
     isDeepStrictEqual(marks ?? report.marks, report.marks);
   if (revision !== report.revision || !isAsShown) throw staleRevision(report);
+  const early = isEarly(call.settings, match, now);
+  if (early && opened.officials.some(official => official.forOwnTeam))
+    throw conflict(
+      'before_match_day',
+      t(
+        'This match is set for {{time}}, and its teams cannot sign before that day. If it was played earlier, ask the federation to change its date.',
+        {
+          time: timeIn(call.settings.timeZone, match.scheduledAt),
+        },
+      ),
+    );
   const content = contentOf(report);
   assertValid(signingErrors(content, competition.format, match));
 
@@ -40,7 +55,7 @@ export async function signReport(call, matchId, { revision, starters, marks, sig
         content,
         marks: report.marks,
         format: competition.format,
-        early: isEarly(call.settings, match, now),
+        early,
         afterRulingId: match.ruling?.kind === 'replacement' ? null : match.rulingId,
       }),
       asSigned: JSON.stringify(await takeAsSigned(call, { ...opened, content, signerId: user.id })),
@@ -56,6 +71,8 @@ export async function signReport(call, matchId, { revision, starters, marks, sig
     .where('matchId', '=', matchId)
     .execute();
   await changeMatch(call, matchId, row => Object.assign(row, { postponed: 0, stoppedScore: null }));
-  await tellOtherOfficials(call, opened, 'report.signed');
+  await call.emit('reportSigned', { matchId, revision, content });
+  const delegateIds = await delegateIdsOf(db, teamIdsOf(match));
+  await tellOtherOfficials(call, opened, 'report.signed', id => !delegateIds.includes(id));
   return reportOf(call, opened);
 }

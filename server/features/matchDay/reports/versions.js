@@ -1,5 +1,6 @@
 import { matchTitle } from '@pelota/rules/match/matches';
 import { contentOf } from '@pelota/rules/report/content';
+import { among } from '../../../db/rows.js';
 import { nameParser } from '../../base/names/names.js';
 import { getMatch } from '../../competitions/matches/matches.js';
 
@@ -54,3 +55,15 @@ export async function listVersions(db, matchId) {
     })),
   ].sort((a, b) => b.revision - a.revision);
 }
+
+/** What the sides have said of a match's signed versions, oldest first: see disputes/. */
+export const responsesTo = (db, ...matchIds) =>
+  db
+    .selectFrom('reportResponses')
+    .innerJoin('users', 'users.id', 'reportResponses.userId')
+    .selectAll('reportResponses')
+    .select('fullName')
+    .where(among('matchId', matchIds))
+    .orderBy('respondedAt')
+    .orderBy('teamId')
+    .execute();

@@ -1,6 +1,6 @@
 import { OFFICIAL_ROLES } from '@pelota/rules/people/accounts';
 import * as s from '../../../http/schema.js';
-import { listAssignments } from '../../competitions/officials/officials.js';
+import { listAssignments } from '../../competitions/officials/assignments.js';
 import { assignmentSchema } from '../../competitions/officials/schemas.js';
 import { withStarters } from './starters.js';
 
@@ -15,9 +15,9 @@ export default [
         starters: s.array(s.object({ teamId: s.string, fullName: s.string })),
       }),
     ),
-    async handler({ db, user, query }) {
-      const page = await listAssignments(db, user, query);
-      return { ...page, items: await withStarters(db, page.items) };
+    async handler(call) {
+      const page = await listAssignments(call, call.query);
+      return { ...page, items: await withStarters(call.db, page.items) };
     },
   },
 ];

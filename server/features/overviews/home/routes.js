@@ -3,12 +3,25 @@ import * as s from '../../../http/schema.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
 import { readHome } from './home.js';
 
-const taskSchema = s.object({
-  kind: s.choice(['survey', 'call_up', 'lineup', 'date_change', 'receipt', 'report', 'invoice']),
-  subjectId: s.string,
-  subject: s.string,
-  at: s.maybeString,
-});
+const taskSchema = s.object(
+  {
+    kind: s.choice([
+      'survey',
+      'call_up',
+      'lineup',
+      'date_change',
+      'receipt',
+      'report',
+      'result',
+      'confirm',
+      'invoice',
+    ]),
+    subjectId: s.string,
+    subject: s.string,
+    at: s.maybeString,
+  },
+  { until: s.string },
+);
 
 export default [
   {

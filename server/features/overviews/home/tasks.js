@@ -1,6 +1,9 @@
 import { showEuros } from '@pelota/rules/people/money';
+import { disputeDeadline } from '@pelota/rules/report/responses';
+import { daySpan } from '../../../services/calendar.js';
 import { inState } from '../../competitions/matches/matches.js';
-import { selectAssignments } from '../../competitions/officials/officials.js';
+import { selectAssignments, selectUnreported } from '../../competitions/officials/assignments.js';
+import { resultsToConfirm } from '../../matchDay/disputes/waiting.js';
 import { listReceipts } from '../../matchDay/receipts/receipts.js';
 import { ownPendingInvoices } from '../../people/invoices/paymentStates.js';
 import { about } from './task.js';
@@ -26,9 +29,25 @@ async function invoiceTasks(call) {
   }));
 }
 
+/** The results to report, of today and before, that have no draft yet, and those to confirm. */
+async function resultTasks(call, drafts) {
+  if (!call.user.roles.includes('delegate')) return [];
+  const [, tomorrow] = daySpan(call.settings.timeZone, call.now);
+  const unreported = await selectUnreported(call, tomorrow).execute();
+  return [
+    ...unreported
+      .filter(({ id }) => !drafts.some(task => task.subjectId === id))
+      .map(match => about('result', match)),
+    ...(await resultsToConfirm(call)).map(match => ({
+      ...about('confirm', match),
+      until: disputeDeadline(match.signedAt),
+    })),
+  ];
+}
+
 /** What waits for the caller, each as `{kind, subjectId, subject, at}`. */
 export async function pendingTasks(call) {
-  const begunOrSentBack = selectAssignments(call.db, call.user)
+  const begunOrSentBack = selectAssignments(call)
     .where('reports.status', '=', 'draft')
     .where(eb =>
       eb.or([
@@ -47,6 +66,7 @@ export async function pendingTasks(call) {
   const drafts = (await inState(begunOrSentBack).execute()).map(match => about('report', match));
   return [
     ...drafts,
+    ...(await resultTasks(call, drafts)),
     ...(await (call.user.roles.includes('referee') ? receiptTasks : teamTasks)(call)),
     ...(await invoiceTasks(call)),
   ];

@@ -5,6 +5,7 @@ import { pageOf } from '../../../db/rows.js';
 import { importDefaults } from '../../../modules.js';
 import { timeIn } from '../../../services/calendar.js';
 import { nameParser } from '../../base/names/names.js';
+import { overdueNotices } from '../../matchDay/disputes/waiting.js';
 import { familyOf } from '../../people/accounts/addresses.js';
 import { licensesToRenew } from '../../people/licenses/renewal.js';
 
@@ -49,16 +50,20 @@ export async function listNotifications(call, { everyone, cursor }) {
     .where('createdAt', '>', subDays(now, DAYS_LISTED).toISOString());
   const page = await pageOf(recent.orderBy('createdAt', 'desc').orderBy('id'), cursor);
   const due = [];
-  for (const { id, validationStatus } of cursor ? [] : people)
-    if (validationStatus !== 'rejected')
-      due.push(...(await licensesToRenew(call, id)).map(renewalNotice));
+  for (const person of cursor ? [] : people)
+    if (person.validationStatus !== 'rejected')
+      due.push(
+        ...(await licensesToRenew(call, person.id)).map(renewalNotice),
+        ...(await overdueNotices({ ...call, user: person })),
+      );
+  const items = [...due, ...page.items];
   const parse = await nameParser(
     db,
-    page.items.map(notice => notice.values),
+    items.map(notice => notice.values),
   );
   return {
     ...page,
-    items: [...due, ...page.items]
+    items: items
       .map(inWords(call.settings, parse))
       .sort((a, b) => compareText(b.createdAt, a.createdAt)),
   };

@@ -1,17 +1,27 @@
+import { isOpenDispute } from '@pelota/rules/report/responses';
 import { addDays } from 'date-fns/addDays';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
 import { among, pageOf } from '../../../db/rows.js';
 import { toMatch } from '../../competitions/facts/match.js';
-import { inRound, inState, selectMatches } from '../../competitions/matches/matches.js';
+import {
+  inRound,
+  inState,
+  selectDisputed,
+  selectMatches,
+} from '../../competitions/matches/matches.js';
 import { unavailableOfficials } from '../../competitions/officials/availability.js';
 import { officialsOfAll } from '../../competitions/officials/officials.js';
+import { needsNoReferee } from '../../competitions/officials/teamDuties.js';
 import { reviewsOf, selectToReview } from '../../matchDay/reports/review.js';
+import { responsesTo } from '../../matchDay/reports/versions.js';
 import { validatedAs } from '../../people/accounts/users.js';
 import { clashesAhead } from './week.js';
 
 const REFEREE_DAYS = 21;
 const OVERDUE_HOURS = 6;
+/** Teams that report a match are reminded first, and given this long. */
+const TEAMS_OVERDUE_HOURS = 36;
 
 const lacks =
   (table, narrow = rows => rows) =>
@@ -49,7 +59,8 @@ export const NEEDS = {
             .where('role', '=', 'main')
             .where(validatedAs('referee')),
         ),
-      ),
+      )
+      .where(eb => eb.not(needsNoReferee(eb))),
   report(query, { db, now }) {
     const reopened = db
       .selectFrom('reports')
@@ -64,6 +75,11 @@ export const NEEDS = {
       )
       .where('postponed', '=', 0)
       .where('reportWaived', '=', 0)
+      .where(eb =>
+        eb
+          .not(needsNoReferee(eb))
+          .or('scheduledAt', '<', subHours(now, TEAMS_OVERDUE_HOURS).toISOString()),
+      )
       .where('homeTeamId', 'is not', null)
       .where('awayTeamId', 'is not', null);
   },
@@ -76,6 +92,7 @@ export const NEEDS = {
         .select('id')
         .where(sql`postponed = 1`),
     ),
+  dispute: (query, { db }) => inState(query).where('matches.id', 'in', selectDisputed(db)),
   review: toReview(sql`1 = 1`),
   eligibility: toReview(sql`marks <> '[]'`),
   incident: toReview(sql`"hasIncident" = 1`),
@@ -96,6 +113,7 @@ export async function listForStaff(call, { needs, cursor, ...filters }) {
   const query = selectMatches(db)
     .leftJoin('reports', 'reports.matchId', 'matches.id')
     .select('reports.status as reportStatus')
+    .select(eb => needsNoReferee(eb).as('teamsReport'))
     .where(await inRound(db, filters));
   const unavailable = await unavailableOfficials(call);
   const clashes = needs === 'clash' ? await clashesAhead(call) : new Map();
@@ -112,11 +130,16 @@ export async function listForStaff(call, { needs, cursor, ...filters }) {
     db,
     page.items.map(match => match.id),
   );
+  const responses = await responsesTo(
+    db,
+    ...page.items.filter(match => match.disputed).map(match => match.id),
+  );
   return {
     ...page,
     items: page.items.map(match => ({
       ...match,
       marks: clashes.get(match.id) ?? [],
+      disputes: responses.filter(each => each.matchId === match.id && isOpenDispute(each)),
       review: reviews.get(match.id) ?? null,
       officials: officials
         .filter(official => official.matchId === match.id)

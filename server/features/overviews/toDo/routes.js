@@ -4,6 +4,7 @@ import * as s from '../../../http/schema.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
 import { officialSchema } from '../../competitions/officials/schemas.js';
 import { seatSchema } from '../../competitions/stages/schemas.js';
+import { responseSchema } from '../../matchDay/disputes/schemas.js';
 import { listLeftShort, listToReword } from './afterErasure.js';
 import { listHeldUp } from './heldUp.js';
 import { NEEDS, listForStaff } from './matches.js';
@@ -71,6 +72,7 @@ export default [
           day: s.string,
           endsAt: s.string,
           booked: s.boolean,
+          teamsReport: s.boolean,
           officials: s.array(officialSchema),
           marks,
         }),
@@ -110,6 +112,8 @@ export default [
         officials: s.array(s.extend(officialSchema, { unavailable: s.boolean })),
         marks,
         reportStatus: s.maybeString,
+        teamsReport: s.boolean,
+        disputes: s.array(responseSchema),
         review: s.nullable(s.object({ revision: s.integer, concerns: s.array(s.string) })),
       }),
     ),

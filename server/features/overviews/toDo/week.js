@@ -10,6 +10,7 @@ import { withEnds } from '../../competitions/matches/dates.js';
 import { betweenDays, inState, selectMatches } from '../../competitions/matches/matches.js';
 import { refereesBetween } from '../../competitions/officials/candidates.js';
 import { officialsOfAll } from '../../competitions/officials/officials.js';
+import { needsNoReferee } from '../../competitions/officials/teamDuties.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
 
 const CLASH_DAYS = 30;
@@ -61,10 +62,11 @@ async function clashFinder(db, booked, referees) {
         isDoubled(match, userId) && { kind: 'official', name },
         refereeOf.get(userId)?.daysOff.includes(match.day) && { kind: 'unavailable', name },
       ]),
-      !match.officials.some(({ userId, role }) => role === 'main' && refereeOf.has(userId)) && {
-        kind: 'noReferee',
-        name: null,
-      },
+      !match.teamsReport &&
+        !match.officials.some(({ userId, role }) => role === 'main' && refereeOf.has(userId)) && {
+          kind: 'noReferee',
+          name: null,
+        },
     ].filter(Boolean);
 }
 
@@ -74,7 +76,9 @@ export async function readWeek(call, from) {
   const { db, settings } = call;
   const matches = await withOfficials(
     db,
-    inState(selectMatches(db).where(betweenDays(settings, days))),
+    inState(selectMatches(db).where(betweenDays(settings, days))).select(eb =>
+      needsNoReferee(eb).as('teamsReport'),
+    ),
   );
   const dayOf = memoise(instant => dayIn(settings.timeZone, instant));
   for (const match of matches)

@@ -7,9 +7,16 @@ import { Section } from '../../../components/Section';
 import { Note } from '../../../components/Text';
 import { showTime } from '../../../utils/dates';
 import { useDeviceDrafts } from '../../reports/drafts/useDeviceDrafts';
+import { isDue } from '../../reports/ownMatch';
 
 const KINDS = {
   report: { title: marked('Finish the report'), icon: 'scoreboard', screen: 'Report' },
+  result: { title: marked('Report the result'), icon: 'scoreboard', screen: 'Report' },
+  confirm: {
+    title: marked('Confirm the result'),
+    icon: 'clipboard-check-outline',
+    screen: 'Result',
+  },
   date_change: {
     title: marked('Answer a date change'),
     icon: 'calendar-sync',
@@ -28,21 +35,27 @@ const KINDS = {
 const SHOWN_AT_FIRST = 4;
 
 /** The server's tasks, if they are known, with the reports as this phone knows them. */
-export function Tasks({ tasks }) {
+export function Tasks({ tasks, unreachable }) {
   const navigation = useNavigation();
   const [expanded, setExpanded] = useState(false);
-  const held = useDeviceDrafts().filter(({ name }) => name !== 'ready');
+  const held = useDeviceDrafts().filter(
+    // With no signal, only this phone knows that a match's day has come.
+    ({ name, forOwnTeam, match }) =>
+      name !== 'ready' || (forOwnTeam && isDue(match) && !match.ending && unreachable),
+  );
   const all = [
     ...held
       .filter(({ name }) => name !== 'signed')
-      .map(({ match }) => ({
-        kind: 'report',
+      .map(({ name, match }) => ({
+        kind: name === 'ready' ? 'result' : 'report',
         subjectId: match.id,
         subject: matchName(match),
         at: match.scheduledAt,
       })),
     ...(tasks ?? []).filter(
-      task => task.kind !== 'report' || !held.some(({ match }) => match.id === task.subjectId),
+      task =>
+        !['report', 'result'].includes(task.kind) ||
+        !held.some(({ match }) => match.id === task.subjectId),
     ),
   ];
   if (!tasks && !all.length) return null;
@@ -56,14 +69,19 @@ export function Tasks({ tasks }) {
       {!all.length && <Note>{t('Nothing is waiting for you.')}</Note>}
       {all
         .slice(0, expanded ? undefined : SHOWN_AT_FIRST)
-        .map(({ kind, subjectId, subject, at }) => {
+        .map(({ kind, subjectId, subject, at, until }) => {
           const { title, icon, screen } = KINDS[kind];
           return (
             <RowCard
               key={kind + subjectId}
               icon={icon}
               title={t(title)}
-              detail={at ? `${subject} · ${showTime(at)}` : subject}
+              detail={[
+                subject,
+                until ? t('until {{time}}', { time: showTime(until) }) : at && showTime(at),
+              ]
+                .filter(Boolean)
+                .join(' · ')}
               onPress={() => navigation.navigate(screen, { id: subjectId })}
             />
           );

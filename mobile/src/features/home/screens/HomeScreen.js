@@ -198,7 +198,9 @@ export function HomeScreen({ navigation }) {
             <UnsentDays onPress={() => navigation.navigate('Referee', { tab: 'availability' })} />
             <TodaysAssignments user={user} />
             {liveSection}
-            {member && <Tasks tasks={home.data?.tasks} />}
+            {member && (
+              <Tasks tasks={home.data?.tasks} unreachable={Boolean(home.copyFrom || home.error)} />
+            )}
             {!user && <Welcome navigation={navigation} />}
             {member &&
               (home.data ? (

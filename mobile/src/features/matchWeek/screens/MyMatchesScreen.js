@@ -7,7 +7,12 @@ import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { useUser } from '../../../user/useUser';
 import { optionsFrom } from '../../../utils/options';
-import { AssignmentCard, useAssignments } from '../../reports/components/Assignments';
+import {
+  AssignmentCard,
+  ReportButton,
+  needsReport,
+  useAssignments,
+} from '../../reports/components/Assignments';
 import { mayOfficiate } from '../../reports/drafts/DraftSyncProvider';
 import { listAssignments } from '../../reports/endpoints';
 import { AnswerBadges } from '../components/AnswerBadges';
@@ -29,10 +34,17 @@ export function MyMatchesScreen({ navigation, route }) {
   const hasSigned = signed.data?.length > 0;
   const tab = hasSigned && route.params?.tab === 'signed' ? 'signed' : 'upcoming';
 
-  const header = delegated.data?.length > 0 && (
+  // A team's own match is reported from its own card, for as long as that is listed.
+  const ownAssignment = match =>
+    delegated.data?.find(({ id, forOwnTeam }) => forOwnTeam && id === match.id);
+  const apart = (delegated.data ?? []).filter(
+    match =>
+      needsReport(match) && !(match.forOwnTeam && read.data?.some(({ id }) => id === match.id)),
+  );
+  const header = apart.length > 0 && (
     <>
       <Section title={t('As match delegate')}>
-        {delegated.data.map(match => (
+        {apart.map(match => (
           <AssignmentCard key={match.id} match={match} />
         ))}
       </Section>
@@ -66,6 +78,7 @@ export function MyMatchesScreen({ navigation, route }) {
             >
               <AnswerBadges survey={match.survey} callUp={match.callUp?.status} />
               <ConfirmButton match={match} />
+              {ownAssignment(match) && <ReportButton match={ownAssignment(match)} />}
             </MatchCard>
           )}
         </ReadList>

@@ -14,6 +14,7 @@ import { Section } from '../../../components/Section';
 import { ShareButton } from '../../../components/ShareButton';
 import { Note } from '../../../components/Text';
 import { useMyTeams } from '../../../user/useUser';
+import { ResultCallout } from '../../disputes/components/ResultCallout';
 import { RunOfPoints } from '../components/RunOfPoints';
 import { listMeetings, listRuns, readMatch } from '../endpoints';
 
@@ -45,6 +46,7 @@ export function MatchScreen({ navigation, route }) {
   const meetings = useList(listMeetings, id);
   useNewResults(read.data?.competitionId, { skip: !read.data });
   const delegated = useMyTeams().filter(place => place.role === 'delegate');
+  const isOwn = match => delegated.some(({ teamId }) => teamIdsOf(match).includes(teamId));
   return (
     <Screen
       title={t('Match')}
@@ -55,6 +57,13 @@ export function MatchScreen({ navigation, route }) {
           <>
             <MatchHero match={match} />
             <RulingNotice match={match} />
+            {isOwn(match) ? (
+              <ResultCallout matchId={id} />
+            ) : (
+              match.disputed && (
+                <Note centred>{t('The result counts until the federation answers.')}</Note>
+              )
+            )}
             {!match.ending && !match.annulled && (
               <Note centred>{t('The result counts once the report is signed.')}</Note>
             )}
@@ -64,15 +73,14 @@ export function MatchScreen({ navigation, route }) {
               detail={t('Standings and results')}
               onPress={() => navigation.push('Competition', { id: match.competitionId })}
             />
-            {match.signedScore &&
-              delegated.some(({ teamId }) => teamIdsOf(match).includes(teamId)) && (
-                <RowCard
-                  icon="file-document-outline"
-                  title={t('Match report')}
-                  detail={t('The signed PDF')}
-                  onPress={() => navigation.navigate('ReportPdf', { id: match.id })}
-                />
-              )}
+            {match.signedScore && isOwn(match) && (
+              <RowCard
+                icon="file-document-outline"
+                title={t('Match report')}
+                detail={t('The signed PDF')}
+                onPress={() => navigation.navigate('ReportPdf', { id: match.id })}
+              />
+            )}
             {runs.data?.length > 0 && (
               <Section title={t('Run of points')}>
                 {runs.data.map(run => (

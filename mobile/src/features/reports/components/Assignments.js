@@ -13,6 +13,7 @@ import { layout } from '../../../theme';
 import { useDraftSync } from '../drafts/DraftSyncProvider';
 import { isOnlyHere, useDeviceDrafts } from '../drafts/useDeviceDrafts';
 import { listAssignments } from '../endpoints';
+import { isDue } from '../ownMatch';
 
 const sentBackSince = (held, match) =>
   held.name === 'signed' && held.revision < match.reportRevision;
@@ -43,32 +44,53 @@ export function useAssignments(options) {
   const others = held.filter(
     each => (unreachable || isOnlyHere(each)) && !listed.some(match => match.id === each.match.id),
   );
-  const data = [...listed, ...others.map(each => ({ ...each.match, held: each }))]
+  const data = [
+    ...listed,
+    ...others.map(each => ({ ...each.match, forOwnTeam: each.forOwnTeam, held: each })),
+  ]
     .filter(match => match.held?.name !== 'signed')
     .sort((a, b) => compareText(a.scheduledAt, b.scheduledAt));
   return read.data || data.length ? { ...read, data, error: undefined } : read;
 }
 
-export function AssignmentCard({ match }) {
+const hasDraft = match =>
+  match.held ? match.held.name !== 'ready' : match.reportStatus === 'draft';
+
+/** A team's own match asks for its report only from its day on. */
+export const needsReport = match => !match.forOwnTeam || isDue(match) || hasDraft(match);
+
+/** The foot of an assignment's card: whose duty it is, how far its report has come, and the way to it. */
+export function ReportButton({ match }) {
   const navigation = useNavigation();
-  const open = () => navigation.navigate('Report', { id: match.id });
-  if (match.reportStatus === 'signed') return <MatchCard match={match} onPress={open} />;
-  const begun = match.held ? match.held.name !== 'ready' : match.reportStatus === 'draft';
+  const start = match.forOwnTeam ? t('Report the result') : t('Start report');
   return (
-    <MatchCard match={match} onPress={open}>
+    <>
       <View style={layout.wrap}>
-        <Note style={layout.grow}>{OFFICIAL_TITLES[match.officialRole]}</Note>
+        <Note style={layout.grow}>
+          {match.forOwnTeam ? t('The teams report') : OFFICIAL_TITLES[match.officialRole]}
+        </Note>
         {match.status === 'reported' && match.reportStatus === 'draft' && (
           <Badge title={t('Reopened|report')} tone="caution" />
         )}
         {match.held && <Badge title={match.held.title} tone={match.held.tone} />}
       </View>
-      <Button
-        small
-        title={begun ? t('Continue report') : t('Start report')}
-        icon="scoreboard-outline"
-        onPress={open}
-      />
+      {needsReport(match) && (
+        <Button
+          small
+          title={hasDraft(match) ? t('Continue report') : start}
+          icon="scoreboard-outline"
+          onPress={() => navigation.navigate('Report', { id: match.id })}
+        />
+      )}
+    </>
+  );
+}
+
+export function AssignmentCard({ match }) {
+  const navigation = useNavigation();
+  return (
+    <MatchCard match={match} onPress={() => navigation.navigate('Report', { id: match.id })}>
+      {match.reportStatus !== 'signed' && <ReportButton match={match} />}
     </MatchCard>
   );
 }

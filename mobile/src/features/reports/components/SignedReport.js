@@ -1,5 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { countedResult } from '@pelota/rules/match/results';
+import { isSetAside } from '@pelota/rules/report/responses';
 import { useNavigation } from '@react-navigation/native';
 import { useRead } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
@@ -12,6 +13,7 @@ import { Section } from '../../../components/Section';
 import { SignatureImage } from '../../../components/signature/SignatureImage';
 import { Note } from '../../../components/Text';
 import { showTime } from '../../../utils/dates';
+import { ResultCallout } from '../../disputes/components/ResultCallout';
 import { readMatch } from '../../matches/endpoints';
 import { ReportWords, wordsOf } from './ReportWords';
 import { WhereTheyStand } from './WhereTheyStand';
@@ -21,7 +23,6 @@ export function SignedReport({ entry, bundle, draft }) {
   const navigation = useNavigation();
   const current = useRead(readMatch, report.id).data;
   const ruled = current ?? bundle.match;
-  const isSetAside = ruled.annulled || ['award', 'result'].includes(ruled.ruling?.kind);
   const match = {
     ...bundle.match,
     ...report.asSigned?.match,
@@ -39,8 +40,9 @@ export function SignedReport({ entry, bundle, draft }) {
         title={t('Signed and recorded')}
         detail={`${report.signerName} · ${showTime(report.signedAt)}`}
       />
+      <ResultCallout matchId={report.id} />
       <RulingNotice match={ruled} />
-      <MatchHero match={isSetAside ? ruled : match} />
+      <MatchHero match={isSetAside(ruled) ? ruled : match} />
       <WhereTheyStand match={match} format={bundle.format} />
       <Section title={t('The record')}>
         <Card>

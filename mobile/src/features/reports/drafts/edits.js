@@ -4,7 +4,7 @@ import { otherSide, winnerOnSets } from '@pelota/rules/match/formats';
 import { spellScore, withScore } from '@pelota/rules/match/games';
 import { sideOf } from '@pelota/rules/match/matches';
 import { addQuinze, hasQuinzes, quinzeCall } from '@pelota/rules/match/quinzes';
-import { addPoint, scoreboard } from '@pelota/rules/match/scoring';
+import { addPoint, newSet, scoreboard } from '@pelota/rules/match/scoring';
 import { hasPoint } from '@pelota/rules/report/content';
 import { nanoid } from '@reduxjs/toolkit';
 import { tryAgain } from './draft';
@@ -113,6 +113,19 @@ export const typeScore =
       { kind: 'typed', key },
     )(draft);
   };
+
+/** The same where sets come as they are typed in, and the last goes when it is `cleared`. */
+export const typeFinalScore = (index, side, score, cleared) => (draft, bundle) => {
+  const withSets = (latest, sets) =>
+    type({ sets }, { kind: 'typed', key: `sets.${index}` })(latest);
+  const { sets } = draft.content;
+  const lacking = Array.from({ length: index + 1 - sets.length }, () => newSet(bundle.format));
+  const typed = typeScore(index, side, score)(withSets(draft, [...sets, ...lacking]), bundle);
+  const last = typed.content.sets.at(-1);
+  return cleared && !last.home && !last.away
+    ? withSets(typed, typed.content.sets.slice(0, -1))
+    : typed;
+};
 
 /** A match that is given up ends with the last point that was tapped. */
 export const chooseEnding =

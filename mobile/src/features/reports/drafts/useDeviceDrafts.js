@@ -3,6 +3,7 @@ import { isSigned } from '@pelota/rules/match/state';
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
+import { isOwnMatch } from '../ownMatch';
 import { errorsOf, isUnsent } from './draft';
 import { selectEntries } from './draftsSlice';
 
@@ -29,13 +30,14 @@ function stateName(entry) {
 
 const summaries = new WeakMap();
 
-/** Where a report stands: its `match`, the `revision` that it came to stand so at, and its state's `name`, `title`, `tone` and `icon`. */
+/** Where a report stands: its `match`, whether it is `forOwnTeam`, the `revision` that it came to stand so at, and its state's `name`, `title`, `tone` and `icon`. */
 export function summaryOf(entry) {
   if (!summaries.has(entry)) {
     const name = stateName(entry);
     const { title, tone, icon } = STATES[name];
     summaries.set(entry, {
       match: entry.bundle.match,
+      forOwnTeam: isOwnMatch(entry.bundle),
       revision: entry.draft.report.revision,
       name,
       tone,

@@ -12,6 +12,7 @@ import { errorsOf, hasKeys, tryAgain } from '../drafts/draft';
 import { SCORE } from '../drafts/places';
 import { Balls } from './Balls';
 import { Ending } from './Ending';
+import { FinalScore } from './FinalScore';
 import { Incidents } from './Incidents';
 import { Sets } from './Sets';
 import { Starters } from './Starters';
@@ -31,13 +32,19 @@ const SECTIONS = [
   [Times, 'startedAt', 'endedAt'],
 ];
 
-const WATCHING = [
-  [WatchedScore, ...SCORE],
-  ...SECTIONS.filter(([, field]) => !SCORE.includes(field)),
+const BRIEF = [
+  [FinalScore, 'sets'],
+  [Starters, 'starters'],
+  [Ending, 'ending', 'winner'],
 ];
 
-/** The whole report. It scrolls to `field`, and with `checking` also shows what signing still needs. */
-export function ReportForm({ report, field, checking, onReached, onSign }) {
+const watching = sections => [
+  [WatchedScore, ...SCORE],
+  ...sections.filter(([, field]) => !SCORE.includes(field)),
+];
+
+/** The whole report, or in `brief` what a result needs. It scrolls to `field`, and with `checking` also shows what signing still needs. */
+export function ReportForm({ report, brief, field, checking, onReached, onSign }) {
   const { bundle, draft, draftSync, edit } = report;
   const page = useRef(null);
   const [tops, setTops] = useState({});
@@ -47,7 +54,8 @@ export function ReportForm({ report, field, checking, onReached, onSign }) {
     ...(checking && signingErrors(draft.content, bundle.format, bundle.match)),
   };
 
-  const sections = hasKeys(draft) ? SECTIONS : WATCHING;
+  const shown = brief ? BRIEF : SECTIONS;
+  const sections = hasKeys(draft) ? shown : watching(shown);
   const sectionOf = path => sections.findIndex(fields => fields.includes(path?.split('.')[0]));
   const wanted = tops[sectionOf(field)];
   useEffect(() => {

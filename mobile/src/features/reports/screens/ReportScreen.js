@@ -1,8 +1,8 @@
 import { t } from '@pelota/rules/language';
 import { matchTitle } from '@pelota/rules/match/matches';
 import { isSigned } from '@pelota/rules/match/state';
-import { useCallback } from 'react';
-import { useSelector } from 'react-redux';
+import { useCallback, useState } from 'react';
+import { useSelector, useStore } from 'react-redux';
 import { TabStrip } from '../../../components/Choices';
 import { Screen } from '../../../components/Screen';
 import { FollowOthers } from '../components/FollowOthers';
@@ -14,12 +14,24 @@ import { SyncLine } from '../components/SyncLine';
 import { isStranded } from '../drafts/draft';
 import { selectEntries } from '../drafts/draftsSlice';
 import { ReportForm } from '../form/ReportForm';
+import { isOwnMatch } from '../ownMatch';
 import { Scoreboard } from '../scoreboard/Scoreboard';
 
-const views = () => [
+const viewsOf = bundle => [
+  ...(isOwnMatch(bundle) ? [{ value: 'brief', title: t('Final score') }] : []),
   { value: 'score', title: t('Scoreboard') },
   { value: 'form', title: t('Full report') },
 ];
+
+/** How long after its start a match that nobody has scored is taken to be over. */
+const OVER_MS = 30 * 60000;
+
+const firstViewOf = ({ bundle, draft }) =>
+  isOwnMatch(bundle) &&
+  !draft.content.startedAt &&
+  Date.now() - Date.parse(bundle.match.scheduledAt) > OVER_MS
+    ? 'brief'
+    : 'score';
 
 /** What stands in for a report that cannot be edited. */
 function closedViewOf(draft) {
@@ -50,8 +62,10 @@ function Board({ id, ...props }) {
   );
 }
 
-function OpenReport({ navigation, route }) {
-  const { id, view = 'score', field, checking } = route.params;
+function OpenReport({ navigation, route, bundle }) {
+  const store = useStore();
+  const [firstView] = useState(() => firstViewOf(selectEntries(store.getState())[bundle.match.id]));
+  const { id, view = firstView, field, checking } = route.params;
   const ClosedView = useSelector(state => {
     const draft = selectEntries(state)[id]?.draft;
     return draft && closedViewOf(draft);
@@ -66,14 +80,19 @@ function OpenReport({ navigation, route }) {
   return (
     <>
       <TabStrip
-        options={views()}
+        options={viewsOf(bundle)}
         value={view}
         onChange={next => navigation.setParams({ view: next })}
       />
-      {view === 'form' ? (
-        <Form {...{ id, field, checking, onSign }} onReached={goToField} />
-      ) : (
+      {view === 'score' ? (
         <Board {...{ id, onSign }} onField={goToField} />
+      ) : (
+        <Form
+          key={view}
+          brief={view === 'brief'}
+          {...{ id, field, checking, onSign }}
+          onReached={goToField}
+        />
       )}
     </>
   );
@@ -92,7 +111,7 @@ export function ReportScreen({ navigation, route }) {
           subtitle={(asSigned?.match ?? bundle.match).competitionName}
         >
           <FollowOthers bundle={bundle} />
-          <OpenReport navigation={navigation} route={route} />
+          <OpenReport {...{ navigation, route, bundle }} />
         </Screen>
       )}
     </ReportGate>

@@ -4,6 +4,7 @@ import { countedResult } from '@pelota/rules/match/results';
 import { isSigned } from '@pelota/rules/match/state';
 import { signingErrors } from '@pelota/rules/report/checks';
 import { eligibilityMarks } from '@pelota/rules/report/eligibility';
+import { isFuture } from 'date-fns/isFuture';
 import { isToday } from 'date-fns/isToday';
 import { useEffect, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -23,6 +24,7 @@ import { ReportNotices } from '../components/ReportNotices';
 import { ReportWords, wordsOf } from '../components/ReportWords';
 import { isStranded } from '../drafts/draft';
 import { NOT_AS_SHOWN } from '../drafts/draftSync';
+import { isOwnMatch } from '../ownMatch';
 import { playersOf } from '../players';
 
 function statementOf(result) {
@@ -37,6 +39,16 @@ function statementOf(result) {
         match,
         score,
       });
+}
+
+function dayWarning(bundle) {
+  const time = showTime(bundle.match.scheduledAt);
+  return isOwnMatch(bundle) && isFuture(bundle.match.scheduledAt)
+    ? t(
+        'This match is set for {{time}}, and its teams cannot sign before that day. If it was played earlier, ask the federation to change its date.',
+        { time },
+      )
+    : t('It is set for {{time}}. Check that it is the right one.', { time });
 }
 
 function Summary({ navigation, id }) {
@@ -100,9 +112,7 @@ function Summary({ navigation, id }) {
             tone="caution"
             icon="calendar-alert"
             title={t("This is not today's match")}
-            detail={t('It is set for {{time}}. Check that it is the right one.', {
-              time: showTime(bundle.match.scheduledAt),
-            })}
+            detail={dayWarning(bundle)}
           />
         )}
         <LineupDifferences {...report} />
