@@ -65,7 +65,9 @@ async function player(guide) {
 async function delegate(guide) {
   const { visit, tap, sees, tapFirst } = guide;
   await enterAs(guide, 'Delegate');
-  await visit('date-change', starting('Answer a date change'));
+  await visit('result', starting('Confirm the result'));
+  await visit('dispute', 'Dispute');
+  await visit('date-change', 'Close', 'Back', starting('Answer a date change'));
   await tap('Reject');
   await sees('Rejected');
   await visit('date-proposal', 'Propose a new date');

@@ -41,7 +41,8 @@ export async function openBusyWeek(t) {
     entries: f.home.players.map(({ id }) => ({ userId: id, slot: 'starter' })),
   });
   await f.appoint(f.match, { delegate: f.awayDelegate });
-  await f.sign(f.match, HOME_WIN);
+  const { revision } = await f.sign(f.match, HOME_WIN);
+  await f.homeDelegate.post(`/reports/${f.match.id}/dispute`, { revision, reason: 'It was 15-6' });
   const receipt = await f.staff.post('/staff/receipts', {
     refereeId: f.referee.id,
     matchId: f.match.id,
