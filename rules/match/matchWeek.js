@@ -1,4 +1,6 @@
+import { addYears } from 'date-fns/addYears';
 import { t, tn } from '../language.js';
+import { LIMITS } from '../limits.js';
 import { fold } from '../text/names.js';
 import { hasBegun } from './state.js';
 
@@ -42,8 +44,23 @@ export function lineupErrors(entries, { playersPerSide, positions }) {
     : { entries: t('Two starters cannot have the same position.') };
 }
 
+/** The furthest Date that can be chosen for a match. */
+export const latestMatchTime = now => addYears(now, LIMITS.yearsAhead);
+
+/** Refuses, at its `field`, a match's time that can only be a slip in the year. */
+export const farTimeErrors = (field, time, now) =>
+  new Date(time) > latestMatchTime(now)
+    ? {
+        [field]: t('Choose a date within {{limit}} years from today.', {
+          limit: LIMITS.yearsAhead,
+        }),
+      }
+    : {};
+
 export const proposalErrors = (proposedAt, now) =>
-  proposedAt > now ? {} : { proposedAt: t('Choose a date and time in the future.') };
+  proposedAt > now
+    ? farTimeErrors('proposedAt', proposedAt, now)
+    : { proposedAt: t('Choose a date and time in the future.') };
 
 /** An open date change lapses when its time passes or the match begins. */
 export const hasLapsed = (request, match, now) =>

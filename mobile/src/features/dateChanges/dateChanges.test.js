@@ -49,3 +49,13 @@ test('a request that staff replaced says so', async () => {
   await tap(/Answer the survey/, /^Date change/);
   await sees('Replaced', 'The federation set another date.');
 });
+
+test('a slip in the year is shown at the field, and nothing is sent', async () => {
+  const f = await openLeague();
+  await signIn(f, f.homeDelegate);
+  await tap(/Answer the survey/, /^Date change/, 'Propose a new date');
+  await pickDate(/^New date and time/, new Date('2127-03-20T18:30:00+01:00'));
+  await tap('Send request');
+  await sees('Choose a date within 2 years from today.');
+  expect(await f.calls('POST /matches')).toEqual([]);
+});

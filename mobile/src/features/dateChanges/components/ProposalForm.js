@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { proposalErrors } from '@pelota/rules/match/matchWeek';
+import { latestMatchTime, proposalErrors } from '@pelota/rules/match/matchWeek';
 import { max } from 'date-fns/max';
 import { useState } from 'react';
 import { string } from 'yup';
@@ -33,6 +33,7 @@ function Form({ match, onSent }) {
         label={t('New date and time')}
         startAt={max([match.scheduledAt, new Date()])}
         minimumDate={new Date()}
+        maximumDate={latestMatchTime(new Date())}
       />
       <FormField
         form={form}
