@@ -13,12 +13,14 @@ const namedToStart = lineup => lineup.filter(entry => entry.slot === 'starter');
 
 /**
  * The starters that a report begins with: the lineup's or, with no lineup, a roster that fits a
- * side. `mayPlay(userId)` says who is still a validated player.
+ * side, less anyone in the other side's lineup. `mayPlay(userId)` says who is still a validated player.
  */
 export const prefilledStarters = ({ lineups, rosters, mayPlay }, match, format) =>
   teamIdsOf(match).flatMap(teamId => {
     const lineup = ofTeam(lineups, teamId);
-    const starters = (lineup.length ? namedToStart(lineup) : ofTeam(rosters, teamId))
+    const starters = (
+      lineup.length ? namedToStart(lineup) : missingFrom(lineups, ofTeam(rosters, teamId))
+    )
       .filter(({ userId }) => mayPlay(userId))
       .map(({ userId }) => ({ teamId, userId }));
     return starters.length <= format.playersPerSide ? starters : [];

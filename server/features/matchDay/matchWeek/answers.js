@@ -1,10 +1,11 @@
 import { t } from '@pelota/rules/language';
 import { surveyErrors } from '@pelota/rules/match/matchWeek';
 import { assertValid, conflict } from '../../../http/errors.js';
+import { lockCompetition } from '../../competitions/facts/competition.js';
 import { lockMatch } from '../../competitions/matches/matches.js';
-import { assertNotBegun, sidesOfCaller } from './teamSide.js';
-
-export const toAnswer = row => ({ ...row, available: Boolean(row.available) });
+import { toAnswer } from './myMatches.js';
+import { answeredWith } from './surveyDays.js';
+import { assertNotBegun, selectOwnEntries, sidesOfCaller } from './teamSide.js';
 
 const ownRow = (db, table, matchId, userId) =>
   db.updateTable(table).where('matchId', '=', matchId).where('userId', '=', userId);
@@ -12,11 +13,9 @@ const ownRow = (db, table, matchId, userId) =>
 /** Sets the caller's call-up to `next(present)`. Gives false if they have none. */
 async function answerCallUp(call, match, next) {
   const { db, user } = call;
-  const before = await db
-    .selectFrom('lineupEntries')
-    .selectAll()
+  const before = await selectOwnEntries(db, user)
+    .selectAll('lineupEntries')
     .where('matchId', '=', match.id)
-    .where('userId', '=', user.id)
     .executeTakeFirst();
   if (!before) return false;
   const callUp = next(before.callUp);
@@ -39,7 +38,15 @@ export const lockSurvey = (call, matchId) =>
 export const lockCallUp = (call, matchId) =>
   lockToAnswer(call, matchId, t('The match has started, so its call-up is closed.'));
 
-export async function answerSurvey(call, matchId, { available, reason }) {
+/** Gives the day's other matches as they are once their competitions are locked. */
+export async function lockSameDay(call, matchId) {
+  const competitionIds = (await answeredWith(call, matchId)).map(match => match.competitionId);
+  for (const id of new Set(competitionIds.sort())) await lockCompetition(call.db, id);
+  return answeredWith(call, matchId);
+}
+
+/** With `sameDay`, which the route has compared with what it is now, the answer is for those matches too. */
+export async function answerSurvey(call, matchId, { available, reason, sameDay = [] }) {
   const { db, user, now } = call;
   const { match } = await lockSurvey(call, matchId);
   assertValid(surveyErrors({ available, reason }));
@@ -49,11 +56,12 @@ export async function answerSurvey(call, matchId, { available, reason }) {
     reason: available ? null : reason,
     answeredAt: now,
   };
-  await db
-    .insertInto('surveyAnswers')
-    .values({ matchId, userId: user.id, ...answer })
-    .onConflict(on => on.columns(['matchId', 'userId']).doUpdateSet(answer))
-    .execute();
+  for (const { id } of [match, ...sameDay])
+    await db
+      .insertInto('surveyAnswers')
+      .values({ matchId: id, userId: user.id, ...answer })
+      .onConflict(on => on.columns(['matchId', 'userId']).doUpdateSet(answer))
+      .execute();
   await answerCallUp(call, match, present => {
     if (!available) return 'declined';
     return present === 'declined' ? 'called' : present;

@@ -1,59 +1,70 @@
 import { t } from '@pelota/rules/language';
 import { lineupErrors } from '@pelota/rules/match/matchWeek';
 import { among, insertAll } from '../../../db/rows.js';
-import { assertValid, invalid, noAccess } from '../../../http/errors.js';
-import { lockMatch } from '../../competitions/matches/matches.js';
-import { membersOfTeams } from '../../competitions/teams/rosters.js';
-import { assertNotBegun, sidesOfCaller } from './teamSide.js';
+import { assertValid } from '../../../http/errors.js';
+import { toMatch } from '../../competitions/facts/match.js';
+import {
+  lockMatch,
+  playedBy,
+  selectMatches,
+  upcoming,
+} from '../../competitions/matches/matches.js';
+import { checkedPicks } from './squads.js';
+import { assertNotBegun, assertSetsLineup, selectEntries } from './teamSide.js';
 
 /** Both teams' lineup entries, starters first. */
 export const lineupsOf = (db, ...matchIds) =>
-  db
-    .selectFrom('lineupEntries')
+  selectEntries(db)
     .innerJoin('users', 'users.id', 'lineupEntries.userId')
     .selectAll('lineupEntries')
     .select('fullName')
     .where(among('matchId', matchIds))
-    .orderBy('slot')
-    .orderBy('ordinal')
+    .orderBy('lineupEntries.slot')
+    .orderBy('lineupEntries.ordinal')
     .execute();
 
-export const canBePicked = member =>
-  member.role === 'player' && member.validationStatus !== 'rejected';
-
-async function assertPlayers(db, teamId, entries, stored) {
-  const roster = (await membersOfTeams(db, [teamId])).filter(canBePicked);
-  entries.forEach(({ userId }, index) => {
-    const player = roster.find(member => member.userId === userId);
-    if (!player)
-      throw invalid({ [`entries.${index}`]: t("This player is not on the team's roster.") });
-    if (stored.has(userId) && stored.get(userId).teamId !== teamId)
-      throw invalid({
-        [`entries.${index}`]: t("{{fullName}} is in the other side's lineup.", {
-          fullName: player.fullName,
-        }),
-      });
-  });
+/** Runs a deletion of lineup entries, and tells the delegates of the matches to come as if each player had said no. */
+export async function leaveLineups(call, deletion) {
+  for (const before of await deletion.returningAll().execute()) {
+    const theirs = selectMatches(call.db)
+      .where('matches.id', '=', before.matchId)
+      .where(playedBy([before.teamId]));
+    const row = await upcoming(theirs, call.now).executeTakeFirst();
+    const after = { ...before, callUp: 'declined' };
+    if (row) await call.emit('callUpAnswered', { match: toMatch(row), before, after });
+  }
 }
 
 /** Locks a match whose lineup for this team the caller may still change. */
 export async function lockLineup(call, { id: matchId, teamId }) {
   const { match, competition } = await lockMatch(call.db, matchId);
-  if (!(await sidesOfCaller(call, match)).delegated.includes(teamId))
-    throw noAccess(t("You have no access to this team's lineup."));
+  await assertSetsLineup(call, match, teamId);
   assertNotBegun(match, call.now, t('The match has started, so its lineup cannot change.'));
   return { match, competition };
 }
+
+const ofPlayers = entries =>
+  among(
+    'userId',
+    entries.map(entry => entry.userId),
+  );
 
 /** Calls up the players who are new to the lineup. Those still in it keep their answer. */
 export async function saveLineup(call, { id: matchId, teamId }, { entries }) {
   const { db } = call;
   const { match, competition } = await lockLineup(call, { id: matchId, teamId });
   assertValid(lineupErrors(entries, competition.format));
-  const stored = new Map((await lineupsOf(db, matchId)).map(entry => [entry.userId, entry]));
-  const before = [...stored.values()].filter(entry => entry.teamId === teamId);
-  await assertPlayers(db, teamId, entries, stored);
+  const stored = await lineupsOf(db, matchId);
+  const before = stored.filter(entry => entry.teamId === teamId);
+  const opposing = stored.filter(entry => entry.teamId !== teamId);
+  const picks = await checkedPicks(db, match, teamId, entries, opposing);
+  const earlier = userId => before.find(entry => entry.userId === userId);
+  const deleteFrom = table => db.deleteFrom(table).where('matchId', '=', matchId);
 
+  // Whatever a new stand-in said before was said as a delegate, or to another team.
+  await deleteFrom('surveyAnswers')
+    .where(ofPlayers(picks.filter(pick => pick.standIn && !earlier(pick.userId))))
+    .execute();
   const absent = await db
     .selectFrom('surveyAnswers')
     .select('userId')
@@ -61,23 +72,23 @@ export async function saveLineup(call, { id: matchId, teamId }, { entries }) {
     .where('available', '=', 0)
     .execute();
   const callUpOf = userId =>
-    stored.get(userId)?.callUp ??
+    earlier(userId)?.callUp ??
     (absent.some(answer => answer.userId === userId) ? 'declined' : 'called');
-  await db
-    .deleteFrom('lineupEntries')
-    .where('matchId', '=', matchId)
-    .where('teamId', '=', teamId)
-    .execute();
+
+  await deleteFrom('lineupEntries').where('teamId', '=', teamId).execute();
+  // A player is in one lineup of a match.
+  await leaveLineups(call, deleteFrom('lineupEntries').where(ofPlayers(picks)));
   await insertAll(
     db,
     'lineupEntries',
-    entries.map(({ userId, slot, position }, ordinal) => ({
+    picks.map(({ userId, slot, position, standIn }, ordinal) => ({
       matchId,
       teamId,
       userId,
       ordinal,
       slot,
       position: position ?? '',
+      standIn,
       callUp: callUpOf(userId),
     })),
   );

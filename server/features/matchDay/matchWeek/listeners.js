@@ -3,16 +3,8 @@ import { among } from '../../../db/rows.js';
 import { toMatch } from '../../competitions/facts/match.js';
 import { selectMatches, upcoming } from '../../competitions/matches/matches.js';
 import { followMatches } from './followMatches.js';
-
-/** Deletes lineup entries, and tells the delegates of the matches to come as if each player had said no. */
-async function leaveLineups(call, entries) {
-  for (const before of await entries.returningAll().execute()) {
-    const theirs = selectMatches(call.db).where('matches.id', '=', before.matchId);
-    const row = await upcoming(theirs, call.now).executeTakeFirst();
-    const after = { ...before, callUp: 'declined' };
-    if (row) await call.emit('callUpAnswered', { match: toMatch(row), before, after });
-  }
-}
+import { leaveLineups } from './lineups.js';
+import { selectRosterIds } from './squads.js';
 
 export default {
   async mergingMember(call, merge) {
@@ -39,17 +31,21 @@ export default {
 
   matchesChanged: followMatches,
 
-  /** A player who leaves the roster also leaves the team's lineups. */
+  /** A player who leaves the roster also leaves the team's lineups. A stand-in who joins it is one no longer. */
   async rosterChanged(call, teamId) {
     const { db } = call;
-    const players = db
-      .selectFrom('teamMembers')
-      .select('userId')
+    const players = selectRosterIds(db, teamId);
+    await db
+      .updateTable('lineupEntries')
+      .set({ standIn: 0 })
       .where('teamId', '=', teamId)
-      .where('role', '=', 'player');
+      .where('standIn', '=', 1)
+      .where('userId', 'in', players)
+      .execute();
     const dropped = await db
       .deleteFrom('lineupEntries')
       .where('teamId', '=', teamId)
+      .where('standIn', '=', 0)
       .where('userId', 'not in', players)
       .returningAll()
       .execute();

@@ -74,10 +74,10 @@ test('answering no declines the call-up, and yes brings it back', async t => {
   assert.equal(await callUp(), 'called');
 });
 
-test("a lineup is its own delegate's, from its own roster", async t => {
+test("a lineup is its own delegate's, from its own club", async t => {
   const { f, field } = await openWeek(t);
   await refused(field([f.player], f.awayDelegate), 403, /no access/);
-  await refused(field([f.third.players[0]]), 422, /roster/);
+  await refused(field([f.referee]), 422, /neither on the roster nor/);
   await refused(field([f.player, f.player]), 422, /twice/);
 });
 

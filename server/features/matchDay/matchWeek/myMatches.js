@@ -1,8 +1,8 @@
-import { teamName } from '@pelota/rules/match/matches';
+// The caller's matches, each with the caller's own answers.
+import { teamIdsOf } from '@pelota/rules/match/matches';
 import { hasBegun } from '@pelota/rules/match/state';
 import { pageOf } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
-import { getCompetition } from '../../competitions/facts/competition.js';
 import { toMatch } from '../../competitions/facts/match.js';
 import {
   playedBy,
@@ -10,17 +10,19 @@ import {
   selectMatches,
   upcoming,
 } from '../../competitions/matches/matches.js';
-import { membersOfTeams } from '../../competitions/teams/rosters.js';
-import { toAnswer } from './answers.js';
-import { canBePicked, lineupsOf } from './lineups.js';
-import { selectMemberships, sidesOfCaller } from './teamSide.js';
+import { selectMemberships, selectOwnEntries } from './teamSide.js';
 
-function selectWithAnswers({ db, user }, matches = selectMatches(db)) {
-  const own = table => join =>
-    join.onRef(`${table}.matchId`, '=', 'matches.id').on(`${table}.userId`, '=', user.id);
+export const toAnswer = row => ({ ...row, available: Boolean(row.available) });
+
+function withAnswers({ db, user }, matches) {
+  const entries = selectOwnEntries(db, user).select(['matchId', 'callUp']).as('entries');
   return matches
-    .leftJoin('surveyAnswers', own('surveyAnswers'))
-    .leftJoin('lineupEntries', own('lineupEntries'))
+    .leftJoin('surveyAnswers', join =>
+      join
+        .onRef('surveyAnswers.matchId', '=', 'matches.id')
+        .on('surveyAnswers.userId', '=', user.id),
+    )
+    .leftJoin(entries, 'entries.matchId', 'matches.id')
     .select(['available', 'surveyAnswers.reason', 'answeredAt', 'callUp']);
 }
 
@@ -36,41 +38,33 @@ const myMatchReader =
     });
   };
 
-export const listMyMatches = (call, cursor) =>
-  pageOf(
-    upcoming(
-      selectWithAnswers(call).where(playedBy(selectMemberships(call.db, call.user))),
-      call.now,
-    ),
-    cursor,
-    myMatchReader(call),
+function selectUpcoming(call) {
+  const { db, user, now } = call;
+  const theirs = selectMatches(db).where(eb =>
+    eb.or([
+      playedBy(selectMemberships(db, user))(eb),
+      eb('matches.id', 'in', selectOwnEntries(db, user).select('matchId')),
+    ]),
   );
-
-/** A match as its own team sees it. Only a delegate is given the others' answers. */
-export async function getMyMatch(call, matchId) {
-  const { db } = call;
-  const match = myMatchReader(call)(
-    found(await selectWithAnswers(call, selectMatch(db, matchId)).executeTakeFirst(), 'match'),
-  );
-  const { teamIds, delegated } = await sidesOfCaller(call, match);
-  const lineups = await lineupsOf(db, matchId);
-  const answers = (
-    await db.selectFrom('surveyAnswers').selectAll().where('matchId', '=', matchId).execute()
-  ).map(toAnswer);
-  const players = (await membersOfTeams(db, delegated)).filter(canBePicked).map(player => ({
-    ...player,
-    survey: answers.find(answer => answer.userId === player.userId) ?? null,
-    callUp:
-      lineups.find(entry => entry.userId === player.userId && entry.teamId === player.teamId)
-        ?.callUp ?? null,
-  }));
-
-  const teams = teamIds.map(teamId => ({
-    teamId,
-    name: teamName(match, teamId),
-    delegated: delegated.includes(teamId),
-    lineup: lineups.filter(entry => entry.teamId === teamId),
-    players: players.filter(player => player.teamId === teamId),
-  }));
-  return { ...match, teams, format: (await getCompetition(db, match.competitionId)).format };
+  return upcoming(withAnswers(call, theirs), now);
 }
+
+export const listMyMatches = (call, cursor) =>
+  pageOf(selectUpcoming(call), cursor, myMatchReader(call));
+
+/** All of them that have not begun, soonest first. Each says whether the caller comes `onlyAsDelegate`. */
+export async function myMatchesToCome(call) {
+  const roster = await selectMemberships(call.db, call.user).where('role', '=', 'player').execute();
+  const plays = match =>
+    match.callUp || roster.some(({ teamId }) => teamIdsOf(match).includes(teamId));
+  return (await selectUpcoming(call).execute())
+    .map(myMatchReader(call))
+    .filter(match => !match.begun)
+    .map(match => Object.assign(match, { onlyAsDelegate: !plays(match) }));
+}
+
+/** Any one match with the caller's answers. It does not check that the caller is in it. */
+export const withOwnAnswers = async (call, matchId) =>
+  myMatchReader(call)(
+    found(await withAnswers(call, selectMatch(call.db, matchId)).executeTakeFirst(), 'match'),
+  );

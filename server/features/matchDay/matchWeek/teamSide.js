@@ -12,12 +12,32 @@ export const selectMemberships = (db, user) =>
     .where('userId', '=', user.id)
     .where('role', 'in', user.roles);
 
-/** The match's teams that the caller is in, as `teamIds`, and those of them `delegated` to the caller. */
+/** The lineup entries that count: those of a team that is one of its match's two sides. */
+export const selectEntries = db =>
+  db
+    .selectFrom('lineupEntries')
+    .innerJoin('matches', 'matches.id', 'lineupEntries.matchId')
+    .where(eb => eb('teamId', '=', eb.ref('homeTeamId')).or('teamId', '=', eb.ref('awayTeamId')));
+
+/** The user's places in lineups, which count only while the account is a player's. */
+export const selectOwnEntries = (db, user) =>
+  selectEntries(db).where(among('userId', user.roles.includes('player') ? [user.id] : []));
+
+/**
+ * The match's teams that the caller is in, by roster or by lineup, as `teamIds`, and those of them
+ * `delegated` to the caller.
+ */
 export async function sidesOfCaller({ db, user }, match) {
-  const places = await selectMemberships(db, user)
-    .select('role')
-    .where(among('teamId', teamIdsOf(match).filter(Boolean)))
-    .execute();
+  const places = [
+    ...(await selectMemberships(db, user)
+      .select('role')
+      .where(among('teamId', teamIdsOf(match).filter(Boolean)))
+      .execute()),
+    ...(await selectOwnEntries(db, user)
+      .select('teamId')
+      .where('matchId', '=', match.id)
+      .execute()),
+  ];
   if (!places.length) throw noAccess(t('You have no access to this match.'));
   const teamsOf = rows =>
     teamIdsOf(match).filter(teamId => rows.some(row => row.teamId === teamId));
@@ -25,6 +45,11 @@ export async function sidesOfCaller({ db, user }, match) {
     teamIds: teamsOf(places),
     delegated: teamsOf(places.filter(place => place.role === 'delegate')),
   };
+}
+
+export async function assertSetsLineup(call, match, teamId) {
+  if (!(await sidesOfCaller(call, match)).delegated.includes(teamId))
+    throw noAccess(t("You have no access to this team's lineup."));
 }
 
 export function assertNotBegun(match, now, refusal) {

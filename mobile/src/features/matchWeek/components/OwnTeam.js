@@ -6,8 +6,9 @@ import { Section } from '../../../components/Section';
 import { Note } from '../../../components/Text';
 import { SLOT_TITLES } from '../slots';
 import { AnswerBadges } from './AnswerBadges';
+import { Marks } from './Marks';
 
-/** A team's lineup and, for its delegate, each player's answers. */
+/** A team's lineup and, for its delegate, each player's marks and answers. */
 export function OwnTeam({ match, team: { teamId, name, delegated, lineup, players } }) {
   const navigation = useNavigation();
   const titled = title => (match.teams.length > 1 ? `${title}: ${name}` : title);
@@ -27,7 +28,9 @@ export function OwnTeam({ match, team: { teamId, name, delegated, lineup, player
             detail={[SLOT_TITLES[entry.slot], positionTitle(entry.position)]
               .filter(Boolean)
               .join(' · ')}
-          />
+          >
+            <Marks marks={players.find(player => player.userId === entry.userId)?.marks} />
+          </PlayerRow>
         ))}
       </Section>
       {delegated && (

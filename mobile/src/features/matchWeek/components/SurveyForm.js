@@ -1,11 +1,13 @@
-import { t } from '@pelota/rules/language';
+import { t, tn } from '@pelota/rules/language';
 import { REASON, surveyErrors } from '@pelota/rules/match/matchWeek';
+import { useState } from 'react';
 import { boolean, string } from 'yup';
 import { Button } from '../../../components/Button';
 import { ChoiceField } from '../../../components/Choices';
 import { FormField } from '../../../components/FormField';
 import { LeaveGuard } from '../../../components/LeaveGuard';
 import { byRule, useCheckedForm } from '../../../utils/useCheckedForm';
+import { DayMatches } from './DayMatches';
 
 const RULES = {
   available: boolean().required(() => t('Choose yes or no.')),
@@ -16,12 +18,28 @@ const answers = () => [
   { value: false, title: t('No') },
 ];
 
-export function SurveyForm({ survey, busy, onAnswer }) {
+const reaches = count => [
+  { value: true, title: tn(count, '{{count}} match', '{{count}} matches') },
+  { value: false, title: t('Only this match') },
+];
+
+/** A delegate's answer is for the match's `sameDay` too, unless they say otherwise. */
+export function SurveyForm({ match, busy, onAnswer }) {
+  const { survey, scheduledAt, sameDay = [] } = match;
+  const [wantsDay, setWantsDay] = useState(true);
+  const day = [match, ...sameDay];
+  const forDay = wantsDay && sameDay.length > 0;
   const form = useCheckedForm(RULES, {
     available: survey?.available ?? null,
     reason: survey?.reason ?? '',
   });
   const { isDirty } = form.formState;
+
+  async function send(answer) {
+    const others = sameDay.map(other => ({ id: other.id, scheduledAt: other.scheduledAt }));
+    if (await onAnswer({ ...answer, scheduledAt, ...(forDay && { sameDay: others }) }))
+      form.reset(answer);
+  }
   return (
     <>
       <LeaveGuard when={isDirty} />
@@ -29,7 +47,7 @@ export function SurveyForm({ survey, busy, onAnswer }) {
         form={form}
         name="available"
         as={ChoiceField}
-        label={t('Can you come to this match?')}
+        label={forDay ? t('Can you come that day?') : t('Can you come to this match?')}
         options={answers()}
       />
       {form.watch('available') === false && (
@@ -41,15 +59,19 @@ export function SurveyForm({ survey, busy, onAnswer }) {
           maxLength={REASON.most}
         />
       )}
+      {sameDay.length > 0 && (isDirty || !survey) && (
+        <>
+          <ChoiceField
+            label={t('Answer as delegate for')}
+            options={reaches(day.length)}
+            value={forDay}
+            onChange={setWantsDay}
+          />
+          {forDay && <DayMatches matches={day} />}
+        </>
+      )}
       {isDirty && (
-        <Button
-          small
-          title={t('Send answer')}
-          busy={busy}
-          onPress={form.handleSubmit(
-            async answer => (await onAnswer(answer)) && form.reset(answer),
-          )}
-        />
+        <Button small title={t('Send answer')} busy={busy} onPress={form.handleSubmit(send)} />
       )}
     </>
   );

@@ -1,72 +1,47 @@
 import { t } from '@pelota/rules/language';
-import { LINEUP_SLOTS, lineupErrors } from '@pelota/rules/match/matchWeek';
-import { capitalise } from '@pelota/rules/text/names';
-import { positionTitle } from '@pelota/rules/text/terms';
+import { lineupErrors } from '@pelota/rules/match/matchWeek';
 import { useEffect, useState } from 'react';
 import { useRead, useWrite } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
-import { ChoiceField } from '../../../components/Choices';
 import { EmptyState } from '../../../components/EmptyState';
 import { LeaveGuard } from '../../../components/LeaveGuard';
 import { ReadPage } from '../../../components/ReadPage';
-import { RowCard } from '../../../components/RowCard';
 import { Footer, Screen } from '../../../components/Screen';
 import { Fault, Note } from '../../../components/Text';
-import { optionsFrom } from '../../../utils/options';
-import { AnswerBadges } from '../components/AnswerBadges';
+import { PlayerPlace } from '../components/PlayerPlace';
+import { StandInSheet } from '../components/StandInSheet';
 import { readMyMatch, saveLineup } from '../endpoints';
-import { SLOT_TITLES } from '../slots';
-
-const slotOptions = () => [
-  ...optionsFrom(SLOT_TITLES, LINEUP_SLOTS),
-  { value: undefined, title: t('Out|of the lineup') },
-];
-
-function PlayerPlace({ player, place = {}, positions, onChange }) {
-  const labelled = options =>
-    options.map(option => ({ ...option, label: `${player.fullName}: ${option.title}` }));
-  return (
-    <RowCard
-      title={player.fullName}
-      detail={player.survey?.reason}
-      edge={place.slot === 'starter' ? 'brand' : 'outline'}
-    >
-      <AnswerBadges {...player} />
-      <ChoiceField
-        label={t('Plays as')}
-        options={labelled(slotOptions())}
-        value={place.slot}
-        onChange={slot => onChange({ ...place, slot })}
-      />
-      {place.slot && positions.length > 0 && (
-        <ChoiceField
-          label={t('Position')}
-          options={labelled(
-            positions.map(value => ({ value, title: capitalise(positionTitle(value)) })),
-          )}
-          value={place.position}
-          onChange={position =>
-            onChange({ ...place, position: position === place.position ? '' : position })
-          }
-        />
-      )}
-    </RowCard>
-  );
-}
 
 function Editor({ read, team, navigation }) {
   const { id, format } = read.data;
   const [changes, setChanges] = useState({});
-  const { send, busy, done, error } = useWrite(saveLineup, t('Lineup'));
+  const [added, setAdded] = useState([]);
+  const [choosing, setChoosing] = useState(false);
+  const { send, busy, done, error, reset } = useWrite(saveLineup, t('Lineup'));
   useEffect(() => {
     if (done) navigation.goBack();
   }, [done, navigation]);
 
   const placeOf = userId => changes[userId] ?? team.lineup.find(entry => entry.userId === userId);
-  const entries = team.players
+  const players = [
+    ...team.players,
+    ...added.filter(({ userId }) => !team.players.some(player => player.userId === userId)),
+  ];
+  const entries = players
     .map(({ userId }) => ({ ...placeOf(userId), userId }))
     .filter(entry => entry.slot);
   const fault = lineupErrors(entries, format).entries;
+
+  function place(player, change) {
+    // A refusal may name a player who is now out.
+    if (error) reset();
+    setChanges({ ...changes, [player.userId]: change });
+  }
+  function add(player) {
+    const starters = entries.filter(entry => entry.slot === 'starter');
+    setAdded([...added, player]);
+    place(player, { slot: starters.length < format.playersPerSide ? 'starter' : 'substitute' });
+  }
   return (
     <>
       <LeaveGuard when={!done && Object.keys(changes).length > 0} />
@@ -78,18 +53,37 @@ function Editor({ read, team, navigation }) {
                 ? t('Saving calls up the starters and substitutes.')
                 : t('The roster is empty. Ask the federation to add your players.')}
             </Note>
-            {team.players.map(player => (
+            {players.map(player => (
               <PlayerPlace
                 key={player.userId}
                 player={player}
                 place={placeOf(player.userId)}
                 positions={format.positions}
-                onChange={place => setChanges({ ...changes, [player.userId]: place })}
+                onChange={change => place(player, change)}
               />
             ))}
+            <Button
+              small
+              kind="quiet"
+              icon="account-plus"
+              title={t('Add a stand-in')}
+              onPress={() => setChoosing(true)}
+            />
+            {players.some(player => player.marks?.length && placeOf(player.userId)?.slot) && (
+              <Note>{t('The match report will show these warnings.')}</Note>
+            )}
           </>
         )}
       </ReadPage>
+      {choosing && (
+        <StandInSheet
+          matchId={id}
+          teamId={team.teamId}
+          listed={players}
+          onChoose={add}
+          onClose={() => setChoosing(false)}
+        />
+      )}
       <Footer>
         <Fault>{error?.message}</Fault>
         <Fault>{fault}</Fault>

@@ -37,11 +37,9 @@ export function MyMatchScreen({ navigation, route }) {
                 ) : (
                   <SurveyForm
                     key={JSON.stringify([match.scheduledAt, match.survey])}
-                    survey={match.survey}
+                    match={match}
                     busy={busy}
-                    onAnswer={answer =>
-                      send({ id, body: { ...answer, scheduledAt: match.scheduledAt } })
-                    }
+                    onAnswer={body => send({ id, body })}
                   />
                 )}
                 <Fault>{error?.message}</Fault>
