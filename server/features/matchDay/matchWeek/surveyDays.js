@@ -19,7 +19,7 @@ export function byQuestion(settings, matches) {
   return [...lists.values()];
 }
 
-/** The other matches that an answer for this one can cover. One that was answered differently is left alone. */
+/** The other matches that an answer for this one can cover: those that stand as it does, at yes, no or unanswered. */
 export async function answeredWith(call, matchId) {
   const matches = await myMatchesToCome(call);
   const asked = matches.find(match => match.id === matchId);
@@ -27,5 +27,5 @@ export async function answeredWith(call, matchId) {
   return byQuestion(call.settings, matches)
     .find(list => list.includes(asked))
     .filter(match => match !== asked)
-    .filter(({ survey }) => !survey || survey.available === asked.survey?.available);
+    .filter(({ survey }) => survey?.available === asked.survey?.available);
 }

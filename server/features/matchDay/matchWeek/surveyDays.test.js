@@ -49,6 +49,7 @@ test("without `sameDay` an answer is for one match, and the day's answer leaves 
   const { matches, open, answer, answers, surveys } = await openWeekend(t);
   await answer({ id: matches[0].id }, false);
   assert.equal((await surveys())[0].subject, '2 matches');
+  assert.deepEqual((await open(matches[0])).sameDay, []);
   await answer(await open(matches[1]), true);
   assert.deepEqual(await answers(), [false, true, true, undefined]);
 });
