@@ -3,8 +3,9 @@ import { among, containsWords, pageOf } from '../../../db/rows.js';
 import { inState } from '../../competitions/matches/matches.js';
 import { selectAssignments, unsigned } from '../../competitions/officials/assignments.js';
 import { validatedAs } from '../../people/accounts/users.js';
+import { playersForMatch } from '../matchWeek/eligibility.js';
 import { lineupsOf } from '../matchWeek/lineups.js';
-import { playerIdsIn, playersForMatch, rosterPlayers } from './players.js';
+import { playerIdsIn, rosterPlayers } from './players.js';
 import { openReport } from './reports.js';
 
 const BUNDLES_PER_PAGE = 10;
@@ -40,8 +41,9 @@ export async function bundleOf(call, matchId) {
   const clubOf = teamId => teams.find(team => team.id === teamId).clubId;
   const clubIds = { home: clubOf(match.homeTeamId), away: clubOf(match.awayTeamId) };
 
+  const lineups = await lineupsOf(db, matchId);
   const named = [
-    ...(await rosterPlayers(db, match)).map(player => player.userId),
+    ...[...(await rosterPlayers(db, match)), ...lineups].map(player => player.userId),
     ...playerIdsIn(report),
   ];
   const players = await playersForMatch(call, match, eb =>
@@ -50,7 +52,6 @@ export async function bundleOf(call, matchId) {
       ...Object.values(clubIds).map(clubId => eb('users.id', 'in', clubPlayerIds(db, clubId))),
     ]),
   );
-  const lineups = await lineupsOf(db, matchId);
   return { match, format: competition.format, clubIds, officials, players, lineups, report };
 }
 

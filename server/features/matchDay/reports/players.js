@@ -6,8 +6,6 @@ import { among } from '../../../db/rows.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
 import { playersForMatch } from '../matchWeek/eligibility.js';
 
-export { playersForMatch };
-
 export const playerIdsIn = content => playersIn(content).map(player => player.userId);
 
 export const rosterPlayers = async (db, match) =>
