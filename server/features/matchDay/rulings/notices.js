@@ -4,7 +4,13 @@ import { t } from '@pelota/rules/language';
 export default {
   'ruling.made': ruling => [
     RULING_TITLES[ruling.kind],
-    `${describeRuling(ruling)} ${ruling.reason}`,
+    ruling.replaced
+      ? t('{{ruling}} This no longer holds: {{replaced}} {{reason}}', {
+          ruling: describeRuling(ruling),
+          replaced: describeRuling(ruling.replaced),
+          reason: ruling.reason,
+        })
+      : `${describeRuling(ruling)} ${ruling.reason}`,
   ],
   'ruling.revoked': ruling => [
     t('Ruling revoked'),

@@ -44,6 +44,7 @@ const terms = {
   sets: s.array(s.object({ home: score, away: score }), LIMITS.reportEntries),
   points: s.whole(1, 1000),
   results: s.choice(['keep', 'annul']),
+  replaces: s.id,
 };
 /** What the sender saw. Where it is given and no longer holds, the ruling is refused. */
 const seen = { digest: s.text(64), homeTeamId: s.id, awayTeamId: s.id };
@@ -112,7 +113,7 @@ export default [
   },
   {
     route: 'POST /staff/competitions/:id/rulings',
-    summary: 'Make a ruling',
+    summary: 'Make a ruling, in place of any that it replaces',
     access: STAFF,
     audited: true,
     body: s.object({ kind, reason }, asked),

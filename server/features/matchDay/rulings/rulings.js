@@ -1,16 +1,11 @@
-import { TOTALS } from '@pelota/rules/competition/table';
 import { t } from '@pelota/rules/language';
-import { teamIdsOf } from '@pelota/rules/match/matches';
 import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
 import { countOf, holdRow, newId } from '../../../db/rows.js';
-import { conflict, found } from '../../../http/errors.js';
-import { nameOfTeam, namesOfSides } from '../../base/names/names.js';
-import { notify } from '../../base/notifications/notify.js';
+import { conflict, found, invalid } from '../../../http/errors.js';
 import { changeCompetition } from '../../competitions/facts/change.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
-import { officialsOf } from '../../competitions/officials/officials.js';
 import { teamNames } from '../../competitions/stages/stages.js';
-import { membersOfTeams } from '../../competitions/teams/rosters.js';
+import { announce } from './announce.js';
 import { termsOf } from './terms.js';
 
 /** A competition's rulings, oldest first, with the names of their teams. */
@@ -48,56 +43,37 @@ export const forThePublic = ruling => (ruling.reasonWithheld ? { ...ruling, reas
 const getRuling = async (db, { id, competitionId }) =>
   (await listRulings(db, competitionId, { revokedToo: true })).find(each => each.id === id);
 
-/** What it takes to word a ruling later. */
-const toldOf = ({ kind, winner, ending, sets, points, results, ...ruling }) => ({
-  ...{ kind, winner, ending, sets, points, results },
-  ...namesOfSides(ruling),
-  teamName: nameOfTeam(ruling.teamId),
-  byTeamName: nameOfTeam(ruling.byTeamId),
-  teamNames: ruling.teamIds?.map(nameOfTeam),
-  reason: ruling.revokeReason ?? ruling.reason,
-});
-
-/** Tells the teams that a ruling names or whose figures or matches it changes, and the officials of its match. Gives the ruling. */
-async function announce(call, key, { id, competitionId }, { standings, matches }) {
-  const { db } = call;
-  const ruling = await getRuling(db, { id, competitionId });
-  const { matchId, stageId } = ruling;
-  const teamIds = new Set([
-    ...[ruling.teamId, ruling.byTeamId, ...teamIdsOf(ruling), ...(ruling.teamIds ?? [])],
-    ...standings.changes
-      .filter(({ before, after }) =>
-        ['place', ...TOTALS].some(column => before[column] !== after[column]),
-      )
-      .map(({ after }) => after.teamId),
-    ...matches.changes.flatMap(({ before, after }) => [before, after].flatMap(teamIdsOf)),
-  ]);
-  const people = [
-    ...(await membersOfTeams(db, [...teamIds])),
-    ...(matchId ? await officialsOf(db, matchId) : []),
-  ];
-  await notify(
-    call,
-    people.map(person => person.userId),
-    {
-      kind: 'federation',
-      key,
-      values: {
-        ...toldOf(ruling),
-        competitionName: (await getCompetition(db, competitionId)).name,
-      },
-      route: matchId ? `/matches/${matchId}` : `/competitions/${competitionId}?stageId=${stageId}`,
-    },
-  );
+/** A change that takes a ruling out of the facts, and gives it. */
+export const removing = id => facts => {
+  const ruling = facts.rulings.find(each => each.id === id);
+  if (!ruling)
+    throw conflict('already_revoked', t('This ruling has already been revoked or replaced.'));
+  facts.rulings = facts.rulings.filter(each => each !== ruling);
   return ruling;
+};
+
+async function takeOutReplaced(db, facts, id) {
+  if (!(await getRuling(db, { id, competitionId: facts.competition.id })))
+    throw invalid({ replaces: t('This ruling is not in the competition.') });
+  return removing(id)(facts);
 }
 
+/** A change that puts the ruling that `request` asks for among the facts, in place of any that it `replaces`. */
 export const adding =
   (call, request, ruling = {}) =>
   async facts => {
-    ruling.terms = await termsOf(call, facts, request);
+    const { replaces } = request;
+    const replaced = replaces && (await takeOutReplaced(call.db, facts, replaces));
+    ruling.terms = { ...(await termsOf(call, facts, request, replaced)), replaces };
     facts.rulings.push({ ...ruling.terms, id: ruling.id ?? newId(), kind: request.kind });
   };
+
+const markRevoked = ({ db, user, now }, id, reason) =>
+  db
+    .updateTable('rulings')
+    .set({ revokerId: user.id, revokedAt: now, revokeReason: reason })
+    .where('id', '=', id)
+    .execute();
 
 export async function makeRuling(call, competitionId, request) {
   const { db, user, now } = call;
@@ -118,8 +94,14 @@ export async function makeRuling(call, competitionId, request) {
       .insertInto('rulings')
       .values({ ...ruling, ordinal, terms: JSON.stringify(ruling.terms) })
       .execute();
+    if (request.replaces) await markRevoked(call, request.replaces, request.reason);
   });
-  return announce(call, 'ruling.made', ruling, changes);
+  const all = await listRulings(db, competitionId, { revokedToo: true });
+  const [made, replaced] = [ruling.id, request.replaces].map(id =>
+    all.find(each => each.id === id),
+  );
+  await announce(call, 'ruling.made', { ruling: made, replaced }, changes);
+  return made;
 }
 
 export const competitionOfRuling = async (db, id) =>
@@ -128,24 +110,15 @@ export const competitionOfRuling = async (db, id) =>
     'ruling',
   ).competitionId;
 
-export const removing = id => facts => {
-  if (!facts.rulings.some(ruling => ruling.id === id))
-    throw conflict('already_revoked', t('This ruling has already been revoked.'));
-  facts.rulings = facts.rulings.filter(ruling => ruling.id !== id);
-};
-
 export async function revokeRuling(call, id, { reason }) {
-  const { db, user, now } = call;
-  const competitionId = await competitionOfRuling(db, id);
+  const competitionId = await competitionOfRuling(call.db, id);
   const changes = await changeCompetition(call, competitionId, async facts => {
     removing(id)(facts);
-    await db
-      .updateTable('rulings')
-      .set({ revokerId: user.id, revokedAt: now, revokeReason: reason })
-      .where('id', '=', id)
-      .execute();
+    await markRevoked(call, id, reason);
   });
-  return announce(call, 'ruling.revoked', { id, competitionId }, changes);
+  const ruling = await getRuling(call.db, { id, competitionId });
+  await announce(call, 'ruling.revoked', { ruling }, changes);
+  return ruling;
 }
 
 export const lockRuling = async (db, id) => found(await holdRow(db, 'rulings', id), 'ruling');

@@ -1,5 +1,6 @@
 // A ruling's terms are its `stageId` and the fields of its kind. One on a match also has that match's
 // two teams, and a withdrawal from a knockout has `wonIds`: the ties that it had won unplayed.
+// One that took another's place has its id as `replaces`.
 import { sanctionsOf } from '@pelota/rules/competition/derive/sanctions';
 import { RULING_KINDS } from '@pelota/rules/competition/rulings';
 import { stageTitle } from '@pelota/rules/competition/stageText';
@@ -9,10 +10,10 @@ import { signingErrors } from '@pelota/rules/report/checks';
 import { contentOf, emptyContent } from '@pelota/rules/report/content';
 import { assertValid, conflict, invalid } from '../../../http/errors.js';
 import { officialsOf } from '../../competitions/officials/officials.js';
-import { readStandings, selectRows } from '../../competitions/tables/standings.js';
 import { unlistableErrors } from '../reports/players.js';
 import { prefillOf } from '../reports/prefill.js';
 import { findSigned } from '../reports/versions.js';
+import { asItStands } from './asItStands.js';
 
 function stageOf({ stages }, stageId) {
   const stage = stageId || stages.length > 1 ? stages.find(({ id }) => id === stageId) : stages[0];
@@ -20,9 +21,8 @@ function stageOf({ stages }, stageId) {
   return stage;
 }
 
-async function assertInStage(db, { competition }, stage, teamIds, field) {
-  const { items } = await readStandings(db, competition.id, stage.id);
-  if (!teamIds.every(teamId => items.some(row => row.teamId === teamId)))
+function assertInStage({ standing, stage }, teamIds, field) {
+  if (!teamIds.every(teamId => standing.isInStage(teamId, stage)))
     throw invalid({ [field]: t('This team is not in {{stage}}.', { stage: stageTitle(stage) }) });
 }
 
@@ -46,7 +46,7 @@ function sidesToDecide({ rulings }, { id, homeTeamId, awayTeamId, annulled }) {
 const CHECKS = {
   award: ({ facts, match }) => sidesToDecide(facts, match),
 
-  async result({ db, facts, match }, terms) {
+  async result({ db, facts, match, replaced }, terms) {
     const sides = sidesToDecide(facts, match);
     if (await findSigned(db, match.id))
       throw conflict(
@@ -54,15 +54,16 @@ const CHECKS = {
         t('This match has a signed report. Reopen or withdraw that.'),
       );
     const { format } = facts.competition;
+    const kept = (replaced?.matchId === match.id && replaced.starters) || [];
     const content = contentOf({
       ...emptyContent(),
       ...terms,
-      starters: terms.starters ?? (await prefillOf(db, match, format)),
+      starters: terms.starters ?? (kept.length ? kept : await prefillOf(db, match, format)),
     });
     assertValid({
       ...(await unlistableErrors(db, content, {
         officials: await officialsOf(db, match.id),
-        report: emptyContent(),
+        report: { ...emptyContent(), starters: kept },
       })),
       ...signingErrors(content, format, match),
     });
@@ -70,13 +71,13 @@ const CHECKS = {
     return { ...sides, winner, starters };
   },
 
-  async deduction({ db, facts, stage }, { teamId }) {
+  deduction({ standing, stage }, { teamId }) {
     assertHasTable(stage);
-    await assertInStage(db, facts, stage, [teamId], 'teamId');
+    assertInStage({ standing, stage }, [teamId], 'teamId');
   },
 
-  async withdrawal({ db, facts, stage }, { teamId, results }) {
-    await assertInStage(db, facts, stage, [teamId], 'teamId');
+  withdrawal({ facts, standing, stage }, { teamId, results }) {
+    assertInStage({ standing, stage }, [teamId], 'teamId');
     if (
       sanctionsOf(
         teamId,
@@ -85,29 +86,30 @@ const CHECKS = {
     )
       throw conflict('already_withdrawn', t('This team has already withdrawn.'));
     if (stage.kind === 'groups') return { results };
-    const walkedOver = ({ id, stageId, reportWaived, ...match }) =>
+    // An opponent that withdrew after the replaced withdrawal keeps the tie that it won by it.
+    const claimed = facts.rulings.flatMap(ruling => ruling.wonIds ?? []);
+    const walkedOver = ({ id, stageId, reportWaived, result, ...match }) =>
       stageId === stage.id &&
       reportWaived &&
-      facts.hasResult(id) &&
+      result &&
+      !claimed.includes(id) &&
       teamIdsOf(match).includes(teamId);
-    return { results: 'keep', wonIds: facts.matches.filter(walkedOver).map(({ id }) => id) };
+    return { results: 'keep', wonIds: standing.matches.filter(walkedOver).map(({ id }) => id) };
   },
 
-  async replacement({ db, facts, stage, match }, { teamId, byTeamId }) {
+  replacement({ facts, standing, stage, match }, { teamId, byTeamId }) {
     if (stage.kind !== 'knockout')
       throw invalid({ matchId: t('A team can be replaced only in a knockout.') });
     if (!teamIdsOf(match).includes(teamId))
       throw invalid({ teamId: t('This team is not in the match.') });
-    if (!facts.teams.some(({ id }) => id === byTeamId) || teamIdsOf(match).includes(byTeamId))
+    const name = facts.teams.find(({ id }) => id === byTeamId)?.name;
+    if (!name || teamIdsOf(match).includes(byTeamId))
       throw invalid({
         byTeamId: t('Choose another team of the competition: a reserve, or one that is out.'),
       });
-    const { stillIn, name } = await selectRows(db, 'standings')
-      .where('teamId', '=', byTeamId)
-      .executeTakeFirst();
     if (sanctionsOf(byTeamId, facts.rulings).withdrawn)
       throw invalid({ byTeamId: t('{{name}} has withdrawn.', { name }) });
-    if (stillIn)
+    if (standing.stillIn.has(byTeamId))
       throw invalid({
         byTeamId: t(
           '{{name}} is still in the competition. Choose a reserve, or a team that is out.',
@@ -116,14 +118,14 @@ const CHECKS = {
       });
   },
 
-  async order({ db, facts, stage }, { teamIds }) {
+  order({ standing, stage }, { teamIds }) {
     assertHasTable(stage);
-    await assertInStage(db, facts, stage, teamIds, 'teamIds');
+    assertInStage({ standing, stage }, teamIds, 'teamIds');
   },
 };
 
-/** The terms of the ruling that a request asks for, checked against a competition's facts. */
-export async function termsOf({ db }, facts, request) {
+/** The terms of the ruling that a request asks for, checked against a competition's facts, which any `replaced` one has left. */
+export async function termsOf({ db }, facts, request, replaced) {
   const { needs, defaults } = RULING_KINDS[request.kind];
   const terms = { ...defaults };
   for (const field of [...needs, ...Object.keys(terms)]) {
@@ -131,14 +133,14 @@ export async function termsOf({ db }, facts, request) {
     else if (needs.includes(field))
       throw invalid({ [field]: t('A ruling of this kind needs {{field}}.', { field }) });
   }
-  const match =
-    terms.matchId && facts.matches.find(({ id, stageId }) => id === terms.matchId && stageId);
+  const standing = await asItStands(db, facts);
+  const match = standing.matches.find(({ id }) => id === terms.matchId);
   if (terms.matchId && !match)
     throw invalid({ matchId: t('This match is not in the competition.') });
   const stage = stageOf(facts, match?.stageId ?? request.stageId);
   return {
     ...terms,
     stageId: stage.id,
-    ...(await CHECKS[request.kind]({ db, facts, stage, match }, terms)),
+    ...(await CHECKS[request.kind]({ db, facts, standing, stage, match, replaced }, terms)),
   };
 }
