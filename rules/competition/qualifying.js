@@ -1,12 +1,27 @@
 // Where the teams of a stage go next. `stages` are as the API lists them.
 import { ordinal, t, tn } from '../language.js';
+import { sanctionsOf } from './derive/sanctions.js';
 import { entrantLists } from './stages.js';
 import { stageTitle } from './stageText.js';
 
-/** The seats of later stages that a stage fills, each with its `entrant` and the `stage` that it is in. */
-export const seatsFrom = (stages, stageId) =>
+/** A seat as its stage's rulings leave it: with any replacement, and empty once its team has withdrawn. */
+function afterRulings(seat, rulings) {
+  let held = seat;
+  for (const { kind, teamId, byTeamId, byTeamName } of rulings)
+    if (kind === 'replacement' && teamId === held.teamId)
+      held = { ...held, teamId: byTeamId, name: byTeamName };
+  const { withdrawn } = sanctionsOf(held.teamId, rulings);
+  return withdrawn ? { ...held, teamId: null, name: null, bye: true } : held;
+}
+
+/**
+ * The seats of later stages that a stage fills, each with its `entrant` and the `stage` that it is in.
+ * With the competition's standing `rulings`, they have the teams that hold them now.
+ */
+export const seatsFrom = (stages, stageId, rulings = []) =>
   stages.flatMap(stage => {
-    const seats = stage.seats.flat();
+    const own = rulings.filter(ruling => ruling.stageId === stage.id);
+    const seats = stage.seats.flat().map(seat => afterRulings(seat, own));
     return entrantLists(stage, [])
       .flat()
       .flatMap((entrant, index) =>

@@ -1,8 +1,9 @@
 import { roundTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
 import { SIDES } from '@pelota/rules/match/formats';
-import { scoreLine, sideOf } from '@pelota/rules/match/matches';
+import { ENDING_MARKS, scoreLine, sideOf } from '@pelota/rules/match/matches';
 import { MATCH_STATE_TITLES } from '@pelota/rules/match/state';
+import { ENDING_TITLES } from '@pelota/rules/report/reportText';
 import { StyleSheet, View } from 'react-native';
 import { useLiveScore } from '../../api/live';
 import { corner, gap } from '../../theme';
@@ -14,18 +15,29 @@ import { ProfileLink } from '../player/ProfileLink';
 import { Note, Text } from '../Text';
 import { MatchBadge } from './MatchCard';
 
-/** A match of one set is told in points, and any other in sets. */
-function Headline({ match: { ending, sets, homeSets, awaySets } }) {
-  const inPoints = homeSets + awaySets === 1 && sets.length === 1;
-  const score = inPoints ? `${sets[0].home}–${sets[0].away}` : `${homeSets}–${awaySets}`;
+/** A match of one set is told in points, any other in sets, and one with no play by how it ended. */
+function headlineOf({ ending, sets, homeSets, awaySets }) {
+  if (!sets.length) return [ending ? ENDING_MARKS[ending] : t('v|versus')];
+  return homeSets + awaySets === 1
+    ? [`${sets[0].home}–${sets[0].away}`, t('Points|scored')]
+    : [`${homeSets}–${awaySets}`, t('Sets')];
+}
+
+function Headline({ match }) {
+  const [score, unit] = headlineOf(match);
   return (
     <>
-      <Text size={30} weight="ExtraBold" tone={ending ? 'bright' : 'faint'} centred>
-        {ending ? score : t('v|versus')}
+      <Text size={30} weight="ExtraBold" tone={match.ending ? 'bright' : 'faint'} centred>
+        {score}
       </Text>
-      {ending && <Unit>{inPoints ? t('Points|scored') : t('Sets')}</Unit>}
+      {unit && <Unit>{unit}</Unit>}
     </>
   );
+}
+
+function resultLine(match) {
+  if (!match.winner) return t('Neither side came');
+  return match.sets.length ? scoreLine(match) : ENDING_TITLES[match.ending];
 }
 
 const Unit = props => <Text kind="tag" tone="muted" centred {...props} />;
@@ -120,7 +132,7 @@ export function MatchHero({ match }) {
       </View>
       {match.ending && !(match.ruling && !match.sets.length) ? (
         <Text kind="heading" centred>
-          {match.winner ? scoreLine(match) : t('Neither side came (w/o)')}
+          {resultLine(match)}
         </Text>
       ) : (
         !live && <MatchBadge match={match} />

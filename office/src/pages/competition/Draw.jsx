@@ -7,6 +7,7 @@ import { useParams } from 'react-router';
 import { useSend } from '../../api.js';
 import { Select, Whole } from '../../components/fields.jsx';
 import { namedOptions } from '../../components/options.js';
+import { useRulings } from './rulings/useRulings.js';
 
 const upTo = (count, most) => Array.from({ length: Math.min(count, most) }, (_, index) => index);
 
@@ -159,18 +160,25 @@ export function DrawFields({ teams }) {
 }
 
 export function DrawNote({ lot, stage, teams }) {
-  const drawn = new Set(stage.seats.flat().map(seat => seat.teamId));
-  const late = teams.filter(team => !drawn.has(team.id)).map(team => team.name);
+  const rulings = useRulings(stage.competitionId);
+  const placed = new Set([
+    ...stage.seats.flat().map(seat => seat.teamId),
+    ...rulings.map(ruling => ruling.byTeamId),
+  ]);
+  const late = teams.filter(team => !placed.has(team.id)).map(team => team.name);
+  const list = late.join(', ');
+  const canDrawAgain = !stage.begun && !rulings.length;
   return (
     <>
       <p className="quiet">
-        {lot === null ? t('Drawn slot by slot.') : t('Drawn with lot number {{lot}}.', { lot })}
+        {lot === null ? t('Drawn slot by slot.') : t('Drawn with lot number {{lot}}.', { lot })}{' '}
+        {list && !canDrawAgain && t('Not in the draw: {{list}}.', { list })}
       </p>
-      {late.length > 0 && !stage.begun && (
+      {list && canDrawAgain && (
         <p role="alert">
           {t(
             'Entered after the draw, and not in it: {{list}}. Draw again before the first result, unless they are reserves.',
-            { list: late.join(', ') },
+            { list },
           )}
         </p>
       )}

@@ -24,10 +24,9 @@ function Qualified({ seats, teamIds }) {
       tone="good"
       icon="tournament"
       title={t('Qualified for {{stage}}', { stage: stageTitle(stage) })}
-      detail={filled
-        .filter(seat => seat.stage === stage)
-        .map(seat => seat.name)
-        .join(', ')}
+      detail={[...new Set(filled.filter(seat => seat.stage === stage).map(seat => seat.name))].join(
+        ', ',
+      )}
       onPress={() => navigation.push('Competition', { id: stage.competitionId, stageId: stage.id })}
     />
   ));
@@ -36,13 +35,16 @@ function Qualified({ seats, teamIds }) {
 function Standing({ match, format, stages }) {
   const { competitionId: id, stageId } = match;
   const stage = stages.find(each => each.id === stageId && each.kind === 'groups');
-  const { read } = useTable({ id, format }, stage, stages);
+  const { read, rulings } = useTable({ id, format }, stage, stages);
   const all = read.copyFrom ? [] : (read.data ?? []);
   const own = all.filter(({ row }) => teamIdsOf(match).includes(row.teamId));
   const group = stage ? all.filter(({ row }) => row.group === own[0]?.row.group) : own;
   return (
     <>
-      <Qualified seats={seatsFrom(stages, stageId)} teamIds={group.map(({ row }) => row.teamId)} />
+      <Qualified
+        seats={seatsFrom(stages, stageId, rulings)}
+        teamIds={group.map(({ row }) => row.teamId)}
+      />
       <View>
         {own.map((props, index) => (
           <StandingsRow key={props.row.teamId} {...props} index={index} count={own.length} />

@@ -2,14 +2,12 @@ import { onwardLines } from '@pelota/rules/competition/qualifying';
 import { groupTitle, sourceTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
 import { StyleSheet, View } from 'react-native';
-import { useList } from '../../../api/hooks';
 import { Icon } from '../../../components/Icon';
 import { ReadList } from '../../../components/ReadPage';
 import { Callout } from '../../../components/RowCard';
 import { Section } from '../../../components/Section';
 import { Note, Text } from '../../../components/Text';
 import { corner, gap, layout, palette } from '../../../theme';
-import { listRulings } from '../endpoints';
 import { orderNote } from '../orderNote';
 import { useTable } from '../useTable';
 import { Footnotes, footnotesOf } from './Footnotes';
@@ -70,9 +68,13 @@ function linesOf(rows, stage, seats, marksOf) {
 
 export function StandingsTab({ competition, stages, stage: shown, followedId, onFollow }) {
   const stage = shown?.kind === 'groups' ? shown : undefined;
-  const { read, seats } = useTable(competition, stage, stages);
-  const rulings = (useList(listRulings, competition.id).data ?? []).filter(
-    ({ kind, stageId }) => kind !== 'result' && (!stage || stageId === stage.id),
+  const { read, seats, rulings: standing = [] } = useTable(competition, stage, stages);
+  const changesWhoIsThrough = ({ kind, stageId }) =>
+    ['replacement', 'withdrawal'].includes(kind) && seats.some(seat => seat.stage.id === stageId);
+  const rulings = standing.filter(
+    ruling =>
+      ruling.kind !== 'result' &&
+      (!stage || ruling.stageId === stage.id || changesWhoIsThrough(ruling)),
   );
   const marksOf = ({ teamId }) => ({
     footnotes: footnotesOf(rulings, teamId),

@@ -1,9 +1,9 @@
 import { messages, ordinal, t } from '@pelota/rules/language';
 import { useController, useWatch } from 'react-hook-form';
-import { useList } from '../../../api.js';
 import { Select, Whole } from '../../../components/fields.jsx';
 import { stageOptions } from '../../../components/options.js';
 import { RulingAction } from './RulingAction.jsx';
+import { useRulings } from './useRulings.js';
 
 const RESULTS = messages({
   keep: 'Keep those played; the rest are walkovers',
@@ -29,7 +29,7 @@ function WithdrawalFields({ stages }) {
 }
 
 export function Withdraw({ team, stages }) {
-  const rulings = useList(`/competitions/${team.competitionId}/rulings`).data ?? [];
+  const rulings = useRulings(team.competitionId);
   const seated = stages.filter(
     ({ id, seats }) =>
       seats.flat().some(seat => seat.teamId === team.id) ||
