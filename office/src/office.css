@@ -166,17 +166,20 @@ form .warning {
   overflow-x: auto;
 }
 .day table {
-  min-width: 52rem;
+  min-width: 60rem;
   table-layout: fixed;
 }
 .day th:nth-child(1) {
-  width: 20%;
+  width: 14%;
 }
 .day th:nth-child(2) {
   width: 4.25rem;
 }
 .day th:nth-child(4) {
-  width: 25%;
+  width: 13rem;
+}
+.day th:nth-child(5) {
+  width: 19%;
 }
 .day thead td {
   width: 11.5rem;
@@ -189,13 +192,54 @@ form .warning {
   display: block;
   margin: 0.2rem 0 0;
 }
+button.link {
+  width: auto;
+  margin: 0;
+  padding: 0.15rem 0;
+  border: 0;
+  border-radius: 2px;
+  background: none;
+  color: var(--pico-muted-color);
+  font-size: 0.875em;
+  text-decoration: underline;
+  text-underline-offset: 0.15em;
+}
+button.link:is(:hover, :focus-visible) {
+  color: var(--pico-primary);
+}
+.score {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) auto;
+  align-items: center;
+  justify-items: start;
+  column-gap: 0.5rem;
+  width: 11.8rem;
+}
+.score input:not([type]) {
+  height: auto;
+  margin: 0;
+  padding: 0.25rem 0.5rem;
+  padding-inline: 0.5rem !important;
+  background-image: none;
+}
+.score small {
+  grid-column: 1 / -1;
+  white-space: normal;
+}
 .chosen {
   margin-bottom: 0.6rem;
 }
 dialog {
+  outline: 0;
   text-align: left;
 }
 dialog form > .actions {
   justify-content: flex-end;
   margin-top: 1rem;
+}
+summary {
+  width: fit-content;
+}
+.facts th {
+  width: 11rem;
 }

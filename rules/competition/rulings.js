@@ -1,5 +1,5 @@
 import { messages, t, tn } from '../language.js';
-import { matchName, scoreLine, sideOf } from '../match/matches.js';
+import { matchName, outcomeLine, scoreLine, sideOf } from '../match/matches.js';
 
 /** The fields that each kind of ruling needs, and those that it may have, with their defaults. */
 export const RULING_KINDS = {
@@ -31,11 +31,15 @@ const SENTENCES = {
           name: sideOf(ruling, ruling.winner).name,
         })
       : t('{{match}} counts as lost by both.', { match: matchName(ruling) }),
-  result: ruling =>
-    t('The result of {{match}} is entered as {{score}}.', {
-      match: matchName(ruling),
-      score: scoreLine(ruling),
-    }),
+  result(ruling) {
+    const values = { match: matchName(ruling), score: scoreLine(ruling) };
+    return ruling.ending === 'played'
+      ? t('The result of {{match}} is entered as {{score}}.', values)
+      : t('The result of {{match}} is entered as {{score}}: {{outcome}}.', {
+          ...values,
+          outcome: outcomeLine(ruling),
+        });
+  },
   deduction: ({ teamName: name, points }) =>
     tn(points, '{{name}} loses {{count}} point.', '{{name}} loses {{count}} points.|in a table', {
       name,

@@ -66,7 +66,7 @@ export function Form({ initial, submit, button, onCancel, children }) {
   );
 }
 
-function Dialog({ title, onClose, children }) {
+export function Dialog({ title, onClose, children }) {
   const dialog = useRef(null);
   useEffect(() => dialog.current.showModal(), []);
   return createPortal(

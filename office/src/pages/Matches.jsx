@@ -1,6 +1,5 @@
 import { headed, spellDate, t } from '@pelota/rules/language';
-import { matchName, scoreLine } from '@pelota/rules/match/matches';
-import { MATCH_STATE_TITLES } from '@pelota/rules/match/state';
+import { matchName } from '@pelota/rules/match/matches';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { isMatch } from 'date-fns/isMatch';
@@ -13,7 +12,7 @@ import { Section } from '../components/Section.jsx';
 import { Rows } from '../components/Table.jsx';
 import { Warnings } from '../components/Warnings.jsx';
 import { useClock } from '../time.js';
-import { ChangeMatch, matchCell } from './competition/MatchTable.jsx';
+import { ChangeMatch, matchCell, stateCell } from './competition/MatchTable.jsx';
 import { Officials } from './competition/Officials.jsx';
 import { markLine } from './matches/marks.js';
 import { RefereeChoice } from './matches/RefereeChoice.jsx';
@@ -26,15 +25,6 @@ const withMarks = (content, { marks }, ...kinds) => (
   <>
     {content}
     <Warnings lines={marks.filter(({ kind }) => kinds.includes(kind)).map(markLine)} />
-  </>
-);
-
-const matchAndState = match => (
-  <>
-    {matchCell(match)}
-    {(!match.booked || match.state !== 'scheduled') && (
-      <div>{match.ending ? scoreLine(match) : MATCH_STATE_TITLES[match.state]}</div>
-    )}
   </>
 );
 
@@ -61,7 +51,8 @@ function Days({ matches, referees, onRefusal }) {
     Venue: match =>
       withMarks(match.venue || <span className="quiet">{t('No venue')}</span>, match, 'court'),
     Time: match => clock.showHour(match.scheduledAt),
-    Match: match => withMarks(matchAndState(match), match, 'team'),
+    Match: match => withMarks(matchCell(match), match, 'team'),
+    State: stateCell,
     Referee: match => withMarks(refereeCell(match), match, 'official', 'unavailable', 'noReferee'),
   });
   return [...new Set(matches.map(match => match.day))].map(day => (

@@ -1,13 +1,13 @@
-import { RULING_TITLES } from '@pelota/rules/competition/rulings';
 import { roundTitle } from '@pelota/rules/competition/stageText';
 import { headed, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { OFFICIAL_TITLES, matchTitle, outcomeLine, scoreLine } from '@pelota/rules/match/matches';
+import { OFFICIAL_TITLES, matchTitle, scoreLine } from '@pelota/rules/match/matches';
 import { isSigned } from '@pelota/rules/match/state';
 import { reportInWords, settingOf } from '@pelota/rules/report/reportText';
 import { Link, useParams } from 'react-router';
 import { useRead } from '../api.js';
 import { Download } from '../components/Download.jsx';
+import { Facts } from '../components/Facts.jsx';
 import { Input } from '../components/fields.jsx';
 import { Action } from '../components/Form.jsx';
 import { Loaded } from '../components/Loaded.jsx';
@@ -17,6 +17,7 @@ import { Table } from '../components/Table.jsx';
 import { When } from '../components/When.jsx';
 import { useClock } from '../time.js';
 import { MatchRulings } from './competition/rulings/MatchRulings.jsx';
+import { RuledResult } from './competition/rulings/RuledResult.jsx';
 import { IssueReceipt } from './Receipts.jsx';
 
 const Reason = () => (
@@ -42,11 +43,14 @@ const VERSIONS = headed({
 const hasSignedVersion = report =>
   isSigned(report) || Boolean(report.reopenReason && !report.resultWithdrawn);
 
+const isBegun = report =>
+  hasSignedVersion(report) || Boolean(report.authorId) || report.sets.length > 0;
+
 function stateOf({ report }) {
   if (isSigned(report)) return t('Signed by {{signerName}}', { signerName: report.signerName });
   if (hasSignedVersion(report))
     return t('Reopened. The old result stands until this draft is signed.');
-  return report.authorId ? t('Draft') : t('Not begun|report');
+  return isBegun(report) ? t('Draft') : t('Not begun|report');
 }
 
 function Actions({ bundle }) {
@@ -54,7 +58,7 @@ function Actions({ bundle }) {
   const route = `POST /staff/reports/${match.id}/reopen`;
   return (
     <>
-      <MatchRulings bundle={bundle} hasSignedVersion={hasSignedVersion(report)} />
+      <MatchRulings match={match} hasSignedVersion={hasSignedVersion(report)} />
       <IssueReceipt
         initial={{
           matchId: match.id,
@@ -94,40 +98,20 @@ function Details({ bundle }) {
   const { match } = setting;
   const { officials } = report.asSigned ?? bundle;
   const words = headed({
-    ...(match.ruling &&
-      headed({
-        Ruling: [
-          `${RULING_TITLES[match.ruling.kind]}: ${match.ruling.reason}`,
-          match.ending &&
-            !match.annulled &&
-            t('It counts as: {{outcome}}, {{score}}.', {
-              outcome: outcomeLine(match),
-              score: scoreLine(match),
-            }),
-        ].filter(Boolean),
-      })),
     State: [stateOf(bundle)],
     Officials: officials.map(({ fullName, role }) => `${OFFICIAL_TITLES[role]}: ${fullName}`),
     ...reportInWords(report, setting),
   });
+  const isWaived = match.ruling && (match.ending || match.annulled) && !isBegun(report);
   return (
     <Section page title={matchTitle(match)} actions={<Actions bundle={bundle} />}>
       <p className="quiet">
         <Link to={`/competitions/${match.competitionId}`}>{match.competitionName}</Link> ·{' '}
         {roundTitle(match)} · <When at={match.scheduledAt} />
       </p>
-      <table>
-        <tbody>
-          {Object.entries(words).map(([heading, lines]) => (
-            <tr key={heading}>
-              <th scope="row" className="quiet">
-                {t(heading)}
-              </th>
-              <td className="lines">{lines.join('\n')}</td>
-            </tr>
-          ))}
-        </tbody>
-      </table>
+      {match.ruling && <RuledResult match={bundle.match} format={bundle.format} />}
+      {match.ruling && !isWaived && <h2>{t('Match report')}</h2>}
+      {!isWaived && <Facts words={words} />}
       <Signature svg={report.signatureImage} height={100} />
     </Section>
   );

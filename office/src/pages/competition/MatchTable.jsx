@@ -1,8 +1,6 @@
-import { rulingMark } from '@pelota/rules/competition/rulings';
 import { roundTitle } from '@pelota/rules/competition/stageText';
 import { headed, t } from '@pelota/rules/language';
-import { matchName, matchTitle, scoreLine, teamIdsOf } from '@pelota/rules/match/matches';
-import { MATCH_STATE_TITLES } from '@pelota/rules/match/state';
+import { matchName, matchTitle, teamIdsOf } from '@pelota/rules/match/matches';
 import { useWatch } from 'react-hook-form';
 import { Link } from 'react-router';
 import { Input, SelectFrom, Time } from '../../components/fields.jsx';
@@ -13,6 +11,7 @@ import { When } from '../../components/When.jsx';
 import { markLine } from '../matches/marks.js';
 import { Officials } from './Officials.jsx';
 import { ReplaceTeam } from './rulings/MatchRulings.jsx';
+import { ResultCell } from './rulings/ResultCell.jsx';
 
 function DateWarnings() {
   const { id: matchId, competitionId, homeTeamId, awayTeamId, scheduledAt, venue } = useWatch();
@@ -67,16 +66,12 @@ export const matchCell = match =>
     `${match.competitionName}, ${roundTitle(match)}`,
   );
 
+export const stateCell = match => <ResultCell match={match} />;
+
 const COLUMNS = headed({
   Match: matchCell,
   When: match => twoLines(<When at={match.scheduledAt} />, match.venue),
-  State: match =>
-    twoLines(
-      match.ending ? scoreLine(match) : MATCH_STATE_TITLES[match.state],
-      match.ruling
-        ? rulingMark(match)
-        : match.ending && match.reportStatus === 'draft' && t('Reopened|report'),
-    ),
+  State: stateCell,
   Officials: match =>
     match.officials
       .map(({ fullName, unavailable }) =>

@@ -34,6 +34,24 @@ test('a ruling is refused once its teams or its effects are not those that its a
   );
 });
 
+test('a preview gives the score in play that it would set aside, and lapses if one is begun', async t => {
+  const c = await openGroupsAndFinals(t);
+  const match = await c.between('AB');
+  const award = { kind: 'award', matchId: match.id, winner: 'away' };
+  const preview = () => c.f.staff.post(`/staff/competitions/${c.id}/rulings/preview`, award);
+  const unbegun = await preview();
+  await c.f.appoint(match);
+  await c.f.save(match, [[7, 3]]);
+  await refused(c.rule({ ...award, digest: unbegun.digest }), 409, /changed meanwhile/);
+  const { matches, digest } = await preview();
+  assert.deepEqual(
+    [unbegun.matches[0].inPlay, matches[0].inPlay.sets],
+    [null, [{ home: 7, away: 3 }]],
+  );
+  await c.f.save(match, [[8, 3]]);
+  await c.rule({ ...award, digest });
+});
+
 test('a score that a ruling set aside is back when the ruling is revoked', async t => {
   const c = await openGroupsAndFinals(t);
   await c.play(GROUP_RESULTS, c.groups);

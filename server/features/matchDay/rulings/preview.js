@@ -1,9 +1,12 @@
 import { hash } from 'node:crypto';
 import { stageTitle } from '@pelota/rules/competition/stageText';
-import { teamIdsOf } from '@pelota/rules/match/matches';
+import { teamIdsOf, teamsChanged } from '@pelota/rules/match/matches';
+import { playHasBegun } from '@pelota/rules/match/state';
 import { compareText } from '@pelota/rules/text/names';
 import { rowChanges } from '../../../db/rowSet.js';
 import { tryChange } from '../../competitions/facts/change.js';
+import { getCompetition } from '../../competitions/facts/competition.js';
+import { loadDrafts } from '../../competitions/facts/load.js';
 import { byId, matchDescriber } from '../../competitions/facts/match.js';
 import { TABLES } from '../../competitions/facts/rows.js';
 
@@ -49,6 +52,18 @@ function changedMatches(stored, rows) {
     .sort((a, b) => compareText(a.after.scheduledAt, b.after.scheduledAt));
 }
 
+/** Gives each changed match the unsigned score, as `inPlay`, that the change would set aside. */
+async function withScoresInPlay(db, { id, format }, matches) {
+  const drafts = await loadDrafts(db, id);
+  return matches.map(({ before, after }) => {
+    const draft = drafts.get(before.id);
+    const wasOpen = !before.ending && !before.annulled;
+    const isSetAside = after.ending || after.calledOff || teamsChanged(before, after);
+    const inPlay = wasOpen && isSetAside && playHasBegun(draft, format) ? draft : null;
+    return { before, after, inPlay };
+  });
+}
+
 /** What a change would do to the tables, the matches and the title. Nothing is stored. */
 export async function previewChange(call, competitionId, change) {
   const { stored, rows } = await tryChange(call, competitionId, change);
@@ -56,12 +71,17 @@ export async function previewChange(call, competitionId, change) {
   const isNew = championId !== stored.competitions[0].championId;
   const effects = {
     rows: changedRows(stored, rows),
-    matches: changedMatches(stored, rows),
+    matches: await withScoresInPlay(
+      call.db,
+      await getCompetition(call.db, competitionId),
+      changedMatches(stored, rows),
+    ),
     champion: isNew ? { name: byId(rows.teams).get(championId)?.name ?? null } : null,
   };
   const shown = [
     effects.rows.map(({ teamId, after }) => [teamId, SHOWN.map(column => after?.[column])]).sort(),
-    effects.matches.map(({ after }) => outline(after)).sort(),
+    // Only whether there is a score in play: every rally changes the score itself.
+    effects.matches.map(({ after, inPlay }) => [outline(after), Boolean(inPlay)]).sort(),
   ];
   return { ...effects, digest: hash('sha256', JSON.stringify(shown), 'base64url') };
 }

@@ -78,6 +78,10 @@ const outline = s.object(
   { calledOff: s.boolean },
   { ...matchSchema.properties, ruling: s.nullable(s.object({ id: s.string })) },
 );
+const unsignedScore = s.object({
+  ending: matchSchema.properties.ending,
+  sets: matchSchema.properties.sets,
+});
 const previewSchema = s.object({
   rows: s.array(
     s.object({
@@ -88,7 +92,9 @@ const previewSchema = s.object({
       after: figures,
     }),
   ),
-  matches: s.array(s.object({ before: outline, after: outline })),
+  matches: s.array(
+    s.object({ before: outline, after: outline, inPlay: s.nullable(unsignedScore) }),
+  ),
   champion: s.nullable(s.object({ name: s.maybeString })),
   digest: s.string,
 });

@@ -37,7 +37,7 @@ function sidesToDecide({ rulings }, { id, homeTeamId, awayTeamId, annulled }) {
   if (rulings.some(({ kind, matchId }) => matchId === id && kind !== 'replacement'))
     throw conflict(
       'already_ruled',
-      t('This match already has an award or an entered result. Revoke that first.'),
+      t('This match already has an award or an entered result. Correct or revoke that.'),
     );
   return { homeTeamId, awayTeamId };
 }

@@ -6,6 +6,7 @@ import { useFormContext, useFormState } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
 import { useSend } from '../../../api.js';
 import { Rows } from '../../../components/Table.jsx';
+import { Warnings } from '../../../components/Warnings.jsx';
 
 function figures(row) {
   if (!row) return t('Not in it');
@@ -32,6 +33,12 @@ function state(match) {
     ? `${matchTitle(match)}: ${outcomeLine(match)}, ${scoreLine(match)}`
     : t('{{match}}: to be played', { match: matchTitle(match) });
 }
+
+const setAsideLine = ({ before, inPlay }) =>
+  t('{{match}} has an unsigned score of {{score}}. This sets it aside.', {
+    match: matchTitle(before),
+    score: scoreLine(inPlay),
+  });
 
 const ROWS = headed({
   Team: row => (row.group ? `${row.name} (${groupTitle(row.group)})` : row.name),
@@ -72,6 +79,9 @@ export function Effects({ route, body }) {
   return (
     <div>
       <h3>{t('What this changes')}</h3>
+      <div role="status">
+        <Warnings lines={matches.filter(each => each.inPlay).map(setAsideLine)} />
+      </div>
       {champion && (
         <p>
           <strong>

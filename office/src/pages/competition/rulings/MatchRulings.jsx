@@ -1,28 +1,19 @@
 import { t } from '@pelota/rules/language';
-import { SIDES, maxSets } from '@pelota/rules/match/formats';
-import { matchName, sideOf, teamIdsOf, teamName } from '@pelota/rules/match/matches';
-import { ENDING_TITLES, namesFrom } from '@pelota/rules/report/reportText';
-import { ofTeam } from '@pelota/rules/report/starters';
-import { useWatch } from 'react-hook-form';
-import { Select, SelectFrom, Whole } from '../../../components/fields.jsx';
-import { People } from '../../../components/People.jsx';
+import { matchName, teamIdsOf, teamName } from '@pelota/rules/match/matches';
+import { useState } from 'react';
+import { Select, SelectFrom } from '../../../components/fields.jsx';
+import { PaperDialog } from './PaperDialog.jsx';
 import { RulingAction } from './RulingAction.jsx';
 import { Revoke } from './Rulings.jsx';
-
-const NEITHER = 'neither';
-const sideOptions = match => SIDES.map(side => [side, sideOf(match, side).name]);
-const winnerIn = ({ winner }) => (SIDES.includes(winner) ? winner : null);
-
-const asSeen = ({ id, homeTeamId, awayTeamId }) => ({ matchId: id, homeTeamId, awayTeamId });
+import { NEITHER, asSeen, isPaperResult, sideOptions, winnerIn } from './terms.js';
 
 const Award = ({ match }) => (
   <RulingAction
     name={t('Award|verb')}
     title={t('Award {{match}}', { match: matchName(match) })}
     competitionId={match.competitionId}
-    termsOf={values =>
-      values.winner && { kind: 'award', ...asSeen(match), winner: winnerIn(values) }
-    }
+    initial={{ seen: asSeen(match) }}
+    termsOf={values => values.winner && { kind: 'award', ...values.seen, winner: winnerIn(values) }}
   >
     <p>{t('It will count as a walkover. Any signed report stays as it is.')}</p>
     <Select
@@ -33,96 +24,15 @@ const Award = ({ match }) => (
   </RulingAction>
 );
 
-const isBegun = set => SIDES.some(side => Number.isFinite(set?.[side]));
-
-function PaperFields({ match, format }) {
-  const [ending, typed] = useWatch({ name: ['ending', 'sets'] });
-  const sets = Array.from(
-    { length: ending === 'walkover' ? 0 : maxSets(format) },
-    (_, index) => index,
-  );
+function PaperResult({ match }) {
+  const [open, setOpen] = useState(false);
   return (
     <>
-      <div className="grid">
-        <Select name="ending" label={t('Ending')} options={Object.entries(ENDING_TITLES)} />
-        {ending !== 'played' && (
-          <Select
-            name="winner"
-            label={t('Winner')}
-            options={[
-              ...sideOptions(match),
-              ...(ending === 'walkover' ? [[NEITHER, t('Neither side came')]] : []),
-            ]}
-          />
-        )}
-      </div>
-      <div className="grid">
-        {SIDES.map(side => (
-          <div key={side}>
-            <People
-              name={side}
-              label={t('Starters of {{name}}', { name: sideOf(match, side).name })}
-              memberRole="player"
-            />
-          </div>
-        ))}
-      </div>
-      {sets.map(index => (
-        <div key={index} className="grid">
-          {SIDES.map(side => (
-            <Whole
-              key={side}
-              name={`sets.${index}.${side}`}
-              label={t('Set {{number}}, {{name}}', {
-                number: index + 1,
-                name: sideOf(match, side).name,
-              })}
-              min={0}
-              required={isBegun(typed?.[index])}
-            />
-          ))}
-        </div>
-      ))}
+      <button className="outline" onClick={() => setOpen(true)}>
+        {isPaperResult(match) ? t('Correct result') : t('Enter paper result')}
+      </button>
+      {open && <PaperDialog match={match} onClose={() => setOpen(false)} />}
     </>
-  );
-}
-
-function PaperResult({ bundle: { match, format, players, report } }) {
-  const startersOf = side =>
-    ofTeam(report.starters, sideOf(match, side).teamId).map(({ userId }) => ({
-      userId,
-      fullName: namesFrom(players)(userId),
-    }));
-  function termsOf(values) {
-    const typed = (values.sets ?? []).filter(isBegun);
-    const sets =
-      values.ending === 'walkover'
-        ? []
-        : typed.map(({ home, away }) => ({ home: home ?? 0, away: away ?? 0 }));
-    const starters = SIDES.flatMap(side =>
-      values[side].map(({ userId }) => ({ teamId: sideOf(match, side).teamId, userId })),
-    );
-    return {
-      kind: 'result',
-      ...asSeen(match),
-      ending: values.ending ?? undefined,
-      winner: winnerIn(values),
-      sets,
-      starters,
-    };
-  }
-  return (
-    <RulingAction
-      name={t('Enter paper result')}
-      title={t('Result of {{match}}', { match: matchName(match) })}
-      button={t('Enter result')}
-      competitionId={match.competitionId}
-      initial={{ ending: 'played', home: startersOf('home'), away: startersOf('away') }}
-      termsOf={termsOf}
-      isBegun={values => values.winner || termsOf(values).sets.length > 0}
-    >
-      <PaperFields match={match} format={format} />
-    </RulingAction>
   );
 }
 
@@ -163,14 +73,12 @@ export const ReplaceTeam = ({ match }) =>
   teamIdsOf(match).some(Boolean) &&
   (!match.ending || match.ruling?.kind === 'withdrawal') && <Replace match={match} />;
 
-/** The rulings that can be made on a match, from its bundle. */
-export function MatchRulings({ bundle, isSigned }) {
-  const { match } = bundle;
-  const isDecided = match.annulled || ['award', 'result'].includes(match.ruling?.kind);
+/** The rulings that can be made on a match. A result or an award replaces any that it has. */
+export function MatchRulings({ match, hasSignedVersion }) {
   return (
     <>
-      {!isDecided && !isSigned && <PaperResult bundle={bundle} />}
-      {!isDecided && <Award match={match} />}
+      {!match.annulled && !hasSignedVersion && <PaperResult match={match} />}
+      {!match.annulled && <Award match={match} />}
       <ReplaceTeam match={match} />
       {match.ruling && <Revoke ruling={match.ruling} />}
     </>

@@ -4,34 +4,46 @@ import { useWatch } from 'react-hook-form';
 import { Input } from '../../../components/fields.jsx';
 import { Action } from '../../../components/Form.jsx';
 import { Effects } from './Effects.jsx';
+import { rulingsRoute } from './terms.js';
 
-function Previewed({ route, termsOf, isBegun }) {
-  const values = useWatch();
-  return <Effects route={route} body={isBegun(values) ? termsOf(values) : undefined} />;
-}
+export const rulingBody = termsOf => values => ({
+  ...termsOf(values),
+  reason: values.reason,
+  digest: values.digest,
+});
 
-/** An Action that asks for a reason and shows its effects. `termsOf(values)` gives what to send, and `isBegun(values)` whether there is yet enough to show. */
-export function RulingAction({
-  competitionId,
-  route = `POST /staff/competitions/${competitionId}/rulings`,
+/** A ruling's own fields, then its reason and its effects. `termsOf(values)` gives what to send, and `isBegun(values)` whether there is yet enough to show. */
+export function RulingFields({
+  route,
   termsOf,
   isBegun = termsOf,
+  reasonLabel = t('Reason, which everyone can read'),
+  children,
+}) {
+  const values = useWatch();
+  return (
+    <>
+      {children}
+      <Input name="reason" label={reasonLabel} maxLength={LIMITS.comment} />
+      <Effects route={route} body={isBegun(values) ? termsOf(values) : undefined} />
+    </>
+  );
+}
+
+/** An Action whose form is RulingFields. */
+export function RulingAction({
+  competitionId,
+  route = rulingsRoute(competitionId),
+  termsOf,
+  reasonLabel,
   children,
   ...action
 }) {
   return (
-    <Action
-      route={route}
-      toBody={values => ({ ...termsOf(values), reason: values.reason, digest: values.digest })}
-      {...action}
-    >
-      {children}
-      <Input
-        name="reason"
-        label={t('Reason, which everyone can read')}
-        maxLength={LIMITS.comment}
-      />
-      <Previewed route={route} termsOf={termsOf} isBegun={isBegun} />
+    <Action route={route} toBody={rulingBody(termsOf)} {...action}>
+      <RulingFields route={route} termsOf={termsOf} reasonLabel={reasonLabel}>
+        {children}
+      </RulingFields>
     </Action>
   );
 }
