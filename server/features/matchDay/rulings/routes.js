@@ -44,6 +44,7 @@ const terms = {
   sets: s.array(s.object({ home: score, away: score }), LIMITS.reportEntries),
   points: s.whole(1, 1000),
   results: s.choice(['keep', 'annul']),
+  replaces: s.id,
 };
 /** What the sender saw. Where it is given and no longer holds, the ruling is refused. */
 const seen = { digest: s.text(64), homeTeamId: s.id, awayTeamId: s.id };
@@ -77,6 +78,10 @@ const outline = s.object(
   { calledOff: s.boolean },
   { ...matchSchema.properties, ruling: s.nullable(s.object({ id: s.string })) },
 );
+const unsignedScore = s.object({
+  ending: matchSchema.properties.ending,
+  sets: matchSchema.properties.sets,
+});
 const previewSchema = s.object({
   rows: s.array(
     s.object({
@@ -87,7 +92,9 @@ const previewSchema = s.object({
       after: figures,
     }),
   ),
-  matches: s.array(s.object({ before: outline, after: outline })),
+  matches: s.array(
+    s.object({ before: outline, after: outline, inPlay: s.nullable(unsignedScore) }),
+  ),
   champion: s.nullable(s.object({ name: s.maybeString })),
   digest: s.string,
 });
@@ -112,7 +119,7 @@ export default [
   },
   {
     route: 'POST /staff/competitions/:id/rulings',
-    summary: 'Make a ruling',
+    summary: 'Make a ruling, in place of any that it replaces',
     access: STAFF,
     audited: true,
     body: s.object({ kind, reason }, asked),
