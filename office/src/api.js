@@ -66,7 +66,8 @@ export const api = createApi({
     }),
     send: build.mutation({
       query: request => request,
-      invalidatesTags: (_, error, { method }) => (error || method === 'GET' ? [] : EVERYTHING),
+      invalidatesTags: (_, error, { method, url }) =>
+        error || method === 'GET' || url.endsWith('/preview') ? [] : EVERYTHING,
     }),
   }),
 });

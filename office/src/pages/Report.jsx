@@ -18,6 +18,7 @@ import { When } from '../components/When.jsx';
 import { useClock } from '../time.js';
 import { MatchRulings } from './competition/rulings/MatchRulings.jsx';
 import { RuledResult } from './competition/rulings/RuledResult.jsx';
+import { Responses } from './matches/Disputes.jsx';
 import { IssueReceipt } from './Receipts.jsx';
 
 const Reason = () => (
@@ -133,6 +134,7 @@ export function Report() {
       <Loaded read={useRead(`/reports/${id}/sheet`)}>
         {bundle => <Details bundle={bundle} />}
       </Loaded>
+      <Responses matchId={id} />
       <Section title={t('Versions')}>
         <Table
           url={`/staff/reports/${id}/versions`}

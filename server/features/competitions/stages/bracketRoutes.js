@@ -29,7 +29,7 @@ const side = s.nullable(
   ),
 );
 
-const { scheduledAt, status, state, ending, sets, ruling } = matchSchema.properties;
+const { scheduledAt, status, state, ending, sets, ruling, disputed } = matchSchema.properties;
 const tie = s.object(
   {
     matchId: s.maybeString,
@@ -43,7 +43,7 @@ const tie = s.object(
     awaySource: sourceSchema,
     winnerId: s.maybeString,
   },
-  { scheduledAt, status, state, ending, sets, ruling },
+  { scheduledAt, status, state, ending, sets, ruling, disputed },
 );
 
 const bracketSchema = s.object({

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { Note, Text } from '../../../components/Text';
 import { corner, gap, layout, palette } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
-import { countsSets } from '../countsSets';
 
 // Chosen by width and not by wrapping: Yoga gives a row of growing children a whole line.
 const SIDE_BY_SIDE_FROM = 340;
@@ -42,15 +41,13 @@ export function Figures({ totals }) {
         ]}
       />
       <View style={[styles.pairs, !narrow && styles.sideBySide]}>
-        {countsSets(totals) && (
-          <Counters
-            style={!narrow && layout.fill}
-            of={[
-              [t('Sets won'), totals.setsWon, 'brand'],
-              [t('Sets lost'), totals.setsLost],
-            ]}
-          />
-        )}
+        <Counters
+          style={!narrow && layout.fill}
+          of={[
+            [t('Sets won'), totals.setsWon, 'brand'],
+            [t('Sets lost'), totals.setsLost],
+          ]}
+        />
         <Counters
           style={!narrow && styles.wider}
           of={[

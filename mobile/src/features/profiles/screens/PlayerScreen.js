@@ -26,22 +26,11 @@ import { PointSources } from '../../rankings/components/PointSources';
 import { listPlaces } from '../../rankings/endpoints';
 import { Entry } from '../components/Entry';
 import { Figures } from '../components/Figures';
-import { countsSets } from '../countsSets';
 import { listPlayerMatches, readPlayer } from '../endpoints';
 
 const seasonTitle = ({ discipline, season }) => `${disciplineTitle(discipline)}  ${season}`;
 
 /** A player's competitions by season and discipline, latest and busiest first, each with its `totals`. */
-const scoredLine = ({ setsWon, setsLost, pointsFor, pointsAgainst, won, lost }) =>
-  countsSets({ won, lost, setsWon, setsLost })
-    ? t('Sets {{setsWon}}–{{setsLost}} · Points {{pointsFor}}–{{pointsAgainst}}', {
-        setsWon,
-        setsLost,
-        pointsFor,
-        pointsAgainst,
-      })
-    : t('Points {{pointsFor}}–{{pointsAgainst}}', { pointsFor, pointsAgainst });
-
 function seasonsOf(all) {
   return [...new Set(all.map(seasonTitle))]
     .map(title => {
@@ -152,7 +141,14 @@ function Overview({ player, navigation }) {
               }
             >
               <View style={layout.wrap}>
-                <Note style={[layout.grow, layout.shrink]}>{scoredLine(item)}</Note>
+                <Note style={[layout.grow, layout.shrink]}>
+                  {t('Sets {{setsWon}}–{{setsLost}} · Points {{pointsFor}}–{{pointsAgainst}}', {
+                    setsWon: item.setsWon,
+                    setsLost: item.setsLost,
+                    pointsFor: item.pointsFor,
+                    pointsAgainst: item.pointsAgainst,
+                  })}
+                </Note>
                 <FormCircles form={item.form} />
               </View>
             </RowCard>

@@ -19,10 +19,14 @@ const isDue = match =>
   match.state === 'scheduled' &&
   new Date(match.scheduledAt) < new Date();
 
+function markOf(match) {
+  if (match.disputed) return t('Under review');
+  if (match.ruling) return rulingMark(match);
+  return match.ending && match.reportStatus === 'draft' && t('Reopened|report');
+}
+
 function State({ match, onOpen }) {
-  const mark = match.ruling
-    ? rulingMark(match)
-    : match.ending && match.reportStatus === 'draft' && t('Reopened|report');
+  const mark = markOf(match);
   return (
     <>
       {match.ending ? scoreLine(match) : MATCH_STATE_TITLES[match.state]}

@@ -7,6 +7,7 @@ import { useList } from '../../../api.js';
 import { Loaded } from '../../../components/Loaded.jsx';
 import { Rows } from '../../../components/Table.jsx';
 import { Deduct, Order } from '../rulings/TeamRulings.jsx';
+import { useRulings } from '../rulings/useRulings.js';
 
 const columnsFor = ({ format }, seats) =>
   headed({
@@ -54,7 +55,7 @@ function rulingsOn(row, stage, rows) {
 }
 
 export function GroupTables({ competition, stages, stage }) {
-  const seats = seatsFrom(stages, stage.id);
+  const seats = seatsFrom(stages, stage.id, useRulings(competition.id));
   const notesOf = (own, group) => {
     const awaited = own
       .filter(seat => !seat.teamId && seat.source)
