@@ -1,7 +1,7 @@
 // A stage is `{id, name, kind}`. Its name is null if staff made it as a plain league or by a draw.
 //
 // - 'groups': `groups` of entrants, or null for one group of all the teams; `legs`, or null if its
-//   matches are entered by hand; and `closed`, which says that all of those have been entered
+//   matches are entered by hand; and `closed`, by which staff say that it will get no more matches
 // - 'knockout': `entrants`, a power of two from top to bottom; `rounds`, or null to play to a final;
 //   `thirdPlace`; and `keepApart` (see derive/keepApart.js)
 //

@@ -7,15 +7,17 @@
 //   group has its `groupNumber`, and a `homeSeat` and an `awaySeat` that count its entrants from 0
 //   or, in a league of all the teams, a `homeTeamId` and an `awayTeamId`.
 // - `signedResults`: `{matchId, homeTeamId, awayTeamId, ending, winner, sets, players}`
+// - `draftSides`: `{matchId, homeTeamId, awayTeamId}` for each unsigned report
 // - `rulings` that stand, oldest first: `{id, kind, stageId}` and the fields of their kind
 //
 // A derived stage has:
 //
 // - `seats`: for each group, or for the knockout, a list of `{entrant, teamId, source, heldUp}`.
 //   `teamId` is as a side of a tie in bracket.js, and `heldUp` is null or `{why, teamIds}`: teams
-//   are 'level', one would be in the stage 'twice', or a group entered by hand is still 'open'.
+//   are 'level', one would be in the stage 'twice', a group entered by hand is still 'open', or
+//   a group's teams are 'unmatched': they have no matches.
 //   Level teams come with all that are `levelOnPoints` with them, which an order must name.
-// - `groups`, each `{rows, finished}`; or `rounds` and a `thirdPlace` tie
+// - `groups`, each `{rows, finished, heldUp, withoutMatches}`; or `rounds` and a `thirdPlace` tie
 // - `finished`, any `champion`, the teams still `playing`, and `levels`: how far each team went in it
 // - in a knockout, the teams `qualified` from one that stops early, those `absent` from a tie that
 //   nobody came to, and `tableLevel(teamId)`, by which tables list them
@@ -117,11 +119,12 @@ export function deriveCompetition({
   stages: planned,
   matches,
   signedResults,
+  draftSides = [],
   rulings = [],
 }) {
   const names = new Map(teams.map(team => [team.id, team.name]));
   const ordered = [...matches].sort(inPlayingOrder);
-  const settler = matchSettler({ format, signedResults, rulings });
+  const settler = matchSettler({ format, signedResults, draftSides, rulings });
   const stages = [];
   const context = {
     table,

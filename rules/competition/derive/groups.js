@@ -23,13 +23,20 @@ function holderOf(places, position, pointsOf = row => row.points) {
   return { heldUp: { why: 'level', teamIds, levelOnPoints }, contenders: teamIds };
 }
 
-const inPlace = ({ rows, finished, allPlayed }, place) =>
+const inPlace = ({ rows, finished, heldUp }, place) =>
   finished
     ? holderOf(
         runsBy([...rows], (a, b) => a.place - b.place),
         place,
       )
-    : { heldUp: allPlayed ? { why: 'open', teamIds: [] } : null };
+    : { heldUp };
+
+/** What staff must still decide about a group whose matches have all been played, or null. */
+function causeToWait({ legs, closed }, { withoutMatches }) {
+  if (closed) return null;
+  if (!legs) return { why: 'open', teamIds: [] };
+  return withoutMatches.length ? { why: 'unmatched', teamIds: withoutMatches } : null;
+}
 
 function bestInPlace(groups, orders, { place, rank }) {
   const holders = groups.map(group => inPlace(group, place));
@@ -59,6 +66,7 @@ export function deriveGroups(
   { table, entrantOf, settler },
 ) {
   const groups = seats.map(own => ({ seats: own, results: [], open: 0 }));
+  const matched = new Set();
   for (const match of matches) {
     const group = groups[match.groupNumber - 1];
     const home = stage.groups ? group.seats[match.homeSeat] : { teamId: match.homeTeamId };
@@ -69,6 +77,7 @@ export function deriveGroups(
       homeSource: home.source,
       awaySource: away.source,
     };
+    matched.add(tie.home).add(tie.away);
     const result = settler.settle(match, tie, withdrawals);
     if (result) group.results.push(result);
     else if (settler.isToCount(match)) group.open++;
@@ -90,7 +99,11 @@ export function deriveGroups(
     group.rows = group.tableOf(group.results);
     group.allPlayed =
       matches.length > 0 && !group.open && group.seats.every(seat => seat.teamId !== UNDECIDED);
-    group.finished = group.allPlayed && Boolean(stage.legs || stage.closed);
+    group.withoutMatches = entrants
+      .filter(({ id, withdrawn }) => stage.legs && matches.length && !withdrawn && !matched.has(id))
+      .map(({ id }) => id);
+    group.heldUp = group.allPlayed ? causeToWait(stage, group) : null;
+    group.finished = group.allPlayed && !group.heldUp;
     for (const row of group.rows) {
       levels.set(row.id, -row.place);
       if (!group.finished) playing.push(row.id);

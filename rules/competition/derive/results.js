@@ -28,20 +28,43 @@ const RULED = {
   result: ruling => ({ ...ruling, players: whoPlayed({ ...ruling, substitutions: [] }, ruling) }),
 };
 
+const isBetween = (fact, { home, away }) => fact.homeTeamId === home && fact.awayTeamId === away;
+
+const isOfPairing = (fact, { home, away }) =>
+  isBetween(fact, { home, away }) || isBetween(fact, { home: away, away: home });
+
+function changeSides(tie) {
+  [tie.home, tie.away] = [tie.away, tie.home];
+  [tie.homeSource, tie.awaySource] = [tie.awaySource, tie.homeSource];
+  for (const each of tie.replacements ?? []) each.side = each.side === 'home' ? 'away' : 'home';
+}
+
 /**
  * Keeps count of a competition's matches as its stages are worked through. `settle` gives a match its
  * sides and finds its result; `sides`, `results` and `contradicted` collect what it has found.
  */
-export function matchSettler({ format, signedResults, rulings }) {
+export function matchSettler({ format, signedResults, draftSides, rulings }) {
   const byMatch = facts => new Map(facts.map(fact => [fact.matchId, fact]));
   const [signed, ruled] = [signedResults, rulings.filter(({ kind }) => RULED[kind])].map(byMatch);
   const [sides, results, contradicted] = [new Map(), new Map(), []];
 
-  const isBetween = (fact, { home, away }) => fact.homeTeamId === home && fact.awayTeamId === away;
   const recordOf = match => ruled.get(match.id) ?? signed.get(match.id);
 
-  /** `withdrawals` maps a team to the ruling by which it left this stage. Gives the result that counts, if any. */
+  /** Two teams that earlier results brought together stay on the sides that they were scored on. */
+  function keepSidesAsScored(match, tie) {
+    if (!tie.homeSource || !tie.awaySource) return;
+    const scored =
+      recordOf(match) ??
+      draftSides.find(draft => draft.matchId === match.id && isOfPairing(draft, tie));
+    if (scored && isBetween(scored, { home: tie.away, away: tie.home })) changeSides(tie);
+  }
+
+  /**
+   * Gives the result that counts, if any, and may turn the `tie` round. `withdrawals` maps a team to
+   * the ruling by which it left this stage.
+   */
   function settle(match, tie, withdrawals) {
+    keepSidesAsScored(match, tie);
     const { home, away, round = match.round, homeSource = null, awaySource = null } = tie;
     const left = [withdrawals.get(home), withdrawals.get(away)];
     const annulment =
@@ -93,8 +116,8 @@ export function matchSettler({ format, signedResults, rulings }) {
     settle,
     /** Whether a settled match counts, or will once it is played. */
     isToCount: ({ id }) => !sides.get(id).calledOff && !sides.get(id).annulled,
-    /** Whether the match has a signed or ruled result between the sides of this tie. */
+    /** Whether the match has a signed or ruled result between the two teams of this tie. */
     wasPlayedAs: (match, tie) =>
-      Boolean(match && recordOf(match)) && isBetween(recordOf(match), tie),
+      Boolean(match && recordOf(match)) && isOfPairing(recordOf(match), tie),
   };
 }

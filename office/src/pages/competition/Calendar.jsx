@@ -39,7 +39,12 @@ const DateFields = () => (
   </>
 );
 
-function Fixtures({ competition: { id, matchCount, reportedCount }, teams, stages: [stage], was }) {
+function Fixtures({
+  competition: { id, kind, matchCount, reportedCount },
+  teams,
+  stages: [stage],
+  was,
+}) {
   const action = (name, existing, words) => (
     <Action
       main={!existing}
@@ -58,10 +63,11 @@ function Fixtures({ competition: { id, matchCount, reportedCount }, teams, stage
       undefined,
       t('Enter the teams first. Fixtures can be made again until there is a result.'),
     );
-  if (!isOpenLeague(stage)) return null;
+  if (kind === 'cup' || stage.kind !== 'groups') return null;
   return (
     <>
-      {!reportedCount &&
+      {isOpenLeague(stage) &&
+        !reportedCount &&
         action(
           t('Make fixtures again'),
           'replace',
@@ -69,7 +75,9 @@ function Fixtures({ competition: { id, matchCount, reportedCount }, teams, stage
             'The present matches, with their dates, lineups and officials, will be replaced, and everyone will be told. This cannot be undone.',
           ),
         )}
-      {(!stage.legs || matchCount !== plannedCount(stage, teams)) &&
+      {(!stage.legs ||
+        stage.matchCount < plannedCount(stage, teams) ||
+        stage.withoutMatches.length > 0) &&
         action(
           t('Add missing matches'),
           'keep',

@@ -1,7 +1,5 @@
 // The one way to change a competition. No other file writes any of the tables in rows.js.
-import { takeTurns } from '@pelota/rules/competition/calendar';
 import { deriveCompetition } from '@pelota/rules/competition/derive/competition';
-import { teamsChanged } from '@pelota/rules/match/matches';
 import { matchState } from '@pelota/rules/match/state';
 import { compareText } from '@pelota/rules/text/names';
 import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
@@ -9,29 +7,17 @@ import { newId } from '../../../db/rows.js';
 import { rowChanges } from '../../../db/rowSet.js';
 import { leagueStage, lockCompetition, toStage } from './competition.js';
 import { guard } from './guards.js';
-import { loadDrafts, loadPlayers, loadRulings, loadSignedResults, loadStored } from './load.js';
-import { byId, matchDescriber } from './match.js';
+import {
+  loadDrafts,
+  loadDraftSides,
+  loadPlayers,
+  loadRulings,
+  loadSignedResults,
+  loadStored,
+} from './load.js';
+import { matchDescriber } from './match.js';
 import { TABLES, competitionRecord, recordsOf } from './rows.js';
-
-/** Gives each match its derived sides. A venue that staff chose stays, and one that came from the home side follows it. */
-function seatTeams(facts, { sides }, stored) {
-  const [teams, formerTeams, formerMatches] = [facts.teams, stored.teams, stored.matches].map(byId);
-  for (const match of facts.matches) {
-    const before = formerMatches.get(match.id) ?? {};
-    Object.assign(match, sides.get(match.id), { competitionId: facts.competition.id });
-    if (
-      match.homeTeamId !== before.homeTeamId &&
-      match.venue === (formerTeams.get(before.homeTeamId)?.venue ?? '')
-    )
-      match.venue = teams.get(match.homeTeamId)?.venue ?? '';
-    // What was scored between other teams is set aside: see the reports' listeners.
-    if (teamsChanged(before, match)) {
-      match.stoppedScore = null;
-      facts.drafts.delete(match.id);
-    }
-  }
-  takeTurns(facts, id => formerMatches.get(id));
-}
+import { seatTeams } from './seating.js';
 
 function deriveStates({ matches, drafts, format }, { results }) {
   for (const match of matches) {
@@ -69,7 +55,12 @@ export async function tryChange({ db, now }, id, change) {
   const { kind, format, table } = facts.competition;
   if (!facts.stages.length && kind !== 'cup') facts.stages.push(leagueStage());
   facts.teams.sort((a, b) => compareText(a.id, b.id));
-  Object.assign(facts, { format, table, signedResults: await loadSignedResults(db, id) });
+  Object.assign(facts, {
+    format,
+    table,
+    signedResults: await loadSignedResults(db, id),
+    draftSides: await loadDraftSides(db, id, stored.matches, facts.drafts),
+  });
   const derived = deriveCompetition(facts);
   guard(facts, derived, stored);
   seatTeams(facts, derived, stored);

@@ -58,6 +58,24 @@ export async function loadDrafts(db, id) {
   return new Map(rows.map(({ matchId, content }) => [matchId, JSON.parse(content)]));
 }
 
+/** The sides that each draft was scored between: first those of the `drafts`, then of any that are set aside. */
+export async function loadDraftSides(db, id, matches, drafts) {
+  const setAside = await through(db, 'archivedDrafts', 'matches', 'matchId', id)
+    .select(['matchId', 'setAsideFor'])
+    .where('setAsideFor', 'is not', null)
+    .orderBy('revision', 'desc')
+    .execute();
+  return [
+    ...matches
+      .filter(match => drafts.has(match.id))
+      .map(({ id: matchId, homeTeamId, awayTeamId }) => ({ matchId, homeTeamId, awayTeamId })),
+    ...setAside.map(({ matchId, setAsideFor }) => {
+      const [homeTeamId, awayTeamId] = setAsideFor.split(' ');
+      return { matchId, homeTeamId, awayTeamId };
+    }),
+  ];
+}
+
 /** The rulings that stand, oldest first. */
 export async function loadRulings(db, id) {
   const rows = await db

@@ -62,6 +62,7 @@ export function matchDescriber({ competitions: [competition], teams, stages, res
       competitionName: competition.name,
       stageName: stageOf.get(row.stageId)?.name,
       groupCount: stageOf.get(row.stageId)?.groupCount,
+      inLaterStage: stageOf.get(row.stageId)?.position > 0,
       homeName: teamOf.get(row.homeTeamId)?.name,
       awayName: teamOf.get(row.awayTeamId)?.name,
     });

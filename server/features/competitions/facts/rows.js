@@ -40,6 +40,7 @@ export const TABLES = {
         'awaySeat',
       ],
       ...['homeTeamId', 'awayTeamId', 'homeSource', 'awaySource', 'scheduledAt', 'venue', 'turns'],
+      ...['homeHeldFor', 'awayHeldFor', 'replacedIds'],
       ...[
         'postponed',
         'state',
@@ -78,6 +79,7 @@ function stageRecord(
   { seats, groups, rounds, thirdPlace, finished, champion },
   rows,
 ) {
+  const withoutMatches = groups?.flatMap(group => group.withoutMatches) ?? [];
   return {
     id,
     name,
@@ -85,7 +87,9 @@ function stageRecord(
     finished,
     plan: Object.fromEntries(Object.entries(plan).sort(([a], [b]) => compareText(a, b))),
     groupCount: groups?.length ?? 0,
-    heldUp: seats.flat().some(seat => seat.heldUp),
+    heldUp:
+      seats.flat().some(seat => seat.heldUp) ||
+      Boolean(groups?.some(group => group.heldUp?.why === 'unmatched')),
     derived: {
       seats: seats.map(own =>
         own.map(({ teamId, source, heldUp }) => ({ teamId, source, heldUp })),
@@ -94,6 +98,7 @@ function stageRecord(
       rounds,
       thirdPlace,
       champion,
+      withoutMatches: withoutMatches.length ? withoutMatches : undefined,
     },
   };
 }

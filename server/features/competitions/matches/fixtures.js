@@ -1,5 +1,10 @@
 import { missingRounds } from '@pelota/rules/competition/fixtures';
-import { isOpenLeague, plannedCount, plannedRounds } from '@pelota/rules/competition/stages';
+import {
+  entrantLists,
+  isOpenLeague,
+  plannedCount,
+  plannedRounds,
+} from '@pelota/rules/competition/stages';
 import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/match/matches';
 import { compareText } from '@pelota/rules/text/names';
@@ -13,32 +18,37 @@ import { assertRoom, needsDraw, scheduled } from './scheduling.js';
 export const inFixtureOrder = teams =>
   teams.toSorted((a, b) => compareText(a.name, b.name) || compareText(a.id, b.id));
 
-/** The rounds that complete a league, numbered on from its last. */
-export function roundsToAdd({ legs }, teams, matches) {
-  const rounds = missingRounds(
-    teams.map(team => team.id),
-    legs,
-    matches.map(teamIdsOf),
-  );
+/** The rounds that complete a competition's first stage, numbered on from its last. */
+export function roundsToAdd(stage, teams, matches) {
   const last = Math.max(
     0,
     ...matches.map(match => Number(match.round)).filter(Number.isSafeInteger),
   );
-  return rounds.map((pairs, index) =>
-    pairs.map(([homeTeamId, awayTeamId]) => ({
-      round: String(last + index + 1),
-      groupNumber: 1,
-      homeTeamId,
-      awayTeamId,
-    })),
-  );
+  const rounds = [];
+  entrantLists(stage, teams).forEach((entrants, group) => {
+    const teamIds = entrants.map(entrant => entrant.teamId);
+    missingRounds(teamIds, stage.legs, matches.map(teamIdsOf)).forEach((pairs, index) => {
+      for (const [homeTeamId, awayTeamId] of pairs)
+        (rounds[index] ??= []).push({
+          round: String(last + index + 1),
+          groupNumber: group + 1,
+          homeTeamId,
+          awayTeamId,
+          ...(stage.groups && {
+            homeSeat: teamIds.indexOf(homeTeamId),
+            awaySeat: teamIds.indexOf(awayTeamId),
+          }),
+        });
+    });
+  });
+  return rounds;
 }
 
 function assertMayRemake({ hasResult }, stage, matches, existing) {
   if (!existing) throw conflict('fixtures_exist', t('This competition already has matches.'));
+  if (existing === 'keep' && stage.kind === 'groups') return;
   if (!isOpenLeague(stage))
     throw conflict('has_stages', t('This competition is made of stages. Change or delete those.'));
-  if (existing === 'keep') return;
   if (matches.some(match => hasResult(match.id)))
     throw conflict(
       'league_under_way',
@@ -58,7 +68,7 @@ export async function createFixtures(call, competitionId, { legs, existing, ...c
     const teams = inFixtureOrder(facts.teams);
     if (teams.length < 2) throw conflict('too_few_teams', t('Enter at least two teams first.'));
 
-    Object.assign(stage, { legs, calendar });
+    Object.assign(stage, { legs, calendar }, stage.closed && { closed: false });
     assertRoom('legs', plannedCount(stage, teams));
     const adds = own.length > 0 && existing === 'keep';
     if (!adds) await dropMatches(call.db, facts, isOwn);

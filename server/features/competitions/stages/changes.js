@@ -108,9 +108,10 @@ function assertUnplayed({ matches, hasResult }, stage) {
     );
 }
 
-export async function editStage(call, id, { name, ...sides }) {
+export async function editStage(call, id, { name, closed, ...sides }) {
   const competitionId = await withStage(call, id, async (stage, facts) => {
     const field = stage.kind === 'groups' ? 'groups' : 'entrants';
+    if (closed !== undefined && stage.kind === 'groups') stage.closed = closed;
     const keysOf = each =>
       JSON.stringify(entrantLists(each, facts.teams).map(list => list.map(entrantKey)));
     const changed = sides[field] && completeStage({ ...stage, [field]: sides[field], lot: null });

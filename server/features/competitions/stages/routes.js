@@ -10,7 +10,7 @@ import { byCompetition } from '../facts/scopes.js';
 import { calendarFields, calendarOptions } from '../matches/schemas.js';
 import { addPlan, addStage, deleteStage, editStage } from './changes.js';
 import { orderByLot } from './lot.js';
-import { lotSchema, seatSchema } from './schemas.js';
+import { lotSchema, namedTeams, seatSchema } from './schemas.js';
 import { listStages, teamNames } from './stages.js';
 import { lockStage, planCheck } from './staleChecks.js';
 
@@ -33,7 +33,7 @@ const sides = {
   groups: s.array(s.array(entrant, LIMITS.teamsPerCompetition), LIMITS.teamsPerCompetition / 2),
   entrants: s.array(entrant, LIMITS.cupSlots),
 };
-const editable = { name: s.label, ...sides };
+const editable = { name: s.label, closed: s.boolean, ...sides };
 
 const newStageSchema = s.object(
   { name: s.label, kind: s.choice(STAGE_KINDS), ...calendarFields },
@@ -57,6 +57,8 @@ const stageSchema = s.object({
   finished: s.boolean,
   legs: s.nullable(s.integer),
   closed: s.boolean,
+  matchCount: s.integer,
+  withoutMatches: namedTeams,
   rounds: s.nullable(s.integer),
   thirdPlace: s.boolean,
   groups: s.nullable(sides.groups),
@@ -110,7 +112,7 @@ export default [
   },
   {
     route: 'PATCH /staff/stages/:id',
-    summary: "Change a stage's name, or its entrants until it has a result",
+    summary: 'Rename a stage, mark it finished, or change its entrants until it has a result',
     access: STAFF,
     audited: true,
     body: s.object({}, { ...editable, was: asSeen(editable) }),

@@ -3,7 +3,7 @@ import { sourceSchema } from '../matches/schemas.js';
 
 export const lotSchema = s.whole(Number.MIN_SAFE_INTEGER, Number.MAX_SAFE_INTEGER);
 
-const teams = s.array(s.object({ id: s.string, name: s.string }));
+export const namedTeams = s.array(s.object({ id: s.string, name: s.string }));
 
 export const seatSchema = s.object({
   teamId: s.maybeString,
@@ -12,9 +12,9 @@ export const seatSchema = s.object({
   source: sourceSchema,
   heldUp: s.nullable(
     s.object({
-      why: s.choice(['level', 'twice', 'open']),
-      teams,
-      levelOnPoints: teams,
+      why: s.choice(['level', 'twice', 'open', 'unmatched']),
+      teams: namedTeams,
+      levelOnPoints: namedTeams,
     }),
   ),
 });

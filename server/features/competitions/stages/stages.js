@@ -33,6 +33,13 @@ export async function listStages(db, competitionId) {
         )
         .as('begun'),
     )
+    .select(eb =>
+      eb
+        .selectFrom('matches')
+        .select(eb.fn.countAll().as('count'))
+        .whereRef('stageId', '=', 'stages.id')
+        .as('matchCount'),
+    )
     .execute();
   const teams = await teamNames(db, competitionId);
   const names = new Map(teams.map(({ id, name }) => [id, name]));
@@ -48,12 +55,16 @@ export async function listStages(db, competitionId) {
       levelOnPoints: named(heldUp.levelOnPoints ?? []),
     },
   });
-  return rows.map(row => ({
-    closed: false,
-    ...row,
-    ...toStage(row),
-    name: inEnglish(() => stageTitle(row)),
-    stageKey: row.name,
-    seats: JSON.parse(row.derived).seats.map(seats => seats.map(toSeat)),
-  }));
+  return rows.map(row => {
+    const { seats, withoutMatches = [] } = JSON.parse(row.derived);
+    return {
+      closed: false,
+      ...row,
+      ...toStage(row),
+      name: inEnglish(() => stageTitle(row)),
+      stageKey: row.name,
+      seats: seats.map(own => own.map(toSeat)),
+      withoutMatches: named(withoutMatches),
+    };
+  });
 }

@@ -37,7 +37,7 @@ test('whoever would have come is told of each change to a match', async t => {
     'New pairing',
     'New pairing',
     'No longer your match',
-    'New pairing',
+    'Your team is in',
   ]);
   await f.staff.delete(url);
   assert.deepEqual(await news(), ['Match called off', 'Match called off', '', 'Match called off']);

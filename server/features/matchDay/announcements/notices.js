@@ -7,10 +7,40 @@ export const titled =
   title =>
   ({ match, at }, showTime) => [t(title), `${matchName(match)}: ${showTime(at)}`];
 
-const dutyTitle = match =>
-  match.homeName && match.awayName
-    ? matchName(match)
-    : `${match.competitionName}, ${roundTitle(match)}`;
+const roundIn = match => `${match.competitionName}, ${roundTitle(match)}`;
+
+const dutyTitle = match => (match.homeName && match.awayName ? matchName(match) : roundIn(match));
+
+const fixture =
+  title =>
+  ({ match, at, venue }, showTime) => [
+    t(title),
+    `${matchName(match)}, ${roundTitle(match)}: ${[showTime(at), venue].filter(Boolean).join(' · ')}`,
+  ];
+
+const pairing =
+  title =>
+  ({ match, at, venue }, showTime) => {
+    const values = { time: showTime(at), match: matchName(match), venue };
+    return [
+      t(title),
+      venue
+        ? t('The match on {{time}} is now {{match}}, at {{venue}}.', values)
+        : t('The match on {{time}} is now {{match}}.', values),
+    ];
+  };
+
+/** A notice that may stand for `more` matches than the one that it names. */
+const andMore = notice => (values, showTime) => {
+  const [title, body] = notice(values, showTime);
+  if (!values.more) return [title, body];
+  const others = tn(
+    values.more,
+    'The same goes for {{count}} more of your matches.',
+    'The same goes for {{count}} more of your matches.',
+  );
+  return [title, `${body}\n${others}`];
+};
 
 export default {
   'lineup.called': titled(marked('You are called up')),
@@ -55,27 +85,27 @@ export default {
       competitionName: match.competitionName,
     }),
   ],
-  'match.teams': ({ match, at, venue }, showTime) => [
-    t('New pairing'),
-    venue
-      ? t('The match on {{time}} is now {{match}}, at {{venue}}.', {
-          time: showTime(at),
-          match: matchName(match),
-          venue,
-        })
-      : t('The match on {{time}} is now {{match}}.', {
-          time: showTime(at),
-          match: matchName(match),
-        }),
-  ],
-  'match.notYours': ({ match, at }, showTime) => [
-    t('No longer your match'),
-    t('{{match}} ({{time}}) has changed, and your team is no longer in it.', {
-      match: matchName(match),
-      time: showTime(at),
-    }),
-  ],
-
+  'match.in': andMore(fixture(marked('Your team is in'))),
+  'match.confirmed': andMore(fixture(marked('Match confirmed'))),
+  'match.teams': andMore(pairing(marked('New pairing'))),
+  'match.pairingInDoubt': andMore(pairing(marked('The pairing is in doubt'))),
+  'match.inDoubt': andMore(({ match, at, team }, showTime) => [
+    t('Your place is in doubt'),
+    t(
+      'The place of {{team}} in {{match}} ({{time}}) is undecided again. You will be told when it is settled.',
+      { team, match: roundIn(match), time: showTime(at) },
+    ),
+  ]),
+  // A notice that 0.2.0 stored has no `team`.
+  'match.notYours': andMore(({ match, at, team }, showTime) => {
+    const values = { match: matchName(match), time: showTime(at), team };
+    return [
+      t('No longer your match'),
+      team
+        ? t('{{match}} ({{time}}) has changed, and {{team}} is no longer in it.', values)
+        : t('{{match}} ({{time}}) has changed, and your team is no longer in it.', values),
+    ];
+  }),
   'match.off': ({ match, at, more }, showTime) => [
     t('Match called off'),
     more

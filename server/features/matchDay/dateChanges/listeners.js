@@ -1,26 +1,25 @@
-import { teamIdsOf, teamsChanged } from '@pelota/rules/match/matches';
+import { teamIdsOf } from '@pelota/rules/match/matches';
 import { holdsId, moveInJson, moveOwn } from '../../../db/references.js';
-import { among } from '../../../db/rows.js';
+import { teamsLetGo, teamsOnlyIn } from '../../competitions/facts/heldSides.js';
+import { hasNewDate } from '../../competitions/facts/seating.js';
+import { forgetTeams, replacePaused, resumePairing, suspendPairing } from './pairings.js';
 import { endOpenRequest, storeLapse } from './threads.js';
 
-/** A team that stays in the match keeps its own requests, closed. One that leaves takes its own along. */
-async function closePairing(call, before, after) {
+const isPaired = match => teamIdsOf(match).every(Boolean);
+
+async function followMatch(call, before, after) {
   const { db } = call;
-  if (!teamIdsOf(before).some(Boolean)) return;
-  await storeLapse(call, before);
-  await endOpenRequest(db, after.id, 'teams_changed');
-  const gone = teamIdsOf(before).filter(id => id && !teamIdsOf(after).includes(id));
-  if (!gone.length) return;
-  await db
-    .deleteFrom('dateChanges')
-    .where('matchId', '=', after.id)
-    .where(among('requestedByTeamId', gone))
-    .execute();
-  await db
-    .updateTable('dateChanges')
-    .set({ opponentLeft: 1 })
-    .where('matchId', '=', after.id)
-    .execute();
+  const [left, came] = [teamsOnlyIn(before, after), teamsOnlyIn(after, before)];
+  const gone = teamsLetGo(before, after);
+  if (left.length && isPaired(before)) await suspendPairing(call, before);
+  if (gone.length) await forgetTeams(db, after, gone);
+  if (came.length && isPaired(after)) await resumePairing(db, after);
+
+  if (hasNewDate(before, after)) {
+    await storeLapse(call, before);
+    await endOpenRequest(db, after.id, 'replaced');
+    await replacePaused(db, after);
+  } else if (after.postponed && !before.postponed) await storeLapse(call, before);
 }
 
 export default {
@@ -46,12 +45,7 @@ export default {
   },
 
   async matchesChanged(call, changes) {
-    for (const { before, after } of changes.filter(change => change.before && change.after)) {
-      if (teamsChanged(before, after)) await closePairing(call, before, after);
-      else if (after.scheduledAt !== before.scheduledAt) {
-        await storeLapse(call, before);
-        await endOpenRequest(call.db, after.id, 'replaced');
-      } else if (after.postponed && !before.postponed) await storeLapse(call, before);
-    }
+    for (const { before, after } of changes)
+      if (before && after) await followMatch(call, before, after);
   },
 };

@@ -1,4 +1,5 @@
 import { t } from '@pelota/rules/language';
+import { teamIdsOf } from '@pelota/rules/match/matches';
 import { hasLapsed } from '@pelota/rules/match/matchWeek';
 import { noAccess } from '../../../http/errors.js';
 import { sidesOfCaller } from '../matchWeek/teamSide.js';
@@ -27,7 +28,7 @@ export async function storeLapse({ db, now }, match) {
   if (open && hasLapsed(open, match, now)) await endOpenRequest(db, match.id, 'lapsed');
 }
 
-/** A match's requests, newest first, and the caller's teams in it. Only their delegates get in. */
+/** A match's requests, the open one and then the newest first, and the caller's teams in it. Only their delegates get in. */
 export async function openThreads(call, match) {
   const { db, user, now } = call;
   const { delegated } = await sidesOfCaller(call, match);
@@ -38,8 +39,12 @@ export async function openThreads(call, match) {
     .where('matchId', '=', match.id)
     .orderBy('ordinal', 'desc')
     .execute();
-  // What was said to a former opponent is not for the new one.
-  const shown = rows.filter(row => !row.opponentLeft || delegated.includes(row.requestedByTeamId));
+  // What was said to a former opponent is not for the new one, and a paused request waits unseen.
+  const shown = rows.filter(
+    row =>
+      (!row.formerOpponentId || delegated.includes(row.requestedByTeamId)) &&
+      !(row.paused && !teamIdsOf(match).every(Boolean)),
+  );
   const requests = shown.map(row => ({
     ...row,
     ...(hasLapsed(row, match, now) && { status: 'withdrawn', endedAs: 'lapsed' }),
@@ -47,5 +52,6 @@ export async function openThreads(call, match) {
     mayAnswer: answersRequest(row, user, delegated),
     mayWithdraw: delegated.includes(row.requestedByTeamId),
   }));
+  requests.sort((a, b) => (b.status === 'open') - (a.status === 'open'));
   return { requests, delegated, nextOrdinal: (rows[0]?.ordinal ?? -1) + 1 };
 }

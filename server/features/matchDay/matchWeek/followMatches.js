@@ -1,24 +1,11 @@
 // What becomes of lineups and answers when their match changes.
-import { teamIdsOf, teamsChanged } from '@pelota/rules/match/matches';
-import { among } from '../../../db/rows.js';
-
-async function forgetOtherTeams(db, match) {
-  const teamIds = teamIdsOf(match).filter(Boolean);
-  const members = db.selectFrom('teamMembers').select('userId').where(among('teamId', teamIds));
-  await db
-    .deleteFrom('surveyAnswers')
-    .where('matchId', '=', match.id)
-    .where('userId', 'not in', members)
-    .execute();
-  await db
-    .deleteFrom('lineupEntries')
-    .where('matchId', '=', match.id)
-    .where(eb => eb.not(among('teamId', teamIds)(eb)))
-    .execute();
-}
+import { keptTeamIds, teamsOnlyIn } from '../../competitions/facts/heldSides.js';
+import { hasNewDate } from '../../competitions/facts/seating.js';
+import { bringBack, noteNewDate, putAway } from './kept/entries.js';
 
 /** The answers to the survey and the call-ups were for another day. */
 async function askAgain(db, match) {
+  await noteNewDate(db, match);
   await db.deleteFrom('surveyAnswers').where('matchId', '=', match.id).execute();
   await db
     .updateTable('lineupEntries')
@@ -29,7 +16,10 @@ async function askAgain(db, match) {
 
 export async function followMatches({ db }, changes) {
   for (const { before, after } of changes.filter(change => change.before && change.after)) {
-    if (teamsChanged(before, after)) await forgetOtherTeams(db, after);
-    if (after.scheduledAt !== before.scheduledAt && !after.ending) await askAgain(db, after);
+    const leaving = teamsOnlyIn(before, after);
+    const returning = teamsOnlyIn(after, before).filter(id => keptTeamIds(before).includes(id));
+    if (leaving.length) await putAway(db, before, leaving);
+    if (hasNewDate(before, after) && !after.ending) await askAgain(db, after);
+    if (returning.length) await bringBack(db, after, returning);
   }
 }

@@ -2,7 +2,15 @@ import { seatsFrom } from '@pelota/rules/competition/qualifying';
 import { sql } from 'kysely';
 import { listStages } from '../../competitions/stages/stages.js';
 
-/** Each cause that keeps seats of a later stage empty, once, with the first seat that waits for it. */
+/** The seats that wait for a stage. One that feeds none is listed itself, while it waits for a team with no matches. */
+function waitingFor(stages, from) {
+  const seats = seatsFrom(stages, from.id).filter(seat => seat.heldUp);
+  if (seats.length || !from.heldUp || from.closed || !from.withoutMatches.length) return seats;
+  const heldUp = { why: 'unmatched', teams: from.withoutMatches, levelOnPoints: [] };
+  return [{ teamId: null, name: null, bye: false, source: null, heldUp, stage: from }];
+}
+
+/** Each cause that holds a stage up, once, with the first seat that waits for it. */
 export async function listHeldUp(db) {
   const competitions = await db
     .selectFrom('competitions')
@@ -21,7 +29,7 @@ export async function listHeldUp(db) {
   for (const { id: competitionId, name: competitionName } of competitions) {
     const stages = await listStages(db, competitionId);
     for (const from of stages) {
-      for (const seat of seatsFrom(stages, from.id).filter(each => each.heldUp)) {
+      for (const seat of waitingFor(stages, from)) {
         const id = [
           from.id,
           seat.heldUp.why,

@@ -6,7 +6,12 @@ import { Section } from '../../../components/Section.jsx';
 import { Rows } from '../../../components/Table.jsx';
 import { Order } from '../rulings/TeamRulings.jsx';
 
-const CAUSES = {
+export const CAUSES = {
+  unmatched: names =>
+    t(
+      'No matches yet for: {{names}}. No place is final until you add the missing matches, withdraw the team, or mark the stage finished.',
+      { names },
+    ),
   level: names => t('These are level, and no tiebreak parts them: {{names}}.', { names }),
   twice: names => t('{{names}} would be in the stage twice. Edit its entrants.', { names }),
   open: () =>
@@ -27,7 +32,7 @@ const actions = ({ competitionId, fromStageId, heldUp }) =>
     <Order competitionId={competitionId} stageId={fromStageId} teams={heldUp.levelOnPoints} />
   );
 
-/** The places in later stages that wait for staff, in one competition or in all. */
+/** The places that wait for staff, in one competition or in all. */
 export function HeldUp({ competitionId }) {
   const rows = useList('/staff/held-up').data?.filter(
     row => !competitionId || row.competitionId === competitionId,

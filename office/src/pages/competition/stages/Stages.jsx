@@ -9,6 +9,7 @@ import { Action, Delete, Edit } from '../../../components/Form.jsx';
 import { Section } from '../../../components/Section.jsx';
 import { CsvDownload } from '../../../components/Table.jsx';
 import { GroupTables } from './GroupTables.jsx';
+import { CAUSES } from './HeldUp.jsx';
 import { Pairings } from './Pairings.jsx';
 import { SlotFields } from './SlotFields.jsx';
 
@@ -33,6 +34,20 @@ function EntrantFields({ earlier, teams }) {
   );
 }
 
+const namesOf = teams => teams.map(team => team.name).join(', ');
+
+function closingWords(stage) {
+  if (stage.closed) return t('Its places will be undecided again, until you mark it finished.');
+  return isEnteredByHand(stage)
+    ? t(
+        'Its matches were entered one by one. This says that there will be no more, so its places are final once all are played.',
+      )
+    : t(
+        'Its places will be final without any matches for: {{names}}. A team keeps its place in the table with none played, unless you withdraw it.',
+        { names: namesOf(stage.withoutMatches) },
+      );
+}
+
 function StageActions({ competition, stage, stages, teams }) {
   const index = stages.indexOf(stage);
   const field = stage.kind === 'groups' ? 'groups' : 'entrants';
@@ -46,19 +61,13 @@ function StageActions({ competition, stage, stages, teams }) {
           {...STANDINGS_CSV}
         />
       )}
-      {isEnteredByHand(stage) && stage.begun && (
+      {(isEnteredByHand(stage) || stage.withoutMatches.length > 0) && stage.begun && (
         <Action
           name={stage.closed ? t('Open again') : t('Mark finished')}
-          route={`PATCH /staff/competitions/${competition.id}`}
-          initial={{ finished: !stage.closed }}
+          route={`PATCH /staff/stages/${stage.id}`}
+          initial={{ closed: !stage.closed }}
         >
-          <p>
-            {stage.closed
-              ? t('Its places will be undecided again, until you mark it finished.')
-              : t(
-                  'Its matches were entered one by one. This says that there will be no more, so its places are final once all are played.',
-                )}
-          </p>
+          <p>{closingWords(stage)}</p>
         </Action>
       )}
       {!isPlain && (
@@ -98,6 +107,9 @@ export function Stages({ competition, teams, stages }) {
         title={stages.length === 1 && isOpenLeague(stage) ? t('Standings') : stageTitle(stage)}
         actions={<StageActions {...context} />}
       >
+        {stage.withoutMatches.length > 0 && !stage.closed && (
+          <p>{CAUSES.unmatched(namesOf(stage.withoutMatches))}</p>
+        )}
         <Body {...context} />
       </Section>
     );
