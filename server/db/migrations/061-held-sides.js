@@ -10,7 +10,7 @@ function hasTeamWithoutMatches({ derived }, matches) {
  * A league now waits for a team that has no matches, so it is derived again. One whose later stages
  * are under way cannot wait any more, and is marked finished.
  */
-async function reviewLeagues(db) {
+export async function reviewLeagues(db) {
   const stages = await db.selectFrom('stages').selectAll().where('kind', '=', 'groups').execute();
   for (const stage of stages) {
     const plan = JSON.parse(stage.plan);

@@ -111,10 +111,13 @@ test('a late entry gets new fixtures until there is a result, and then only its 
   await refused(fixturesOf(c, { existing: 'keep' }), 409, /No match is missing/);
 });
 
-test('fixtures leave stages alone', async t => {
+test('fixtures do not replace stages, and add only what the first one lacks', async t => {
   const c = await openGroupsAndFinals(t, { kind: 'league' });
-  for (const existing of ['replace', 'keep'])
-    await refused(fixturesOf(c, { existing }), 409, /made of stages/);
+  await refused(fixturesOf(c, { existing: 'replace' }), 409, /made of stages/);
+  await refused(fixturesOf(c, { existing: 'keep', legs: 1 }), 409, /No match is missing/);
+  await c.f.staff.delete(`/staff/matches/${(await c.between('DF')).id}`);
+  await fixturesOf(c, { existing: 'keep', legs: 1 });
+  assert.deepEqual([(await c.matches(c.groups)).length, (await c.between('DF')).group], [6, 2]);
 });
 
 test('drawing again leaves a receipt with its own pairing', async t => {

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import {
   HOME_WIN,
   column,
+  competitionOf,
   openLeague,
   readPdf,
   refused,
@@ -16,6 +17,25 @@ const merge = (f, one, into, more) =>
 const pdfOf = async (f, match) =>
   (await readPdf(await f.staff.get(`/reports/${match.id}/pdf`))).text;
 
+/** Leaves the player's answer kept for a team that a ruling has replaced. */
+async function beReplacedInACup(f) {
+  const cup = await competitionOf(f, 'cup', 'AB');
+  const { id: teamId } = await f.team(cup, 'C', { players: [f.player] });
+  await f.stage(cup, 'Final', {
+    entrants: [{ teamId }, { teamId: cup.teams.A.id }],
+    firstAt: f.inDays(20),
+  });
+  const [{ id: matchId }] = await f.guest.list(`/matches?competitionId=${cup.id}`);
+  await f.player.put(`/matches/${matchId}/survey`, { available: true });
+  await f.staff.post(`/staff/competitions/${cup.id}/rulings`, {
+    kind: 'replacement',
+    matchId,
+    teamId,
+    byTeamId: cup.teams.B.id,
+    reason: 'Injured',
+  });
+}
+
 /** Staff's own columns, and what tells of the past. */
 const NOT_MOVED =
   /^(signedReports|staffLog|notifications\.values|rulings\.(author|revoker)Id|receipts\.asSigned)/;
@@ -23,6 +43,7 @@ const NOT_MOVED =
 test('every column that refers to a member is filled, and none but what was signed names a merged one', async t => {
   const f = await openBusyWeek(t);
   await f.referee.put(`/me/availability/${f.inDays(9).slice(0, 10)}`, { available: false });
+  await beReplacedInACup(f);
   await merge(f, await f.member('I. Peña'), f.player);
   const people = [f.player, f.referee, f.homeDelegate, f.awayDelegate];
   const placesOfAll = async () => {
