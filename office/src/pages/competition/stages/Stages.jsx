@@ -61,15 +61,16 @@ function StageActions({ competition, stage, stages, teams }) {
           {...STANDINGS_CSV}
         />
       )}
-      {(isEnteredByHand(stage) || stage.withoutMatches.length > 0) && stage.begun && (
-        <Action
-          name={stage.closed ? t('Open again') : t('Mark finished')}
-          route={`PATCH /staff/stages/${stage.id}`}
-          initial={{ closed: !stage.closed }}
-        >
-          <p>{closingWords(stage)}</p>
-        </Action>
-      )}
+      {(isEnteredByHand(stage) || stage.closed || stage.withoutMatches.length > 0) &&
+        stage.begun && (
+          <Action
+            name={stage.closed ? t('Open again') : t('Mark finished')}
+            route={`PATCH /staff/stages/${stage.id}`}
+            initial={{ closed: !stage.closed }}
+          >
+            <p>{closingWords(stage)}</p>
+          </Action>
+        )}
       {!isPlain && (
         <Edit
           name={t('Edit stage')}
