@@ -40,6 +40,7 @@ export const TABLES = {
         'awaySeat',
       ],
       ...['homeTeamId', 'awayTeamId', 'homeSource', 'awaySource', 'scheduledAt', 'venue', 'turns'],
+      ...['homeHeldFor', 'awayHeldFor', 'replacedIds'],
       ...[
         'postponed',
         'state',
@@ -79,6 +80,7 @@ function stageRecord(
   { seats, groups, rounds, thirdPlace, finished, champion },
   rows,
 ) {
+  const withoutMatches = groups?.flatMap(group => group.withoutMatches) ?? [];
   return {
     id,
     name,
@@ -86,7 +88,9 @@ function stageRecord(
     finished,
     plan: Object.fromEntries(Object.entries(plan).sort(([a], [b]) => compareText(a, b))),
     groupCount: groups?.length ?? 0,
-    heldUp: seats.flat().some(seat => seat.heldUp),
+    heldUp:
+      seats.flat().some(seat => seat.heldUp) ||
+      Boolean(groups?.some(group => group.heldUp?.why === 'unmatched')),
     derived: {
       seats: seats.map(own =>
         own.map(({ teamId, source, heldUp }) => ({ teamId, source, heldUp })),
@@ -95,6 +99,7 @@ function stageRecord(
       rounds,
       thirdPlace,
       champion,
+      withoutMatches: withoutMatches.length ? withoutMatches : undefined,
     },
   };
 }
