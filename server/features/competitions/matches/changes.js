@@ -1,6 +1,7 @@
 import { t } from '@pelota/rules/language';
+import { farTimeErrors } from '@pelota/rules/match/matchWeek';
 import { allows } from '@pelota/rules/match/state';
-import { conflict } from '../../../http/errors.js';
+import { assertValid, conflict } from '../../../http/errors.js';
 import { changeMatch, getMatch, moveTo } from './matches.js';
 import { needsDraw, pairingOf } from './scheduling.js';
 
@@ -22,7 +23,10 @@ export async function editMatch(call, id, changes) {
     for (const field of ['round', 'venue'].filter(differs)) match[field] = changes[field];
     // Whoever chooses a court for a match has seen its time, and means it to stay.
     if (changes.scheduledAt || differs('venue')) match.turns = null;
-    if (differs('scheduledAt')) moveTo(changes.scheduledAt)(match, facts);
+    if (differs('scheduledAt')) {
+      assertValid(farTimeErrors('scheduledAt', changes.scheduledAt, call.now));
+      moveTo(changes.scheduledAt)(match, facts);
+    }
     if (changes.postponed && facts.hasResult(id))
       throw played(
         t('This match has a result, so it cannot be postponed. Withdraw the result first.'),

@@ -74,7 +74,7 @@ export async function createFixtures(call, competitionId, { legs, existing, ...c
     if (!adds) await dropMatches(call.db, facts, isOwn);
     const rounds = adds ? roundsToAdd(stage, teams, own) : plannedRounds(stage, teams);
     if (!rounds.length) throw conflict('nothing_missing', t('No match is missing.'));
-    facts.matches.push(...scheduled(call.settings, stage, rounds));
+    facts.matches.push(...scheduled(call, stage, rounds));
     assertRoom('legs', facts.matches.length);
   });
   const all = selectMatches(call.db).where('matches.competitionId', '=', competitionId);

@@ -3,7 +3,8 @@ import { isOpenLeague } from '@pelota/rules/competition/stages';
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { conflict, invalid } from '../../../http/errors.js';
+import { farTimeErrors } from '@pelota/rules/match/matchWeek';
+import { assertValid, conflict, invalid } from '../../../http/errors.js';
 import { daysLater } from '../../../services/calendar.js';
 import { changeCompetition } from '../facts/change.js';
 import { newMatch } from '../facts/match.js';
@@ -21,13 +22,19 @@ export function assertRoom(field, matches) {
 }
 
 /** New matches of a stage, from its `rounds` in playing order, on the dates of its calendar. */
-export const scheduled = ({ timeZone }, { id: stageId, calendar }, rounds) =>
-  rounds.flatMap((matches, index) => {
-    const scheduledAt = daysLater(timeZone, calendar.firstAt, index * calendar.daysBetweenRounds);
+export function scheduled({ settings, now }, { id: stageId, calendar }, rounds) {
+  assertValid(farTimeErrors('firstAt', calendar.firstAt, now));
+  return rounds.flatMap((matches, index) => {
+    const scheduledAt = daysLater(
+      settings.timeZone,
+      calendar.firstAt,
+      index * calendar.daysBetweenRounds,
+    );
     return matches.map(match =>
       newMatch({ ...match, stageId, scheduledAt, turns: firstTurns(scheduledAt) }),
     );
   });
+}
 
 /** The fields that put a fixture's two teams in a match of a stage of groups. */
 export async function pairingOf(db, { teams }, stage, { homeTeamId, awayTeamId }) {
@@ -68,6 +75,7 @@ function stageFor({ stages }, stageId) {
 }
 
 export async function createMatch(call, { competitionId, stageId, ...fixture }) {
+  assertValid(farTimeErrors('scheduledAt', fixture.scheduledAt, call.now));
   const match = newMatch(fixture);
   await changeCompetition(call, competitionId, async facts => {
     const stage = stageFor(facts, stageId);

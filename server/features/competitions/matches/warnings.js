@@ -71,9 +71,10 @@ export async function dateWarnings(call, competitionId, { matchId, ...fields }) 
 }
 
 /** The matches that completing a league would add, each at its venue and its turn there. */
-async function missingMatches({ db, settings }, competitionId, { legs, ...calendar }) {
+async function missingMatches(call, competitionId, { legs, ...calendar }) {
+  const { db } = call;
   const [league] = await stagesOf(db, competitionId);
-  if (!legs || !league || !isOpenLeague(league)) return [];
+  if (!legs || league?.kind !== 'groups') return [];
   const stage = { ...league, legs, calendar };
   const teams = await teamsOf(db, competitionId);
   assertRoom('legs', plannedCount(stage, teams));
@@ -83,7 +84,7 @@ async function missingMatches({ db, settings }, competitionId, { legs, ...calend
     .where('stageId', '=', stage.id)
     .execute();
   const teamOf = byId(teams);
-  const matches = scheduled(settings, stage, roundsToAdd(stage, inFixtureOrder(teams), own)).map(
+  const matches = scheduled(call, stage, roundsToAdd(stage, inFixtureOrder(teams), own)).map(
     match => ({ ...match, venue: teamOf.get(match.homeTeamId).venue ?? '' }),
   );
   takeTurns({ matches, stages: [stage] }, () => undefined);

@@ -21,11 +21,7 @@ import { competitionOfStage, listStages } from './stages.js';
 const hasMatches = ({ matches }, stage) => matches.some(match => match.stageId === stage.id);
 
 /** A league of all the teams stays as the first stage if it has matches or feeds this one. */
-function append(
-  { settings },
-  facts,
-  { firstAt, daysBetweenRounds, minutesBetweenMatches, ...fields },
-) {
+function append(call, facts, { firstAt, daysBetweenRounds, minutesBetweenMatches, ...fields }) {
   const stage = completeStage({
     ...fields,
     calendar: { firstAt, daysBetweenRounds, minutesBetweenMatches },
@@ -46,7 +42,7 @@ function append(
     });
   assertRoom('legs', facts.matches.length + plannedCount(stage));
   facts.stages.push(stage);
-  facts.matches.push(...scheduled(settings, stage, plannedRounds(stage)));
+  facts.matches.push(...scheduled(call, stage, plannedRounds(stage)));
 }
 
 export async function addStage(call, competitionId, fields) {

@@ -55,5 +55,5 @@ export const drawCup = (
     });
     assertValid(stageErrors(stage, [], facts.teams));
     facts.stages.push(stage);
-    facts.matches.push(...scheduled(call.settings, stage, plannedRounds(stage)));
+    facts.matches.push(...scheduled(call, stage, plannedRounds(stage)));
   });

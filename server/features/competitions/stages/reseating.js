@@ -44,7 +44,7 @@ function reslot(_, stage, matches) {
   };
 }
 
-export async function reseat({ db, settings }, facts, before, stage) {
+export async function reseat(call, facts, before, stage) {
   const own = facts.matches.filter(match => match.stageId === stage.id);
   assertRoom(
     stage.kind === 'groups' ? 'groups' : 'entrants',
@@ -53,7 +53,7 @@ export async function reseat({ db, settings }, facts, before, stage) {
   const { dropped, missing } = (stage.kind === 'groups' ? regroup : reslot)(before, stage, own);
   assertNoneInPlay(dropped);
   const going = new Set(dropped);
-  await dropMatches(db, facts, match => going.has(match));
+  await dropMatches(call.db, facts, match => going.has(match));
 
   // A stage from before calendars were kept goes by its first match, a round a week.
   stage.calendar ??= {
@@ -63,7 +63,7 @@ export async function reseat({ db, settings }, facts, before, stage) {
   if (stage.calendar.firstAt)
     facts.matches.push(
       ...scheduled(
-        settings,
+        call,
         stage,
         plannedRounds(stage).map(round => round.filter(missing)),
       ),

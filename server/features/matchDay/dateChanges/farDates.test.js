@@ -1,5 +1,5 @@
 import { test } from 'node:test';
-import { openLeague, refused } from '../../../testing/checks.js';
+import { competitionOf, openLeague, refused } from '../../../testing/checks.js';
 
 test('a date more than two years ahead can be neither proposed nor accepted', async t => {
   const f = await openLeague(t);
@@ -10,4 +10,16 @@ test('a date more than two years ahead can be neither proposed nor accepted', as
   const { id } = await propose(f.inDays(730));
   await f.db.updateTable('dateChanges').set({ proposedAt: farOff }).execute();
   await refused(f.awayDelegate.post(`/date-changes/${id}/accept`), 422, /within 2 years/);
+});
+
+test("staff's own dates have the same limit", async t => {
+  const f = await openLeague(t);
+  const far = '2127-03-13T17:00:00Z';
+  const cup = await competitionOf(f, 'cup', ['Aia', 'Bera']);
+  for (const call of [
+    () => f.staff.patch(`/staff/matches/${f.match.id}`, { scheduledAt: far }),
+    () => f.schedule(f.league, f.home, f.third, { scheduledAt: far }),
+    () => f.draw(cup, { firstAt: far }),
+  ])
+    await refused(call(), 422, /within 2 years/);
 });
