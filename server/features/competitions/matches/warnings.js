@@ -1,6 +1,6 @@
 // What speaks against dates that staff are about to set, as sentences. None of it stops them.
 import { endOf, overlap, takeTurns } from '@pelota/rules/competition/calendar';
-import { isOpenLeague, plannedCount } from '@pelota/rules/competition/stages';
+import { plannedCount } from '@pelota/rules/competition/stages';
 import { t } from '@pelota/rules/language';
 import { matchName, teamName } from '@pelota/rules/match/matches';
 import { fold } from '@pelota/rules/text/names';
