@@ -23,6 +23,12 @@ export const RULING_TITLES = messages({
   order: 'Order set by the federation',
 });
 
+/** A match that was played out is won by whoever took its last set. */
+function winnerOfSets({ ending, sets }) {
+  if (ending !== 'played') return null;
+  return sets.at(-1).home > sets.at(-1).away ? 'home' : 'away';
+}
+
 const SENTENCES = {
   award: ruling =>
     ruling.winner
@@ -31,15 +37,12 @@ const SENTENCES = {
           name: sideOf(ruling, ruling.winner).name,
         })
       : t('{{match}} counts as lost by both.', { match: matchName(ruling) }),
-  result(ruling) {
-    const values = { match: matchName(ruling), score: scoreLine(ruling) };
-    return ruling.ending === 'played'
-      ? t('The result of {{match}} is entered as {{score}}.', values)
-      : t('The result of {{match}} is entered as {{score}}: {{outcome}}.', {
-          ...values,
-          outcome: outcomeLine(ruling),
-        });
-  },
+  result: ruling =>
+    t('The result of {{match}} is entered as {{score}}: {{outcome}}.', {
+      match: matchName(ruling),
+      score: scoreLine(ruling),
+      outcome: outcomeLine({ ...ruling, winner: ruling.winner ?? winnerOfSets(ruling) }),
+    }),
   deduction: ({ teamName: name, points }) =>
     tn(points, '{{name}} loses {{count}} point.', '{{name}} loses {{count}} points.|in a table', {
       name,

@@ -83,7 +83,7 @@ function Actions({ bundle }) {
         <Action name={t('Withdraw result')} route={route} initial={{ withdrawResult: true }}>
           <p>
             {t(
-              'For a report signed on the wrong match. The result leaves the tables at once, and this cannot be undone.',
+              'The result leaves the tables at once, and the report starts afresh. This cannot be undone.',
             )}
           </p>
           <Reason />

@@ -27,7 +27,12 @@ function Headline({ match }) {
   const [score, unit] = headlineOf(match);
   return (
     <>
-      <Text size={30} weight="ExtraBold" tone={match.ending ? 'bright' : 'faint'} centred>
+      <Text
+        size={score.length > 4 ? 24 : 30}
+        weight="ExtraBold"
+        tone={match.ending ? 'bright' : 'faint'}
+        centred
+      >
         {score}
       </Text>
       {unit && <Unit>{unit}</Unit>}
@@ -117,6 +122,9 @@ export function MatchHero({ match }) {
       </ProfileLink>
     );
   });
+  const isRuledUnplayed = Boolean(match.ruling) && !match.sets.length;
+  const isAllInHeadline = match.ending === 'played' && match.sets.length === 1;
+  const saysMore = Boolean(match.ending) && !isRuledUnplayed && !isAllInHeadline;
   return (
     <Card style={styles.hero}>
       <Text kind="tag" tone="brand" centred>
@@ -130,12 +138,13 @@ export function MatchHero({ match }) {
         <View style={!narrow && styles.between}>{!live && <Headline match={match} />}</View>
         {away}
       </View>
-      {match.ending && !(match.ruling && !match.sets.length) ? (
+      {saysMore && (
         <Text kind="heading" centred>
           {resultLine(match)}
         </Text>
-      ) : (
-        !live && <MatchBadge match={match} />
+      )}
+      {!live && (!match.ending || match.disputed || isRuledUnplayed) && (
+        <MatchBadge match={match} />
       )}
       <Note centred>{[showTime(match.scheduledAt), match.venue].filter(Boolean).join(' · ')}</Note>
     </Card>

@@ -21,7 +21,7 @@ const tellEach =
         await notify(call, [userId], {
           kind,
           key,
-          values: valuesOf(match),
+          values: { ...valuesOf(match), position: is?.position },
           route: routeFor(is ?? was, is && match),
         });
     }

@@ -7,6 +7,7 @@ import { among, insertAll } from '../../../db/rows.js';
 import { conflict, noAccess } from '../../../http/errors.js';
 import { timeIn } from '../../../services/calendar.js';
 import { getMatch, lockMatch } from '../../competitions/matches/matches.js';
+import { reportersOf } from '../../competitions/officials/officials.js';
 import { selectMemberships } from '../matchWeek/teamSide.js';
 import { readRevision, storedReport } from '../reports/reports.js';
 import { findSigned, responsesTo } from '../reports/versions.js';
@@ -51,6 +52,10 @@ async function resultFor(call, match, ownTeamIds) {
     match,
     report,
     reopened,
+    mayReport:
+      (reopened || !report) &&
+      !isSetAside(match) &&
+      (await reportersOf(db, match.id)).some(({ userId }) => userId === call.user.id),
     responses,
     ownTeamIds,
     openTeamIds: ownTeamIds.filter(isOpen),

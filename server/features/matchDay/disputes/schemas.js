@@ -19,6 +19,7 @@ export const resultSchema = s.object({
   match: matchSchema,
   report: s.nullable(signedSchema),
   reopened: s.boolean,
+  mayReport: s.boolean,
   responses: s.array(responseSchema),
   openTeamIds: s.array(s.string),
   disputeUntil: s.maybeString,

@@ -1,6 +1,13 @@
-import { marked } from '@pelota/rules/language';
-import { titled } from '../announcements/notices.js';
+import { t } from '@pelota/rules/language';
+import { matchName } from '@pelota/rules/match/matches';
+import { capitalise } from '@pelota/rules/text/names';
+import { positionTitle } from '@pelota/rules/text/terms';
 
 export default {
-  'lineup.position': titled(marked('Your position has changed')),
+  'lineup.position': ({ match, at, position }, showTime) => [
+    t('Your position has changed'),
+    [position && capitalise(positionTitle(position)), `${matchName(match)}: ${showTime(at)}`]
+      .filter(Boolean)
+      .join(' · '),
+  ],
 };

@@ -130,6 +130,9 @@ export async function saveDraft(call, matchId, draft) {
   await tellOtherOfficials(call, opened, 'report.overruled', id => overruledIds.includes(id));
   if (scorerId && scorerId !== report.scorerId)
     await tellOtherOfficials(call, opened, 'report.takenOver', id => id === keeperId);
-  if (content.ending !== report.ending) await tellOtherOfficials(call, opened, 'report.ended');
+  // A team's delegate who has not scored is told of the result once it is signed.
+  const isAtWork = id => id === report.scorerId || !opened.officials[0].forOwnTeam;
+  if (content.ending !== report.ending)
+    await tellOtherOfficials(call, opened, 'report.ended', isAtWork);
   return reportOf(call, opened);
 }

@@ -5,7 +5,7 @@ export default {
   'ruling.made': ruling => [
     RULING_TITLES[ruling.kind],
     ruling.replaced
-      ? t('{{ruling}} This no longer holds: {{replaced}} {{reason}}', {
+      ? t('{{ruling}} {{reason}} It replaces this earlier ruling: {{replaced}}', {
           ruling: describeRuling(ruling),
           replaced: describeRuling(ruling.replaced),
           reason: ruling.reason,

@@ -48,7 +48,10 @@ test('a paper result is corrected in one step, with one notice and the same play
   );
   const fresh = (await notices()).filter(({ id }) => !column(before, 'id').includes(id));
   assert.equal(fresh.length, 1);
-  assert.match(fresh[0].body, /15-1, 15-3\. This no longer holds: The result of \w.* 15-1, 15-2\./);
+  assert.match(
+    fresh[0].body,
+    /15-1, 15-3: won by .* It replaces this earlier ruling: .* 15-1, 15-2: won by /,
+  );
 
   await refused(enter('15-1 15-4', { replaces: first.id }), 409, /revoked or replaced/);
   await refused(enter('15-1 15-4', { replaces: f.match.id }), 422, /not in the competition/);

@@ -11,6 +11,7 @@ import { isDue } from '../../reports/ownMatch';
 
 const KINDS = {
   report: { title: marked('Finish the report'), icon: 'scoreboard', screen: 'Report' },
+  stranded: { title: marked('See your unsent copy'), icon: 'cloud-cancel', screen: 'Report' },
   result: { title: marked('Report the result'), icon: 'scoreboard', screen: 'Report' },
   confirm: {
     title: marked('Confirm the result'),
@@ -47,7 +48,7 @@ export function Tasks({ tasks, unreachable }) {
     ...held
       .filter(({ name }) => name !== 'signed')
       .map(({ name, match }) => ({
-        kind: name === 'ready' ? 'result' : 'report',
+        kind: { ready: 'result', stranded: 'stranded' }[name] ?? 'report',
         subjectId: match.id,
         subject: matchName(match),
         at: match.scheduledAt,
@@ -57,7 +58,8 @@ export function Tasks({ tasks, unreachable }) {
         !['report', 'result'].includes(task.kind) ||
         !held.some(({ match }) => match.id === task.subjectId),
     ),
-  ];
+    // What has a deadline comes first.
+  ].sort((a, b) => !a.until - !b.until);
   if (!tasks && !all.length) return null;
 
   const link = all.length > SHOWN_AT_FIRST && {

@@ -81,7 +81,9 @@ function Welcome({ navigation }) {
   );
 }
 
-const ofToday = (matches = []) => matches.filter(match => isToday(match.scheduledAt));
+/** A delegate may have ten matches of their own teams in a day, so those are tasks and not cards. */
+const ofToday = (matches = []) =>
+  matches.filter(match => isToday(match.scheduledAt) && !match.forOwnTeam);
 const without = (matches, shown) =>
   matches.filter(match => !shown.some(({ id }) => id === match.id));
 

@@ -59,16 +59,20 @@ const hasDraft = match =>
 /** A team's own match asks for its report only from its day on. */
 export const needsReport = match => !match.forOwnTeam || isDue(match) || hasDraft(match);
 
+function actionOn(match) {
+  if (match.held?.name === 'stranded') return t('See your unsent copy');
+  if (hasDraft(match)) return t('Continue report');
+  return match.forOwnTeam ? t('Report the result') : t('Start report');
+}
+
 /** The foot of an assignment's card: whose duty it is, how far its report has come, and the way to it. */
 export function ReportButton({ match }) {
   const navigation = useNavigation();
-  const start = match.forOwnTeam ? t('Report the result') : t('Start report');
+  const duty = match.forOwnTeam ? t('The teams report') : OFFICIAL_TITLES[match.officialRole];
   return (
     <>
       <View style={layout.wrap}>
-        <Note style={layout.grow}>
-          {match.forOwnTeam ? t('The teams report') : OFFICIAL_TITLES[match.officialRole]}
-        </Note>
+        <Note style={layout.grow}>{match.held?.name !== 'stranded' && duty}</Note>
         {match.status === 'reported' && match.reportStatus === 'draft' && (
           <Badge title={t('Reopened|report')} tone="caution" />
         )}
@@ -77,7 +81,7 @@ export function ReportButton({ match }) {
       {needsReport(match) && (
         <Button
           small
-          title={hasDraft(match) ? t('Continue report') : start}
+          title={actionOn(match)}
           icon="scoreboard-outline"
           onPress={() => navigation.navigate('Report', { id: match.id })}
         />

@@ -1,12 +1,15 @@
 import { t } from '@pelota/rules/language';
+import { sameScore } from '@pelota/rules/report/scorer';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Dialog } from '../../../components/Dialog';
 import { Callout } from '../../../components/RowCard';
 import { Page } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
+import { Note, Text } from '../../../components/Text';
+import { ResultCallout } from '../../disputes/components/ResultCallout';
 import { reasonOf } from '../drafts/draft';
+import { isOwnMatch } from '../ownMatch';
 import { ReportWords, wordsOf } from './ReportWords';
 
 /** This phone's copy of a report that can no longer be sent. */
@@ -14,6 +17,11 @@ export function StrandedCopy({ entry, draftSync }) {
   const { content, problem, report } = entry.draft;
   const [asking, setAsking] = useState(false);
   const signed = problem.kind === 'signed';
+  const reason =
+    problem.code === 'no_access' && isOwnMatch(entry.bundle)
+      ? t('This match is no longer left to its teams: an appointed official reports it.')
+      : reasonOf(problem);
+  const [mine, theirs] = [content, problem.current].map(each => each && wordsOf(each, entry));
   return (
     <Page>
       <Callout
@@ -25,18 +33,25 @@ export function StrandedCopy({ entry, draftSync }) {
             : t('This draft cannot be sent')
         }
         detail={[
-          signed ? t('Your unsent changes are not in it.') : reasonOf(problem),
+          signed ? t('Your unsent changes are not in it.') : reason,
           t('Your copy stays on this phone, to show to the federation.'),
         ].join(' ')}
       />
+      {signed && !sameScore(content, problem.current) && (
+        <Card>
+          <Note>{`${t('Your copy')}: ${mine.Score}`}</Note>
+          <Note>{`${t('As signed')}: ${theirs.Score}`}</Note>
+        </Card>
+      )}
+      {signed && <ResultCallout matchId={report.id} />}
       <Card>
         <Text kind="strong">{t('Your copy')}</Text>
-        <ReportWords words={wordsOf(content, entry)} />
+        <ReportWords words={mine} />
       </Card>
       {signed && (
         <Card>
           <Text kind="strong">{t('As signed')}</Text>
-          <ReportWords words={wordsOf(problem.current, entry)} />
+          <ReportWords words={theirs} />
         </Card>
       )}
       <Button kind="danger" title={t('Discard my copy')} onPress={() => setAsking(true)} />

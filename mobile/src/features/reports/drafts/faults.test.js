@@ -128,7 +128,7 @@ test('someone else signs while this phone holds unsent edits: it says so, keeps 
   await sees('Amaia Goikoa has signed this report');
   const saves = await f.saves();
   await restart();
-  await tap(/Finish the report/);
+  await tap(/^See your unsent copy/);
   await sees('Your copy', 'Aldapa 2-0 Ribalta', 'Aldapa 15-1, 15-2 Ribalta');
   await sleep(2000);
   expect(await f.saves()).toBe(saves);

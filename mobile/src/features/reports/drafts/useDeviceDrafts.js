@@ -4,11 +4,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
 import { isOwnMatch } from '../ownMatch';
-import { errorsOf, isUnsent } from './draft';
+import { errorsOf, isStranded, isUnsent } from './draft';
 import { selectEntries } from './draftsSlice';
 
 const STATES = {
   attention: { title: marked('Needs attention'), tone: 'bad', icon: 'alert-circle' },
+  stranded: { title: marked('Needs attention'), tone: 'bad', icon: 'alert-circle' },
   unsent: { title: marked('On this phone'), tone: 'caution', icon: 'cellphone' },
   sent: { title: marked('Sent|report'), tone: 'good', icon: 'cloud-check' },
   signing: { title: marked('Checking the signature'), tone: 'caution', icon: 'cloud-question' },
@@ -19,7 +20,7 @@ const STATES = {
 
 function stateName(entry) {
   const { draft } = entry;
-  if (draft.problem) return 'attention';
+  if (draft.problem) return isStranded(draft) ? 'stranded' : 'attention';
   if (isSigned(draft.report)) return 'signed';
   if (draft.signing) return 'signing';
   if (Object.keys(errorsOf(entry)).length || draft.clash) return 'attention';
@@ -51,7 +52,7 @@ export function summaryOf(entry) {
   return summaries.get(entry);
 }
 
-export const isOnlyHere = ({ name }) => name === 'unsent' || name === 'attention';
+export const isOnlyHere = ({ name }) => ['unsent', 'attention', 'stranded'].includes(name);
 
 const selectSummaries = (state, userId) =>
   Object.values(selectEntries(state, userId))

@@ -20,7 +20,8 @@ export function FinalScore({ report: { bundle, draft, edit }, errors }) {
 
   function type(index, column, score, { cleared }) {
     edit(typeFinalScore(index, SIDES[column], score, cleared));
-    const isWhole = !cleared && (!score || score * 10 > 2 * setTarget(format, index));
+    const highest = setTarget(format, index) * format.winBy;
+    const isWhole = !cleared && (!score || score * 10 > highest);
     if (isWhole) boxes.current[2 * index + column + 1]?.focus();
   }
   return (

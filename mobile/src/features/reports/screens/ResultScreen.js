@@ -28,7 +28,16 @@ function Result({ result, navigation }) {
       <MatchHero match={match} />
       {!report && <Note centred>{t('This match has no signed report.')}</Note>}
       {reopened && (
-        <Note centred>{t('Reopened. The old result stands until this draft is signed.')}</Note>
+        <Note centred>
+          {t('The report is open for correction. This result stands until it is signed again.')}
+        </Note>
+      )}
+      {result.mayReport && (
+        <Button
+          title={reopened ? t('Correct the report') : t('Report the result')}
+          icon="scoreboard-outline"
+          onPress={() => navigation.navigate('Report', { id: match.id })}
+        />
       )}
       {pastDeadline && openTeamIds.length > 0 && (
         <Note centred>

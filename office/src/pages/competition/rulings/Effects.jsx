@@ -31,7 +31,9 @@ function state(match) {
   if (match.annulled) return t('Does not count');
   return match.ending
     ? `${matchTitle(match)}: ${outcomeLine(match)}, ${scoreLine(match)}`
-    : t('{{match}}: to be played', { match: matchTitle(match) });
+    : [t('{{match}}: to be played', { match: matchTitle(match) }), match.venue]
+        .filter(Boolean)
+        .join(' · ');
 }
 
 const setAsideLine = ({ before, inPlay }) =>
