@@ -17,6 +17,7 @@ export const LIMITS = {
   stages: 16,
   cupTeams: 256,
   cupSlots: 1024,
+  matchesInLeg: 12,
   yearsAhead: 2,
   dateChanges: 50,
   comments: 100,

@@ -1,4 +1,5 @@
 // A side of a tie is a team's id, BYE, or UNDECIDED.
+import { otherSide } from '../match/formats.js';
 
 export const BYE = null;
 export const UNDECIDED = undefined;
@@ -56,4 +57,13 @@ export const championOf = rounds => rounds[rounds.length - 1][0].onward ?? null;
 export function thirdPlaceTie(rounds) {
   const [home, away] = rounds[rounds.length - 2].map(loserOf);
   return { slot: THIRD_PLACE_SLOT, home, away, onward: UNDECIDED };
+}
+
+/** Makes a tie's home side its away side. One that is `turned` has its lower feeder at home. */
+export function turn(tie) {
+  [tie.home, tie.away] = [tie.away, tie.home];
+  [tie.homeSource, tie.awaySource] = [tie.awaySource, tie.homeSource];
+  tie.replacements &&= tie.replacements.map(each => ({ ...each, side: otherSide(each.side) }));
+  tie.turned = !tie.turned;
+  return tie;
 }

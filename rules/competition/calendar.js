@@ -6,7 +6,7 @@ export const MINUTES_BETWEEN_MATCHES = 90;
 
 const MINUTE_MS = 60000;
 
-const gapMs = stage =>
+export const gapMs = stage =>
   (stage?.calendar?.minutesBetweenMatches ?? MINUTES_BETWEEN_MATCHES) * MINUTE_MS;
 
 /** Until when a match of the stage keeps its court, its teams and its referees. */
@@ -84,7 +84,8 @@ export function takeTurns({ matches, stages }, formerOf) {
     (a, b) =>
       !a.had - !b.had ||
       compareText(a.from, b.from) ||
-      (a.match.bracketSlot ?? 0) - (b.match.bracketSlot ?? 0),
+      (a.match.bracketSlot ?? 0) - (b.match.bracketSlot ?? 0) ||
+      a.match.orderInLeg - b.match.orderInLeg,
   );
   for (const { match, turns, had, from } of arrivals) {
     const others = match.venue ? courtOf(match) : [];
@@ -103,11 +104,12 @@ function entrantsOf(match, { kind, groups, entrants }) {
   return [match.homeSeat, match.awaySeat].map(seat => groups?.[match.groupNumber - 1][seat]);
 }
 
-/** Whether the result of the `earlier` match has a say in who plays the `later` one. */
+/** Whether the result of the `earlier` match has a say in who plays the `later` one, or is of an earlier leg of its tie. */
 export function feeds(stages, earlier, later) {
   const [from, to] = [earlier, later].map(match => stages.find(({ id }) => id === match.stageId));
   if (!from || !to) return false;
   const slot = treeSlot(earlier);
+  if (from === to && earlier.bracketSlot === later.bracketSlot) return earlier.leg < later.leg;
   if (from === to)
     return from.kind === 'knockout' && slot > treeSlot(later) && leadsTo(slot, treeSlot(later));
   return entrantsOf(later, to).some(source => {

@@ -50,8 +50,13 @@ const SENTENCES = {
       : t('{{name}} has withdrawn, and loses what it had left to play by walkover.', { name }),
   replacement: ({ teamName: name, byTeamName }) =>
     t('{{replacement}} takes the place of {{name}}.', { replacement: byTeamName, name }),
-  order: ({ teamNames }) =>
-    t('While level on points, the order is: {{list}}.', { list: teamNames.join(', ') }),
+  order: ({ teamNames, decidesTie }) =>
+    decidesTie
+      ? t('{{name}} wins its level tie with {{rival}}.', {
+          name: teamNames[0],
+          rival: teamNames[1],
+        })
+      : t('While level on points, the order is: {{list}}.', { list: teamNames.join(', ') }),
 };
 
 /** What a ruling does, as the API lists it, in one sentence. */

@@ -17,6 +17,10 @@ const OFFERED_NAMES = messages({
   ':playOffs': 'Play-offs',
   ':knockout': 'Knockout',
   ':finals': 'Finals',
+  ':playOut': 'Play-out',
+  ':fifthPlace': 'Places 5 to 8',
+  ':consolation': 'Consolation',
+  ':secondPhase': 'Second phase',
 });
 const LAST_ROUNDS = { 1: 'final', 2: 'semi_finals', 4: 'quarter_finals' };
 
@@ -32,6 +36,7 @@ const ROUND_NAMES = {
   round: number => t('Round {{number}}', { number }),
   stage: (number, stageName) =>
     number ? t('{{stageName}}, round {{number}}', { stageName, number }) : stageName,
+  losers: (_, stageName) => t("{{stageName}}, losers' match", { stageName }),
 };
 
 /** A stage from the API has its stored name as `stageKey`. */
@@ -47,11 +52,12 @@ const letters = number =>
 
 export const groupTitle = number => t('Group {{letter}}', { letter: letters(number) });
 
-/** The key of each of a knockout's rounds. */
-export function roundKeys({ entrants, rounds }) {
+/** The key of each of a knockout's rounds. Only one that plays for the title has a final. */
+export function roundKeys({ entrants, rounds, forTitle }) {
   const teams = entrants.filter(Boolean).length;
-  return Array.from({ length: rounds ?? Math.log2(entrants.length) }, (_, index) => {
-    if (rounds) return rounds === 1 ? 'stage' : `stage:${index + 1}`;
+  const length = rounds ?? Math.log2(entrants.length);
+  return Array.from({ length }, (_, index) => {
+    if (rounds || forTitle === false) return length === 1 ? 'stage' : `stage:${index + 1}`;
     const sides = entrants.length / 2 ** index;
     return (
       LAST_ROUNDS[sides / 2] ?? (sides < 2 * teams ? `round_of:${sides}` : `round:${index + 1}`)
@@ -95,12 +101,18 @@ const SOURCE_TITLES = {
 
 export const sourceTitle = source => SOURCE_TITLES[source.kind](source);
 
-/** Where in its competition a match is: "Group A · Round 2", "Semi-finals". */
-export function roundTitle({ round, roundKey, group, stageName, stageKey = stageName }) {
-  if (roundKey) return roundName(roundKey, stageKey);
-  return [group ? groupTitle(group) : stageTitle({ stageKey }), roundLabel(round)]
-    .filter(Boolean)
-    .join(' · ');
+const LEG_TITLES = messages({ 1: 'First leg', 2: 'Second leg', 3: 'Third leg' });
+
+/** Which of its tie's matches a match is: "Second leg · Junior". Empty for the only one. */
+export const titleInTie = ({ leg, legs, nameInTie }) =>
+  [legs > 1 && LEG_TITLES[leg], nameInTie].filter(Boolean).join(' · ');
+
+/** Where in its competition a match is: "Group A · Round 2", "Semi-finals · First leg". */
+export function roundTitle({ round, roundKey, group, stageName, stageKey = stageName, ...match }) {
+  const parts = roundKey
+    ? [roundName(roundKey, stageKey), titleInTie(match)]
+    : [group ? groupTitle(group) : stageTitle({ stageKey }), roundLabel(round)];
+  return parts.filter(Boolean).join(' · ');
 }
 
 /** A round of the API's list, or that of a match or a tie, without its group or stage. */

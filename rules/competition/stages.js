@@ -3,7 +3,10 @@
 // - 'groups': `groups` of entrants, or null for one group of all the teams; `legs`, or null if its
 //   matches are entered by hand; and `closed`, by which staff say that it will get no more matches
 // - 'knockout': `entrants`, a power of two from top to bottom; `rounds`, or null to play to a final;
-//   `thirdPlace`; and `keepApart` (see derive/keepApart.js)
+//   `thirdPlace`; `keepApart` (see derive/keepApart.js); `betterHosts` (see derive/hosts.js); and
+//   `ties` (see ties.js), or null if each is one match
+//
+// Either may have part of a `format` of its own, and say whether it is `forTitle` (see title.js).
 //
 // An entrant is `{teamId}`, null for a bye, or a source in an earlier stage: `{stageId, group, place}`,
 // `{stageId, place, rank}`, `{stageId, winnerOf}` or `{stageId, loserOf}`.
@@ -13,6 +16,7 @@ import { BYE, UNDECIDED, buildBracket, isMatch, thirdPlaceTie } from './bracket.
 import { paddedSlots } from './draw.js';
 import { roundRobin } from './fixtures.js';
 import { groupTitle, roundKeys, sourceTitle, stageTitle } from './stageText.js';
+import { completeTies, mostMatches, plannedLegs, tiesErrors } from './ties.js';
 
 export const STAGE_KINDS = ['groups', 'knockout'];
 
@@ -50,6 +54,15 @@ export function sourcesIn(stage, teams) {
   ];
 }
 
+const NO_KNOCKOUT = {
+  entrants: null,
+  rounds: null,
+  thirdPlace: false,
+  keepApart: false,
+  betterHosts: false,
+  ties: null,
+};
+
 /** A stage with every field of its kind and none of the other's, and with byes to fill its bracket. */
 export function completeStage({
   kind,
@@ -59,33 +72,29 @@ export function completeStage({
   rounds = null,
   thirdPlace = false,
   keepApart = false,
+  betterHosts = false,
+  ties = null,
+  format = null,
+  forTitle = null,
   ...stage
 }) {
-  if (kind === 'groups')
-    return {
-      ...stage,
-      kind,
-      groups,
-      legs,
-      entrants: null,
-      rounds: null,
-      thirdPlace: false,
-      keepApart: false,
-    };
+  const shared = { ...stage, kind, format, forTitle };
+  if (kind === 'groups') return { ...shared, ...NO_KNOCKOUT, groups, legs };
   const slots = paddedSlots(entrants ?? []);
   return {
-    ...stage,
-    kind,
+    ...shared,
     groups: null,
     legs: null,
     entrants: slots,
     rounds: rounds === Math.log2(slots.length) && thirdPlace ? null : rounds,
     thirdPlace,
     keepApart,
+    betterHosts,
+    ties: completeTies(ties),
   };
 }
 
-function shapeErrors({ kind, groups, entrants, rounds, thirdPlace }) {
+function shapeErrors({ kind, groups, entrants, rounds, thirdPlace, ties }) {
   if (kind === 'groups') {
     if (!groups?.length) return { groups: t('A stage of groups needs at least one group.') };
     const small = groups.findIndex(group => group.length < 2 || group.includes(null));
@@ -116,7 +125,7 @@ function shapeErrors({ kind, groups, entrants, rounds, thirdPlace }) {
     };
   if (thirdPlace && (depth < 2 || rounds))
     return { thirdPlace: t('A match for third place needs semi-finals and a final.') };
-  return null;
+  return tiesErrors(ties);
 }
 
 /** What is wrong with a complete stage that follows the `earlier` ones. `teams` are `{id, name}`. */
@@ -171,7 +180,7 @@ export function entrantTitle(entrant, stages, teams) {
   });
 }
 
-/** A stage's matches as rounds in playing order, each with the fields that tie it to its entrants. */
+/** A stage's matches as match days in playing order, each with the fields that tie it to its entrants. */
 export function plannedRounds(stage, teams) {
   if (stage.kind === 'groups') {
     const rounds = [];
@@ -193,8 +202,9 @@ export function plannedRounds(stage, teams) {
   const rounds = buildBracket(slots, undefined, stage.rounds ?? Infinity);
   if (stage.thirdPlace) rounds[rounds.length - 1].unshift(thirdPlaceTie(rounds));
   return rounds
-    .map(ties => ties.filter(isMatch).map(tie => ({ bracketSlot: tie.slot })))
-    .filter(round => round.length);
+    .map(ties => ties.filter(isMatch))
+    .filter(ties => ties.length)
+    .flatMap(ties => plannedLegs(stage, ties));
 }
 
 /** How many matches those are at the most, found without making them. */
@@ -202,7 +212,11 @@ export const plannedCount = (stage, teams) =>
   entrantLists(stage, teams)
     .map(entrants => entrants.filter(Boolean).length)
     .reduce(
-      (sum, size) => sum + (stage.kind === 'groups' ? (stage.legs * size * (size - 1)) / 2 : size),
+      (sum, size) =>
+        sum +
+        (stage.kind === 'groups'
+          ? (stage.legs * size * (size - 1)) / 2
+          : size * mostMatches(stage.ties)),
       0,
     );
 
@@ -210,3 +224,12 @@ export const plannedCount = (stage, teams) =>
 export const isOpenLeague = ({ kind, groups }) => kind === 'groups' && !groups;
 
 export const isEnteredByHand = ({ kind, legs }) => kind === 'groups' && !legs;
+
+/** What a stage's matches are played to: the competition's `format`, but for what the stage has of its own. */
+export function stageFormat(format, stage) {
+  if (!stage?.format) return format;
+  const { pointsPerSet, decidingSetPoints = pointsPerSet } = stage.format;
+  const merged = { ...format, ...stage.format };
+  // A match of one set has one target, whichever field gives it.
+  return merged.setsToWin === 1 && decidingSetPoints ? { ...merged, decidingSetPoints } : merged;
+}

@@ -35,7 +35,7 @@ export const matchTitle = match =>
 
 /** Tells a match from the same clubs' others, wherever its competition is not already on show. */
 export const matchName = match =>
-  [matchTitle(match), match.competitionName].filter(Boolean).join(' · ');
+  [matchTitle(match), match.nameInTie, match.competitionName].filter(Boolean).join(' · ');
 
 /** A side's players among `starters`, which are `{teamId, fullName}`. Empty if the side is named after them. */
 export function startersLine(match, side, starters = []) {

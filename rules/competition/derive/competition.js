@@ -3,8 +3,8 @@
 // - `format` and `table`: see formats.js and tableRules.js
 // - `teams`: `{id, name}`
 // - `stages`, in order: see stages.js
-// - `matches`: `{id, stageId, round, scheduledAt}`. One of a knockout has a `bracketSlot`. One of a
-//   group has its `groupNumber`, and a `homeSeat` and an `awaySeat` that count its entrants from 0
+// - `matches`: `{id, stageId, round, scheduledAt}`. One of a knockout has a `bracketSlot`, and its
+//   place in its tie (see ties.js). One of a group has its `groupNumber`, and a `homeSeat` and an `awaySeat` that count its entrants from 0
 //   or, in a league of all the teams, a `homeTeamId` and an `awayTeamId`.
 // - `signedResults`: `{matchId, homeTeamId, awayTeamId, ending, winner, sets, players}`
 // - `draftSides`: `{matchId, homeTeamId, awayTeamId}` for each unsigned report
@@ -18,24 +18,21 @@
 //   a group's teams are 'unmatched': they have no matches.
 //   Level teams come with all that are `levelOnPoints` with them, which an order must name.
 // - `groups`, each `{rows, finished, heldUp, withoutMatches}`; or `rounds` and a `thirdPlace` tie
-// - `finished`, any `champion`, the teams still `playing`, and `levels`: how far each team went in it
+// - `forTitle`, `finished`, any `champion`, the teams still `playing`, and `levels`: how far each team went in it
 // - in a knockout, the teams `qualified` from one that stops early, those `absent` from a tie that
-//   nobody came to, and `tableLevel(teamId)`, by which tables list them
+//   nobody came to, the pairs of `levelTies`, and `tableLevel(teamId)`, by which tables list them
 // - `fill(source)`, which finds the team for a later stage's seat, and `describe(source)`
-import { LIMITS } from '../../limits.js';
 import { compareText } from '../../text/names.js';
 import { BYE, UNDECIDED } from '../bracket.js';
-import { entrantLists } from '../stages.js';
-import { runsBy } from '../tiebreaks.js';
+import { entrantLists, stageFormat } from '../stages.js';
+import { withTitles } from '../title.js';
+import { finishesOf } from './finishes.js';
 import { deriveGroups } from './groups.js';
 import { deriveKnockout } from './knockout.js';
 import { matchSettler } from './results.js';
 import { sanctionsOf } from './sanctions.js';
 
 const DERIVE = { groups: deriveGroups, knockout: deriveKnockout };
-
-/** More than the levels of one stage can differ by. */
-const STAGE_SPAN = 4 * LIMITS.teamsPerCompetition;
 
 const inPlayingOrder = (a, b) =>
   compareText(a.scheduledAt, b.scheduledAt) ||
@@ -82,27 +79,6 @@ function seatsOf(stage, teams, earlier) {
   return seats;
 }
 
-/** Maps each team in a stage to a number that is higher the further it went. */
-export function progressOf(stages, levelIn) {
-  const progress = new Map();
-  stages.forEach((stage, index) => {
-    for (const [teamId, level] of stage.levels)
-      progress.set(teamId, (index + 1) * STAGE_SPAN + levelIn(stage, level, teamId));
-  });
-  return progress;
-}
-
-/** Maps each team in a stage to 1 plus the number that went further. */
-export function finishesOf(stages, levelIn = (_, level) => level) {
-  const progress = progressOf(stages, levelIn);
-  const finishes = new Map();
-  for (const level of runsBy([...progress], (a, b) => b[1] - a[1])) {
-    const finish = finishes.size + 1;
-    for (const [teamId] of level) finishes.set(teamId, finish);
-  }
-  return finishes;
-}
-
 /**
  * Gives:
  *
@@ -124,7 +100,13 @@ export function deriveCompetition({
 }) {
   const names = new Map(teams.map(team => [team.id, team.name]));
   const ordered = [...matches].sort(inPlayingOrder);
-  const settler = matchSettler({ format, signedResults, draftSides, rulings });
+  const formats = new Map(planned.map(stage => [stage.id, stageFormat(format, stage)]));
+  const settler = matchSettler({
+    formatOf: ({ stageId }) => formats.get(stageId),
+    signedResults,
+    draftSides,
+    rulings,
+  });
   const stages = [];
   const context = {
     table,
@@ -136,7 +118,7 @@ export function deriveCompetition({
         ?.groups?.find(({ rows }) => rows.some(row => row.id === seat.teamId)) ?? seat,
   };
 
-  for (const stage of planned) {
+  for (const stage of withTitles(planned)) {
     const [own, ownMatches] = [rulings, ordered].map(all =>
       all.filter(each => each.stageId === stage.id),
     );
@@ -151,20 +133,21 @@ export function deriveCompetition({
     stages.push({
       ...derived,
       id: stage.id,
+      forTitle: stage.forTitle,
+      champion: stage.forTitle ? derived.champion : null,
       seats,
       playing: derived.playing.filter(teamId => !withdrawals.has(teamId)),
     });
   }
 
   const { sides, results, contradicted } = settler;
-  const last = stages[stages.length - 1];
   return {
     sides,
     results,
     counted: ordered.map(match => results.get(match.id)).filter(result => result?.counts),
     stages,
-    finished: last?.finished ?? false,
-    champion: last?.champion ?? null,
+    finished: stages.length > 0 && stages.every(stage => stage.finished),
+    champion: stages.findLast(stage => stage.forTitle)?.champion ?? null,
     finishes: finishesOf(stages),
     contradicted,
     doubled: stages.flatMap(stage => stage.doubled ?? []),

@@ -1,3 +1,4 @@
+import { LIMITS } from '../../limits.js';
 import { BYE, UNDECIDED } from '../bracket.js';
 import { buildTable } from '../table.js';
 import { breakTies, byRuling, pointDifference, runsBy, setDifference } from '../tiebreaks.js';
@@ -105,7 +106,7 @@ export function deriveGroups(
     group.heldUp = group.allPlayed ? causeToWait(stage, group) : null;
     group.finished = group.allPlayed && !group.heldUp;
     for (const row of group.rows) {
-      levels.set(row.id, -row.place);
+      levels.set(row.id, -row.place - (row.withdrawn ? LIMITS.teamsPerCompetition : 0));
       if (!group.finished) playing.push(row.id);
     }
   }

@@ -10,7 +10,10 @@ import {
   winnerOf,
 } from '../bracket.js';
 import { roundKeys } from '../stageText.js';
+import { matchesBySlot } from '../ties.js';
+import { hostSeater } from './hosts.js';
 import { keptApart } from './keepApart.js';
+import { playLegs } from './legs.js';
 
 /** What the match for third place adds to a team's level, which counts rounds. */
 const [FOR_PLAYING_IT, FOR_WINNING_IT] = [0.25, 0.5];
@@ -21,7 +24,7 @@ const FOR_NOT_COMING = 0.125;
 /** Names each tie, and says where its sides come from. A side passes through a bye as it is. */
 function tieNamer(stage, seats) {
   const keys = roundKeys(stage);
-  const named = stage.rounds ? { name: stage.name, kind: stage.kind } : null;
+  const named = stage.rounds || !stage.forTitle ? { name: stage.name, kind: stage.kind } : null;
   const sources = new Map(seats.map((seat, index) => [seats.length + index, seat.source]));
   const counts = keys.map(() => 0);
   return tie => {
@@ -72,19 +75,24 @@ export function deriveKnockout(
   { stage, seats: [planned], matches, rulings, withdrawals },
   { settler, groupOf },
 ) {
-  const matchIn = new Map(matches.map(match => [match.bracketSlot, match]));
+  const matchesIn = matchesBySlot(matches);
+  const orders = rulings.filter(({ kind }) => kind === 'order');
+  const wasPlayedAs = tie =>
+    matchesIn.get(tie.slot)?.some(match => settler.wasPlayedAs(match, tie));
   const replacements = rulings.filter(({ kind }) => kind === 'replacement');
   const unlessWithdrawn = teamId => (withdrawals.has(teamId) ? BYE : teamId);
   const levels = new Map();
 
   function isFixed(index, all) {
     const top = index - (index % 2);
-    return settler.wasPlayedAs(matchIn.get((all.length + top) / 2), {
+    return wasPlayedAs({
+      slot: (all.length + top) / 2,
       home: all[top].teamId,
       away: all[top + 1].teamId,
     });
   }
   const seats = stage.keepApart ? keptApart(planned, groupOf, isFixed) : planned;
+  const seatHost = stage.betterHosts && hostSeater(seats);
 
   const slotOf = ({ matchId }) => matches.find(({ id }) => id === matchId)?.bracketSlot;
 
@@ -92,7 +100,7 @@ export function deriveKnockout(
   function replaceIn(tie, levelBefore) {
     for (const ruling of replacements) {
       const side =
-        matchIn.has(tie.slot) &&
+        matchesIn.has(tie.slot) &&
         Math.clz32(slotOf(ruling)) === Math.clz32(tie.slot) &&
         SIDES.find(each => tie[each] === ruling.teamId);
       if (!side) continue;
@@ -108,10 +116,14 @@ export function deriveKnockout(
   function play(tie, level) {
     if (tie.home) levels.set(tie.home, Math.max(level, levels.get(tie.home) ?? level));
     if (tie.away) levels.set(tie.away, Math.max(level, levels.get(tie.away) ?? level));
-    const match = matchIn.get(tie.slot);
-    const result = match && settler.settle(match, tie, withdrawals);
+    const own = matchesIn.get(tie.slot) ?? [];
+    if (seatHost) seatHost(tie, own[0]?.legs);
+    const result =
+      own.length > 1
+        ? playLegs(tie, own, { settler, withdrawals, orders })
+        : own[0] && settler.settle(own[0], tie, withdrawals);
     if (tie.replacements && isMatch(tie))
-      settler.sides.get(match.id).rulingId ??= tie.replacements[tie.replacements.length - 1].id;
+      for (const { id } of own) settler.sides.get(id).rulingId ??= tie.replacements.at(-1).id;
     return result;
   }
 
@@ -130,13 +142,22 @@ export function deriveKnockout(
   for (const { onward } of last) if (onward) levels.set(onward, rounds.length);
 
   function playForThird() {
-    const tie = { ...thirdPlaceTie(rounds), round: 'third_place', number: null };
+    const tie = {
+      ...thirdPlaceTie(rounds),
+      round: stage.forTitle ? 'third_place' : 'losers',
+      number: null,
+    };
     const level = rounds.length - 2;
     replaceIn(tie, level);
-    const played = settler.wasPlayedAs(matchIn.get(tie.slot), tie);
+    const played = wasPlayedAs(tie);
     SIDES.forEach((side, index) => {
       const semi = rounds[level][index];
-      tie[`${side}Source`] = { kind: 'loser', round: semi.round, number: semi.number, stage: null };
+      tie[`${side}Source`] = {
+        kind: 'loser',
+        round: semi.round,
+        number: semi.number,
+        stage: stage.forTitle ? null : { name: stage.name, kind: stage.kind },
+      };
       const inFinal =
         tie[side] &&
         tie[side] === loserOf(semi) &&
@@ -156,16 +177,18 @@ export function deriveKnockout(
   const through = last.map(tie => tie.onward).filter(Boolean);
   const absent = new Set(ties.filter(tie => isMatch(tie) && tie.onward === BYE).flatMap(teamsOf));
   const unbeaten = new Set([...playing.filter(unlessWithdrawn), ...through]);
+  function winnerOfAll() {
+    const teamId = championOf(rounds);
+    return isMatch(last[0]) || withdrawals.get(teamId)?.hadWon ? teamId : unlessWithdrawn(teamId);
+  }
   const tieOf = source => last[(source.winnerOf ?? source.loserOf) - 1];
   return {
     rounds,
     thirdPlace,
     levels,
     finished: !open.length,
-    champion:
-      last.length > 1
-        ? null
-        : ((isMatch(last[0]) ? championOf(rounds) : unlessWithdrawn(championOf(rounds))) ?? null),
+    champion: last.length > 1 ? null : winnerOfAll(),
+    levelTies: ties.filter(tie => tie.level).map(teamsOf),
     playing,
     qualified: last.length > 1 ? through.filter(unlessWithdrawn) : [],
     absent,

@@ -1,6 +1,6 @@
 import { countedResult } from '../../match/results.js';
 import { whoPlayed } from '../../report/content.js';
-import { UNDECIDED, isMatch } from '../bracket.js';
+import { UNDECIDED, isMatch, turn } from '../bracket.js';
 
 /** A side that has withdrawn loses by walkover. If both have, nobody wins, unless one had won before it left. */
 function forfeit(match, left) {
@@ -33,17 +33,11 @@ const isBetween = (fact, { home, away }) => fact.homeTeamId === home && fact.awa
 const isOfPairing = (fact, { home, away }) =>
   isBetween(fact, { home, away }) || isBetween(fact, { home: away, away: home });
 
-function changeSides(tie) {
-  [tie.home, tie.away] = [tie.away, tie.home];
-  [tie.homeSource, tie.awaySource] = [tie.awaySource, tie.homeSource];
-  for (const each of tie.replacements ?? []) each.side = each.side === 'home' ? 'away' : 'home';
-}
-
 /**
  * Keeps count of a competition's matches as its stages are worked through. `settle` gives a match its
  * sides and finds its result; `sides`, `results` and `contradicted` collect what it has found.
  */
-export function matchSettler({ format, signedResults, draftSides, rulings }) {
+export function matchSettler({ formatOf, signedResults, draftSides, rulings }) {
   const byMatch = facts => new Map(facts.map(fact => [fact.matchId, fact]));
   const [signed, ruled] = [signedResults, rulings.filter(({ kind }) => RULED[kind])].map(byMatch);
   const [sides, results, contradicted] = [new Map(), new Map(), []];
@@ -51,31 +45,32 @@ export function matchSettler({ format, signedResults, draftSides, rulings }) {
   const recordOf = match => ruled.get(match.id) ?? signed.get(match.id);
 
   /** Two teams that earlier results brought together stay on the sides that they were scored on. */
-  function keepSidesAsScored(match, tie) {
-    if (!tie.homeSource || !tie.awaySource) return;
+  function wasScoredTurned(match, tie) {
+    if (!tie.homeSource || !tie.awaySource) return false;
     const scored =
       recordOf(match) ??
       draftSides.find(draft => draft.matchId === match.id && isOfPairing(draft, tie));
-    if (scored && isBetween(scored, { home: tie.away, away: tie.home })) changeSides(tie);
+    return Boolean(scored) && isBetween(scored, { home: tie.away, away: tie.home });
   }
 
   /**
    * Gives the result that counts, if any, and may turn the `tie` round. `withdrawals` maps a team to
-   * the ruling by which it left this stage.
+   * the ruling by which it left this stage. A leg that is `needless` is annulled.
    */
-  function settle(match, tie, withdrawals) {
-    keepSidesAsScored(match, tie);
+  function settle(match, tie, withdrawals, needless = false) {
+    if (wasScoredTurned(match, tie)) turn(tie);
     const { home, away, round = match.round, homeSource = null, awaySource = null } = tie;
     const left = [withdrawals.get(home), withdrawals.get(away)];
-    const annulment =
+    const annulling =
       isMatch(tie) && match.groupNumber && left.find(each => each?.results === 'annul');
+    const annulment = annulling || needless;
     const ruling = ruled.get(match.id);
     const record = ruling ?? signed.get(match.id);
     if (record && !isBetween(record, tie)) contradicted.push(match.id);
 
     const recorded = ruling ? RULED[ruling.kind](ruling, signed.get(match.id)) : record;
     const outcome = home && away && (recorded ?? (annulment ? undefined : forfeit(match, left)));
-    const cause = annulment || ruling || (outcome && !recorded && (left[0] ?? left[1]));
+    const cause = annulling || ruling || (outcome && !recorded && (left[0] ?? left[1]));
     sides.set(match.id, {
       round,
       homeTeamId: (isMatch(tie) && home) || null,
@@ -85,11 +80,14 @@ export function matchSettler({ format, signedResults, draftSides, rulings }) {
       calledOff: !isMatch(tie) || Boolean(annulment && !outcome),
       annulled: Boolean(annulment),
       rulingId: cause ? cause.id : null,
-      reportWaived: Boolean(cause) && !signed.has(match.id),
+      reportWaived: Boolean(cause || needless) && !signed.has(match.id),
     });
     if (!outcome) return undefined;
 
-    const { winner, homeSets, awaySets, homePoints, awayPoints } = countedResult(outcome, format);
+    const { winner, homeSets, awaySets, homePoints, awayPoints } = countedResult(
+      outcome,
+      formatOf(match),
+    );
     const { ending, sets, players } = outcome;
     const result = {
       ending,
@@ -104,6 +102,7 @@ export function matchSettler({ format, signedResults, draftSides, rulings }) {
       players,
       round,
       counts: !annulment,
+      forfeited: !recorded,
     };
     results.set(match.id, result);
     return annulment ? undefined : result;
@@ -114,6 +113,7 @@ export function matchSettler({ format, signedResults, draftSides, rulings }) {
     results,
     contradicted,
     settle,
+    wasScoredTurned,
     /** Whether a settled match counts, or will once it is played. */
     isToCount: ({ id }) => !sides.get(id).calledOff && !sides.get(id).annulled,
     /** Whether the match has a signed or ruled result between the two teams of this tie. */

@@ -1,7 +1,7 @@
 // The tables that are published, from a competition's facts and what `deriveCompetition` gave.
 import { roundsOf } from '../rounds.js';
 import { FORM_LENGTH, buildTable, withMovement } from '../table.js';
-import { finishesOf, progressOf } from './competition.js';
+import { finishesOf, progressOf } from './finishes.js';
 import { sanctionsOf } from './sanctions.js';
 
 /** A test of a result: that it is not of the round that a stage of groups is in. */
@@ -68,7 +68,13 @@ export function teamTables({ table, teams, matches, rulings = [] }, derived) {
     };
   }
   if (!stages[0]?.groups)
-    return { overall: byReach(teams, byFinish, rulings, counted), byStage: [] };
+    return {
+      overall: byReach(teams, byFinish, rulings, counted).map(row => ({
+        ...row,
+        place: Math.max(row.place, -byFinish(row.id)),
+      })),
+      byStage: [],
+    };
   const outside = teams.filter(team => !finishes.has(team.id));
   return {
     overall: [...rowsOf(stages[0]), ...byReach(outside, byFinish, [], []).map(placedByFinish)],
@@ -76,17 +82,14 @@ export function teamTables({ table, teams, matches, rulings = [] }, derived) {
   };
 }
 
-/** The best finish of the teams that each player has played for. A final that nobody came to has two runners-up. */
-function playerFinishes({ stages, counted, finishes, champion }) {
-  const absent = stages[stages.length - 1]?.absent;
+/** The best finish of the teams that each player has played for. One that withdrew from a group gives none. */
+function playerFinishes({ stages, counted, finishes }) {
+  const rows = stages.flatMap(({ groups = [] }) => groups.flatMap(group => group.rows));
+  const withdrawn = new Set(rows.filter(row => row.withdrawn).map(row => row.id));
   const best = new Map();
-  for (const { teamId, userId } of counted.flatMap(result => result.players)) {
-    const finish = Math.max(
-      finishes.get(teamId),
-      absent?.has(teamId) && teamId !== champion ? 2 : 1,
-    );
-    best.set(userId, Math.min(finish, best.get(userId) ?? finish));
-  }
+  for (const { teamId, userId } of counted.flatMap(result => result.players))
+    if (!withdrawn.has(teamId))
+      best.set(userId, Math.min(finishes.get(teamId), best.get(userId) ?? Infinity));
   return best;
 }
 
@@ -125,7 +128,7 @@ export function playerTable({ matches }, derived, nameOf) {
   const [finishes, dates] = [playerFinishes(derived), datesPlayed(matches, derived)];
   const rows = tableOf(counted).map(row => ({
     ...row,
-    finish: finishes.get(row.id),
+    finish: finishes.get(row.id) ?? null,
     formDates: dates.get(row.id).sort().slice(-FORM_LENGTH).join(' '),
   }));
   return stages.length === 1 && stages[0].groups
@@ -134,11 +137,13 @@ export function playerTable({ matches }, derived, nameOf) {
 }
 
 /** The teams that can still win: they have a match to play, other than for third place, or may yet take a place in a later stage. */
-export const teamsStillIn = ({ stages, finished }) =>
-  new Set(
+export function teamsStillIn({ stages: all, finished }) {
+  const stages = all.filter(stage => stage.forTitle);
+  return new Set(
     stages.flatMap(({ playing, seats, qualified = [] }, index) => [
       ...playing,
       ...(index === stages.length - 1 && !finished ? qualified : []),
       ...seats.flat().flatMap(seat => seat.contenders),
     ]),
   );
+}

@@ -5,7 +5,7 @@ import { compareText } from '@pelota/rules/text/names';
 import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
 import { newId } from '../../../db/rows.js';
 import { rowChanges } from '../../../db/rowSet.js';
-import { leagueStage, lockCompetition, toStage } from './competition.js';
+import { formatAmong, leagueStage, lockCompetition, toStage } from './competition.js';
 import { guard } from './guards.js';
 import {
   loadDrafts,
@@ -19,10 +19,10 @@ import { matchDescriber } from './match.js';
 import { TABLES, competitionRecord, recordsOf } from './rows.js';
 import { seatTeams } from './seating.js';
 
-function deriveStates({ matches, drafts, format }, { results }) {
-  for (const match of matches) {
-    const ending = results.get(match.id)?.ending;
-    match.state = matchState({ ...match, ending }, drafts.get(match.id), format);
+function deriveStates(facts, { results }) {
+  for (const match of facts.matches) {
+    const [ending, draft] = [results.get(match.id)?.ending, facts.drafts.get(match.id)];
+    match.state = matchState({ ...match, ending }, draft, draft && formatAmong(facts, match));
   }
 }
 

@@ -1,4 +1,4 @@
-import { completeStage } from '@pelota/rules/competition/stages';
+import { completeStage, stageFormat } from '@pelota/rules/competition/stages';
 import { completeTable } from '@pelota/rules/competition/tableRules';
 import { holdRow, newId } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
@@ -37,3 +37,20 @@ export const leagueStage = () =>
 
 export const selectStages = (db, competitionId) =>
   db.selectFrom('stages').where('competitionId', '=', competitionId).orderBy('position');
+
+/** The format that a match of this `competition` is played in. */
+export async function formatOfMatch(db, { stageId }, competition) {
+  const stage = await db
+    .selectFrom('stages')
+    .select('plan')
+    .where('id', '=', stageId)
+    .executeTakeFirst();
+  return stageFormat(competition.format, stage && JSON.parse(stage.plan));
+}
+
+/** The same for a match among a competition's facts. */
+export const formatAmong = ({ competition, stages }, { stageId }) =>
+  stageFormat(
+    competition.format,
+    stages.find(({ id }) => id === stageId),
+  );

@@ -9,6 +9,9 @@ export const newMatch = fields => ({
   id: newId(),
   venue: '',
   postponed: 0,
+  leg: 1,
+  legs: 1,
+  orderInLeg: 0,
   ...fields,
 });
 
@@ -37,11 +40,15 @@ export function toMatch(row) {
 }
 
 const NAMING = ['competitionName', 'group', 'homeName', 'awayName', 'homeSource', 'awaySource'];
+const IN_TIE = ['leg', 'legs', 'nameInTie'];
 
 /** What it takes to name a match later, for storing with a signed document. */
 export const namesOf = match => ({
   ...Object.fromEntries(
-    [...NAMING, match.roundKey ? 'roundKey' : 'round'].map(field => [field, match[field]]),
+    [...NAMING, ...(match.roundKey ? ['roundKey', ...IN_TIE] : ['round'])].map(field => [
+      field,
+      match[field],
+    ]),
   ),
   stageName: match.stageKey,
 });

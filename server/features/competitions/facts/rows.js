@@ -39,6 +39,7 @@ export const TABLES = {
         'homeSeat',
         'awaySeat',
       ],
+      ...['leg', 'legs', 'orderInLeg', 'nameInTie'],
       ...['homeTeamId', 'awayTeamId', 'homeSource', 'awaySource', 'scheduledAt', 'venue', 'turns'],
       ...['homeHeldFor', 'awayHeldFor', 'replacedIds'],
       ...[
@@ -77,7 +78,7 @@ export const competitionRecord = (competition, { finished = false, champion } = 
 
 function stageRecord(
   { id, name, kind, ...plan },
-  { seats, groups, rounds, thirdPlace, finished, champion },
+  { seats, groups, rounds, thirdPlace, finished, champion, forTitle, levelTies = [] },
   rows,
 ) {
   const withoutMatches = groups?.flatMap(group => group.withoutMatches) ?? [];
@@ -90,12 +91,15 @@ function stageRecord(
     groupCount: groups?.length ?? 0,
     heldUp:
       seats.flat().some(seat => seat.heldUp) ||
+      levelTies.length > 0 ||
       Boolean(groups?.some(group => group.heldUp?.why === 'unmatched')),
     derived: {
       seats: seats.map(own =>
         own.map(({ teamId, source, heldUp }) => ({ teamId, source, heldUp })),
       ),
       ties: [...new Set(rows.flatMap(row => row.ties))],
+      forTitle,
+      levelTies,
       rounds,
       thirdPlace,
       champion,

@@ -1,20 +1,20 @@
 import { courseOf } from '@pelota/rules/match/games';
 import { getCompetition } from '../facts/competition.js';
 import { toMatch } from '../facts/match.js';
-import { getMatch, inState, selectMatches } from './matches.js';
+import { getFormat, getMatch, inState, selectMatches } from './matches.js';
 
 const MOST_MEETINGS = 5;
 
 /** How each set went by the signed report, unless a ruling has set that aside. Only figures are given. */
 export async function listRuns(db, id) {
-  const { competitionId, ruling } = await getMatch(db, id);
+  const match = await getMatch(db, id);
   const signed = await db
     .selectFrom('signedReports')
     .select('content')
     .where(eb => eb.and({ matchId: id, stands: 1 }))
     .executeTakeFirst();
-  if (!signed || ['award', 'result'].includes(ruling?.kind)) return [];
-  const { format } = await getCompetition(db, competitionId);
+  if (!signed || ['award', 'result'].includes(match.ruling?.kind)) return [];
+  const format = await getFormat(db, match);
   return JSON.parse(signed.content)
     .sets.map((set, index) => ({ set: index + 1, scores: courseOf(set, format, index) }))
     .filter(({ scores }) => scores.length > 1);

@@ -7,7 +7,12 @@ import { among, pageOf } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
 import { spanOfDay } from '../../../services/calendar.js';
 import { changeCompetition } from '../facts/change.js';
-import { lockCompetition } from '../facts/competition.js';
+import {
+  formatAmong,
+  formatOfMatch,
+  getCompetition,
+  lockCompetition,
+} from '../facts/competition.js';
 import { toMatch } from '../facts/match.js';
 
 /** How long after its start a match with no result still counts as upcoming. */
@@ -57,12 +62,14 @@ export const selectAnyMatches = db =>
 /** Matches with their names and any standing result. Pass each row through `toMatch`. */
 export const selectMatches = db => selectAnyMatches(db).where('matches.calledOff', '=', 0);
 
-/** A match that a ruling annulled before it was played is in no list, but can still be opened, to say why. */
+/** A match that was annulled before it was played is in no list, but can still be opened, to say why. */
+export const canBeOpened = eb => eb('calledOff', '=', 0).or('annulled', '=', 1);
+
 export const selectMatch = (db, id) =>
   selectAnyMatches(db)
     .where('matches.id', '=', id)
     .where('stageId', 'is not', null)
-    .where(eb => eb('calledOff', '=', 0).or('annulled', '=', 1));
+    .where(canBeOpened);
 
 /** A condition on `matches`: one of the teams plays. `teamIds` is a list or a subquery. */
 export const playedBy = teamIds => eb =>
@@ -87,6 +94,10 @@ export const upcoming = (query, now) =>
 export const getMatch = async (db, id) =>
   toMatch(found(await selectMatch(db, id).executeTakeFirst(), 'match'));
 
+/** The format of a match's stage. */
+export const getFormat = async (db, match) =>
+  formatOfMatch(db, match, await getCompetition(db, match.competitionId));
+
 /** A match with those who are credited with it, and the score of any signed report, which a ruling may have set aside. */
 export async function describeMatch(db, id) {
   const players = await db
@@ -110,14 +121,15 @@ export async function describeMatch(db, id) {
   };
 }
 
-/** The match as it is once its competition is locked. */
+/** The match, with its `competition` and `format`, as it is once that is locked. */
 export async function lockMatch(db, id) {
   const { competitionId } = found(
     await db.selectFrom('matches').select('competitionId').where('id', '=', id).executeTakeFirst(),
     'match',
   );
   const competition = await lockCompetition(db, competitionId);
-  return { competition, match: await getMatch(db, id) };
+  const match = await getMatch(db, id);
+  return { competition, match, format: await formatOfMatch(db, match, competition) };
 }
 
 /** Changes one match and whatever goes with it. `change(match, facts)` edits it in place. */
@@ -137,7 +149,7 @@ export const moveTo = scheduledAt => (match, facts) =>
     scheduledAt,
     turns: null,
     postponed: 0,
-    stoppedScore: scoreToStopAt(facts.drafts.get(match.id), facts.competition.format),
+    stoppedScore: scoreToStopAt(facts.drafts.get(match.id), formatAmong(facts, match)),
   });
 
 /** A condition on `matches` from a `competitionId`, a `stageId` and the name of a `round`, each optional. */

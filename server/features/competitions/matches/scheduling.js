@@ -1,4 +1,4 @@
-import { firstTurns } from '@pelota/rules/competition/calendar';
+import { firstTurns, gapMs } from '@pelota/rules/competition/calendar';
 import { isOpenLeague } from '@pelota/rules/competition/stages';
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
@@ -22,17 +22,25 @@ export function assertRoom(field, matches) {
 }
 
 /** New matches of a stage, from its `rounds` in playing order, on the dates of its calendar. */
-export function scheduled({ settings, now }, { id: stageId, calendar }, rounds) {
+export function scheduled({ settings, now }, stage, rounds) {
+  const { id: stageId, calendar } = stage;
   assertValid(farTimeErrors('firstAt', calendar.firstAt, now));
   return rounds.flatMap((matches, index) => {
-    const scheduledAt = daysLater(
+    const roundAt = daysLater(
       settings.timeZone,
       calendar.firstAt,
       index * calendar.daysBetweenRounds,
     );
-    return matches.map(match =>
-      newMatch({ ...match, stageId, scheduledAt, turns: firstTurns(scheduledAt) }),
-    );
+    return matches.map(({ orderInLeg = 0, ...match }) => {
+      const scheduledAt = new Date(Date.parse(roundAt) + orderInLeg * gapMs(stage)).toISOString();
+      return newMatch({
+        ...match,
+        orderInLeg,
+        stageId,
+        scheduledAt,
+        turns: firstTurns(scheduledAt),
+      });
+    });
   });
 }
 

@@ -65,4 +65,7 @@ export const matchSchema = s.object({
   homeSets: s.nullable(s.integer),
   awaySets: s.nullable(s.integer),
   bracketSlot: s.nullable(s.integer),
+  leg: s.integer,
+  legs: s.integer,
+  nameInTie: s.maybeString,
 });

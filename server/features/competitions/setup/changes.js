@@ -1,17 +1,14 @@
 import { isDeepStrictEqual } from 'node:util';
 import { isEnteredByHand } from '@pelota/rules/competition/stages';
 import { completeTable } from '@pelota/rules/competition/tableRules';
-import { t } from '@pelota/rules/language';
 import { formatErrors } from '@pelota/rules/match/formats';
-import { matchTitle } from '@pelota/rules/match/matches';
-import { playHasBegun } from '@pelota/rules/match/state';
 import { completeRanking } from '@pelota/rules/ranking/seasonRanking';
-import { assertValid, conflict } from '../../../http/errors.js';
+import { assertValid } from '../../../http/errors.js';
 import { registerLabel } from '../../base/labels/labels.js';
 import { notify } from '../../base/notifications/notify.js';
 import { changeCompetition, insertCompetition, removeCompetition } from '../facts/change.js';
-import { deleteMatches, referredTo } from '../matches/changes.js';
-import { getMatch } from '../matches/matches.js';
+import { deleteMatches } from '../matches/changes.js';
+import { assertFormatFree, stageFormatErrors } from '../stages/formats.js';
 import { delegateIdsOf, membersOfTeams } from '../teams/rosters.js';
 import { describeCompetition } from './competitions.js';
 
@@ -32,28 +29,6 @@ export const createCompetition = async (call, { finished, ...fields }) =>
   editCompetition(call, await insertCompetition(call.db, await checkedFields(call.db, fields)), {
     finished,
   });
-
-async function assertFormatFree(db, facts) {
-  if (
-    (await referredTo(db, facts, 'signedReports')).size ||
-    facts.rulings.some(({ kind }) => kind === 'result')
-  )
-    throw conflict(
-      'format_fixed',
-      t('The format cannot change once a report is signed or a result entered.'),
-    );
-  const inPlay = facts.matches.find(
-    ({ id, calledOff }) =>
-      !calledOff && playHasBegun(facts.drafts.get(id), facts.competition.format),
-  );
-  if (inPlay)
-    throw conflict(
-      'format_fixed',
-      t('The format cannot change while {{match}} is in progress.', {
-        match: matchTitle(await getMatch(db, inPlay.id)),
-      }),
-    );
-}
 
 async function announceTable(call, { competition, teams, matches, hasResult }) {
   if (!matches.some(({ id }) => hasResult(id))) return;
@@ -94,6 +69,7 @@ export async function editCompetition(call, id, { finished, ...changes }) {
     const edited = await checkedFields(call.db, { ...facts.competition, ...changes });
     if (!isDeepStrictEqual(edited.format, facts.competition.format))
       await assertFormatFree(call.db, facts);
+    for (const stage of facts.stages) assertValid(stageFormatErrors(edited.format, stage));
     if (!isDeepStrictEqual(edited.table, facts.competition.table)) await announceTable(call, facts);
     if (edited.delegatesReport !== facts.competition.delegatesReport)
       await announceReporters(call, facts, edited.delegatesReport);

@@ -1,11 +1,12 @@
 import { BYE, UNDECIDED } from '@pelota/rules/competition/bracket';
 import { seedNumbers } from '@pelota/rules/competition/draw';
 import { roundName, tieTitle } from '@pelota/rules/competition/stageText';
+import { matchesBySlot } from '@pelota/rules/competition/ties';
 import { inEnglish } from '@pelota/rules/language';
 import { notFound } from '../../../http/errors.js';
 import { getCompetition, selectStages, toStage } from '../facts/competition.js';
 import { toMatch } from '../facts/match.js';
-import { selectMatches } from '../matches/matches.js';
+import { canBeOpened, selectAnyMatches } from '../matches/matches.js';
 
 /** Maps each team, a bye and an undecided side to how a tie shows it. */
 async function sidesOf(db, competitionId, { entrants, lot = null, seedCount }) {
@@ -27,7 +28,26 @@ async function sidesOf(db, competitionId, { entrants, lot = null, seedCount }) {
   return sides;
 }
 
-/** One knockout of a competition, by default its last. */
+/** What a tie of several matches has in place of one match's date, state and result. */
+function overAll({ onward, totals, decidedBy = null, level = false }, matches) {
+  const counting = matches.filter(match => !match.annulled);
+  const { scheduledAt, status, state } = counting.find(match => !match.ending) ?? counting.at(-1);
+  return {
+    ...{ scheduledAt, status, state, matches, totals, decidedBy, level },
+    wins: totals.wins,
+    ending: onward === UNDECIDED ? null : 'played',
+    sets: [],
+    ruling: null,
+    disputed: counting.some(match => match.disputed),
+  };
+}
+
+const asOne = match => ({
+  ...match,
+  wins: { home: Number(match?.winner === 'home'), away: Number(match?.winner === 'away') },
+});
+
+/** One knockout of a competition: by default the last that is for the title, or else its last. */
 export async function readBracket(db, competitionId, stageId) {
   const { kind } = await getCompetition(db, competitionId);
   const knockouts = await selectStages(db, competitionId)
@@ -35,24 +55,37 @@ export async function readBracket(db, competitionId, stageId) {
     .where('kind', '=', 'knockout')
     .$if(Boolean(stageId), q => q.where('id', '=', stageId))
     .execute();
-  const row = knockouts.at(-1);
+  const row = knockouts.findLast(each => JSON.parse(each.derived).forTitle) ?? knockouts.at(-1);
   if (!row && (stageId || kind !== 'cup')) throw notFound(stageId ? 'knockout' : 'cup');
-  if (!row) return { stageId: null, championId: null, lot: null, rounds: [], thirdPlace: null };
+  if (!row)
+    return {
+      stageId: null,
+      forTitle: true,
+      championId: null,
+      lot: null,
+      rounds: [],
+      thirdPlace: null,
+    };
 
   const stage = toStage(row);
-  const { rounds, thirdPlace, champion } = JSON.parse(row.derived);
+  const { rounds, thirdPlace, champion, forTitle } = JSON.parse(row.derived);
   const sides = await sidesOf(db, competitionId, stage);
-  const matches = await selectMatches(db).where('matches.stageId', '=', stage.id).execute();
-  const matchIn = new Map(matches.map(match => [match.bracketSlot, toMatch(match)]));
+  const matches = await selectAnyMatches(db)
+    .where('matches.stageId', '=', stage.id)
+    .where(canBeOpened)
+    .execute();
+  const matchesIn = matchesBySlot(matches.map(toMatch));
   function sideIn(tie, side) {
     const replaced = tie.replacements?.find(each => each.side === side);
     return replaced && tie[side]
       ? { ...sides.get(tie[side]), replaces: sides.get(replaced.teamId).name }
       : sides.get(tie[side]);
   }
-  const describe = tie => ({
-    ...matchIn.get(tie.slot),
-    matchId: matchIn.get(tie.slot)?.id ?? null,
+  const describe = (tie, own = matchesIn.get(tie.slot) ?? []) => ({
+    ...(own.length > 1 ? overAll(tie, own) : asOne(own[0])),
+    matchId: own[0]?.id ?? null,
+    matchIds: own.map(match => match.id),
+    turned: Boolean(tie.turned),
     title: inEnglish(() => tieTitle({ ...tie, stage })),
     roundKey: tie.round,
     stageKey: stage.name,
@@ -65,11 +98,12 @@ export async function readBracket(db, competitionId, stageId) {
   });
   return {
     stageId: stage.id,
+    forTitle,
     championId: champion,
     lot: stage.lot ?? null,
     rounds: rounds.map(ties => ({
       name: inEnglish(() => roundName(ties[0].round, stage.name)),
-      ties: ties.map(describe),
+      ties: ties.map(tie => describe(tie)),
     })),
     thirdPlace: thirdPlace && describe(thirdPlace),
   };

@@ -12,7 +12,7 @@ import {
 import { matchesCheck } from '../matches/staleChecks.js';
 import { readBracket } from './bracket.js';
 import { drawCup } from './draw.js';
-import { lotSchema } from './schemas.js';
+import { knockoutOptions, lotSchema } from './schemas.js';
 
 const side = s.nullable(
   s.object(
@@ -30,9 +30,13 @@ const side = s.nullable(
 );
 
 const { scheduledAt, status, state, ending, sets, ruling, disputed } = matchSchema.properties;
+const bySide = s.object({ home: s.integer, away: s.integer });
 const tie = s.object(
   {
     matchId: s.maybeString,
+    matchIds: s.array(s.string),
+    wins: bySide,
+    turned: s.boolean,
     title: s.string,
     roundKey: s.string,
     stageKey: s.maybeString,
@@ -43,11 +47,18 @@ const tie = s.object(
     awaySource: sourceSchema,
     winnerId: s.maybeString,
   },
-  { scheduledAt, status, state, ending, sets, ruling, disputed },
+  {
+    ...{ scheduledAt, status, state, ending, sets, ruling, disputed },
+    matches: s.array(matchSchema),
+    totals: s.object({ wins: bySide, sets: bySide, points: bySide }),
+    decidedBy: s.nullable(s.choice(['wins', 'sets', 'points', 'withdrawal', 'ruling'])),
+    level: s.boolean,
+  },
 );
 
 const bracketSchema = s.object({
   stageId: s.maybeString,
+  forTitle: s.boolean,
   championId: s.maybeString,
   lot: s.nullable(s.integer),
   rounds: s.array(s.object({ name: s.string, ties: s.array(tie) })),
@@ -57,7 +68,8 @@ const bracketSchema = s.object({
 export default [
   {
     route: 'GET /competitions/:id/bracket',
-    summary: 'Every tie of a knockout, by default the last, round by round and top to bottom',
+    summary:
+      'Every tie of a knockout, by default the last for the title, round by round and top to bottom',
     access: ANYONE,
     cached: byCompetition,
     query: s.object({}, { stageId: s.id }),
@@ -74,7 +86,8 @@ export default [
       seeds: s.array(s.id, LIMITS.cupTeams),
       lot: lotSchema,
       slots: s.array(s.nullable(s.id), LIMITS.cupSlots),
-      thirdPlace: s.boolean,
+      ...knockoutOptions,
+      legs: s.whole(1, 8),
       was: matchesSeen,
     }),
     staleCheck: matchesCheck,

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import {
   completeStage,
   entrantKey,
@@ -6,31 +7,53 @@ import {
   plannedCount,
   plannedRounds,
   stageErrors,
+  stageFormat,
 } from '@pelota/rules/competition/stages';
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { inEnglish, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { newId } from '../../../db/rows.js';
 import { assertValid, conflict, found, invalid } from '../../../http/errors.js';
+import { dayIn } from '../../../services/calendar.js';
 import { changeCompetition } from '../facts/change.js';
 import { dropMatches } from '../matches/changes.js';
 import { assertRoom, scheduled } from '../matches/scheduling.js';
+import { assertLegsAreTies } from './draw.js';
+import { assertFormatFree, stageFormatErrors } from './formats.js';
 import { closeEntries, reseat } from './reseating.js';
 import { competitionOfStage, listStages } from './stages.js';
 
 const hasMatches = ({ matches }, stage) => matches.some(match => match.stageId === stage.id);
 
+/** A stage starts no sooner than the day on which one that feeds it begins, or has its last match to come. */
+function assertAfter({ settings, now }, { matches, hasResult }, feeder, firstAt) {
+  const own = matches.filter(match => match.stageId === feeder.id && !match.calledOff);
+  const isLater = ({ scheduledAt }) =>
+    scheduledAt > firstAt &&
+    dayIn(settings.timeZone, scheduledAt) > dayIn(settings.timeZone, firstAt);
+  const isToCome = match => match.scheduledAt > now && !hasResult(match.id);
+  if (own.length && (own.every(isLater) || own.filter(isToCome).some(isLater)))
+    throw invalid({
+      firstAt: t('{{stage}} feeds this stage, and still has matches after that date.', {
+        stage: stageTitle(feeder),
+      }),
+    });
+}
+
 /** A league of all the teams stays as the first stage if it has matches or feeds this one. */
 function append(call, facts, { firstAt, daysBetweenRounds, minutesBetweenMatches, ...fields }) {
+  assertLegsAreTies(fields);
   const stage = completeStage({
     ...fields,
     calendar: { firstAt, daysBetweenRounds, minutesBetweenMatches },
   });
   assertValid(stageErrors(stage, facts.stages, facts.teams));
+  assertValid(stageFormatErrors(facts.competition.format, stage));
   const feeds = ({ id }) =>
     entrantLists(stage)
       .flat()
       .some(entrant => entrant?.stageId === id);
+  for (const feeder of facts.stages.filter(feeds)) assertAfter(call, facts, feeder, firstAt);
   facts.stages = facts.stages.filter(
     each => !isOpenLeague(each) || hasMatches(facts, each) || feeds(each),
   );
@@ -52,8 +75,8 @@ export async function addStage(call, competitionId, fields) {
   return (await listStages(call.db, competitionId)).at(-1);
 }
 
-/** Adds stages that may name each other by their `key`. `follows` is the last stage with matches. */
-export async function addPlan(call, competitionId, { follows, stages }) {
+/** Adds stages that may name each other by their `key`. */
+export async function addPlan(call, competitionId, { stages }) {
   const ids = stages.map(newId);
   const idOf = key => ids[stages.findIndex(stage => stage.key === key)] ?? key;
   const linked = entrants =>
@@ -62,10 +85,6 @@ export async function addPlan(call, competitionId, { follows, stages }) {
     );
 
   await changeCompetition(call, competitionId, facts => {
-    const isLater = ({ id, stageId, scheduledAt }) =>
-      stageId === follows && !facts.hasResult(id) && scheduledAt > stages[0]?.firstAt;
-    if (follows && facts.matches.some(isLater))
-      throw invalid({ firstAt: t('The stage before this one still has matches after that date.') });
     stages.forEach((stage, index) =>
       append(call, facts, {
         ...stage,
@@ -104,10 +123,19 @@ function assertUnplayed({ matches, hasResult }, stage) {
     );
 }
 
-export async function editStage(call, id, { name, closed, ...sides }) {
+export async function editStage(call, id, { name, closed, format, forTitle, ...sides }) {
   const competitionId = await withStage(call, id, async (stage, facts) => {
     const field = stage.kind === 'groups' ? 'groups' : 'entrants';
     if (closed !== undefined && stage.kind === 'groups') stage.closed = closed;
+    if (forTitle !== undefined) stage.forTitle = forTitle;
+    if (format !== undefined) {
+      const [was, is] = [stage, { format }].map(each =>
+        stageFormat(facts.competition.format, each),
+      );
+      if (!isDeepStrictEqual(was, is)) await assertFormatFree(call.db, facts, stage);
+      stage.format = format;
+      assertValid(stageFormatErrors(facts.competition.format, stage));
+    }
     const keysOf = each =>
       JSON.stringify(entrantLists(each, facts.teams).map(list => list.map(entrantKey)));
     const changed = sides[field] && completeStage({ ...stage, [field]: sides[field], lot: null });

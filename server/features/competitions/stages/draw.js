@@ -1,12 +1,17 @@
 import { randomInt } from 'node:crypto';
 import { drawErrors, seededSlots } from '@pelota/rules/competition/draw';
-import { completeStage, plannedRounds, stageErrors } from '@pelota/rules/competition/stages';
+import {
+  completeStage,
+  plannedCount,
+  plannedRounds,
+  stageErrors,
+} from '@pelota/rules/competition/stages';
 import { t } from '@pelota/rules/language';
 import { newId } from '../../../db/rows.js';
-import { assertValid, conflict } from '../../../http/errors.js';
+import { assertValid, conflict, invalid } from '../../../http/errors.js';
 import { changeCompetition } from '../facts/change.js';
 import { dropMatches } from '../matches/changes.js';
-import { scheduled } from '../matches/scheduling.js';
+import { assertRoom, scheduled } from '../matches/scheduling.js';
 import { orderByLot } from './lot.js';
 
 /** Takes a cup's one knockout away, with its matches. */
@@ -15,6 +20,11 @@ export async function discardDraw(db, facts) {
     throw conflict('cup_under_way', t('This cup has a result, so its draw cannot change.'));
   await dropMatches(db, facts, match => match.stageId);
   facts.stages = [];
+}
+
+export function assertLegsAreTies({ kind, legs }) {
+  if (kind === 'knockout' && legs > 1)
+    throw invalid({ ties: t('A knockout takes its legs in {{field}}.', { field: 'ties' }) });
 }
 
 export const isPlainCup = ({ competition, stages }) =>
@@ -32,12 +42,13 @@ function drawOf(teams, { slots, seeds = [], lot = randomInt(1e6) }) {
 export const drawCup = (
   call,
   competitionId,
-  { slots: given, seeds, lot, thirdPlace, ...calendar },
+  { slots: given, seeds, lot, thirdPlace, betterHosts, ties, legs, ...calendar },
 ) =>
   changeCompetition(call, competitionId, async facts => {
     if (facts.competition.kind !== 'cup') throw conflict('not_a_cup', t('Only a cup has a draw.'));
     if (!isPlainCup(facts))
       throw conflict('has_stages', t('This cup is made of stages. Change or delete those.'));
+    assertLegsAreTies({ kind: 'knockout', legs });
     await discardDraw(call.db, facts);
     const how = { slots: given, seeds, lot };
     assertValid(drawErrors(facts.teams, how));
@@ -50,10 +61,13 @@ export const drawCup = (
       kind: 'knockout',
       entrants,
       thirdPlace,
+      betterHosts,
+      ties,
       calendar,
       ...draw,
     });
     assertValid(stageErrors(stage, [], facts.teams));
+    assertRoom('ties', facts.matches.length + plannedCount(stage));
     facts.stages.push(stage);
     facts.matches.push(...scheduled(call, stage, plannedRounds(stage)));
   });

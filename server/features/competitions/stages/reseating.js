@@ -34,13 +34,15 @@ function regroup(before, stage, matches) {
   };
 }
 
+const placeInBracket = ({ bracketSlot, leg, orderInLeg }) => String([bracketSlot, leg, orderInLeg]);
+
 function reslot(_, stage, matches) {
   const [wanted, present] = [plannedRounds(stage).flat(), matches].map(
-    all => new Set(all.map(match => match.bracketSlot)),
+    all => new Set(all.map(placeInBracket)),
   );
   return {
-    dropped: matches.filter(match => !wanted.has(match.bracketSlot)),
-    missing: match => !present.has(match.bracketSlot),
+    dropped: matches.filter(match => !wanted.has(placeInBracket(match))),
+    missing: match => !present.has(placeInBracket(match)),
   };
 }
 

@@ -10,7 +10,13 @@ import { byCompetition } from '../facts/scopes.js';
 import { calendarFields, calendarOptions } from '../matches/schemas.js';
 import { addPlan, addStage, deleteStage, editStage } from './changes.js';
 import { orderByLot } from './lot.js';
-import { lotSchema, namedTeams, seatSchema } from './schemas.js';
+import {
+  knockoutOptions,
+  lotSchema,
+  namedTeams,
+  seatSchema,
+  stageFormatSchema,
+} from './schemas.js';
 import { listStages, teamNames } from './stages.js';
 import { lockStage, planCheck } from './staleChecks.js';
 
@@ -33,7 +39,8 @@ const sides = {
   groups: s.array(s.array(entrant, LIMITS.teamsPerCompetition), LIMITS.teamsPerCompetition / 2),
   entrants: s.array(entrant, LIMITS.cupSlots),
 };
-const editable = { name: s.label, closed: s.boolean, ...sides };
+const purpose = { format: stageFormatSchema, forTitle: s.nullable(s.boolean) };
+const editable = { name: s.label, closed: s.boolean, ...purpose, ...sides };
 
 const newStageSchema = s.object(
   { name: s.label, kind: s.choice(STAGE_KINDS), ...calendarFields },
@@ -42,8 +49,9 @@ const newStageSchema = s.object(
     ...calendarOptions,
     legs: s.whole(1, 8),
     rounds: s.nullable(s.whole(1, 10)),
-    thirdPlace: s.boolean,
     keepApart: s.boolean,
+    ...knockoutOptions,
+    ...purpose,
   },
 );
 
@@ -60,7 +68,10 @@ const stageSchema = s.object({
   matchCount: s.integer,
   withoutMatches: namedTeams,
   rounds: s.nullable(s.integer),
-  thirdPlace: s.boolean,
+  ...knockoutOptions,
+  keepApart: s.boolean,
+  format: stageFormatSchema,
+  forTitle: s.boolean,
   groups: s.nullable(sides.groups),
   entrants: s.nullable(sides.entrants),
   seats: s.array(s.array(seatSchema)),
@@ -112,7 +123,7 @@ export default [
   },
   {
     route: 'PATCH /staff/stages/:id',
-    summary: 'Rename a stage, mark it finished, or change its entrants until it has a result',
+    summary: 'Change a stage. Its entrants and format are fixed by its first result.',
     access: STAFF,
     audited: true,
     body: s.object({}, { ...editable, was: asSeen(editable) }),

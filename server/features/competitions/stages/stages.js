@@ -56,7 +56,7 @@ export async function listStages(db, competitionId) {
     },
   });
   return rows.map(row => {
-    const { seats, withoutMatches = [] } = JSON.parse(row.derived);
+    const { seats, forTitle, levelTies, withoutMatches = [] } = JSON.parse(row.derived);
     return {
       closed: false,
       ...row,
@@ -65,6 +65,8 @@ export async function listStages(db, competitionId) {
       stageKey: row.name,
       seats: seats.map(own => own.map(toSeat)),
       withoutMatches: named(withoutMatches),
+      forTitle,
+      levelTies: levelTies.map(named),
     };
   });
 }

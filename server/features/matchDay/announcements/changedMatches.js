@@ -101,7 +101,7 @@ export async function announceChanges(call, changes) {
     const matchId = (after ?? before).id;
     const isTie = !each.whole && after?.stageId && !after.groupNumber;
     for (const person of peopleOf(matchId, each.teamId)) {
-      const id = [person.userId, each.key, isTie && matchId].join();
+      const id = [person.userId, each.key, isTie && [after.stageId, after.bracketSlot]].join();
       if (!told.has(id)) told.set(id, { person, first: each, matchIds: new Set() });
       told.get(id).matchIds.add(matchId);
     }

@@ -1,5 +1,5 @@
 import { teamName } from '@pelota/rules/match/matches';
-import { getCompetition } from '../../competitions/facts/competition.js';
+import { getFormat } from '../../competitions/matches/matches.js';
 import { markedPlayers } from './eligibility.js';
 import { lineupsOf } from './lineups.js';
 import { toAnswer, withOwnAnswers } from './myMatches.js';
@@ -41,6 +41,6 @@ export async function getMyMatch(call, matchId) {
     ...match,
     teams,
     sameDay: sides.delegated.length ? await answeredWith(call, matchId) : [],
-    format: (await getCompetition(db, match.competitionId)).format,
+    format: await getFormat(db, match),
   };
 }

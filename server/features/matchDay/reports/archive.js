@@ -2,7 +2,7 @@ import { teamIdsOf } from '@pelota/rules/match/matches';
 import { contentOf } from '@pelota/rules/report/content';
 import { namesOfSides } from '../../base/names/names.js';
 import { changeCompetition } from '../../competitions/facts/change.js';
-import { getCompetition } from '../../competitions/facts/competition.js';
+import { getFormat } from '../../competitions/matches/matches.js';
 import { writeDraft } from './drafts.js';
 import { storedReport } from './reports.js';
 
@@ -47,7 +47,7 @@ export async function bringDraftBack(call, match) {
   if (!archived) return;
   await writeDraft(call, match, {
     content: contentOf(JSON.parse(archived.content)),
-    format: (await getCompetition(db, match.competitionId)).format,
+    format: await getFormat(db, match),
     revision: (await storedReport(db, match.id)).revision + 1,
     authorId: null,
   });

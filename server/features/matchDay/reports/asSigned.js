@@ -1,7 +1,7 @@
 // All that a signed report shows beside its content is stored with it, as its `asSigned`:
 //
 // - `federationName`, `timeZone`, `language` (English where there is none) and `signerName`
-// - `match`: its names, round, date and venue; and the competition's `format`, `category` and `season`
+// - `match`: its names, round, date and venue; its `format`; and the competition's `category` and `season`
 // - `officials` and `players`, each with `userId`, `fullName` and `licenseNumber`
 // - `filledInAt`: null, or when this was taken for a report that was signed without it
 import { teamCame } from '@pelota/rules/report/content';
@@ -31,7 +31,7 @@ async function describePeople(db, userIds) {
 /** How things stand around a report's `content` at this moment. */
 export async function takeAsSigned(
   { db, settings },
-  { match, competition, officials, content, signerId },
+  { match, competition, format, officials, content, signerId },
 ) {
   const playerIds = playerIdsIn(content);
   const person = await describePeople(db, [
@@ -40,7 +40,7 @@ export async function takeAsSigned(
     ...officials.map(official => official.userId),
   ]);
   const { scheduledAt, venue } = match;
-  const { format, category, season } = competition;
+  const { category, season } = competition;
   return {
     federationName: settings.federationName,
     timeZone: settings.timeZone,
@@ -67,6 +67,7 @@ async function fillIn(call, row) {
     ...row,
     match: toMatch({ ...row, competitionName: competition.name }),
     competition,
+    format: competition.format,
     officials: await officialsOf(db, row.id),
     content,
   });

@@ -32,7 +32,7 @@ const clubPlayerIds = (db, clubId) =>
 /** All that a phone needs to fill in a match's report with no signal. */
 export async function bundleOf(call, matchId) {
   const { db } = call;
-  const { match, competition, officials, report } = await openReport(call, matchId);
+  const { match, format, officials, report } = await openReport(call, matchId);
   const teams = await db
     .selectFrom('teams')
     .select(['id', 'clubId'])
@@ -52,7 +52,7 @@ export async function bundleOf(call, matchId) {
       ...Object.values(clubIds).map(clubId => eb('users.id', 'in', clubPlayerIds(db, clubId))),
     ]),
   );
-  return { match, format: competition.format, clubIds, officials, players, lineups, report };
+  return { match, format, clubIds, officials, players, lineups, report };
 }
 
 /** The bundles of the caller's unsigned matches whose sides are known, soonest first. */

@@ -83,7 +83,7 @@ function intendedContent(draft, { match, report }) {
 export async function saveDraft(call, matchId, draft) {
   const { db, user } = call;
   const opened = await lockReport(call, matchId);
-  const { match, competition, report } = opened;
+  const { match, format, report } = opened;
   const lastSaves = JSON.parse(report.lastSaves);
   // A save whose answer was lost comes again, maybe after another official's.
   if (draft.saveId && draft.saveId === lastSaves[user.id]) return report;
@@ -94,13 +94,13 @@ export async function saveDraft(call, matchId, draft) {
   if (draft.revision !== report.revision) throw staleRevision(report);
   assertValid({
     ...(await unlistableErrors(db, content, opened)),
-    ...draftErrors(content, competition.format, match),
+    ...draftErrors(content, format, match),
   });
 
   const authorOf = new Map(Object.entries(JSON.parse(report.incidentAuthors)));
   const isNew = id => !report.incidents.some(each => each.id === id);
-  const scorerId = scorerAfter(report, content, user.id, competition.format);
-  const prefill = await prefillOf(db, match, competition.format);
+  const scorerId = scorerAfter(report, content, user.id, format);
+  const prefill = await prefillOf(db, match, format);
   const untouched = sameContent(content, { ...emptyContent(), starters: prefill });
   await writeDraft(call, match, {
     revision: report.revision + 1,
@@ -111,14 +111,14 @@ export async function saveDraft(call, matchId, draft) {
         content.incidents.map(({ id }) => [id, isNew(id) ? user.id : authorOf.get(id)]),
       ),
     ),
-    format: competition.format,
+    format,
     content: untouched ? null : content,
     authorId: untouched ? null : user.id,
     // Whoever was on court for the first point started, whatever becomes of the lineup.
-    prefill: untouched || hasPoint(content, competition.format) || match.ending ? null : prefill,
+    prefill: untouched || hasPoint(content, format) || match.ending ? null : prefill,
   });
-  if (matchState(match, content, competition.format) !== match.state)
-    await changeCompetition(call, competition.id);
+  if (matchState(match, content, format) !== match.state)
+    await changeCompetition(call, match.competitionId);
 
   const keeperId = keeperAmong(opened.officials, report.scorerId)?.userId;
   const isRemoved = ({ id, text }) =>

@@ -33,7 +33,7 @@ export async function reopenReport(call, matchId, { reason, withdrawResult }) {
   else
     await writeDraft(call, match, {
       content: parse(JSON.stringify(contentOf(report))),
-      format: opened.competition.format,
+      format: opened.format,
       revision: report.revision + 1,
       authorId: report.authorId,
       scorerId: report.scorerId,

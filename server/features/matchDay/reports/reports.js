@@ -4,7 +4,7 @@ import { isSigned } from '@pelota/rules/match/state';
 import { isStaff } from '@pelota/rules/people/accounts';
 import { keeperAmong } from '@pelota/rules/report/scorer';
 import { conflict, noAccess } from '../../../http/errors.js';
-import { getCompetition } from '../../competitions/facts/competition.js';
+import { formatOfMatch, getCompetition } from '../../competitions/facts/competition.js';
 import { getMatch, lockMatch } from '../../competitions/matches/matches.js';
 import { dutiesOf, reportersOf } from '../../competitions/officials/officials.js';
 import { delegateIdsOf } from '../../competitions/teams/rosters.js';
@@ -44,8 +44,8 @@ async function reopeningOf(db, match) {
   return { reopenReason: latest?.reopenReason ?? null, resultWithdrawn: latest?.stands === 0 };
 }
 
-async function draftOf(call, stored, { match, competition }) {
-  const prefill = await prefillOf(call.db, match, competition.format);
+async function draftOf(call, stored, { match, format }) {
+  const prefill = await prefillOf(call.db, match, format);
   const content = currentContent(stored, match, prefill);
   return {
     ...content,
@@ -113,18 +113,23 @@ export async function readRevision(call, matchId) {
   return storedReport(call.db, matchId);
 }
 
-async function open(call, { match, competition }) {
+async function open(call, { match, competition, format }) {
   const officials = await officialsIfAdmitted(call, match.id);
   if (!match.homeTeamId || !match.awayTeamId)
     throw conflict('sides_undecided', t('The report can begin once both sides are known.'));
-  const opened = { match, competition, officials };
+  const opened = { match, competition, format, officials };
   return { ...opened, report: await reportOf(call, opened) };
 }
 
-/** `{match, competition, officials, report}`, for the match's officials and for staff. */
+/** `{match, competition, format, officials, report}`, for the match's officials and for staff. */
 export async function openReport(call, matchId) {
   const match = await getMatch(call.db, matchId);
-  return open(call, { match, competition: await getCompetition(call.db, match.competitionId) });
+  const competition = await getCompetition(call.db, match.competitionId);
+  return open(call, {
+    match,
+    competition,
+    format: await formatOfMatch(call.db, match, competition),
+  });
 }
 
 /** The same, with the competition locked for a change. */

@@ -18,7 +18,7 @@ import { isEarly, reviewColumns } from './review.js';
 export async function signReport(call, matchId, { revision, starters, marks, signatureImage }) {
   const { db, user, now } = call;
   const opened = await lockReport(call, matchId);
-  const { match, competition, report } = opened;
+  const { match, format, report } = opened;
   if (isSigned(report)) {
     if (report.signerId === user.id && report.revision === revision) return report;
     throw alreadySigned(report);
@@ -40,7 +40,7 @@ export async function signReport(call, matchId, { revision, starters, marks, sig
       ),
     );
   const content = contentOf(report);
-  assertValid(signingErrors(content, competition.format, match));
+  assertValid(signingErrors(content, format, match));
 
   await db.updateTable('signedReports').set({ stands: 0 }).where('matchId', '=', matchId).execute();
   await db
@@ -54,7 +54,7 @@ export async function signReport(call, matchId, { revision, starters, marks, sig
       ...reviewColumns({
         content,
         marks: report.marks,
-        format: competition.format,
+        format,
         early,
         afterRulingId: match.ruling?.kind === 'replacement' ? null : match.rulingId,
       }),

@@ -7,8 +7,8 @@ import { officialsOf } from '../../competitions/officials/officials.js';
 import { membersOfTeams } from '../../competitions/teams/rosters.js';
 
 /** What it takes to word a ruling later. */
-const toldOf = ({ kind, winner, ending, sets, points, results, ...ruling }) => ({
-  ...{ kind, winner, ending, sets, points, results },
+const toldOf = ({ kind, winner, ending, sets, points, results, decidesTie, ...ruling }) => ({
+  ...{ kind, winner, ending, sets, points, results, decidesTie },
   ...namesOfSides(ruling),
   teamName: nameOfTeam(ruling.teamId),
   byTeamName: nameOfTeam(ruling.byTeamId),

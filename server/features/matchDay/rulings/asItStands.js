@@ -25,7 +25,6 @@ export async function asItStands(db, facts) {
         result: derived.results.get(match.id),
       })),
     stillIn: teamsStillIn(derived),
-    isInStage: (teamId, stage) =>
-      derived.stages.find(each => each.id === stage.id).levels.has(teamId),
+    derivedOf: stage => derived.stages.find(each => each.id === stage.id),
   };
 }

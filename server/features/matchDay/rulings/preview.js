@@ -5,7 +5,7 @@ import { playHasBegun } from '@pelota/rules/match/state';
 import { compareText } from '@pelota/rules/text/names';
 import { rowChanges } from '../../../db/rowSet.js';
 import { tryChange } from '../../competitions/facts/change.js';
-import { getCompetition } from '../../competitions/facts/competition.js';
+import { formatAmong, getCompetition, toStage } from '../../competitions/facts/competition.js';
 import { loadDrafts } from '../../competitions/facts/load.js';
 import { byId, matchDescriber } from '../../competitions/facts/match.js';
 import { TABLES } from '../../competitions/facts/rows.js';
@@ -53,13 +53,16 @@ function changedMatches(stored, rows) {
 }
 
 /** Gives each changed match the unsigned score, as `inPlay`, that the change would set aside. */
-async function withScoresInPlay(db, { id, format }, matches) {
-  const drafts = await loadDrafts(db, id);
+async function withScoresInPlay(db, competition, stages, matches) {
+  const drafts = await loadDrafts(db, competition.id);
   return matches.map(({ before, after }) => {
     const draft = drafts.get(before.id);
     const wasOpen = !before.ending && !before.annulled;
     const isSetAside = after.ending || after.calledOff || teamsChanged(before, after);
-    const inPlay = wasOpen && isSetAside && playHasBegun(draft, format) ? draft : null;
+    const inPlay =
+      wasOpen && isSetAside && playHasBegun(draft, formatAmong({ competition, stages }, before))
+        ? draft
+        : null;
     return { before, after, inPlay };
   });
 }
@@ -74,6 +77,7 @@ export async function previewChange(call, competitionId, change) {
     matches: await withScoresInPlay(
       call.db,
       await getCompetition(call.db, competitionId),
+      stored.stages.map(toStage),
       changedMatches(stored, rows),
     ),
     champion: isNew ? { name: byId(rows.teams).get(championId)?.name ?? null } : null,

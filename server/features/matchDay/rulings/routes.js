@@ -61,6 +61,7 @@ const rulingSchema = s.object(
     teamName: s.string,
     byTeamName: s.string,
     teamNames: s.array(s.string),
+    decidesTie: s.boolean,
   },
 );
 const staffRulingSchema = s.extend(rulingSchema, {

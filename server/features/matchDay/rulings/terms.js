@@ -1,5 +1,6 @@
 // A ruling's terms are its `stageId` and the fields of its kind. One on a match also has that match's
-// two teams, and a withdrawal from a knockout has `wonIds`: the ties that it had won unplayed.
+// two teams, and a withdrawal from a knockout has `wonIds`: the matches that it had won unplayed,
+// and whether it `hadWon` the knockout. An order there `decidesTie`.
 // One that took another's place has its id as `replaces`.
 import { sanctionsOf } from '@pelota/rules/competition/derive/sanctions';
 import { RULING_KINDS } from '@pelota/rules/competition/rulings';
@@ -9,6 +10,7 @@ import { teamIdsOf } from '@pelota/rules/match/matches';
 import { signingErrors } from '@pelota/rules/report/checks';
 import { contentOf, emptyContent } from '@pelota/rules/report/content';
 import { assertValid, conflict, invalid } from '../../../http/errors.js';
+import { formatAmong } from '../../competitions/facts/competition.js';
 import { officialsOf } from '../../competitions/officials/officials.js';
 import { unlistableErrors } from '../reports/players.js';
 import { prefillOf } from '../reports/prefill.js';
@@ -22,7 +24,7 @@ function stageOf({ stages }, stageId) {
 }
 
 function assertInStage({ standing, stage }, teamIds, field) {
-  if (!teamIds.every(teamId => standing.isInStage(teamId, stage)))
+  if (!teamIds.every(teamId => standing.derivedOf(stage).levels.has(teamId)))
     throw invalid({ [field]: t('This team is not in {{stage}}.', { stage: stageTitle(stage) }) });
 }
 
@@ -53,7 +55,7 @@ const CHECKS = {
         'report_signed',
         t('This match has a signed report. Reopen or withdraw that.'),
       );
-    const { format } = facts.competition;
+    const format = formatAmong(facts, match);
     const kept = (replaced?.matchId === match.id && replaced.starters) || [];
     const content = contentOf({
       ...emptyContent(),
@@ -94,7 +96,11 @@ const CHECKS = {
       result &&
       !claimed.includes(id) &&
       teamIdsOf(match).includes(teamId);
-    return { results: 'keep', wonIds: standing.matches.filter(walkedOver).map(({ id }) => id) };
+    return {
+      results: 'keep',
+      wonIds: standing.matches.filter(walkedOver).map(({ id }) => id),
+      hadWon: standing.derivedOf(stage).champion === teamId,
+    };
   },
 
   replacement({ facts, standing, stage, match }, { teamId, byTeamId }) {
@@ -119,8 +125,16 @@ const CHECKS = {
   },
 
   order({ standing, stage }, { teamIds }) {
-    assertHasTable(stage);
-    assertInStage({ standing, stage }, teamIds, 'teamIds');
+    if (stage.kind === 'groups') return assertInStage({ standing, stage }, teamIds, 'teamIds');
+    const { rounds, thirdPlace } = standing.derivedOf(stage);
+    const isTheirs = tie =>
+      (tie?.level || tie?.decidedBy === 'ruling') &&
+      [tie.home, tie.away].every(id => teamIds.includes(id));
+    if (teamIds.length !== 2 || ![...rounds.flat(), thirdPlace].some(isTheirs))
+      throw invalid({
+        teamIds: t('In a knockout, an order names the two teams of a tie that has ended level.'),
+      });
+    return { decidesTie: true };
   },
 };
 

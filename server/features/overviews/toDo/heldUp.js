@@ -2,12 +2,21 @@ import { seatsFrom } from '@pelota/rules/competition/qualifying';
 import { sql } from 'kysely';
 import { listStages } from '../../competitions/stages/stages.js';
 
-/** The seats that wait for a stage. One that feeds none is listed itself, while it waits for a team with no matches. */
+/** The seats that wait for a stage. It is listed itself for a level tie, and if it feeds none, for a team with no matches. */
 function waitingFor(stages, from) {
+  const itself = heldUp => ({
+    teamId: null,
+    name: null,
+    bye: false,
+    source: null,
+    heldUp,
+    stage: from,
+  });
   const seats = seatsFrom(stages, from.id).filter(seat => seat.heldUp);
-  if (seats.length || !from.heldUp || from.closed || !from.withoutMatches.length) return seats;
-  const heldUp = { why: 'unmatched', teams: from.withoutMatches, levelOnPoints: [] };
-  return [{ teamId: null, name: null, bye: false, source: null, heldUp, stage: from }];
+  const tied = from.levelTies.map(teams => itself({ why: 'tied', teams, levelOnPoints: teams }));
+  if (seats.length || !from.heldUp || from.closed || !from.withoutMatches.length)
+    return [...seats, ...tied];
+  return [itself({ why: 'unmatched', teams: from.withoutMatches, levelOnPoints: [] })];
 }
 
 /** Each cause that holds a stage up, once, with the first seat that waits for it. */

@@ -13,6 +13,10 @@ export const CAUSES = {
       { names },
     ),
   level: names => t('These are level, and no tiebreak parts them: {{names}}.', { names }),
+  tied: names =>
+    t('Their tie has ended level on matches, sets and points: {{names}}. Put the winner first.', {
+      names,
+    }),
   twice: names => t('{{names}} would be in the stage twice. Edit its entrants.', { names }),
   open: () =>
     t(
@@ -28,7 +32,7 @@ const COLUMNS = headed({
 });
 
 const actions = ({ competitionId, fromStageId, heldUp }) =>
-  heldUp.why === 'level' && (
+  ['level', 'tied'].includes(heldUp.why) && (
     <Order competitionId={competitionId} stageId={fromStageId} teams={heldUp.levelOnPoints} />
   );
 
