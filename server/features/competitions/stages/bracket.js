@@ -7,14 +7,16 @@ import { notFound } from '../../../http/errors.js';
 import { getCompetition, selectStages, toStage } from '../facts/competition.js';
 import { toMatch } from '../facts/match.js';
 import { canBeOpened, selectAnyMatches } from '../matches/matches.js';
+import { surnameFinder } from './surnames.js';
 
 /** Maps each team, a bye and an undecided side to how a tie shows it. */
-async function sidesOf(db, competitionId, { entrants, lot = null, seedCount }) {
+async function sidesOf(db, competition, { entrants, lot = null, seedCount }) {
   const teams = await db
     .selectFrom('teams')
     .select(['id as teamId', 'name', 'playerId'])
-    .where('competitionId', '=', competitionId)
+    .where('competitionId', '=', competition.id)
     .execute();
+  const surnamesOf = await surnameFinder(db, competition);
   const numbers = lot === null ? [] : seedNumbers(entrants.length);
   const seeds = new Map(numbers.map((seed, index) => [entrants[index]?.teamId, seed]));
   const sides = new Map([
@@ -23,7 +25,8 @@ async function sidesOf(db, competitionId, { entrants, lot = null, seedCount }) {
   ]);
   for (const team of teams) {
     const seed = seeds.get(team.teamId) ?? null;
-    sides.set(team.teamId, { ...team, seed, seeded: seed !== null && seed <= seedCount });
+    const seeded = seed !== null && seed <= seedCount;
+    sides.set(team.teamId, { ...team, seed, seeded, players: surnamesOf(team) });
   }
   return sides;
 }
@@ -49,14 +52,14 @@ const asOne = match => ({
 
 /** One knockout of a competition: by default the last that is for the title, or else its last. */
 export async function readBracket(db, competitionId, stageId) {
-  const { kind } = await getCompetition(db, competitionId);
+  const competition = await getCompetition(db, competitionId);
   const knockouts = await selectStages(db, competitionId)
     .selectAll()
     .where('kind', '=', 'knockout')
     .$if(Boolean(stageId), q => q.where('id', '=', stageId))
     .execute();
   const row = knockouts.findLast(each => JSON.parse(each.derived).forTitle) ?? knockouts.at(-1);
-  if (!row && (stageId || kind !== 'cup')) throw notFound(stageId ? 'knockout' : 'cup');
+  if (!row && (stageId || competition.kind !== 'cup')) throw notFound(stageId ? 'knockout' : 'cup');
   if (!row)
     return {
       stageId: null,
@@ -69,7 +72,7 @@ export async function readBracket(db, competitionId, stageId) {
 
   const stage = toStage(row);
   const { rounds, thirdPlace, champion, forTitle } = JSON.parse(row.derived);
-  const sides = await sidesOf(db, competitionId, stage);
+  const sides = await sidesOf(db, competition, stage);
   const matches = await selectAnyMatches(db)
     .where('matches.stageId', '=', stage.id)
     .where(canBeOpened)

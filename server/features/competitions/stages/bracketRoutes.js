@@ -23,6 +23,7 @@ const side = s.nullable(
       seed: s.nullable(s.integer),
       seeded: s.boolean,
       playerId: s.maybeString,
+      players: s.array(s.string),
       bye: s.boolean,
       replaces: s.string,
     },

@@ -1,0 +1,35 @@
+// A tie of several matches in words. The tie is as the API's bracket gives it.
+import { t } from '../language.js';
+import { SIDES, otherSide } from '../match/formats.js';
+
+const WON_BY = {
+  wins: values => t('{{name}} won {{score}}', values),
+  sets: values => t('{{name}} won on sets, {{score}}', values),
+  points: values => t('{{name}} won on points, {{score}}', values),
+  ruling: values => t("{{name}} won by the federation's ruling", values),
+  withdrawal: values => t('{{name}} won by withdrawal', values),
+};
+
+const scoreFor = (side, totals) => `${totals[side]}-${totals[otherSide(side)]}`;
+
+/** Where a tie stands: "Aia lead 2-1". Empty before its first result, and for a single match. */
+export function tieLine(tie) {
+  const { totals, decidedBy, winnerId } = tie;
+  if (!totals) return '';
+  const { wins } = totals;
+  if (decidedBy) {
+    const side = winnerId && SIDES.find(each => tie[each]?.teamId === winnerId);
+    if (!side) return t('Lost by both sides');
+    return WON_BY[decidedBy]({
+      name: tie[side].name,
+      score: scoreFor(side, totals[decidedBy] ?? wins),
+    });
+  }
+  const side = wins.away > wins.home ? 'away' : 'home';
+  const score = scoreFor(side, wins);
+  if (tie.level) return t('Level at {{score}}, awaiting the federation', { score });
+  if (!wins[side]) return '';
+  return wins.home === wins.away
+    ? t('Level at {{score}}', { score })
+    : t('{{name}} lead {{score}}', { name: tie[side].name, score });
+}
