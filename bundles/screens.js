@@ -27,10 +27,12 @@ export async function recordsOf({ guest, referee, delegate, player }) {
   const [ranked] = await guest.list('/rankings');
   const [next] = await delegate.list('/me/matches');
   const [{ teamId }] = (await delegate.get(`/me/matches/${next.id}`)).teams;
+  const tied = (await guest.list('/matches?state=open')).find(match => match.legs > 1);
   const first = async (user, url) => (await user.list(url))[0];
   return {
     competitions: await guest.list('/competitions'),
     matches: [played, next, { id: live.matchId }],
+    ties: [tied],
     teams: [{ id: teamId }],
     players: [{ id: ranked.userId }],
     news: [await first(guest, '/news')],

@@ -29,6 +29,15 @@ export const seatsFrom = (stages, stageId, rulings = []) =>
       );
   });
 
+/** A stage that an earlier release saved on a phone does not say. */
+export const isForTitle = stage => stage.forTitle !== false;
+
+/** The stage that a competition opens on: one in play, or else the last. Those for the title come first. */
+export function openingStage(stages) {
+  const forTitle = stages.filter(isForTitle);
+  return [...forTitle, ...stages].find(stage => !stage.finished) ?? forTitle.pop() ?? stages[0];
+}
+
 const isOpen = seat => !seat.teamId && !seat.bye;
 
 /**

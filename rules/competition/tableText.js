@@ -88,6 +88,17 @@ export function tableNote({ points, tiebreaks }, format) {
     .join(' ');
 }
 
+/** How the teams in one place of different groups are ranked: see derive/groups.js. */
+export const bestPlacedNote = format =>
+  t(
+    'Groups can differ in size, so each figure is per match played. Points come first, then any ruling, {{list}} and fewest points against.',
+    {
+      list: ['setDifference', 'pointDifference']
+        .map(name => tiebreakWords(name, format))
+        .join(', '),
+    },
+  );
+
 export const signed = number => (number > 0 ? `+${number}` : String(number));
 
 function figureText(tiebreak, figure) {

@@ -37,6 +37,11 @@ export function plannedLegs({ ties, rounds }, ofRound) {
   );
 }
 
+export const isOneOfSeveral = ({ legs, nameInTie }) => legs > 1 || Boolean(nameInTie);
+
+/** Whether a match is of a third leg that the first two have left nothing to decide. */
+export const isNeedless = ({ leg, annulled }) => leg === 3 && Boolean(annulled);
+
 export const inTieOrder = (a, b) => a.leg - b.leg || a.orderInLeg - b.orderInLeg;
 
 /** Maps each slot of a knockout to its matches, in playing order. */

@@ -11,6 +11,7 @@ import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { CertificateScreen } from '../features/licenses/screens/CertificateScreen';
 import { LicenseScreen } from '../features/licenses/screens/LicenseScreen';
 import { MatchScreen } from '../features/matches/screens/MatchScreen';
+import { TieScreen } from '../features/matches/screens/TieScreen';
 import { LineupScreen } from '../features/matchWeek/screens/LineupScreen';
 import { MyMatchesScreen } from '../features/matchWeek/screens/MyMatchesScreen';
 import { MyMatchScreen } from '../features/matchWeek/screens/MyMatchScreen';
@@ -78,6 +79,7 @@ export const DETAILS = [
   { name: 'Rankings', path: 'rankings', component: RankingsScreen },
   { name: 'Matches', path: 'matches', component: MatchesByDayScreen },
   { name: 'Match', path: 'matches/:id', component: MatchScreen },
+  { name: 'Tie', path: 'ties/:id', component: TieScreen },
   { name: 'Team', path: 'teams/:id', component: TeamScreen },
   { name: 'Player', path: 'players/:id', component: PlayerScreen },
   { name: 'Favorites', path: 'favorites', component: FavoritesScreen, personal: true },

@@ -21,6 +21,7 @@
 // - `forTitle`, `finished`, any `champion`, the teams still `playing`, and `levels`: how far each team went in it
 // - in a knockout, the teams `qualified` from one that stops early, those `absent` from a tie that
 //   nobody came to, the pairs of `levelTies`, and `tableLevel(teamId)`, by which tables list them
+// - in groups, `rankedIn(place)`: the teams that now hold it, as a later stage would rank them
 // - `fill(source)`, which finds the team for a later stage's seat, and `describe(source)`
 import { compareText } from '../../text/names.js';
 import { BYE, UNDECIDED } from '../bracket.js';

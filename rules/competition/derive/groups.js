@@ -39,6 +39,24 @@ function causeToWait({ legs, closed }, { withoutMatches }) {
   return withoutMatches.length ? { why: 'unmatched', teamIds: withoutMatches } : null;
 }
 
+/** Rows of different groups as lists that share a rank, best first. */
+function rankAcross(groups, orders, rows) {
+  const isAcross = teamIds =>
+    teamIds.length === 1 ||
+    groups.filter(group => group.rows.some(row => teamIds.includes(row.id))).length > 1;
+  const rulings = orders.filter(isAcross).map(teamIds => ['ruling', byRuling(teamIds)]);
+  return breakTies(rows, [POINTS_PER_MATCH, ...rulings, ...FIGURES_PER_MATCH]);
+}
+
+/** Those who now stand in one place of each group, as `{teamId, rank}`, best first. */
+function rankedInPlace(groups, orders, place) {
+  const rows = groups.map(group => group.rows[place - 1]).filter(row => row && !row.withdrawn);
+  const ranked = [];
+  for (const sharing of rankAcross(groups, orders, rows))
+    ranked.push(...sharing.map(row => ({ teamId: row.id, rank: ranked.length + 1 })));
+  return ranked;
+}
+
 function bestInPlace(groups, orders, { place, rank }) {
   const holders = groups.map(group => inPlace(group, place));
   if (holders.some(({ teamId }) => teamId === UNDECIDED)) {
@@ -50,12 +68,8 @@ function bestInPlace(groups, orders, { place, rank }) {
     };
   }
   const rows = holders.flatMap(holder => holder.row ?? []);
-  const isAcross = teamIds =>
-    teamIds.length === 1 ||
-    groups.filter(group => group.rows.some(row => teamIds.includes(row.id))).length > 1;
-  const rulings = orders.filter(isAcross).map(teamIds => ['ruling', byRuling(teamIds)]);
   return holderOf(
-    breakTies(rows, [POINTS_PER_MATCH, ...rulings, ...FIGURES_PER_MATCH]),
+    rankAcross(groups, orders, rows),
     rank,
     row => row.played && row.points / row.played,
   );
@@ -117,6 +131,7 @@ export function deriveGroups(
     champion: (groups.length === 1 && inPlace(groups[0], 1).teamId) || null,
     levels,
     playing,
+    rankedIn: place => rankedInPlace(groups, orders, place),
     fill: source =>
       source.group
         ? inPlace(groups[source.group - 1], source.place)

@@ -29,7 +29,7 @@ export function MatchBadge({ match, live }) {
 function SideLine({ match, side, live }) {
   const { teamId, playerId, name } = sideOf(match, side);
   const won = match.winner === side;
-  const players = startersLine(match, side, match.starters);
+  const players = match[`${side}Players`] || startersLine(match, side, match.starters);
   const narrow = useNarrow();
   const plain = teamId ? 'bright' : 'faint';
   return (
@@ -62,9 +62,10 @@ function SideLine({ match, side, live }) {
 
 /**
  * A match in a list. A crest opens its profile, and the rest of the card opens the match, or does
- * `onPress`. `children` go at its foot. Only an official's assignment has `starters`.
+ * `onPress`. A `caption` stands in place of its venue, and `children` go at its foot. Only
+ * an official's assignment has `starters`.
  */
-export function MatchCard({ match, inCompetition, followedId, onPress, children }) {
+export function MatchCard({ match, inCompetition, followedId, caption, onPress, children }) {
   const navigation = useNavigation();
   const live = useLiveScore(match);
   const state = stateOf(live ?? match);
@@ -89,8 +90,12 @@ export function MatchCard({ match, inCompetition, followedId, onPress, children 
       ))}
       <View style={[layout.row, styles.inert]}>
         <View style={[layout.wrap, layout.fill]}>
-          <Note tone={match.starters ? 'bright' : 'faint'} style={[layout.grow, layout.shrink]}>
-            {[!inCompetition && match.competitionName, match.venue].filter(Boolean).join(' · ')}
+          <Note
+            tone={match.starters || caption ? 'bright' : 'faint'}
+            style={[layout.grow, layout.shrink]}
+          >
+            {caption ||
+              [!inCompetition && match.competitionName, match.venue].filter(Boolean).join(' · ')}
           </Note>
           {live?.state !== 'playing' && <MatchBadge match={{ ...match, state }} />}
         </View>

@@ -1,4 +1,5 @@
 import { rulingMark } from '@pelota/rules/competition/rulings';
+import { isNeedless } from '@pelota/rules/competition/ties';
 import { t } from '@pelota/rules/language';
 import { QUIET_MINUTES } from '@pelota/rules/match/live';
 import { ENDING_MARKS } from '@pelota/rules/match/matches';
@@ -25,6 +26,7 @@ function scoreMark({ state, minutes }) {
 export function matchMark(match, live) {
   if (live) return scoreMark(live);
   if (match.disputed) return { title: t('Under review'), tone: 'caution' };
+  if (isNeedless(match)) return { title: t('Not needed|a third leg'), tone: 'muted' };
   const state = stateOf(match);
   if (TONES[state]) return { title: MATCH_STATE_TITLES[state], tone: TONES[state] };
   const title = match.ruling ? rulingMark(match) : ENDING_MARKS[match.ending];

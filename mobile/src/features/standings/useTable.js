@@ -1,15 +1,22 @@
 import { prospectOf, seatsFrom } from '@pelota/rules/competition/qualifying';
+import { stageFormat } from '@pelota/rules/competition/stages';
 import { runsBy } from '@pelota/rules/competition/tiebreaks';
 import { useMemo } from 'react';
 import { useList } from '../../api/hooks';
 import { listRulings, listStandings } from './endpoints';
 
+/** A table of several stages shows sets if any of them is played in sets. */
+const formatOver = (format, stages) =>
+  stages.map(stage => stageFormat(format, stage)).sort((a, b) => b.setsToWin - a.setsToWin)[0] ??
+  format;
+
 /**
  * A stage's standings or, with no `stage`, every team by how far it went. Gives the `read`, whose
- * items are a StandingsRow's props, the `seats` of later stages that the stage fills, and the
- * competition's `rulings`.
+ * items are a StandingsRow's props, the `seats` of later stages that the stage fills, how the `best`
+ * of a place rank for them, the table's `format`, and the competition's `rulings`.
  */
-export function useTable({ id, format }, stage, stages) {
+export function useTable({ id, format: usual }, stage, stages) {
+  const format = useMemo(() => formatOver(usual, stage ? [stage] : stages), [usual, stage, stages]);
   const read = useList(listStandings, { id, stageId: stage?.id });
   const { data: rows, firstPage } = read;
   const { data: rulings } = useList(listRulings, id);
@@ -33,5 +40,5 @@ export function useTable({ id, format }, stage, stages) {
       )
     );
   }, [format, rows, firstPage, seats, stage]);
-  return { read: { ...read, data }, seats, rulings };
+  return { read: { ...read, data }, seats, best: firstPage?.best ?? [], format, rulings };
 }

@@ -76,10 +76,21 @@ export const competitionRecord = (competition, { finished = false, champion } = 
   outdated: 0,
 });
 
+/** For each place of which later stages take only the best, how its holders rank. */
+function bestOf({ id, rankedIn }, stages) {
+  const places = stages
+    .flatMap(stage => stage.seats.flat())
+    .flatMap(({ entrant }) => (entrant?.stageId === id && entrant.rank ? entrant.place : []));
+  return places.length
+    ? [...new Set(places)].sort((a, b) => a - b).map(place => ({ place, teams: rankedIn(place) }))
+    : undefined;
+}
+
 function stageRecord(
   { id, name, kind, ...plan },
   { seats, groups, rounds, thirdPlace, finished, champion, forTitle, levelTies = [] },
   rows,
+  best,
 ) {
   const withoutMatches = groups?.flatMap(group => group.withoutMatches) ?? [];
   return {
@@ -98,6 +109,7 @@ function stageRecord(
         own.map(({ teamId, source, heldUp }) => ({ teamId, source, heldUp })),
       ),
       ties: [...new Set(rows.flatMap(row => row.ties))],
+      best,
       forTitle,
       levelTies,
       rounds,
@@ -128,7 +140,14 @@ export function recordsOf(facts, derived, people) {
     competitions: [competitionRecord(facts.competition, derived)],
     teams: listed(facts.teams),
     stages: listed(
-      facts.stages.map((stage, index) => stageRecord(stage, derived.stages[index], rowsIn(stage))),
+      facts.stages.map((stage, index) =>
+        stageRecord(
+          stage,
+          derived.stages[index],
+          rowsIn(stage),
+          bestOf(derived.stages[index], derived.stages),
+        ),
+      ),
     ),
     matches: facts.matches,
     results: results.map(([matchId, result]) => ({

@@ -50,6 +50,38 @@ const asOne = match => ({
   wins: { home: Number(match?.winner === 'home'), away: Number(match?.winner === 'away') },
 });
 
+/** Gives a function from a stage's derived tie to the API's. With a `slot`, it knows only that tie. */
+async function tieDescriber(db, competition, stage, slot) {
+  const sides = await sidesOf(db, competition, stage);
+  const matches = await selectAnyMatches(db)
+    .where('matches.stageId', '=', stage.id)
+    .$if(slot !== undefined, q => q.where('bracketSlot', '=', slot))
+    .where(canBeOpened)
+    .execute();
+  const matchesIn = matchesBySlot(matches.map(toMatch));
+  function sideIn(tie, side) {
+    const replaced = tie.replacements?.find(each => each.side === side);
+    return replaced && tie[side]
+      ? { ...sides.get(tie[side]), replaces: sides.get(replaced.teamId).name }
+      : sides.get(tie[side]);
+  }
+  return (tie, own = matchesIn.get(tie.slot) ?? []) => ({
+    ...(own.length > 1 ? overAll(tie, own) : asOne(own[0])),
+    matchId: own[0]?.id ?? null,
+    matchIds: own.map(match => match.id),
+    turned: Boolean(tie.turned),
+    title: inEnglish(() => tieTitle({ ...tie, stage })),
+    roundKey: tie.round,
+    stageKey: stage.name,
+    number: tie.number,
+    home: sideIn(tie, 'home'),
+    away: sideIn(tie, 'away'),
+    homeSource: tie.home === UNDECIDED ? tie.homeSource : null,
+    awaySource: tie.away === UNDECIDED ? tie.awaySource : null,
+    winnerId: tie.onward ?? null,
+  });
+}
+
 /** One knockout of a competition: by default the last that is for the title, or else its last. */
 export async function readBracket(db, competitionId, stageId) {
   const competition = await getCompetition(db, competitionId);
@@ -72,33 +104,7 @@ export async function readBracket(db, competitionId, stageId) {
 
   const stage = toStage(row);
   const { rounds, thirdPlace, champion, forTitle } = JSON.parse(row.derived);
-  const sides = await sidesOf(db, competition, stage);
-  const matches = await selectAnyMatches(db)
-    .where('matches.stageId', '=', stage.id)
-    .where(canBeOpened)
-    .execute();
-  const matchesIn = matchesBySlot(matches.map(toMatch));
-  function sideIn(tie, side) {
-    const replaced = tie.replacements?.find(each => each.side === side);
-    return replaced && tie[side]
-      ? { ...sides.get(tie[side]), replaces: sides.get(replaced.teamId).name }
-      : sides.get(tie[side]);
-  }
-  const describe = (tie, own = matchesIn.get(tie.slot) ?? []) => ({
-    ...(own.length > 1 ? overAll(tie, own) : asOne(own[0])),
-    matchId: own[0]?.id ?? null,
-    matchIds: own.map(match => match.id),
-    turned: Boolean(tie.turned),
-    title: inEnglish(() => tieTitle({ ...tie, stage })),
-    roundKey: tie.round,
-    stageKey: stage.name,
-    number: tie.number,
-    home: sideIn(tie, 'home'),
-    away: sideIn(tie, 'away'),
-    homeSource: tie.home === UNDECIDED ? tie.homeSource : null,
-    awaySource: tie.away === UNDECIDED ? tie.awaySource : null,
-    winnerId: tie.onward ?? null,
-  });
+  const describe = await tieDescriber(db, competition, stage);
   return {
     stageId: stage.id,
     forTitle,
@@ -110,4 +116,17 @@ export async function readBracket(db, competitionId, stageId) {
     })),
     thirdPlace: thirdPlace && describe(thirdPlace),
   };
+}
+
+/** The tie that a knockout's match belongs to. */
+export async function readTie(db, { competitionId, stageId, bracketSlot }) {
+  if (bracketSlot === null) throw notFound('knockout');
+  const competition = await getCompetition(db, competitionId);
+  const row = await selectStages(db, competitionId)
+    .selectAll()
+    .where('id', '=', stageId)
+    .executeTakeFirstOrThrow();
+  const { rounds, thirdPlace } = JSON.parse(row.derived);
+  const describe = await tieDescriber(db, competition, toStage(row), bracketSlot);
+  return describe(rounds.flat().find(tie => tie.slot === bracketSlot) ?? thirdPlace);
 }

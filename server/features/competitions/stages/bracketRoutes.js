@@ -1,7 +1,8 @@
 import { LIMITS } from '@pelota/rules/limits';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
-import { byCompetition } from '../facts/scopes.js';
+import { byCompetition, byOwnerOf } from '../facts/scopes.js';
+import { getMatch } from '../matches/matches.js';
 import {
   calendarFields,
   calendarOptions,
@@ -10,7 +11,7 @@ import {
   sourceSchema,
 } from '../matches/schemas.js';
 import { matchesCheck } from '../matches/staleChecks.js';
-import { readBracket } from './bracket.js';
+import { readBracket, readTie } from './bracket.js';
 import { drawCup } from './draw.js';
 import { knockoutOptions, lotSchema } from './schemas.js';
 
@@ -76,6 +77,14 @@ export default [
     query: s.object({}, { stageId: s.id }),
     reply: bracketSchema,
     handler: ({ db, params, query }) => readBracket(db, params.id, query.stageId),
+  },
+  {
+    route: 'GET /matches/:id/tie',
+    summary: "The tie that a knockout's match belongs to, as its bracket gives it",
+    access: ANYONE,
+    cached: byOwnerOf('matches'),
+    reply: tie,
+    handler: async ({ db, params }) => readTie(db, await getMatch(db, params.id)),
   },
   {
     route: 'POST /staff/competitions/:id/draw',

@@ -1,7 +1,7 @@
 import { ANYONE } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { byCompetition } from '../facts/scopes.js';
-import { standingSchema, tieSchema } from './schemas.js';
+import { bestSchema, standingSchema, tieSchema } from './schemas.js';
 import { readStandings } from './standings.js';
 
 export default [
@@ -11,7 +11,10 @@ export default [
     access: ANYONE,
     cached: byCompetition,
     query: s.object({}, { stageId: s.id }),
-    reply: s.extend(s.list(standingSchema), { ties: s.array(tieSchema) }),
+    reply: s.extend(s.list(standingSchema), {
+      ties: s.array(tieSchema),
+      best: s.array(bestSchema),
+    }),
     handler: ({ db, params, query }) => readStandings(db, params.id, query.stageId),
   },
 ];

@@ -26,3 +26,8 @@ export const tieSchema = s.object({
   skipped: s.boolean,
   teams: s.array(s.object({ teamId: s.string, figure: s.nullable({ type: 'number' }) })),
 });
+
+export const bestSchema = s.object({
+  place: s.integer,
+  teams: s.array(s.object({ teamId: s.string, rank: s.integer })),
+});

@@ -30,5 +30,6 @@ export async function readStandings(db, competitionId, stageId) {
           .$if(Boolean(stageId) || stage?.kind === 'groups', q =>
             q.where('finish', 'is not', null),
           );
-  return { ...wholeList(await rows.execute()), ties: stage ? JSON.parse(stage.derived).ties : [] };
+  const { ties = [], best = [] } = stage ? JSON.parse(stage.derived) : {};
+  return { ...wholeList(await rows.execute()), ties, best };
 }

@@ -1,7 +1,10 @@
+import { stakesOf } from '@pelota/rules/competition/stakes';
+import { isOneOfSeveral } from '@pelota/rules/competition/ties';
 import { teamIdsOf } from '@pelota/rules/match/matches';
 import { among, containsWords, pageOf } from '../../../db/rows.js';
 import { inState } from '../../competitions/matches/matches.js';
 import { selectAssignments, unsigned } from '../../competitions/officials/assignments.js';
+import { readTie } from '../../competitions/stages/bracket.js';
 import { validatedAs } from '../../people/accounts/users.js';
 import { playersForMatch } from '../matchWeek/eligibility.js';
 import { lineupsOf } from '../matchWeek/lineups.js';
@@ -52,7 +55,8 @@ export async function bundleOf(call, matchId) {
       ...Object.values(clubIds).map(clubId => eb('users.id', 'in', clubPlayerIds(db, clubId))),
     ]),
   );
-  return { match, format, clubIds, officials, players, lineups, report };
+  const stakes = isOneOfSeveral(match) ? stakesOf(await readTie(db, match), matchId, format) : null;
+  return { match, format, stakes, clubIds, officials, players, lineups, report };
 }
 
 /** The bundles of the caller's unsigned matches whose sides are known, soonest first. */

@@ -103,6 +103,12 @@ export const reportPlayerSchema = s.object({
 export const bundleSchema = s.object({
   match: matchSchema,
   format: formatSchema,
+  stakes: s.nullable(
+    s.object(
+      { side: s.nullable(s.choice(SIDES)) },
+      { sets: s.integer, score: s.integer, difference: s.integer, thirdLeg: s.boolean },
+    ),
+  ),
   clubIds: s.object({ home: s.string, away: s.string }),
   officials: s.array(officialSchema),
   players: s.array(reportPlayerSchema),

@@ -1,62 +1,38 @@
-import { bracketTieTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { SIDES } from '@pelota/rules/match/formats';
-import { scoreLine, sideOf } from '@pelota/rules/match/matches';
-import { stateOf } from '@pelota/rules/match/state';
+import { sideOf } from '@pelota/rules/match/matches';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLiveScore } from '../../../api/live';
 import { Icon } from '../../../components/Icon';
-import { describeMatch } from '../../../components/match/describeMatch';
-import { matchMark } from '../../../components/match/matchMark';
+import { MatchCard } from '../../../components/match/MatchCard';
 import { SetScores } from '../../../components/match/SetScores';
 import { FittedName } from '../../../components/player/FittedName';
 import { Text } from '../../../components/Text';
 import { Touch, TouchPicture } from '../../../components/Touch';
 import { corner, gap, layout, palette, tint } from '../../../theme';
-import { showShortDay, showTime } from '../../../utils/dates';
 import { useToday } from '../../../utils/useToday';
+import { TieSummary } from '../../matches/components/TieSummary';
+import { asMatch, matchInPlay } from '../../matches/tie';
 import { CARD_HEAD } from '../geometry';
+import { WIDE_FROM, faceOf, inTreeOrder } from './tieFace';
 
-/** A narrower card gives each side its sets won, and has their scores in its head. */
-const WIDE_FROM = 220;
+export { asMatch };
+
 // not-a-message
-const SCREENS = { match: 'Match', player: 'Player', team: 'Team' };
+const SCREENS = { match: 'Match', player: 'Player', team: 'Team', tie: 'Tie' };
 
 const boxOf = ({ x, y, width, height }) => ({ left: x, top: y, width, height });
 
-/** A bracket's tie in the shape of any other match. */
-export function asMatch(tie) {
-  const sides = SIDES.flatMap(side => [
-    [`${side}TeamId`, tie[side]?.teamId],
-    [`${side}PlayerId`, tie[side]?.playerId],
-    [`${side}Name`, tie[side]?.name],
-  ]);
-  const winner = SIDES.find(side => tie[side] && tie[side].teamId === tie.winnerId);
-  // Without its keys, a match card shows the tie's own title in place of its round's.
-  const title = { round: bracketTieTitle(tie), roundKey: null, stageKey: null };
-  return { ...tie, ...Object.fromEntries(sides), ...title, id: tie.matchId, winner };
-}
-
-/** What a card's head says of its tie. A side that was replaced says so itself. */
-function headOf(match, live, narrow) {
-  const ruling = match.ending && match.ruling?.kind !== 'replacement' ? match.ruling : null;
-  const mark = matchMark({ ...match, ruling }, live);
-  const time = showTime(match.scheduledAt);
-  if (!mark) return { title: !match.ending && time, tone: 'muted' };
-  const when = narrow ? showShortDay(match.scheduledAt) : time;
-  return !live && stateOf(match) === 'stopped'
-    ? { ...mark, title: `${mark.title} · ${when}` }
-    : mark;
-}
-
-function Side({ match, side, lit, width, scores }) {
+function Side({ match, side, lit, width, scores, wins, hosts }) {
   const team = match[side];
   const won = match.winner === side;
   const undimmed = team && !match.ending ? 'bright' : 'muted';
   const scoreSize = scores.length > (width < WIDE_FROM ? 1 : 3) ? 11 : 14;
-  const taken =
-    20 + (team?.seeded ? 20 : 0) + Math.max(scores.length, Number(won)) * 1.55 * scoreSize;
+  const marks = [team?.seeded, hosts, wins].filter(Boolean).length;
+  const taken = 20 + 20 * marks + Math.max(scores.length, Number(won && !wins)) * 1.55 * scoreSize;
+  const under = team?.replaces
+    ? t('In place of {{replaces}}', { replaces: team.replaces })
+    : team?.players?.join(' / ');
   return (
     <View style={[styles.side, lit && styles.litSide]}>
       <View style={layout.fill}>
@@ -64,71 +40,80 @@ function Side({ match, side, lit, width, scores }) {
           name={sideOf(match, side).name}
           width={width - taken}
           size={team ? 14 : 12}
-          oneLine={Boolean(team?.replaces)}
+          oneLine={Boolean(under)}
           weight={won ? 'Bold' : 'Regular'}
           tone={won ? 'brand' : undimmed}
         />
-        {team?.replaces && (
+        {Boolean(under) && (
           <FittedName
             oneLine
-            name={t('In place of {{replaces}}', { replaces: team.replaces })}
+            name={under}
             width={width - taken}
             size={11}
-            weight="Medium"
-            tone="caution"
+            weight={team.replaces ? 'Medium' : 'Regular'}
+            tone={team.replaces ? 'caution' : 'faint'}
           />
         )}
       </View>
       {team?.seeded && <Text size={11} weight="Regular" tone="muted">{` (${team.seed})`}</Text>}
-      {won && !scores.length && <Icon name="check" size={16} tone="brand" />}
+      {hosts && <Icon name="home" size={14} tone="faint" />}
+      {won && !scores.length && !wins && <Icon name="check" size={16} tone="brand" />}
       <SetScores sets={scores} side={side} won={won} size={scoreSize} />
+      {wins && (
+        <Text
+          size={14}
+          tone={won ? 'onBrand' : 'bright'}
+          centred
+          style={[styles.wins, won && styles.winning]}
+        >
+          {wins[side]}
+        </Text>
+      )}
     </View>
   );
-}
-
-function setsWonIn(sets) {
-  const home = sets.filter(set => set.home > set.away).length;
-  return { home, away: sets.length - home };
 }
 
 /** `litId` is the followed team's id, if it plays in this tie. One that it may yet reach is `ahead`. */
 export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
   useToday();
   const { match: tie, width } = card;
-  const stored = asMatch(tie);
-  const live = useLiveScore(stored);
-  const match = { ...stored, ...(live && { sets: live.sets }) };
-  const narrow = width < WIDE_FROM;
-  const head = headOf(stored, live, narrow);
-  // Under its round's heading, a narrow card needs only its number.
-  const title = (narrow && tie.number) || match.round;
-  const summed = narrow && tie.ending === 'played' && match.sets.length > 1;
-  const scores = summed ? [setsWonIn(match.sets)] : match.sets;
+  const match = asMatch(tie);
+  const live = useLiveScore(matchInPlay(tie) ?? match);
+  const { label, title, head, host, scores, wins } = faceOf(match, live, width);
   return (
     <TouchPicture
-      label={`${match.round}, ${describeMatch(match, live)}`}
+      label={label}
       style={[styles.card, ahead && styles.ahead, Boolean(litId) && styles.lit, boxOf(card)]}
       pictureStyle={layout.fill}
-      onPress={() => onOpen(SCREENS.match, tie.matchId)}
+      onPress={() => onOpen(tie.matches ? SCREENS.tie : SCREENS.match, tie.matchId)}
     >
       <View style={styles.head}>
         <Text size={11} tone="faint" numberOfLines={1} style={styles.title}>
           {title}
         </Text>
         <Text size={11} weight="Medium" tone={head.tone} numberOfLines={1} style={layout.shrink}>
-          {head.title || (summed && scoreLine(match))}
+          {head.title}
         </Text>
       </View>
-      {SIDES.map(side => (
+      {inTreeOrder(tie).map(side => (
         <Side
           key={side}
-          {...{ match, side, width, scores }}
+          {...{ match, side, width, scores, wins }}
+          hosts={side === host}
           lit={Boolean(litId) && tie[side]?.teamId === litId}
         />
       ))}
     </TouchPicture>
   );
 });
+
+/** A tie in a list, with the surnames of any side that has them. */
+export const TieListCard = ({ tie, followedId }) =>
+  tie.matches ? (
+    <TieSummary tie={tie} followedId={followedId} />
+  ) : (
+    <MatchCard match={asMatch(tie)} inCompetition followedId={followedId} />
+  );
 
 export function ChampionCard({ place, team, decided, onOpen }) {
   const unknown = decided ? t('Nobody') : t('To be decided');
@@ -188,6 +173,15 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: palette.hairline,
   },
+  wins: {
+    minWidth: 20,
+    marginLeft: 2,
+    paddingVertical: 1,
+    borderRadius: corner.chip,
+    backgroundColor: palette.hairline,
+    overflow: 'hidden',
+  },
+  winning: { backgroundColor: palette.brand },
   litSide: { backgroundColor: tint('brand', 0.15) },
   title: { flex: 1, minWidth: 22 },
   crown: { ...layout.row, gap: gap.x1, marginBottom: gap.x1 },

@@ -16,7 +16,9 @@ import { Note } from '../../../components/Text';
 import { useMyTeams } from '../../../user/useUser';
 import { ResultCallout } from '../../disputes/components/ResultCallout';
 import { RunOfPoints } from '../components/RunOfPoints';
+import { TieLink } from '../components/TieLink';
 import { listMeetings, listRuns, readMatch } from '../endpoints';
+import { useTie } from '../useTie';
 
 function WhoPlayed({ match, side }) {
   const { teamId, name } = sideOf(match, side);
@@ -44,6 +46,7 @@ export function MatchScreen({ navigation, route }) {
   const read = useRead(readMatch, id);
   const runs = useList(listRuns, id);
   const meetings = useList(listMeetings, id);
+  const tie = useTie(read.data);
   useNewResults(read.data?.competitionId, { skip: !read.data });
   const delegated = useMyTeams().filter(place => place.role === 'delegate');
   const isOwn = match => delegated.some(({ teamId }) => teamIdsOf(match).includes(teamId));
@@ -52,7 +55,7 @@ export function MatchScreen({ navigation, route }) {
       title={t('Match')}
       actions={read.data && <ShareButton title={matchTitle(read.data)} path={`/matches/${id}`} />}
     >
-      <ReadPage read={readTogether(read, runs, meetings)}>
+      <ReadPage read={readTogether(read, runs, meetings, tie.data && tie)}>
         {match => (
           <>
             <MatchHero match={match} />
@@ -67,6 +70,7 @@ export function MatchScreen({ navigation, route }) {
             {!match.ending && !match.annulled && (
               <Note centred>{t('The result counts once the report is signed.')}</Note>
             )}
+            <TieLink match={match} tie={tie.data} />
             <RowCard
               icon="trophy"
               title={match.competitionName}

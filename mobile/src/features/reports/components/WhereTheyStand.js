@@ -1,4 +1,4 @@
-import { seatsFrom } from '@pelota/rules/competition/qualifying';
+import { isForTitle, seatsFrom } from '@pelota/rules/competition/qualifying';
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/match/matches';
@@ -8,6 +8,9 @@ import { useList } from '../../../api/hooks';
 import { Callout } from '../../../components/RowCard';
 import { Section } from '../../../components/Section';
 import { Note } from '../../../components/Text';
+import { TieSummary } from '../../matches/components/TieSummary';
+import { useTie } from '../../matches/useTie';
+import { playsNext, toneOf } from '../../standings/components/Prospect';
 import { StandingsRow } from '../../standings/components/StandingsRow';
 import { listStages } from '../../standings/endpoints';
 import { useTable } from '../../standings/useTable';
@@ -21,9 +24,13 @@ function Qualified({ seats, teamIds }) {
   return [...new Set(filled.map(seat => seat.stage))].map(stage => (
     <Callout
       key={stage.id}
-      tone="good"
+      tone={toneOf(stage)}
       icon="tournament"
-      title={t('Qualified for {{stage}}', { stage: stageTitle(stage) })}
+      title={
+        isForTitle(stage)
+          ? t('Qualified for {{stage}}', { stage: stageTitle(stage) })
+          : playsNext(stage)
+      }
       detail={[...new Set(filled.filter(seat => seat.stage === stage).map(seat => seat.name))].join(
         ', ',
       )}
@@ -59,6 +66,7 @@ export function WhereTheyStand({ match, format }) {
   const navigation = useNavigation();
   const { competitionId: id, stageId, bracketSlot } = match;
   const { data: stages, copyFrom, error } = useList(listStages, id);
+  const tie = useTie(match);
   return (
     <Section
       title={t('Where they stand')}
@@ -67,6 +75,7 @@ export function WhereTheyStand({ match, format }) {
         onPress: () => navigation.push('Competition', { id, stageId }),
       }}
     >
+      {tie.data && !tie.copyFrom && <TieSummary tie={tie.data} />}
       {stages && <Standing match={match} format={format} stages={stages} />}
       {Boolean(copyFrom || error) && (
         <Note>{t('The table shows when there is a connection.')}</Note>

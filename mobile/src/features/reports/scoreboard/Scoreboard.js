@@ -18,6 +18,7 @@ import { PointPad } from './PointPad';
 import { QuickKeys } from './QuickKeys';
 import { RecentEvents } from './RecentEvents';
 import { ScorePanel } from './ScorePanel';
+import { Stakes } from './Stakes';
 import { useRoom } from './useRoom';
 
 /** A rally can outlast the time that a phone waits before it locks. */
@@ -45,6 +46,7 @@ export const Scoreboard = memo(({ report, onSign, onField }) => {
         <ReportNotices {...report} />
         <FaultNotice {...report} onField={onField} />
         <ScorePanel report={report} />
+        <Stakes bundle={bundle} />
         {ending === 'played' ? (
           showsEvents && <RecentEvents steps={draft.steps} redSide={redSide} />
         ) : (

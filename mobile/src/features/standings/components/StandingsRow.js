@@ -1,3 +1,4 @@
+import { isForTitle } from '@pelota/rules/competition/qualifying';
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { signed } from '@pelota/rules/competition/tableText';
 import { pointDifference, setDifference } from '@pelota/rules/competition/tiebreaks';
@@ -16,6 +17,7 @@ import { THUMB, corner, gap, layout, palette, tint } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
 import { tiebreakLine } from '../orderNote';
 import { RulingMarks } from './Footnotes';
+import { ProspectEdge, playsNext, toneOf } from './Prospect';
 import { TieExplanation } from './TieExplanation';
 
 const COLUMNS = [
@@ -76,7 +78,7 @@ function Row({ row, table, prospect, footnotes, followed, onFollow, striped, nar
   const [open, setOpen] = useState(false);
   return (
     <View style={[styles.row, striped && styles.striped, followed && styles.followed]}>
-      {prospect && <View style={[styles.edge, prospect.sure === 'maybe' && styles.faded]} />}
+      {prospect && <ProspectEdge {...prospect} />}
       <View style={!narrow && styles.line}>
         <View style={[styles.line, !narrow && layout.fill]}>
           <Text kind="label" tone="muted" centred style={styles.place}>
@@ -87,8 +89,10 @@ function Row({ row, table, prospect, footnotes, followed, onFollow, striped, nar
               {row.name}
             </Text>
             {prospect?.sure === 'qualified' && (
-              <Note tone="good">
-                {t('Through to {{stage}}', { stage: stageTitle(prospect.stage) })}
+              <Note tone={toneOf(prospect.stage)}>
+                {isForTitle(prospect.stage)
+                  ? t('Through to {{stage}}', { stage: stageTitle(prospect.stage) })
+                  : playsNext(prospect.stage)}
               </Note>
             )}
             <RulingMarks row={row} footnotes={footnotes} />
@@ -219,8 +223,6 @@ const styles = StyleSheet.create({
   figures: { minHeight: THUMB },
   striped: { backgroundColor: palette.raised },
   followed: { backgroundColor: tint('brand', 0.05) },
-  edge: { ...layout.cover, right: undefined, width: 3, backgroundColor: palette.good },
-  faded: { opacity: 0.4 },
   line: { flexDirection: 'row', alignItems: 'center' },
   place: { width: PLACE_WIDTH, marginRight: 2, alignItems: 'center' },
   trend: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingBottom: 10 },

@@ -1,4 +1,4 @@
-import { onwardLines } from '@pelota/rules/competition/qualifying';
+import { isForTitle, onwardLines } from '@pelota/rules/competition/qualifying';
 import { groupTitle, sourceTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
 import { StyleSheet, View } from 'react-native';
@@ -10,7 +10,9 @@ import { Note, Text } from '../../../components/Text';
 import { corner, gap, layout, palette } from '../../../theme';
 import { orderNote } from '../orderNote';
 import { useTable } from '../useTable';
+import { BestPlaced } from './BestPlaced';
 import { Footnotes, footnotesOf } from './Footnotes';
+import { toneOf } from './Prospect';
 import { StandingsRow } from './StandingsRow';
 
 const nobody = () => ({
@@ -56,19 +58,30 @@ function linesOf(rows, stage, seats, marksOf) {
         : []),
       ...rows.filter(({ row }) => row.group === group).map(rowLine),
       ...awaited.map(({ source }, seat) => [`seat-${group}-${seat}`, <Awaited source={source} />]),
-      ...onwardLines(seats, group).map((line, position) => [
-        `onward-${group}-${position}`,
-        <Note tone="good" style={styles.onward}>
-          {line}
-        </Note>,
-      ]),
+      ...[...new Set(seats.map(seat => seat.stage))].flatMap(next =>
+        onwardLines(
+          seats.filter(seat => seat.stage === next),
+          group,
+        ).map(line => [
+          `onward-${group}-${next.id}-${line}`,
+          <Note tone={toneOf(next)} style={styles.onward}>
+            {line}
+          </Note>,
+        ]),
+      ),
     ];
   });
 }
 
 export function StandingsTab({ competition, stages, stage: shown, followedId, onFollow }) {
   const stage = shown?.kind === 'groups' ? shown : undefined;
-  const { read, seats, rulings: standing = [] } = useTable(competition, stage, stages);
+  const {
+    read,
+    seats,
+    best,
+    format,
+    rulings: standing = [],
+  } = useTable(competition, stage, stages);
   const changesWhoIsThrough = ({ kind, stageId }) =>
     ['replacement', 'withdrawal'].includes(kind) && seats.some(seat => seat.stage.id === stageId);
   const rulings = standing.filter(
@@ -83,16 +96,19 @@ export function StandingsTab({ competition, stages, stage: shown, followedId, on
   });
   const footer = (
     <>
+      {best.map(each => (
+        <BestPlaced key={each.place} {...each} {...{ seats, format }} rows={read.data} />
+      ))}
       <Footnotes rulings={rulings} />
       <Note>
-        {competition.format.setsToWin > 1
+        {format.setsToWin > 1
           ? t("SD is set difference and PD points difference. Tap a row's figures for the rest.")
           : t("PD is points difference. Tap a row's figures for the rest.")}
       </Note>
       <Note tone="faint">
         {!stage && stages.length > 1
           ? t('Every team, by how far it went, with its figures from all stages.')
-          : orderNote(competition, !stage)}
+          : orderNote({ ...competition, format }, !stage)}
       </Note>
     </>
   );
@@ -102,7 +118,8 @@ export function StandingsTab({ competition, stages, stage: shown, followedId, on
       read={{ ...read, data: read.data && linesOf(read.data, stage, seats, marksOf) }}
       keyOf={([key]) => key}
       header={
-        competition.championName && (
+        competition.championName &&
+        (!stage || isForTitle(stage)) && (
           <Callout icon="trophy" title={competition.championName} detail={t('Champion')} />
         )
       }

@@ -1,0 +1,14 @@
+import { stakesLine } from '@pelota/rules/competition/tieText';
+import { memo } from 'react';
+import { Text } from '../../../components/Text';
+import { useRoom } from './useRoom';
+
+/** What a match that decides its tie is played for. No tap changes it. */
+export const Stakes = memo(({ bundle }) => {
+  const { tall } = useRoom();
+  return bundle.stakes ? (
+    <Text size={tall ? 14 : 11} weight="Medium" centred>
+      {stakesLine(bundle)}
+    </Text>
+  ) : null;
+});
