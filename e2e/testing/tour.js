@@ -33,6 +33,8 @@ async function guest({ phone, visit, tapFirst }) {
   await visit('groups', 'Back', /^Cuatro y Medio/);
   await visit('tie-explained', /^Aitor Larrañaga\s?[:.]/);
   await visit('bracket-awaited', 'Finals');
+  await visit('bracket-towns', 'Back', /^Town Cup/);
+  await visit('tie', /Arrotzeta .+ Goizalde/);
 }
 
 async function player(guide) {

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { prospectOf, seatsFrom } from './qualifying.js';
+import { prospectOf, seatsFrom, openingStage } from './qualifying.js';
 
 const rows = [...'ABCD'].map((teamId, index) => ({ teamId, group: 1, place: index + 1 }));
 const final = {
@@ -23,4 +23,16 @@ test('a place in a later stage passes to a replacement, and ends with a withdraw
   assert.equal(through(replace('B', 'C'), replace('C', 'D')), 'AD');
   assert.equal(through(replace('B', 'C'), { kind: 'withdrawal', teamId: 'C' }), 'A');
   assert.equal(through({ kind: 'withdrawal', teamId: 'A', stageId: 'another' }), 'AB');
+});
+
+test('a competition opens on a stage in play, and at its end on the last for the title', () => {
+  const opened = (...finished) =>
+    openingStage(
+      [true, false, true, false].map((forTitle, id) => ({
+        id,
+        forTitle,
+        finished: finished.includes(id),
+      })),
+    ).id;
+  assert.deepEqual([opened(), opened(0), opened(0, 2), opened(0, 1, 2, 3)], [0, 2, 1, 2]);
 });

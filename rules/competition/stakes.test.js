@@ -46,7 +46,7 @@ test('the last match of a tie says what is enough', () => {
   ]);
   assert.equal(
     lineIn(inSets),
-    'Aia take the tie by winning a set, or by losing 0-2 with a points difference of -7 or better',
+    'Aia take the tie by winning 1 set, or by losing 0-2 with a points difference of -7 or better',
   );
 });
 

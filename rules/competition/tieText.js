@@ -47,7 +47,7 @@ export function stakesLine({ stakes, match, format: { setsToWin } }) {
       ? t('{{name}} take the tie by winning', { name })
       : tn(
           sets,
-          '{{name}} take the tie by winning a set',
+          '{{name}} take the tie by winning {{count}} set',
           '{{name}} take the tie by winning {{count}} sets',
           { name },
         );

@@ -18,12 +18,14 @@ import { WIDE_FROM, faceOf, inTreeOrder } from './tieFace';
 
 export { asMatch };
 
+/** A card this tall has room for two lines of surnames. */
+const TALL_FROM = 110;
 // not-a-message
 const SCREENS = { match: 'Match', player: 'Player', team: 'Team', tie: 'Tie' };
 
 const boxOf = ({ x, y, width, height }) => ({ left: x, top: y, width, height });
 
-function Side({ match, side, lit, width, scores, wins, hosts }) {
+function Side({ match, side, lit, width, height, scores, wins, hosts }) {
   const team = match[side];
   const won = match.winner === side;
   const undimmed = team && !match.ending ? 'bright' : 'muted';
@@ -46,7 +48,7 @@ function Side({ match, side, lit, width, scores, wins, hosts }) {
         />
         {Boolean(under) && (
           <FittedName
-            oneLine
+            oneLine={height < TALL_FROM || Boolean(team.replaces)}
             name={under}
             width={width - taken}
             size={11}
@@ -76,7 +78,7 @@ function Side({ match, side, lit, width, scores, wins, hosts }) {
 /** `litId` is the followed team's id, if it plays in this tie. One that it may yet reach is `ahead`. */
 export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
   useToday();
-  const { match: tie, width } = card;
+  const { match: tie, width, height } = card;
   const match = asMatch(tie);
   const live = useLiveScore(matchInPlay(tie) ?? match);
   const { label, title, head, host, scores, wins } = faceOf(match, live, width);
@@ -98,7 +100,7 @@ export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
       {inTreeOrder(tie).map(side => (
         <Side
           key={side}
-          {...{ match, side, width, scores, wins }}
+          {...{ match, side, width, height, scores, wins }}
           hosts={side === host}
           lit={Boolean(litId) && tie[side]?.teamId === litId}
         />

@@ -12,11 +12,12 @@ import { legsOf, matchInPlay, setsWonIn } from '../../matches/tie';
 
 /** A narrower card gives each side its sets won, and has their scores in its head. */
 export const WIDE_FROM = 220;
-/** The usual width of a letter in a card's head, and what its margins and number take. */
-const [LETTER, BESIDE] = [5.6, 44];
+/** The usual width of a letter in a card's head, and what its margins take. */
+const [LETTER, BESIDE] = [5.6, 20];
+
+const fitsIn = (width, title, state) => (title + state).length * LETTER <= width - BESIDE;
 
 const DECIDED_BY = messages({
-  wins: 'On matches won',
   sets: 'On sets',
   points: 'On points|scored',
   ruling: 'By ruling',
@@ -64,7 +65,9 @@ function briefly({ decidedBy, totals, winner, level, scheduledAt }) {
 function faceOfSeveral(tie, live, width) {
   const [line, legs, next] = [tieLine(tie), legsOf(tie), matchInPlay(tie)];
   const mark = matchMark({ ...tie, ending: null }, live);
-  const fits = line && (line.length * LETTER <= width - BESIDE || (tie.ending && !tie.winner));
+  const fits =
+    line &&
+    (fitsIn(width, String(tie.number ?? tie.round).padEnd(4), line) || (tie.ending && !tie.winner));
   const title = fits ? line : briefly(tie);
   const when = next && (mark?.title ?? showTime(next.scheduledAt));
   return {
@@ -83,7 +86,9 @@ function faceOfSeveral(tie, live, width) {
 export function faceOf(match, live, width) {
   const narrow = width < WIDE_FROM;
   const face = match.matches ? faceOfSeveral(match, live, width) : faceOfOne(match, live, narrow);
-  const crowded = match.matches && (match.round + face.head.title).length * LETTER > width - 20;
+  const crowded = match.matches && !fitsIn(width, match.round, face.head.title);
   // Under its round's heading, a card that is short of room needs only its number.
-  return { ...face, title: ((narrow || crowded) && match.number) || match.round };
+  // Who hosts can depend on who comes through.
+  const host = match.home && match.away && face.host;
+  return { ...face, host, title: ((narrow || crowded) && match.number) || match.round };
 }
