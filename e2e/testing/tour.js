@@ -74,7 +74,7 @@ async function delegate(guide) {
   await sees('Rejected');
   await visit('date-proposal', 'Propose a new date');
   await tap('Back', 'My Matches');
-  await tapFirst(/^Zubiondo . Aldapa/);
+  await tapFirst(/^Torreluna . Aldapa/);
   await visit('my-match-delegate');
   await visit('lineup', 'Edit lineup');
   await enterAs(guide, 'Newcomer');
