@@ -33,6 +33,8 @@ async function guest({ phone, visit, tapFirst }) {
   await visit('groups', 'Back', /^Cuatro y Medio/);
   await visit('tie-explained', /^Aitor Larrañaga\s?[:.]/);
   await visit('bracket-awaited', 'Finals');
+  await visit('bracket-towns', 'Back', /^Town Cup/);
+  await visit('tie', /Arrotzeta .+ Goizalde/);
 }
 
 async function player(guide) {
@@ -72,7 +74,7 @@ async function delegate(guide) {
   await sees('Rejected');
   await visit('date-proposal', 'Propose a new date');
   await tap('Back', 'My Matches');
-  await tapFirst(/^Zubiondo . Aldapa/);
+  await tapFirst(/^Torreluna . Aldapa/);
   await visit('my-match-delegate');
   await visit('lineup', 'Edit lineup');
   await enterAs(guide, 'Newcomer');
