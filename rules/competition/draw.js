@@ -1,7 +1,7 @@
 import { t } from '../language.js';
 import { LIMITS } from '../limits.js';
 
-const nextPowerOfTwo = count => 2 ** Math.ceil(Math.log2(Math.max(count, 2)));
+export const nextPowerOfTwo = count => 2 ** Math.ceil(Math.log2(Math.max(count, 2)));
 
 /** The seed number of each slot, top to bottom. For 8: 1, 8, 4, 5, 2, 7, 3, 6. */
 export function seedNumbers(size) {
@@ -16,6 +16,16 @@ export const seededSlots = teamIds =>
 /** Slots entered one by one, with byes added to fill the bracket. */
 export const paddedSlots = slots =>
   Array.from({ length: nextPowerOfTwo(slots.length) }, (_, index) => slots[index] ?? null);
+
+/** The round, from 1, in which two slots of a bracket would meet. */
+export const meetingRound = (a, b) =>
+  a === b ? 0 : 1 + meetingRound(Math.floor(a / 2), Math.floor(b / 2));
+
+/** What each first-round tie of these slots holds, but for its byes. */
+export const firstRound = slots =>
+  Array.from({ length: slots.length / 2 }, (_, tie) =>
+    slots.slice(2 * tie, 2 * tie + 2).filter(Boolean),
+  );
 
 /** What is wrong with drawing a cup's `teams`, each `{id, name}`, by `seeds` or by `slots`. */
 export function drawErrors(teams, { seeds, slots }) {
