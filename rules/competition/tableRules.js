@@ -1,5 +1,5 @@
 // A competition's `table` is `{points, tiebreaks}`: see docs/rules.md.
-import { marked } from '../language.js';
+import { marked, t } from '../language.js';
 import { otherSide } from '../match/formats.js';
 
 export const DEFAULT_TABLE = {
@@ -39,6 +39,35 @@ export const TABLE_PRESETS = [
   preset(marked('Valencian'), { narrowLoss: 1, narrowFrom: 50 }, ['headToHead', 'pointDifference']),
   preset(marked('A point a set (pala)'), { win: 0, perSet: 1 }, ['headToHead', 'pointDifference']),
 ];
+
+/** The most that a loser can score, leaving aside sets that run on until a side leads by two. */
+function mostForLoser({ setsToWin, pointsPerSet, decidingSetPoints, winBy, step }) {
+  const targets = 2 * (setsToWin - 1) * pointsPerSet + decidingSetPoints;
+  return winBy === 1 ? targets - setsToWin * step : targets;
+}
+
+/** What makes no sense in the `points` of a table whose matches are played in these `formats`. */
+export function tableErrors({ points }, formats) {
+  const { win, narrowWin, narrowLoss, narrowFrom } = points;
+  const forWinning = Math.min(win, narrowWin ?? win);
+  const errors = Object.fromEntries(
+    ['loss', 'noShow', 'narrowLoss']
+      .filter(name => points[name] > forWinning)
+      .map(name => [
+        `table.points.${name}`,
+        t('Losing cannot be worth more than winning, which gives {{points}}.', {
+          points: forWinning,
+        }),
+      ]),
+  );
+  const most = Math.max(...formats.map(mostForLoser));
+  if ((narrowWin !== null || narrowLoss !== null) && narrowFrom > most)
+    errors['table.points.narrowFrom'] = t(
+      'No match would be narrow: in this format a loser scores {{most}} at most.',
+      { most },
+    );
+  return errors;
+}
 
 function isNarrow(result, { narrowFrom }) {
   if (result.ending !== 'played') return false;

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
-import { isEnteredByHand } from '@pelota/rules/competition/stages';
-import { completeTable } from '@pelota/rules/competition/tableRules';
+import { isEnteredByHand, stageFormat } from '@pelota/rules/competition/stages';
+import { completeTable, tableErrors } from '@pelota/rules/competition/tableRules';
 import { formatErrors } from '@pelota/rules/match/formats';
 import { completeRanking } from '@pelota/rules/ranking/seasonRanking';
 import { assertValid } from '../../../http/errors.js';
@@ -25,10 +25,23 @@ async function checkedFields(db, { category, format, gender = 'open', ...fields 
   };
 }
 
-export const createCompetition = async (call, { finished, ...fields }) =>
-  editCompetition(call, await insertCompetition(call.db, await checkedFields(call.db, fields)), {
-    finished,
-  });
+/** Refuses table points that make no sense, unless they are the `former` ones and made none before. */
+function assertTable(edited, former, stages = []) {
+  const errorsOf = ({ table, format }) =>
+    tableErrors(table, [format, ...stages.map(stage => stageFormat(format, stage))]);
+  const isKept = isDeepStrictEqual(edited.table.points, former?.table.points);
+  const known = isKept ? errorsOf(former) : {};
+  assertValid(
+    Object.fromEntries(Object.entries(errorsOf(edited)).filter(([field]) => !known[field])),
+  );
+}
+
+/** A copy names the competition that is its `source`. */
+export async function createCompetition(call, { finished, ...fields }, source) {
+  const competition = await checkedFields(call.db, fields);
+  assertTable(competition, source);
+  return editCompetition(call, await insertCompetition(call.db, competition), { finished });
+}
 
 async function announceTable(call, { competition, teams, matches, hasResult }) {
   if (!matches.some(({ id }) => hasResult(id))) return;
@@ -70,6 +83,7 @@ export async function editCompetition(call, id, { finished, ...changes }) {
     if (!isDeepStrictEqual(edited.format, facts.competition.format))
       await assertFormatFree(call.db, facts);
     for (const stage of facts.stages) assertValid(stageFormatErrors(edited.format, stage));
+    assertTable(edited, facts.competition, facts.stages);
     if (!isDeepStrictEqual(edited.table, facts.competition.table)) await announceTable(call, facts);
     if (edited.delegatesReport !== facts.competition.delegatesReport)
       await announceReporters(call, facts, edited.delegatesReport);

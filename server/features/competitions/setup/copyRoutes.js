@@ -17,7 +17,11 @@ export default [
     reply: competitionSchema,
     async handler(call) {
       const source = await getCompetition(call.db, call.params.id);
-      const { id } = await createCompetition(call, { ...source, ...call.body, finished: false });
+      const { id } = await createCompetition(
+        call,
+        { ...source, ...call.body, finished: false },
+        source,
+      );
       await copyTeams(call, source.id, id);
       return describeCompetition(call.db, id);
     },
