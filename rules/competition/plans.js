@@ -2,7 +2,8 @@
 // 'playOffs' or 'groups', and a planned stage's `id` is its key.
 import { ordinal, t, tn } from '../language.js';
 import { LIMITS } from '../limits.js';
-import { paddedSlots, seedNumbers, seededSlots } from './draw.js';
+import { withClubsApart } from './clubsApart.js';
+import { firstRound, meetingRound, paddedSlots, seedNumbers, seededSlots } from './draw.js';
 import { completeStage } from './stages.js';
 
 /** Entrants in seed order, dealt to and fro so that the groups are even. */
@@ -14,10 +15,6 @@ export function dealt(entrants, count) {
   });
   return groups;
 }
-
-/** The round, from 1, in which two slots of a bracket would meet. */
-const meetingRound = (a, b) =>
-  a === b ? 0 : 1 + meetingRound(Math.floor(a / 2), Math.floor(b / 2));
 
 /**
  * The slots for the first `goOn` of each group and the `best` of those placed next. Winners are
@@ -52,20 +49,26 @@ export function qualifierSlots(stageId, groupCount, { goOn, best = 0 }) {
 
 const planned = (key, stage) => completeStage({ id: key, name: `:${key}`, ...stage });
 
+/** What a plan's knockouts take from its shape. */
+export const knockoutFields = ({ thirdPlace, betterHosts, ties }) => ({
+  kind: 'knockout',
+  thirdPlace,
+  betterHosts,
+  ties,
+});
+
 /** The knockout that follows a stage of groups. */
-export function knockoutAfter({ id, groups }, { goOn, best = 0, thirdPlace }) {
+export function knockoutAfter({ id, groups }, { goOn, best = 0, ...options }) {
   const several = groups?.length > 1;
   const entrants = qualifierSlots(id, groups?.length ?? 1, { goOn, best: several ? best : 0 });
   return planned(several ? 'finals' : 'playOffs', {
-    kind: 'knockout',
+    ...knockoutFields(options),
     entrants,
-    thirdPlace,
     keepApart: several,
   });
 }
 
-/** The stages of a shape, for teams in seed order. The lowest seeds play any `preliminaries`. */
-export function planStages(teamIds, { shape, preliminaries = 0, groupCount, legs, ...onward }) {
+function stagesOf(teamIds, { shape, preliminaries = 0, groupCount, legs, ...onward }) {
   const teams = teamIds.map(teamId => ({ teamId }));
   const lowest = teams.splice(teams.length - 2 * preliminaries);
   const ties = lowest
@@ -76,21 +79,47 @@ export function planStages(teamIds, { shape, preliminaries = 0, groupCount, legs
     ...ties.map((_, index) => ({ stageId: 'preliminary', winnerOf: index + 1 })),
   ];
   const stages = ties.length
-    ? [planned('preliminary', { kind: 'knockout', entrants: ties.flat(), rounds: 1 })]
+    ? [
+        planned('preliminary', {
+          ...knockoutFields({ ...onward, thirdPlace: false }),
+          entrants: ties.flat(),
+          rounds: 1,
+        }),
+      ]
     : [];
 
   if (shape === 'cup')
     return [
       ...stages,
-      planned('knockout', {
-        kind: 'knockout',
-        entrants: seededSlots(entrants),
-        thirdPlace: onward.thirdPlace,
-      }),
+      planned('knockout', { ...knockoutFields(onward), entrants: seededSlots(entrants) }),
     ];
   const groups = dealt(entrants, shape === 'groups' ? groupCount : 1);
   const stage = planned(groups.length > 1 ? 'groups' : 'league', { kind: 'groups', groups, legs });
   return [...stages, stage, ...(shape === 'league' ? [] : [knockoutAfter(stage, onward)])];
+}
+
+/** The teams that a stage's first round, or each of its several groups, brings together. */
+function meetingsIn({ groups, entrants }) {
+  if (groups?.length === 1) return [];
+  return (groups ?? firstRound(entrants)).map(list => list.flatMap(({ teamId }) => teamId ?? []));
+}
+
+/**
+ * The stages of a shape, for teams in seed order. The lowest seeds play any `preliminaries`.
+ * With `clubs` (see clubsApart.js), clubmates are parted in those, and then in the next stage.
+ */
+export function planStages(teamIds, shape, clubs) {
+  if (!clubs) return stagesOf(teamIds, shape);
+  const { preliminaries = 0 } = shape;
+  const order = preliminaries
+    ? withClubsApart(teamIds, meetingsIn(stagesOf(teamIds, shape)[0]), clubs)
+    : teamIds;
+  const direct = order.length - 2 * preliminaries;
+  const main = stagesOf(order, shape)[preliminaries ? 1 : 0];
+  return stagesOf(
+    [...withClubsApart(order.slice(0, direct), meetingsIn(main), clubs), ...order.slice(direct)],
+    shape,
+  );
 }
 
 /** Why groups of these `sizes` cannot send so many on, or null. */

@@ -31,6 +31,14 @@ export function entrantLists({ kind, groups, entrants }, teams) {
   return groups ?? [teams.map(team => ({ teamId: team.id }))];
 }
 
+/** The `teams` that none of these stages names. */
+export function teamsLeftOut(stages, teams) {
+  const named = new Set(
+    stages.flatMap(stage => entrantLists(stage, teams).flat()).map(entrant => entrant?.teamId),
+  );
+  return teams.filter(({ id }) => !named.has(id));
+}
+
 const upTo = count => Array.from({ length: count }, (_, index) => index + 1);
 
 /** Every source that a stage can have. */
@@ -128,6 +136,21 @@ function shapeErrors({ kind, groups, entrants, rounds, thirdPlace, ties }) {
   return tiesErrors(ties);
 }
 
+/** Refuses a new knockout whose byes would cost it the match for third place that it asks for. */
+export function thirdPlaceErrors({ thirdPlace, entrants }) {
+  if (!thirdPlace || entrants.filter(Boolean).length < 4) return {};
+  const size = entrants.length / 4;
+  return upTo(4).every(quarter =>
+    entrants.slice((quarter - 1) * size, quarter * size).some(Boolean),
+  )
+    ? {}
+    : {
+        thirdPlace: t(
+          'These byes take away a semi-final, so there would be no match for third place. Spread them out, or do without that match.',
+        ),
+      };
+}
+
 /** What is wrong with a complete stage that follows the `earlier` ones. `teams` are `{id, name}`. */
 export function stageErrors(stage, earlier, teams) {
   const misshapen = shapeErrors(stage);
@@ -200,7 +223,8 @@ export function plannedRounds(stage, teams) {
   }
   const slots = stage.entrants.map(entrant => (entrant ? UNDECIDED : BYE));
   const rounds = buildBracket(slots, undefined, stage.rounds ?? Infinity);
-  if (stage.thirdPlace) rounds[rounds.length - 1].unshift(thirdPlaceTie(rounds));
+  if (stage.thirdPlace && rounds.length > 1)
+    rounds[rounds.length - 1].unshift(thirdPlaceTie(rounds));
   return rounds
     .map(ties => ties.filter(isMatch))
     .filter(ties => ties.length)

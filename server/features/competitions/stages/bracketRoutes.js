@@ -12,7 +12,7 @@ import {
 import { matchesCheck } from '../matches/staleChecks.js';
 import { readBracket } from './bracket.js';
 import { drawCup } from './draw.js';
-import { knockoutOptions, lotSchema } from './schemas.js';
+import { drawOptions, lotSchema } from './schemas.js';
 
 const side = s.nullable(
   s.object(
@@ -86,7 +86,7 @@ export default [
       seeds: s.array(s.id, LIMITS.cupTeams),
       lot: lotSchema,
       slots: s.array(s.nullable(s.id), LIMITS.cupSlots),
-      ...knockoutOptions,
+      ...drawOptions,
       legs: s.whole(1, 8),
       was: matchesSeen,
     }),

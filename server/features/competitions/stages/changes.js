@@ -8,6 +8,7 @@ import {
   plannedRounds,
   stageErrors,
   stageFormat,
+  thirdPlaceErrors,
 } from '@pelota/rules/competition/stages';
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { inEnglish, t } from '@pelota/rules/language';
@@ -48,6 +49,7 @@ function append(call, facts, { firstAt, daysBetweenRounds, minutesBetweenMatches
     calendar: { firstAt, daysBetweenRounds, minutesBetweenMatches },
   });
   assertValid(stageErrors(stage, facts.stages, facts.teams));
+  assertValid(thirdPlaceErrors(stage));
   assertValid(stageFormatErrors(facts.competition.format, stage));
   const feeds = ({ id }) =>
     entrantLists(stage)
@@ -150,6 +152,7 @@ export async function editStage(call, id, { name, closed, format, forTitle, ...s
     const errorsAt = index =>
       stageErrors(facts.stages[index], facts.stages.slice(0, index), facts.teams);
     assertValid(errorsAt(position));
+    if (!thirdPlaceErrors(before).thirdPlace) assertValid(thirdPlaceErrors(stage));
     const starved = facts.stages.find(
       (_, index) => index > position && Object.keys(errorsAt(index)).length,
     );

@@ -1,10 +1,12 @@
 import { randomInt } from 'node:crypto';
-import { drawErrors, seededSlots } from '@pelota/rules/competition/draw';
+import { clubsOf, withClubsApart } from '@pelota/rules/competition/clubsApart';
+import { drawErrors, firstRound, seededSlots } from '@pelota/rules/competition/draw';
 import {
   completeStage,
   plannedCount,
   plannedRounds,
   stageErrors,
+  thirdPlaceErrors,
 } from '@pelota/rules/competition/stages';
 import { t } from '@pelota/rules/language';
 import { newId } from '../../../db/rows.js';
@@ -30,19 +32,23 @@ export function assertLegsAreTies({ kind, legs }) {
 export const isPlainCup = ({ competition, stages }) =>
   competition.kind === 'cup' && stages.every((stage, index) => !index && stage.kind === 'knockout');
 
-function drawOf(teams, { slots, seeds = [], lot = randomInt(1e6) }) {
+function drawOf(teams, { slots, seeds = [], lot = randomInt(1e6), clubsApart = false }) {
   if (slots) return { slots };
   const others = orderByLot(
     teams.filter(team => !seeds.includes(team.id)),
     lot,
   );
-  return { slots: seededSlots([...seeds, ...others]), lot, seedCount: seeds.length };
+  const [drawn, seedCount] = [[...seeds, ...others], seeds.length];
+  const order = clubsApart
+    ? withClubsApart(drawn, firstRound(seededSlots(drawn)), clubsOf(teams, seedCount))
+    : drawn;
+  return { slots: seededSlots(order), lot, seedCount, clubsApart };
 }
 
 export const drawCup = (
   call,
   competitionId,
-  { slots: given, seeds, lot, thirdPlace, betterHosts, ties, legs, ...calendar },
+  { slots: given, seeds, lot, clubsApart, thirdPlace, betterHosts, ties, legs, ...calendar },
 ) =>
   changeCompetition(call, competitionId, async facts => {
     if (facts.competition.kind !== 'cup') throw conflict('not_a_cup', t('Only a cup has a draw.'));
@@ -50,7 +56,7 @@ export const drawCup = (
       throw conflict('has_stages', t('This cup is made of stages. Change or delete those.'));
     assertLegsAreTies({ kind: 'knockout', legs });
     await discardDraw(call.db, facts);
-    const how = { slots: given, seeds, lot };
+    const how = { slots: given, seeds, lot, clubsApart };
     assertValid(drawErrors(facts.teams, how));
 
     const { slots, ...draw } = drawOf(facts.teams, how);
@@ -67,6 +73,7 @@ export const drawCup = (
       ...draw,
     });
     assertValid(stageErrors(stage, [], facts.teams));
+    assertValid(thirdPlaceErrors(stage));
     assertRoom('ties', facts.matches.length + plannedCount(stage));
     facts.stages.push(stage);
     facts.matches.push(...scheduled(call, stage, plannedRounds(stage)));

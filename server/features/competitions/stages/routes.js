@@ -55,27 +55,40 @@ const newStageSchema = s.object(
   },
 );
 
-const stageSchema = s.object({
-  id: s.string,
-  competitionId: s.string,
-  name: s.string,
-  stageKey: s.maybeString,
-  kind: s.choice(STAGE_KINDS),
-  begun: s.boolean,
-  finished: s.boolean,
-  legs: s.nullable(s.integer),
-  closed: s.boolean,
-  matchCount: s.integer,
-  withoutMatches: namedTeams,
-  rounds: s.nullable(s.integer),
-  ...knockoutOptions,
-  keepApart: s.boolean,
-  format: stageFormatSchema,
-  forTitle: s.boolean,
-  groups: s.nullable(sides.groups),
-  entrants: s.nullable(sides.entrants),
-  seats: s.array(s.array(seatSchema)),
-});
+const stageSchema = s.object(
+  {
+    id: s.string,
+    competitionId: s.string,
+    name: s.string,
+    stageKey: s.maybeString,
+    kind: s.choice(STAGE_KINDS),
+    begun: s.boolean,
+    finished: s.boolean,
+    legs: s.nullable(s.integer),
+    closed: s.boolean,
+    matchCount: s.integer,
+    withoutMatches: namedTeams,
+    rounds: s.nullable(s.integer),
+    ...knockoutOptions,
+    keepApart: s.boolean,
+    format: stageFormatSchema,
+    forTitle: s.boolean,
+    groups: s.nullable(sides.groups),
+    entrants: s.nullable(sides.entrants),
+    seats: s.array(s.array(seatSchema)),
+  },
+  {
+    calendar: s.nullable(
+      s.object(
+        {},
+        { firstAt: s.string, daysBetweenRounds: s.integer, minutesBetweenMatches: s.integer },
+      ),
+    ),
+    lot: s.nullable(s.integer),
+    seedCount: s.integer,
+    clubsApart: s.boolean,
+  },
+);
 
 export default [
   {

@@ -27,6 +27,8 @@ export const knockoutOptions = {
   ),
 };
 
+export const drawOptions = { ...knockoutOptions, clubsApart: s.boolean };
+
 export const namedTeams = s.array(s.object({ id: s.string, name: s.string }));
 
 export const seatSchema = s.object({
