@@ -1,7 +1,7 @@
 import { marked, t } from '@pelota/rules/language';
 import { isStaff } from '@pelota/rules/people/accounts';
 import { useDispatch, useSelector } from 'react-redux';
-import { NavLink, Route, Routes, useMatch } from 'react-router';
+import { NavLink, Route, Routes, useLocation, useMatch } from 'react-router';
 import { useRead, useSend } from './api.js';
 import { Clubs } from './pages/Clubs.jsx';
 import { Competition } from './pages/competition/Competition.jsx';
@@ -18,6 +18,7 @@ import { Receipts } from './pages/Receipts.jsx';
 import { Report } from './pages/Report.jsx';
 import { SignIn } from './pages/SignIn.jsx';
 import { ToDo } from './pages/ToDo.jsx';
+import { Guard } from './components/Guard.jsx';
 import { LanguageChoice } from './components/Language.jsx';
 import { Loaded } from './components/Loaded.jsx';
 import { TimeZone } from './time.js';
@@ -52,6 +53,7 @@ function SignOut() {
 }
 
 function Pages({ federation, user }) {
+  const { pathname } = useLocation();
   if (!isStaff(user)) {
     return (
       <main className="gate">
@@ -92,15 +94,17 @@ function Pages({ federation, user }) {
       </aside>
       <main>
         <TimeZone value={federation.timeZone}>
-          <Routes>
-            {MENU.map(([path, , Page]) => (
-              <Route key={path} path={path} element={<Page />} />
-            ))}
-            <Route path="/competitions/:id" element={<Competition />} />
-            <Route path="/competitions/:id/plan" element={<Plan />} />
-            <Route path="/reports/:id" element={<Report />} />
-            <Route path="*" element={<h1>{t('There is no such page')}</h1>} />
-          </Routes>
+          <Guard from={pathname}>
+            <Routes>
+              {MENU.map(([path, , Page]) => (
+                <Route key={path} path={path} element={<Page />} />
+              ))}
+              <Route path="/competitions/:id" element={<Competition />} />
+              <Route path="/competitions/:id/plan" element={<Plan />} />
+              <Route path="/reports/:id" element={<Report />} />
+              <Route path="*" element={<h1>{t('There is no such page')}</h1>} />
+            </Routes>
+          </Guard>
         </TimeZone>
       </main>
     </div>
@@ -112,14 +116,16 @@ export function Office() {
   const followingLink = useMatch('/sign-in');
   const me = useRead('/me', { skip: !signedIn });
   return (
-    <Loaded read={useRead('/federation')}>
-      {federation =>
-        signedIn && !followingLink ? (
-          <Loaded read={me}>{user => <Pages federation={federation} user={user} />}</Loaded>
-        ) : (
-          <SignIn federation={federation} />
-        )
-      }
-    </Loaded>
+    <Guard>
+      <Loaded read={useRead('/federation')}>
+        {federation =>
+          signedIn && !followingLink ? (
+            <Loaded read={me}>{user => <Pages federation={federation} user={user} />}</Loaded>
+          ) : (
+            <SignIn federation={federation} />
+          )
+        }
+      </Loaded>
+    </Guard>
   );
 }

@@ -135,6 +135,9 @@ thead th {
 .lines {
   white-space: pre-line;
 }
+.line {
+  display: block;
+}
 .quiet {
   color: var(--pico-muted-color);
 }

@@ -4,8 +4,12 @@ import { createPortal } from 'react-dom';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { readAgain, useSend } from '../api.js';
+import { Guard } from './Guard.jsx';
 
 const isSingleValue = value => value === null || ['string', 'number'].includes(typeof value);
+
+/** A field that is folded away can be neither seen nor focused. */
+const unfold = field => field?.closest('details')?.setAttribute('open', '');
 
 /** A form of the fields in fields.jsx. It runs `submit(values, send, form)`, and shows what the server refuses. */
 export function Form({ initial, submit, button, onCancel, children }) {
@@ -19,6 +23,7 @@ export function Form({ initial, submit, button, onCancel, children }) {
   const [refusal, setRefusal] = useState(null);
   useEffect(() => {
     const marked = errors.root && element.current.querySelector('[aria-invalid=true]');
+    unfold(marked);
     marked?.focus();
     setRefusal(
       marked
@@ -48,8 +53,8 @@ export function Form({ initial, submit, button, onCancel, children }) {
   }
   return (
     <FormProvider {...form}>
-      <form ref={element} onSubmit={onSubmit}>
-        {children}
+      <form ref={element} onSubmit={onSubmit} onInvalid={({ target }) => unfold(target)}>
+        <Guard>{children}</Guard>
         {refusal && !isSubmitting && <p role="alert">{refusal}</p>}
         <div className="actions">
           {onCancel && (

@@ -1,3 +1,5 @@
+import { Guard } from './Guard.jsx';
+
 /** A titled part of a page, or with `page` the page itself. */
 export function Section({ title, page, actions, children }) {
   const Heading = page ? 'h1' : 'h2';
@@ -7,7 +9,7 @@ export function Section({ title, page, actions, children }) {
         <Heading>{title}</Heading>
         {actions}
       </div>
-      {children}
+      <Guard>{children}</Guard>
     </section>
   );
 }

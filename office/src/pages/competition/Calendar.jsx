@@ -1,43 +1,16 @@
-import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/competition/calendar';
 import { isOpenLeague, plannedCount } from '@pelota/rules/competition/stages';
 import { shortRoundTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { useWatch } from 'react-hook-form';
-import { useNavigate, useParams } from 'react-router';
+import { useNavigate } from 'react-router';
 import { useList } from '../../api.js';
 import { MATCHES_CSV } from '../../downloads.js';
-import { Select, Time, Whole } from '../../components/fields.jsx';
+import { Select, Whole } from '../../components/fields.jsx';
 import { Action } from '../../components/Form.jsx';
 import { stageOptions } from '../../components/options.js';
 import { Section } from '../../components/Section.jsx';
-import { AskedWarnings } from '../../components/Warnings.jsx';
-import { DrawFields, drawBody } from './Draw.jsx';
+import { DateFields, WEEKLY } from './DateFields.jsx';
+import { Draw } from './Draw.jsx';
 import { MatchFields, MatchTable } from './MatchTable.jsx';
-
-const WEEKLY = { daysBetweenRounds: 7, minutesBetweenMatches: MINUTES_BETWEEN_MATCHES };
-
-function RoundWarnings() {
-  const { id } = useParams();
-  const { firstAt, daysBetweenRounds, minutesBetweenMatches, legs, existing } = useWatch();
-  return (
-    <AskedWarnings
-      url={`/staff/competitions/${id}/round-warnings`}
-      params={{ firstAt, daysBetweenRounds, minutesBetweenMatches, legs, existing }}
-      ready={firstAt}
-    />
-  );
-}
-
-const DateFields = () => (
-  <>
-    <div className="grid">
-      <Time name="firstAt" label={t('First round')} />
-      <Whole name="daysBetweenRounds" label={t('Days between rounds')} />
-    </div>
-    <Whole name="minutesBetweenMatches" label={t('Minutes between matches at one venue')} />
-    <RoundWarnings />
-  </>
-);
 
 function Fixtures({
   competition: { id, kind, matchCount, reportedCount },
@@ -90,35 +63,13 @@ function Fixtures({
 }
 
 function Actions({ competition, teams, stages, was }) {
-  const { id, kind, matchCount, reportedCount } = competition;
+  const { id, kind, reportedCount } = competition;
   const ofGroups = stages.filter(stage => stage.kind === 'groups');
   if (!ofGroups.length) {
     return (
       kind === 'cup' &&
       stages.length < 2 &&
-      !reportedCount && (
-        <Action
-          main
-          name={matchCount ? t('Draw again') : t('Make the draw')}
-          route={`POST /staff/competitions/${id}/draw`}
-          initial={{ ...WEEKLY, by: 'seeds', seedCount: 0, slotCount: teams.length, was }}
-          toBody={values => ({
-            ...drawBody(values),
-            was: values.was,
-            minutesBetweenMatches: values.minutesBetweenMatches,
-          })}
-        >
-          {matchCount > 0 && (
-            <p>
-              {t(
-                'The present draw, with its dates and officials, will be replaced. This cannot be undone.',
-              )}
-            </p>
-          )}
-          <DateFields />
-          <DrawFields teams={teams} />
-        </Action>
-      )
+      !reportedCount && <Draw competition={competition} teams={teams} stage={stages[0]} was={was} />
     );
   }
   return (

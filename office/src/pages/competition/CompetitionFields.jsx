@@ -11,13 +11,9 @@ import { useFormContext } from 'react-hook-form';
 import { useList } from '../../api.js';
 import { Input, Select, Tick, Whole } from '../../components/fields.jsx';
 import { GradeFields } from './GradeFields.jsx';
+import { SetFields } from './SetFields.jsx';
+import { splitNames } from './splitNames.js';
 import { TableRuleFields } from './TableRuleFields.jsx';
-
-const splitNames = typed =>
-  typed
-    .split(/[,;]/)
-    .map(name => name.trim())
-    .filter(Boolean);
 
 /** A match of one set has one target, which the form asks for once. */
 export const competitionBody = ({
@@ -98,28 +94,7 @@ export function CompetitionFields() {
           ]}
         />
       </div>
-      <div className="grid">
-        <Whole name="format.setsToWin" label={t('Sets to win')} />
-        {inSets && (
-          <Whole name="format.pointsPerSet" label={t('A set is to|so many points scored')} />
-        )}
-        <Whole
-          name="format.decidingSetPoints"
-          label={
-            inSets
-              ? t('The last set is to|so many points scored')
-              : t('The match is to|so many points scored')
-          }
-        />
-        <Select
-          name="format.winBy"
-          label={t('Lead needed')}
-          options={[
-            [1, t('One')],
-            [2, t('Two')],
-          ]}
-        />
-      </div>
+      <SetFields name="format" format={format} />
       <div className="grid">
         <Whole name="format.startScore" label={t('Each side starts with')} optional min={0} />
         <Whole

@@ -1,124 +1,82 @@
-import { t, tn } from '@pelota/rules/language';
+import { nextPowerOfTwo, seedNumbers } from '@pelota/rules/competition/draw';
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { scopeTitle } from '@pelota/rules/ranking/seasonRanking';
-import { useState } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
-import { useParams } from 'react-router';
-import { useSend } from '../../api.js';
-import { Select, Whole } from '../../components/fields.jsx';
+import { useWatch } from 'react-hook-form';
+import { Select } from '../../components/fields.jsx';
+import { Action } from '../../components/Form.jsx';
 import { namedOptions } from '../../components/options.js';
-import { useRulings } from './rulings/useRulings.js';
+import { DateFields, WEEKLY } from './DateFields.jsx';
+import { BetterHosts, ThirdPlace, TieFields } from './KnockoutFields.jsx';
+import { SeedFields } from './SeedFields.jsx';
+import { SINGLE_MATCHES, tiesBody, tiesValues } from './ties.js';
 
-const upTo = (count, most) => Array.from({ length: Math.min(count, most) }, (_, index) => index);
+const firstValues = teams => ({
+  ...WEEKLY,
+  by: 'seeds',
+  seedCount: 0,
+  slotCount: nextPowerOfTwo(teams.length),
+  thirdPlace: false,
+  clubsApart: true,
+  betterHosts: true,
+  ties: SINGLE_MATCHES,
+});
 
-export function drawBody({
-  by,
-  seeds = [],
-  seedCount,
-  lot,
-  slots = [],
-  slotCount,
-  firstAt,
-  daysBetweenRounds,
-  thirdPlace,
-}) {
+/** All that a cup's `stage` was drawn with but its lot number, which would give the same draw. */
+function valuesOf(stage, teams) {
+  const { calendar, entrants, lot = null, seedCount = 0, thirdPlace, ties } = stage;
+  const slots = entrants.map(entrant => entrant?.teamId ?? null);
+  const numbers = seedNumbers(slots.length);
+  const first = firstValues(teams);
+  const how =
+    lot === null
+      ? { by: 'slots', slots, slotCount: Math.max(slots.length, first.slotCount) }
+      : {
+          seedCount,
+          seeds: Array.from({ length: seedCount }, (_, seed) => slots[numbers.indexOf(seed + 1)]),
+          clubsApart: stage.clubsApart ?? true,
+          betterHosts: stage.betterHosts,
+        };
+  return { ...first, ...calendar, ...how, thirdPlace, ties: tiesValues(ties) };
+}
+
+function toBody({ by, seeds = [], seedCount, lot, slots = [], slotCount, ...values }, teams) {
+  const { clubsApart, betterHosts, thirdPlace, ties, ...others } = values;
   const how =
     by === 'slots'
-      ? { slots: slots.slice(0, 2 * Math.ceil(slotCount / 2)) }
-      : { seeds: seeds.slice(0, seedCount), lot: lot ?? undefined };
-  return { firstAt, daysBetweenRounds, thirdPlace, ...how };
+      ? { slots: slots.slice(0, slotCount) }
+      : { seeds: seeds.slice(0, seedCount), lot: lot ?? undefined, clubsApart, betterHosts };
+  return { ...others, ...how, thirdPlace: thirdPlace && teams.length > 3, ties: tiesBody(ties) };
 }
 
-export function ThirdPlace() {
-  const { field } = useController({ name: 'thirdPlace', defaultValue: false });
-  return (
-    <p>
-      <label>
-        <input
-          type="checkbox"
-          checked={field.value}
-          onChange={() => field.onChange(!field.value)}
-        />
-        {t('A match for third place')}
-      </label>
-    </p>
-  );
-}
-
-/** Gives `seed()`, which fills in the form's seeds, and then the server's answer or its `error`. */
-function useRankingSeeds() {
-  const { id } = useParams();
-  const form = useFormContext();
-  const send = useSend();
-  const [outcome, setOutcome] = useState({});
-  function fill(answer) {
-    answer.items.forEach(({ teamId }, index) => form.setValue(`seeds.${index}`, teamId));
-    if (answer.items.length) form.setValue('seedCount', answer.items.length);
-    setOutcome(answer);
-  }
-  return {
-    ...outcome,
-    seed: () =>
-      send(`GET /staff/competitions/${id}/seeds`, null).then(fill, error => setOutcome({ error })),
-  };
-}
-
-/** The seeds, in order, and the lot that orders the other teams. */
-export function SeedFields({ teams }) {
-  const seedCount = useWatch({ name: 'seedCount' });
-  const { seed: seedFromRanking, items, ranking, error } = useRankingSeeds();
-  const points = new Map(items?.map(team => [team.teamId, team.points]));
-  const options = teams.map(({ id, name }) => [
-    id,
-    points.has(id)
-      ? tn(
-          points.get(id),
-          '{{name}} ({{count}} point)',
-          '{{name}} ({{count}} points)|in a ranking',
-          { name },
-        )
-      : name,
-  ]);
+/** Every slot of the bracket, so that each bye is seen. */
+function SlotBySlot({ teams }) {
+  const slotCount = useWatch({ name: 'slotCount' });
+  const sizes = [];
+  for (let size = nextPowerOfTwo(teams.length); size <= LIMITS.cupSlots; size *= 2)
+    sizes.push([size, size]);
+  const options = namedOptions(teams);
   return (
     <>
-      <div className="grid">
-        <Whole name="seedCount" label={t('Number of seeds')} min={0} max={teams.length} />
-        <Whole name="lot" label={t('Lot number')} optional />
-      </div>
-      <p>
-        <button type="button" className="outline" onClick={seedFromRanking}>
-          {t('Seed from the ranking')}
-        </button>
-      </p>
-      {error && <p role="alert">{error.message}</p>}
-      {items && (
-        <p role="status" className="quiet">
-          {ranking
-            ? t('Seeded from {{ranking}}. Lower the number of seeds to leave more to the lot.', {
-                ranking: scopeTitle(ranking),
-              })
-            : t(
-                'None of these players has ranking points in this category and discipline, this season or last.',
-              )}
-        </p>
-      )}
-      <div className="tiles">
-        {upTo(seedCount, teams.length).map(seed => (
-          <Select
-            key={seed}
-            name={`seeds.${seed}`}
-            label={t('Seed {{number}}', { number: seed + 1 })}
-            options={options}
-          />
-        ))}
-      </div>
+      <Select name="slotCount" label={t('Slots, byes included')} options={sizes} />
+      {Array.from({ length: slotCount / 2 }, (_, tie) => (
+        <div key={tie} className="grid">
+          {[2 * tie, 2 * tie + 1].map(slot => (
+            <Select
+              key={slot}
+              name={`slots.${slot}`}
+              label={t('Slot {{number}}', { number: slot + 1 })}
+              none={t('Bye')}
+              options={options}
+            />
+          ))}
+        </div>
+      ))}
     </>
   );
 }
 
-export function DrawFields({ teams }) {
-  const [by, slotCount] = useWatch({ name: ['by', 'slotCount'] });
-  const options = namedOptions(teams);
+function DrawFields({ teams }) {
+  const bySlots = useWatch({ name: 'by' }) === 'slots';
   return (
     <>
       <Select
@@ -129,59 +87,31 @@ export function DrawFields({ teams }) {
           ['slots', t('Slot by slot, as drawn in public')],
         ]}
       />
-      {by === 'slots' ? (
-        <div key={by}>
-          <Whole
-            name="slotCount"
-            label={t('Slots, byes included')}
-            min={teams.length}
-            max={LIMITS.cupSlots}
-          />
-          {upTo(Math.ceil(slotCount / 2), LIMITS.cupSlots / 2).map(tie => (
-            <div key={tie} className="grid">
-              {[2 * tie, 2 * tie + 1].map(slot => (
-                <Select
-                  key={slot}
-                  name={`slots.${slot}`}
-                  label={t('Slot {{number}}', { number: slot + 1 })}
-                  none={t('Bye')}
-                  options={options}
-                />
-              ))}
-            </div>
-          ))}
-        </div>
-      ) : (
-        <SeedFields teams={teams} />
-      )}
+      {bySlots ? <SlotBySlot teams={teams} /> : <SeedFields teams={teams} />}
       {teams.length > 3 && <ThirdPlace />}
+      {!bySlots && <BetterHosts />}
+      <TieFields />
     </>
   );
 }
 
-export function DrawNote({ lot, stage, teams }) {
-  const rulings = useRulings(stage.competitionId);
-  const placed = new Set([
-    ...stage.seats.flat().map(seat => seat.teamId),
-    ...rulings.map(ruling => ruling.byTeamId),
-  ]);
-  const late = teams.filter(team => !placed.has(team.id)).map(team => team.name);
-  const list = late.join(', ');
-  const canDrawAgain = !stage.begun && !rulings.length;
-  return (
-    <>
-      <p className="quiet">
-        {lot === null ? t('Drawn slot by slot.') : t('Drawn with lot number {{lot}}.', { lot })}{' '}
-        {list && !canDrawAgain && t('Not in the draw: {{list}}.', { list })}
+/** Draws a cup, or draws its `stage` again. `was` is its matches as the page shows them. */
+export const Draw = ({ competition, teams, stage, was }) => (
+  <Action
+    main
+    name={stage ? t('Draw again|a cup, by lot') : t('Make the draw')}
+    route={`POST /staff/competitions/${competition.id}/draw`}
+    initial={{ ...(stage ? valuesOf(stage, teams) : firstValues(teams)), was }}
+    toBody={values => toBody(values, teams)}
+  >
+    {stage && (
+      <p>
+        {t(
+          'The present draw, with its dates and officials, will be replaced. This cannot be undone.',
+        )}
       </p>
-      {list && canDrawAgain && (
-        <p role="alert">
-          {t(
-            'Entered after the draw, and not in it: {{list}}. Draw again before the first result, unless they are reserves.',
-            { list },
-          )}
-        </p>
-      )}
-    </>
-  );
-}
+    )}
+    <DateFields />
+    <DrawFields teams={teams} />
+  </Action>
+);

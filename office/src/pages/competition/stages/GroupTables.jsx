@@ -1,4 +1,5 @@
 import { onwardLines, seatsFrom } from '@pelota/rules/competition/qualifying';
+import { stageFormat } from '@pelota/rules/competition/stages';
 import { groupTitle, sourceTitle, stageTitle } from '@pelota/rules/competition/stageText';
 import { signed } from '@pelota/rules/competition/tableText';
 import { pointDifference, setDifference } from '@pelota/rules/competition/tiebreaks';
@@ -9,7 +10,17 @@ import { Rows } from '../../../components/Table.jsx';
 import { Deduct, Order } from '../rulings/TeamRulings.jsx';
 import { useRulings } from '../rulings/useRulings.js';
 
-const columnsFor = ({ format }, seats) =>
+function onwardColumn(seats) {
+  function cell(row) {
+    const seat = seats.find(({ teamId }) => teamId === row.teamId);
+    return seat && stageTitle(seat.stage);
+  }
+  return seats.every(seat => seat.stage.forTitle)
+    ? headed({ 'Through to|a later stage': cell })
+    : headed({ 'Next stage': cell });
+}
+
+const columnsFor = (format, seats) =>
   headed({
     'Place|in a table': row => (row.played ? row.place : '–'),
     Name: row => (row.withdrawn ? t('{{name}} (withdrawn)', { name: row.name }) : row.name),
@@ -27,13 +38,7 @@ const columnsFor = ({ format }, seats) =>
             { points: row.points },
           )
         : row.points,
-    ...(seats.length > 0 &&
-      headed({
-        'Through to|a later stage': row => {
-          const seat = seats.find(({ teamId }) => teamId === row.teamId);
-          return seat && stageTitle(seat.stage);
-        },
-      })),
+    ...(seats.length > 0 && onwardColumn(seats)),
   });
 
 function rulingsOn(row, stage, rows) {
@@ -75,7 +80,7 @@ export function GroupTables({ competition, stages, stage }) {
               rows={rows
                 .filter(row => row.group === index + 1)
                 .map(row => ({ ...row, id: row.teamId }))}
-              columns={columnsFor(competition, seats)}
+              columns={columnsFor(stageFormat(competition.format, stage), seats)}
               actions={competition.matchCount > 0 && (row => rulingsOn(row, stage, rows))}
               empty={t('The table begins with the first entrant.')}
             />

@@ -1,12 +1,14 @@
-import { bracketTieTitle } from '@pelota/rules/competition/stageText';
+import { bracketTieTitle, titleInTie } from '@pelota/rules/competition/stageText';
+import { tieLine } from '@pelota/rules/competition/tieText';
 import { headed, t } from '@pelota/rules/language';
-import { scoreLine, sideOf } from '@pelota/rules/match/matches';
+import { matchTitle, scoreLine, sideOf, teamIdsOf } from '@pelota/rules/match/matches';
 import { MATCH_STATE_TITLES } from '@pelota/rules/match/state';
+import { Link } from 'react-router';
 import { useRead } from '../../../api.js';
 import { Loaded } from '../../../components/Loaded.jsx';
 import { Rows } from '../../../components/Table.jsx';
 import { When } from '../../../components/When.jsx';
-import { DrawNote } from '../Draw.jsx';
+import { DrawNote } from './DrawNote.jsx';
 
 function sideCell(tie, side) {
   const team = tie[side];
@@ -30,11 +32,40 @@ function resultCell(tie) {
   );
 }
 
+function matchResult(match) {
+  if (match.ending) return scoreLine(match);
+  return match.state === 'scheduled' ? (
+    <When at={match.scheduledAt} />
+  ) : (
+    MATCH_STATE_TITLES[match.state]
+  );
+}
+
+/** A tie of several matches: where it stands, and then each of them. */
+const matchesCell = tie => (
+  <>
+    {tieLine(tie)}
+    {tie.matches.map(match => (
+      <small key={match.id} className="quiet line">
+        {titleInTie(match)}
+        {teamIdsOf(match).every(Boolean) && (
+          <>
+            {' · '}
+            <Link to={`/reports/${match.id}`}>{matchTitle(match)}</Link>
+          </>
+        )}
+        {' · '}
+        {matchResult(match)}
+      </small>
+    ))}
+  </>
+);
+
 const COLUMNS = headed({
   'Tie|of a knockout': bracketTieTitle,
   'Home|side': tie => sideCell(tie, 'home'),
   'Away|side': tie => sideCell(tie, 'away'),
-  Result: resultCell,
+  Result: tie => (tie.matches ? matchesCell(tie) : resultCell(tie)),
 });
 
 export function Pairings({ competition, teams, stages, stage }) {

@@ -1,19 +1,24 @@
-import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/competition/calendar';
 import { stageTitle } from '@pelota/rules/competition/stageText';
+import { withTitles } from '@pelota/rules/competition/title';
 import { t, tn } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
-import { useEffect, useRef, useState } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useImperativeHandle, useRef, useState } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { Link, useNavigate, useParams } from 'react-router';
-import { useList } from '../../../api.js';
 import { Form } from '../../../components/Form.jsx';
+import { Guard } from '../../../components/Guard.jsx';
 import { Loaded } from '../../../components/Loaded.jsx';
 import { Section } from '../../../components/Section.jsx';
 import { useClock } from '../../../time.js';
+import { WEEKLY } from '../DateFields.jsx';
+import { SINGLE_MATCHES } from '../ties.js';
 import { WithCompetition } from '../WithCompetition.jsx';
-import { planFrom, roundCount, withSwaps } from './plan.js';
+import { LeftOut } from './LeftOut.jsx';
+import { roundCount } from './plan.js';
 import { ShapeFields } from './ShapeFields.jsx';
 import { SlotFields } from './SlotFields.jsx';
+import { FormatFields, Purpose } from './StageFields.jsx';
+import { usePlan } from './usePlan.js';
 
 const START = {
   groupCount: 2,
@@ -21,104 +26,111 @@ const START = {
   best: 0,
   legs: 1,
   preliminaries: 0,
+  fromBottom: 2,
+  oneRound: false,
   thirdPlace: false,
+  losersMatch: true,
+  betterHosts: true,
+  clubsApart: true,
+  ties: SINGLE_MATCHES,
   seedCount: 0,
-  daysBetweenRounds: 7,
-  minutesBetweenMatches: MINUTES_BETWEEN_MATCHES,
+  ...WEEKLY,
 };
-const SHAPING = ['shape', 'groupCount', 'goOn', 'best', 'preliminaries', 'seeds', 'seedCount'];
-
-/** The planned stages with their dates, and with what was changed by hand since the plan was last reshaped. */
-function usePlan(competitionId, teams, follows) {
-  const values = useWatch();
-  const clock = useClock();
-  const lot = useList(`/staff/competitions/${competitionId}/lot`, { number: values.lot ?? 0 });
-  const basis = JSON.stringify([SHAPING.map(name => values[name]), lot.data]);
-  const [edits, setEdits] = useState({});
-  const own = edits.basis === basis ? edits : { basis };
-  const { stages = [], fault } = lot.data
-    ? planFrom(values, { teams, drawn: lot.data, follows })
-    : {};
-
-  let rounds = 0;
-  const dated = stages.map(planned => {
-    const { firstAt, daysBetweenRounds, minutesBetweenMatches } = values;
-    const stage = { ...planned, ...own[planned.id], daysBetweenRounds, minutesBetweenMatches };
-    stage.firstAt = firstAt && clock.daysLater(firstAt, rounds * daysBetweenRounds);
-    rounds += roundCount(stage);
-    return stage;
-  });
-  function edit(stage, changes) {
-    const edited = Object.entries(withSwaps(dated, stage, changes));
-    setEdits({
-      ...own,
-      ...Object.fromEntries(edited.map(([id, fields]) => [id, { ...own[id], ...fields }])),
-    });
-  }
-  return { lot, fault, edit, stages: dated };
-}
 
 const toRequest = ({ id, name, typedName, groups, entrants, legs, ...stage }) => ({
   ...stage,
   key: id,
-  name: typedName?.trim() || name,
+  name: typedName || name,
   ...(groups ? { groups, legs } : { entrants }),
 });
 
 function Duration({ stage }) {
   const date = useClock().show(stage.firstAt);
+  const count = roundCount(stage);
+  if (stage.ties)
+    return date
+      ? tn(count, '{{count}} match day, from {{date}}.', '{{count}} match days, from {{date}}.', {
+          date,
+        })
+      : tn(count, '{{count}} match day.', '{{count}} match days.');
   return date
-    ? tn(roundCount(stage), '{{count}} round, from {{date}}.', '{{count}} rounds, from {{date}}.', {
-        date,
-      })
-    : tn(roundCount(stage), '{{count}} round.', '{{count}} rounds.');
+    ? tn(count, '{{count}} round, from {{date}}.', '{{count}} rounds, from {{date}}.', { date })
+    : tn(count, '{{count}} round.', '{{count}} rounds.');
 }
 
-function Preview({ competitionId, teams, existing, follows, latest }) {
-  const { lot, fault, stages, edit } = usePlan(competitionId, teams, follows);
-  useEffect(() => {
-    latest.current = { fault, stages };
-  });
-  if (fault) return <p role="alert">{fault}</p>;
+function OtherName({ stage }) {
+  const { field } = useController({ name: `own.${stage.id}.name`, defaultValue: '' });
   return (
-    <Loaded read={lot}>
-      {() =>
-        stages.map((stage, index) => (
-          <Section
-            key={stage.id}
-            title={stage.typedName?.trim() || stageTitle(stage)}
-            actions={
-              <input
-                aria-label={t('Another name for {{stage}}', { stage: stageTitle(stage) })}
-                placeholder={t('Another name (optional)')}
-                maxLength={LIMITS.label}
-                value={stage.typedName ?? ''}
-                onChange={({ target }) => edit(stage, { typedName: target.value })}
-              />
-            }
-          >
-            <p className="quiet">
-              <Duration stage={stage} />{' '}
-              {stage.keepApart &&
-                stage.entrants.some(entrant => entrant?.rank) &&
-                t('A best-placed team that would meet its own group changes places with another.')}
-            </p>
-            <SlotFields
+    <input
+      aria-label={t('Another name for {{stage}}', { stage: stageTitle(stage) })}
+      placeholder={t('Another name (optional)')}
+      maxLength={LIMITS.label}
+      value={field.value}
+      onChange={field.onChange}
+    />
+  );
+}
+
+function PlannedStage({ competition, teams, existing, stage, earlier, onArrange }) {
+  return (
+    <Section title={stage.typedName || stageTitle(stage)} actions={<OtherName stage={stage} />}>
+      <p className="quiet">
+        <Duration stage={stage} />{' '}
+        {stage.keepApart &&
+          stage.entrants.some(entrant => entrant?.rank) &&
+          t('A best-placed team that would meet its own group changes places with another.')}
+      </p>
+      <SlotFields stage={stage} earlier={earlier} teams={teams} onChange={onArrange} />
+      {existing.length > 0 && (
+        <Purpose
+          name={`own.${stage.id}.forTitle`}
+          byDefault={withTitles([...earlier, stage]).at(-1).forTitle}
+        />
+      )}
+      <FormatFields name={`own.${stage.id}.format`} format={competition.format} />
+    </Section>
+  );
+}
+
+/** Its `ref` holds the stages that are shown, while they can be saved. */
+function Preview({ ref, values, ...context }) {
+  const { teams, existing } = context;
+  const { read, fault, stages, arrange } = usePlan(context, values);
+  useImperativeHandle(ref, () => (fault ? [] : stages));
+  return (
+    <Loaded read={read}>
+      {() => (
+        <>
+          {stages.map((stage, index) => (
+            <PlannedStage
+              key={stage.id}
+              {...context}
               stage={stage}
               earlier={[...existing, ...stages.slice(0, index)]}
-              teams={teams}
-              onChange={changes => edit(stage, changes)}
+              onArrange={changes => arrange(stage, changes)}
             />
-          </Section>
-        ))
-      }
+          ))}
+          {!existing.length && stages.length > 0 && <LeftOut stages={stages} teams={teams} />}
+          {fault && <p role="alert">{fault}</p>}
+        </>
+      )}
     </Loaded>
   );
 }
 
-function PlanForm({ competition: { id, name }, teams, stages }) {
+function GuardedPreview(props) {
+  const values = useWatch();
+  return (
+    <Guard from={JSON.stringify(values)}>
+      <Preview values={values} {...props} />
+    </Guard>
+  );
+}
+
+function PlanForm({ competition, teams, stages }) {
+  const { id, name } = competition;
   const navigate = useNavigate();
-  const latest = useRef({});
+  const shown = useRef(null);
   // As they were when the page opened: the server refuses the plan if they have changed since.
   const [existing] = useState(stages);
   const follows = existing.at(-1);
@@ -126,11 +138,10 @@ function PlanForm({ competition: { id, name }, teams, stages }) {
   const back = () => navigate(`/competitions/${id}`);
 
   async function save(_, send) {
-    const { fault, stages: planned } = latest.current;
-    if (fault || !planned.length) return;
+    if (!shown.current?.length) return;
     await send(`POST /staff/competitions/${id}/plan`, {
       follows: follows?.id ?? null,
-      stages: planned.map(toRequest),
+      stages: shown.current.map(toRequest),
     });
     back();
   }
@@ -151,9 +162,9 @@ function PlanForm({ competition: { id, name }, teams, stages }) {
         initial={{ ...START, lot, shape: follows ? 'knockout' : 'groups' }}
       >
         <section>
-          <ShapeFields teams={teams} follows={follows} />
+          <ShapeFields teams={teams} existing={existing} />
         </section>
-        <Preview {...{ competitionId: id, teams, existing, follows, latest }} />
+        <GuardedPreview ref={shown} {...{ competition, teams, existing }} />
       </Form>
     </Section>
   );

@@ -1,7 +1,12 @@
+import { isForLowerPlaces, likelyFeeder } from '@pelota/rules/competition/laterStages';
 import { messages, t } from '@pelota/rules/language';
-import { useWatch } from 'react-hook-form';
-import { Select, Time, Whole } from '../../../components/fields.jsx';
-import { SeedFields, ThirdPlace } from '../Draw.jsx';
+import { useEffect } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { Select, Tick, Time, Whole } from '../../../components/fields.jsx';
+import { stageOptions } from '../../../components/options.js';
+import { RoundWarnings } from '../DateFields.jsx';
+import { BetterHosts, ThirdPlace, TieFields } from '../KnockoutFields.jsx';
+import { SeedFields } from '../SeedFields.jsx';
 
 const FROM_SCRATCH = messages({
   league: 'League',
@@ -12,6 +17,8 @@ const FROM_SCRATCH = messages({
 const FOLLOWING = messages({
   knockout: 'A knockout',
   group: 'A further group',
+  playOut: 'A play-out of the last teams',
+  fifthPlace: 'Places 5 to 8',
 });
 
 const Legs = () => <Whole name="legs" label={t('Times that each pair meets')} min={1} max={8} />;
@@ -29,37 +36,83 @@ function Onward({ several }) {
   );
 }
 
-/** What a plan is made from. With a stage that it `follows`, it is one more stage. */
-export function ShapeFields({ teams, follows }) {
+function FirstShape({ shape }) {
+  return (
+    <>
+      {shape === 'groups' && <Whole name="groupCount" label={t('Number of groups')} min={1} />}
+      {['groups', 'playOffs'].includes(shape) && <Onward several={shape === 'groups'} />}
+    </>
+  );
+}
+
+/** Each shape starts from the stage that it most likely draws on. */
+function LaterShape({ shape, existing, teams }) {
+  const { setValue } = useFormContext();
+  const fromId = useWatch({ name: 'fromId' });
+  const likelyId = likelyFeeder(shape, existing, teams).id;
+  useEffect(() => setValue('fromId', likelyId), [setValue, likelyId]);
+  return (
+    <>
+      {existing.length > 1 && (
+        <Select name="fromId" label={t('Its teams come from')} options={stageOptions(existing)} />
+      )}
+      {shape === 'playOut' && (
+        <Whole name="fromBottom" label={t('Teams from the bottom')} min={2} />
+      )}
+      {!isForLowerPlaces(shape) && (
+        <Onward several={existing.find(({ id }) => id === fromId)?.groups?.length > 1} />
+      )}
+    </>
+  );
+}
+
+function KnockoutShape({ shape }) {
+  const [fromBottom, oneRound] = useWatch({ name: ['fromBottom', 'oneRound'] });
+  const isPlayOut = shape === 'playOut';
+  const hasSemiFinals = !isPlayOut || (fromBottom > 3 && !oneRound);
+  return (
+    <>
+      {isPlayOut && fromBottom > 2 && (
+        <Tick name="oneRound" label={t('One round only: its winners do not meet')} />
+      )}
+      {!isForLowerPlaces(shape) && <ThirdPlace />}
+      {isForLowerPlaces(shape) && hasSemiFinals && (
+        <Tick name="losersMatch" label={t('The losers of the last round but one also meet')} />
+      )}
+      <BetterHosts />
+      <TieFields hasFinal={!isForLowerPlaces(shape)} />
+    </>
+  );
+}
+
+/** What a plan is made from. After `existing` stages, it is one more stage. */
+export function ShapeFields({ teams, existing }) {
   const shape = useWatch({ name: 'shape' });
-  const hasGroups = !['cup', 'knockout'].includes(shape);
-  const hasKnockout = !['league', 'group'].includes(shape);
+  const isFirst = !existing.length;
   return (
     <>
       <div className="grid">
         <Select
           name="shape"
           label={t('Shape|of a competition')}
-          options={Object.entries(follows ? FOLLOWING : FROM_SCRATCH)}
+          options={Object.entries(isFirst ? FROM_SCRATCH : FOLLOWING)}
         />
-        {shape === 'groups' && <Whole name="groupCount" label={t('Number of groups')} min={1} />}
-        {(follows || (hasGroups && hasKnockout)) && (
-          <Onward several={shape === 'groups' || follows?.groups?.length > 1} />
-        )}
+        {isFirst ? <FirstShape shape={shape} /> : <LaterShape {...{ shape, existing, teams }} />}
       </div>
       <div className="grid">
         <Time name="firstAt" label={t('First round')} />
         <Whole name="daysBetweenRounds" label={t('Days between rounds')} min={0} max={365} />
-        {hasGroups && <Legs />}
-        {!follows && <Whole name="preliminaries" label={t('Preliminary matches')} min={0} />}
+        {['league', 'playOffs', 'groups', 'group'].includes(shape) && <Legs />}
+        {isFirst && <Whole name="preliminaries" label={t('Preliminary matches')} min={0} />}
       </div>
       <Whole
         name="minutesBetweenMatches"
         label={t('Minutes between matches at one venue')}
         min={0}
       />
-      {hasKnockout && <ThirdPlace />}
-      {!follows && <SeedFields teams={teams} />}
+      <RoundWarnings />
+      {!['league', 'group'].includes(shape) && <KnockoutShape shape={shape} />}
+      {isFirst && <SeedFields teams={teams} />}
     </>
   );
 }

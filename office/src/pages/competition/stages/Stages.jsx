@@ -1,38 +1,16 @@
-import { isEnteredByHand, isOpenLeague } from '@pelota/rules/competition/stages';
+import { isEnteredByHand, isOpenLeague, stageFormat } from '@pelota/rules/competition/stages';
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { LIMITS } from '@pelota/rules/limits';
-import { useController } from 'react-hook-form';
 import { STANDINGS_CSV } from '../../../downloads.js';
-import { Input } from '../../../components/fields.jsx';
-import { Action, Delete, Edit } from '../../../components/Form.jsx';
+import { Action, Delete } from '../../../components/Form.jsx';
 import { Section } from '../../../components/Section.jsx';
 import { CsvDownload } from '../../../components/Table.jsx';
+import { useRulings } from '../rulings/useRulings.js';
+import { EditStage } from './EditStage.jsx';
 import { GroupTables } from './GroupTables.jsx';
 import { CAUSES } from './HeldUp.jsx';
+import { LeftOut } from './LeftOut.jsx';
 import { Pairings } from './Pairings.jsx';
-import { SlotFields } from './SlotFields.jsx';
-
-function EntrantFields({ earlier, teams }) {
-  const { field } = useController({ name: 'stage' });
-  return (
-    <>
-      {field.value.groups && field.value.legs > 0 && (
-        <p className="quiet">
-          {t(
-            'A swap keeps the calendar. A group that grows or shrinks gets new matches, without the dates, venues and officials that you set.',
-          )}
-        </p>
-      )}
-      <SlotFields
-        stage={field.value}
-        earlier={earlier}
-        teams={teams}
-        onChange={changes => field.onChange({ ...field.value, ...changes })}
-      />
-    </>
-  );
-}
 
 const namesOf = teams => teams.map(team => team.name).join(', ');
 
@@ -50,7 +28,6 @@ function closingWords(stage) {
 
 function StageActions({ competition, stage, stages, teams }) {
   const index = stages.indexOf(stage);
-  const field = stage.kind === 'groups' ? 'groups' : 'entrants';
   const isPlain = stages.length === 1 && isOpenLeague(stage);
   return (
     <>
@@ -71,19 +48,7 @@ function StageActions({ competition, stage, stages, teams }) {
             <p>{closingWords(stage)}</p>
           </Action>
         )}
-      {!isPlain && (
-        <Edit
-          name={t('Edit stage')}
-          title={stageTitle(stage)}
-          path={`/staff/stages/${stage.id}`}
-          initial={{ name: stageTitle(stage), stage }}
-          toBody={values => ({ name: values.name, [field]: values.stage[field] })}
-          toRecord={values => values.stage}
-        >
-          <Input name="name" label={t('Name')} maxLength={LIMITS.label} />
-          {!stage.begun && <EntrantFields earlier={stages.slice(0, index)} teams={teams} />}
-        </Edit>
-      )}
+      {!isPlain && <EditStage {...{ competition, stage, stages, teams }} />}
       {!isPlain && !stage.begun && index === stages.length - 1 && (
         <Delete
           name={t('Delete stage')}
@@ -97,9 +62,30 @@ function StageActions({ competition, stage, stages, teams }) {
   );
 }
 
+function formatLine({ setsToWin, pointsPerSet, decidingSetPoints }) {
+  return setsToWin === 1
+    ? t('One set to {{points}}.', { points: decidingSetPoints })
+    : t('Best of {{sets}} sets to {{points}}, the last to {{last}}.', {
+        sets: 2 * setsToWin - 1,
+        points: pointsPerSet,
+        last: decidingSetPoints,
+      });
+}
+
+/** What sets a stage apart from the rest of its competition. */
+function StageNote({ competition, stage }) {
+  const lines = [
+    !stage.forTitle && t('Not for the title.'),
+    stage.format && formatLine(stageFormat(competition.format, stage)),
+  ].filter(Boolean);
+  return lines.length > 0 && <p className="quiet">{lines.join(' ')}</p>;
+}
+
 /** Each stage, with its tables or its pairings. */
 export function Stages({ competition, teams, stages }) {
-  return stages.map(stage => {
+  const replacing = useRulings(competition.id).map(ruling => ruling.byTeamId);
+  const isPlainCup = stages.every((stage, index) => !index && stage.kind === 'knockout');
+  const sections = stages.map(stage => {
     const Body = stage.kind === 'groups' ? GroupTables : Pairings;
     const context = { competition, teams, stages, stage };
     return (
@@ -108,6 +94,7 @@ export function Stages({ competition, teams, stages }) {
         title={stages.length === 1 && isOpenLeague(stage) ? t('Standings') : stageTitle(stage)}
         actions={<StageActions {...context} />}
       >
+        <StageNote {...context} />
         {stage.withoutMatches.length > 0 && !stage.closed && (
           <p>{CAUSES.unmatched(namesOf(stage.withoutMatches))}</p>
         )}
@@ -115,4 +102,12 @@ export function Stages({ competition, teams, stages }) {
       </Section>
     );
   });
+  return (
+    <>
+      {!isPlainCup && (
+        <LeftOut stages={stages} teams={teams.filter(({ id }) => !replacing.includes(id))} />
+      )}
+      {sections}
+    </>
+  );
 }

@@ -1,48 +1,69 @@
-import { seededSlots } from '@pelota/rules/competition/draw';
-import { knockoutAfter, onwardFault, planFault, planStages } from '@pelota/rules/competition/plans';
+import { clubsOf } from '@pelota/rules/competition/clubsApart';
+import { isForLowerPlaces, laterStage } from '@pelota/rules/competition/laterStages';
+import { planFault, planStages } from '@pelota/rules/competition/plans';
 import {
-  completeStage,
   entrantLists,
   plannedRounds,
-  sourcesIn,
+  stageErrors,
+  stageFormat,
+  thirdPlaceErrors,
 } from '@pelota/rules/competition/stages';
+import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
+import { formatErrors } from '@pelota/rules/match/formats';
+import { tiesBody } from '../ties.js';
 
-/** One more stage, of those who come first in the one that it `follows`. */
-function nextStage(follows, teams, { shape, goOn, best, legs, thirdPlace }) {
-  const sizes = entrantLists(follows, teams).map(entrants => entrants.length);
-  const fault = onwardFault(follows.kind === 'groups' ? sizes : [Infinity], { goOn, best });
-  if (fault) return { fault };
+/** The figures that each shape is made from. */
+const FIGURES = {
+  league: ['preliminaries', 'legs'],
+  cup: ['preliminaries'],
+  playOffs: ['preliminaries', 'legs', 'goOn'],
+  groups: ['preliminaries', 'legs', 'goOn', 'best', 'groupCount'],
+  knockout: ['goOn', 'best'],
+  group: ['goOn', 'best', 'legs'],
+  playOut: ['fromBottom'],
+  fifthPlace: [],
+};
 
-  const knockout = knockoutAfter(follows, { goOn, best, thirdPlace });
-  if (follows.kind === 'knockout') {
-    const sources = sourcesIn(follows);
-    knockout.entrants = seededSlots(Array.from({ length: goOn }, (_, index) => sources[index]));
+const isGiven = (values, name) =>
+  Number.isInteger(values[name]) && (name !== 'legs' || (values.legs >= 1 && values.legs <= 8));
+
+/** The `stages` that a form's values make, or the `fault` that keeps it from making any. They follow a `feeder`, or else have every team as `drawn` by lot. */
+export function planFrom(
+  { seeds = [], seedCount, clubsApart, ...values },
+  teams,
+  { drawn, feeder },
+) {
+  if (!FIGURES[values.shape]?.every(name => isGiven(values, name)))
+    return { fault: t('Fill in each figure to see the plan.') };
+  const { finalLegs } = isForLowerPlaces(values.shape) ? {} : values.ties;
+  const ties = values.shape === 'league' ? null : tiesBody({ ...values.ties, finalLegs });
+  const shape = { ...values, ties };
+  if (feeder) {
+    const { stage, fault } = laterStage(feeder, shape);
+    return fault ? { fault } : { stages: [stage] };
   }
-  const group = {
-    id: 'league',
-    name: ':league',
-    kind: 'groups',
-    legs,
-    groups: [knockout.entrants.filter(Boolean)],
-  };
-  return { stages: [shape === 'group' ? completeStage(group) : knockout] };
+  const fault = planFault(teams.length, shape);
+  if (fault) return { fault };
+  const seeded = new Set(seeds.slice(0, seedCount).filter(Boolean));
+  const order = [...new Set([...seeded, ...drawn])];
+  return { stages: planStages(order, shape, clubsApart && clubsOf(teams, seeded.size)) };
 }
 
-/** The `stages` that a form's values make, or the `fault` that keeps it from making any. `drawn` is every team, by lot. */
-export function planFrom({ seeds = [], seedCount, ...shape }, { teams, drawn, follows }) {
-  const counts = ['groupCount', 'goOn', 'best', 'preliminaries', 'legs'];
-  if (
-    !shape.shape ||
-    !counts.every(name => Number.isInteger(shape[name])) ||
-    shape.legs < 1 ||
-    shape.legs > 8
-  )
-    return { fault: t('Fill in each figure to see the plan.') };
-  if (follows) return nextStage(follows, teams, shape);
-  const fault = planFault(teams.length, shape);
-  const order = [...new Set([...seeds.slice(0, seedCount).filter(Boolean), ...drawn])];
-  return fault ? { fault } : { stages: planStages(order, shape) };
+/** Why the server would refuse a planned stage, in a competition of this `format`, if it would. */
+export function stageFault(stage, earlier, teams, format) {
+  const [fault] = Object.values({
+    ...stageErrors(stage, earlier, teams),
+    ...thirdPlaceErrors(stage),
+    ...formatErrors(stageFormat(format, stage)),
+  });
+  return fault && `${stage.typedName || stageTitle(stage)}: ${fault}`;
+}
+
+/** The filled-in fields of a stage's format, or null if there are none. */
+export function ownFormat(fields) {
+  const given = Object.entries(fields ?? {}).filter(([, value]) => Number.isFinite(value));
+  return given.length ? Object.fromEntries(given.sort()) : null;
 }
 
 /** How many match days a stage takes. */

@@ -1,0 +1,5 @@
+export const splitNames = typed =>
+  typed
+    .split(/[,;]/)
+    .map(name => name.trim())
+    .filter(Boolean);
