@@ -7,14 +7,16 @@ import { notFound } from '../../../http/errors.js';
 import { getCompetition, selectStages, toStage } from '../facts/competition.js';
 import { toMatch } from '../facts/match.js';
 import { canBeOpened, selectAnyMatches } from '../matches/matches.js';
+import { surnameFinder } from './surnames.js';
 
 /** Maps each team, a bye and an undecided side to how a tie shows it. */
-async function sidesOf(db, competitionId, { entrants, lot = null, seedCount }) {
+async function sidesOf(db, competition, { entrants, lot = null, seedCount }) {
   const teams = await db
     .selectFrom('teams')
     .select(['id as teamId', 'name', 'playerId'])
-    .where('competitionId', '=', competitionId)
+    .where('competitionId', '=', competition.id)
     .execute();
+  const surnamesOf = await surnameFinder(db, competition);
   const numbers = lot === null ? [] : seedNumbers(entrants.length);
   const seeds = new Map(numbers.map((seed, index) => [entrants[index]?.teamId, seed]));
   const sides = new Map([
@@ -23,7 +25,8 @@ async function sidesOf(db, competitionId, { entrants, lot = null, seedCount }) {
   ]);
   for (const team of teams) {
     const seed = seeds.get(team.teamId) ?? null;
-    sides.set(team.teamId, { ...team, seed, seeded: seed !== null && seed <= seedCount });
+    const seeded = seed !== null && seed <= seedCount;
+    sides.set(team.teamId, { ...team, seed, seeded, players: surnamesOf(team) });
   }
   return sides;
 }
@@ -47,31 +50,12 @@ const asOne = match => ({
   wins: { home: Number(match?.winner === 'home'), away: Number(match?.winner === 'away') },
 });
 
-/** One knockout of a competition: by default the last that is for the title, or else its last. */
-export async function readBracket(db, competitionId, stageId) {
-  const { kind } = await getCompetition(db, competitionId);
-  const knockouts = await selectStages(db, competitionId)
-    .selectAll()
-    .where('kind', '=', 'knockout')
-    .$if(Boolean(stageId), q => q.where('id', '=', stageId))
-    .execute();
-  const row = knockouts.findLast(each => JSON.parse(each.derived).forTitle) ?? knockouts.at(-1);
-  if (!row && (stageId || kind !== 'cup')) throw notFound(stageId ? 'knockout' : 'cup');
-  if (!row)
-    return {
-      stageId: null,
-      forTitle: true,
-      championId: null,
-      lot: null,
-      rounds: [],
-      thirdPlace: null,
-    };
-
-  const stage = toStage(row);
-  const { rounds, thirdPlace, champion, forTitle } = JSON.parse(row.derived);
-  const sides = await sidesOf(db, competitionId, stage);
+/** Gives a function from a stage's derived tie to the API's. With a `slot`, it knows only that tie. */
+async function tieDescriber(db, competition, stage, slot) {
+  const sides = await sidesOf(db, competition, stage);
   const matches = await selectAnyMatches(db)
     .where('matches.stageId', '=', stage.id)
+    .$if(slot !== undefined, q => q.where('bracketSlot', '=', slot))
     .where(canBeOpened)
     .execute();
   const matchesIn = matchesBySlot(matches.map(toMatch));
@@ -81,7 +65,7 @@ export async function readBracket(db, competitionId, stageId) {
       ? { ...sides.get(tie[side]), replaces: sides.get(replaced.teamId).name }
       : sides.get(tie[side]);
   }
-  const describe = (tie, own = matchesIn.get(tie.slot) ?? []) => ({
+  return (tie, own = matchesIn.get(tie.slot) ?? []) => ({
     ...(own.length > 1 ? overAll(tie, own) : asOne(own[0])),
     matchId: own[0]?.id ?? null,
     matchIds: own.map(match => match.id),
@@ -96,6 +80,31 @@ export async function readBracket(db, competitionId, stageId) {
     awaySource: tie.away === UNDECIDED ? tie.awaySource : null,
     winnerId: tie.onward ?? null,
   });
+}
+
+/** One knockout of a competition: by default the last that is for the title, or else its last. */
+export async function readBracket(db, competitionId, stageId) {
+  const competition = await getCompetition(db, competitionId);
+  const knockouts = await selectStages(db, competitionId)
+    .selectAll()
+    .where('kind', '=', 'knockout')
+    .$if(Boolean(stageId), q => q.where('id', '=', stageId))
+    .execute();
+  const row = knockouts.findLast(each => JSON.parse(each.derived).forTitle) ?? knockouts.at(-1);
+  if (!row && (stageId || competition.kind !== 'cup')) throw notFound(stageId ? 'knockout' : 'cup');
+  if (!row)
+    return {
+      stageId: null,
+      forTitle: true,
+      championId: null,
+      lot: null,
+      rounds: [],
+      thirdPlace: null,
+    };
+
+  const stage = toStage(row);
+  const { rounds, thirdPlace, champion, forTitle } = JSON.parse(row.derived);
+  const describe = await tieDescriber(db, competition, stage);
   return {
     stageId: stage.id,
     forTitle,
@@ -107,4 +116,17 @@ export async function readBracket(db, competitionId, stageId) {
     })),
     thirdPlace: thirdPlace && describe(thirdPlace),
   };
+}
+
+/** The tie that a knockout's match belongs to. */
+export async function readTie(db, { competitionId, stageId, bracketSlot }) {
+  if (bracketSlot === null) throw notFound('knockout');
+  const competition = await getCompetition(db, competitionId);
+  const row = await selectStages(db, competitionId)
+    .selectAll()
+    .where('id', '=', stageId)
+    .executeTakeFirstOrThrow();
+  const { rounds, thirdPlace } = JSON.parse(row.derived);
+  const describe = await tieDescriber(db, competition, toStage(row), bracketSlot);
+  return describe(rounds.flat().find(tie => tie.slot === bracketSlot) ?? thirdPlace);
 }
