@@ -3,7 +3,7 @@
 import { t, tn } from '../language.js';
 import { seededSlots } from './draw.js';
 import { knockoutAfter, knockoutFields, onwardFault } from './plans.js';
-import { completeStage, entrantLists, sourcesIn } from './stages.js';
+import { completeStage, entrantKey, entrantLists, sourcesIn } from './stages.js';
 import { stageTitle } from './stageText.js';
 
 const FIFTH_TO_EIGHTH = [4, 8];
@@ -106,4 +106,22 @@ export function laterStage(feeder, shape) {
       groups: [stage.entrants.filter(Boolean)],
     }),
   };
+}
+
+/** Whether two sources may turn out to be one team: "3rd of Group A" may be the "best 3rd". */
+const mayCoincide = (one, other) =>
+  entrantKey(one) === entrantKey(other) ||
+  (one.stageId === other.stageId && one.place === other.place && !one.rank !== !other.rank);
+
+/** Each of the `earlier` stages that may take a team of this `stage` too, with the `entrants` in doubt. */
+export function rivalStages(stage, earlier) {
+  const sourcesOf = each =>
+    entrantLists(each, [])
+      .flat()
+      .filter(entrant => entrant?.stageId);
+  return earlier.flatMap(rival => {
+    const taken = sourcesOf(rival);
+    const entrants = sourcesOf(stage).filter(own => taken.some(each => mayCoincide(own, each)));
+    return entrants.length ? [{ stage: rival, entrants }] : [];
+  });
 }

@@ -42,7 +42,6 @@ export function SeedFields({ teams }) {
   ]);
   return (
     <>
-      <Tick name="clubsApart" label={t("Keep one club's teams apart, as far as the seeds allow")} />
       <div className="grid">
         <Whole name="seedCount" label={t('Number of seeds')} min={0} max={teams.length} />
         <Whole name="lot" label={t('Lot number')} optional />
@@ -74,6 +73,7 @@ export function SeedFields({ teams }) {
           />
         ))}
       </div>
+      <Tick name="clubsApart" label={t("Keep one club's teams apart, as far as the seeds allow")} />
     </>
   );
 }

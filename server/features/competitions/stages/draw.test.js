@@ -14,11 +14,11 @@ test('clubs are kept apart only when asked, and a lot number still gives one dra
     (await f.draw(cup, more)).rounds[0].ties.map(({ home, away }) => home.name + away.name);
   const ofOneClub = ties => ties.filter(tie => tie[0] === tie[2]);
 
-  assert.notDeepEqual(ofOneClub(await draw({ lot: 2 })), []);
-  const apart = await draw({ lot: 2, clubsApart: true });
-  assert.deepEqual([ofOneClub(apart), await draw({ lot: 2, clubsApart: true })], [[], apart]);
+  assert.notDeepEqual(ofOneClub(await draw({ lot: 3 })), []);
+  const apart = await draw({ lot: 3, clubsApart: true });
+  assert.deepEqual([ofOneClub(apart), await draw({ lot: 3, clubsApart: true })], [[], apart]);
   const [stage] = await f.guest.list(`/competitions/${cup.id}/stages`);
-  assert.deepEqual([stage.lot, stage.seedCount, stage.clubsApart], [2, 0, true]);
+  assert.deepEqual([stage.lot, stage.seedCount, stage.clubsApart], [3, 0, true]);
 });
 
 test('byes that would cost the match for third place are refused', async t => {

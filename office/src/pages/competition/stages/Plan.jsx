@@ -1,3 +1,5 @@
+import { rivalStages } from '@pelota/rules/competition/laterStages';
+import { entrantTitle } from '@pelota/rules/competition/stages';
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { withTitles } from '@pelota/rules/competition/title';
 import { t, tn } from '@pelota/rules/language';
@@ -9,6 +11,7 @@ import { Form } from '../../../components/Form.jsx';
 import { Guard } from '../../../components/Guard.jsx';
 import { Loaded } from '../../../components/Loaded.jsx';
 import { Section } from '../../../components/Section.jsx';
+import { Warnings } from '../../../components/Warnings.jsx';
 import { useClock } from '../../../time.js';
 import { WEEKLY } from '../DateFields.jsx';
 import { SINGLE_MATCHES } from '../ties.js';
@@ -71,6 +74,14 @@ function OtherName({ stage }) {
   );
 }
 
+const rivalLines = (stage, earlier, teams) =>
+  rivalStages(stage, earlier).map(rival =>
+    t('{{stage}} may take the same teams: {{list}}.', {
+      stage: stageTitle(rival.stage),
+      list: rival.entrants.map(entrant => entrantTitle(entrant, earlier, teams)).join(', '),
+    }),
+  );
+
 function PlannedStage({ competition, teams, existing, stage, earlier, onArrange }) {
   return (
     <Section title={stage.typedName || stageTitle(stage)} actions={<OtherName stage={stage} />}>
@@ -81,6 +92,7 @@ function PlannedStage({ competition, teams, existing, stage, earlier, onArrange 
           t('A best-placed team that would meet its own group changes places with another.')}
       </p>
       <SlotFields stage={stage} earlier={earlier} teams={teams} onChange={onArrange} />
+      <Warnings lines={rivalLines(stage, earlier, teams)} />
       {existing.length > 0 && (
         <Purpose
           name={`own.${stage.id}.forTitle`}
