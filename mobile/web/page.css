@@ -34,10 +34,7 @@ body {
 #app {
   display: flex;
   height: 100%;
-  max-width: 430px;
-  margin: auto;
   overflow: hidden;
-  outline: 1px solid #222;
 }
 [data-press-on-lift]:active {
   opacity: 0.7;

@@ -21,13 +21,18 @@ function BackButton() {
   );
 }
 
-/** A screen's frame. A `tab` has a large title; any other has a way back. */
-export function Screen({ title, titleLines = 2, subtitle, tab, actions, children }) {
+/** A screen's frame. A `tab` has a large title; any other has a way back. A `wide` one's content fills a browser. */
+export function Screen({ title, titleLines = 2, subtitle, tab, wide, actions, children }) {
   const insets = useSafeAreaInsets();
   const owner = useContext(OwnerName);
   return (
     <View
-      style={[styles.screen, { paddingTop: insets.top }, !tab && { paddingBottom: insets.bottom }]}
+      style={[
+        styles.screen,
+        !wide && layout.column,
+        { paddingTop: insets.top },
+        !tab && { paddingBottom: insets.bottom },
+      ]}
     >
       <View style={styles.header}>
         {!tab && <BackButton />}
@@ -72,6 +77,7 @@ export const Footer = props => <View style={styles.footer} {...props} />;
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: palette.page },
   header: {
+    ...layout.column,
     ...layout.row,
     gap: gap.x3,
     minHeight: 64,

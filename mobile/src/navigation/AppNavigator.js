@@ -5,7 +5,7 @@ import { FailedWrites } from '../components/FailedWrites';
 import { Outcome } from '../features/account/components/Outcome';
 import { usePushDelivery } from '../features/notifications/usePushDelivery';
 import { selectOpening, selectOutcome } from '../state/signInSlice';
-import { palette } from '../theme';
+import { layout, palette } from '../theme';
 import { rootedPath } from '../utils/useOpenPath';
 import { linking } from './linking';
 import { RoleTabs } from './RoleTabs';
@@ -22,6 +22,7 @@ const theme = {
 
 // From iOS 26 a swipe anywhere goes back, and would take touches from the point keys and the bracket.
 const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+const TABS_OPTIONS = { contentStyle: layout.column };
 
 // A link or a notification may turn the open screen to another match, which must start afresh.
 const keyedById = ({ route, children }) =>
@@ -48,7 +49,7 @@ export function AppNavigator() {
         documentTitle={{ enabled: false }}
       >
         <Stack.Navigator screenLayout={keyedById} screenOptions={SCREEN_OPTIONS}>
-          <Stack.Screen name={TABS_ROUTE} component={RoleTabs} />
+          <Stack.Screen name={TABS_ROUTE} component={RoleTabs} options={TABS_OPTIONS} />
           {DETAILS.map(({ name, component }) => (
             <Stack.Screen key={name} name={name} component={component} />
           ))}

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { drawnTextScale } from '../services/textSize';
 
 export const palette = {
@@ -92,6 +93,10 @@ export const layout = {
   stack: { gap: gap.x3 },
   centre: { alignItems: 'center', justifyContent: 'center' },
   page: { padding: gap.x4, paddingBottom: gap.x8, gap: gap.x3 },
+  /** In a browser, what is to be read keeps to a phone's width. */
+  column: Platform.select({
+    web: { width: '100%', maxWidth: PHONE_WIDTH, marginHorizontal: 'auto' },
+  }),
   cover: { position: 'absolute', top: 0, right: 0, bottom: 0, left: 0 },
 };
 

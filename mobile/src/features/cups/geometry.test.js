@@ -1,10 +1,13 @@
 import { BYE, UNDECIDED, buildBracket, isMatch } from '@pelota/rules/competition/bracket';
+import { columnCount, layOut } from '@pelota/rules/competition/drawing/layout';
+import { matchesOf } from '@pelota/rules/competition/drawing/tree';
 import { paddedSlots, seededSlots } from '@pelota/rules/competition/draw';
 import { roundKeys, roundName } from '@pelota/rules/competition/stageText';
 import fc from 'fast-check';
 import { nameLines } from '../../utils/nameLines';
-import { columnCount, layOut, matchesOf, roomIn } from './geometry';
+import { roomIn } from './geometry';
 import { isCut, restingTop } from './viewport';
+import { nearestCard, wholeShape } from './wholeShape';
 
 const holds = (...parts) => fc.assert(fc.property(...parts), { seed: 2027, numRuns: 300 });
 
@@ -91,6 +94,25 @@ test.each([5, 13, 64, 256])('a cup of %i comes to rest on whole cards in every r
       }
     }
   }
+});
+
+test('a wide browser has room for every round of the largest cup, and centres a small one', () => {
+  const frame = { width: 1280, height: 600 };
+  expect(roomIn(frame, { needed: 8 })).toMatchObject({ columns: 8, left: 0 });
+  expect(roomIn(frame, { needed: 2 })).toMatchObject({ columns: 2, width: 600, left: 340 });
+});
+
+test('the whole shape fits its frame, and a tap on a card picks that card', () => {
+  const frame = { width: 320, height: 360 };
+  holds(anyCup, cup => {
+    const { cards } = wholeShape(cup, frame);
+    expect(cards).toHaveLength(cup.treeOrder.length);
+    const middleOf = ({ x, y, width, height }) => ({ x: x + width / 2, y: y + height / 2 });
+    const isInside = ({ x, y }) => x > 0 && x < frame.width && y > 0 && y < frame.height;
+    expect(
+      cards.every(card => isInside(middleOf(card)) && nearestCard(cards, middleOf(card)) === card),
+    ).toBe(true);
+  });
 });
 
 test('an undecided side always knows which match it comes from', () => {

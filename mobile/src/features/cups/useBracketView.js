@@ -1,6 +1,8 @@
+import { columnCount, layOut, within } from '@pelota/rules/competition/drawing/layout';
+import { mayReach, playsIn } from '@pelota/rules/competition/drawing/tree';
 import { useMemo, useState } from 'react';
 import { textScale } from '../../services/textSize';
-import { columnCount, layOut, mayReach, playsIn, roomIn, within } from './geometry';
+import { roomIn } from './geometry';
 import { carriedTop, restingTop } from './viewport';
 
 // An aim is a `round`, and the `matchId` to show or the `row` at the top. It names no pixel, so the
@@ -71,7 +73,13 @@ export function useBracketView(cup, frame, followedId) {
     target: useMemo(() => ({ left, top, aim }), [left, top, aim]),
     round: Math.min(aim.round, lastRound),
     decided: inPlay < 0,
+    showsAll: lastFirst === 0 && drawing?.height <= room?.height + 1,
     move,
+    showMatch: match =>
+      setAim({
+        round: cup.rounds.findIndex(({ matches }) => matches.includes(match)),
+        matchId: match.matchId,
+      }),
     showRound: round => setAim(aimAtRound(cup, round, followedId)),
     showTeam: teamId => setAim(aimAtRound(cup, Math.max(0, latestRoundOf(cup, teamId)), teamId)),
   };

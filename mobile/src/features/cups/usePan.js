@@ -1,4 +1,5 @@
-import { useLayoutEffect, useRef, useState } from 'react';
+import { within } from '@pelota/rules/competition/drawing/layout';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { usePanGesture } from 'react-native-gesture-handler';
 import {
   Easing,
@@ -16,9 +17,12 @@ const DRAG_ECHO_MS = 200;
 const FLING = 0.25;
 /** The share of a column that a drag must cover to turn to the next. */
 const SWIPE_SHARE = 0.25;
+/** A wheel that has been still for this long has stopped. */
+const WHEEL_REST_MS = 400;
 
 /**
- * Lets a finger move a bracket's view (see `useBracketView`), along a round or from one to another.
+ * Lets a finger move a bracket's view (see `useBracketView`), along a round or from one to another,
+ * and a wheel along a round.
  * Gives the styles that move `across` and `acrossAndDown`, and the `band` of the drawing worth rendering.
  */
 export function usePan({ target, room, drawing, first, lastFirst, move }) {
@@ -95,8 +99,17 @@ export function usePan({ target, room, drawing, first, lastFirst, move }) {
     },
   });
 
+  const resting = useRef(null);
+  useEffect(() => () => clearTimeout(resting.current), [target.aim]);
+  function onWheel({ deltaY }) {
+    top.set(within(top.get() + deltaY / scale, 0, lowest));
+    clearTimeout(resting.current);
+    resting.current = setTimeout(goTo, WHEEL_REST_MS, first);
+  }
+
   return {
     gesture,
+    onWheel,
     band: [((half - 1) * height) / 2, ((half + 4) * height) / 2],
     across: useAnimatedStyle(() => ({ transform: [{ translateX: -left.get() }] })),
     acrossAndDown: useAnimatedStyle(() => ({

@@ -1,5 +1,5 @@
 // Where the view comes to rest on a drawing (see `layOut`). A `top` is the drawing's y at the top of the room.
-import { within } from './geometry';
+import { within } from '@pelota/rules/competition/drawing/layout';
 
 /** How many rows the view would sooner move than cut a card. */
 const CUT_COSTS = 1.1;
@@ -22,11 +22,13 @@ export function restingTop({ inView, edge, pitch, height }, room, wanted, focus)
   );
   if (!focus && end !== undefined) return end;
   const tops = [...new Set(inView.map(box => within(box.y - edge, 0, lowest)))];
+  // No top spares the cards of every round of a wide view.
+  const leading = inView.filter(box => box.column <= inView[0].column + 1);
   return leastBy(
     tops,
     top =>
       Math.abs(top - wanted) +
-      CUT_COSTS * pitch * inView.filter(box => isCut(box, top, room)).length +
+      CUT_COSTS * pitch * leading.filter(box => isCut(box, top, room)).length +
       (focus && !isWhole(focus, top, room) ? height : 0),
   );
 }

@@ -1,3 +1,5 @@
+import { MARGIN } from '@pelota/rules/competition/drawing/layout';
+import { mayReach, playsIn } from '@pelota/rules/competition/drawing/tree';
 import { shortRoundTitle } from '@pelota/rules/competition/stageText';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
@@ -6,7 +8,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { Text } from '../../../components/Text';
 import { gap } from '../../../theme';
-import { MARGIN, mayReach, playsIn } from '../geometry';
 import { usePan } from '../usePan';
 import { BracketLines } from './BracketLines';
 import { ChampionCard, TieCard } from './TieCard';
@@ -15,7 +16,7 @@ import { ChampionCard, TieCard } from './TieCard';
 export function BracketCanvas({ view, rounds, frame, litId, champion }) {
   const navigation = useNavigation();
   const { room, drawing, first } = view;
-  const { gesture, band, across, acrossAndDown, isDragging } = usePan(view);
+  const { gesture, band, across, acrossAndDown, isDragging, onWheel } = usePan(view);
   const open = useCallback(
     (screen, id) => isDragging() || navigation.push(screen, { id }),
     [isDragging, navigation],
@@ -28,8 +29,13 @@ export function BracketCanvas({ view, rounds, frame, litId, champion }) {
   const width = (first + room.columns + 1) * room.stride + MARGIN;
   return (
     <GestureDetector gesture={gesture}>
-      <View collapsable={false} style={frame}>
-        <View style={[styles.scaled, { width: room.width, transform: [{ scale: room.scale }] }]}>
+      <View collapsable={false} style={frame} onWheel={onWheel}>
+        <View
+          style={[
+            styles.scaled,
+            { left: room.left, width: room.width, transform: [{ scale: room.scale }] },
+          ]}
+        >
           {room.headings > 0 && (
             <Animated.View aria-hidden style={[{ width, height: room.headings }, across]}>
               {rounds.map((round, column) => (
@@ -85,7 +91,7 @@ export function BracketCanvas({ view, rounds, frame, litId, champion }) {
 
 const styles = StyleSheet.create({
   // not-a-message
-  scaled: { position: 'absolute', left: 0, top: 0, transformOrigin: 'left top' },
+  scaled: { position: 'absolute', top: 0, transformOrigin: 'left top' },
   window: { overflow: 'hidden' },
   heading: {
     position: 'absolute',

@@ -4,7 +4,7 @@ import { palette } from '../../../theme';
 
 const polyline = ({ points }) => `M ${points.map(point => point.join(' ')).join(' L ')}`;
 
-const Lines = ({ lines, ...paint }) =>
+export const Lines = ({ lines, ...paint }) =>
   lines.length > 0 && (
     <Path d={lines.map(polyline).join(' ')} fill="none" strokeLinejoin="round" {...paint} />
   );
