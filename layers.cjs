@@ -15,7 +15,7 @@ const server = [
   ),
   ...within(
     'server/features/overviews',
-    'assignments favorites home family inbox profiles toDo members mergeAndErase memberImport federation',
+    'assignments favorites home family inbox profiles toDo members mergeAndErase memberImport federation wallSheet',
   ),
 ];
 

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
-import { AWAY_WIN, competitionOf } from '../server/testing/checks.js';
+import { AWAY_WIN, competitionOf, readPdf } from '../server/testing/checks.js';
 import { until } from '../server/testing/served.js';
 import { line } from './testing/phone.js';
 import { openScene, signReport, typeSets } from './testing/scene.js';
@@ -82,4 +83,31 @@ test('in a large cup, a team is found and its path lit, from the offline copy, a
   await phone.context.setOffline(true);
   await phone.tap(/^Show as a list/, 'Semi-finals');
   await phone.sees(/Offline copy/, 'Winner of Quarter-final 4');
+});
+
+test('the whole bracket shows in a wide browser and, on a phone, leads to a match and to its PDF', async t => {
+  const { phoneOf, f } = await openScene(t);
+  const cup = await drawnCup(
+    f,
+    Array.from({ length: 32 }, (_, index) => `Team ${index + 1}`),
+  );
+  const wide = await phoneOf(null, { width: 1280, height: 800, isMobile: false });
+  await wide.go(`/competitions/${cup.id}`);
+  await wide.control(/^Round of 32, match 1,/).waitFor();
+  await wide.page.mouse.move(640, 400);
+  await wide.page.mouse.wheel(0, 500);
+  const final = await wide.control(/^Final, /).boundingBox();
+  assert.ok(final.x > 1000 && final.x + final.width < 1280);
+
+  const phone = await phoneOf(null);
+  await phone.go(`/competitions/${cup.id}`);
+  await phone.tap('Show the whole bracket');
+  const map = phone.control('Tap a match to go to it');
+  await map.tap({ position: { x: 30, y: (await map.boundingBox()).height - 40 } });
+  await phone.control(/^Round of 32, match 16,/).waitFor();
+
+  await phone.tap('Share', 'PDF for the notice board');
+  const download = phone.page.waitForEvent('download');
+  await phone.tap('Save PDF');
+  assert.match((await readPdf(await readFile(await (await download).path()))).text, /Team 32/);
 });

@@ -50,7 +50,7 @@ function serializerOnFirstUse({ schema }) {
  * - `params`: the schemas, by name, of any parts of the path that are not ids
  * - `reply`: the schema of its answer, with `status` if not 200; or `produces`, a media type
  * - `cached`: for a public read, the scope that it depends on (see db/editions.js), or a function that
- *   finds it from `{db, params, query}`
+ *   finds it from `{db, params, query}`. What such a route `produces` is kept for each language.
  * - `allowance`: for a route that is not `cached`, where its requests are counted (see allowances.js)
  * - `prepare(call)`: a write's slow reading, done before its transaction and given to its handler
  * - `previews(call)`: true if this call only shows what it would do. It then has no transaction, and
@@ -86,7 +86,7 @@ export function addRoutes(app, routes, services, countMiss) {
       schema: schemaOf(definition),
       onRequest: accessHooks(access, services),
       preValidation: tidyRequest,
-      handler: cached ? cache(handler, cached) : handler,
+      handler: cached ? cache(handler, cached, definition) : handler,
     };
 
     if (consumes) {

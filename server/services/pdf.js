@@ -6,8 +6,8 @@ import { breakable } from './breakable.js';
 
 // The app's own typeface lacks letters that members' names may have, such as Cyrillic ones.
 const font = name => createRequire(import.meta.url).resolve(`dejavu-fonts-ttf/ttf/${name}.ttf`);
-const [REGULAR, BOLD] = [font('DejaVuSansCondensed'), font('DejaVuSansCondensed-Bold')];
-const [INK, GREY, RULE, YELLOW] = ['#000000', '#555555', '#DDDDDD', '#FFCC00'];
+export const [REGULAR, BOLD] = [font('DejaVuSansCondensed'), font('DejaVuSansCondensed-Bold')];
+export const [INK, GREY, RULE, YELLOW] = ['#000000', '#555555', '#DDDDDD', '#FFCC00'];
 
 const MARGIN = 48;
 const WIDTH = 499;
@@ -117,13 +117,7 @@ function drawPostscript(doc, [heading, ...lines]) {
   doc.font(REGULAR).fillColor(INK).text(lines.map(breakable).join('\n'));
 }
 
-function draw(PDFDocument, content) {
-  const doc = new PDFDocument({
-    size: 'A4',
-    margin: MARGIN,
-    font: REGULAR,
-    info: { Title: `${content.kind}: ${content.title}`, CreationDate: new Date(content.madeAt) },
-  });
+function draw(doc, content) {
   drawHead(doc, content);
   if (content.grid) drawGrid(doc, content.grid);
   drawFacts(doc, content.facts);
@@ -133,8 +127,21 @@ function draw(PDFDocument, content) {
     .fillColor(GREY)
     .text(content.closing, MARGIN, doc.y + 14);
   if (content.postscript) drawPostscript(doc, content.postscript);
+}
+
+/** An empty A4 document, with any more of the library's `options`. */
+export async function openPdf(title, madeAt, options) {
+  // Loaded on first use: it is the largest library here, and most calls never need it.
+  const { default: PDFDocument } = await import('pdfkit');
+  const info = { Title: title, CreationDate: new Date(madeAt) };
+  return new PDFDocument({ size: 'A4', font: REGULAR, info, ...options });
+}
+
+/** Ends a document, and gives it as the answer to a call. */
+export function attachPdf(reply, fileName, doc) {
   doc.end();
-  return doc;
+  reply.header('content-disposition', `attachment; filename="${fileName}"`);
+  return buffer(doc);
 }
 
 /**
@@ -144,11 +151,14 @@ function draw(PDFDocument, content) {
  * gives the same file.
  */
 export async function sendPdf({ reply, settings, now }, fileName, language, describe) {
-  // Loaded on first use: it is the largest library here, and most calls never need it.
-  const { default: PDFDocument } = await import('pdfkit');
-  const doc = inLanguage(language, () =>
-    draw(PDFDocument, { federationName: settings.federationName, madeAt: now, ...describe() }),
-  );
-  reply.header('content-disposition', `attachment; filename="${fileName}"`);
-  return buffer(doc);
+  const content = {
+    federationName: settings.federationName,
+    madeAt: now,
+    ...inLanguage(language, describe),
+  };
+  const doc = await openPdf(`${content.kind}: ${content.title}`, content.madeAt, {
+    margin: MARGIN,
+  });
+  inLanguage(language, () => draw(doc, content));
+  return attachPdf(reply, fileName, doc);
 }

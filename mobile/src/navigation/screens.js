@@ -6,6 +6,7 @@ import { SignUpScreen } from '../features/account/screens/SignUpScreen';
 import { CompetitionScreen } from '../features/competitions/screens/CompetitionScreen';
 import { CompetitionsScreen } from '../features/competitions/screens/CompetitionsScreen';
 import { MatchesByDayScreen } from '../features/competitions/screens/MatchesByDayScreen';
+import { WallSheetScreen } from '../features/competitions/screens/WallSheetScreen';
 import { DateChangeScreen } from '../features/dateChanges/screens/DateChangeScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { CertificateScreen } from '../features/licenses/screens/CertificateScreen';
@@ -75,6 +76,7 @@ export const DETAILS = [
   { name: 'SignIn', path: 'sign-in', component: SignInScreen },
   { name: 'SignUp', path: 'sign-up', component: SignUpScreen },
   { name: 'Competition', path: 'competitions/:id', component: CompetitionScreen },
+  { name: 'WallSheet', path: 'competitions/:id/pdf', component: WallSheetScreen },
   { name: 'Rankings', path: 'rankings', component: RankingsScreen },
   { name: 'Matches', path: 'matches', component: MatchesByDayScreen },
   { name: 'Match', path: 'matches/:id', component: MatchScreen },

@@ -2,6 +2,7 @@ import { t } from '@pelota/rules/language';
 import { KIND_TITLES, categoryTitle, disciplineTitle } from '@pelota/rules/text/terms';
 import { useWatch } from 'react-hook-form';
 import { useNavigate, useParams } from 'react-router';
+import { Download } from '../../components/Download.jsx';
 import { Input, Whole } from '../../components/fields.jsx';
 import { Action, Delete, Edit } from '../../components/Form.jsx';
 import { Section } from '../../components/Section.jsx';
@@ -40,6 +41,9 @@ function Details({ competition, teams, stages }) {
         <CompetitionFields />
         {competition.reportedCount > 0 && <TableEffects competition={competition} />}
       </Edit>
+      <Download url={`/competitions/${id}/pdf`} fileName={`competition-${id}.pdf`}>
+        {t('PDF for the notice board')}
+      </Download>
       <Action
         name={t('Copy|verb')}
         title={t('Copy {{name}}', { name })}

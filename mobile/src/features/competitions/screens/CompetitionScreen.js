@@ -1,13 +1,13 @@
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { messages, t } from '@pelota/rules/language';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
 import { useKeptPlace, useNewResults } from '../../../api/live';
 import { PillStrip, TabStrip } from '../../../components/Choices';
 import { ReadPage, readTogether } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
 import { ShareButton } from '../../../components/ShareButton';
-import { gap } from '../../../theme';
+import { gap, layout, palette } from '../../../theme';
 import { optionsFrom } from '../../../utils/options';
 import { BracketTab } from '../../cups/components/BracketTab';
 import { RankingsTab } from '../../rankings/components/Ranking';
@@ -63,36 +63,51 @@ export function CompetitionScreen({ navigation, route: { params } }) {
   const Tab = TABS[tab];
   return (
     <Screen
+      wide
       title={competition.name}
       subtitle={describeCompetition(competition)}
-      actions={<ShareButton title={competition.name} path={`/competitions/${competition.id}`} />}
+      actions={
+        <ShareButton
+          title={competition.name}
+          path={`/competitions/${competition.id}`}
+          onPrint={() => navigation.push('WallSheet', { id: competition.id })}
+        />
+      }
     >
       {stages.length > 1 && (
         <PillStrip
           label={t('Stage')}
           options={stages.map(each => ({ value: each.id, title: stageTitle(each) }))}
           value={stage.id}
-          style={styles.stages}
+          style={[layout.column, styles.stages]}
           onChange={stageId =>
             navigation.setParams({ stageId, tab: tab === 'results' ? tab : undefined })
           }
         />
       )}
-      <TabStrip
-        options={optionsFrom(TAB_TITLES, tabs)}
-        value={tab}
-        onChange={value => navigation.setParams({ tab: value })}
-      />
-      <Tab
-        key={stage?.id}
-        competition={competition}
-        stages={stages}
-        stage={stage}
-        followedId={params.follow ?? null}
-        onFollow={teamId => navigation.setParams({ follow: teamId ?? undefined })}
-      />
+      <View style={styles.tabs}>
+        <TabStrip
+          style={layout.column}
+          options={optionsFrom(TAB_TITLES, tabs)}
+          value={tab}
+          onChange={value => navigation.setParams({ tab: value })}
+        />
+      </View>
+      <View style={[layout.fill, tab !== 'bracket' && layout.column]}>
+        <Tab
+          key={stage?.id}
+          competition={competition}
+          stages={stages}
+          stage={stage}
+          followedId={params.follow ?? null}
+          onFollow={teamId => navigation.setParams({ follow: teamId ?? undefined })}
+        />
+      </View>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ stages: { marginTop: -gap.x2, marginBottom: gap.x2 } });
+const styles = StyleSheet.create({
+  stages: { marginTop: -gap.x2, marginBottom: gap.x2 },
+  tabs: { backgroundColor: palette.raised },
+});
