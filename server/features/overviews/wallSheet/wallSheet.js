@@ -34,7 +34,7 @@ async function readAll(db, id) {
       matches: matches.filter(match => match.stageId === stage.id),
       ...(stage.kind === 'knockout'
         ? { bracket: await readBracket(db, id, stage.id) }
-        : { standings: (await readStandings(db, id, stage.id)).items }),
+        : { standings: await readStandings(db, id, stage.id) }),
     });
   return { competition, matches, stages, rulings: await listRulings(db, id) };
 }

@@ -105,6 +105,31 @@ test('each stage is printed in its own format, and only the title has a champion
   assert.equal(text.match(/CHAMPION/g).length, 1);
 });
 
+test('the best of those placed second have a table of their own, per match played', async t => {
+  const f = await openFederation(t);
+  const open = await competitionOf(f, 'league', ['Aia', 'Bera', 'Deba', 'Eibar']);
+  const teams = Object.values(open.teams).map(({ id }) => ({ teamId: id }));
+  const { id: stageId } = await f.stage(open, 'Pools', {
+    groups: [teams.slice(0, 2), teams.slice(2)],
+  });
+  const winners = [1, 2].map(group => ({ stageId, group, place: 1 }));
+  await f.stage(open, 'Finals', {
+    entrants: [winners[0], null, winners[1], { stageId, place: 2, rank: 1 }],
+  });
+  const [one, other] = await f.guest.list(`/matches?stageId=${stageId}`);
+  await play(f, one.id, HOME_WIN);
+  await play(f, other.id, [
+    [15, 12],
+    [11, 15],
+    [10, 8],
+  ]);
+  assert.ok(
+    (await textOf(open)).includes(
+      `placed 2nd P W L SD PD Pts 1 ${other.awayName} 1 0 1 -1 -1 0 2 ${one.awayName}`,
+    ),
+  );
+});
+
 test('the sheet is made once for each language and edition, however it is asked for', async t => {
   const f = await openFederation(t);
   const cup = await drawnCup(f, ['Aia', 'Bera']);
