@@ -1,3 +1,4 @@
+import { openingStage } from '@pelota/rules/competition/qualifying';
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { messages, t } from '@pelota/rules/language';
 import { StyleSheet, View } from 'react-native';
@@ -42,7 +43,8 @@ export function CompetitionScreen({ navigation, route: { params } }) {
   const read = useRead(readCompetition, params.id);
   const stagesRead = useList(listStages, params.id);
   const [competition, stages] = [read.data, stagesRead.data];
-  const keptId = useKeptPlace(stages?.find(each => !each.finished)?.id);
+  const opening = stages && openingStage(stages);
+  const keptId = useKeptPlace(opening?.id);
   if (!competition || !stages)
     return (
       <Screen title={competition?.name ?? t('Competition')}>
@@ -56,8 +58,7 @@ export function CompetitionScreen({ navigation, route: { params } }) {
       </Screen>
     );
 
-  const inPlay = stages.find(each => !each.finished) ?? stages[stages.length - 1];
-  const stage = stages.find(({ id }) => id === (params.stageId ?? keptId)) ?? inPlay;
+  const stage = stages.find(({ id }) => id === (params.stageId ?? keptId)) ?? opening;
   const tabs = tabsOf(competition, stage, stages);
   const tab = tabs.includes(params.tab) ? params.tab : tabs[0];
   const Tab = TABS[tab];

@@ -5,7 +5,6 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../../components/Button';
 import { PillStrip } from '../../../components/Choices';
-import { MatchCard } from '../../../components/match/MatchCard';
 import { ReadList } from '../../../components/ReadPage';
 import { Callout } from '../../../components/RowCard';
 import { ownTouches } from '../../../services/ownTouches';
@@ -15,7 +14,7 @@ import { useBracketView } from '../useBracketView';
 import { BracketCanvas } from './BracketCanvas';
 import { BracketMap } from './BracketMap';
 import { TeamFollower } from './TeamFollower';
-import { asMatch } from './TieCard';
+import { TieListCard } from './TieCard';
 
 export function Bracket({ read, myTeamIds, followedId, onFollow }) {
   const bracket = read.data;
@@ -75,14 +74,15 @@ export function Bracket({ read, myTeamIds, followedId, onFollow }) {
         <View style={[layout.fill, layout.column]}>
           <ReadList
             read={{
-              data: [...cup.rounds[round].matches].sort(followedFirst).map(asMatch),
+              data: [...cup.rounds[round].matches].sort(followedFirst),
               refetch: read.refetch,
             }}
+            keyOf={tie => tie.matchId}
             header={
               champion && <Callout icon="trophy" title={champion.name} detail={t('Champion')} />
             }
           >
-            {match => <MatchCard match={match} inCompetition followedId={followedId} />}
+            {tie => <TieListCard tie={tie} followedId={followedId} />}
           </ReadList>
         </View>
       ) : (
