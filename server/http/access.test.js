@@ -12,6 +12,7 @@ const LET_IN = {
     GET /competitions/:id/stages, GET /rankings/places,
     GET /competitions/:id/rulings,
     GET /live, GET /live/matches, GET /matches/:id/runs, GET /matches/:id/meetings,
+    GET /matches/:id/tie, GET /competitions/:id/pdf,
     GET /competitions/:id/rounds, GET /competitions/:id/teams, GET /rankings, GET /matches,
     GET /matches/:id, GET /teams/:id, GET /players/:id/stats, GET /players/:id/matches, GET /news,
     GET /news/:id, GET /news/images/:id, POST /payments/confirm, GET /payments/return,

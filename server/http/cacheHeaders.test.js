@@ -37,8 +37,9 @@ test('every reply says whether it may be kept, and one that is translated says s
       const { etag, vary = '', 'cache-control': caching } = basque.headers;
       if (etag) assert.match(caching, /^(no-cache|public, max-age=0)$/, call);
       else assert.equal(caching, 'no-store', call);
-      if (etag) assert.equal(basque.body, english.body, call);
-      assert.equal(vary.includes('accept-language'), !etag, call);
+      const isShared = Boolean(etag) && etag === english.headers.etag;
+      if (isShared) assert.equal(basque.body, english.body, call);
+      assert.equal(vary.includes('accept-language'), !isShared, call);
       if (basque.statusCode === 404 && basque.json().code === 'not_found')
         assert.notEqual(basque.body, english.body, call);
     }

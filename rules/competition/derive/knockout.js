@@ -83,13 +83,17 @@ export function deriveKnockout(
   const unlessWithdrawn = teamId => (withdrawals.has(teamId) ? BYE : teamId);
   const levels = new Map();
 
+  /** A team's tie may have been played by whoever replaced it. */
+  const playedBy = teamId => [
+    teamId,
+    ...replacements.filter(each => each.teamId === teamId).flatMap(each => each.byTeamId),
+  ];
   function isFixed(index, all) {
     const top = index - (index % 2);
-    return wasPlayedAs({
-      slot: (all.length + top) / 2,
-      home: all[top].teamId,
-      away: all[top + 1].teamId,
-    });
+    const [homes, aways] = [all[top], all[top + 1]].map(seat => playedBy(seat.teamId));
+    return homes.some(home =>
+      aways.some(away => wasPlayedAs({ slot: (all.length + top) / 2, home, away })),
+    );
   }
   const seats = stage.keepApart ? keptApart(planned, groupOf, isFixed) : planned;
   const seatHost = stage.betterHosts && hostSeater(seats);

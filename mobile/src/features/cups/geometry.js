@@ -2,8 +2,6 @@
 import { roomOf, within } from '@pelota/rules/competition/drawing/layout';
 import { PHONE_WIDTH } from '../../theme';
 
-export { CARD_HEAD } from '@pelota/rules/competition/drawing/layout';
-
 const HEADINGS = 26;
 const TWO_COLUMNS_FROM = 350;
 const LEAST_WIDTH = 260;

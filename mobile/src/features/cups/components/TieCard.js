@@ -1,3 +1,5 @@
+import { CARD_HEAD } from '@pelota/rules/competition/drawing/layout';
+import { sidesDown } from '@pelota/rules/competition/drawing/tree';
 import { t } from '@pelota/rules/language';
 import { sideOf } from '@pelota/rules/match/matches';
 import { memo } from 'react';
@@ -13,8 +15,7 @@ import { corner, gap, layout, palette, tint } from '../../../theme';
 import { useToday } from '../../../utils/useToday';
 import { TieSummary } from '../../matches/components/TieSummary';
 import { asMatch, matchInPlay } from '../../matches/tie';
-import { CARD_HEAD } from '../geometry';
-import { WIDE_FROM, faceOf, inTreeOrder } from './tieFace';
+import { WIDE_FROM, faceOf } from './tieFace';
 
 export { asMatch };
 
@@ -97,7 +98,7 @@ export const TieCard = memo(({ card, litId, ahead, onOpen }) => {
           {head.title}
         </Text>
       </View>
-      {inTreeOrder(tie).map(side => (
+      {sidesDown(tie).map(side => (
         <Side
           key={side}
           {...{ match, side, width, height, scores, wins }}

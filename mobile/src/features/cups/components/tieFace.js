@@ -1,4 +1,5 @@
 // What a bracket's card says of its tie, in the room that it has.
+import { sidesDown } from '@pelota/rules/competition/drawing/tree';
 import { tieLine } from '@pelota/rules/competition/tieText';
 import { messages, t } from '@pelota/rules/language';
 import { SIDES, otherSide } from '@pelota/rules/match/formats';
@@ -24,9 +25,6 @@ const DECIDED_BY = messages({
   withdrawal: 'By withdrawal',
 });
 
-/** The side that comes from the upper feeder is drawn above, so that no lines cross. */
-export const inTreeOrder = ({ turned }) => (turned ? ['away', 'home'] : SIDES);
-
 const seenBy = (side, score) => ({ home: score[side], away: score[otherSide(side)] });
 
 /** A side that was replaced says so itself. */
@@ -45,7 +43,7 @@ function faceOfOne(stored, live, narrow) {
   const match = { ...stored, ...(live && { sets: live.sets }) };
   const head = headOf(stored, live, narrow);
   const summed = narrow && match.ending === 'played' && match.sets.length > 1;
-  const sets = match.sets.map(set => seenBy(inTreeOrder(match)[0], set));
+  const sets = match.sets.map(set => seenBy(sidesDown(match)[0], set));
   return {
     label: `${match.round}, ${describeMatch(match, live)}`,
     head: { ...head, title: head.title || (summed && scoreLine({ sets })) },

@@ -1,5 +1,6 @@
+import { sidesDown } from '@pelota/rules/competition/drawing/tree';
 import { asMatch } from '../../matches/tie';
-import { faceOf, inTreeOrder } from './tieFace';
+import { faceOf } from './tieFace';
 
 const pair = (home, away) => ({ home, away });
 const played = (leg, set) => ({ leg, legs: 2, ending: 'played', sets: [set] });
@@ -17,13 +18,13 @@ const single = {
 const face = (tie, width) => faceOf(asMatch(tie), null, width);
 
 test('a single match, as earlier releases saved it too, marks its host only when that is drawn below', () => {
-  expect([inTreeOrder(single), face(single, 170).host, face(single, 170).head.title]).toEqual([
+  expect([sidesDown(single), face(single, 170).host, face(single, 170).head.title]).toEqual([
     ['home', 'away'],
     undefined,
     '15-9, 15-3',
   ]);
   const turned = { ...single, turned: true };
-  expect([inTreeOrder(turned), face(turned, 170).host, face(turned, 170).head.title]).toEqual([
+  expect([sidesDown(turned), face(turned, 170).host, face(turned, 170).head.title]).toEqual([
     ['away', 'home'],
     'home',
     '9-15, 3-15',
