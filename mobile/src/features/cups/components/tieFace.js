@@ -2,7 +2,7 @@
 import { sidesDown } from '@pelota/rules/competition/drawing/tree';
 import { tieLine } from '@pelota/rules/competition/tieText';
 import { messages, t } from '@pelota/rules/language';
-import { SIDES, otherSide } from '@pelota/rules/match/formats';
+import { otherSide } from '@pelota/rules/match/formats';
 import { spellScore } from '@pelota/rules/match/games';
 import { matchTitle, scoreLine } from '@pelota/rules/match/matches';
 import { stateOf } from '@pelota/rules/match/state';
