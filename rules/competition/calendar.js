@@ -1,6 +1,7 @@
 // When matches can be played: their turns at a venue, what is booked twice, and which comes first.
 import { compareText, fold } from '../text/names.js';
 import { THIRD_PLACE_SLOT } from './bracket.js';
+import { slotOfSource } from './stages.js';
 
 export const MINUTES_BETWEEN_MATCHES = 90;
 
@@ -115,10 +116,6 @@ export function feeds(stages, earlier, later) {
   return entrantsOf(later, to).some(source => {
     if (source?.stageId !== from.id) return false;
     if (from.kind === 'groups') return !source.group || source.group === earlier.groupNumber;
-    const firstOfLastRound = from.rounds ? from.entrants.length / 2 ** from.rounds : 1;
-    return (
-      earlier.bracketSlot !== THIRD_PLACE_SLOT &&
-      leadsTo(slot, firstOfLastRound + (source.winnerOf ?? source.loserOf) - 1)
-    );
+    return earlier.bracketSlot !== THIRD_PLACE_SLOT && leadsTo(slot, slotOfSource(from, source));
   });
 }

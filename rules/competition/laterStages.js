@@ -33,11 +33,7 @@ function placedBetween(stage, teams, [start, end]) {
     .slice(start, end);
 }
 
-/** The same for a knockout. Only its last round has sources, so the others come from `beaten`. */
-const wentOutBetween = (stage, beaten, [start, end]) =>
-  [...sourcesIn(stage), ...beaten.map(teamId => teamId && { teamId })].slice(start, end);
-
-function entrantsBetween({ from, teams, beaten }, [start, end]) {
+function entrantsBetween({ from, teams }, [start, end]) {
   const [size, stage] = [sizeOf(from, teams), stageTitle(from)];
   if (start < 0 || end > size)
     return {
@@ -48,10 +44,8 @@ function entrantsBetween({ from, teams, beaten }, [start, end]) {
   const entrants =
     from.kind === 'groups'
       ? placedBetween(from, teams, [start, end])
-      : wentOutBetween(from, beaten, [start, end]);
-  return entrants.filter(Boolean).length < end - start
-    ? { fault: t('Add this stage once those teams have gone out of {{stage}}.', { stage }) }
-    : { entrants: seededSlots(entrants) };
+      : sourcesIn(from).slice(start, end);
+  return { entrants: seededSlots(entrants) };
 }
 
 function lowerKnockout(feeder, { shape, fromBottom, oneRound, losersMatch, ...options }) {
@@ -90,8 +84,7 @@ function leadersKnockout(feeder, shape) {
 
 /**
  * The `stage` of a shape, or the `fault` that keeps it from being made. The `feeder` is the stage
- * that it draws `from`, the competition's `teams` and, for a knockout, the ids of those `beaten`
- * before its last round: the latest round first, and null for a tie that is undecided.
+ * that it draws `from`, and the competition's `teams`.
  */
 export function laterStage(feeder, shape) {
   if (isForLowerPlaces(shape.shape)) return lowerKnockout(feeder, shape);

@@ -9,7 +9,8 @@
 // Either may have part of a `format` of its own, and say whether it is `forTitle` (see title.js).
 //
 // An entrant is `{teamId}`, null for a bye, or a source in an earlier stage: `{stageId, group, place}`,
-// `{stageId, place, rank}`, `{stageId, winnerOf}` or `{stageId, loserOf}`.
+// `{stageId, place, rank}`, `{stageId, winnerOf}` or `{stageId, loserOf}`. Those two count the ties of
+// a knockout's last round from the top, and `loserOf` goes on through the rounds before it.
 import { t, tn } from '../language.js';
 import { LIMITS } from '../limits.js';
 import { BYE, UNDECIDED, buildBracket, isMatch, thirdPlaceTie } from './bracket.js';
@@ -41,14 +42,30 @@ export function teamsLeftOut(stages, teams) {
 
 const upTo = count => Array.from({ length: count }, (_, index) => index + 1);
 
-/** Every source that a stage can have. */
+/** The slot of the tie in a knockout that a source names. */
+export const slotOfSource = ({ entrants, rounds }, { winnerOf, loserOf }) =>
+  (rounds ? entrants.length / 2 ** rounds : 1) + (winnerOf ?? loserOf) - 1;
+
+const plannedBracket = ({ entrants, rounds }) =>
+  buildBracket(
+    entrants.map(entrant => (entrant ? UNDECIDED : BYE)),
+    undefined,
+    rounds ?? Infinity,
+  );
+
+/** Every source that a stage can have. Those of a knockout come by how far they went. */
 export function sourcesIn(stage, teams) {
   const stageId = stage.id;
   if (stage.kind === 'knockout') {
-    const ties = upTo(stage.rounds ? stage.entrants.length / 2 ** stage.rounds : 1);
+    const rounds = plannedBracket(stage).reverse();
+    const [last] = rounds;
     return [
-      ...ties.map(tie => ({ stageId, winnerOf: tie })),
-      ...ties.map(tie => ({ stageId, loserOf: tie })),
+      ...last.map((_, index) => ({ stageId, winnerOf: index + 1 })),
+      ...rounds
+        .flat()
+        .flatMap((tie, index) =>
+          index < last.length || isMatch(tie) ? { stageId, loserOf: index + 1 } : [],
+        ),
     ];
   }
   const sizes = entrantLists(stage, teams).map(entrants => entrants.length);
@@ -189,8 +206,14 @@ export function entrantTitle(entrant, stages, teams) {
   if (entrant.teamId) return teams.find(team => team.id === entrant.teamId)?.name;
   const stage = stages.find(each => each.id === entrant.stageId);
   if (stage.kind === 'knockout') {
-    const round = roundKeys(stage).pop();
-    const number = sourcesIn(stage).length > 2 ? (entrant.winnerOf ?? entrant.loserOf) : null;
+    const slot = slotOfSource(stage, entrant);
+    const [size, first] = [stage.entrants.length, 2 ** Math.floor(Math.log2(slot))];
+    const level = Math.log2(size / first) - 1;
+    const above = plannedBracket(stage)[level].slice(0, slot - first);
+    const [round, number] = [
+      roundKeys(stage)[level],
+      first > 1 ? above.filter(isMatch).length + 1 : null,
+    ];
     return sourceTitle({ kind: entrant.winnerOf ? 'winner' : 'loser', round, number, stage });
   }
   const several = stage.groups?.length > 1;
@@ -221,8 +244,7 @@ export function plannedRounds(stage, teams) {
     );
     return rounds;
   }
-  const slots = stage.entrants.map(entrant => (entrant ? UNDECIDED : BYE));
-  const rounds = buildBracket(slots, undefined, stage.rounds ?? Infinity);
+  const rounds = plannedBracket(stage);
   if (stage.thirdPlace && rounds.length > 1)
     rounds[rounds.length - 1].unshift(thirdPlaceTie(rounds));
   return rounds

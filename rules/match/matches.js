@@ -1,4 +1,4 @@
-import { sourceTitle } from '../competition/stageText.js';
+import { sourceTitle, titleInTie } from '../competition/stageText.js';
 import { messages, t } from '../language.js';
 import { spellScore } from './games.js';
 
@@ -33,9 +33,13 @@ export const teamName = (match, teamId) =>
 export const matchTitle = match =>
   t('{{home}} v {{away}}', { home: sideOf(match, 'home').name, away: sideOf(match, 'away').name });
 
+/** A match's competition, and which of its tie's matches it is. */
+export const matchSetting = match =>
+  [titleInTie(match), match.competitionName].filter(Boolean).join(' · ');
+
 /** Tells a match from the same clubs' others, wherever its competition is not already on show. */
 export const matchName = match =>
-  [matchTitle(match), match.nameInTie, match.competitionName].filter(Boolean).join(' · ');
+  [matchTitle(match), matchSetting(match)].filter(Boolean).join(' · ');
 
 /** A side's players among `starters`, which are `{teamId, fullName}`. Empty if the side is named after them. */
 export function startersLine(match, side, starters = []) {

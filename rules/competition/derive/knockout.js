@@ -9,6 +9,7 @@ import {
   thirdPlaceTie,
   winnerOf,
 } from '../bracket.js';
+import { slotOfSource } from '../stages.js';
 import { roundKeys } from '../stageText.js';
 import { matchesBySlot } from '../ties.js';
 import { hostSeater } from './hosts.js';
@@ -185,7 +186,7 @@ export function deriveKnockout(
     const teamId = championOf(rounds);
     return isMatch(last[0]) || withdrawals.get(teamId)?.hadWon ? teamId : unlessWithdrawn(teamId);
   }
-  const tieOf = source => last[(source.winnerOf ?? source.loserOf) - 1];
+  const tieOf = source => ties.find(({ slot }) => slot === slotOfSource(stage, source));
   return {
     rounds,
     thirdPlace,

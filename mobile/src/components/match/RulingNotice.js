@@ -1,4 +1,5 @@
 import { RULING_TITLES } from '@pelota/rules/competition/rulings';
+import { isNeedless } from '@pelota/rules/competition/ties';
 import { t } from '@pelota/rules/language';
 import { scoreLine, sideOf } from '@pelota/rules/match/matches';
 import { Callout } from '../RowCard';
@@ -19,9 +20,18 @@ function whatCounts(match) {
     : t('It counts as lost by both.');
 }
 
-/** For a match that the federation has ruled on: why, what was played if that is known, and what counts. */
+/** For a match that the federation has ruled on, or that its tie does not need: why, what was played if that is known, and what counts. */
 export function RulingNotice({ match, children }) {
   const { ruling, signedScore } = match;
+  if (isNeedless(match))
+    return (
+      <Callout
+        tone="caution"
+        icon="cancel"
+        title={t('The first two legs have decided the tie.')}
+        detail={whatCounts(match)}
+      />
+    );
   if (!ruling) return null;
   const isSetAside = signedScore && ['award', 'result'].includes(ruling.kind);
   const counts = whatCounts(match);

@@ -55,6 +55,7 @@ export const drawCup = (
     if (!isPlainCup(facts))
       throw conflict('has_stages', t('This cup is made of stages. Change or delete those.'));
     assertLegsAreTies({ kind: 'knockout', legs });
+    const [{ name = null, format } = {}] = facts.stages;
     await discardDraw(call.db, facts);
     const how = { slots: given, seeds, lot, clubsApart };
     assertValid(drawErrors(facts.teams, how));
@@ -63,7 +64,8 @@ export const drawCup = (
     const entrants = slots.map(teamId => teamId && { teamId });
     const stage = completeStage({
       id: newId(),
-      name: null,
+      name,
+      format,
       kind: 'knockout',
       entrants,
       thirdPlace,

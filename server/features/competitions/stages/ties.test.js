@@ -57,6 +57,7 @@ test('a level tie waits under To do until an order decides it', async t => {
   const [{ heldUp }] = await f.staff.list('/staff/held-up');
   assert.deepEqual([heldUp.why, column(heldUp.teams, 'name')], ['tied', ['Aia', 'Bera']]);
   await rule({ kind: 'order', teamIds });
+  await refused(rule({ kind: 'order', teamIds: teamIds.toReversed() }), 409, /already decided/);
   assert.deepEqual(
     [(await cup.read('bracket')).championId, await f.staff.list('/staff/held-up')],
     [teamIds[0], []],
@@ -75,7 +76,7 @@ test('a third leg that is not needed is annulled, and comes back with a correcti
   await f.sign({ id: second }, HOME_WIN);
   assert.deepEqual([await status(), (await tie()).winnerId], ['scheduled', null]);
   const titles = column(await f.referee.list('/me/notifications'), 'title');
-  assert.ok(['Match called off', 'Match back on'].every(title => titles.includes(title)));
+  assert.ok(['Third leg not needed', 'Match back on'].every(title => titles.includes(title)));
 });
 
 test('a cup that was won without a final keeps its champion through a withdrawal', async t => {
@@ -121,4 +122,26 @@ test('a stage cannot start before one that feeds it has been played', async t =>
       422,
       /League feeds this stage/,
     );
+});
+
+test("a bracket for places 5 to 8 follows a quarter-final's correction", async t => {
+  const { f, cup, play, rule } = await openCup(t, [...'ABCDEFGH']);
+  const [{ id: stageId }] = (await cup.read('stages')).items;
+  const quarters = column((await cup.read('bracket')).rounds[0].ties, 'matchId');
+  await f.stage(cup, 'Fifth', { entrants: [4, 5, 6, 7].map(loserOf => ({ stageId, loserOf })) });
+  const seated = async () => (await cup.read('stages')).items[1].seats[0].map(seat => seat.name);
+  for (const id of quarters) await play(id, HOME_WIN);
+  assert.deepEqual(await seated(), [...'BDFH']);
+  await rule({ kind: 'award', matchId: quarters[0], winner: 'away' });
+  assert.deepEqual(await seated(), [...'ADFH']);
+});
+
+test("a new draw keeps the stage's name and format", async t => {
+  const { f, cup } = await openCup(t, [...'ABCD']);
+  const stageNow = async () => (await cup.read('stages')).items[0];
+  const own = { name: 'Main draw', format: { setsToWin: 1, pointsPerSet: 22 } };
+  await f.staff.patch(`/staff/stages/${(await stageNow()).id}`, own);
+  await f.draw(cup, { lot: 4 });
+  const { name, format } = await stageNow();
+  assert.deepEqual({ name, format }, own);
 });

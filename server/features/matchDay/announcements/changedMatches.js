@@ -1,4 +1,5 @@
 // Tells the teams and the officials of the matches that one change to a competition has touched.
+import { isNeedless } from '@pelota/rules/competition/ties';
 import { compareText } from '@pelota/rules/text/names';
 import { nameOfTeam } from '../../base/names/names.js';
 import { notify } from '../../base/notifications/notify.js';
@@ -75,10 +76,11 @@ function messageOf({ change, teamId, key, whole }, person) {
   const isOver = !change.after || wentOff(change) || ['match.notYours', 'match.off'].includes(key);
   const match = isOver ? asKnown(change, teamId) : change.after;
   const canOpen = !isOver && !whole && key !== 'match.inDoubt';
+  const needless = Boolean(change.after) && isNeedless(change.after);
   return {
     kind: 'date_change',
     key,
-    values: { ...valuesOf(match), team: nameOfTeam(teamId) },
+    values: { ...valuesOf(match), team: nameOfTeam(teamId), needless },
     route: routeFor(person, canOpen && match),
   };
 }

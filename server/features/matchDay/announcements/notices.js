@@ -1,6 +1,6 @@
 import { roundTitle } from '@pelota/rules/competition/stageText';
 import { marked, t, tn } from '@pelota/rules/language';
-import { matchName } from '@pelota/rules/match/matches';
+import { matchName, matchTitle } from '@pelota/rules/match/matches';
 
 /** A notice that names a match and a time. */
 export const titled =
@@ -15,7 +15,7 @@ const fixture =
   title =>
   ({ match, at, venue }, showTime) => [
     t(title),
-    `${matchName(match)}, ${roundTitle(match)}: ${[showTime(at), venue].filter(Boolean).join(' · ')}`,
+    `${matchTitle(match)} · ${roundIn(match)}: ${[showTime(at), venue].filter(Boolean).join(' · ')}`,
   ];
 
 const pairing =
@@ -106,8 +106,8 @@ export default {
         : t('{{match}} ({{time}}) has changed, and your team is no longer in it.', values),
     ];
   }),
-  'match.off': ({ match, at, more }, showTime) => [
-    t('Match called off'),
+  'match.off': ({ match, at, more, needless }, showTime) => [
+    needless ? t('Third leg not needed') : t('Match called off'),
     more
       ? tn(
           more,

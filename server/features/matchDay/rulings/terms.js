@@ -127,10 +127,15 @@ const CHECKS = {
   order({ standing, stage }, { teamIds }) {
     if (stage.kind === 'groups') return assertInStage({ standing, stage }, teamIds, 'teamIds');
     const { rounds, thirdPlace } = standing.derivedOf(stage);
-    const isTheirs = tie =>
-      (tie?.level || tie?.decidedBy === 'ruling') &&
-      [tie.home, tie.away].every(id => teamIds.includes(id));
-    if (teamIds.length !== 2 || ![...rounds.flat(), thirdPlace].some(isTheirs))
+    const theirs = [...rounds.flat(), thirdPlace].filter(
+      tie => tie && [tie.home, tie.away].every(id => teamIds.includes(id)),
+    );
+    if (theirs.some(tie => tie.decidedBy === 'ruling'))
+      throw conflict(
+        'already_ruled',
+        t('A ruling has already decided this tie. Revoke it to decide otherwise.'),
+      );
+    if (teamIds.length !== 2 || !theirs.some(tie => tie.level))
       throw invalid({
         teamIds: t('In a knockout, an order names the two teams of a tie that has ended level.'),
       });

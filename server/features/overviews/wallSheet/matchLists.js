@@ -6,6 +6,7 @@ import {
   shortRoundTitle,
   titleInTie,
 } from '@pelota/rules/competition/stageText';
+import { isNeedless } from '@pelota/rules/competition/ties';
 import { tieLine } from '@pelota/rules/competition/tieText';
 import { t } from '@pelota/rules/language';
 import { scoreLine, sideOf } from '@pelota/rules/match/matches';
@@ -16,6 +17,7 @@ import { printGrid } from './grid.js';
 /** A word for what a match's date and score leave unsaid. Paper does not follow a match in play. */
 export function markOf(match) {
   if (match.disputed) return t('Under review');
+  if (isNeedless(match)) return t('Not needed|a third leg');
   if (['postponed', 'stopped', 'annulled'].includes(match.state))
     return MATCH_STATE_TITLES[match.state];
   return match.ending && match.ruling && match.ruling.kind !== 'replacement'

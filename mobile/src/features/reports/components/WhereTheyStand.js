@@ -39,7 +39,7 @@ function Qualified({ seats, teamIds }) {
   ));
 }
 
-function Standing({ match, format, stages }) {
+function Standing({ match, format, stages, inTie }) {
   const { competitionId: id, stageId } = match;
   const stage = stages.find(each => each.id === stageId && each.kind === 'groups');
   const { read, rulings } = useTable({ id, format }, stage, stages);
@@ -52,11 +52,13 @@ function Standing({ match, format, stages }) {
         seats={seatsFrom(stages, stageId, rulings)}
         teamIds={group.map(({ row }) => row.teamId)}
       />
-      <View>
-        {own.map((props, index) => (
-          <StandingsRow key={props.row.teamId} {...props} index={index} count={own.length} />
-        ))}
-      </View>
+      {!inTie && (
+        <View>
+          {own.map((props, index) => (
+            <StandingsRow key={props.row.teamId} {...props} index={index} count={own.length} />
+          ))}
+        </View>
+      )}
     </>
   );
 }
@@ -76,7 +78,7 @@ export function WhereTheyStand({ match, format }) {
       }}
     >
       {tie.data && !tie.copyFrom && <TieSummary tie={tie.data} />}
-      {stages && <Standing match={match} format={format} stages={stages} />}
+      {stages && <Standing {...{ match, format, stages }} inTie={Boolean(tie.data)} />}
       {Boolean(copyFrom || error) && (
         <Note>{t('The table shows when there is a connection.')}</Note>
       )}

@@ -1,5 +1,5 @@
 import { t } from '@pelota/rules/language';
-import { matchTitle } from '@pelota/rules/match/matches';
+import { matchSetting, matchTitle } from '@pelota/rules/match/matches';
 import { isSigned } from '@pelota/rules/match/state';
 import { useCallback, useState } from 'react';
 import { useSelector, useStore } from 'react-redux';
@@ -108,7 +108,7 @@ export function ReportScreen({ navigation, route }) {
         <Screen
           title={matchTitle(asSigned?.match ?? bundle.match)}
           titleLines={1}
-          subtitle={(asSigned?.match ?? bundle.match).competitionName}
+          subtitle={matchSetting(asSigned?.match ?? bundle.match)}
         >
           <FollowOthers bundle={bundle} />
           <OpenReport {...{ navigation, route, bundle }} />

@@ -1,18 +1,8 @@
 import { entrantLists } from '@pelota/rules/competition/stages';
 import { useState } from 'react';
-import { useList, useRead } from '../../../api.js';
+import { useList } from '../../../api.js';
 import { useClock } from '../../../time.js';
 import { ownFormat, planFrom, roundCount, stageFault, withSwaps } from './plan.js';
-
-const loserOf = ({ home, away, winnerId }) =>
-  (winnerId && [home, away].find(side => side?.teamId !== winnerId)?.teamId) ?? null;
-
-/** Who went out of a bracket before its last round, the latest round first. Null stands for an undecided tie. */
-const beatenIn = ({ rounds }) =>
-  rounds
-    .slice(0, -1)
-    .toReversed()
-    .flatMap(round => round.ties.filter(tie => !tie.home?.bye && !tie.away?.bye).map(loserOf));
 
 /** What the form's plan is made from, as a read: the teams as `drawn` by lot, or the stage that is its `feeder`. */
 function useSources({ competition: { id }, teams, existing }, { lot, fromId }) {
@@ -22,15 +12,9 @@ function useSources({ competition: { id }, teams, existing }, { lot, fromId }) {
     { number: lot ?? 0 },
     { skip: Boolean(from) },
   );
-  const bracket = useRead(`/competitions/${id}/bracket?stageId=${from?.id}`, {
-    skip: from?.kind !== 'knockout',
-  });
-  if (!from) return { ...drawn, data: drawn.data && { drawn: drawn.data } };
-  if (from.kind === 'groups') return { data: { feeder: { from, teams } } };
-  return {
-    ...bracket,
-    data: bracket.data && { feeder: { from, teams, beaten: beatenIn(bracket.data) } },
-  };
+  return from
+    ? { data: { feeder: { from, teams } } }
+    : { ...drawn, data: drawn.data && { drawn: drawn.data } };
 }
 
 const hasTeams = stage => entrantLists(stage).some(list => list.some(entrant => entrant?.teamId));
