@@ -25,7 +25,14 @@ export const scopeTitle = ({ discipline, category, gender, season }) =>
     .filter(Boolean)
     .join(' · ');
 
-export const completeRanking = ({ win = 2, places = [] } = {}) => ({ win, places });
+const WIN_BY_DIVISION = [8, 4, 2, 1];
+
+/** A `ranking` in which what is left out takes the default of the competition's `division`, if it has one. */
+export function completeRanking({ win, places = [] } = {}, division = null) {
+  const usual = division ? (WIN_BY_DIVISION[division - 1] ?? 1) : 2;
+  return { win: win ?? usual, places };
+}
+
 export const DEFAULT_RANKING = completeRanking();
 export const isRanked = ({ win, places }) => win > 0 || places.length > 0;
 
@@ -43,6 +50,17 @@ export const seasonPointsOf = ({ won, finish }, { win, places }, finished) => ({
   winPoints: won * win,
   placePoints: (finished && places[finish - 1]) || 0,
 });
+
+/** The season points that these sources have given from an instant on. Place points come with the `finishedAt` of their competition. */
+export function pointsSince(sources, since) {
+  let points = 0;
+  for (const { winDates, won, winPoints, finishedAt, placePoints } of sources) {
+    if (winDates.slice(-since.length) >= since)
+      points += (winDates.split(' ').filter(at => at >= since).length * winPoints) / won;
+    if (finishedAt >= since) points += placePoints;
+  }
+  return points;
+}
 
 /** A player's row in a season ranking, not yet placed. */
 export function seasonRow(sources) {
@@ -106,18 +124,28 @@ export function placeRows(rows) {
   return rows;
 }
 
-/** The teams that have ranking points, best first. A team has the sum of as many of its best players as make a side. */
-export const seedOrder = (teams, pointsOf, { playersPerSide }) =>
+/** The figures of as many of a team's best players as make a side. One who has none is left out. */
+const bestOf = ({ members }, figureOf, { playersPerSide }) =>
+  members
+    .flatMap(({ role, userId }) => (role === 'player' && figureOf(userId)) || [])
+    .sort((a, b) => b - a)
+    .slice(0, playersPerSide);
+
+const total = figures => figures.reduce((sum, figure) => sum + figure, 0);
+
+const inSeedOrder = (teams, field, figureOf) =>
   teams
-    .map(({ id, name, members }) => ({
-      teamId: id,
-      name,
-      points: members
-        .filter(({ role }) => role === 'player')
-        .map(({ userId }) => pointsOf(userId))
-        .sort((a, b) => b - a)
-        .slice(0, playersPerSide)
-        .reduce((sum, points) => sum + points, 0),
-    }))
-    .filter(team => team.points > 0)
-    .sort((a, b) => b.points - a.points || compareNames(a.name, b.name));
+    .map(team => ({ teamId: team.id, name: team.name, [field]: figureOf(team) }))
+    .filter(team => team[field] > 0)
+    .sort((a, b) => b[field] - a[field] || compareNames(a.name, b.name));
+
+/** The teams that have ranking points, best first. A team has the sum of its best side's. */
+export const seedOrder = (teams, pointsOf, format) =>
+  inSeedOrder(teams, 'points', team => total(bestOf(team, pointsOf, format)));
+
+/** The same for those that have a level, which is its best side's mean. */
+export const levelOrder = (teams, levelOf, format) =>
+  inSeedOrder(teams, 'level', team => {
+    const levels = bestOf(team, levelOf, format);
+    return Math.round(total(levels) / levels.length);
+  });

@@ -13,7 +13,7 @@ const LET_IN = {
     GET /competitions/:id/rulings,
     GET /live, GET /live/matches, GET /matches/:id/runs, GET /matches/:id/meetings,
     GET /competitions/:id/rounds, GET /competitions/:id/teams, GET /rankings, GET /matches,
-    GET /matches/:id, GET /teams/:id, GET /players/:id/stats, GET /players/:id/matches, GET /news,
+    GET /matches/:id, GET /teams/:id, GET /players/:id/stats, GET /players/:id/matches, GET /players/:id/levels, GET /news,
     GET /news/:id, GET /news/images/:id, POST /payments/confirm, GET /payments/return,
     GET /erase-account`,
   UXPDR: 'DELETE /me',
@@ -125,7 +125,7 @@ test('no public reply holds a private field or value', async t => {
   for (const { route } of publicReads) {
     const replies = await Promise.all(
       [f.league, cup, f.match, f.home, f.player, news].map(({ id }) =>
-        f.guest.send('GET', route.slice(4).replace(':id', id)),
+        f.guest.send('GET', `${route.slice(4).replace(':id', id)}?discipline=Frontenis`),
       ),
     );
     assert.ok(

@@ -93,19 +93,23 @@ function playerFinishes({ stages, counted, finishes }) {
   return best;
 }
 
-function datesPlayed(matches, { results }) {
+/** Maps each player to the dates of their matches, or of those that they won, in order. */
+function datesPlayed(matches, { results }, { won = false } = {}) {
   const dates = new Map();
   for (const { id, scheduledAt } of matches.filter(match => results.get(match.id)?.counts))
-    for (const { userId } of results.get(id).players) {
+    for (const { userId, teamId } of results.get(id).players) {
+      const result = results.get(id);
       if (!dates.has(userId)) dates.set(userId, []);
-      dates.get(userId).push(scheduledAt);
+      if (!won || result[result.winner]?.[0] === teamId) dates.get(userId).push(scheduledAt);
     }
+  for (const own of dates.values()) own.sort();
   return dates;
 }
 
 /**
  * The table of those who played, at 2 points a win. A player of two teams has gone as far as the
- * further. A row also has its `finish`, and the `formDates` of the results in its form.
+ * further. A row also has its `finish`, the `formDates` of the results in its form, its
+ * `winDates`, and when the competition was `finishedAt`.
  */
 export function playerTable({ matches }, derived, nameOf) {
   const { stages, counted } = derived;
@@ -126,10 +130,17 @@ export function playerTable({ matches }, derived, nameOf) {
     return buildTable([...players.values()], credited);
   }
   const [finishes, dates] = [playerFinishes(derived), datesPlayed(matches, derived)];
+  const winDates = datesPlayed(matches, derived, { won: true });
+  const lastAt = [...dates.values()]
+    .map(own => own.at(-1))
+    .sort()
+    .at(-1);
   const rows = tableOf(counted).map(row => ({
     ...row,
     finish: finishes.get(row.id) ?? null,
-    formDates: dates.get(row.id).sort().slice(-FORM_LENGTH).join(' '),
+    formDates: dates.get(row.id).slice(-FORM_LENGTH).join(' '),
+    winDates: winDates.get(row.id).join(' '),
+    finishedAt: derived.finished ? lastAt : null,
   }));
   return stages.length === 1 && stages[0].groups
     ? withMovement(rows, tableOf(counted.filter(isEarlierIn(stages[0], matches, derived))))

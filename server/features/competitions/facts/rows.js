@@ -16,7 +16,16 @@ export const TABLES = {
     ['id'],
     [
       ...['name', 'kind', 'season', 'category', 'discipline', 'format', 'table'],
-      ...['gender', 'ranking', 'ranked', 'finished', 'championId', 'outdated', 'delegatesReport'],
+      ...[
+        'gender',
+        'ranking',
+        'ranked',
+        'finished',
+        'championId',
+        'outdated',
+        'delegatesReport',
+        'division',
+      ],
     ],
   ),
   teams: table(['id'], ['competitionId', 'clubId', 'name', 'withheldName', 'venue', 'playerId']),
@@ -62,7 +71,16 @@ export const TABLES = {
   stageStandings: table(['stageId', 'teamId'], STANDING),
   rankings: table(
     ['competitionId', 'userId'],
-    [...FIGURES, 'finish', 'winPoints', 'placePoints', 'clubId', 'formDates'],
+    [
+      ...FIGURES,
+      'finish',
+      'winPoints',
+      'placePoints',
+      'clubId',
+      'formDates',
+      'winDates',
+      'finishedAt',
+    ],
   ),
 };
 

@@ -58,6 +58,7 @@ export const competitionOptions = {
   ranking: rankingSchema,
   finished: s.boolean,
   delegatesReport: s.boolean,
+  division: s.nullable(s.whole(1, 9)),
 };
 
 export const newCompetitionSchema = s.object(

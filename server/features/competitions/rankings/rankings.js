@@ -25,15 +25,17 @@ export async function competitionRanking({ db, remember }, competitionId, { asSt
   return { rows: entrants.map(row => ({ ...row, clubId: clubThen.get(row.id) ?? row.clubId })) };
 }
 
-/** One page of a ranking, with clubs. A search or a `userId` picks rows, which keep their places. */
-export async function rankingPage(db, { rows }, { search, userId, cursor = 0 }) {
+/** One page of a ranking in some order (see orders.js), with clubs. A search or a `userId` picks rows, which keep their places. */
+export async function rankingPage(db, { rows, about }, { search, userId, cursor = 0 }) {
   const isSought = hasWords(search ?? '');
   const picked =
     search || userId
       ? rows.filter(row => (!userId || row.id === userId) && isSought(row.nameKey))
       : rows;
   const end = Number(cursor) + PAGE_SIZE;
-  const page = picked.slice(Number(cursor), end).map(published);
+  const page = picked
+    .slice(Number(cursor), end)
+    .map(row => Object.assign(published(row), about?.(row)));
 
   const clubs = await db
     .selectFrom('clubs')

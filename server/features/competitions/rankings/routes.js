@@ -2,14 +2,17 @@ import { ALL_COMPETITIONS } from '../../../db/editions.js';
 import { wholeList } from '../../../db/rows.js';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
+import { spanOfDay } from '../../../services/calendar.js';
 import { genderSchema, seasonSchema } from '../facts/schemas.js';
 import { byCompetition } from '../facts/scopes.js';
+import { byLevel, byPoints } from './orders.js';
 import { findPlaces } from './places.js';
 import { competitionRanking, rankingPage } from './rankings.js';
 import { placeSchema, rankingSchema, seedsSchema } from './schemas.js';
 import { seasonRanking } from './season.js';
-import { seedsByRanking } from './seeds.js';
+import { seedsByLevel, seedsByRanking } from './seeds.js';
 
+const orderField = s.choice(['points', 'level']);
 const picks = { search: s.search, userId: s.id };
 
 export default [
@@ -35,10 +38,19 @@ export default [
       discipline: s.label,
       gender: genderSchema,
       ...picks,
+      by: orderField,
+      since: s.day,
     }),
     reply: rankingSchema,
-    handler: async call =>
-      rankingPage(call.db, await seasonRanking(call.db, call.query), call.query),
+    async handler({ db, settings, query }) {
+      const ranking = await seasonRanking(db, query);
+      const since = query.since && spanOfDay(settings.timeZone, query.since)[0];
+      const order =
+        query.by === 'level'
+          ? await byLevel(db, ranking, { ...query, since })
+          : byPoints(ranking, since);
+      return rankingPage(db, order, query);
+    },
   },
   {
     route: 'GET /rankings/places',
@@ -51,9 +63,11 @@ export default [
   },
   {
     route: 'GET /staff/competitions/:id/seeds',
-    summary: "A competition's teams that have season ranking points, best first",
+    summary: "A competition's teams that have season ranking points or a level, best first",
     access: STAFF,
+    query: s.object({}, { by: orderField }),
     reply: seedsSchema,
-    handler: ({ db, params }) => seedsByRanking(db, params.id),
+    handler: ({ db, params, query }) =>
+      (query.by === 'level' ? seedsByLevel : seedsByRanking)(db, params.id),
   },
 ];

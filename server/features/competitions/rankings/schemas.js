@@ -19,8 +19,16 @@ const sources = s.array(
   }),
 );
 
+const maybeWhole = s.nullable(s.integer);
+
 export const rankingSchema = s.extend(
-  s.list(s.extend(tableRowSchema, { userId: s.string, clubName: s.maybeString, sources })),
+  s.list(
+    s.extend(
+      tableRowSchema,
+      { userId: s.string, clubName: s.maybeString, sources },
+      { level: maybeWhole, provisional: s.boolean, levelChange: maybeWhole },
+    ),
+  ),
   { total: s.integer },
 );
 
@@ -35,6 +43,17 @@ export const placeSchema = s.object({
 });
 
 export const seedsSchema = s.extend(
-  s.list(s.object({ teamId: s.string, name: s.string, points: s.integer })),
+  s.list(s.object({ teamId: s.string, name: s.string }, { points: s.integer, level: s.integer })),
   { ranking: s.nullable(s.object(scopeFields)) },
 );
+
+const score = s.object({ own: s.integer, other: s.integer });
+
+export const levelStepSchema = s.object({
+  matchId: s.string,
+  playedAt: s.string,
+  before: s.integer,
+  after: s.integer,
+  scored: score,
+  expected: score,
+});

@@ -1,7 +1,8 @@
-import { seedOrder } from '@pelota/rules/ranking/seasonRanking';
+import { levelOrder, seedOrder } from '@pelota/rules/ranking/seasonRanking';
 import { wholeList } from '../../../db/rows.js';
 import { getCompetition } from '../facts/competition.js';
 import { listTeams } from '../teams/teams.js';
+import { levelsIn } from './levels.js';
 import { seasonRanking } from './season.js';
 
 /**
@@ -21,4 +22,14 @@ export async function seedsByRanking(db, competitionId) {
     }
   }
   return { ...wholeList([]), ranking: null };
+}
+
+export async function seedsByLevel(db, competitionId) {
+  const { discipline, format } = await getCompetition(db, competitionId);
+  const teams = await listTeams(db, competitionId);
+  const { latest } = await levelsIn(db, discipline);
+  return {
+    ...wholeList(levelOrder(teams, userId => latest.get(userId)?.after, format)),
+    ranking: null,
+  };
 }

@@ -19,7 +19,7 @@ async function checkedFields(db, { category, format, gender = 'open', ...fields 
     ...fields,
     gender,
     table: completeTable(fields.table),
-    ranking: completeRanking(fields.ranking),
+    ranking: completeRanking(fields.ranking, fields.division),
     category: await registerLabel(db, 'category', category),
     format: { ...format, discipline: await registerLabel(db, 'discipline', format.discipline) },
   };
@@ -66,7 +66,14 @@ async function announceReporters(call, { competition, teams }, delegatesReport) 
 
 export async function editCompetition(call, id, { finished, ...changes }) {
   await changeCompetition(call, id, async facts => {
-    const edited = await checkedFields(call.db, { ...facts.competition, ...changes });
+    // Points that are the division's own follow it.
+    const { ranking, division, ...stored } = facts.competition;
+    const isUsual = ranking.win === completeRanking({}, division).win;
+    const edited = await checkedFields(call.db, {
+      ...{ ...stored, division },
+      ranking: isUsual ? { places: ranking.places } : ranking,
+      ...changes,
+    });
     if (!isDeepStrictEqual(edited.format, facts.competition.format))
       await assertFormatFree(call.db, facts);
     for (const stage of facts.stages) assertValid(stageFormatErrors(edited.format, stage));

@@ -43,13 +43,19 @@ export const describeCompetition = async (db, id) =>
 export async function listCompetitions(db, { kind, season, cursor = 0 }) {
   const all = await db
     .selectFrom('competitions')
-    .select(['id', 'name', 'season'])
+    .select(['id', 'name', 'season', 'division'])
     .where(eb => eb.and({ kind, season }))
     .execute();
   const end = Number(cursor) + PAGE_SIZE;
   const ids = all
     .map(row => ({ ...row, key: sortKey(row.name) }))
-    .sort((a, b) => b.season - a.season || compareText(a.key, b.key) || compareText(a.id, b.id))
+    .sort(
+      (a, b) =>
+        b.season - a.season ||
+        (a.division ?? 10) - (b.division ?? 10) ||
+        compareText(a.key, b.key) ||
+        compareText(a.id, b.id),
+    )
     .slice(Number(cursor), end)
     .map(row => row.id);
   const rows = await selectWithProgress(db).where(among('id', ids)).execute();

@@ -2,11 +2,12 @@ import { sumTotals } from '@pelota/rules/competition/table';
 import { holdsRole } from '@pelota/rules/people/accounts';
 import { scopeOf } from '@pelota/rules/ranking/seasonRanking';
 import { compareNames } from '@pelota/rules/text/names';
-import { pageOf } from '../../../db/rows.js';
+import { pageOf, wholeList } from '../../../db/rows.js';
 import { found } from '../../../http/errors.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
 import { toMatch } from '../../competitions/facts/match.js';
 import { inState, selectMatches } from '../../competitions/matches/matches.js';
+import { levelStepsOf } from '../../competitions/rankings/levels.js';
 import { findPlaces } from '../../competitions/rankings/places.js';
 import { getTeam } from '../../competitions/teams/teams.js';
 import { selectUsers, toUser } from '../../people/accounts/users.js';
@@ -96,4 +97,9 @@ export async function playerMatches(db, userId, { competitionId, cursor }) {
     .where('appearances.userId', '=', userId)
     .$if(Boolean(competitionId), q => q.where('matches.competitionId', '=', competitionId));
   return pageOf(inState(query, 'reported'), cursor, toMatch);
+}
+
+export async function playerLevels(db, userId, discipline) {
+  await publicPlayer(db, userId);
+  return wholeList(await levelStepsOf(db, userId, discipline));
 }

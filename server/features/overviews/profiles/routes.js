@@ -3,10 +3,10 @@ import { ANYONE } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { byOwnerOf } from '../../competitions/facts/scopes.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
-import { placeSchema, scopeFields } from '../../competitions/rankings/schemas.js';
+import { levelStepSchema, placeSchema, scopeFields } from '../../competitions/rankings/schemas.js';
 import { standingSchema, totalsSchema } from '../../competitions/tables/schemas.js';
 import { teamSchema } from '../../competitions/teams/schemas.js';
-import { playerMatches, playerStats, teamProfile } from './profiles.js';
+import { playerLevels, playerMatches, playerStats, teamProfile } from './profiles.js';
 
 const statsSchema = s.extend(
   s.list(
@@ -54,6 +54,15 @@ export default [
     cached: ALL_COMPETITIONS,
     reply: statsSchema,
     handler: call => playerStats(call, call.params.id),
+  },
+  {
+    route: 'GET /players/:id/levels',
+    summary: "What each match has done to a player's level in a discipline, oldest first",
+    access: ANYONE,
+    cached: ALL_COMPETITIONS,
+    query: s.object({ discipline: s.label }),
+    reply: s.list(levelStepSchema),
+    handler: ({ db, params, query }) => playerLevels(db, params.id, query.discipline),
   },
   {
     route: 'GET /players/:id/matches',
