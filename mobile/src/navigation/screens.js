@@ -6,11 +6,13 @@ import { SignUpScreen } from '../features/account/screens/SignUpScreen';
 import { CompetitionScreen } from '../features/competitions/screens/CompetitionScreen';
 import { CompetitionsScreen } from '../features/competitions/screens/CompetitionsScreen';
 import { MatchesByDayScreen } from '../features/competitions/screens/MatchesByDayScreen';
+import { WallSheetScreen } from '../features/competitions/screens/WallSheetScreen';
 import { DateChangeScreen } from '../features/dateChanges/screens/DateChangeScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 import { CertificateScreen } from '../features/licenses/screens/CertificateScreen';
 import { LicenseScreen } from '../features/licenses/screens/LicenseScreen';
 import { MatchScreen } from '../features/matches/screens/MatchScreen';
+import { TieScreen } from '../features/matches/screens/TieScreen';
 import { LineupScreen } from '../features/matchWeek/screens/LineupScreen';
 import { MyMatchesScreen } from '../features/matchWeek/screens/MyMatchesScreen';
 import { MyMatchScreen } from '../features/matchWeek/screens/MyMatchScreen';
@@ -75,9 +77,11 @@ export const DETAILS = [
   { name: 'SignIn', path: 'sign-in', component: SignInScreen },
   { name: 'SignUp', path: 'sign-up', component: SignUpScreen },
   { name: 'Competition', path: 'competitions/:id', component: CompetitionScreen },
+  { name: 'WallSheet', path: 'competitions/:id/pdf', component: WallSheetScreen },
   { name: 'Rankings', path: 'rankings', component: RankingsScreen },
   { name: 'Matches', path: 'matches', component: MatchesByDayScreen },
   { name: 'Match', path: 'matches/:id', component: MatchScreen },
+  { name: 'Tie', path: 'ties/:id', component: TieScreen },
   { name: 'Team', path: 'teams/:id', component: TeamScreen },
   { name: 'Player', path: 'players/:id', component: PlayerScreen },
   { name: 'Favorites', path: 'favorites', component: FavoritesScreen, personal: true },

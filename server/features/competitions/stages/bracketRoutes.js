@@ -1,7 +1,8 @@
 import { LIMITS } from '@pelota/rules/limits';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
-import { byCompetition } from '../facts/scopes.js';
+import { byCompetition, byOwnerOf } from '../facts/scopes.js';
+import { getMatch } from '../matches/matches.js';
 import {
   calendarFields,
   calendarOptions,
@@ -10,9 +11,9 @@ import {
   sourceSchema,
 } from '../matches/schemas.js';
 import { matchesCheck } from '../matches/staleChecks.js';
-import { readBracket } from './bracket.js';
+import { readBracket, readTie } from './bracket.js';
 import { drawCup } from './draw.js';
-import { knockoutOptions, lotSchema } from './schemas.js';
+import { drawOptions, lotSchema } from './schemas.js';
 
 const side = s.nullable(
   s.object(
@@ -23,6 +24,7 @@ const side = s.nullable(
       seed: s.nullable(s.integer),
       seeded: s.boolean,
       playerId: s.maybeString,
+      players: s.array(s.string),
       bye: s.boolean,
       replaces: s.string,
     },
@@ -77,6 +79,14 @@ export default [
     handler: ({ db, params, query }) => readBracket(db, params.id, query.stageId),
   },
   {
+    route: 'GET /matches/:id/tie',
+    summary: "The tie that a knockout's match belongs to, as its bracket gives it",
+    access: ANYONE,
+    cached: byOwnerOf('matches'),
+    reply: tie,
+    handler: async ({ db, params }) => readTie(db, await getMatch(db, params.id)),
+  },
+  {
     route: 'POST /staff/competitions/:id/draw',
     summary: 'Draw a cup, by seeds and lot or slot by slot',
     access: STAFF,
@@ -86,7 +96,7 @@ export default [
       seeds: s.array(s.id, LIMITS.cupTeams),
       lot: lotSchema,
       slots: s.array(s.nullable(s.id), LIMITS.cupSlots),
-      ...knockoutOptions,
+      ...drawOptions,
       legs: s.whole(1, 8),
       was: matchesSeen,
     }),
