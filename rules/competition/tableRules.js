@@ -1,4 +1,4 @@
-// A competition's `table` is `{points, tiebreaks}`: see docs/rules.md.
+// A competition's `table` is `{points, tiebreaks, promoted, relegated}`: see docs/rules.md.
 import { marked, t } from '../language.js';
 import { otherSide } from '../match/formats.js';
 
@@ -13,15 +13,21 @@ export const DEFAULT_TABLE = {
     narrowFrom: null,
   },
   tiebreaks: ['setDifference', 'pointDifference'],
+  promoted: 0,
+  relegated: 0,
 };
 
 /** Table rules in which all that is left out takes the default. */
-export const completeTable = ({ points, tiebreaks = DEFAULT_TABLE.tiebreaks } = {}) => ({
+export const completeTable = ({ points, ...others } = {}) => ({
+  ...DEFAULT_TABLE,
+  ...others,
   points: { ...DEFAULT_TABLE.points, ...points },
-  tiebreaks,
 });
 
-const preset = (name, points, tiebreaks) => ({ name, table: completeTable({ points, tiebreaks }) });
+const preset = (name, points, tiebreaks = DEFAULT_TABLE.tiebreaks) => ({
+  name,
+  table: completeTable({ points, tiebreaks }),
+});
 
 export const TABLE_PRESETS = [
   preset(marked('Standard')),

@@ -36,11 +36,12 @@ export function completeRanking({ win, places = [] } = {}, division = null) {
 export const DEFAULT_RANKING = completeRanking();
 export const isRanked = ({ win, places }) => win > 0 || places.length > 0;
 
+/** What a grade leaves out is as `completeRanking` has it. */
 export const GRADES = [
   { name: marked('Championship'), ranking: { win: 6, places: [100, 70, 45, 40, 25, 20, 15, 10] } },
   { name: marked('First tier'), ranking: { win: 4, places: [60, 40, 25, 20, 12, 10, 8, 6] } },
   { name: marked('Second tier'), ranking: { win: 3, places: [30, 20, 12, 10] } },
-  { name: marked('Ordinary'), ranking: DEFAULT_RANKING },
+  { name: marked('Ordinary'), ranking: {} },
   { name: marked('Minor'), ranking: { win: 1, places: [] } },
   { name: marked('Not ranked'), ranking: { win: 0, places: [] } },
 ];

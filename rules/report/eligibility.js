@@ -7,6 +7,7 @@ export const MARK_LABELS = messages({
   other_roster: "On another team's roster",
   no_license: 'No valid license',
   too_old: 'Too old for the category',
+  higher_division: 'On a roster of a higher division',
 });
 
 /** Whether someone turns more than N in the season's year, in a category such as Under-N or Sub-N. */
@@ -15,7 +16,7 @@ export function isTooOld(birthDate, { category, season }) {
   return Boolean(limit && birthDate) && season - Number(birthDate.slice(0, 4)) > Number(limit);
 }
 
-/** Why a player, given as `{teamIds, licensed, formerPlayer, tooOld}`, is marked when playing for a team. */
+/** Why a player, given as `{teamIds, licensed, formerPlayer, tooOld, higherDivision}`, is marked when playing for a team. */
 export const markReasons = (player, teamId) =>
   [
     player?.formerPlayer && 'not_a_player',
@@ -23,6 +24,7 @@ export const markReasons = (player, teamId) =>
     player?.teamIds.some(other => other !== teamId) && 'other_roster',
     !player?.licensed && 'no_license',
     player?.tooOld && 'too_old',
+    player?.higherDivision && 'higher_division',
   ].filter(Boolean);
 
 /** The marked players of a report, as `{teamId, userId, reasons}`. A mark never blocks signing. */

@@ -17,6 +17,7 @@ const MARKS_IN_A_LIST = messages({
   other_roster: "on another team's roster",
   no_license: 'no valid license',
   too_old: 'too old for the category',
+  higher_division: 'on a roster of a higher division',
 });
 
 /** For each of a report's lists, how one entry reads. `nameOf` gives a player's name from their id. */

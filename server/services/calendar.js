@@ -8,6 +8,8 @@ import { startOfDay } from 'date-fns/startOfDay';
 /** The federation's calendar day at an instant. */
 export const dayIn = (timeZone, instant) => format(new TZDate(instant, timeZone), 'yyyy-MM-dd');
 
+export const yearIn = (timeZone, instant) => new TZDate(instant, timeZone).getFullYear();
+
 /** An instant for people to read: "Sat 13 Mar 2027, 18:00". */
 export const timeIn = (timeZone, instant) =>
   spellDate(new TZDate(instant, timeZone), 'EEE d MMM yyyy, HH:mm');

@@ -89,8 +89,13 @@ export const Euros = () => (
 );
 
 /** `none` names the choice of nothing, where that means something. */
-export function Select({ name, label, optional, options, none }) {
+export function Select({ name, label, optional, options, none, onChoose }) {
   const { field, fieldState } = useController({ name, defaultValue: null });
+  function choose({ target }) {
+    const value = options[target.selectedIndex - 1]?.[0] ?? null;
+    onChoose?.(value);
+    field.onChange(value);
+  }
   return (
     <Labelled
       label={label}
@@ -99,11 +104,7 @@ export function Select({ name, label, optional, options, none }) {
       error={fieldState.error}
     >
       {frame => (
-        <select
-          value={field.value ?? ''}
-          onChange={({ target }) => field.onChange(options[target.selectedIndex - 1]?.[0] ?? null)}
-          {...frame}
-        >
+        <select value={field.value ?? ''} onChange={choose} {...frame}>
           <option value="">
             {none ?? (optional ? t('None|in a list of choices') : t('Choose'))}
           </option>

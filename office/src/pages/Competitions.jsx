@@ -18,6 +18,7 @@ const COLUMNS = headed({
   Category: row => categoryTitle(row.category),
   Discipline: row => disciplineTitle(row.format.discipline),
   Gender: row => GENDER_TITLES[row.gender],
+  Division: 'division',
   Entrants: 'teamCount',
   'Played|matches': row =>
     t('{{reportedCount}} of {{matchCount}}', {

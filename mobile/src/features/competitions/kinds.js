@@ -1,3 +1,4 @@
+import { divisionTitle } from '@pelota/rules/competition/divisions';
 import { marked } from '@pelota/rules/language';
 import { scopeTitle } from '@pelota/rules/ranking/seasonRanking';
 
@@ -8,4 +9,9 @@ export const KINDS = {
 };
 
 export const describeCompetition = competition =>
-  scopeTitle({ ...competition, discipline: competition.format.discipline });
+  [
+    competition.division && divisionTitle(competition.division),
+    scopeTitle({ ...competition, discipline: competition.format.discipline }),
+  ]
+    .filter(Boolean)
+    .join(' · ');

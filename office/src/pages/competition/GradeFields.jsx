@@ -1,5 +1,6 @@
+import { DIVISIONS, divisionTitle } from '@pelota/rules/competition/divisions';
 import { t, tn } from '@pelota/rules/language';
-import { GRADES, isRanked } from '@pelota/rules/ranking/seasonRanking';
+import { GRADES, completeRanking, isRanked } from '@pelota/rules/ranking/seasonRanking';
 import { useFormContext } from 'react-hook-form';
 import { Input, Select, Whole } from '../../components/fields.jsx';
 import { GENDER_TITLES } from '../../titles.js';
@@ -23,21 +24,31 @@ function gradeNote({ win, places }) {
 /** Which season ranking a competition counts for, and for how much. */
 export function GradeFields() {
   const form = useFormContext();
-  const ranking = form.watch('ranking');
-  const grade = GRADES.find(
-    ({ ranking: { win, places } }) =>
-      win === ranking.win && String(places) === String(ranking.places),
-  );
+  const [ranking, division] = form.watch(['ranking', 'division']);
+  const pointsOf = grade => completeRanking(grade.ranking, division);
+  const grade = GRADES.find(each => {
+    const { win, places } = pointsOf(each);
+    return win === ranking.win && String(places) === String(ranking.places);
+  });
   function applyGrade({ target }) {
-    for (const [key, value] of Object.entries(
-      GRADES.find(({ name }) => name === target.value).ranking,
-    ))
-      form.setValue(`ranking.${key}`, value);
+    const points = pointsOf(GRADES.find(({ name }) => name === target.value));
+    for (const [key, value] of Object.entries(points)) form.setValue(`ranking.${key}`, value);
+  }
+  function followDivision(chosen) {
+    if (ranking.win === completeRanking({}, division).win)
+      form.setValue('ranking.win', completeRanking({}, chosen).win);
   }
   return (
     <>
       <div className="grid">
         <Select name="gender" label={t('Gender')} options={Object.entries(GENDER_TITLES)} />
+        <Select
+          name="division"
+          label={t('Division')}
+          optional
+          options={DIVISIONS.map(number => [number, divisionTitle(number)])}
+          onChoose={followDivision}
+        />
         <div>
           <label htmlFor="grade">{t('Ranking grade')}</label>
           <select id="grade" value={grade?.name ?? ''} onChange={applyGrade}>

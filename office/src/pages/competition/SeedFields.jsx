@@ -6,40 +6,50 @@ import { useParams } from 'react-router';
 import { useSend } from '../../api.js';
 import { Select, Tick, Whole } from '../../components/fields.jsx';
 
-/** Gives `seed()`, which fills in the form's seeds, and then the server's answer or its `error`. */
+/** Gives `seed(by)`, which fills in the form's seeds, and then the server's answer or its `error`. */
 function useRankingSeeds() {
   const { id } = useParams();
   const form = useFormContext();
   const send = useSend();
   const [outcome, setOutcome] = useState({});
-  function fill(answer) {
+  async function seed(by) {
+    const answer = await send(`GET /staff/competitions/${id}/seeds?by=${by}`, null);
     answer.items.forEach(({ teamId }, index) => form.setValue(`seeds.${index}`, teamId));
     if (answer.items.length) form.setValue('seedCount', answer.items.length);
-    setOutcome(answer);
+    setOutcome({ ...answer, by });
   }
-  return {
-    ...outcome,
-    seed: () =>
-      send(`GET /staff/competitions/${id}/seeds`, null).then(fill, error => setOutcome({ error })),
-  };
+  return { ...outcome, seed: by => seed(by).catch(error => setOutcome({ error })) };
+}
+
+function seededName(name, { points, level } = {}) {
+  if (level !== undefined) return t('{{name}} (level {{level}})', { name, level });
+  return points === undefined
+    ? name
+    : tn(points, '{{name}} ({{count}} point)', '{{name}} ({{count}} points)|in a ranking', {
+        name,
+      });
+}
+
+function seededNote({ by, items, ranking }) {
+  if (by === 'level')
+    return items.length
+      ? t('Seeded by level. Lower the number of seeds to leave more to the lot.')
+      : t('None of these players has a level in this discipline yet.');
+  return ranking
+    ? t('Seeded from {{ranking}}. Lower the number of seeds to leave more to the lot.', {
+        ranking: scopeTitle(ranking),
+      })
+    : t(
+        'None of these players has ranking points in this category and discipline, this season or last.',
+      );
 }
 
 /** The seeds, in order, and the lot that orders the other teams. */
 export function SeedFields({ teams }) {
   const seedCount = useWatch({ name: 'seedCount' });
-  const { seed: seedFromRanking, items, ranking, error } = useRankingSeeds();
-  const points = new Map(items?.map(team => [team.teamId, team.points]));
-  const options = teams.map(({ id, name }) => [
-    id,
-    points.has(id)
-      ? tn(
-          points.get(id),
-          '{{name}} ({{count}} point)',
-          '{{name}} ({{count}} points)|in a ranking',
-          { name },
-        )
-      : name,
-  ]);
+  const { seed: seedBy, error, ...outcome } = useRankingSeeds();
+  const seeded = new Map(outcome.items?.map(team => [team.teamId, team]));
+  const options = teams.map(({ id, name }) => [id, seededName(name, seeded.get(id))]);
   return (
     <>
       <div className="grid">
@@ -47,20 +57,17 @@ export function SeedFields({ teams }) {
         <Whole name="lot" label={t('Lot number')} optional />
       </div>
       <p>
-        <button type="button" className="outline" onClick={seedFromRanking}>
+        <button type="button" className="outline" onClick={() => seedBy('points')}>
           {t('Seed from the ranking')}
+        </button>{' '}
+        <button type="button" className="outline" onClick={() => seedBy('level')}>
+          {t('Seed by level')}
         </button>
       </p>
       {error && <p role="alert">{error.message}</p>}
-      {items && (
+      {outcome.items && (
         <p role="status" className="quiet">
-          {ranking
-            ? t('Seeded from {{ranking}}. Lower the number of seeds to leave more to the lot.', {
-                ranking: scopeTitle(ranking),
-              })
-            : t(
-                'None of these players has ranking points in this category and discipline, this season or last.',
-              )}
+          {seededNote(outcome)}
         </p>
       )}
       <div className="tiles">

@@ -78,6 +78,13 @@ export function TableRuleFields() {
         {figures(NARROW, true)}
         <Tiebreaks />
       </details>
+      <details>
+        <summary>{t('Promotion and relegation')}</summary>
+        <div className="grid">
+          <Whole name="table.promoted" label={t('Places that go up')} min={0} />
+          <Whole name="table.relegated" label={t('Places that go down')} min={0} />
+        </div>
+      </details>
     </>
   );
 }

@@ -5,6 +5,7 @@ import { compareText } from '@pelota/rules/text/names';
 import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
 import { newId } from '../../../db/rows.js';
 import { rowChanges } from '../../../db/rowSet.js';
+import { yearIn } from '../../../services/calendar.js';
 import { formatAmong, leagueStage, lockCompetition, toStage } from './competition.js';
 import { guard } from './guards.js';
 import {
@@ -34,7 +35,7 @@ function deriveStates(facts, { results }) {
  * and may sign reports. `hasResult(matchId)` and each match's `state` say how things stood, and
  * `drafts` maps a match's id to the content of its unsigned report.
  */
-export async function tryChange({ db, now }, id, change) {
+export async function tryChange({ db, now, settings }, id, change) {
   const competition = await lockCompetition(db, id);
   const stored = {
     competitions: [TABLES.competitions.toRow(competition)],
@@ -67,7 +68,7 @@ export async function tryChange({ db, now }, id, change) {
   deriveStates(facts, derived);
 
   const [{ finished, season }] = stored.competitions;
-  const isHistory = finished || season < new Date(now).getUTCFullYear();
+  const isHistory = finished || season < yearIn(settings.timeZone, now);
   const players = await loadPlayers(db, derived.counted, isHistory ? stored.rankings : []);
   const records = recordsOf(facts, derived, players);
   const rows = Object.entries(TABLES).map(([name, { toRow }]) => [name, records[name].map(toRow)]);

@@ -1,3 +1,4 @@
+import { DIVISIONS } from '@pelota/rules/competition/divisions';
 import { TIEBREAKS } from '@pelota/rules/competition/tiebreaks';
 import { LIMITS } from '@pelota/rules/limits';
 import { COMPETITION_KINDS } from '@pelota/rules/match/formats';
@@ -43,6 +44,8 @@ export const tableRulesSchema = s.object(
       ...s.array(s.choice(Object.keys(TIEBREAKS)), Object.keys(TIEBREAKS).length),
       uniqueItems: true,
     },
+    promoted: s.whole(0, LIMITS.teamsPerCompetition),
+    relegated: s.whole(0, LIMITS.teamsPerCompetition),
   },
 );
 
@@ -58,7 +61,7 @@ export const competitionOptions = {
   ranking: rankingSchema,
   finished: s.boolean,
   delegatesReport: s.boolean,
-  division: s.nullable(s.whole(1, 9)),
+  division: s.nullable(s.whole(1, DIVISIONS.length)),
 };
 
 export const newCompetitionSchema = s.object(

@@ -139,3 +139,17 @@ test("a favorite's postponed match stays on Home", async t => {
   await f.staff.patch(`/staff/matches/${f.match.id}`, { postponed: true });
   assert.deepEqual(column((await f.player.get('/me/home')).nextMatches, 'status'), ['postponed']);
 });
+
+test("a season becomes club history at the federation's midnight", async t => {
+  const f = await openFederation(t);
+  const cup = await competitionOf(f, 'cup', 'ABCD');
+  await f.draw(cup, { slots: idsOf(cup, 'ABCD') });
+  await playNext(f, cup);
+  const [player] = cup.teams.A.players;
+  const { id: clubId } = await f.staff.post('/staff/clubs', { name: 'Berri' });
+  f.setClock('2027-12-31T23:30:00Z');
+  const staff = await f.as(f.staff);
+  await staff.patch(`/staff/users/${player.id}`, { clubId });
+  const stats = await f.guest.get(`/players/${player.id}/stats`);
+  assert.deepEqual([stats.clubName, stats.items[0].clubName], ['Berri', f.club.name]);
+});

@@ -43,8 +43,9 @@ export async function createCompetition(call, { finished, ...fields }, source) {
   return editCompetition(call, await insertCompetition(call.db, competition), { finished });
 }
 
-async function announceTable(call, { competition, teams, matches, hasResult }) {
-  if (!matches.some(({ id }) => hasResult(id))) return;
+async function announceTable(call, { competition, teams, matches, hasResult }, table) {
+  const isKept = key => isDeepStrictEqual(table[key], competition.table[key]);
+  if (Object.keys(table).every(isKept) || !matches.some(({ id }) => hasResult(id))) return;
   const members = await membersOfTeams(
     call.db,
     teams.map(({ id }) => id),
@@ -54,7 +55,7 @@ async function announceTable(call, { competition, teams, matches, hasResult }) {
     members.map(({ userId }) => userId),
     {
       kind: 'federation',
-      key: 'table.changed',
+      key: ['points', 'tiebreaks'].every(isKept) ? 'table.moves' : 'table.changed',
       values: { name: competition.name },
       route: `/competitions/${competition.id}`,
     },
@@ -91,7 +92,7 @@ export async function editCompetition(call, id, { finished, ...changes }) {
       await assertFormatFree(call.db, facts);
     for (const stage of facts.stages) assertValid(stageFormatErrors(edited.format, stage));
     assertTable(edited, facts.competition, facts.stages);
-    if (!isDeepStrictEqual(edited.table, facts.competition.table)) await announceTable(call, facts);
+    await announceTable(call, facts, edited.table);
     if (edited.delegatesReport !== facts.competition.delegatesReport)
       await announceReporters(call, facts, edited.delegatesReport);
     facts.competition = edited;

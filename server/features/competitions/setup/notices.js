@@ -15,4 +15,8 @@ export default {
     t('New table rules'),
     t('The points or tiebreaks of {{name}} have changed. Check your place.', { name }),
   ],
+  'table.moves': ({ name }) => [
+    t('New table rules'),
+    t('The places that go up or down from {{name}} have changed.', { name }),
+  ],
 };

@@ -1,10 +1,26 @@
 import { holdsRole } from '@pelota/rules/people/accounts';
 import { isValidOn } from '@pelota/rules/people/licenses';
+import { scopeOf } from '@pelota/rules/ranking/seasonRanking';
 import { isTooOld, markReasons } from '@pelota/rules/report/eligibility';
 import { among } from '../../../db/rows.js';
 import { dayIn } from '../../../services/calendar.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
 import { toUser } from '../../people/accounts/users.js';
+
+/** The players on the rosters of a competition, and of the divisions above it. */
+const rostersFrom = (db, { id, division, ...competition }) =>
+  db
+    .selectFrom('teamMembers')
+    .innerJoin('teams', 'teams.id', 'teamId')
+    .innerJoin('competitions', 'competitions.id', 'competitionId')
+    .select(['competitionId', 'teamId', 'userId'])
+    .where('role', '=', 'player')
+    .where(eb =>
+      eb.or([
+        eb('competitionId', '=', id),
+        eb.and(scopeOf(competition)).and('division', '<', division ?? 0),
+      ]),
+    );
 
 /** The people that `condition` picks, with their rosters in the competition, and their license on the day of the match. */
 export async function playersForMatch({ db, settings }, match, condition) {
@@ -28,12 +44,7 @@ export async function playersForMatch({ db, settings }, match, condition) {
     .where(condition)
     .orderBy('sortKey')
     .execute();
-  const roster = await db
-    .selectFrom('teams')
-    .innerJoin('teamMembers', 'teamId', 'teams.id')
-    .select(['teamId', 'userId'])
-    .where('competitionId', '=', competition.id)
-    .where('role', '=', 'player')
+  const rosters = await rostersFrom(db, competition)
     .where(
       among(
         'userId',
@@ -41,9 +52,14 @@ export async function playersForMatch({ db, settings }, match, condition) {
       ),
     )
     .execute();
+  const roster = rosters.filter(member => member.competitionId === competition.id);
+  const higher = new Set(
+    rosters.filter(member => member.competitionId !== competition.id).map(({ userId }) => userId),
+  );
   return rows.map(player => ({
     ...player,
     tooOld: isTooOld(player.birthDate, competition),
+    higherDivision: higher.has(player.userId),
     licensed: isValidOn(player, matchDay),
     formerPlayer: !holdsRole(toUser(player), ['player']),
     teamIds: roster.filter(member => member.userId === player.userId).map(member => member.teamId),

@@ -98,6 +98,7 @@ export const reportPlayerSchema = s.object({
   licensed: s.boolean,
   formerPlayer: s.boolean,
   tooOld: s.boolean,
+  higherDivision: s.boolean,
 });
 
 export const bundleSchema = s.object({

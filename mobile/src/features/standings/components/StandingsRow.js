@@ -17,7 +17,7 @@ import { THUMB, corner, gap, layout, palette, tint } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
 import { tiebreakLine } from '../orderNote';
 import { RulingMarks } from './Footnotes';
-import { ProspectEdge, playsNext, toneOf } from './Prospect';
+import { MoveEdge, ProspectEdge, playsNext, toneOf } from './Prospect';
 import { TieExplanation } from './TieExplanation';
 
 const COLUMNS = [
@@ -73,16 +73,16 @@ const columnsOf = table => COLUMNS.filter(column => !column.needsSets || hasSets
 const cellStyle = ({ width }, narrow) =>
   narrow ? { flexGrow: width } : { width: width * textScale };
 
-function Row({ row, table, prospect, footnotes, followed, onFollow, striped, narrow }) {
+function Row({ row, table, prospect, move, footnotes, followed, onFollow, striped, narrow }) {
   const columns = columnsOf(table);
   const [open, setOpen] = useState(false);
   return (
     <View style={[styles.row, striped && styles.striped, followed && styles.followed]}>
-      {prospect && <ProspectEdge {...prospect} />}
+      {prospect ? <ProspectEdge {...prospect} /> : move && <MoveEdge {...move} />}
       <View style={!narrow && styles.line}>
         <View style={[styles.line, !narrow && layout.fill]}>
           <Text kind="label" tone="muted" centred style={styles.place}>
-            {row.played ? row.place : '–'}
+            {table.rows.some(each => each.played) ? row.place : '–'}
           </Text>
           <ProfileLink teamId={row.teamId} playerId={row.playerId} style={styles.name}>
             <Text kind="label" tone={followed ? 'brand' : 'bright'}>
@@ -189,7 +189,7 @@ function Head({ table, entrant, narrow }) {
   );
 }
 
-/** One of a table's `count` rows. The first carries the heading. `table` is `{format, rows, ties}`, and a `prospect` marks a place that goes on. */
+/** One of a table's `count` rows. The first carries the heading. `table` is `{format, rows, ties}`, and a `prospect` or `move` marks a place that leads somewhere. */
 export const StandingsRow = memo(({ row, table, index, count, ...marks }) => {
   const narrow = useNarrow();
   return (

@@ -1,3 +1,4 @@
+import { moveLines } from '@pelota/rules/competition/divisions';
 import { isForTitle, onwardLines } from '@pelota/rules/competition/qualifying';
 import { groupTitle, sourceTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
@@ -12,7 +13,7 @@ import { orderNote } from '../orderNote';
 import { useTable } from '../useTable';
 import { BestPlaced } from './BestPlaced';
 import { Footnotes, footnotesOf } from './Footnotes';
-import { toneOf } from './Prospect';
+import { MOVE_TONES, toneOf } from './Prospect';
 import { StandingsRow } from './StandingsRow';
 
 const nobody = () => ({
@@ -80,6 +81,7 @@ export function StandingsTab({ competition, stages, stage: shown, followedId, on
     seats,
     best,
     format,
+    moves,
     rulings: standing = [],
   } = useTable(competition, stage, stages);
   const changesWhoIsThrough = ({ kind, stageId }) =>
@@ -96,6 +98,11 @@ export function StandingsTab({ competition, stages, stage: shown, followedId, on
   });
   const footer = (
     <>
+      {moveLines(moves).map(([move, line]) => (
+        <Note key={move} tone={MOVE_TONES[move]}>
+          {line}
+        </Note>
+      ))}
       {best.map(each => (
         <BestPlaced key={each.place} {...each} {...{ seats, format }} rows={read.data} />
       ))}
