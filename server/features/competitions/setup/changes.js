@@ -19,7 +19,7 @@ async function checkedFields(db, { category, format, gender = 'open', ...fields 
     ...fields,
     gender,
     table: completeTable(fields.table),
-    ranking: completeRanking(fields.ranking),
+    ranking: completeRanking(fields.ranking, fields.division),
     category: await registerLabel(db, 'category', category),
     format: { ...format, discipline: await registerLabel(db, 'discipline', format.discipline) },
   };
@@ -43,8 +43,9 @@ export async function createCompetition(call, { finished, ...fields }, source) {
   return editCompetition(call, await insertCompetition(call.db, competition), { finished });
 }
 
-async function announceTable(call, { competition, teams, matches, hasResult }) {
-  if (!matches.some(({ id }) => hasResult(id))) return;
+async function announceTable(call, { competition, teams, matches, hasResult }, table) {
+  const isKept = key => isDeepStrictEqual(table[key], competition.table[key]);
+  if (Object.keys(table).every(isKept) || !matches.some(({ id }) => hasResult(id))) return;
   const members = await membersOfTeams(
     call.db,
     teams.map(({ id }) => id),
@@ -54,7 +55,7 @@ async function announceTable(call, { competition, teams, matches, hasResult }) {
     members.map(({ userId }) => userId),
     {
       kind: 'federation',
-      key: 'table.changed',
+      key: ['points', 'tiebreaks'].every(isKept) ? 'table.moves' : 'table.changed',
       values: { name: competition.name },
       route: `/competitions/${competition.id}`,
     },
@@ -79,12 +80,19 @@ async function announceReporters(call, { competition, teams }, delegatesReport) 
 
 export async function editCompetition(call, id, { finished, ...changes }) {
   await changeCompetition(call, id, async facts => {
-    const edited = await checkedFields(call.db, { ...facts.competition, ...changes });
+    // Points that are the division's own follow it.
+    const { ranking, division, ...stored } = facts.competition;
+    const isUsual = ranking.win === completeRanking({}, division).win;
+    const edited = await checkedFields(call.db, {
+      ...{ ...stored, division },
+      ranking: isUsual ? { places: ranking.places } : ranking,
+      ...changes,
+    });
     if (!isDeepStrictEqual(edited.format, facts.competition.format))
       await assertFormatFree(call.db, facts);
     for (const stage of facts.stages) assertValid(stageFormatErrors(edited.format, stage));
     assertTable(edited, facts.competition, facts.stages);
-    if (!isDeepStrictEqual(edited.table, facts.competition.table)) await announceTable(call, facts);
+    await announceTable(call, facts, edited.table);
     if (edited.delegatesReport !== facts.competition.delegatesReport)
       await announceReporters(call, facts, edited.delegatesReport);
     facts.competition = edited;
