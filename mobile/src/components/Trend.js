@@ -37,7 +37,7 @@ export const describeMovement = places =>
     ? tn(places, 'Up {{count}} place', 'Up {{count}} places')
     : tn(Math.abs(places), 'Down {{count}} place', 'Down {{count}} places');
 
-/** The places gained or lost since the previous round. */
+/** The places gained or lost since the previous round, or in a season ranking's last week. */
 export function Movement({ places }) {
   if (!places) return null;
   const tone = places > 0 ? 'good' : 'bad';

@@ -1,6 +1,9 @@
 import { completeRanking, isRanked } from '@pelota/rules/ranking/seasonRanking';
 
-const counts = ({ ranking }) => isRanked(completeRanking(ranking));
+export const givesPoints = ({ ranking }) => isRanked(completeRanking(ranking));
+
+/** Results count for more than being ranked: a competition copied into next season has none. */
+const weight = each => 2 * Math.sign(each.reportedCount) + givesPoints(each);
 
 const FACETS = {
   season: each => String(each.season),
@@ -12,14 +15,14 @@ const FACETS = {
 /**
  * Narrows the competitions by season, category and discipline in turn. Gives the `chosen` value and
  * the `offered` values of each, and the `competitions` left. What is not `wanted`, or cannot be had,
- * follows the ranked competition with the most results in the latest season that has any.
+ * follows the ranked competition with the most results in the latest season that has any. Where
+ * nothing has been played, the earliest season comes first.
  */
 export function narrow(all, wanted) {
   let competitions = [...all].sort(
     (a, b) =>
-      counts(b) - counts(a) ||
-      Math.sign(b.reportedCount) - Math.sign(a.reportedCount) ||
-      b.season - a.season ||
+      weight(b) - weight(a) ||
+      (a.reportedCount ? b.season - a.season : a.season - b.season) ||
       b.reportedCount - a.reportedCount,
   );
   const [chosen, offered] = [{}, {}];

@@ -3,6 +3,7 @@ import {
   enter,
   launch,
   leaveAndReturn,
+  restart,
   sees,
   seesNo,
   setOnline,
@@ -110,4 +111,48 @@ test('a singles entrant has a star and next matches, whose days follow the calen
 
   await tap('Back', 'Back', 'Home', 'All favorites');
   await sees('Favorites', 'Iñaki Peña');
+});
+
+test('a singles list has no places until it begins, and then no gap at one who has yet to play', async () => {
+  const f = await openLeague();
+  const singles = await f.competition('individual');
+  const entrants = [];
+  for (const name of ['Ane Arana', 'Bea Bilbao', 'Cris Costa'])
+    entrants.push(await f.team(singles, '', { players: [await f.account(['player'], name)] }));
+  const places = () =>
+    screen
+      .getAllByRole('link', { name: /won/ })
+      .map(row => within(row).getByText(/^(\d|–)$/).props.children);
+  await launch(`pelota://competitions/${singles.id}`);
+  await sees('Cris Costa');
+  expect(places()).toEqual(['–', '–', '–']);
+
+  await f.sign(await f.schedule(singles, entrants[0], entrants[1]), WIN);
+  await restart(`pelota://competitions/${singles.id}`);
+  await screen.findByTestId('podium');
+  expect(places()).toEqual([1, 2, 3]);
+});
+
+test("a category that is not ranked says so, and offers its competitions' own tables", async () => {
+  const f = await openLeague();
+  const schools = await f.competition('league', {
+    name: 'Schools',
+    category: 'Under-12',
+    ranking: { win: 0 },
+  });
+  const ours = await f.team(schools, 'Ours', {
+    players: [await f.account(['player'], 'Ane Arana')],
+  });
+  await f.sign(await f.schedule(schools, ours, await f.team(schools, 'Theirs')), WIN);
+  await launch('pelota://rankings?category=Under-12&by=level');
+  await sees('Not ranked');
+  await tap(/^Schools/);
+  await sees('Ane Arana');
+});
+
+test('the ranking does not open on a season that has only been copied', async () => {
+  const f = await openLeague();
+  await f.staff.post(`/staff/competitions/${f.league.id}/copy`, { name: 'Next', season: 2028 });
+  await launch('pelota://rankings');
+  await sees('Frontenis · Senior · 2027', 'Ander Goñi');
 });

@@ -6,14 +6,15 @@ import { listPlaces, listRanking } from './endpoints';
 /**
  * A ranking's `read`, narrowed by any `search`, and the places that the search finds `elsewhere`.
  * The rows on the phone are searched if they are all there are, or if the server cannot be asked:
- * `unsearched` is how many that leaves out.
+ * `unsearched` is how many that leaves out. A ranking has `begun` once anyone in it has played.
  */
 export function useRankingSearch(scope, search) {
   const all = useList(listRanking, scope);
   const missing = all.data ? all.firstPage.total - all.data.length : Infinity;
   const found = useList(listRanking, { ...scope, search }, { skip: !search || !missing });
   const places = useList(listPlaces, { search }, { skip: !search });
-  if (!search) return { read: all, elsewhere: [], unsearched: 0 };
+  const begun = all.data?.some(row => row.played) ?? true;
+  if (!search) return { read: all, begun, elsewhere: [], unsearched: 0 };
 
   const elsewhere = (places.data ?? []).filter(each => scopeKey(each) !== scopeKey(scope));
   const onPhone = all.data && (!missing || found.error);
@@ -24,6 +25,7 @@ export function useRankingSearch(scope, search) {
   const stillLooking = read.data?.length === 0 && !places.data && !places.error;
   return {
     read: stillLooking ? { ...read, data: undefined } : read,
+    begun,
     elsewhere,
     unsearched: onPhone ? missing : 0,
   };

@@ -5,8 +5,8 @@ import { RowCard } from '../../../components/RowCard';
 import { Section } from '../../../components/Section';
 import { Place } from './Place';
 
-/** The other rankings that a search finds players in. Each opens that ranking. */
-export const Elsewhere = ({ places, onScope }) => (
+/** The other rankings that a search finds players in. Each opens that ranking. Its place is by points, so is left out `byLevel`. */
+export const Elsewhere = ({ places, byLevel, onScope }) => (
   <Section title={t('In other rankings')}>
     {places.map(each => (
       <RowCard
@@ -14,7 +14,7 @@ export const Elsewhere = ({ places, onScope }) => (
         lead={<Avatar name={each.name} />}
         title={each.name}
         detail={scopeTitle(each)}
-        trail={<Place place={each.place} />}
+        trail={byLevel ? undefined : <Place place={each.place} />}
         onPress={() => onScope(scopeOf(each))}
       />
     ))}

@@ -14,7 +14,7 @@ const STEPS = [
 const MOST_NAMED = 3;
 
 /** Names that share a step stand too close together for a thumb, so their rows below open them. */
-function Names({ players, width }) {
+function Names({ players, width, profileParams }) {
   const names = players.map(({ userId, name }) => (
     <View key={userId}>
       <FittedName centred name={name} size={13} width={width} />
@@ -22,16 +22,35 @@ function Names({ players, width }) {
   ));
   if (players.length > 1) return <View style={styles.names}>{names}</View>;
   return (
-    <ProfileLink playerId={players[0].userId} label={players[0].name}>
+    <ProfileLink playerId={players[0].userId} params={profileParams} label={players[0].name}>
       {names}
     </ProfileLink>
   );
 }
 
-function Step({ place, plinth, avatar, players, more }) {
+/** What a step says of its players, and the same with its place for a screen reader. */
+function figureOf({ place, points, level }) {
+  if (level)
+    return {
+      text: t('Level {{level}}', { level }),
+      label: t('Place {{place}}, with level {{level}}', { place, level }),
+    };
+  return {
+    text: t('{{points}} pts|in a ranking', { points }),
+    label: tn(
+      points,
+      'Place {{place}}, with {{count}} point',
+      'Place {{place}}, with {{count}} points|in a ranking',
+      { place },
+    ),
+  };
+}
+
+function Step({ place, plinth, avatar, players, more, profileParams }) {
   const width = Math.min(useWindowDimensions().width, PHONE_WIDTH) / STEPS.length - gap.x4;
   const first = place === 1;
   const alone = players.length === 1;
+  const figure = figureOf(players[0]);
   return (
     <View style={styles.step}>
       <View style={styles.faces}>
@@ -51,42 +70,42 @@ function Step({ place, plinth, avatar, players, more }) {
             : t('{{number}} players level', { number: players.length })}
         </Text>
       ) : (
-        <Names players={players} width={width} />
+        <Names players={players} width={width} profileParams={profileParams} />
       )}
       <View
         role="img"
         accessible
-        aria-label={tn(
-          players[0].points,
-          'Place {{place}}, with {{count}} point',
-          'Place {{place}}, with {{count}} points|in a ranking',
-          { place },
-        )}
+        aria-label={figure.label}
         style={[styles.plinth, first && styles.top, { height: plinth }]}
       >
         <Text size={first ? 32 : 20} weight="ExtraBold" tone={first ? 'onBrand' : 'bright'}>
           {place}
         </Text>
         <Text size={11} tone={first ? 'onBrand' : 'brand'}>
-          {t('{{points}} pts|in a ranking', { points: players[0].points })}
+          {figure.text}
         </Text>
       </View>
     </View>
   );
 }
 
-/** The first three places. Those who share a place share its step, and a place that nobody holds has none. */
-export function Podium({ rows, total }) {
+/**
+ * The first three places. Those who share a place share its step, and a place that nobody holds has
+ * none. Nobody stands on it before playing, or with a provisional level.
+ */
+export function Podium({ rows, total, profileParams }) {
   const steps = STEPS.map(step => ({
     ...step,
-    players: rows.filter(row => row.played && row.place === step.place),
+    players: rows.filter(row => row.played && !row.provisional && row.place === step.place),
   })).filter(step => step.players.length);
+  if (!steps.length) return null;
   return (
     <View testID="podium" style={styles.podium}>
       {steps.map(step => (
         <Step
           key={step.place}
           {...step}
+          profileParams={profileParams}
           more={total > rows.length && rows[rows.length - 1].place === step.place}
         />
       ))}

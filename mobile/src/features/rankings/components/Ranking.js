@@ -1,19 +1,20 @@
-import { marked, t, tn } from '@pelota/rules/language';
+import { t, tn } from '@pelota/rules/language';
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { useList } from '../../../api/hooks';
 import { IconButton } from '../../../components/Button';
 import { SearchField } from '../../../components/Field';
+import { Icon } from '../../../components/Icon';
 import { ReadList } from '../../../components/ReadPage';
 import { Footer } from '../../../components/Screen';
 import { Note } from '../../../components/Text';
 import { gap, layout } from '../../../theme';
 import { useUser } from '../../../user/useUser';
-import { orderNote } from '../../standings/orderNote';
 import { listRanking } from '../endpoints';
 import { useRankingSearch } from '../useRankingSearch';
+import { AboutOrder } from './AboutOrder';
 import { Elsewhere } from './Elsewhere';
 import { Podium } from './Podium';
 import { RankingRow } from './RankingRow';
@@ -34,38 +35,45 @@ const nobodySaved = () => ({
   title: t('Not among the saved players'),
   line: t('Search again when you have a signal.'),
 });
-const SEASON_NOTE = marked(
-  "Each competition gives points by its grade: for every match won and, once it is finished, for the first places. Players on the same points are parted by set difference, then points difference. Tap a player's points to see where they came from.",
+
+const MovementKey = () => (
+  <View style={styles.key}>
+    <Icon name="arrow-up-bold" size={12} tone="good" />
+    <Icon name="arrow-down-bold" size={12} tone="bad" />
+    <Note tone="faint" style={layout.shrink}>
+      {t('Change in the last week')}
+    </Note>
+  </View>
 );
 
 /** The last item of a search's list. */
 const ELSEWHERE = { userId: 'elsewhere' };
 
-/** The ranking of `scope`: `{competitionId}` or `{season, category, discipline, gender}`. `onScope` opens another. */
+/**
+ * The ranking of `scope`: `{competitionId}`, or `{season, category, discipline, gender}` with
+ * `by: 'level'` for that order. `onScope` opens another.
+ */
 export function Ranking({ scope, competition, onScope }) {
   const userId = useUser()?.id;
   const [typed, setTyped] = useState('');
-  const [explaining, setExplaining] = useState(false);
+  const [asked, setAsked] = useState();
   const [search] = useDebounce(typed.trim() || undefined, 200);
-  const { read, elsewhere, unsearched } = useRankingSearch(scope, search);
+  const { read, begun, elsewhere, unsearched } = useRankingSearch(scope, search);
   const showsElsewhere = read.data && elsewhere.length > 0 && !(competition && read.data.length);
   const ownRow = useList(listRanking, { ...scope, userId }, { skip: !userId }).data?.[0];
 
+  const byLevel = scope.by === 'level';
+  const season = Number((competition ?? scope).season);
+  const { discipline } = competition?.format ?? scope;
+  const profileParams = useMemo(() => ({ season, discipline }), [season, discipline]);
+  const rowProps = { byLevel, begun, profileParams };
+  const allProvisional = !search && read.data?.[0]?.provisional;
+  const explaining = asked ?? Boolean(allProvisional);
+  const anyMoved = !competition && read.data?.some(row => row.movement || row.levelChange);
+
   const header = (
     <>
-      {explaining && (
-        <Note>
-          {competition
-            ? orderNote(
-                competition.kind === 'individual' ? competition : {},
-                competition.kind === 'cup' || competition.stageCount > 1,
-              )
-            : t(SEASON_NOTE)}{' '}
-          {t(
-            "A player counts their side's whole score in each match that they started or came on in.",
-          )}
-        </Note>
-      )}
+      {explaining && <AboutOrder competition={competition} byLevel={byLevel} />}
       {unsearched > 0 && (
         <Note tone="caution">
           {tn(
@@ -75,7 +83,10 @@ export function Ranking({ scope, competition, onScope }) {
           )}
         </Note>
       )}
-      {!search && read.data?.length > 0 && <Podium rows={read.data} total={read.firstPage.total} />}
+      {!search && read.data?.length > 0 && (
+        <Podium rows={read.data} total={read.firstPage.total} profileParams={profileParams} />
+      )}
+      {anyMoved && <MovementKey />}
     </>
   );
   return (
@@ -89,7 +100,7 @@ export function Ranking({ scope, competition, onScope }) {
           label={t('How the order is made')}
           aria-expanded={explaining}
           tone={explaining ? 'brand' : 'bright'}
-          onPress={() => setExplaining(!explaining)}
+          onPress={() => setAsked(!explaining)}
         />
       </View>
       <ReadList
@@ -101,15 +112,20 @@ export function Ranking({ scope, competition, onScope }) {
       >
         {row =>
           row === ELSEWHERE ? (
-            <Elsewhere places={elsewhere} onScope={onScope} />
+            <Elsewhere places={elsewhere} byLevel={byLevel} onScope={onScope} />
           ) : (
-            <RankingRow row={row} format={competition?.format} own={row.userId === userId} />
+            <RankingRow
+              {...rowProps}
+              row={row}
+              format={competition?.format}
+              own={row.userId === userId}
+            />
           )
         }
       </ReadList>
       {ownRow && !typed && (
         <Footer testID="own-row">
-          <RankingRow own pinned row={ownRow} />
+          <RankingRow {...rowProps} own pinned row={ownRow} />
         </Footer>
       )}
     </>
@@ -128,6 +144,7 @@ export function RankingsTab({ competition }) {
 }
 
 const styles = StyleSheet.create({
+  key: { ...layout.row, gap: gap.x1 },
   search: {
     ...layout.row,
     paddingHorizontal: gap.x4,

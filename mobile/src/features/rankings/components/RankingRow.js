@@ -4,6 +4,7 @@ import { t, tn } from '@pelota/rules/language';
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
+import { Badge } from '../../../components/Badge';
 import { Icon } from '../../../components/Icon';
 import { ProfileLink } from '../../../components/player/ProfileLink';
 import { Note, Text } from '../../../components/Text';
@@ -12,6 +13,7 @@ import { FormCircles, Movement } from '../../../components/Trend';
 import { corner, gap, layout, palette } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
 import { tiebreakLine } from '../../standings/orderNote';
+import { LevelFigure } from './LevelFigure';
 import { PointSources } from './PointSources';
 
 const AVATAR_FROM_WIDTH = 360;
@@ -48,8 +50,36 @@ const Points = ({ points, chevron }) => (
   </>
 );
 
-/** The name opens the player. In a season ranking, the points open into where they came from. */
-export const RankingRow = memo(({ row, format, own, pinned }) => {
+function PointsFigure({ row: { name, points, sources }, open, onPress }) {
+  if (!sources?.length)
+    return (
+      <View style={styles.figure}>
+        <Points points={points} />
+      </View>
+    );
+  return (
+    <TouchPicture
+      label={tn(
+        points,
+        'Where the {{count}} point of {{name}} came from',
+        'Where the {{count}} points of {{name}} came from|in a ranking',
+        { name },
+      )}
+      aria-expanded={open}
+      style={styles.figure}
+      pictureStyle={layout.centre}
+      onPress={onPress}
+    >
+      <Points points={points} chevron={open ? 'chevron-up' : 'chevron-down'} />
+    </TouchPicture>
+  );
+}
+
+/**
+ * The name opens the player, with the `profileParams`. In a season ranking, the points open into where
+ * they came from. Nobody has a place until the ranking has `begun`, or with a provisional level.
+ */
+export const RankingRow = memo(({ row, format, byLevel, begun, profileParams, own, pinned }) => {
   const wide = !useNarrow(AVATAR_FROM_WIDTH);
   const [open, setOpen] = useState(false);
   const Sources = pinned ? ScrollView : View;
@@ -57,10 +87,10 @@ export const RankingRow = memo(({ row, format, own, pinned }) => {
   return (
     <View style={[styles.card, own && styles.own]}>
       <View style={styles.line}>
-        <ProfileLink playerId={row.userId} style={styles.player}>
+        <ProfileLink playerId={row.userId} params={profileParams} style={styles.player}>
           <View style={styles.place}>
             <Text kind="strong" tone="muted">
-              {row.played ? row.place : '–'}
+              {begun && !row.provisional ? row.place : '–'}
             </Text>
             <Movement places={row.movement} />
           </View>
@@ -76,33 +106,25 @@ export const RankingRow = memo(({ row, format, own, pinned }) => {
                 <FormCircles form={row.form} size={17} />
               </View>
             )}
+            {row.provisional && (
+              <View style={styles.mark}>
+                <Badge
+                  tone="muted"
+                  icon="clock-outline"
+                  title={row.level === null ? t('No level yet') : t('Provisional|level')}
+                />
+              </View>
+            )}
             {Boolean(row.tiebreak && row.played) && !pinned && <Parted row={row} format={format} />}
           </View>
         </ProfileLink>
-        {row.sources?.length > 0 ? (
-          <TouchPicture
-            label={tn(
-              row.points,
-              'Where the {{count}} point of {{name}} came from',
-              'Where the {{count}} points of {{name}} came from|in a ranking',
-              {
-                name: row.name,
-              },
-            )}
-            aria-expanded={open}
-            style={styles.points}
-            pictureStyle={layout.centre}
-            onPress={() => setOpen(!open)}
-          >
-            <Points points={row.points} chevron={open ? 'chevron-up' : 'chevron-down'} />
-          </TouchPicture>
+        {byLevel ? (
+          <LevelFigure row={row} style={[styles.figure, styles.level]} />
         ) : (
-          <View style={styles.points}>
-            <Points points={row.points} />
-          </View>
+          <PointsFigure row={row} open={open} onPress={() => setOpen(!open)} />
         )}
       </View>
-      {open && row.sources?.length > 0 && (
+      {open && !byLevel && row.sources?.length > 0 && (
         <Sources style={[styles.sources, pinned && styles.short]}>
           <PointSources sources={row.sources} />
         </Sources>
@@ -122,10 +144,12 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row' },
   player: { ...layout.row, ...layout.fill, padding: 10, paddingRight: 0 },
   place: { alignItems: 'center', minWidth: 28 },
-  points: { ...layout.centre, minWidth: 56, paddingHorizontal: gap.x2 },
+  figure: { ...layout.centre, minWidth: 56, paddingHorizontal: gap.x2 },
+  level: { minWidth: 72 },
   unit: { flexDirection: 'row', alignItems: 'center' },
   words: { ...layout.fill, gap: 2 },
   record: { ...layout.wrap, rowGap: 2 },
+  mark: { flexDirection: 'row', marginTop: gap.x1 },
   sources: { margin: gap.x2, marginTop: 0 },
   short: { maxHeight: 180 },
 });

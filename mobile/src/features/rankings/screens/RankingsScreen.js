@@ -7,14 +7,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useList } from '../../../api/hooks';
 import { listCompetitions } from '../../../api/listCompetitions';
 import { useNewResults } from '../../../api/live';
+import { TabStrip } from '../../../components/Choices';
 import { Filter } from '../../../components/Filter';
 import { ReadList } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
 import { gap } from '../../../theme';
 import { useUser } from '../../../user/useUser';
+import { NotRanked } from '../components/NotRanked';
 import { Ranking } from '../components/Ranking';
 import { listPlaces } from '../endpoints';
-import { narrow } from '../filters';
+import { givesPoints, narrow } from '../filters';
 
 const FACET_TITLES = messages({
   season: 'Season',
@@ -58,9 +60,19 @@ export function RankingsScreen({ navigation, route }) {
     ...route.params,
   });
   const competition = competitions.find(({ id }) => id === route.params?.competitionId);
+  const byLevel = !competition && route.params?.by === 'level';
+  const seasonScope = byLevel ? { ...chosen, by: 'level' } : chosen;
   const choose = changes => navigation.setParams({ ...chosen, ...changes });
   return (
     <Screen title={t('Player rankings')} subtitle={competition?.name ?? scopeTitle(chosen)}>
+      <TabStrip
+        options={[
+          { value: 'points', title: t('Points|in a table') },
+          { value: 'level', title: t('Level') },
+        ]}
+        value={byLevel ? 'level' : 'points'}
+        onChange={by => choose(by === 'level' ? { by, competitionId: undefined } : { by })}
+      />
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
@@ -81,26 +93,35 @@ export function RankingsScreen({ navigation, route }) {
               onChange={value => choose({ [facet]: value })}
             />
           ))}
-        <Filter
-          name={t('Competition')}
-          options={[
-            { value: undefined, title: t('All competitions') },
-            ...competitions.map(({ id, name }) => ({ value: id, title: name })),
-          ]}
-          value={competition?.id}
-          onChange={competitionId => choose({ competitionId })}
-        />
+        {!byLevel && (
+          <Filter
+            name={t('Competition')}
+            options={[
+              { value: undefined, title: t('All competitions') },
+              ...competitions.map(({ id, name }) => ({ value: id, title: name })),
+            ]}
+            value={competition?.id}
+            onChange={competitionId => choose({ competitionId })}
+          />
+        )}
       </ScrollView>
-      <Ranking
-        scope={competition ? { competitionId: competition.id } : chosen}
-        competition={competition}
-        onScope={scope => choose({ ...scope, competitionId: undefined })}
-      />
+      {competition || competitions.some(givesPoints) ? (
+        <Ranking
+          scope={competition ? { competitionId: competition.id } : seasonScope}
+          competition={competition}
+          onScope={scope => choose({ ...scope, competitionId: undefined })}
+        />
+      ) : (
+        <NotRanked
+          competitions={competitions}
+          onChoose={competitionId => choose({ competitionId, by: 'points' })}
+        />
+      )}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   strip: { flexGrow: 0, flexShrink: 0 },
-  filters: { gap: 6, paddingHorizontal: gap.x4 },
+  filters: { gap: 6, paddingHorizontal: gap.x4, paddingTop: gap.x2 },
 });
