@@ -34,17 +34,22 @@ const namesakesOf = (db, teamId) =>
       ]);
     });
 
-/** The latest results between a match's sides before it, in competitions of its category. */
+/**
+ * The latest results between a match's sides before it, in its discipline and category.
+ * Clubs' teams must be of its gender too: two players are the same people in an open competition.
+ */
 export async function listMeetings(db, id) {
   const match = await getMatch(db, id);
   if (!match.homeTeamId || !match.awayTeamId) return [];
-  const { category } = await getCompetition(db, match.competitionId);
+  const { category, discipline, gender } = await getCompetition(db, match.competitionId);
   const [home, away] = [match.homeTeamId, match.awayTeamId].map(each => namesakesOf(db, each));
   const hosts = (eb, one, other) =>
     eb('matches.homeTeamId', 'in', one).and('matches.awayTeamId', 'in', other);
   const rows = await inState(selectMatches(db), 'reported')
     .where(eb => eb.or([hosts(eb, home, away), hosts(eb, away, home)]))
     .where('competitions.category', '=', category)
+    .where('competitions.discipline', '=', discipline)
+    .$if(!match.homePlayerId, q => q.where('competitions.gender', '=', gender))
     .where('matches.annulled', '=', 0)
     .where('matches.scheduledAt', '<', match.scheduledAt)
     .limit(MOST_MEETINGS)

@@ -11,6 +11,9 @@ import { levelStepsOf } from '../../competitions/rankings/levels.js';
 import { findPlaces } from '../../competitions/rankings/places.js';
 import { getTeam } from '../../competitions/teams/teams.js';
 import { selectUsers, toUser } from '../../people/accounts/users.js';
+import { honoursOf } from './honours.js';
+import { partnersOf } from './partners.js';
+import { runOf } from './teamRun.js';
 
 export async function teamProfile(db, teamId) {
   const team = await getTeam(db, teamId);
@@ -27,6 +30,7 @@ export async function teamProfile(db, teamId) {
     competitionName: competition.name,
     competitionKind: competition.kind,
     ...scopeOf(competition),
+    run: await runOf(db, competition, standing),
   };
 }
 
@@ -84,18 +88,26 @@ export async function playerStats(call, userId) {
     totals: sumTotals(items),
     seasonPlaces: await findPlaces(call.db, { userId }),
     entries: (await entriesOf(call.db, userId)).sort(byCompetitionName),
+    honours: await honoursOf(call.db, userId),
+    partners: await partnersOf(call.db, userId),
     items: items.map(item => ({ ...item, place: item.entrantPlace ?? item.place })),
     next: null,
   };
 }
 
-export async function playerMatches(db, userId, { competitionId, cursor }) {
+export async function playerMatches(db, userId, { competitionId, season, discipline, cursor }) {
   await publicPlayer(db, userId);
   const query = selectMatches(db)
     .innerJoin('appearances', 'appearances.matchId', 'matches.id')
     .select('appearances.teamId as playedForTeamId')
     .where('appearances.userId', '=', userId)
-    .$if(Boolean(competitionId), q => q.where('matches.competitionId', '=', competitionId));
+    .where(eb =>
+      eb.and({
+        'matches.competitionId': competitionId,
+        'competitions.season': season,
+        'competitions.discipline': discipline,
+      }),
+    );
   return pageOf(inState(query, 'reported'), cursor, toMatch);
 }
 

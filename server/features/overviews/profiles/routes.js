@@ -1,12 +1,43 @@
 import { ALL_COMPETITIONS } from '../../../db/editions.js';
 import { ANYONE } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
+import { seasonSchema } from '../../competitions/facts/schemas.js';
 import { byOwnerOf } from '../../competitions/facts/scopes.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
 import { levelStepSchema, placeSchema, scopeFields } from '../../competitions/rankings/schemas.js';
 import { standingSchema, totalsSchema } from '../../competitions/tables/schemas.js';
 import { teamSchema } from '../../competitions/teams/schemas.js';
 import { playerLevels, playerMatches, playerStats, teamProfile } from './profiles.js';
+
+const honourSchema = s.object({
+  ...scopeFields,
+  honour: s.string,
+  competitionId: s.string,
+  competitionName: s.string,
+  teamName: s.maybeString,
+});
+
+const partnerSchema = s.object({
+  userId: s.string,
+  fullName: s.string,
+  season: s.integer,
+  discipline: s.string,
+  played: s.integer,
+  won: s.integer,
+});
+
+const runSchema = s.object({
+  state: s.maybeString,
+  outIn: s.nullable(s.object({ roundKey: s.string, stageKey: s.maybeString })),
+  table: s.nullable(
+    s.object({
+      place: s.integer,
+      points: s.integer,
+      group: s.nullable(s.integer),
+      stage: s.nullable(s.object({ name: s.maybeString, kind: s.string })),
+    }),
+  ),
+});
 
 const statsSchema = s.extend(
   s.list(
@@ -27,6 +58,8 @@ const statsSchema = s.extend(
     clubName: s.maybeString,
     totals: totalsSchema,
     seasonPlaces: s.array(placeSchema),
+    honours: s.array(honourSchema),
+    partners: s.array(partnerSchema),
     entries: s.array(
       s.object({ teamId: s.string, competitionId: s.string, competitionName: s.string }),
     ),
@@ -36,7 +69,7 @@ const statsSchema = s.extend(
 export default [
   {
     route: 'GET /teams/:id',
-    summary: 'A team, with its roster and its row in the standings',
+    summary: 'A team, with its roster, its row in the standings and how far it has gone',
     access: ANYONE,
     cached: byOwnerOf('teams'),
     reply: s.extend(teamSchema, {
@@ -44,12 +77,14 @@ export default [
       ...scopeFields,
       competitionName: s.string,
       competitionKind: s.string,
+      run: runSchema,
     }),
     handler: ({ db, params }) => teamProfile(db, params.id),
   },
   {
     route: 'GET /players/:id/stats',
-    summary: "A player's figures, in total and for each competition",
+    summary:
+      "A player's figures, in total and for each competition, with their honours and partners",
     access: ANYONE,
     cached: ALL_COMPETITIONS,
     reply: statsSchema,
@@ -69,7 +104,7 @@ export default [
     summary: 'The matches that a player is credited with, latest first',
     access: ANYONE,
     cached: ALL_COMPETITIONS,
-    query: s.paged({ competitionId: s.id }),
+    query: s.paged({ competitionId: s.id, season: seasonSchema, discipline: s.label }),
     reply: s.list(s.extend(matchSchema, { playedForTeamId: s.string })),
     handler: ({ db, params, query }) => playerMatches(db, params.id, query),
   },
