@@ -1,11 +1,13 @@
 import { defineEndpoints, list, read } from '../../api';
 
-export const { readTeam, readPlayer, listPlayerMatches, listFavorites } = defineEndpoints({
-  readTeam: read(id => `/teams/${id}`),
-  readPlayer: read(id => `/players/${id}/stats`),
-  listPlayerMatches: list(({ id, ...params }) => ({ url: `/players/${id}/matches`, params })),
-  listFavorites: list(() => '/me/favorites'),
-});
+export const { readTeam, readPlayer, readLevels, listPlayerMatches, listFavorites } =
+  defineEndpoints({
+    readTeam: read(id => `/teams/${id}`),
+    readPlayer: read(id => `/players/${id}/stats`),
+    readLevels: read(({ id, ...params }) => ({ url: `/players/${id}/levels`, params })),
+    listPlayerMatches: list(({ id, ...params }) => ({ url: `/players/${id}/matches`, params })),
+    listFavorites: list(() => '/me/favorites'),
+  });
 
 export const starTeam = (id, starred) => ({
   method: starred ? 'PUT' : 'DELETE',

@@ -15,15 +15,13 @@ import { honoursOf } from './honours.js';
 import { partnersOf } from './partners.js';
 import { runOf } from './teamRun.js';
 
+const standingOf = (db, teamId) =>
+  db.selectFrom('standings').selectAll().where('teamId', '=', teamId).executeTakeFirst();
+
 export async function teamProfile(db, teamId) {
   const team = await getTeam(db, teamId);
   const competition = await getCompetition(db, team.competitionId);
-  const standing = await db
-    .selectFrom('standings')
-    .selectAll()
-    .where('competitionId', '=', competition.id)
-    .where('teamId', '=', teamId)
-    .executeTakeFirst();
+  const standing = await standingOf(db, teamId);
   return {
     ...standing,
     ...team,
@@ -55,6 +53,7 @@ const entriesOf = (db, userId) =>
     .selectFrom('teams')
     .innerJoin('competitions', 'competitions.id', 'teams.competitionId')
     .select(['teams.id as teamId', 'competitionId', 'competitions.name as competitionName'])
+    .select('championId')
     .where('playerId', '=', userId)
     .where('finished', '=', 0)
     .execute();
@@ -81,13 +80,23 @@ export async function playerStats(call, userId) {
 
     .execute();
   items.sort((a, b) => b.season - a.season || byCompetitionName(a, b));
+  const entries = (await entriesOf(call.db, userId)).sort(byCompetitionName);
+  for (const { teamId, competitionId, championId } of entries) {
+    const item = items.find(each => each.competitionId === competitionId);
+    if (item)
+      item.run = await runOf(
+        call.db,
+        { id: competitionId, championId },
+        await standingOf(call.db, teamId),
+      );
+  }
   return {
     userId,
     fullName,
     clubName,
     totals: sumTotals(items),
     seasonPlaces: await findPlaces(call.db, { userId }),
-    entries: (await entriesOf(call.db, userId)).sort(byCompetitionName),
+    entries,
     honours: await honoursOf(call.db, userId),
     partners: await partnersOf(call.db, userId),
     items: items.map(item => ({ ...item, place: item.entrantPlace ?? item.place })),

@@ -23,8 +23,7 @@ async function openTowns(t, count) {
     league,
     play,
     runOf,
-    states: async () =>
-      column(await Promise.all(Object.keys(league.teams).map(runOf)), 'state'),
+    states: async () => column(await Promise.all(Object.keys(league.teams).map(runOf)), 'state'),
     honours: () => Promise.all(Object.values(league.teams).map(honoursOf)),
   };
 }

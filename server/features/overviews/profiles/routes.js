@@ -41,16 +41,20 @@ const runSchema = s.object({
 
 const statsSchema = s.extend(
   s.list(
-    s.extend(totalsSchema, {
-      ...scopeFields,
-      userId: s.string,
-      clubName: s.maybeString,
-      competitionId: s.string,
-      competitionName: s.string,
-      kind: s.string,
-      place: s.integer,
-      form: s.string,
-    }),
+    s.extend(
+      totalsSchema,
+      {
+        ...scopeFields,
+        userId: s.string,
+        clubName: s.maybeString,
+        competitionId: s.string,
+        competitionName: s.string,
+        kind: s.string,
+        place: s.integer,
+        form: s.string,
+      },
+      { run: runSchema },
+    ),
   ),
   {
     userId: s.string,

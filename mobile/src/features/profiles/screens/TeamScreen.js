@@ -1,4 +1,4 @@
-import { messages, ordinal, t, tn } from '@pelota/rules/language';
+import { messages, t } from '@pelota/rules/language';
 import { scopeTitle } from '@pelota/rules/ranking/seasonRanking';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -21,6 +21,7 @@ import { listMatches } from '../../matches/endpoints';
 import { FavoriteStar } from '../components/FavoriteStar';
 import { Figures } from '../components/Figures';
 import { readTeam } from '../endpoints';
+import { runLines } from '../runLine';
 import { useNextMatches } from '../useNextMatches';
 
 const STATES = messages({ open: 'Next matches', reported: 'Results', overdue: 'No result yet' });
@@ -41,18 +42,6 @@ const EMPTY = {
     line: t('A match appears here once its report is signed.'),
   }),
 };
-
-function standingLine({ played, place, points, stillIn, competitionKind }) {
-  if (!played) return t('No match played yet');
-  if (competitionKind !== 'cup')
-    return tn(
-      points,
-      '{{place}}, with {{count}} point',
-      '{{place}}, with {{count}} points|in a table',
-      { place: ordinal(place) },
-    );
-  return stillIn ? t('Still in') : t('Finished {{place}}', { place: ordinal(place) });
-}
 
 function Overview({ team, navigation }) {
   const narrow = useNarrow();
@@ -85,13 +74,24 @@ function Overview({ team, navigation }) {
       <Figures totals={team} />
       <RowCard
         icon="trophy"
+        edge={team.run?.state === 'champion' ? 'brand' : undefined}
         title={team.competitionName}
-        detail={standingLine(team)}
+        detail={runLines(team)}
         onPress={() => navigation.push('Competition', { id: team.competitionId })}
       />
       <Section title={t('Roster')}>
         {players.map(player => (
-          <PlayerRow key={player.userId} player={player} />
+          <PlayerRow
+            key={player.userId}
+            player={player}
+            onPress={() =>
+              navigation.push('Player', {
+                id: player.userId,
+                season: team.season,
+                discipline: team.discipline,
+              })
+            }
+          />
         ))}
         {!players.length && <Note>{t('No players are listed yet.')}</Note>}
         {delegates.length > 0 && (

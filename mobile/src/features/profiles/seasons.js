@@ -1,0 +1,23 @@
+import { sumTotals } from '@pelota/rules/competition/table';
+import { disciplineTitle } from '@pelota/rules/text/terms';
+
+export const seasonKey = ({ season, discipline }) => `${season} ${discipline}`;
+
+/** A player's competitions by season and discipline, latest and busiest first, each with its `totals`. */
+export function seasonsOf(all) {
+  return [...new Set(all.map(seasonKey))]
+    .map(value => {
+      const items = all.filter(item => seasonKey(item) === value);
+      const [{ season, discipline }] = items;
+      const title = `${disciplineTitle(discipline)}  ${season}`;
+      return { value, title, season, discipline, items, totals: sumTotals(items) };
+    })
+    .sort((a, b) => b.season - a.season || b.totals.played - a.totals.played);
+}
+
+/** The one that a link asks for, or else the nearest: of its discipline, of its season, or the first. */
+export function nearestSeason(seasons, { season, discipline }) {
+  const ofDiscipline = seasons.filter(each => each.discipline === discipline);
+  const among = ofDiscipline.length ? ofDiscipline : seasons;
+  return among.find(each => each.season === Number(season)) ?? among[0];
+}
