@@ -11,22 +11,24 @@ import { levelStepsOf } from '../../competitions/rankings/levels.js';
 import { findPlaces } from '../../competitions/rankings/places.js';
 import { getTeam } from '../../competitions/teams/teams.js';
 import { selectUsers, toUser } from '../../people/accounts/users.js';
+import { honoursOf } from './honours.js';
+import { partnersOf } from './partners.js';
+import { runOf } from './teamRun.js';
+
+const standingOf = (db, teamId) =>
+  db.selectFrom('standings').selectAll().where('teamId', '=', teamId).executeTakeFirst();
 
 export async function teamProfile(db, teamId) {
   const team = await getTeam(db, teamId);
   const competition = await getCompetition(db, team.competitionId);
-  const standing = await db
-    .selectFrom('standings')
-    .selectAll()
-    .where('competitionId', '=', competition.id)
-    .where('teamId', '=', teamId)
-    .executeTakeFirst();
+  const standing = await standingOf(db, teamId);
   return {
     ...standing,
     ...team,
     competitionName: competition.name,
     competitionKind: competition.kind,
     ...scopeOf(competition),
+    run: await runOf(db, competition, standing),
   };
 }
 
@@ -51,6 +53,7 @@ const entriesOf = (db, userId) =>
     .selectFrom('teams')
     .innerJoin('competitions', 'competitions.id', 'teams.competitionId')
     .select(['teams.id as teamId', 'competitionId', 'competitions.name as competitionName'])
+    .select('championId')
     .where('playerId', '=', userId)
     .where('finished', '=', 0)
     .execute();
@@ -77,25 +80,43 @@ export async function playerStats(call, userId) {
 
     .execute();
   items.sort((a, b) => b.season - a.season || byCompetitionName(a, b));
+  const entries = (await entriesOf(call.db, userId)).sort(byCompetitionName);
+  for (const { teamId, competitionId, championId } of entries) {
+    const item = items.find(each => each.competitionId === competitionId);
+    if (item)
+      item.run = await runOf(
+        call.db,
+        { id: competitionId, championId },
+        await standingOf(call.db, teamId),
+      );
+  }
   return {
     userId,
     fullName,
     clubName,
     totals: sumTotals(items),
     seasonPlaces: await findPlaces(call.db, { userId }),
-    entries: (await entriesOf(call.db, userId)).sort(byCompetitionName),
+    entries,
+    honours: await honoursOf(call.db, userId),
+    partners: await partnersOf(call.db, userId),
     items: items.map(item => ({ ...item, place: item.entrantPlace ?? item.place })),
     next: null,
   };
 }
 
-export async function playerMatches(db, userId, { competitionId, cursor }) {
+export async function playerMatches(db, userId, { competitionId, season, discipline, cursor }) {
   await publicPlayer(db, userId);
   const query = selectMatches(db)
     .innerJoin('appearances', 'appearances.matchId', 'matches.id')
     .select('appearances.teamId as playedForTeamId')
     .where('appearances.userId', '=', userId)
-    .$if(Boolean(competitionId), q => q.where('matches.competitionId', '=', competitionId));
+    .where(eb =>
+      eb.and({
+        'matches.competitionId': competitionId,
+        'competitions.season': season,
+        'competitions.discipline': discipline,
+      }),
+    );
   return pageOf(inState(query, 'reported'), cursor, toMatch);
 }
 
