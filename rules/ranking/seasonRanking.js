@@ -58,7 +58,7 @@ export function pointsSince(sources, since) {
   for (const { winDates, won, winPoints, finishedAt, placePoints } of sources) {
     if (winDates.slice(-since.length) >= since)
       points += (winDates.split(' ').filter(at => at >= since).length * winPoints) / won;
-    if (finishedAt >= since) points += placePoints;
+    if (placePoints && finishedAt >= since) points += placePoints;
   }
   return points;
 }

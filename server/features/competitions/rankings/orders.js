@@ -2,13 +2,23 @@
 // With a time `since`, that includes the places that a row has gained, as its `movement`.
 import { isProvisional, levelAt } from '@pelota/rules/ranking/levels';
 import { pointsSince } from '@pelota/rules/ranking/seasonRanking';
-import { compareText } from '@pelota/rules/text/names';
 import { levelsIn } from './levels.js';
 
 /** Gives `placeOf(figure)`: 1 plus the number of these figures that are higher. */
-function placer(figures) {
-  const sorted = Float64Array.from(figures).sort();
-  return figure => sorted.length - sorted.lastIndexOf(figure);
+const placer = figures => figure => {
+  let place = 1;
+  for (let index = 0; index < figures.length; index++) if (figures[index] > figure) place++;
+  return place;
+};
+
+/** The `rows` from the highest of their whole `figures` down. Equals keep their order. */
+function highestFirst(rows, figures) {
+  // A typed array sorts far faster than a comparison function, so each key holds its row's index.
+  const keys = new Float64Array(figures.map((figure, index) => index - figure * rows.length));
+  const sorted = [];
+  for (const key of keys.sort())
+    sorted.push(rows[key - Math.floor(key / rows.length) * rows.length]);
+  return sorted;
 }
 
 export function byPoints({ rows }, since) {
@@ -25,43 +35,33 @@ const mainDiscipline = ({ discipline, sources }) =>
 /** Far enough below any level to put all who are provisional last, and then those with no level. */
 const [PROVISIONAL, UNRATED] = [-1e6, -1e7];
 
-/** In a ranking of several disciplines, a player has the level of the one that they play most. */
+/** Equal levels go by points. In a ranking of several disciplines, a player has the level of the one that they play most. */
 export async function byLevel(db, ranking, { discipline, since }) {
   const disciplineOf = row => discipline ?? mainDiscipline(row);
   const histories = new Map();
   for (const name of discipline ? [discipline] : new Set(ranking.rows.map(disciplineOf)))
     histories.set(name, await levelsIn(db, name));
 
-  const entries = ranking.rows.map(row => {
-    const step = histories.get(disciplineOf(row))?.latest.get(row.id);
-    const offset = isProvisional(step) ? PROVISIONAL : 0;
-    return { row, step, offset, figure: step ? Math.round(step.after) + offset : UNRATED };
-  });
-  entries.sort(
-    (a, b) =>
-      b.figure - a.figure ||
-      compareText(a.row.sortKey, b.row.sortKey) ||
-      compareText(a.row.id, b.row.id),
-  );
-  const time = since && Date.parse(since);
-  const formerly = ({ step, offset }) =>
-    step ? Math.round(levelAt(step, time)) + offset : UNRATED;
-  const placeNow = placer(entries.map(entry => entry.figure));
-  const placeThen = since && placer(entries.map(formerly));
-  const rows = entries.map(entry => entry.row);
+  const stepOf = row => histories.get(disciplineOf(row))?.latest.get(row.id);
+  const figureAt = time => step =>
+    step ? Math.round(levelAt(step, time)) + (isProvisional(step) ? PROVISIONAL : 0) : UNRATED;
+  const [now, formerly] = [figureAt(Infinity), since && figureAt(Date.parse(since))];
+
+  const steps = ranking.rows.map(stepOf);
+  const figures = steps.map(now);
+  const [placeNow, placeThen] = [placer(figures), since && placer(steps.map(formerly))];
   return {
-    rows,
+    rows: highestFirst(ranking.rows, figures),
     about(row) {
-      const entry = entries[rows.indexOf(row)];
-      const { step, figure } = entry;
+      const step = stepOf(row);
+      const place = placeNow(now(step));
       return {
-        place: placeNow(figure),
+        place,
         tiebreak: null,
         level: step ? Math.round(step.after) : null,
         provisional: isProvisional(step),
-        movement:
-          since && !isProvisional(step) ? placeThen(formerly(entry)) - placeNow(figure) : null,
-        levelChange: since && step ? figure - formerly(entry) : null,
+        movement: since && !isProvisional(step) ? placeThen(formerly(step)) - place : null,
+        levelChange: since && step ? now(step) - formerly(step) : null,
       };
     },
   };

@@ -13,7 +13,7 @@ const KEPT_ROWS = 120000;
 export const selectRanked = db => db.selectFrom('competitions').where('ranked', '=', 1);
 
 /** Maps the ranked competitions of a scope, in which any facet may be left open, to their editions. */
-async function editionsIn(db, { season, category, discipline, gender }) {
+async function editionsIn(db, { season, category, discipline, gender }, holdsNames) {
   const ofSeason = selectRanked(db).where(eb => eb.and({ season }));
   const spellings = await ofSeason.select(['category', 'discipline']).distinct().execute();
   const isSpelt = (facet, wanted) =>
@@ -24,13 +24,10 @@ async function editionsIn(db, { season, category, discipline, gender }) {
       ),
     );
   const editionOf = scope => sql`coalesce((select value from editions where scope = ${scope}), 0)`;
+  const own = editionOf(sql`${competitionScope('')} || competitions.id`);
+  const edition = holdsNames ? sql`${editionOf(EVERYTHING)} || '.' || ${own}` : own;
   const rows = await ofSeason
-    .select([
-      'id',
-      sql`${editionOf(EVERYTHING)} || '.' || ${editionOf(sql`${competitionScope('')} || competitions.id`)}`.as(
-        'edition',
-      ),
-    ])
+    .select(['id', edition.as('edition')])
     .where(isSpelt('category', category))
     .where(isSpelt('discipline', discipline))
     .where(eb => eb.and({ gender }))
@@ -52,11 +49,12 @@ const sumsByDatabase = new WeakMap();
 
 /**
  * The one `Sum` of a scope, brought up to date. It has a `size`, can `load(db, competitionIds)` rows, and
- * can `replace(competitionIds, rows)` all that it had of some competitions. It is shared and changes:
+ * can `replace(competitionIds, rows)` all that it had of some competitions. One that `holdsNames` is
+ * read again when any may have changed. It is shared and changes:
  * copy what is kept past an `await`.
  */
 export async function runningSum(db, Sum, scope) {
-  const editions = await editionsIn(db, scope);
+  const editions = await editionsIn(db, scope, Sum.holdsNames);
   const { season, category = '', discipline = '', gender } = scope;
   const key = JSON.stringify([Sum.name, season, labelKey(category), labelKey(discipline), gender]);
   if (!sumsByDatabase.has(db))

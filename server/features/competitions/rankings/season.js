@@ -21,6 +21,7 @@ export const selectPlayerRows = (db, competitionIds) =>
     .where(among('competitionId', competitionIds));
 
 class SeasonSum {
+  static holdsNames = true;
   /** In order of place. */
   rows = [];
   byPlayer = new Map();
