@@ -7,7 +7,7 @@ import { selectSavedRead } from '../state/savedReadsSlice';
 import { selectFrontId } from '../state/signInSlice';
 import { useToday } from '../utils/useToday';
 import { isUnanswered } from './http';
-import { addScreenRead } from './screenReads';
+import { useFollowedRead } from './results';
 
 const RETRY_MS = 15000;
 
@@ -16,16 +16,13 @@ function useRefetching({ refetch, isUninitialized }, unanswered) {
   const navigation = useContext(NavigationContext);
   useEffect(() => {
     if (isUninitialized || !navigation) return undefined;
-    const stops = [
-      navigation.addListener('focus', () => refetch()),
-      addScreenRead(navigation, refetch),
-    ];
-    return () => stops.forEach(stop => stop());
+    return navigation.addListener('focus', () => refetch());
   }, [navigation, refetch, isUninitialized]);
   useEffect(() => {
-    const timer = unanswered ? setInterval(() => refetch(), RETRY_MS) : undefined;
+    const retry = () => (navigation?.isFocused() ?? true) && refetch();
+    const timer = unanswered ? setInterval(retry, RETRY_MS) : undefined;
     return () => clearInterval(timer);
-  }, [unanswered, refetch]);
+  }, [navigation, unanswered, refetch]);
 }
 
 /**
@@ -47,6 +44,7 @@ export function useRead(endpoint, arg, { skip = false } = {}) {
   useRefetching(query, unanswered);
 
   const data = error && !unanswered ? undefined : (query.currentData ?? saved?.data);
+  useFollowedRead(endpoint, arg, data, query);
   return {
     data,
     error: data ? undefined : error,

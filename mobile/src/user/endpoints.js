@@ -1,7 +1,8 @@
 import { defineEndpoints, list, read } from '../api';
+import { NO_RESULTS } from '../api/follows';
 
 export const { readFederation, readAccount, listMyTeams } = defineEndpoints({
-  readFederation: read(() => '/federation'),
-  readAccount: read(() => '/me'),
-  listMyTeams: list(() => '/me/teams'),
+  readFederation: read(() => '/federation', NO_RESULTS),
+  readAccount: read(() => '/me', NO_RESULTS),
+  listMyTeams: list(() => '/me/teams', NO_RESULTS),
 });

@@ -1,5 +1,6 @@
 import { defineEndpoints, list } from '../../api';
+import { NO_RESULTS } from '../../api/follows';
 
 export const { listNotifications } = defineEndpoints({
-  listNotifications: list(() => '/me/notifications'),
+  listNotifications: list(() => '/me/notifications', NO_RESULTS),
 });

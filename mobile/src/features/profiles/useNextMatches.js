@@ -2,14 +2,20 @@ import { useList } from '../../api/hooks';
 import { useToday } from '../../utils/useToday';
 import { listMatches } from '../matches/endpoints';
 
-/** A read of a team's matches still to come, and those `overdue`: their day has passed with no result and no postponement. */
+const isPostponed = match => match.status === 'postponed';
+
+/**
+ * A read of a team's matches still to come, with those postponed from an earlier day last, and those
+ * `overdue`: their day has passed with no result and no postponement.
+ */
 export function useNextMatches(teamId) {
   const read = useList(listMatches, { teamId, state: 'open' }, { whole: true });
   const today = useToday();
-  const isOverdue = match => match.status !== 'postponed' && Date.parse(match.scheduledAt) < today;
+  const isPast = match => Date.parse(match.scheduledAt) < today;
+  const past = read.data?.filter(isPast) ?? [];
   return {
     ...read,
-    data: read.data?.filter(match => !isOverdue(match)),
-    overdue: read.data?.filter(isOverdue) ?? [],
+    data: read.data?.filter(match => !isPast(match)).concat(past.filter(isPostponed)),
+    overdue: past.filter(match => !isPostponed(match)),
   };
 }

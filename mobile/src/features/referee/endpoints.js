@@ -1,7 +1,8 @@
 import { defineEndpoints, list } from '../../api';
+import { NO_RESULTS } from '../../api/follows';
 
 export const { listAvailability } = defineEndpoints({
-  listAvailability: list(() => '/me/availability'),
+  listAvailability: list(() => '/me/availability', NO_RESULTS),
 });
 
 export const markDay = (date, available) => ({

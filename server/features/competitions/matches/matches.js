@@ -82,14 +82,13 @@ export const inState = (query, state) =>
     .orderBy('matches.scheduledAt', state === 'reported' ? 'desc' : 'asc')
     .orderBy('matches.id');
 
-/** Narrows to the matches still to be played, soonest first. */
-export const upcoming = (query, now) =>
-  inState(query, 'open').where(eb =>
-    eb.or([
-      eb('scheduledAt', '>', subHours(now, LINGER_HOURS).toISOString()),
-      eb('postponed', '=', 1),
-    ]),
+/** Narrows to the matches still to be played, soonest first, and last those postponed from a past date. */
+export function upcoming(query, now) {
+  const isAhead = eb => eb('scheduledAt', '>', subHours(now, LINGER_HOURS).toISOString());
+  return inState(query.orderBy(isAhead, 'desc'), 'open').where(eb =>
+    isAhead(eb).or('postponed', '=', 1),
   );
+}
 
 export const getMatch = async (db, id) =>
   toMatch(found(await selectMatch(db, id).executeTakeFirst(), 'match'));

@@ -3,7 +3,7 @@ import { stageTitle } from '@pelota/rules/competition/stageText';
 import { messages, t } from '@pelota/rules/language';
 import { StyleSheet, View } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
-import { useKeptPlace, useNewResults } from '../../../api/live';
+import { useKeptPlace } from '../../../api/live';
 import { PillStrip, TabStrip } from '../../../components/Choices';
 import { ReadPage, readTogether } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
@@ -39,7 +39,6 @@ function tabsOf({ kind }, stage, stages) {
 }
 
 export function CompetitionScreen({ navigation, route: { params } }) {
-  useNewResults(params.id);
   const read = useRead(readCompetition, params.id);
   const stagesRead = useList(listStages, params.id);
   const [competition, stages] = [read.data, stagesRead.data];

@@ -5,7 +5,6 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useList } from '../../../api/hooks';
 import { listCompetitions } from '../../../api/listCompetitions';
-import { useNewResults } from '../../../api/live';
 import { Badge } from '../../../components/Badge';
 import { Button, IconButton } from '../../../components/Button';
 import { SearchField } from '../../../components/Field';
@@ -71,7 +70,6 @@ const noneYet = () => ({
 export function CompetitionsScreen({ navigation }) {
   const read = useList(listCompetitions, {}, { whole: true });
   const begun = useList(listMatchesInProgress, undefined, { whole: true }).data ?? [];
-  useNewResults();
   const narrow = useNarrow(360);
   const all = read.data ?? [];
   const [choices, setChoices] = useState({});

@@ -4,7 +4,6 @@ import { isValid } from 'date-fns/isValid';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useList } from '../../../api/hooks';
-import { useNewResults } from '../../../api/live';
 import { IconButton } from '../../../components/Button';
 import { PillStrip } from '../../../components/Choices';
 import { DayField } from '../../../components/DateFields';
@@ -67,7 +66,6 @@ function Day({ day, onChoose }) {
 
 /** Its `day` is a calendar day or 'live', and else today. */
 export function MatchesByDayScreen({ navigation, route: { params } }) {
-  useNewResults();
   const [picking, setPicking] = useState(false);
   const today = toDay(new Date());
   const live = params?.day === 'live';

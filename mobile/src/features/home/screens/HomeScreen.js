@@ -2,7 +2,6 @@ import { t } from '@pelota/rules/language';
 import { isToday } from 'date-fns/isToday';
 import { useSelector } from 'react-redux';
 import { useList, useRead } from '../../../api/hooks';
-import { useNewResults } from '../../../api/live';
 import { Avatar, initialsOf } from '../../../components/Avatar';
 import { Button, IconButton } from '../../../components/Button';
 import { MatchCard } from '../../../components/match/MatchCard';
@@ -177,9 +176,8 @@ export function HomeScreen({ navigation }) {
   const today = useList(listMatches, { from: day, to: day });
   const live = useLiveMatches();
   const assigned = useList(listAssignments, {}, { skip: !mayOfficiate(user) });
-  useNewResults(undefined, { only: readTogether(live, today, mayOfficiate(user) && assigned) });
-  const own = ofToday(assigned.data);
-  const othersLive = without(live.data ?? [], own);
+  const ownAndFavorite = [...ofToday(assigned.data), ...(home.data?.nextMatches ?? [])];
+  const othersLive = without(live.data ?? [], ownAndFavorite);
   const liveSection = othersLive.length > 0 && (
     <LiveMatches matches={othersLive} navigation={navigation} />
   );
@@ -213,7 +211,7 @@ export function HomeScreen({ navigation }) {
             {today.data && (
               <TodaysMatches
                 matches={today.data}
-                shown={[...own, ...othersLive, ...(home.data?.nextMatches ?? [])]}
+                shown={[...ownAndFavorite, ...othersLive]}
                 navigation={navigation}
               />
             )}

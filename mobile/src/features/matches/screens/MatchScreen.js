@@ -2,7 +2,6 @@ import { t } from '@pelota/rules/language';
 import { SIDES } from '@pelota/rules/match/formats';
 import { matchTitle, sideOf, teamIdsOf } from '@pelota/rules/match/matches';
 import { useList, useRead } from '../../../api/hooks';
-import { useNewResults } from '../../../api/live';
 import { MatchCard } from '../../../components/match/MatchCard';
 import { MatchHero } from '../../../components/match/MatchHero';
 import { RulingNotice } from '../../../components/match/RulingNotice';
@@ -47,7 +46,6 @@ export function MatchScreen({ navigation, route }) {
   const runs = useList(listRuns, id);
   const meetings = useList(listMeetings, id);
   const tie = useTie(read.data);
-  useNewResults(read.data?.competitionId, { skip: !read.data });
   const delegated = useMyTeams().filter(place => place.role === 'delegate');
   const isOwn = match => delegated.some(({ teamId }) => teamIdsOf(match).includes(teamId));
   return (

@@ -4,7 +4,6 @@ import { SIDES } from '@pelota/rules/match/formats';
 import { matchTitle, sideOf } from '@pelota/rules/match/matches';
 import { StyleSheet, View } from 'react-native';
 import { useRead } from '../../../api/hooks';
-import { useNewResults } from '../../../api/live';
 import { Card } from '../../../components/Card';
 import { MatchCard } from '../../../components/match/MatchCard';
 import { ReadPage } from '../../../components/ReadPage';
@@ -77,7 +76,6 @@ export function TieScreen({ route: { params } }) {
   const read = useRead(readTie, params.id);
   const tie = read.data && asMatch(read.data);
   const first = tie?.matches?.[0];
-  useNewResults(first?.competitionId, { skip: !first });
   return (
     <Screen
       title={tie?.round ?? t('Matches')}

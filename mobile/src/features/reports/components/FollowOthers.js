@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect } from 'react';
 import { useSelector } from 'react-redux';
-import { useNewResults } from '../../../api/live';
+import { useAfterResults } from '../../../api/results';
 import { selectAwake } from '../../../state/deviceSlice';
 import { selectEntries } from '../drafts/draftsSlice';
 import { useDraftSync } from '../drafts/DraftSyncProvider';
@@ -16,7 +16,7 @@ export const FollowOthers = memo(({ bundle: { match, officials } }) => {
   const [focused, awake] = [useIsFocused(), useSelector(selectAwake)];
   const watching = useSelector(state => Boolean(selectEntries(state)[match.id]?.draft.otherPhone));
   const [{ id }, wait] = [match, officials.length > 1 || watching ? SHARED_MS : ALONE_MS];
-  useNewResults(match.competitionId, { only: { refetch: () => draftSync.fetchOne(id) } });
+  useAfterResults(match.competitionId, () => draftSync.fetchOne(id));
   useEffect(() => {
     const timer = focused && awake && setInterval(() => draftSync.fetchIfChanged(id), wait);
     return () => clearInterval(timer);

@@ -1,7 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { reportInWords, settingOf } from '@pelota/rules/report/reportText';
 import { useRead } from '../../../api/hooks';
-import { useNewResults } from '../../../api/live';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { MatchHero } from '../../../components/match/MatchHero';
@@ -73,7 +72,6 @@ function Result({ result, navigation }) {
 /** A signed result as its sides see it, to be confirmed or disputed. */
 export function ResultScreen({ navigation, route }) {
   const read = useRead(readResult, route.params.id);
-  useNewResults(read.data?.match.competitionId, { skip: !read.data });
   return (
     <Screen title={t('Result')}>
       <ReadPage read={read}>{result => <Result {...{ result, navigation }} />}</ReadPage>
