@@ -32,9 +32,9 @@ test("Home shows a favorite's match once, as it is moved, played and signed", as
   await f.staff.patch(`/staff/matches/${f.match.id}`, { venue: 'Far court' });
   await sees(/Far court/);
 
-  await f.save(f.match, [[7, 3]]);
+  const asked = await askedAfter(() => f.save(f.match, [[7, 3]]));
   await sees('Live · unofficial');
-  const asked = await askedAfter();
+  await seesNo('Answer the survey');
   expect(controls(/^Aldapa v Ribalta/)).toHaveLength(1);
   expect(asked.filter(url => /news|licenses|federation|^\/me$/.test(url))).toEqual([]);
 
@@ -57,6 +57,7 @@ test("a player's page takes in a result", async () => {
   await launch(`pelota://players/${f.player.id}`);
   await sees(f.player.fullName);
   await sleep(TWO_POLLS_MS);
+  await seesNo(/Ribalta/);
   await f.sign(f.match, HOME_WIN);
   await sees(/Ribalta/);
 });
