@@ -9,8 +9,8 @@ import { useStore } from 'react-redux';
 import { WITH_SCREEN } from './follows';
 import { pollerOf } from './livePoller';
 
-/** A personal reply is made for each caller, so a run of results must not cost one at every poll. */
-const PERSONAL_PAUSE_MS = 5000;
+/** A personal reply is made for each caller, so a crowd spreads those reads over this many polls. */
+const POLLS_A_PERSONAL_READ = 4;
 
 /** Joins the poll, and calls `onAnswer(changedAt)` with the time when its last change was learned of. */
 export function usePoll(competitionId, { skip = false, onAnswer } = {}) {
@@ -35,12 +35,13 @@ function useHasUnsaved() {
 export function useFollowedRead({ follows, isPersonal }, arg, data, query) {
   const { isUninitialized, startedTimeStamp: began, refetch } = query;
   const hasUnsaved = useHasUnsaved();
+  const answers = useRef(0);
   const skip = isUninitialized || !follows;
   usePoll(skip ? WITH_SCREEN : follows(arg, data), {
     skip,
     onAnswer(changedAt) {
-      const isResting = isPersonal(arg) && Date.now() - began < PERSONAL_PAUSE_MS;
-      if (began < changedAt && !isResting && !hasUnsaved) refetch();
+      const isDue = !isPersonal(arg) || answers.current++ % POLLS_A_PERSONAL_READ === 0;
+      if (began < changedAt && isDue && !hasUnsaved) refetch();
     },
   });
 }

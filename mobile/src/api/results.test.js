@@ -77,7 +77,7 @@ test('a survey keeps what was typed when its match is moved, and sending it show
   await enter('Reason (your delegate sees it)', 'Exams');
   const moved = { scheduledAt: f.inDays(2), venue: 'Far court' };
   await f.staff.patch(`/staff/matches/${f.match.id}`, moved);
-  await sleep(2 * TWO_POLLS_MS);
+  await sleep(3 * TWO_POLLS_MS);
   expect(screen.getByLabelText('Reason (your delegate sees it)')).toHaveDisplayValue('Exams');
   await seesNo(/Far court/);
   await tap('Send answer');
