@@ -1,4 +1,5 @@
 import { defineEndpoints, list, read } from '../../api';
+import { NO_RESULTS } from '../../api/follows';
 
 export const { readTeam, readPlayer, readLevels, listPlayerMatches, listFavorites } =
   defineEndpoints({
@@ -6,7 +7,7 @@ export const { readTeam, readPlayer, readLevels, listPlayerMatches, listFavorite
     readPlayer: read(id => `/players/${id}/stats`),
     readLevels: read(({ id, ...params }) => ({ url: `/players/${id}/levels`, params })),
     listPlayerMatches: list(({ id, ...params }) => ({ url: `/players/${id}/matches`, params })),
-    listFavorites: list(() => '/me/favorites'),
+    listFavorites: list(() => '/me/favorites', NO_RESULTS),
   });
 
 export const starTeam = (id, starred) => ({

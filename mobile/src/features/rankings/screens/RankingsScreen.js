@@ -6,7 +6,6 @@ import { categoryTitle, disciplineTitle } from '@pelota/rules/text/terms';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useList } from '../../../api/hooks';
 import { listCompetitions } from '../../../api/listCompetitions';
-import { useNewResults } from '../../../api/live';
 import { TabStrip } from '../../../components/Choices';
 import { Filter } from '../../../components/Filter';
 import { ReadList } from '../../../components/ReadPage';
@@ -34,7 +33,6 @@ function choiceTitle(facet, value) {
 }
 
 export function RankingsScreen({ navigation, route }) {
-  useNewResults();
   const read = useList(listCompetitions, {}, { whole: true });
   const user = useUser();
   const plays = holdsRole(user, ['player']) && !route.params?.season;
