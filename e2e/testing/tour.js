@@ -48,6 +48,7 @@ async function player(guide) {
   await visit('bracket-followed', 'Follow a team', 'Ferrer / Benlloch');
   await visit('bracket-list', 'Show as a list, round by round');
   await visit('rankings', 'Back', starting('Player rankings'), starting('Discipline'), 'Mano');
+  await visit('rankings-level', 'Level');
   await phone
     .control(said(within('{{name}} (you)')))
     .first()
