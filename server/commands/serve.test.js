@@ -84,12 +84,17 @@ test("the demo ignores the real federation's settings, and has each part to show
   assert.deepEqual(
     items.map(each => `${each.kind} ${each.teamCount} ${each.reportedCount}/${each.matchCount}`),
     [
+      'league 8 24/56',
+      'league 6 12/15',
       'cup 8 11/16',
       'cup 13 7/12',
-      'league 8 24/56',
+      'league 4 2/6',
       'individual 8 22/28',
+      'cup 4 15/18',
       'league 2 2/3',
       'cup 8 7/7',
+      'league 4 6/6',
+      'league 8 28/28',
     ],
   );
   assert.deepEqual(fs.readdirSync(served.env.DATA_DIR), []);

@@ -25,9 +25,9 @@ async function editionsIn(db, { season, category, discipline, gender }, holdsNam
     );
   const editionOf = scope => sql`coalesce((select value from editions where scope = ${scope}), 0)`;
   const own = editionOf(sql`${competitionScope('')} || competitions.id`);
-  const edition = holdsNames ? sql`${editionOf(EVERYTHING)} || '.' || ${own}` : own;
+  const whole = holdsNames ? sql`${editionOf(EVERYTHING)} || '.' || ${own}` : own;
   const rows = await ofSeason
-    .select(['id', edition.as('edition')])
+    .select(['id', whole.as('edition')])
     .where(isSpelt('category', category))
     .where(isSpelt('discipline', discipline))
     .where(eb => eb.and({ gender }))
