@@ -158,6 +158,6 @@ test('under any rules, the table agrees with a naive one', () => {
 test("a table's note is made from its rules", () => {
   assert.equal(
     tableNote(TABLE_PRESETS.find(({ name }) => name === 'Valencian').table, FORMAT),
-    'A win is 2 points and a loss 0. A match is narrow when the loser reaches 50. A narrow loss is 1 point. Level points are parted, in this order, by: head-to-head, points difference. Head-to-head counts once all who are level have met. Those still level share a place.',
+    'A win is 2 points and a loss 0. A match is narrow when the loser reaches 50. A narrow loss is 1 point. Equal points are parted, in this order, by: head-to-head, points difference. Head-to-head counts once all who are level have met. Those still level share a place.',
   );
 });

@@ -78,7 +78,7 @@ export function tableNote({ points, tiebreaks }, format) {
       tn(noShow, 'Not coming is {{count}} point.', 'Not coming is {{count}} points.|in a table'),
     ...narrowLines(points),
     tiebreaks.length > 0 &&
-      t('Level points are parted, in this order, by: {{list}}.|in a table', {
+      t('Equal points are parted, in this order, by: {{list}}.|in a table', {
         list: tiebreaks.map(name => tiebreakWords(name, format)).join(', '),
       }),
     tiebreaks.some(isHeadToHead) && t('Head-to-head counts once all who are level have met.'),

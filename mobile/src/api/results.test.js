@@ -82,6 +82,7 @@ test('a survey keeps what was typed when its match is moved, and sending it show
   await seesNo(/Far court/);
   await tap('Send answer');
   await sees(/Far court/);
+  expect(screen.getByLabelText('Reason (your delegate sees it)')).toHaveDisplayValue('Exams');
 });
 
 test("matches postponed from a past date come after the dated ones, on Home and on a team's page", async () => {

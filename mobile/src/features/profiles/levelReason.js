@@ -10,6 +10,10 @@ const leadOf = ({ own, other }) => Math.sign(own - other);
 export function levelReason({ expected, scored }, won) {
   const [hoped, got] = [leadOf(expected), leadOf(scored)];
   const scores = { expected: asScore(expected), scored: asScore(scored) };
+  if (won && got <= 0)
+    return t('Won on sets, but {{scored}} on points. Expected about {{expected}}', scores);
+  if (!won && got >= 0)
+    return t('Lost on sets, but {{scored}} on points. Expected about {{expected}}', scores);
   if (!hoped) return t('Expected an even score, ended {{scored}}', scores);
   if (hoped < 0 && got < 0)
     return t('Expected about {{expected}}, scored {{scored}}', {
@@ -21,7 +25,7 @@ export function levelReason({ expected, scored }, won) {
       expected: expected.other,
       scored: scored.other,
     });
-  if (got > 0 && won) return t('Expected to lose about {{expected}}, won {{scored}}', scores);
-  if (got < 0 && !won) return t('Expected to win about {{expected}}, lost {{scored}}', scores);
-  return t('Expected about {{expected}}, ended {{scored}}', scores);
+  return won
+    ? t('Expected to lose about {{expected}}, won {{scored}}', scores)
+    : t('Expected to win about {{expected}}, lost {{scored}}', scores);
 }

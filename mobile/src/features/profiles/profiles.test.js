@@ -29,7 +29,8 @@ test.each([
   [[17, 22], [22, 19], true, 'Expected to lose about 17–22, won 22–19'],
   [[22, 17], [19, 22], false, 'Expected to win about 22–17, lost 19–22'],
   [[22, 22], [22, 15], true, 'Expected an even score, ended 22–15'],
-  [[36, 30], [27, 36], true, 'Expected about 36–30, ended 27–36'],
+  [[36, 30], [27, 36], true, 'Won on sets, but 27–36 on points. Expected about 36–30'],
+  [[30, 38], [38, 38], false, 'Lost on sets, but 38–38 on points. Expected about 30–38'],
 ])('%j expected and %j scored, won: %j, reads "%s"', (expected, scored, won, words) => {
   const score = ([own, other]) => ({ own, other });
   expect(levelReason({ expected: score(expected), scored: score(scored) }, won)).toBe(words);
@@ -46,7 +47,7 @@ test("a profile opens on its link's discipline, with that level, partner and mat
   expect(screen.getByLabelText(/^Level over time: from 1000 on /)).toBeOnTheScreen();
 
   await tap(/^Frontenis/);
-  await sees('Level · Frontenis', 'Ribalta', /Points of all sets$/);
+  await sees('Level · Frontenis', 'Ribalta', /Counting the points of every set$/);
   await seesNo('Ribalta Mano');
 });
 

@@ -56,10 +56,10 @@ export function SeedFields({ teams }) {
         <Whole name="seedCount" label={t('Number of seeds')} min={0} max={teams.length} />
         <Whole name="lot" label={t('Lot number')} optional />
       </div>
-      <p>
+      <p className="actions chosen">
         <button type="button" className="outline" onClick={() => seedBy('points')}>
           {t('Seed from the ranking')}
-        </button>{' '}
+        </button>
         <button type="button" className="outline" onClick={() => seedBy('level')}>
           {t('Seed by level')}
         </button>

@@ -145,3 +145,16 @@ test("a new draw keeps the stage's name and format", async t => {
   const { name, format } = await stageNow();
   assert.deepEqual({ name, format }, own);
 });
+
+test("the notice of a leg's result says how its tie stands", async t => {
+  const { f, cup, tie, play } = await openCup(t, ['Aia', 'Bera'], { ties: { legs: 2 } });
+  const [first, second] = (await tie()).matchIds;
+  await play(first, HOME_WIN);
+  await play(second, AWAY_WIN);
+  const player = await f.as(cup.teams.Bera.players[0]);
+  const results = (await player.list('/me/notifications')).filter(each => each.title === 'Result');
+  assert.deepEqual(results.map(({ body }) => body.split('The tie: ')[1]).sort(), [
+    'Aia lead 1-0.',
+    'Aia won 2-0.',
+  ]);
+});

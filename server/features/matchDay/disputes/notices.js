@@ -1,9 +1,21 @@
+import { tieLine } from '@pelota/rules/competition/tieText';
 import { t } from '@pelota/rules/language';
+import { otherSide } from '@pelota/rules/match/formats';
 import { matchName, outcomeLine, scoreLine } from '@pelota/rules/match/matches';
 
-const resultLine = ({ match, result, until }, showTime) =>
+function tieSentence(tie, match) {
+  const [home, away] = [tie.home, otherSide(tie.home)].map(side => ({
+    teamId: side,
+    name: match[`${side}Name`],
+  }));
+  const line = tieLine({ ...tie, home, away, winnerId: tie.winner });
+  return line && t('The tie: {{line}}.', { line });
+}
+
+const resultLine = ({ match, result, tie, until }, showTime) =>
   [
     `${matchName(match)}: ${scoreLine(result)}, ${outcomeLine({ ...match, ...result })}.`,
+    tie && tieSentence(tie, match),
     until && t('You can dispute it until {{time}}.', { time: showTime(until) }),
   ]
     .filter(Boolean)

@@ -1,10 +1,12 @@
 // Who is told of a result, and of a dispute about it.
+import { isOneOfSeveral } from '@pelota/rules/competition/ties';
 import { teamIdsOf } from '@pelota/rules/match/matches';
 import { playersIn } from '@pelota/rules/report/content';
 import { disputeDeadline } from '@pelota/rules/report/responses';
 import { nameOfUser } from '../../base/names/names.js';
 import { notify } from '../../base/notifications/notify.js';
 import { noticeNamesOf } from '../../competitions/facts/match.js';
+import { readTie } from '../../competitions/stages/bracket.js';
 import { delegateIdsOf, membersOfTeams } from '../../competitions/teams/rosters.js';
 
 /** Tells everyone among `userIds` but the caller. */
@@ -32,11 +34,23 @@ export async function sidesOf(db, match, content) {
   return { delegates, players };
 }
 
+/** How the tie of several matches stands, if there is one. Its teams are given as the match's sides. */
+async function tieOf(db, match) {
+  if (!isOneOfSeveral(match)) return undefined;
+  const { totals, decidedBy, level, winnerId, home } = await readTie(db, match);
+  const sideOf = teamId => teamId && (teamId === match.homeTeamId ? 'home' : 'away');
+  return { totals, decidedBy, level, winner: sideOf(winnerId), home: sideOf(home.teamId) };
+}
+
 /** `signedFor` are the sides whose own delegate signed. */
 export async function tellOfResult(call, match, content, signedFor) {
   const { delegates, players } = await sidesOf(call.db, match, content);
   const { sets, ending, winner } = match;
-  const told = { key: 'result.signed', result: { sets, ending, winner } };
+  const told = {
+    key: 'result.signed',
+    result: { sets, ending, winner },
+    tie: await tieOf(call.db, match),
+  };
   await tell(call, players, match, { ...told, route: `/matches/${match.id}` });
 
   const idsOf = some => some.map(({ userId }) => userId);

@@ -100,7 +100,7 @@ function TodaysAssignments({ user }) {
   );
 }
 
-function FavoriteMatches({ home: { hasFavorites, nextMatches }, navigation }) {
+function FavoriteMatches({ hasFavorites, nextMatches, navigation }) {
   return (
     <Section
       title={t('Favorite teams')}
@@ -176,7 +176,10 @@ export function HomeScreen({ navigation }) {
   const today = useList(listMatches, { from: day, to: day });
   const live = useLiveMatches();
   const assigned = useList(listAssignments, {}, { skip: !mayOfficiate(user) });
-  const ownAndFavorite = [...ofToday(assigned.data), ...(home.data?.nextMatches ?? [])];
+  // Today's list takes in a result sooner than a member's own read does.
+  const played = today.data?.filter(match => match.ending) ?? [];
+  const nextMatches = without(home.data?.nextMatches ?? [], played);
+  const ownAndFavorite = [...ofToday(assigned.data), ...nextMatches];
   const othersLive = without(live.data ?? [], ownAndFavorite);
   const liveSection = othersLive.length > 0 && (
     <LiveMatches matches={othersLive} navigation={navigation} />
@@ -204,7 +207,7 @@ export function HomeScreen({ navigation }) {
             {!user && <Welcome navigation={navigation} />}
             {member &&
               (home.data ? (
-                <FavoriteMatches home={home.data} navigation={navigation} />
+                <FavoriteMatches {...home.data} nextMatches={nextMatches} navigation={navigation} />
               ) : (
                 <Awaiting read={home} />
               ))}

@@ -36,7 +36,7 @@ export function MyMatchScreen({ navigation, route }) {
                   </Note>
                 ) : (
                   <SurveyForm
-                    key={JSON.stringify([match.scheduledAt, match.survey])}
+                    key={JSON.stringify(match.survey)}
                     match={match}
                     busy={busy}
                     onAnswer={body => send({ id, body })}

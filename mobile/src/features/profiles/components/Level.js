@@ -43,7 +43,7 @@ export function Level({ read, discipline }) {
             {steps[steps.length - 1].after}
           </Text>
           {steps.length < PROVISIONAL_MATCHES && (
-            <Badge title={t('Provisional|level')} tone="caution" />
+            <Badge title={t('Provisional|level')} tone="muted" icon="clock-outline" />
           )}
         </View>
         <Note>

@@ -30,7 +30,7 @@ export function LevelMove({ step, match }) {
         </Text>
         <Note tone="faint">
           {t('Level {{level}}', { level: step.after })}
-          {match.sets.length > 1 && ` · ${t('Points of all sets')}`}
+          {match.sets.length > 1 && ` · ${t('Counting the points of every set')}`}
         </Note>
       </View>
     </View>

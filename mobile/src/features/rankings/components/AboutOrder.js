@@ -9,7 +9,9 @@ export function AboutOrder({ competition, byLevel }) {
     return (
       <>
         <AboutLevels />
-        <Note>{t('These are the levels of today. The official ranking is by points.')}</Note>
+        <Note>
+          {t('These are the levels of today, from all seasons. The official ranking is by points.')}
+        </Note>
       </>
     );
   return (

@@ -36,12 +36,12 @@ const nobodySaved = () => ({
   line: t('Search again when you have a signal.'),
 });
 
-const MovementKey = () => (
+const MovementKey = ({ byLevel }) => (
   <View style={styles.key}>
     <Icon name="arrow-up-bold" size={12} tone="good" />
     <Icon name="arrow-down-bold" size={12} tone="bad" />
     <Note tone="faint" style={layout.shrink}>
-      {t('Change in the last week')}
+      {byLevel ? t('Places and level gained or lost in a week') : t('Change in the last week')}
     </Note>
   </View>
 );
@@ -86,7 +86,7 @@ export function Ranking({ scope, competition, onScope }) {
       {!search && read.data?.length > 0 && (
         <Podium rows={read.data} total={read.firstPage.total} profileParams={profileParams} />
       )}
-      {anyMoved && <MovementKey />}
+      {anyMoved && <MovementKey byLevel={byLevel} />}
     </>
   );
   return (

@@ -119,7 +119,13 @@ export const RankingRow = memo(({ row, format, byLevel, begun, profileParams, ow
           </View>
         </ProfileLink>
         {byLevel ? (
-          <LevelFigure row={row} style={[styles.figure, styles.level]} />
+          <ProfileLink
+            playerId={row.userId}
+            params={profileParams}
+            style={[styles.figure, styles.level]}
+          >
+            <LevelFigure row={row} style={layout.centre} />
+          </ProfileLink>
         ) : (
           <PointsFigure row={row} open={open} onPress={() => setOpen(!open)} />
         )}
