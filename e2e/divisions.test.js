@@ -22,8 +22,9 @@ test('a division set in the office brings its points and lines, and a cup is see
   assert.deepEqual([division, ranking.win, table.relegated], [1, 8, 1]);
 
   const phone = await phoneOf();
-  await phone.go(`/competitions/${f.league.id}`);
-  await phone.sees(/^Division 1 · /, 'Last place goes down a division.');
+  await phone.tap('Competitions');
+  await phone.text(/^Division 1 · /).tap();
+  await phone.sees('Last place goes down a division.');
 
   const cup = await competitionOf(f, 'cup', [], { name: 'Spring Cup' });
   for (const { name, players } of [f.home, f.away]) await f.team(cup, name, { players });

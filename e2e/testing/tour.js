@@ -12,7 +12,8 @@ async function enterAs({ phone, tap, sees }, role) {
   await sees('Hello, {{firstName}}');
 }
 
-async function guest({ phone, visit, tapFirst }) {
+async function guest({ phone, visit, tap, tapFirst, said }) {
+  const find = name => phone.field(said('Find a competition')).fill(name);
   await phone.go();
   await visit('home-guest');
   await visit('matches-by-day', 'All matches');
@@ -29,11 +30,17 @@ async function guest({ phone, visit, tapFirst }) {
   await visit('results', 'Back', 'Results');
   await tapFirst(within('won by {{name}}', ': '));
   await visit('match');
-  await visit('bracket-finished', 'Back', 'Back', /^Winter Singles/);
-  await visit('groups', 'Back', /^Cuatro y Medio/);
+  await tap('Back', 'Back');
+  await find('Winter');
+  await visit('bracket-finished', /^Winter Singles/);
+  await tap('Back');
+  await find('Cuatro');
+  await visit('groups', /^Cuatro y Medio/);
   await visit('tie-explained', /^Aitor Larrañaga\s?[:.]/);
   await visit('bracket-awaited', 'Finals');
-  await visit('bracket-towns', 'Back', /^Town Cup/);
+  await tap('Back');
+  await find('Town');
+  await visit('bracket-towns', /^Town Cup/);
   await visit('tie', /Arrotzeta .+ Goizalde/);
 }
 

@@ -8,10 +8,10 @@ export const KINDS = {
   individual: { title: marked('Individual'), icon: 'medal' },
 };
 
+export const scopeLine = competition =>
+  scopeTitle({ ...competition, discipline: competition.format.discipline });
+
 export const describeCompetition = competition =>
-  [
-    competition.division && divisionTitle(competition.division),
-    scopeTitle({ ...competition, discipline: competition.format.discipline }),
-  ]
+  [competition.division && divisionTitle(competition.division), scopeLine(competition)]
     .filter(Boolean)
     .join(' · ');

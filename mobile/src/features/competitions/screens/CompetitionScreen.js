@@ -16,7 +16,7 @@ import { StandingsTab } from '../../standings/components/StandingsTab';
 import { listStages } from '../../standings/endpoints';
 import { ResultsTab } from '../components/ResultsTab';
 import { readCompetition } from '../endpoints';
-import { describeCompetition } from '../kinds';
+import { scopeLine } from '../kinds';
 
 const TABS = {
   standings: StandingsTab,
@@ -65,7 +65,7 @@ export function CompetitionScreen({ navigation, route: { params } }) {
     <Screen
       wide
       title={competition.name}
-      subtitle={describeCompetition(competition)}
+      subtitle={scopeLine(competition)}
       actions={
         <ShareButton
           title={competition.name}

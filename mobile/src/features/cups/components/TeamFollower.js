@@ -11,6 +11,7 @@ import { corner, gap, layout, palette } from '../../../theme';
 
 export function TeamFollower({ teams, ownId, followedId, onFollow }) {
   const [choosing, setChoosing] = useState(false);
+  const [width, setWidth] = useState(Infinity);
   const followed = teams.find(team => team.teamId === followedId);
   const options = () =>
     teams
@@ -24,11 +25,13 @@ export function TeamFollower({ teams, ownId, followedId, onFollow }) {
         onPress={() => setChoosing(true)}
       >
         <Icon name="magnify" size={20} tone={followed ? 'brand' : 'muted'} />
-        <View style={layout.fill}>
+        <View
+          style={layout.fill}
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        >
           <FittedName
-            oneLine
             name={followed?.name ?? t('Follow a team')}
-            width={Infinity}
+            width={width}
             size={14}
             tone={followed ? 'brand' : 'bright'}
           />
