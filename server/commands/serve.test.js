@@ -94,7 +94,7 @@ test("the demo ignores the real federation's settings, and has each part to show
       'league 2 2/3',
       'cup 8 7/7',
       'league 4 6/6',
-      'league 8 56/56',
+      'league 6 30/30',
     ],
   );
   assert.deepEqual(fs.readdirSync(served.env.DATA_DIR), []);
