@@ -20,7 +20,5 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!${UNTRANSPILED.join('|')})`],
   // The Node build, which makes real requests to the stand-in.
   moduleNameMapper: { '^axios$': require.resolve('axios') },
-  // Tests spend much of their time waiting for polls.
-  maxWorkers: '100%',
   testTimeout: 60000,
 };

@@ -54,7 +54,7 @@ test('a saved read that breaks its screen is dropped, and the draft is not', asy
   await sleep(600);
   device.disk.set(
     'persist:savedReads',
-    device.disk.get('persist:savedReads').replace('nextMatches', 'damaged'),
+    device.disk.get('persist:savedReads').replace('nextMatches', 'nextMatches\\":7,\\"damaged'),
   );
   const quiet = jest.spyOn(console, 'error').mockImplementation();
   await restart();
