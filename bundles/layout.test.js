@@ -94,9 +94,13 @@ for (const platform of PLATFORMS)
             async function look(where, alsoWhole) {
               await phone.settle();
               // What stands around the score follows it, and the figures then fit themselves again.
-              await sleep(150);
-              await phone.settle();
-              faults.push(...keyFaults(phone, alsoWhole).map(fault => `${where}: ${fault}`));
+              let found;
+              for (let round = 0; round < 10 && found?.length !== 0; round++) {
+                await sleep(150);
+                await phone.settle();
+                found = keyFaults(phone, alsoWhole);
+              }
+              faults.push(...found.map(fault => `${where}: ${fault}`));
             }
             for (const part of [scoreboard, signaturePad, bracket])
               await part({ f, phone, said: speaker(language), look });
