@@ -2,19 +2,18 @@ import { t } from '@pelota/rules/language';
 import { reportInWords, settingOf } from '@pelota/rules/report/reportText';
 import { useRead } from '../../../api/hooks';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { MatchHero } from '../../../components/match/MatchHero';
 import { RulingNotice } from '../../../components/match/RulingNotice';
 import { ReadPage } from '../../../components/ReadPage';
 import { Callout } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
-import { Section } from '../../../components/Section';
 import { Note } from '../../../components/Text';
 import { showTime } from '../../../utils/dates';
 import { Respond } from '../../disputes/components/Respond';
 import { Responses } from '../../disputes/components/Responses';
 import { readResult } from '../../disputes/endpoints';
 import { standingOf } from '../../disputes/standing';
+import { ReportRecord } from '../components/ReportRecord';
 import { ReportWords } from '../components/ReportWords';
 
 function Result({ result, navigation }) {
@@ -48,22 +47,12 @@ function Result({ result, navigation }) {
       )}
       <Responses result={result} />
       {report && (
-        <>
-          <Section title={t('The record')}>
-            <Card>
-              <Note>{`${t('Signed by {{signerName}}', { signerName: report.signerName })} · ${showTime(report.signedAt)}`}</Note>
-              <ReportWords
-                words={reportInWords(report, { ...settingOf(report, { match }), showTime })}
-              />
-            </Card>
-          </Section>
-          <Button
-            kind="quiet"
-            title={t('Download PDF')}
-            icon="file-download-outline"
-            onPress={() => navigation.navigate('ReportPdf', { id: match.id })}
+        <ReportRecord matchId={match.id}>
+          <Note>{`${t('Signed by {{signerName}}', { signerName: report.signerName })} · ${showTime(report.signedAt)}`}</Note>
+          <ReportWords
+            words={reportInWords(report, { ...settingOf(report, { match }), showTime })}
           />
-        </>
+        </ReportRecord>
       )}
     </>
   );
