@@ -84,6 +84,10 @@ const STEPS = {
     official.seen = official.court.rallies.length;
     return official.edit(takeOver);
   },
+  async 'take over and score'(official, side) {
+    await STEPS['take over'](official);
+    await STEPS.rally(official, side);
+  },
   undo(official) {
     const { kind } = lastStep(official.draft) ?? {};
     if (kind === 'point') official.counted = official.counted.slice(0, -1);
@@ -123,7 +127,12 @@ const STEPS = {
   'take theirs': official => official.edit(takeTheirs),
 };
 
-const WEIGHTS = { rally: 10, 'tap late': 6, 'take over': 4, 'something late arrives': 4 };
+const WEIGHTS = {
+  rally: 10,
+  'tap late': 6,
+  'take over and score': 3,
+  'something late arrives': 4,
+};
 const anyStep = fc.record({
   name: fc.oneof(
     ...Object.keys(STEPS).map(name => ({
