@@ -52,6 +52,7 @@ class Witness extends Official {
     if (!save || status !== 200 || countedAt.has(body.revision)) return;
     const before = countedAt.get(body.revision - 1);
     const isNew = !sameFigures(pointsIn(body), pointsOf(before));
+    this.court.scorers.add(body.scorerId);
     countedAt.set(body.revision, isNew ? countedIn.get(save.saveId) : before);
   }
 
@@ -187,6 +188,7 @@ test('on two phones no rally counts twice, no entry is lost or changed, and both
         rallies: [],
         countedAt: new Map([[0, []]]),
         countedIn: new Map(),
+        scorers: new Set(),
         faults: [],
       };
       const officials = (second ? [f.referee, second] : [f.referee]).map(
@@ -222,7 +224,7 @@ test('on two phones no rally counts twice, no entry is lost or changed, and both
         expect([court.clashed, counted]).toEqual([false, officials[0].counted]);
 
       seen.clashes += Number(court.clashed);
-      seen.takenOver += Number(stored.scorerId === f.homeDelegate.id);
+      seen.takenOver += Number(court.scorers.has(f.homeDelegate.id));
       seen.points += counted.length;
     },
   );
