@@ -19,6 +19,8 @@ export const LIMITS = {
   cupSlots: 1024,
   matchesInLeg: 12,
   yearsAhead: 2,
+  skipDays: 366,
+  matchesAppointed: 100,
   dateChanges: 50,
   comments: 100,
   cents: 10000000,

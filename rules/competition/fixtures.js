@@ -1,3 +1,5 @@
+import { teamIdsOf } from '../match/matches.js';
+
 /** One leg by the circle method. With an odd number, whoever meets the empty seat rests. */
 function oneLeg(teamIds) {
   const seats = teamIds.length % 2 ? [...teamIds, null] : teamIds;
@@ -22,23 +24,44 @@ export function roundRobin(teamIds, legs) {
   return Array.from({ length: legs }, (_, leg) => (leg % 2 ? back : first)).flat();
 }
 
-/** What a round robin lacks beside the `existing` pairs, as rounds in which nobody plays twice. */
-export function missingRounds(teamIds, legs, existing) {
+/** The pairs that a round robin lacks beside the `existing` ones. */
+export function missingPairs(teamIds, legs, existing) {
   const spare = new Map();
   const count = (pair, by) => spare.set(String(pair), (spare.get(String(pair)) ?? 0) + by);
   const take = pair => spare.get(String(pair)) > 0 && count(pair, -1);
   for (const pair of existing) count(pair, 1);
-  const missing = roundRobin(teamIds, legs)
+  return roundRobin(teamIds, legs)
     .flat()
     .filter(pair => !take(pair))
     .filter(([home, away]) => !take([away, home]));
+}
 
-  const rounds = [];
-  for (const pair of missing) {
-    let round = rounds.find(({ playing }) => !pair.some(id => playing.has(id)));
-    if (!round) rounds.push((round = { pairs: [], playing: new Set() }));
-    round.pairs.push(pair);
-    for (const id of pair) round.playing.add(id);
+/**
+ * Shares out added matches among rounds, so that no team has two of them in one. `playing` lists the
+ * teams that each round already has. A match goes first where both its teams rest, and otherwise in
+ * the first round that is left to it, where a team may so play twice.
+ */
+export function spreadOverRounds(matches, playing) {
+  const rounds = playing.map(teamIds => ({ busy: new Set(teamIds), taken: new Set(), added: [] }));
+  const lacks = (teamIds, match) => !teamIdsOf(match).some(id => teamIds.has(id));
+  function add(round, match) {
+    round.added.push(match);
+    for (const id of teamIdsOf(match)) round.taken.add(id);
   }
-  return rounds.map(round => round.pairs);
+  const left = matches.filter(match => {
+    const round = rounds.find(
+      ({ busy, taken }) => busy.size && lacks(busy, match) && lacks(taken, match),
+    );
+    if (round) add(round, match);
+    return !round;
+  });
+  for (const match of left) {
+    if (!rounds.some(({ taken }) => lacks(taken, match)))
+      rounds.push({ taken: new Set(), added: [] });
+    add(
+      rounds.find(({ taken }) => lacks(taken, match)),
+      match,
+    );
+  }
+  return rounds.map(round => round.added);
 }

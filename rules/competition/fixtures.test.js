@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { missingRounds, roundRobin } from './fixtures.js';
+import { missingPairs, roundRobin } from './fixtures.js';
 
 test('for 2 to 30 teams, everyone hosts everyone once in two legs and plays at most once a round', () => {
   for (let count = 2; count <= 30; count++) {
@@ -37,12 +37,11 @@ test('nobody is at home, or away, three times running', () => {
 
 test('a pair that has met counts as met, whoever was at home', () => {
   const lacking = (legs, existing) =>
-    missingRounds(
+    missingPairs(
       [...'ABC'],
       legs,
       existing.split(' ').map(pair => [...pair]),
     )
-      .flat()
       .map(pair => pair.join(''))
       .sort();
   assert.deepEqual(lacking(2, 'AB AB AC'), ['BC', 'CA', 'CB']);

@@ -4,7 +4,8 @@ const INVISIBLE = /[\u00ad\u115f\u1160\u200b-\u200f\u202a-\u202e\u2060-\u2069\u3
 /**
  * Text as names are compared: without case, accents, strokes, apostrophes or a middle dot, and with
  * a hyphen as a space. "Marcel·lí D’Ors-Sø" is "marcelli dors so". Stored keys are made with it, so a
- * change here needs a migration that sets every user's `sortKey` to null: see server/upgrade.js.
+ * change here needs a migration that sets every user's `sortKey` to null and marks every competition
+ * `outdated`: see server/upgrade.js.
  */
 export const fold = text =>
   text

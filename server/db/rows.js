@@ -65,3 +65,14 @@ export const containsWords = (column, typed) => eb =>
 export async function countOf(query) {
   return (await query.select(eb => eb.fn.countAll().as('count')).executeTakeFirst()).count;
 }
+
+/** How many rows a query has, without reading more than `most`. */
+export const countUpTo = (db, query, most) =>
+  countOf(
+    db.selectFrom(
+      query
+        .select(sql`1`.as('one'))
+        .limit(most)
+        .as('some'),
+    ),
+  );

@@ -57,7 +57,9 @@ const LET_IN = {
     PATCH /staff/teams/:id, DELETE /staff/teams/:id, GET /staff/matches, POST /staff/matches,
     PATCH /staff/matches/:id, DELETE /staff/matches/:id, GET /staff/matches/:id/referees,
     GET /staff/calendar, GET /staff/competitions/:id/date-warnings, POST /staff/competitions/:id/copy,
-    GET /staff/competitions/:id/round-warnings,
+    GET /staff/competitions/:id/round-warnings, POST /staff/competitions/:id/fixtures/preview,
+    POST /staff/competitions/:id/draw/preview, POST /staff/competitions/:id/plan/preview,
+    POST /staff/matches/postpone, PUT /staff/matches/main-referee, GET /staff/to-do,
     PUT /staff/matches/:id/officials, POST /staff/reports/:id/reopen, POST /staff/reports/:id/dismiss,
     GET /staff/reports/:id/versions, GET /staff/log`,
 };

@@ -50,7 +50,8 @@ export const writing =
       if (audited) await call.emit('staffActing');
       const answer = await handler(staleCheck ? withoutWas(call) : call, prepared);
       call.publish(...publishes);
-      if (audited) await call.emit('staffActed', audited === true ? answer : audited(answer));
+      if (audited)
+        await call.emit('staffActed', audited === true ? answer : audited(answer, call.body));
       return shape === s.done ? { ok: true } : answer;
     }
     return transact(callOf(request, reply, services), call =>

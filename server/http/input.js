@@ -56,8 +56,8 @@ function validator(coerceTypes) {
   return addFormats(ajv, ['date', 'date-time']).addFormat('email', EMAIL_PATTERN);
 }
 
-// An address holds only text, so its numbers are converted. A body must say what it means.
-const [bodies, addresses] = [validator(false), validator(true)];
+// An address holds only text, so its numbers and lists of one are converted. A body must say what it means.
+const [bodies, addresses] = [validator(false), validator('array')];
 
 export function tidyRequest(request, _, done) {
   request.params = tidy(request.params, []);

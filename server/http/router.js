@@ -59,7 +59,7 @@ function serializerOnFirstUse({ schema }) {
  * - `publishes`: the scopes that a write always changes
  * - `secret`: true for a write whose answer must never be stored, so that it takes no Idempotency-Key
  * - `audited`: true for a write that goes in the staff log, or for one that is about no single record,
- *   a function that gives the log's subject from its answer
+ *   a function that gives the log's subject from its answer and its body
  */
 export function addRoutes(app, routes, services, countMiss) {
   app.setSerializerCompiler(serializerOnFirstUse);

@@ -42,6 +42,7 @@ export const email = { type: 'string', maxLength: LIMITS.email, format: 'email' 
 
 // For requests. Replies describe days and times as `string`, so that they are sent as stored.
 export const day = { type: 'string', format: 'date', pattern: '^(19|2[01])' };
+export const hour = { type: 'string', pattern: '^([01]?\\d|2[0-3]):[0-5]\\d$' };
 export const instant = { type: 'string', format: 'date-time', toUtc: true };
 
 export const list = item => object({ items: array(item), next: nullable(string) });

@@ -1,26 +1,32 @@
-import { inBatches, insertAll, newId } from '../../../db/rows.js';
+import { insertAlike } from '../../../db/insertAlike.js';
+import { inBatches, newId } from '../../../db/rows.js';
 
 /**
- * Leaves a notification for each of the people, unless they are rejected or erased.
+ * Leaves each notification for its `userId`, unless they are rejected or erased.
  * `kind` is 'call_up', 'date_change' or 'federation',
  * and `route` is the path of the app's screen that a tap opens. It is put into words when it is read:
  * the feature's `notices.js` maps its `key` to a function from its `values` to `[title, body]`.
  * Among the values, a person's or a team's name is a reference: see names/names.js.
  */
-export const notify = ({ db, now }, userIds, { kind, key, values = {}, route }) =>
-  inBatches([...new Set(userIds)], async some => {
+export async function notifyEach({ db, now }, messages) {
+  const reachable = new Set();
+  await inBatches([...new Set(messages.map(message => message.userId))], async some => {
     const people = await db
       .selectFrom('users')
       .select('id')
       .where('id', 'in', some)
       .where('validationStatus', '<>', 'rejected')
       .execute();
-    await insertAll(
-      db,
-      'notifications',
-      people.map(person => ({
+    for (const { id } of people) reachable.add(id);
+  });
+  await insertAlike(
+    db,
+    'notifications',
+    messages
+      .filter(({ userId }) => reachable.has(userId))
+      .map(({ userId, kind, key, values = {}, route }) => ({
         id: newId(),
-        userId: person.id,
+        userId,
         kind,
         key,
         values: JSON.stringify(values),
@@ -29,5 +35,12 @@ export const notify = ({ db, now }, userIds, { kind, key, values = {}, route }) 
         route,
         createdAt: now,
       })),
-    );
-  });
+  );
+}
+
+/** The same message for each of the people. */
+export const notify = (call, userIds, message) =>
+  notifyEach(
+    call,
+    [...new Set(userIds)].map(userId => ({ ...message, userId })),
+  );

@@ -9,6 +9,8 @@ export const SUMMARIES = messages({
   'PATCH /staff/matches/:id': 'Move, change or postpone a match',
   'DELETE /staff/matches/:id': 'Delete a match that has no signed report',
   'POST /staff/matches': 'Add one match',
+  'POST /staff/matches/postpone': "Postpone a day's matches",
+  'PUT /staff/matches/main-referee': 'Appoint the main referee of some matches',
   'POST /staff/competitions/:id/fixtures':
     'Make the matches in which everyone meets everyone, anew or beside the `existing` ones',
   'PUT /staff/matches/:id/officials': "Name a match's referees and its match delegate",

@@ -3,7 +3,7 @@ import { deriveCompetition } from '@pelota/rules/competition/derive/competition'
 import { matchState } from '@pelota/rules/match/state';
 import { compareText } from '@pelota/rules/text/names';
 import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
-import { newId } from '../../../db/rows.js';
+import { inBatches, newId } from '../../../db/rows.js';
 import { rowChanges } from '../../../db/rowSet.js';
 import { yearIn } from '../../../services/calendar.js';
 import { formatAmong, leagueStage, lockCompetition, toStage } from './competition.js';
@@ -19,6 +19,7 @@ import {
 import { matchDescriber } from './match.js';
 import { TABLES, competitionRecord, recordsOf } from './rows.js';
 import { seatTeams } from './seating.js';
+import { timeMatches } from './timing.js';
 
 function deriveStates(facts, { results }) {
   for (const match of facts.matches) {
@@ -35,7 +36,8 @@ function deriveStates(facts, { results }) {
  * and may sign reports. `hasResult(matchId)` and each match's `state` say how things stood, and
  * `drafts` maps a match's id to the content of its unsigned report.
  */
-export async function tryChange({ db, now, settings }, id, change) {
+export async function tryChange(call, id, change) {
+  const { db, now, settings } = call;
   const competition = await lockCompetition(db, id);
   const stored = {
     competitions: [TABLES.competitions.toRow(competition)],
@@ -65,6 +67,7 @@ export async function tryChange({ db, now, settings }, id, change) {
   const derived = deriveCompetition(facts);
   guard(facts, derived, stored);
   seatTeams(facts, derived, stored);
+  await timeMatches(call, facts, stored);
   deriveStates(facts, derived);
 
   const [{ finished, season }] = stored.competitions;
@@ -100,6 +103,21 @@ export async function changeCompetition(call, id, change = () => {}) {
   await call.emit('competitionChanged', changes);
   call.publish(competitionScope(id), ALL_COMPETITIONS);
   return tables;
+}
+
+/**
+ * Postpones matches that have not begun, of any competitions, which the caller has locked. Nothing
+ * but their own state follows from that, so no competition is derived again.
+ */
+export async function postponeMatches(call, matches) {
+  const postponed = { postponed: 1, state: matchState({ postponed: 1 }) };
+  await inBatches(
+    matches.map(match => match.id),
+    ids => call.db.updateTable('matches').set(postponed).where('id', 'in', ids).execute(),
+  );
+  const changes = matches.map(before => ({ before, after: { ...before, ...postponed } }));
+  await call.emit('matchesChanged', changes);
+  call.publish(...matches.map(match => competitionScope(match.competitionId)), ALL_COMPETITIONS);
 }
 
 /** Gives the id of a new competition, which its first change then derives. */

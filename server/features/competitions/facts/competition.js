@@ -54,3 +54,8 @@ export const formatAmong = ({ competition, stages }, { stageId }) =>
     competition.format,
     stages.find(({ id }) => id === stageId),
   );
+
+/** In one order, so that no two transactions wait for each other. */
+export async function lockCompetitions(db, ids) {
+  for (const id of [...new Set(ids)].sort()) await lockCompetition(db, id);
+}

@@ -50,6 +50,7 @@ export const TABLES = {
       ],
       ...['leg', 'legs', 'orderInLeg', 'nameInTie'],
       ...['homeTeamId', 'awayTeamId', 'homeSource', 'awaySource', 'scheduledAt', 'venue', 'turns'],
+      ...['venueKey', 'turnMinutes'],
       ...['homeHeldFor', 'awayHeldFor', 'replacedIds'],
       ...[
         'postponed',

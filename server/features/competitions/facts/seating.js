@@ -1,4 +1,3 @@
-import { takeTurns } from '@pelota/rules/competition/calendar';
 import { teamsChanged } from '@pelota/rules/match/matches';
 import { heldSides, holdersOf } from './heldSides.js';
 import { byId } from './match.js';
@@ -19,7 +18,6 @@ export function seatTeams(facts, { sides }, stored) {
     if (teamsChanged(before, match)) facts.drafts.delete(match.id);
     if (String(holdersOf(before)) !== String(holdersOf(match))) match.stoppedScore = null;
   }
-  takeTurns(facts, id => formerMatches.get(id));
 }
 
 /** Whether a match has another date. Its turn at the venue of another host is not one. */

@@ -1,34 +1,26 @@
-import { endOf, feeds, overlap } from '@pelota/rules/competition/calendar';
+import { feeds } from '@pelota/rules/competition/playingOrder';
 import { t } from '@pelota/rules/language';
-import { matchTitle, teamIdsOf, teamName } from '@pelota/rules/match/matches';
-import { among } from '../../../db/rows.js';
+import { matchName, matchTitle, teamName } from '@pelota/rules/match/matches';
 import { timeIn } from '../../../services/calendar.js';
 import { selectStages, toStage } from '../facts/competition.js';
-import { byId, toMatch } from '../facts/match.js';
-import { inState, selectMatches } from './matches.js';
+import { toMatch } from '../facts/match.js';
+import { clashFinder, isBooked } from './clashes.js';
+import { getMatch, inState, selectMatches } from './matches.js';
 
-export const sharedTeam = (one, other) =>
-  teamIdsOf(one).find(id => id && teamIdsOf(other).includes(id));
+export const stagesOf = async (db, competitionId) =>
+  (await selectStages(db, competitionId).selectAll().execute()).map(toStage);
 
-/** Why a match could not be played at its `scheduledAt`, as sentences. */
-export async function dateFaults({ db, settings }, match) {
-  const stages = (await selectStages(db, match.competitionId).selectAll().execute()).map(toStage);
+/** How a match would be out of order at its `scheduledAt`, as sentences. */
+export async function orderFaults({ db, settings }, match) {
+  const stages = await stagesOf(db, match.competitionId);
   const dated = selectMatches(db)
     .where('matches.competitionId', '=', match.competitionId)
-    .where('postponed', '=', 0);
-  const others = (await inState(dated, 'open').execute())
-    .filter(({ id }) => id !== match.id)
-    .map(toMatch);
-  const span = ({ scheduledAt, stageId }) => ({
-    scheduledAt,
-    endsAt: endOf(
-      scheduledAt,
-      stages.find(({ id }) => id === stageId),
-    ),
+    .where(isBooked);
+  const others = (await inState(dated).execute()).filter(({ id }) => id !== match.id).map(toMatch);
+  const named = other => ({
+    match: matchTitle(other),
+    when: timeIn(settings.timeZone, other.scheduledAt),
   });
-  const when = other => timeIn(settings.timeZone, other.scheduledAt);
-
-  const busy = others.find(other => sharedTeam(other, match) && overlap(span(other), span(match)));
   const feeder = others.findLast(
     other => other.scheduledAt >= match.scheduledAt && feeds(stages, other, match),
   );
@@ -36,34 +28,59 @@ export async function dateFaults({ db, settings }, match) {
     other => other.scheduledAt <= match.scheduledAt && feeds(stages, match, other),
   );
   return [
-    busy &&
-      t('{{team}} has another match then: {{match}} ({{when}}).', {
-        team: teamName(busy, sharedTeam(busy, match)),
-        match: matchTitle(busy),
-        when: when(busy),
-      }),
     feeder &&
-      t('This match must come after {{match}} ({{when}}), whose result it depends on.', {
-        match: matchTitle(feeder),
-        when: when(feeder),
-      }),
+      t(
+        'This match must come after {{match}} ({{when}}), whose result it depends on.',
+        named(feeder),
+      ),
     fed &&
-      t('This match must come before {{match}} ({{when}}), which depends on its result.', {
-        match: matchTitle(fed),
-        when: when(fed),
-      }),
+      t(
+        'This match must come before {{match}} ({{when}}), which depends on its result.',
+        named(fed),
+      ),
   ].filter(Boolean);
 }
 
-/** Rows of `selectMatches`, from any competitions, as matches with their `endsAt`. */
-export async function withEnds(db, rows) {
-  const stages = await db
-    .selectFrom('stages')
-    .select(['id', 'name', 'kind', 'plan'])
-    .where(among('id', [...new Set(rows.map(row => row.stageId))]))
-    .execute();
-  const stageOf = byId(stages.map(toStage));
-  return rows.map(row =>
-    Object.assign(toMatch(row), { endsAt: endOf(row.scheduledAt, stageOf.get(row.stageId)) }),
-  );
+/** Whether it is the team itself that is due elsewhere, and not only one of its players. */
+const isOwnTeam = ({ kind, id, key }) => kind === 'team' && key === id;
+
+const CLASH_LINES = {
+  court: (values, { other }) =>
+    t('{{venue}} would be booked twice: {{match}} is played there ({{when}}).', {
+      ...values,
+      venue: other.venue,
+    }),
+  team: (values, clash, match) =>
+    isOwnTeam(clash)
+      ? t('{{team}} has another match then: {{match}} ({{when}}).', {
+          ...values,
+          team: teamName(clash.other, clash.id),
+        })
+      : t('A player of {{team}} is due at another match then: {{match}} ({{when}}).', {
+          ...values,
+          team: teamName(match, clash.id),
+        }),
+  official: (values, { id }, { officials }) =>
+    t('{{name}} is due at another match then: {{match}} ({{when}}).', {
+      ...values,
+      name: officials.find(({ userId }) => userId === id).fullName,
+    }),
+};
+
+/** What a match would book twice at its `scheduledAt`, as a sentence for each court, team and official that `matters`. */
+export async function clashLines({ db, settings }, match, matters = () => true) {
+  const lines = new Map();
+  for (const clash of (await clashFinder(db, [match]))(match).filter(matters)) {
+    if (lines.has(clash.id)) continue;
+    const other = await getMatch(db, clash.other.id);
+    const values = { match: matchName(other), when: timeIn(settings.timeZone, other.scheduledAt) };
+    lines.set(clash.id, CLASH_LINES[clash.kind](values, { ...clash, other }, match));
+  }
+  return [...lines.values()];
 }
+
+/** Why delegates could not agree on a match's `scheduledAt`. A team may have spare players, and a court or a referee is for staff to find. */
+export const dateFaults = async (call, match) => [
+  ...(await clashLines(call, match, isOwnTeam)),
+  ...(await orderFaults(call, match)),
+];

@@ -1,4 +1,5 @@
-import { missingRounds } from '@pelota/rules/competition/fixtures';
+import { roundTimes } from '@pelota/rules/competition/calendar';
+import { missingPairs, spreadOverRounds } from '@pelota/rules/competition/fixtures';
 import {
   entrantLists,
   isOpenLeague,
@@ -15,33 +16,55 @@ import { assertNoneInPlay, dropMatches } from './changes.js';
 import { inState, selectMatches } from './matches.js';
 import { assertRoom, needsDraw, scheduled } from './scheduling.js';
 
-export const inFixtureOrder = teams =>
+const DAY_MS = 864e5;
+
+const inFixtureOrder = teams =>
   teams.toSorted((a, b) => compareText(a.name, b.name) || compareText(a.id, b.id));
 
-/** The rounds that complete a competition's first stage, numbered on from its last. */
-export function roundsToAdd(stage, teams, matches) {
-  const last = Math.max(
-    0,
-    ...matches.map(match => Number(match.round)).filter(Number.isSafeInteger),
-  );
-  const rounds = [];
-  entrantLists(stage, teams).forEach((entrants, group) => {
+const missingMatches = (stage, teams, matches) =>
+  entrantLists(stage, teams).flatMap((entrants, group) => {
     const teamIds = entrants.map(entrant => entrant.teamId);
-    missingRounds(teamIds, stage.legs, matches.map(teamIdsOf)).forEach((pairs, index) => {
-      for (const [homeTeamId, awayTeamId] of pairs)
-        (rounds[index] ??= []).push({
-          round: String(last + index + 1),
-          groupNumber: group + 1,
-          homeTeamId,
-          awayTeamId,
-          ...(stage.groups && {
-            homeSeat: teamIds.indexOf(homeTeamId),
-            awaySeat: teamIds.indexOf(awayTeamId),
-          }),
-        });
-    });
+    return missingPairs(teamIds, stage.legs, matches.map(teamIdsOf)).map(
+      ([homeTeamId, awayTeamId]) => ({
+        groupNumber: group + 1,
+        homeTeamId,
+        awayTeamId,
+        ...(stage.groups && {
+          homeSeat: teamIds.indexOf(homeTeamId),
+          awaySeat: teamIds.indexOf(awayTeamId),
+        }),
+      }),
+    );
   });
-  return rounds;
+
+/** The stage's rounds by name, each with its teams and the time of its middle match, which a few moved ones do not shift. */
+function presentRounds(matches) {
+  const rounds = new Map(matches.map(({ round }) => [round, []]));
+  for (const match of matches) rounds.get(match.round).push(match);
+  return [...rounds].map(([round, own]) => ({
+    round,
+    teamIds: own.flatMap(teamIdsOf),
+    at: own.map(match => Date.parse(match.scheduledAt)).sort((a, b) => a - b)[
+      Math.floor((own.length - 1) / 2)
+    ],
+  }));
+}
+
+/** The rounds that complete a first stage. One whose date is near a present round's joins it, and the others are numbered on. */
+function roundsToAdd({ timeZone }, stage, teams, matches) {
+  const present = presentRounds(matches);
+  const reach = (stage.calendar.daysBetweenRounds * DAY_MS) / 2;
+  const joined = roundTimes(stage.calendar, 2 * present.length, timeZone).map(time =>
+    present.find(({ at }) => Math.abs(at - Date.parse(time)) < reach),
+  );
+  let last = Math.max(0, ...present.map(({ round }) => Number(round)).filter(Number.isSafeInteger));
+  return spreadOverRounds(
+    missingMatches(stage, teams, matches),
+    joined.map(round => round?.teamIds ?? []),
+  ).map((added, index) => {
+    const round = added.length && (joined[index]?.round ?? String(++last));
+    return added.map(match => ({ ...match, round }));
+  });
 }
 
 function assertMayRemake({ hasResult }, stage, matches, existing) {
@@ -57,9 +80,10 @@ function assertMayRemake({ hasResult }, stage, matches, existing) {
   assertNoneInPlay(matches);
 }
 
-/** Where there are matches already, `existing` says whether to 'replace' them, or 'keep' them and add the rest. */
-export async function createFixtures(call, competitionId, { legs, existing, ...calendar }) {
-  await changeCompetition(call, competitionId, async facts => {
+/** The change that makes fixtures. Where there are matches already, `existing` says whether to 'replace' them, or 'keep' them and add the rest. */
+export const makingFixtures =
+  (call, { legs, existing, ...calendar }) =>
+  async facts => {
     if (facts.competition.kind === 'cup') throw needsDraw();
     const [stage] = facts.stages;
     const isOwn = match => match.stageId === stage.id;
@@ -72,11 +96,17 @@ export async function createFixtures(call, competitionId, { legs, existing, ...c
     assertRoom('legs', plannedCount(stage, teams));
     const adds = own.length > 0 && existing === 'keep';
     if (!adds) await dropMatches(call.db, facts, isOwn);
-    const rounds = adds ? roundsToAdd(stage, teams, own) : plannedRounds(stage, teams);
-    if (!rounds.length) throw conflict('nothing_missing', t('No match is missing.'));
+    const rounds = adds
+      ? roundsToAdd(call.settings, stage, teams, own)
+      : plannedRounds(stage, teams);
+    if (!rounds.some(round => round.length))
+      throw conflict('nothing_missing', t('No match is missing.'));
     facts.matches.push(...scheduled(call, stage, rounds));
     assertRoom('legs', facts.matches.length);
-  });
+  };
+
+export async function createFixtures(call, competitionId, fields) {
+  await changeCompetition(call, competitionId, makingFixtures(call, fields));
   const all = selectMatches(call.db).where('matches.competitionId', '=', competitionId);
   return (await inState(all).execute()).map(toMatch);
 }

@@ -29,6 +29,7 @@ test("a round's matches at one venue follow each other, in fixtures and in stage
   const stage = await c.stage('Pairs', {
     groups: ['AB', 'CD'].map(c.named),
     ...FIRST,
+    firstAt: '2027-05-01T16:00:00.000Z',
     minutesBetweenMatches: 40,
   });
   assert.equal(hours(await c.matches(stage)), '16:00 16:40');

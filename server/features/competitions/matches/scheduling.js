@@ -1,11 +1,11 @@
-import { firstTurns, gapMs } from '@pelota/rules/competition/calendar';
+import { roundTimes } from '@pelota/rules/competition/calendar';
 import { isOpenLeague } from '@pelota/rules/competition/stages';
 import { stageTitle } from '@pelota/rules/competition/stageText';
+import { firstTurns } from '@pelota/rules/competition/turns';
 import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { farTimeErrors } from '@pelota/rules/match/matchWeek';
 import { assertValid, conflict, invalid } from '../../../http/errors.js';
-import { daysLater } from '../../../services/calendar.js';
 import { changeCompetition } from '../facts/change.js';
 import { newMatch } from '../facts/match.js';
 import { getMatch } from './matches.js';
@@ -25,22 +25,10 @@ export function assertRoom(field, matches) {
 export function scheduled({ settings, now }, stage, rounds) {
   const { id: stageId, calendar } = stage;
   assertValid(farTimeErrors('firstAt', calendar.firstAt, now));
+  const times = roundTimes(calendar, rounds.length, settings.timeZone);
   return rounds.flatMap((matches, index) => {
-    const roundAt = daysLater(
-      settings.timeZone,
-      calendar.firstAt,
-      index * calendar.daysBetweenRounds,
-    );
-    return matches.map(({ orderInLeg = 0, ...match }) => {
-      const scheduledAt = new Date(Date.parse(roundAt) + orderInLeg * gapMs(stage)).toISOString();
-      return newMatch({
-        ...match,
-        orderInLeg,
-        stageId,
-        scheduledAt,
-        turns: firstTurns(scheduledAt),
-      });
-    });
+    const timed = { stageId, scheduledAt: times[index], turns: firstTurns(times[index]) };
+    return matches.map(match => newMatch({ ...match, ...timed }));
   });
 }
 

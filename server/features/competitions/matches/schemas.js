@@ -1,4 +1,6 @@
+import { LONGEST_TURN_MINUTES } from '@pelota/rules/competition/bookings';
 import { RULING_KINDS } from '@pelota/rules/competition/rulings';
+import { LIMITS } from '@pelota/rules/limits';
 import { SIDES } from '@pelota/rules/match/formats';
 import { STATES } from '@pelota/rules/match/state';
 import { ENDINGS } from '@pelota/rules/report/content';
@@ -8,7 +10,11 @@ export const openOrReported = s.choice(['open', 'reported']);
 
 /** When the rounds of a league or a cup are played. */
 export const calendarFields = { firstAt: s.instant, daysBetweenRounds: s.whole(0, 365) };
-export const calendarOptions = { minutesBetweenMatches: s.whole(0, 1440) };
+export const calendarOptions = {
+  minutesBetweenMatches: s.whole(0, LONGEST_TURN_MINUTES),
+  lastStart: s.hour,
+  skipDays: s.array(s.day, LIMITS.skipDays),
+};
 
 /** A competition's matches as the sender saw them: how many, and any one of them. */
 export const matchesSeen = s.object({ matchCount: s.integer }, { matchId: s.id });

@@ -4,18 +4,32 @@ import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { asSeen, editedFields } from '../../../http/staleCheck.js';
 import { deleteMatch, editMatch } from './changes.js';
-import { createFixtures } from './fixtures.js';
+import { createFixtures, makingFixtures } from './fixtures.js';
 import { lockMatch } from './matches.js';
+import { postponeDay } from './postponing.js';
+import { previewOf } from './preview.js';
 import { createMatch } from './scheduling.js';
 import { calendarFields, calendarOptions, matchSchema, matchesSeen } from './schemas.js';
 import { matchesCheck } from './staleChecks.js';
-import { dateWarnings, roundWarnings } from './warnings.js';
+import { fixtureWarnings } from './warnings.js';
 
 const fixture = { round: s.label, homeTeamId: s.id, awayTeamId: s.id, scheduledAt: s.instant };
 const venue = s.text(LIMITS.name, 0);
 const editable = { ...fixture, venue, postponed: s.boolean };
 const legs = s.whole(1, 8);
 const existing = s.choice(['replace', 'keep']);
+
+const fixturesRoute = {
+  route: 'POST /staff/competitions/:id/fixtures',
+  summary: 'Make the matches in which everyone meets everyone, anew or beside the `existing` ones',
+  access: STAFF,
+  audited: true,
+  body: s.object({ legs, ...calendarFields }, { ...calendarOptions, existing, was: matchesSeen }),
+  staleCheck: matchesCheck,
+  status: 201,
+  reply: s.list(matchSchema),
+  handler: async call => wholeList(await createFixtures(call, call.params.id, call.body)),
+};
 
 export default [
   {
@@ -32,24 +46,13 @@ export default [
     handler: call => editMatch(call, call.params.id, call.body),
   },
   {
-    route: 'GET /staff/competitions/:id/date-warnings',
-    summary: 'What speaks against a time for a match. Staff may set it all the same.',
-    access: STAFF,
-    query: s.object(
-      { scheduledAt: s.instant },
-      { matchId: s.id, homeTeamId: s.id, awayTeamId: s.id, venue },
-    ),
-    reply: s.list(s.string),
-    handler: async call => wholeList(await dateWarnings(call, call.params.id, call.query)),
-  },
-  {
     route: 'GET /staff/competitions/:id/round-warnings',
     summary:
       'What speaks against the dates of a draw or of fixtures. Staff may use them all the same.',
     access: STAFF,
     query: s.object(calendarFields, { ...calendarOptions, legs, existing }),
     reply: s.list(s.string),
-    handler: async call => wholeList(await roundWarnings(call, call.params.id, call.query)),
+    handler: async call => wholeList(await fixtureWarnings(call, call.params.id, call.query)),
   },
   {
     route: 'DELETE /staff/matches/:id',
@@ -70,15 +73,15 @@ export default [
     handler: call => createMatch(call, call.body),
   },
   {
-    route: 'POST /staff/competitions/:id/fixtures',
+    route: 'POST /staff/matches/postpone',
     summary:
-      'Make the matches in which everyone meets everyone, anew or beside the `existing` ones',
+      "Postpone a day's matches that have not begun, or those at one venue or of one competition",
     access: STAFF,
-    audited: true,
-    body: s.object({ legs, ...calendarFields }, { ...calendarOptions, existing, was: matchesSeen }),
-    staleCheck: matchesCheck,
-    status: 201,
-    reply: s.list(matchSchema),
-    handler: async call => wholeList(await createFixtures(call, call.params.id, call.body)),
+    audited: (_, { day, venue }) => ({ name: [day, venue].filter(Boolean).join(' · ') }),
+    body: s.object({ day: s.day }, { venue, competitionId: s.id }),
+    reply: s.object({ postponed: s.integer }),
+    handler: async call => ({ postponed: await postponeDay(call, call.body) }),
   },
+  fixturesRoute,
+  previewOf(fixturesRoute, makingFixtures),
 ];

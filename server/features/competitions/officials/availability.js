@@ -1,3 +1,4 @@
+import { among } from '../../../db/rows.js';
 import { dayIn, daySpan } from '../../../services/calendar.js';
 
 const TWO_DAYS_MS = 2 * 864e5;
@@ -26,8 +27,8 @@ export async function setAvailability({ db, user }, date, available) {
   return toDay(row);
 }
 
-/** The appointments from today on, as `{matchId, userId}`, whose referee has crossed out the day. */
-export async function unavailableOfficials({ db, settings: { timeZone }, now, today }) {
+/** The appointments from today on, as `{matchId, userId}`, whose referee has crossed out the day: all, or those of some `matchIds`. */
+export async function unavailableOfficials({ db, settings: { timeZone }, now, today }, matchIds) {
   const duties = await db
     .selectFrom('refereeAvailability')
     .innerJoin('officials', 'officials.userId', 'refereeId')
@@ -39,6 +40,7 @@ export async function unavailableOfficials({ db, settings: { timeZone }, now, to
     .where('scheduledAt', '>=', daySpan(timeZone, now)[0])
     .where('results.matchId', 'is', null)
     .where('postponed', '=', 0)
+    .$if(Boolean(matchIds), query => query.where(among('matches.id', matchIds)))
     .execute();
   // Finding an instant's day in a zone is slow, so most pairs are ruled out without it.
   const isNear = ({ date, scheduledAt }) =>

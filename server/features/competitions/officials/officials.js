@@ -40,25 +40,38 @@ export const officialsNamed = ({ referees, delegateId }) => [
   ...(delegateId ? [{ userId: delegateId, role: 'delegate' }] : []),
 ];
 
+/** Stores each `{match, before, after}`, where `after` lists the match's officials. */
+export async function replaceOfficials(call, changes) {
+  const ids = changes.map(({ match }) => match.id);
+  await call.db.deleteFrom('officials').where(among('matchId', ids)).execute();
+  await insertAll(
+    call.db,
+    'officials',
+    changes.flatMap(({ match, after }) =>
+      after.map(({ userId, role }) => ({ matchId: match.id, userId, role })),
+    ),
+  );
+  await call.emit('officialsChanged', changes);
+}
+
+export const notAReferee = field =>
+  invalid({ [field]: t('This person is not a validated referee.') });
+
 export async function appointOfficials(call, matchId, { referees, delegateId }) {
   const { db } = call;
   const { match } = await lockMatch(db, matchId);
-  const named = officialsNamed({ referees, delegateId }).map(each => ({ matchId, ...each }));
-  const before = await officialsOf(db, matchId);
+  const after = officialsNamed({ referees, delegateId });
 
-  const userIds = named.map(official => official.userId);
+  const userIds = after.map(official => official.userId);
   const holds = await roleChecker(db, userIds);
   referees.forEach(({ refereeId }, index) => {
-    if (!holds(refereeId, 'referee'))
-      throw invalid({ [`referees.${index}`]: t('This person is not a validated referee.') });
+    if (!holds(refereeId, 'referee')) throw notAReferee(`referees.${index}`);
     if (userIds.indexOf(refereeId) < index)
       throw invalid({ [`referees.${index}`]: t('This referee is named twice.') });
   });
   if (delegateId && !holds(delegateId, 'delegate'))
     throw invalid({ delegateId: t('This person is not a validated delegate.') });
 
-  await db.deleteFrom('officials').where('matchId', '=', matchId).execute();
-  await insertAll(db, 'officials', named);
-  await call.emit('officialsChanged', { match, before, after: named });
+  await replaceOfficials(call, [{ match, before: await officialsOf(db, matchId), after }]);
   return officialsOf(db, matchId);
 }

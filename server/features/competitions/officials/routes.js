@@ -1,4 +1,5 @@
 import { t } from '@pelota/rules/language';
+import { LIMITS } from '@pelota/rules/limits';
 import { wholeList } from '../../../db/rows.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
@@ -6,10 +7,21 @@ import { unorderedLists } from '../../../http/staleCheck.js';
 import { lockMatch } from '../matches/matches.js';
 import { matchTime } from '../matches/staleChecks.js';
 import { refereesFor } from './candidates.js';
+import { appointMainReferee, mainRefereeCheck } from './mainReferee.js';
 import { appointOfficials, officialsNamed, officialsOf } from './officials.js';
 import { officialSchema } from './schemas.js';
 
 const officialsSeen = s.array(s.object({ userId: s.id, role: s.label }), 9);
+
+const matchSeen = s.object(
+  { id: s.id },
+  {
+    scheduledAt: s.instant,
+    venue: s.text(LIMITS.name, 0),
+    state: s.label,
+    refereeId: s.nullable(s.id),
+  },
+);
 
 const officials = async ({ match }, { db, body }) => ({
   field: 'officials',
@@ -58,5 +70,19 @@ export default [
     },
     reply: s.list(officialSchema),
     handler: async call => wholeList(await appointOfficials(call, call.params.id, call.body)),
+  },
+  {
+    route: 'PUT /staff/matches/main-referee',
+    summary:
+      'Make one referee, or nobody, the main referee of some matches, each given as it was seen',
+    access: STAFF,
+    audited: (_, { matches }) => ({ id: matches[0].id }),
+    body: s.object({
+      refereeId: s.nullable(s.id),
+      matches: { ...s.array(matchSeen, LIMITS.matchesAppointed), minItems: 1 },
+    }),
+    staleCheck: mainRefereeCheck,
+    reply: s.done,
+    handler: appointMainReferee,
   },
 ];

@@ -1,8 +1,10 @@
 import { LIMITS } from '@pelota/rules/limits';
 import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
+import { changeCompetition } from '../facts/change.js';
 import { byCompetition, byOwnerOf } from '../facts/scopes.js';
 import { getMatch } from '../matches/matches.js';
+import { previewOf } from '../matches/preview.js';
 import {
   calendarFields,
   calendarOptions,
@@ -12,7 +14,7 @@ import {
 } from '../matches/schemas.js';
 import { matchesCheck } from '../matches/staleChecks.js';
 import { readBracket, readTie } from './bracket.js';
-import { drawCup } from './draw.js';
+import { drawingCup } from './draw.js';
 import { drawOptions, lotSchema } from './schemas.js';
 
 const side = s.nullable(
@@ -67,6 +69,29 @@ const bracketSchema = s.object({
   thirdPlace: s.nullable(tie),
 });
 
+const drawRoute = {
+  route: 'POST /staff/competitions/:id/draw',
+  summary: 'Draw a cup, by seeds and lot or slot by slot',
+  access: STAFF,
+  audited: true,
+  body: s.object(calendarFields, {
+    ...calendarOptions,
+    seeds: s.array(s.id, LIMITS.cupTeams),
+    lot: lotSchema,
+    slots: s.array(s.nullable(s.id), LIMITS.cupSlots),
+    ...drawOptions,
+    legs: s.whole(1, 8),
+    was: matchesSeen,
+  }),
+  staleCheck: matchesCheck,
+  status: 201,
+  reply: bracketSchema,
+  async handler(call) {
+    await changeCompetition(call, call.params.id, drawingCup(call, call.body));
+    return readBracket(call.db, call.params.id);
+  },
+};
+
 export default [
   {
     route: 'GET /competitions/:id/bracket',
@@ -86,26 +111,6 @@ export default [
     reply: tie,
     handler: async ({ db, params }) => readTie(db, await getMatch(db, params.id)),
   },
-  {
-    route: 'POST /staff/competitions/:id/draw',
-    summary: 'Draw a cup, by seeds and lot or slot by slot',
-    access: STAFF,
-    audited: true,
-    body: s.object(calendarFields, {
-      ...calendarOptions,
-      seeds: s.array(s.id, LIMITS.cupTeams),
-      lot: lotSchema,
-      slots: s.array(s.nullable(s.id), LIMITS.cupSlots),
-      ...drawOptions,
-      legs: s.whole(1, 8),
-      was: matchesSeen,
-    }),
-    staleCheck: matchesCheck,
-    status: 201,
-    reply: bracketSchema,
-    async handler(call) {
-      await drawCup(call, call.params.id, call.body);
-      return readBracket(call.db, call.params.id);
-    },
-  },
+  drawRoute,
+  previewOf(drawRoute, drawingCup),
 ];

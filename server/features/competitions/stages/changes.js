@@ -42,11 +42,13 @@ function assertAfter({ settings, now }, { matches, hasResult }, feeder, firstAt)
 }
 
 /** A league of all the teams stays as the first stage if it has matches or feeds this one. */
-function append(call, facts, { firstAt, daysBetweenRounds, minutesBetweenMatches, ...fields }) {
+function append(call, facts, given) {
+  const { firstAt, daysBetweenRounds, minutesBetweenMatches, lastStart, skipDays, ...fields } =
+    given;
   assertLegsAreTies(fields);
   const stage = completeStage({
     ...fields,
-    calendar: { firstAt, daysBetweenRounds, minutesBetweenMatches },
+    calendar: { firstAt, daysBetweenRounds, minutesBetweenMatches, lastStart, skipDays },
   });
   assertValid(stageErrors(stage, facts.stages, facts.teams));
   assertValid(thirdPlaceErrors(stage));
@@ -77,8 +79,8 @@ export async function addStage(call, competitionId, fields) {
   return (await listStages(call.db, competitionId)).at(-1);
 }
 
-/** Adds stages that may name each other by their `key`. */
-export async function addPlan(call, competitionId, { stages }) {
+/** The change that adds stages, which may name each other by their `key`. */
+export function addingPlan(call, { stages }) {
   const ids = stages.map(newId);
   const idOf = key => ids[stages.findIndex(stage => stage.key === key)] ?? key;
   const linked = entrants =>
@@ -86,7 +88,7 @@ export async function addPlan(call, competitionId, { stages }) {
       entrant?.stageId ? { ...entrant, stageId: idOf(entrant.stageId) } : entrant,
     );
 
-  await changeCompetition(call, competitionId, facts => {
+  return facts => {
     stages.forEach((stage, index) =>
       append(call, facts, {
         ...stage,
@@ -96,7 +98,11 @@ export async function addPlan(call, competitionId, { stages }) {
         entrants: linked(stage.entrants),
       }),
     );
-  });
+  };
+}
+
+export async function addPlan(call, competitionId, plan) {
+  await changeCompetition(call, competitionId, addingPlan(call, plan));
   return listStages(call.db, competitionId);
 }
 

@@ -11,7 +11,6 @@ import {
 import { t } from '@pelota/rules/language';
 import { newId } from '../../../db/rows.js';
 import { assertValid, conflict, invalid } from '../../../http/errors.js';
-import { changeCompetition } from '../facts/change.js';
 import { dropMatches } from '../matches/changes.js';
 import { assertRoom, scheduled } from '../matches/scheduling.js';
 import { orderByLot } from './lot.js';
@@ -45,12 +44,13 @@ function drawOf(teams, { slots, seeds = [], lot = randomInt(1e6), clubsApart = f
   return { slots: seededSlots(order), lot, seedCount, clubsApart };
 }
 
-export const drawCup = (
-  call,
-  competitionId,
-  { slots: given, seeds, lot, clubsApart, thirdPlace, betterHosts, ties, legs, ...calendar },
-) =>
-  changeCompetition(call, competitionId, async facts => {
+/** The change that draws a cup. */
+export const drawingCup =
+  (
+    call,
+    { slots: given, seeds, lot, clubsApart, thirdPlace, betterHosts, ties, legs, ...calendar },
+  ) =>
+  async facts => {
     if (facts.competition.kind !== 'cup') throw conflict('not_a_cup', t('Only a cup has a draw.'));
     if (!isPlainCup(facts))
       throw conflict('has_stages', t('This cup is made of stages. Change or delete those.'));
@@ -79,4 +79,4 @@ export const drawCup = (
     assertRoom('ties', facts.matches.length + plannedCount(stage));
     facts.stages.push(stage);
     facts.matches.push(...scheduled(call, stage, plannedRounds(stage)));
-  });
+  };

@@ -7,8 +7,9 @@ import * as s from '../../../http/schema.js';
 import { asSeen, editedFields } from '../../../http/staleCheck.js';
 import { getCompetition } from '../facts/competition.js';
 import { byCompetition } from '../facts/scopes.js';
+import { previewOf } from '../matches/preview.js';
 import { calendarFields, calendarOptions } from '../matches/schemas.js';
-import { addPlan, addStage, deleteStage, editStage } from './changes.js';
+import { addPlan, addStage, addingPlan, deleteStage, editStage } from './changes.js';
 import { orderByLot } from './lot.js';
 import {
   knockoutOptions,
@@ -81,7 +82,13 @@ const stageSchema = s.object(
     calendar: s.nullable(
       s.object(
         {},
-        { firstAt: s.string, daysBetweenRounds: s.integer, minutesBetweenMatches: s.integer },
+        {
+          firstAt: s.string,
+          daysBetweenRounds: s.integer,
+          minutesBetweenMatches: s.integer,
+          lastStart: s.string,
+          skipDays: s.array(s.string),
+        },
       ),
     ),
     lot: s.nullable(s.integer),
@@ -89,6 +96,21 @@ const stageSchema = s.object(
     clubsApart: s.boolean,
   },
 );
+
+const planRoute = {
+  route: 'POST /staff/competitions/:id/plan',
+  summary: 'Add several stages, all or none',
+  access: STAFF,
+  audited: true,
+  body: s.object({
+    follows: s.nullable(s.id),
+    stages: s.array(s.extend(newStageSchema, { key: s.id }), LIMITS.stages),
+  }),
+  staleCheck: planCheck,
+  status: 201,
+  reply: s.list(stageSchema),
+  handler: async call => wholeList(await addPlan(call, call.params.id, call.body)),
+};
 
 export default [
   {
@@ -109,20 +131,8 @@ export default [
     reply: stageSchema,
     handler: call => addStage(call, call.params.id, call.body),
   },
-  {
-    route: 'POST /staff/competitions/:id/plan',
-    summary: 'Add several stages, all or none',
-    access: STAFF,
-    audited: true,
-    body: s.object({
-      follows: s.nullable(s.id),
-      stages: s.array(s.extend(newStageSchema, { key: s.id }), LIMITS.stages),
-    }),
-    staleCheck: planCheck,
-    status: 201,
-    reply: s.list(stageSchema),
-    handler: async call => wholeList(await addPlan(call, call.params.id, call.body)),
-  },
+  planRoute,
+  previewOf(planRoute, addingPlan),
   {
     route: 'GET /staff/competitions/:id/lot',
     summary: "The ids of a competition's teams, in the order that a lot number draws them",

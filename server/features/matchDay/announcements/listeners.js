@@ -1,5 +1,5 @@
 // This folder is the one place that decides who is told of a change to a match, its lineups or its officials.
-import { notify } from '../../base/notifications/notify.js';
+import { notify, notifyEach } from '../../base/notifications/notify.js';
 import { delegateIdsOf } from '../../competitions/teams/rosters.js';
 import { announceChanges } from './changedMatches.js';
 import { answerNews, lineupNews } from './lineupNews.js';
@@ -12,23 +12,28 @@ function compared(...lists) {
   return [...new Set([...was.keys(), ...is.keys()])].map(id => [id, was.get(id), is.get(id)]);
 }
 
-const tellEach =
-  (kind, newsOf) =>
-  async (call, { match, before, after }) => {
+/** For changes, each `{match, before, after}`. The same news of several matches reaches a person once. */
+const tellEach = (kind, newsOf) => (call, changes) => {
+  const told = new Map();
+  for (const { match, before, after } of changes) {
     for (const [userId, was, is] of compared(before, after)) {
       const key = newsOf(was, is);
-      if (key)
-        await notify(call, [userId], {
-          kind,
-          key,
-          values: { ...valuesOf(match), position: is?.position },
-          route: routeFor(is ?? was, is && match),
-        });
+      const first = told.get(`${userId} ${key}`);
+      if (first) {
+        first.values.more++;
+        first.route = routeFor(is ?? was);
+      } else if (key) {
+        const values = { ...valuesOf(match), position: is?.position, more: 0 };
+        const route = routeFor(is ?? was, is && match);
+        told.set(`${userId} ${key}`, { userId, kind, key, values, route });
+      }
     }
-  };
+  }
+  return notifyEach(call, [...told.values()]);
+};
 
 export default {
-  lineupChanged: tellEach('call_up', lineupNews),
+  lineupChanged: (call, change) => tellEach('call_up', lineupNews)(call, [change]),
   officialsChanged: tellEach('federation', officialNews),
 
   async callUpAnswered(call, { match, before, after }) {

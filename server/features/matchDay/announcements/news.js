@@ -1,6 +1,7 @@
 // What each person is told of a change, as the keys of notices.js.
 import { teamIdsOf } from '@pelota/rules/match/matches';
 import { holdersOf } from '../../competitions/facts/heldSides.js';
+import { hasNewDate } from '../../competitions/facts/seating.js';
 
 /** Whether a match is gone, or was settled without being played. */
 const isOff = match =>
@@ -27,7 +28,11 @@ function stayingNews(before, after) {
   const postponed = after.postponed && !before.postponed && 'match.postponed';
   const moved = after.scheduledAt !== before.scheduledAt;
   if (differ(teamIdsOf(before), teamIdsOf(after)))
-    return [pairingNews(before, after), after.postponed && 'match.postponed'];
+    return [
+      pairingNews(before, after),
+      hasNewDate(before, after) && 'match.moved',
+      after.postponed && 'match.postponed',
+    ];
   return [
     (before.reportWaived || (before.postponed && !after.postponed && !moved)) && 'match.backOn',
     after.venue && after.venue !== before.venue && 'match.venue',

@@ -50,17 +50,17 @@ export default {
   'callUp.starterDeclined': titled(marked('A starter cannot come')),
   'callUp.substituteDeclined': titled(marked('A substitute cannot come')),
   'callUp.back': titled(marked('A called-up player can come after all')),
-  'official.appointed': ({ match, at }, showTime) => [
+  'official.appointed': andMore(({ match, at }, showTime) => [
     t('New assignment'),
     `${dutyTitle(match)}: ${showTime(at)}`,
-  ],
-  'official.stoodDown': ({ match, at }, showTime) => [
+  ]),
+  'official.stoodDown': andMore(({ match, at }, showTime) => [
     t('Assignment cancelled'),
     t('You are no longer needed at {{match}} ({{time}}).', {
       match: dutyTitle(match),
       time: showTime(at),
     }),
-  ],
+  ]),
   'draw.made': ({ match }) => [
     t('The draw is made'),
     t('{{competitionName}} has been drawn. Check your matches.', {
@@ -140,20 +140,20 @@ export default {
           time: showTime(at),
         }),
   ],
-  'match.venue': ({ match, at, venue }, showTime) => [
+  'match.venue': andMore(({ match, at, venue }, showTime) => [
     t('New venue'),
     t('{{match}} ({{time}}) is now at {{venue}}.', {
       match: matchName(match),
       time: showTime(at),
       venue,
     }),
-  ],
-  'match.moved': titled(marked('New match date')),
-  'match.postponed': ({ match, at }, showTime) => [
+  ]),
+  'match.moved': andMore(titled(marked('New match date'))),
+  'match.postponed': andMore(({ match, at }, showTime) => [
     t('Match postponed'),
     t('{{match}} ({{time}}) is postponed. A new date is to be agreed.', {
       match: matchName(match),
       time: showTime(at),
     }),
-  ],
+  ]),
 };

@@ -8,6 +8,23 @@ import { endDisputes } from './ending.js';
 import { delegatedSides, recordResponse } from './responses.js';
 import { sidesOf, tell, tellOfResult } from './telling.js';
 
+/** Where teams report, their delegates hear when a match gains its first official or loses its last. */
+async function tellWhoReports(call, { match, before, after }) {
+  if (match.ending || Boolean(before.length) === Boolean(after.length)) return;
+  if (!(await getCompetition(call.db, match.competitionId)).delegatesReport) return;
+  const delegateIds = await delegateIdsOf(call.db, teamIdsOf(match));
+  await tell(
+    call,
+    delegateIds.filter(id => ![...before, ...after].some(({ userId }) => userId === id)),
+    match,
+    {
+      key: after.length ? 'result.byOfficial' : 'result.byTeams',
+      at: match.scheduledAt,
+      route: `/my-matches/${match.id}`,
+    },
+  );
+}
+
 export default {
   mergingMember: ({ db }, merge) => moveOwn(db, 'reportResponses', 'userId', merge),
 
@@ -62,19 +79,7 @@ export default {
     }
   },
 
-  async officialsChanged(call, { match, before, after }) {
-    if (match.ending || Boolean(before.length) === Boolean(after.length)) return;
-    if (!(await getCompetition(call.db, match.competitionId)).delegatesReport) return;
-    const delegateIds = await delegateIdsOf(call.db, teamIdsOf(match));
-    await tell(
-      call,
-      delegateIds.filter(id => ![...before, ...after].some(({ userId }) => userId === id)),
-      match,
-      {
-        key: after.length ? 'result.byOfficial' : 'result.byTeams',
-        at: match.scheduledAt,
-        route: `/my-matches/${match.id}`,
-      },
-    );
+  async officialsChanged(call, changes) {
+    for (const change of changes) await tellWhoReports(call, change);
   },
 };

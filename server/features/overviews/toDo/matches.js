@@ -2,7 +2,7 @@ import { isOpenDispute } from '@pelota/rules/report/responses';
 import { addDays } from 'date-fns/addDays';
 import { subHours } from 'date-fns/subHours';
 import { sql } from 'kysely';
-import { among, pageOf } from '../../../db/rows.js';
+import { PAGE_SIZE, among, countUpTo, pageOf } from '../../../db/rows.js';
 import { toMatch } from '../../competitions/facts/match.js';
 import {
   inRound,
@@ -11,12 +11,11 @@ import {
   selectMatches,
 } from '../../competitions/matches/matches.js';
 import { unavailableOfficials } from '../../competitions/officials/availability.js';
-import { officialsOfAll } from '../../competitions/officials/officials.js';
 import { needsNoReferee } from '../../competitions/officials/teamDuties.js';
 import { reviewsOf, selectToReview } from '../../matchDay/reports/review.js';
 import { responsesTo } from '../../matchDay/reports/versions.js';
 import { validatedAs } from '../../people/accounts/users.js';
-import { clashesAhead } from './week.js';
+import { clashMarker, doubleBookedIds, withOfficials } from '../calendar/marks.js';
 
 const REFEREE_DAYS = 21;
 const OVERDUE_HOURS = 6;
@@ -34,121 +33,130 @@ const lacks =
       ),
     );
 
-const unplayedBefore = (db, time) =>
-  db
-    .selectFrom('matches')
-    .select('id')
-    .where('scheduledAt', '<', time.toISOString())
-    .where(lacks('results'));
+/** Spelt out, so that it is answered from the index of such matches. */
+const hasNoResult = sql`matches.state <> 'reported'`;
+
+const pickedFrom = ids => query => query.where(among('matches.id', ids));
+
+const unplayedBefore = time => query =>
+  query.where(hasNoResult).where('scheduledAt', '<', time.toISOString());
 
 const toReview =
   condition =>
-  (query, { db }) =>
-    inState(query, 'reported').where('matches.id', 'in', selectToReview(db).where(condition));
+  ({ db }) =>
+  query =>
+    query
+      .where('state', '=', 'reported')
+      .where('matches.id', 'in', selectToReview(db).where(condition));
 
-/** The kinds of match that wait for staff, each as a step on the query. Ids are picked first, from indexes alone. */
-export const NEEDS = {
-  referee: (query, { db, now }) =>
-    inState(query)
-      .where('matches.id', 'in', unplayedBefore(db, addDays(now, REFEREE_DAYS)))
-      .where('postponed', '=', 0)
-      .where(
-        lacks('officials', rows =>
-          rows
-            .innerJoin('users', 'users.id', 'officials.userId')
-            .where('role', '=', 'main')
-            .where(validatedAs('referee')),
-        ),
-      )
-      .where(eb => eb.not(needsNoReferee(eb))),
-  report(query, { db, now }) {
+/** The kinds of match that wait for staff. Each gives a step that narrows `matches` to the first `most` of them, or to more. */
+const CONDITIONS = {
+  referee:
+    ({ now }) =>
+    query =>
+      unplayedBefore(addDays(now, REFEREE_DAYS))(query)
+        .where('postponed', '=', 0)
+        .where(
+          lacks('officials', rows =>
+            rows
+              .innerJoin('users', 'users.id', 'officials.userId')
+              .where('role', '=', 'main')
+              .where(validatedAs('referee')),
+          ),
+        )
+        .where(eb => eb.not(needsNoReferee(eb))),
+  report({ db, now }) {
+    const overdue = unplayedBefore(subHours(now, OVERDUE_HOURS))(
+      db.selectFrom('matches').select('id'),
+    );
     const reopened = db
       .selectFrom('reports')
       .innerJoin('results', 'results.matchId', 'reports.matchId')
       .select('reports.matchId')
       .where(sql`status = 'draft'`);
-    return inState(query)
-      .where(
+    return query =>
+      query
+        .where('matches.id', 'in', overdue.unionAll(reopened))
+        .where('postponed', '=', 0)
+        .where('reportWaived', '=', 0)
+        .where(eb =>
+          eb
+            .not(needsNoReferee(eb))
+            .or('scheduledAt', '<', subHours(now, TEAMS_OVERDUE_HOURS).toISOString()),
+        )
+        .where('homeTeamId', 'is not', null)
+        .where('awayTeamId', 'is not', null);
+  },
+  date:
+    ({ db }) =>
+    query =>
+      query.where(hasNoResult).where(
         'matches.id',
         'in',
-        unplayedBefore(db, subHours(now, OVERDUE_HOURS)).unionAll(reopened),
-      )
-      .where('postponed', '=', 0)
-      .where('reportWaived', '=', 0)
-      .where(eb =>
-        eb
-          .not(needsNoReferee(eb))
-          .or('scheduledAt', '<', subHours(now, TEAMS_OVERDUE_HOURS).toISOString()),
-      )
-      .where('homeTeamId', 'is not', null)
-      .where('awayTeamId', 'is not', null);
-  },
-  date: (query, { db }) =>
-    inState(query, 'open').where(
-      'matches.id',
-      'in',
-      db
-        .selectFrom('matches')
-        .select('id')
-        .where(sql`postponed = 1`),
-    ),
-  dispute: (query, { db }) => inState(query).where('matches.id', 'in', selectDisputed(db)),
+        db
+          .selectFrom('matches')
+          .select('id')
+          .where(sql`postponed = 1`),
+      ),
+  dispute:
+    ({ db }) =>
+    query =>
+      query.where('matches.id', 'in', selectDisputed(db)),
   review: toReview(sql`1 = 1`),
   eligibility: toReview(sql`marks <> '[]'`),
   incident: toReview(sql`"hasIncident" = 1`),
   score: toReview(sql`"impossibleScore" = 1`),
-  clash: (query, _, { clashes }) => inState(query).where(among('matches.id', [...clashes.keys()])),
-  cover: (query, _, { unavailable }) =>
-    inState(query).where(
-      among(
-        'matches.id',
-        unavailable.map(duty => duty.matchId),
-      ),
-    ),
+  clash: async (call, most) => pickedFrom(await doubleBookedIds(call, most)),
+  cover: async call => pickedFrom((await unavailableOfficials(call)).map(duty => duty.matchId)),
 };
+
+export const NEEDS = Object.keys(CONDITIONS);
+const REVIEWS = ['review', 'eligibility', 'incident', 'score'];
+
+/** How many matches have this need, up to `most`. */
+export async function countNeeding(call, need, most) {
+  const narrow = await CONDITIONS[need](call, most);
+  return countUpTo(call.db, narrow(call.db.selectFrom('matches').where('calledOff', '=', 0)), most);
+}
 
 /** Matches with their officials and the state of their report. */
 export async function listForStaff(call, { needs, cursor, ...filters }) {
   const { db } = call;
+  const isFiltered = Object.keys(filters).length > 0;
+  const most = isFiltered ? Infinity : Number(cursor ?? 0) + PAGE_SIZE + 1;
   const query = selectMatches(db)
     .leftJoin('reports', 'reports.matchId', 'matches.id')
     .select('reports.status as reportStatus')
     .select(eb => needsNoReferee(eb).as('teamsReport'))
     .where(await inRound(db, filters));
-  const unavailable = await unavailableOfficials(call);
-  const clashes = needs === 'clash' ? await clashesAhead(call) : new Map();
+  const narrowed = needs ? (await CONDITIONS[needs](call, most))(query) : query;
   const page = await pageOf(
-    needs ? NEEDS[needs](query, call, { unavailable, clashes }) : inState(query),
+    inState(narrowed, REVIEWS.includes(needs) && 'reported'),
     cursor,
     toMatch,
   );
-  const officials = await officialsOfAll(
-    db,
-    page.items.map(match => match.id),
-  );
-  const reviews = await reviewsOf(
-    db,
-    page.items.map(match => match.id),
-  );
+  const matches = await withOfficials(db, page.items);
+  const ids = matches.map(match => match.id);
+  const marksOf = needs === 'clash' ? await clashMarker(db, matches) : () => [];
+  const unavailable = await unavailableOfficials(call, ids);
+  const reviews = await reviewsOf(db, ids);
   const responses = await responsesTo(
     db,
-    ...page.items.filter(match => match.disputed).map(match => match.id),
+    ...matches.filter(match => match.disputed).map(match => match.id),
   );
   return {
     ...page,
-    items: page.items.map(match => ({
+    items: matches.map(match => ({
       ...match,
-      marks: clashes.get(match.id) ?? [],
+      marks: marksOf(match),
       disputes: responses.filter(each => each.matchId === match.id && isOpenDispute(each)),
       review: reviews.get(match.id) ?? null,
-      officials: officials
-        .filter(official => official.matchId === match.id)
-        .map(official => ({
-          ...official,
-          unavailable: unavailable.some(
-            ({ matchId, userId }) => matchId === match.id && userId === official.userId,
-          ),
-        })),
+      officials: match.officials.map(official => ({
+        ...official,
+        unavailable: unavailable.some(
+          ({ matchId, userId }) => matchId === match.id && userId === official.userId,
+        ),
+      })),
     })),
   };
 }

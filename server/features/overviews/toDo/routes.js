@@ -5,16 +5,25 @@ import { matchSchema } from '../../competitions/matches/schemas.js';
 import { officialSchema } from '../../competitions/officials/schemas.js';
 import { seatSchema } from '../../competitions/stages/schemas.js';
 import { responseSchema } from '../../matchDay/disputes/schemas.js';
+import { marksSchema } from '../calendar/schemas.js';
 import { listLeftShort, listToReword } from './afterErasure.js';
+import { TO_DO_KINDS, countToDo } from './counts.js';
 import { listHeldUp } from './heldUp.js';
 import { NEEDS, listForStaff } from './matches.js';
-import { MARKS, readWeek } from './week.js';
-
-const marks = s.array(s.object({ kind: s.choice(MARKS), name: s.maybeString }));
 
 const inCompetition = { competitionId: s.string, competitionName: s.string };
 
 export default [
+  {
+    route: 'GET /staff/to-do',
+    summary: 'How much of each kind of work waits for staff. A count stops at `most`.',
+    access: STAFF,
+    reply: s.object({
+      counts: s.object(Object.fromEntries(TO_DO_KINDS.map(kind => [kind, s.integer]))),
+      most: s.integer,
+    }),
+    handler: countToDo,
+  },
   {
     route: 'GET /staff/to-reword',
     summary: 'The team names, reasons and news that may name someone who was erased',
@@ -62,26 +71,6 @@ export default [
     handler: async ({ db }) => wholeList(await listLeftShort(db)),
   },
   {
-    route: 'GET /staff/calendar',
-    summary: 'Seven days of matches by day and venue, with what is booked twice, and the referees',
-    access: STAFF,
-    query: s.object({ from: s.day }),
-    reply: s.object({
-      matches: s.array(
-        s.extend(matchSchema, {
-          day: s.string,
-          endsAt: s.string,
-          booked: s.boolean,
-          teamsReport: s.boolean,
-          officials: s.array(officialSchema),
-          marks,
-        }),
-      ),
-      referees: s.array(s.object({ id: s.string, fullName: s.string, daysOff: s.array(s.string) })),
-    }),
-    handler: call => readWeek(call, call.query.from),
-  },
-  {
     route: 'GET /staff/held-up',
     summary: 'The places in later stages that wait for staff',
     access: STAFF,
@@ -105,12 +94,12 @@ export default [
       competitionId: s.id,
       stageId: s.id,
       round: s.label,
-      needs: s.choice(Object.keys(NEEDS)),
+      needs: s.choice(NEEDS),
     }),
     reply: s.list(
       s.extend(matchSchema, {
         officials: s.array(s.extend(officialSchema, { unavailable: s.boolean })),
-        marks,
+        marks: marksSchema,
         reportStatus: s.maybeString,
         teamsReport: s.boolean,
         disputes: s.array(responseSchema),

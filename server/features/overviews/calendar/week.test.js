@@ -62,3 +62,23 @@ test('To do lists what delegates booked twice by agreeing a date', async t => {
   await f.awayDelegate.post(`/date-changes/${id}/accept`);
   assert.deepEqual(await clashes(), ['court official', 'court official']);
 });
+
+test('the week comes in pages, whose marks know the matches on other pages and days', async t => {
+  const f = await openLeague(t);
+  const at = (scheduledAt, venue) => f.schedule(f.league, f.home, f.third, { scheduledAt, venue });
+  const later = [
+    await at('2027-03-16T23:30:00+01:00', 'Court 2'),
+    await at('2027-03-16T10:00:00+01:00', 'Court 10'),
+    await at('2027-03-16T10:30:00+01:00', ''),
+  ];
+  await at('2027-03-17T00:15:00+01:00', 'Court 2');
+  const read = cursor => f.staff.get(`/staff/calendar?from=2027-03-10&limit=3&cursor=${cursor}`);
+  const first = await read(0);
+  const last = await read(first.next);
+  const matches = [...first.matches, ...last.matches];
+  assert.deepEqual([column(matches, 'id'), last.next], [column([f.match, ...later], 'id'), null]);
+  assert.deepEqual(
+    matches.map(match => column(match.marks, 'kind').join(' ')),
+    ['', 'court team team official', 'team team official', 'team team official'],
+  );
+});
