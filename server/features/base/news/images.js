@@ -7,6 +7,9 @@ import { found, invalid } from '../../../http/errors.js';
 
 export const IMAGE_TYPES = ['image/jpeg', 'image/png', 'image/webp'];
 
+export const deleteImage = (db, newsId) =>
+  db.deleteFrom('newsImages').where('newsId', '=', newsId).execute();
+
 export async function storeImage(db, newsId, bytes) {
   if (bytes.length > LIMITS.imageBytes)
     throw invalid({
@@ -15,7 +18,7 @@ export async function storeImage(db, newsId, bytes) {
   const type = (await fileTypeFromBuffer(bytes))?.mime;
   if (!IMAGE_TYPES.includes(type))
     throw invalid({ image: t('The image must be a JPEG, PNG or WebP file.') });
-  await db.deleteFrom('newsImages').where('newsId', '=', newsId).execute();
+  await deleteImage(db, newsId);
   await db
     .insertInto('newsImages')
     .values({ id: newId(), newsId, type, base64: bytes.toString('base64') })

@@ -1,7 +1,7 @@
 import { t } from '@pelota/rules/language';
 import { holdRow, newId, pageOf } from '../../../db/rows.js';
 import { found, invalid } from '../../../http/errors.js';
-import { storeImage } from './images.js';
+import { deleteImage, storeImage } from './images.js';
 
 const NEWS_PER_PAGE = 10;
 
@@ -55,8 +55,9 @@ export async function publishNews(call, { image, ...item }) {
   return withImage(call, id, image);
 }
 
-export async function changeNews(call, id, { image, ...changes }) {
+export async function changeNews(call, id, { image, imageUrl, ...changes }) {
   await getNews(call, id);
+  if (imageUrl === null) await deleteImage(call.db, id);
   if (changes.title || changes.body)
     await call.db
       .updateTable('news')

@@ -53,3 +53,21 @@ test('all readers of an image share one copy of it', async t => {
   const replies = [...(await Promise.all([read(), read()])), await read()];
   assert.equal(new Set(column(replies, 'bytes')).size, 1);
 });
+
+test("an image can be removed, but not a colleague's newer one", async t => {
+  const f = await openFederation(t);
+  const image = png.toString('base64');
+  const first = await f.staff.post('/staff/news', { title: 'Title', body: 'Text', image });
+  const change = body => f.staff.patch(`/staff/news/${first.id}`, body);
+  const remove = ({ imageUrl }) => change({ imageUrl: null, was: { imageUrl } });
+
+  const second = await change({ image });
+  await refused(remove(first), 409, /changed meanwhile/);
+  const reworded = await change({ title: 'Other', imageUrl: first.imageUrl });
+  assert.equal(reworded.imageUrl, second.imageUrl);
+
+  await remove(second);
+  await remove(second);
+  assert.deepEqual(column(await f.guest.list('/news'), 'imageUrl'), [null]);
+  await refused(f.guest.get(second.imageUrl), 404);
+});

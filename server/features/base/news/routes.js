@@ -19,6 +19,8 @@ import {
 
 const words = { title: s.text(LIMITS.newsTitle), body: s.text(LIMITS.newsBody) };
 const image = { ...s.string, contentEncoding: 'base64' };
+// An image is removed by setting its address to null. Any other is ignored, as in an item sent back whole.
+const imageUrl = s.maybeString;
 const LIMIT_WITH_IMAGE = BODY_LIMIT + Math.ceil(LIMITS.imageBytes / 3) * 4;
 const newsSchema = s.object({
   id: s.string,
@@ -79,11 +81,17 @@ export default [
     access: STAFF,
     audited: true,
     publishes: [NEWS],
-    body: s.object({}, { ...words, image, was: asSeen({ ...words, ...erasuresSeen }) }),
+    body: s.object(
+      {},
+      { ...words, image, imageUrl, was: asSeen({ ...words, imageUrl, ...erasuresSeen }) },
+    ),
     bodyLimit: LIMIT_WITH_IMAGE,
     staleCheck: {
       lock: call => lockNews(call, call.params.id),
-      compare: [erasureOfText(Object.keys(words), item => item.mentions), editedFields(words)],
+      compare: [
+        erasureOfText(Object.keys(words), item => item.mentions),
+        editedFields({ ...words, imageUrl }),
+      ],
     },
     reply: newsSchema,
     handler: call => changeNews(call, call.params.id, call.body),
