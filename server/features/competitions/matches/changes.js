@@ -21,6 +21,8 @@ export async function editMatch(call, id, changes) {
     }
     if (differs('round') && !match.groupNumber) throw needsDraw();
     for (const field of ['round', 'venue'].filter(differs)) match[field] = changes[field];
+    // A venue that was asked for does not follow a new home side, even if it is the old side's.
+    match.keepsVenue = 'venue' in changes;
     // Whoever chooses a court for a match has seen its time, and means it to stay.
     if (changes.scheduledAt || differs('venue')) match.turns = null;
     if (differs('scheduledAt')) {
