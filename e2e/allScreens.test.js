@@ -89,9 +89,14 @@ const OFFICE_STEPS = [
   'Create competition',
   'Cancel',
   /^Cuatro y Medio/,
+  { tab: 'teams' },
+  { tab: 'stages' },
+  { tab: 'matches' },
+  'More actions',
   'Add a stage',
   'Competitions',
   /^Winter Singles Cup$/,
+  { tab: 'matches' },
   / [v–] /,
 ];
 
@@ -102,7 +107,8 @@ for (const locale of ['en', 'es']) {
     const faults = [];
     await office.page.goto(`${office.url}/office/`);
     for (const [index, step] of OFFICE_STEPS.entries()) {
-      await office.tap(step instanceof RegExp ? step : said(step));
+      if (step.tab) await office.page.locator(`.tabs [href$=${step.tab}]`).tap();
+      else await office.tap(step instanceof RegExp ? step : said(step));
       await office.page.waitForTimeout(300);
       faults.push(...(await inspect(office.page, `office-${locale}/${index}`, check)));
     }

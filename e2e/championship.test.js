@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { column } from '../server/testing/checks.js';
+import { openTab } from './testing/officePages.js';
 import { openScene } from './testing/scene.js';
 
 test("a secretary sets up 12 pairs in three groups, with quarter-finals, from the office's pages alone", async t => {
@@ -29,6 +30,7 @@ test("a secretary sets up 12 pairs in three groups, with quarter-finals, from th
   await choose('Group C, entrant 1', 'Pair A');
   await office.sees('3 rounds, from Sat 3 Apr 2027, 18:00');
   await office.tap('Save the plan');
+  await openTab(office, 'Stages');
   await office.sees('Quarter-final 4', '2nd best 3rd');
 
   const competition = (await f.guest.list('/competitions')).find(({ name }) => name === 'Parejas');
@@ -54,12 +56,14 @@ test('a secretary withdraws a pair in mid-league in one step, and a guest reads 
   const { f, officeOf, phoneOf } = await openScene(t);
   const office = await officeOf(f.staff);
   await office.tap('Competitions', 'First Division');
+  await openTab(office, 'Teams');
   await office
     .control('Withdraw', office.page.getByRole('row', { name: /^Ribalta Aldapa Pilota/ }))
     .tap();
   await office.sees('Aldapa v Ribalta: won by Aldapa, w/o');
   await office.field(/^Reason/).fill('Both players have left the club.');
   await office.tap('Withdraw');
+  await openTab(office, 'Standings');
   await office.sees('Ribalta (withdrawn)');
 
   const guest = await phoneOf(null, { width: 320, height: 568 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TOWNS, openTownLeague } from '../server/testing/playOffs.js';
+import { isOnTab, openTab } from './testing/officePages.js';
 import { openScene } from './testing/scene.js';
 
 test('the office says why play-offs wait for a late team, and offers both ways on', async t => {
@@ -13,12 +14,15 @@ test('the office says why play-offs wait for a late team, and offers both ways o
 
   const office = await officeOf(f.staff);
   await office.sees('Stages held up', /No matches yet for: Getaria/);
-  await office.page.getByRole('link', { name: c.name }).first().click();
+  await office.tap('Competitions', c.name);
+  await isOnTab(office, 'Stages Held up');
+  await office.control('Add missing matches').waitFor();
   await office.tap('Mark finished');
   await office.tap('Mark finished');
   await office.sees('Open again');
   assert.equal((await c.read(semi)).homeName, 'Aia');
 
+  await openTab(office, 'Matches');
   await office.tap('Add missing matches');
   await office.field('First round').fill('2027-03-20T18:00');
   await office.tap('Add missing matches');

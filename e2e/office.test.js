@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { Served } from '../server/testing/served.js';
 import { inRow } from './testing/inRow.js';
+import { inMenu, openTab } from './testing/officePages.js';
 import { followLink, openScene, phoneShop, signReport, typeSets } from './testing/scene.js';
 
 const TRICKY = '<script>alert("x")</script>';
@@ -95,7 +96,9 @@ test('a secretary takes an empty federation to a signed report, and reopens it',
   await phone.sees(`Blues: Unai ${TRICKY}`);
 
   await office.page.reload();
+  await openTab(office, 'Standings');
   assert.match(await rowsOf('Standings').nth(1).innerText(), /^1\sReds\s1\s1\s0\s\+7\s2\s/);
+  await openTab(office, 'Matches');
   await office.tap('Blues v Reds');
   await fillIn(office, 'Issue receipt', { 'Amount in euros': '35,50' });
   await fillIn(office, 'Reopen', { Reason: 'The columns were swapped' });
@@ -172,6 +175,7 @@ test('a form opened before another change does not undo it', async t => {
     await office.field('Players').press('Enter');
     await office.sees('Ander Goñi also plays for Haizpe.');
   }
+  await openTab(office, 'Teams');
   await addAnder();
   await office.field('Name').fill('ribalta');
   await office.sees('Another entry is also named Ribalta.');
@@ -180,7 +184,7 @@ test('a form opened before another change does not undo it', async t => {
   });
   await office.tap('Save');
   await office.sees(/changed meanwhile/);
-  await office.tap('Cancel');
+  await office.tap('Cancel', 'Discard');
   await office.text(/Unai Sarasola/).waitFor({ state: 'detached' });
   await addAnder();
   await save();
@@ -191,7 +195,7 @@ test('a form opened before another change does not undo it', async t => {
   await office.field('Name').fill('Premier');
   await save();
   assert.equal((await f.guest.get(`/competitions/${f.league.id}`)).table.points.win, 3);
-  await fillIn(office, 'Copy', { Name: 'Next Premier' });
+  await fillIn(office, await inMenu(office, 'Copy'), { Name: 'Next Premier' });
   await office.sees('Next Premier', /2028/, 'Ander Goñi, Iñaki Peña');
 
   await office.tap('Members');

@@ -4,6 +4,7 @@ import { setsOf } from '@pelota/rules/testing/arbitraries';
 import { openChampionship } from '../server/testing/championship.js';
 import { column } from '../server/testing/checks.js';
 import { inRow } from './testing/inRow.js';
+import { openTab } from './testing/officePages.js';
 import { openScene } from './testing/scene.js';
 
 test('paper results are typed and corrected in their rows, and a stale row does no harm', async t => {
@@ -41,7 +42,10 @@ test('paper results are typed and corrected in their rows, and a stale row does 
 
   await press('A v B', 'Correct');
   await enter('A v B', '15-9 11-15 10-7');
+  await office.sees('15-9, 11-15, 10-7');
+  await openTab(office, 'Rulings');
   await office.sees('Paper results and their corrections (3)');
+  await openTab(office, 'Matches');
 
   await press('A v B', 'Correct');
   await enter('A v B', '15-9 11-15 7-10');

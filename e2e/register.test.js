@@ -5,6 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { freePort } from '../server/testing/freePort.js';
 import { openFederation } from '../server/testing/standIn.js';
+import { inMenu } from './testing/officePages.js';
 import { followLink, openScene, phoneShop } from './testing/scene.js';
 
 test('a secretary mends a file and imports it, merges a sign-up into its record, and erases them', async t => {
@@ -41,7 +42,7 @@ test('a secretary mends a file and imports it, merges a sign-up into its record,
   await office.field('Name').fill('nahia ugalde');
   await office.field('Birth date').fill('2004-09-02');
   await office.sees(/Nahia Ugalde Sáez .*Aldapa.* is already registered/);
-  await office.tap('Cancel');
+  await office.tap('Cancel', 'Discard');
 
   const newcomer = await f.signUp('Nahia Ugalde');
   await office.tap('To do');
@@ -52,7 +53,7 @@ test('a secretary mends a file and imports it, merges a sign-up into its record,
 
   await office.tap('Members');
   const row = office.page.getByRole('row', { name: /Nahia/ });
-  await office.control('Erase', row).tap();
+  await (await inMenu(office, 'Erase', row)).tap();
   await office.sees(/invoices stay/);
   await office.tap('Erase');
   await row.waitFor({ state: 'detached' });
@@ -89,7 +90,7 @@ test('the preview and the forms say who shares an address, and who looks like wh
   await office.field('Birth date').fill('2013-04-03');
   await office.sees(/shared with María Sanz Gil, Marta Sanz Gil\./);
   await office.sees(/María Sanz Gil .* is already registered/);
-  await office.tap('Cancel');
+  await office.tap('Cancel', 'Discard');
 
   await office.control('Edit', office.page.getByRole('row', { name: /^Marta/ })).tap();
   await office.sees(/shared with María Sanz Gil\./);

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { competitionOf } from '../server/testing/checks.js';
+import { openTab } from './testing/officePages.js';
 import { openScene } from './testing/scene.js';
 
 const POOLS = { A: [1, 4, 5, 8], B: [2, 3, 6, 7] };
@@ -37,6 +38,7 @@ test("a frontenis open, with its main draw in sets and a bracket for fifth place
   await fill({ 'First round': '2027-03-21T10:00', 'Another name for Places 5 to 8': 'Consolante' });
   assert.ok(await office.field('Lower places, or staying up: it has no champion').isChecked());
   await office.tap('Save the plan');
+  await openTab(office, 'Stages');
   await office.sees('Not for the title.', 'Best of 3 sets to 15, the last to 10.');
 
   const [pools, ...knockouts] = (await open.read('stages')).items;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openGroupsAndFinals } from '../server/testing/championship.js';
 import { inRow } from './testing/inRow.js';
+import { openTab } from './testing/officePages.js';
 import { openScene } from './testing/scene.js';
 
 async function save(office) {
@@ -20,7 +21,10 @@ test("two secretaries work from the same pages, and neither undoes the other's c
       await office.field('Players').fill(name);
       await office.page.getByRole('button', { name: new RegExp(`^Add ${name}`) }).click();
     }
-    for (const office of offices) await office.tap('Competitions', 'First Division');
+    for (const office of offices) {
+      await office.tap('Competitions', 'First Division');
+      await openTab(office, 'Teams');
+    }
     await addPlayer(first, 'Ander Goñi');
     await addPlayer(second, 'Beñat Iriarte');
     await second.field('Home venue (optional)').fill('Labrit');
@@ -29,7 +33,7 @@ test("two secretaries work from the same pages, and neither undoes the other's c
     await second.sees(/changed meanwhile, so nothing was saved/);
     assert.equal(await second.field('Home venue (optional)').inputValue(), 'Labrit');
 
-    await second.tap('Cancel');
+    await second.tap('Cancel', 'Discard');
     await second.sees('Ander Goñi, Iñaki Peña, Unai Sarasola');
     await addPlayer(second, 'Beñat Iriarte');
     await save(second);
@@ -62,6 +66,7 @@ test('a form that rewrites what it read is not taken for stale', async t => {
   await save(office);
   assert.equal((await f.guest.get(`/competitions/${c.id}`)).format.decidingSetPoints, 30);
 
+  await openTab(office, 'Stages');
   await office.control('Edit stage').first().click();
   await office.field('Name').fill('Pools');
   await save(office);

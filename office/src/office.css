@@ -60,11 +60,6 @@
   margin: 14vh auto;
   padding: 1rem;
 }
-@media (max-width: 50rem) {
-  .office {
-    display: block;
-  }
-}
 
 h1 {
   font-size: 1.75rem;
@@ -116,12 +111,17 @@ section {
   margin: 0;
 }
 td .actions {
+  flex-wrap: nowrap;
   justify-content: flex-end;
+  white-space: nowrap;
 }
 td .actions > button,
 .chosen button {
   padding: 0.15rem 0.65rem;
   font-size: 0.9rem;
+}
+.rows {
+  overflow-x: auto;
 }
 td,
 th {
@@ -165,9 +165,6 @@ form .warning {
   flex: 1;
   margin: 0;
 }
-.day {
-  overflow-x: auto;
-}
 .day table {
   min-width: 60rem;
   table-layout: fixed;
@@ -185,7 +182,7 @@ form .warning {
   width: 19%;
 }
 .day thead td {
-  width: 11.5rem;
+  width: 14rem;
 }
 .day select {
   margin: 0;
@@ -236,13 +233,245 @@ dialog {
   outline: 0;
   text-align: left;
 }
-dialog form > .actions {
+dialog :is(form, article) > .actions {
   justify-content: flex-end;
   margin-top: 1rem;
+}
+[role='alertdialog'] > article {
+  max-width: 24rem;
+}
+.beside {
+  display: flex;
+  align-items: baseline;
+  gap: 0.5rem;
 }
 summary {
   width: fit-content;
 }
 .facts th {
   width: 11rem;
+}
+
+button.danger,
+button.danger[type='submit'] {
+  --pico-primary: #ff5252;
+  --pico-primary-hover: #ff8585;
+  --pico-primary-background: #d32f2f;
+  --pico-primary-border: #d32f2f;
+  --pico-primary-hover-background: #b71c1c;
+  --pico-primary-hover-border: #b71c1c;
+  --pico-primary-inverse: #fff;
+  --pico-primary-focus: #ff525280;
+}
+
+.menu > button {
+  display: block;
+  margin: 0;
+  padding-inline: 0.7rem;
+}
+.menu svg {
+  width: 1.1rem;
+  height: 1.1rem;
+}
+td .menu > button {
+  padding: 0.15rem 0.5rem;
+  border-color: transparent;
+  font-size: 0.9rem;
+}
+.menu:has(:popover-open) > button,
+td .menu > button:hover {
+  border-color: currentColor;
+}
+/* In a table it keeps its room, so that the rows' buttons stay in line. */
+.menu:has([popover]:empty) {
+  visibility: hidden;
+}
+.bar > .menu:has([popover]:empty) {
+  display: none;
+}
+.menu [popover] {
+  min-width: 11rem;
+  padding: 0.3rem;
+  border: 1px solid #ffffff26;
+  border-radius: var(--pico-border-radius);
+  background: #1a1a1a;
+  box-shadow: 0 0.5rem 1.5rem #000;
+}
+/* Without this, a popover is in the middle of the window. */
+@supports (position-area: bottom) {
+  .menu [popover] {
+    inset: auto;
+    margin: 0.25rem 0;
+    position-area: bottom span-left;
+    position-try-fallbacks:
+      flip-block,
+      flip-inline,
+      flip-block flip-inline;
+  }
+}
+.menu [popover] > button {
+  display: block;
+  width: 100%;
+  margin: 0;
+  padding: 0.5rem 0.75rem;
+  border: 0;
+  border-radius: 6px;
+  color: #fff;
+  text-align: left;
+  white-space: nowrap;
+}
+.menu [popover] > .danger {
+  color: #ff8585;
+}
+.menu [popover] > button:is(:hover, :focus-visible) {
+  background: #ffffff14;
+}
+
+.tabs {
+  justify-content: flex-start;
+  margin-bottom: 1.5rem;
+  overflow-x: auto;
+  border-radius: var(--pico-border-radius);
+  background: #161616;
+}
+.tabs a {
+  padding: 0.75rem 1.25rem;
+  color: var(--pico-muted-color);
+  text-decoration: none;
+  white-space: nowrap;
+}
+.tabs a:hover {
+  color: #fff;
+}
+.tabs a:focus-visible {
+  border-radius: var(--pico-border-radius);
+  outline: 2px solid #fff;
+  outline-offset: -2px;
+}
+.tabs a[aria-current] {
+  box-shadow: inset 0 -3px var(--pico-primary);
+  color: var(--pico-primary);
+  font-weight: 700;
+}
+.tabs small {
+  display: inline;
+  margin-left: 0.15rem;
+  padding: 0.1rem 0.45rem;
+  border-radius: 8px;
+  background: color-mix(in srgb, currentColor 15%, transparent);
+}
+
+.callout {
+  padding: 0.75rem 1rem;
+  border-left: 3px solid var(--pico-primary);
+  border-radius: var(--pico-border-radius);
+  background: #1a1a1a;
+}
+.callout p {
+  flex: 1 1 16rem;
+  margin: 0;
+}
+@media (min-width: 50.01rem) {
+  .next {
+    position: sticky;
+    bottom: 1rem;
+  }
+  html:has(.next) {
+    scroll-padding-bottom: 6rem;
+  }
+}
+
+@media (pointer: coarse) {
+  td .actions > button,
+  .menu button {
+    min-width: 44px;
+    min-height: 44px;
+  }
+}
+@media (max-width: 50rem) {
+  /* The menu goes above the page, and the account below it. */
+  .office {
+    display: flex;
+    flex-direction: column;
+  }
+  .office > aside {
+    display: contents;
+  }
+  .office > aside > * {
+    width: auto;
+    margin-inline: 1rem;
+  }
+  .office > aside > :first-child {
+    margin-block: 1rem 0.25rem;
+  }
+  .office > aside > :is(hr, hr ~ *) {
+    order: 1;
+  }
+  .office > aside > :last-child {
+    margin-bottom: 1.5rem;
+  }
+  .office > main {
+    padding: 1rem;
+  }
+  .office > aside ul {
+    display: flex;
+    flex-wrap: wrap;
+    column-gap: 0.25rem;
+  }
+  .bar > h1 {
+    flex-basis: 100%;
+  }
+  .bar > h2 {
+    flex-basis: auto;
+  }
+  .bar > :is(input, select) {
+    flex: 1 1 12rem;
+    min-width: 0;
+  }
+  /* A row folds into a block with its own headings, so that its buttons stay beside its name. */
+  .rows :is(table, tbody) {
+    display: block;
+    min-width: 0;
+  }
+  .rows thead {
+    display: none;
+  }
+  .rows tr {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: flex-start;
+    gap: 0.4rem 1.25rem;
+    padding-block: 0.75rem;
+    border-top: 1px solid var(--pico-table-border-color);
+  }
+  .rows td {
+    max-width: 100%;
+    padding: 0;
+    border: 0;
+    background: none;
+  }
+  .rows td:empty {
+    display: none;
+  }
+  .rows td[data-heading]::before {
+    content: attr(data-heading);
+    display: block;
+    color: var(--pico-muted-color);
+    font-size: 0.8rem;
+  }
+  .rows td:not([data-heading]) {
+    align-self: flex-end;
+    margin-left: auto;
+  }
+  .rows td .actions {
+    flex-wrap: wrap;
+  }
+  .tabs {
+    flex-wrap: wrap;
+  }
+  .tabs a {
+    flex: 1 1 40%;
+    padding-inline: 0.5rem;
+    text-align: center;
+  }
 }

@@ -1,9 +1,9 @@
 import { t } from '@pelota/rules/language';
-import { useEffect, useRef, useState } from 'react';
-import { createPortal } from 'react-dom';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
 import { readAgain, useSend } from '../api.js';
+import { CancelDialog, Dialog } from './Dialog.jsx';
 import { Guard } from './Guard.jsx';
 
 const isSingleValue = value => value === null || ['string', 'number'].includes(typeof value);
@@ -12,7 +12,8 @@ const isSingleValue = value => value === null || ['string', 'number'].includes(t
 const unfold = field => field?.closest('details')?.setAttribute('open', '');
 
 /** A form of the fields in fields.jsx. It runs `submit(values, send, form)`, and shows what the server refuses. */
-export function Form({ initial, submit, button, onCancel, children }) {
+export function Form({ initial, submit, button, danger, onCancel, children }) {
+  const cancel = useContext(CancelDialog) ?? onCancel;
   const form = useForm({ defaultValues: initial });
   const send = useSend();
   const dispatch = useDispatch();
@@ -57,12 +58,17 @@ export function Form({ initial, submit, button, onCancel, children }) {
         <Guard>{children}</Guard>
         {refusal && !isSubmitting && <p role="alert">{refusal}</p>}
         <div className="actions">
-          {onCancel && (
-            <button type="button" className="outline secondary" onClick={onCancel}>
+          {cancel && (
+            <button type="button" className="outline secondary" onClick={cancel}>
               {t('Cancel')}
             </button>
           )}
-          <button type="submit" aria-busy={isSubmitting} disabled={isSubmitting}>
+          <button
+            type="submit"
+            className={danger ? 'danger' : undefined}
+            aria-busy={isSubmitting}
+            disabled={isSubmitting}
+          >
             {button}
           </button>
         </div>
@@ -71,29 +77,17 @@ export function Form({ initial, submit, button, onCancel, children }) {
   );
 }
 
-export function Dialog({ title, onClose, children }) {
-  const dialog = useRef(null);
-  useEffect(() => dialog.current.showModal(), []);
-  return createPortal(
-    <dialog ref={dialog} aria-label={title} onClose={onClose}>
-      <article>
-        <h2>{title}</h2>
-        {children}
-      </article>
-    </dialog>,
-    document.body,
-  );
-}
-
 /**
  * A button that opens a form, or with no fields a question. The form's values go to `route`, such
- * as "POST /staff/clubs", through `toBody`; or else to a Form's `submit`.
+ * as "POST /staff/clubs", through `toBody`; or else to a Form's `submit`. One that destroys or
+ * refuses something is marked `danger`, and belongs in a Menu.
  */
 export function Action({
   name,
   title = name,
   button = name,
   main,
+  danger,
   route,
   toBody = values => values,
   submit,
@@ -109,12 +103,15 @@ export function Action({
   }
   return (
     <>
-      <button className={main ? undefined : 'outline'} onClick={() => setOpen(true)}>
+      <button
+        className={[!main && 'outline', danger && 'danger'].filter(Boolean).join(' ')}
+        onClick={() => setOpen(true)}
+      >
         {name}
       </button>
       {open && (
         <Dialog title={title} onClose={close}>
-          <Form button={button} submit={finish} onCancel={close} {...form} />
+          <Form button={button} danger={danger} submit={finish} {...form} />
         </Dialog>
       )}
     </>
@@ -127,12 +124,14 @@ const differ = (one, other) => JSON.stringify(one) !== JSON.stringify(other);
  * An Action that edits a record. It sends `path` only the fields that were changed, with what each
  * `was` when the form opened, so that the server can refuse to undo someone else's change. Where
  * `toBody` rewrites what was read, `toRecord(initial)` gives it as the server sent it.
+ * `sentWith` maps a field to the others that the server would work out anew if it came alone.
  */
 export function Edit({
   path,
   method = 'PATCH',
   toBody = values => values,
   toRecord = toBody,
+  sentWith = {},
   ...action
 }) {
   async function submit(values, send, form) {
@@ -142,7 +141,9 @@ export function Edit({
       toBody(values),
       toRecord(initial),
     ]);
-    const changed = Object.keys(body).filter(field => differ(body[field], before[field]));
+    const changed = Object.keys(body)
+      .filter(field => differ(body[field], before[field]))
+      .flatMap(field => [field, ...(sentWith[field] ?? [])]);
     if (!changed.length) return null;
     return send(`${method} ${path}`, {
       ...Object.fromEntries(changed.map(field => [field, body[field]])),
@@ -160,7 +161,7 @@ export const Delete = ({
   children,
   ...props
 }) => (
-  <Action name={t('Delete')} title={title} route={`DELETE ${path}`} {...props}>
+  <Action danger name={t('Delete')} title={title} route={`DELETE ${path}`} {...props}>
     <p>
       {children} {t('This cannot be undone.')}
     </p>

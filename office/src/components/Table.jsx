@@ -6,39 +6,50 @@ import { csvFile } from '../csv.js';
 import { useClock } from '../time.js';
 import { Download } from './Download.jsx';
 import { Loaded } from './Loaded.jsx';
+import { Menu } from './Menu.jsx';
 
 const valueOf = (cell, row, clock) => (typeof cell === 'string' ? row[cell] : cell(row, clock));
 
-/** `columns`, made by `headed`, maps a heading to a field's name or a function of the row. `actions(row)` gives its buttons. */
-export function Rows({ rows, columns, actions, empty }) {
+/**
+ * `columns`, made by `headed`, maps a heading to a field's name or a function of the row. `actions(row)`
+ * gives its everyday buttons, and `menu(row)` the rare and the destructive ones.
+ */
+export function Rows({ rows, columns, actions, menu, empty }) {
   if (!rows.length) return <p className="quiet">{empty}</p>;
   return (
-    <table>
-      <thead>
-        <tr>
-          {Object.keys(columns).map(heading => (
-            <th key={heading} scope="col">
-              {t(heading)}
-            </th>
-          ))}
-          {actions && <td />}
-        </tr>
-      </thead>
-      <tbody>
-        {rows.map((row, index) => (
-          <tr key={row.id ?? index}>
-            {Object.entries(columns).map(([heading, cell]) => (
-              <td key={heading}>{valueOf(cell, row)}</td>
+    <div className="rows">
+      <table>
+        <thead>
+          <tr>
+            {Object.keys(columns).map(heading => (
+              <th key={heading} scope="col">
+                {t(heading)}
+              </th>
             ))}
-            {actions && (
-              <td>
-                <div className="actions">{actions(row)}</div>
-              </td>
-            )}
+            {(actions || menu) && <td />}
           </tr>
-        ))}
-      </tbody>
-    </table>
+        </thead>
+        <tbody>
+          {rows.map((row, index) => (
+            <tr key={row.id ?? index}>
+              {Object.entries(columns).map(([heading, cell]) => (
+                <td key={heading} data-heading={t(heading)}>
+                  {valueOf(cell, row)}
+                </td>
+              ))}
+              {(actions || menu) && (
+                <td>
+                  <div className="actions">
+                    {actions && actions(row)}
+                    {menu && <Menu>{menu(row)}</Menu>}
+                  </div>
+                </td>
+              )}
+            </tr>
+          ))}
+        </tbody>
+      </table>
+    </div>
   );
 }
 

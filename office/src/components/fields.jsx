@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { parseEuros, showEuros } from '@pelota/rules/people/money';
-import { useId, useState } from 'react';
+import { useId, useRef, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useList } from '../api.js';
 import { useClock } from '../time.js';
@@ -183,6 +183,13 @@ async function holdCopy(input, file) {
 /** A file of at most `mostBytes`, as it was when it was chosen. */
 export function FileChoice({ name, label, optional, mostBytes, ...props }) {
   const { field } = useController({ name });
+  const input = useRef(null);
+  function remove() {
+    input.current.value = '';
+    input.current.setCustomValidity('');
+    input.current.focus();
+    field.onChange(null);
+  }
   async function choose({ target }) {
     const [file] = target.files;
     const tooLarge = file?.size > mostBytes;
@@ -196,7 +203,16 @@ export function FileChoice({ name, label, optional, mostBytes, ...props }) {
   }
   return (
     <Labelled label={label} optional={optional}>
-      {frame => <input type="file" onChange={choose} {...frame} {...props} />}
+      {frame => (
+        <div className="beside">
+          <input ref={input} type="file" onChange={choose} {...frame} {...props} />
+          {optional && field.value && (
+            <button type="button" className="link" onClick={remove}>
+              {t('Remove')}
+            </button>
+          )}
+        </div>
+      )}
     </Labelled>
   );
 }

@@ -7,13 +7,12 @@ import { Table } from '../components/Table.jsx';
 const ClubName = () => <Input name="name" label={t('Name')} />;
 
 const actions = club => (
-  <>
-    <Edit name={t('Rename')} button={t('Rename')} path={`/staff/clubs/${club.id}`} initial={club}>
-      <ClubName />
-    </Edit>
-    <Delete what={club.name} path={`/staff/clubs/${club.id}`} />
-  </>
+  <Edit name={t('Rename')} button={t('Rename')} path={`/staff/clubs/${club.id}`} initial={club}>
+    <ClubName />
+  </Edit>
 );
+
+const menu = club => <Delete what={club.name} path={`/staff/clubs/${club.id}`} />;
 
 export function Clubs() {
   return (
@@ -30,6 +29,7 @@ export function Clubs() {
         url="/clubs"
         columns={headed({ Name: 'name' })}
         actions={actions}
+        menu={menu}
         empty={t('No clubs yet. Add them before their members.')}
       />
     </Section>

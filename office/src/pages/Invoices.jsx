@@ -33,15 +33,17 @@ const Closing = ({ invoice: { fullName, concept, payment } }) => (
 
 const actions = invoice =>
   invoice.status === 'pending' && (
-    <>
-      <Action name={t('Mark paid')} route={`POST /staff/invoices/${invoice.id}/mark-paid`}>
-        <Closing invoice={invoice} />
-        <Input name="paymentRef" label={t('Reference of the transfer')} />
-      </Action>
-      <Action name={t('Cancel invoice')} route={`POST /staff/invoices/${invoice.id}/cancel`}>
-        <Closing invoice={invoice} />
-      </Action>
-    </>
+    <Action name={t('Mark paid')} route={`POST /staff/invoices/${invoice.id}/mark-paid`}>
+      <Closing invoice={invoice} />
+      <Input name="paymentRef" label={t('Reference of the transfer')} />
+    </Action>
+  );
+
+const menu = invoice =>
+  invoice.status === 'pending' && (
+    <Action danger name={t('Cancel invoice')} route={`POST /staff/invoices/${invoice.id}/cancel`}>
+      <Closing invoice={invoice} />
+    </Action>
   );
 
 const IssueInvoice = () => (
@@ -67,6 +69,7 @@ export function Invoices() {
         columns={COLUMNS}
         csv={INVOICES_CSV}
         actions={actions}
+        menu={menu}
         empty={t('No invoices')}
       />
     </Section>

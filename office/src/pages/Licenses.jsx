@@ -69,11 +69,6 @@ const licenseActions = ({ id, fullName, validationStatus, status, category, expi
         <Expiry />
       </Action>
     )}
-    {status === 'requested' && (
-      <Action name={t('Reject')} route={`POST /staff/licenses/${id}/reject`}>
-        <p>{t('{{fullName}} will be told, and may apply again.', { fullName })}</p>
-      </Action>
-    )}
     {status === 'active' && (
       <Download url={`/licenses/${id}/certificate`} fileName={`certificate-${id}.pdf`}>
         {t('Certificate')}
@@ -83,7 +78,6 @@ const licenseActions = ({ id, fullName, validationStatus, status, category, expi
       <Edit
         name={t('Change|verb')}
         title={t("Change {{fullName}}'s license", { fullName })}
-
         initial={{ category, expiresAt }}
         path={`/staff/licenses/${id}`}
       >
@@ -92,8 +86,19 @@ const licenseActions = ({ id, fullName, validationStatus, status, category, expi
         <p className="quiet">{t('A later day cancels any unpaid invoice for its renewal.')}</p>
       </Edit>
     )}
+  </>
+);
+
+const licenseMenu = ({ id, fullName, status, expiresAt }) => (
+  <>
+    {status === 'requested' && (
+      <Action danger name={t('Reject')} route={`POST /staff/licenses/${id}/reject`}>
+        <p>{t('{{fullName}} will be told, and may apply again.', { fullName })}</p>
+      </Action>
+    )}
     {expiresAt && (
       <Action
+        danger
         name={t('Revoke')}
         title={t("Revoke {{fullName}}'s license?", { fullName })}
         route={`POST /staff/licenses/${id}/revoke`}
@@ -123,7 +128,13 @@ const feeAction = fee => (
 );
 
 export const LicenseTable = props => (
-  <Table url="/staff/licenses" columns={COLUMNS} actions={licenseActions} {...props} />
+  <Table
+    url="/staff/licenses"
+    columns={COLUMNS}
+    actions={licenseActions}
+    menu={licenseMenu}
+    {...props}
+  />
 );
 
 const GiveLicense = () => (

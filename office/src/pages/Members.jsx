@@ -33,6 +33,9 @@ export const PERSON_COLUMNS = headed({
   Roles: roleList,
 });
 
+/** For such a sign-up, merging is the next thing to do, so it is not put away in the menu. */
+const isLikelyDouble = member => member.validationStatus === 'pending' && member.likelyRecord;
+
 const actions = ({ id, ...member }) => (
   <>
     {member.validationStatus !== 'validated' && (
@@ -50,8 +53,18 @@ const actions = ({ id, ...member }) => (
         </p>
       </Action>
     )}
+    {isLikelyDouble(member) && <Merge member={{ id, ...member }} />}
+    <Edit title={member.fullName} path={`/staff/users/${id}`} initial={member}>
+      <MemberFields memberId={id} />
+    </Edit>
+  </>
+);
+
+const menu = ({ id, ...member }) => (
+  <>
+    {!isLikelyDouble(member) && <Merge member={{ id, ...member }} />}
     {member.validationStatus !== 'rejected' && (
-      <Action name={t('Reject')} route={`POST /staff/users/${id}/reject`}>
+      <Action danger name={t('Reject')} route={`POST /staff/users/${id}/reject`}>
         <p>
           {t('{{fullName}} will see only the open sections. You can validate them later.', {
             fullName: member.fullName,
@@ -59,11 +72,8 @@ const actions = ({ id, ...member }) => (
         </p>
       </Action>
     )}
-    <Edit title={member.fullName} path={`/staff/users/${id}`} initial={member}>
-      <MemberFields memberId={id} />
-    </Edit>
-    <Merge member={{ id, ...member }} />
     <Action
+      danger
       name={t('Erase')}
       title={t('Erase {{fullName}}?', { fullName: member.fullName })}
       route={`DELETE /staff/users/${id}`}
@@ -97,6 +107,7 @@ export const MemberTable = props => (
       Status: row => VALIDATION_TITLES[row.validationStatus],
     })}
     actions={actions}
+    menu={menu}
     {...props}
   />
 );

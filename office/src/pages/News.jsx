@@ -1,5 +1,6 @@
 import { headed, t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
+import { useController, useWatch } from 'react-hook-form';
 import { FileChoice, Input } from '../components/fields.jsx';
 import { Action, Delete, Edit } from '../components/Form.jsx';
 import { Section } from '../components/Section.jsx';
@@ -15,13 +16,29 @@ const inBase64 = file =>
   });
 
 // The words and the image go in one call, so that neither is published if the other is refused.
-const toBody = async ({ title, body, picture }) => ({
+const toBody = async ({ title, body, imageUrl, picture }) => ({
   title,
   body,
-  image: picture && (await inBase64(picture)),
+  imageUrl,
+  image: picture ? await inBase64(picture) : undefined,
 });
 
 const publish = async (values, send) => send('POST /staff/news', await toBody(values));
+
+/** The image that the item has, until it is removed or another is chosen. */
+function PresentImage() {
+  const { field } = useController({ name: 'imageUrl' });
+  const picture = useWatch({ name: 'picture' });
+  if (!field.value || picture) return null;
+  return (
+    <div className="bar">
+      <img alt={t('Image')} src={field.value} width={160} />
+      <button type="button" className="outline secondary" onClick={() => field.onChange(null)}>
+        {t('Remove the image')}
+      </button>
+    </div>
+  );
+}
 
 const NewsFields = () => (
   <>
@@ -44,13 +61,13 @@ const COLUMNS = headed({
 });
 
 const actions = item => (
-  <>
-    <Edit path={`/staff/news/${item.id}`} initial={item} toBody={toBody}>
-      <NewsFields />
-    </Edit>
-    <Delete title={t('Delete this news item?')} path={`/staff/news/${item.id}`} />
-  </>
+  <Edit path={`/staff/news/${item.id}`} initial={item} toBody={toBody}>
+    <NewsFields />
+    <PresentImage />
+  </Edit>
 );
+
+const menu = item => <Delete title={t('Delete this news item?')} path={`/staff/news/${item.id}`} />;
 
 export function News() {
   return (
@@ -67,6 +84,7 @@ export function News() {
         url="/news"
         columns={COLUMNS}
         actions={actions}
+        menu={menu}
         empty={t('Nothing has been published yet.')}
       />
     </Section>

@@ -16,8 +16,9 @@ import { Signature } from '../components/Signature.jsx';
 import { Table } from '../components/Table.jsx';
 import { When } from '../components/When.jsx';
 import { useClock } from '../time.js';
-import { MatchRulings } from './competition/rulings/MatchRulings.jsx';
+import { MatchRulings, ReplaceTeam } from './competition/rulings/MatchRulings.jsx';
 import { RuledResult } from './competition/rulings/RuledResult.jsx';
+import { Revoke } from './competition/rulings/Rulings.jsx';
 import { Responses } from './matches/Disputes.jsx';
 import { IssueReceipt } from './Receipts.jsx';
 
@@ -54,9 +55,10 @@ function stateOf({ report }) {
   return isBegun(report) ? t('Draft') : t('Not begun|report');
 }
 
+const reopenRoute = match => `POST /staff/reports/${match.id}/reopen`;
+
 function Actions({ bundle }) {
   const { match, report, officials } = bundle;
-  const route = `POST /staff/reports/${match.id}/reopen`;
   return (
     <>
       <MatchRulings match={match} hasSignedVersion={hasSignedVersion(report)} />
@@ -72,19 +74,9 @@ function Actions({ bundle }) {
         </Download>
       )}
       {isSigned(report) && (
-        <Action name={t('Reopen')} route={route}>
+        <Action name={t('Reopen')} route={reopenRoute(match)}>
           <p>
             {t('Its officials can correct it and sign again. Until they do, this result stands.')}
-          </p>
-          <Reason />
-        </Action>
-      )}
-      {hasSignedVersion(report) && (
-        <Action name={t('Withdraw result')} route={route} initial={{ withdrawResult: true }}>
-          <p>
-            {t(
-              'The result leaves the tables at once, and the report starts afresh. This cannot be undone.',
-            )}
           </p>
           <Reason />
         </Action>
@@ -92,6 +84,28 @@ function Actions({ bundle }) {
     </>
   );
 }
+
+const RareActions = ({ bundle: { match, report } }) => (
+  <>
+    <ReplaceTeam match={match} />
+    {match.ruling && <Revoke ruling={match.ruling} />}
+    {hasSignedVersion(report) && (
+      <Action
+        danger
+        name={t('Withdraw result')}
+        route={reopenRoute(match)}
+        initial={{ withdrawResult: true }}
+      >
+        <p>
+          {t(
+            'The result leaves the tables at once, and the report starts afresh. This cannot be undone.',
+          )}
+        </p>
+        <Reason />
+      </Action>
+    )}
+  </>
+);
 
 function Details({ bundle }) {
   const { report } = bundle;
@@ -105,10 +119,15 @@ function Details({ bundle }) {
   });
   const isWaived = match.ruling && (match.ending || match.annulled) && !isBegun(report);
   return (
-    <Section page title={matchTitle(match)} actions={<Actions bundle={bundle} />}>
+    <Section
+      page
+      title={matchTitle(match)}
+      actions={<Actions bundle={bundle} />}
+      menu={<RareActions bundle={bundle} />}
+    >
       <p className="quiet">
-        <Link to={`/competitions/${match.competitionId}`}>{match.competitionName}</Link> ·{' '}
-        {roundTitle(match)} · <When at={match.scheduledAt} />
+        <Link to={`/competitions/${match.competitionId}?tab=matches`}>{match.competitionName}</Link>{' '}
+        · {roundTitle(match)} · <When at={match.scheduledAt} />
       </p>
       {match.ruling && <RuledResult match={bundle.match} format={bundle.format} />}
       {match.ruling && !isWaived && <h2>{t('Match report')}</h2>}

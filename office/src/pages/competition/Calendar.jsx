@@ -10,17 +10,19 @@ import { stageOptions } from '../../components/options.js';
 import { Section } from '../../components/Section.jsx';
 import { DateFields, WEEKLY } from './DateFields.jsx';
 import { Draw } from './Draw.jsx';
-import { MatchFields, MatchTable } from './MatchTable.jsx';
+import { MatchFields, MatchTable, OWN_COLUMNS } from './MatchTable.jsx';
 
 function Fixtures({
   competition: { id, kind, matchCount, reportedCount },
   teams,
   stages: [stage],
   was,
+  onDone,
 }) {
   const action = (name, existing, words) => (
     <Action
       main={!existing}
+      onDone={onDone}
       name={name}
       route={`POST /staff/competitions/${id}/fixtures`}
       initial={{ ...WEEKLY, legs: stage.legs ?? 2, existing, was }}
@@ -62,51 +64,61 @@ function Fixtures({
   );
 }
 
-function Actions({ competition, teams, stages, was }) {
-  const { id, kind, reportedCount } = competition;
-  const ofGroups = stages.filter(stage => stage.kind === 'groups');
-  if (!ofGroups.length) {
-    return (
-      kind === 'cup' &&
-      stages.length < 2 &&
-      !reportedCount && <Draw competition={competition} teams={teams} stage={stages[0]} was={was} />
-    );
-  }
+/** The ways to make a competition's matches: its fixtures or its draw. */
+export function Scheduling({ competition, teams, stages, onDone }) {
+  const { id, kind, matchCount, reportedCount } = competition;
+  const matches = useList('/staff/matches', { competitionId: id }).data;
+  if (!matches) return null;
+  // A dialog keeps this from when it was opened, so that it cannot replace a colleague's work unseen.
+  const was = { matchCount, matchId: matches[0]?.id };
+  const shared = { competition, teams, was, onDone };
+  if (stages.some(stage => stage.kind === 'groups'))
+    return <Fixtures {...shared} stages={stages} />;
   return (
-    <>
-      <Fixtures was={was} competition={competition} teams={teams} stages={stages} />
-      <Action
-        name={t('Add match')}
-        route="POST /staff/matches"
-        initial={{ competitionId: id, stageId: ofGroups[0].id }}
-      >
-        {ofGroups.length > 1 && (
-          <Select name="stageId" label={t('Stage')} options={stageOptions(ofGroups)} />
-        )}
-        <MatchFields competitionId={id} />
-      </Action>
-    </>
+    kind === 'cup' && stages.length < 2 && !reportedCount && <Draw {...shared} stage={stages[0]} />
+  );
+}
+
+function AddMatch({ competition: { id }, stages }) {
+  const ofGroups = stages.filter(stage => stage.kind === 'groups');
+  if (!ofGroups.length) return null;
+  return (
+    <Action
+      name={t('Add match')}
+      route="POST /staff/matches"
+      initial={{ competitionId: id, stageId: ofGroups[0].id }}
+    >
+      {ofGroups.length > 1 && (
+        <Select name="stageId" label={t('Stage')} options={stageOptions(ofGroups)} />
+      )}
+      <MatchFields competitionId={id} />
+    </Action>
+  );
+}
+
+export function PlanStages({ competition }) {
+  const navigate = useNavigate();
+  return (
+    <button className="outline" onClick={() => navigate('plan')}>
+      {competition.matchCount ? t('Add a stage') : t('Plan stages')}
+    </button>
   );
 }
 
 export function Calendar({ competition, teams, stages }) {
-  const navigate = useNavigate();
   const rounds = useList(`/competitions/${competition.id}/rounds`).data ?? [];
   const roundOptions = [...new Map(rounds.map(each => [each.round, shortRoundTitle(each)]))];
-  // A dialog keeps this from when it was opened, so that it cannot replace a colleague's work unseen.
-  const matches = useList('/staff/matches', { competitionId: competition.id }).data;
-  const was = { matchCount: competition.matchCount, matchId: matches?.[0]?.id };
   const actions = teams.length > 1 && (
     <>
-      {matches && <Actions competition={competition} teams={teams} stages={stages} was={was} />}
-      <button className="outline" onClick={() => navigate('plan')}>
-        {competition.matchCount ? t('Add a stage') : t('Plan stages')}
-      </button>
+      <Scheduling competition={competition} teams={teams} stages={stages} />
+      <AddMatch competition={competition} stages={stages} />
+      <PlanStages competition={competition} />
     </>
   );
   return (
     <Section title={t('Matches')} actions={actions}>
       <MatchTable
+        columns={OWN_COLUMNS}
         csv={MATCHES_CSV}
         params={{ competitionId: competition.id }}
         filters={{
@@ -115,7 +127,11 @@ export function Calendar({ competition, teams, stages }) {
             round: [t('Round'), roundOptions],
           }),
         }}
-        empty={t('No matches yet. They need at least two entrants.')}
+        empty={
+          teams.length > 1
+            ? t('No matches yet')
+            : t('No matches yet. They need at least two entrants.')
+        }
       />
     </Section>
   );

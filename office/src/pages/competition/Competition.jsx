@@ -6,13 +6,9 @@ import { Download } from '../../components/Download.jsx';
 import { Input, Whole } from '../../components/fields.jsx';
 import { Action, Delete, Edit } from '../../components/Form.jsx';
 import { Section } from '../../components/Section.jsx';
-import { Calendar } from './Calendar.jsx';
 import { CompetitionFields, competitionBody } from './CompetitionFields.jsx';
+import { CompetitionTabs } from './CompetitionTabs.jsx';
 import { Effects } from './rulings/Effects.jsx';
-import { Rulings } from './rulings/Rulings.jsx';
-import { HeldUp } from './stages/HeldUp.jsx';
-import { Stages } from './stages/Stages.jsx';
-import { Teams } from './Teams.jsx';
 import { WithCompetition } from './WithCompetition.jsx';
 
 function TableEffects({ competition }) {
@@ -44,12 +40,16 @@ function Details({ competition, teams, stages }) {
       <Download url={`/competitions/${id}/pdf`} fileName={`competition-${id}.pdf`}>
         {t('PDF for the notice board')}
       </Download>
+    </>
+  );
+  const menu = (
+    <>
       <Action
         name={t('Copy|verb')}
         title={t('Copy {{name}}', { name })}
         route={`POST /staff/competitions/${id}/copy`}
         initial={{ name, season: season + 1 }}
-        onDone={copy => navigate(`/competitions/${copy.id}`)}
+        onDone={copy => navigate(`/competitions/${copy.id}?tab=teams`)}
       >
         <p>
           {t(
@@ -71,7 +71,7 @@ function Details({ competition, teams, stages }) {
     </>
   );
   return (
-    <Section page title={name} actions={actions}>
+    <Section page title={name} actions={actions} menu={menu}>
       <p className="quiet">
         {KIND_TITLES[kind]} · {disciplineTitle(format.discipline)} · {categoryTitle(category)} ·{' '}
         {season} ·{' '}
@@ -86,11 +86,7 @@ function Details({ competition, teams, stages }) {
           </strong>
         </p>
       )}
-      <HeldUp competitionId={id} />
-      <Teams competition={competition} teams={teams} stages={stages} />
-      <Stages competition={competition} teams={teams} stages={stages} />
-      <Rulings competitionId={id} />
-      <Calendar competition={competition} teams={teams} stages={stages} />
+      <CompetitionTabs competition={competition} teams={teams} stages={stages} />
     </Section>
   );
 }

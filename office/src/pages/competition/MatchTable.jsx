@@ -1,10 +1,13 @@
 import { roundTitle } from '@pelota/rules/competition/stageText';
 import { headed, t } from '@pelota/rules/language';
 import { matchName, matchTitle, teamIdsOf } from '@pelota/rules/match/matches';
-import { useWatch } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { Link } from 'react-router';
-import { Input, SelectFrom, Time } from '../../components/fields.jsx';
+import { useList } from '../../api.js';
+import { Input, Select, Time } from '../../components/fields.jsx';
 import { Action, Delete, Edit } from '../../components/Form.jsx';
+import { Loaded } from '../../components/Loaded.jsx';
+import { namedOptions } from '../../components/options.js';
 import { Table } from '../../components/Table.jsx';
 import { AskedWarnings, Warnings } from '../../components/Warnings.jsx';
 import { When } from '../../components/When.jsx';
@@ -24,24 +27,37 @@ function DateWarnings() {
   );
 }
 
+/** A venue that is the home side's follows it, as on the server. One that was chosen stays. */
+function Sides({ teams }) {
+  const form = useFormContext();
+  const venueOf = teamId => teams.find(({ id }) => id === teamId)?.venue ?? '';
+  function follow(teamId) {
+    const { homeTeamId, venue } = form.getValues();
+    if ((venue ?? '') === venueOf(homeTeamId)) form.setValue('venue', venueOf(teamId));
+  }
+  const options = namedOptions(teams);
+  return (
+    <>
+      <Select name="homeTeamId" label={t('Home|side')} options={options} onChoose={follow} />
+      <Select name="awayTeamId" label={t('Away|side')} options={options} />
+    </>
+  );
+}
+
+function Pairing({ competitionId }) {
+  const read = useList(`/competitions/${competitionId}/teams`, undefined, { whole: true });
+  return (
+    <div className="grid">
+      <Input name="round" label={t('Round')} />
+      <Loaded read={read}>{teams => <Sides teams={teams} />}</Loaded>
+    </div>
+  );
+}
+
 /** A cup's rounds and teams come from its draw, so without a `competitionId` they are not offered. */
 export const MatchFields = ({ competitionId }) => (
   <>
-    {competitionId && (
-      <div className="grid">
-        <Input name="round" label={t('Round')} />
-        <SelectFrom
-          name="homeTeamId"
-          label={t('Home|side')}
-          url={`/competitions/${competitionId}/teams`}
-        />
-        <SelectFrom
-          name="awayTeamId"
-          label={t('Away|side')}
-          url={`/competitions/${competitionId}/teams`}
-        />
-      </div>
-    )}
+    {competitionId && <Pairing competitionId={competitionId} />}
     <Time name="scheduledAt" label={t('Date and time')} />
     <Input name="venue" label={t('Venue')} optional />
     <DateWarnings />
@@ -56,15 +72,15 @@ const twoLines = (first, second) => (
   </>
 );
 
-export const matchCell = match =>
-  twoLines(
-    teamIdsOf(match).every(Boolean) ? (
-      <Link to={`/reports/${match.id}`}>{matchTitle(match)}</Link>
-    ) : (
-      matchTitle(match)
-    ),
-    `${match.competitionName}, ${roundTitle(match)}`,
+const matchLink = match =>
+  teamIdsOf(match).every(Boolean) ? (
+    <Link to={`/reports/${match.id}`}>{matchTitle(match)}</Link>
+  ) : (
+    matchTitle(match)
   );
+
+export const matchCell = match =>
+  twoLines(matchLink(match), `${match.competitionName}, ${roundTitle(match)}`);
 
 export const stateCell = match => <ResultCell match={match} />;
 
@@ -80,6 +96,12 @@ const COLUMNS = headed({
       .join(', '),
 });
 
+/** For the matches of one competition, which need not name it. */
+export const OWN_COLUMNS = headed({
+  ...COLUMNS,
+  Match: match => twoLines(matchLink(match), roundTitle(match)),
+});
+
 export function ChangeMatch({ match }) {
   const isPaired = match.bracketSlot === null && teamIdsOf(match).every(Boolean);
   return (
@@ -88,6 +110,7 @@ export function ChangeMatch({ match }) {
       title={matchName(match)}
       path={`/staff/matches/${match.id}`}
       initial={match}
+      sentWith={{ homeTeamId: ['venue', 'scheduledAt'] }}
     >
       <MatchFields competitionId={isPaired && match.competitionId} />
       {!match.ending && (
@@ -99,44 +122,56 @@ export function ChangeMatch({ match }) {
   );
 }
 
-function actions(match) {
-  const route = `PATCH /staff/matches/${match.id}`;
-  const inCup = match.bracketSlot !== null;
+/** Postpones a match that has no result, or reinstates one that is postponed. */
+export function Postpone({ match }) {
+  if (match.ending) return null;
   const postponed = match.status === 'postponed';
   return (
-    <>
-      <Officials match={match} />
-      {!teamIdsOf(match).every(Boolean) && <ReplaceTeam match={match} />}
-      <ChangeMatch match={match} />
-      {!match.ending && (
-        <Action
-          name={postponed ? t('Reinstate') : t('Postpone')}
-          route={route}
-          initial={{ postponed: !postponed }}
-        >
-          <p>
-            {postponed
-              ? t(
-                  '{{match}} will be played on its old date. Its teams and officials will be told.',
-                  { match: matchName(match) },
-                )
-              : t('{{match}} will wait for a new date. Its teams and officials will be told.', {
-                  match: matchName(match),
-                })}
-          </p>
-        </Action>
-      )}
-      {!match.ending && !inCup && (
-        <Delete what={matchName(match)} path={`/staff/matches/${match.id}`}>
-          {t('Its teams and officials will be told. Any draft of its report goes with it.')}
-        </Delete>
-      )}
-    </>
+    <Action
+      name={postponed ? t('Reinstate') : t('Postpone')}
+      route={`PATCH /staff/matches/${match.id}`}
+      initial={{ postponed: !postponed }}
+    >
+      <p>
+        {postponed
+          ? t('{{match}} will be played on its old date. Its teams and officials will be told.', {
+              match: matchName(match),
+            })
+          : t('{{match}} will wait for a new date. Its teams and officials will be told.', {
+              match: matchName(match),
+            })}
+      </p>
+    </Action>
   );
 }
 
+export const matchActions = match => (
+  <>
+    <Officials match={match} />
+    <ChangeMatch match={match} />
+  </>
+);
+
+export const matchMenu = match => (
+  <>
+    <Postpone match={match} />
+    {!teamIdsOf(match).every(Boolean) && <ReplaceTeam match={match} />}
+    {!match.ending && match.bracketSlot === null && (
+      <Delete what={matchName(match)} path={`/staff/matches/${match.id}`}>
+        {t('Its teams and officials will be told. Any draft of its report goes with it.')}
+      </Delete>
+    )}
+  </>
+);
+
 export const MatchTable = props => (
-  <Table url="/staff/matches" columns={COLUMNS} actions={actions} {...props} />
+  <Table
+    url="/staff/matches"
+    columns={COLUMNS}
+    actions={matchActions}
+    menu={matchMenu}
+    {...props}
+  />
 );
 
 const dealtWith = ({ id: matchId, review }) => (
@@ -169,6 +204,7 @@ export const ReviewTable = () => (
     params={{ needs: 'review' }}
     columns={REVIEW_COLUMNS}
     actions={reviewActions}
+    menu={null}
     empty={t('No signed report is waiting to be looked at.')}
   />
 );

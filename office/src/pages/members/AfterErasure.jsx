@@ -8,7 +8,13 @@ import { Rows } from '../../components/Table.jsx';
 import { Withdraw } from '../competition/rulings/TeamRulings.jsx';
 
 const competitionLink = row =>
-  row.competitionId && <Link to={`/competitions/${row.competitionId}`}>{row.competitionName}</Link>;
+  row.competitionId && (
+    <Link
+      to={`/competitions/${row.competitionId}?tab=${row.kind === 'ruling' ? 'rulings' : 'teams'}`}
+    >
+      {row.competitionName}
+    </Link>
+  );
 
 const UNTIL_REWORDED = messages({
   team: "A team's name. The team shows under its club's name meanwhile.",

@@ -60,7 +60,7 @@ export function Effects({ route, body }) {
   const [asked] = useDebounce(typed, 300);
   const [answer, setAnswer] = useState({});
   const { setValue } = useFormContext();
-  const { submitCount } = useFormState();
+  const { submitCount, errors } = useFormState();
   useEffect(() => {
     let current = Boolean(asked);
     const keep = outcome => current && setAnswer({ asked, ...outcome });
@@ -76,7 +76,11 @@ export function Effects({ route, body }) {
 
   if (!body) return null;
   if (answer.asked !== typed) return <p aria-busy="true">{t('Working out what this changes')}</p>;
-  if (answer.error) return <p role="alert">{answer.error.message}</p>;
+  if (answer.error) {
+    const { message } = answer.error;
+    // Once the form has been refused for the same reason, it says so itself.
+    return message !== errors.root?.message && <p role="alert">{message}</p>;
+  }
   const { rows, matches, champion } = answer.effects;
   return (
     <div>

@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { Select, SelectFrom } from '../../../components/fields.jsx';
 import { PaperDialog } from './PaperDialog.jsx';
 import { RulingAction } from './RulingAction.jsx';
-import { Revoke } from './Rulings.jsx';
 import { NEITHER, asSeen, isPaperResult, sideOptions, winnerIn } from './terms.js';
 
 const Award = ({ match }) => (
@@ -73,14 +72,12 @@ export const ReplaceTeam = ({ match }) =>
   teamIdsOf(match).some(Boolean) &&
   (!match.ending || match.ruling?.kind === 'withdrawal') && <Replace match={match} />;
 
-/** The rulings that can be made on a match. A result or an award replaces any that it has. */
+/** The rulings that give a match its result. Each replaces any that it has. */
 export function MatchRulings({ match, hasSignedVersion }) {
   return (
     <>
       {!match.annulled && !hasSignedVersion && <PaperResult match={match} />}
       {!match.annulled && <Award match={match} />}
-      <ReplaceTeam match={match} />
-      {match.ruling && <Revoke ruling={match.ruling} />}
     </>
   );
 }

@@ -5,8 +5,9 @@ import { readTypedScore } from '@pelota/rules/match/typedScore';
 import { ENDING_TITLES } from '@pelota/rules/report/reportText';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { Dialog } from '../../../components/Dialog.jsx';
 import { Input, Select } from '../../../components/fields.jsx';
-import { Dialog, Form } from '../../../components/Form.jsx';
+import { Form } from '../../../components/Form.jsx';
 import { Loaded } from '../../../components/Loaded.jsx';
 import { People } from '../../../components/People.jsx';
 import { RulingFields, rulingBody } from './RulingAction.jsx';
@@ -112,7 +113,6 @@ export function PaperDialog({ match: shown, typed, onClose, onDone = onClose }) 
             initial={initialOf(starters)}
             button={seen.replaces ? t('Correct result') : t('Enter result')}
             submit={submit}
-            onCancel={onClose}
           >
             <RulingFields route={route} termsOf={termsOf} isBegun={isComplete}>
               <PaperFields match={match} autoFocus={!typed} />

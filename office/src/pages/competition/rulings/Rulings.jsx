@@ -1,6 +1,7 @@
 import { RULING_TITLES, describeRuling } from '@pelota/rules/competition/rulings';
 import { headed, t } from '@pelota/rules/language';
 import { useList } from '../../../api.js';
+import { Loaded } from '../../../components/Loaded.jsx';
 import { Section } from '../../../components/Section.jsx';
 import { Rows } from '../../../components/Table.jsx';
 import { When } from '../../../components/When.jsx';
@@ -8,6 +9,7 @@ import { RulingAction } from './RulingAction.jsx';
 
 export const Revoke = ({ ruling }) => (
   <RulingAction
+    danger
     name={t('Revoke ruling')}
     route={`POST /staff/rulings/${ruling.id}/revoke`}
     termsOf={() => ({})}
@@ -34,27 +36,41 @@ const COLUMNS = headed({
   State: stateOf,
 });
 
-const actions = ruling => !ruling.revokedAt && <Revoke ruling={ruling} />;
+const menu = ruling => !ruling.revokedAt && <Revoke ruling={ruling} />;
 
-export function Rulings({ competitionId }) {
-  const { data } = useList(`/staff/competitions/${competitionId}/rulings`);
-  if (!data?.length) return null;
+function RulingTables({ data }) {
   const replaced = new Set(data.map(ruling => ruling.replaces));
   const rows = data.map(ruling => ({ ...ruling, isReplaced: replaced.has(ruling.id) }));
-  // There can be one for every match, and they would bury the other rulings and the matches below.
+  // There can be one for every match, and they would bury the other rulings.
   const onPaper = rows.filter(({ kind }) => kind === 'result');
   const others = rows.filter(({ kind }) => kind !== 'result');
   return (
-    <Section title={t('Rulings')}>
-      {others.length > 0 && <Rows rows={others} columns={COLUMNS} actions={actions} />}
+    <>
+      {(others.length > 0 || !onPaper.length) && (
+        <Rows
+          rows={others}
+          columns={COLUMNS}
+          menu={menu}
+          empty={t('No rulings yet. Make one beside a team, in a table or on the page of a match.')}
+        />
+      )}
       {onPaper.length > 0 && (
-        <details>
+        <details open={!others.length}>
           <summary>
             {t('Paper results and their corrections ({{number}})', { number: onPaper.length })}
           </summary>
-          <Rows rows={onPaper} columns={COLUMNS} actions={actions} />
+          <Rows rows={onPaper} columns={COLUMNS} menu={menu} />
         </details>
       )}
+    </>
+  );
+}
+
+export function Rulings({ competitionId }) {
+  const read = useList(`/staff/competitions/${competitionId}/rulings`);
+  return (
+    <Section title={t('Rulings')}>
+      <Loaded read={read}>{data => <RulingTables data={data} />}</Loaded>
     </Section>
   );
 }

@@ -38,6 +38,7 @@ export function Withdraw({ team, stages }) {
   const stage = seated.find(each => !each.finished) ?? seated.at(-1) ?? stages.at(-1);
   return (
     <RulingAction
+      danger
       name={t('Withdraw|verb')}
       title={t('Withdraw {{name}}', { name: team.name })}
       competitionId={team.competitionId}

@@ -25,10 +25,16 @@ export const CAUSES = {
 };
 
 const COLUMNS = headed({
-  Competition: row => <Link to={`/competitions/${row.competitionId}`}>{row.competitionName}</Link>,
   Stage: ({ stageName, stageKey }) => stageTitle({ stageKey }) ?? stageName,
   'Waiting for': row => row.source && sourceTitle(row.source),
   Because: ({ heldUp }) => CAUSES[heldUp.why](heldUp.teams.map(team => team.name).join(', ')),
+});
+
+const WITH_COMPETITION = headed({
+  Competition: row => (
+    <Link to={`/competitions/${row.competitionId}?tab=stages`}>{row.competitionName}</Link>
+  ),
+  ...COLUMNS,
 });
 
 const actions = ({ competitionId, fromStageId, heldUp }) =>
@@ -37,14 +43,17 @@ const actions = ({ competitionId, fromStageId, heldUp }) =>
   );
 
 /** The places that wait for staff, in one competition or in all. */
-export function HeldUp({ competitionId }) {
-  const rows = useList('/staff/held-up').data?.filter(
+export const useHeldUp = competitionId =>
+  useList('/staff/held-up').data?.filter(
     row => !competitionId || row.competitionId === competitionId,
   );
+
+export function HeldUp({ competitionId }) {
+  const rows = useHeldUp(competitionId);
   if (!rows?.length) return null;
   return (
     <Section title={t('Stages held up')}>
-      <Rows rows={rows} columns={COLUMNS} actions={actions} />
+      <Rows rows={rows} columns={competitionId ? COLUMNS : WITH_COMPETITION} actions={actions} />
     </Section>
   );
 }

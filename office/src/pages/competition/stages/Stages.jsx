@@ -5,6 +5,7 @@ import { STANDINGS_CSV } from '../../../downloads.js';
 import { Action, Delete } from '../../../components/Form.jsx';
 import { Section } from '../../../components/Section.jsx';
 import { CsvDownload } from '../../../components/Table.jsx';
+import { Scheduling } from '../Calendar.jsx';
 import { useRulings } from '../rulings/useRulings.js';
 import { EditStage } from './EditStage.jsx';
 import { GroupTables } from './GroupTables.jsx';
@@ -13,6 +14,15 @@ import { LeftOut } from './LeftOut.jsx';
 import { Pairings } from './Pairings.jsx';
 
 const namesOf = teams => teams.map(team => team.name).join(', ');
+
+const isPlainLeague = stages => stages.length === 1 && isOpenLeague(stages[0]);
+const isPlainCup = stages => stages.every((stage, index) => !index && stage.kind === 'knockout');
+
+/** What the stages are called as a whole. */
+export function stagesTitle(stages) {
+  if (isPlainLeague(stages)) return t('Standings');
+  return isPlainCup(stages) ? t('Bracket') : t('Stages');
+}
 
 function closingWords(stage) {
   if (stage.closed) return t('Its places will be undecided again, until you mark it finished.');
@@ -27,8 +37,6 @@ function closingWords(stage) {
 }
 
 function StageActions({ competition, stage, stages, teams }) {
-  const index = stages.indexOf(stage);
-  const isPlain = stages.length === 1 && isOpenLeague(stage);
   return (
     <>
       {stage.begun && (
@@ -48,19 +56,16 @@ function StageActions({ competition, stage, stages, teams }) {
             <p>{closingWords(stage)}</p>
           </Action>
         )}
-      {!isPlain && <EditStage {...{ competition, stage, stages, teams }} />}
-      {!isPlain && !stage.begun && index === stages.length - 1 && (
-        <Delete
-          name={t('Delete stage')}
-          what={stageTitle(stage)}
-          path={`/staff/stages/${stage.id}`}
-        >
-          {t('Its matches go with it.')}
-        </Delete>
-      )}
+      {!isPlainLeague(stages) && <EditStage {...{ competition, stage, stages, teams }} />}
     </>
   );
 }
+
+const DeleteStage = ({ stage }) => (
+  <Delete name={t('Delete stage')} what={stageTitle(stage)} path={`/staff/stages/${stage.id}`}>
+    {t('Its matches go with it.')}
+  </Delete>
+);
 
 function formatLine({ setsToWin, pointsPerSet, decidingSetPoints }) {
   return setsToWin === 1
@@ -84,19 +89,26 @@ function StageNote({ competition, stage }) {
 /** Each stage, with its tables or its pairings. */
 export function Stages({ competition, teams, stages }) {
   const replacing = useRulings(competition.id).map(ruling => ruling.byTeamId);
-  const isPlainCup = stages.every((stage, index) => !index && stage.kind === 'knockout');
   const sections = stages.map(stage => {
     const Body = stage.kind === 'groups' ? GroupTables : Pairings;
     const context = { competition, teams, stages, stage };
     return (
       <Section
         key={stage.id}
-        title={stages.length === 1 && isOpenLeague(stage) ? t('Standings') : stageTitle(stage)}
+        title={isPlainLeague(stages) ? t('Standings') : stageTitle(stage)}
         actions={<StageActions {...context} />}
+        menu={
+          !isPlainLeague(stages) &&
+          !stage.begun &&
+          stage === stages.at(-1) && <DeleteStage stage={stage} />
+        }
       >
         <StageNote {...context} />
         {stage.withoutMatches.length > 0 && !stage.closed && (
-          <p>{CAUSES.unmatched(namesOf(stage.withoutMatches))}</p>
+          <div className="bar callout">
+            <p>{CAUSES.unmatched(namesOf(stage.withoutMatches))}</p>
+            {stage === stages[0] && <Scheduling {...context} />}
+          </div>
         )}
         <Body {...context} />
       </Section>
@@ -104,10 +116,11 @@ export function Stages({ competition, teams, stages }) {
   });
   return (
     <>
-      {!isPlainCup && (
+      {!isPlainCup(stages) && (
         <LeftOut stages={stages} teams={teams.filter(({ id }) => !replacing.includes(id))} />
       )}
       {sections}
+      {!stages.length && <p className="quiet">{t('The bracket appears once the draw is made.')}</p>}
     </>
   );
 }
