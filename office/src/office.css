@@ -132,6 +132,9 @@ thead th {
   color: var(--pico-muted-color);
   font-size: 0.85rem;
 }
+td time {
+  white-space: nowrap;
+}
 .lines {
   white-space: pre-line;
 }
@@ -182,7 +185,7 @@ form .warning {
   width: 19%;
 }
 .day thead td {
-  width: 14rem;
+  width: 15.5rem;
 }
 .day select {
   margin: 0;

@@ -1,3 +1,3 @@
 import { useClock } from '../time.js';
 
-export const When = ({ at }) => useClock().show(at);
+export const When = ({ at }) => <time dateTime={at}>{useClock().show(at)}</time>;
