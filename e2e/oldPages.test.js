@@ -39,6 +39,7 @@ test('old pages and double taps undo nothing', async t => {
   await t.test('a team that has not played has no place', async () => {
     await click('link', 'Competitions');
     await click('link', 'First Division');
+    await click('link', 'Standings');
     await page.getByRole('row', { name: /^– Aldapa/ }).waitFor();
   });
 

@@ -96,9 +96,10 @@ function DrawFields({ teams }) {
 }
 
 /** Draws a cup, or draws its `stage` again. `was` is its matches as the page shows them. */
-export const Draw = ({ competition, teams, stage, was }) => (
+export const Draw = ({ competition, teams, stage, was, onDone }) => (
   <Action
     main
+    onDone={onDone}
     name={stage ? t('Draw again|a cup, by lot') : t('Make the draw')}
     route={`POST /staff/competitions/${competition.id}/draw`}
     initial={{ ...(stage ? valuesOf(stage, teams) : firstValues(teams)), was }}

@@ -10,6 +10,7 @@ export function seatTeams(facts, { sides }, stored) {
     Object.assign(match, sides.get(match.id), { competitionId: facts.competition.id });
     Object.assign(match, heldSides(before, match, facts.rulings));
     if (
+      !match.keepsVenue &&
       match.homeTeamId !== before.homeTeamId &&
       match.venue === (formerTeams.get(before.homeTeamId)?.venue ?? '')
     )
