@@ -27,6 +27,7 @@ export const LIMITS = {
   imageBytes: 5 * 1024 * 1024,
   importBytes: 8 * 1024 * 1024,
   importRows: 20000,
+  importTeams: 2000,
   matchesPerCompetition: 10000,
   signatureCharacters: 100000,
 };

@@ -7,7 +7,8 @@ import { Clubs } from './pages/Clubs.jsx';
 import { Competition } from './pages/competition/Competition.jsx';
 import { Plan } from './pages/competition/stages/Plan.jsx';
 import { Competitions } from './pages/Competitions.jsx';
-import { Import } from './pages/Import.jsx';
+import { ImportMembers } from './pages/imports/ImportMembers.jsx';
+import { ImportTeams } from './pages/imports/ImportTeams.jsx';
 import { Invoices } from './pages/Invoices.jsx';
 import { Licenses } from './pages/Licenses.jsx';
 import { Log } from './pages/Log.jsx';
@@ -30,7 +31,7 @@ const MENU = [
   ['/competitions', marked('Competitions'), Competitions],
   ['/clubs', marked('Clubs'), Clubs],
   ['/members', marked('Members'), Members],
-  ['/import', marked('Import members'), Import],
+  ['/import', marked('Import members'), ImportMembers],
   ['/licenses', marked('Licenses and fees'), Licenses],
   ['/invoices', marked('Invoices'), Invoices],
   ['/receipts', marked('Receipts'), Receipts],
@@ -101,6 +102,7 @@ function Pages({ federation, user }) {
               ))}
               <Route path="/competitions/:id" element={<Competition />} />
               <Route path="/competitions/:id/plan" element={<Plan />} />
+              <Route path="/competitions/import" element={<ImportTeams />} />
               <Route path="/reports/:id" element={<Report />} />
               <Route path="*" element={<h1>{t('There is no such page')}</h1>} />
             </Routes>

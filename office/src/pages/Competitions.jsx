@@ -10,6 +10,7 @@ import { Section } from '../components/Section.jsx';
 import { Table } from '../components/Table.jsx';
 import { GENDER_TITLES } from '../titles.js';
 import { CompetitionFields, competitionBody } from './competition/CompetitionFields.jsx';
+import { ImportTeamsButton } from './imports/ImportTeamsButton.jsx';
 
 const COLUMNS = headed({
   Name: ({ id, name }) => <Link to={`/competitions/${id}`}>{name}</Link>,
@@ -52,7 +53,16 @@ export function Competitions() {
     </Action>
   );
   return (
-    <Section page title={t('Competitions')} actions={create}>
+    <Section
+      page
+      title={t('Competitions')}
+      actions={
+        <>
+          <ImportTeamsButton />
+          {create}
+        </>
+      }
+    >
       <Table url="/competitions" columns={COLUMNS} empty={t('No competitions yet.')} />
     </Section>
   );

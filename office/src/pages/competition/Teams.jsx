@@ -3,19 +3,18 @@ import { headed, t } from '@pelota/rules/language';
 import { isSingles } from '@pelota/rules/match/formats';
 import { TEAM_ROLES } from '@pelota/rules/people/accounts';
 import { useWatch } from 'react-hook-form';
+import { useList } from '../../api.js';
 import { Input, SelectFrom } from '../../components/fields.jsx';
 import { Action, Delete, Edit } from '../../components/Form.jsx';
+import { Loaded } from '../../components/Loaded.jsx';
 import { Section } from '../../components/Section.jsx';
 import { People } from '../../components/People.jsx';
 import { Rows } from '../../components/Table.jsx';
 import { Warnings } from '../../components/Warnings.jsx';
+import { ImportTeamsButton } from '../imports/ImportTeamsButton.jsx';
+import { MoveTeam } from './MoveTeam.jsx';
+import { inRole, namesIn } from './roster.js';
 import { Withdraw } from './rulings/TeamRulings.jsx';
-
-const inRole = (team, role) => team.members.filter(member => member.role === role);
-const names = role => team =>
-  inRole(team, role)
-    .map(member => member.fullName)
-    .join(', ');
 
 const valuesOf = team => ({
   ...team,
@@ -46,17 +45,20 @@ function EntryWarnings({ warningsOf }) {
 const COLUMNS = headed({
   Club: 'clubName',
   Venue: 'venue',
-  Players: names('player'),
-  Delegates: names('delegate'),
+  Players: namesIn('player'),
+  Delegates: namesIn('delegate'),
 });
 
-export function Teams({ competition: { id, kind, format, matchCount }, teams, stages }) {
+export function Teams({ competition, teams, stages }) {
+  const { id, kind, format, matchCount } = competition;
   const singles = isSingles({ kind, format });
   const warningsOf = entryChecker(teams);
+  const review = useList(`/staff/competitions/${id}/entries`);
+  const entries = new Map(review.data?.map(entry => [entry.teamId, entry]));
   const nameCell = team => (
     <>
       {team.name}
-      <Warnings lines={warningsOf(team)} />
+      <Warnings lines={entries.get(team.id)?.notes ?? []} />
     </>
   );
   const fields = (
@@ -84,6 +86,9 @@ export function Teams({ competition: { id, kind, format, matchCount }, teams, st
       >
         {fields}
       </Edit>
+      {entries.get(team.id)?.hasMatches === false && (
+        <MoveTeam team={team} competition={competition} />
+      )}
       {matchCount > 0 && stages.length > 0 && <Withdraw team={team} stages={stages} />}
       <Delete what={team.name} path={`/staff/teams/${team.id}`}>
         {kind === 'cup'
@@ -96,17 +101,21 @@ export function Teams({ competition: { id, kind, format, matchCount }, teams, st
     <Section
       title={singles ? t('Entrants') : t('Teams')}
       actions={
-        <Action
-          main
-          name={singles ? t('Add entrant') : t('Add team')}
-          route="POST /staff/teams"
-          toBody={toBody}
-          initial={{ competitionId: id }}
-        >
-          {fields}
-        </Action>
+        <>
+          <ImportTeamsButton competitionId={id} />
+          <Action
+            main
+            name={singles ? t('Add entrant') : t('Add team')}
+            route="POST /staff/teams"
+            toBody={toBody}
+            initial={{ competitionId: id }}
+          >
+            {fields}
+          </Action>
+        </>
       }
     >
+      {review.error && <Loaded read={review}>{() => null}</Loaded>}
       <Rows
         rows={teams}
         columns={headed({ Name: nameCell, ...COLUMNS })}

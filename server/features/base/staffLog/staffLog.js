@@ -20,11 +20,11 @@ export function noteSurvivor({ request }, { intoId }) {
   details.set(request, { intoName: nameOfUser(intoId) });
 }
 
-async function subjectOf(call, { id, name, type, amountCents, added, known }) {
+async function subjectOf(call, { id, name, type, amountCents, added, updated, known }) {
   return (
     (await findSubject(call, call.params.id)) ??
     (await findSubject(call, id)) ??
-    subjectsBefore.get(call.request) ?? { name, type, amountCents, added, known }
+    subjectsBefore.get(call.request) ?? { name, type, amountCents, added, updated, known }
   );
 }
 

@@ -1,5 +1,5 @@
 // A subject is what a log entry is about, as it then stood. It has any of `name`, `type`,
-// `amountCents`, `homeName`, `awayName`, an import's `added` and `known`, a merge's `intoName`, and
+// `amountCents`, `homeName`, `awayName`, an import's `added`, `updated` and `known`, a merge's `intoName`, and
 // which of a member's fields were `changed`, but never their values.
 // A member is kept as `memberId` and a team's name as a
 // reference, and both are named as they stand when the log is read.
@@ -69,8 +69,17 @@ const comparable = value => [value].flat().sort().join();
 export const changedFields = (before, after) =>
   Object.keys(MEMBER_FIELDS).filter(key => comparable(before[key]) !== comparable(after[key]));
 
+const importCounts = ({ added, updated, known }) =>
+  updated === undefined
+    ? t('New: {{added}}. Already registered: {{known}}.', { added, known })
+    : t('New: {{added}}. Changed: {{updated}}. Already entered: {{known}}.', {
+        added,
+        updated,
+        known,
+      });
+
 export function subjectInWords(subject, memberName) {
-  const { name, type, amountCents, homeName, awayName, added, known, intoName, changed } = subject;
+  const { name, type, amountCents, homeName, awayName, intoName, changed } = subject;
   const parts = [
     memberName,
     intoName && t('Merged into {{fullName}}', { fullName: intoName }),
@@ -80,8 +89,7 @@ export function subjectInWords(subject, memberName) {
     name,
     ROLE_TITLES[type],
     Number.isInteger(amountCents) && showEuros(amountCents),
-    Number.isInteger(added) &&
-      t('New: {{added}}. Already registered: {{known}}.', { added, known }),
+    Number.isInteger(subject.added) && importCounts(subject),
   ];
   return parts.filter(Boolean).join(' · ') || null;
 }

@@ -24,6 +24,8 @@ export const SUMMARIES = messages({
   'PATCH /staff/stages/:id': "Change a stage's name, or its entrants until it has a result",
   'DELETE /staff/stages/:id': 'Delete the last stage, until it has a result',
   'POST /staff/teams': 'Enter a team, or a single player, in a competition',
+  'POST /staff/teams/import': 'Import teams',
+  'POST /staff/teams/:id/move': 'Move a team to another competition',
   'PATCH /staff/teams/:id': 'Change a team or its roster',
   'DELETE /staff/teams/:id': 'Delete a team that no signed report refers to, with its matches',
   'POST /staff/receipts': 'Issue a receipt to a referee',

@@ -2,21 +2,21 @@
 import { LRUCache } from 'lru-cache';
 import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
 
-/** A match, a team or a stage never moves to another competition. */
+/** A match or a stage never moves to another competition. A team may, on any server, so it is looked up each time. */
 const owners = new LRUCache({ max: 20000 });
 
 async function scopeOf(db, table, id) {
   const key = `${table} ${id}`;
-  if (!owners.has(key)) {
-    const row = await db
-      .selectFrom(table)
-      .select('competitionId')
-      .where('id', '=', id)
-      .executeTakeFirst();
-    if (!row) return ALL_COMPETITIONS;
-    owners.set(key, competitionScope(row.competitionId));
-  }
-  return owners.get(key);
+  if (owners.has(key)) return owners.get(key);
+  const row = await db
+    .selectFrom(table)
+    .select('competitionId')
+    .where('id', '=', id)
+    .executeTakeFirst();
+  if (!row) return ALL_COMPETITIONS;
+  const scope = competitionScope(row.competitionId);
+  if (table !== 'teams') owners.set(key, scope);
+  return scope;
 }
 
 export const byCompetition = ({ params }) => competitionScope(params.id);

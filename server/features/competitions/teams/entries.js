@@ -1,12 +1,13 @@
+import { roomErrors, rosterErrors, samePlace, soloPlayer } from '@pelota/rules/competition/entries';
 import { entrantLists } from '@pelota/rules/competition/stages';
 import { stageTitle } from '@pelota/rules/competition/stageText';
-import { messages, t } from '@pelota/rules/language';
+import { t } from '@pelota/rules/language';
 import { allows } from '@pelota/rules/match/state';
-import { LIMITS } from '@pelota/rules/limits';
 import { isSingles } from '@pelota/rules/match/formats';
 import { teamIdsOf } from '@pelota/rules/match/matches';
-import { insertAll, newId } from '../../../db/rows.js';
-import { conflict, invalid } from '../../../http/errors.js';
+import { insertAlike } from '../../../db/insertAlike.js';
+import { newId } from '../../../db/rows.js';
+import { assertValid, conflict, invalid } from '../../../http/errors.js';
 import { getUser, roleChecker } from '../../people/accounts/users.js';
 import { assertClub } from '../../people/clubs/clubs.js';
 import { changeCompetition } from '../facts/change.js';
@@ -15,90 +16,60 @@ import { discardDraw, isPlainCup } from '../stages/draw.js';
 import { listedIn, noteListed } from './history.js';
 import { getTeam, listTeams, lockTeam } from './teams.js';
 
-const NOT_VALIDATED = messages({
-  player: 'This person is not a validated player.',
-  delegate: 'This person is not a validated delegate.',
+const rosterRows = teams =>
+  teams.flatMap(({ id, members }) =>
+    members.map(({ userId, role }) => ({ teamId: id, userId, role })),
+  );
+
+/** A team as it stands among its competition's facts. `player` is the person whom an entrant stands for. */
+export const teamFact = ({ id, clubId, name, withheldName, venue }, player) => ({
+  id,
+  clubId,
+  name: player?.fullName ?? name,
+  withheldName,
+  venue: venue ?? '',
+  playerId: player?.userId ?? null,
 });
 
-const samePlace = one => other => other.userId === one.userId && other.role === one.role;
-
-/** Whoever is new to the roster must hold the role. */
-async function assertRoster(db, members, before) {
+/** The same, checked. `before` is the roster that it had: whoever is new to it must hold the role. */
+export async function checkedTeam(db, { competition, teams, stages }, team, before = []) {
+  const { id, clubId, name, members } = team;
+  await assertClub(db, clubId);
   const holds = await roleChecker(
     db,
     members.map(member => member.userId),
   );
-  members.forEach((member, index) => {
-    if (!before.some(samePlace(member)) && !holds(member.userId, member.role))
-      throw invalid({
-        [`members.${index}`]: NOT_VALIDATED[member.role],
-      });
-    if (members.findIndex(samePlace(member)) < index)
-      throw invalid({ [`members.${index}`]: t('This person is listed twice.') });
-  });
-}
-
-/** The person that an entrant stands for, in an individual competition or a singles cup. */
-async function soloPlayer(db, competition, members) {
-  const players = members.filter(member => member.role === 'player');
-  if (competition.kind === 'individual' && players.length !== 1)
-    throw invalid({ members: t('An entrant of an individual competition is exactly one player.') });
-  return isSingles(competition) && players.length === 1 ? getUser(db, players[0].userId) : null;
-}
-
-/** A team among the competition's facts, checked. `before` is the roster that it had. */
-async function checkedTeam(
-  db,
-  { competition, teams, stages },
-  { id, clubId, name, withheldName, members, venue },
-  before = [],
-) {
-  await assertClub(db, clubId);
-  await assertRoster(db, members, before);
-  const player = await soloPlayer(db, competition, members);
+  assertValid(
+    rosterErrors(
+      competition,
+      members,
+      member => before.some(samePlace(member)) || holds(member.userId, member.role),
+    ),
+  );
+  const solo = soloPlayer(competition, members);
+  const player = solo && { ...solo, fullName: (await getUser(db, solo.userId)).fullName };
   if (!player && !name) throw invalid({ name: t('Name is required.') });
 
-  const rivals = teams.filter(team => team.id !== id);
-  if (rivals.length >= LIMITS.teamsPerCompetition)
-    throw invalid({
-      competitionId: t('A competition has at most {{limit}} entrants.', {
-        limit: LIMITS.teamsPerCompetition,
-      }),
-    });
-  // Once a cup is drawn, further teams are reserves.
-  if (
-    competition.kind === 'cup' &&
-    !stages.length &&
-    rivals.length === teams.length &&
-    rivals.length >= LIMITS.cupTeams
-  )
-    throw invalid({
-      competitionId: t('A cup is drawn for at most {{limit}} teams.', { limit: LIMITS.cupTeams }),
-    });
-  if (player && rivals.some(rival => rival.playerId === player.id))
+  const rivals = teams.filter(each => each.id !== id);
+  if (rivals.length === teams.length)
+    assertValid(roomErrors(competition, teams.length, stages.length > 0));
+  if (player && rivals.some(rival => rival.playerId === player.userId))
     throw invalid({
       members: t('{{fullName}} is already entered.', { fullName: player.fullName }),
     });
-  return {
-    id,
-    clubId,
-    name: player?.fullName ?? name,
-    withheldName,
-    venue: venue ?? '',
-    playerId: player?.id ?? null,
-  };
+  return teamFact(team, player);
 }
 
-async function storeRoster(call, teamId, members) {
-  await call.db.deleteFrom('teamMembers').where('teamId', '=', teamId).execute();
-  await insertAll(
-    call.db,
-    'teamMembers',
-    members.map(({ userId, role }) => ({ teamId, userId, role })),
-  );
-  await noteListed(call.db, teamId, members);
-  await call.emit('rosterChanged', teamId);
-  return getTeam(call.db, teamId);
+async function addRosters(db, teams) {
+  const rows = rosterRows(teams);
+  await insertAlike(db, 'teamMembers', rows);
+  await noteListed(db, rows);
+}
+
+async function replaceRoster(call, team) {
+  await call.db.deleteFrom('teamMembers').where('teamId', '=', team.id).execute();
+  await addRosters(call.db, [team]);
+  await call.emit('rosterChanged', team.id);
 }
 
 export async function createTeam(call, { competitionId, ...team }) {
@@ -106,7 +77,8 @@ export async function createTeam(call, { competitionId, ...team }) {
   await changeCompetition(call, competitionId, async facts => {
     facts.teams.push(await checkedTeam(call.db, facts, { ...team, id }));
   });
-  return storeRoster(call, id, team.members);
+  await addRosters(call.db, [{ ...team, id }]);
+  return getTeam(call.db, id);
 }
 
 /** Enters another competition's teams, without the members who no longer hold their role. */
@@ -124,10 +96,13 @@ export async function copyTeams(call, fromId, competitionId) {
       facts.teams.push(await checkedTeam(call.db, facts, copy, members));
       copies.push(copy);
       // Its name may still hold that of someone who is left out.
-      await noteListed(call.db, copy.id, await listedIn(call.db, team.id));
+      await noteListed(
+        call.db,
+        rosterRows([{ ...copy, members: await listedIn(call.db, team.id) }]),
+      );
     }
   });
-  for (const { id, members } of copies) await storeRoster(call, id, members);
+  await addRosters(call.db, copies);
 }
 
 /** The team's unplayed home matches follow it to another venue, unless they were given their own. */
@@ -146,6 +121,12 @@ async function moveHome(db, facts, team, venue) {
       match.venue = venue;
 }
 
+async function replaceTeam(db, facts, changed) {
+  const at = facts.teams.findIndex(({ id }) => id === changed.id);
+  const [team] = facts.teams.splice(at, 1, changed);
+  if (changed.venue !== team.venue) await moveHome(db, facts, team, changed.venue);
+}
+
 /** `change(team, facts)` is given the team as it is once its competition is locked. */
 async function withTeam(call, id, change) {
   const team = await lockTeam(call.db, id);
@@ -160,28 +141,44 @@ export async function changeTeam(call, id, changes) {
       throw invalid({
         members: t('An entrant stays the same player. Enter the other player separately.'),
       });
-    facts.teams = facts.teams.map(each => (each.id === id ? changed : each));
-    if (changed.venue !== team.venue) await moveHome(call.db, facts, team, changed.venue);
+    await replaceTeam(call.db, facts, changed);
   });
-  return changes.members ? storeRoster(call, id, changes.members) : getTeam(call.db, id);
+  if (changes.members) await replaceRoster(call, { id, members: changes.members });
+  return getTeam(call.db, id);
 }
+
+/** Stores the `added` and the `changed` teams of a competition, each a `teamFact` with its `members` and whether it `hasNewRoster`. The caller has checked them under its lock. */
+export async function storeTeams(call, competitionId, { added, changed }) {
+  await changeCompetition(call, competitionId, async facts => {
+    for (const team of changed) await replaceTeam(call.db, facts, team);
+    facts.teams.push(...added);
+  });
+  await addRosters(call.db, added);
+  for (const team of changed.filter(each => each.hasNewRoster)) await replaceRoster(call, team);
+}
+
+/** The first stage that names the team as an entrant. */
+export const stageNaming = ({ stages }, id) =>
+  stages.find(stage =>
+    entrantLists(stage, [])
+      .flat()
+      .some(entrant => entrant?.teamId === id),
+  );
+
+export const stillInStage = (name, stage) =>
+  conflict(
+    'team_in_stage',
+    t('{{name}} is in {{stage}}. Take it out of that stage first.', {
+      name,
+      stage: stageTitle(stage),
+    }),
+  );
 
 /** Deletes a team with its unplayed matches. A cup that had drawn it must be drawn again. */
 export const deleteTeam = (call, id) =>
   withTeam(call, id, async ({ name }, facts) => {
-    const stage = facts.stages.find(each =>
-      entrantLists(each, [])
-        .flat()
-        .some(entrant => entrant?.teamId === id),
-    );
-    if (stage && !isPlainCup(facts))
-      throw conflict(
-        'team_in_stage',
-        t('{{name}} is in {{stage}}. Take it out of that stage first.', {
-          name,
-          stage: stageTitle(stage),
-        }),
-      );
+    const stage = stageNaming(facts, id);
+    if (stage && !isPlainCup(facts)) throw stillInStage(name, stage);
     if (stage) await discardDraw(call.db, facts);
     await deleteMatches(call.db, facts, match => teamIdsOf(match).includes(id));
     facts.teams = facts.teams.filter(team => team.id !== id);

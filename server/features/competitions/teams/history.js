@@ -2,11 +2,12 @@
 // an old notification can name it, and an erasure can find the names that may hold a person's.
 import { among, inBatches, insertAll } from '../../../db/rows.js';
 
-export const noteListed = (db, teamId, members) =>
-  inBatches(members, some =>
+/** Each row is `{teamId, userId, role}`. */
+export const noteListed = (db, rows) =>
+  inBatches(rows, some =>
     db
       .insertInto('rosterHistory')
-      .values(some.map(({ userId, role }) => ({ teamId, userId, role })))
+      .values(some)
       .onConflict(on => on.doNothing())
       .execute(),
   );

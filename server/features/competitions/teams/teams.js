@@ -17,8 +17,11 @@ export async function getTeam(db, id) {
 
 /** The team as it is once its competition is locked. */
 export async function lockTeam(db, id) {
-  await lockCompetition(db, (await getTeam(db, id)).competitionId);
-  return getTeam(db, id);
+  const { competitionId } = await getTeam(db, id);
+  await lockCompetition(db, competitionId);
+  const team = await getTeam(db, id);
+  // It may have been moved while the lock was awaited.
+  return team.competitionId === competitionId ? team : lockTeam(db, id);
 }
 
 export async function listTeams(db, competitionId) {

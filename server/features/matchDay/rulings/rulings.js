@@ -1,17 +1,25 @@
 import { t } from '@pelota/rules/language';
 import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
-import { countOf, holdRow, newId } from '../../../db/rows.js';
+import { among, countOf, holdRow, newId } from '../../../db/rows.js';
 import { conflict, found, invalid } from '../../../http/errors.js';
 import { changeCompetition } from '../../competitions/facts/change.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
-import { teamNames } from '../../competitions/stages/stages.js';
 import { announce } from './announce.js';
 import { termsOf } from './terms.js';
+
+/** By id, since the team of a revoked ruling may have moved to another competition. */
+async function namesOfTeamsIn(db, rulings) {
+  const ids = rulings.flatMap(ruling => {
+    const { homeTeamId, awayTeamId, teamId, byTeamId, teamIds = [] } = JSON.parse(ruling.terms);
+    return [homeTeamId, awayTeamId, teamId, byTeamId, ...teamIds].filter(Boolean);
+  });
+  const teams = await db.selectFrom('teams').select(['id', 'name']).where(among('id', [...new Set(ids)])).execute();
+  return new Map(teams.map(({ id, name }) => [id, name]));
+}
 
 /** A competition's rulings, oldest first, with the names of their teams. */
 export async function listRulings(db, competitionId, { revokedToo = false } = {}) {
   await getCompetition(db, competitionId);
-  const names = new Map((await teamNames(db, competitionId)).map(({ id, name }) => [id, name]));
   const rows = await db
     .selectFrom('rulings')
     .innerJoin('users as author', 'author.id', 'authorId')
@@ -22,6 +30,7 @@ export async function listRulings(db, competitionId, { revokedToo = false } = {}
     .$if(!revokedToo, q => q.where('revokedAt', 'is', null))
     .orderBy('ordinal')
     .execute();
+  const names = await namesOfTeamsIn(db, rows);
   const nameOf = teamId => teamId && (names.get(teamId) ?? t('A deleted team'));
   return rows.map(row => {
     const terms = JSON.parse(row.terms);

@@ -30,4 +30,4 @@ export const COLUMNS = {
 
 export const columnTitle = column => TITLES[column];
 
-export const templateCsv = () => `\ufeff${Object.values(COLUMNS).map(columnTitle).join(';')}\r\n`;
+export const templateTitles = () => Object.values(COLUMNS).map(columnTitle);

@@ -1,12 +1,11 @@
 import { holdRegister, insertUserRows, updateUser } from '../../people/accounts/users.js';
 import { assertClub } from '../../people/clubs/clubs.js';
 import { changeLicenses, storeLicenses } from '../../people/licenses/imported.js';
+import { loggedNames } from '../imports/api.js';
 import { loadRecords, loadTerms } from './known.js';
 import { readPeople } from './listedPeople.js';
 import { readMemberFile } from './memberFile.js';
 import { planImport } from './plan.js';
-
-const MOST_CLUBS_LOGGED = 3;
 
 const allOf = (plan, field) => plan.flatMap(row => row[field] || []);
 const changesNothing = row => row.outcome === 'known' && !row.license && !row.licenseChange;
@@ -70,10 +69,8 @@ export async function importMembers(call, prepared) {
 /** What the staff log keeps of an import: the clubs as its `name`, a role that all have as its `type`, and the counts. It names nobody. */
 export function importSubject({ items, added, known, licenses, licensesUpdated }) {
   const [clubs, roles] = ['clubName', 'roles'].map(field => [...new Set(allOf(items, field))]);
-  const named =
-    clubs.length > MOST_CLUBS_LOGGED ? [...clubs.slice(0, MOST_CLUBS_LOGGED), '…'] : clubs;
   return {
-    name: named.join(', '),
+    name: loggedNames(clubs),
     type: roles.length === 1 ? roles[0] : undefined,
     added,
     known,

@@ -1,18 +1,8 @@
-import { fold } from '@pelota/rules/text/names';
 import { categoriesByKey, labelKey } from '../../base/labels/labels.js';
-import { eachWithPauses } from './eachWithPauses.js';
+import { clubFinder } from '../imports/cells.js';
+import { eachWithPauses } from '../imports/eachWithPauses.js';
 import { readPerson } from './person.js';
-import { MOST_PROBLEMS } from './problems.js';
-
-function clubFinder(clubs) {
-  const byName = new Map(
-    clubs.flatMap(club => [
-      [club.nameKey, club],
-      [club.name, club],
-    ]),
-  );
-  return name => byName.get(name) ?? byName.get(fold(name));
-}
+import { MOST_PROBLEMS } from '../imports/problems.js';
 
 /** Gives a category's known spelling. A new one is spelt as where the file first has it. */
 function categorySpeller(categories) {

@@ -1,8 +1,10 @@
 import { t } from '@pelota/rules/language';
+import { LIMITS } from '@pelota/rules/limits';
 import { COLUMNS, columnTitle } from './columns.js';
 import { hasWholeName, settleNameColumn } from './names.js';
-import { readTableFile } from './tableFile/tableFile.js';
-import { columnOf, namesTotal } from './vocabulary.js';
+import { readTableFile } from '../imports/tableFile/tableFile.js';
+import { namesTotal } from '../imports/words.js';
+import { columnOf } from './vocabulary.js';
 
 const LIKE_A_DATE = /\d\D+\d+\D+\d|\d{4}/;
 
@@ -10,6 +12,7 @@ const MEMBER_LIST = {
   columnOf,
   titleOf: columnTitle,
   settle: settleNameColumn,
+  mostRows: LIMITS.importRows,
   missingFrom: columns =>
     [
       !hasWholeName(columns) && COLUMNS.name,

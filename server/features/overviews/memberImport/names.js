@@ -1,6 +1,7 @@
 import { t } from '@pelota/rules/language';
 import { nameErrors } from '@pelota/rules/people/accounts';
 import { fold } from '@pelota/rules/text/names';
+import { givenNameFirst } from '../imports/cells.js';
 
 // not-a-message
 export const NAME_COLUMNS = ['Full name', 'Given name', 'Name', 'Surname', 'Second surname'];
@@ -16,8 +17,6 @@ export function settleNameColumn(columns) {
   // not-a-message
   return columns.map(column => (column === 'Person' ? !isNamed && 'Name' : column));
 }
-
-const givenNameFirst = name => name.replace(/^([^,]+?) ?, ?(?![js]r\.?$)([^,]+)$/i, '$2 $1');
 
 /** A row's name. The column "Name" is a surname beside "Prénom", a given name beside "Cognoms", and else the whole. */
 export function nameIn(cells) {

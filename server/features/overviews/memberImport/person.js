@@ -1,4 +1,4 @@
-import { marked, t } from '@pelota/rules/language';
+import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import {
   EMAIL_PATTERN,
@@ -7,12 +7,12 @@ import {
   roleErrors,
 } from '@pelota/rules/people/accounts';
 import { fold } from '@pelota/rules/text/names';
+import { EMPTY, digitsIn, longerThan, noSuchClub, tidyCells } from '../imports/cells.js';
 import { COLUMNS } from './columns.js';
-import { readDay } from './days.js';
+import { readDay } from '../imports/days.js';
 import { NAME_COLUMNS, nameFault, nameIn } from './names.js';
 import { rolesIn } from './vocabulary.js';
 
-const EMPTY = marked('This cell is empty.');
 const MOST = {
   ...Object.fromEntries(NAME_COLUMNS.map(column => [column, LIMITS.name])),
   Email: LIMITS.email,
@@ -20,25 +20,15 @@ const MOST = {
 };
 const mostIn = column => MOST[column] ?? LIMITS.label;
 
-/** A cell without stray spaces, the marks that keep it text in Excel, or a dash that stands for nothing. */
-const tidy = cell =>
-  cell
-    .normalize()
-    .replace(/[\u00ad\u200b\u200e\u200f\u2060\ufeff]/g, '')
-    .replace(/[\s\0]+/g, ' ')
-    .trim()
-    .replace(/^=?"([^"]*)"$|^'(?=\d)|^(?:[-–—]+|n\/a|null)$/i, '$1');
-
-/** A number without the thousands separators and empty decimals of a spreadsheet's format. */
 function readNumber(cell, check) {
-  const whole = /^(\d+|[1-9]\d{0,2}(?:[., '’]\d{3})+)(?:[.,]00?)?$/.exec(cell);
+  const digits = digitsIn(cell);
   check(
     COLUMNS.licenseNumber,
-    !whole &&
+    !digits &&
       /^\D*$|^[\d.,]+e[+-]\d+$/i.test(cell) &&
       t('"{{cell}}" is not a license number. Write it in full, as text.', { cell }),
   );
-  return whole ? whole[1].replace(/\D/g, '') : cell;
+  return digits ?? cell;
 }
 
 function readRoles(cell, check) {
@@ -53,12 +43,7 @@ function readRoles(cell, check) {
 
 function readClub(cell, roles, clubCalled, check) {
   const club = cell ? clubCalled(cell) : null;
-  if (cell)
-    check(
-      COLUMNS.club,
-      !club &&
-        t('There is no club called "{{cell}}". Add it first, or correct the name.', { cell }),
-    );
+  if (cell) check(COLUMNS.club, !club && noSuchClub(cell));
   else
     check(
       COLUMNS.club,
@@ -70,17 +55,11 @@ function readClub(cell, roles, clubCalled, check) {
 /** The person in a row, with what is `assumed` for columns that the file lacks. Each fault goes to `complain(column, message)`. */
 export function readPerson(row, { clubCalled, categoryCalled, assumed, today }, complain) {
   const check = (column, message) => message && complain(column, message);
-  const cells = Object.fromEntries(
-    Object.entries(row.typed).map(([column, cell]) => [column, tidy(cell)]),
-  );
+  const cells = tidyCells(row);
   const overlong = () => Object.keys(cells).find(column => cells[column].length > mostIn(column));
   if (!overlong()) cells.Name = nameIn(cells);
   const tooLong = overlong();
-  if (tooLong)
-    return complain(
-      tooLong,
-      t('This can have at most {{limit}} characters.', { limit: mostIn(tooLong) }),
-    );
+  if (tooLong) return complain(tooLong, longerThan(mostIn(tooLong)));
 
   function dayIn(column, yearsAhead) {
     const { day = null, fault } = cells[column]

@@ -1,11 +1,12 @@
 import { t } from '@pelota/rules/language';
 import { newUserRow } from '../../people/accounts/users.js';
 import { importedLicenseRow } from '../../people/licenses/imported.js';
-import { eachWithPauses } from './eachWithPauses.js';
+import { eachWithPauses } from '../imports/eachWithPauses.js';
+import { columnTitle } from './columns.js';
 import { planSharing } from './planAddress.js';
 import { planLicense } from './planLicense.js';
 import { planPerson } from './planPerson.js';
-import { MOST_PROBLEMS, assertNoProblems } from './problems.js';
+import { MOST_PROBLEMS, assertNoProblems } from '../imports/problems.js';
 import { Register } from './register.js';
 
 /** A row's person as they will stand, with what is to be stored. Gives nothing after a complaint. */
@@ -74,6 +75,6 @@ export async function planImport({ now }, listed, known) {
     if (problems.length < MOST_PROBLEMS && item.email && item.outcome !== 'known')
       planSharing(item, rowAt(item));
   });
-  assertNoProblems(problems);
+  assertNoProblems(problems, columnTitle);
   return plan;
 }

@@ -1,7 +1,7 @@
 import { identityOf, isStaff } from '@pelota/rules/people/accounts';
 import { toUser } from '../../people/accounts/users.js';
 import { Lookalikes } from '../members/likelyRecords.js';
-import { eachWithPauses } from './eachWithPauses.js';
+import { eachWithPauses } from '../imports/eachWithPauses.js';
 
 const append = (lists, key, item) => (lists.get(key) ?? lists.set(key, []).get(key)).push(item);
 

@@ -1,10 +1,8 @@
-import { LIMITS } from '@pelota/rules/limits';
 import { MEMBER_ROLES } from '@pelota/rules/people/accounts';
-import { WORKBOOK_TYPE } from '@pelota/rules/people/memberFiles';
 import { ALL_COMPETITIONS } from '../../../db/editions.js';
-import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
-import { templateCsv } from './columns.js';
+import { TAKES_A_LIST, importReply, templateRoute } from '../imports/api.js';
+import { templateTitles } from './columns.js';
 import { importMembers, importSubject, prepareImport } from './importing.js';
 
 const licenseSchema = s.nullable(
@@ -30,31 +28,17 @@ export default [
   {
     route: 'POST /staff/users/import',
     summary: 'Import members from a workbook or a CSV file, all or none',
-    access: STAFF,
-    previews: ({ query }) => query.preview,
+    ...TAKES_A_LIST,
     audited: importSubject,
     publishes: [ALL_COMPETITIONS],
-    consumes: ['text/csv', WORKBOOK_TYPE],
-    bodyLimit: LIMITS.importBytes,
     query: s.object({}, { preview: s.boolean, clubId: s.id, role: s.choice(MEMBER_ROLES) }),
-    reply: s.extend(s.list(rowSchema), {
-      preview: s.boolean,
-      added: s.integer,
-      known: s.integer,
+    reply: importReply(rowSchema, {
       licenses: s.integer,
       licensesUpdated: s.integer,
       newCategories: s.array(s.string),
-      ignoredColumns: s.array(s.string),
-      ignoredSheets: s.array(s.string),
     }),
     prepare: prepareImport,
     handler: importMembers,
   },
-  {
-    route: 'GET /staff/users/import/template',
-    summary: 'An empty CSV file with the columns of the import',
-    access: STAFF,
-    produces: 'text/csv',
-    handler: templateCsv,
-  },
+  templateRoute('GET /staff/users/import/template', templateTitles),
 ];

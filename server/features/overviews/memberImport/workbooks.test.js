@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { WORKBOOK_TYPE } from '@pelota/rules/people/memberFiles';
+import { WORKBOOK_TYPE } from '@pelota/rules/importFiles';
 import { refused } from '../../../testing/checks.js';
 import { openFederation } from '../../../testing/standIn.js';
 import { padded, workbookOf } from '../../../testing/workbook.js';

@@ -1,7 +1,6 @@
 // Reads a CSV file or a workbook into rows of named columns. It knows nothing of what they hold.
 // Each kind is opened as a table: `{header, eachRow(take), ignoredSheets}`.
 import { currentLanguage, t } from '@pelota/rules/language';
-import { LIMITS } from '@pelota/rules/limits';
 import { openCsv } from './csv.js';
 import { MOST_COLUMNS } from './header.js';
 import { refuse } from './refuse.js';
@@ -25,6 +24,7 @@ function typedIn(cells, columns) {
  * - `columnOf(heading)`: the id of the column that it names, if any, and `titleOf(column)`
  * - `settle(columns)`: a header's columns, where one's meaning depends on the others
  * - `missingFrom(columns)`: the required ones that are not among them
+ * - `mostRows`
  * - `noHeader()`: what to say when all of those are missing
  * - `isTotal(typed, cells)`: whether a row only sums up others
  */
@@ -39,10 +39,10 @@ export async function readTableFile(bytes, layout) {
   await eachRow(({ line, cells }) => {
     const typed = typedIn(cells, columns);
     if (layout.isTotal(typed, cells.slice(0, columns.length)) || isHeaderAgain(cells)) return;
-    if (rows.length === LIMITS.importRows)
+    if (rows.length === layout.mostRows)
       throw refuse(
         t('A file can have at most {{limit}} rows. Split it in parts.', {
-          limit: LIMITS.importRows.toLocaleString(currentLanguage()),
+          limit: layout.mostRows.toLocaleString(currentLanguage()),
         }),
       );
     rows.push({ line, typed, guessedEncoding });

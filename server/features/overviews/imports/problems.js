@@ -1,12 +1,11 @@
 import { t } from '@pelota/rules/language';
 import { Refusal } from '../../../http/errors.js';
-import { columnTitle } from './columns.js';
 
 /** Past this many, no more are looked for. */
 export const MOST_PROBLEMS = 100;
 
 /** Refuses a file that has any problems, each `{line, column, cause}`. */
-export function assertNoProblems(found) {
+export function assertNoProblems(found, columnTitle) {
   if (!found.length) return;
   const problems = found.toSorted((a, b) => a.line - b.line).slice(0, MOST_PROBLEMS);
   const fields = Object.fromEntries(

@@ -29,7 +29,7 @@ async function readSheets(bytes) {
   throw refuse(
     tooLarge
       ? t(
-          'The workbook is too large: it can unpack to at most {{megabytes}} MB. Copy the members to a new one.',
+          'The workbook is too large: it can unpack to at most {{megabytes}} MB. Copy the list to a new one.',
           { megabytes: MOST_MEGABYTES },
         )
       : t(
