@@ -6,20 +6,16 @@ import { allows } from '@pelota/rules/match/state';
 import { isSingles } from '@pelota/rules/match/formats';
 import { teamIdsOf } from '@pelota/rules/match/matches';
 import { insertAlike } from '../../../db/insertAlike.js';
-import { newId } from '../../../db/rows.js';
+import { inBatches, newId } from '../../../db/rows.js';
 import { assertValid, conflict, invalid } from '../../../http/errors.js';
 import { getUser, roleChecker } from '../../people/accounts/users.js';
 import { assertClub } from '../../people/clubs/clubs.js';
 import { changeCompetition } from '../facts/change.js';
+import { byId } from '../facts/match.js';
 import { deleteMatches, referredTo } from '../matches/changes.js';
 import { discardDraw, isPlainCup } from '../stages/draw.js';
-import { listedIn, noteListed } from './history.js';
+import { copyHistory, noteRosters } from './history.js';
 import { getTeam, listTeams, lockTeam } from './teams.js';
-
-const rosterRows = teams =>
-  teams.flatMap(({ id, members }) =>
-    members.map(({ userId, role }) => ({ teamId: id, userId, role })),
-  );
 
 /** A team as it stands among its competition's facts. `player` is the person whom an entrant stands for. */
 export const teamFact = ({ id, clubId, name, withheldName, venue }, player) => ({
@@ -61,15 +57,23 @@ export async function checkedTeam(db, { competition, teams, stages }, team, befo
 }
 
 async function addRosters(db, teams) {
-  const rows = rosterRows(teams);
+  const rows = teams.flatMap(({ id, members }) =>
+    members.map(({ userId, role }) => ({ teamId: id, userId, role })),
+  );
   await insertAlike(db, 'teamMembers', rows);
-  await noteListed(db, rows);
+  await noteRosters(
+    db,
+    teams.map(({ id }) => id),
+  );
 }
 
-async function replaceRoster(call, team) {
-  await call.db.deleteFrom('teamMembers').where('teamId', '=', team.id).execute();
-  await addRosters(call.db, [team]);
-  await call.emit('rosterChanged', team.id);
+async function replaceRosters(call, teams) {
+  const ids = teams.map(({ id }) => id);
+  await inBatches(ids, some =>
+    call.db.deleteFrom('teamMembers').where('teamId', 'in', some).execute(),
+  );
+  await addRosters(call.db, teams);
+  await call.emit('rostersChanged', ids);
 }
 
 export async function createTeam(call, { competitionId, ...team }) {
@@ -96,35 +100,27 @@ export async function copyTeams(call, fromId, competitionId) {
       facts.teams.push(await checkedTeam(call.db, facts, copy, members));
       copies.push(copy);
       // Its name may still hold that of someone who is left out.
-      await noteListed(
-        call.db,
-        rosterRows([{ ...copy, members: await listedIn(call.db, team.id) }]),
-      );
+      await copyHistory(call.db, team.id, copy.id);
     }
   });
   await addRosters(call.db, copies);
 }
 
-/** The team's unplayed home matches follow it to another venue, unless they were given their own. */
-async function moveHome(db, facts, team, venue) {
+/** Puts changed teams among the facts. A team's unplayed home matches follow it to another venue, unless they were given their own. */
+async function replaceTeams(db, facts, teams) {
+  const [before, after] = [facts.teams, teams].map(byId);
+  facts.teams = facts.teams.map(team => after.get(team.id) ?? team);
+  const following = facts.matches.filter(({ stageId, homeTeamId, venue }) => {
+    const [was, is] = [before.get(homeTeamId), after.get(homeTeamId)];
+    return stageId && is && venue === was.venue && venue !== is.venue;
+  });
+  if (!following.length) return;
   const scored = await referredTo(db, facts, 'signedReports');
   for (const { kind, matchId } of facts.rulings) if (kind === 'result') scored.add(matchId);
   const isPlayed = match =>
     facts.hasResult(match.id) ? scored.has(match.id) : allows(match, 'follow');
-  for (const match of facts.matches)
-    if (
-      match.stageId &&
-      match.homeTeamId === team.id &&
-      match.venue === team.venue &&
-      !isPlayed(match)
-    )
-      match.venue = venue;
-}
-
-async function replaceTeam(db, facts, changed) {
-  const at = facts.teams.findIndex(({ id }) => id === changed.id);
-  const [team] = facts.teams.splice(at, 1, changed);
-  if (changed.venue !== team.venue) await moveHome(db, facts, team, changed.venue);
+  for (const match of following)
+    if (!isPlayed(match)) match.venue = after.get(match.homeTeamId).venue;
 }
 
 /** `change(team, facts)` is given the team as it is once its competition is locked. */
@@ -141,20 +137,30 @@ export async function changeTeam(call, id, changes) {
       throw invalid({
         members: t('An entrant stays the same player. Enter the other player separately.'),
       });
-    await replaceTeam(call.db, facts, changed);
+    await replaceTeams(call.db, facts, [changed]);
   });
-  if (changes.members) await replaceRoster(call, { id, members: changes.members });
+  if (changes.members) await replaceRosters(call, [{ id, members: changes.members }]);
   return getTeam(call.db, id);
 }
 
-/** Stores the `added` and the `changed` teams of a competition, each a `teamFact` with its `members` and whether it `hasNewRoster`. The caller has checked them under its lock. */
-export async function storeTeams(call, competitionId, { added, changed }) {
-  await changeCompetition(call, competitionId, async facts => {
-    for (const team of changed) await replaceTeam(call.db, facts, team);
-    facts.teams.push(...added);
-  });
-  await addRosters(call.db, added);
-  for (const team of changed.filter(each => each.hasNewRoster)) await replaceRoster(call, team);
+/**
+ * Stores what the caller has checked under the competitions' locks: a list of `{competitionId, added, changed}`.
+ * Each team is a `teamFact` with its `members`, and a changed one says whether it `hasNewRoster`.
+ */
+export async function storeTeams(call, competitions) {
+  for (const { competitionId, added, changed } of competitions)
+    await changeCompetition(call, competitionId, async facts => {
+      await replaceTeams(call.db, facts, changed);
+      facts.teams.push(...added);
+    });
+  await addRosters(
+    call.db,
+    competitions.flatMap(({ added }) => added),
+  );
+  await replaceRosters(
+    call,
+    competitions.flatMap(({ changed }) => changed.filter(team => team.hasNewRoster)),
+  );
 }
 
 /** The first stage that names the team as an entrant. */

@@ -2,18 +2,31 @@
 // an old notification can name it, and an erasure can find the names that may hold a person's.
 import { among, inBatches, insertAll } from '../../../db/rows.js';
 
-/** Each row is `{teamId, userId, role}`. */
-export const noteListed = (db, rows) =>
-  inBatches(rows, some =>
-    db
-      .insertInto('rosterHistory')
-      .values(some)
-      .onConflict(on => on.doNothing())
-      .execute(),
+const noteListed = (db, rows) =>
+  db
+    .insertInto('rosterHistory')
+    .columns(['teamId', 'userId', 'role'])
+    .expression(rows)
+    .onConflict(on => on.doNothing())
+    .execute();
+
+/** Notes who is now on these teams' rosters. */
+export const noteRosters = (db, teamIds) =>
+  inBatches(teamIds, some =>
+    noteListed(
+      db,
+      db.selectFrom('teamMembers').select(['teamId', 'userId', 'role']).where('teamId', 'in', some),
+    ),
   );
 
-export const listedIn = (db, teamId) =>
-  db.selectFrom('rosterHistory').select(['userId', 'role']).where('teamId', '=', teamId).execute();
+export const copyHistory = (db, fromId, toId) =>
+  noteListed(
+    db,
+    db
+      .selectFrom('rosterHistory')
+      .select(eb => [eb.val(toId).as('teamId'), 'userId', 'role'])
+      .where('teamId', '=', fromId),
+  );
 
 export const noteDeleted = (db, teams) =>
   insertAll(

@@ -10,7 +10,13 @@ export const withEligibility = query =>
     .leftJoin('licenses', join =>
       join.onRef('licenses.userId', '=', 'users.id').on('licenses.type', '=', 'player'),
     )
-    .select(['users.id as userId', 'fullName', 'birthDate', 'licenses.decision', 'licenses.expiresAt']);
+    .select([
+      'users.id as userId',
+      'fullName',
+      'birthDate',
+      'licenses.decision',
+      'licenses.expiresAt',
+    ]);
 
 /** The teams of these competitions, whose members can be given to `entryMarks`. */
 export async function loadEntries(db, competitionIds) {

@@ -1,10 +1,41 @@
 import { deleteOwn, moveOnePer } from '../../../db/references.js';
-import { among } from '../../../db/rows.js';
+import { among, inBatches } from '../../../db/rows.js';
 import { toMatch } from '../../competitions/facts/match.js';
 import { selectMatches, upcoming } from '../../competitions/matches/matches.js';
 import { followMatches } from './followMatches.js';
 import { leaveLineups } from './lineups.js';
 import { selectRosterIds } from './squads.js';
+
+/** A player who leaves the roster also leaves the team's lineups. A stand-in who joins it is one no longer. */
+async function followRoster(call, teamId) {
+  const { db } = call;
+  const players = selectRosterIds(db, teamId);
+  await db
+    .updateTable('lineupEntries')
+    .set({ standIn: 0 })
+    .where('teamId', '=', teamId)
+    .where('standIn', '=', 1)
+    .where('userId', 'in', players)
+    .execute();
+  const dropped = await db
+    .deleteFrom('lineupEntries')
+    .where('teamId', '=', teamId)
+    .where('standIn', '=', 0)
+    .where('userId', 'not in', players)
+    .returningAll()
+    .execute();
+  if (!dropped.length) return;
+  const theirs = selectMatches(db).where(
+    among(
+      'matches.id',
+      dropped.map(entry => entry.matchId),
+    ),
+  );
+  for (const row of await upcoming(theirs, call.now).execute()) {
+    const before = dropped.filter(entry => entry.matchId === row.id);
+    await call.emit('lineupChanged', { match: toMatch(row), before, after: [] });
+  }
+}
 
 export default {
   async mergingMember(call, merge) {
@@ -31,34 +62,14 @@ export default {
 
   matchesChanged: followMatches,
 
-  /** A player who leaves the roster also leaves the team's lineups. A stand-in who joins it is one no longer. */
-  async rosterChanged(call, teamId) {
-    const { db } = call;
-    const players = selectRosterIds(db, teamId);
-    await db
-      .updateTable('lineupEntries')
-      .set({ standIn: 0 })
-      .where('teamId', '=', teamId)
-      .where('standIn', '=', 1)
-      .where('userId', 'in', players)
-      .execute();
-    const dropped = await db
-      .deleteFrom('lineupEntries')
-      .where('teamId', '=', teamId)
-      .where('standIn', '=', 0)
-      .where('userId', 'not in', players)
-      .returningAll()
-      .execute();
-    if (!dropped.length) return;
-    const theirs = selectMatches(db).where(
-      among(
-        'matches.id',
-        dropped.map(entry => entry.matchId),
-      ),
-    );
-    for (const row of await upcoming(theirs, call.now).execute()) {
-      const before = dropped.filter(entry => entry.matchId === row.id);
-      await call.emit('lineupChanged', { match: toMatch(row), before, after: [] });
-    }
+  async rostersChanged(call, teamIds) {
+    await inBatches(teamIds, async some => {
+      const linedUp = call.db
+        .selectFrom('lineupEntries')
+        .select('teamId')
+        .distinct()
+        .where('teamId', 'in', some);
+      for (const { teamId } of await linedUp.execute()) await followRoster(call, teamId);
+    });
   },
 };

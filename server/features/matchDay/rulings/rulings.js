@@ -13,7 +13,11 @@ async function namesOfTeamsIn(db, rulings) {
     const { homeTeamId, awayTeamId, teamId, byTeamId, teamIds = [] } = JSON.parse(ruling.terms);
     return [homeTeamId, awayTeamId, teamId, byTeamId, ...teamIds].filter(Boolean);
   });
-  const teams = await db.selectFrom('teams').select(['id', 'name']).where(among('id', [...new Set(ids)])).execute();
+  const teams = await db
+    .selectFrom('teams')
+    .select(['id', 'name'])
+    .where(among('id', [...new Set(ids)]))
+    .execute();
   return new Map(teams.map(({ id, name }) => [id, name]));
 }
 

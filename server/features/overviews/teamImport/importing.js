@@ -4,7 +4,7 @@ import { assertNotStale } from '../../../http/staleCheck.js';
 import { storeTeams } from '../../competitions/teams/entries.js';
 import { holdRegister } from '../../people/accounts/users.js';
 import { loggedNames } from '../imports/api.js';
-import { loadKnown } from './known.js';
+import { loadKnown, lockIfCurrent } from './known.js';
 import { groupBy, rosterKey } from './matching.js';
 import { planImport } from './plan.js';
 import { describePlan } from './preview.js';
@@ -12,8 +12,6 @@ import { readTeamFile } from './teamFile.js';
 
 const withOutcome = (rows, ...outcomes) => rows.filter(row => outcomes.includes(row.outcome));
 const changesIn = plan => withOutcome(plan, 'new', 'changed');
-
-const basisOf = known => JSON.stringify({ ...known, people: [...known.people] });
 
 /** Stands for all that a plan would store, and all that it would replace. */
 function digestOf(plan) {
@@ -27,23 +25,20 @@ function digestOf(plan) {
   return createHash('sha256').update(JSON.stringify(changes)).digest('hex');
 }
 
-async function planFile(call, file, known) {
+async function planFile(call, file) {
+  const known = await loadKnown(call, file.rows);
   const plan = await planImport(call, file.rows, known);
   const items = await describePlan(call, plan, known);
-  return { file, plan, items, basis: basisOf(known), digest: digestOf(plan) };
+  return { file, plan, items, known, digest: digestOf(plan) };
 }
 
 /** The slow part of an import, which is done before its transaction so that it holds up no other call. */
-export async function prepareImport(call) {
-  const file = await readTeamFile(call);
-  return planFile(call, file, await loadKnown(call, file.rows));
-}
+export const prepareImport = async call => planFile(call, await readTeamFile(call));
 
 /** The prepared import, or a new one if someone has changed what it rests on. The register is locked before the competitions, as in an erasure. */
 async function lockedImport(call, prepared) {
   await holdRegister(call.db);
-  const known = await loadKnown(call, prepared.file.rows);
-  return basisOf(known) === prepared.basis ? prepared : planFile(call, prepared.file, known);
+  return (await lockIfCurrent(call.db, prepared.known)) ? prepared : planFile(call, prepared.file);
 }
 
 /** If someone has stored the same file meanwhile, there is nothing left that the preview did not show. */
@@ -63,12 +58,17 @@ const asPreviewed = ({ plan, digest }, { query }) =>
 async function store(call, prepared) {
   const current = await lockedImport(call, prepared);
   await assertNotStale({ lock: () => current, compare: [asPreviewed] }, call);
-  for (const [id, rows] of groupBy(changesIn(current.plan), row => row.competition.id)) {
-    const [added, changed] = ['new', 'changed'].map(outcome =>
-      withOutcome(rows, outcome).map(row => row.team),
-    );
-    await storeTeams(call, id, { added, changed });
-  }
+  const teamsIn = (rows, outcome) => withOutcome(rows, outcome).map(row => row.team);
+  await storeTeams(
+    call,
+    [...groupBy(changesIn(current.plan), row => row.competition.id)].map(
+      ([competitionId, rows]) => ({
+        competitionId,
+        added: teamsIn(rows, 'new'),
+        changed: teamsIn(rows, 'changed'),
+      }),
+    ),
+  );
   return current;
 }
 

@@ -1,6 +1,7 @@
 // What the federation holds that a plan depends on.
 import { fold } from '@pelota/rules/text/names';
-import { among } from '../../../db/rows.js';
+import { CLUBS, competitionScope, jointEdition } from '../../../db/editions.js';
+import { among, inBatches } from '../../../db/rows.js';
 import {
   getCompetition,
   lockCompetition,
@@ -22,6 +23,9 @@ async function competitionIdsFor({ db, query }, season, rows) {
   return all.flatMap(({ id, name }) => (named.has(fold(name)) ? id : [])).sort();
 }
 
+/** Whatever changes a competition, its teams or their rosters raises this, and so does a change of the clubs. */
+const editionOf = (db, ids) => jointEdition(db, [CLUBS, ...ids.map(competitionScope)]);
+
 /** Within a transaction, the competitions are locked before their teams are read. */
 export async function loadKnown(call, rows) {
   const { db, query, today } = call;
@@ -30,6 +34,7 @@ export async function loadKnown(call, rows) {
     : (query.season ?? Number(today.slice(0, 4)));
   const ids = await competitionIdsFor(call, season, rows);
   if (db.isTransaction) for (const id of ids) await lockCompetition(db, id);
+  const edition = await editionOf(db, ids);
   const competitions = await db
     .selectFrom('competitions')
     .selectAll()
@@ -47,6 +52,7 @@ export async function loadKnown(call, rows) {
     .orderBy('id')
     .execute();
   return {
+    edition,
     season,
     competitions: competitions.map(toCompetition),
     clubs: await allClubs(db),
@@ -56,4 +62,27 @@ export async function loadKnown(call, rows) {
       rows.flatMap(row => row.listed.map(({ cell }) => cell)),
     ),
   };
+}
+
+const standingOf = ({ fullName, roles, validationStatus }) =>
+  `${validationStatus} ${roles} ${fullName}`;
+
+/** Locks the competitions that are `known`, and says whether they and the people who were found are still as they were read. */
+export async function lockIfCurrent(db, { competitions, edition, people }) {
+  const ids = competitions.map(({ id }) => id).sort();
+  for (const id of ids) await lockCompetition(db, id);
+  if ((await editionOf(db, ids)) !== edition) return false;
+  const unchecked = new Map(
+    [...people.values()].flat().map(person => [person.userId, standingOf(person)]),
+  );
+  await inBatches([...unchecked.keys()], async some => {
+    const users = await db
+      .selectFrom('users')
+      .select(['id', 'fullName', 'roles', 'validationStatus'])
+      .where('id', 'in', some)
+      .execute();
+    for (const user of users)
+      if (unchecked.get(user.id) === standingOf(user)) unchecked.delete(user.id);
+  });
+  return !unchecked.size;
 }

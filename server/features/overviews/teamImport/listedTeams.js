@@ -50,7 +50,7 @@ function readTeam({ line, cells, listed }, { competitionCalled, clubCalled, peop
   if (fault) complain(COLUMNS.competition, fault);
   const club = clubCalled(cells.Club);
   if (!club) complain(COLUMNS.club, cells.Club ? noSuchClub(cells.Club) : t(EMPTY));
-  if (!listed.some(({ role }) => role === 'player')) return complain(COLUMNS.player, t(EMPTY));
+  if (!cells[COLUMNS.player]) return complain(COLUMNS.player, t(EMPTY));
 
   const members = listed.flatMap(place => {
     const found = personIn(place, people);

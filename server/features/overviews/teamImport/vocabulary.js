@@ -12,6 +12,7 @@ import {
   SURNAME,
   anyOf,
   headingReader,
+  wordsOf,
 } from '../imports/words.js';
 
 const MOST_DELEGATES = 4;
@@ -55,39 +56,46 @@ const ORDINALS = [
   'first|primer[oa]?|premiere?|lehen(engo)?',
   'second|segund[oa]|segona?|deuxieme|bigarren',
   'third|tercer[oa]?|troisieme|hirugarren',
-];
+].map(words => new RegExp(`\\b(${words})\\b`));
 const NAME_PART = `(${NAME}|${GIVEN}|${SURNAME})?`;
 const oneOf = words => `(${words.replaceAll(' ', '|')})`;
 
-/** As in "Player 2", "2. pilotaria", "Segundo jugador" and "Nom du joueur n° 2". */
-function numbered(words, number) {
-  const figure = `(${NUMBER}?0?${number}(st|nd|rd|th|er|e|eme|o|a|r|n|do)?|${ORDINALS[number - 1] ?? number})`;
-  return anyOf(`${NAME_PART}(${oneOf(words)}${figure}|${figure}${oneOf(words)})${NAME_PART}`);
+/** A person's column, with no number or with one: "Player 2", "2. pilotaria", "Nom du joueur n° 2". */
+function numbered(words) {
+  const figure = `(${NUMBER}?\\d+(st|nd|rd|th|er|e|eme|o|a|r|n|do)?)`;
+  const role = oneOf(words);
+  return anyOf(`${NAME_PART}(${role}${figure}?|${figure}${role})${NAME_PART}`);
 }
 
 const named = words => anyOf(`${NAME}?${oneOf(words)}${NAME}?`);
 
-const HEADINGS = [
-  ...Object.entries({
-    Competition: named(
-      'competition competicion? lehiaketa(ren)? championship championnat campeonato campionat txapelketa(ren)? tournament tournoi torneo torneig league ligue l?liga series? seriea',
-    ),
-    Club: anyOf(CLUB),
-    Team: named('team equipo equipe? taldea?(ren)? pair pareja parella paire bikotea?'),
-    Venue: anyOf(
-      '(home|etxeko)?(venue|court|cancha|canxa|kantxa|fronton?|frontoia?|pilotalekua?|trinquete?|trinketea?|pista|lieu|lugar|lloc|sede|terrain)(local|propia|adomicile|juego|jeu|joc)?',
-    ),
-    // A player with no number, or known by their place on the court: see `numberPlayers`.
-    Player: named(
-      `${PLAYER} front back delanter[oa] zaguer[oa] aurrelaria? atzelaria? avant arriere davanter saguer rest(o|aire)? mitger punter`,
-    ),
-    Delegate: named(DELEGATE),
-  }),
-  ...ROSTER_COLUMNS.player.map((column, at) => [column, numbered(PLAYER, at + 1)]),
-  ...ROSTER_COLUMNS.delegate.map((column, at) => [column, numbered(DELEGATE, at + 1)]),
-];
+const HEADINGS = Object.entries({
+  Competition: named(
+    'competition competicion? lehiaketa(ren)? championship championnat campeonato campionat txapelketa(ren)? tournament tournoi torneo torneig league ligue l?liga series? seriea',
+  ),
+  Club: anyOf(CLUB),
+  Team: named('team equipo equipe? taldea?(ren)? pair pareja parella paire bikotea?'),
+  Venue: anyOf(
+    '(home|etxeko)?(venue|court|cancha|canxa|kantxa|fronton?|frontoia?|pilotalekua?|trinquete?|trinketea?|pista|lieu|lugar|lloc|sede|terrain)(local|propia|adomicile|juego|jeu|joc)?',
+  ),
+  Player: numbered(
+    `${PLAYER} front back delanter[oa] zaguer[oa] aurrelaria? atzelaria? avant arriere davanter saguer rest(o|aire)? mitger punter`,
+  ),
+  Delegate: numbered(DELEGATE),
+});
 
-export const columnOf = headingReader(HEADINGS, Object.values(COLUMNS), columnTitle);
+const readHeading = headingReader(HEADINGS, Object.values(COLUMNS), columnTitle);
+
+/** A player's column that has no number is "Player", until `numberPlayers` gives it one. */
+export function columnOf(heading) {
+  const plain = ORDINALS.reduce(
+    (text, words, at) => text.replace(words, at + 1),
+    wordsOf(heading).join(' '),
+  );
+  const [column, number] = [readHeading(plain), plain.match(/\d+/)?.[0]];
+  const ofRole = ROSTER_COLUMNS[column?.toLowerCase()];
+  return ofRole && number ? ofRole[number - 1] : column;
+}
 
 /** Gives each player's column that has no number the first that is free. */
 export function numberPlayers(columns) {
