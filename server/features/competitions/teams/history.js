@@ -2,17 +2,31 @@
 // an old notification can name it, and an erasure can find the names that may hold a person's.
 import { among, inBatches, insertAll } from '../../../db/rows.js';
 
-export const noteListed = (db, teamId, members) =>
-  inBatches(members, some =>
-    db
-      .insertInto('rosterHistory')
-      .values(some.map(({ userId, role }) => ({ teamId, userId, role })))
-      .onConflict(on => on.doNothing())
-      .execute(),
+const noteListed = (db, rows) =>
+  db
+    .insertInto('rosterHistory')
+    .columns(['teamId', 'userId', 'role'])
+    .expression(rows)
+    .onConflict(on => on.doNothing())
+    .execute();
+
+/** Notes who is now on these teams' rosters. */
+export const noteRosters = (db, teamIds) =>
+  inBatches(teamIds, some =>
+    noteListed(
+      db,
+      db.selectFrom('teamMembers').select(['teamId', 'userId', 'role']).where('teamId', 'in', some),
+    ),
   );
 
-export const listedIn = (db, teamId) =>
-  db.selectFrom('rosterHistory').select(['userId', 'role']).where('teamId', '=', teamId).execute();
+export const copyHistory = (db, fromId, toId) =>
+  noteListed(
+    db,
+    db
+      .selectFrom('rosterHistory')
+      .select(eb => [eb.val(toId).as('teamId'), 'userId', 'role'])
+      .where('teamId', '=', fromId),
+  );
 
 export const noteDeleted = (db, teams) =>
   insertAll(
