@@ -4,6 +4,7 @@ import { stageTitle } from './competition/stageText.js';
 import { bestLanguage, inLanguage, ordinal, spellDate, tn } from './language.js';
 import { matchTitle } from './match/matches.js';
 import { showEuros } from './people/money.js';
+import { labelled, withSemicolons } from './text/punctuation.js';
 
 import './languages/all.js';
 
@@ -32,6 +33,17 @@ test('ordinals, money and dates follow the language', () => {
     inEach(() => spellDate(new Date(2027, 2, 10), 'EEE')),
     ['Wed', 'mié', 'az.', 'mer.', 'dc.'],
   );
+});
+
+test('French spaces its punctuation, and has an ordinal for the first of a month alone', () => {
+  assert.deepEqual(
+    inEach(() => labelled('{{a}}', withSemicolons(['b, c', '$&']))),
+    [...Array(3).fill('{{a}}: b, c; $&'), '{{a}}\u00a0: b, c\u00a0; $&', '{{a}}: b, c; $&'],
+  );
+  const inFrench = pattern =>
+    [1, 2, 21].map(day => inLanguage('fr', () => spellDate(new Date(2027, 9, day), pattern)));
+  assert.deepEqual(inFrench('d MMMM'), ['1er octobre', '2 octobre', '21 octobre']);
+  assert.deepEqual(inFrench('EEE d MMM'), ['ven. 1er oct.', 'sam. 2 oct.', 'jeu. 21 oct.']);
 });
 
 test('a count takes the singular as its language does', () => {

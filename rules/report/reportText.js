@@ -2,6 +2,7 @@ import { headed, messages, t, tn } from '../language.js';
 import { maxSets } from '../match/formats.js';
 import { outcomeLine, scoreLine, teamIdsOf, teamName } from '../match/matches.js';
 import { countedSets } from '../match/results.js';
+import { labelled } from '../text/punctuation.js';
 import { teamCame } from './content.js';
 import { ofTeam } from './starters.js';
 
@@ -32,13 +33,13 @@ export const entryWriters = (match, nameOf) => ({
   timeouts: ({ teamId, set }) => t('Set {{set}}, {{team}}', { set, team: teamName(match, teamId) }),
   incidents: ({ minute, text }) => t('Minute {{minute}}: {{text}}', { minute, text }),
   marks: ({ userId, reasons }) =>
-    `${nameOf(userId)}: ${reasons.map(reason => MARKS_IN_A_LIST[reason]).join(', ')}`,
+    labelled(nameOf(userId), reasons.map(reason => MARKS_IN_A_LIST[reason]).join(', ')),
 });
 
 export function endingLine({ ending, winner }, match) {
   if (ending === 'played') return ENDING_TITLES.played;
   const nobody = ending === 'walkover' ? t('neither side came') : t('no winner named');
-  return `${ENDING_TITLES[ending]}: ${winner ? outcomeLine({ ...match, winner }) : nobody}`;
+  return labelled(ENDING_TITLES[ending], winner ? outcomeLine({ ...match, winner }) : nobody);
 }
 
 /** Sets with each side's name by its own figures: "Aldapa 15-9, 7-3 Ribalta". */
@@ -64,7 +65,7 @@ function timeoutsOf({ timeouts }, teamId, format) {
 export function reportInWords(report, { match, format, nameOf, showTime }) {
   const write = entryWriters(match, nameOf);
   const bySide = describe =>
-    teamIdsOf(match).map(teamId => `${teamName(match, teamId)}: ${describe(teamId)}`);
+    teamIdsOf(match).map(teamId => labelled(teamName(match, teamId), describe(teamId)));
   function startersOf(teamId) {
     if (!teamCame(report, match, teamId)) return t('did not come|a side');
     const names = ofTeam(report.starters, teamId).map(each => nameOf(each.userId));

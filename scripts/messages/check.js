@@ -5,6 +5,14 @@ import { ALL_SOURCES, keyOfEntry, readCatalogue, scan } from './scan.js';
 
 const valuesIn = text => [...new Set(text.match(/{{.*?}}/g))].sort().join(' ');
 
+/** What a language's own conventions forbid in a translation. */
+const SLIPS = {
+  fr: {
+    'lacks a no-break space before its punctuation': /[^\u00a0][:;?!](\s|$)/,
+    'needs "do" for "1er" before a month': /\bd MMM/,
+  },
+};
+
 function catalogueFaults(language, keys) {
   const catalogue = readCatalogue(language);
   const wanted = new Map(
@@ -14,6 +22,8 @@ function catalogueFaults(language, keys) {
     ...[...wanted.keys()].filter(entry => !catalogue[entry]).map(entry => `lacks: ${entry}`),
     ...Object.entries(catalogue).flatMap(([entry, text]) => {
       if (!keys.has(keyOfEntry(entry))) return `has an unused message: ${entry}`;
+      const slip = Object.entries(SLIPS[language] ?? {}).find(([, pattern]) => pattern.test(text));
+      if (slip) return `${slip[0]}: ${entry}`;
       return valuesIn(text) === valuesIn(wanted.get(entry) ?? entry)
         ? []
         : `has other values in: ${entry}`;

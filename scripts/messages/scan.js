@@ -33,6 +33,9 @@ const AT_ONCE = ['t', 'tn', 'spellDate', 'ordinal'];
 
 const LOOKS_ENGLISH =
   /(^|[\s(“"])[A-Z][a-z]+(?![\w-]*[A-Z])\b|\b[a-z]{2,}[,.:]? [a-z]{2,}\b|[a-z]{2,}:? \$|\$ [a-z]+\b/;
+/** A colon or semicolon, which rules/text/punctuation.js spaces as the language does. */
+const PUNCTUATED = /(^|[$)])[:;]\s|\$:$/;
+const NAMES_A_FILE = /[a-z][-$]*\.(csv|pdf)$/;
 /** Text for programs and their makers. */
 const CODE_CALLS =
   /^(navigate|push|replace|popTo|Error|StartError|warn|error|select|selectFrom|\w+Join|orderBy|where|header)$/;
@@ -82,9 +85,10 @@ function scanFile(file, { keys, faults }) {
   }
 
   const check = (wordsOf, pattern) => text => {
-    const words = wordsOf(text.node).trim();
+    const typed = wordsOf(text.node);
+    const words = typed.trim();
     if (
-      pattern.test(words) &&
+      (pattern.test(words) || PUNCTUATED.test(typed) || NAMES_A_FILE.test(words)) &&
       !worded.has(text.node) &&
       !CODE_TEXT.test(words) &&
       !isForPrograms(text)

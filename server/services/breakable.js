@@ -9,7 +9,7 @@ const PIECES = new RegExp(`.{1,${LONGEST_WORD}}`, 'gu');
  * by measuring it again for each letter, which takes time and memory by the cube of its length.
  */
 export function breakable(typed) {
-  const text = String(typed).replace(/[\s\u0085]+/g, ' ');
+  const text = String(typed).replace(/(?:[^\S\u00a0]|\u0085)+/g, ' ');
   const breaker = new LineBreaker(text);
   const words = [];
   for (let from = 0, found; (found = breaker.nextBreak()); from = found.position)

@@ -1,3 +1,4 @@
+import { labelled } from '@pelota/rules/text/punctuation';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { corner, gap } from '../theme';
@@ -15,7 +16,7 @@ export function Filter({ name, ...choice }) {
         kind="quiet"
         icon="chevron-down"
         title={title}
-        label={`${name}: ${title}`}
+        label={labelled(name, title)}
         style={styles.filter}
         onPress={() => setOpen(true)}
       />

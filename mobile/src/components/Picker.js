@@ -1,5 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { fold, hasWords } from '@pelota/rules/text/names';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { gap, layout, palette } from '../theme';
@@ -70,7 +71,7 @@ export function ChosenField({ label, icon, error, title, onPress }) {
   return (
     <FieldFrame label={label} icon={icon} error={error}>
       <Touch
-        label={title ? `${label}: ${title}` : t('{{label}}: choose', { label })}
+        label={title ? labelled(label, title) : t('{{label}}: choose', { label })}
         style={styles.chosen}
         onPress={onPress}
       >

@@ -1,4 +1,5 @@
 import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/match/matches';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { showTime } from '../../utils/dates';
 import { matchMark } from './matchMark';
 
@@ -9,4 +10,4 @@ function partsOf(match, live) {
 
 /** A match in one sentence, for a screen reader. */
 export const describeMatch = (match, live) =>
-  `${matchTitle(match)}: ${partsOf(match, live).filter(Boolean).join(', ')}`;
+  labelled(matchTitle(match), partsOf(match, live).filter(Boolean).join(', '));

@@ -2,6 +2,7 @@ import { tieLine } from '@pelota/rules/competition/tieText';
 import { t } from '@pelota/rules/language';
 import { otherSide } from '@pelota/rules/match/formats';
 import { matchName, outcomeLine, scoreLine } from '@pelota/rules/match/matches';
+import { labelled } from '@pelota/rules/text/punctuation';
 
 function tieSentence(tie, match) {
   const [home, away] = [tie.home, otherSide(tie.home)].map(side => ({
@@ -14,7 +15,7 @@ function tieSentence(tie, match) {
 
 const resultLine = ({ match, result, tie, until }, showTime) =>
   [
-    `${matchName(match)}: ${scoreLine(result)}, ${outcomeLine({ ...match, ...result })}.`,
+    labelled(matchName(match), `${scoreLine(result)}, ${outcomeLine({ ...match, ...result })}.`),
     tie && tieSentence(tie, match),
     until && t('You can dispute it until {{time}}.', { time: showTime(until) }),
   ]

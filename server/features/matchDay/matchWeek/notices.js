@@ -1,12 +1,13 @@
 import { t } from '@pelota/rules/language';
 import { matchName } from '@pelota/rules/match/matches';
 import { capitalise } from '@pelota/rules/text/names';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { positionTitle } from '@pelota/rules/text/terms';
 
 export default {
   'lineup.position': ({ match, at, position }, showTime) => [
     t('Your position has changed'),
-    [position && capitalise(positionTitle(position)), `${matchName(match)}: ${showTime(at)}`]
+    [position && capitalise(positionTitle(position)), labelled(matchName(match), showTime(at))]
       .filter(Boolean)
       .join(' · '),
   ],

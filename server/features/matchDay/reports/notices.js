@@ -1,5 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { matchName } from '@pelota/rules/match/matches';
+import { labelled } from '@pelota/rules/text/punctuation';
 
 export default {
   'report.takenOver': ({ match, by }) => [
@@ -29,10 +30,10 @@ export default {
   ],
   'report.reopened': ({ match, reason }) => [
     t('Report reopened'),
-    `${matchName(match)}: ${reason}`,
+    labelled(matchName(match), reason),
   ],
   'report.withdrawn': ({ match, reason }) => [
     t('Result withdrawn'),
-    `${matchName(match)}: ${reason}`,
+    labelled(matchName(match), reason),
   ],
 };

@@ -38,7 +38,7 @@ function linesOf(text, width, most, measure) {
 export const fitText = (typed, width, most, measure) =>
   linesOf(
     String(typed)
-      .replace(/[\s\u0085]+/g, ' ')
+      .replace(/(?:[^\S\u00a0]|\u0085)+/g, ' ')
       .trim(),
     width,
     most,

@@ -6,6 +6,7 @@ import { otherSide } from '@pelota/rules/match/formats';
 import { spellScore } from '@pelota/rules/match/games';
 import { matchTitle, scoreLine } from '@pelota/rules/match/matches';
 import { stateOf } from '@pelota/rules/match/state';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { describeMatch } from '../../../components/match/describeMatch';
 import { matchMark } from '../../../components/match/matchMark';
 import { showShortDay, showTime } from '../../../utils/dates';
@@ -69,7 +70,7 @@ function faceOfSeveral(tie, live, width) {
   const title = fits ? line : briefly(tie);
   const when = next && (mark?.title ?? showTime(next.scheduledAt));
   return {
-    label: `${tie.round}, ${matchTitle(tie)}: ${[line, when].filter(Boolean).join(', ')}`,
+    label: labelled(`${tie.round}, ${matchTitle(tie)}`, [line, when].filter(Boolean).join(', ')),
     head: mark ?? { title, tone: tie.level ? 'caution' : 'muted' },
     host: legs.find(leg => leg.matches.includes(next))?.host,
     scores: legs.length > 1 ? legs.flatMap(leg => leg.score ?? []) : [],

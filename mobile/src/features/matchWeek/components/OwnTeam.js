@@ -1,4 +1,5 @@
 import { t } from '@pelota/rules/language';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { positionTitle } from '@pelota/rules/text/terms';
 import { useNavigation } from '@react-navigation/native';
 import { PlayerRow } from '../../../components/player/PlayerRow';
@@ -11,7 +12,7 @@ import { Marks } from './Marks';
 /** A team's lineup and, for its delegate, each player's marks and answers. */
 export function OwnTeam({ match, team: { teamId, name, delegated, lineup, players } }) {
   const navigation = useNavigation();
-  const titled = title => (match.teams.length > 1 ? `${title}: ${name}` : title);
+  const titled = title => (match.teams.length > 1 ? labelled(title, name) : title);
   const edit = {
     title: t('Edit lineup'),
     icon: 'pencil',

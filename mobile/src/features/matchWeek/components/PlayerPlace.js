@@ -1,6 +1,7 @@
 import { t } from '@pelota/rules/language';
 import { LINEUP_SLOTS } from '@pelota/rules/match/matchWeek';
 import { capitalise } from '@pelota/rules/text/names';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { positionTitle } from '@pelota/rules/text/terms';
 import { ChoiceField } from '../../../components/Choices';
 import { RowCard } from '../../../components/RowCard';
@@ -16,8 +17,8 @@ const slotOptions = () => [
 
 /** One player in the lineup editor. */
 export function PlayerPlace({ player, place = {}, positions, onChange }) {
-  const labelled = options =>
-    options.map(option => ({ ...option, label: `${player.fullName}: ${option.title}` }));
+  const ofPlayer = options =>
+    options.map(option => ({ ...option, label: labelled(player.fullName, option.title) }));
   return (
     <RowCard
       title={player.fullName}
@@ -28,14 +29,14 @@ export function PlayerPlace({ player, place = {}, positions, onChange }) {
       {'survey' in player && <AnswerBadges {...player} />}
       <ChoiceField
         label={t('Plays as')}
-        options={labelled(slotOptions())}
+        options={ofPlayer(slotOptions())}
         value={place.slot}
         onChange={slot => onChange({ ...place, slot })}
       />
       {place.slot && positions.length > 0 && (
         <ChoiceField
           label={t('Position')}
-          options={labelled(
+          options={ofPlayer(
             positions.map(value => ({ value, title: capitalise(positionTitle(value)) })),
           )}
           value={place.position}

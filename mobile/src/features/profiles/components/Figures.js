@@ -1,4 +1,5 @@
 import { t } from '@pelota/rules/language';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { StyleSheet, View } from 'react-native';
 import { Note, Text } from '../../../components/Text';
 import { corner, gap, layout, palette } from '../../../theme';
@@ -15,7 +16,7 @@ function Counters({ of, style }) {
           key={label}
           role="group"
           accessible
-          aria-label={`${label}: ${value}`}
+          aria-label={labelled(label, value)}
           style={[styles.counter, index > 0 && styles.divided]}
         >
           <Text kind="figure" tone={tone}>

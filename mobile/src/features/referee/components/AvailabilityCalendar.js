@@ -1,5 +1,6 @@
 import { spellDate, t } from '@pelota/rules/language';
 import { matchName } from '@pelota/rules/match/matches';
+import { withSemicolons } from '@pelota/rules/text/punctuation';
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
@@ -118,7 +119,7 @@ export function AvailabilityCalendar() {
               title={t('You have a match that day')}
               line={t(
                 '{{matches}}. The federation will see that you cannot come. You stay its referee until they name another.',
-                { matches: matchesOn(doubted).map(matchName).join('; ') },
+                { matches: withSemicolons(matchesOn(doubted).map(matchName)) },
               )}
               confirm={{
                 kind: 'danger',

@@ -3,6 +3,7 @@ import { SIDES } from '@pelota/rules/match/formats';
 import { sideOf, teamName } from '@pelota/rules/match/matches';
 import { countsAs, namesFrom } from '@pelota/rules/report/reportText';
 import { lineupDifferences } from '@pelota/rules/report/starters';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { SetScores } from '../../../components/match/SetScores';
@@ -53,7 +54,8 @@ export function Outcome({ result, format }) {
 export function LineupDifferences({ entry, bundle: { match, lineups }, draft }) {
   const nameOf = namesFrom(playersOf(entry));
   const line = (heading, players) =>
-    players.length > 0 && `${heading}: ${players.map(({ userId }) => nameOf(userId)).join(', ')}.`;
+    players.length > 0 &&
+    labelled(heading, `${players.map(({ userId }) => nameOf(userId)).join(', ')}.`);
   return lineupDifferences(draft.content, match, lineups).map(({ teamId, added, dropped }) => (
     <Callout
       key={teamId}

@@ -1,5 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { sameScore } from '@pelota/rules/report/scorer';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { useState } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
@@ -39,8 +40,8 @@ export function StrandedCopy({ entry, draftSync }) {
       />
       {signed && !sameScore(content, problem.current) && (
         <Card>
-          <Note>{`${t('Your copy')}: ${mine.Score}`}</Note>
-          <Note>{`${t('As signed')}: ${theirs.Score}`}</Note>
+          <Note>{labelled(t('Your copy'), mine.Score)}</Note>
+          <Note>{labelled(t('As signed'), theirs.Score)}</Note>
         </Card>
       )}
       {signed && <ResultCallout matchId={report.id} />}

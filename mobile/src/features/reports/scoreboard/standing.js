@@ -3,6 +3,7 @@ import { SIDES } from '@pelota/rules/match/formats';
 import { sideOf } from '@pelota/rules/match/matches';
 import { hasQuinzes, hasVal } from '@pelota/rules/match/quinzes';
 import { scoreboard } from '@pelota/rules/match/scoring';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { hasKeys } from '../drafts/draft';
 import { quinzesOf } from '../drafts/quinzes';
 
@@ -14,7 +15,7 @@ function callOf({ winner, chances, over }, quinzes, match) {
   if (over) return t('Check the sets in the full report');
   const close = SIDES.filter(side => chances[side] && (!quinzes || hasVal(quinzes, side)));
   if (close.length === 2 && chances.home === chances.away) return SHARED_CHANCES[chances.home];
-  return close.map(side => `${CHANCES[chances[side]]}: ${sideOf(match, side).name}`).join(' · ');
+  return close.map(side => labelled(CHANCES[chances[side]], sideOf(match, side).name)).join(' · ');
 }
 
 /** How a report's match stands: its `board`, any `quinzes` to show, and any `call`, such as a set point. */

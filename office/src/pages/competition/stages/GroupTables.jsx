@@ -4,6 +4,7 @@ import { groupTitle, sourceTitle, stageTitle } from '@pelota/rules/competition/s
 import { signed } from '@pelota/rules/competition/tableText';
 import { pointDifference, setDifference } from '@pelota/rules/competition/tiebreaks';
 import { headed, t, tn } from '@pelota/rules/language';
+import { withSemicolons } from '@pelota/rules/text/punctuation';
 import { useList } from '../../../api.js';
 import { Loaded } from '../../../components/Loaded.jsx';
 import { Rows } from '../../../components/Table.jsx';
@@ -66,7 +67,7 @@ export function GroupTables({ competition, stages, stage }) {
       .filter(seat => !seat.teamId && seat.source)
       .map(seat => sourceTitle(seat.source));
     return [
-      ...(awaited.length ? [t('Waiting for: {{list}}.', { list: awaited.join('; ') })] : []),
+      ...(awaited.length ? [t('Waiting for: {{list}}.', { list: withSemicolons(awaited) })] : []),
       ...onwardLines(seats, group),
     ];
   };
