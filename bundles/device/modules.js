@@ -50,6 +50,7 @@ function files(device, engine) {
     {
       fetchBlob,
       readFile: async path => device.files.get(path),
+      mv: (from, to, done) => done(null, device.files.set(to, device.files.get(from)).delete(from)),
       unlink: (path, done) => done(null, device.files.delete(path)),
     },
     { CacheDir: '/cache', DocumentDir: '/documents' },

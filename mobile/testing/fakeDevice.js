@@ -88,7 +88,14 @@ jest.mock('@notifee/react-native', () => {
 });
 
 jest.mock('react-native-blob-util', () => ({
-  fs: { dirs: { CacheDir: '/cache' }, unlink: async path => global.fakeDevice.disk.delete(path) },
+  fs: {
+    dirs: { CacheDir: '/cache' },
+    unlink: async path => global.fakeDevice.disk.delete(path),
+    async mv(from, to) {
+      const { disk } = global.fakeDevice;
+      disk.set(to, disk.get(from)).delete(from);
+    },
+  },
   ios: {
     presentOptionsMenu: async path =>
       global.fakeDevice.saved.push(global.fakeDevice.disk.get(path)),
@@ -97,9 +104,14 @@ jest.mock('react-native-blob-util', () => ({
     fetch(method, url, headers) {
       const download = require('axios')
         .request({ method, url, headers, validateStatus: null })
-        .then(({ status, data }) => {
+        .then(({ status, data, headers: given }) => {
           global.fakeDevice.disk.set(path, data);
-          return { info: () => ({ status }), path: () => path, json: () => data, flush() {} };
+          return {
+            info: () => ({ status, headers: given }),
+            path: () => path,
+            json: () => data,
+            flush() {},
+          };
         });
       return Object.assign(download, { progress: () => download, cancel() {} });
     },

@@ -1,5 +1,6 @@
 import { idempotencyKeys } from '@pelota/rules/idempotency';
 import { currentLanguage, messages } from '@pelota/rules/language';
+import { fileNameIn } from '@pelota/rules/text/fileNames';
 import { isPlainObject, nanoid } from '@reduxjs/toolkit';
 import { createApi } from '@reduxjs/toolkit/query/react';
 import axios from 'axios';
@@ -16,17 +17,19 @@ const http = axios.create({ timeout: 60000 });
 async function callServer(request, { getState, dispatch }) {
   const { token } = getState();
   try {
+    const { data, headers } = await http.request({
+      ...request,
+      headers: {
+        ...request.headers,
+        'Accept-Language': currentLanguage(),
+        Authorization: token && `Bearer ${token}`,
+      },
+    });
     return {
-      data: (
-        await http.request({
-          ...request,
-          headers: {
-            ...request.headers,
-            'Accept-Language': currentLanguage(),
-            Authorization: token && `Bearer ${token}`,
-          },
-        })
-      ).data,
+      data:
+        data instanceof Blob
+          ? new File([data], fileNameIn(headers) ?? '', { type: data.type })
+          : data,
     };
   } catch ({ response }) {
     const refusal =

@@ -1,17 +1,26 @@
 // What a Table takes as `csv`: the file's `name`, and `columns` that map a heading to a field's name
 // or to a function of `(row, clock)`. Values are numbers or plain text, and days are YYYY-MM-DD.
 import { groupTitle, roundTitle } from '@pelota/rules/competition/stageText';
-import { headed } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
 import { scoreLine, sideOf } from '@pelota/rules/match/matches';
 import { MATCH_STATE_TITLES } from '@pelota/rules/match/state';
 import { shownStatus } from '@pelota/rules/people/licenses';
+import { fileStem } from '@pelota/rules/text/fileNames';
 import { LICENSE_STATUS_TITLES, ROLE_TITLES, categoryTitle } from '@pelota/rules/text/terms';
-import { INVOICE_STATUS_TITLES, VALIDATION_TITLES, roleList } from './titles.js';
+import {
+  INVOICE_STATUS_TITLES,
+  RECEIPT_STATUS_TITLES,
+  VALIDATION_TITLES,
+  issuerOf,
+  roleList,
+} from './titles.js';
 
 const timeOf = field => (row, clock) => clock.format(row[field], 'yyyy-MM-dd HH:mm');
 
 export const MEMBERS_CSV = {
-  name: 'members',
+  get name() {
+    return fileStem(t('Members'));
+  },
   columns: headed({
     Name: 'fullName',
     'E-mail': 'email',
@@ -23,7 +32,9 @@ export const MEMBERS_CSV = {
 };
 
 export const LICENSES_CSV = {
-  name: 'licenses',
+  get name() {
+    return fileStem(t('Licenses'));
+  },
   columns: headed({
     Member: 'fullName',
     Club: 'clubName',
@@ -37,7 +48,9 @@ export const LICENSES_CSV = {
 };
 
 export const INVOICES_CSV = {
-  name: 'invoices',
+  get name() {
+    return fileStem(t('Invoices'));
+  },
   columns: headed({
     'Issued|on a date': 'issuedAt',
     Member: 'fullName',
@@ -50,7 +63,9 @@ export const INVOICES_CSV = {
 };
 
 export const MATCHES_CSV = {
-  name: 'matches',
+  get name() {
+    return fileStem(t('Matches'));
+  },
   columns: headed({
     Competition: 'competitionName',
     Round: match => roundTitle(match),
@@ -65,11 +80,28 @@ export const MATCHES_CSV = {
   }),
 };
 
-export const STANDINGS_CSV = {
-  name: 'standings',
+export const RECEIPTS_CSV = {
+  get name() {
+    return fileStem(t('Receipts'));
+  },
   columns: headed({
-    Group: row => row.group && groupTitle(row.group),
-    'Place|in a table': 'place',
+    'Issued|on a date': (receipt, clock) => clock.format(receipt.issuedAt, 'yyyy-MM-dd'),
+    Referee: 'fullName',
+    Match: 'matchName',
+    When: timeOf('matchAt'),
+    Issuer: issuerOf,
+    'Amount in euros': receipt => receipt.amountCents / 100,
+    Status: receipt => RECEIPT_STATUS_TITLES[receipt.status],
+    'Signed on': timeOf('signedAt'),
+  }),
+};
+
+/** The tables of a stage, with the groups and places that its page shows. */
+export const standingsCsv = (competition, stage) => ({
+  name: fileStem(t('Standings'), competition.name),
+  columns: headed({
+    ...(stage.seats.length > 1 && headed({ Group: row => groupTitle(row.group) })),
+    'Place|in a table': row => (row.played ? row.place : null),
     Name: 'name',
     'Played|matches': 'played',
     'Won|matches': 'won',
@@ -81,4 +113,4 @@ export const STANDINGS_CSV = {
     Deducted: 'deducted',
     'Points|in a table': 'points',
   }),
-};
+});

@@ -14,6 +14,16 @@ export const INVOICE_STATUS_TITLES = messages({
   cancelled: 'Cancelled|invoice',
 });
 
+export const RECEIPT_STATUS_TITLES = messages({
+  issued: 'Issued|receipt',
+  signed: 'Signed|receipt',
+  paid: 'Paid|receipt',
+});
+
+export const ISSUER_TITLES = messages({ federation: 'Federation', club: 'Club' });
+
+export const issuerOf = receipt => receipt.clubName ?? ISSUER_TITLES[receipt.issuer];
+
 export const GENDER_TITLES = messages({
   open: 'Open|to any gender',
   men: 'Men',

@@ -2,6 +2,8 @@ import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
 import { inLanguage, t } from '@pelota/rules/language';
 import { storedSignature } from '@pelota/rules/report/signature';
+import { fileStem } from '@pelota/rules/text/fileNames';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { breakable } from './breakable.js';
 
 // The app's own typeface lacks letters that members' names may have, such as Cyrillic ones.
@@ -137,10 +139,10 @@ export async function openPdf(title, madeAt, options) {
   return new PDFDocument({ size: 'A4', font: REGULAR, info, ...options });
 }
 
-/** Ends a document, and gives it as the answer to a call. */
-export function attachPdf(reply, fileName, doc) {
+/** Ends a document, and gives it as the answer to a call. Its file is named after `words`, in the caller's language. */
+export function attachPdf(reply, words, doc) {
   doc.end();
-  reply.header('content-disposition', `attachment; filename="${fileName}"`);
+  reply.header('content-disposition', `attachment; filename="${fileStem(...words)}.pdf"`);
   return buffer(doc);
 }
 
@@ -150,15 +152,16 @@ export function attachPdf(reply, fileName, doc) {
  * `closing` line, and any lines of `postscript`. With a `federationName` and the time that it was `madeAt`, the same content always
  * gives the same file.
  */
-export async function sendPdf({ reply, settings, now }, fileName, language, describe) {
+export async function sendPdf({ reply, settings, now }, nameWords, language, describe) {
   const content = {
     federationName: settings.federationName,
     madeAt: now,
     ...inLanguage(language, describe),
   };
-  const doc = await openPdf(`${content.kind}: ${content.title}`, content.madeAt, {
+  const title = inLanguage(language, () => labelled(content.kind, content.title));
+  const doc = await openPdf(title, content.madeAt, {
     margin: MARGIN,
   });
   inLanguage(language, () => draw(doc, content));
-  return attachPdf(reply, fileName, doc);
+  return attachPdf(reply, nameWords, doc);
 }

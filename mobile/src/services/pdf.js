@@ -1,4 +1,5 @@
 import { t } from '@pelota/rules/language';
+import { fileNameIn, fileStem } from '@pelota/rules/text/fileNames';
 import { Platform, StyleSheet } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import Pdf from 'react-native-pdf';
@@ -15,13 +16,22 @@ function cancelIfStalled(download, timeout) {
   return download.progress(waitAfresh).finally(() => clearTimeout(timer));
 }
 
-/** Downloads a PDF. Gives `{status, file}`, or `{status, data}` when the server refuses. */
-export async function fetchPdf({ url, headers, timeout, name }) {
-  const path = `${BlobUtil.fs.dirs.CacheDir}/${name}`;
+/** Downloads a PDF. Gives `{status, file, name}`, or `{status, data}` when the server refuses. */
+export async function fetchPdf({ url, headers, timeout }) {
+  const { CacheDir } = BlobUtil.fs.dirs;
+  const stem = fileStem(url.slice(-60));
+  const path = `${CacheDir}/${stem}`;
   const download = BlobUtil.config({ path, timeout }).fetch('GET', url, headers);
   const reply = await cancelIfStalled(download, timeout);
-  const { status } = reply.info();
-  if (status === 200) return { status, file: reply.path() };
+  const { status, headers: given } = reply.info();
+  if (status === 200) {
+    // The phone's own sheets show the file's name, which only the reply tells.
+    const name = fileNameIn(given) ?? `${stem}.pdf`;
+    const file = `${CacheDir}/${name}`;
+    await discardPdf(file).catch(() => {});
+    await BlobUtil.fs.mv(reply.path(), file);
+    return { status, file, name };
+  }
   const data = await reply.json();
   await reply.flush();
   return { status, data };

@@ -14,7 +14,7 @@ test('a download goes on while bytes arrive, and is cancelled once they stop', a
     },
   });
   jest.spyOn(BlobUtil, 'config').mockReturnValue({ fetch: () => download });
-  const fetching = fetchPdf({ url: '/report', timeout: 8000, name: 'report.pdf' });
+  const fetching = fetchPdf({ url: '/report', timeout: 8000 });
 
   jest.advanceTimersByTime(7000);
   arrive();

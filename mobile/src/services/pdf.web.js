@@ -1,7 +1,10 @@
+import { fileNameIn } from '@pelota/rules/text/fileNames';
+
 export async function fetchPdf({ url, headers, timeout }) {
   const reply = await fetch(url, { headers, signal: AbortSignal.timeout(timeout) });
   if (!reply.ok) return { status: reply.status, data: await reply.json() };
-  return { status: reply.status, file: URL.createObjectURL(await reply.blob()) };
+  const name = fileNameIn(Object.fromEntries(reply.headers));
+  return { status: reply.status, file: URL.createObjectURL(await reply.blob()), name };
 }
 
 export const discardPdf = file => URL.revokeObjectURL(file);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSend } from '../api.js';
 
-/** A button that saves the file at `url`, or the one that `make(send)` gives. */
+/** A button that saves the file at `url`, or the one that `make(send)` gives. `fileName` is for one that the server does not name. */
 export function Download({
   url,
   make = send => send(`GET ${url}`, null, { responseType: 'blob' }),
@@ -11,9 +11,9 @@ export function Download({
   const send = useSend();
   const [error, setError] = useState(null);
   const [busy, setBusy] = useState(false);
-  function save(blob) {
-    const href = URL.createObjectURL(blob);
-    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  function save(file) {
+    const href = URL.createObjectURL(file);
+    Object.assign(document.createElement('a'), { href, download: file.name || fileName }).click();
     URL.revokeObjectURL(href);
     setError(null);
   }

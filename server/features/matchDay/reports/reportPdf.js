@@ -7,9 +7,10 @@ import { whoPlayed } from '@pelota/rules/report/content';
 import { namesFrom, reportInWords } from '@pelota/rules/report/reportText';
 import { OUTCOME_LINES, responseLine } from '@pelota/rules/report/responses';
 import { capitalise } from '@pelota/rules/text/names';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { categoryTitle, disciplineTitle } from '@pelota/rules/text/terms';
 import { conflict, noAccess } from '../../../http/errors.js';
-import { timeIn } from '../../../services/calendar.js';
+import { dayIn, timeIn } from '../../../services/calendar.js';
 import { sendPdf } from '../../../services/pdf.js';
 import { teamsCopy } from './reports.js';
 import { findSigned, responsesTo } from './versions.js';
@@ -52,8 +53,8 @@ function describe(signed, responses) {
       Officials: officials.map(({ fullName, role }) => WITH_DUTY[role](fullName)),
       Licenses: [
         licensed
-          .map(
-            ({ fullName, licenseNumber }) => `${fullName}: ${licenseNumber ?? t('none|license')}`,
+          .map(({ fullName, licenseNumber }) =>
+            labelled(fullName, licenseNumber ?? t('none|license')),
           )
           .join(' · '),
       ],
@@ -87,6 +88,12 @@ export async function reportPdf(call, matchId, revision) {
   const responses = (await responsesTo(call.db, matchId)).filter(
     each => each.revision === signed.revision && each.response !== 'signed',
   );
-  const { language = 'en' } = signed.asSigned;
-  return sendPdf(call, `report-${matchId}.pdf`, language, () => describe(signed, responses));
+  const { language = 'en', match, timeZone } = signed.asSigned;
+  const nameWords = [
+    t('Match report'),
+    dayIn(timeZone, match.scheduledAt),
+    ...SIDES.map(side => sideOf(match, side).name),
+    revision ? `v${revision}` : '',
+  ];
+  return sendPdf(call, nameWords, language, () => describe(signed, responses));
 }

@@ -101,5 +101,5 @@ export async function wallSheet({ db, reply, settings, now }, id) {
   const upTo =
     latest && t('Latest result: {{day}}', { day: paper.date(latest.scheduledAt, 'd MMM yyyy') });
   paper.finish([settings.federationName, upTo].filter(Boolean).join(' · '));
-  return attachPdf(reply, `competition-${competition.id}.pdf`, doc);
+  return attachPdf(reply, [t('Competition'), name, competition.season], doc);
 }

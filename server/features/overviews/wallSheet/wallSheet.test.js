@@ -142,7 +142,7 @@ test('the sheet is made once for each language and edition, however it is asked 
   const again = await ask({}, '?again');
   assert.deepEqual(again.body, english.body);
   assert.equal(again.headers['content-type'], 'application/pdf');
-  assert.match(again.headers['content-disposition'], /competition-\w+\.pdf/);
+  assert.match(again.headers['content-disposition'], /filename="competition-[\w-]+\.pdf"/);
   const held = { 'if-none-match': english.headers.etag };
   assert.equal((await ask(held)).status, 304);
   assert.equal((await ask({ ...held, 'accept-language': 'es' })).status, 200);

@@ -11,7 +11,8 @@ export async function certificatePdf(call, id) {
   if (license.status !== 'active')
     throw conflict('license_not_active', t('Only an active license has a certificate.'));
   const { fullName, birthDate, clubName } = await getUser(call.db, license.userId);
-  return sendPdf(call, `certificate-${license.id}.pdf`, call.settings.language, () => ({
+  const nameWords = [t('Certificate'), license.number, fullName];
+  return sendPdf(call, nameWords, call.settings.language, () => ({
     kind: t('Membership certificate'),
     title: fullName,
     subtitle: t(

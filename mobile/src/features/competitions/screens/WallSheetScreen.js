@@ -3,11 +3,5 @@ import { DocumentScreen } from '../../documents/screens/DocumentScreen';
 
 export function WallSheetScreen({ route }) {
   const id = encodeURIComponent(route.params.id);
-  return (
-    <DocumentScreen
-      title={t('PDF for the notice board')}
-      path={`/competitions/${id}/pdf`}
-      name={`competition-${id}.pdf`}
-    />
-  );
+  return <DocumentScreen title={t('PDF for the notice board')} path={`/competitions/${id}/pdf`} />;
 }

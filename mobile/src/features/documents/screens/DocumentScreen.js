@@ -10,27 +10,26 @@ import { PdfPages, discardPdf, fetchPdf, savePdf } from '../../../services/pdf';
 import { http } from '../../../services/server';
 
 /** The PDF at `path`, as a file that is kept only while the screen is open. */
-function usePdf(path, name) {
+function usePdf(path) {
   const store = useStore();
   const [attempt, setAttempt] = useState(0);
   const [outcome, setOutcome] = useState({});
 
   useEffect(() => {
     const download = callServer(store, { url: path }, async ({ url, headers }) => {
-      const { status, file, data } = await fetchPdf({
+      const { status, file, name, data } = await fetchPdf({
         url: http.getUri({ url }),
         headers,
         timeout: http.defaults.timeout,
-        name,
       });
-      return { status, data: data ?? { file } };
+      return { status, data: data ?? { file, name } };
     });
     setOutcome({});
     download.then(setOutcome);
     return () => {
       download.then(({ data }) => data && discardPdf(data.file));
     };
-  }, [store, path, name, attempt]);
+  }, [store, path, attempt]);
 
   return {
     ...outcome,
@@ -39,11 +38,11 @@ function usePdf(path, name) {
   };
 }
 
-export function DocumentScreen({ title, path, name }) {
-  const pdf = usePdf(path, name);
+export function DocumentScreen({ title, path }) {
+  const pdf = usePdf(path);
   const [saving, setSaving] = useState({});
   const save = () =>
-    savePdf(pdf.data.file, name).then(
+    savePdf(pdf.data.file, pdf.data.name).then(
       note => setSaving({ note }),
       error =>
         setSaving({ fault: t('It could not be saved: {{message}}', { message: error.message }) }),

@@ -3,11 +3,5 @@ import { DocumentScreen } from '../../documents/screens/DocumentScreen';
 
 export function CertificateScreen({ route }) {
   const id = encodeURIComponent(route.params.id);
-  return (
-    <DocumentScreen
-      title={t('Certificate')}
-      path={`/licenses/${id}/certificate`}
-      name={`certificate-${id}.pdf`}
-    />
-  );
+  return <DocumentScreen title={t('Certificate')} path={`/licenses/${id}/certificate`} />;
 }

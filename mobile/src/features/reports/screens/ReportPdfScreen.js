@@ -3,11 +3,5 @@ import { DocumentScreen } from '../../documents/screens/DocumentScreen';
 
 export function ReportPdfScreen({ route }) {
   const id = encodeURIComponent(route.params.id);
-  return (
-    <DocumentScreen
-      title={t('Match report')}
-      path={`/reports/${id}/pdf`}
-      name={`report-${id}.pdf`}
-    />
-  );
+  return <DocumentScreen title={t('Match report')} path={`/reports/${id}/pdf`} />;
 }
