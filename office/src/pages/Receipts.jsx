@@ -1,33 +1,35 @@
-import { headed, messages, t } from '@pelota/rules/language';
+import { headed, t, tn } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/people/money';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Euros, Select, SelectFrom } from '../components/fields.jsx';
 import { Action, Delete } from '../components/Form.jsx';
 import { Section } from '../components/Section.jsx';
 import { Signature } from '../components/Signature.jsx';
 import { Table } from '../components/Table.jsx';
-import { showDay } from '../time.js';
+import { RECEIPTS_CSV } from '../downloads.js';
+import { showDay, useClock } from '../time.js';
+import { ISSUER_TITLES, RECEIPT_STATUS_TITLES, issuerOf } from '../titles.js';
+import { IssuePeriod, countsLine } from './receipts/IssuePeriod.jsx';
+import { WithdrawPeriod } from './receipts/WithdrawPeriod.jsx';
 
-const STATUS_TITLES = messages({
-  issued: 'Issued|receipt',
-  signed: 'Signed|receipt',
-  paid: 'Paid|receipt',
-});
-const ISSUER_TITLES = messages({ federation: 'Federation', club: 'Club' });
+const DayOf = ({ at }) => showDay(useClock().format(at, 'yyyy-MM-dd'));
 
 const COLUMNS = headed({
+  'Issued|on a date': row => <DayOf at={row.issuedAt} />,
   Referee: 'fullName',
-  Match: row =>
-    [
-      row.matchName,
-      row.matchAt && showDay(row.matchAt),
-      row.filledInAt && t('(names filled in on {{day}})', { day: showDay(row.filledInAt) }),
-    ]
-      .filter(Boolean)
-      .join(' · '),
-  Issuer: row => row.clubName ?? ISSUER_TITLES[row.issuer],
+  Match: ({ matchName, matchAt, filledInAt }) => (
+    <>
+      {matchName}
+      <small className="line quiet">
+        <DayOf at={matchAt} />{' '}
+        {filledInAt && t('(names filled in on {{day}})', { day: showDay(filledInAt) })}
+      </small>
+    </>
+  ),
+  Issuer: issuerOf,
   Amount: row => showEuros(row.amountCents),
-  Status: row => STATUS_TITLES[row.status],
+  Status: row => RECEIPT_STATUS_TITLES[row.status],
   Signature: row => <Signature svg={row.signatureImage} height={36} />,
 });
 
@@ -55,9 +57,8 @@ const IssuingClub = () =>
   );
 
 /** `initial` may name the `matchId` and the `refereeId`. */
-export const IssueReceipt = ({ main, initial }) => (
+export const IssueReceipt = ({ initial }) => (
   <Action
-    main={main}
     name={t('Issue receipt')}
     route="POST /staff/receipts"
     initial={{ issuer: 'federation', ...initial }}
@@ -76,15 +77,31 @@ export const IssueReceipt = ({ main, initial }) => (
   </Action>
 );
 
+const outcomeLine = ({ issued, withdrawn }) =>
+  issued
+    ? t('Issued: {{receipts}}.', { receipts: countsLine(issued) })
+    : tn(withdrawn.receiptCount, '{{count}} receipt withdrawn', '{{count}} receipts withdrawn');
+
 export function Receipts() {
+  const [outcome, setOutcome] = useState(null);
+  const ownActions = (
+    <>
+      <WithdrawPeriod onDone={withdrawn => setOutcome({ withdrawn })} />
+      <IssueReceipt />
+      <IssuePeriod onDone={issued => setOutcome({ issued })} />
+    </>
+  );
   return (
-    <Section page title={t('Receipts')} actions={<IssueReceipt main />}>
+    <Section page title={t('Receipts')} actions={ownActions}>
+      <div role="status">{outcome && <p>{outcomeLine(outcome)}</p>}</div>
       <Table
         url="/staff/receipts"
-        filters={{ status: [t('Status'), Object.entries(STATUS_TITLES)] }}
+        search={t("Referee's name")}
+        csv={RECEIPTS_CSV}
+        filters={{ status: [t('Status'), Object.entries(RECEIPT_STATUS_TITLES)] }}
         columns={COLUMNS}
         actions={actions}
-        empty={t("No receipts. To tie one to a match, issue it from that match's report.")}
+        empty={t("No receipts to show. Issue a period's together, or one match's from its report.")}
       />
     </Section>
   );

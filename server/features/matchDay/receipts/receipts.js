@@ -1,12 +1,12 @@
 import { t } from '@pelota/rules/language';
 import { matchName, matchTitle } from '@pelota/rules/match/matches';
 import { isStaff } from '@pelota/rules/people/accounts';
-import { newId, pageOf } from '../../../db/rows.js';
+import { containsWords, newId, pageOf } from '../../../db/rows.js';
 import { conflict, found, invalid, noAccess } from '../../../http/errors.js';
 import { readSignature } from '../../../services/signatureReader.js';
 import { notify } from '../../base/notifications/notify.js';
 import { getMatch } from '../../competitions/matches/matches.js';
-import { roleChecker } from '../../people/accounts/users.js';
+import { holdRegister, roleChecker } from '../../people/accounts/users.js';
 import { assertClub } from '../../people/clubs/clubs.js';
 
 const selectReceipts = db =>
@@ -75,13 +75,42 @@ export async function getReceipt({ db, user }, id) {
   return toReceipt(row);
 }
 
-export function listReceipts(db, { refereeId, status, cursor }) {
+const newestFirst = query => query.orderBy('issuedAt', 'desc').orderBy('receipts.id');
+
+export function listReceipts(db, { refereeId, status, search, cursor }) {
   const query = selectReceipts(db)
     .$if(Boolean(refereeId), q => q.where('refereeId', '=', refereeId))
     .$if(Boolean(status), q => q.where('status', '=', status))
-    .orderBy('issuedAt', 'desc')
-    .orderBy('receipts.id');
-  return pageOf(query, cursor, toReceipt);
+    .$if(Boolean(search), q => q.where(containsWords('users.nameKey', search)));
+  return pageOf(newestFirst(query), cursor, toReceipt);
+}
+
+/** A referee's unsigned receipts: the `id` and `amountCents` of the `batched` ones, and the `others` whole. */
+export async function unsignedReceipts(db, refereeId) {
+  const theirs = query => query.where('refereeId', '=', refereeId).where('status', '=', 'issued');
+  const batched = await theirs(db.selectFrom('receipts'))
+    .select(['id', 'amountCents'])
+    .where('batchId', 'is not', null)
+    .execute();
+  const others = newestFirst(theirs(selectReceipts(db))).where('batchId', 'is', null);
+  return { batched, others: (await pageOf(others, null, toReceipt)).items };
+}
+
+/** Makes issuing wait for any other, and for a merge or an erasure that moves a referee's matches. */
+export const holdIssuing = holdRegister;
+
+async function assertNotInBatch(db, { matchId, refereeId }) {
+  const issued = await db
+    .selectFrom('receipts')
+    .select('id')
+    .where(eb => eb.and({ matchId, refereeId }))
+    .where('batchId', 'is not', null)
+    .executeTakeFirst();
+  if (issued)
+    throw conflict(
+      'already_issued',
+      t('This referee already has a receipt for this match. Issue anything extra from Receipts.'),
+    );
 }
 
 /** A receipt keeps the name that its club had when it was issued, whatever becomes of the club. */
@@ -96,9 +125,13 @@ async function issuingClubName(db, issuer, clubId) {
 export async function issueReceipt(call, { clubId, ...receipt }) {
   const { db, now } = call;
   const { refereeId, matchId, amountCents } = receipt;
+  await holdIssuing(db);
   if (!(await roleChecker(db, [refereeId]))(refereeId, 'referee'))
     throw invalid({ refereeId: t('This person is not a validated referee.') });
-  if (matchId) await getMatch(db, matchId);
+  if (matchId) {
+    await getMatch(db, matchId);
+    await assertNotInBatch(db, receipt);
+  }
   const clubName = await issuingClubName(db, receipt.issuer, clubId);
   const id = newId();
   await db

@@ -58,7 +58,7 @@ export default [
     route: 'GET /staff/receipts',
     summary: 'Receipts, newest first',
     access: STAFF,
-    query: s.paged({ status, refereeId: s.id }),
+    query: s.paged({ status, refereeId: s.id, search: s.search }),
     reply: s.list(receiptSchema),
     handler: ({ db, query }) => listReceipts(db, query),
   },

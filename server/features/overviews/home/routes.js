@@ -20,7 +20,7 @@ const taskSchema = s.object(
     subject: s.string,
     at: s.maybeString,
   },
-  { until: s.string },
+  { until: s.string, count: s.integer },
 );
 
 export default [

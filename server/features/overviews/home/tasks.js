@@ -1,22 +1,39 @@
+import { tn } from '@pelota/rules/language';
 import { showEuros } from '@pelota/rules/people/money';
 import { disputeDeadline } from '@pelota/rules/report/responses';
 import { daySpan } from '../../../services/calendar.js';
 import { inState } from '../../competitions/matches/matches.js';
 import { selectAssignments, selectUnreported } from '../../competitions/officials/assignments.js';
 import { resultsToConfirm } from '../../matchDay/disputes/waiting.js';
-import { listReceipts } from '../../matchDay/receipts/receipts.js';
+import { unsignedReceipts } from '../../matchDay/receipts/receipts.js';
 import { ownPendingInvoices } from '../../people/invoices/paymentStates.js';
 import { about } from './task.js';
 import { teamTasks } from './teamTasks.js';
 
-async function receiptTasks({ db, user }) {
-  const { items } = await listReceipts(db, { refereeId: user.id, status: 'issued' });
-  return items.map(receipt => ({
+/** One task for all the receipts of any batches. An app that knows no `count` opens one of them. */
+function batchTask(receipts) {
+  const count = receipts.length;
+  const total = receipts.reduce((sum, { amountCents }) => sum + amountCents, 0);
+  return {
     kind: 'receipt',
-    subjectId: receipt.id,
-    subject: [showEuros(receipt.amountCents), receipt.matchName].filter(Boolean).join(' · '),
-    at: receipt.matchAt,
-  }));
+    subjectId: receipts[0].id,
+    subject: `${showEuros(total)} · ${tn(count, '{{count}} receipt', '{{count}} receipts')}`,
+    at: null,
+    count,
+  };
+}
+
+async function receiptTasks({ db, user }) {
+  const { batched, others } = await unsignedReceipts(db, user.id);
+  return [
+    ...(batched.length ? [batchTask(batched)] : []),
+    ...others.map(receipt => ({
+      kind: 'receipt',
+      subjectId: receipt.id,
+      subject: [showEuros(receipt.amountCents), receipt.matchName].filter(Boolean).join(' · '),
+      at: receipt.matchAt,
+    })),
+  ];
 }
 
 async function invoiceTasks(call) {

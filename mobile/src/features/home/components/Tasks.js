@@ -31,6 +31,12 @@ const KINDS = {
   call_up: { title: marked('Confirm your call-up'), icon: 'bullhorn', screen: 'MyMatch' },
   survey: { title: marked('Answer the survey'), icon: 'calendar-question', screen: 'MyMatch' },
   receipt: { title: marked('Sign a receipt'), icon: 'receipt-text', screen: 'Receipt' },
+  receipts: {
+    title: marked('Sign your receipts'),
+    icon: 'receipt-text',
+    screen: 'Referee',
+    params: { tab: 'receipts' },
+  },
   invoice: { title: marked('Pay an invoice'), icon: 'credit-card-outline', screen: 'Payments' },
 };
 const SHOWN_AT_FIRST = 4;
@@ -71,8 +77,9 @@ export function Tasks({ tasks, unreachable }) {
       {!all.length && <Note>{t('Nothing is waiting for you.')}</Note>}
       {all
         .slice(0, expanded ? undefined : SHOWN_AT_FIRST)
-        .map(({ kind, subjectId, subject, at, until }) => {
-          const { title, icon, screen } = KINDS[kind];
+        .map(({ kind, subjectId, subject, at, until, count }) => {
+          const { title, icon, screen, params } =
+            KINDS[kind === 'receipt' && count > 1 ? 'receipts' : kind];
           return (
             <RowCard
               key={kind + subjectId}
@@ -84,7 +91,7 @@ export function Tasks({ tasks, unreachable }) {
               ]
                 .filter(Boolean)
                 .join(' · ')}
-              onPress={() => navigation.navigate(screen, { id: subjectId })}
+              onPress={() => navigation.navigate(screen, params ?? { id: subjectId })}
             />
           );
         })}
