@@ -70,9 +70,7 @@ const licenseActions = ({ id, fullName, validationStatus, status, category, expi
       </Action>
     )}
     {status === 'active' && (
-      <Download url={`/licenses/${id}/certificate`} fileName={`certificate-${id}.pdf`}>
-        {t('Certificate')}
-      </Download>
+      <Download url={`/licenses/${id}/certificate`}>{t('Certificate')}</Download>
     )}
     {expiresAt && (
       <Edit

@@ -4,6 +4,7 @@ import { LIMITS } from '@pelota/rules/limits';
 import { OFFICIAL_TITLES, matchTitle, scoreLine } from '@pelota/rules/match/matches';
 import { isSigned } from '@pelota/rules/match/state';
 import { reportInWords, settingOf } from '@pelota/rules/report/reportText';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { Link, useParams } from 'react-router';
 import { useRead } from '../api.js';
 import { Download } from '../components/Download.jsx';
@@ -69,9 +70,7 @@ function Actions({ bundle }) {
         }}
       />
       {hasSignedVersion(report) && (
-        <Download url={`/reports/${match.id}/pdf`} fileName={`report-${match.id}.pdf`}>
-          {t('Download PDF')}
-        </Download>
+        <Download url={`/reports/${match.id}/pdf`}>{t('Download PDF')}</Download>
       )}
       {isSigned(report) && (
         <Action name={t('Reopen')} route={reopenRoute(match)}>
@@ -114,7 +113,7 @@ function Details({ bundle }) {
   const { officials } = report.asSigned ?? bundle;
   const words = headed({
     State: [stateOf(bundle)],
-    Officials: officials.map(({ fullName, role }) => `${OFFICIAL_TITLES[role]}: ${fullName}`),
+    Officials: officials.map(({ fullName, role }) => labelled(OFFICIAL_TITLES[role], fullName)),
     ...reportInWords(report, setting),
   });
   const isWaived = match.ruling && (match.ending || match.annulled) && !isBegun(report);
@@ -141,12 +140,7 @@ export function Report() {
   const id = encodeURIComponent(useParams().id);
   const download = ({ status, revision }) =>
     status === 'signed' && (
-      <Download
-        url={`/reports/${id}/pdf?revision=${revision}`}
-        fileName={`report-${id}-${revision}.pdf`}
-      >
-        {t('PDF')}
-      </Download>
+      <Download url={`/reports/${id}/pdf?revision=${revision}`}>{t('PDF')}</Download>
     );
   return (
     <>

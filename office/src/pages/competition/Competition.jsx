@@ -37,7 +37,7 @@ function Details({ competition, teams, stages }) {
         <CompetitionFields />
         {competition.reportedCount > 0 && <TableEffects competition={competition} />}
       </Edit>
-      <Download url={`/competitions/${id}/pdf`} fileName={`competition-${id}.pdf`}>
+      <Download url={`/competitions/${id}/pdf`}>
         {t('PDF for the notice board')}
       </Download>
     </>

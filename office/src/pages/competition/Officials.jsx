@@ -1,5 +1,6 @@
 import { t } from '@pelota/rules/language';
 import { matchName } from '@pelota/rules/match/matches';
+import { withSemicolons } from '@pelota/rules/text/punctuation';
 import { useList } from '../../api.js';
 import { Select } from '../../components/fields.jsx';
 import { Action } from '../../components/Form.jsx';
@@ -17,7 +18,7 @@ function RefereeChoices({ matchId, assistants }) {
         : t('also at {{time}}', { time });
     });
     const notes = [...(unavailable ? [t('unavailable that day')] : []), ...clashes];
-    return [id, notes.length ? `${fullName} (${notes.join('; ')})` : fullName];
+    return [id, notes.length ? `${fullName} (${withSemicolons(notes)})` : fullName];
   }
   const labels = [
     t('Referee'),

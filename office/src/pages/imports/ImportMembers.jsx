@@ -1,6 +1,7 @@
 import { headed, messages, t, tn } from '@pelota/rules/language';
 import { MEMBER_ROLES } from '@pelota/rules/people/accounts';
 import { categoryTitle } from '@pelota/rules/text/terms';
+import { fileStem } from '@pelota/rules/text/fileNames';
 import { Select, SelectFrom } from '../../components/fields.jsx';
 import { roleOptions } from '../../components/options.js';
 import { showDay } from '../../time.js';
@@ -87,7 +88,7 @@ const Done = ({ result }) => (
 
 const MEMBER_LIST = {
   path: '/staff/users/import',
-  templateName: () => `${t('Members').toLowerCase()}.csv`,
+  templateName: () => `${fileStem(t('Members'))}.csv`,
   columns: COLUMNS,
   weightOf: row => Number(row.hasLookalike) + Number(row.notes.length > 0),
   Summary,

@@ -1,5 +1,6 @@
 import { samePlace } from '@pelota/rules/competition/entries';
 import { headed, messages, t, tn } from '@pelota/rules/language';
+import { fileStem } from '@pelota/rules/text/fileNames';
 import { Link, useSearchParams } from 'react-router';
 import { useList, useRead } from '../../api.js';
 import { Select } from '../../components/fields.jsx';
@@ -90,7 +91,7 @@ function Done({ result }) {
 
 const teamList = isOne => ({
   path: '/staff/teams/import',
-  templateName: () => `${t('Teams').toLowerCase()}.csv`,
+  templateName: () => `${fileStem(t('Teams'))}.csv`,
   columns: columnsOf(isOne),
   weightOf: row => 2 * Number(row.outcome === 'changed') + Number(row.notes.length > 0),
   Summary,

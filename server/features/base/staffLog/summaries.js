@@ -31,6 +31,8 @@ export const SUMMARIES = messages({
   'PATCH /staff/teams/:id': 'Change a team or its roster',
   'DELETE /staff/teams/:id': 'Delete a team that no signed report refers to, with its matches',
   'POST /staff/receipts': 'Issue a receipt to a referee',
+  'POST /staff/receipt-batches': "Issue the receipts for a period's signed matches",
+  'POST /staff/receipt-batches/:id/withdraw': "Withdraw a period's unsigned receipts",
   'POST /staff/receipts/:id/mark-paid': 'Record that a signed receipt was paid',
   'DELETE /staff/receipts/:id': 'Delete a receipt that is not signed yet',
   'POST /staff/reports/:id/reopen': 'Reopen a signed report for correction, or withdraw its result',

@@ -20,6 +20,7 @@ async function rebuildOne(call, { id, name }) {
     id,
   );
   const lines = Object.values(tables).flatMap(table =>
+    // not-a-message: for whoever runs the server.
     table.changes.map(change => `${name}: ${describe(table, change)}`),
   );
   if (lines.length) call.publish(...scopes);

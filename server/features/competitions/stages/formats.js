@@ -4,6 +4,7 @@ import { t } from '@pelota/rules/language';
 import { formatErrors } from '@pelota/rules/match/formats';
 import { matchTitle } from '@pelota/rules/match/matches';
 import { playHasBegun } from '@pelota/rules/match/state';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { conflict } from '../../../http/errors.js';
 import { formatAmong } from '../facts/competition.js';
 import { referredTo } from '../matches/changes.js';
@@ -14,7 +15,7 @@ export const stageFormatErrors = (format, stage) =>
   Object.fromEntries(
     Object.entries(formatErrors(stageFormat(format, stage))).map(([field, fault]) => [
       field,
-      `${stageTitle(stage)}: ${fault}`,
+      labelled(stageTitle(stage), fault),
     ]),
   );
 

@@ -1,11 +1,12 @@
 import { roundTitle } from '@pelota/rules/competition/stageText';
 import { marked, t, tn } from '@pelota/rules/language';
 import { matchName, matchTitle } from '@pelota/rules/match/matches';
+import { labelled } from '@pelota/rules/text/punctuation';
 
 /** A notice that names a match and a time. */
 export const titled =
   title =>
-  ({ match, at }, showTime) => [t(title), `${matchName(match)}: ${showTime(at)}`];
+  ({ match, at }, showTime) => [t(title), labelled(matchName(match), showTime(at))];
 
 const roundIn = match => `${match.competitionName}, ${roundTitle(match)}`;
 
@@ -15,7 +16,10 @@ const fixture =
   title =>
   ({ match, at, venue }, showTime) => [
     t(title),
-    `${matchTitle(match)} · ${roundIn(match)}: ${[showTime(at), venue].filter(Boolean).join(' · ')}`,
+    labelled(
+      `${matchTitle(match)} · ${roundIn(match)}`,
+      [showTime(at), venue].filter(Boolean).join(' · '),
+    ),
   ];
 
 const pairing =
@@ -52,7 +56,7 @@ export default {
   'callUp.back': titled(marked('A called-up player can come after all')),
   'official.appointed': andMore(({ match, at }, showTime) => [
     t('New assignment'),
-    `${dutyTitle(match)}: ${showTime(at)}`,
+    labelled(dutyTitle(match), showTime(at)),
   ]),
   'official.stoodDown': andMore(({ match, at }, showTime) => [
     t('Assignment cancelled'),

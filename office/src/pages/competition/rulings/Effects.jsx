@@ -1,6 +1,7 @@
 import { groupTitle, roundTitle } from '@pelota/rules/competition/stageText';
 import { headed, ordinal, t, tn } from '@pelota/rules/language';
 import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/match/matches';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { useEffect, useRef, useState } from 'react';
 import { useFormContext, useFormState } from 'react-hook-form';
 import { useDebounce } from 'use-debounce';
@@ -30,7 +31,7 @@ function state(match) {
   if (match.calledOff) return t('Will not be played');
   if (match.annulled) return t('Does not count');
   return match.ending
-    ? `${matchTitle(match)}: ${outcomeLine(match)}, ${scoreLine(match)}`
+    ? labelled(matchTitle(match), `${outcomeLine(match)}, ${scoreLine(match)}`)
     : [t('{{match}}: to be played', { match: matchTitle(match) }), match.venue]
         .filter(Boolean)
         .join(' · ');

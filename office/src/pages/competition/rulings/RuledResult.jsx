@@ -4,13 +4,14 @@ import { outcomeLine, scoreLine, teamIdsOf, teamName } from '@pelota/rules/match
 import { countsAs } from '@pelota/rules/report/reportText';
 import { ofTeam } from '@pelota/rules/report/starters';
 import { capitalise } from '@pelota/rules/text/names';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { useRead } from '../../../api.js';
 import { Facts } from '../../../components/Facts.jsx';
 
 const playerLines = (match, players) =>
   teamIdsOf(match).flatMap(teamId => {
     const names = ofTeam(players, teamId).map(player => player.fullName);
-    return names.length ? `${teamName(match, teamId)}: ${names.join(', ')}` : [];
+    return names.length ? labelled(teamName(match, teamId), names.join(', ')) : [];
   });
 
 /** The ruling on a match and, where it gives the result, that result and who is credited with it. */

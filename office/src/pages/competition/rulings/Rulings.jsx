@@ -1,5 +1,6 @@
 import { RULING_TITLES, describeRuling } from '@pelota/rules/competition/rulings';
 import { headed, t } from '@pelota/rules/language';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { useList } from '../../../api.js';
 import { Loaded } from '../../../components/Loaded.jsx';
 import { Section } from '../../../components/Section.jsx';
@@ -15,9 +16,7 @@ export const Revoke = ({ ruling }) => (
     termsOf={() => ({})}
     reasonLabel={t('Reason, for the teams and officials who are told')}
   >
-    <p>
-      {RULING_TITLES[ruling.kind]}: {ruling.reason}
-    </p>
+    <p>{labelled(RULING_TITLES[ruling.kind], ruling.reason)}</p>
   </RulingAction>
 );
 

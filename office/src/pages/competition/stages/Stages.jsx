@@ -1,7 +1,7 @@
 import { isEnteredByHand, isOpenLeague, stageFormat } from '@pelota/rules/competition/stages';
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
-import { STANDINGS_CSV } from '../../../downloads.js';
+import { standingsCsv } from '../../../downloads.js';
 import { Action, Delete } from '../../../components/Form.jsx';
 import { Section } from '../../../components/Section.jsx';
 import { CsvDownload } from '../../../components/Table.jsx';
@@ -43,7 +43,7 @@ function StageActions({ competition, stage, stages, teams }) {
         <CsvDownload
           url={`/competitions/${competition.id}/standings`}
           params={{ stageId: stage.id }}
-          {...STANDINGS_CSV}
+          {...standingsCsv(competition, stage)}
         />
       )}
       {(isEnteredByHand(stage) || stage.closed || stage.withoutMatches.length > 0) &&

@@ -11,6 +11,7 @@ import {
 import { stageTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
 import { formatErrors } from '@pelota/rules/match/formats';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { tiesBody } from '../ties.js';
 
 /** The figures that each shape is made from. */
@@ -57,7 +58,7 @@ export function stageFault(stage, earlier, teams, format) {
     ...thirdPlaceErrors(stage),
     ...formatErrors(stageFormat(format, stage)),
   });
-  return fault && `${stage.typedName || stageTitle(stage)}: ${fault}`;
+  return fault && labelled(stage.typedName || stageTitle(stage), fault);
 }
 
 /** The filled-in fields of a stage's format, or null if there are none. */
