@@ -72,9 +72,12 @@ test(
 
 const OFFICE_STEPS = [
   'Try the demo as its made-up secretary',
+  /^\d+ (Matches with no referee|Partidos sin)/,
   'Officials',
   'Cancel',
   'Matches',
+  'Postpone the day',
+  'Cancel',
   'Clubs',
   'Members',
   'Add member',

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { column } from '../server/testing/checks.js';
-import { openTab } from './testing/officePages.js';
+import { inMenu, openTab } from './testing/officePages.js';
 import { openScene } from './testing/scene.js';
 
 test("a secretary sets up 12 pairs in three groups, with quarter-finals, from the office's pages alone", async t => {
@@ -57,9 +57,13 @@ test('a secretary withdraws a pair in mid-league in one step, and a guest reads 
   const office = await officeOf(f.staff);
   await office.tap('Competitions', 'First Division');
   await openTab(office, 'Teams');
-  await office
-    .control('Withdraw', office.page.getByRole('row', { name: /^Ribalta Aldapa Pilota/ }))
-    .tap();
+  await (
+    await inMenu(
+      office,
+      'Withdraw',
+      office.page.getByRole('row', { name: /^Ribalta.* Aldapa Pilota/ }),
+    )
+  ).tap();
   await office.sees('Aldapa v Ribalta: won by Aldapa, w/o');
   await office.field(/^Reason/).fill('Both players have left the club.');
   await office.tap('Withdraw');

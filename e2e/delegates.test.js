@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { openToDo } from './testing/officePages.js';
 import { openScene } from './testing/scene.js';
 
 test('a delegate reports with no signal at first, the other disputes, staff answer, and both see it', async t => {
@@ -33,6 +34,7 @@ test('a delegate reports with no signal at first, the other disputes, staff answ
   await home.sees('Under review');
 
   const office = await officeOf(f.staff);
+  await openToDo(office, 'Disputed results');
   await office.sees(/The last set was 10-9/);
   await office.tap('Dismiss');
   await office.field('Reason').fill('Both score sheets say 10-8');

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { buffer } from 'node:stream/consumers';
 import { test } from 'node:test';
 import { HOME_WIN, competitionOf } from '../server/testing/checks.js';
+import { openTab } from './testing/officePages.js';
 import { openScene } from './testing/scene.js';
 
 test("the office's receipts, its files and its upgrade", async t => {
@@ -19,7 +20,7 @@ test("the office's receipts, its files and its upgrade", async t => {
   }
 
   await t.test('standings and matches', async () => {
-    await visit(`competitions/${f.league.id}`);
+    await visit(`competitions/${f.league.id}?tab=stages`);
     const buttonOf = name =>
       office.control('Download CSV', page.getByRole('region', { name, exact: true }));
     assert.deepEqual(await download(office.control('Download CSV').first()), [
@@ -29,6 +30,7 @@ test("the office's receipts, its files and its upgrade", async t => {
       ';Aldapa;0;0;0;0;0;0;0;0;0',
       '3;Ribalta;1;0;1;1;2;35;38;0;0',
     ]);
+    await openTab(office, 'Matches');
     assert.deepEqual(await download(buttonOf('Matches')), [
       'matches.csv',
       'Competition;Round;When;Venue;Home;Away;State;Score;Winner;Officials',
@@ -42,7 +44,7 @@ test("the office's receipts, its files and its upgrade", async t => {
     const [match] = await f.guest.list(`/matches?competitionId=${cup.id}`);
     await f.appoint(match);
     await f.sign(match, HOME_WIN);
-    await visit(`competitions/${cup.id}`);
+    await visit(`competitions/${cup.id}?tab=stages`);
     const [, ...lines] = await download(office.control('Download CSV').first());
     assert.deepEqual(
       lines.map(line => line.split(';')[0]),

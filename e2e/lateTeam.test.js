@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { TOWNS, openTownLeague } from '../server/testing/playOffs.js';
-import { isOnTab, openTab } from './testing/officePages.js';
+import { isOnTab, openTab, openToDo } from './testing/officePages.js';
 import { openScene } from './testing/scene.js';
 
 test('the office says why play-offs wait for a late team, and offers both ways on', async t => {
@@ -13,7 +13,8 @@ test('the office says why play-offs wait for a late team, and offers both ways o
     await c.enterResult(match, [match.homeName, match.awayName].sort()[0], 5);
 
   const office = await officeOf(f.staff);
-  await office.sees('Stages held up', /No matches yet for: Getaria/);
+  await openToDo(office, 'Stages held up');
+  await office.sees(/No matches yet for: Getaria/);
   await office.tap('Competitions', c.name);
   await isOnTab(office, 'Stages Held up');
   await office.control('Add missing matches').waitFor();

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { openLeague } from '../server/testing/checks.js';
 import { FIXED_TIME, shiftDate } from '../server/testing/fixedTime.js';
 import { freePort } from '../server/testing/freePort.js';
+import { openToDo } from './testing/officePages.js';
 import { followLink, openScene, phoneShop } from './testing/scene.js';
 
 async function openOffice(t) {
@@ -83,6 +84,7 @@ test('the office, with licenses and money', async t => {
     await applicant.post('/licenses', { type: 'player', category: 'Senior' });
     await f.staff.post(`/staff/users/${applicant.id}/reject`);
     await office.field('Status').selectOption('Requested');
+    await openToDo(office, 'License requests');
     await office.tap('Approve');
     await office.field('Last valid day').fill('2026-12-31');
     await office.sees(/registration of Nahia Ugalde was rejected/, /That day has passed/);
@@ -103,7 +105,7 @@ test('the office, with licenses and money', async t => {
         await f.staff.post(`/staff/invoices/${id}/mark-paid`, { paymentRef: `Order ${day + 1}` });
       }
       await f.staff.post(`/staff/users/${records[0].id}/merge`, { intoId: records[1].id });
-      await office.tap('To do');
+      await openToDo(office, 'Payments to refund');
       await office.sees('Two merged records each paid for this season.', 'Transfer', 'Order 2');
       await office.tap('Mark refunded', 'Mark refunded');
       await dialogCloses();

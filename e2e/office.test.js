@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { Served } from '../server/testing/served.js';
 import { inRow } from './testing/inRow.js';
-import { inMenu, openTab } from './testing/officePages.js';
+import { chooseReferee, inMenu, openTab } from './testing/officePages.js';
 import { followLink, openScene, phoneShop, signReport, typeSets } from './testing/scene.js';
 
 const TRICKY = '<script>alert("x")</script>';
@@ -130,16 +130,16 @@ test('a weekend of 20 matches gets its referees from one page', async t => {
     await f.stage(cup, 'Ties', { groups, firstAt });
   }
   for (let n = 1; n <= 5; n++) referees.push(await f.member(`Referee ${n}`, ['referee']));
-  const wanted = Array.from({ length: 20 }, (_, row) => referees[Math.floor(row / 2) % 5].id);
+  const wanted = Array.from({ length: 20 }, (_, row) => referees[Math.floor(row / 2) % 5]);
 
   const office = await officeOf(f.staff);
   await office.tap('Matches');
   const choices = office.page
     .getByRole('region', { name: /^(Saturday|Sunday)/ })
-    .getByRole('combobox');
-  for (const row of [0, 2]) await choices.nth(row).selectOption(referees[4].id);
+    .getByRole('combobox', { name: /^Referee of/ });
+  for (const row of [0, 2]) await chooseReferee(choices.nth(row), referees[4]);
   await office.text('Referee 5 is booked twice.').nth(1).waitFor();
-  for (const [row, id] of wanted.entries()) await choices.nth(row).selectOption(id);
+  for (const [row, referee] of wanted.entries()) await chooseReferee(choices.nth(row), referee);
   await office
     .text(/No main referee|booked twice/)
     .first()
@@ -148,7 +148,7 @@ test('a weekend of 20 matches gets its referees from one page', async t => {
   const { matches } = await f.staff.get('/staff/calendar?from=2027-03-13');
   assert.deepEqual(
     matches.map(match => match.officials[0].userId),
-    wanted,
+    wanted.map(({ id }) => id),
   );
 });
 
@@ -185,7 +185,7 @@ test('a form opened before another change does not undo it', async t => {
   await office.tap('Save');
   await office.sees(/changed meanwhile/);
   await office.tap('Cancel', 'Discard');
-  await office.text(/Unai Sarasola/).waitFor({ state: 'detached' });
+  await office.text(/, Unai Sarasola/).waitFor({ state: 'detached' });
   await addAnder();
   await save();
   await office.sees('Ander Goñi, Iñaki Peña');

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { competitionOf } from '../server/testing/checks.js';
+import { chooseReferee } from './testing/officePages.js';
 import { openScene } from './testing/scene.js';
 
 test('old pages and double taps undo nothing', async t => {
@@ -20,6 +21,30 @@ test('old pages and double taps undo nothing', async t => {
     await page.getByText('Saturday 13 March').waitFor();
   });
 
+  await t.test('a referee is corrected while the first choice is still on its way', async () => {
+    const others = [
+      await f.member('Wrong Referee', ['referee']),
+      await f.member('Right Referee', ['referee']),
+    ];
+    await page.reload();
+    let release;
+    const held = new Promise(resolve => (release = resolve));
+    await page.route('**/main-referee', route => held.then(() => route.continue()), { times: 1 });
+    for (const referee of others)
+      await chooseReferee(page.getByLabel('Referee of Aldapa v Ribalta'), referee);
+    const bothAnswered = page.waitForResponse(reply =>
+      reply.request().postData()?.startsWith(`{"refereeId":"${others[1].id}`),
+    );
+    release();
+    assert.equal((await bothAnswered).status(), 200);
+    const [{ officials }] = (await f.staff.get('/staff/calendar?from=2027-03-10')).matches;
+    assert.deepEqual(
+      officials.map(each => each.fullName),
+      ['Right Referee'],
+    );
+    await page.waitForLoadState('networkidle');
+  });
+
   await t.test('a row whose match has left the week says why it appointed nobody', async () => {
     const choice = page.getByLabel('Referee of Aldapa v Ribalta');
     await choice.waitFor();
@@ -32,8 +57,8 @@ test('old pages and double taps undo nothing', async t => {
   await t.test('a played match has its referee under Referee', async () => {
     await click('button', 'Previous week');
     const cells = page.getByRole('row', { name: /Haizpe v Ribalta/ }).getByRole('cell');
-    assert.match(await cells.nth(3).innerText(), /15/);
-    assert.equal(await cells.nth(4).innerText(), f.referee.fullName);
+    assert.match(await cells.nth(2).innerText(), /15/);
+    assert.equal(await cells.nth(3).innerText(), f.referee.fullName);
   });
 
   await t.test('a team that has not played has no place', async () => {

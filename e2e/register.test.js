@@ -5,7 +5,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 import { freePort } from '../server/testing/freePort.js';
 import { openFederation } from '../server/testing/standIn.js';
-import { inMenu } from './testing/officePages.js';
+import { inMenu, openToDo } from './testing/officePages.js';
 import { followLink, openScene, phoneShop } from './testing/scene.js';
 
 test('a secretary mends a file and imports it, merges a sign-up into its record, and erases them', async t => {
@@ -45,10 +45,10 @@ test('a secretary mends a file and imports it, merges a sign-up into its record,
   await office.tap('Cancel', 'Discard');
 
   const newcomer = await f.signUp('Nahia Ugalde');
-  await office.tap('To do');
+  await openToDo(office, 'Sign-ups waiting');
   await office.sees(/May be the same person as Nahia Ugalde Sáez/);
   await office.tap('Merge', 'Merge');
-  await office.sees('Nobody is waiting.');
+  await office.sees('Nothing is left in this list.');
   assert.equal((await newcomer.get('/me')).fullName, 'Nahia Ugalde Sáez');
 
   await office.tap('Members');

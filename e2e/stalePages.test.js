@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { openGroupsAndFinals } from '../server/testing/championship.js';
 import { inRow } from './testing/inRow.js';
-import { openTab } from './testing/officePages.js';
+import { openTab, openToDo } from './testing/officePages.js';
 import { openScene } from './testing/scene.js';
 
 async function save(office) {
@@ -43,7 +43,10 @@ test("two secretaries work from the same pages, and neither undoes the other's c
   await t.test('each rewords a name after an erasure', async () => {
     await f.staff.patch(`/staff/teams/${f.home.id}`, { name: 'Peña-Sarasola' });
     await f.staff.delete(`/staff/users/${f.player.id}`);
-    for (const office of offices) await office.tap('To do', 'Reword');
+    for (const office of offices) {
+      await openToDo(office, 'Text that may name');
+      await office.tap('Reword');
+    }
     await first.field('Name').fill('Sarasola');
     await save(first);
     await second.tap('Save');

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { column } from '../server/testing/checks.js';
-import { inRow } from './testing/inRow.js';
+import { inMenu } from './testing/officePages.js';
 import { openScene } from './testing/scene.js';
 
 test('the secretary mends and imports a list of teams, sees its notes, and moves one', async t => {
@@ -33,7 +33,9 @@ Second Series;Aldapa Pilota;;Jon Ugalde;Koldo Arana`;
 
   await office.tap('Competitions', 'Second Series');
   await office.sees(/Koldo Arana has no valid license/);
-  await inRow(office, 'Teams', 'Jon Ugalde', 'Move').click();
+  await (
+    await inMenu(office, 'Move', office.page.getByRole('row', { name: /Jon Ugalde/ }))
+  ).click();
   await office.field('Competition').selectOption(first.id);
   await office.tap('Move');
   await office.sees('Nobody is entered yet.');

@@ -12,3 +12,12 @@ export async function inMenu(office, name, within = office.page) {
   await office.control('More actions', within).first().click();
   return office.control(name, within.locator(':popover-open'));
 }
+
+/** Opens one of To do's lists, by its title. */
+export const openToDo = (office, title) => office.tap('To do', new RegExp(`^\\d+ ${title}`));
+
+/** A list of referees is filled as it is opened. */
+export async function chooseReferee(choice, { id }) {
+  await choice.focus();
+  await choice.selectOption(id);
+}

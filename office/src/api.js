@@ -58,7 +58,7 @@ export const api = createApi({
   refetchOnFocus: true,
   refetchOnReconnect: true,
   endpoints: build => ({
-    read: build.query({ query: url => ({ url }), providesTags: EVERYTHING }),
+    read: build.query({ query: request => request, providesTags: EVERYTHING }),
     list: build.infiniteQuery({
       infiniteQueryOptions: { initialPageParam: null, getNextPageParam: page => page.next },
       query: ({ queryArg: { url, params }, pageParam }) => ({
@@ -75,19 +75,22 @@ export const api = createApi({
   }),
 });
 
-export function useRead(url, options) {
-  const { currentData, error, refetch } = api.useReadQuery(url, options);
+/** What `url` gives. A preview is read with a `request` of its own `method` and `data`. */
+export function useRead(url, { request, ...options } = {}) {
+  const { currentData, error, refetch } = api.useReadQuery({ url, ...request }, options);
   return { data: currentData, error, refetch };
 }
 
+const itemsOf = pages => pages.flatMap(page => page.items);
+
 /** A list's items so far, and `more()` while there are others. With `whole`, it fetches them all. */
-export function useList(url, params, { whole = false, ...options } = {}) {
+export function useList(url, params, { whole = false, join = itemsOf, ...options } = {}) {
   const { currentData, error, refetch, hasNextPage, isFetching, fetchNextPage } =
     api.useListInfiniteQuery({ url, params }, options);
   useEffect(() => {
     if (whole && hasNextPage && !isFetching && !error) fetchNextPage();
   }, [whole, hasNextPage, isFetching, error, fetchNextPage]);
-  const data = whole && hasNextPage ? undefined : currentData?.pages.flatMap(page => page.items);
+  const data = whole && hasNextPage ? undefined : currentData && join(currentData.pages);
   return { data, error, refetch, more: hasNextPage ? fetchNextPage : null };
 }
 

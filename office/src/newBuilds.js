@@ -18,8 +18,7 @@ const servedFiles = () =>
 function watchWork() {
   let [used, usedAt] = [[], -Infinity];
   function note({ type, target }) {
-    const holder =
-      target.closest('form') ?? (type === 'input' && target.closest('input,textarea'));
+    const holder = target.closest('form') ?? (type === 'input' && target.closest('input,textarea'));
     used = [...new Set([...used, holder])].filter(each => each?.isConnected);
     usedAt = performance.now();
   }

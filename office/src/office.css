@@ -81,6 +81,55 @@ h3 {
   margin-bottom: 0.4rem;
 }
 
+.counts {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(17rem, 100%), 1fr));
+  gap: 0.6rem;
+  margin-bottom: 1.75rem;
+  padding: 0;
+}
+.counts li {
+  margin: 0;
+  list-style: none;
+}
+.counts a {
+  display: flex;
+  align-items: center;
+  gap: 0.9rem;
+  height: 100%;
+  padding: 0.6rem 1rem;
+  border: 1px solid transparent;
+  border-radius: var(--pico-border-radius);
+  background: #161616;
+  color: #fff;
+  line-height: 1.25;
+  text-decoration: none;
+}
+.counts a:is(:hover, :focus-visible) {
+  border-color: var(--pico-muted-color);
+}
+.counts a[aria-current] {
+  border-color: var(--pico-primary);
+}
+.counts strong {
+  min-width: 2.75rem;
+  font-size: 1.75rem;
+}
+.counts .urgent strong {
+  color: #ff8f00;
+}
+.days {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(11rem, 1fr));
+  gap: 0.5rem;
+}
+.days input {
+  margin: 0;
+}
+.grid.ends {
+  align-items: end;
+}
+
 section {
   margin-bottom: 2.25rem;
 }
@@ -169,20 +218,40 @@ form .warning {
   margin: 0;
 }
 .day table {
-  min-width: 60rem;
+  min-width: 58rem;
   table-layout: fixed;
 }
-.day th:nth-child(1) {
-  width: 14%;
-}
-.day th:nth-child(2) {
+.day thead th:nth-child(1) {
   width: 4.25rem;
 }
-.day th:nth-child(4) {
+.day thead th:nth-child(3) {
   width: 13rem;
 }
-.day th:nth-child(5) {
-  width: 19%;
+.day thead th:nth-child(4) {
+  width: 14rem;
+}
+.day tbody th {
+  padding-block: 0.35rem;
+  background: #161616;
+}
+.court,
+.court label {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 0.25rem 0.75rem;
+}
+.court {
+  flex-wrap: wrap;
+  font-weight: 700;
+}
+.court label {
+  margin: 0 15.5rem 0 0;
+  color: var(--pico-muted-color);
+  font-weight: 400;
+}
+.court select {
+  width: 12.8rem;
 }
 .day thead td {
   width: 15.5rem;
@@ -452,6 +521,13 @@ td .menu > button:hover {
     padding: 0;
     border: 0;
     background: none;
+  }
+  .rows tbody th {
+    flex: 1;
+    border: 0;
+  }
+  .court label {
+    margin: 0;
   }
   .rows td:empty {
     display: none;

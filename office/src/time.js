@@ -1,6 +1,6 @@
 import { TZDate, tz } from '@date-fns/tz';
+import { roundTimes } from '@pelota/rules/competition/calendar';
 import { spellDate } from '@pelota/rules/language';
-import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { createContext, useContext } from 'react';
@@ -18,8 +18,7 @@ export function useClock() {
     showHour: instant => spellDate(new TZDate(instant, zone), 'HH:mm'),
     /** For inputs and files: the same in every language. */
     format: (instant, pattern) => instant && format(new TZDate(instant, zone), pattern),
-    daysLater: (instant, days) =>
-      new Date(addDays(new TZDate(instant, zone), days).getTime()).toJSON(),
+    roundTimes: (calendar, count) => roundTimes(calendar, count, tz(zone)),
     read: typed => new Date(parseISO(typed, { in: tz(zone) }).getTime()).toISOString(),
   };
 }

@@ -69,7 +69,7 @@ function bracketEnds() {
  * Times the `arrivals` among a competition's matches, in place. All the others stay. The `diary`
  * holds what other competitions have booked.
  */
-export function takeTurns({ matches, stages }, arrivals, { diary, playersOf, timeZone }) {
+export function takeTurns({ matches, stages }, arrivals, { diary, playersOf, inZone }) {
   const [ends, starts, fullSpans] = [bracketEnds(), new Map(), new Map()];
   function book(match, needs = needsOf(match, playersOf)) {
     if (match.postponed || match.calledOff) return;
@@ -90,7 +90,7 @@ export function takeTurns({ matches, stages }, arrivals, { diary, playersOf, tim
   function firstFree({ match, turns }, needs, from) {
     const { calendar } = stages.find(({ id }) => id === match.stageId);
     if (!starts.has(match.stageId))
-      starts.set(match.stageId, startsIn(calendar ?? { firstAt: turns.get('') }, timeZone));
+      starts.set(match.stageId, startsIn(calendar ?? { firstAt: turns.get('') }, inZone));
     const nextStart = starts.get(match.stageId);
     let time = nextStart(from);
     for (let index = 0; index < needs.length; index++) {

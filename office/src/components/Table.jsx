@@ -10,48 +10,73 @@ import { Menu } from './Menu.jsx';
 
 const valueOf = (cell, row, clock) => (typeof cell === 'string' ? row[cell] : cell(row, clock));
 
+function Row({ row, columns, actions, menu }) {
+  return (
+    <tr>
+      {Object.entries(columns).map(([heading, cell]) => (
+        <td key={heading} data-heading={t(heading)}>
+          {valueOf(cell, row)}
+        </td>
+      ))}
+      {(actions || menu) && (
+        <td>
+          <div className="actions">
+            {actions && actions(row)}
+            {menu && <Menu>{menu(row)}</Menu>}
+          </div>
+        </td>
+      )}
+    </tr>
+  );
+}
+
 /**
  * `columns`, made by `headed`, maps a heading to a field's name or a function of the row. `actions(row)`
- * gives its everyday buttons, and `menu(row)` the rare and the destructive ones.
+ * gives its everyday buttons, and `menu(row)` the rare and the destructive ones. Rows with the same
+ * `groupOf(row)` stand under one `headOf(rows)`.
  */
-export function Rows({ rows, columns, actions, menu, empty }) {
+export function Rows({ rows, empty, groupOf = () => '', headOf, ...cells }) {
   if (!rows.length) return <p className="quiet">{empty}</p>;
+  const headings = Object.keys(cells.columns);
+  const hasButtons = Boolean(cells.actions || cells.menu);
   return (
     <div className="rows">
       <table>
         <thead>
           <tr>
-            {Object.keys(columns).map(heading => (
+            {headings.map(heading => (
               <th key={heading} scope="col">
                 {t(heading)}
               </th>
             ))}
-            {(actions || menu) && <td />}
+            {hasButtons && <td />}
           </tr>
         </thead>
-        <tbody>
-          {rows.map((row, index) => (
-            <tr key={row.id ?? index}>
-              {Object.entries(columns).map(([heading, cell]) => (
-                <td key={heading} data-heading={t(heading)}>
-                  {valueOf(cell, row)}
-                </td>
-              ))}
-              {(actions || menu) && (
-                <td>
-                  <div className="actions">
-                    {actions && actions(row)}
-                    {menu && <Menu>{menu(row)}</Menu>}
-                  </div>
-                </td>
-              )}
-            </tr>
-          ))}
-        </tbody>
+        {[...Map.groupBy(rows, groupOf)].map(([key, group]) => (
+          <tbody key={key}>
+            {headOf && (
+              <tr>
+                <th scope="rowgroup" colSpan={headings.length + hasButtons}>
+                  {headOf(group)}
+                </th>
+              </tr>
+            )}
+            {group.map((row, index) => (
+              <Row key={row.id ?? index} row={row} {...cells} />
+            ))}
+          </tbody>
+        ))}
       </table>
     </div>
   );
 }
+
+export const ShowMore = ({ read }) =>
+  read.more && (
+    <button className="outline" onClick={() => read.more()}>
+      {t('Show more')}
+    </button>
+  );
 
 export function CsvDownload({ url, params, name, columns }) {
   const clock = useClock();
@@ -114,11 +139,7 @@ export function Table({ url, params, search, filters = {}, csv, ...table }) {
         )}
       </div>
       <Loaded read={read}>{rows => <Rows rows={rows} {...table} />}</Loaded>
-      {read.more && (
-        <button className="outline" onClick={() => read.more()}>
-          {t('Show more')}
-        </button>
-      )}
+      <ShowMore read={read} />
     </>
   );
 }

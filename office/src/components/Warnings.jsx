@@ -1,17 +1,17 @@
 import { useDebounce } from 'use-debounce';
-import { useList } from '../api.js';
+import { useRead } from '../api.js';
 
 /** Sentences about what looks wrong but stops nothing. */
 export const Warnings = ({ lines }) =>
   lines.length > 0 && <small className="warning lines">{lines.join('\n')}</small>;
 
-/** What the server at `url` has against a form's values, once they are `ready`. */
-export function AskedWarnings({ url, params, ready }) {
-  const [asked] = useDebounce(ready ? JSON.stringify(params) : null, 200);
-  const { data } = useList(url, JSON.parse(asked), { skip: !asked });
+/** What the server at `url` has against a form's values, which are in the `request`, once they are `ready`. */
+export function AskedWarnings({ url, request, ready }) {
+  const [asked] = useDebounce(ready ? JSON.stringify(request) : null, 200);
+  const { data } = useRead(url, { request: JSON.parse(asked), skip: !asked });
   return (
     <div role="status">
-      <Warnings lines={data ?? []} />
+      <Warnings lines={data?.items ?? []} />
     </div>
   );
 }

@@ -57,6 +57,35 @@ export const Whole = props => (
 
 export const Day = props => <Input type="date" max="2199-12-31" {...props} />;
 
+/** Any number of days. There is always an empty box for one more, and clearing a box takes its day out. */
+export function Days({ name, label }) {
+  const { field } = useController({ name, defaultValue: [] });
+  const [boxes, setBoxes] = useState(field.value);
+  const shown = boxes.at(-1) === '' ? boxes : [...boxes, ''];
+  function change(index, day) {
+    setBoxes(shown.with(index, day));
+    field.onChange(shown.with(index, day).filter(Boolean));
+  }
+  return (
+    <fieldset>
+      <legend>{t('{{label}} (optional)', { label })}</legend>
+      <div className="days">
+        {shown.map((day, index) => (
+          <input
+            key={index}
+            type="date"
+            min="1900-01-01"
+            max="2199-12-31"
+            aria-label={`${label} ${index + 1}`}
+            value={day}
+            onChange={({ target }) => change(index, target.value)}
+          />
+        ))}
+      </div>
+    </fieldset>
+  );
+}
+
 export function Time(props) {
   const clock = useClock();
   return (

@@ -1,4 +1,4 @@
-import { headed, spellDate, t } from '@pelota/rules/language';
+import { t } from '@pelota/rules/language';
 import { matchName } from '@pelota/rules/match/matches';
 import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
@@ -6,66 +6,40 @@ import { isMatch } from 'date-fns/isMatch';
 import { parseISO } from 'date-fns/parseISO';
 import { useState } from 'react';
 import { useSearchParams } from 'react-router';
-import { useRead } from '../api.js';
+import { useList } from '../api.js';
 import { Loaded } from '../components/Loaded.jsx';
 import { Section } from '../components/Section.jsx';
-import { Rows } from '../components/Table.jsx';
-import { Warnings } from '../components/Warnings.jsx';
+import { ShowMore } from '../components/Table.jsx';
 import { useClock } from '../time.js';
-import { ChangeMatch, matchCell, stateCell } from './competition/MatchTable.jsx';
-import { Officials } from './competition/Officials.jsx';
-import { markLine } from './matches/marks.js';
-import { RefereeChoice } from './matches/RefereeChoice.jsx';
+import { Days } from './matches/Days.jsx';
+import { useAppointments } from './matches/useAppointments.js';
 
 const DAY = 'yyyy-MM-dd';
 
 const isDay = text => /^(19|2[01])\d\d-\d\d-\d\d$/.test(text) && isMatch(text, DAY);
 
-const withMarks = (content, { marks }, ...kinds) => (
-  <>
-    {content}
-    <Warnings lines={marks.filter(({ kind }) => kinds.includes(kind)).map(markLine)} />
-  </>
-);
+const MATCHES_AT_ONCE = 150;
 
-const actions = match => (
-  <>
-    <Officials match={match} />
-    <ChangeMatch match={match} />
-  </>
-);
+const join = pages => ({ ...pages[0], matches: pages.flatMap(page => page.matches) });
 
-function Days({ matches, referees, onRefusal }) {
-  const clock = useClock();
-  if (!matches.length)
-    return <p className="quiet">{t('No matches in these seven days. Try another week.')}</p>;
-  const refereeCell = match =>
-    match.booked ? (
-      <RefereeChoice match={match} matches={matches} referees={referees} onRefusal={onRefusal} />
-    ) : (
-      <span className="quiet">
-        {match.officials.find(({ role }) => role === 'main')?.fullName ?? t('Nobody')}
-      </span>
-    );
-  const columns = headed({
-    Venue: match =>
-      withMarks(match.venue || <span className="quiet">{t('No venue')}</span>, match, 'court'),
-    Time: match => clock.showHour(match.scheduledAt),
-    Match: match => withMarks(matchCell(match), match, 'team'),
-    State: stateCell,
-    Referee: match => withMarks(refereeCell(match), match, 'official', 'unavailable', 'noReferee'),
-  });
-  return [...new Set(matches.map(match => match.day))].map(day => (
-    <Section key={day} title={spellDate(parseISO(day), 'EEEE d MMMM')}>
-      <div className="day">
-        <Rows
-          rows={matches.filter(match => match.day === day)}
-          columns={columns}
-          actions={actions}
-        />
-      </div>
-    </Section>
-  ));
+/** Pinned to the window, since the row that was refused may have left the page. */
+function Refusal({ matches: [match, ...others], message, onClose }) {
+  return (
+    <div className="bar pinned">
+      <p role="alert">
+        <strong>
+          {others.length
+            ? t('No referee was changed at {{venue}}.', { venue: match.venue })
+            : t('The referee of {{match}} was not changed.', { match: matchName(match) })}
+        </strong>
+        <br />
+        {message}
+      </p>
+      <button className="outline" onClick={onClose}>
+        {t('Close|verb')}
+      </button>
+    </div>
+  );
 }
 
 export function Matches() {
@@ -73,8 +47,8 @@ export function Matches() {
   const today = useClock().format(Date.now(), DAY);
   const from = isDay(params.get('from')) ? params.get('from') : today;
   const [typed, setTyped] = useState(null);
-  // Kept here, since the row that was refused may have left the page.
-  const [refusal, setRefusal] = useState(null);
+  const week = useList('/staff/calendar', { from, limit: MATCHES_AT_ONCE }, { join });
+  const { refusal, dismiss, ...appointments } = useAppointments(week.refetch);
   const show = day => setParams({ from: day }, { replace: true });
   function type({ target: { value } }) {
     setTyped(value);
@@ -101,23 +75,11 @@ export function Matches() {
   );
   return (
     <Section page title={t('Matches')} actions={weeks}>
-      <Loaded read={useRead(`/staff/calendar?from=${from}`)}>
-        {week => <Days {...week} onRefusal={setRefusal} />}
+      <Loaded read={week}>
+        {days => <Days {...days} more={week.more} appointments={appointments} />}
       </Loaded>
-      {refusal && (
-        <div className="bar pinned">
-          <p role="alert">
-            <strong>
-              {t('The referee of {{match}} was not changed.', { match: matchName(refusal.match) })}
-            </strong>
-            <br />
-            {refusal.message}
-          </p>
-          <button className="outline" onClick={() => setRefusal(null)}>
-            {t('Close|verb')}
-          </button>
-        </div>
-      )}
+      <ShowMore read={week} />
+      {refusal && <Refusal {...refusal} onClose={dismiss} />}
     </Section>
   );
 }

@@ -33,23 +33,22 @@ const COLUMNS = headed({
   Signature: row => <Signature svg={row.signatureImage} height={36} />,
 });
 
-const actions = ({ id, status, fullName, amountCents }) => (
-  <>
-    {status === 'signed' && (
-      <Action name={t('Mark paid')} route={`POST /staff/receipts/${id}/mark-paid`}>
-        <p>
-          {t('Has {{fullName}} been paid {{amount}}? This cannot be undone.', {
-            fullName,
-            amount: showEuros(amountCents),
-          })}
-        </p>
-      </Action>
-    )}
-    {status === 'issued' && (
-      <Delete title={t('Delete this receipt?')} path={`/staff/receipts/${id}`} />
-    )}
-  </>
-);
+const actions = ({ id, status, fullName, amountCents }) =>
+  status === 'signed' && (
+    <Action name={t('Mark paid')} route={`POST /staff/receipts/${id}/mark-paid`}>
+      <p>
+        {t('Has {{fullName}} been paid {{amount}}? This cannot be undone.', {
+          fullName,
+          amount: showEuros(amountCents),
+        })}
+      </p>
+    </Action>
+  );
+
+const menu = ({ id, status }) =>
+  status === 'issued' && (
+    <Delete title={t('Delete this receipt?')} path={`/staff/receipts/${id}`} />
+  );
 
 const IssuingClub = () =>
   useWatch({ name: 'issuer' }) === 'club' && (
@@ -101,6 +100,7 @@ export function Receipts() {
         filters={{ status: [t('Status'), Object.entries(RECEIPT_STATUS_TITLES)] }}
         columns={COLUMNS}
         actions={actions}
+        menu={menu}
         empty={t("No receipts to show. Issue a period's together, or one match's from its report.")}
       />
     </Section>

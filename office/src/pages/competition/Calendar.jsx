@@ -8,9 +8,19 @@ import { Select, Whole } from '../../components/fields.jsx';
 import { Action } from '../../components/Form.jsx';
 import { stageOptions } from '../../components/options.js';
 import { Section } from '../../components/Section.jsx';
-import { DateFields, WEEKLY } from './DateFields.jsx';
+import { useClock } from '../../time.js';
+import { DateFields, newCalendar, rememberCalendar } from './DateFields.jsx';
 import { Draw } from './Draw.jsx';
 import { MatchFields, MatchTable, OWN_COLUMNS } from './MatchTable.jsx';
+
+const MOST_ROUNDS = 100;
+
+/** A stage's calendar, from its next round on. */
+function calendarFromNow({ calendar }, clock) {
+  const ahead =
+    calendar && clock.roundTimes(calendar, MOST_ROUNDS).find(time => Date.parse(time) > Date.now());
+  return { ...calendar, firstAt: ahead ?? '' };
+}
 
 function Fixtures({
   competition: { id, kind, matchCount, reportedCount },
@@ -19,17 +29,29 @@ function Fixtures({
   was,
   onDone,
 }) {
+  const path = `/staff/competitions/${id}/fixtures`;
+  const clock = useClock();
+  async function submit(values, send) {
+    await send(`POST ${path}`, values);
+    if (!values.existing) rememberCalendar(values);
+  }
   const action = (name, existing, words) => (
     <Action
       main={!existing}
       onDone={onDone}
       name={name}
-      route={`POST /staff/competitions/${id}/fixtures`}
-      initial={{ ...WEEKLY, legs: stage.legs ?? 2, existing, was }}
+      submit={submit}
+      initial={{
+        ...newCalendar(),
+        ...(existing && calendarFromNow(stage, clock)),
+        legs: stage.legs ?? 2,
+        existing,
+        was,
+      }}
     >
       <p>{words}</p>
       <Whole name="legs" label={t('Times that each pair meets')} />
-      <DateFields />
+      <DateFields path={path} />
     </Action>
   );
   if (!matchCount)
@@ -57,7 +79,7 @@ function Fixtures({
           t('Add missing matches'),
           'keep',
           t(
-            'The present matches stay as they are. Those still missing, as after a late entry, are added in new rounds from the date below.',
+            'The present matches stay as they are. Those still missing, as after a late entry, take free turns in the rounds from the date below, so a team may play twice in one.',
           ),
         )}
     </>

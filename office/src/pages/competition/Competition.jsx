@@ -37,9 +37,7 @@ function Details({ competition, teams, stages }) {
         <CompetitionFields />
         {competition.reportedCount > 0 && <TableEffects competition={competition} />}
       </Edit>
-      <Download url={`/competitions/${id}/pdf`}>
-        {t('PDF for the notice board')}
-      </Download>
+      <Download url={`/competitions/${id}/pdf`}>{t('PDF for the notice board')}</Download>
     </>
   );
   const menu = (

@@ -5,13 +5,15 @@ import { useWatch } from 'react-hook-form';
 import { Select } from '../../components/fields.jsx';
 import { Action } from '../../components/Form.jsx';
 import { namedOptions } from '../../components/options.js';
-import { DateFields, WEEKLY } from './DateFields.jsx';
+import { DateFields, newCalendar } from './DateFields.jsx';
 import { BetterHosts, ThirdPlace, TieFields } from './KnockoutFields.jsx';
 import { SeedFields } from './SeedFields.jsx';
 import { SINGLE_MATCHES, tiesBody, tiesValues } from './ties.js';
 
 const firstValues = teams => ({
-  ...WEEKLY,
+  ...newCalendar(),
+  // For when no number is typed, so that the draw that is previewed is the one that is made.
+  spareLot: Math.floor(Math.random() * 1e6),
   by: 'seeds',
   seedCount: 0,
   slotCount: nextPowerOfTwo(teams.length),
@@ -40,11 +42,11 @@ function valuesOf(stage, teams) {
 }
 
 function toBody({ by, seeds = [], seedCount, lot, slots = [], slotCount, ...values }, teams) {
-  const { clubsApart, betterHosts, thirdPlace, ties, ...others } = values;
+  const { spareLot, clubsApart, betterHosts, thirdPlace, ties, ...others } = values;
   const how =
     by === 'slots'
       ? { slots: slots.slice(0, slotCount) }
-      : { seeds: seeds.slice(0, seedCount), lot: lot ?? undefined, clubsApart, betterHosts };
+      : { seeds: seeds.slice(0, seedCount), lot: lot ?? spareLot, clubsApart, betterHosts };
   return { ...others, ...how, thirdPlace: thirdPlace && teams.length > 3, ties: tiesBody(ties) };
 }
 
@@ -112,7 +114,10 @@ export const Draw = ({ competition, teams, stage, was, onDone }) => (
         )}
       </p>
     )}
-    <DateFields />
+    <DateFields
+      path={`/staff/competitions/${competition.id}/draw`}
+      toBody={values => toBody(values, teams)}
+    />
     <DrawFields teams={teams} />
   </Action>
 );

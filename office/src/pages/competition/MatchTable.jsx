@@ -21,7 +21,7 @@ function DateWarnings() {
   return (
     <AskedWarnings
       url={`/staff/competitions/${competitionId}/date-warnings`}
-      params={{ matchId, homeTeamId, awayTeamId, scheduledAt, venue }}
+      request={{ params: { matchId, homeTeamId, awayTeamId, scheduledAt, venue } }}
       ready={scheduledAt}
     />
   );
@@ -102,7 +102,7 @@ export const OWN_COLUMNS = headed({
   Match: match => twoLines(matchLink(match), roundTitle(match)),
 });
 
-export function ChangeMatch({ match }) {
+function ChangeMatch({ match }) {
   const isPaired = match.bracketSlot === null && teamIdsOf(match).every(Boolean);
   return (
     <Edit
@@ -123,7 +123,7 @@ export function ChangeMatch({ match }) {
 }
 
 /** Postpones a match that has no result, or reinstates one that is postponed. */
-export function Postpone({ match }) {
+function Postpone({ match }) {
   if (match.ending) return null;
   const postponed = match.status === 'postponed';
   return (
@@ -199,13 +199,13 @@ const REVIEW_COLUMNS = headed({
   'To look at': match => <span className="lines">{match.review?.concerns.join('\n')}</span>,
 });
 
-export const ReviewTable = () => (
+export const ReviewTable = props => (
   <MatchTable
     params={{ needs: 'review' }}
     columns={REVIEW_COLUMNS}
     actions={reviewActions}
     menu={null}
-    empty={t('No signed report is waiting to be looked at.')}
+    {...props}
   />
 );
 
@@ -215,10 +215,6 @@ const CLASH_COLUMNS = headed({
   Clash: match => <Warnings lines={match.marks.map(markLine)} />,
 });
 
-export const ClashTable = () => (
-  <MatchTable
-    params={{ needs: 'clash' }}
-    columns={CLASH_COLUMNS}
-    empty={t('No court, team or official is booked twice in the next three months.')}
-  />
+export const ClashTable = props => (
+  <MatchTable params={{ needs: 'clash' }} columns={CLASH_COLUMNS} {...props} />
 );

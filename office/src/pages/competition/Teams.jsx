@@ -77,15 +77,17 @@ export function Teams({ competition, teams, stages }) {
     </>
   );
   const actions = team => (
+    <Edit
+      title={team.name}
+      path={`/staff/teams/${team.id}`}
+      toBody={toBody}
+      initial={valuesOf(team)}
+    >
+      {fields}
+    </Edit>
+  );
+  const menu = team => (
     <>
-      <Edit
-        title={team.name}
-        path={`/staff/teams/${team.id}`}
-        toBody={toBody}
-        initial={valuesOf(team)}
-      >
-        {fields}
-      </Edit>
       {entries.get(team.id)?.hasMatches === false && (
         <MoveTeam team={team} competition={competition} />
       )}
@@ -120,6 +122,7 @@ export function Teams({ competition, teams, stages }) {
         rows={teams}
         columns={headed({ Name: nameCell, ...COLUMNS })}
         actions={actions}
+        menu={menu}
         empty={t('Nobody is entered yet.')}
       />
     </Section>

@@ -3,14 +3,12 @@ import { LIMITS } from '@pelota/rules/limits';
 import { matchName, scoreLine } from '@pelota/rules/match/matches';
 import { OUTCOME_LINES, isOpenDispute, responseLine } from '@pelota/rules/report/responses';
 import { Link } from 'react-router';
-import { useList, useRead } from '../../api.js';
+import { useRead } from '../../api.js';
 import { Input } from '../../components/fields.jsx';
 import { Action } from '../../components/Form.jsx';
-import { Loaded } from '../../components/Loaded.jsx';
 import { Section } from '../../components/Section.jsx';
-import { Rows } from '../../components/Table.jsx';
 import { useClock } from '../../time.js';
-import { matchCell } from '../competition/MatchTable.jsx';
+import { MatchTable, matchCell } from '../competition/MatchTable.jsx';
 
 function Said({ match, responses }) {
   const { show } = useClock();
@@ -52,17 +50,15 @@ const actions = match => (
   </>
 );
 
-export function Disputes() {
-  const read = useList('/staff/matches', { needs: 'dispute' }, { whole: true });
-  if (!read.error && !read.data?.length) return null;
-  return (
-    <Section title={t('Disputed results')}>
-      <Loaded read={read}>
-        {rows => <Rows rows={rows} columns={COLUMNS} actions={actions} />}
-      </Loaded>
-    </Section>
-  );
-}
+export const Disputes = props => (
+  <MatchTable
+    params={{ needs: 'dispute' }}
+    columns={COLUMNS}
+    actions={actions}
+    menu={null}
+    {...props}
+  />
+);
 
 /** What the sides have said of one match's report. */
 export function Responses({ matchId }) {

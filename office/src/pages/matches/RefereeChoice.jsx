@@ -1,97 +1,71 @@
-import { overlap } from '@pelota/rules/competition/calendar';
+import { bookingOf } from '@pelota/rules/competition/bookings';
 import { t } from '@pelota/rules/language';
-import { matchName } from '@pelota/rules/match/matches';
 import { useRef, useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { readAgain, useSend } from '../../api.js';
+import { mainOf } from './useAppointments.js';
 
 // not-a-message
-const ENTER = 'Enter';
+const [ENTER, SEVERAL] = ['Enter', 'several'];
 
-/** The match's officials with another main referee, or with none. */
-const withMain = (officials, main, refereeId) => ({
-  was: officials,
-  referees: [
-    ...(refereeId ? [{ refereeId, role: 'main' }] : []),
-    ...officials
-      .filter(each => each !== main && each.role !== 'delegate' && each.userId !== refereeId)
-      .map(({ userId, role }) => ({ refereeId: userId, role })),
-  ],
-  delegateId: officials.find(({ role }) => role === 'delegate')?.userId ?? null,
-});
-
-/** Appoints a match's main referee as soon as one is chosen. `matches` tell who is busy. */
-export function RefereeChoice({ match, matches, referees, onRefusal }) {
-  const send = useSend();
-  const dispatch = useDispatch();
-  const [chosen, setChosen] = useState(null);
-  const [saved, setSaved] = useState(null);
+/** Appoints the main referee of the `matches` of one day, as soon as one is chosen. The `diary` tells who is busy. */
+export function RefereeChoice({ label, matches, referees, diary, appoint, refereeIdOf }) {
+  // Every referee in every row would be thousands of options, so they are listed on first use.
+  const [isListed, setListed] = useState(false);
   // Keys step through a closed list one name at a time, and each of those would be appointed and
   // told. So a choice by key waits for Enter, or for the focus to leave.
-  const keys = useRef({ down: false, waiting: false });
+  const [stepped, setStepped] = useState(null);
+  const isKeyDown = useRef(false);
 
-  const officials = saved?.over === match.officials ? saved.items : match.officials;
-  const main = officials.find(({ role }) => role === 'main');
-  async function appoint(refereeId) {
-    keys.current.waiting = false;
-    onRefusal(null);
-    try {
-      const { items } = await send(`PUT /staff/matches/${match.id}/officials`, {
-        ...withMain(officials, main, refereeId),
-        scheduledAt: match.scheduledAt,
-      });
-      setSaved({ over: match.officials, items });
-    } catch (refusal) {
-      onRefusal({ match, message: refusal.message });
-      setSaved(null);
-      dispatch(readAgain());
-    }
-    setChosen(null);
+  const [first, ...others] = new Set(matches.map(refereeIdOf));
+  const present = others.length ? SEVERAL : (first ?? '');
+  function choose(value) {
+    setStepped(null);
+    if (value !== present) appoint(matches, value || null);
   }
-  function onChange({ target: { value } }) {
-    setChosen(value);
-    if (keys.current.down) keys.current.waiting = true;
-    else appoint(value);
-  }
+  const onChange = ({ target: { value } }) => (isKeyDown.current ? setStepped : choose)(value);
   function settle() {
-    keys.current.down = false;
-    if (keys.current.waiting) appoint(chosen);
+    isKeyDown.current = false;
+    if (stepped !== null) choose(stepped);
   }
 
-  const busy = new Set(
-    matches
-      .filter(other => other !== match && other.booked && overlap(match, other))
-      .flatMap(other => other.officials.map(official => official.userId)),
-  );
+  const isElsewhere = ({ match: other }) => !matches.some(({ id }) => id === other.id);
   function titleOf({ id, fullName, daysOff }) {
-    if (id === main?.userId) return fullName;
-    if (daysOff.includes(match.day)) return t('{{fullName}} (unavailable)', { fullName });
-    return busy.has(id) ? t('{{fullName}} (busy then)', { fullName }) : fullName;
+    if (id === present) return fullName;
+    if (daysOff.includes(matches[0].day)) return t('{{fullName}} (unavailable)', { fullName });
+    return matches.some(match => diary.holderOf({ key: id }, bookingOf(match), isElsewhere))
+      ? t('{{fullName}} (busy then)', { fullName })
+      : fullName;
   }
-  const others = officials.filter(official => official !== main);
+  const isFormer = first && !others.length && !referees.some(({ id }) => id === first);
   return (
-    <>
-      <select
-        aria-label={t('Referee of {{match}}', { match: matchName(match) })}
-        value={chosen ?? main?.userId ?? ''}
-        onChange={onChange}
-        onKeyDown={({ key }) => (key === ENTER ? settle() : (keys.current.down = true))}
-        onKeyUp={({ key }) => (key === ENTER ? settle() : (keys.current.down = false))}
-        onPointerDown={() => (keys.current.down = false)}
-        onBlur={settle}
-      >
-        <option value="">{match.teamsReport ? t('The teams report') : t('Nobody')}</option>
-        {referees.map(referee => (
+    <select
+      aria-label={label}
+      value={stepped ?? present}
+      onChange={onChange}
+      onFocus={() => setListed(true)}
+      onKeyDown={({ key }) => (key === ENTER ? settle() : (isKeyDown.current = true))}
+      onKeyUp={({ key }) => (key === ENTER ? settle() : (isKeyDown.current = false))}
+      onPointerDown={() => {
+        isKeyDown.current = false;
+        setListed(true);
+      }}
+      onBlur={settle}
+    >
+      {present === SEVERAL && (
+        <option value={SEVERAL} disabled>
+          {t('Not the same for all|referees')}
+        </option>
+      )}
+      <option value="">
+        {matches.every(match => match.teamsReport) ? t('The teams report') : t('Nobody')}
+      </option>
+      {isFormer && <option value={first}>{mainOf(matches[0])?.fullName}</option>}
+      {referees
+        .filter(({ id }) => isListed || id === present)
+        .map(referee => (
           <option key={referee.id} value={referee.id}>
             {titleOf(referee)}
           </option>
         ))}
-      </select>
-      {others.length > 0 && (
-        <small className="quiet">
-          {t('With {{list}}', { list: others.map(each => each.fullName).join(', ') })}
-        </small>
-      )}
-    </>
+    </select>
   );
 }

@@ -3,8 +3,7 @@ import { Link } from 'react-router';
 import { useList } from '../../api.js';
 import { Input } from '../../components/fields.jsx';
 import { Action } from '../../components/Form.jsx';
-import { Section } from '../../components/Section.jsx';
-import { Rows } from '../../components/Table.jsx';
+import { Table } from '../../components/Table.jsx';
 import { Withdraw } from '../competition/rulings/TeamRulings.jsx';
 
 const competitionLink = row =>
@@ -62,15 +61,9 @@ const TO_REWORD = headed({
   Competition: competitionLink,
 });
 
-export function ToReword() {
-  const { data } = useList('/staff/to-reword');
-  if (!data?.length) return null;
-  return (
-    <Section title={t('Text that may name an erased person')}>
-      <Rows rows={data} columns={TO_REWORD} actions={rewordAction} />
-    </Section>
-  );
-}
+export const ToReword = props => (
+  <Table url="/staff/to-reword" columns={TO_REWORD} actions={rewordAction} {...props} />
+);
 
 function Withdrawal({ team }) {
   const stages = useList(`/competitions/${team.competitionId}/stages`).data;
@@ -88,12 +81,6 @@ const LEFT_SHORT = headed({
 });
 const withdrawAction = team => <Withdrawal team={team} />;
 
-export function LeftShort() {
-  const { data } = useList('/staff/left-short');
-  if (!data?.length) return null;
-  return (
-    <Section title={t('Entries left without a player')}>
-      <Rows rows={data} columns={LEFT_SHORT} actions={withdrawAction} />
-    </Section>
-  );
-}
+export const LeftShort = props => (
+  <Table url="/staff/left-short" columns={LEFT_SHORT} actions={withdrawAction} {...props} />
+);

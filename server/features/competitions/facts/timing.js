@@ -1,3 +1,4 @@
+import { tz } from '@date-fns/tz';
 import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/competition/bookings';
 import { arrivalsAmong, takeTurns } from '@pelota/rules/competition/turns';
 import { sortKey } from '@pelota/rules/text/names';
@@ -32,5 +33,5 @@ export async function timeMatches({ db, settings }, facts, stored) {
     arrivals.map(({ match }) => match),
     { from, counts },
   );
-  takeTurns(facts, arrivals, { ...around, timeZone: settings.timeZone });
+  takeTurns(facts, arrivals, { ...around, inZone: tz(settings.timeZone) });
 }

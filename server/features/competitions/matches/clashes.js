@@ -5,6 +5,7 @@ import { diaryAround } from '../facts/diary.js';
 export const isBooked = eb =>
   eb.and([
     eb('matches.calledOff', '=', 0),
+    // not-a-message
     eb('matches.state', 'not in', ['reported', 'annulled', 'postponed']),
   ]);
 

@@ -1,3 +1,4 @@
+import { tz } from '@date-fns/tz';
 import { roundTimes } from '@pelota/rules/competition/calendar';
 import { missingPairs, spreadOverRounds } from '@pelota/rules/competition/fixtures';
 import {
@@ -54,7 +55,7 @@ function presentRounds(matches) {
 function roundsToAdd({ timeZone }, stage, teams, matches) {
   const present = presentRounds(matches);
   const reach = (stage.calendar.daysBetweenRounds * DAY_MS) / 2;
-  const joined = roundTimes(stage.calendar, 2 * present.length, timeZone).map(time =>
+  const joined = roundTimes(stage.calendar, 2 * present.length, tz(timeZone)).map(time =>
     present.find(({ at }) => Math.abs(at - Date.parse(time)) < reach),
   );
   let last = Math.max(0, ...present.map(({ round }) => Number(round)).filter(Number.isSafeInteger));

@@ -1,3 +1,4 @@
+import { tz } from '@date-fns/tz';
 import { roundTimes } from '@pelota/rules/competition/calendar';
 import { isOpenLeague } from '@pelota/rules/competition/stages';
 import { stageTitle } from '@pelota/rules/competition/stageText';
@@ -25,7 +26,7 @@ export function assertRoom(field, matches) {
 export function scheduled({ settings, now }, stage, rounds) {
   const { id: stageId, calendar } = stage;
   assertValid(farTimeErrors('firstAt', calendar.firstAt, now));
-  const times = roundTimes(calendar, rounds.length, settings.timeZone);
+  const times = roundTimes(calendar, rounds.length, tz(settings.timeZone));
   return rounds.flatMap((matches, index) => {
     const timed = { stageId, scheduledAt: times[index], turns: firstTurns(times[index]) };
     return matches.map(match => newMatch({ ...match, ...timed }));

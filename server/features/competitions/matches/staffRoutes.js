@@ -77,7 +77,7 @@ export default [
     summary:
       "Postpone a day's matches that have not begun, or those at one venue or of one competition",
     access: STAFF,
-    audited: (_, { day, venue }) => ({ name: [day, venue].filter(Boolean).join(' · ') }),
+    audited: (_, body) => ({ name: [body.day, body.venue].filter(Boolean).join(' · ') }),
     body: s.object({ day: s.day }, { venue, competitionId: s.id }),
     reply: s.object({ postponed: s.integer }),
     handler: async call => ({ postponed: await postponeDay(call, call.body) }),

@@ -3,6 +3,7 @@ import { t } from '@pelota/rules/language';
 import { LIMITS } from '@pelota/rules/limits';
 import { holdsRole } from '@pelota/rules/people/accounts';
 import { fold } from '@pelota/rules/text/names';
+import { withSemicolons } from '@pelota/rules/text/punctuation';
 import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { inBatches } from '../../../db/rows.js';
 import { showDay } from '../../../services/calendar.js';
@@ -114,7 +115,7 @@ export function personIn({ cell, role }, people) {
     return {
       fault: t(
         '"{{cell}}" fits several people: {{list}}. Write the license number instead, or add the birth date in brackets.',
-        { cell, list: [...listed, ...(able.length > MOST_LISTED ? ['…'] : [])].join('; ') },
+        { cell, list: withSemicolons([...listed, ...(able.length > MOST_LISTED ? ['…'] : [])]) },
       ),
     };
   }

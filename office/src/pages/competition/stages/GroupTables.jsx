@@ -42,26 +42,23 @@ const columnsFor = (format, seats) =>
     ...(seats.length > 0 && onwardColumn(seats)),
   });
 
-function rulingsOn(row, stage, rows) {
+function orderAction(row, stage, rows) {
   const level = rows.filter(
     ({ group, points, withdrawn }) => group === row.group && points === row.points && !withdrawn,
   );
+  if (!stage.begun || level.length < 2 || level[0].teamId !== row.teamId) return null;
   return (
-    <>
-      {stage.begun && level.length > 1 && level[0].teamId === row.teamId && (
-        <Order
-          competitionId={stage.competitionId}
-          stageId={stage.id}
-          teams={level.map(({ teamId, name }) => ({ id: teamId, name }))}
-        />
-      )}
-      <Deduct stage={stage} row={row} />
-    </>
+    <Order
+      competitionId={stage.competitionId}
+      stageId={stage.id}
+      teams={level.map(({ teamId, name }) => ({ id: teamId, name }))}
+    />
   );
 }
 
 export function GroupTables({ competition, stages, stage }) {
   const seats = seatsFrom(stages, stage.id, useRulings(competition.id));
+  const deduction = row => <Deduct stage={stage} row={row} />;
   const notesOf = (own, group) => {
     const awaited = own
       .filter(seat => !seat.teamId && seat.source)
@@ -82,7 +79,8 @@ export function GroupTables({ competition, stages, stage }) {
                 .filter(row => row.group === index + 1)
                 .map(row => ({ ...row, id: row.teamId }))}
               columns={columnsFor(stageFormat(competition.format, stage), seats)}
-              actions={competition.matchCount > 0 && (row => rulingsOn(row, stage, rows))}
+              actions={competition.matchCount > 0 && (row => orderAction(row, stage, rows))}
+              menu={competition.matchCount > 0 && deduction}
               empty={t('The table begins with the first entrant.')}
             />
             <p className="quiet">{notesOf(own, index + 1).join(' ')}</p>

@@ -3,7 +3,7 @@ import { headed, t } from '@pelota/rules/language';
 import { Link } from 'react-router';
 import { useList } from '../../../api.js';
 import { Section } from '../../../components/Section.jsx';
-import { Rows } from '../../../components/Table.jsx';
+import { Rows, Table } from '../../../components/Table.jsx';
 import { Order } from '../rulings/TeamRulings.jsx';
 
 export const CAUSES = {
@@ -42,18 +42,20 @@ const actions = ({ competitionId, fromStageId, heldUp }) =>
     <Order competitionId={competitionId} stageId={fromStageId} teams={heldUp.levelOnPoints} />
   );
 
-/** The places that wait for staff, in one competition or in all. */
+/** The places that wait for staff in one competition. */
 export const useHeldUp = competitionId =>
-  useList('/staff/held-up').data?.filter(
-    row => !competitionId || row.competitionId === competitionId,
-  );
+  useList('/staff/held-up').data?.filter(row => row.competitionId === competitionId);
 
 export function HeldUp({ competitionId }) {
   const rows = useHeldUp(competitionId);
   if (!rows?.length) return null;
   return (
     <Section title={t('Stages held up')}>
-      <Rows rows={rows} columns={competitionId ? COLUMNS : WITH_COMPETITION} actions={actions} />
+      <Rows rows={rows} columns={COLUMNS} actions={actions} />
     </Section>
   );
 }
+
+export const HeldUpTable = props => (
+  <Table url="/staff/held-up" columns={WITH_COMPETITION} actions={actions} {...props} />
+);

@@ -13,7 +13,7 @@ import { Loaded } from '../../../components/Loaded.jsx';
 import { Section } from '../../../components/Section.jsx';
 import { Warnings } from '../../../components/Warnings.jsx';
 import { useClock } from '../../../time.js';
-import { WEEKLY } from '../DateFields.jsx';
+import { RoundWarnings, newCalendar } from '../DateFields.jsx';
 import { SINGLE_MATCHES } from '../ties.js';
 import { WithCompetition } from '../WithCompetition.jsx';
 import { LeftOut } from './LeftOut.jsx';
@@ -37,7 +37,6 @@ const START = {
   clubsApart: true,
   ties: SINGLE_MATCHES,
   seedCount: 0,
-  ...WEEKLY,
 };
 
 const toRequest = ({ id, name, typedName, groups, entrants, legs, ...stage }) => ({
@@ -45,6 +44,11 @@ const toRequest = ({ id, name, typedName, groups, entrants, legs, ...stage }) =>
   key: id,
   name: typedName || name,
   ...(groups ? { groups, legs } : { entrants }),
+});
+
+const planBody = (existing, stages) => ({
+  follows: existing.at(-1)?.id ?? null,
+  stages: stages.map(toRequest),
 });
 
 function Duration({ stage }) {
@@ -123,6 +127,11 @@ function Preview({ ref, values, ...context }) {
             />
           ))}
           {!existing.length && stages.length > 0 && <LeftOut stages={stages} teams={teams} />}
+          <RoundWarnings
+            path={`/staff/competitions/${context.competition.id}/plan`}
+            body={planBody(existing, stages)}
+            ready={!fault && values.firstAt}
+          />
           {fault && <p role="alert">{fault}</p>}
         </>
       )}
@@ -151,10 +160,7 @@ function PlanForm({ competition, teams, stages }) {
 
   async function save(_, send) {
     if (!shown.current?.length) return;
-    await send(`POST /staff/competitions/${id}/plan`, {
-      follows: follows?.id ?? null,
-      stages: shown.current.map(toRequest),
-    });
+    await send(`POST /staff/competitions/${id}/plan`, planBody(existing, shown.current));
     back();
   }
 
@@ -171,7 +177,7 @@ function PlanForm({ competition, teams, stages }) {
         button={t('Save the plan')}
         submit={save}
         onCancel={back}
-        initial={{ ...START, lot, shape: follows ? 'knockout' : 'groups' }}
+        initial={{ ...START, ...newCalendar(), lot, shape: follows ? 'knockout' : 'groups' }}
       >
         <section>
           <ShapeFields teams={teams} existing={existing} />

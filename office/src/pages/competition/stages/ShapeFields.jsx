@@ -2,9 +2,9 @@ import { isForLowerPlaces, likelyFeeder } from '@pelota/rules/competition/laterS
 import { messages, t } from '@pelota/rules/language';
 import { useEffect } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { Select, Tick, Time, Whole } from '../../../components/fields.jsx';
+import { Select, Tick, Whole } from '../../../components/fields.jsx';
 import { stageOptions } from '../../../components/options.js';
-import { RoundWarnings } from '../DateFields.jsx';
+import { CalendarFields } from '../DateFields.jsx';
 import { BetterHosts, ThirdPlace, TieFields } from '../KnockoutFields.jsx';
 import { SeedFields } from '../SeedFields.jsx';
 
@@ -100,17 +100,10 @@ export function ShapeFields({ teams, existing }) {
         {isFirst ? <FirstShape shape={shape} /> : <LaterShape {...{ shape, existing, teams }} />}
       </div>
       <div className="grid">
-        <Time name="firstAt" label={t('First round')} />
-        <Whole name="daysBetweenRounds" label={t('Days between rounds')} min={0} max={365} />
         {['league', 'playOffs', 'groups', 'group'].includes(shape) && <Legs />}
         {isFirst && <Whole name="preliminaries" label={t('Preliminary matches')} min={0} />}
       </div>
-      <Whole
-        name="minutesBetweenMatches"
-        label={t('Minutes between matches at one venue')}
-        min={0}
-      />
-      <RoundWarnings />
+      <CalendarFields />
       {!['league', 'group'].includes(shape) && <KnockoutShape shape={shape} />}
       {isFirst && <SeedFields teams={teams} />}
     </>

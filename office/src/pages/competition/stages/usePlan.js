@@ -39,7 +39,8 @@ export function usePlan(context, values) {
 
   let rounds = 0;
   const stages = dealt.map(planned => {
-    const { firstAt, daysBetweenRounds, minutesBetweenMatches } = values;
+    const { firstAt, daysBetweenRounds, minutesBetweenMatches, lastStart, skipDays } = values;
+    const isDated = firstAt && daysBetweenRounds >= 0;
     const own = values.own?.[planned.id] ?? {};
     const stage = {
       ...planned,
@@ -47,9 +48,11 @@ export function usePlan(context, values) {
       typedName: own.name?.trim(),
       forTitle: own.forTitle ?? planned.forTitle,
       format: ownFormat(own.format),
-      firstAt: firstAt && clock.daysLater(firstAt, rounds * daysBetweenRounds),
+      firstAt: isDated ? clock.roundTimes(values, rounds + 1).at(-1) : '',
       daysBetweenRounds,
       minutesBetweenMatches,
+      lastStart,
+      skipDays,
     };
     rounds += roundCount(stage);
     return stage;
