@@ -4,7 +4,7 @@ const TOWNS = words(
   'Aia Altsasu Amezketa Andoain Aoiz Arbizu Azkoitia Bera Bergara Burlata Deba Eibar Elizondo Errezil Etxalar Getaria Goizueta Hernani Irun Irurtzun Lazkao Leitza Lesaka Mutriku Oiartzun Orio Tafalla Tolosa Urnieta Zumaia',
 );
 const NAMES = words(
-  'Aitor Ander Ane Asier Eneko Garazi Iker Irati Jon Julen Leire Maider Mikel Nahia Nerea Oier Peio Unai Uxue Xabier',
+  'Aitor Aimar Ane Asier Eneko Garazi Iker Irati Jon Julen Leire Maider Mikel Nahia Nerea Oier Peio Olatz Uxue Xabier',
 );
 const SURNAMES = words(
   'Agirre Arana Beloki Etxarri Galarza Goñi Iriarte Irujo Lasa Mendia Olaiz Oroz Peña Retegi Sarasola Tolosa Ugalde Zabala',
@@ -26,7 +26,16 @@ export function seasonFiles() {
   function member(role, club) {
     const serial = members.length;
     const name = `${NAMES[serial % 20]} ${SURNAMES[(Math.floor(serial / 20) + (serial % 20)) % 18]}`;
-    members.push([name, `member${serial}@example.org`, '17/05/1994', club, role]);
+    members.push([
+      name,
+      `person${serial}@example.org`,
+      '17/05/1994',
+      club,
+      role,
+      5000 + serial,
+      'Senior',
+      '31/12/2027',
+    ]);
     return name;
   }
   const delegates = CLUBS.map(club => member('delegate', club));
@@ -46,7 +55,10 @@ export function seasonFiles() {
     },
   );
   return {
-    members: csv('members.csv', [['Name', 'Email', 'Birth date', 'Club', 'Role'], ...members]),
+    members: csv('members.csv', [
+      ['Name', 'Email', 'Birth date', 'Club', 'Role', 'License number', 'Category', 'Expiry'],
+      ...members,
+    ]),
     teams: csv('teams.csv', [
       ['Competition', 'Club', 'Team', 'Player 1', 'Player 2', 'Delegate', 'Venue'],
       ...teams,

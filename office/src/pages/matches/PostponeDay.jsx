@@ -1,5 +1,6 @@
 import { t, tn } from '@pelota/rules/language';
 import { sortKey } from '@pelota/rules/text/names';
+import { labelled } from '@pelota/rules/text/punctuation';
 import { useWatch } from 'react-hook-form';
 import { Select } from '../../components/fields.jsx';
 import { Action } from '../../components/Form.jsx';
@@ -40,7 +41,7 @@ export function PostponeDay({ day, title, matches, isWhole }) {
   return (
     <Action
       name={t('Postpone the day')}
-      title={title}
+      title={labelled(t('Postpone the day'), title)}
       button={t('Postpone')}
       route="POST /staff/matches/postpone"
       toBody={({ venue, competitionId }) => ({

@@ -59,8 +59,9 @@ export async function roundWarnings(call, competitionId, change) {
 export async function fixtureWarnings(call, competitionId, fields) {
   const { kind } = await getCompetition(call.db, competitionId);
   if (kind === 'cup' || !fields.legs) return pastRoundLines(call, fields.firstAt);
-  const change = makingFixtures(call, { existing: 'replace', ...fields });
-  return transact(call, each => roundWarnings(each, competitionId, change)).catch(error => {
+  const preview = inner =>
+    roundWarnings(inner, competitionId, makingFixtures(inner, { existing: 'replace', ...fields }));
+  return transact(call, preview).catch(error => {
     if (error.statusCode !== 409) throw error;
     return pastRoundLines(call, fields.firstAt);
   });
