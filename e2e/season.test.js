@@ -63,7 +63,7 @@ test('a secretary sets up a season from two files, and runs a weekend', async t 
           await office.field('Days with no matches 1').fill('2027-03-27');
         }
         if (name === SERIES.at(-1)) {
-          await office.sees(/matches find no free turn/);
+          await office.sees(/^66 matches, from Sat 13 Mar 2027/, /matches find no free turn/);
           await picture('fixtures');
         }
         await office.tap('Make fixtures');

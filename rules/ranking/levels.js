@@ -47,6 +47,8 @@ export function rateMatch(match, latestOf, newcomerGap) {
         played: (previous?.played ?? 0) + 1,
         before: previous?.after ?? start,
         variance: Math.min(doubt, NEWCOMER_VARIANCE),
+        after: start,
+        expectedShare: 0.5,
       };
     });
   });
@@ -60,7 +62,7 @@ export function rateMatch(match, latestOf, newcomerGap) {
     sum(steps, own => meanOf(own, 'variance') / own.length) +
     SCALE / (rallies * slope) +
     FORM_VARIANCE;
-  return steps.flatMap((own, side) =>
+  const [home, away] = steps.map((own, side) =>
     own.map(step => {
       const gain = step.variance / own.length / variance;
       return Object.assign(step, {
@@ -70,6 +72,7 @@ export function rateMatch(match, latestOf, newcomerGap) {
       });
     }),
   );
+  return home.concat(away);
 }
 
 export const isProvisional = step => !step || step.played < PROVISIONAL_MATCHES;

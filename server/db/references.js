@@ -8,7 +8,7 @@ const replaced = (column, before, after) => sql`replace(${sql.ref(column)}, ${be
 export const holdsId =
   (column, ...ids) =>
   eb =>
-    eb.or(ids.map(id => sql`${replaced(column, `"${id}"`, '')} <> ${sql.ref(column)}`));
+    eb.or(ids.map(id => eb(column, 'like', `%"${id}"%`)));
 
 /** Of the ids in a set, whether a text holds one. Ids are words, in JSON and in an address alike. */
 export const refersTo = (ids, text) => (text.match(/\w+/g) ?? []).some(word => ids.has(word));
@@ -35,9 +35,13 @@ export async function moveOnePer(key, db, table, column, merge) {
   await moveOwn(db, table, column, merge);
 }
 
-export const moveInJson = (db, table, column, { fromId, intoId }) =>
+export const moveInJson = (db, table, columns, { fromId, intoId }) =>
   db
     .updateTable(table)
-    .set(column, replaced(column, `"${fromId}"`, `"${intoId}"`))
-    .where(holdsId(column, fromId))
+    .set(
+      Object.fromEntries(
+        columns.map(column => [column, replaced(column, `"${fromId}"`, `"${intoId}"`)]),
+      ),
+    )
+    .where(eb => eb.or(columns.map(column => holdsId(column, fromId)(eb))))
     .execute();

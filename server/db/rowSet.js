@@ -1,3 +1,4 @@
+import { insertAlike } from './insertAlike.js';
 import { inBatches } from './rows.js';
 
 /**
@@ -26,12 +27,11 @@ export function rowChanges(table, key, stored, wanted) {
     key,
     changes: [...written, ...[...gone.values()].map(before => ({ before }))],
     save: db =>
-      inBatches(written, some =>
-        db
-          .insertInto(table)
-          .values(some.map(({ after }) => after))
-          .onConflict(on => on.columns(key).doUpdateSet(update))
-          .execute(),
+      insertAlike(
+        db,
+        table,
+        written.map(({ after }) => after),
+        insert => insert.onConflict(on => on.columns(key).doUpdateSet(update)),
       ),
     prune: db =>
       inBatches([...gone.values()], some => db.deleteFrom(table).where(isOneOf(some)).execute()),
@@ -44,8 +44,11 @@ function toCell(value) {
 }
 
 /** Gives a function from a record to a row of these columns. Booleans become numbers, and objects JSON. */
-export const rowOf = columns => record => {
-  const row = {};
-  for (const column of columns) row[column] = toCell(record[column]);
-  return row;
-};
+export function rowOf(columns) {
+  const blank = Object.fromEntries(columns.map(column => [column, null]));
+  return record => {
+    const row = { ...blank };
+    for (const column of columns) row[column] = toCell(record[column]);
+    return row;
+  };
+}

@@ -1,11 +1,12 @@
-import { randomBytes } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import { fold } from '@pelota/rules/text/names';
 import { sql } from 'kysely';
 
 export const PAGE_SIZE = 100;
 const BATCH_SIZE = 200;
 
-export const newId = () => randomBytes(10).toString('hex');
+/** Twenty of a UUID's random figures, which Node draws ten times as fast as so few bytes. */
+export const newId = () => randomUUID().replace(/-.*-/, '');
 
 /** One page of an ordered query, as `{items, next}`. */
 export async function pageOf(query, cursor, toItem = row => row, size = PAGE_SIZE) {

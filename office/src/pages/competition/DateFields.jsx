@@ -1,9 +1,10 @@
 import { MINUTES_BETWEEN_MATCHES } from '@pelota/rules/competition/bookings';
 import { LAST_START } from '@pelota/rules/competition/calendar';
-import { t } from '@pelota/rules/language';
+import { t, tn } from '@pelota/rules/language';
 import { useWatch } from 'react-hook-form';
 import { Days, Input, Time, Whole } from '../../components/fields.jsx';
 import { AskedWarnings } from '../../components/Warnings.jsx';
+import { useClock } from '../../time.js';
 
 /** A season's competitions are made one after another, and mostly share these. */
 let lastUsed = {};
@@ -20,9 +21,30 @@ export const newCalendar = () => ({
   ...lastUsed,
 });
 
+function Span({ count, firstAt, lastAt }) {
+  const { show } = useClock();
+  const days = { from: show(firstAt), to: show(lastAt) };
+  return (
+    <p>
+      {tn(
+        count,
+        '{{count}} match, on {{from}}.',
+        '{{count}} matches, from {{from}} to {{to}}.',
+        days,
+      )}
+    </p>
+  );
+}
+const summary = preview => preview.count > 0 && <Span {...preview} />;
+
 /** What the server would do about the dates, if `body` were sent to `path`. */
 export const RoundWarnings = ({ path, body, ready }) => (
-  <AskedWarnings url={`${path}/preview`} request={{ method: 'POST', data: body }} ready={ready} />
+  <AskedWarnings
+    url={`${path}/preview`}
+    request={{ method: 'POST', data: body }}
+    ready={ready}
+    summary={summary}
+  />
 );
 
 export const CalendarFields = () => (

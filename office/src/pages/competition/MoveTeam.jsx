@@ -17,6 +17,7 @@ export function MoveTeam({ team, competition }) {
       toBody={({ competitionId }) => ({ competitionId, was: { competitionId: competition.id } })}
     >
       <p>{t('It keeps its name, its players, its delegates and its venue.')}</p>
+      <p>{t('If that competition already has its fixtures, add the missing matches there.')}</p>
       <SelectFrom
         name="competitionId"
         label={t('Competition')}

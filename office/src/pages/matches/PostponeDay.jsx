@@ -7,14 +7,16 @@ import { Action } from '../../components/Form.jsx';
 
 const hasNotBegun = match => match.state === 'scheduled';
 
-function Reach({ matches }) {
-  const { venue, competitionId } = useWatch();
-  const chosen = matches.filter(
+const chosenAmong = (matches, { venue, competitionId }) =>
+  matches.filter(
     match =>
       match.booked &&
       (!venue || match.venueKey === sortKey(venue)) &&
       (!competitionId || match.competitionId === competitionId),
   );
+
+function Reach({ matches }) {
+  const chosen = chosenAmong(matches, useWatch());
   const count = chosen.filter(hasNotBegun).length;
   return (
     <p role="status">
@@ -48,6 +50,9 @@ export function PostponeDay({ day, title, matches, isWhole }) {
         day,
         venue: venue ?? undefined,
         competitionId: competitionId ?? undefined,
+        was: isWhole
+          ? { matchCount: chosenAmong(unbegun, { venue, competitionId }).length }
+          : undefined,
       })}
     >
       <div className="grid">

@@ -4,14 +4,14 @@ import { useRef, useState } from 'react';
 import { mainOf } from './useAppointments.js';
 
 // not-a-message
-const [ENTER, SEVERAL] = ['Enter', 'several'];
+const [ENTER, ESCAPE, SEVERAL] = ['Enter', 'Escape', 'several'];
 
 /** Appoints the main referee of the `matches` of one day, as soon as one is chosen. The `diary` tells who is busy. */
 export function RefereeChoice({ label, matches, referees, diary, appoint, refereeIdOf }) {
   // Every referee in every row would be thousands of options, so they are listed on first use.
   const [isListed, setListed] = useState(false);
   // Keys step through a closed list one name at a time, and each of those would be appointed and
-  // told. So a choice by key waits for Enter, or for the focus to leave.
+  // told. So a choice by key waits for Enter, or for the focus to leave, and Escape undoes it.
   const [stepped, setStepped] = useState(null);
   const isKeyDown = useRef(false);
 
@@ -25,6 +25,11 @@ export function RefereeChoice({ label, matches, referees, diary, appoint, refere
   function settle() {
     isKeyDown.current = false;
     if (stepped !== null) choose(stepped);
+  }
+  function onKeyDown({ key }) {
+    if (key === ENTER) settle();
+    else if (key === ESCAPE) setStepped(null);
+    else isKeyDown.current = true;
   }
 
   const isElsewhere = ({ match: other }) => !matches.some(({ id }) => id === other.id);
@@ -42,7 +47,7 @@ export function RefereeChoice({ label, matches, referees, diary, appoint, refere
       value={stepped ?? present}
       onChange={onChange}
       onFocus={() => setListed(true)}
-      onKeyDown={({ key }) => (key === ENTER ? settle() : (isKeyDown.current = true))}
+      onKeyDown={onKeyDown}
       onKeyUp={({ key }) => (key === ENTER ? settle() : (isKeyDown.current = false))}
       onPointerDown={() => {
         isKeyDown.current = false;

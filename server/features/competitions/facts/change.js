@@ -24,7 +24,12 @@ import { timeMatches } from './timing.js';
 function deriveStates(facts, { results }) {
   for (const match of facts.matches) {
     const [ending, draft] = [results.get(match.id)?.ending, facts.drafts.get(match.id)];
-    match.state = matchState({ ...match, ending }, draft, draft && formatAmong(facts, match));
+    const { annulled, postponed, stoppedScore } = match;
+    match.state = matchState(
+      { ending, annulled, postponed, stoppedScore },
+      draft,
+      draft && formatAmong(facts, match),
+    );
   }
 }
 

@@ -10,6 +10,7 @@ import {
 import { t } from '@pelota/rules/language';
 import { teamIdsOf } from '@pelota/rules/match/matches';
 import { compareText } from '@pelota/rules/text/names';
+import { inBatches } from '../../../db/rows.js';
 import { conflict } from '../../../http/errors.js';
 import { changeCompetition } from '../facts/change.js';
 import { toMatch } from '../facts/match.js';
@@ -108,6 +109,12 @@ export const makingFixtures =
 
 export async function createFixtures(call, competitionId, fields) {
   await changeCompetition(call, competitionId, makingFixtures(call, fields));
-  const all = selectMatches(call.db).where('matches.competitionId', '=', competitionId);
-  return (await inState(all).execute()).map(toMatch);
+  const all = call.db.selectFrom('matches').select('id').where('competitionId', '=', competitionId);
+  const [ids, matches] = [(await inState(all).execute()).map(({ id }) => id), []];
+  // In batches, between which other calls run.
+  await inBatches(ids, async some => {
+    const rows = await inState(selectMatches(call.db).where('matches.id', 'in', some)).execute();
+    matches.push(...rows.map(toMatch));
+  });
+  return matches;
 }

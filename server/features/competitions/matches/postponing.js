@@ -1,5 +1,6 @@
+import { t } from '@pelota/rules/language';
 import { sortKey } from '@pelota/rules/text/names';
-import { among } from '../../../db/rows.js';
+import { among, countOf } from '../../../db/rows.js';
 import { postponeMatches } from '../facts/change.js';
 import { getCompetition, lockCompetitions } from '../facts/competition.js';
 import { toMatch } from '../facts/match.js';
@@ -14,14 +15,34 @@ function selectUnbegun({ db, settings }, { day, venue, competitionId }) {
     .$if(Boolean(competitionId), query => query.where('matches.competitionId', '=', competitionId));
 }
 
-/** Gives how many matches it postponed. */
-export async function postponeDay(call, filters) {
-  if (filters.competitionId) await getCompetition(call.db, filters.competitionId);
-  const unbegun = selectUnbegun(call, filters);
+/** The matches that a request would postpone, once their competitions are locked. */
+async function lockUnbegun(call) {
+  const { db, body } = call;
+  if (body.competitionId) await getCompetition(db, body.competitionId);
+  const unbegun = selectUnbegun(call, body);
   const owners = await unbegun.clearSelect().select('matches.competitionId').distinct().execute();
   const ids = owners.map(owner => owner.competitionId);
-  await lockCompetitions(call.db, ids);
-  const matches = await inState(unbegun.where(among('matches.competitionId', ids))).execute();
+  await lockCompetitions(db, ids);
+  return unbegun.where(among('matches.competitionId', ids));
+}
+
+async function asCounted(unbegun, { body }) {
+  return {
+    field: 'matchCount',
+    was: body.was?.matchCount,
+    is: await countOf(unbegun.clearSelect()),
+    message: () =>
+      t(
+        "The day's matches have changed meanwhile, so none was postponed. Cancel, and look at them first.",
+      ),
+  };
+}
+
+export const postponeCheck = { lock: lockUnbegun, compare: [asCounted] };
+
+/** Gives how many matches it postponed. */
+export async function postponeDay(call) {
+  const matches = await inState(await lockUnbegun(call)).execute();
   await postponeMatches(call, matches.map(toMatch));
   return matches.length;
 }

@@ -58,6 +58,7 @@ test('a day is postponed in one step, but for what has begun, with one notice to
 test('only one venue or one competition is postponed, when the request says so', async t => {
   const { cup, states, postpone } = await openSunday(t);
   await refused(postpone({ competitionId: 'none' }), 404);
+  await refused(postpone({ was: { matchCount: 2 } }), 409, /changed meanwhile/);
   assert.equal(await postpone({ competitionId: cup.id, venue: 'Ogueta' }), 0);
   assert.equal(await postpone({ competitionId: cup.id }), 1);
   assert.equal(await states(), 'scheduled postponed scheduled playing scheduled');

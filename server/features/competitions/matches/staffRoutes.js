@@ -6,7 +6,7 @@ import { asSeen, editedFields } from '../../../http/staleCheck.js';
 import { deleteMatch, editMatch } from './changes.js';
 import { createFixtures, makingFixtures } from './fixtures.js';
 import { lockMatch } from './matches.js';
-import { postponeDay } from './postponing.js';
+import { postponeCheck, postponeDay } from './postponing.js';
 import { previewOf } from './preview.js';
 import { createMatch } from './scheduling.js';
 import { calendarFields, calendarOptions, matchSchema, matchesSeen } from './schemas.js';
@@ -78,9 +78,13 @@ export default [
       "Postpone a day's matches that have not begun, or those at one venue or of one competition",
     access: STAFF,
     audited: (_, body) => ({ name: [body.day, body.venue].filter(Boolean).join(' · ') }),
-    body: s.object({ day: s.day }, { venue, competitionId: s.id }),
+    body: s.object(
+      { day: s.day },
+      { venue, competitionId: s.id, was: s.object({ matchCount: s.integer }) },
+    ),
+    staleCheck: postponeCheck,
     reply: s.object({ postponed: s.integer }),
-    handler: async call => ({ postponed: await postponeDay(call, call.body) }),
+    handler: async call => ({ postponed: await postponeDay(call) }),
   },
   fixturesRoute,
   previewOf(fixturesRoute, makingFixtures),

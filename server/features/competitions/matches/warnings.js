@@ -34,8 +34,8 @@ function lateLines(late) {
 const pastRoundLines = ({ now }, firstAt) =>
   firstAt < now ? [t('The first round is in the past.')] : [];
 
-/** For the matches that a `change` would add: fixtures, a draw or stages. Nothing is stored. */
-export async function roundWarnings(call, competitionId, change) {
+/** The `count` of the matches that a `change` would add, their `firstAt` and `lastAt`, and the warnings as `items`. Nothing is stored. */
+export async function previewRounds(call, competitionId, change) {
   const roundAt = new Map();
   const { rows } = await tryChange(call, competitionId, async facts => {
     const present = byId(facts.matches);
@@ -44,23 +44,26 @@ export async function roundWarnings(call, competitionId, change) {
       if (!present.has(id)) roundAt.set(id, scheduledAt);
   });
   const dayOf = memoise(instant => dayIn(call.settings.timeZone, instant));
-  const late = rows.matches
-    .filter(
-      ({ id, scheduledAt }) => roundAt.has(id) && dayOf(scheduledAt) !== dayOf(roundAt.get(id)),
-    )
+  const added = rows.matches.filter(({ id }) => roundAt.has(id));
+  const times = added.map(match => match.scheduledAt).sort();
+  const late = added
+    .filter(({ id, scheduledAt }) => dayOf(scheduledAt) !== dayOf(roundAt.get(id)))
     .map(({ id, scheduledAt, venue }) => ({
       venue,
       days: differenceInCalendarDays(dayOf(scheduledAt), dayOf(roundAt.get(id))),
     }));
-  return [...pastRoundLines(call, [...roundAt.values()].sort()[0]), ...lateLines(late)];
+  const items = [...pastRoundLines(call, times[0]), ...lateLines(late)];
+  return { count: added.length, firstAt: times[0] ?? null, lastAt: times.at(-1) ?? null, items };
 }
 
-/** The same from a calendar alone, which says where the matches go only for the `legs` of a league. */
+/** Those warnings from a calendar alone, which says where the matches go only for the `legs` of a league. */
 export async function fixtureWarnings(call, competitionId, fields) {
   const { kind } = await getCompetition(call.db, competitionId);
   if (kind === 'cup' || !fields.legs) return pastRoundLines(call, fields.firstAt);
-  const preview = inner =>
-    roundWarnings(inner, competitionId, makingFixtures(inner, { existing: 'replace', ...fields }));
+  async function preview(inner) {
+    const change = makingFixtures(inner, { existing: 'replace', ...fields });
+    return (await previewRounds(inner, competitionId, change)).items;
+  }
   return transact(call, preview).catch(error => {
     if (error.statusCode !== 409) throw error;
     return pastRoundLines(call, fields.firstAt);

@@ -45,7 +45,7 @@ export async function refereesBetween(db, { from, to }) {
     .selectFrom('users')
     .select(['id', 'fullName'])
     .where(validatedAs('referee'))
-    .orderBy('nameKey')
+    .orderBy('sortKey')
     .execute();
   const off = await db
     .selectFrom('refereeAvailability')

@@ -34,6 +34,7 @@ test("a referee takes a court's day in one step, with one notice, and the other 
     assert.deepEqual(column(notices, 'title'), [title]);
     assert.match(notices[0].body, /The same goes for 1 more/);
   }
+  assert.match((await newcomer.list('/me/notifications'))[0].body, /17:00 · Frontón Aldapa\n/);
   await refused(appoint(f.player.id), 409);
 });
 

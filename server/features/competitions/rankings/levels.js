@@ -5,6 +5,7 @@ import { LevelHistory } from '@pelota/rules/ranking/levelHistory';
 import { scoresOf } from '@pelota/rules/ranking/levels';
 import { sql } from 'kysely';
 import { among } from '../../../db/rows.js';
+import { memoise } from '../../../services/memoise.js';
 import { runningSum } from './runningSums.js';
 
 async function stagesIn(db, competitionIds) {
@@ -55,6 +56,8 @@ async function playedMatches(db, competitionIds) {
     .where(among('competitionId', competitionIds))
     .where('ending', '=', 'played')
     .execute();
+  // One copy of each id is kept, and not one for each match.
+  const shared = memoise(id => id);
   return rows
     .filter(row => row.home && row.away && stages.has(row.stageId))
     .map(row => {
@@ -62,7 +65,7 @@ async function playedMatches(db, competitionIds) {
       const { step } = stage.format;
       const headStart = row.setCount * startScoreOf(stage.format);
       const side = (ids, points) => ({
-        userIds: ids.split(' ').sort(),
+        userIds: ids.split(' ').sort().map(shared),
         rallies: (points - headStart) / step,
       });
       return {

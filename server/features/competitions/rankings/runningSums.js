@@ -3,7 +3,7 @@
 // risen in the database: so a sum is never stale, whichever server took the signing.
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { EVERYTHING, competitionScope } from '../../../db/editions.js';
+import { competitionScope } from '../../../db/editions.js';
 import { among, inBatches } from '../../../db/rows.js';
 import { labelKey } from '../../base/labels/labels.js';
 
@@ -13,7 +13,7 @@ const KEPT_ROWS = 120000;
 export const selectRanked = db => db.selectFrom('competitions').where('ranked', '=', 1);
 
 /** Maps the ranked competitions of a scope, in which any facet may be left open, to their editions. */
-async function editionsIn(db, { season, category, discipline, gender }, holdsNames) {
+async function editionsIn(db, { season, category, discipline, gender }) {
   const ofSeason = selectRanked(db).where(eb => eb.and({ season }));
   const spellings = await ofSeason.select(['category', 'discipline']).distinct().execute();
   const isSpelt = (facet, wanted) =>
@@ -23,11 +23,10 @@ async function editionsIn(db, { season, category, discipline, gender }, holdsNam
         label => !wanted || labelKey(label) === labelKey(wanted),
       ),
     );
-  const editionOf = scope => sql`coalesce((select value from editions where scope = ${scope}), 0)`;
-  const own = editionOf(sql`${competitionScope('')} || competitions.id`);
-  const whole = holdsNames ? sql`${editionOf(EVERYTHING)} || '.' || ${own}` : own;
+  const scope = sql`${competitionScope('')} || competitions.id`;
+  const edition = sql`coalesce((select value from editions where scope = ${scope}), 0)`;
   const rows = await ofSeason
-    .select(['id', whole.as('edition')])
+    .select(['id', edition.as('edition')])
     .where(isSpelt('category', category))
     .where(isSpelt('discipline', discipline))
     .where(eb => eb.and({ gender }))
@@ -49,12 +48,11 @@ const sumsByDatabase = new WeakMap();
 
 /**
  * The one `Sum` of a scope, brought up to date. It has a `size`, can `load(db, competitionIds)` rows, and
- * can `replace(competitionIds, rows)` all that it had of some competitions. One that `holdsNames` is
- * read again when any may have changed. It is shared and changes:
- * copy what is kept past an `await`.
+ * can `replace(competitionIds, rows)` all that it had of some competitions. It is shared and
+ * changes: copy what is kept past an `await`.
  */
 export async function runningSum(db, Sum, scope) {
-  const editions = await editionsIn(db, scope, Sum.holdsNames);
+  const editions = await editionsIn(db, scope);
   const { season, category = '', discipline = '', gender } = scope;
   const key = JSON.stringify([Sum.name, season, labelKey(category), labelKey(discipline), gender]);
   if (!sumsByDatabase.has(db))

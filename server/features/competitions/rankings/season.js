@@ -21,7 +21,6 @@ export const selectPlayerRows = (db, competitionIds) =>
     .where(among('competitionId', competitionIds));
 
 class SeasonSum {
-  static holdsNames = true;
   /** In order of place. */
   rows = [];
   byPlayer = new Map();

@@ -54,9 +54,9 @@ export default {
   'callUp.starterDeclined': titled(marked('A starter cannot come')),
   'callUp.substituteDeclined': titled(marked('A substitute cannot come')),
   'callUp.back': titled(marked('A called-up player can come after all')),
-  'official.appointed': andMore(({ match, at }, showTime) => [
+  'official.appointed': andMore(({ match, at, venue }, showTime) => [
     t('New assignment'),
-    labelled(dutyTitle(match), showTime(at)),
+    labelled(dutyTitle(match), [showTime(at), venue].filter(Boolean).join(' · ')),
   ]),
   'official.stoodDown': andMore(({ match, at }, showTime) => [
     t('Assignment cancelled'),

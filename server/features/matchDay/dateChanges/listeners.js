@@ -25,7 +25,7 @@ async function followMatch(call, before, after) {
 export default {
   async mergingMember({ db }, merge) {
     await moveOwn(db, 'dateChanges', 'requesterId', merge);
-    await moveInJson(db, 'dateChanges', 'comments', merge);
+    await moveInJson(db, 'dateChanges', ['comments'], merge);
   },
 
   async erasingMember({ db }, { id }) {

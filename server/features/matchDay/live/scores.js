@@ -1,6 +1,7 @@
 import { LIVE_MINUTES } from '@pelota/rules/match/live';
 import { statesAllowing } from '@pelota/rules/match/state';
 import { subMinutes } from 'date-fns/subMinutes';
+import { sql } from 'kysely';
 import { pageOf } from '../../../db/rows.js';
 import { toMatch } from '../../competitions/facts/match.js';
 import { selectMatches } from '../../competitions/matches/matches.js';
@@ -31,7 +32,7 @@ export async function readLiveScores({ db, now }) {
 export const listMatchesInProgress = (db, cursor) =>
   pageOf(
     selectMatches(db)
-      .where('state', '=', 'playing')
+      .where(sql`state = 'playing'`)
       .orderBy('scheduledAt', 'desc')
       .orderBy('matches.id'),
     cursor,

@@ -8,9 +8,8 @@ export default {
   /** What was signed is never rewritten: see accounts/survivors.js. */
   async mergingMember({ db }, merge) {
     for (const column of ['authorId', 'scorerId']) await moveOwn(db, 'reports', column, merge);
-    for (const column of ['content', 'prefill', 'lastSaves', 'incidentAuthors'])
-      await moveInJson(db, 'reports', column, merge);
-    await moveInJson(db, 'archivedDrafts', 'content', merge);
+    await moveInJson(db, 'reports', ['content', 'prefill', 'lastSaves', 'incidentAuthors'], merge);
+    await moveInJson(db, 'archivedDrafts', ['content'], merge);
   },
 
   async matchesChanged(call, changes) {

@@ -2,7 +2,7 @@ import { moveInJson } from '../../../db/references.js';
 import { among } from '../../../db/rows.js';
 
 export default {
-  mergingMember: ({ db }, merge) => moveInJson(db, 'rulings', 'terms', merge),
+  mergingMember: ({ db }, merge) => moveInJson(db, 'rulings', ['terms'], merge),
 
   /** A reason that may name the person is kept as typed, and withheld from the public until staff save it. */
   async erasingMember({ db }, { isNamedIn }) {

@@ -1,5 +1,4 @@
 // What the office marks beside a match: what it books twice, and the referee that it lacks.
-import { setImmediate } from 'node:timers/promises';
 import { DAYS_CHECKED } from '@pelota/rules/competition/bookings';
 import { teamName } from '@pelota/rules/match/matches';
 import { addDays } from 'date-fns/addDays';
@@ -49,13 +48,16 @@ export async function doubleBookedIds({ db, settings, now }, most) {
     .orderBy('scheduledAt')
     .orderBy('id');
   const ids = [];
-  for (let [offset, size] = [0, FIRST_BATCH]; ids.length < most; size = LARGEST_BATCH) {
+  for (
+    let [offset, size] = [0, FIRST_BATCH];
+    ids.length < most;
+    size = Math.min(2 * size, LARGEST_BATCH)
+  ) {
     const matches = await withOfficials(db, await ahead.offset(offset).limit(size).execute());
     const clashesOf = await clashFinder(db, matches);
     ids.push(...matches.filter(match => clashesOf(match).length).map(match => match.id));
     if (matches.length < size) break;
     offset += size;
-    await setImmediate();
   }
   return ids.slice(0, most);
 }

@@ -2,6 +2,7 @@
 import { t } from '@pelota/rules/language';
 import { matchName } from '@pelota/rules/match/matches';
 import { roleErrors } from '@pelota/rules/people/accounts';
+import { sql } from 'kysely';
 import { holdsId } from '../../../db/references.js';
 import { conflict } from '../../../http/errors.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
@@ -14,6 +15,25 @@ const titleOf = async (db, matchId) =>
     toMatch(await selectAnyMatches(db).where('matches.id', '=', matchId).executeTakeFirst()),
   );
 
+/** A signed report credits whomever it names, unless it is a walkover, or a ruling or a new draw has set it aside. */
+const mayNameIn = (db, id) =>
+  db
+    .selectFrom('appearances')
+    .select('matchId')
+    .where('userId', '=', id)
+    .unionAll(
+      db
+        .selectFrom('results')
+        .select('matchId')
+        .where(sql`ending = 'walkover'`),
+    )
+    .unionAll(
+      db
+        .selectFrom('matches')
+        .select('id')
+        .where(sql`("rulingId" is not null or annulled = 1 or "calledOff" = 1)`),
+    );
+
 /** The matches in whose report or paper result the record is named, whether or not that counts just now. */
 async function matchesPlayedBy(db, { id }) {
   const ids = [id, ...(await mergedInto(db, id)).map(record => record.id)];
@@ -24,6 +44,7 @@ async function matchesPlayedBy(db, { id }) {
       .where(holdsId('content', ...ids));
   const reports = await naming('signedReports')
     .where('stands', '=', 1)
+    .where('matchId', 'in', mayNameIn(db, id))
     .union(naming('reports').where('status', '=', 'draft'))
     .union(naming('archivedDrafts').where('setAsideFor', 'is not', null))
     .execute();

@@ -4,7 +4,6 @@ import { LIMITS } from '@pelota/rules/limits';
 import { holdsRole } from '@pelota/rules/people/accounts';
 import { fold } from '@pelota/rules/text/names';
 import { withSemicolons } from '@pelota/rules/text/punctuation';
-import { setImmediate as letOthersRun } from 'node:timers/promises';
 import { inBatches } from '../../../db/rows.js';
 import { showDay } from '../../../services/calendar.js';
 import { withEligibility } from '../../competitions/teams/review.js';
@@ -66,7 +65,6 @@ async function membersBy(db, by, keys) {
   await inBatches([...new Set(keys)], async some => {
     for (const row of await query.where(column, 'in', some).execute())
       (found.get(row.key) ?? found.set(row.key, []).get(row.key)).push(toUser(row));
-    if (!db.isTransaction) await letOthersRun();
   });
   return found;
 }

@@ -1,5 +1,6 @@
 import { holdsRole } from '@pelota/rules/people/accounts';
 import { fold, sortKey } from '@pelota/rules/text/names';
+import { sql } from 'kysely';
 import { insertAlike } from '../../../db/insertAlike.js';
 import { holdName } from '../../../db/namedLocks.js';
 import { among, newId } from '../../../db/rows.js';
@@ -16,7 +17,10 @@ export const toUser = row => row && { ...row, roles: row.roles.split(',') };
 
 /** A condition on `users`: validated, with this role. */
 export const validatedAs = role => eb =>
-  eb.and([eb('users.validationStatus', '=', 'validated'), eb('users.roles', 'like', `%${role}%`)]);
+  eb.and([
+    eb('users.validationStatus', '=', 'validated'),
+    eb('users.roles', 'like', sql.lit(`%${role}%`)),
+  ]);
 
 export const getUser = async (db, id) =>
   toUser(found(await selectUsers(db).where('users.id', '=', id).executeTakeFirst(), 'member'));

@@ -2,7 +2,7 @@ import { t } from '@pelota/rules/language';
 import { isStaff } from '@pelota/rules/people/accounts';
 import { lastDayDue, licenseSeason, licenseStatus } from '@pelota/rules/people/licenses';
 import { ROLE_TITLES } from '@pelota/rules/text/terms';
-import { containsWords, holdRow, newId, pageOf } from '../../../db/rows.js';
+import { PAGE_SIZE, containsWords, holdRow, newId, pageOf } from '../../../db/rows.js';
 import { conflict, found, invalid, noAccess } from '../../../http/errors.js';
 import { categoriesByKey, labelKey, listLabels } from '../../base/labels/labels.js';
 
@@ -61,8 +61,28 @@ const hasStatus = (status, today) => eb => {
   return expiry ? expiry.and('decision', '=', 'approved') : eb('decision', '=', status);
 };
 
+/** The first so many people who have a license, which spares sorting all the licenses for one page. */
+const firstHolders = (db, count) =>
+  db
+    .selectFrom('users as holders')
+    .select('holders.id')
+    .where(
+      db
+        .selectFrom('licenses as held')
+        .select(eb => eb.fn.countAll().as('count'))
+        .whereRef('held.userId', '=', 'holders.id'),
+      '>',
+      0,
+    )
+    .orderBy('holders.sortKey')
+    .orderBy('holders.id')
+    .limit(count);
+
 export function listLicenses(call, { decision, status, userId, search, cursor }) {
   const query = selectLicenses(call.db)
+    .$if(!(decision || status || userId || search), q =>
+      q.where('users.id', 'in', firstHolders(call.db, Number(cursor ?? 0) + PAGE_SIZE + 1)),
+    )
     .$if(Boolean(decision), q => q.where('decision', '=', decision))
     .$if(Boolean(status), q => q.where(hasStatus(status, call.today)))
     .$if(Boolean(userId), q => q.where('userId', '=', userId))
