@@ -131,7 +131,7 @@ test("the office's receipts, its files and its upgrade", async t => {
     await page.evaluate(() => window.dispatchEvent(new Event('focus')));
     await page.waitForTimeout(4500);
     assert.equal(await office.field('Amount in euros').inputValue(), '40');
-    await office.tap('Cancel');
+    await office.tap('Cancel', 'Discard');
     await reloaded;
   });
 

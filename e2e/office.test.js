@@ -63,13 +63,15 @@ test('a secretary takes an empty federation to a signed report, and reopens it',
   await office.tap('Import');
   await office.sees(/Imported 3 new members/);
 
-  for (const [Kind, step, fields] of [
+  for (const [Kind, step, fields, hour] of [
     [
       'Cup',
       'Make the draw',
       { How: 'Slot by slot, as drawn in public', 'Slot 1': 'Blues', 'Slot 2': 'Reds' },
+      '18:00',
     ],
-    ['League', 'Make fixtures', {}],
+    // The same two players are in the cup at 18:00.
+    ['League', 'Make fixtures', {}, '19:30'],
   ]) {
     await office.tap('Competitions');
     await fillIn(office, 'Create competition', {
@@ -80,7 +82,7 @@ test('a secretary takes an empty federation to a signed report, and reopens it',
     await fillIn(office, 'Add team', { Name: 'Reds', Club: 'Aldapa', Players: 'pena' });
     await fillIn(office, 'Add team', { Name: 'Blues', Club: 'Aldapa', Players: 'unai' });
     await fillIn(office, step, { 'First round': '2027-01-09T18:00', ...fields });
-    await office.sees('Blues v Reds', 'Sat 9 Jan 2027, 18:00');
+    await office.sees('Blues v Reds', `Sat 9 Jan 2027, ${hour}`);
   }
   await fillIn(office, office.control('Officials').first(), {
     'Referee (optional)': 'Maite Etxarri',
@@ -89,7 +91,7 @@ test('a secretary takes an empty federation to a signed report, and reopens it',
   const phone = await open();
   await signIn(phone, '/app/sign-in', 'maite@example.org');
   await phone.tap('Referee');
-  await phone.sees(/18:00/);
+  await phone.sees(/19:30/);
   await phone.tap('Start report');
   await typeSets(phone, ['Blues', 'Reds'], [[11, 18]]);
   await signReport(phone);

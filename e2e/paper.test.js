@@ -4,7 +4,7 @@ import { setsOf } from '@pelota/rules/testing/arbitraries';
 import { openChampionship } from '../server/testing/championship.js';
 import { column } from '../server/testing/checks.js';
 import { inRow } from './testing/inRow.js';
-import { openTab } from './testing/officePages.js';
+import { openTab, openToDo } from './testing/officePages.js';
 import { openScene } from './testing/scene.js';
 
 test('paper results are typed and corrected in their rows, and a stale row does no harm', async t => {
@@ -20,6 +20,7 @@ test('paper results are typed and corrected in their rows, and a stale row does 
     await keyboard.press('Enter');
   }
 
+  await openToDo(office, 'Reports overdue');
   await enter('A v B', '15-9, 11');
   await office.sees(/Each set needs two figures/);
   await enter('A v B', '15-9 16-11');

@@ -41,8 +41,16 @@ class SharedFileDriver extends SqliteDriver {
   }
 
   async acquireConnection() {
-    const connection = { executeQuery: query => this.#execute(connection, query) };
+    const connection = {
+      executeQuery: query => this.#execute(connection, query),
+      streamQuery: query => this.#stream(connection, query),
+    };
     return connection;
+  }
+
+  async *#stream(connection, query) {
+    connection.writer ??= await super.acquireConnection();
+    yield* connection.writer.streamQuery(query);
   }
 
   async releaseConnection(connection) {
@@ -98,7 +106,13 @@ function readingLists(statement) {
     return row;
   }
   statement.raw();
-  return { reader: true, all: parameters => statement.all(parameters).map(toRow) };
+  return {
+    reader: true,
+    all: parameters => statement.all(parameters).map(toRow),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
 }
 
 /** A database as Kysely takes it, which prepares each statement once. */

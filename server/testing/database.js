@@ -27,16 +27,32 @@ export async function scratchDatabase() {
   return { databaseUrl: url.href, drop: () => administer(`drop schema ${schema} cascade`) };
 }
 
-/** The database that was kept from a release, as a file of its own. */
-export function unpack(release) {
+function inScratchFile(bytes) {
   const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'pelota-'));
   const sqliteFile = path.join(folder, 'pelota.sqlite');
-  fs.writeFileSync(
-    sqliteFile,
-    gunzipSync(fs.readFileSync(path.join(RELEASES, release, 'pelota.sqlite.gz'))),
-  );
+  fs.writeFileSync(sqliteFile, bytes);
   return { sqliteFile, drop: () => fs.rmSync(folder, { recursive: true }) };
 }
+
+async function migratedBytes() {
+  const database = inScratchFile('');
+  await (await openDatabase(database)).destroy();
+  const bytes = fs.readFileSync(database.sqliteFile);
+  database.drop();
+  return bytes;
+}
+
+let migrated;
+
+/** An empty database for a stand-in. Migrating takes longer than most tests, so a file is copied from the first. */
+export const standInDatabase = async () =>
+  process.env.TEST_DATABASE_URL
+    ? scratchDatabase()
+    : inScratchFile(await (migrated ??= migratedBytes()));
+
+/** The database that was kept from a release, as a file of its own. */
+export const unpack = release =>
+  inScratchFile(gunzipSync(fs.readFileSync(path.join(RELEASES, release, 'pelota.sqlite.gz'))));
 
 /** The rows that were kept from a release, by table, with parents before their children. */
 export function releasedRows(release) {

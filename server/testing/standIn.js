@@ -3,7 +3,7 @@ import { openDatabase } from '../db/open.js';
 import { Driver } from '../demo/driver.js';
 import { inProcess } from '../demo/inProcess.js';
 import { readSettings } from '../settings.js';
-import { asReleased, releasedDatabase, scratchDatabase } from './database.js';
+import { asReleased, releasedDatabase, standInDatabase } from './database.js';
 import { addFailureSwitch } from './failures.js';
 import { FIXED_TIME } from './fixedTime.js';
 
@@ -15,7 +15,7 @@ import { FIXED_TIME } from './fixedTime.js';
 export async function startStandIn({ port, env, realMail, release, beforeUpgrade } = {}) {
   let time = new Date(FIXED_TIME);
   const sent = [];
-  const database = await (release ? releasedDatabase(release) : scratchDatabase());
+  const database = await (release ? releasedDatabase(release) : standInDatabase());
   if (beforeUpgrade) await asReleased(release, database, beforeUpgrade);
   const settings = readSettings({ PORT: port && String(port), RATE_LIMIT: '1000000', ...env });
   const app = await buildApp({

@@ -16,4 +16,7 @@ process.on('message', async ({ id, name, args }) => {
     process.send({ id, error: error.stack });
   }
 });
-process.on('disconnect', () => process.exit());
+process.on('disconnect', async () => {
+  await standIn?.close();
+  process.exit();
+});

@@ -129,7 +129,7 @@ export function Table({ url, params, search, filters = {}, csv, ...table }) {
             ))}
           </select>
         ))}
-        {csv && read.data?.length > 0 && (
+        {csv && read.data?.length !== 0 && (
           <CsvDownload
             url={url}
             params={{ ...params, ...chosen }}

@@ -1,6 +1,7 @@
 import { DAYS_CHECKED } from '@pelota/rules/competition/bookings';
 import { marked, t } from '@pelota/rules/language';
-import { Link, useSearchParams } from 'react-router';
+import { useEffect } from 'react';
+import { Link, useLocation, useSearchParams } from 'react-router';
 import { useRead } from '../api.js';
 import { Loaded } from '../components/Loaded.jsx';
 import { Section } from '../components/Section.jsx';
@@ -101,9 +102,15 @@ function OpenList({ title, note, List, params }) {
 
 export function ToDo() {
   const open = useSearchParams()[0].get('list');
+  const read = useRead('/staff/to-do');
+  // Counted again at each press, so that a count agrees with the list that it opens.
+  const [{ key }, { refetch }] = [useLocation(), read];
+  useEffect(() => {
+    refetch();
+  }, [key, refetch]);
   return (
     <Section page title={t('To do')}>
-      <Loaded read={useRead('/staff/to-do')}>{toDo => <Counts {...toDo} open={open} />}</Loaded>
+      <Loaded read={read}>{toDo => <Counts {...toDo} open={open} />}</Loaded>
       {Object.hasOwn(WORK, open) && <OpenList key={open} {...WORK[open]} />}
     </Section>
   );
