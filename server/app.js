@@ -3,7 +3,8 @@ import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { EVERYTHING, raiseEditions } from './db/editions.js';
 import { writeProbe } from './db/health.js';
-import { startLinkMailer } from './features/people/accounts/linkMailer.js';
+import { noticeMails } from './features/overviews/noticeMail/noticeMails.js';
+import { linkMails } from './features/people/accounts/linkMails.js';
 import { userOfToken } from './features/people/accounts/signIns.js';
 import { requireDeclaredAccess } from './http/access.js';
 import { limitRequests } from './http/allowances.js';
@@ -17,6 +18,7 @@ import { addRoutes } from './http/router.js';
 import { serveWebBuilds } from './http/webBuilds.js';
 import { importDefaults } from './modules.js';
 import { createMailer } from './services/mailer.js';
+import { openMailQueue } from './services/mailQueue.js';
 import { finishUpgrade } from './upgrade.js';
 import { version } from './version.js';
 
@@ -44,9 +46,12 @@ export async function buildApp({
   // A new version may spell a reply differently, and a restored backup may hold other data.
   await raiseEditions(db, [EVERYTHING]);
 
-  const linkMailer = startLinkMailer({ db, settings, clock, sendMail, log: app.log });
+  const follow = openMailQueue(app.log);
+  const [linkMailer, noticeMailer] = [linkMails, noticeMails].map(source =>
+    follow(source({ db, settings, clock, sendMail, log: app.log })),
+  );
   app.addHook('onClose', async () => {
-    await linkMailer.stop();
+    await Promise.all([linkMailer.stop(), noticeMailer.stop()]);
     await db.destroy();
   });
   const services = {
@@ -54,8 +59,8 @@ export async function buildApp({
     settings,
     clock,
     linkMailer,
+    noticeMailer,
     userOfToken,
-
     remember: publicMemory(db),
     canWrite: writeProbe(db, app.log),
   };

@@ -1,5 +1,6 @@
 import { MEMBER_ROLES, holdsRole } from '@pelota/rules/people/accounts';
 import { noAccess, signInNeeded } from './errors.js';
+import { namedLanguage } from './language.js';
 
 // A route's `access` is one of these, or any other list of roles. Roles need a validated account.
 export const ANYONE = 'anyone';
@@ -23,7 +24,7 @@ export function accessHooks(access, { db, clock, userOfToken }) {
   return [
     async request => {
       const token = bearerToken(request);
-      request.user = token && (await userOfToken(db, token, clock()));
+      request.user = token && (await userOfToken(db, token, clock(), namedLanguage(request)));
       if (!request.user) throw signInNeeded();
       if (access !== SIGNED_IN && !holdsRole(request.user, access)) throw noAccess();
     },

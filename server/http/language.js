@@ -17,6 +17,10 @@ const byHeader = new LRUCache({
     bestLanguage(new Negotiator({ headers: { 'accept-language': header } }).languages()),
 });
 
+/** The language that a request names, if it names any. */
+export const namedLanguage = ({ headers, language }) =>
+  (headers['accept-language'] || '*') === '*' ? null : language;
+
 /** Whatever is worded during a call is in the language that the call accepts. */
 export function speakAsAsked(app) {
   app.decorateRequest('language', null);

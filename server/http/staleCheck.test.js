@@ -10,6 +10,7 @@ const UNCHECKED = {
   'PUT /staff/news/:id/image':
     'The body is the image, which replaces the old one and nothing else.',
   'PUT /me/availability/:date': "One referee's own yes or no for one day.",
+  'PATCH /me': "One person's own switch.",
   'PUT /me/favorites/:teamId': "One person's own mark, which has no value to overwrite.",
 };
 

@@ -21,12 +21,13 @@ export const isRefusedForGood = ({ response = '', command }) =>
   BAD_RECIPIENT.includes(response.match(/^5\d\d[ -]#?(5\.\d+\.\d+)/)?.[1]);
 
 /** A mail in plain UTF-8, so that its link can be copied from the file. Nodemailer would encode and fold it. */
-const readableMail = ({ to, subject, text }) =>
+const readableMail = ({ to, subject, text, headers = {} }) =>
   // not-a-message
   [
     `To: ${to.address}`,
     `Subject: ${subject}`,
     `Date: ${new Date().toUTCString()}`,
+    ...Object.entries(headers).map(([name, { value }]) => `${name}: ${value}`),
     'MIME-Version: 1.0',
     'Content-Type: text/plain; charset=utf-8',
     'Content-Transfer-Encoding: 8bit',
@@ -34,7 +35,7 @@ const readableMail = ({ to, subject, text }) =>
     `${text}\n`,
   ].join('\n');
 
-/** Gives `sendMail({to, subject, text})`: by SMTP, or without SMTP_URL to the outbox folder. */
+/** Gives `sendMail({to, subject, text, headers})`: by SMTP, or without SMTP_URL to the outbox folder. */
 export function createMailer({ smtpUrl, mailFrom: from, dataDir }) {
   if (smtpUrl) {
     const smtp = nodemailer.createTransport({ url: smtpUrl, ...SMTP_TIMEOUTS }, { from });

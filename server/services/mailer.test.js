@@ -189,3 +189,22 @@ test('the link in an outbox file works as it is copied from there', async t => {
     .match(/^http\S+token=(\S+)$/m);
   assert.equal((await f.guest.post('/auth/verify', { token })).user.id, f.referee.id);
 });
+
+test("a notification's mail reaches the mail server with its one-click unsubscribe", async t => {
+  const { f, received } = await openWithMail(t, (_, answer) => answer());
+  const { id } = await f.member('Ane Lasa', ['player'], { email: 'ane@example.org' });
+  await f.staff.post('/staff/invoices', {
+    userId: id,
+    concept: 'Fee\r\nBcc: x@example.org',
+    amountCents: 100,
+  });
+  f.setClock(f.inDays(0.1));
+  await f.app.services.noticeMailer.deliver();
+  const [{ headers, to, bcc }] = received.filter(mail => mail.subject.startsWith('New invoice'));
+  const { unsubscribe, 'unsubscribe-post': post } = headers.get('list');
+  assert.deepEqual(
+    [to.text, bcc, post.name],
+    ['ane@example.org', undefined, 'List-Unsubscribe=One-Click'],
+  );
+  assert.equal((await f.guest.send('POST', unsubscribe.url.replace(f.url, ''))).status, 200);
+});

@@ -14,7 +14,7 @@ import { FIXED_TIME } from './fixedTime.js';
  */
 export async function startStandIn({ port, env, realMail, release, beforeUpgrade } = {}) {
   let time = new Date(FIXED_TIME);
-  const sent = [];
+  const [sent, taken] = [[], new Set()];
   const database = await (release ? releasedDatabase(release) : standInDatabase());
   if (beforeUpgrade) await asReleased(release, database, beforeUpgrade);
   const settings = readSettings({ PORT: port && String(port), RATE_LIMIT: '1000000', ...env });
@@ -34,11 +34,18 @@ export async function startStandIn({ port, env, realMail, release, beforeUpgrade
     async forgetDraft(matchId) {
       await app.services.db.deleteFrom('reports').where('matchId', '=', matchId).execute();
     },
+    /** The notifications' mails that have gone out since the last time that this was asked. */
+    async newNoticeMails() {
+      await app.services.noticeMailer.deliver();
+      const fresh = sent.filter(mail => mail.headers && !taken.has(mail));
+      for (const mail of fresh) taken.add(mail);
+      return fresh;
+    },
     /** The links mailed to an address, oldest first. */
     async linksTo(address) {
       await app.services.linkMailer.deliver();
       return sent
-        .filter(mail => mail.to.address === address)
+        .filter(mail => mail.to.address === address && !mail.headers)
         .map(mail => mail.text.match(/http\S+/)[0]);
     },
   };

@@ -1,6 +1,7 @@
-import { defineEndpoints, list } from '../../api';
+import { defineEndpoints, list, write } from '../../api';
 import { NO_RESULTS } from '../../api/follows';
 
-export const { listNotifications } = defineEndpoints({
+export const { listNotifications, changeAccount } = defineEndpoints({
   listNotifications: list(() => '/me/notifications', NO_RESULTS),
+  changeAccount: write('PATCH', () => '/me'),
 });

@@ -78,3 +78,14 @@ test.each([
   await end(f);
   await waitFor(() => expect(titles()).toEqual([]));
 });
+
+test("Profile's switch turns the mails off on the server, and on again", async () => {
+  const f = await openLeague();
+  await signIn(f, f.player);
+  await tap('Profile');
+  for (const checked of [false, true]) {
+    await tap('By e-mail');
+    await screen.findByRole('switch', { name: 'By e-mail', checked });
+    expect((await f.player.get('/me')).mailNotices).toBe(checked);
+  }
+});

@@ -31,7 +31,7 @@ async function editionsIn(db, { season, category, discipline, gender }) {
     .where(isSpelt('discipline', discipline))
     .where(eb => eb.and({ gender }))
     .execute();
-  return new Map(rows.map(({ id, edition }) => [id, edition]));
+  return new Map(rows.map(row => [row.id, row.edition]));
 }
 
 async function catchUp(db, { sum, read }, editions) {

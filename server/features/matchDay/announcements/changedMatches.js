@@ -79,8 +79,8 @@ function asKnown({ before, after }, teamId) {
   return { ...match, homeTeamId, awayTeamId };
 }
 
-function messageOf({ person, first: { change, teamId, key, whole }, matchIds }) {
-  const more = matchIds.size - 1;
+function messageOf({ person, first: { change, teamId, key, whole }, subjects }) {
+  const more = subjects.size - 1;
   const isOver = !change.after || wentOff(change) || ['match.notYours', 'match.off'].includes(key);
   const match = isOver ? asKnown(change, teamId) : change.after;
   const canOpen = !isOver && !whole && key !== 'match.inDoubt' && !(more && key === POSTPONED);
@@ -91,6 +91,7 @@ function messageOf({ person, first: { change, teamId, key, whole }, matchIds }) 
     key,
     values: { ...valuesOf(match), team: nameOfTeam(teamId), needless, more },
     route: routeFor(person, canOpen && match),
+    about: [...subjects.values()],
   };
 }
 
@@ -110,8 +111,15 @@ export async function announceChanges(call, changes) {
     const isTie = !each.whole && each.key !== POSTPONED && after?.stageId && !after.groupNumber;
     for (const person of peopleOf(matchId, each.teamId)) {
       const id = [person.userId, each.key, isTie && [after.stageId, after.bracketSlot]].join();
-      if (!told.has(id)) told.set(id, { person, first: each, matchIds: new Set() });
-      told.get(id).matchIds.add(matchId);
+      if (!told.has(id)) told.set(id, { person, first: each, subjects: new Map() });
+      told
+        .get(id)
+        .subjects.set(matchId, {
+          matchId,
+          teamId: each.teamId,
+          wasAt: before?.scheduledAt,
+          wasVenue: before?.venue,
+        });
     }
   }
   await notifyEach(call, [...told.values()].map(messageOf));

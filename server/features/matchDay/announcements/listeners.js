@@ -18,14 +18,16 @@ const tellEach = (kind, newsOf) => (call, changes) => {
   for (const { match, before, after } of changes) {
     for (const [userId, was, is] of compared(before, after)) {
       const key = newsOf(was, is);
+      const subject = { matchId: match.id, teamId: (is ?? was).teamId, wasAt: match.scheduledAt };
       const first = told.get(`${userId} ${key}`);
       if (first) {
         first.values.more++;
+        first.about.push(subject);
         first.route = routeFor(is ?? was);
       } else if (key) {
         const values = { ...valuesOf(match), position: is?.position, more: 0 };
         const route = routeFor(is ?? was, is && match);
-        told.set(`${userId} ${key}`, { userId, kind, key, values, route });
+        told.set(`${userId} ${key}`, { userId, kind, key, values, route, about: [subject] });
       }
     }
   }
@@ -43,7 +45,13 @@ export default {
     await notify(
       call,
       delegates.filter(id => id !== after.userId),
-      { kind: 'call_up', key, values: valuesOf(match), route: routeFor(after, match) },
+      {
+        kind: 'call_up',
+        key,
+        values: valuesOf(match),
+        route: routeFor(after, match),
+        about: [{ matchId: match.id, teamId: after.teamId, playerId: after.userId }],
+      },
     );
   },
 

@@ -12,7 +12,7 @@ export const wentOff = ({ before, after }) => !isOff(before) && !before.ending &
 const differ = (one, other) => String(one) !== String(other);
 
 /** Where a team stands with a match or, with no team, where its officials do. */
-function standingOf(match, teamId) {
+export function standingOf(match, teamId) {
   if (teamId && !holdersOf(match).includes(teamId)) return 'out';
   if (isOff(match)) return 'off';
   return !teamId || teamIdsOf(match).includes(teamId) ? 'in' : 'doubt';

@@ -32,6 +32,7 @@ async function tellOtherDelegates(call, match, what, proposedAt) {
     key: `dateChange.${what}`,
     values: { match: noticeNamesOf(match), at: proposedAt },
     route: `/my-matches/${match.id}/date-change`,
+    about: [{ matchId: match.id }],
   });
 }
 

@@ -17,14 +17,17 @@ export const endOpenRequest = (db, matchId, endedAs) =>
 export const answersRequest = (request, user, delegated) =>
   request.requesterId !== user.id && delegated.some(teamId => teamId !== request.requestedByTeamId);
 
-/** A request lapses by the clock alone, so it is read as lapsed before it is stored so. */
-export async function storeLapse({ db, now }, match) {
-  const open = await db
+export const findOpenRequest = (db, matchId) =>
+  db
     .selectFrom('dateChanges')
     .selectAll()
-    .where('matchId', '=', match.id)
+    .where('matchId', '=', matchId)
     .where('status', '=', 'open')
     .executeTakeFirst();
+
+/** A request lapses by the clock alone, so it is read as lapsed before it is stored so. */
+export async function storeLapse({ db, now }, match) {
+  const open = await findOpenRequest(db, match.id);
   if (open && hasLapsed(open, match, now)) await endOpenRequest(db, match.id, 'lapsed');
 }
 

@@ -19,6 +19,7 @@ export const tell = (call, userIds, match, { key, route, ...values }) =>
       key,
       values: { match: noticeNamesOf(match), ...values },
       route,
+      about: [{ matchId: match.id }],
     },
   );
 

@@ -69,6 +69,7 @@ export const tellOtherOfficials = (call, { match, officials }, key, concerns = (
       key,
       values: { match: noticeNamesOf(match), by: nameOfUser(call.user.id) },
       route: `/reports/${match.id}`,
+      about: [{ matchId: match.id }],
     },
   );
 

@@ -46,6 +46,7 @@ export async function reopenReport(call, matchId, { reason, withdrawResult }) {
     kind: 'federation',
     key: withdrawResult ? 'report.withdrawn' : 'report.reopened',
     values: { match: noticeNamesOf(match), reason },
+    about: [{ matchId }],
   };
   const officialIds = officials.map(official => official.userId);
   const delegateIds = await delegateIdsOf(db, teamIdsOf(match));

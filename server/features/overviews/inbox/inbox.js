@@ -2,28 +2,12 @@ import { RENEWAL_DAYS } from '@pelota/rules/people/licenses';
 import { compareText } from '@pelota/rules/text/names';
 import { subDays } from 'date-fns/subDays';
 import { pageOf } from '../../../db/rows.js';
-import { importDefaults } from '../../../modules.js';
-import { timeIn } from '../../../services/calendar.js';
-import { nameParser } from '../../base/names/names.js';
-import { overdueNotices } from '../../matchDay/disputes/waiting.js';
+import { OVERDUE, overdueNotices } from '../../matchDay/disputes/waiting.js';
 import { familyOf } from '../../people/accounts/addresses.js';
 import { licensesToRenew } from '../../people/licenses/renewal.js';
+import { noticeWriter } from './wording.js';
 
 const DAYS_LISTED = 30;
-const NOTICES = Object.assign(
-  {},
-  ...(await importDefaults(new URL('../../', import.meta.url), /\bnotices\.js$/)),
-);
-
-const inWords =
-  ({ timeZone }, parse) =>
-  notice => {
-    if (!notice.key) return notice;
-    const [title, body] = NOTICES[notice.key](parse(notice.values), instant =>
-      timeIn(timeZone, instant),
-    );
-    return { ...notice, title, body };
-  };
 
 /** A renewal falls due by the calendar alone, so its notice is made when the list is read. */
 const renewalNotice = ({ id, userId, type, expiresAt }) => ({
@@ -31,10 +15,24 @@ const renewalNotice = ({ id, userId, type, expiresAt }) => ({
   userId,
   kind: 'federation',
   key: 'license.due',
-  values: JSON.stringify({ type, expiresAt }),
+  values: { type, expiresAt },
   route: '/license',
   createdAt: subDays(`${expiresAt}T08:00:00Z`, RENEWAL_DAYS).toISOString(),
 });
+
+/** What the app has fetched is not mailed. Most polls find nothing new, and write nothing. */
+async function noteFetched(db, notices) {
+  const ids = notices.filter(({ mailAt, key }) => mailAt || key === OVERDUE).map(({ id }) => id);
+  if (!ids.length) return;
+  await db
+    .updateTable('notifications')
+    .set({ mailAt: null })
+    .where('id', 'in', ids)
+    .where('mailAt', 'is not', null)
+    .execute()
+    // On a full disk the caller can still read.
+    .catch(() => {});
+}
 
 export async function listNotifications(call, { everyone, cursor }) {
   const { db, user, now } = call;
@@ -48,7 +46,8 @@ export async function listNotifications(call, { everyone, cursor }) {
       people.map(({ id }) => id),
     )
     .where('createdAt', '>', subDays(now, DAYS_LISTED).toISOString());
-  const page = await pageOf(recent.orderBy('createdAt', 'desc').orderBy('id'), cursor);
+  const listed = recent.where(eb => eb('key', 'is', null).or('key', '<>', OVERDUE));
+  const page = await pageOf(listed.orderBy('createdAt', 'desc').orderBy('id'), cursor);
   const due = [];
   for (const person of cursor ? [] : people)
     if (person.validationStatus !== 'rejected')
@@ -56,15 +55,15 @@ export async function listNotifications(call, { everyone, cursor }) {
         ...(await licensesToRenew(call, person.id)).map(renewalNotice),
         ...(await overdueNotices({ ...call, user: person })),
       );
-  const items = [...due, ...page.items];
-  const parse = await nameParser(
-    db,
-    items.map(notice => notice.values),
-  );
+  const items = [
+    ...due.map(notice => ({ ...notice, values: JSON.stringify(notice.values) })),
+    ...page.items,
+  ];
+  await noteFetched(db, items);
   return {
     ...page,
     items: items
-      .map(inWords(call.settings, parse))
+      .map(await noticeWriter(call, items))
       .sort((a, b) => compareText(b.createdAt, a.createdAt)),
   };
 }

@@ -17,6 +17,8 @@ async function close({ db, now }, { id }, changes) {
       birthDate: null,
       clubId: null,
       validationStatus: 'rejected',
+      language: null,
+      unsubscribeToken: null,
       closedAt: now,
       ...changes,
     },
@@ -62,8 +64,9 @@ export async function closeMerged(call, person, into, changes) {
   if (mayGive && email === person.email) await moveOwn(db, 'signIns', 'userId', merge);
   await moveOwn(db, 'users', 'mergedIntoId', merge);
   await close(call, person, { mergedIntoId: into.id });
+  const { emailConfirmedAt, language, mailNotices } = person;
   await updateUser(db, into, {
     ...changes,
-    ...(email !== into.email && { email, emailConfirmedAt: person.emailConfirmedAt }),
+    ...(email !== into.email && { email, emailConfirmedAt, language, mailNotices }),
   });
 }

@@ -3,15 +3,14 @@ import { subMinutes } from 'date-fns/subMinutes';
 import { holdName } from '../../../db/namedLocks.js';
 import { countOf, newId } from '../../../db/rows.js';
 import { Refusal } from '../../../http/errors.js';
+import { namedLanguage } from '../../../http/language.js';
 import { peopleAt } from './addresses.js';
-import { startSignIn } from './signIns.js';
+import { noteLanguage, startSignIn } from './signIns.js';
 import { admitSignUp } from './signUp.js';
 import { hashToken } from './tokens.js';
 
 export const LINK_MINUTES = 15;
 const LINKS_PER_ADDRESS = 5;
-
-const namesLanguage = ({ headers }) => (headers['accept-language'] || '*') !== '*';
 
 /** Makes calls about one address run one after the other. Addresses share 4,096 locks. */
 const holdAddress = (db, email) =>
@@ -70,7 +69,7 @@ export async function requestLink(
       requestedAt: now,
       sendAt: isKnown || signUp ? now : null,
       signUp,
-      language: namesLanguage(request) ? request.language : null,
+      language: namedLanguage(request),
       client,
       askedBefore: await countOf(recent.where('client', '=', client)),
     })
@@ -114,5 +113,6 @@ export async function redeemLink(call, { token, ...choice }) {
     .where('email', '=', link.email)
     .where('emailConfirmedAt', 'is', null)
     .execute();
+  await noteLanguage(db, user, link.language);
   return startSignIn(call, user.id);
 }

@@ -9,6 +9,7 @@ import { peekLink, redeemLink, requestLink } from './links.js';
 import { signInSchema, userSchema } from './schemas.js';
 import { endSignIns } from './signIns.js';
 import { checkSignUp } from './signUp.js';
+import { getUser, updateUser } from './users.js';
 
 const linkToken = s.text(200);
 
@@ -86,5 +87,17 @@ export default [
     access: SIGNED_IN,
     reply: userSchema,
     handler: ({ user }) => user,
+  },
+  {
+    route: 'PATCH /me',
+    summary: 'Say whether notifications that the app has not fetched are mailed',
+    access: SIGNED_IN,
+    body: s.object({}, { mailNotices: s.boolean }),
+    reply: userSchema,
+    async handler({ db, user, body: { mailNotices } }) {
+      if (mailNotices !== undefined)
+        await updateUser(db, user, { mailNotices: Number(mailNotices) });
+      return getUser(db, user.id);
+    },
   },
 ];

@@ -1,6 +1,6 @@
 import { newId } from '../../../db/rows.js';
 import { hashToken, newToken } from './tokens.js';
-import { getUser, selectUsers, toUser } from './users.js';
+import { getUser, selectUsers, toUser, updateUser } from './users.js';
 
 const LIFE_MS = 90 * 24 * 3600000;
 /** The last use is written at most this often, so that reading stays reading. */
@@ -27,8 +27,13 @@ export async function endSignIns({ db, user }) {
   await db.deleteFrom('signIns').where('originId', '=', user.originId).execute();
 }
 
+/** Mail goes in the language that its reader last used. */
+export async function noteLanguage(db, user, language) {
+  if (language && language !== user.language) await updateUser(db, user, { language });
+}
+
 /** A token's user, with the `originId` of its sign-in. */
-export async function userOfToken(db, token, time) {
+export async function userOfToken(db, token, time, language) {
   const row = await selectUsers(db)
     .innerJoin('signIns', 'signIns.userId', 'users.id')
     .select(['usedAt', 'originId'])
@@ -37,13 +42,11 @@ export async function userOfToken(db, token, time) {
   if (!row) return null;
   const idle = time - Date.parse(row.usedAt);
   if (idle > LIFE_MS) return null;
-  if (idle > TOUCH_MS)
-    await db
-      .updateTable('signIns')
-      .set({ usedAt: time.toISOString() })
-      .where('originId', '=', row.originId)
-      .execute()
-      // On a full disk the caller can still read. The next call tries again.
-      .catch(() => {});
+  const touch = db.updateTable('signIns').set({ usedAt: time.toISOString() });
+  // On a full disk the caller can still read. The next call tries again.
+  await Promise.allSettled([
+    idle > TOUCH_MS && touch.where('originId', '=', row.originId).execute(),
+    noteLanguage(db, row, language),
+  ]);
   return toUser(row);
 }

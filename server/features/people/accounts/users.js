@@ -97,6 +97,7 @@ export const insertUserRows = (db, rows) => insertAlike(db, 'users', rows);
 /** Sets the given columns. A new address ends every sign-in, since whoever reads the old one may not be this person. */
 export async function updateUser(db, { id, email }, changes) {
   await db.updateTable('users').set(changes).where('id', '=', id).execute();
-  if (email && changes.email !== undefined && changes.email !== email)
-    await db.deleteFrom('signIns').where('userId', '=', id).execute();
+  if (!email || changes.email === undefined || changes.email === email) return;
+  await db.deleteFrom('signIns').where('userId', '=', id).execute();
+  await db.updateTable('users').set({ unsubscribeToken: null }).where('id', '=', id).execute();
 }

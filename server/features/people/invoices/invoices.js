@@ -65,6 +65,7 @@ export function tellPayer(call, invoice, key) {
     key,
     values: { amountCents, ...(renewedSeason ? { renewedSeason, licenseType } : { concept }) },
     route: '/payments',
+    about: [{ invoiceId: invoice.id }],
   });
 }
 

@@ -71,7 +71,7 @@ function Account({ user, navigation }) {
               <Note tone="faint">{t('To change these, ask the federation.')}</Note>
             </Card>
           </Section>
-          <NotificationSettings userId={user.id} />
+          <NotificationSettings user={user} />
           <LanguageChoice />
           {!isStaff(user) && <AddPerson />}
           <SignOut />
