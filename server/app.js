@@ -13,7 +13,6 @@ import { handleErrors } from './http/errorHandler.js';
 import { BODY_LIMIT, readInput } from './http/input.js';
 import { speakAsAsked } from './http/language.js';
 import { addSecurityHeaders } from './http/protections.js';
-import { publicMemory } from './http/publicCache.js';
 import { addRoutes } from './http/router.js';
 import { serveWebBuilds } from './http/webBuilds.js';
 import { importDefaults } from './modules.js';
@@ -61,7 +60,6 @@ export async function buildApp({
     linkMailer,
     noticeMailer,
     userOfToken,
-    remember: publicMemory(db),
     canWrite: writeProbe(db, app.log),
   };
   app.decorate('services', services);

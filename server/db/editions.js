@@ -7,6 +7,8 @@ import { inBatches } from './rows.js';
 export const EVERYTHING = 'everything';
 /** What spans competitions: their list, players, rankings and the calendar. */
 export const ALL_COMPETITIONS = 'competitions';
+/** The same, but for the scores of players who were already ranked. Those raise their category's scope. */
+export const ALL_ENTRIES = 'entries';
 export const CLUBS = 'clubs';
 export const NEWS = 'news';
 export const competitionScope = id => `competition ${id}`;

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import Fastify from 'fastify';
-import { NEWS, competitionScope, raiseEditions } from '../db/editions.js';
+import { NEWS, raiseEditions } from '../db/editions.js';
 import { insertAll } from '../db/rows.js';
 import { rebuildAll } from '../features/competitions/facts/rebuild.js';
 import { newUserRow } from '../features/people/accounts/users.js';
-import { HOME_WIN, column, openLeague, refused } from '../testing/checks.js';
+import { HOME_WIN, column, competitionOf, openLeague, refused } from '../testing/checks.js';
 import { until } from '../testing/served.js';
 import { openFederation } from '../testing/standIn.js';
 import { publicCache } from './publicCache.js';
@@ -63,7 +63,10 @@ test('simultaneous misses are computed once, but a call after a change joins no 
     await until(() => !held);
     return { serial };
   }
-  const app = Fastify().get('/', publicCache(db, () => {})(slowly, NEWS));
+  const app = Fastify().get(
+    '/',
+    publicCache({ db, clock: Date.now }, () => {})(slowly, { cached: NEWS }),
+  );
   const read = async () => (await app.inject('/')).json().serial;
   await app.ready();
 
@@ -77,16 +80,32 @@ test('simultaneous misses are computed once, but a call after a change joins no 
   assert.equal(await late, 2);
 });
 
-test('a remembered list outlives changes outside its scopes', async t => {
+test("a signing leaves another category's rankings and profiles cached, and none of them goes stale", async t => {
   const f = await openLeague(t);
-  let computed = 0;
-  const read = () =>
-    f.app.services.remember('list', () => [++computed], [competitionScope(f.league.id)]);
-  assert.deepEqual(await Promise.all([read(), read()]), [[1], [1]]);
-  await f.competition();
-  assert.deepEqual(await read(), [1]);
-  await f.sign(f.match, HOME_WIN);
-  assert.deepEqual(await read(), [2]);
+  const cadets = await competitionOf(f, 'league', 'AB', { category: 'Cadet' });
+  const play = async (league, ...teams) => f.sign(await f.schedule(league, ...teams), HOME_WIN);
+  const { A, B } = cadets.teams;
+  await play(cadets, A, B);
+  const [cadet] = A.players;
+  const read = async () => [
+    (await f.guest.get(`/players/${cadet.id}/stats`)).totals.played,
+    (await f.guest.get('/rankings?category=cadet')).items.find(({ userId }) => userId === cadet.id)
+      .played,
+  ];
+  assert.deepEqual(await read(), [1, 1]);
+
+  // Behind the server's back, so that a reply that was made again would show it.
+  await f.db.updateTable('rankings').set({ played: 7 }).where('userId', '=', cadet.id).execute();
+  await play(f.league, f.third, f.away);
+  assert.deepEqual(await read(), [1, 1]);
+  await play(cadets, A, B);
+  assert.deepEqual(await read(), [2, 2]);
+
+  const seniors = await f.team(f.league, 'Seniors', { players: [cadet] });
+  for (const played of [3, 4]) {
+    await play(f.league, seniors, f.away);
+    assert.deepEqual(await read(), [played, 2]);
+  }
 });
 
 test('a rebuild makes cached replies stale only where it mends something', async t => {

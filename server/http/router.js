@@ -49,8 +49,9 @@ function serializerOnFirstUse({ schema }) {
  *   a Buffer, with a `bodyLimit`
  * - `params`: the schemas, by name, of any parts of the path that are not ids
  * - `reply`: the schema of its answer, with `status` if not 200; or `produces`, a media type
- * - `cached`: for a public read, the scope that it depends on (see db/editions.js), or a function that
- *   finds it from `{db, params, query}`. What such a route `produces` is kept for each language.
+ * - `cached`: for a public read, the scopes that it depends on (see db/editions.js), or a function that
+ *   finds them from `{db, params, query}`. What such a route `produces` is kept for each language.
+ * - `cachedUntil(answer)`: the time, if any, at which the clock alone makes a `cached` reply stale
  * - `allowance`: for a route that is not `cached`, where its requests are counted (see allowances.js)
  * - `prepare(call)`: a write's slow reading, done before its transaction and given to its handler
  * - `previews(call)`: true if this call only shows what it would do. It then has no transaction, and
@@ -63,7 +64,7 @@ function serializerOnFirstUse({ schema }) {
  */
 export function addRoutes(app, routes, services, countMiss) {
   app.setSerializerCompiler(serializerOnFirstUse);
-  const cache = publicCache(services.db, countMiss);
+  const cache = publicCache(services, countMiss);
   for (const definition of routes) {
     const { route, access, cached, produces, consumes, bodyLimit, status = 200 } = definition;
     const [method, url] = route.split(' ');
@@ -86,7 +87,7 @@ export function addRoutes(app, routes, services, countMiss) {
       schema: schemaOf(definition),
       onRequest: accessHooks(access, services),
       preValidation: tidyRequest,
-      handler: cached ? cache(handler, cached, definition) : handler,
+      handler: cached ? cache(handler, definition) : handler,
     };
 
     if (consumes) {

@@ -2,7 +2,7 @@
 import { deriveCompetition } from '@pelota/rules/competition/derive/competition';
 import { matchState } from '@pelota/rules/match/state';
 import { compareText } from '@pelota/rules/text/names';
-import { ALL_COMPETITIONS, competitionScope } from '../../../db/editions.js';
+import { ALL_COMPETITIONS, ALL_ENTRIES, competitionScope } from '../../../db/editions.js';
 import { inBatches, newId } from '../../../db/rows.js';
 import { rowChanges } from '../../../db/rowSet.js';
 import { yearIn } from '../../../services/calendar.js';
@@ -18,6 +18,7 @@ import {
 } from './load.js';
 import { matchDescriber } from './match.js';
 import { TABLES, competitionRecord, recordsOf } from './rows.js';
+import { categoryScope } from './scopes.js';
 import { seatTeams } from './seating.js';
 import { timeMatches } from './timing.js';
 
@@ -83,6 +84,12 @@ export async function tryChange(call, id, change) {
   return { stored, rows: Object.fromEntries(rows) };
 }
 
+/** Whether a change touched matches or results, and neither the competition, its teams nor who is ranked. */
+const isOnlyScoring = ({ competitions, teams, matches, results, rankings }) =>
+  matches.changes.length + results.changes.length > 0 &&
+  competitions.changes.length + teams.changes.length === 0 &&
+  rankings.changes.every(({ before, after }) => before && after);
+
 /**
  * The same, stored and published. The event 'matchesChanged' lists each match that differs, as
  * `{before, after}`, and 'teamsChanged' each team. 'competitionChanged' lists the matches again at the end, for listeners that make a
@@ -106,7 +113,12 @@ export async function changeCompetition(call, id, change = () => {}) {
   await call.emit('teamsChanged', tables.teams.changes);
   for (const each of Object.values(tables).reverse()) await each.prune(db);
   await call.emit('competitionChanged', changes);
-  call.publish(competitionScope(id), ALL_COMPETITIONS);
+  call.publish(
+    competitionScope(id),
+    ALL_COMPETITIONS,
+    categoryScope(rows.competitions[0].category),
+  );
+  if (!isOnlyScoring(tables)) call.publish(ALL_ENTRIES);
   return tables;
 }
 
@@ -122,7 +134,11 @@ export async function postponeMatches(call, matches) {
   );
   const changes = matches.map(before => ({ before, after: { ...before, ...postponed } }));
   await call.emit('matchesChanged', changes);
-  call.publish(...matches.map(match => competitionScope(match.competitionId)), ALL_COMPETITIONS);
+  call.publish(
+    ...matches.map(match => competitionScope(match.competitionId)),
+    ALL_COMPETITIONS,
+    ALL_ENTRIES,
+  );
 }
 
 /** Gives the id of a new competition, which its first change then derives. */

@@ -1,5 +1,4 @@
 import { hasWords } from '@pelota/rules/text/names';
-import { competitionScope } from '../../../db/editions.js';
 import { PAGE_SIZE, among } from '../../../db/rows.js';
 import { getCompetition } from '../facts/competition.js';
 import { selectRows } from '../tables/standings.js';
@@ -7,13 +6,9 @@ import { published, selectPlayerRows } from './season.js';
 
 // A ranking has `rows`: table rows in order, each with its player's `id` and `nameKey`.
 
-export async function competitionRanking({ db, remember }, competitionId, { asStandings }) {
+export async function competitionRanking({ db }, competitionId, { asStandings }) {
   const { id, kind } = await getCompetition(db, competitionId);
-  const rows = await remember(
-    `ranking:${id}`,
-    () => selectPlayerRows(db, [id]).orderBy('position').execute(),
-    [competitionScope(id)],
-  );
+  const rows = await selectPlayerRows(db, [id]).orderBy('position').execute();
   if (!asStandings || kind !== 'individual') return { rows };
 
   const entrants = await selectRows(db, 'standings')

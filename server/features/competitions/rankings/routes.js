@@ -4,7 +4,7 @@ import { ANYONE, STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { spanOfDay } from '../../../services/calendar.js';
 import { genderSchema, seasonSchema } from '../facts/schemas.js';
-import { byCompetition } from '../facts/scopes.js';
+import { byCompetition, inCategories } from '../facts/scopes.js';
 import { byLevel, byPoints } from './orders.js';
 import { findPlaces } from './places.js';
 import { competitionRanking, rankingPage } from './rankings.js';
@@ -31,7 +31,9 @@ export default [
     route: 'GET /rankings',
     summary: "The table of players over a season's competitions, by default the latest season's",
     access: ANYONE,
-    cached: ALL_COMPETITIONS,
+    // A level is carried across categories.
+    cached: ({ query: { by, category } }) =>
+      category && by !== 'level' ? inCategories([category]) : ALL_COMPETITIONS,
     query: s.paged({
       season: seasonSchema,
       category: s.label,

@@ -1,10 +1,8 @@
 import { ALL_COMPETITIONS } from '../../../db/editions.js';
 import { ANYONE } from '../../../http/access.js';
-import { FOLLOWING } from '../../../http/allowances.js';
 import * as s from '../../../http/schema.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
-import { sendLiveScores } from './replies.js';
-import { listMatchesInProgress } from './scores.js';
+import { firstExpiry, listMatchesInProgress, liveScopes, readLiveScores } from './scores.js';
 
 const scoreSchema = s.object({
   matchId: s.string,
@@ -18,10 +16,11 @@ export default [
     route: 'GET /live',
     summary: 'The unofficial scores in play, and an edition that changes with any result',
     access: ANYONE,
-    allowance: FOLLOWING,
+    cached: liveScopes,
+    cachedUntil: firstExpiry,
     query: s.object({}, { competitionId: s.id }),
     reply: s.extend(s.list(scoreSchema), { edition: s.string }),
-    handler: sendLiveScores,
+    handler: readLiveScores,
   },
   {
     route: 'GET /live/matches',

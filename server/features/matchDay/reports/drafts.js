@@ -15,8 +15,8 @@ import { prefillOf } from './prefill.js';
 import { lockReport, reportOf, storedReport } from './reports.js';
 
 // not-a-message
-/** The scope (see db/editions.js) of the scores in play. No other reply depends on it. */
-export const LIVE_SCORES = 'live scores';
+/** The scope (see db/editions.js) of the scores in play, in one competition or in all. No other reply depends on it. */
+export const liveScope = (competitionId = '') => `live:${competitionId}`;
 
 export const alreadySigned = current =>
   conflict('report_signed', t('This report is signed, and cannot be changed.'), { current });
@@ -38,7 +38,7 @@ export async function writeDraft(
   const sets = content && !match.ending && liveSetsOf(content, format);
   const liveSets = sets ? JSON.stringify(sets) : null;
   const moved = liveSets !== (stored.liveSets ?? null);
-  if (moved) publish(LIVE_SCORES);
+  if (moved) publish(liveScope(), liveScope(match.competitionId));
   const row = {
     ...(moved && { liveSets, scoredAt: liveSets && now }),
     revision,

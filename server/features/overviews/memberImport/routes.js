@@ -1,5 +1,5 @@
 import { MEMBER_ROLES } from '@pelota/rules/people/accounts';
-import { ALL_COMPETITIONS } from '../../../db/editions.js';
+import { ALL_COMPETITIONS, ALL_ENTRIES } from '../../../db/editions.js';
 import * as s from '../../../http/schema.js';
 import { TAKES_A_LIST, importReply, templateRoute } from '../imports/api.js';
 import { templateTitles } from './columns.js';
@@ -30,7 +30,7 @@ export default [
     summary: 'Import members from a workbook or a CSV file, all or none',
     ...TAKES_A_LIST,
     audited: importSubject,
-    publishes: [ALL_COMPETITIONS],
+    publishes: [ALL_COMPETITIONS, ALL_ENTRIES],
     query: s.object({}, { preview: s.boolean, clubId: s.id, role: s.choice(MEMBER_ROLES) }),
     reply: importReply(rowSchema, {
       licenses: s.integer,

@@ -1,5 +1,5 @@
 import { MEMBER_ROLES } from '@pelota/rules/people/accounts';
-import { ALL_COMPETITIONS } from '../../../db/editions.js';
+import { ALL_COMPETITIONS, ALL_ENTRIES } from '../../../db/editions.js';
 import { STAFF } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { asSeen, editedFields, inAnyOrder } from '../../../http/staleCheck.js';
@@ -44,7 +44,7 @@ export default [
     summary: 'Register a validated member',
     access: STAFF,
     audited: true,
-    publishes: [ALL_COMPETITIONS],
+    publishes: [ALL_COMPETITIONS, ALL_ENTRIES],
     body: s.object(required, optional),
     status: 201,
     reply: memberSchema,
@@ -55,7 +55,7 @@ export default [
     summary: "Change a member's data or roles",
     access: STAFF,
     audited: true,
-    publishes: [ALL_COMPETITIONS],
+    publishes: [ALL_COMPETITIONS, ALL_ENTRIES],
     body: s.object({}, { ...editable, was: asSeen(editable) }),
     staleCheck: {
       lock: ({ db, params }) => lockMember(db, params.id),
@@ -69,7 +69,7 @@ export default [
     summary: 'Validate a registration, or reverse its rejection',
     access: STAFF,
     audited: true,
-    publishes: [ALL_COMPETITIONS],
+    publishes: [ALL_COMPETITIONS, ALL_ENTRIES],
     reply: userSchema,
     handler: call => decideMember(call, call.params.id, 'validated'),
   },
@@ -78,7 +78,7 @@ export default [
     summary: 'Reject a registration',
     access: STAFF,
     audited: true,
-    publishes: [ALL_COMPETITIONS],
+    publishes: [ALL_COMPETITIONS, ALL_ENTRIES],
     reply: userSchema,
     handler: call => decideMember(call, call.params.id, 'rejected'),
   },

@@ -2,7 +2,7 @@ import { ALL_COMPETITIONS } from '../../../db/editions.js';
 import { ANYONE } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { seasonSchema } from '../../competitions/facts/schemas.js';
-import { byOwnerOf } from '../../competitions/facts/scopes.js';
+import { byOwnerOf, byPlayer } from '../../competitions/facts/scopes.js';
 import { matchSchema } from '../../competitions/matches/schemas.js';
 import { levelStepSchema, placeSchema, scopeFields } from '../../competitions/rankings/schemas.js';
 import { standingSchema, totalsSchema } from '../../competitions/tables/schemas.js';
@@ -90,7 +90,7 @@ export default [
     summary:
       "A player's figures, in total and for each competition, with their honours and partners",
     access: ANYONE,
-    cached: ALL_COMPETITIONS,
+    cached: byPlayer,
     reply: statsSchema,
     handler: call => playerStats(call, call.params.id),
   },
