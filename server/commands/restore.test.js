@@ -9,6 +9,7 @@ import { Served, scratchFolder } from '../testing/served.js';
 const EMBEDDED = { skip: Boolean(process.env.TEST_DATABASE_URL) && 'about the embedded database' };
 
 const nextNumber = async f => (await f.license(await f.member('Ane Lasa'))).number;
+const feedOf = async member => new URL((await member.get('/me/calendar')).url).pathname;
 
 /** A served federation with a backup, after which a license was given and a staff member removed. */
 async function backedUp(t) {
@@ -22,6 +23,8 @@ async function backedUp(t) {
   const entrant = await f.team(await f.competition('individual'), undefined, { players: [erased] });
   await f.guest.post('/auth/link', { email: leaver.email });
   const token = new URL(await served.takeLink(leaver.email)).searchParams.get('token');
+  const moved = await f.account(['player']);
+  const feeds = { moved, ended: await feedOf(moved), kept: await feedOf(player) };
   await served.run('backup', backup);
   await served.run('staff-remove', leaver.email);
   assert.equal(await nextNumber(f), '10001');
@@ -33,14 +36,15 @@ async function backedUp(t) {
     f.staff = await f.as(f.staff);
   }
   const file = path.join(served.env.DATA_DIR, 'pelota.sqlite');
-  return { served, f, backup, file, player, erased: { ...erased, entrant }, startAgain };
+  return { served, f, backup, file, player, erased: { ...erased, entrant }, feeds, startAgain };
 }
 
 test(
   'restore brings back no ended access, erased member or license number, and keeps what it replaces',
   EMBEDDED,
   async t => {
-    const { served, f, backup, player, erased, startAgain } = await backedUp(t);
+    const { served, f, backup, player, erased, feeds, startAgain } = await backedUp(t);
+    await f.staff.patch(`/staff/users/${feeds.moved.id}`, { email: 'moved@example.org' });
     await player.post('/auth/sign-out');
     await erased.delete('/me');
     assert.match((await served.run('restore', backup)).output, /Stop the server/);
@@ -54,6 +58,8 @@ test(
     await startAgain();
     assert.equal((await f.referee.get('/me')).id, f.referee.id);
     for (const member of [player, erased]) await refused(member.get('/me'), 401);
+    await refused(f.guest.get(feeds.ended), 404);
+    assert.match(await f.guest.get(feeds.kept), /^BEGIN:VCALENDAR/);
     assert.match(output, /erased again: 1\./);
     assert.deepEqual(await f.staff.list('/staff/users?search=nahia'), []);
     assert.equal((await f.guest.get(`/teams/${erased.entrant.id}`)).name, '—');
@@ -65,7 +71,7 @@ test(
   'over a ruined database, restore ends every sign-in, skips license numbers and says what to check',
   EMBEDDED,
   async t => {
-    const { served, f, backup, file, startAgain } = await backedUp(t);
+    const { served, f, backup, file, feeds, startAgain } = await backedUp(t);
     await served.stop();
     fs.writeFileSync(file, 'ruined'.repeat(1000));
     assert.match(
@@ -74,6 +80,7 @@ test(
     );
     await startAgain();
     await refused(f.referee.get('/me'), 401);
+    assert.match(await f.guest.get(feeds.kept), /^BEGIN:VCALENDAR/);
     assert.equal(await nextNumber(f), '11001');
   },
 );

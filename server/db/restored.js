@@ -11,6 +11,7 @@ const NOTHING_KNOWN = {
   erasedIds: [],
   userIds: new Set(),
   tokens: new Set(),
+  feedSecrets: new Set(),
 };
 
 /** What the database that is being replaced can still tell. It may be damaged, or gone. */
@@ -18,12 +19,14 @@ export function readReplaced(file) {
   try {
     return withFile(file, sqlite => {
       const all = (query, ...values) => sqlite.prepare(query).pluck().all(values);
+      const hasFeeds = all("select 1 from sqlite_schema where name = 'feedSecrets'").length > 0;
       return {
         lastNumber: all('select value from "lastLicenseNumber"')[0],
         removedStaff: all("select id from users where roles = 'staff' and email is null"),
         erasedIds: all('select id from users where "fullName" = ?', ERASED_NAME),
         userIds: new Set(all('select id from users')),
         tokens: new Set(all('select "tokenHash" from "signIns"')),
+        feedSecrets: new Set(hasFeeds ? all('select secret from "feedSecrets"') : []),
       };
     });
   } catch {
@@ -47,6 +50,16 @@ async function endAccess(db, { removedStaff, tokens }) {
   );
 }
 
+/** A calendar gives no sign that its address has ended, so one stays unless it is known to have. */
+async function endFeeds(db, { userIds, feedSecrets }) {
+  const ended = (await db.selectFrom('feedSecrets').selectAll().execute())
+    .filter(({ userId, secret }) => userIds.has(userId) && !feedSecrets.has(secret))
+    .map(row => row.userId);
+  await inBatches(ended, some =>
+    db.deleteFrom('feedSecrets').where('userId', 'in', some).execute(),
+  );
+}
+
 async function passGivenNumbers(db, replaced, stated) {
   const { value } = await db.selectFrom('lastLicenseNumber').select('value').executeTakeFirst();
   const guessed = stated === undefined && replaced.lastNumber <= value;
@@ -66,6 +79,7 @@ async function passGivenNumbers(db, replaced, stated) {
  */
 export async function secureRestored(db, { replaced = NOTHING_KNOWN, lastLicense }) {
   await endAccess(db, replaced);
+  await endFeeds(db, replaced);
   const staff = await db
     .selectFrom('users')
     .select('email')

@@ -35,6 +35,7 @@ export async function openBusyWeek(t) {
   await f.license(f.player, 10);
   await f.staff.put('/staff/fees/player', { amountCents: 3000 });
   await f.player.post(`/licenses/${(await f.player.list('/me/licenses'))[0].id}/renew`);
+  await f.player.get('/me/calendar');
   await f.player.put(`/me/favorites/${f.home.id}`);
   await f.player.put(`/matches/${f.match.id}/survey`, { available: false, reason: 'A sore hand' });
   await f.homeDelegate.put(`/matches/${f.match.id}/lineups/${f.home.id}`, {

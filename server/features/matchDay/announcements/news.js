@@ -4,7 +4,7 @@ import { holdersOf } from '../../competitions/facts/heldSides.js';
 import { hasNewDate } from '../../competitions/facts/seating.js';
 
 /** Whether a match is gone, or was settled without being played. */
-const isOff = match =>
+export const isOff = match =>
   !match || Boolean(match.calledOff || (match.reportWaived && !match.sets.length));
 
 export const wentOff = ({ before, after }) => !isOff(before) && !before.ending && isOff(after);

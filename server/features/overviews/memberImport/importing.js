@@ -16,6 +16,8 @@ async function store(call, plan) {
   // No sign-in ends, because nobody is moved from an address that has been used.
   for (const { id, email } of plan.filter(row => row.outcome.startsWith('address_')))
     await updateUser(db, { id }, { email });
+  const moved = plan.filter(row => row.outcome === 'address_changed').map(row => row.id);
+  await call.emit('accessEnded', moved);
   await storeLicenses(call, allOf(plan, 'licenseRow'));
   await changeLicenses(call, allOf(plan, 'licenseChange'));
 }

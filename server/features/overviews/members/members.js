@@ -93,6 +93,7 @@ export async function decideMember(call, id, validationStatus) {
       await tell();
       await call.emit('memberValidated', id);
     }
+    if (validationStatus === 'rejected') await call.emit('accessEnded', [id]);
   }
   return { ...member, validationStatus };
 }
