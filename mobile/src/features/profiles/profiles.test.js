@@ -1,6 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { presetFormat } from '@pelota/rules/match/formats';
 import { screen } from '@testing-library/react-native';
+import { Linking, Share } from 'react-native';
 import { device, launch, sees, seesNo, tap } from '../../../testing/phone';
 import { openLeague } from '../../../testing/standIn';
 import { levelReason } from './levelReason';
@@ -102,4 +103,17 @@ test('a singles player who reaches the play-offs keeps their place in the league
   await f.sign(match, WIN);
   await launch(`pelota://players/${match.awayPlayerId}`);
   await sees(/^League · 2nd, with 0 points\sStill in$/);
+});
+
+test("a guest adds a team's matches to Google Calendar, or shares their link", async () => {
+  const f = await openLeague();
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  Linking.openURL.mockResolvedValueOnce();
+  await launch(`pelota://teams/${f.home.id}`);
+  await tap('Add to your calendar', 'Google Calendar', 'Copy or share the link');
+  const [{ url }] = share.mock.lastCall;
+  expect(url).toMatch(`/teams/${f.home.id}/calendar.ics?language=en`);
+  expect(Linking.openURL).toHaveBeenLastCalledWith(
+    `https://calendar.google.com/calendar/render?cid=${encodeURIComponent(url.replace('http:', 'webcal:'))}`,
+  );
 });

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
 import { openFamily, stored, switchTo } from '../../../testing/family';
 import {
   controls,
@@ -143,4 +144,19 @@ test('the same two clubs in two competitions are told apart by competition and p
   await sees(/^Aldapa v Ribalta · Junior League · /);
   await tap('Referee');
   await sees('Iñaki Peña / Unai Sarasola', 'Peio Arana');
+});
+
+test("a referee's calendar needs a connection once, and a link that opens nothing is shown", async () => {
+  const f = await openLeague();
+  await signIn(f, f.referee);
+  await tap('Referee');
+  setOnline(false);
+  await tap('Add to your calendar');
+  await sees('You are offline');
+  setOnline(true);
+  const url = `${(await f.referee.get('/me/calendar')).url}?language=en`;
+  Linking.openURL.mockRejectedValueOnce(new Error('No Activity found'));
+  await tap('Close', 'Add to your calendar', 'Apple Calendar or Outlook');
+  expect(Linking.openURL).toHaveBeenLastCalledWith(url.replace('http:', 'webcal:'));
+  await sees(/^No calendar opened/, url);
 });

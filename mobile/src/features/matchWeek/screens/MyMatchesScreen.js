@@ -7,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { useUser } from '../../../user/useUser';
 import { optionsFrom } from '../../../utils/options';
+import { CalendarButton } from '../../matches/components/CalendarButton';
 import {
   AssignmentCard,
   ReportButton,
@@ -52,7 +53,7 @@ export function MyMatchesScreen({ navigation, route }) {
     </>
   );
   return (
-    <Screen tab title={t('My Matches')}>
+    <Screen tab title={t('My Matches')} actions={<CalendarButton />}>
       {hasSigned && (
         <TabStrip
           options={optionsFrom(TABS)}

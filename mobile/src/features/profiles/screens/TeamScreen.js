@@ -17,6 +17,7 @@ import { FormCircles } from '../../../components/Trend';
 import { gap, layout } from '../../../theme';
 import { optionsFrom } from '../../../utils/options';
 import { useNarrow } from '../../../utils/useNarrow';
+import { CalendarButton } from '../../matches/components/CalendarButton';
 import { listMatches } from '../../matches/endpoints';
 import { FavoriteStar } from '../components/FavoriteStar';
 import { Figures } from '../components/Figures';
@@ -141,7 +142,15 @@ export function TeamScreen({ navigation, route }) {
     </>
   );
   return (
-    <Screen title={t('Team')} actions={<FavoriteStar teamId={id} />}>
+    <Screen
+      title={t('Team')}
+      actions={
+        <>
+          <CalendarButton team={{ id, name: read.data.name }} />
+          <FavoriteStar teamId={id} />
+        </>
+      }
+    >
       <ReadList read={matches} headerRead={read} header={header} empty={EMPTY[state]()}>
         {match => <MatchCard match={match} inCompetition />}
       </ReadList>

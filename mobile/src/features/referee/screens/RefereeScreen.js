@@ -4,6 +4,7 @@ import { TabStrip } from '../../../components/Choices';
 import { ReadList } from '../../../components/ReadPage';
 import { Screen } from '../../../components/Screen';
 import { optionsFrom } from '../../../utils/options';
+import { CalendarButton } from '../../matches/components/CalendarButton';
 import { ReceiptList } from '../../receipts/components/ReceiptList';
 import { AssignmentCard, useAssignments } from '../../reports/components/Assignments';
 import { listAssignments } from '../../reports/endpoints';
@@ -55,7 +56,7 @@ export function RefereeScreen({ navigation, route }) {
   const tab = Object.keys(TABS).includes(route.params?.tab) ? route.params.tab : 'assigned';
   const Tab = TABS[tab];
   return (
-    <Screen tab title={t('Referee')}>
+    <Screen tab title={t('Referee')} actions={<CalendarButton />}>
       <TabStrip
         options={optionsFrom(TAB_TITLES)}
         value={tab}
