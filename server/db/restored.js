@@ -80,6 +80,12 @@ async function passGivenNumbers(db, replaced, stated) {
 export async function secureRestored(db, { replaced = NOTHING_KNOWN, lastLicense }) {
   await endAccess(db, replaced);
   await endFeeds(db, replaced);
+  // They may have been mailed since, or no longer be true.
+  await db
+    .updateTable('notifications')
+    .set({ mailAt: null })
+    .where('mailAt', 'is not', null)
+    .execute();
   const staff = await db
     .selectFrom('users')
     .select('email')

@@ -16,13 +16,17 @@ const LET_IN = {
     GET /competitions/:id/rounds, GET /competitions/:id/teams, GET /rankings, GET /matches,
     GET /matches/:id, GET /teams/:id, GET /players/:id/stats, GET /players/:id/matches, GET /players/:id/levels, GET /news,
     GET /news/:id, GET /news/images/:id, POST /payments/confirm, GET /payments/return,
+<<<<<<< ours
     GET /erase-account, GET /mail/unsubscribe, POST /mail/unsubscribe`,
+=======
+    GET /erase-account, GET /teams/:id/calendar.ics, GET /calendars/:secret/matches.ics`,
+>>>>>>> theirs
   UXPDR: 'DELETE /me',
   UXPDRS: `GET /me, PATCH /me, POST /auth/sign-out, GET /me/licenses, POST /licenses, GET /me/notifications,
     GET /me/people, POST /me/people/:id/sign-in`,
   PDRS: 'GET /licenses/:id/certificate',
   PDR: `GET /me/home, GET /me/favorites, PUT /me/favorites/:teamId, DELETE /me/favorites/:teamId,
-    POST /licenses/:id/renew, GET /me/invoices, POST /invoices/:id/pay`,
+    POST /licenses/:id/renew, GET /me/invoices, POST /invoices/:id/pay, GET /me/calendar`,
   PD: 'GET /me/teams, GET /me/matches, GET /me/matches/:id, PUT /matches/:id/survey',
   P: 'POST /matches/:id/call-up/confirm',
   D: `PUT /matches/:id/lineups/:teamId, GET /matches/:id/date-changes, POST /matches/:id/date-changes,
