@@ -16,11 +16,8 @@ const LET_IN = {
     GET /competitions/:id/rounds, GET /competitions/:id/teams, GET /rankings, GET /matches,
     GET /matches/:id, GET /teams/:id, GET /players/:id/stats, GET /players/:id/matches, GET /players/:id/levels, GET /news,
     GET /news/:id, GET /news/images/:id, POST /payments/confirm, GET /payments/return,
-<<<<<<< ours
-    GET /erase-account, GET /mail/unsubscribe, POST /mail/unsubscribe`,
-=======
-    GET /erase-account, GET /teams/:id/calendar.ics, GET /calendars/:secret/matches.ics`,
->>>>>>> theirs
+    GET /erase-account, GET /mail/unsubscribe, POST /mail/unsubscribe,
+    GET /teams/:id/calendar.ics, GET /calendars/:secret/matches.ics`,
   UXPDR: 'DELETE /me',
   UXPDRS: `GET /me, PATCH /me, POST /auth/sign-out, GET /me/licenses, POST /licenses, GET /me/notifications,
     GET /me/people, POST /me/people/:id/sign-in`,
