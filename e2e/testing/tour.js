@@ -18,29 +18,29 @@ async function guest({ phone, visit, tap, tapFirst, said }) {
   await visit('home-guest');
   await visit('matches-by-day', 'All matches');
   await visit('news', 'Back', 'All news');
-  await visit('news-item', /^Frontón Aldapa reopens/);
+  await visit('news-item', /^Frontón Aldapa, \d/);
   await visit('profile-guest', 'Back', 'Back', 'Profile');
   await visit('language', starting('Language'));
   await visit('sign-in', 'Close', 'Sign in');
   await visit('sign-up', 'New here? Sign up', 'Sign up');
   await phone.go('/competitions');
   await visit('competitions');
-  await visit('standings', /^Frontenis First/, /^Torreluna\s?[:.]/);
+  await visit('standings', /^Valdeora I\b/, /^Torreluna\s?[:.]/);
   await visit('team', 'Aldapa');
   await visit('results', 'Back', 'Results');
   await tapFirst(within('won by {{name}}', ': '));
   await visit('match');
   await tap('Back', 'Back');
-  await find('Winter');
-  await visit('bracket-finished', /^Winter Singles/);
+  await find('Blas');
+  await visit('bracket-finished', /^San Blas/);
   await tap('Back');
-  await find('Cuatro');
-  await visit('groups', /^Cuatro y Medio/);
+  await find('4½');
+  await visit('groups', /^Valdeora 4½/);
   await visit('tie-explained', /^Aitor Larrañaga\s?[:.]/);
   await visit('bracket-awaited', 'Finals');
   await tap('Back');
-  await find('Town');
-  await visit('bracket-towns', /^Town Cup/);
+  await find('Ibaialde');
+  await visit('bracket-towns', /^Ibaialde/);
   await visit('tie', /Arrotzeta .+ Goizalde/);
 }
 
@@ -51,7 +51,7 @@ async function player(guide) {
   await visit('notifications', starting('Notifications'));
   await visit('favorites', 'Back', 'All favorites');
   await visit('my-matches', 'Back', 'My Matches');
-  await visit('bracket', 'Competitions', /^Federation Cup/);
+  await visit('bracket', 'Competitions', /^Memorial Urdániz/);
   await visit('bracket-followed', 'Follow a team', 'Ferrer / Benlloch');
   await visit('bracket-list', 'Show as a list, round by round');
   await visit('rankings', 'Back', starting('Player rankings'), starting('Discipline'), 'Mano');

@@ -1,9 +1,6 @@
-import fs from 'node:fs';
 import { LANGUAGES, inLanguage, spellDate } from '@pelota/rules/language';
 import { readCatalogue } from '../../scripts/messages/scan.js';
 
-const CHAPTERS = new URL('../../server/demo/chapters/', import.meta.url);
-const DEMO_NAME = 'Valdeora Pelota Federation';
 const ENGLISH_DATES = 'jan feb apr aug dec january february march april june july';
 
 const english = key => key.split('|')[0];
@@ -29,7 +26,7 @@ export function speaker(language) {
   };
 }
 
-/** Gives a function that finds the English words in a text, other than in what the demo's people typed. */
+/** Gives a function that finds the English words in a text. */
 export function englishFinder(language) {
   const catalogue = readCatalogue(language);
   const dates = Array.from({ length: 12 }, (_, month) =>
@@ -43,18 +40,5 @@ export function englishFinder(language) {
       .flatMap(wordsIn)
       .filter(word => !own.has(word)),
   );
-  const typed = fs
-    .readdirSync(CHAPTERS)
-    .flatMap(file => [
-      ...fs.readFileSync(new URL(file, CHAPTERS), 'utf8').matchAll(/(['"`])([\p{Lu}$].*?)\1/gu),
-    ])
-    .flatMap(([, , text]) => text.split(/\\n|\${.*?}/))
-    .filter(text => text.trim().includes(' '))
-    .sort((a, b) => b.length - a.length);
-  return text =>
-    wordsIn(
-      [...typed, DEMO_NAME]
-        .reduce((rest, each) => rest.replaceAll(each, ''), text)
-        .replace(/\S+@\S+/g, ''),
-    ).filter(word => foreign.has(word));
+  return text => wordsIn(text.replace(/\S+@\S+/g, '')).filter(word => foreign.has(word));
 }
