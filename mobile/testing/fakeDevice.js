@@ -27,6 +27,9 @@ require('./hermes').keepOnlyHermes(global, [
   ...Object.getOwnPropertyNames(global).filter(name => !ofNode.includes(name)),
 ]);
 
+// React takes a stack trace for each element that it makes, which is slow at Jest's 100 frames.
+Error.stackTraceLimit = 10;
+
 const SCREEN = { width: 390, height: 844, scale: 3, fontScale: 1 };
 require('react-native').Dimensions.set({ window: SCREEN, screen: SCREEN });
 
@@ -132,10 +135,3 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-
-// A closed app's timers end with its process. Here, its long ones must not keep the tests running.
-const startTimer = global.setTimeout;
-global.setTimeout = (task, delay, ...rest) => {
-  const timer = startTimer(task, delay, ...rest);
-  return delay >= 30000 ? timer.unref() : timer;
-};

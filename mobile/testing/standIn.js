@@ -1,4 +1,3 @@
-import { fork } from 'node:child_process';
 import { Driver } from '../../server/demo/driver';
 import { freePort } from '../../server/testing/freePort';
 import { addFixedRecords } from '../../server/testing/records';
@@ -6,20 +5,13 @@ import { http } from '../src/api/http';
 
 export const PAYMENT_SECRET = 'shared secret';
 
-const child = fork(require.resolve('../../server/testing/standInProcess.js'));
-afterAll(() => child.disconnect());
-
-const asked = [];
-child.on('message', ({ id, value, error }) =>
-  error ? asked[id].reject(new Error(error)) : asked[id].resolve(value),
-);
 const ask =
   name =>
   (...args) =>
-    new Promise((resolve, reject) =>
-      child.send({ id: asked.push({ resolve, reject }) - 1, name, args }),
-    );
+    global.askStandIn(name, args);
 const remote = (...names) => Object.fromEntries(names.map(name => [name, ask(name)]));
+
+afterAll(() => ask('stop')());
 
 /** Points the app at a new stand-in. */
 export async function connect(options) {

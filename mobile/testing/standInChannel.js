@@ -1,0 +1,22 @@
+// Loaded by the environment, outside any test file, so that a Jest worker starts the server's process only once.
+const { fork } = require('node:child_process');
+
+let child;
+const asked = [];
+
+/** It does not keep the worker running, and ends when the worker does. */
+function start() {
+  child = fork(require.resolve('../../server/testing/standInProcess.js'));
+  child.on('message', ({ id, value, error }) =>
+    error ? asked[id].reject(new Error(error)) : asked[id].resolve(value),
+  );
+  child.unref();
+  child.channel.unref();
+}
+
+/** Calls one of the actions of standInProcess.js, and gives its answer. */
+exports.askStandIn = (name, args) =>
+  new Promise((resolve, reject) => {
+    if (!child?.connected) start();
+    child.send({ id: asked.push({ resolve, reject }) - 1, name, args });
+  });
