@@ -2,14 +2,18 @@
 const { fork } = require('node:child_process');
 
 let child;
-const asked = [];
+let serial = 0;
+const waiting = new Map();
 
 /** It does not keep the worker running, and ends when the worker does. */
 function start() {
   child = fork(require.resolve('../../server/testing/standInProcess.js'));
-  child.on('message', ({ id, value, error }) =>
-    error ? asked[id].reject(new Error(error)) : asked[id].resolve(value),
-  );
+  child.on('message', ({ id, value, error }) => {
+    const { resolve, reject } = waiting.get(id);
+    waiting.delete(id);
+    if (error) reject(new Error(error));
+    else resolve(value);
+  });
   child.unref();
   child.channel.unref();
 }
@@ -18,5 +22,6 @@ function start() {
 exports.askStandIn = (name, args) =>
   new Promise((resolve, reject) => {
     if (!child?.connected) start();
-    child.send({ id: asked.push({ resolve, reject }) - 1, name, args });
+    waiting.set(++serial, { resolve, reject });
+    child.send({ id: serial, name, args });
   });
