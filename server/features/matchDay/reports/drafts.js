@@ -73,6 +73,9 @@ export const tellOtherOfficials = (call, { match, officials }, key, concerns = (
     },
   );
 
+/** How many of an official's latest saves are known if they come again. */
+const KNOWN_SAVES = 50;
+
 /** What a save means. Its sender may have seen an older lineup, and may leave the times as they are. */
 function intendedContent(draft, { match, report }) {
   const content = contentOf({ startedAt: report.startedAt, endedAt: report.endedAt, ...draft });
@@ -86,8 +89,9 @@ export async function saveDraft(call, matchId, draft) {
   const opened = await lockReport(call, matchId);
   const { match, format, report } = opened;
   const lastSaves = JSON.parse(report.lastSaves);
-  // A save whose answer was lost comes again, maybe after another official's.
-  if (draft.saveId && draft.saveId === lastSaves[user.id]) return report;
+  const saveIds = lastSaves[user.id] ?? [];
+  // A save whose answer was lost comes again, maybe after another official's or another phone's.
+  if (draft.saveId && saveIds.includes(draft.saveId)) return report;
   if (isSigned(report)) throw alreadySigned(report);
 
   const content = intendedContent(draft, opened);
@@ -106,7 +110,10 @@ export async function saveDraft(call, matchId, draft) {
   await writeDraft(call, match, {
     revision: report.revision + 1,
     scorerId,
-    lastSaves: JSON.stringify({ ...lastSaves, [user.id]: draft.saveId ?? null }),
+    lastSaves: JSON.stringify({
+      ...lastSaves,
+      [user.id]: saveIds.concat(draft.saveId ?? []).slice(-KNOWN_SAVES),
+    }),
     incidentAuthors: JSON.stringify(
       Object.fromEntries(
         content.incidents.map(({ id }) => [id, isNew(id) ? user.id : authorOf.get(id)]),

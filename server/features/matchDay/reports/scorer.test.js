@@ -71,6 +71,14 @@ test("a save that comes again after another official's is known by its id, and c
   await refused(f.awayDelegate.get(`${f.url}/revision`), 403);
 });
 
+test("a save that comes again after one from its official's other phone is known too", async t => {
+  const f = await openShared(t);
+  const save = { ...contentOf(await f.referee.get(f.url)), revision: 0, ballsUsed: 1, saveId: 'a' };
+  await f.referee.put(f.url, save);
+  await f.save(f.match, [], { ballsUsed: 4, saveId: 'b' });
+  assert.equal((await f.referee.put(f.url, save)).ballsUsed, 4);
+});
+
 test('a mark that the signer was not shown stops the signature', async t => {
   const f = await openShared(t);
   const { revision, marks } = await f.save(f.match, HOME_WIN);
