@@ -37,7 +37,7 @@ const EMPTY = {
   ...{ ballsUsed: 0, ballsBroken: 0 },
 };
 
-// `lastSaves` maps an official's id to the `saveId` of their latest save, and `incidentAuthors` an
+// `lastSaves` maps an official's id to the `saveId`s of their latest saves, and `incidentAuthors` an
 // incident's id to that of the official who added it.
 export async function up(db) {
   await runScript(
