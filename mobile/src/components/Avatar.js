@@ -1,14 +1,7 @@
+import { initialsOf } from '@pelota/rules/text/initials';
 import { StyleSheet, View } from 'react-native';
 import { circle, palette, tint } from '../theme';
 import { Text } from './Text';
-
-export const initialsOf = name =>
-  name
-    .split(/[\s/.-]+/)
-    .filter(Boolean)
-    .slice(0, 2)
-    .map(([first]) => first.toUpperCase())
-    .join('');
 
 /** A person's or a team's initials. `ring` is the tone of a ring around them. */
 export function Avatar({ name, size = 46, ring }) {

@@ -1,30 +1,22 @@
-import { messages, t, tn } from '@pelota/rules/language';
+import { tn } from '@pelota/rules/language';
+import { FORM_LETTERS, FORM_TONES, describeForm } from '@pelota/rules/screens/profile';
 import { StyleSheet, View } from 'react-native';
 import { circle, tint } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-const TONES = { W: 'good', L: 'bad' };
-const WORDS = messages({ W: 'won|a match', L: 'lost|a match' });
-const LETTERS = messages({ W: 'W|won, in a table', L: 'L|lost, in a table' });
-
 /** The latest results, such as "WLW", newest last. */
 export function FormCircles({ form, size = 18 }) {
   if (!form) return null;
-  const letters = [...form];
   return (
-    <View
-      role="img"
-      accessible
-      aria-label={t('Latest results: {{list}}', {
-        list: letters.map(letter => WORDS[letter]).join(', '),
-      })}
-      style={styles.form}
-    >
-      {letters.map((letter, index) => (
-        <View key={index} style={[circle(size), { backgroundColor: tint(TONES[letter], 0.15) }]}>
-          <Text size={Math.max(11, size / 2)} tone={TONES[letter]}>
-            {LETTERS[letter]}
+    <View role="img" accessible aria-label={describeForm(form)} style={styles.form}>
+      {[...form].map((letter, index) => (
+        <View
+          key={index}
+          style={[circle(size), { backgroundColor: tint(FORM_TONES[letter], 0.15) }]}
+        >
+          <Text size={Math.max(11, size / 2)} tone={FORM_TONES[letter]}>
+            {FORM_LETTERS[letter]}
           </Text>
         </View>
       ))}

@@ -2,6 +2,8 @@ import { roundTitle } from '@pelota/rules/competition/stageText';
 import { SIDES } from '@pelota/rules/match/formats';
 import { sideOf, startersLine, teamIdsOf } from '@pelota/rules/match/matches';
 import { stateOf } from '@pelota/rules/match/state';
+import { edgeOf } from '@pelota/rules/screens/match';
+import { matchMark } from '@pelota/rules/screens/matchMark';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useLiveScore } from '../../api/live';
@@ -16,10 +18,7 @@ import { ProfileLink } from '../player/ProfileLink';
 import { Note, Text } from '../Text';
 import { Cover } from '../Touch';
 import { describeMatch } from './describeMatch';
-import { matchMark } from './matchMark';
 import { SetScores } from './SetScores';
-
-const EDGES = { playing: 'bad', unsigned: 'neutral', reported: 'brand' };
 
 export function MatchBadge({ match, live }) {
   const mark = matchMark(match, live);
@@ -72,7 +71,7 @@ export function MatchCard({ match, inCompetition, followedId, caption, onPress, 
   const open = onPress ?? (() => navigation.push('Match', { id: match.id }));
   return (
     <Card
-      edge={EDGES[state] ?? 'outline'}
+      edge={edgeOf(state)}
       style={[
         styles.card,
         Boolean(followedId) && teamIdsOf(match).includes(followedId) && styles.followed,

@@ -1,9 +1,9 @@
 import { roundTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
 import { SIDES } from '@pelota/rules/match/formats';
-import { ENDING_MARKS, scoreLine, sideOf } from '@pelota/rules/match/matches';
+import { scoreLine, sideOf } from '@pelota/rules/match/matches';
 import { MATCH_STATE_TITLES } from '@pelota/rules/match/state';
-import { ENDING_TITLES } from '@pelota/rules/report/reportText';
+import { headlineOf, needsMark, resultLine } from '@pelota/rules/screens/match';
 import { StyleSheet, View } from 'react-native';
 import { useLiveScore } from '../../api/live';
 import { corner, gap } from '../../theme';
@@ -14,14 +14,6 @@ import { Card } from '../Card';
 import { ProfileLink } from '../player/ProfileLink';
 import { Note, Text } from '../Text';
 import { MatchBadge } from './MatchCard';
-
-/** A match of one set is told in points, any other in sets, and one with no play by how it ended. */
-function headlineOf({ ending, sets, homeSets, awaySets }) {
-  if (!sets.length) return [ending ? ENDING_MARKS[ending] : t('v|versus')];
-  return homeSets + awaySets === 1
-    ? [`${sets[0].home}–${sets[0].away}`, t('Points|scored')]
-    : [`${homeSets}–${awaySets}`, t('Sets')];
-}
 
 function Headline({ match }) {
   const [score, unit] = headlineOf(match);
@@ -38,11 +30,6 @@ function Headline({ match }) {
       {unit && <Unit>{unit}</Unit>}
     </>
   );
-}
-
-function resultLine(match) {
-  if (!match.winner) return t('Neither side came');
-  return match.sets.length ? scoreLine(match) : ENDING_TITLES[match.ending];
 }
 
 const Unit = props => <Text kind="tag" tone="muted" centred {...props} />;
@@ -122,9 +109,7 @@ export function MatchHero({ match }) {
       </ProfileLink>
     );
   });
-  const isRuledUnplayed = Boolean(match.ruling) && !match.sets.length;
-  const isAllInHeadline = match.ending === 'played' && match.sets.length === 1;
-  const saysMore = Boolean(match.ending) && !isRuledUnplayed && !isAllInHeadline;
+  const result = resultLine(match);
   return (
     <Card style={styles.hero}>
       <Text kind="tag" tone="brand" centred>
@@ -138,14 +123,12 @@ export function MatchHero({ match }) {
         <View style={!narrow && styles.between}>{!live && <Headline match={match} />}</View>
         {away}
       </View>
-      {saysMore && (
+      {result && (
         <Text kind="heading" centred>
-          {resultLine(match)}
+          {result}
         </Text>
       )}
-      {!live && (!match.ending || match.disputed || isRuledUnplayed) && (
-        <MatchBadge match={match} />
-      )}
+      {!live && needsMark(match) && <MatchBadge match={match} />}
       <Note centred>{[showTime(match.scheduledAt), match.venue].filter(Boolean).join(' · ')}</Note>
     </Card>
   );

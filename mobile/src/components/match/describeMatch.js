@@ -1,7 +1,7 @@
 import { matchTitle, outcomeLine, scoreLine } from '@pelota/rules/match/matches';
+import { matchMark } from '@pelota/rules/screens/matchMark';
 import { labelled } from '@pelota/rules/text/punctuation';
 import { showTime } from '../../utils/dates';
-import { matchMark } from './matchMark';
 
 function partsOf(match, live) {
   if (match.ending) return [outcomeLine(match), scoreLine(match)];

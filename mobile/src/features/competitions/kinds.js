@@ -1,15 +1,12 @@
 import { divisionTitle } from '@pelota/rules/competition/divisions';
 import { marked } from '@pelota/rules/language';
-import { scopeTitle } from '@pelota/rules/ranking/seasonRanking';
+import { scopeLine } from '@pelota/rules/screens/competition';
 
 export const KINDS = {
   league: { title: marked('Leagues'), icon: 'trophy' },
   cup: { title: marked('Cups'), icon: 'tournament' },
   individual: { title: marked('Individual'), icon: 'medal' },
 };
-
-export const scopeLine = competition =>
-  scopeTitle({ ...competition, discipline: competition.format.discipline });
 
 export const describeCompetition = competition =>
   [competition.division && divisionTitle(competition.division), scopeLine(competition)]

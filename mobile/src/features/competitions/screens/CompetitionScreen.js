@@ -1,6 +1,7 @@
 import { openingStage } from '@pelota/rules/competition/qualifying';
 import { stageTitle } from '@pelota/rules/competition/stageText';
-import { messages, t } from '@pelota/rules/language';
+import { t } from '@pelota/rules/language';
+import { TAB_TITLES, scopeLine, tabsOf } from '@pelota/rules/screens/competition';
 import { StyleSheet, View } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
 import { useKeptPlace } from '../../../api/live';
@@ -16,7 +17,6 @@ import { StandingsTab } from '../../standings/components/StandingsTab';
 import { listStages } from '../../standings/endpoints';
 import { ResultsTab } from '../components/ResultsTab';
 import { readCompetition } from '../endpoints';
-import { scopeLine } from '../kinds';
 
 const TABS = {
   standings: StandingsTab,
@@ -24,19 +24,6 @@ const TABS = {
   bracket: BracketTab,
   rankings: RankingsTab,
 };
-const TAB_TITLES = messages({
-  standings: 'Standings',
-  results: 'Results',
-  bracket: 'Bracket',
-  rankings: 'Rankings',
-});
-
-/** A cup that is not drawn yet has no stage. */
-function tabsOf({ kind }, stage, stages) {
-  if (stage?.kind !== 'groups') return ['bracket', 'results', 'standings', 'rankings'];
-  const isOneList = kind === 'individual' && stages.length === 1 && stage.seats.length === 1;
-  return isOneList ? ['rankings', 'results', 'standings'] : ['standings', 'results', 'rankings'];
-}
 
 export function CompetitionScreen({ navigation, route: { params } }) {
   const read = useRead(readCompetition, params.id);

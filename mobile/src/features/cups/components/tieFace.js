@@ -6,9 +6,9 @@ import { otherSide } from '@pelota/rules/match/formats';
 import { spellScore } from '@pelota/rules/match/games';
 import { matchTitle, scoreLine } from '@pelota/rules/match/matches';
 import { stateOf } from '@pelota/rules/match/state';
+import { matchMark } from '@pelota/rules/screens/matchMark';
 import { labelled } from '@pelota/rules/text/punctuation';
 import { describeMatch } from '../../../components/match/describeMatch';
-import { matchMark } from '../../../components/match/matchMark';
 import { showShortDay, showTime } from '../../../utils/dates';
 import { legsOf, matchInPlay, setsWonIn } from '../../matches/tie';
 

@@ -1,8 +1,9 @@
 import { t } from '@pelota/rules/language';
+import { initialsOf } from '@pelota/rules/text/initials';
 import { isToday } from 'date-fns/isToday';
 import { useSelector } from 'react-redux';
 import { useList, useRead } from '../../../api/hooks';
-import { Avatar, initialsOf } from '../../../components/Avatar';
+import { Avatar } from '../../../components/Avatar';
 import { Button, IconButton } from '../../../components/Button';
 import { MatchCard } from '../../../components/match/MatchCard';
 import { ReadPage, readTogether } from '../../../components/ReadPage';

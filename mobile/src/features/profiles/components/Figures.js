@@ -1,4 +1,4 @@
-import { t } from '@pelota/rules/language';
+import { countersOf } from '@pelota/rules/screens/profile';
 import { labelled } from '@pelota/rules/text/punctuation';
 import { StyleSheet, View } from 'react-native';
 import { Note, Text } from '../../../components/Text';
@@ -32,30 +32,13 @@ function Counters({ of, style }) {
 /** A team's or a player's matches, sets and points. */
 export function Figures({ totals }) {
   const narrow = useNarrow(SIDE_BY_SIDE_FROM);
+  const { matches, sets, points } = countersOf(totals);
   return (
     <>
-      <Counters
-        of={[
-          [t('Played|matches'), totals.played],
-          [t('Won|matches'), totals.won, 'good'],
-          [t('Lost|matches'), totals.lost, 'bad'],
-        ]}
-      />
+      <Counters of={matches} />
       <View style={[styles.pairs, !narrow && styles.sideBySide]}>
-        <Counters
-          style={!narrow && layout.fill}
-          of={[
-            [t('Sets won'), totals.setsWon, 'brand'],
-            [t('Sets lost'), totals.setsLost],
-          ]}
-        />
-        <Counters
-          style={!narrow && styles.wider}
-          of={[
-            [t('Points for'), totals.pointsFor, 'brand'],
-            [t('Points against'), totals.pointsAgainst],
-          ]}
-        />
+        <Counters style={!narrow && layout.fill} of={sets} />
+        <Counters style={!narrow && styles.wider} of={points} />
       </View>
     </>
   );

@@ -1,8 +1,8 @@
 import { t } from '@pelota/rules/language';
+import { seasonKey } from '@pelota/rules/screens/seasons';
 import { useNavigation } from '@react-navigation/native';
 import { Meter } from '../../../components/Meter';
 import { PlayerRow } from '../../../components/player/PlayerRow';
-import { seasonKey } from '../seasons';
 import { ShortList } from './ShortList';
 
 /** A player's record with each partner of the `shown` season and discipline. */

@@ -1,5 +1,7 @@
 import { t } from '@pelota/rules/language';
 import { scopeKey, scopeOf, scopeTitle } from '@pelota/rules/ranking/seasonRanking';
+import { runLines } from '@pelota/rules/screens/runLine';
+import { seasonKey } from '@pelota/rules/screens/seasons';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useList } from '../../../api/hooks';
@@ -14,8 +16,6 @@ import { KINDS } from '../../competitions/kinds';
 import { Place } from '../../rankings/components/Place';
 import { PointSources } from '../../rankings/components/PointSources';
 import { listPlaces } from '../../rankings/endpoints';
-import { runLines } from '../runLine';
-import { seasonKey } from '../seasons';
 
 /** Whether a singles entrant's place would mislead: all who are still in share the first. */
 const isUnsettled = ({ run }) => Boolean(run?.state || run?.table?.stage);

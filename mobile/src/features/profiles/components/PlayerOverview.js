@@ -1,4 +1,5 @@
 import { t } from '@pelota/rules/language';
+import { clubsThenLine } from '@pelota/rules/screens/seasons';
 import { StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Badge } from '../../../components/Badge';
@@ -16,7 +17,7 @@ import { Places } from './Places';
 /** All that comes above a player's matches. `shown` is one of their `seasons`, if they have played. */
 export function PlayerOverview({ player, seasons, shown, onChoose, levels }) {
   const isLatest = shown?.season === seasons[0]?.season;
-  const clubsThen = [...new Set(shown?.items.flatMap(item => item.clubName ?? []))].join(', ');
+  const clubsThen = clubsThenLine(player, shown);
   return (
     <>
       <View style={styles.identity}>
@@ -41,14 +42,7 @@ export function PlayerOverview({ player, seasons, shown, onChoose, levels }) {
           {shown.title}
         </Text>
       )}
-      {Boolean(clubsThen) && clubsThen !== player.clubName && (
-        <Note>
-          {t('Played in {{season}} as a member of {{clubs}}.', {
-            season: shown.season,
-            clubs: clubsThen,
-          })}
-        </Note>
-      )}
+      {clubsThen && <Note>{clubsThen}</Note>}
       <Figures totals={(shown ?? player).totals} />
       {shown && <Level read={levels} discipline={shown.discipline} />}
       {isLatest && player.entries?.length > 0 && (

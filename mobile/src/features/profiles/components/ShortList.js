@@ -1,8 +1,7 @@
 import { t } from '@pelota/rules/language';
+import { FIRST_SHOWN } from '@pelota/rules/screens/profile';
 import { useState } from 'react';
 import { Section } from '../../../components/Section';
-
-const FIRST_SHOWN = 3;
 
 /** A section that shows its first few `items` until asked for the rest, and nothing if it has none. */
 export function ShortList({ title, items, children }) {

@@ -1,4 +1,5 @@
 import { t } from '@pelota/rules/language';
+import { nearestSeason, seasonsOf } from '@pelota/rules/screens/seasons';
 import { useState } from 'react';
 import { useList, useRead } from '../../../api/hooks';
 import { MatchCard } from '../../../components/match/MatchCard';
@@ -10,7 +11,6 @@ import { ShareButton } from '../../../components/ShareButton';
 import { LevelMove } from '../components/LevelMove';
 import { PlayerOverview } from '../components/PlayerOverview';
 import { listPlayerMatches, readLevels, readPlayer } from '../endpoints';
-import { nearestSeason, seasonsOf } from '../seasons';
 
 function Profile({ read, params }) {
   const { id } = params;

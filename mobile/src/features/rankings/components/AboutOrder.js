@@ -1,6 +1,6 @@
 import { t } from '@pelota/rules/language';
+import { orderNote } from '@pelota/rules/screens/orderNote';
 import { Note } from '../../../components/Text';
-import { orderNote } from '../../standings/orderNote';
 import { AboutLevels } from './AboutLevels';
 
 /** How the order is made: of a `competition`'s ranking, or of a season's by points or `byLevel`. */

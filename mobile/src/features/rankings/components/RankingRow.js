@@ -1,6 +1,7 @@
 import { signed } from '@pelota/rules/competition/tableText';
 import { pointDifference, setDifference } from '@pelota/rules/competition/tiebreaks';
 import { t, tn } from '@pelota/rules/language';
+import { tiebreakLine } from '@pelota/rules/screens/orderNote';
 import { memo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
@@ -12,7 +13,6 @@ import { TouchPicture } from '../../../components/Touch';
 import { FormCircles, Movement } from '../../../components/Trend';
 import { corner, gap, layout, palette } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
-import { tiebreakLine } from '../../standings/orderNote';
 import { LevelFigure } from './LevelFigure';
 import { PointSources } from './PointSources';
 

@@ -2,12 +2,13 @@ import { groupTitle, stageTitle } from '@pelota/rules/competition/stageText';
 import { bestPlacedNote, signed } from '@pelota/rules/competition/tableText';
 import { pointDifference, setDifference } from '@pelota/rules/competition/tiebreaks';
 import { currentLanguage, ordinal, t } from '@pelota/rules/language';
+import { toneOf } from '@pelota/rules/screens/tableRow';
 import { StyleSheet, View } from 'react-native';
 import { Section } from '../../../components/Section';
 import { Note, Text } from '../../../components/Text';
 import { textScale } from '../../../services/textSize';
 import { corner, gap, layout, palette } from '../../../theme';
-import { ProspectEdge, toneOf } from './Prospect';
+import { RowEdge } from './RowEdge';
 
 const perMatch = (row, figure) => Math.round((100 * figure) / (row.played || 1)) / 100;
 const spell = number => String(number).replace('.', currentLanguage() === 'en' ? '.' : ',');
@@ -21,7 +22,7 @@ function Row({ row, rank, stage, sure, striped, inSets }) {
   ];
   return (
     <View accessible style={[styles.row, striped && styles.striped]}>
-      {stage && <ProspectEdge stage={stage} sure={sure} />}
+      {stage && <RowEdge prospect={{ stage, sure }} />}
       <Text kind="label" tone="muted" centred style={styles.rank}>
         {rank}
       </Text>

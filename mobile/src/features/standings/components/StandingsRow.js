@@ -1,8 +1,13 @@
-import { isForTitle } from '@pelota/rules/competition/qualifying';
-import { stageTitle } from '@pelota/rules/competition/stageText';
-import { signed } from '@pelota/rules/competition/tableText';
-import { pointDifference, setDifference } from '@pelota/rules/competition/tiebreaks';
-import { headed, marked, t } from '@pelota/rules/language';
+import { headed, t } from '@pelota/rules/language';
+import { tiebreakLine } from '@pelota/rules/screens/orderNote';
+import {
+  columnsOf,
+  entrantHead,
+  hasSets,
+  placeOf,
+  qualifiedLine,
+  toneOf,
+} from '@pelota/rules/screens/tableRow';
 import { memo, useState } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
@@ -15,60 +20,9 @@ import { FormCircles, Movement, describeMovement } from '../../../components/Tre
 import { textScale } from '../../../services/textSize';
 import { THUMB, corner, gap, layout, palette, tint } from '../../../theme';
 import { useNarrow } from '../../../utils/useNarrow';
-import { tiebreakLine } from '../orderNote';
 import { RulingMarks } from './Footnotes';
-import { MoveEdge, ProspectEdge, playsNext, toneOf } from './Prospect';
+import { RowEdge } from './RowEdge';
 import { TieExplanation } from './TieExplanation';
-
-const COLUMNS = [
-  {
-    head: marked('P|played, in a table'),
-    spoken: number => t('played {{number}}|matches', { number }),
-    width: 22,
-    tone: 'bright',
-    of: row => row.played,
-  },
-  {
-    head: marked('W|won, in a table'),
-    spoken: number => t('won {{number}}|matches', { number }),
-    width: 22,
-    tone: 'good',
-    of: row => row.won,
-  },
-  {
-    head: marked('L|lost, in a table'),
-    spoken: number => t('lost {{number}}|matches', { number }),
-    width: 22,
-    tone: 'bad',
-    of: row => row.lost,
-  },
-  {
-    head: marked('SD|set difference, in a table'),
-    spoken: number => t('set difference {{number}}', { number }),
-    needsSets: true,
-    width: 28,
-    tone: 'muted',
-    of: row => signed(setDifference(row)),
-  },
-  {
-    head: marked('PD|points difference, in a table'),
-    spoken: number => t('points difference {{number}}|points scored', { number }),
-    width: 35,
-    tone: 'muted',
-    of: row => signed(pointDifference(row)),
-  },
-  {
-    head: marked('Pts|points, in a table'),
-    spoken: number => t('points {{number}}|in a table', { number }),
-    width: 29,
-    tone: 'brand',
-    kind: 'strong',
-    of: row => row.points,
-  },
-];
-
-const hasSets = ({ format }) => format.setsToWin > 1;
-const columnsOf = table => COLUMNS.filter(column => !column.needsSets || hasSets(table));
 
 const cellStyle = ({ width }, narrow) =>
   narrow ? { flexGrow: width } : { width: width * textScale };
@@ -78,22 +32,18 @@ function Row({ row, table, prospect, move, footnotes, followed, onFollow, stripe
   const [open, setOpen] = useState(false);
   return (
     <View style={[styles.row, striped && styles.striped, followed && styles.followed]}>
-      {prospect ? <ProspectEdge {...prospect} /> : move && <MoveEdge {...move} />}
+      <RowEdge prospect={prospect} move={move} />
       <View style={!narrow && styles.line}>
         <View style={[styles.line, !narrow && layout.fill]}>
           <Text kind="label" tone="muted" centred style={styles.place}>
-            {table.rows.some(each => each.played) ? row.place : '–'}
+            {placeOf(row, table)}
           </Text>
           <ProfileLink teamId={row.teamId} playerId={row.playerId} style={styles.name}>
             <Text kind="label" tone={followed ? 'brand' : 'bright'}>
               {row.name}
             </Text>
             {prospect?.sure === 'qualified' && (
-              <Note tone={toneOf(prospect.stage)}>
-                {isForTitle(prospect.stage)
-                  ? t('Through to {{stage}}', { stage: stageTitle(prospect.stage) })
-                  : playsNext(prospect.stage)}
-              </Note>
+              <Note tone={toneOf(prospect.stage)}>{qualifiedLine(prospect.stage)}</Note>
             )}
             <RulingMarks row={row} footnotes={footnotes} />
           </ProfileLink>
@@ -194,9 +144,7 @@ export const StandingsRow = memo(({ row, table, index, count, ...marks }) => {
   const narrow = useNarrow();
   return (
     <View style={[styles.table, index === 0 && styles.first, index === count - 1 && styles.last]}>
-      {index === 0 && (
-        <Head table={table} entrant={row.playerId ? t('Player') : t('Team')} narrow={narrow} />
-      )}
+      {index === 0 && <Head table={table} entrant={entrantHead(row)} narrow={narrow} />}
       <Row {...marks} row={row} table={table} striped={index % 2 === 1} narrow={narrow} />
     </View>
   );

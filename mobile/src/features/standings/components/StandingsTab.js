@@ -1,7 +1,8 @@
 import { moveLines } from '@pelota/rules/competition/divisions';
-import { isForTitle, onwardLines } from '@pelota/rules/competition/qualifying';
-import { groupTitle, sourceTitle } from '@pelota/rules/competition/stageText';
 import { t } from '@pelota/rules/language';
+import { orderNote } from '@pelota/rules/screens/orderNote';
+import { rulingsUnder, showsChampion, tableLines } from '@pelota/rules/screens/table';
+import { MOVE_TONES, footnotesOf } from '@pelota/rules/screens/tableRow';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { ReadList } from '../../../components/ReadPage';
@@ -9,11 +10,9 @@ import { Callout } from '../../../components/RowCard';
 import { Section } from '../../../components/Section';
 import { Note, Text } from '../../../components/Text';
 import { corner, gap, layout, palette } from '../../../theme';
-import { orderNote } from '../orderNote';
 import { useTable } from '../useTable';
 import { BestPlaced } from './BestPlaced';
-import { Footnotes, footnotesOf } from './Footnotes';
-import { MOVE_TONES, toneOf } from './Prospect';
+import { Footnotes } from './Footnotes';
 import { StandingsRow } from './StandingsRow';
 
 const nobody = () => ({
@@ -22,56 +21,24 @@ const nobody = () => ({
   line: t('The table appears with the first entrant.'),
 });
 
-const Awaited = ({ source }) => (
+const Awaited = ({ name }) => (
   <View style={styles.awaited}>
     <Icon name="timer-sand" size={16} tone="faint" />
     <Text kind="cell" tone="muted" style={layout.shrink}>
-      {source ? sourceTitle(source) : t('To be decided')}
+      {name}
     </Text>
   </View>
 );
 
-/** Each group as its title, its rows, the entrants that it still waits for, and where its places lead. */
-function linesOf(rows, stage, seats, marksOf) {
-  const rowLine = props => [props.row.teamId, <StandingsRow {...props} {...marksOf(props.row)} />];
-  if (!stage) {
-    const isOn = rows.some(({ row }) => row.stillIn);
-    const titleLine = ({ row, count }) => [
-      `title-${row.stillIn}`,
-      <Section
-        title={
-          row.stillIn
-            ? t('Still in ({{number}})|teams in a cup', { number: count })
-            : t('Out ({{number}})|teams in a cup', { number: count })
-        }
-      />,
-    ];
-    return rows.flatMap(props =>
-      isOn && !props.index ? [titleLine(props), rowLine(props)] : [rowLine(props)],
-    );
-  }
-  return stage.seats.flatMap((own, index) => {
-    const group = index + 1;
-    const awaited = own.filter(seat => !seat.teamId && !seat.bye);
-    return [
-      ...(stage.seats.length > 1
-        ? [[`title-${group}`, <Section title={groupTitle(group)} />]]
-        : []),
-      ...rows.filter(({ row }) => row.group === group).map(rowLine),
-      ...awaited.map(({ source }, seat) => [`seat-${group}-${seat}`, <Awaited source={source} />]),
-      ...[...new Set(seats.map(seat => seat.stage))].flatMap(next =>
-        onwardLines(
-          seats.filter(seat => seat.stage === next),
-          group,
-        ).map(line => [
-          `onward-${group}-${next.id}-${line}`,
-          <Note tone={toneOf(next)} style={styles.onward}>
-            {line}
-          </Note>,
-        ]),
-      ),
-    ];
-  });
+function Line({ line: { title, entry, awaited, onward, tone }, marksOf }) {
+  if (entry) return <StandingsRow {...entry} {...marksOf(entry.row)} />;
+  if (title) return <Section title={title} />;
+  if (awaited) return <Awaited name={awaited} />;
+  return (
+    <Note tone={tone} style={styles.onward}>
+      {onward}
+    </Note>
+  );
 }
 
 export function StandingsTab({ competition, stages, stage: shown, followedId, onFollow }) {
@@ -84,13 +51,7 @@ export function StandingsTab({ competition, stages, stage: shown, followedId, on
     moves,
     rulings: standing = [],
   } = useTable(competition, stage, stages);
-  const changesWhoIsThrough = ({ kind, stageId }) =>
-    ['replacement', 'withdrawal'].includes(kind) && seats.some(seat => seat.stage.id === stageId);
-  const rulings = standing.filter(
-    ruling =>
-      ruling.kind !== 'result' &&
-      (!stage || ruling.stageId === stage.id || changesWhoIsThrough(ruling)),
-  );
+  const rulings = rulingsUnder(standing, stage, seats);
   const marksOf = ({ teamId }) => ({
     footnotes: footnotesOf(rulings, teamId),
     followed: teamId === followedId,
@@ -122,18 +83,17 @@ export function StandingsTab({ competition, stages, stage: shown, followedId, on
   return (
     <ReadList
       joined
-      read={{ ...read, data: read.data && linesOf(read.data, stage, seats, marksOf) }}
-      keyOf={([key]) => key}
+      read={{ ...read, data: read.data && tableLines(read.data, stage, seats) }}
+      keyOf={line => line.key}
       header={
-        competition.championName &&
-        (!stage || isForTitle(stage)) && (
+        showsChampion(competition, stage) && (
           <Callout icon="trophy" title={competition.championName} detail={t('Champion')} />
         )
       }
       footer={footer}
       empty={nobody()}
     >
-      {([, line]) => line}
+      {line => <Line line={line} marksOf={marksOf} />}
     </ReadList>
   );
 }

@@ -1,5 +1,6 @@
-import { sumTotals } from '@pelota/rules/competition/table';
-import { disciplineTitle } from '@pelota/rules/text/terms';
+import { sumTotals } from '../competition/table.js';
+import { t } from '../language.js';
+import { disciplineTitle } from '../text/terms.js';
 
 export const seasonKey = ({ season, discipline }) => `${season} ${discipline}`;
 
@@ -20,4 +21,12 @@ export function nearestSeason(seasons, { season, discipline }) {
   const ofDiscipline = seasons.filter(each => each.discipline === discipline);
   const among = ofDiscipline.length ? ofDiscipline : seasons;
   return among.find(each => each.season === Number(season)) ?? among[0];
+}
+
+/** The clubs that a player was in during the season `shown`. Null if that is their club of today. */
+export function clubsThenLine(player, shown) {
+  const clubs = [...new Set(shown?.items.flatMap(item => item.clubName ?? []))].join(', ');
+  return clubs && clubs !== player.clubName
+    ? t('Played in {{season}} as a member of {{clubs}}.', { season: shown.season, clubs })
+    : null;
 }

@@ -1,9 +1,9 @@
-import { rulingMark } from '@pelota/rules/competition/rulings';
-import { isNeedless } from '@pelota/rules/competition/ties';
-import { t } from '@pelota/rules/language';
-import { QUIET_MINUTES } from '@pelota/rules/match/live';
-import { ENDING_MARKS } from '@pelota/rules/match/matches';
-import { MATCH_STATE_TITLES, stateOf } from '@pelota/rules/match/state';
+import { rulingMark } from '../competition/rulings.js';
+import { isNeedless } from '../competition/ties.js';
+import { t } from '../language.js';
+import { QUIET_MINUTES } from '../match/live.js';
+import { ENDING_MARKS } from '../match/matches.js';
+import { MATCH_STATE_TITLES, stateOf } from '../match/state.js';
 
 const TONES = { playing: 'bad', stopped: 'caution', unsigned: 'neutral', postponed: 'caution' };
 

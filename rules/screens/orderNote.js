@@ -1,7 +1,7 @@
-import { DEFAULT_TABLE } from '@pelota/rules/competition/tableRules';
-import { tableNote } from '@pelota/rules/competition/tableText';
-import { isHeadToHead } from '@pelota/rules/competition/tiebreaks';
-import { marked, messages, t } from '@pelota/rules/language';
+import { DEFAULT_TABLE } from '../competition/tableRules.js';
+import { tableNote } from '../competition/tableText.js';
+import { isHeadToHead } from '../competition/tiebreaks.js';
+import { marked, messages, t } from '../language.js';
 
 const FURTHEST_FIRST = marked('Whoever went furthest comes first.');
 const PARTED_ON = messages({
