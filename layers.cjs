@@ -15,7 +15,7 @@ const server = [
   ),
   ...within(
     'server/features/overviews',
-    'assignments favorites home family inbox profiles calendar toDo members mergeAndErase imports memberImport teamImport federation wallSheet',
+    'assignments favorites home family inbox profiles calendar toDo members mergeAndErase imports memberImport teamImport federation wallSheet sharedPages',
   ),
 ];
 

@@ -3,6 +3,7 @@ import swagger from '@fastify/swagger';
 import Fastify from 'fastify';
 import { EVERYTHING, raiseEditions } from './db/editions.js';
 import { writeProbe } from './db/health.js';
+import { sharedPage } from './features/overviews/sharedPages/sharedPage.js';
 import { startLinkMailer } from './features/people/accounts/linkMailer.js';
 import { userOfToken } from './features/people/accounts/signIns.js';
 import { requireDeclaredAccess } from './http/access.js';
@@ -77,6 +78,6 @@ export async function buildApp({
     },
   });
   addRoutes(app, [...ROUTES, ...extraRoutes], services, countMiss);
-  await serveWebBuilds(app);
+  await serveWebBuilds(app, { app: sharedPage });
   return app;
 }

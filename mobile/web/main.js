@@ -3,10 +3,13 @@ import { enableScreens } from 'react-native-screens';
 import { name } from '../app.json';
 import '../index';
 import { followNewBuilds } from './newBuilds';
+import { takeOverSharedPage } from './takeOver';
 
 followNewBuilds();
 
 // Takes the tabs that are not showing out of the page, as a phone does.
 enableScreens();
 
-AppRegistry.runApplication(name, { rootTag: document.getElementById('app') });
+const rootTag = document.getElementById('app');
+takeOverSharedPage(rootTag);
+AppRegistry.runApplication(name, { rootTag });

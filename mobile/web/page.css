@@ -1,22 +1,27 @@
 @font-face {
   font-family: Outfit-Regular;
   src: url('../src/assets/fonts/Outfit-Regular.ttf');
+  font-display: swap;
 }
 @font-face {
   font-family: Outfit-Medium;
   src: url('../src/assets/fonts/Outfit-Medium.ttf');
+  font-display: swap;
 }
 @font-face {
   font-family: Outfit-SemiBold;
   src: url('../src/assets/fonts/Outfit-SemiBold.ttf');
+  font-display: swap;
 }
 @font-face {
   font-family: Outfit-Bold;
   src: url('../src/assets/fonts/Outfit-Bold.ttf');
+  font-display: swap;
 }
 @font-face {
   font-family: Outfit-ExtraBold;
   src: url('../src/assets/fonts/Outfit-ExtraBold.ttf');
+  font-display: swap;
 }
 @font-face {
   font-family: MaterialDesignIcons;

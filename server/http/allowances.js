@@ -4,6 +4,7 @@ import { tn } from '@pelota/rules/language';
 import { LRUCache } from 'lru-cache';
 import { bearerToken } from './access.js';
 import { Refusal } from './errors.js';
+import { isOwnRead } from './ownReads.js';
 
 const WINDOW_MS = 60000;
 const MOST_CALLERS = 20000;
@@ -69,6 +70,8 @@ export async function limitRequests(app, services) {
   await app.register(rateLimit, {
     // As a hook of the whole server it runs before the access check, and for unknown routes too.
     global: false,
+    // Its visitor was counted when they asked for the page.
+    allowList: isOwnRead,
     max: request => limit * (request.accountId ? 1 : allowanceOf(request).forAddress),
     timeWindow: WINDOW_MS,
     cache: MOST_CALLERS,
@@ -77,7 +80,12 @@ export async function limitRequests(app, services) {
   });
   app.addHook('onRequest', app.rateLimit());
 
-  const misses = app.createRateLimit({ max: limit, cache: MOST_CALLERS, keyGenerator: callerOf });
+  const misses = app.createRateLimit({
+    max: limit,
+    cache: MOST_CALLERS,
+    keyGenerator: callerOf,
+    allowList: null,
+  });
   return async (request, reply) => {
     const { isExceeded, ttl, ttlInSeconds } = await misses(request);
     if (!isExceeded) return;

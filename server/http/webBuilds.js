@@ -7,8 +7,11 @@ import { Refusal } from './errors.js';
 
 const BUILDS = { app: '../../mobile/dist', office: '../../office/dist' };
 
-/** Serves the app's browser build and the back office. An address that is no file gets the page. */
-export async function serveWebBuilds(app) {
+/**
+ * Serves the app's browser build and the back office. An address that is no file gets the page, unless
+ * that build's function in `pages` gives a fuller one for `{request, reply, root, address}`.
+ */
+export async function serveWebBuilds(app, pages) {
   await app.register(fastifyStatic, { serve: false, preCompressed: true });
   const get = (url, handler) =>
     app.get(
@@ -21,7 +24,8 @@ export async function serveWebBuilds(app) {
   for (const [name, folder] of Object.entries(BUILDS)) {
     const root = path.resolve(import.meta.dirname, folder);
     get(`/${name}`, (_, reply) => reply.redirect(`/${name}/`));
-    get(`/${name}/*`, ({ params: { '*': file } }, reply) => {
+    get(`/${name}/*`, async (request, reply) => {
+      const file = request.params['*'];
       if (!fs.existsSync(root))
         throw new Refusal(
           404,
@@ -30,7 +34,9 @@ export async function serveWebBuilds(app) {
           `The ${name} is not built. Run "npm run build".`,
         );
       const caching = file.startsWith('assets/') ? { maxAge: '1y', immutable: true } : {};
-      return reply.sendFile(path.extname(file) ? file : 'index.html', root, caching);
+      if (path.extname(file)) return reply.sendFile(file, root, caching);
+      const page = await pages[name]?.({ request, reply, root, address: file });
+      return page ?? reply.sendFile('index.html', root);
     });
   }
 }
