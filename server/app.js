@@ -4,6 +4,7 @@ import Fastify from 'fastify';
 import { EVERYTHING, raiseEditions } from './db/editions.js';
 import { writeProbe } from './db/health.js';
 import { noticeMails } from './features/overviews/noticeMail/noticeMails.js';
+import { sharedPage } from './features/overviews/sharedPages/sharedPage.js';
 import { linkMails } from './features/people/accounts/linkMails.js';
 import { userOfToken } from './features/people/accounts/signIns.js';
 import { requireDeclaredAccess } from './http/access.js';
@@ -80,6 +81,6 @@ export async function buildApp({
     },
   });
   addRoutes(app, [...ROUTES, ...extraRoutes], services, countMiss);
-  await serveWebBuilds(app);
+  await serveWebBuilds(app, { app: sharedPage });
   return app;
 }
