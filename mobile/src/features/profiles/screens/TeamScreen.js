@@ -1,5 +1,7 @@
 import { messages, t } from '@pelota/rules/language';
 import { scopeTitle } from '@pelota/rules/ranking/seasonRanking';
+import { wonLine } from '@pelota/rules/screens/profile';
+import { runLines } from '@pelota/rules/screens/runLine';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useList, useRead } from '../../../api/hooks';
@@ -12,6 +14,7 @@ import { ReadList, ReadPage } from '../../../components/ReadPage';
 import { RowCard } from '../../../components/RowCard';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
+import { ShareButton } from '../../../components/ShareButton';
 import { Note, Text } from '../../../components/Text';
 import { FormCircles } from '../../../components/Trend';
 import { gap, layout } from '../../../theme';
@@ -22,7 +25,6 @@ import { listMatches } from '../../matches/endpoints';
 import { FavoriteStar } from '../components/FavoriteStar';
 import { Figures } from '../components/Figures';
 import { readTeam } from '../endpoints';
-import { runLines } from '../runLine';
 import { useNextMatches } from '../useNextMatches';
 
 const STATES = messages({ open: 'Next matches', reported: 'Results', overdue: 'No result yet' });
@@ -61,11 +63,7 @@ function Overview({ team, navigation }) {
       </View>
       {team.played > 0 && (
         <View style={styles.winBar}>
-          <Note>
-            {t('{{percent}}% of matches won', {
-              percent: Math.round((100 * team.won) / team.played),
-            })}
-          </Note>
+          <Note>{wonLine(team)}</Note>
           <Meter share={team.won / team.played} />
         </View>
       )}
@@ -148,6 +146,7 @@ export function TeamScreen({ navigation, route }) {
         <>
           <CalendarButton team={{ id, name: read.data.name }} />
           <FavoriteStar teamId={id} />
+          <ShareButton title={read.data.name} path={`/teams/${id}`} />
         </>
       }
     >

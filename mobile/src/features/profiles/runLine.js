@@ -1,1 +1,0 @@
-export { runLines } from '@pelota/rules/screens/runLine';
