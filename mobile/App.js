@@ -1,6 +1,5 @@
 import { useEffect, useState } from 'react';
 import { StatusBar, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
@@ -8,6 +7,7 @@ import { sendChoices } from './src/api/outbox';
 import { CrashGuard } from './src/components/CrashGuard';
 import { DraftSyncProvider } from './src/features/reports/drafts/DraftSyncProvider';
 import { AppNavigator } from './src/navigation/AppNavigator';
+import { GestureRoot } from './src/navigation/GestureRoot';
 import { LanguageGate } from './src/navigation/Worded';
 import { followDevice } from './src/state/deviceSlice';
 import { createStore } from './src/store';
@@ -19,7 +19,7 @@ export default function App() {
   useEffect(() => sendChoices(store), [store]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <StatusBar barStyle="light-content" />
       <Provider store={store}>
         <PersistGate persistor={persistor}>
@@ -34,7 +34,7 @@ export default function App() {
           </LanguageGate>
         </PersistGate>
       </Provider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -2,8 +2,10 @@ import path from 'node:path';
 import { transformAsync } from '@babel/core';
 import { defineConfig, transformWithOxc } from 'vite';
 import { VitePWA } from 'vite-plugin-pwa';
+import { laterParts } from '../scripts/laterParts.js';
 import { APP_SOURCES } from '../scripts/messages/scan.js';
-import { catalogues, compressed, webFontsWithIcons } from '../scripts/webAssets.js';
+import { catalogues, compressed, earlyFetches, webFontsWithIcons } from '../scripts/webAssets.js';
+import { PARTS } from './web/parts.mjs';
 
 const here = import.meta.dirname;
 const extensions = ['.web.js', '.web.mjs', '.js', '.mjs', '.json'];
@@ -38,13 +40,18 @@ export default defineConfig({
   build: {
     outDir: path.join(here, 'dist'),
     emptyOutDir: true,
-    chunkSizeWarningLimit: 2500,
+    chunkSizeWarningLimit: 1200,
     rolldownOptions: { checks: { moduleLevelDirective: false, bundlerTimings: false } },
   },
   plugins: [
     reactNativeSource,
+    laterParts(PARTS, {
+      folder: path.join(here, 'src/features'),
+      runtime: path.join(here, 'src/navigation/later/index.web.js'),
+    }),
     webFontsWithIcons(path.join(here, 'src')),
     catalogues(APP_SOURCES),
+    earlyFetches(['Outfit-Bold', 'Outfit-Regular', 'MaterialDesignIcons']),
     compressed(),
     VitePWA({
       registerType: 'autoUpdate',

@@ -1,21 +1,18 @@
 import { t } from '@pelota/rules/language';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withSpring } from 'react-native-reanimated';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { Touch } from '../components/Touch';
 import { corner, gap, palette } from '../theme';
+import { Lift } from './Lift';
 
 function TabKey({ title, icon, active, onPress }) {
-  const lift = useAnimatedStyle(() => ({
-    transform: [{ translateY: withSpring(active ? -2 : 0) }],
-  }));
   const tone = active ? 'brand' : 'faint';
   return (
     <Touch role="tab" label={title} aria-selected={active} style={styles.key} onPress={onPress}>
-      <Animated.View style={lift}>
+      <Lift by={active ? 2 : 0}>
         <Icon name={active ? icon : `${icon}-outline`} tone={tone} />
-      </Animated.View>
+      </Lift>
       <Text size={11} weight={active ? 'Bold' : 'Medium'} tone={tone} centred>
         {title}
       </Text>

@@ -1,5 +1,4 @@
 import { t } from '@pelota/rules/language';
-import { isToday } from 'date-fns/isToday';
 import { useSelector } from 'react-redux';
 import { useList, useRead } from '../../../api/hooks';
 import { Avatar, initialsOf } from '../../../components/Avatar';
@@ -26,11 +25,12 @@ import { NewsCard } from '../../news/components/NewsCard';
 import { listNews } from '../../news/endpoints';
 import { selectNotices } from '../../notifications/noticesSlice';
 import { UnsentDays } from '../../referee/components/UnsentDays';
-import { AssignmentCard, useAssignments } from '../../reports/components/Assignments';
 import { mayOfficiate } from '../../reports/drafts/DraftSyncProvider';
 import { listAssignments } from '../../reports/endpoints';
 import { Tasks } from '../components/Tasks';
+import { TodaysAssignments } from '../components/TodaysAssignments';
 import { readHome } from '../endpoints';
+import { ofToday } from '../ofToday';
 
 const LATEST_NEWS = 3;
 const FIRST_MATCHES = 3;
@@ -80,25 +80,8 @@ function Welcome({ navigation }) {
   );
 }
 
-/** A delegate may have ten matches of their own teams in a day, so those are tasks and not cards. */
-const ofToday = (matches = []) =>
-  matches.filter(match => isToday(match.scheduledAt) && !match.forOwnTeam);
 const without = (matches, shown) =>
   matches.filter(match => !shown.some(({ id }) => id === match.id));
-
-/** An official's matches of today. */
-function TodaysAssignments({ user }) {
-  const matches = ofToday(useAssignments({ skip: !mayOfficiate(user) }).data);
-  return (
-    matches.length > 0 && (
-      <Section title={t('Yours to report today')}>
-        {matches.map(match => (
-          <AssignmentCard key={match.id} match={match} />
-        ))}
-      </Section>
-    )
-  );
-}
 
 function FavoriteMatches({ hasFavorites, nextMatches, navigation }) {
   return (
@@ -199,7 +182,7 @@ export function HomeScreen({ navigation }) {
           <>
             {user && <AccountBanners user={user} />}
             <UnsentDays onPress={() => navigation.navigate('Referee', { tab: 'availability' })} />
-            <TodaysAssignments user={user} />
+            {mayOfficiate(user) && <TodaysAssignments />}
             {liveSection}
             {member && (
               <Tasks tasks={home.data?.tasks} unreachable={Boolean(home.copyFrom || home.error)} />
