@@ -51,7 +51,7 @@ export default defineConfig({
     }),
     webFontsWithIcons(path.join(here, 'src')),
     catalogues(APP_SOURCES),
-    earlyFetches(['Outfit-Bold', 'Outfit-Regular', 'MaterialDesignIcons']),
+    earlyFetches(),
     compressed(),
     VitePWA({
       registerType: 'autoUpdate',

@@ -32,7 +32,9 @@ export function laterParts(parts, { folder, runtime }) {
   return {
     name: 'later-parts',
     enforce: 'pre',
-    configResolved: config => void (base = config.base),
+    configResolved({ base: given }) {
+ base = given;
+},
 
     resolveId(source, importer) {
       if (source.startsWith(PART)) return source;

@@ -129,31 +129,21 @@ export function catalogues(sources) {
   };
 }
 
-/** Has the page ask for its language (by `earlyLanguage.js`) and these `fonts` beside its script. */
-export function earlyFetches(fonts) {
+/** Adds the app's `earlyFetches.js` to its page, with the address of each language's module. */
+export function earlyFetches() {
   let base;
   return {
     name: 'early-fetches',
-    configResolved: config => void (base = config.base),
+    configResolved({ base: given }) {
+      base = given;
+    },
     transformIndexHtml(_, { bundle = {} }) {
-      const addressOf = name => {
-        const pattern = new RegExp(`/${name}-[\\w-]{8}\\.(js|woff2)$`);
-        const file = Object.keys(bundle).find(each => pattern.test(each));
-        return file ? base + file : '';
-      };
-      const languages = Object.fromEntries(
-        Object.keys(LANGUAGES).map(code => [`data-${code}`, addressOf(`language-${code}`)]),
-      );
-      return [
-        { tag: 'script', attrs: { async: true, src: `${base}earlyLanguage.js`, ...languages } },
-        ...fonts
-          .map(addressOf)
-          .filter(Boolean)
-          .map(href => ({
-            tag: 'link',
-            attrs: { rel: 'preload', as: 'font', crossorigin: true, href },
-          })),
-      ].map(tag => ({ ...tag, injectTo: 'head' }));
+      const attrs = { async: true, src: `${base}earlyFetches.js` };
+      for (const code of Object.keys(LANGUAGES)) {
+        const chunk = Object.values(bundle).find(({ name }) => name === `language-${code}`);
+        attrs[`data-${code}`] = chunk ? base + chunk.fileName : '';
+      }
+      return [{ tag: 'script', attrs, injectTo: 'head' }];
     },
   };
 }

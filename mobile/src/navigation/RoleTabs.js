@@ -2,6 +2,7 @@ import { holdsRole } from '@pelota/rules/people/accounts';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useFreshUser } from '../user/useUser';
 import { BottomBar } from './BottomBar';
+import { OnceSeen } from './OnceSeen';
 import { TABS } from './screens';
 import { useNotificationTaps } from './useNotificationTaps';
 import { Whose } from './Whose';
@@ -16,7 +17,7 @@ const renderBar = props => (
 );
 const worded = ({ route, children }) => (
   <Worded>
-    <Whose route={route}>{children}</Whose>
+    <OnceSeen><Whose route={route}>{children}</Whose></OnceSeen>
   </Worded>
 );
 
