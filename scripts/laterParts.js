@@ -33,8 +33,8 @@ export function laterParts(parts, { folder, runtime }) {
     name: 'later-parts',
     enforce: 'pre',
     configResolved({ base: given }) {
- base = given;
-},
+      base = given;
+    },
 
     resolveId(source, importer) {
       if (source.startsWith(PART)) return source;

@@ -32,5 +32,6 @@ export const PARTS = {
       'reports/drafts/OfficialsSync',
     ],
   },
+  charts: { section: ['matches/components/RunOfPoints', 'profiles/components/Level'] },
   bracket: { page: ['cups/components/BracketTab'] },
 };

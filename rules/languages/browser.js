@@ -10,7 +10,8 @@ export async function loadCatalogue(language) {
   if (hasCatalogue(language)) return true;
   const fetchIt = () => fetchScript(ADDRESSES[language], TIMEOUT_MS);
   const words =
-    (await fetchIt()) === 'here' && (await import(/* @vite-ignore */ ADDRESSES[language]).catch(() => null));
+    (await fetchIt()) === 'here' &&
+    (await import(/* @vite-ignore */ ADDRESSES[language]).catch(() => null));
   if (words) addCatalogue(language, words.catalogue, words.dates);
   // A service worker keeps only what is fetched once it runs, which on a first visit is later.
   navigator.serviceWorker?.addEventListener('controllerchange', fetchIt, { once: true });

@@ -17,7 +17,9 @@ const renderBar = props => (
 );
 const worded = ({ route, children }) => (
   <Worded>
-    <OnceSeen><Whose route={route}>{children}</Whose></OnceSeen>
+    <OnceSeen>
+      <Whose route={route}>{children}</Whose>
+    </OnceSeen>
   </Worded>
 );
 

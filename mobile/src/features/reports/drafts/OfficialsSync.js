@@ -45,4 +45,3 @@ export function OfficialsSync({ userId, openings, reopen, setDraftSyncs }) {
   }, [draftSync, awake]);
   return null;
 }
-
