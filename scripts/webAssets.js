@@ -129,7 +129,7 @@ export function catalogues(sources) {
   };
 }
 
-/** Adds the app's `earlyFetches.js` to its page, with the address of each language's module. */
+/** Adds `earlyFetches.js` to a page that has languages, with the address of each one's module. */
 export function earlyFetches() {
   let base;
   return {
@@ -138,9 +138,11 @@ export function earlyFetches() {
       base = given;
     },
     transformIndexHtml(_, { bundle = {} }) {
+      const chunks = Object.values(bundle).filter(({ name }) => name?.startsWith('language-'));
+      if (!chunks.length) return [];
       const attrs = { async: true, src: `${base}earlyFetches.js` };
       for (const code of Object.keys(LANGUAGES)) {
-        const chunk = Object.values(bundle).find(({ name }) => name === `language-${code}`);
+        const chunk = chunks.find(({ name }) => name === `language-${code}`);
         attrs[`data-${code}`] = chunk ? base + chunk.fileName : '';
       }
       return [{ tag: 'script', attrs, injectTo: 'head' }];
