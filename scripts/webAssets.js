@@ -128,3 +128,24 @@ export function catalogues(sources) {
     },
   };
 }
+
+/** Adds `earlyFetches.js` to a page that has languages, with the address of each one's module. */
+export function earlyFetches() {
+  let base;
+  return {
+    name: 'early-fetches',
+    configResolved({ base: given }) {
+      base = given;
+    },
+    transformIndexHtml(_, { bundle = {} }) {
+      const chunks = Object.values(bundle).filter(({ name }) => name?.startsWith('language-'));
+      if (!chunks.length) return [];
+      const attrs = { async: true, src: `${base}earlyFetches.js` };
+      for (const code of Object.keys(LANGUAGES)) {
+        const chunk = chunks.find(({ name }) => name === `language-${code}`);
+        attrs[`data-${code}`] = chunk ? base + chunk.fileName : '';
+      }
+      return [{ tag: 'script', attrs, injectTo: 'head' }];
+    },
+  };
+}
