@@ -35,6 +35,26 @@ async function fill(f) {
     teamId: championship.idOf('C'),
   });
 
+  const towns = await competitionOf(f, 'cup', 'AB', { division: 2, delegatesReport: true });
+  await f.draw(towns, {
+    lot: 1,
+    firstAt: f.inDays(10),
+    skipDays: ['2027-03-27'],
+    ties: { legs: 2, matches: ['Cadet', 'Senior'] },
+  });
+  await staff.post('/staff/matches/postpone', { day: '2027-03-20', competitionId: towns.id });
+  await f.awayDelegate.post(`/reports/${f.played.id}/dispute`, {
+    revision: 1,
+    reason: 'It was 10-9',
+  });
+  await staff.post('/staff/receipt-batches', {
+    from: '2027-03-01',
+    to: '2027-03-09',
+    amountCents: 2500,
+  });
+  await f.member('Irati Peña', ['player'], { email: player.email });
+  await f.homeDelegate.patch('/me', { mailNotices: false });
+
   await staff.put('/staff/fees/player', { amountCents: 4500 });
   await player.post(`/licenses/${(await f.license(player, 10)).id}/renew`);
   const receipt = await staff.post('/staff/receipts', {
@@ -61,16 +81,20 @@ async function fill(f) {
       `/competitions/${f.league.id}/standings`,
       `/competitions/${cup.id}/bracket`,
       ...['stages', 'standings', 'rulings'].map(part => `/competitions/${championship.id}/${part}`),
+      `/competitions/${towns.id}/bracket`,
       '/rankings',
+      '/rankings?by=level',
+      '/staff/to-do',
       '/news',
       '/staff/users',
       `/staff/reports/${semi.id}/versions`,
     ].map(url => [staff, url]),
-    ...['licenses', 'invoices', 'matches', 'favorites', 'notifications'].map(part => [
+    ...['licenses', 'invoices', 'matches', 'favorites', 'notifications', 'people'].map(part => [
       player,
       `/me/${part}`,
     ]),
     ...['/me/receipts', '/me/availability', `/reports/${f.played.id}`].map(url => [referee, url]),
+    [f.homeDelegate, '/me'],
     [f.homeDelegate, `/matches/${match.id}/date-changes`],
   ];
 }
@@ -81,6 +105,7 @@ test(`keep the database and a phone's state of ${version}`, async t => {
   for (const [{ token, get }, url] of await fill(f))
     replies.push({ url, token, body: await get(url) });
 
+  await f.player.get('/me/calendar');
   const phone = await phoneOf(f.referee);
   await phone.tap('Profile', 'Call-ups', 'Home', 'Start report');
   await phone.sees('Ready offline');

@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer, getStateFromPath } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { FailedWrites } from '../components/FailedWrites';
 import { Outcome } from '../features/account/components/Outcome';
@@ -39,11 +40,15 @@ export function AppNavigator() {
   const { count, route } = useSelector(selectOpening);
   const outcome = useSelector(selectOutcome);
   usePushDelivery();
+  // An old sign-in may be refused while the link that opened the app is still being read.
+  const hasOpened = useRef(false);
+  const start = route === '/' && !hasOpened.current ? null : route;
   return (
     <>
       <NavigationContainer
         key={count}
-        initialState={route && getStateFromPath(rootedPath(route), linking.config)}
+        initialState={start ? getStateFromPath(rootedPath(start), linking.config) : undefined}
+        onReady={() => (hasOpened.current = true)}
         linking={linking}
         theme={theme}
         documentTitle={{ enabled: false }}

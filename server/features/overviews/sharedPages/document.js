@@ -10,7 +10,7 @@ const DESCRIPTION_LENGTH = 200;
 
 let build;
 
-/** The build's page, with its style sheets inside it so that nothing holds up the first paint, and its `assets`. */
+/** The build's page, with its style sheets inside it so that nothing holds up the first paint. */
 function readBuild(root) {
   const read = file => fs.readFileSync(path.join(root, file), 'utf8');
   const page = read('index.html');
@@ -18,7 +18,6 @@ function readBuild(root) {
     build = {
       page,
       shell: page.replace(STYLE_SHEET, (_, file) => `<style>${read(file)}</style>`),
-      assets: fs.readdirSync(path.join(root, 'assets')),
     };
   return build;
 }
@@ -30,7 +29,7 @@ function shortened(text) {
     : letters.join('');
 }
 
-function headOf({ title, description, image, site, url }, assets) {
+function headOf({ title, description, image, site, url }) {
   const language = currentLanguage();
   const summary = shortened(description);
   const tags = {
@@ -42,13 +41,11 @@ function headOf({ title, description, image, site, url }, assets) {
     description: summary,
     image,
   };
-  // The app would ask for its language only once it runs.
-  const catalogue = assets.find(file => file.match(/^language-(\w+)-.+\.js$/)?.[1] === language);
   return markup`<title>${title}</title>
 <meta name="description" content="${summary}">
 ${Object.entries(tags).map(
   ([name, value]) => value && markup`<meta property="og:${name}" content="${value}">\n`,
-)}${catalogue && markup`<link rel="modulepreload" href="/app/assets/${catalogue}">`}`;
+)}`;
 }
 
 /** Data, which no browser runs. With no "<" in it, nothing that it holds can end its element. */
@@ -61,10 +58,10 @@ const asData = replies =>
  * from. mobile/web/takeOver.js is the other half.
  */
 export function documentOf(root, page) {
-  const { shell, assets } = readBuild(root);
+  const { shell } = readBuild(root);
   return shell
     .replace(/<html[^>]*>/, () => markup`<html lang="${currentLanguage()}">`.text)
-    .replace(/<title>.*<\/title>/, () => `${headOf(page, assets).text}<style>${STYLE}</style>`)
+    .replace(/<title>.*<\/title>/, () => `${headOf(page).text}<style>${STYLE}</style>`)
     .replace(
       '</body>',
       end => `${markup`<div id="shared">${page.body}</div>`.text}${asData(page.replies)}${end}`,
