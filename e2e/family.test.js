@@ -130,6 +130,8 @@ test("a parent signs up twins, pays and answers for each, and sees neither's dat
   await tapNotification(phone, { userId: accounts[0].id, route: '/payments' });
   await phone.sees('Maddi Urrutia', CHILDREN[0].concept);
   assert.equal(phone.page.url(), `${f.url}/app/payments`);
+  await phone.go(`/payments?for=${accounts[1].id}`);
+  await phone.sees('Ekain Urrutia', CHILDREN[1].concept);
 
   await phone.page.waitForTimeout(500);
   await phone.context.setOffline(true);

@@ -112,14 +112,13 @@ export async function announceChanges(call, changes) {
     for (const person of peopleOf(matchId, each.teamId)) {
       const id = [person.userId, each.key, isTie && [after.stageId, after.bracketSlot]].join();
       if (!told.has(id)) told.set(id, { person, first: each, subjects: new Map() });
-      told
-        .get(id)
-        .subjects.set(matchId, {
-          matchId,
-          teamId: each.teamId,
-          wasAt: before?.scheduledAt,
-          wasVenue: before?.venue,
-        });
+      told.get(id).subjects.set(matchId, {
+        matchId,
+        teamId: each.teamId,
+        wasAt: before?.scheduledAt,
+        wasVenue: before?.venue,
+        wasPostponed: before?.postponed,
+      });
     }
   }
   await notifyEach(call, [...told.values()].map(messageOf));

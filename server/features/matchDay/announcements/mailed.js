@@ -44,7 +44,7 @@ const withEntry = test => ({
   asItStands: true,
   async holds({ call, subject, match, values }) {
     const entry =
-      isDated(match) && (await entryOf(call, subject, subject.playerId ?? call.user.id));
+      isToCome(match) && (await entryOf(call, subject, subject.playerId ?? call.user.id));
     return entry && test(entry, values);
   },
 });
@@ -65,20 +65,26 @@ export default {
   'match.teams': whileIn(isToCome),
   'match.pairingInDoubt': whileIn(match => isToCome(match) && !isPaired(match)),
   'match.venue': whileIn((match, { wasVenue }) => isToCome(match) && match.venue !== wasVenue),
-  'match.moved': whileIn((match, { wasAt }) => isDated(match) && match.scheduledAt !== wasAt),
-  'match.postponed': whileIn(match => match.state === 'postponed'),
+  'match.moved': whileIn(
+    (match, { wasAt, wasPostponed }) =>
+      isDated(match) && (wasPostponed || match.scheduledAt !== wasAt),
+  ),
+  'match.postponed': { ...whileIn(match => match.state === 'postponed'), atKnownTime: true },
   'match.backOn': whileIn(isDated, ['match.postponed', 'match.off']),
   'match.inDoubt': { holds: notice => standing(notice) === 'doubt' },
   'match.off': {
+    atKnownTime: true,
     holds: notice => standing(notice) === 'off',
     undoes: ['match.in', 'official.appointed'],
   },
   'match.notYours': {
+    atKnownTime: true,
     holds: notice => ['out', 'off'].includes(standing(notice)),
     undoes: ['match.in'],
   },
   'official.appointed': whileIn(isToCome),
   'official.stoodDown': {
+    atKnownTime: true,
     holds: async notice => !notice.match?.ending && !(await isAppointed(notice)),
     undoes: ['official.appointed'],
   },

@@ -46,18 +46,27 @@ const andMore = notice => (values, showTime) => {
   return [title, `${body}\n${others}`];
 };
 
+/** A notice that would have someone turn up at the time that it names, though the match is `postponed`. */
+export const unlessPostponed = notice => (values, showTime) => {
+  const [title, body] = notice(values, showTime);
+  const warning = t('The match is postponed. A new date is to be agreed.');
+  return [title, values.postponed ? `${body}\n${warning}` : body];
+};
+
 export default {
-  'lineup.called': titled(marked('You are called up')),
-  'lineup.starter': titled(marked('You are now a starter')),
-  'lineup.substitute': titled(marked('You are now a substitute')),
+  'lineup.called': unlessPostponed(titled(marked('You are called up'))),
+  'lineup.starter': unlessPostponed(titled(marked('You are now a starter'))),
+  'lineup.substitute': unlessPostponed(titled(marked('You are now a substitute'))),
   'lineup.dropped': titled(marked('You are no longer called up')),
   'callUp.starterDeclined': titled(marked('A starter cannot come')),
   'callUp.substituteDeclined': titled(marked('A substitute cannot come')),
   'callUp.back': titled(marked('A called-up player can come after all')),
-  'official.appointed': andMore(({ match, at, venue }, showTime) => [
-    t('New assignment'),
-    labelled(dutyTitle(match), [showTime(at), venue].filter(Boolean).join(' · ')),
-  ]),
+  'official.appointed': andMore(
+    unlessPostponed(({ match, at, venue }, showTime) => [
+      t('New assignment'),
+      labelled(dutyTitle(match), [showTime(at), venue].filter(Boolean).join(' · ')),
+    ]),
+  ),
   'official.stoodDown': andMore(({ match, at }, showTime) => [
     t('Assignment cancelled'),
     t('You are no longer needed at {{match}} ({{time}}).', {
@@ -144,14 +153,16 @@ export default {
           time: showTime(at),
         }),
   ],
-  'match.venue': andMore(({ match, at, venue }, showTime) => [
-    t('New venue'),
-    t('{{match}} ({{time}}) is now at {{venue}}.', {
-      match: matchName(match),
-      time: showTime(at),
-      venue,
-    }),
-  ]),
+  'match.venue': andMore(
+    unlessPostponed(({ match, at, venue }, showTime) => [
+      t('New venue'),
+      t('{{match}} ({{time}}) is now at {{venue}}.', {
+        match: matchName(match),
+        time: showTime(at),
+        venue,
+      }),
+    ]),
+  ),
   'match.moved': andMore(titled(marked('New match date'))),
   'match.postponed': andMore(({ match, at }, showTime) => [
     t('Match postponed'),

@@ -5,6 +5,7 @@ export const valuesOf = match => ({
   match: noticeNamesOf(match),
   at: match.scheduledAt,
   venue: match.venue,
+  ...(match.postponed && { postponed: true }),
 });
 
 /** The screen where a team's member or an official finds a match, or with none their list. */

@@ -64,6 +64,6 @@ export async function announce(call, key, { ruling, replaced }, changes) {
       competitionName: (await getCompetition(db, competitionId)).name,
     },
     route: matchId ? `/matches/${matchId}` : `/competitions/${competitionId}?stageId=${stageId}`,
-    about: matchId && [{ matchId, rulingId: ruling.id }],
+    about: [{ matchId, rulingId: ruling.id }],
   });
 }

@@ -11,11 +11,14 @@ export function noticeMail({ federationName, publicUrl }, { email, sections, isF
     all.length > 1
       ? tn(all.length, '{{count}} notification', '{{count}} notifications')
       : all[0].title;
+  function linkTo(route, person) {
+    const link = new URL(`${publicUrl}/app${route}`);
+    if (isFamily) link.searchParams.set('for', person.id);
+    return link;
+  }
   const paragraphs = sections.flatMap(({ person, notices }) => [
     ...(isFamily ? [t('For {{fullName}}:', { fullName: person.fullName })] : []),
-    ...notices.map(({ title, body, route }) =>
-      [title, body, `${publicUrl}/app${route}`].join('\n'),
-    ),
+    ...notices.map(({ title, body, route }) => [title, body, linkTo(route, person)].join('\n')),
   ]);
   return {
     to: { address: email },

@@ -7,6 +7,7 @@
 //   `user` is the reader, and the `match` is undefined if it is gone.
 // - `undoes` lists the keys that it takes back. Whoever never saw those need not hear of either.
 // - `asItStands` has it worded from the match's present time, venue and sides.
+// - `atKnownTime` has it name the time that the match had before any of the unseen notifications.
 import { nameOfTeam } from '../../base/names/names.js';
 import { toMatch } from '../../competitions/facts/match.js';
 import { selectAnyMatches } from '../../competitions/matches/matches.js';
@@ -22,16 +23,17 @@ async function findMatch(db, id) {
 
 /** The latest word of each key on each subject, which keeps how things stood before the first. */
 function latestClaims(notices) {
-  const claims = new Map();
+  const [claims, knownTimes] = [new Map(), new Map()];
   for (const notice of notices) {
     for (const subject of JSON.parse(notice.about)) {
       const nameOf = key =>
         [key, subject.matchId, subject.invoiceId, subject.rulingId, subject.playerId].join();
+      if (!knownTimes.get(subject.matchId)) knownTimes.set(subject.matchId, subject.wasAt);
       const earlier = claims.get(nameOf(notice.key));
       const isUndoing = RULES[notice.key].undoes?.some(key => claims.has(nameOf(key)));
       claims.set(nameOf(notice.key), {
         notice,
-        subject: { ...subject, ...earlier?.subject },
+        subject: { ...subject, ...earlier?.subject, knownAt: knownTimes.get(subject.matchId) },
         isNeedless: earlier ? earlier.isNeedless : isUndoing,
       });
     }
@@ -46,7 +48,8 @@ function narrowed(notice, held) {
   const isRenamed = match && (RULES[notice.key].asItStands || subject.matchId !== named.matchId);
   const values = {
     ...JSON.parse(notice.values),
-    ...(isRenamed && { ...valuesOf(match), team: nameOfTeam(subject.teamId) }),
+    ...(isRenamed && { postponed: false, ...valuesOf(match), team: nameOfTeam(subject.teamId) }),
+    ...(RULES[notice.key].atKnownTime && subject.knownAt && { at: subject.knownAt }),
     more: held.length - 1,
   };
   return {
@@ -55,7 +58,7 @@ function narrowed(notice, held) {
     route: notice.route.replace(named.matchId, subject.matchId),
     times: held
       .filter(claim => !claim.match?.ending)
-      .flatMap(claim => [claim.subject.wasAt, claim.match?.scheduledAt])
+      .flatMap(claim => [claim.subject.knownAt, claim.match?.scheduledAt])
       .filter(Boolean),
   };
 }

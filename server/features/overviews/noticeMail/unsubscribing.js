@@ -26,7 +26,7 @@ export async function unsubscribe({ db, query, settings, reply }) {
   const address = db
     .selectFrom('users')
     .select('email')
-    .where('unsubscribeToken', '=', query.token);
+    .where('unsubscribeToken', '=', query.token ?? '');
   const stopped = await db
     .updateTable('users')
     .set({ mailNotices: 0 })
