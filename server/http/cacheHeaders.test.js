@@ -56,7 +56,9 @@ test('a failure runs a cached handler once for all who wait, each in their langu
   const app = Fastify();
   speakAsAsked(app);
   handleErrors(app);
-  await app.get('/', publicCache(db, () => {})(handler, NEWS)).ready();
+  await app
+    .get('/', publicCache({ db, clock: Date.now }, () => {})(handler, { cached: NEWS }))
+    .ready();
   const read = language => app.inject({ url: '/', headers: { 'accept-language': language } });
 
   for (const [status, make] of [

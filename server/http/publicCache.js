@@ -56,13 +56,17 @@ export function publicCache({ db, clock }, countMiss) {
       if (String(await findScopes(request)) === String(scopes)) replies.set(name, fresh);
       return fresh;
     }
-    if (!underWay.has(key)) await countMiss(request, reply);
-    if (!underWay.has(key))
-      underWay.set(
-        key,
-        compute().finally(() => underWay.delete(key)),
-      );
-    return underWay.get(key);
+    // Only the first of those who miss together is counted, and its refusal is not the others'.
+    const first = underWay.get(key);
+    if (first && (await first.isAllowed)) return first.result;
+    const counted = Promise.resolve(countMiss(request, reply));
+    const result = counted.then(compute).finally(() => underWay.delete(key));
+    const isAllowed = counted.then(
+      () => true,
+      () => false,
+    );
+    underWay.set(key, { isAllowed, result });
+    return result;
   }
 
   return (handler, { cached, cachedUntil, route, produces, query: takesQuery }) => {

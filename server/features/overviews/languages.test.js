@@ -3,9 +3,10 @@ import { test } from 'node:test';
 import { LANGUAGES, addCatalogue, inLanguage, t as word } from '@pelota/rules/language';
 import { MEMBER_ROLES } from '@pelota/rules/people/accounts';
 import { ROLE_TITLES } from '@pelota/rules/text/terms';
+import { openMailQueue } from '../../services/mailQueue.js';
 import { HOME_WIN, column, openLeague, readPdf } from '../../testing/checks.js';
 import { openFederation } from '../../testing/standIn.js';
-import { startLinkMailer } from '../people/accounts/linkMailer.js';
+import { linkMails } from '../people/accounts/linkMails.js';
 import { columnOf, rolesIn } from './memberImport/vocabulary.js';
 
 // These replace the real entries, so that a translator's change breaks no test.
@@ -31,7 +32,12 @@ test("a queued mail is in the language of its call, or else in the federation's"
   for (const headers of [SPANISH, {}, { 'accept-language': '*' }])
     await f.guest.post('/auth/link', { email: f.referee.user.email }, headers);
   const sent = [];
-  const mailer = startLinkMailer({ ...f.app.services, sendMail: mail => sent.push(mail) });
+  const mails = linkMails({
+    ...f.app.services,
+    log: f.app.log,
+    sendMail: async mail => sent.push(mail),
+  });
+  const mailer = openMailQueue(f.app.log)(mails);
   await mailer.deliver();
   await mailer.stop();
   assert.deepEqual(column(sent, 'subject').sort(), ['Entra', 'Entrez', 'Entrez']);

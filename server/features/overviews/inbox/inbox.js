@@ -2,6 +2,7 @@ import { RENEWAL_DAYS } from '@pelota/rules/people/licenses';
 import { compareText } from '@pelota/rules/text/names';
 import { subDays } from 'date-fns/subDays';
 import { pageOf } from '../../../db/rows.js';
+import { rescheduleMail } from '../../base/notifications/mailTimes.js';
 import { OVERDUE, overdueNotices } from '../../matchDay/disputes/waiting.js';
 import { familyOf } from '../../people/accounts/addresses.js';
 import { licensesToRenew } from '../../people/licenses/renewal.js';
@@ -22,16 +23,9 @@ const renewalNotice = ({ id, userId, type, expiresAt }) => ({
 
 /** What the app has fetched is not mailed. Most polls find nothing new, and write nothing. */
 async function noteFetched(db, notices) {
-  const ids = notices.filter(({ mailAt, key }) => mailAt || key === OVERDUE).map(({ id }) => id);
-  if (!ids.length) return;
-  await db
-    .updateTable('notifications')
-    .set({ mailAt: null })
-    .where('id', 'in', ids)
-    .where('mailAt', 'is not', null)
-    .execute()
-    // On a full disk the caller can still read.
-    .catch(() => {});
+  const waiting = notices.filter(({ mailAt, key }) => mailAt || key === OVERDUE);
+  // On a full disk the caller can still read.
+  if (waiting.length) await rescheduleMail(db, waiting, { mailAt: null }).catch(() => {});
 }
 
 export async function listNotifications(call, { everyone, cursor }) {

@@ -2,16 +2,16 @@
 import { inLanguage } from '@pelota/rules/language';
 import { sql } from 'kysely';
 import { holdName } from '../../../db/namedLocks.js';
-import { inBatches } from '../../../db/rows.js';
 import { isRefusedForGood } from '../../../services/mailer.js';
 import { GIVE_UP_MS, pauseAfter } from '../../../services/mailQueue.js';
+import { rescheduleMail } from '../../base/notifications/mailTimes.js';
 import { storeOverdueNotices } from '../../matchDay/disputes/waiting.js';
 import { peopleAt } from '../../people/accounts/addresses.js';
+import { unsubscribeTokenOf } from '../../people/accounts/mailChoice.js';
 import { noticeWriter } from '../inbox/wording.js';
 import { noticeMail } from './noticeMail.js';
 import { quietUntil } from './quietHours.js';
 import { stillTrue } from './stillTrue.js';
-import { unsubscribeTokenOf } from './unsubscribing.js';
 
 /** Below every sign-in link's. */
 const PRIORITY = -10;
@@ -20,19 +20,6 @@ const MOST_AT_A_LOOK = 2000;
 const CLAIM_MS = 5 * 60000;
 
 const later = (now, ms) => new Date(Date.parse(now) + ms).toISOString();
-
-/** Those that were fetched meanwhile stay so. */
-const reschedule = (db, notices, changes) =>
-  inBatches(
-    notices.map(({ id }) => id),
-    ids =>
-      db
-        .updateTable('notifications')
-        .set(changes)
-        .where('id', 'in', ids)
-        .where('mailAt', 'is not', null)
-        .execute(),
-  );
 
 /** Once any of the people's notifications is due, takes all that no other mail has, oldest first. */
 const claim = ({ db, now }, people) =>
@@ -52,7 +39,7 @@ const claim = ({ db, now }, people) =>
       .execute();
     if (!waiting.some(({ mailAt }) => mailAt <= now)) return [];
     const pause = pauseAfter(Date.parse(now) - Date.parse(waiting[0].createdAt), CLAIM_MS);
-    await reschedule(transaction, waiting, { mailAt: later(now, pause), mailTried: 1 });
+    await rescheduleMail(transaction, waiting, { mailAt: later(now, pause), mailTried: 1 });
     return waiting;
   });
 
@@ -118,7 +105,7 @@ export function noticeMails({ db, settings, clock, sendMail, log }) {
     if (sections.length) {
       const times = sections.flatMap(({ notices }) => notices.flatMap(notice => notice.times));
       const morning = quietUntil(settings, call.now, times);
-      if (morning) return reschedule(db, claimed, { mailAt: morning, mailTried: 0 });
+      if (morning) return rescheduleMail(db, claimed, { mailAt: morning, mailTried: 0 });
       await sendMail(await compose(call, email, people, sections)).catch(error => {
         if (!isRefusedForGood(error)) throw error;
         log.warn(
@@ -126,7 +113,7 @@ export function noticeMails({ db, settings, clock, sendMail, log }) {
         );
       });
     }
-    return reschedule(db, claimed, { mailAt: null });
+    return rescheduleMail(db, claimed, { mailAt: null });
   }
 
   // not-a-message

@@ -2,7 +2,7 @@ import { ANYONE } from '../../../http/access.js';
 import * as s from '../../../http/schema.js';
 import { askingPage, unsubscribe } from './unsubscribing.js';
 
-const page = { access: ANYONE, query: s.object({}, { token: s.text(200) }), produces: 'text/html' };
+const page = { access: ANYONE, query: s.object({ token: s.text(200) }), produces: 'text/html' };
 
 export default [
   {
