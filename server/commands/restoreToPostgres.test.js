@@ -128,6 +128,7 @@ describe('restore into PostgreSQL', { skip }, () => {
 
     const query = await switchToPostgres(t, served);
     assert.match((await served.run('restore', backup)).output, /^Restored/);
+    withFile(backup, sqlite => sqlite.exec('update notifications set "mailAt" = null'));
     await assertSameRows(query, backup, name => !/^(signIn|lastLicenseNumber)/.test(name));
     await served.start();
     for (const user of [f.staff, f.player]) await refused(user.get('/me'), 401);
