@@ -10,6 +10,12 @@ const FORM = { 'content-type': 'application/x-www-form-urlencoded' };
 async function openQuiet(t) {
   const f = await openLeague(t);
   let now = Date.parse(f.startedAt);
+  // Notifications are put in order by their times, so the clock must not stand still.
+  const { send } = f.transport;
+  f.transport.send = request => {
+    f.setClock(++now);
+    return send(request);
+  };
   const change = (fields, { id } = f.match) => f.staff.patch(`/staff/matches/${id}`, fields);
   const at = time => f.setClock((now = Date.parse(`2027-03-${time}:00+01:00`)));
   async function mailsAfter(minutes = 31) {
