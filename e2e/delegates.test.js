@@ -15,7 +15,13 @@ test('a delegate reports with no signal at first, the other disputes, staff answ
 
   await home.tap('Home', /^Report the result/);
   await home.field('Set 1, Aldapa').tap();
-  await home.page.keyboard.type('1591115108', { delay: 60 });
+  for (const [index, points] of ['15', '9', '11', '15', '10', '8'].entries()) {
+    const box = home.field(`Set ${Math.floor(index / 2) + 1}, ${index % 2 ? 'Ribalta' : 'Aldapa'}`);
+    await box.and(home.page.locator(':focus')).waitFor();
+    // In a browser, a timer selects a box's text after it gets the focus.
+    await home.page.evaluate(() => new Promise(resolve => setTimeout(resolve)));
+    await home.page.keyboard.type(points, { delay: 60 });
+  }
   await home.sees('Won by Aldapa');
   await home.tap('Sign');
   await home.sees(/^Connection needed to sign/);

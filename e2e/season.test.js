@@ -59,9 +59,11 @@ test('a secretary sets up a season from two files, and runs a weekend', async t 
         await office.tap('Competitions', name, 'Make fixtures');
         await office.field('Times that each pair meets').fill('1');
         if (name === SERIES[0]) {
-          await office.field('First round').fill(`${SATURDAY}T16:00`);
           await office.field('Days with no matches 1').fill('2027-03-27');
+          await office.field('First round').fill(`${SATURDAY}T16:00`);
         }
+        // The preview moves the button as it arrives.
+        await office.sees(/^\d\d matches, from/);
         if (name === SERIES.at(-1)) {
           await office.sees(/^66 matches, from Sat 13 Mar 2027/, /matches find no free turn/);
           await picture('fixtures');
