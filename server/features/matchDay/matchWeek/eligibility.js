@@ -5,6 +5,7 @@ import { isTooOld, markReasons } from '@pelota/rules/report/eligibility';
 import { among } from '../../../db/rows.js';
 import { dayIn } from '../../../services/calendar.js';
 import { getCompetition } from '../../competitions/facts/competition.js';
+import { withEligibility } from '../../competitions/teams/review.js';
 import { toUser } from '../../people/accounts/users.js';
 
 /** The players on the rosters of a competition, and of the divisions above it. */
@@ -28,19 +29,8 @@ export async function playersForMatch({ db, settings }, match, condition) {
   const competition = await getCompetition(db, match.competitionId);
   const rows = await db
     .selectFrom('users')
-    .leftJoin('licenses', join =>
-      join.onRef('licenses.userId', '=', 'users.id').on('licenses.type', '=', 'player'),
-    )
-    .select([
-      'users.id as userId',
-      'fullName',
-      'birthDate',
-      'clubId',
-      'roles',
-      'validationStatus',
-      'decision',
-      'expiresAt',
-    ])
+    .$call(withEligibility)
+    .select(['clubId', 'roles', 'validationStatus'])
     .where(condition)
     .orderBy('sortKey')
     .execute();
